@@ -1,0 +1,88 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const jestPlugin = require('eslint-plugin-jest');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**/*.{ts,tsx}'];
+
+/** The layers that each layer may import. See docs/architecture.md. */
+const ALLOWED_IMPORTS = {
+  'index.ts': ['src/register-app.tsx', 'src/platform'],
+  'src/register-app.tsx': ['src/application', 'src/services', 'src/ui'],
+  'src/domain': [],
+  'src/audio': ['src/domain'],
+  'src/services': ['src/domain', 'contracts'],
+  'src/platform': ['src/services', 'src/audio', 'src/domain', 'contracts', 'modules'],
+  'src/application': ['src/services', 'src/domain'],
+  'src/ui': [],
+  'src/features': ['src/application', 'src/domain', 'src/ui'],
+  'src/app': ['src/features'],
+  contracts: [],
+  server: ['contracts'],
+  modules: [],
+};
+const LAYERS = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'test', 'bench'];
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedLayers]) => ({
+  target,
+  from: LAYERS.filter((layer) => layer !== target && !allowedLayers.includes(layer)),
+  message: `${target} may import only: ${allowedLayers.join(', ') || 'its own files'}.`,
+}));
+
+module.exports = defineConfig(
+  globalIgnores(['ios', 'android', 'dist', '**/.expo', '**/.build', '**/expo-env.d.ts']),
+  expoConfig,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/ignore': ['node_modules'] },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      // An async method without await is the plain way to implement an asynchronous interface.
+      '@typescript-eslint/require-await': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],
+    },
+  },
+  {
+    files: ['src/domain/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo(-|$)|node:)' }] }],
+      'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'fetch', 'performance'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'A domain rule takes the current time as a parameter.',
+        },
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    ignores: ['test/browser/**'],
+    extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': 'error', 'jest/no-disabled-tests': 'error' },
+  },
+);

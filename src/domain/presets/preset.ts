@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { bellChoiceSchema } from '../sound/bell';
+import {
+  createRangeSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+} from '../validation/field-schemas';
+
+export const FOCUS_MINUTES_RANGE = { min: 1, max: 180, step: 1 };
+export const FOCUS_CYCLES_RANGE = { min: 1, max: 12, step: 1 };
+export const MEDITATE_MINUTES_RANGE = { min: 1, max: 240, step: 1 };
+export const SETTLE_SEC_RANGE = { min: 0, max: 300, step: 1 };
+export const FADE_SEC_RANGE = { min: 0, max: 600, step: 1 };
+export const BREATH_SEC_RANGE = { min: 0.5, max: 20, step: 0.5 };
+export const HOLD_SEC_RANGE = { min: 0, max: 20, step: 0.5 };
+export const BREATHE_MINUTES_RANGE = { min: 1, max: 60, step: 1 };
+export const BREATHE_CYCLES_RANGE = { min: 1, max: 180, step: 1 };
+
+const commonFields = {
+  id: idSchema,
+  name: nameSchema,
+  builtIn: z.boolean(),
+  order: z.int(),
+  mixId: idSchema.optional(),
+  updatedAt: instantSchema,
+};
+
+const focusPresetSchema = z.object({
+  ...commonFields,
+  mode: z.literal('focus'),
+  workMin: createRangeSchema(FOCUS_MINUTES_RANGE),
+  breakMin: createRangeSchema(FOCUS_MINUTES_RANGE),
+  /** Replaces every fourth break. */
+  longBreakMin: createRangeSchema(FOCUS_MINUTES_RANGE).optional(),
+  cycles: createRangeSchema(FOCUS_CYCLES_RANGE),
+});
+
+const meditatePresetSchema = z
+  .object({
+    ...commonFields,
+    mode: z.literal('meditate'),
+    kind: z.enum(['countdown', 'open']),
+    /** An open-ended sit ignores `durationMin` and `fadeSec`. */
+    durationMin: createRangeSchema(MEDITATE_MINUTES_RANGE).optional(),
+    settleSec: createRangeSchema(SETTLE_SEC_RANGE),
+    startBell: bellChoiceSchema,
+    endBell: bellChoiceSchema,
+    intervalMin: createRangeSchema(MEDITATE_MINUTES_RANGE).optional(),
+    intervalBell: bellChoiceSchema,
+    fadeSec: createRangeSchema(FADE_SEC_RANGE),
+  })
+  .refine(({ kind, durationMin }) => kind === 'open' || durationMin !== undefined, {
+    path: ['durationMin'],
+    error: 'Choose a length',
+  })
+  .refine(
+    ({ kind, intervalMin = 0, durationMin = Infinity }) =>
+      kind === 'open' || intervalMin <= durationMin,
+    { path: ['intervalMin'], error: 'Choose an interval no longer than the sit' },
+  );
+
+/** Each duration is in seconds. */
+const breathPatternSchema = z.object({
+  inhale: createRangeSchema(BREATH_SEC_RANGE),
+  /** The short top-up inhale of the physiological sigh. */
+  secondInhale: createRangeSchema(BREATH_SEC_RANGE).optional(),
+  hold1: createRangeSchema(HOLD_SEC_RANGE),
+  exhale: createRangeSchema(BREATH_SEC_RANGE),
+  hold2: createRangeSchema(HOLD_SEC_RANGE),
+  /** Cyclic alertness: the breaths get faster in stages, then the stages repeat. */
+  accelerates: z.boolean().optional(),
+});
+
+const breathePresetSchema = z
+  .object({
+    ...commonFields,
+    ...breathPatternSchema.shape,
+    mode: z.literal('breathe'),
+    durationMin: createRangeSchema(BREATHE_MINUTES_RANGE).optional(),
+    cycles: createRangeSchema(BREATHE_CYCLES_RANGE).optional(),
+    guidance: z.enum(['visual', 'haptic']),
+  })
+  .refine(({ durationMin, cycles }) => (durationMin === undefined) !== (cycles === undefined), {
+    path: ['durationMin'],
+    error: 'Set the length in either minutes or cycles',
+  });
+
+export const presetSchema = z.discriminatedUnion('mode', [
+  focusPresetSchema,
+  meditatePresetSchema,
+  breathePresetSchema,
+]);
+
+export type FocusPreset = z.infer<typeof focusPresetSchema>;
+export type MeditatePreset = z.infer<typeof meditatePresetSchema>;
+export type BreathPattern = z.infer<typeof breathPatternSchema>;
+export type BreathePreset = z.infer<typeof breathePresetSchema>;
+export type Preset = z.infer<typeof presetSchema>;
+
+/** A drift-off sit fades out, and nothing marks its end. */
+export function isDriftOff(preset: Preset): boolean {
+  return preset.mode === 'meditate' && preset.kind === 'countdown' && preset.fadeSec > 0;
+}

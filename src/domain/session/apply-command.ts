@@ -1,0 +1,96 @@
+import { MINUTE_MS, SECOND_MS } from '../time/units';
+import type { ActiveSession } from './active-session';
+import type { Command, StartAction } from './command';
+import { getProgress, type Progress } from './progress';
+import { isBreak, type Phase } from './timeline';
+
+export const EXTENSION_MIN = 5;
+
+export function canExtend({ kind, durationMs }: Phase): boolean {
+  return kind === 'work' || (kind === 'meditate' && durationMs !== Infinity);
+}
+
+export function createActiveSession(action: StartAction, timestampMs: number): ActiveSession {
+  return {
+    id: action.sessionId,
+    startedAtMs: timestampMs,
+    utcOffsetMin: action.utcOffsetMin,
+    device: action.device,
+    preset: action.preset,
+    mix: action.mix,
+    isSoundscapeMuted: false,
+    preClarity: action.preClarity,
+    isFinalBreak: action.isFinalBreak ?? false,
+    durationOverrides: {},
+    status: 'running',
+    anchorAtMs: timestampMs,
+    anchorElapsedMs: 0,
+  };
+}
+
+function setPhaseDuration(session: ActiveSession, phase: Phase, durationMs: number): ActiveSession {
+  return {
+    ...session,
+    durationOverrides: { ...session.durationOverrides, [phase.index]: durationMs },
+  };
+}
+
+function endWithFinishedRounds(session: ActiveSession, progress: Progress): ActiveSession {
+  const { preset } = session;
+  const cycles = progress.finishedRoundCount;
+  if (preset.mode !== 'focus' || cycles === 0) return { ...session, status: 'ended' };
+  return { ...session, status: 'ended', preset: { ...preset, cycles } };
+}
+
+function endWithLength(
+  session: ActiveSession,
+  progress: Progress,
+  actualSec: number,
+): ActiveSession {
+  const { phase, elapsedMs } = progress;
+  const excessMs = Math.max(0, elapsedMs - phase.startMs - actualSec * SECOND_MS);
+  return {
+    ...session,
+    status: 'ended',
+    anchorAtMs: session.anchorAtMs - excessMs,
+    anchorElapsedMs: elapsedMs - excessMs,
+  };
+}
+
+/** Returns `session` itself when the command does not apply to it. */
+export function applyCommand(
+  session: ActiveSession | undefined,
+  command: Command,
+): ActiveSession | undefined {
+  if (command.type === 'start') return session ?? createActiveSession(command, command.timestampMs);
+  if (!session) return undefined;
+
+  const progress = getProgress(session, command.timestampMs);
+  if (progress.isOver) return session;
+
+  const { phase, elapsedMs } = progress;
+  const anchored = { ...session, anchorAtMs: command.timestampMs, anchorElapsedMs: elapsedMs };
+
+  switch (command.type) {
+    case 'pause':
+      return session.status === 'running' ? { ...anchored, status: 'paused' } : session;
+    case 'resume':
+      return session.status === 'paused' ? { ...anchored, status: 'running' } : session;
+    case 'skipBreak':
+      if (!isBreak(phase)) return session;
+      return setPhaseDuration(anchored, phase, elapsedMs - phase.startMs);
+    case 'extend':
+      if (!canExtend(phase)) return session;
+      return setPhaseDuration(anchored, phase, phase.durationMs + EXTENSION_MIN * MINUTE_MS);
+    case 'setMix':
+      return { ...session, mix: command.mix };
+    case 'setSoundscapeMuted':
+      return { ...session, isSoundscapeMuted: command.isMuted };
+    case 'end':
+      return { ...anchored, status: 'ended' };
+    case 'endWithFinishedRounds':
+      return endWithFinishedRounds(anchored, progress);
+    case 'endWithLength':
+      return endWithLength(anchored, progress, command.actualSec);
+  }
+}

@@ -1,0 +1,30 @@
+import type { Preset } from '../presets/preset';
+import type { MixRecipe } from '../sound/mix-recipe';
+import type { DeviceKind } from './session';
+
+export interface StartAction {
+  type: 'start';
+  sessionId: string;
+  preset: Preset;
+  mix?: MixRecipe;
+  preClarity?: number;
+  isFinalBreak?: boolean;
+  device: DeviceKind;
+  utcOffsetMin: number;
+}
+
+export type SessionAction =
+  | StartAction
+  | { type: 'pause' }
+  | { type: 'resume' }
+  | { type: 'skipBreak' }
+  | { type: 'extend' }
+  | { type: 'setMix'; mix: MixRecipe }
+  | { type: 'setSoundscapeMuted'; isMuted: boolean }
+  | { type: 'end' }
+  /** Ends a focus session with its plan cut down to the finished work blocks. */
+  | { type: 'endWithFinishedRounds' }
+  /** Ends an open-ended sit that was left running, with the length that the user states. */
+  | { type: 'endWithLength'; actualSec: number };
+
+export type Command = SessionAction & { timestampMs: number };

@@ -1,0 +1,56 @@
+import type { Preset } from '../presets/preset';
+import { getTimestampMs, type ActiveSession } from './active-session';
+import { getOutcome, type Outcome } from './outcome';
+import { getProgress } from './progress';
+import type { Session } from './session';
+
+/** How a session ended. It is stored until the user closes the summary. */
+export interface SessionResult {
+  /** The id of the logged session, unless the outcome is `discarded`. */
+  sessionId: string;
+  preset: Preset;
+  outcome: Outcome;
+  actualSec: number;
+  plannedSec: number | undefined;
+  endedAtMs: number;
+}
+
+/** `session` must be over at `nowMs`. The result does not depend on how long ago it ended. */
+export function getSessionResult(session: ActiveSession, nowMs: number): SessionResult {
+  const { elapsedMs, actualSec, plannedSec } = getProgress(session, nowMs);
+  // A wall clock that was set back must not put the end before the start.
+  const earliestEndMs = session.startedAtMs + elapsedMs;
+  return {
+    sessionId: session.id,
+    preset: session.preset,
+    outcome: getOutcome(actualSec, plannedSec),
+    actualSec,
+    plannedSec,
+    endedAtMs: Math.max(getTimestampMs(session, elapsedMs), earliestEndMs),
+  };
+}
+
+/** Returns the history record, or undefined when the session is discarded. */
+export function buildLoggedSession(
+  session: ActiveSession,
+  result: SessionResult,
+): Session | undefined {
+  if (result.outcome === 'discarded') return undefined;
+  const endedAt = new Date(result.endedAtMs).toISOString();
+  return {
+    id: session.id,
+    mode: session.preset.mode,
+    presetId: session.preset.id,
+    mixId: session.mix?.id,
+    startedAt: new Date(session.startedAtMs).toISOString(),
+    endedAt,
+    utcOffsetMin: session.utcOffsetMin,
+    plannedSec: result.plannedSec,
+    actualSec: result.actualSec,
+    status: result.outcome,
+    preClarity: session.preClarity,
+    note: '',
+    device: session.device,
+    updatedAt: endedAt,
+  };
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { createRangeSchema, idSchema, instantSchema } from '../validation/field-schemas';
+import { MODES } from './mode';
+
+export const CLARITY_RANGE = { min: 1, max: 10, step: 1 };
+export const MAX_NOTE_LENGTH = 500;
+const MAX_UTC_OFFSET_MIN = 18 * 60;
+
+export const sessionSchema = z.object({
+  id: idSchema,
+  mode: z.enum(MODES),
+  presetId: idSchema.optional(),
+  mixId: idSchema.optional(),
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+  /** The local offset from UTC at `startedAt`. East is positive. */
+  utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN),
+  plannedSec: z.int().positive().optional(),
+  actualSec: z.int().nonnegative(),
+  status: z.enum(['completed', 'abandoned']),
+  preClarity: createRangeSchema(CLARITY_RANGE).optional(),
+  postClarity: createRangeSchema(CLARITY_RANGE).optional(),
+  note: z.string().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
+  device: z.enum(['phone', 'tablet', 'watch']),
+  updatedAt: instantSchema,
+});
+
+/** A logged session. One that is running or paused is an `ActiveSession`. */
+export type Session = z.infer<typeof sessionSchema>;
+export type DeviceKind = Session['device'];
+
+export function getClarityShift({ preClarity, postClarity }: Session): number | undefined {
+  if (preClarity === undefined || postClarity === undefined) return undefined;
+  return postClarity - preClarity;
+}

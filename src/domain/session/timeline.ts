@@ -1,0 +1,100 @@
+import { getBreatheDurationMs } from '../breath/breath-steps';
+import type { FocusPreset, MeditatePreset, Preset } from '../presets/preset';
+import { MINUTE_MS, SECOND_MS } from '../time/units';
+
+const ROUNDS_PER_LONG_BREAK = 4;
+
+export type PhaseKind = 'work' | 'break' | 'longBreak' | 'settle' | 'meditate' | 'breathe';
+
+interface PlannedPhase {
+  kind: PhaseKind;
+  /** The one-based focus round. A break has the round of the work block before it. */
+  round?: number;
+  /** `Infinity` for an open-ended sit. */
+  durationMs: number;
+}
+
+/** `startMs` and `endMs` are offsets from the start of the session, without paused time. */
+export interface Phase extends PlannedPhase {
+  index: number;
+  startMs: number;
+  endMs: number;
+}
+
+/** The durations of the phases that were skipped or extended, by phase index. */
+export type DurationOverrides = Partial<Record<number, number>>;
+
+export const PHASE_LABELS: Record<PhaseKind, string> = {
+  work: 'Focus',
+  break: 'Break',
+  longBreak: 'Long break',
+  settle: 'Settle in',
+  meditate: 'Meditate',
+  breathe: 'Breathe',
+};
+
+export function isBreak({ kind }: Phase): boolean {
+  return kind === 'break' || kind === 'longBreak';
+}
+
+export function isPractice({ kind }: Phase): boolean {
+  return kind === 'work' || kind === 'meditate' || kind === 'breathe';
+}
+
+export function planBreak({ breakMin, longBreakMin }: FocusPreset, round: number): PlannedPhase {
+  if (longBreakMin !== undefined && round % ROUNDS_PER_LONG_BREAK === 0) {
+    return { kind: 'longBreak', round, durationMs: longBreakMin * MINUTE_MS };
+  }
+  return { kind: 'break', round, durationMs: breakMin * MINUTE_MS };
+}
+
+function planFocusPhases(preset: FocusPreset): PlannedPhase[] {
+  const phases: PlannedPhase[] = [];
+  for (let round = 1; round <= preset.cycles; round++) {
+    phases.push({ kind: 'work', round, durationMs: preset.workMin * MINUTE_MS });
+    if (round < preset.cycles) phases.push(planBreak(preset, round));
+  }
+  return phases;
+}
+
+function planMeditatePhases({ kind, durationMin = 0, settleSec }: MeditatePreset): PlannedPhase[] {
+  const sit: PlannedPhase = {
+    kind: 'meditate',
+    durationMs: kind === 'open' ? Infinity : durationMin * MINUTE_MS,
+  };
+  return settleSec > 0 ? [{ kind: 'settle', durationMs: settleSec * SECOND_MS }, sit] : [sit];
+}
+
+function planPhases(preset: Preset): PlannedPhase[] {
+  switch (preset.mode) {
+    case 'focus':
+      return planFocusPhases(preset);
+    case 'meditate':
+      return planMeditatePhases(preset);
+    case 'breathe':
+      return [{ kind: 'breathe', durationMs: getBreatheDurationMs(preset) }];
+  }
+}
+
+function assignOffsets(phases: PlannedPhase[], overrides: DurationOverrides): Phase[] {
+  const timeline: Phase[] = [];
+  let startMs = 0;
+  for (const [index, phase] of phases.entries()) {
+    const durationMs = overrides[index] ?? phase.durationMs;
+    timeline.push({ ...phase, index, durationMs, startMs, endMs: startMs + durationMs });
+    startMs += durationMs;
+  }
+  return timeline;
+}
+
+export function buildTimeline(preset: Preset, overrides: DurationOverrides = {}): Phase[] {
+  return assignOffsets(planPhases(preset), overrides);
+}
+
+/** The break after the last work block, which the summary offers as a countdown of its own. */
+export function buildFinalBreakTimeline(
+  preset: FocusPreset,
+  overrides: DurationOverrides,
+): Phase[] {
+  return assignOffsets([planBreak(preset, preset.cycles)], overrides);
+}

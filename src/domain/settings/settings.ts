@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { bellChoiceSchema } from '../sound/bell';
+import { VOLUME_RANGE } from '../sound/mix-recipe';
+import { EPOCH_ISO } from '../time/units';
+import { createRangeSchema, idSchema, instantSchema } from '../validation/field-schemas';
+
+export const HAPTICS_RANGE = { min: 0, max: 3, step: 1 };
+export const DAY_START_HOUR_RANGE = { min: 0, max: 23, step: 1 };
+
+export const settingsSchema = z.object({
+  checkinsOn: z.boolean(),
+  /** The haptics strength. 0 is off. */
+  haptics: createRangeSchema(HAPTICS_RANGE),
+  analyticsOn: z.boolean(),
+  theme: z.enum(['system', 'light', 'dark', 'black']),
+  /** The mix of a session whose preset names none. */
+  defaultMixId: idSchema.optional(),
+  /** The bell at each focus phase end and at the end of breathwork. */
+  phaseBell: bellChoiceSchema,
+  bellVolume: createRangeSchema(VOLUME_RANGE),
+  breathTonesOn: z.boolean(),
+  dayStartHour: createRangeSchema(DAY_START_HOUR_RANGE),
+  streakHidden: z.boolean(),
+  updatedAt: instantSchema,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  checkinsOn: true,
+  haptics: 2,
+  analyticsOn: true,
+  theme: 'system',
+  phaseBell: 'bowl',
+  bellVolume: 80,
+  breathTonesOn: false,
+  dayStartHour: 0,
+  streakHidden: false,
+  updatedAt: EPOCH_ISO,
+};

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import {
+  createRangeSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+} from '../validation/field-schemas';
+
+export const VOLUME_RANGE = { min: 0, max: 100, step: 1 };
+export const CARRIER_HZ_RANGE = { min: 100, max: 500, step: 1 };
+export const SOLFEGGIO_FREQUENCIES_HZ = [174, 285, 396, 417, 528, 639, 741, 852, 963] as const;
+
+const volumeSchema = createRangeSchema(VOLUME_RANGE);
+
+export const mixRecipeSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  builtIn: z.boolean(),
+  beat: z.object({
+    kind: z.enum(['binaural', 'solfeggio', 'off']),
+    band: z.enum(['alpha', 'theta', 'delta', 'gamma']).optional(),
+    solfeggioHz: z.literal(SOLFEGGIO_FREQUENCIES_HZ).optional(),
+    carrierHz: createRangeSchema(CARRIER_HZ_RANGE),
+    vol: volumeSchema,
+  }),
+  ambience: z.object({
+    kind: z.enum(['rain', 'surf', 'thunder', 'wind', 'white', 'pink', 'brown', 'off']),
+    vol: volumeSchema,
+  }),
+  accent: z.object({
+    kind: z.enum(['bowl', 'chime', 'off']),
+    rate: z.enum(['sparse', 'medium', 'frequent']),
+    vol: volumeSchema,
+  }),
+  updatedAt: instantSchema,
+});
+
+export type MixRecipe = z.infer<typeof mixRecipeSchema>;

@@ -1,0 +1,32 @@
+interface DurationParts {
+  hours: number;
+  minutes: number;
+  seconds: number;
+}
+
+function splitDuration(totalSec: number): DurationParts {
+  return {
+    hours: Math.floor(totalSec / 3600),
+    minutes: Math.floor(totalSec / 60) % 60,
+    seconds: Math.floor(totalSec) % 60,
+  };
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns "04:07", or "1:05:03" from one hour. */
+export function formatTimer(totalSec: number): string {
+  const { hours, minutes, seconds } = splitDuration(totalSec);
+  const minutesAndSeconds = `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+/** Returns at most two units: "40 s", "4 min 7 s", "25 min" or "1 h 5 min". */
+export function formatDuration(totalSec: number): string {
+  const { hours, minutes, seconds } = splitDuration(totalSec);
+  if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
+  if (seconds === 0) return `${minutes} min`;
+  return minutes > 0 ? `${minutes} min ${seconds} s` : `${seconds} s`;
+}
