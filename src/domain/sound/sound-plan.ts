@@ -1,0 +1,56 @@
+import type { BreathStepKind } from '../breath/breath-steps';
+import type { Bell } from './bell';
+import type { MixRecipe } from './mix-recipe';
+
+/** The part of a recipe that is heard. */
+export type Mix = Pick<MixRecipe, 'beat' | 'ambience' | 'accent'>;
+
+export interface TimeSpan {
+  startMs: number;
+  /** `Infinity` for a span without an end. */
+  endMs: number;
+}
+
+/** A sound that plays at `startMs`, once or periodically. */
+export interface Cue {
+  /**
+   * Unique among the cues of all sessions, and unchanged when a pause or an extension moves the
+   * cue. Each occurrence of an id plays at most once.
+   */
+  id: string;
+  /** The time of the first occurrence, which can be in the past. */
+  startMs: number;
+  /** Occurrences are strictly before `endMs`, which is `Infinity` in an open-ended sit. */
+  repeat?: { periodMs: number; endMs: number };
+}
+
+export interface BellCue extends Cue {
+  bell: Bell;
+}
+
+export interface BreathToneCue extends Cue {
+  kind: BreathStepKind;
+  /** The length of the breath step. */
+  durationMs: number;
+}
+
+/** Everything that is to be heard. All times are wall-clock milliseconds since the epoch. */
+export interface SoundPlan {
+  mix?: Mix;
+  /** Sorted and disjoint. The mix fades in from each `startMs` and fades out from each `endMs`. */
+  audibleSpans: TimeSpan[];
+  /** All sound fades out over this span, and nothing is heard after it. */
+  driftOff?: TimeSpan;
+  bellCues: BellCue[];
+  breathToneCues: BreathToneCue[];
+  /** From 0 to 100. It applies to bells and breath tones. */
+  bellVolume: number;
+}
+
+/** The plan while no session runs, or while it is paused. */
+export const SILENT_PLAN: SoundPlan = {
+  audibleSpans: [],
+  bellCues: [],
+  breathToneCues: [],
+  bellVolume: 0,
+};
