@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ROUTES } from './routes';
 
-const VIDEO_FILE_NAME_PATTERN = '[A-Za-z0-9][\\w.-]{0,99}\\.mp4';
+const VIDEO_FILE_NAME_PATTERN = '[A-Za-z0-9][\\w.-]{0,79}\\.mp4';
 
 export const videoFileNameSchema = z.string().regex(new RegExp(`^${VIDEO_FILE_NAME_PATTERN}$`));
 

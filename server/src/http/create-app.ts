@@ -1,0 +1,43 @@
+import fastifyRateLimit from '@fastify/rate-limit';
+import { MAX_BODY_BYTES } from '@focus-timer/contracts';
+import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
+
+import type { Settings } from '../config/settings';
+import { HttpError } from './http-error';
+import { LOG_SERIALIZERS } from './log-serializers';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+const MAX_RATE_LIMITED_CLIENT_COUNT = 100_000;
+
+/** Returns a Fastify instance with limits, logging and error handling, and without routes. */
+export async function createApp(settings: Settings): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: { level: settings.LOG_LEVEL, serializers: LOG_SERIALIZERS },
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    // By default, such a key in one event rejects its whole batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
+
+  await app.register(fastifyRateLimit, {
+    max: settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: '1 minute',
+    cache: MAX_RATE_LIMITED_CLIENT_COUNT,
+  });
+
+  // The default handler logs the URL and is not rate limited.
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new HttpError(404, 'Route not found');
+  });
+
+  // Fastify's default handler logs and sends whatever this one throws.
+  app.setErrorHandler((error: FastifyError) => {
+    const isClientError = error.statusCode !== undefined && error.statusCode < 500;
+    if (isClientError || error instanceof HttpError) throw error;
+    throw new HttpError(500, 'Internal server error', { cause: error });
+  });
+
+  return app;
+}

@@ -1,0 +1,33 @@
+import { flagsSchema, ROUTES } from '@focus-timer/contracts';
+import type { FastifyInstance } from 'fastify';
+
+import { registerAdRoutes } from '../ads/ad-routes';
+import type { Settings } from '../config/settings';
+import type { Database } from '../database/database';
+import { registerEventRoute } from '../events/event-route';
+import { registerPurchaseRoute } from '../purchases/purchase-route';
+import type { Verifiers } from '../purchases/verifier';
+import { readJsonFile } from '../read-json-file';
+import { requireAvailable } from './http-error';
+
+export async function registerRoutes(
+  app: FastifyInstance,
+  settings: Settings,
+  database: Database,
+  verifiers: Verifiers,
+): Promise<void> {
+  registerEventRoute(app, database);
+  registerPurchaseRoute(app, verifiers, settings.STORE_TIMEOUT_MS);
+  await registerAdRoutes(app, settings.ADS_DIRECTORY, database);
+
+  // The file is read on each request, so that an edit needs no restart.
+  app.get(ROUTES.flags, () =>
+    requireAvailable('The flags file', readJsonFile(settings.FLAGS_FILE, flagsSchema)),
+  );
+
+  // A 429 would make a load balancer remove a healthy instance.
+  app.get(ROUTES.health, { config: { rateLimit: false }, logLevel: 'error' }, async () => {
+    await database.query({ text: 'SELECT 1' });
+    return { status: 'ok' };
+  });
+}

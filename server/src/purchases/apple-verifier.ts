@@ -1,0 +1,108 @@
+import {
+  APIError,
+  APIException,
+  type AppStoreServerAPIClient,
+  Environment,
+  type JWSTransactionDecodedPayload,
+  SignedDataVerifier,
+  VerificationException,
+  VerificationStatus,
+} from '@apple/app-store-server-library';
+import { LIFETIME_PRODUCT_ID } from '@focus-timer/contracts';
+
+import type { AppleCredentials } from '../config/store-credentials';
+import type { StoreResult, Verifier } from './verifier';
+
+// App Review buys in Sandbox against the production server. The library's two other
+// environments, Xcode and LocalTesting, accept unsigned data and must never be added.
+const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
+
+const UNKNOWN_TRANSACTION_ERRORS: APIException['apiError'][] = [
+  APIError.INVALID_TRANSACTION_ID,
+  APIError.TRANSACTION_ID_NOT_FOUND,
+];
+
+export interface AppleTransport {
+  ApiClient: typeof AppStoreServerAPIClient;
+  /** Whether to ask Apple's OCSP responder if a signing certificate was revoked. */
+  enableOnlineChecks: boolean;
+}
+
+interface EnvironmentClients {
+  apiClient: AppStoreServerAPIClient;
+  tokenVerifier: SignedDataVerifier;
+  responseVerifier: SignedDataVerifier;
+}
+
+/** Never returns `pending`: a purchase that awaits approval has no transaction yet. */
+export function createAppleVerifier(
+  credentials: AppleCredentials,
+  { ApiClient, enableOnlineChecks }: AppleTransport,
+): Verifier {
+  const { privateKey, keyId, issuerId, bundleId, appId, rootCertificates: roots } = credentials;
+  const environmentClients = ENVIRONMENTS.map((environment) => ({
+    apiClient: new ApiClient(privateKey, keyId, issuerId, bundleId, environment),
+    // Online checks would reject a token that the app has kept past its certificate's expiry.
+    // The token only names the transaction: Apple's current response decides the result.
+    tokenVerifier: new SignedDataVerifier(roots, false, environment, bundleId, appId),
+    responseVerifier: new SignedDataVerifier(
+      roots,
+      enableOnlineChecks,
+      environment,
+      bundleId,
+      appId,
+    ),
+  }));
+
+  return async (purchaseToken) => {
+    for (const clients of environmentClients) {
+      const transaction = await decodeToken(clients.tokenVerifier, purchaseToken);
+      // A signed transaction still verifies after a refund, so Apple is asked every time.
+      if (transaction?.transactionId) return fetchResult(clients, transaction.transactionId);
+    }
+    return 'invalid';
+  };
+}
+
+/** Returns undefined unless Apple signed the token for this app and the verifier's environment. */
+async function decodeToken(
+  tokenVerifier: SignedDataVerifier,
+  purchaseToken: string,
+): Promise<JWSTransactionDecodedPayload | undefined> {
+  try {
+    return await tokenVerifier.verifyAndDecodeTransaction(purchaseToken);
+  } catch (error) {
+    if (error instanceof VerificationException) return undefined;
+    throw error;
+  }
+}
+
+async function fetchResult(
+  { apiClient, responseVerifier }: EnvironmentClients,
+  transactionId: string,
+): Promise<StoreResult> {
+  try {
+    const { signedTransactionInfo } = await apiClient.getTransactionInfo(transactionId);
+    if (!signedTransactionInfo) throw new Error('The response has no signedTransactionInfo');
+    const transaction = await responseVerifier.verifyAndDecodeTransaction(signedTransactionInfo);
+    // The library checks neither of these two fields.
+    if (transaction.productId !== LIFETIME_PRODUCT_ID) return 'invalid';
+    return transaction.revocationDate === undefined ? 'verified' : 'revoked';
+  } catch (error) {
+    if (error instanceof APIException && UNKNOWN_TRANSACTION_ERRORS.includes(error.apiError)) {
+      return 'invalid';
+    }
+    throw addErrorMessage(error);
+  }
+}
+
+// The library's exceptions have an empty message.
+function addErrorMessage(error: unknown): unknown {
+  if (error instanceof APIException) {
+    return new Error(`Received HTTP ${error.httpStatusCode} with errorCode ${error.apiError}`);
+  }
+  if (error instanceof VerificationException) {
+    return new Error(`The response failed verification: ${VerificationStatus[error.status]}`);
+  }
+  return error;
+}

@@ -1,0 +1,69 @@
+import { androidpublisher, type androidpublisher_v3, auth } from '@googleapis/androidpublisher';
+import { LIFETIME_PRODUCT_ID } from '@focus-timer/contracts';
+import { z } from 'zod';
+
+import type { GoogleCredentials } from '../config/store-credentials';
+import type { StoreResult, Verifier } from './verifier';
+
+type Purchase = androidpublisher_v3.Schema$ProductPurchaseV2;
+
+// The token becomes a URL path segment, so it must be printable ASCII and not `.` or `..`.
+const PURCHASE_TOKEN_PATTERN = /^(?!\.)[!-~]+$/;
+
+const unknownTokenErrorSchema = z.object({ status: z.literal([400, 404, 410]) });
+
+export function createGoogleVerifier(
+  { packageName, clientEmail, privateKey }: GoogleCredentials,
+  fetchImplementation: typeof fetch,
+  timeoutMs: number,
+): Verifier {
+  // auth.GoogleAuth would also probe a cloud metadata address for credentials.
+  const authClient = new auth.JWT({
+    email: clientEmail,
+    key: privateKey,
+    scopes: ['https://www.googleapis.com/auth/androidpublisher'],
+    transporterOptions: { fetchImplementation, timeout: timeoutMs },
+  });
+  // The app retries with backoff.
+  const { purchases } = androidpublisher({ version: 'v3', auth: authClient, retry: false });
+
+  async function fetchPurchase(token: string): Promise<Purchase | undefined> {
+    // Rejected credentials (invalid_grant) are a 400 too, and say nothing about the purchase.
+    await authClient.getAccessToken();
+    try {
+      return (await purchases.productsv2.getproductpurchasev2({ packageName, token })).data;
+    } catch (error) {
+      if (unknownTokenErrorSchema.safeParse(error).success) return undefined;
+      throw error;
+    }
+  }
+
+  return async (token) => {
+    if (!PURCHASE_TOKEN_PATTERN.test(token)) return 'invalid';
+    const purchase = await fetchPurchase(token);
+    if (purchase === undefined) return 'invalid';
+
+    const result = getResult(purchase);
+    const isAcknowledged = purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+    // Google refunds a purchase that is not acknowledged within 3 days.
+    if (result === 'verified' && !isAcknowledged) {
+      await purchases.products.acknowledge({ packageName, productId: LIFETIME_PRODUCT_ID, token });
+    }
+    return result;
+  };
+}
+
+function getResult({ productLineItem, purchaseStateContext }: Purchase): StoreResult {
+  if (!productLineItem) throw new Error('The response has no productLineItem');
+  if (!productLineItem.some((item) => item.productId === LIFETIME_PRODUCT_ID)) return 'invalid';
+  switch (purchaseStateContext?.purchaseState) {
+    case 'PURCHASED':
+      return 'verified';
+    case 'PENDING':
+      return 'pending';
+    case 'CANCELLED':
+      return 'revoked';
+    default:
+      throw new Error(`Unknown purchaseState ${purchaseStateContext?.purchaseState}`);
+  }
+}
