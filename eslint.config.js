@@ -8,7 +8,8 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**/*.{ts,tsx}'];
 /** The layers that each layer may import. See docs/architecture.md. */
 const ALLOWED_IMPORTS = {
   'index.ts': ['src/register-app.tsx', 'src/platform'],
-  'src/register-app.tsx': ['src/application', 'src/services', 'src/ui'],
+  'src/register-app.tsx': ['src/app-root.tsx', 'src/application', 'src/services'],
+  'src/app-root.tsx': ['src/application'],
   'src/domain': [],
   'src/audio': ['src/domain'],
   'src/services': ['src/domain', 'contracts'],

@@ -1,0 +1,18 @@
+import { get, set } from 'idb-keyval';
+
+import type { Database } from '../../src/services/database';
+import { createMemoryDatabase, type MemoryTables } from '../fakes/memory-database';
+
+const STORAGE_KEY = 'tables';
+
+/** Keeps the tables in IndexedDB, so that reloading the page acts as a relaunch. */
+export function createBrowserDatabase(): Database {
+  let storedTables = get<MemoryTables>(STORAGE_KEY);
+  return createMemoryDatabase({
+    readTables: () => storedTables,
+    writeTables: async (tables) => {
+      await set(STORAGE_KEY, tables);
+      storedTables = Promise.resolve(tables);
+    },
+  });
+}

@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import * as ExpoDevice from 'expo-device';
+import * as Localization from 'expo-localization';
+import { AppState } from 'react-native';
+
+import { createAppState } from '../../src/platform/app-state';
+import { createDevice } from '../../src/platform/device';
+import { createSystemClock } from '../../src/platform/system-clock';
+import { registerApp } from '../../src/register-app';
+import { FakeCommandQueue } from '../fakes/fake-command-queue';
+import { FakeDisplay } from '../fakes/fake-display';
+import { FakeHaptics } from '../fakes/fake-haptics';
+import { FakeNotifications } from '../fakes/fake-notifications';
+import { createBrowserDatabase } from './browser-database';
+
+const clock = createSystemClock();
+
+registerApp({
+  appState: createAppState(AppState),
+  clock,
+  commandQueue: new FakeCommandQueue(),
+  database: createBrowserDatabase(),
+  device: createDevice({
+    expoDevice: ExpoDevice,
+    localization: Localization,
+    // react-native-web always reports a screen reader.
+    accessibilityInfo: { isScreenReaderEnabled: async () => false },
+  }),
+  display: new FakeDisplay(),
+  haptics: new FakeHaptics(),
+  notifications: new FakeNotifications(clock),
+});

@@ -1,0 +1,54 @@
+import { isAwaitingDelivery, planNotifications } from '../../domain/session/phase-notifications';
+import type { NotificationAccess } from '../../services/notifications';
+import type { Core } from '../core';
+import { createObservable, type Observable } from '../runtime/observable';
+
+/** `unrequested` lasts until the first Start. `failed` means that the system refused a request. */
+export type NotificationStatus = NotificationAccess | 'unrequested' | 'failed';
+
+/** `imminentBellAtMs` is the phase end, if any, at which the app is about to ring the bell itself. */
+export function addNotificationOutput(
+  { services, store, outputs }: Core,
+  imminentBellAtMs: Observable<number | undefined>,
+): Observable<NotificationStatus> {
+  const { clock, notifications } = services;
+  const status = createObservable<NotificationStatus>('unrequested');
+
+  async function reconcileNotifications(access: NotificationAccess): Promise<void> {
+    const pendingIds = await notifications.listPendingIds();
+    const nowMs = clock.getNowMs();
+    const planned = planNotifications(
+      store.getValue('activeSession'),
+      nowMs,
+      imminentBellAtMs.get(),
+    );
+    const plannedIds = planned.map(({ id }) => id);
+    // iOS rejects every request while the permission is denied.
+    const missing = access === 'denied' ? [] : planned.filter(({ id }) => !pendingIds.includes(id));
+    const obsoleteIds = pendingIds.filter(
+      (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs),
+    );
+
+    // All requests start at once, so that locking the phone cannot suspend the app between two.
+    await Promise.all([
+      ...missing.map((notification) => notifications.scheduleNotification(notification)),
+      ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
+    ]);
+  }
+
+  const requestRun = outputs.addOutput('notifications', async () => {
+    try {
+      const access = await notifications.getAccess();
+      await reconcileNotifications(access);
+      const isUnrequested = access === 'denied' && !store.getValue('hasRequestedNotifications');
+      status.set(isUnrequested ? 'unrequested' : access);
+    } catch (error) {
+      status.set('failed');
+      throw error;
+    }
+  });
+  imminentBellAtMs.subscribe(requestRun);
+  store.subscribeToValue('hasRequestedNotifications', requestRun);
+
+  return status;
+}

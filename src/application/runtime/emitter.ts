@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export interface Emitter<Event> {
+  subscribe: (listener: (event: Event) => void) => Unsubscribe;
+  emit: (event: Event) => void;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (event) => {
+      for (const listener of [...listeners]) listener(event);
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import type { Device } from '../../services/device';
+import { createEmitter, type Emitter } from './emitter';
+
+export interface ErrorReport {
+  /** A constant that names the failed part, such as `notifications`. It never holds user data. */
+  source: string;
+  error: unknown;
+}
+
+export interface ErrorReporter {
+  reportError: (source: string, error: unknown) => void;
+  subscribe: Emitter<ErrorReport>['subscribe'];
+}
+
+export function createErrorReporter(device: Device): ErrorReporter {
+  const reports = createEmitter<ErrorReport>();
+  return {
+    subscribe: reports.subscribe,
+    reportError: (source, error) => {
+      device.logError(source, error);
+      reports.emit({ source, error });
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import type { SessionAction } from '../../domain/session/command';
+import { getProgress } from '../../domain/session/progress';
+import type { QueuedCommand } from '../../domain/session/queued-command';
+import type { SessionEvent } from '../../domain/session/session-state';
+import type { Services } from '../../services/services';
+import { createEmitter, type Emitter } from '../runtime/emitter';
+import type { ErrorReporter } from '../runtime/error-reporter';
+import { createObservable, type Observable } from '../runtime/observable';
+import { createTaskQueue } from '../runtime/task-queue';
+import type { Store } from '../store/store';
+import { writeSessionUpdate } from './write-session-update';
+
+const RETRY_DELAY_MS = 5000;
+
+export interface SessionController {
+  /** Stamps the action with the current time. It rejects, with no change, when the write fails. */
+  dispatchAction: (action: SessionAction) => Promise<void>;
+  /** Replays queued commands and logs a session that is over. It retries instead of rejecting. */
+  refreshSession: () => Promise<void>;
+  /** True while a finished session or a queued command waits for a write to succeed. */
+  isSavePending: Observable<boolean>;
+  /** The listener runs after every action and refresh, and so at every phase end. */
+  subscribeToUpdates: Emitter<void>['subscribe'];
+  /** The listener runs once a start or a finish is stored. */
+  subscribeToEvents: Emitter<SessionEvent>['subscribe'];
+}
+
+export function createSessionController(
+  services: Services,
+  store: Store,
+  { reportError }: ErrorReporter,
+): SessionController {
+  const { clock, commandQueue } = services;
+  const updates = createEmitter();
+  const events = createEmitter<SessionEvent>();
+  const isSavePending = createObservable(false);
+  const enqueueTask = createTaskQueue();
+  let cancelRefreshTimer: (() => void) | undefined;
+
+  async function readQueuedCommands(): Promise<QueuedCommand[]> {
+    try {
+      return await commandQueue.readCommands();
+    } catch (error) {
+      reportError('command-queue', error);
+      return [];
+    }
+  }
+
+  async function removeQueuedCommands(commands: QueuedCommand[]): Promise<void> {
+    try {
+      if (commands.length > 0) await commandQueue.removeCommands(commands.map(({ id }) => id));
+    } catch (error) {
+      reportError('command-queue', error);
+    }
+  }
+
+  function getRefreshDelayMs(): number {
+    if (isSavePending.get()) return RETRY_DELAY_MS;
+    const session = store.getValue('activeSession');
+    if (session?.status !== 'running') return Infinity;
+    return getProgress(session, clock.getNowMs()).remainingMs;
+  }
+
+  function publishUpdate(): void {
+    cancelRefreshTimer?.();
+    const delayMs = getRefreshDelayMs();
+    if (delayMs !== Infinity)
+      cancelRefreshTimer = clock.startTimer(delayMs, () => void refreshSession());
+    updates.emit();
+  }
+
+  function updateSession(action?: SessionAction): Promise<void> {
+    return enqueueTask(async () => {
+      const queuedCommands = await readQueuedCommands();
+      const newEvents = await writeSessionUpdate(store, services, { queuedCommands, action });
+      await removeQueuedCommands(queuedCommands);
+      isSavePending.set(false);
+      publishUpdate();
+      newEvents.forEach(events.emit);
+    });
+  }
+
+  async function refreshSession(): Promise<void> {
+    try {
+      await updateSession();
+    } catch (error) {
+      reportError('session', error);
+      // Without the stored session, outputs must leave the pending notifications as they are.
+      if (store.loadStatus.get() !== 'loaded') return;
+      isSavePending.set(true);
+      publishUpdate();
+    }
+  }
+
+  return {
+    dispatchAction: updateSession,
+    refreshSession,
+    isSavePending,
+    subscribeToUpdates: updates.subscribe,
+    subscribeToEvents: events.subscribe,
+  };
+}

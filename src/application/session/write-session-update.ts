@@ -1,0 +1,76 @@
+import type { SessionAction } from '../../domain/session/command';
+import type { QueuedCommand } from '../../domain/session/queued-command';
+import { buildLoggedSession } from '../../domain/session/session-result';
+import {
+  advanceState,
+  replayQueuedCommand,
+  runCommand,
+  type SessionEvent,
+  type SessionState,
+} from '../../domain/session/session-state';
+import type { Services } from '../../services/services';
+import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
+
+// The ids of earlier replays, kept in case native code delivers a command again.
+const RETAINED_COMMAND_ID_COUNT = 200;
+
+interface SessionUpdate {
+  queuedCommands: QueuedCommand[];
+  action: SessionAction | undefined;
+}
+
+function writeEvent(transaction: Transaction, event: SessionEvent): void {
+  const { session } = event;
+  if (event.type === 'started') transaction.resetValue('sessionResult');
+  if (session.isFinalBreak) return;
+
+  if (event.type === 'started') {
+    transaction.setValue('lastMode', session.preset.mode);
+    transaction.setValue('lastStart', { preset: session.preset, mix: session.mix });
+    return;
+  }
+  const loggedSession = buildLoggedSession(session, event.result);
+  if (loggedSession) transaction.putRecords('sessions', [loggedSession]);
+  transaction.setValue('sessionResult', event.result);
+}
+
+/**
+ * Applies the queued commands and then the action. One transaction holds the new active session,
+ * the finished ones and the replayed ids, so a kill can neither lose nor repeat any of them.
+ */
+export function writeSessionUpdate(
+  store: Store,
+  { clock, device }: Services,
+  { queuedCommands, action }: SessionUpdate,
+): Promise<SessionEvent[]> {
+  return store.runTransaction((transaction) => {
+    const storedSession = store.getValue('activeSession');
+    const replayedIds = store.getValue('replayedCommandIds');
+    const commandIds = new Set(replayedIds);
+    let state: SessionState = { activeSession: storedSession, events: [] };
+
+    for (const command of queuedCommands) {
+      if (commandIds.has(command.id)) continue;
+      commandIds.add(command.id);
+      state = replayQueuedCommand(state, command, {
+        ...store.getValue('lastStart'),
+        device: device.kind,
+        utcOffsetMin: clock.getUtcOffsetMin(command.timestampMs),
+      });
+    }
+    const timestampMs = clock.getNowMs();
+    state = action
+      ? runCommand(state, { ...action, timestampMs })
+      : advanceState(state, timestampMs);
+
+    if (commandIds.size > replayedIds.length) {
+      const retainedCount = RETAINED_COMMAND_ID_COUNT + queuedCommands.length;
+      transaction.setValue('replayedCommandIds', [...commandIds].slice(-retainedCount));
+    }
+    if (state.activeSession !== storedSession)
+      transaction.setValue('activeSession', state.activeSession);
+    for (const event of state.events) writeEvent(transaction, event);
+    return state.events;
+  });
+}

@@ -1,0 +1,35 @@
+import { createObservable, type Observable } from '../runtime/observable';
+
+export type LoadStatus = 'loading' | 'loaded' | 'failed';
+
+export interface Loader {
+  status: Observable<LoadStatus>;
+  /** All callers share one run of the task. After a failure, the next call runs it again. */
+  load: () => Promise<void>;
+}
+
+export function createLoader(task: () => Promise<void>): Loader {
+  const status = createObservable<LoadStatus>('loading');
+  let currentRun: Promise<void> | undefined;
+
+  async function runTask(): Promise<void> {
+    try {
+      await task();
+    } catch (error) {
+      currentRun = undefined;
+      status.set('failed');
+      throw error;
+    }
+    status.set('loaded');
+  }
+
+  function load(): Promise<void> {
+    if (!currentRun) {
+      currentRun = runTask();
+      status.set('loading');
+    }
+    return currentRun;
+  }
+
+  return { status, load };
+}

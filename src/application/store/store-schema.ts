@@ -1,0 +1,57 @@
+import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
+import type { Preset } from '../../domain/presets/preset';
+import type { Setup } from '../../domain/presets/setup';
+import type { ActiveSession } from '../../domain/session/active-session';
+import type { Mode } from '../../domain/session/mode';
+import type { Session } from '../../domain/session/session';
+import type { SessionResult } from '../../domain/session/session-result';
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings/settings';
+import { BUILT_IN_MIXES } from '../../domain/sound/built-in-mixes';
+import type { MixRecipe } from '../../domain/sound/mix-recipe';
+
+// These names and record types are the device database's format. Changing one needs a migration.
+
+/** The record type of each table. */
+export interface Tables {
+  sessions: Session;
+  presets: Preset;
+  mixes: MixRecipe;
+  setups: Setup;
+}
+
+export type TableName = keyof Tables;
+
+/** The records that a table holds before any write. A stored record with the same id wins. */
+export const DEFAULT_RECORDS: { [Name in TableName]: Tables[Name][] } = {
+  sessions: [],
+  presets: BUILT_IN_PRESETS,
+  mixes: BUILT_IN_MIXES,
+  setups: [],
+};
+
+/** Single values. Each is one row of the table `VALUES_TABLE_NAME`. */
+export interface Values {
+  settings: Settings;
+  activeSession: ActiveSession | undefined;
+  sessionResult: SessionResult | undefined;
+  /** The tab that the app opens on. */
+  lastMode: Mode;
+  /** What a widget's Start button runs. */
+  lastStart: Pick<ActiveSession, 'preset' | 'mix'>;
+  hasRequestedNotifications: boolean;
+  replayedCommandIds: string[];
+}
+
+export type ValueName = keyof Values;
+
+export const VALUES_TABLE_NAME = 'values';
+
+export const DEFAULT_VALUES: Values = {
+  settings: DEFAULT_SETTINGS,
+  activeSession: undefined,
+  sessionResult: undefined,
+  lastMode: 'focus',
+  lastStart: { preset: DEFAULT_PRESETS.focus },
+  hasRequestedNotifications: false,
+  replayedCommandIds: [],
+};

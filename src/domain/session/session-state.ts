@@ -1,0 +1,57 @@
+import type { ActiveSession } from './active-session';
+import { applyCommand } from './apply-command';
+import type { Command, StartAction } from './command';
+import { getProgress } from './progress';
+import type { QueuedCommand } from './queued-command';
+import { getSessionResult, type SessionResult } from './session-result';
+
+export type SessionEvent =
+  | { type: 'started'; session: ActiveSession }
+  | { type: 'finished'; session: ActiveSession; result: SessionResult };
+
+/** The active session, with the starts and finishes that led to it since it was last stored. */
+export interface SessionState {
+  activeSession: ActiveSession | undefined;
+  events: SessionEvent[];
+}
+
+/** Finishes a session that is over at `nowMs`. */
+export function advanceState(state: SessionState, nowMs: number): SessionState {
+  const { activeSession: session, events } = state;
+  if (!session) return state;
+  if (getProgress(session, nowMs).isOver) {
+    const result = getSessionResult(session, nowMs);
+    return { activeSession: undefined, events: [...events, { type: 'finished', session, result }] };
+  }
+  // The wall clock was set back. Without a new anchor the timer would stall until it caught up.
+  if (nowMs < session.anchorAtMs)
+    return { activeSession: { ...session, anchorAtMs: nowMs }, events };
+  return state;
+}
+
+export function runCommand(state: SessionState, command: Command): SessionState {
+  const before = advanceState(state, command.timestampMs);
+  const activeSession = applyCommand(before.activeSession, command);
+  const events = [...before.events];
+  if (activeSession && !before.activeSession)
+    events.push({ type: 'started', session: activeSession });
+  return advanceState({ activeSession, events }, command.timestampMs);
+}
+
+/** Ignores a command that is older than the session's last one, or is for another session. */
+export function replayQueuedCommand(
+  state: SessionState,
+  { type, sessionId, timestampMs }: QueuedCommand,
+  startFields: Omit<StartAction, 'type' | 'sessionId'>,
+): SessionState {
+  const { activeSession } = state;
+  if (activeSession && timestampMs < activeSession.anchorAtMs) return state;
+
+  const isForActiveSession = sessionId === activeSession?.id;
+  if (type === 'start') {
+    return isForActiveSession
+      ? state
+      : runCommand(state, { ...startFields, type, sessionId, timestampMs });
+  }
+  return isForActiveSession ? runCommand(state, { type, timestampMs }) : state;
+}

@@ -1,0 +1,39 @@
+// Installs `crypto.getRandomValues`, which uuid reads.
+import 'react-native-get-random-values';
+
+import * as Brightness from 'expo-brightness';
+import * as ExpoDevice from 'expo-device';
+import * as ExpoHaptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
+import * as Localization from 'expo-localization';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
+import notifee, * as NotifyKit from 'react-native-notify-kit';
+
+import type { Services } from '../services/services';
+import { createAppState } from './app-state';
+import { createDevice } from './device';
+import { createDisplay } from './display';
+import { createHaptics } from './haptics';
+import { createNotifications } from './notifications';
+import { createSqliteDatabase } from './sqlite-database';
+import { createSystemClock } from './system-clock';
+
+const DATABASE_NAME = 'focus-timer.db';
+
+export function createPhoneServices(): Services {
+  const os = Platform.OS;
+  return {
+    appState: createAppState(AppState),
+    clock: createSystemClock(),
+    database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
+    device: createDevice({
+      expoDevice: ExpoDevice,
+      localization: Localization,
+      accessibilityInfo: AccessibilityInfo,
+    }),
+    display: createDisplay({ os, brightness: Brightness, keepAwake: KeepAwake }),
+    haptics: createHaptics(ExpoHaptics),
+    notifications: createNotifications({ os, notifee, enums: NotifyKit, linking: Linking }),
+  };
+}

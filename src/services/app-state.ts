@@ -1,0 +1,4 @@
+export interface AppState {
+  isForeground: () => boolean;
+  setChangeListener: (listener: (isForeground: boolean) => void) => void;
+}

@@ -1,0 +1,9 @@
+import type { QueuedCommand } from '../domain/session/queued-command';
+
+/** The commands that widgets and controls recorded, with or without JavaScript running. */
+export interface CommandQueue {
+  /** Returns the commands in the order that they were queued, and leaves them in the queue. */
+  readCommands: () => Promise<QueuedCommand[]>;
+  removeCommands: (commandIds: string[]) => Promise<void>;
+  setCommandListener: (listener: () => void) => void;
+}

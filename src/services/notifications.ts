@@ -1,0 +1,16 @@
+import type { PhaseNotification } from '../domain/session/phase-notifications';
+
+/** `inexact` means that Android allows notifications but not exact alarms. */
+export type NotificationAccess = 'granted' | 'denied' | 'inexact';
+
+export interface Notifications {
+  getAccess: () => Promise<NotificationAccess>;
+  /** Shows the system prompt, if the system still allows it. */
+  requestAccess: () => Promise<void>;
+  /** Opens the system page on which the user can grant the missing access. */
+  openSettings: () => Promise<void>;
+  listPendingIds: () => Promise<string[]>;
+  /** Rejects a `timestampMs` in the past. */
+  scheduleNotification: (notification: PhaseNotification) => Promise<void>;
+  cancelNotification: (id: string) => Promise<void>;
+}

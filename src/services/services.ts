@@ -1,0 +1,20 @@
+import type { AppState } from './app-state';
+import type { Clock } from './clock';
+import type { CommandQueue } from './command-queue';
+import type { Database } from './database';
+import type { Device } from './device';
+import type { Display } from './display';
+import type { Haptics } from './haptics';
+import type { Notifications } from './notifications';
+
+/** Everything outside the app. Each entry point passes in its own implementations. */
+export interface Services {
+  appState: AppState;
+  clock: Clock;
+  commandQueue: CommandQueue;
+  database: Database;
+  device: Device;
+  display: Display;
+  haptics: Haptics;
+  notifications: Notifications;
+}

@@ -1,0 +1,61 @@
+import type { Clock } from '../../src/services/clock';
+import { flushPromises } from './flush-promises';
+
+/** 09:00 on Monday 15 June 2026 in New York. */
+export const START_MS = Date.parse('2026-06-15T13:00:00.000Z');
+
+interface Timer {
+  dueMs: number;
+  onTimeout: () => void;
+}
+
+export class FakeClock implements Clock {
+  utcOffsetMin = -240;
+  private nowMs = START_MS;
+  private timers = new Set<Timer>();
+
+  get timerCount() {
+    return this.timers.size;
+  }
+
+  getNowMs() {
+    return this.nowMs;
+  }
+
+  getUtcOffsetMin() {
+    return this.utcOffsetMin;
+  }
+
+  startTimer(delayMs: number, onTimeout: () => void) {
+    const timer = { dueMs: this.nowMs + delayMs, onTimeout };
+    this.timers.add(timer);
+    return () => void this.timers.delete(timer);
+  }
+
+  /** Passes time with the app running: each timer fires when it is due. */
+  async advanceTime(durationMs: number) {
+    const endMs = this.nowMs + durationMs;
+    await flushPromises();
+    for (let timer = this.findDueTimer(endMs); timer; timer = this.findDueTimer(endMs)) {
+      this.timers.delete(timer);
+      this.nowMs = Math.max(this.nowMs, timer.dueMs);
+      timer.onTimeout();
+      await flushPromises();
+    }
+    this.nowMs = endMs;
+  }
+
+  /** Passes time with the app suspended, so no timer fires. A negative value sets the clock back. */
+  jumpTime(durationMs: number) {
+    this.nowMs += durationMs;
+  }
+
+  cancelTimers() {
+    this.timers.clear();
+  }
+
+  private findDueTimer(endMs: number) {
+    const dueTimers = [...this.timers].filter(({ dueMs }) => dueMs <= endMs);
+    return dueTimers.sort((left, right) => left.dueMs - right.dueMs)[0];
+  }
+}

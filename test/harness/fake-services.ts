@@ -1,0 +1,26 @@
+import { FakeCommandQueue } from '../../dev/fakes/fake-command-queue';
+import { FakeDisplay } from '../../dev/fakes/fake-display';
+import { FakeHaptics } from '../../dev/fakes/fake-haptics';
+import { FakeNotifications } from '../../dev/fakes/fake-notifications';
+import type { Services } from '../../src/services/services';
+import { FakeAppState } from '../fakes/fake-app-state';
+import { FakeClock } from '../fakes/fake-clock';
+import { FakeDatabase } from '../fakes/fake-database';
+import { FakeDevice } from '../fakes/fake-device';
+
+/** One simulated phone. It outlives each application that is launched on it. */
+export function createFakeServices() {
+  const clock = new FakeClock();
+  return {
+    appState: new FakeAppState(),
+    clock,
+    commandQueue: new FakeCommandQueue(),
+    database: new FakeDatabase(),
+    device: new FakeDevice(),
+    display: new FakeDisplay(),
+    haptics: new FakeHaptics(),
+    notifications: new FakeNotifications(clock),
+  } satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

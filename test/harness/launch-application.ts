@@ -1,0 +1,22 @@
+import { createApplication } from '../../src/application/create-application';
+import { createStore } from '../../src/application/store/store';
+import type { Transaction } from '../../src/application/store/transaction';
+import type { Services } from '../../src/services/services';
+import type { FakeClock } from '../fakes/fake-clock';
+import { flushPromises } from '../fakes/flush-promises';
+
+/** Launches without screens. An application that ran on `services` before counts as killed. */
+export async function launchApplication(services: Services & { clock: FakeClock }) {
+  services.clock.cancelTimers();
+  const application = createApplication(services);
+  await flushPromises();
+  return application;
+}
+
+/** Stores data before a launch. */
+export function seedDatabase(
+  { database }: Pick<Services, 'database'>,
+  collectChanges: (transaction: Transaction) => void,
+) {
+  return createStore(database).runTransaction(collectChanges);
+}

@@ -1,0 +1,44 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import type { ReactNode } from 'react';
+
+import { ApplicationContext } from '../../src/application/react/application-context';
+import { flushPromises } from '../fakes/flush-promises';
+import type { FakeServices } from './fake-services';
+import { launchApplication } from './launch-application';
+
+/** Runs `task`, then lets the writes and renders that it caused finish. */
+export async function runAndFlush(task: () => unknown = () => undefined) {
+  await act(async () => {
+    await task();
+    await flushPromises();
+  });
+}
+
+/** Renders the real routes. To relaunch, call `screen.unmount()` and pass the same `services`. */
+export async function renderApp(services: FakeServices, initialUrl = '/') {
+  const application = await launchApplication(services);
+  renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }: { children: ReactNode }) => (
+      <ApplicationContext value={application}>{children}</ApplicationContext>
+    ),
+  });
+  await runAndFlush();
+  return application;
+}
+
+export function pressButton(name: string | RegExp) {
+  return runAndFlush(() => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+/** Passes time with the app on screen. */
+export function advanceTime({ clock }: FakeServices, durationMs: number) {
+  return runAndFlush(() => clock.advanceTime(durationMs));
+}
+
+/** Passes time with the phone locked and the app suspended, then brings the app back. */
+export async function suspendApp({ appState, clock }: FakeServices, durationMs: number) {
+  await runAndFlush(() => appState.setForeground(false));
+  clock.jumpTime(durationMs);
+  await runAndFlush(() => appState.setForeground(true));
+}
