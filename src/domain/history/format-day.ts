@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format';
+
+import { convertDayToDate, type DayIndex } from './local-day';
+
+const DAY_PATTERNS = {
+  /** Mon, Jun 15, 2026 */
+  full: 'EEE, MMM d, yyyy',
+  /** Jun 15, 2026 */
+  date: 'MMM d, yyyy',
+  /** Mon, Jun 15 */
+  withoutYear: 'EEE, MMM d',
+  /** June 15 */
+  monthAndDay: 'MMMM d',
+  /** June 2026 */
+  monthAndYear: 'MMMM yyyy',
+  /** 2026-06-15 */
+  iso: 'yyyy-MM-dd',
+  year: 'yyyy',
+  month: 'MMM',
+  dayOfMonth: 'd',
+  weekday: 'EEE',
+};
+
+export function formatDay(day: DayIndex, style: keyof typeof DAY_PATTERNS): string {
+  return format(convertDayToDate(day), DAY_PATTERNS[style]);
+}
+
+/** Returns "Today", "Yesterday" or the date, with the year when it is not the current one. */
+export function formatRelativeDay(day: DayIndex, today: DayIndex): string {
+  if (day === today) return 'Today';
+  if (day === today - 1) return 'Yesterday';
+  const isCurrentYear = formatDay(day, 'year') === formatDay(today, 'year');
+  return formatDay(day, isCurrentYear ? 'withoutYear' : 'full');
+}
+
+/** Returns "21:05" or "9:05 PM". */
+export function formatMinuteOfDay(minuteOfDay: number, uses24HourClock: boolean): string {
+  // No time zone changed its offset on this date, so it has every time of day.
+  const date = new Date(2010, 0, 15, 0, minuteOfDay);
+  return format(date, uses24HourClock ? 'HH:mm' : 'h:mm a');
+}

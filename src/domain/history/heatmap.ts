@@ -1,0 +1,56 @@
+import { scaleThreshold } from 'd3-scale';
+
+import type { DailySeconds } from './daily-totals';
+import { DAYS_PER_WEEK, getWeekStart, type DayIndex, type DayRange } from './local-day';
+
+/** The minutes of each bin, by bin index. */
+export const HEATMAP_BIN_LABELS = ['0', '1–10', '11–30', '31–60', 'over 60'];
+
+const getBinIndex = scaleThreshold([1, 11, 31, 61], [0, 1, 2, 3, 4]);
+
+export interface HeatmapCell {
+  day: DayIndex;
+  minutes: number;
+  binIndex: number;
+  /** 0 for the week that holds the first day. */
+  weekIndex: number;
+  /** 0 for the locale's first day of the week. */
+  weekdayIndex: number;
+}
+
+export interface Heatmap {
+  /** One cell for each day of the range, in date order. */
+  cells: HeatmapCell[];
+  firstWeekStart: DayIndex;
+  weekCount: number;
+}
+
+export function get30DayRange(lastDay: DayIndex): DayRange {
+  return { firstDay: lastDay - 29, lastDay };
+}
+
+/** Returns 51 whole weeks and the part of the last week up to `lastDay`. */
+export function get52WeekRange(lastDay: DayIndex, firstWeekday: number): DayRange {
+  return { firstDay: getWeekStart(lastDay, firstWeekday) - 51 * DAYS_PER_WEEK, lastDay };
+}
+
+export function buildHeatmap(
+  dailySeconds: DailySeconds,
+  { firstDay, lastDay }: DayRange,
+  firstWeekday: number,
+): Heatmap {
+  const firstWeekStart = getWeekStart(firstDay, firstWeekday);
+  const cells: HeatmapCell[] = [];
+  for (let day = firstDay; day <= lastDay; day++) {
+    const minutes = Math.floor((dailySeconds.get(day) ?? 0) / 60);
+    cells.push({
+      day,
+      minutes,
+      binIndex: getBinIndex(minutes),
+      weekIndex: Math.floor((day - firstWeekStart) / DAYS_PER_WEEK),
+      weekdayIndex: (day - firstWeekStart) % DAYS_PER_WEEK,
+    });
+  }
+  const weekCount = Math.ceil((lastDay + 1 - firstWeekStart) / DAYS_PER_WEEK);
+  return { cells, firstWeekStart, weekCount };
+}

@@ -1,0 +1,53 @@
+import type { Session } from '../session/session';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
+
+/** A calendar date, as the number of days since 1970-01-01. Consecutive dates differ by 1. */
+export type DayIndex = number;
+
+/** Both days are included. */
+export interface DayRange {
+  firstDay: DayIndex;
+  lastDay: DayIndex;
+}
+
+export const DAYS_PER_WEEK = 7;
+
+// 1970-01-01 was a Thursday, and 0 is Sunday.
+const EPOCH_WEEKDAY = 4;
+
+/** Returns the local date at `timestampMs`. A time before `dayStartHour` belongs to the day before. */
+export function getDayIndex(
+  timestampMs: number,
+  utcOffsetMin: number,
+  dayStartHour: number,
+): DayIndex {
+  return Math.floor((timestampMs + utcOffsetMin * MINUTE_MS - dayStartHour * HOUR_MS) / DAY_MS);
+}
+
+/** Uses the session's own offset, so neither travel nor daylight saving time moves a session. */
+export function getSessionDay(session: Session, dayStartHour: number): DayIndex {
+  return getDayIndex(Date.parse(session.startedAt), session.utcOffsetMin, dayStartHour);
+}
+
+/** Returns the whole minutes since local midnight, from 0 to 1439. */
+export function getMinuteOfDay(timestampMs: number, utcOffsetMin: number): number {
+  const localMs = timestampMs + utcOffsetMin * MINUTE_MS;
+  return Math.floor((localMs - Math.floor(localMs / DAY_MS) * DAY_MS) / MINUTE_MS);
+}
+
+/** `firstWeekday` is 0 for Sunday and 6 for Saturday. */
+export function getWeekStart(day: DayIndex, firstWeekday: number): DayIndex {
+  const offsetDays = EPOCH_WEEKDAY - firstWeekday;
+  return Math.floor((day + offsetDays) / DAYS_PER_WEEK) * DAYS_PER_WEEK - offsetDays;
+}
+
+/** Returns noon of `day` in the device's time zone, for date-fns and the date picker. */
+export function convertDayToDate(day: DayIndex): Date {
+  const utcDate = new Date(day * DAY_MS);
+  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
+}
+
+/** Returns the calendar date of `date` in the device's time zone. */
+export function convertDateToDay(date: Date): DayIndex {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
