@@ -21,14 +21,23 @@ export function createReactiveTables(): ReactiveTables {
   const parsedTables = new Map<string, Map<string, unknown>>();
   const recordLists = new Map<string, unknown[]>();
 
-  // tinybase calls cell listeners before row and table listeners, so subscribers read fresh caches.
-  tinybase.addCellListener(null, null, JSON_CELL_ID, (_store, tableName, id, _cellId, json) => {
+  function updateCaches(tableName: string, id: string, json: unknown): void {
     const parsedTable = parsedTables.get(tableName) ?? new Map<string, unknown>();
     if (typeof json === 'string') parsedTable.set(id, JSON.parse(json));
     else parsedTable.delete(id);
     parsedTables.set(tableName, parsedTable);
     recordLists.delete(tableName);
-  });
+  }
+
+  // tinybase calls mutator listeners before all others, so that subscribers read fresh caches.
+  const isMutator = true;
+  tinybase.addCellListener(
+    null,
+    null,
+    JSON_CELL_ID,
+    (_store, tableName, id, _cellId, json) => updateCaches(tableName, id, json),
+    isMutator,
+  );
 
   function applyChange(change: TableChange): void {
     const { tableName } = change;

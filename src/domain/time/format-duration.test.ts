@@ -1,0 +1,21 @@
+import { formatDuration, formatTimer } from './format-duration';
+
+test.each([
+  [0, '00:00'],
+  [247, '04:07'],
+  [3599, '59:59'],
+  [3903, '1:05:03'],
+])('formats a timer of %i s as %s', (totalSec, expectedText) => {
+  expect(formatTimer(totalSec)).toBe(expectedText);
+});
+
+test.each([
+  [0, '0 min'],
+  [40, '40 s'],
+  [247, '4 min 7 s'],
+  [1500, '25 min'],
+  [3600, '1 h'],
+  [3903, '1 h 5 min'],
+])('formats a duration of %i s as %s', (totalSec, expectedText) => {
+  expect(formatDuration(totalSec)).toBe(expectedText);
+});
