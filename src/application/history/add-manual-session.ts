@@ -1,0 +1,24 @@
+import {
+  buildManualSession,
+  getDraftErrors,
+  type SessionDraft,
+} from '../../domain/history/manual-session';
+import type { Core } from '../core';
+
+export async function addManualSession(
+  { store, services }: Core,
+  draft: SessionDraft,
+): Promise<void> {
+  const { clock, device } = services;
+  const nowMs = clock.getNowMs();
+  const invalidFields = Object.keys(getDraftErrors(draft, nowMs, clock));
+  if (invalidFields.length > 0) {
+    throw new RangeError(`draft has invalid fields: ${invalidFields.join(', ')}`);
+  }
+  const session = buildManualSession(draft, clock, {
+    id: device.createUuid(),
+    device: device.kind,
+    updatedAt: new Date(nowMs).toISOString(),
+  });
+  await store.runTransaction((transaction) => transaction.putRecords('sessions', [session]));
+}

@@ -1,0 +1,40 @@
+import type { Session } from '../../domain/session/session';
+import type { Core } from '../core';
+import { createObservable, type Observable } from '../runtime/observable';
+
+/** Lives outside the screens, so that History can undo a deletion made on the detail screen. */
+export interface SessionDeletion {
+  /** The session that `undoDeletion` would restore. */
+  lastDeletedSession: Observable<Session | undefined>;
+  deleteSession: (sessionId: string) => Promise<void>;
+  /** When it rejects, the deletion can still be undone. */
+  undoDeletion: () => Promise<void>;
+  dismissUndo: () => void;
+}
+
+export function createSessionDeletion({ store }: Core): SessionDeletion {
+  const lastDeletedSession = createObservable<Session | undefined>(undefined);
+
+  async function deleteSession(sessionId: string): Promise<void> {
+    await store.loadHistory();
+    const session = await store.runTransaction((transaction) => {
+      transaction.deleteRecords('sessions', [sessionId]);
+      return store.getRecord('sessions', sessionId);
+    });
+    if (session) lastDeletedSession.set(session);
+  }
+
+  async function undoDeletion(): Promise<void> {
+    const session = lastDeletedSession.get();
+    if (!session) return;
+    await store.runTransaction((transaction) => transaction.putRecords('sessions', [session]));
+    if (lastDeletedSession.get() === session) lastDeletedSession.set(undefined);
+  }
+
+  return {
+    lastDeletedSession,
+    deleteSession,
+    undoDeletion,
+    dismissUndo: () => lastDeletedSession.set(undefined),
+  };
+}

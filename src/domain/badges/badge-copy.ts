@@ -1,0 +1,67 @@
+import { formatMinuteOfDay } from '../history/format-day';
+import { formatCount } from '../text/format-count';
+import type { BadgeMetric } from './badge-tables';
+import { DAY_PERIODS, type DayPeriod } from './day-period';
+import type { Badge } from './evaluate-badges';
+
+export type BadgeCopyVariant = 'plain' | 'encouraging';
+
+const METRIC_NOUNS: Record<BadgeMetric, string> = {
+  hours: 'hour',
+  streak: 'day',
+  focus: 'focus session',
+  meditate: 'meditation',
+  breathe: 'breathing session',
+  dawn: 'dawn session',
+  morning: 'morning session',
+  midday: 'midday session',
+  afternoon: 'afternoon session',
+  evening: 'evening session',
+  night: 'night session',
+};
+
+function describePeriod(dayPeriod: DayPeriod, uses24HourClock: boolean): string {
+  const { startHour, endHour } = DAY_PERIODS[dayPeriod];
+  const formatHour = (hour: number): string => formatMinuteOfDay(hour * 60, uses24HourClock);
+  return `between ${formatHour(startHour)} and ${formatHour(endHour)}`;
+}
+
+/** Returns the condition that unlocks `badge`. */
+function getBadgeRule({ metric, threshold }: Badge, uses24HourClock: boolean): string {
+  const amount = formatCount(threshold, METRIC_NOUNS[metric]);
+  switch (metric) {
+    case 'hours':
+      return `Practice for ${amount} in total.`;
+    case 'streak':
+      return `Practice ${amount} in a row.`;
+    case 'focus':
+    case 'meditate':
+    case 'breathe':
+      return `Complete ${amount}.`;
+    default:
+      return `Complete ${amount}, starting ${describePeriod(metric, uses24HourClock)}.`;
+  }
+}
+
+function getEncouragement({ metric, threshold, progress, unlockedAt }: Badge): string {
+  if (unlockedAt)
+    return metric === 'streak' ? 'You kept coming back.' : 'You made the time for it.';
+  if (progress === 0) return 'Begin whenever you are ready.';
+  return progress * 2 >= threshold ? 'You are well on your way.' : 'Every session counts.';
+}
+
+/** Returns the rule, followed in the `encouraging` variant by a sentence that fits the progress. */
+export function describeBadge(
+  badge: Badge,
+  variant: BadgeCopyVariant,
+  uses24HourClock: boolean,
+): string {
+  const rule = getBadgeRule(badge, uses24HourClock);
+  return variant === 'plain' ? rule : `${rule} ${getEncouragement(badge)}`;
+}
+
+/** Returns "12 of 25 hours". */
+export function describeBadgeProgress({ metric, threshold, progress }: Badge): string {
+  const noun = metric === 'hours' || metric === 'streak' ? METRIC_NOUNS[metric] : 'session';
+  return `${progress.toLocaleString('en-US')} of ${formatCount(threshold, noun)}`;
+}

@@ -1,0 +1,29 @@
+import { formatCount } from '../text/format-count';
+import { formatDuration } from '../time/format-duration';
+import { formatDay } from './format-day';
+import type { HeatmapCell } from './heatmap';
+import { convertDayToDate } from './local-day';
+
+/** Returns "12 of 30 days, 6 h 40 min". */
+export function describeCells(cells: readonly HeatmapCell[]): string {
+  const activeCells = cells.filter(({ minutes }) => minutes > 0);
+  const totalMinutes = activeCells.reduce((sum, { minutes }) => sum + minutes, 0);
+  return `${activeCells.length} of ${formatCount(cells.length, 'day')}, ${formatDuration(totalMinutes * 60)}`;
+}
+
+/** Returns "Mon, Jun 15, 2026: 25 minutes". */
+export function describeCell({ day, minutes }: HeatmapCell): string {
+  return `${formatDay(day, 'full')}: ${formatCount(minutes, 'minute')}`;
+}
+
+/** Returns one line for each month of `cells`, such as "June 2026: 12 of 30 days, 6 h 40 min". */
+export function describeMonths(cells: readonly HeatmapCell[]): string[] {
+  const months: { name: string; cells: HeatmapCell[] }[] = [];
+  for (const cell of cells) {
+    if (months.length === 0 || convertDayToDate(cell.day).getDate() === 1) {
+      months.push({ name: formatDay(cell.day, 'monthAndYear'), cells: [] });
+    }
+    months.at(-1)?.cells.push(cell);
+  }
+  return months.map((month) => `${month.name}: ${describeCells(month.cells)}`);
+}

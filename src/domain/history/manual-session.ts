@@ -1,0 +1,86 @@
+import type { Mode } from '../session/mode';
+import type { Session } from '../session/session';
+import { DAY_MS, MINUTE_MS } from '../time/units';
+import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
+import { createRangeSchema } from '../validation/field-schemas';
+import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
+import { sessionEditSchema, type SessionEdit } from './session-edit';
+
+export const MANUAL_DURATION_RANGE = { min: 1, max: 720, step: 1 };
+const DEFAULT_DURATION_MIN = 20;
+
+const draftSchema = sessionEditSchema.extend({
+  durationMin: createRangeSchema(MANUAL_DURATION_RANGE),
+});
+
+/** A session that the user is adding by hand. It started on the calendar date `day`. */
+export interface SessionDraft extends SessionEdit {
+  mode: Mode;
+  day: DayIndex;
+  minuteOfDay: number;
+  durationMin: number;
+}
+
+interface TimeZone {
+  getUtcOffsetMin: (timestampMs: number) => number;
+}
+
+/** Returns a draft of a session that has just ended. */
+export function createSessionDraft(mode: Mode, nowMs: number, timeZone: TimeZone): SessionDraft {
+  const startedAtMs = nowMs - DEFAULT_DURATION_MIN * MINUTE_MS;
+  const utcOffsetMin = timeZone.getUtcOffsetMin(startedAtMs);
+  return {
+    mode,
+    day: getDayIndex(startedAtMs, utcOffsetMin, 0),
+    minuteOfDay: getMinuteOfDay(startedAtMs, utcOffsetMin),
+    durationMin: DEFAULT_DURATION_MIN,
+    note: '',
+  };
+}
+
+interface DraftTimes {
+  startedAtMs: number;
+  endedAtMs: number;
+  utcOffsetMin: number;
+}
+
+function getDraftTimes(draft: SessionDraft, timeZone: TimeZone): DraftTimes {
+  const localMs = draft.day * DAY_MS + draft.minuteOfDay * MINUTE_MS;
+  // The offset depends on the instant, so estimate the instant first.
+  const estimatedMs = localMs - timeZone.getUtcOffsetMin(localMs) * MINUTE_MS;
+  const utcOffsetMin = timeZone.getUtcOffsetMin(estimatedMs);
+  const startedAtMs = localMs - utcOffsetMin * MINUTE_MS;
+  return { startedAtMs, endedAtMs: startedAtMs + draft.durationMin * MINUTE_MS, utcOffsetMin };
+}
+
+export function getDraftErrors(
+  draft: SessionDraft,
+  nowMs: number,
+  timeZone: TimeZone,
+): FieldErrors {
+  const errors = getFieldErrors(draftSchema, draft);
+  if (!errors.durationMin && getDraftTimes(draft, timeZone).endedAtMs > nowMs) {
+    errors.minuteOfDay = 'This session would end in the future. Choose an earlier start.';
+  }
+  return errors;
+}
+
+export function buildManualSession(
+  draft: SessionDraft,
+  timeZone: TimeZone,
+  fields: Pick<Session, 'id' | 'device' | 'updatedAt'>,
+): Session {
+  const { startedAtMs, endedAtMs, utcOffsetMin } = getDraftTimes(draft, timeZone);
+  return {
+    ...fields,
+    mode: draft.mode,
+    startedAt: new Date(startedAtMs).toISOString(),
+    endedAt: new Date(endedAtMs).toISOString(),
+    utcOffsetMin,
+    actualSec: draft.durationMin * 60,
+    status: 'completed',
+    preClarity: draft.preClarity,
+    postClarity: draft.postClarity,
+    note: draft.note,
+  };
+}

@@ -1,0 +1,20 @@
+import type { ComponentType, ReactElement } from 'react';
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** In the device's time zone, like the bounds. */
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange: (value: Date) => void;
+  onError: (error: unknown) => void;
+  colorScheme: 'light' | 'dark';
+  accentColor: string;
+  uses24HourClock: boolean;
+  /** Draws the current value, for a system whose picker is a dialog with no control of its own. */
+  renderButton: (openDialog: () => void) => ReactElement;
+}
+
+/** The system's control for choosing a date or a time of day. */
+export type DateTimePicker = ComponentType<DateTimePickerProps>;
