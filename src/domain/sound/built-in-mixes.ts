@@ -6,6 +6,16 @@ import type { MixRecipe } from './mix-recipe';
 const BUILT_IN = { builtIn: true, updatedAt: EPOCH_ISO };
 const NO_ACCENT: MixRecipe['accent'] = { kind: 'off', rate: 'sparse', vol: 40 };
 
+/** The mixer's state without a recipe: every stem is off. It is never stored as a recipe. */
+export const SILENT_MIX: MixRecipe = {
+  ...BUILT_IN,
+  id: '3f0c6d1e-8a47-4b52-9c35-7e1d2a90b6f4',
+  name: 'Unsaved mix',
+  beat: { kind: 'off', carrierHz: 200, vol: 25 },
+  ambience: { kind: 'off', vol: 60 },
+  accent: NO_ACCENT,
+};
+
 export const BUILT_IN_MIXES: MixRecipe[] = [
   {
     ...BUILT_IN,

@@ -1,0 +1,52 @@
+import type { Mode } from '../../domain/session/mode';
+import { findMixByName } from '../../domain/sound/mix-list';
+import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
+import type { Core } from '../core';
+import { getModeMix, setModeMix } from './mode-mix';
+
+function getNowIso({ services }: Core): string {
+  return new Date(services.clock.getNowMs()).toISOString();
+}
+
+function getCustomMix({ store }: Core, mixId: string): MixRecipe {
+  const recipe = store.getRecord('mixes', mixId);
+  if (!recipe || recipe.builtIn) throw new RangeError(`mixId ${mixId} is not a custom mix`);
+  return recipe;
+}
+
+/** Saves the mode's mix as a recipe and selects it. It replaces a custom recipe of that name. */
+export async function saveMix(core: Core, mode: Mode, name: string): Promise<void> {
+  const { store, services } = core;
+  const savedRecipe = await store.runTransaction((transaction) => {
+    const customRecipes = store.getRecords('mixes').filter(({ builtIn }) => !builtIn);
+    const replacedRecipe = findMixByName(customRecipes, name);
+    const recipe = mixRecipeSchema.parse({
+      ...getModeMix(core, mode),
+      id: replacedRecipe?.id ?? services.device.createUuid(),
+      name,
+      builtIn: false,
+      updatedAt: getNowIso(core),
+    });
+    transaction.putRecords('mixes', [recipe]);
+    return recipe;
+  });
+  await setModeMix(core, mode, savedRecipe);
+}
+
+export function renameMix(core: Core, mixId: string, name: string): Promise<void> {
+  return core.store.runTransaction((transaction) => {
+    const recipe = { ...getCustomMix(core, mixId), name, updatedAt: getNowIso(core) };
+    transaction.putRecords('mixes', [mixRecipeSchema.parse(recipe)]);
+  });
+}
+
+/** A setup or a session that holds a copy keeps it. A preset that names it plays the default mix. */
+export function deleteMix(core: Core, mixId: string): Promise<void> {
+  return core.store.runTransaction((transaction) => {
+    transaction.deleteRecords('mixes', [getCustomMix(core, mixId).id]);
+    const { defaultMixId, ...settings } = core.store.getValue('settings');
+    if (defaultMixId === mixId) {
+      transaction.setValue('settings', { ...settings, updatedAt: getNowIso(core) });
+    }
+  });
+}

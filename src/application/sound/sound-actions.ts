@@ -1,0 +1,39 @@
+import type { SessionResult } from '../../domain/session/session-result';
+import type { BellChoice } from '../../domain/sound/bell';
+import { isPlanSilent } from '../../domain/sound/plan-operations';
+import { getManualEndBell, planSessionSound } from '../../domain/sound/session-sound';
+import { isMixSilent } from '../../domain/sound/stems';
+import type { Core } from '../core';
+import { MAX_COMMAND_AGE_MS } from './sound-planner';
+
+/** `bellVolume` defaults to the setting. It rejects when audio cannot start. */
+export async function ringBell(
+  { services, store }: Core,
+  bell: BellChoice,
+  bellVolume = store.getValue('settings').bellVolume,
+): Promise<void> {
+  if (bell !== 'none' && bellVolume > 0) await services.audio.playBell(bell, bellVolume);
+}
+
+export async function ringManualEndBell(core: Core, result: SessionResult): Promise<void> {
+  const commandAgeMs = core.services.clock.getNowMs() - result.endedAtMs;
+  if (commandAgeMs < MAX_COMMAND_AGE_MS) await ringBell(core, getManualEndBell(result));
+}
+
+/** A session with no sound ahead, or with only a foreground bell, keeps running. */
+export async function pauseAudibleSession(core: Core): Promise<void> {
+  const { services, store, sessionController } = core;
+  const session = store.getValue('activeSession');
+  if (!session) return;
+  const plan = planSessionSound(session, store.getValue('settings'), services.clock.getNowMs());
+  if (!isPlanSilent(plan)) await sessionController.dispatchAction({ type: 'pause' });
+}
+
+export async function muteSoundscape({ store, sessionController }: Core): Promise<void> {
+  if (isMixSilent(store.getValue('activeSession')?.mix)) return;
+  await sessionController.dispatchAction({ type: 'setSoundscapeMuted', isMuted: true });
+}
+
+export function unmuteSoundscape({ sessionController }: Core): Promise<void> {
+  return sessionController.dispatchAction({ type: 'setSoundscapeMuted', isMuted: false });
+}

@@ -1,0 +1,94 @@
+import { applyMixPreview } from '../../domain/sound/plan-operations';
+import type { Mix, SoundPlan } from '../../domain/sound/sound-plan';
+import { SECOND_MS } from '../../domain/time/units';
+import type { AudioEvent } from '../../services/audio';
+import type { Core } from '../core';
+import { createObservable, type Observable, type WritableObservable } from '../runtime/observable';
+import { muteSoundscape, pauseAudibleSession, ringManualEndBell } from './sound-actions';
+import { BELL_LEAD_MS, createSoundPlanner } from './sound-planner';
+
+// Just before a bell, the output checks this often that the bell will still be heard.
+const BELL_CHECK_INTERVAL_MS = SECOND_MS;
+
+export interface Sound {
+  /** The phase end, if any, at which the app is about to ring an audible bell. */
+  imminentBellAtMs: Observable<number | undefined>;
+  /** True from a session's first background sound until its last one has ended. */
+  isSessionUsingAudio: Observable<boolean>;
+  /** True while there is something to play and the audio device could not be started. */
+  hasFailed: Observable<boolean>;
+  /** While it is set, this mix plays instead of the session's. */
+  previewMix: WritableObservable<Mix | undefined>;
+  retryPlayback: () => void;
+}
+
+export function addSoundOutput(core: Core): Sound {
+  const { services, outputs, errorReporter, isForeground, sessionController } = core;
+  const { audio, clock } = services;
+  const imminentBellAtMs = createObservable<number | undefined>(undefined);
+  const isSessionUsingAudio = createObservable(false);
+  const hasFailed = createObservable(false);
+  const previewMix = createObservable<Mix | undefined>(undefined);
+  const planSound = createSoundPlanner(core);
+  let cancelBellTimer: (() => void) | undefined;
+
+  const reportError = (error: unknown): void => errorReporter.reportError('sound', error);
+
+  function trackPhaseEnd(plan: SoundPlan, phaseEndMs: number): void {
+    if (phaseEndMs === Infinity) return imminentBellAtMs.set(undefined);
+    const untilLeadMs = phaseEndMs - BELL_LEAD_MS - clock.getNowMs();
+    const isNear = untilLeadMs <= 0;
+    const hasBell = plan.bellCues.some(({ startMs }) => startMs === phaseEndMs);
+    imminentBellAtMs.set(isNear && hasBell && audio.isAudible() ? phaseEndMs : undefined);
+    cancelBellTimer = clock.startTimer(isNear ? BELL_CHECK_INTERVAL_MS : untilLeadMs, requestRun);
+  }
+
+  const requestRun = outputs.addOutput('sound', async () => {
+    cancelBellTimer?.();
+    const { plan, playsInBackground, phaseEndMs } = planSound();
+    const mix = previewMix.get();
+    try {
+      await audio.setPlan(mix ? applyMixPreview(plan, mix, clock.getNowMs()) : plan);
+    } catch (error) {
+      hasFailed.set(true);
+      throw error;
+    }
+    hasFailed.set(false);
+    if (playsInBackground && audio.isDeviceHeld()) isSessionUsingAudio.set(true);
+    trackPhaseEnd(plan, phaseEndMs);
+  });
+
+  async function handleAudioEvent(event: AudioEvent): Promise<void> {
+    switch (event.type) {
+      case 'released':
+        imminentBellAtMs.set(undefined);
+        return isSessionUsingAudio.set(false);
+      case 'interrupted':
+        // A bell that was about to ring would restart the device during the call.
+        if (imminentBellAtMs.get() !== undefined) cancelBellTimer?.();
+        previewMix.set(undefined);
+        return pauseAudibleSession(core);
+      case 'headphonesDisconnected':
+        previewMix.set(undefined);
+        return muteSoundscape(core);
+      case 'releaseFailed':
+        return reportError(event.error);
+    }
+  }
+
+  audio.setEventListener((event) => void handleAudioEvent(event).catch(reportError));
+  previewMix.subscribe(requestRun);
+  isForeground.subscribe(() => previewMix.set(undefined));
+  sessionController.subscribeToEvents((event) => {
+    if (event.type === 'started') previewMix.set(undefined);
+    else ringManualEndBell(core, event.result).catch(reportError);
+  });
+
+  return {
+    imminentBellAtMs,
+    isSessionUsingAudio,
+    hasFailed,
+    previewMix,
+    retryPlayback: requestRun,
+  };
+}

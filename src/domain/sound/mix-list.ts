@@ -1,0 +1,36 @@
+import { nameSchema } from '../validation/field-schemas';
+import type { MixRecipe } from './mix-recipe';
+import { isMixSilent, isSameSound } from './stems';
+
+export const SILENCE_LABEL = 'No soundscape';
+
+/** Returns the user's recipes, then the built-in ones, each by name. */
+export function sortMixes(recipes: readonly MixRecipe[]): MixRecipe[] {
+  return [...recipes].sort(
+    (left, right) =>
+      Number(left.builtIn) - Number(right.builtIn) || left.name.localeCompare(right.name),
+  );
+}
+
+export function findMixByName(recipes: readonly MixRecipe[], name: string): MixRecipe | undefined {
+  const lowerCaseName = name.trim().toLowerCase();
+  return recipes.find((recipe) => recipe.name.toLowerCase() === lowerCaseName);
+}
+
+/** Returns the message for a name that is invalid, or that one of `otherRecipes` has. */
+export function getMixNameError(
+  otherRecipes: readonly MixRecipe[],
+  name: string,
+): string | undefined {
+  const namesake = findMixByName(otherRecipes, name);
+  if (namesake) return `${namesake.builtIn ? 'A built-in' : 'Another'} mix has this name`;
+  return nameSchema.safeParse(name).error?.issues[0]?.message;
+}
+
+/** `mix` is a copy in a setup or a session. Its recipe can since have been renamed or deleted. */
+export function getMixLabel(mix: MixRecipe, recipes: readonly MixRecipe[]): string {
+  const recipe = recipes.find(({ id }) => id === mix.id);
+  if (recipe && isSameSound(recipe, mix)) return recipe.name;
+  if (isMixSilent(mix)) return SILENCE_LABEL;
+  return recipe ? `${recipe.name} (edited)` : 'Unsaved mix';
+}

@@ -1,0 +1,24 @@
+import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+
+import type { AudioStateModule } from '../../modules/audio-state/audio-state-module';
+import type { Audio } from '../services/audio';
+import { createAudio } from './audio';
+import { createAndroidAudioSession, createIosAudioSession } from './audio-session';
+import { createSystemClock } from './system-clock';
+
+// The default is the rate of the current route, which is 16 kHz on a Bluetooth headset after a call.
+const SAMPLE_RATE_HZ = 48_000;
+
+export function createPhoneAudio(): Audio {
+  const audioState = requireNativeModule<AudioStateModule>('AudioState');
+  return createAudio({
+    createContext: () => new AudioContext({ sampleRate: SAMPLE_RATE_HZ }),
+    audioSession:
+      Platform.OS === 'ios'
+        ? createIosAudioSession(AudioManager, audioState)
+        : createAndroidAudioSession(audioState),
+    clock: createSystemClock(),
+  });
+}

@@ -1,0 +1,22 @@
+import type { Bell } from '../domain/sound/bell';
+import type { SoundPlan } from '../domain/sound/sound-plan';
+
+export type AudioEvent =
+  /** Nothing is playing or pending any more, and the audio device is free. */
+  | { type: 'released' }
+  /** A call or an alarm has stopped all sound. `released` follows. */
+  | { type: 'interrupted' }
+  | { type: 'headphonesDisconnected' }
+  | { type: 'releaseFailed'; error: unknown };
+
+/** Holds the audio device only while a sound is playing or pending. */
+export interface Audio {
+  /** Replaces the previous plan, whose due bells ring out. It rejects when audio cannot start. */
+  setPlan: (plan: SoundPlan) => Promise<void>;
+  /** Rings a bell now, beside the plan. It rejects when audio cannot start. */
+  playBell: (bell: Bell, bellVolume: number) => Promise<void>;
+  isDeviceHeld: () => boolean;
+  /** True while the device is rendering and the phone's media volume is above zero. */
+  isAudible: () => boolean;
+  setEventListener: (listener: (event: AudioEvent) => void) => void;
+}
