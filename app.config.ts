@@ -22,6 +22,17 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'react-native-audio-api',
+      {
+        iosBackgroundMode: true,
+        // The app runs react-native-notify-kit's service, which also keeps JavaScript timers running.
+        androidForegroundService: false,
+        androidPermissions: [],
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+      },
+    ],
     './plugins/with-exact-alarm-permission',
   ],
 };

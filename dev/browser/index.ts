@@ -12,12 +12,14 @@ import { FakeCommandQueue } from '../fakes/fake-command-queue';
 import { FakeDisplay } from '../fakes/fake-display';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeNotifications } from '../fakes/fake-notifications';
+import { createBrowserAudio } from './browser-audio';
 import { createBrowserDatabase } from './browser-database';
 
 const clock = createSystemClock();
 
 registerApp({
   appState: createAppState(AppState),
+  audio: createBrowserAudio(clock),
   clock,
   commandQueue: new FakeCommandQueue(),
   database: createBrowserDatabase(),

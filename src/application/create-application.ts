@@ -3,20 +3,22 @@ import { createCore, loadCore, type Core } from './core';
 import { addDisplayOutput } from './outputs/display-output';
 import { addHapticsOutput } from './outputs/haptics-output';
 import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
-import { createObservable, type Observable } from './runtime/observable';
+import type { Observable } from './runtime/observable';
+import { addSoundOutput, type Sound } from './sound/sound-output';
 
 export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
+  sound: Sound;
 }
 
 /** Runs outside React, because Android delivers actions to an app that has no screen mounted. */
 export function createApplication(services: Services): Application {
   const core = createCore(services);
-  const imminentBellAtMs = createObservable<number | undefined>(undefined);
-  const notificationStatus = addNotificationOutput(core, imminentBellAtMs);
+  const sound = addSoundOutput(core);
+  const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);
   addHapticsOutput(core);
   addDisplayOutput(core);
 
   void loadCore(core);
-  return { ...core, notificationStatus };
+  return { ...core, notificationStatus, sound };
 }

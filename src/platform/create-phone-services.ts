@@ -12,6 +12,7 @@ import notifee, * as NotifyKit from 'react-native-notify-kit';
 
 import type { Services } from '../services/services';
 import { createAppState } from './app-state';
+import { createPhoneAudio } from './create-phone-audio';
 import { createDevice } from './device';
 import { createDisplay } from './display';
 import { createHaptics } from './haptics';
@@ -25,6 +26,7 @@ export function createPhoneServices(): Services {
   const os = Platform.OS;
   return {
     appState: createAppState(AppState),
+    audio: createPhoneAudio(),
     clock: createSystemClock(),
     database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
     device: createDevice({

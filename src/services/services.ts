@@ -1,4 +1,5 @@
 import type { AppState } from './app-state';
+import type { Audio } from './audio';
 import type { Clock } from './clock';
 import type { CommandQueue } from './command-queue';
 import type { Database } from './database';
@@ -10,6 +11,7 @@ import type { Notifications } from './notifications';
 /** Everything outside the app. Each entry point passes in its own implementations. */
 export interface Services {
   appState: AppState;
+  audio: Audio;
   clock: Clock;
   commandQueue: CommandQueue;
   database: Database;

@@ -4,6 +4,7 @@ import { FakeHaptics } from '../../dev/fakes/fake-haptics';
 import { FakeNotifications } from '../../dev/fakes/fake-notifications';
 import type { Services } from '../../src/services/services';
 import { FakeAppState } from '../fakes/fake-app-state';
+import { FakeAudio } from '../fakes/fake-audio';
 import { FakeClock } from '../fakes/fake-clock';
 import { FakeDatabase } from '../fakes/fake-database';
 import { FakeDevice } from '../fakes/fake-device';
@@ -13,6 +14,7 @@ export function createFakeServices() {
   const clock = new FakeClock();
   return {
     appState: new FakeAppState(),
+    audio: new FakeAudio(clock),
     clock,
     commandQueue: new FakeCommandQueue(),
     database: new FakeDatabase(),
