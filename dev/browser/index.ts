@@ -2,13 +2,14 @@ import '@expo/metro-runtime';
 
 import * as ExpoDevice from 'expo-device';
 import * as Localization from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, TextInput } from 'react-native';
 
 import { createAppState } from '../../src/platform/app-state';
 import { createDevice } from '../../src/platform/device';
 import { createSystemClock } from '../../src/platform/system-clock';
 import { registerApp } from '../../src/register-app';
 import { FakeCommandQueue } from '../fakes/fake-command-queue';
+import { createFakeDateTimePicker } from '../fakes/fake-date-time-picker';
 import { FakeDisplay } from '../fakes/fake-display';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeNotifications } from '../fakes/fake-notifications';
@@ -23,6 +24,7 @@ registerApp({
   clock,
   commandQueue: new FakeCommandQueue(),
   database: createBrowserDatabase(),
+  DateTimePicker: createFakeDateTimePicker(TextInput),
   device: createDevice({
     expoDevice: ExpoDevice,
     localization: Localization,

@@ -1,5 +1,6 @@
 import type { Services } from '../services/services';
 import { createCore, loadCore, type Core } from './core';
+import { createSessionDeletion, type SessionDeletion } from './history/session-deletion';
 import { addDisplayOutput } from './outputs/display-output';
 import { addHapticsOutput } from './outputs/haptics-output';
 import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
@@ -9,6 +10,7 @@ import { addSoundOutput, type Sound } from './sound/sound-output';
 export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
   sound: Sound;
+  sessionDeletion: SessionDeletion;
 }
 
 /** Runs outside React, because Android delivers actions to an app that has no screen mounted. */
@@ -20,5 +22,5 @@ export function createApplication(services: Services): Application {
   addDisplayOutput(core);
 
   void loadCore(core);
-  return { ...core, notificationStatus, sound };
+  return { ...core, notificationStatus, sound, sessionDeletion: createSessionDeletion(core) };
 }

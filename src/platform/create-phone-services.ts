@@ -13,6 +13,7 @@ import notifee, * as NotifyKit from 'react-native-notify-kit';
 import type { Services } from '../services/services';
 import { createAppState } from './app-state';
 import { createPhoneAudio } from './create-phone-audio';
+import { createPhoneDateTimePicker } from './create-phone-date-time-picker';
 import { createDevice } from './device';
 import { createDisplay } from './display';
 import { createHaptics } from './haptics';
@@ -29,6 +30,7 @@ export function createPhoneServices(): Services {
     audio: createPhoneAudio(),
     clock: createSystemClock(),
     database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
+    DateTimePicker: createPhoneDateTimePicker(),
     device: createDevice({
       expoDevice: ExpoDevice,
       localization: Localization,

@@ -20,6 +20,7 @@ export function createDevice({
     kind: expoDevice.deviceType === expoDevice.DeviceType.TABLET ? 'tablet' : 'phone',
     // expo-localization counts from 1 for Sunday.
     getFirstWeekday: () => (localization.getCalendars()[0].firstWeekday ?? 1) - 1,
+    uses24HourClock: () => localization.getCalendars()[0].uses24hourClock ?? false,
     isScreenReaderEnabled: () => accessibilityInfo.isScreenReaderEnabled(),
     createUuid: () => createUuidV4(),
     logError: (source, error) => console.warn(`${source} failed:`, error),

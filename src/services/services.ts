@@ -3,6 +3,7 @@ import type { Audio } from './audio';
 import type { Clock } from './clock';
 import type { CommandQueue } from './command-queue';
 import type { Database } from './database';
+import type { DateTimePicker } from './date-time-picker';
 import type { Device } from './device';
 import type { Display } from './display';
 import type { Haptics } from './haptics';
@@ -15,6 +16,7 @@ export interface Services {
   clock: Clock;
   commandQueue: CommandQueue;
   database: Database;
+  DateTimePicker: DateTimePicker;
   device: Device;
   display: Display;
   haptics: Haptics;

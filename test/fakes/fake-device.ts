@@ -7,12 +7,17 @@ const FIRST_UUID_INDEX = 900_000_000_000;
 export class FakeDevice implements Device {
   kind: Device['kind'] = 'phone';
   firstWeekday = 1;
+  has24HourClock = false;
   hasScreenReader = false;
   readonly loggedErrors: { source: string; error: unknown }[] = [];
   private nextUuidIndex = FIRST_UUID_INDEX;
 
   getFirstWeekday() {
     return this.firstWeekday;
+  }
+
+  uses24HourClock() {
+    return this.has24HourClock;
   }
 
   async isScreenReaderEnabled() {

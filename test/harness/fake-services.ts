@@ -1,4 +1,5 @@
 import { FakeCommandQueue } from '../../dev/fakes/fake-command-queue';
+import { createFakeDateTimePicker } from '../../dev/fakes/fake-date-time-picker';
 import { FakeDisplay } from '../../dev/fakes/fake-display';
 import { FakeHaptics } from '../../dev/fakes/fake-haptics';
 import { FakeNotifications } from '../../dev/fakes/fake-notifications';
@@ -18,6 +19,7 @@ export function createFakeServices() {
     clock,
     commandQueue: new FakeCommandQueue(),
     database: new FakeDatabase(),
+    DateTimePicker: createFakeDateTimePicker('TextInput'),
     device: new FakeDevice(),
     display: new FakeDisplay(),
     haptics: new FakeHaptics(),
