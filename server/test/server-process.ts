@@ -7,6 +7,8 @@ const PRODUCTION_ENTRY = path.join(__dirname, '../src/main.ts');
 // Nothing else is inherited, so a test server never receives a developer's store credentials.
 const INHERITED_VARIABLE_PATTERN = /^(PATH|HOME|USER|TMPDIR|PG[A-Z]+)$/;
 
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+
 /** Runs the server in a child process, on loopback. Rejects with its output if it fails to start. */
 export async function startServerProcess(
   environment: Record<string, string>,

@@ -8,15 +8,18 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Database } from '../database/database';
 import { parseBody } from '../http/http-error';
-import { insertEvents } from './insert-events';
+import { createEventWriter } from './event-writer';
 
 export function registerEventRoute(app: FastifyInstance, database: Database): void {
-  app.post(ROUTES.events, async (request): Promise<EventBatchResponse> => {
+  const writeEvents = createEventWriter(database);
+
+  // This is the busiest route, so it logs only its failures.
+  app.post(ROUTES.events, { logLevel: 'error' }, async (request): Promise<EventBatchResponse> => {
     const { installId, events } = parseBody(eventBatchSchema, request.body);
     const validEvents = events
       .map((event) => analyticsEventSchema.safeParse(event).data)
       .filter((event) => event !== undefined);
-    await insertEvents(database, installId, validEvents);
+    await writeEvents(installId, validEvents);
     return { acceptedCount: validEvents.length, droppedCount: events.length - validEvents.length };
   });
 }
