@@ -1,0 +1,1 @@
+export { LastModeRedirect as default } from '../features/shell/last-mode-redirect';

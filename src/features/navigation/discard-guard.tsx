@@ -1,0 +1,36 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { DiscardDialog } from '../feedback/discard-dialog';
+import { goBack } from './go-back';
+
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  /** Set it once the form is saved. The guard then goes back without asking. */
+  isFinished?: boolean;
+}
+
+/** Asks before a back button or a swipe leaves a route that has unsaved input. */
+export function DiscardGuard({ hasChanges, isFinished = false }: DiscardGuardProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isFinished) goBack();
+  }, [isFinished]);
+
+  function discardChanges(): void {
+    setBlockedAction(undefined);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <DiscardDialog
+      isOpen={blockedAction !== undefined}
+      onDiscard={discardChanges}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import type { NotificationStatus } from '../../application/outputs/notification-output';
+import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/store-hooks';
+import { requestNotificationsOnce } from '../../application/settings/request-notifications';
+import { LinkRow } from '../../ui/row';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+const STATUS_TEXTS: Record<NotificationStatus, { value: string; detail?: string }> = {
+  granted: { value: 'On' },
+  unrequested: { value: 'Allow', detail: 'Hear timer ends while locked' },
+  denied: { value: 'Off', detail: 'Turn them on to hear timer ends while locked' },
+  inexact: { value: 'May be late', detail: 'Allow alarms and reminders' },
+  failed: { value: 'Not working', detail: 'Check the system settings' },
+};
+
+export function NotificationsRow(): ReactElement {
+  const application = useApplication();
+  const status = useObservable(application.notificationStatus);
+  const { runAction, errorMessage } = useAsyncAction(
+    'notifications',
+    'Open your device’s settings to change notifications.',
+  );
+
+  function requestAccess(): Promise<void> {
+    return status === 'unrequested'
+      ? requestNotificationsOnce(application)
+      : application.services.notifications.openSettings();
+  }
+
+  return (
+    <LinkRow
+      label="Notifications"
+      {...STATUS_TEXTS[status]}
+      error={errorMessage}
+      onPress={() => runAction(requestAccess)}
+    />
+  );
+}

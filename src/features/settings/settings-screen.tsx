@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
+import { updateSettings } from '../../application/settings/update-settings';
+import type { Settings } from '../../domain/settings/settings';
+import type { Option } from '../../ui/option';
+import { LinkRow } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Section, SectionItem } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { NotificationsRow } from './notifications-row';
+
+const HAPTICS_OPTIONS: Option<number>[] = [
+  { value: 0, label: 'Off' },
+  { value: 1, label: 'Gentle' },
+  { value: 2, label: 'Medium' },
+  { value: 3, label: 'Strong' },
+];
+
+const THEME_OPTIONS: Option<Settings['theme']>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'black', label: 'Black' },
+];
+
+export function SettingsScreen(): ReactElement {
+  const application = useApplication();
+  const settings = useValue('settings');
+  const { runAction, errorMessage } = useAsyncAction('settings');
+
+  function changeSettings(changes: Partial<Settings>): Promise<boolean> {
+    return runAction(() => updateSettings(application, changes));
+  }
+
+  return (
+    <Screen title="Settings" errorMessage={errorMessage}>
+      <Section title="Sessions">
+        <LinkRow label="Presets" onPress={() => router.navigate('/presets')} />
+        <NotificationsRow />
+        <SwitchRow
+          label="Check-ins"
+          detail="Rate your clarity before and after"
+          value={settings.checkinsOn}
+          onChange={(checkinsOn) => changeSettings({ checkinsOn })}
+        />
+        <SectionItem>
+          <Text>Haptics</Text>
+          <SegmentedControl
+            label="Haptics"
+            options={HAPTICS_OPTIONS}
+            value={settings.haptics}
+            onChange={(haptics) => changeSettings({ haptics })}
+          />
+        </SectionItem>
+      </Section>
+      <Section title="Theme">
+        <SectionItem>
+          <SegmentedControl
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={settings.theme}
+            onChange={(theme) => changeSettings({ theme })}
+          />
+        </SectionItem>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useApplication } from '../../application/react/application-context';
+import { useObservable, useValue } from '../../application/react/store-hooks';
+import { AppTheme } from './app-theme';
+import { LoadFailedScreen } from './load-failed-screen';
+import { ScreenErrorBoundary } from './screen-error-boundary';
+
+// The splash screen stays until the stored theme and tab are known.
+void SplashScreen.preventAutoHideAsync();
+
+/** No route is mounted before the store has loaded everything but the history. */
+export function RootLayout(): ReactElement {
+  const loadStatus = useObservable(useApplication().store.loadStatus);
+
+  useEffect(() => {
+    if (loadStatus !== 'loading') void SplashScreen.hideAsync();
+  }, [loadStatus]);
+
+  return (
+    <GestureHandlerRootView>
+      {loadStatus === 'loaded' && <RootStack />}
+      {loadStatus === 'failed' && (
+        <AppTheme setting="system">
+          <LoadFailedScreen />
+        </AppTheme>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+function RootStack(): ReactElement {
+  const { theme } = useValue('settings');
+  return (
+    <AppTheme setting={theme}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      />
+    </AppTheme>
+  );
+}

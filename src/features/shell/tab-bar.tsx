@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { AccentProvider, useTheme } from '../../ui/theme';
+import { RADIUS, SIZES, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const RAIL_WIDTH = 88;
+// Five labels share the width of a phone. iOS shows a larger one on a long press.
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+const TABS = [
+  ...MODES.map((mode) => ({ name: mode, label: MODE_LABELS[mode], accent: mode })),
+  { name: 'history', label: 'History', accent: 'breathe' },
+  { name: 'settings', label: 'Settings', accent: 'breathe' },
+] as const;
+
+interface TabBarProps {
+  isRail: boolean;
+  selectedName: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+export function TabBar(props: TabBarProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      accessibilityRole="tablist"
+      style={[
+        props.isRail ? [styles.rail, { paddingTop: insets.top }] : styles.bar,
+        { paddingLeft: insets.left, paddingBottom: insets.bottom, borderColor: theme.border },
+      ]}
+    >
+      {TABS.map((tab) => (
+        <AccentProvider key={tab.name} name={tab.accent}>
+          <Tab tab={tab} {...props} />
+        </AccentProvider>
+      ))}
+    </View>
+  );
+}
+
+function Tab({
+  tab,
+  isRail,
+  selectedName,
+  onSelect,
+}: TabBarProps & { tab: (typeof TABS)[number] }): ReactElement {
+  const theme = useTheme();
+  const isSelected = tab.name === selectedName;
+  const tone = isSelected ? 'accent' : 'secondaryText';
+  return (
+    <Touchable
+      label={tab.label}
+      accessibilityRole="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
+      onPress={() => onSelect(tab.name)}
+      style={[styles.tab, isRail && styles.railTab]}
+    >
+      <View style={[styles.indicator, isSelected && { backgroundColor: theme.accentTint }]}>
+        <Icon name={tab.name} size={22} tone={tone} />
+      </View>
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  rail: { justifyContent: 'center', borderRightWidth: StyleSheet.hairlineWidth },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: SIZES.mainButton + SPACING.xs,
+  },
+  railTab: { width: RAIL_WIDTH, maxHeight: 76 },
+  indicator: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+});

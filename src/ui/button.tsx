@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from './icon';
+import type { IconName } from './icon-paths';
+import { Text, type Tone } from './text';
+import { useTheme } from './theme';
+import { SIZES, SPACING } from './tokens';
+import { Touchable } from './touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const TONES: Record<ButtonVariant, Tone> = {
+  primary: 'onAccent',
+  secondary: 'text',
+  plain: 'accent',
+  destructive: 'danger',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactElement {
+  const theme = useTheme();
+  const tone = TONES[variant];
+  const backgroundColor = {
+    primary: theme.accent,
+    secondary: theme.fill,
+    plain: 'transparent',
+    destructive: theme.fill,
+  }[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      isDisabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[styles.button, variant === 'primary' && styles.primary, { backgroundColor }, style]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={theme[tone]} />}
+      {icon && !isBusy && <Icon name={icon} size={20} tone={tone} />}
+      <Text variant="label" tone={tone} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: SIZES.mainButton / 2,
+  },
+  primary: { minHeight: SIZES.mainButton, paddingHorizontal: SPACING.xl },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from './banner';
+import { Button, type ButtonProps } from './button';
+import { Overlay } from './overlay';
+import { ScrollArea } from './scroll-area';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { RADIUS, SPACING } from './tokens';
+
+const MAX_DIALOG_WIDTH = 400;
+
+interface DialogPanelProps {
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  errorMessage?: string;
+  /** Stacked above the button that closes the dialog. */
+  actions?: ButtonProps[];
+  closeLabel?: string;
+  onClose: () => void;
+}
+
+export function Dialog({
+  isOpen,
+  ...panelProps
+}: DialogPanelProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Overlay isOpen={isOpen} onClose={panelProps.onClose}>
+      <DialogPanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+function DialogPanel({
+  title,
+  message,
+  children,
+  errorMessage,
+  actions = [],
+  closeLabel = 'Cancel',
+  onClose,
+}: DialogPanelProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <View style={[styles.panel, { backgroundColor: theme.surface }]}>
+        <ScrollArea contentStyle={styles.content}>
+          <View style={styles.group}>
+            <Text variant="title" accessibilityRole="header">
+              {title}
+            </Text>
+            {message !== undefined && <Text tone="secondaryText">{message}</Text>}
+          </View>
+          {children}
+          {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+          <View style={styles.group}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+            <Button variant="plain" label={closeLabel} onPress={onClose} />
+          </View>
+        </ScrollArea>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    borderRadius: RADIUS.overlay,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.md },
+  group: { gap: SPACING.sm },
+});

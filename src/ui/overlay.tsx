@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useTheme } from './theme';
+
+interface OverlayProps {
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The modal layer of a sheet or dialog. It is a native window of its own, so it needs its own
+ * gesture root and safe area. iOS shows one at a time, unless one is nested in the other.
+ */
+export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+        <SafeAreaProvider>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }]}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.content}>
+            {children}
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,138 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FieldError } from './field-error';
+import { Icon } from './icon';
+import type { IconName } from './icon-paths';
+import { Divider } from './section';
+import { Text, type Tone } from './text';
+import { SIZES, SPACING } from './tokens';
+import { Touchable } from './touchable';
+
+// The control moves under the label when the label would be narrower than this.
+const MIN_LABEL_WIDTH = 96;
+const MAX_VALUE_WIDTH = 160;
+
+export interface RowProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  error?: string;
+}
+
+/** A row of a `Section`. `children` is the control at its end. */
+export function Row({
+  label,
+  detail,
+  icon,
+  tone,
+  error,
+  children,
+}: RowProps & { children?: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View>
+      <Divider />
+      <View style={styles.row}>
+        <View style={[styles.heading, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+          {icon && <Icon name={icon} tone={tone ?? 'secondaryText'} />}
+          <View style={styles.labels}>
+            <Text tone={tone}>{label}</Text>
+            {detail !== undefined && <Text variant="caption">{detail}</Text>}
+          </View>
+        </View>
+        {Boolean(children) && <View style={styles.control}>{children}</View>}
+      </View>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function RowValue({ value }: { value: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Text
+      tone="secondaryText"
+      numberOfLines={2}
+      style={[styles.value, { maxWidth: MAX_VALUE_WIDTH * fontScale }]}
+    >
+      {value}
+    </Text>
+  );
+}
+
+export function ValueRow({ value, ...rowProps }: RowProps & { value: string }): ReactElement {
+  return (
+    <View accessible>
+      <Row {...rowProps}>
+        <RowValue value={value} />
+      </Row>
+    </View>
+  );
+}
+
+interface LinkRowProps extends RowProps {
+  value?: string;
+  onPress: () => unknown;
+  /** False for a row that acts in place and opens nothing. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+}
+
+export function LinkRow({
+  value,
+  onPress,
+  hasChevron = true,
+  isDisabled,
+  ...rowProps
+}: LinkRowProps): ReactElement {
+  return (
+    <Touchable
+      label={rowProps.label}
+      aria-valuetext={value}
+      accessibilityHint={rowProps.error ?? rowProps.detail}
+      isDisabled={isDisabled}
+      onPress={onPress}
+    >
+      <Row {...rowProps}>
+        {value !== undefined && <RowValue value={value} />}
+        {hasChevron && <Icon name="chevronRight" size={16} tone="secondaryText" />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs / 2,
+  },
+  heading: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.sm,
+  },
+  labels: { flex: 1 },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+  },
+  value: { flexShrink: 1, paddingVertical: SPACING.sm, textAlign: 'right' },
+  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

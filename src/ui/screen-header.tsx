@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { SIZES, SPACING } from './tokens';
+
+interface ScreenHeaderProps {
+  title: string;
+  onBack?: () => void;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
+      <Text
+        variant="title"
+        accessibilityRole="header"
+        numberOfLines={2}
+        style={[styles.title, !onBack && styles.leadingTitle]}
+      >
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.mainButton,
+    paddingHorizontal: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  leadingTitle: { marginLeft: SPACING.md },
+});

@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from './banner';
+import { ScreenHeader } from './screen-header';
+import { ScrollArea } from './scroll-area';
+import { useTheme } from './theme';
+import { SIZES, SPACING } from './tokens';
+import { useLayout } from './use-layout';
+
+export interface ScreenProps {
+  /** Without a title the screen has no header. */
+  title?: string;
+  onBack?: () => void;
+  headerAction?: ReactNode;
+  /** Comes first in the content, above the figure. */
+  banner?: ReactNode;
+  /** Sits above `children`, or in a left pane of its own when the window has two panes. */
+  figure?: ReactNode;
+  children?: ReactNode;
+  /** Pinned above the footer, so that it is seen at any scroll position. */
+  errorMessage?: string;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** When false, `children` fill the screen without padding. For a list that scrolls by itself. */
+  isScrollable?: boolean;
+  /** Lifts the width limit of a form. */
+  isWide?: boolean;
+}
+
+export function Screen({
+  title,
+  onBack,
+  headerAction,
+  banner,
+  figure,
+  children,
+  errorMessage,
+  footer,
+  isScrollable = true,
+  isWide = false,
+}: ScreenProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const hasFigurePane = useLayout().hasTwoPanes && figure !== undefined;
+  const columnStyle = !isWide && styles.formColumn;
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const content = (
+    <>
+      {banner}
+      {figure !== undefined && !hasFigurePane && <View style={styles.figure}>{figure}</View>}
+      {children}
+    </>
+  );
+
+  return (
+    // Edge-to-edge Android does not resize the window, so both platforms need the padding.
+    // The keyboard covers the bottom inset, which the offset takes back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: theme.background }]}
+    >
+      <View style={[styles.fill, safeAreaStyle]}>
+        {title !== undefined && (
+          <View style={!hasFigurePane && columnStyle}>
+            <ScreenHeader title={title} onBack={onBack} action={headerAction} />
+          </View>
+        )}
+        <View style={styles.panes}>
+          {hasFigurePane && <View style={[styles.fill, styles.figure]}>{figure}</View>}
+          <View style={styles.fill}>
+            {isScrollable ? (
+              <ScrollArea
+                contentStyle={[styles.content, columnStyle, hasFigurePane && styles.centered]}
+              >
+                {content}
+              </ScrollArea>
+            ) : (
+              <View style={[styles.fill, columnStyle]}>{content}</View>
+            )}
+            {(Boolean(footer) || errorMessage !== undefined) && (
+              <View style={[styles.footer, styles.formColumn]}>
+                {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+                {footer}
+              </View>
+            )}
+          </View>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  formColumn: { width: '100%', maxWidth: SIZES.maxFormWidth, alignSelf: 'center' },
+  figure: { alignItems: 'center', justifyContent: 'center' },
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  centered: { justifyContent: 'center' },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getAdjustableProps } from './adjustable-props';
+import { Row, type RowProps } from './row';
+import { StepButtons } from './step-buttons';
+import { Text } from './text';
+import { SIZES } from './tokens';
+import { usePendingValue } from './use-pending-value';
+import { stepValue, type ValueRange } from './value-range';
+
+interface StepperProps extends RowProps {
+  value: number;
+  range: ValueRange;
+  onChange: (value: number) => unknown;
+  formatValue?: (value: number) => string;
+}
+
+/** A row of a `Section` that steps a number within its range. */
+export function Stepper({
+  value,
+  range,
+  onChange,
+  formatValue = String,
+  ...rowProps
+}: StepperProps): ReactElement {
+  const [pendingValue, changeValue] = usePendingValue(value, onChange);
+  const valueText = formatValue(pendingValue);
+  const adjustableProps = getAdjustableProps(rowProps.label, valueText, (direction) =>
+    changeValue(stepValue(pendingValue, direction, range)),
+  );
+  return (
+    <Row {...rowProps}>
+      <StepButtons label={rowProps.label} value={pendingValue} range={range} onChange={changeValue}>
+        <View {...adjustableProps} style={styles.value}>
+          <Text isCentered isTabular>
+            {valueText}
+          </Text>
+        </View>
+      </StepButtons>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { justifyContent: 'center', minWidth: 72, minHeight: SIZES.touchTarget },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from './field-error';
+import { Input, type InputProps } from './input';
+import { Text } from './text';
+import { SPACING } from './tokens';
+
+interface TextFieldProps extends InputProps {
+  /** Shown under the field while it has no error. */
+  hint?: string;
+}
+
+export function TextField({ hint, ...inputProps }: TextFieldProps): ReactElement {
+  const { label, error } = inputProps;
+  return (
+    <View style={styles.field}>
+      <Text variant="caption" aria-hidden style={styles.label}>
+        {label}
+      </Text>
+      <Input {...inputProps} />
+      {error !== undefined && <FieldError message={error} />}
+      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  label: { fontWeight: '600' },
+});
