@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import release from './release.json';
 
+const appGroupId = `group.${release.bundleId}`;
+
 const config: ExpoConfig = {
   name: 'Focus Timer',
   slug: 'focus-interval-timer',
@@ -13,12 +15,29 @@ const config: ExpoConfig = {
     bundleIdentifier: release.bundleId,
     appleTeamId: release.appleTeamId,
     supportsTablet: true,
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // The first version with Control Center controls.
+    deploymentTarget: '18.0',
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      'com.apple.security.application-groups': [appGroupId],
+    },
+    infoPlist: { AppGroupId: appGroupId, NSSupportsLiveActivities: true },
   },
   android: {
     package: release.bundleId,
     permissions: ['android.permission.USE_EXACT_ALARM'],
+    // Expo's template and the libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
   },
+  experiments: { inlineModules: { watchedDirectories: ['modules/timer-surfaces/ios'] } },
   plugins: [
     'expo-router',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -33,6 +52,10 @@ const config: ExpoConfig = {
         disableStaticExternalLibs: true,
       },
     ],
+    ['react-native-notify-kit', { android: { foregroundService: { types: ['mediaPlayback'] } } }],
+    '@bacons/apple-targets',
+    ['./plugins/with-shared-swift', { appGroupId }],
+    './plugins/with-android-surfaces',
     './plugins/with-exact-alarm-permission',
   ],
 };
