@@ -1,0 +1,52 @@
+import { unparse } from 'papaparse';
+
+import type { Session } from '../session/session';
+import { MINUTE_MS } from '../time/units';
+import { escapeFormula } from './formula-escape';
+
+const LINE_END = '\r\n';
+const HEADER = [
+  'id',
+  'mode',
+  'startedAt',
+  'endedAt',
+  'actualSec',
+  'status',
+  'preClarity',
+  'postClarity',
+  'note',
+];
+
+/** Returns "+05:30" for 330. */
+function formatUtcOffset(utcOffsetMin: number): string {
+  const absoluteMin = Math.abs(utcOffsetMin);
+  const parts = [Math.floor(absoluteMin / 60), absoluteMin % 60];
+  const sign = utcOffsetMin < 0 ? '-' : '+';
+  return sign + parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+function formatWithOffset(instant: string, utcOffsetMin: number): string {
+  const localTime = new Date(Date.parse(instant) + utcOffsetMin * MINUTE_MS);
+  return localTime.toISOString().replace('Z', formatUtcOffset(utcOffsetMin));
+}
+
+// Import trims a field unless it is quoted.
+function hasOuterWhitespace(value: unknown): boolean {
+  return typeof value === 'string' && value !== value.trim();
+}
+
+/** Returns RFC 4180 text, with the rows in the order of `sessions`. */
+export function formatSessionCsv(sessions: readonly Session[]): string {
+  const rows = sessions.map((session) => [
+    session.id,
+    session.mode,
+    formatWithOffset(session.startedAt, session.utcOffsetMin),
+    formatWithOffset(session.endedAt, session.utcOffsetMin),
+    session.actualSec,
+    session.status,
+    session.preClarity,
+    session.postClarity,
+    escapeFormula(session.note),
+  ]);
+  return unparse([HEADER, ...rows], { newline: LINE_END, quotes: hasOuterWhitespace }) + LINE_END;
+}

@@ -1,0 +1,100 @@
+import { SECOND_MS } from '../time/units';
+import { normalizeKeyword, parseBoolean, parseDurationSec, parseNumber } from './parse-cell';
+import { readOwnRow } from './read-own-row';
+import { RowError, type RowReader } from './row-reader';
+import { MAX_PLAUSIBLE_SEC, type SessionFields } from './session-fields';
+
+export interface CsvFormat {
+  appName: string;
+  /** A header that holds all of these columns has this format. */
+  requiredColumns: string[];
+  dateColumns: string[];
+  /** Matches the app's own spelling of a date, when that spelling has the month first. */
+  monthFirstSpelling?: RegExp;
+  /** Throws a `RowError` to skip the row. */
+  readRow: (row: RowReader) => SessionFields;
+}
+
+function assertPlausible(actualSec: number): void {
+  if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
+}
+
+/** Returns "Thesis: Chapter 2", or the one part that is not empty. */
+function joinNote(label: string, note: string): string {
+  return [label.trim(), note.trim()].filter((part) => part !== '').join(': ');
+}
+
+function readInsightTimerRow(row: RowReader): SessionFields {
+  const start = row.readTime('Started At');
+  const actualSec = row.readValue('Duration', parseDurationSec, 'hours:minutes:seconds');
+  assertPlausible(actualSec);
+  const activity = row
+    .getText('Activity')
+    .trim()
+    .replace(/^PracticeType\./i, '');
+  const keyword = normalizeKeyword(activity).replace(/^practicetype/, '');
+  return {
+    mode: keyword === 'breathing' ? 'breathe' : 'meditate',
+    start,
+    actualSec,
+    status: 'completed',
+    note: keyword === 'breathing' || keyword === 'meditation' ? '' : activity,
+  };
+}
+
+function readForestRow(row: RowReader): SessionFields {
+  const start = row.readTime('Start Time');
+  const endedAtMs = row.readTime('End Time').timestampMs;
+  const actualSec = Math.round((endedAtMs - start.timestampMs) / SECOND_MS);
+  assertPlausible(actualSec);
+  return {
+    mode: 'focus',
+    start,
+    endedAtMs,
+    actualSec,
+    status: row.readValue('Is Success', parseBoolean, 'true or false') ? 'completed' : 'abandoned',
+    note: joinNote(row.getText('Tag'), row.getText('Note')),
+  };
+}
+
+function readGoodtimeRow(row: RowReader): SessionFields {
+  const end = row.readTime('end');
+  if (row.readValue('is_break', parseBoolean, 'true or false')) throw new RowError('A break');
+  const actualSec = Math.round(row.readValue('duration', parseNumber, 'a number') * 60);
+  assertPlausible(actualSec);
+  return {
+    mode: 'focus',
+    start: { ...end, timestampMs: end.timestampMs - actualSec * SECOND_MS },
+    actualSec,
+    status: 'completed',
+    note: joinNote(row.getText('label'), row.getText('notes')),
+  };
+}
+
+export const CSV_FORMATS: CsvFormat[] = [
+  {
+    appName: 'Focus Timer',
+    requiredColumns: ['mode', 'startedAt', 'actualSec', 'status'],
+    dateColumns: ['startedAt', 'endedAt'],
+    readRow: readOwnRow,
+  },
+  {
+    appName: 'Insight Timer',
+    requiredColumns: ['Started At', 'Duration', 'Activity'],
+    dateColumns: ['Started At'],
+    monthFirstSpelling: /^\d\d\/\d\d\/\d{4} \d\d:\d\d:\d\d$/,
+    readRow: readInsightTimerRow,
+  },
+  {
+    appName: 'Forest',
+    requiredColumns: ['Start Time', 'End Time', 'Is Success'],
+    dateColumns: ['Start Time', 'End Time'],
+    readRow: readForestRow,
+  },
+  {
+    appName: 'Goodtime',
+    requiredColumns: ['end', 'duration', 'is_break'],
+    dateColumns: ['end'],
+    readRow: readGoodtimeRow,
+  },
+];

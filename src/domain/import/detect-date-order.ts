@@ -1,0 +1,54 @@
+import { TransferError } from '../transfer/transfer-error';
+import type { DateOrder } from './parse-date';
+import { parseDateTime } from './parse-date-time';
+
+interface DateCell {
+  line: number;
+  text: string;
+}
+
+const YEAR_FIRST_DATE = /^\d{4}/;
+// No locale writes the month first with dots.
+const DOTTED_DATE = /^\d+\./;
+
+function describeCell({ line, text }: DateCell): string {
+  return `“${text}” on line ${line}`;
+}
+
+/**
+ * Decides once for a whole file whether 01/02/2024 is in January or in February. `exportSpelling`
+ * matches the dates of an app that writes the month first, until a spreadsheet rewrites them.
+ */
+export function detectDateOrder(cells: DateCell[], exportSpelling?: RegExp): DateOrder {
+  let dayFirstCell: DateCell | undefined;
+  let monthFirstCell: DateCell | undefined;
+  const ambiguousCells: DateCell[] = [];
+
+  for (const cell of cells) {
+    if (YEAR_FIRST_DATE.test(cell.text)) continue;
+    const dayFirstMs = parseDateTime(cell.text, 'day-first')?.localMs;
+    const monthFirstMs = parseDateTime(cell.text, 'month-first')?.localMs;
+    if (dayFirstMs === monthFirstMs) continue;
+    if (monthFirstMs === undefined) dayFirstCell ??= cell;
+    else if (dayFirstMs === undefined) monthFirstCell ??= cell;
+    else ambiguousCells.push(cell);
+  }
+
+  if (dayFirstCell && monthFirstCell) {
+    throw new TransferError(
+      'mixed-date-order',
+      `${describeCell(dayFirstCell)} has the day first, but ${describeCell(monthFirstCell)} has ` +
+        'the month first. Write all dates the same way, then try again.',
+    );
+  }
+  if (dayFirstCell) return 'day-first';
+  const [ambiguousCell] = ambiguousCells;
+  if (monthFirstCell || !ambiguousCell) return 'month-first';
+  if (ambiguousCells.every(({ text }) => exportSpelling?.test(text))) return 'month-first';
+  if (ambiguousCells.every(({ text }) => DOTTED_DATE.test(text))) return 'day-first';
+  throw new TransferError(
+    'ambiguous-date-order',
+    `The dates in this file, such as ${describeCell(ambiguousCell)}, could have the day first or ` +
+      'the month first.',
+  );
+}

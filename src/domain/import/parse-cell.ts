@@ -1,0 +1,73 @@
+// Each parser returns undefined for a text that it cannot read.
+
+// A spreadsheet saves booleans in the language of its user.
+const TRUE_KEYWORDS = [
+  'true',
+  '1',
+  'yes',
+  'wahr',
+  'vrai',
+  'verdadero',
+  'verdadeiro',
+  'vero',
+  'waar',
+];
+const FALSE_KEYWORDS = ['false', '0', 'no', 'falsch', 'faux', 'falso', 'onwaar'];
+
+const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:[,. '’]\d{3})+(?:[.,]\d{1,2})?$/;
+const GROUP_SEPARATOR = /\D(?=\d{3})/g;
+const PLAIN_NUMBER = /^\d+(?:\.\d*)?(?:e[+-]?\d+)?$/;
+
+const CLOCK_DURATION = /^(\d+):([0-5]?\d):([0-5]?\d)(?:[.,]\d+)? ?([ap]m)?$/;
+const UNIT_DURATION = /^(?=\d)(?:(\d+)h ?)?(?:(\d+)m ?)?(?:(\d+)s)?$/;
+
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+/** Folds letter case, full-width characters and no-break spaces. */
+export function normalizeCell(text: string): string {
+  // On Android, Hermes calls into Java for each `normalize`.
+  const foldedText = PRINTABLE_ASCII.test(text) ? text : text.normalize('NFKC');
+  return foldedText.trim().toLowerCase();
+}
+
+/** Returns "issuccess" for "Is Success" and for "is_success". */
+export function normalizeKeyword(text: string): string {
+  return normalizeCell(text).replace(/[\s_.-]/g, '');
+}
+
+export function parseKeyword<Keyword extends string>(
+  text: string,
+  keywords: readonly Keyword[],
+): Keyword | undefined {
+  const normalizedText = normalizeKeyword(text);
+  return keywords.find((keyword) => keyword === normalizedText);
+}
+
+export function parseBoolean(text: string): boolean | undefined {
+  const keyword = normalizeKeyword(text);
+  if (TRUE_KEYWORDS.includes(keyword)) return true;
+  return FALSE_KEYWORDS.includes(keyword) ? false : undefined;
+}
+
+/** Every imported number is whole and not negative, so "1.500" and "1,500" are both 1500. */
+export function parseNumber(text: string): number | undefined {
+  const cell = normalizeCell(text);
+  const ungroupedText = GROUPED_NUMBER.test(cell) ? cell.replace(GROUP_SEPARATOR, '') : cell;
+  const numberText = ungroupedText.replace(',', '.');
+  return PLAIN_NUMBER.test(numberText) ? Number(numberText) : undefined;
+}
+
+/** `meridiem` starts with "a" or "p", and is undefined on a 24-hour clock. */
+export function convertTo24Hour(hour: number, meridiem: string | undefined): number {
+  if (meridiem === undefined || hour > 12) return hour;
+  return (hour % 12) + (meridiem.startsWith('p') ? 12 : 0);
+}
+
+/** Reads "1:5:3", and a spreadsheet's "01:05:03", "1:05:03 AM" and "1h 5m 3s". */
+export function parseDurationSec(text: string): number | undefined {
+  const cell = normalizeCell(text);
+  const match = CLOCK_DURATION.exec(cell) ?? UNIT_DURATION.exec(cell);
+  if (!match) return undefined;
+  const [, hours = '0', minutes = '0', seconds = '0', meridiem] = match;
+  return convertTo24Hour(Number(hours), meridiem) * 3600 + Number(minutes) * 60 + Number(seconds);
+}

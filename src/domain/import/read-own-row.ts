@@ -1,0 +1,43 @@
+import { unescapeFormula } from '../export/formula-escape';
+import { MODES } from '../session/mode';
+import { CLARITY_RANGE, sessionSchema } from '../session/session';
+import { SECOND_MS } from '../time/units';
+import { idSchema } from '../validation/field-schemas';
+import { parseKeyword, parseNumber } from './parse-cell';
+import { RowError, type RowReader } from './row-reader';
+import { MAX_PLAUSIBLE_SEC, type SessionFields } from './session-fields';
+
+const STATUSES = sessionSchema.shape.status.options;
+// A spreadsheet drops the seconds of both times.
+const ROUNDING_TOLERANCE_SEC = 60;
+
+function readClarity(row: RowReader, columnName: string): number | undefined {
+  if (!row.hasValue(columnName)) return undefined;
+  return row.readValue(
+    columnName,
+    (text) => sessionSchema.shape.preClarity.safeParse(parseNumber(text)).data,
+    `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`,
+  );
+}
+
+/** Reads a row of this app's own CSV. An id that is not a uuid counts as missing. */
+export function readOwnRow(row: RowReader): SessionFields {
+  const start = row.readTime('startedAt');
+  const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
+  const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'a number'));
+  const elapsedSec = endedAtMs === undefined ? 0 : (endedAtMs - start.timestampMs) / SECOND_MS;
+  if (actualSec > Math.max(MAX_PLAUSIBLE_SEC, elapsedSec + ROUNDING_TOLERANCE_SEC)) {
+    throw new RowError('“actualSec” is longer than the time from start to end');
+  }
+  return {
+    id: idSchema.safeParse(row.getText('id').trim()).data,
+    mode: row.readValue('mode', (text) => parseKeyword(text, MODES), 'focus, meditate or breathe'),
+    start,
+    endedAtMs,
+    actualSec,
+    status: row.readValue('status', (text) => parseKeyword(text, STATUSES), STATUSES.join(' or ')),
+    preClarity: readClarity(row, 'preClarity'),
+    postClarity: readClarity(row, 'postClarity'),
+    note: unescapeFormula(row.getText('note')),
+  };
+}

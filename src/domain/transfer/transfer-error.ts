@@ -1,0 +1,25 @@
+type TransferErrorCode =
+  | 'empty-range'
+  | 'file-too-large'
+  | 'not-utf-8'
+  | 'empty-file'
+  | 'unknown-format'
+  | 'broken-quotes'
+  | 'ambiguous-date-order'
+  | 'mixed-date-order'
+  | 'too-many-sessions'
+  | 'not-a-backup'
+  | 'newer-version'
+  | 'authentication-failed'
+  | 'invalid-payload';
+
+/** A refusal to export, import or restore. The message is written for the user. */
+export class TransferError extends Error {
+  override readonly name = 'TransferError';
+  readonly code: TransferErrorCode;
+
+  constructor(code: TransferErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
