@@ -2,7 +2,7 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import type { DailySeconds } from './daily-totals';
 import type { DayIndex } from './local-day';
 
-function isStreakDay(dailySeconds: DailySeconds, day: DayIndex): boolean {
+export function isStreakDay(dailySeconds: DailySeconds, day: DayIndex): boolean {
   return (dailySeconds.get(day) ?? 0) >= MIN_LOGGED_SEC;
 }
 

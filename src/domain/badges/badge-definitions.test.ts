@@ -1,0 +1,18 @@
+import { BADGE_DEFINITIONS } from './badge-definitions';
+import { BADGE_TABLES } from './badge-tables';
+
+test('the ids run from 1 to 108', () => {
+  expect(BADGE_DEFINITIONS.map(({ id }) => id)).toEqual(
+    Array.from({ length: 108 }, (_, index) => index + 1),
+  );
+});
+
+test('every badge has its own name', () => {
+  expect(new Set(BADGE_DEFINITIONS.map(({ name }) => name)).size).toBe(108);
+});
+
+test.each(BADGE_TABLES)('the $metric thresholds rise', ({ rows }) => {
+  const thresholds = rows.map(([, threshold]) => threshold);
+
+  expect(thresholds).toEqual([...new Set(thresholds)].sort((left, right) => left - right));
+});

@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+
+import {
+  buildSessionAt,
+  dayStartHourArbitrary,
+  historyArbitrary,
+  parseDay,
+  reorderedHistoryArbitrary,
+} from '../../../test/builders/history';
+import { sumDailySeconds, sumWeekSeconds } from './daily-totals';
+
+test('sums the sessions of one day', () => {
+  const sessions = [
+    buildSessionAt('2026-06-15T07:00-04:00', { actualSec: 600 }),
+    buildSessionAt('2026-06-15T22:00-04:00', { actualSec: 90 }),
+  ];
+
+  expect([...sumDailySeconds(sessions, 0)]).toEqual([[parseDay('2026-06-15'), 690]]);
+});
+
+test('counts a sit across midnight on the day it started', () => {
+  const session = buildSessionAt('2026-06-15T23:50-04:00', { actualSec: 1800 });
+
+  expect([...sumDailySeconds([session], 0)]).toEqual([[parseDay('2026-06-15'), 1800]]);
+});
+
+test('has no entry for a day with only an abandoned session', () => {
+  const session = buildSessionAt('2026-06-15T07:00Z', { status: 'abandoned' });
+
+  expect(sumDailySeconds([session], 0).size).toBe(0);
+});
+
+test.each([
+  [0, 660],
+  [1, 60],
+])('with first weekday %i, the week of a Monday sums to %i seconds', (firstWeekday, expected) => {
+  const monday = parseDay('2026-06-15');
+  const dailySeconds = new Map([
+    [monday - 1, 600],
+    [monday, 60],
+  ]);
+
+  expect(sumWeekSeconds(dailySeconds, monday, firstWeekday)).toBe(expected);
+});
+
+test('the daily totals sum to the completed seconds', () => {
+  const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
+  fc.assert(
+    fc.property(historyArbitrary, dayStartHourArbitrary, (sessions, dayStartHour) => {
+      const completedSessions = sessions.filter(({ status }) => status === 'completed');
+
+      expect(sumValues([...sumDailySeconds(sessions, dayStartHour).values()])).toBe(
+        sumValues(completedSessions.map(({ actualSec }) => actualSec)),
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the order of the sessions changes no daily total', () => {
+  fc.assert(
+    fc.property(reorderedHistoryArbitrary, dayStartHourArbitrary, ([sessions, reordered], hour) => {
+      expect(sumDailySeconds(reordered, hour)).toEqual(sumDailySeconds(sessions, hour));
+    }),
+    { seed: 1 },
+  );
+});

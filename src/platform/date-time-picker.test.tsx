@@ -1,0 +1,81 @@
+import type NativePicker from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
+import { Button } from 'react-native';
+
+import { createDateTimePicker } from './date-time-picker';
+
+const VALUE = new Date('2026-06-15T16:00:00Z');
+const MAXIMUM_DATE = new Date('2026-06-20T16:00:00Z');
+const PICKED_DATE = new Date('2026-06-01T16:00:00Z');
+const PICKED_EVENT = { nativeEvent: { timestamp: PICKED_DATE.getTime(), utcOffset: -240 } };
+
+function renderPicker(os: 'ios' | 'android') {
+  const shownPickers: ComponentProps<typeof NativePicker>[] = [];
+  const showPicker = (props: ComponentProps<typeof NativePicker>) => {
+    shownPickers.push(props);
+    return null;
+  };
+  const onChange = jest.fn();
+  const DateTimePicker = createDateTimePicker({
+    os,
+    NativePicker: showPicker,
+    androidPicker: { open: showPicker },
+  });
+  render(
+    <DateTimePicker
+      mode="date"
+      label="From"
+      value={VALUE}
+      maximumDate={MAXIMUM_DATE}
+      onChange={onChange}
+      onError={jest.fn()}
+      colorScheme="dark"
+      accentColor="#72CFC4"
+      uses24HourClock
+      renderButton={(openDialog) => <Button title="Jun 15" onPress={openDialog} />}
+    />,
+  );
+  return { shownPickers, onChange };
+}
+
+describe('on iOS', () => {
+  test("shows the compact picker in the app's theme", () => {
+    expect(renderPicker('ios').shownPickers).toMatchObject([
+      { display: 'compact', value: VALUE, maximumDate: MAXIMUM_DATE, themeVariant: 'dark' },
+    ]);
+  });
+
+  test('reports the picked date', () => {
+    const { shownPickers, onChange } = renderPicker('ios');
+
+    shownPickers[0]?.onValueChange?.(PICKED_EVENT, PICKED_DATE);
+
+    expect(onChange).toHaveBeenCalledWith(PICKED_DATE);
+  });
+});
+
+describe('on Android', () => {
+  test('opens no dialog before a press', () => {
+    expect(renderPicker('android').shownPickers).toEqual([]);
+  });
+
+  test('opens the dialog on the current value', () => {
+    const { shownPickers } = renderPicker('android');
+
+    fireEvent.press(screen.getByRole('button'));
+
+    expect(shownPickers).toMatchObject([
+      { mode: 'date', value: VALUE, maximumDate: MAXIMUM_DATE, is24Hour: true },
+    ]);
+  });
+
+  test('reports the picked date', () => {
+    const { shownPickers, onChange } = renderPicker('android');
+    fireEvent.press(screen.getByRole('button'));
+
+    shownPickers[0]?.onValueChange?.(PICKED_EVENT, PICKED_DATE);
+
+    expect(onChange).toHaveBeenCalledWith(PICKED_DATE);
+  });
+});

@@ -1,0 +1,169 @@
+import { addManualSession } from '../../src/application/history/add-manual-session';
+import { editSession } from '../../src/application/history/edit-session';
+import { getToday, loadHistoryStats } from '../../src/application/history/history-stats';
+import { updateSettings } from '../../src/application/settings/update-settings';
+import type { Core } from '../../src/application/core';
+import { createApplication } from '../../src/application/create-application';
+import type { SessionDraft } from '../../src/domain/history/manual-session';
+import type { Session } from '../../src/domain/session/session';
+import { buildSessionAt, parseDay } from '../builders/history';
+import { buildSession } from '../builders/records';
+import { createFakeServices } from '../harness/fake-services';
+import { launchApplication, seedDatabase } from '../harness/launch-application';
+
+const DRAFT: SessionDraft = {
+  mode: 'meditate',
+  day: parseDay('2026-06-13'),
+  minuteOfDay: 7 * 60,
+  durationMin: 30,
+  note: '',
+};
+
+async function launchWithSessions(...sessions: Session[]) {
+  const services = createFakeServices();
+  await seedDatabase(services, (transaction) => transaction.putRecords('sessions', sessions));
+  return { services, application: await launchApplication(services) };
+}
+
+async function loadUnlockDate(core: Core, badgeName: string) {
+  const { badges } = await loadHistoryStats(core);
+  return badges.find(({ name }) => name === badgeName)?.unlockedAt;
+}
+
+describe('the statistics', () => {
+  test('wait for the whole history right after launch', async () => {
+    const { services } = await launchWithSessions(
+      ...Array.from({ length: 1200 }, () => buildSession()),
+    );
+
+    const stats = await loadHistoryStats(createApplication(services));
+
+    expect(stats.modeTotals.focus.completedCount).toBe(1200);
+  });
+
+  test('are computed once while the history is unchanged', async () => {
+    const { application } = await launchWithSessions(buildSession());
+
+    expect(await loadHistoryStats(application)).toBe(await loadHistoryStats(application));
+  });
+
+  test('follow a change of the hour at which a day starts', async () => {
+    const { application } = await launchWithSessions(
+      buildSessionAt('2026-06-12T22:00Z'),
+      buildSessionAt('2026-06-14T01:00Z'),
+    );
+    await loadHistoryStats(application);
+
+    await updateSettings(application, { dayStartHour: 4 });
+
+    expect((await loadHistoryStats(application)).longestStreak).toBe(2);
+  });
+
+  test('count the hours before the start of a day as the day before', async () => {
+    const { application } = await launchWithSessions();
+
+    await updateSettings(application, { dayStartHour: 10 });
+
+    expect(getToday(application)).toBe(parseDay('2026-06-14'));
+  });
+});
+
+describe('editing a session', () => {
+  test('replaces the note and the check-ins, and marks the record as newer', async () => {
+    const session = buildSessionAt('2026-06-01T07:00Z', { preClarity: 4, postClarity: 6 });
+    const { application } = await launchWithSessions(session);
+
+    await editSession(application, session.id, { note: 'Calm', postClarity: 9 });
+
+    expect(application.store.getRecords('sessions')).toEqual([
+      {
+        ...session,
+        note: 'Calm',
+        preClarity: undefined,
+        postClarity: 9,
+        updatedAt: '2026-06-15T13:00:00.000Z',
+      },
+    ]);
+  });
+
+  test('refuses a note of 501 characters', async () => {
+    const session = buildSession();
+    const { application } = await launchWithSessions(session);
+
+    await expect(editSession(application, session.id, { note: 'a'.repeat(501) })).rejects.toThrow(
+      'Use at most 500 characters',
+    );
+  });
+});
+
+describe('adding a session by hand', () => {
+  test('repairs a streak', async () => {
+    const { application } = await launchWithSessions(
+      buildSessionAt('2026-06-12T07:00Z'),
+      buildSessionAt('2026-06-14T07:00Z'),
+    );
+
+    await addManualSession(application, DRAFT);
+
+    expect((await loadHistoryStats(application)).longestStreak).toBe(3);
+  });
+
+  test('refuses a date in the future', async () => {
+    const { application } = await launchWithSessions();
+
+    await expect(
+      addManualSession(application, { ...DRAFT, day: parseDay('2026-06-16') }),
+    ).rejects.toThrow('draft has invalid fields: minuteOfDay');
+  });
+});
+
+describe('deleting a session', () => {
+  const session = buildSessionAt('2026-06-12T07:00Z', { note: 'Keep me', preClarity: 4 });
+
+  test('locks the badge that it earned', async () => {
+    const { application } = await launchWithSessions(session);
+    expect(await loadUnlockDate(application, 'Spark')).toBe('2026-06-12T07:25:00.000Z');
+
+    await application.sessionDeletion.deleteSession(session.id);
+
+    expect(await loadUnlockDate(application, 'Spark')).toBeUndefined();
+  });
+
+  test("moves the badge's date to the next session that earns it", async () => {
+    const { application } = await launchWithSessions(session, buildSessionAt('2026-06-14T07:00Z'));
+
+    await application.sessionDeletion.deleteSession(session.id);
+
+    expect(await loadUnlockDate(application, 'Spark')).toBe('2026-06-14T07:25:00.000Z');
+  });
+
+  test('can be undone, which stores the same record', async () => {
+    const { application, services } = await launchWithSessions(session);
+    await application.sessionDeletion.deleteSession(session.id);
+
+    await application.sessionDeletion.undoDeletion();
+
+    expect((await launchApplication(services)).store.getRecords('sessions')).toEqual([session]);
+  });
+
+  test('can still be undone after a failed undo', async () => {
+    const { application, services } = await launchWithSessions(session);
+    await application.sessionDeletion.deleteSession(session.id);
+    services.database.failsWrites = true;
+
+    await expect(application.sessionDeletion.undoDeletion()).rejects.toThrow('disk is full');
+
+    expect(application.sessionDeletion.lastDeletedSession.get()).toEqual(session);
+  });
+
+  test('offers no undo when the deletion fails', async () => {
+    const { application, services } = await launchWithSessions(session);
+    services.database.failsWrites = true;
+
+    await expect(application.sessionDeletion.deleteSession(session.id)).rejects.toThrow(
+      'disk is full',
+    );
+
+    expect(application.sessionDeletion.lastDeletedSession.get()).toBeUndefined();
+  });
+});
