@@ -1,0 +1,42 @@
+import { buildMix } from '../../../test/builders/records';
+import { BUILT_IN_MIXES, SILENT_MIX } from './built-in-mixes';
+import { getMixLabel, getMixNameError, sortMixes } from './mix-list';
+import { mixRecipeSchema, type MixRecipe } from './mix-recipe';
+import { switchStem } from './stems';
+
+const DRIZZLE = buildMix({ name: 'Drizzle', ambience: { kind: 'rain', vol: 30 } });
+const RECIPES = [...BUILT_IN_MIXES, DRIZZLE];
+
+test.each([...BUILT_IN_MIXES, SILENT_MIX])('$name is a valid recipe', (recipe) => {
+  expect(mixRecipeSchema.parse(recipe)).toEqual(recipe);
+});
+
+test("lists the user's recipes before the built-in ones", () => {
+  expect(sortMixes(RECIPES).map(({ name }) => name)).toEqual([
+    'Drizzle',
+    'Canyon Temple',
+    'Low Tide',
+    'Night Storm',
+    'Study Rain',
+  ]);
+});
+
+test.each([
+  ['   ', 'Enter a name'],
+  ['x'.repeat(40), undefined],
+  ['x'.repeat(41), 'Use at most 40 characters'],
+  [' drizzle ', 'Another mix has this name'],
+  ['Low Tide', 'A built-in mix has this name'],
+])('the name %j has the error %j', (name, expectedError) => {
+  expect(getMixNameError(RECIPES, name)).toBe(expectedError);
+});
+
+test.each<[string, MixRecipe, string]>([
+  ['a copy of a renamed recipe', { ...DRIZZLE, name: 'Old name' }, 'Drizzle'],
+  ['a changed copy', switchStem(DRIZZLE, 'beat', true), 'Drizzle (edited)'],
+  ['a reverted copy', switchStem(switchStem(DRIZZLE, 'beat', true), 'beat', false), 'Drizzle'],
+  ['a copy with every stem off', switchStem(DRIZZLE, 'ambience', false), 'No soundscape'],
+  ['a copy of a deleted recipe', buildMix({ ambience: DRIZZLE.ambience }), 'Unsaved mix'],
+])('labels %s', (_description, mix, expectedLabel) => {
+  expect(getMixLabel(mix, RECIPES)).toBe(expectedLabel);
+});

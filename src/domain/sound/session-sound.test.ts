@@ -1,0 +1,193 @@
+import fc from 'fast-check';
+
+import {
+  buildActiveSession,
+  buildBreathePreset,
+  buildFocusPreset,
+  buildMeditatePreset,
+  buildMix,
+} from '../../../test/builders/records';
+import type { MeditatePreset, Preset } from '../presets/preset';
+import type { ActiveSession } from '../session/active-session';
+import { applyCommand } from '../session/apply-command';
+import { planNotifications } from '../session/phase-notifications';
+import { DEFAULT_SETTINGS } from '../settings/settings';
+import { MINUTE_MS } from '../time/units';
+import { isPlanSilent } from './plan-operations';
+import { planSessionSound } from './session-sound';
+import type { Cue } from './sound-plan';
+
+type CommandType = 'pause' | 'resume' | 'skipBreak' | 'extend';
+
+const RAIN = buildMix({ ambience: { kind: 'rain', vol: 60 } });
+const TWO_ROUNDS = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 2 });
+const WITH_TONES = { ...DEFAULT_SETTINGS, breathTonesOn: true };
+
+function buildRainSession(preset: Preset): ActiveSession {
+  return { ...buildActiveSession(preset), mix: RAIN };
+}
+
+function buildSit(fields: Partial<MeditatePreset>) {
+  const bells = { startBell: 'bowl', intervalBell: 'tingsha', endBell: 'gong' } as const;
+  return buildActiveSession(buildMeditatePreset({ ...bells, durationMin: 10, ...fields }));
+}
+
+function applyAtMinute(session: ActiveSession, type: CommandType, minute: number) {
+  return applyCommand(session, { type, timestampMs: minute * MINUTE_MS }) ?? session;
+}
+
+function listTimesMs({ startMs, repeat }: Cue) {
+  if (!repeat) return [startMs];
+  const length = Math.ceil((repeat.endMs - startMs) / repeat.periodMs);
+  return Array.from({ length }, (_, index) => startMs + index * repeat.periodMs);
+}
+
+/** Returns each bell as "name@minute". */
+function listBells(session: ActiveSession, afterMs?: number) {
+  return planSessionSound(session, DEFAULT_SETTINGS, afterMs).bellCues.flatMap((cue) =>
+    listTimesMs(cue).map((timeMs) => `${cue.bell}@${timeMs / MINUTE_MS}`),
+  );
+}
+
+describe('meditation', () => {
+  test('rings the start bell after the settle-in', () => {
+    expect(listBells(buildSit({ settleSec: 30 }))).toEqual(['bowl@0.5', 'gong@10.5']);
+  });
+
+  test('replaces the interval bell that falls on the end', () => {
+    expect(listBells(buildSit({ intervalMin: 5 }))).toEqual(['bowl@0', 'tingsha@5', 'gong@10']);
+  });
+
+  test('leaves out a bell that is set to none', () => {
+    expect(listBells(buildSit({ startBell: 'none' }))).toEqual(['gong@10']);
+  });
+
+  test('moves the remaining bells by the length of a pause', () => {
+    const paused = applyAtMinute(buildSit({ intervalMin: 4 }), 'pause', 5);
+
+    expect(listBells(applyAtMinute(paused, 'resume', 7))).toEqual(['tingsha@10', 'gong@12']);
+  });
+
+  test('rings an interval bell at the former end of an extended sit', () => {
+    const extended = applyAtMinute(buildSit({ intervalMin: 5 }), 'extend', 6);
+
+    expect(listBells(extended)).toEqual(['tingsha@10', 'gong@15']);
+  });
+
+  test('leaves out the bells up to afterMs', () => {
+    expect(listBells(buildSit({ intervalMin: 4 }), 4 * MINUTE_MS)).toEqual([
+      'tingsha@8',
+      'gong@10',
+    ]);
+  });
+
+  test('repeats the interval bell of an open-ended sit without an end bell', () => {
+    const plan = planSessionSound(buildSit({ kind: 'open', intervalMin: 1 }), DEFAULT_SETTINGS);
+
+    expect(plan.bellCues).toMatchObject([
+      { bell: 'bowl' },
+      { bell: 'tingsha', startMs: 60_000, repeat: { periodMs: 60_000, endMs: Infinity } },
+    ]);
+  });
+
+  test('plays the soundscape from the settle-in to the end without a gap', () => {
+    const session = buildRainSession(buildMeditatePreset({ settleSec: 10, durationMin: 10 }));
+
+    expect(planSessionSound(session, DEFAULT_SETTINGS).audibleSpans).toEqual([
+      { startMs: 0, endMs: 610_000 },
+    ]);
+  });
+
+  test('rings no end bell after a drift-off', () => {
+    expect(listBells(buildSit({ fadeSec: 60 }))).toEqual(['bowl@0']);
+  });
+
+  test.each<[Partial<MeditatePreset>, unknown]>([
+    [{ fadeSec: 60 }, { startMs: 540_000, endMs: 600_000 }],
+    [
+      { fadeSec: 600, durationMin: 1, settleSec: 10 },
+      { startMs: 10_000, endMs: 70_000 },
+    ],
+    [{ fadeSec: 60, kind: 'open' }, undefined],
+  ])('with %j drifts off over %j', (fields, expectedSpan) => {
+    expect(planSessionSound(buildSit(fields), DEFAULT_SETTINGS).driftOff).toEqual(expectedSpan);
+  });
+});
+
+describe('focus with a soundscape', () => {
+  test('keeps breaks silent', () => {
+    expect(planSessionSound(buildRainSession(TWO_ROUNDS), DEFAULT_SETTINGS).audibleSpans).toEqual([
+      { startMs: 0, endMs: 25 * MINUTE_MS },
+      { startMs: 30 * MINUTE_MS, endMs: 55 * MINUTE_MS },
+    ]);
+  });
+
+  test('rings no bell for a skipped break', () => {
+    const skipped = applyAtMinute(buildRainSession(TWO_ROUNDS), 'skipBreak', 27);
+
+    expect(listBells(skipped)).toEqual(['bowl@52']);
+  });
+
+  test('has a bell at the time of each notification, after any commands', () => {
+    const commandType = fc.constantFrom<CommandType>('pause', 'resume', 'skipBreak', 'extend');
+    const commands = fc.array(fc.tuple(commandType, fc.integer({ min: 0, max: 14 })));
+    const property = fc.property(commands, (steps) => {
+      let session = buildRainSession(buildFocusPreset({ cycles: 6, longBreakMin: 15 }));
+      let minute = 0;
+      for (const [type, delayMin] of steps) {
+        minute += delayMin;
+        session = applyAtMinute(session, type, minute);
+      }
+      const nowMs = minute * MINUTE_MS;
+
+      const { bellCues } = planSessionSound(session, DEFAULT_SETTINGS, nowMs);
+
+      expect(bellCues.map(({ startMs }) => startMs)).toEqual(
+        planNotifications(session, nowMs).map(({ timestampMs }) => timestampMs),
+      );
+    });
+
+    fc.assert(property, { seed: 3 });
+  });
+});
+
+describe('breath tones', () => {
+  test('mark each step of a physiological sigh', () => {
+    const sigh = { inhale: 2, secondInhale: 1, hold1: 0, exhale: 6, hold2: 0 };
+    const preset = buildBreathePreset({ ...sigh, durationMin: undefined, cycles: 2 });
+
+    const { breathToneCues } = planSessionSound(buildActiveSession(preset), WITH_TONES);
+
+    expect(breathToneCues.map((cue) => [cue.kind, listTimesMs(cue)])).toEqual([
+      ['inhale', [0, 9000]],
+      ['secondInhale', [2000, 11_000]],
+      ['exhale', [3000, 12_000]],
+    ]);
+  });
+
+  test('stop at the end of a session that is shorter than its breath loop', () => {
+    const pattern = { inhale: 2, hold1: 0, exhale: 1, hold2: 0, accelerates: true };
+    const preset = buildBreathePreset({ ...pattern, durationMin: undefined, cycles: 2 });
+
+    const { breathToneCues } = planSessionSound(buildActiveSession(preset), WITH_TONES);
+
+    expect(breathToneCues.flatMap(listTimesMs)).toEqual([0, 2000, 3000, 5000]);
+  });
+});
+
+test.each<[string, ActiveSession]>([
+  ['focus without a soundscape', buildActiveSession(TWO_ROUNDS)],
+  ['focus with a muted soundscape', { ...buildRainSession(TWO_ROUNDS), isSoundscapeMuted: true }],
+  ['a paused session', applyAtMinute(buildRainSession(TWO_ROUNDS), 'pause', 1)],
+  ['the final break', { ...buildRainSession(TWO_ROUNDS), isFinalBreak: true }],
+  ['breathwork without tones', buildActiveSession(buildBreathePreset())],
+  ['a sit without bells', buildSit({ startBell: 'none', endBell: 'none' })],
+])('%s needs no audio', (_description, session) => {
+  expect(isPlanSilent(planSessionSound(session, DEFAULT_SETTINGS))).toBe(true);
+});
+
+test('a sit at bell volume 0 needs no audio', () => {
+  const plan = planSessionSound(buildSit({}), { ...DEFAULT_SETTINGS, bellVolume: 0 });
+
+  expect(isPlanSilent(plan)).toBe(true);
+});

@@ -1,0 +1,163 @@
+import type { Application } from '../../src/application/create-application';
+import { startSession } from '../../src/application/session/start-session';
+import { updateSettings } from '../../src/application/settings/update-settings';
+import { deleteMix, renameMix, saveMix } from '../../src/application/sound/mix-recipes';
+import { getModeMix, setModeMix } from '../../src/application/sound/mode-mix';
+import { unmuteSoundscape } from '../../src/application/sound/sound-actions';
+import { BUILT_IN_MIXES, SILENT_MIX } from '../../src/domain/sound/built-in-mixes';
+import { buildFocusPreset, buildMix } from '../builders/records';
+import { flushPromises } from '../fakes/flush-promises';
+import { createFakeServices, type FakeServices } from '../harness/fake-services';
+import { launchApplication, seedDatabase } from '../harness/launch-application';
+
+const RAIN = buildMix({ name: 'Rain', ambience: { kind: 'rain', vol: 60 } });
+const WIND = buildMix({ name: 'Wind', ambience: { kind: 'wind', vol: 30 } });
+
+async function launchWithRainRecipe() {
+  const services = createFakeServices();
+  await seedDatabase(services, (transaction) => transaction.putRecords('mixes', [RAIN]));
+  return { services, application: await launchApplication(services) };
+}
+
+async function launchWithRainSession() {
+  const { services, application } = await launchWithRainRecipe();
+  await startSession(application, { preset: buildFocusPreset(), mix: RAIN });
+  await flushPromises();
+  return { services, application };
+}
+
+async function getAudibleAmbience({ audio }: FakeServices) {
+  await flushPromises();
+  return audio.audibleMix?.ambience.kind;
+}
+
+function listCustomMixes({ store }: Application) {
+  return store.getRecords('mixes').filter(({ builtIn }) => !builtIn);
+}
+
+describe("a mode's mix", () => {
+  test('can be silence although a default mix is set', async () => {
+    const { application } = await launchWithRainRecipe();
+    await updateSettings(application, { defaultMixId: RAIN.id });
+
+    await setModeMix(application, 'focus', SILENT_MIX);
+
+    expect(getModeMix(application, 'focus').ambience.kind).toBe('off');
+  });
+
+  test.each([
+    ['focus', 'wind'],
+    ['meditate', 'rain'],
+  ] as const)(
+    'set to wind for %s leaves a focus session playing %s',
+    async (mode, expectedKind) => {
+      const { services, application } = await launchWithRainSession();
+
+      await setModeMix(application, mode, WIND);
+
+      expect(await getAudibleAmbience(services)).toBe(expectedKind);
+    },
+  );
+});
+
+describe('recipes', () => {
+  test('saving a changed recipe under a new name keeps the original', async () => {
+    const { application } = await launchWithRainRecipe();
+    await setModeMix(application, 'focus', { ...RAIN, ambience: WIND.ambience });
+
+    await saveMix(application, 'focus', ' Breeze ');
+
+    expect(listCustomMixes(application)).toMatchObject([
+      RAIN,
+      { name: 'Breeze', ambience: WIND.ambience },
+    ]);
+  });
+
+  test('saving under an existing name replaces that recipe', async () => {
+    const { application } = await launchWithRainRecipe();
+    await setModeMix(application, 'focus', WIND);
+
+    await saveMix(application, 'focus', 'rain');
+
+    expect(listCustomMixes(application)).toMatchObject([{ id: RAIN.id, ambience: WIND.ambience }]);
+  });
+
+  test('renaming sets updatedAt', async () => {
+    const { application } = await launchWithRainRecipe();
+
+    await renameMix(application, RAIN.id, 'Drizzle');
+
+    expect(listCustomMixes(application)).toEqual([
+      { ...RAIN, name: 'Drizzle', updatedAt: '2026-06-15T13:00:00.000Z' },
+    ]);
+  });
+
+  test('deleting the default mix clears the setting', async () => {
+    const { application } = await launchWithRainRecipe();
+    await updateSettings(application, { defaultMixId: RAIN.id });
+
+    await deleteMix(application, RAIN.id);
+
+    expect(application.store.getValue('settings').defaultMixId).toBeUndefined();
+  });
+
+  test('deleting a recipe leaves the active session playing it', async () => {
+    const { services, application } = await launchWithRainSession();
+
+    await deleteMix(application, RAIN.id);
+
+    expect(await getAudibleAmbience(services)).toBe('rain');
+  });
+
+  test.each(BUILT_IN_MIXES)('$name cannot be deleted', async ({ id }) => {
+    const { application } = await launchWithRainRecipe();
+
+    await expect(deleteMix(application, id)).rejects.toThrow('is not a custom mix');
+  });
+});
+
+describe('disconnected headphones', () => {
+  test('keep the soundscape muted across a relaunch', async () => {
+    const { services } = await launchWithRainSession();
+    services.audio.disconnectHeadphones();
+    await flushPromises();
+
+    await launchApplication(services);
+
+    expect(await getAudibleAmbience(services)).toBeUndefined();
+  });
+
+  test('mute the soundscape only until the user turns it on', async () => {
+    const { services, application } = await launchWithRainSession();
+    services.audio.disconnectHeadphones();
+
+    await unmuteSoundscape(application);
+
+    expect(await getAudibleAmbience(services)).toBe('rain');
+  });
+});
+
+describe('a mix preview', () => {
+  test('plays while the session is paused', async () => {
+    const { services, application } = await launchWithRainSession();
+    await application.sessionController.dispatchAction({ type: 'pause' });
+
+    application.sound.previewMix.set(WIND);
+
+    expect(await getAudibleAmbience(services)).toBe('wind');
+  });
+
+  test.each<[string, (services: FakeServices) => void]>([
+    ['the app leaves the screen', ({ appState }) => appState.setForeground(false)],
+    ['a call arrives', ({ audio }) => audio.receiveCall()],
+    ['headphones disconnect', ({ audio }) => audio.disconnectHeadphones()],
+  ])('stops when %s', async (_description, triggerEvent) => {
+    const { services, application } = await launchWithRainRecipe();
+    application.sound.previewMix.set(WIND);
+    await flushPromises();
+
+    triggerEvent(services);
+
+    expect(await getAudibleAmbience(services)).toBeUndefined();
+  });
+});

@@ -1,0 +1,40 @@
+import { startSession } from '../../src/application/session/start-session';
+import type { Preset } from '../../src/domain/presets/preset';
+import type { SessionAction } from '../../src/domain/session/command';
+import type { MixRecipe } from '../../src/domain/sound/mix-recipe';
+import { createSimulatedDevice } from '../audio/simulated-device';
+import { START_MS } from '../fakes/fake-clock';
+import { flushPromises } from '../fakes/flush-promises';
+import { createFakeServices } from './fake-services';
+import { launchApplication } from './launch-application';
+
+/** Launches on the real audio service and player. Times are seconds after `START_MS`. */
+export async function launchWithSound(services = createFakeServices()) {
+  const device = createSimulatedDevice(services.clock);
+  const application = await launchApplication({ ...services, audio: device.audio });
+  return {
+    services,
+    device,
+    application,
+    startSession: async (preset: Preset, mix?: MixRecipe) => {
+      await startSession(application, { preset, mix });
+      await flushPromises();
+    },
+    dispatchAction: async (action: SessionAction) => {
+      await application.sessionController.dispatchAction(action);
+      await flushPromises();
+    },
+    setForeground: async (isForeground: boolean) => {
+      services.appState.setForeground(isForeground);
+      await flushPromises();
+    },
+    advanceToSecond: (second: number) =>
+      device.advanceTime(START_MS + second * 1000 - services.clock.getNowMs()),
+    listAlerts: () => ({
+      bells: device.listStrikeSeconds(),
+      notifications: services.notifications.delivered
+        .filter(({ isSilent }) => !isSilent)
+        .map(({ timestampMs }) => (timestampMs - START_MS) / 1000),
+    }),
+  };
+}
