@@ -1,0 +1,65 @@
+import { createFilter } from '../graph/filter';
+import { modulateParam } from '../graph/modulation';
+import type { Voice } from '../graph/voice';
+import { createSmoothNoise, interpolateLinear, type Random, type Range } from '../random';
+import { createDropLoop, type DropOptions } from './drops';
+import { createEventSequence, getContourValue } from './event-sequence';
+import { createNoiseLoops, playSlippingLoops } from './noise';
+
+/** What is heard between two waves. */
+const OPEN_SEA = { rms: 0.0095, cutoffHz: 850, correlation: 0.68 };
+
+const FOAM_BUBBLES: DropOptions = {
+  loopSec: 11,
+  dropsPerSec: 220,
+  variantCount: 60,
+  frequencyHz: [2500, 7500],
+  q: [2, 8],
+  timeConstantSec: [0.0002, 0.0006],
+  peakAmplitude: [0.005, 0.026],
+};
+
+const WAVE_PERIOD_SEC: Range = [6.5, 9.5];
+const WAVE_HEIGHT_DB: Range = [15, 21];
+const WAVE_BRIGHTNESS: Range = [0.8, 1.25];
+
+// A wave is a broad peak in the spectrum. It rolls in low, breaks a third of the way through, and
+// moves up to the hiss of foam as it drains.
+const WAVE_LEVELS = [0.1, 0.17, 0.36, 0.62, 1, 0.96, 0.88, 0.79, 0.68, 0.55, 0.39, 0.22, 0.1];
+const WAVE_CENTERS_HZ = [900, 320, 300, 380, 600, 900, 1300, 1800, 2400, 3000, 3400, 3000, 900];
+const WAVE_Q = 0.13;
+
+const TURBULENCE_RANGE: Range = [0.92, 1.08];
+const TURBULENCE_STEP_SEC = 0.35;
+const LEVEL_POINTS_PER_SEC = 6;
+const CENTER_POINTS_PER_SEC = 2;
+
+export function playSurf(voice: Voice, random: Random): void {
+  const { audioContext, output } = voice;
+  const swell = createFilter(audioContext, output, { type: 'peaking', q: WAVE_Q });
+  const seaLoops = createNoiseLoops(audioContext, OPEN_SEA, random);
+  const foamLoop = createDropLoop(audioContext, FOAM_BUBBLES, random);
+  playSlippingLoops(voice, [...seaLoops, foamLoop], swell, random);
+
+  const waves = createEventSequence(() => ({
+    durationSec: interpolateLinear(WAVE_PERIOD_SEC, random()),
+    heightDb: interpolateLinear(WAVE_HEIGHT_DB, random()),
+    brightness: interpolateLinear(WAVE_BRIGHTNESS, random()),
+  }));
+  const getTurbulence = createSmoothNoise(random, TURBULENCE_STEP_SEC);
+  const getLevelDb = waves.createSignal(
+    (wave, waveSec) => wave.heightDb * getContourValue(WAVE_LEVELS, waveSec / wave.durationSec),
+  );
+  const getCenterHz = waves.createSignal(
+    (wave, waveSec) =>
+      wave.brightness * getContourValue(WAVE_CENTERS_HZ, waveSec / wave.durationSec),
+  );
+  modulateParam(
+    voice,
+    swell.gain,
+    LEVEL_POINTS_PER_SEC,
+    (elapsedSec) =>
+      getLevelDb(elapsedSec) * interpolateLinear(TURBULENCE_RANGE, getTurbulence(elapsedSec)),
+  );
+  modulateParam(voice, swell.frequency, CENTER_POINTS_PER_SEC, getCenterHz);
+}

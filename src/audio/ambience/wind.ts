@@ -1,0 +1,84 @@
+import { createFilter } from '../graph/filter';
+import { modulateParam, type Signal } from '../graph/modulation';
+import type { Voice } from '../graph/voice';
+import {
+  createSmoothNoise,
+  getSmoothStep,
+  interpolateExponential,
+  interpolateLinear,
+  type Random,
+  type Range,
+} from '../random';
+import type { SynthesisNode } from '../synthesis-context';
+import { createEventSequence } from './event-sequence';
+import { createNoiseLoops, playSlippingLoops } from './noise';
+
+const AIR = { rms: 0.12, cutoffHz: 260, correlation: 0.7 };
+
+/** From the output to the source. Each frequency rises with the wind speed. */
+const FILTERS = [
+  // Two narrow resonances are the howl of the canyon.
+  { type: 'peaking', q: 7, gainDb: 10, rangeHz: [170, 340] },
+  { type: 'peaking', q: 12, gainDb: 9, rangeHz: [430, 900] },
+  // The shelf restores the hiss of air over rock.
+  { type: 'highshelf', gainDb: 9, rangeHz: [3200, 1900] },
+  { type: 'bandpass', q: 0.45, rangeHz: [70, 190] },
+] as const;
+
+const GUST_DURATION_SEC: Range = [7, 17];
+const GUST_PEAK_FRACTION: Range = [0.3, 0.55];
+const LULL_SPEED: Range = [0, 0.3];
+const PEAK_SPEED: Range = [0.6, 1];
+const GAIN_RANGE: Range = [0.33, 1];
+const BUFFETING_RANGE: Range = [0.85, 1.15];
+const BUFFETING_STEP_SEC = 0.7;
+const GAIN_POINTS_PER_SEC = 3;
+const FILTER_POINTS_PER_SEC = 1;
+
+/** Returns a function that maps the wind speed, from calm to the strongest gust, onto a range. */
+function createWindSpeed(random: Random): (range: Range) => Signal {
+  let endSpeed = interpolateLinear(LULL_SPEED, random());
+  const gusts = createEventSequence(() => {
+    const startSpeed = endSpeed;
+    endSpeed = interpolateLinear(LULL_SPEED, random());
+    const durationSec = interpolateLinear(GUST_DURATION_SEC, random());
+    const peakSec = durationSec * interpolateLinear(GUST_PEAK_FRACTION, random());
+    const peakSpeed = interpolateLinear(PEAK_SPEED, random());
+    const rise: Range = [startSpeed, peakSpeed];
+    const fall: Range = [peakSpeed, endSpeed];
+    return { durationSec, peakSec, rise, fall };
+  });
+  return (range) =>
+    gusts.createSignal(({ durationSec, peakSec, rise, fall }, gustSec) => {
+      const speed =
+        gustSec < peakSec
+          ? interpolateLinear(rise, getSmoothStep(gustSec / peakSec))
+          : interpolateLinear(fall, getSmoothStep((gustSec - peakSec) / (durationSec - peakSec)));
+      return interpolateExponential(range, speed);
+    });
+}
+
+export function playWind(voice: Voice, random: Random): void {
+  const { audioContext } = voice;
+  const mapWindSpeed = createWindSpeed(random);
+
+  const level = audioContext.createGain();
+  level.connect(voice.output);
+  const getGain = mapWindSpeed(GAIN_RANGE);
+  const getBuffeting = createSmoothNoise(random, BUFFETING_STEP_SEC);
+  modulateParam(
+    voice,
+    level.gain,
+    GAIN_POINTS_PER_SEC,
+    (elapsedSec) =>
+      getGain(elapsedSec) * interpolateLinear(BUFFETING_RANGE, getBuffeting(elapsedSec)),
+  );
+
+  let destination: SynthesisNode = level;
+  for (const { rangeHz, ...options } of FILTERS) {
+    const filter = createFilter(audioContext, destination, options);
+    modulateParam(voice, filter.frequency, FILTER_POINTS_PER_SEC, mapWindSpeed(rangeHz));
+    destination = filter;
+  }
+  playSlippingLoops(voice, createNoiseLoops(audioContext, AIR, random), destination, random);
+}

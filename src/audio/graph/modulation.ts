@@ -1,0 +1,46 @@
+import type { SynthesisParam } from '../synthesis-context';
+import { getEarliestStartSec } from './audio-clock';
+import type { Voice } from './voice';
+
+const CURVE_DURATION_SEC = 40;
+// Engines reject curves that overlap, even by a rounding error.
+const CURVE_GAP_SEC = 0.001;
+
+/** Returns a parameter's value. It is called with increasing times, starting at 0. */
+export type Signal = (elapsedSec: number) => number;
+
+/** Makes `param` follow `signal` for the life of `voice`, as a sequence of value curves. */
+export function modulateParam(
+  voice: Voice,
+  param: SynthesisParam,
+  pointsPerSec: number,
+  signal: Signal,
+): void {
+  const { audioContext } = voice;
+  const stepCount = CURVE_DURATION_SEC * pointsPerSec;
+  let elapsedSec = 0;
+  let lastValue = signal(0);
+  let nextStartSec = 0;
+
+  function sampleNextCurve(): Float32Array {
+    const curve = new Float32Array(stepCount + 1);
+    curve[0] = lastValue;
+    for (let index = 1; index <= stepCount; index++) {
+      lastValue = signal(elapsedSec + index / pointsPerSec);
+      curve[index] = lastValue;
+    }
+    elapsedSec += CURVE_DURATION_SEC;
+    return curve;
+  }
+
+  voice.addScheduler((untilSec) => {
+    while (nextStartSec < untilSec) {
+      const curve = sampleNextCurve();
+      const startSec = Math.max(nextStartSec, getEarliestStartSec(audioContext));
+      param.setValueCurveAtTime(curve, startSec, CURVE_DURATION_SEC);
+      // The engine delays a curve whose start time passed during the call.
+      const latestStartSec = Math.max(startSec, audioContext.currentTime);
+      nextStartSec = latestStartSec + CURVE_DURATION_SEC + CURVE_GAP_SEC;
+    }
+  });
+}

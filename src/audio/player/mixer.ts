@@ -1,0 +1,93 @@
+import type { Mix } from '../../domain/sound/sound-plan';
+import { playAmbience } from '../ambience/ambience';
+import { getEarliestStartSec } from '../graph/audio-clock';
+import { applyVolume, type Envelope, multiplyEnvelopes } from '../graph/envelope';
+import type { Voice, VoiceFactory } from '../graph/voice';
+import type { Random } from '../random';
+import type { SynthesisContext } from '../synthesis-context';
+import { playAccent } from '../tones/accent';
+import { playBeat } from '../tones/beat';
+import { MIX_FADE_SEC } from './plan-envelopes';
+
+const STEM_FADE_OUT_SEC = 0.25;
+
+interface Stem {
+  /** Stems with one key differ at most in volume. */
+  key: string;
+  volume: number;
+  play: (voice: Voice) => void;
+}
+
+function listStems({ beat, ambience, accent }: Mix, random: Random): Stem[] {
+  const stems: Stem[] = [];
+  if (beat.kind !== 'off') {
+    const tuning = beat.kind === 'binaural' ? `${beat.band}:${beat.carrierHz}` : beat.solfeggioHz;
+    const key = `${beat.kind}:${tuning}`;
+    stems.push({ key, volume: beat.vol, play: (voice) => playBeat(voice, beat) });
+  }
+  if (ambience.kind !== 'off') {
+    const { kind, vol } = ambience;
+    stems.push({ key: kind, volume: vol, play: (voice) => playAmbience(voice, kind, random) });
+  }
+  if (accent.kind !== 'off') {
+    const key = `${accent.kind}:${accent.rate}`;
+    stems.push({ key, volume: accent.vol, play: (voice) => playAccent(voice, accent, random) });
+  }
+  return stems;
+}
+
+interface Mixer {
+  /** Starts, replaces or stops only the stems that differ from those that are playing. */
+  playMix(mix: Mix, envelope: Envelope): void;
+  stopMix(fadeSec: number): void;
+}
+
+export function createMixer(
+  audioContext: SynthesisContext,
+  addVoice: VoiceFactory,
+  random: Random,
+): Mixer {
+  const voicesByKey = new Map<string, Voice>();
+  let fadeInStartSec: number | undefined;
+
+  function startStem({ key, play }: Stem): Voice {
+    const voice = addVoice(0);
+    play(voice);
+    voicesByKey.set(key, voice);
+    return voice;
+  }
+
+  function stopOtherStems(keptStems: Stem[], fadeSec: number): void {
+    for (const [key, voice] of voicesByKey) {
+      if (keptStems.some((stem) => stem.key === key)) continue;
+      voice.fadeOut(fadeSec);
+      voicesByKey.delete(key);
+    }
+  }
+
+  return {
+    playMix(mix, envelope) {
+      const stems = listStems(mix, random);
+      const channels = stems.map((stem) => ({
+        voice: voicesByKey.get(stem.key) ?? startStem(stem),
+        volume: stem.volume,
+      }));
+      stopOtherStems(stems, STEM_FADE_OUT_SEC);
+
+      // The mix fades in also when it starts in the middle of a span, as it does on resume.
+      fadeInStartSec ??= getEarliestStartSec(audioContext);
+      const fadedEnvelope = multiplyEnvelopes(envelope, [
+        { timeSec: fadeInStartSec, level: 0 },
+        { timeSec: fadeInStartSec + MIX_FADE_SEC, level: 1 },
+      ]);
+      for (const { voice, volume } of channels) {
+        voice.setEnvelope(applyVolume(fadedEnvelope, volume));
+        voice.extendSchedule();
+      }
+    },
+    stopMix(fadeSec) {
+      stopOtherStems([], fadeSec);
+      fadeInStartSec = undefined;
+    },
+  };
+}

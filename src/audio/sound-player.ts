@@ -1,0 +1,111 @@
+import type { Bell } from '../domain/sound/bell';
+import { type BellCue, SILENT_PLAN, type SoundPlan } from '../domain/sound/sound-plan';
+import { getEarliestStartSec } from './graph/audio-clock';
+import { startAudioTimer } from './graph/ended-event';
+import { applyVolume, createConstantEnvelope } from './graph/envelope';
+import { createVoice, type Voice } from './graph/voice';
+import { createCueScheduler } from './player/cue-scheduler';
+import { createMixer } from './player/mixer';
+import { getCueEnvelope, getMixEnvelope, isMixActive, MIX_FADE_SEC } from './player/plan-envelopes';
+import { playNote } from './player/play-note';
+import type { Random } from './random';
+import type { SynthesisContext } from './synthesis-context';
+import { BELL_TIMBRES, getBreathTimbre } from './tones/timbres';
+
+/** An audio clock that is off by 500 ppm drifts 5 ms from the wall clock in this time. */
+const SYNC_INTERVAL_SEC = 10;
+const PENDING_BELL_COUNT = 2;
+const PENDING_BREATH_TONE_COUNT = 6;
+/** A mix is muted when headphones disconnect, and must not go on from the speaker. */
+const MUTE_FADE_SEC = 0.05;
+const PREVIEW_FADE_OUT_SEC = 0.2;
+
+interface SoundPlayerOptions {
+  /** It must be running whenever `setPlan` or `previewBell` is called. */
+  audioContext: SynthesisContext;
+  getNowMs: () => number;
+  /** Called each time the last sound has ended and none is pending. */
+  onIdle?: () => void;
+  random?: Random;
+}
+
+export interface SoundPlayer {
+  /** Changes only what differs from the previous plan. A bell that is ringing or due rings out. */
+  setPlan(plan: SoundPlan): void;
+  /** Strikes `bell` at once, and fades out the previous preview. */
+  previewBell(bell: Bell, bellVolume: number): void;
+  isIdle(): boolean;
+}
+
+/** Plays a plan on the audio clock. It uses no JavaScript timer. */
+export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
+  const { audioContext, getNowMs, onIdle, random = Math.random } = options;
+  let plan = SILENT_PLAN;
+  let voiceCount = 0;
+  let isBusy = false;
+  let isSyncScheduled = false;
+  let previewVoice: Voice | undefined;
+
+  const mixer = createMixer(audioContext, addVoice, random);
+  const bells = createCueScheduler<BellCue>({
+    audioContext,
+    addVoice,
+    getTimbre: ({ bell }) => BELL_TIMBRES[bell],
+    maxPendingCount: PENDING_BELL_COUNT,
+  });
+  const breathTones = createCueScheduler({
+    audioContext,
+    addVoice,
+    getTimbre: getBreathTimbre,
+    maxPendingCount: PENDING_BREATH_TONE_COUNT,
+  });
+
+  function addVoice(initialLevel: number): Voice {
+    voiceCount += 1;
+    isBusy = true;
+    return createVoice(audioContext, audioContext.destination, initialLevel, () => {
+      voiceCount -= 1;
+      syncGraph();
+    });
+  }
+
+  function scheduleSync(): void {
+    if (isSyncScheduled) return;
+    isSyncScheduled = true;
+    startAudioTimer(audioContext, audioContext.currentTime + SYNC_INTERVAL_SEC, () => {
+      isSyncScheduled = false;
+      syncGraph();
+    });
+  }
+
+  /** Makes the graph match the plan, from a fresh reading of both clocks. */
+  function syncGraph(): void {
+    const clock = { nowMs: getNowMs(), nowSec: audioContext.currentTime };
+    // Cues come first, because starting a stem takes long enough to delay a due bell.
+    const cueEnvelope = getCueEnvelope(plan, clock);
+    bells.setCues(plan.bellCues, cueEnvelope, clock);
+    breathTones.setCues(plan.breathToneCues, cueEnvelope, clock);
+    if (!isMixActive(plan, clock)) mixer.stopMix(MIX_FADE_SEC);
+    else if (!plan.mix) mixer.stopMix(MUTE_FADE_SEC);
+    else mixer.playMix(plan.mix, getMixEnvelope(plan, clock));
+
+    const wasBusy = isBusy;
+    isBusy = voiceCount > 0 || bells.hasUpcomingCue() || breathTones.hasUpcomingCue();
+    if (isBusy) scheduleSync();
+    else if (wasBusy) onIdle?.();
+  }
+
+  return {
+    setPlan(nextPlan) {
+      plan = nextPlan;
+      syncGraph();
+    },
+    previewBell(bell, bellVolume) {
+      previewVoice?.fadeOut(PREVIEW_FADE_OUT_SEC);
+      const envelope = applyVolume(createConstantEnvelope(1), bellVolume);
+      const startSec = getEarliestStartSec(audioContext);
+      previewVoice = playNote(addVoice, BELL_TIMBRES[bell], startSec, envelope);
+    },
+    isIdle: () => !isBusy,
+  };
+}

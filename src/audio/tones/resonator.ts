@@ -1,0 +1,94 @@
+import { getEarliestStartSec } from '../graph/audio-clock';
+import type { Voice } from '../graph/voice';
+import type { SynthesisNode } from '../synthesis-context';
+import type { Timbre, TimbrePartial } from './timbres';
+import { createToneLoop, type Tone } from './tone-loop';
+
+/** The share of a beating partial's amplitude in its detuned tone. It gives a 6 dB pulse. */
+const DETUNED_SHARE = 0.25;
+const TIME_CONSTANTS_PER_T60 = Math.log(1000);
+/** After this many T60 a strike is 72 dB down, and its sources can stop without a click. */
+const AUDIBLE_T60_COUNT = 1.2;
+// A strike takes three of the 64 events that the phone's engine keeps per parameter.
+const MAX_PENDING_STRIKE_COUNT = 20;
+
+export interface Resonator {
+  canScheduleStrike(): boolean;
+  /** `velocity` is from 0 to 1. Strikes are scheduled in the order of their times. */
+  scheduleStrike(timeSec: number, velocity: number): void;
+}
+
+function getRelativeAmplitude(partial: TimbrePartial): number {
+  return 10 ** (partial.levelDb / 20);
+}
+
+function listTones(timbre: Timbre, partial: TimbrePartial): Tone[] {
+  const { pan = 0 } = timbre;
+  const amplitudeSum = timbre.partials.reduce((sum, each) => sum + getRelativeAmplitude(each), 0);
+  const amplitude = (timbre.amplitude * getRelativeAmplitude(partial)) / amplitudeSum;
+  const createTone = (detuneHz: number, share: number): Tone => ({
+    frequencyHz: timbre.baseHz * partial.ratio + detuneHz,
+    leftAmplitude: amplitude * share * Math.min(1, 1 - pan),
+    rightAmplitude: amplitude * share * Math.min(1, 1 + pan),
+  });
+  if (partial.beatHz === undefined) return [createTone(0, 1)];
+  // The phase shift makes the pulse reach the ears at different times, which widens the sound.
+  const detunedTone = { ...createTone(partial.beatHz, DETUNED_SHARE), rightPhaseRad: Math.PI / 2 };
+  return [createTone(0, 1 - DETUNED_SHARE), detunedTone];
+}
+
+/**
+ * The loop starts at once, because the phone's engine cannot end a source before its start time.
+ * It starts a whole number of loops before `strikeSec`, so that it is at phase 0 then.
+ */
+function playTone(voice: Voice, tone: Tone, destination: SynthesisNode, strikeSec: number): void {
+  const buffer = createToneLoop(voice.audioContext, tone);
+  const delaySec = Math.max(0, strikeSec - getEarliestStartSec(voice.audioContext));
+  const silentLoopCount = Math.floor(delaySec / buffer.duration);
+  voice.playLoop(buffer, destination, strikeSec - silentLoopCount * buffer.duration);
+}
+
+/** Additive synthesis: steady partials behind gains that rise at a strike and then decay. */
+export function createResonator(voice: Voice, timbre: Timbre, firstStrikeSec: number): Resonator {
+  const { audioContext } = voice;
+  const nyquistHz = audioContext.sampleRate / 2;
+  const partials = timbre.partials.filter(({ ratio }) => timbre.baseHz * ratio < nyquistHz);
+  // Partials that decay at one rate share a gain, which is the most expensive node.
+  const decays = [...new Set(partials.map(({ t60Sec }) => t60Sec))].map((t60Sec) => {
+    const node = audioContext.createGain();
+    node.gain.value = 0;
+    node.connect(voice.output);
+    partials
+      .filter((partial) => partial.t60Sec === t60Sec)
+      .flatMap((partial) => listTones(timbre, partial))
+      .forEach((tone) => playTone(voice, tone, node, firstStrikeSec));
+    return { gain: node.gain, timeConstantSec: t60Sec / TIME_CONSTANTS_PER_T60 };
+  });
+  let lastPeak = { timeSec: 0, level: 0 };
+  let peakTimesSec: number[] = [];
+
+  return {
+    canScheduleStrike() {
+      peakTimesSec = peakTimesSec.filter((timeSec) => timeSec >= audioContext.currentTime);
+      return peakTimesSec.length < MAX_PENDING_STRIKE_COUNT;
+    },
+    scheduleStrike(timeSec, velocity) {
+      const peakSec = timeSec + timbre.attackSec;
+      for (const { gain, timeConstantSec } of decays) {
+        const decayRatio = Math.exp((lastPeak.timeSec - timeSec) / timeConstantSec);
+        gain.setValueAtTime(lastPeak.level * decayRatio, timeSec);
+        gain.linearRampToValueAtTime(velocity, peakSec);
+        gain.setTargetAtTime(0, peakSec, timeConstantSec);
+      }
+      lastPeak = { timeSec: peakSec, level: velocity };
+      peakTimesSec.push(peakSec);
+    },
+  };
+}
+
+/** Strikes `timbre` once, and returns the time at which it has become inaudible. */
+export function scheduleNote(voice: Voice, timbre: Timbre, startSec: number): number {
+  createResonator(voice, timbre, startSec).scheduleStrike(startSec, 1);
+  const longestT60Sec = Math.max(...timbre.partials.map(({ t60Sec }) => t60Sec));
+  return startSec + timbre.attackSec + AUDIBLE_T60_COUNT * longestT60Sec;
+}

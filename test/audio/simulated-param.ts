@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+
+import type { SynthesisParam } from '../../src/audio/synthesis-context';
+
+const MAX_EVENT_COUNT = 64;
+
+interface ParamEvent {
+  type: 'value' | 'ramp' | 'target' | 'curve';
+  timeSec: number;
+  endSec: number;
+  values: ArrayLike<number>;
+}
+
+export function assertWholeArray(samples: Float32Array): void {
+  assert.equal(samples.byteLength, samples.buffer.byteLength, 'samples must not be a subarray');
+}
+
+/** Records automation, and throws on a call that the phone's engine would get wrong. */
+export class SimulatedParam implements SynthesisParam {
+  value = 1;
+  /** Every event that was not cancelled, in the order of the calls. */
+  events: ParamEvent[] = [];
+  private holdSec: number | undefined;
+
+  constructor(private readonly context: { currentTime: number }) {}
+
+  setValueAtTime(value: number, timeSec: number) {
+    this.addEvent({ type: 'value', timeSec, endSec: timeSec, values: [value] });
+  }
+
+  linearRampToValueAtTime(value: number, endSec: number) {
+    const isAnchored =
+      this.holdSec === undefined ||
+      this.events.some(({ type, timeSec }) => type === 'value' && timeSec === this.holdSec);
+    assert.ok(isAnchored, 'a ramp after cancelAndHoldAtTime must follow setValueAtTime');
+    this.holdSec = undefined;
+    this.addEvent({ type: 'ramp', timeSec: endSec, endSec, values: [value] });
+  }
+
+  setTargetAtTime(target: number, startSec: number) {
+    this.addEvent({ type: 'target', timeSec: startSec, endSec: startSec, values: [target] });
+  }
+
+  setValueCurveAtTime(values: Float32Array, startSec: number, durationSec: number) {
+    assertWholeArray(values);
+    const timeSec = Math.max(startSec, this.context.currentTime);
+    this.addEvent({ type: 'curve', timeSec, endSec: timeSec + durationSec, values });
+  }
+
+  cancelAndHoldAtTime(timeSec: number) {
+    this.events = this.events.filter((event) => event.timeSec <= timeSec);
+    this.holdSec = timeSec;
+  }
+
+  private addEvent(event: ParamEvent) {
+    const { timeSec, values } = event;
+    assert.ok(Number.isFinite(timeSec) && timeSec >= 0, `invalid event time ${timeSec}`);
+    assert.ok(Array.from(values).every(Number.isFinite), 'values must be finite');
+    const queued = this.events.filter(({ endSec }) => endSec >= this.context.currentTime);
+    assert.ok(queued.length < MAX_EVENT_COUNT, `a parameter keeps only ${MAX_EVENT_COUNT} events`);
+    const overlapsCurve = queued.some(({ type, endSec }) => type === 'curve' && endSec > timeSec);
+    assert.ok(!overlapsCurve, `the event at ${timeSec} overlaps a curve`);
+    this.events.push(event);
+  }
+}
