@@ -1,17 +1,23 @@
 import { presetSchema } from '../../domain/presets/preset';
 import type { StartAction } from '../../domain/session/command';
+import type { Mode } from '../../domain/session/mode';
 import type { Core } from '../core';
+import { getSetup, getSetupMix } from '../presets/setups';
 import { requestNotificationsOnce } from '../settings/request-notifications';
 
 type StartOptions = Pick<StartAction, 'preset' | 'mix' | 'preClarity' | 'isFinalBreak'>;
 
+/** The prompt comes before the start, so that the timer does not run behind it. Never rejects. */
+export function requestNotificationsForStart(core: Core): Promise<void> {
+  return requestNotificationsOnce(core).catch((error: unknown) =>
+    core.errorReporter.reportError('notifications', error),
+  );
+}
+
 /** Does nothing while another session is active. */
 export async function startSession(core: Core, options: StartOptions): Promise<void> {
   const { clock, device } = core.services;
-  // The prompt comes first, so that the timer does not run behind it.
-  await requestNotificationsOnce(core).catch((error: unknown) =>
-    core.errorReporter.reportError('notifications', error),
-  );
+  await requestNotificationsForStart(core);
   await core.sessionController.dispatchAction({
     ...options,
     type: 'start',
@@ -20,4 +26,10 @@ export async function startSession(core: Core, options: StartOptions): Promise<v
     device: device.kind,
     utcOffsetMin: clock.getUtcOffsetMin(clock.getNowMs()),
   });
+}
+
+/** Starts what the screen of `mode` shows. */
+export function startSetup(core: Core, mode: Mode, preClarity?: number): Promise<void> {
+  const setup = getSetup(core, mode);
+  return startSession(core, { preset: setup.preset, mix: getSetupMix(core, setup), preClarity });
 }

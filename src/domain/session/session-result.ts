@@ -1,8 +1,12 @@
-import type { Preset } from '../presets/preset';
+import { isDriftOff, type Preset } from '../presets/preset';
+import { HOUR_MS } from '../time/units';
 import { getTimestampMs, type ActiveSession } from './active-session';
 import { getOutcome, type Outcome } from './outcome';
 import { getProgress } from './progress';
 import type { Session } from './session';
+
+// A later answer would no longer describe the effect of the session.
+const MAX_CHECK_IN_DELAY_MS = HOUR_MS;
 
 /** How a session ended. It is stored until the user closes the summary. */
 export interface SessionResult {
@@ -13,6 +17,7 @@ export interface SessionResult {
   actualSec: number;
   plannedSec: number | undefined;
   endedAtMs: number;
+  isCheckInAnswered?: boolean;
 }
 
 /** `session` must be over at `nowMs`. The result does not depend on how long ago it ended. */
@@ -53,4 +58,9 @@ export function buildLoggedSession(
     device: session.device,
     updatedAt: endedAt,
   };
+}
+
+export function needsPostCheckIn(result: SessionResult, nowMs: number): boolean {
+  if (result.outcome === 'discarded' || result.isCheckInAnswered) return false;
+  return !isDriftOff(result.preset) && nowMs - result.endedAtMs <= MAX_CHECK_IN_DELAY_MS;
 }

@@ -1,0 +1,1 @@
+export { PreCheckInScreen as default } from '../features/session/pre-check-in-screen';

@@ -1,0 +1,78 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useValue } from '../../application/react/store-hooks';
+import type { ActiveSession } from '../../domain/session/active-session';
+import type { Mode } from '../../domain/session/mode';
+import { PHASE_LABELS } from '../../domain/session/timeline';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { AccentProvider, useTheme } from '../../ui/theme';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { SessionTime } from './session-time';
+import { getMsUntilPhaseEnd, useProgress } from './use-progress';
+
+/** Leads from the tabs back to the running session, or to its summary. */
+export function ActiveSessionBar(): ReactElement | null {
+  const session = useValue('activeSession');
+  const result = useValue('sessionResult');
+  if (session) return <RunningBar session={session} />;
+  if (!result) return null;
+  return (
+    <Bar mode={result.preset.mode} label="Open the summary" text="Session ended">
+      <Text tone="secondaryText">Summary</Text>
+    </Bar>
+  );
+}
+
+function RunningBar({ session }: { session: ActiveSession }): ReactElement {
+  const isFocused = useIsFocused();
+  const { phase } = useProgress(session, getMsUntilPhaseEnd);
+  const text = session.status === 'paused' ? 'Paused' : PHASE_LABELS[phase.kind];
+  return (
+    <Bar mode={session.preset.mode} label="Open the running session" text={text}>
+      {isFocused && <SessionTime session={session} />}
+    </Bar>
+  );
+}
+
+interface BarProps {
+  mode: Mode;
+  label: string;
+  text: string;
+  children: ReactNode;
+}
+
+function Bar({ mode, label, text, children }: BarProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Touchable
+      label={label}
+      aria-valuetext={text}
+      onPress={() => router.navigate('/session')}
+      style={[styles.bar, { backgroundColor: theme.fill }]}
+    >
+      <AccentProvider name={mode}>
+        <Icon name={mode} size={20} tone="accent" />
+      </AccentProvider>
+      <Text variant="label" numberOfLines={1} style={styles.text}>
+        {text}
+      </Text>
+      {children}
+      <Icon name="chevronRight" size={16} tone="secondaryText" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.xl,
+  },
+  text: { flex: 1 },
+});

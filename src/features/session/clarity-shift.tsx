@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { useSessions } from '../../application/react/store-hooks';
+import { getClarityShift } from '../../domain/session/session';
+import { ValueRow } from '../../ui/row';
+import { Section } from '../../ui/section';
+
+export function ClarityShift({ sessionId }: { sessionId: string }): ReactElement | null {
+  const session = useSessions()?.find(({ id }) => id === sessionId);
+  const shift = session && getClarityShift(session);
+  if (!session || shift === undefined) return null;
+  return (
+    <Section>
+      <ValueRow
+        label="Clarity shift"
+        detail={`From ${session.preClarity} to ${session.postClarity}`}
+        value={shift > 0 ? `+${shift}` : String(shift)}
+      />
+    </Section>
+  );
+}

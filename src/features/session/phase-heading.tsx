@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
+
+interface PhaseHeadingProps {
+  label: string;
+  isPaused: boolean;
+  /** A line of detail under the label. */
+  children: ReactNode;
+}
+
+/** The phase word, which a screen reader speaks whenever it changes. */
+export function PhaseHeading({ label, isPaused, children }: PhaseHeadingProps): ReactElement {
+  const shownLabel = isPaused ? 'Paused' : label;
+  useAnnouncement(shownLabel);
+  return (
+    <View style={styles.heading}>
+      <Text variant="display" accessibilityRole="header" isCentered>
+        {shownLabel}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { alignItems: 'center', gap: SPACING.xs } });

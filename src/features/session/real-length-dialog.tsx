@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+
+import { formatDuration } from '../../domain/time/format-duration';
+import { createRangeSchema } from '../../domain/validation/field-schemas';
+import { Dialog } from '../../ui/dialog';
+import { TextField } from '../../ui/text-field';
+
+interface RealLengthDialogProps {
+  timerSec: number;
+  onConfirm: (actualSec: number) => void;
+  onClose: () => void;
+}
+
+/** Asks for the length of an open-ended sit whose timer was probably left running. */
+export function RealLengthDialog({
+  timerSec,
+  onConfirm,
+  onClose,
+}: RealLengthDialogProps): ReactElement {
+  const timerMin = Math.floor(timerSec / 60);
+  const [text, setText] = useState(String(timerMin));
+  const minutes = Number(text);
+  const { error } = createRangeSchema({ min: 1, max: timerMin, step: 1 }).safeParse(minutes);
+  return (
+    <Dialog
+      isOpen
+      title="How long did you sit?"
+      message={`The timer has run for ${formatDuration(timerSec)}. The length that you enter will be logged as a completed session.`}
+      actions={[
+        {
+          label: 'End session',
+          isDisabled: error !== undefined,
+          onPress: () => onConfirm(minutes * 60),
+        },
+      ]}
+      onClose={onClose}
+    >
+      <TextField
+        label="Minutes"
+        value={text}
+        onChangeText={setText}
+        inputMode="numeric"
+        selectTextOnFocus
+        error={error?.issues[0]?.message}
+      />
+    </Dialog>
+  );
+}

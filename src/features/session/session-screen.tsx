@@ -1,0 +1,51 @@
+import { useFocusEffect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
+import { savePostClarity } from '../../application/session/session-summary';
+import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
+import { Screen } from '../../ui/screen';
+import { AccentProvider } from '../../ui/theme';
+import { goBack } from '../navigation/go-back';
+import { CheckIn } from './check-in';
+import { RunningSessionScreen } from './running-session-screen';
+import { SummaryScreen } from './summary-screen';
+
+/** Follows the stored session: running, then the post check-in, then the summary. */
+export function SessionScreen(): ReactElement {
+  const session = useValue('activeSession');
+  const result = useValue('sessionResult');
+  const mode = (session ?? result)?.preset.mode;
+  if (!mode) return <ClosedSession />;
+  return (
+    <AccentProvider name={mode}>
+      {session && <RunningSessionScreen key={session.id} session={session} />}
+      {result && <FinishedSession key={result.sessionId} result={result} />}
+    </AccentProvider>
+  );
+}
+
+function FinishedSession({ result }: { result: SessionResult }): ReactElement {
+  const application = useApplication();
+  const { checkinsOn } = useValue('settings');
+  const [isCheckInOpen, setIsCheckInOpen] = useState(
+    () => checkinsOn && needsPostCheckIn(result, application.services.clock.getNowMs()),
+  );
+
+  async function submitCheckIn(clarity: number | undefined): Promise<void> {
+    if (clarity !== undefined) await savePostClarity(application, result.sessionId, clarity);
+    setIsCheckInOpen(false);
+  }
+
+  return isCheckInOpen ? (
+    <CheckIn title="After your session" onSubmit={submitCheckIn} />
+  ) : (
+    <SummaryScreen result={result} />
+  );
+}
+
+function ClosedSession(): ReactElement {
+  useFocusEffect(goBack);
+  return <Screen />;
+}

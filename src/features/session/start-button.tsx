@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
+import { requestNotificationsForStart, startSetup } from '../../application/session/start-session';
+import type { Mode } from '../../domain/session/mode';
+import { Button, type ButtonProps } from '../../ui/button';
+import { Dialog } from '../../ui/dialog';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+export function StartButton({
+  mode,
+  style,
+}: { mode: Mode } & Pick<ButtonProps, 'style'>): ReactElement {
+  const application = useApplication();
+  const activeSession = useValue('activeSession');
+  const { checkinsOn } = useValue('settings');
+  const { runAction, errorMessage, clearError } = useAsyncAction('session');
+
+  async function beginSession(): Promise<void> {
+    if (checkinsOn) {
+      await requestNotificationsForStart(application);
+      router.navigate({ pathname: '/check-in', params: { mode } });
+    } else {
+      await startSetup(application, mode);
+      router.navigate('/session');
+    }
+  }
+
+  if (activeSession)
+    return (
+      <Button label="Return to session" style={style} onPress={() => router.navigate('/session')} />
+    );
+  return (
+    <>
+      <Button label="Start" style={style} onPress={() => runAction(beginSession)} />
+      <Dialog
+        isOpen={errorMessage !== undefined}
+        title="The session did not start"
+        message={errorMessage}
+        closeLabel="OK"
+        onClose={clearError}
+      />
+    </>
+  );
+}

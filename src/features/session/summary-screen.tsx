@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useApplication } from '../../application/react/application-context';
+import { closeSummary } from '../../application/session/session-summary';
+import { startSession } from '../../application/session/start-session';
+import type { Outcome } from '../../domain/session/outcome';
+import type { SessionResult } from '../../domain/session/session-result';
+import { planBreak } from '../../domain/session/timeline';
+import { formatDuration, formatTimer } from '../../domain/time/format-duration';
+import { SECOND_MS } from '../../domain/time/units';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { goBack } from '../navigation/go-back';
+import { CenteredColumn } from './centered-column';
+import { ClarityShift } from './clarity-shift';
+
+const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
+  completed: { title: 'Session complete', detail: 'Saved to your history' },
+  abandoned: { title: 'Ended early', detail: 'Saved to your history as abandoned' },
+  discarded: { title: 'Not logged', detail: 'Sessions under a minute are not saved' },
+};
+
+export function SummaryScreen({ result }: { result: SessionResult }): ReactElement {
+  const application = useApplication();
+  const { runAction, errorMessage } = useAsyncAction('session');
+  const { preset, actualSec, outcome, sessionId } = result;
+  const { title, detail } = OUTCOME_TEXTS[outcome];
+  useAnnouncement(title);
+
+  async function leaveSummary(): Promise<void> {
+    // The route leaves by itself once the summary is closed. A full disk must not trap the user.
+    if (!(await runAction(() => closeSummary(application)))) goBack();
+  }
+
+  return (
+    <Screen
+      errorMessage={errorMessage}
+      footer={
+        <>
+          {preset.mode === 'focus' && outcome === 'completed' && (
+            <Button
+              variant="secondary"
+              label={`Take a break (${formatDuration(planBreak(preset, preset.cycles).durationMs / SECOND_MS)})`}
+              onPress={() =>
+                runAction(() => startSession(application, { preset, isFinalBreak: true }))
+              }
+            />
+          )}
+          <Button label="Done" onPress={leaveSummary} />
+        </>
+      }
+    >
+      <CenteredColumn>
+        <Icon name={preset.mode} size={48} tone="accent" />
+        <View>
+          <Text variant="display" accessibilityRole="header" isCentered>
+            {title}
+          </Text>
+          <Text variant="timer" tone="accent" aria-label={formatDuration(actualSec)} isCentered>
+            {formatTimer(actualSec)}
+          </Text>
+          <Text tone="secondaryText" isCentered>
+            {detail}
+          </Text>
+        </View>
+      </CenteredColumn>
+      <ClarityShift sessionId={sessionId} />
+    </Screen>
+  );
+}
