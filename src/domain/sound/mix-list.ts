@@ -28,9 +28,16 @@ export function getMixNameError(
 }
 
 /** `mix` is a copy in a setup or a session. Its recipe can since have been renamed or deleted. */
+export function findUneditedRecipe(
+  mix: MixRecipe,
+  recipes: readonly MixRecipe[],
+): MixRecipe | undefined {
+  return recipes.find((recipe) => recipe.id === mix.id && isSameSound(recipe, mix));
+}
+
 export function getMixLabel(mix: MixRecipe, recipes: readonly MixRecipe[]): string {
-  const recipe = recipes.find(({ id }) => id === mix.id);
-  if (recipe && isSameSound(recipe, mix)) return recipe.name;
   if (isMixSilent(mix)) return SILENCE_LABEL;
-  return recipe ? `${recipe.name} (edited)` : 'Unsaved mix';
+  const recipe = recipes.find(({ id }) => id === mix.id);
+  if (!recipe) return 'Unsaved mix';
+  return isSameSound(recipe, mix) ? recipe.name : `${recipe.name} (edited)`;
 }

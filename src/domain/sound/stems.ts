@@ -15,6 +15,14 @@ export function isMixSilent(mix: Mix | undefined): boolean {
   return !mix || STEM_NAMES.every((name) => mix[name].kind === 'off' || mix[name].vol === 0);
 }
 
+export function updateStem<Name extends StemName>(
+  mix: MixRecipe,
+  stemName: Name,
+  changes: Partial<Mix[Name]>,
+): MixRecipe {
+  return { ...mix, [stemName]: { ...mix[stemName], ...changes } };
+}
+
 /** A stem that is switched on again has the type that it had before. */
 export function switchStem(mix: MixRecipe, stemName: StemName, isOn: boolean): MixRecipe {
   const { lastKind, ...stem } = mix[stemName];

@@ -1,0 +1,1 @@
+export { MixerScreen as default } from '../features/mixer/mixer-screen';

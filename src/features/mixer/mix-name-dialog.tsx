@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+
+import { findMixByName, getMixNameError } from '../../domain/sound/mix-list';
+import type { MixRecipe } from '../../domain/sound/mix-recipe';
+import { Dialog } from '../../ui/dialog';
+import { TextField } from '../../ui/text-field';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+interface MixNameDialogProps {
+  title: string;
+  isOpen: boolean;
+  /** The field holds this until the user types. Typed text outlasts a dismissal. */
+  initialName: string;
+  /** A name of one of these is an error. */
+  reservedRecipes: readonly MixRecipe[];
+  /** A name of one of these replaces that recipe. */
+  replaceableRecipes?: readonly MixRecipe[];
+  onSubmit: (name: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function MixNameDialog({
+  initialName,
+  reservedRecipes,
+  replaceableRecipes = [],
+  onSubmit,
+  ...dialogProps
+}: MixNameDialogProps): ReactElement {
+  const { runAction, isBusy, errorMessage } = useAsyncAction('mixer');
+  const [typedName, setTypedName] = useState<string>();
+  const name = typedName ?? initialName;
+  const nameError = getMixNameError(reservedRecipes, name);
+  const replacedRecipe = isBusy ? undefined : findMixByName(replaceableRecipes, name);
+
+  async function submitName(): Promise<void> {
+    setTypedName(name);
+    if (nameError !== undefined || !(await runAction(() => onSubmit(name)))) return;
+    setTypedName(undefined);
+    dialogProps.onClose();
+  }
+
+  return (
+    <Dialog
+      {...dialogProps}
+      errorMessage={errorMessage}
+      actions={[{ label: replacedRecipe ? 'Replace' : 'Save', onPress: submitName, isBusy }]}
+    >
+      <TextField
+        label="Name"
+        value={name}
+        error={typedName === undefined ? undefined : nameError}
+        hint={replacedRecipe && 'This replaces your saved mix. Change the name to keep both.'}
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onChangeText={setTypedName}
+        onSubmitEditing={() => void submitName()}
+      />
+    </Dialog>
+  );
+}
