@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['./plugins/with-shared-swift', { appGroupId }],
     './plugins/with-android-surfaces',
+    'react-native-quick-crypto',
     './plugins/with-exact-alarm-permission',
   ],
 };

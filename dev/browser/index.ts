@@ -14,13 +14,16 @@ import { FakeDisplay } from '../fakes/fake-display';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeNotifications } from '../fakes/fake-notifications';
 import { createBrowserAudio } from './browser-audio';
+import { createBrowserCipher } from './browser-cipher';
 import { createBrowserDatabase } from './browser-database';
+import { createBrowserFiles } from './browser-files';
 
 const clock = createSystemClock();
 
 registerApp({
   appState: createAppState(AppState),
   audio: createBrowserAudio(clock),
+  cipher: createBrowserCipher(),
   clock,
   commandQueue: new FakeCommandQueue(),
   database: createBrowserDatabase(),
@@ -32,6 +35,7 @@ registerApp({
     accessibilityInfo: { isScreenReaderEnabled: async () => false },
   }),
   display: new FakeDisplay(),
+  files: createBrowserFiles(),
   haptics: new FakeHaptics(),
   notifications: new FakeNotifications(clock),
 });

@@ -6,6 +6,7 @@ import { addHapticsOutput } from './outputs/haptics-output';
 import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
 import type { Observable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
+import { deleteTemporaryFiles } from './transfer/delete-temporary-files';
 
 export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
@@ -21,6 +22,7 @@ export function createApplication(services: Services): Application {
   addHapticsOutput(core);
   addDisplayOutput(core);
 
+  void deleteTemporaryFiles(core);
   void loadCore(core);
   return { ...core, notificationStatus, sound, sessionDeletion: createSessionDeletion(core) };
 }

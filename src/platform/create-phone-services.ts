@@ -14,6 +14,7 @@ import type { Services } from '../services/services';
 import { createAppState } from './app-state';
 import { createPhoneAudio } from './create-phone-audio';
 import { createPhoneDateTimePicker } from './create-phone-date-time-picker';
+import { createPhoneTransfer } from './create-phone-transfer';
 import { createDevice } from './device';
 import { createDisplay } from './display';
 import { createHaptics } from './haptics';
@@ -26,6 +27,7 @@ const DATABASE_NAME = 'focus-timer.db';
 export function createPhoneServices(): Services {
   const os = Platform.OS;
   return {
+    ...createPhoneTransfer(),
     appState: createAppState(AppState),
     audio: createPhoneAudio(),
     clock: createSystemClock(),

@@ -1,11 +1,13 @@
 import type { AppState } from './app-state';
 import type { Audio } from './audio';
+import type { Cipher } from './cipher';
 import type { Clock } from './clock';
 import type { CommandQueue } from './command-queue';
 import type { Database } from './database';
 import type { DateTimePicker } from './date-time-picker';
 import type { Device } from './device';
 import type { Display } from './display';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Notifications } from './notifications';
 
@@ -13,12 +15,14 @@ import type { Notifications } from './notifications';
 export interface Services {
   appState: AppState;
   audio: Audio;
+  cipher: Cipher;
   clock: Clock;
   commandQueue: CommandQueue;
   database: Database;
   DateTimePicker: DateTimePicker;
   device: Device;
   display: Display;
+  files: Files;
   haptics: Haptics;
   notifications: Notifications;
 }

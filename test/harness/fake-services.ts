@@ -9,6 +9,8 @@ import { FakeAudio } from '../fakes/fake-audio';
 import { FakeClock } from '../fakes/fake-clock';
 import { FakeDatabase } from '../fakes/fake-database';
 import { FakeDevice } from '../fakes/fake-device';
+import { FakeFiles } from '../fakes/fake-files';
+import { createFastCipher } from '../fakes/node-cipher';
 
 /** One simulated phone. It outlives each application that is launched on it. */
 export function createFakeServices() {
@@ -16,12 +18,14 @@ export function createFakeServices() {
   return {
     appState: new FakeAppState(),
     audio: new FakeAudio(clock),
+    cipher: createFastCipher(),
     clock,
     commandQueue: new FakeCommandQueue(),
     database: new FakeDatabase(),
     DateTimePicker: createFakeDateTimePicker('TextInput'),
     device: new FakeDevice(),
     display: new FakeDisplay(),
+    files: new FakeFiles(),
     haptics: new FakeHaptics(),
     notifications: new FakeNotifications(clock),
   } satisfies Services;
