@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSessions } from '../../application/react/store-hooks';
+import { formatClarityShift } from '../../domain/history/format-clarity-shift';
 import { getClarityShift } from '../../domain/session/session';
 import { ValueRow } from '../../ui/row';
 import { Section } from '../../ui/section';
@@ -14,7 +15,7 @@ export function ClarityShift({ sessionId }: { sessionId: string }): ReactElement
       <ValueRow
         label="Clarity shift"
         detail={`From ${session.preClarity} to ${session.postClarity}`}
-        value={shift > 0 ? `+${shift}` : String(shift)}
+        value={formatClarityShift(shift)}
       />
     </Section>
   );

@@ -7,6 +7,8 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { SPACING } from '../../ui/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { MixerButton } from '../mixer/mixer-button';
+import { SoundNotice } from '../mixer/sound-notice';
 import { StackScreen } from '../navigation/stack-screen';
 import { CenteredColumn } from './centered-column';
 import { EndDialog } from './end-dialog';
@@ -48,7 +50,13 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   return (
     <StackScreen
       title={preset.name}
-      banner={<NotificationBanner />}
+      headerAction={!session.isFinalBreak && <MixerButton mode={preset.mode} />}
+      banner={
+        <>
+          <NotificationBanner />
+          <SoundNotice />
+        </>
+      }
       errorMessage={isSavePending ? SAVE_PENDING_MESSAGE : errorMessage}
       footer={
         <SessionControls

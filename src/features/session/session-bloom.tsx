@@ -10,6 +10,7 @@ import {
 import type { BreathPattern } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { Bloom } from '../../ui/bloom';
+import { getBloomFullness } from './bloom-fullness';
 import { PhaseHeading } from './phase-heading';
 import { SessionTime } from './session-time';
 import { useAnimatedElapsedMs } from './use-animated-elapsed-ms';
