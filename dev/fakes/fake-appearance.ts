@@ -1,0 +1,9 @@
+import type { Appearance, ColorScheme } from '../../src/services/appearance';
+
+export class FakeAppearance implements Appearance {
+  theme?: { colorScheme: ColorScheme; backgroundColor: string };
+
+  async applyTheme(colorScheme: ColorScheme, backgroundColor: string): Promise<void> {
+    this.theme = { colorScheme, backgroundColor };
+  }
+}
