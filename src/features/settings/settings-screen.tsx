@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { SoundSettings } from '../mixer/sound-settings';
 import { NotificationsRow } from './notifications-row';
 
 const HAPTICS_OPTIONS: Option<number>[] = [
@@ -59,6 +60,7 @@ export function SettingsScreen(): ReactElement {
           />
         </SectionItem>
       </Section>
+      <SoundSettings changeSettings={changeSettings} />
       <Section title="Theme">
         <SectionItem>
           <SegmentedControl
