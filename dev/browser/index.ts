@@ -8,6 +8,7 @@ import { createAppState } from '../../src/platform/app-state';
 import { createDevice } from '../../src/platform/device';
 import { createSystemClock } from '../../src/platform/system-clock';
 import { registerApp } from '../../src/register-app';
+import { FakeAppearance } from '../fakes/fake-appearance';
 import { FakeCommandQueue } from '../fakes/fake-command-queue';
 import { createFakeDateTimePicker } from '../fakes/fake-date-time-picker';
 import { FakeDisplay } from '../fakes/fake-display';
@@ -21,6 +22,7 @@ import { createBrowserFiles } from './browser-files';
 const clock = createSystemClock();
 
 registerApp({
+  appearance: new FakeAppearance(),
   appState: createAppState(AppState),
   audio: createBrowserAudio(clock),
   cipher: createBrowserCipher(),

@@ -12,6 +12,7 @@ import notifee, * as NotifyKit from 'react-native-notify-kit';
 
 import type { Services } from '../services/services';
 import { createAppState } from './app-state';
+import { createPhoneAppearance } from './create-phone-appearance';
 import { createPhoneAudio } from './create-phone-audio';
 import { createPhoneDateTimePicker } from './create-phone-date-time-picker';
 import { createPhoneTransfer } from './create-phone-transfer';
@@ -28,6 +29,7 @@ export function createPhoneServices(): Services {
   const os = Platform.OS;
   return {
     ...createPhoneTransfer(),
+    appearance: createPhoneAppearance(),
     appState: createAppState(AppState),
     audio: createPhoneAudio(),
     clock: createSystemClock(),

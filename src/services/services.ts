@@ -1,4 +1,5 @@
 import type { AppState } from './app-state';
+import type { Appearance } from './appearance';
 import type { Audio } from './audio';
 import type { Cipher } from './cipher';
 import type { Clock } from './clock';
@@ -13,6 +14,7 @@ import type { Notifications } from './notifications';
 
 /** Everything outside the app. Each entry point passes in its own implementations. */
 export interface Services {
+  appearance: Appearance;
   appState: AppState;
   audio: Audio;
   cipher: Cipher;

@@ -1,3 +1,4 @@
+import { FakeAppearance } from '../../dev/fakes/fake-appearance';
 import { FakeCommandQueue } from '../../dev/fakes/fake-command-queue';
 import { createFakeDateTimePicker } from '../../dev/fakes/fake-date-time-picker';
 import { FakeDisplay } from '../../dev/fakes/fake-display';
@@ -16,6 +17,7 @@ import { createFastCipher } from '../fakes/node-cipher';
 export function createFakeServices() {
   const clock = new FakeClock();
   return {
+    appearance: new FakeAppearance(),
     appState: new FakeAppState(),
     audio: new FakeAudio(clock),
     cipher: createFastCipher(),
