@@ -65,3 +65,8 @@ export function describeBadgeProgress({ metric, threshold, progress }: Badge): s
   const noun = metric === 'hours' || metric === 'streak' ? METRIC_NOUNS[metric] : 'session';
   return `${progress.toLocaleString('en-US')} of ${formatCount(threshold, noun)}`;
 }
+
+/** Returns "12 of 108". */
+export function describeUnlockedCount(badges: readonly Badge[]): string {
+  return `${badges.filter(({ unlockedAt }) => unlockedAt).length} of ${badges.length}`;
+}

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { convertDayToDate, type DayIndex } from './local-day';
+import { convertDayToDate, convertMinuteOfDayToDate, type DayIndex } from './local-day';
 
 const DAY_PATTERNS = {
   /** Mon, Jun 15, 2026 */
@@ -35,7 +35,5 @@ export function formatRelativeDay(day: DayIndex, today: DayIndex): string {
 
 /** Returns "21:05" or "9:05 PM". */
 export function formatMinuteOfDay(minuteOfDay: number, uses24HourClock: boolean): string {
-  // No time zone changed its offset on this date, so it has every time of day.
-  const date = new Date(2010, 0, 15, 0, minuteOfDay);
-  return format(date, uses24HourClock ? 'HH:mm' : 'h:mm a');
+  return format(convertMinuteOfDayToDate(minuteOfDay), uses24HourClock ? 'HH:mm' : 'h:mm a');
 }

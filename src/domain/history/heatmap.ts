@@ -54,3 +54,17 @@ export function buildHeatmap(
   const weekCount = Math.ceil((lastDay + 1 - firstWeekStart) / DAYS_PER_WEEK);
   return { cells, firstWeekStart, weekCount };
 }
+
+/** Splits `range` at the start of a week. The first half has the odd week, if there is one. */
+export function splitRange(
+  { firstDay, lastDay }: DayRange,
+  firstWeekday: number,
+): [DayRange, DayRange] {
+  const middleDay =
+    (getWeekStart(firstDay, firstWeekday) + getWeekStart(lastDay, firstWeekday)) / 2;
+  const splitDay = getWeekStart(middleDay, firstWeekday) + DAYS_PER_WEEK;
+  return [
+    { firstDay, lastDay: splitDay - 1 },
+    { firstDay: splitDay, lastDay },
+  ];
+}

@@ -51,3 +51,8 @@ export function convertDayToDate(day: DayIndex): Date {
 export function convertDateToDay(date: Date): DayIndex {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
 }
+
+/** Returns that time of day in the device's time zone, on a date with no clock change. */
+export function convertMinuteOfDayToDate(minuteOfDay: number): Date {
+  return new Date(2026, 0, 15, 0, minuteOfDay);
+}

@@ -1,0 +1,1 @@
+export { AddSessionScreen as default } from '../../features/history/add-session-screen';

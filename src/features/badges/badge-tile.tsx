@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Badge } from '../../domain/badges/evaluate-badges';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { useLayout } from '../../ui/use-layout';
+import { Medallion } from './medallion';
+import { useBadgeCopy } from './use-badge-copy';
+
+export function BadgeTile({ badge, onPress }: { badge: Badge; onPress: () => void }): ReactElement {
+  const { description, shortStatus, status } = useBadgeCopy(badge);
+  const { hasSideRail } = useLayout();
+  return (
+    <Touchable
+      label={`${badge.name}. ${description} ${status}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Medallion badge={badge} size={hasSideRail ? 96 : 76} />
+      <Text
+        variant="secondary"
+        tone={badge.unlockedAt ? 'text' : 'secondaryText'}
+        isCentered
+        style={styles.name}
+      >
+        {badge.name}
+      </Text>
+      <Text variant="caption" isCentered>
+        {shortStatus}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  name: { marginTop: SPACING.xs, fontWeight: '500' },
+});

@@ -1,0 +1,24 @@
+import { useApplication } from '../../application/react/application-context';
+import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
+import type { Badge } from '../../domain/badges/evaluate-badges';
+import { formatDay } from '../../domain/history/format-day';
+import { convertDateToDay } from '../../domain/history/local-day';
+
+interface BadgeCopy {
+  description: string;
+  /** The unlock date, or the progress. */
+  shortStatus: string;
+  status: string;
+}
+
+export function useBadgeCopy(badge: Badge): BadgeCopy {
+  const { device } = useApplication().services;
+  const description = describeBadge(badge, 'plain', device.uses24HourClock());
+  if (badge.unlockedAt) {
+    const date = formatDay(convertDateToDay(new Date(badge.unlockedAt)), 'date');
+    return { description, shortStatus: date, status: `Unlocked ${date}` };
+  }
+  const progress = describeBadgeProgress(badge);
+  const progressLabel = badge.metric === 'streak' ? 'Best so far' : 'So far';
+  return { description, shortStatus: progress, status: `Locked. ${progressLabel}: ${progress}` };
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+
+import { addManualSession } from '../../application/history/add-manual-session';
+import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
+import { getDayIndex } from '../../domain/history/local-day';
+import {
+  createSessionDraft,
+  getDraftErrors,
+  MANUAL_DURATION_RANGE,
+  type SessionDraft,
+} from '../../domain/history/manual-session';
+import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { Button } from '../../ui/button';
+import { NumberField } from '../../ui/number-field';
+import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { AccentProvider } from '../../ui/theme';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { DiscardGuard } from '../navigation/discard-guard';
+import { StackScreen } from '../navigation/stack-screen';
+import { DateField, TimeField } from './date-field';
+import { SessionEditFields } from './session-edit-fields';
+
+const MODE_OPTIONS = MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));
+
+export function AddSessionScreen(): ReactElement {
+  const application = useApplication();
+  const { clock } = application.services;
+  const nowMs = clock.getNowMs();
+  const lastMode = useValue('lastMode');
+  const { runAction, isBusy, errorMessage } = useAsyncAction('history');
+  const [initialDraft] = useState(() => createSessionDraft(lastMode, nowMs, clock));
+  const [draft, setDraft] = useState(initialDraft);
+  const [isFinished, setIsFinished] = useState(false);
+  const errors = getDraftErrors(draft, nowMs, clock);
+
+  function changeDraft(changes: Partial<SessionDraft>): void {
+    setDraft((current) => ({ ...current, ...changes }));
+  }
+
+  async function saveDraft(): Promise<void> {
+    setIsFinished(await runAction(() => addManualSession(application, draft)));
+  }
+
+  return (
+    <AccentProvider name={draft.mode}>
+      <StackScreen
+        title="Add a session"
+        errorMessage={errorMessage}
+        footer={
+          <Button
+            label="Save"
+            isBusy={isBusy || isFinished}
+            isDisabled={Object.keys(errors).length > 0}
+            onPress={saveDraft}
+          />
+        }
+      >
+        <SegmentedControl
+          label="Mode"
+          options={MODE_OPTIONS}
+          value={draft.mode}
+          onChange={(mode) => changeDraft({ mode })}
+        />
+        <Section>
+          <DateField
+            label="Date"
+            value={draft.day}
+            maxDay={getDayIndex(nowMs, clock.getUtcOffsetMin(nowMs), 0)}
+            onChange={(day) => changeDraft({ day })}
+          />
+          <TimeField
+            label="Start time"
+            value={draft.minuteOfDay}
+            error={errors.minuteOfDay}
+            onChange={(minuteOfDay) => changeDraft({ minuteOfDay })}
+          />
+          <NumberField
+            label="Minutes"
+            value={draft.durationMin}
+            range={MANUAL_DURATION_RANGE}
+            error={errors.durationMin}
+            onChange={(durationMin) => changeDraft({ durationMin })}
+          />
+        </Section>
+        <SessionEditFields edit={draft} errors={errors} onChange={changeDraft} />
+        <DiscardGuard hasChanges={draft !== initialDraft} isFinished={isFinished} />
+      </StackScreen>
+    </AccentProvider>
+  );
+}

@@ -1,0 +1,103 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useApplication } from '../../application/react/application-context';
+import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
+import {
+  convertDateToDay,
+  convertDayToDate,
+  convertMinuteOfDayToDate,
+  type DayIndex,
+} from '../../domain/history/local-day';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+interface FieldProps<Value> {
+  label: string;
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}
+
+interface DateFieldProps extends FieldProps<DayIndex> {
+  minDay?: DayIndex;
+  maxDay?: DayIndex;
+}
+
+/** A row of a `Section` that opens the system's date picker. */
+export function DateField({
+  value,
+  onChange,
+  minDay,
+  maxDay,
+  ...rowProps
+}: DateFieldProps): ReactElement {
+  return (
+    <PickerField
+      {...rowProps}
+      mode="date"
+      value={convertDayToDate(value)}
+      valueText={formatDay(value, 'date')}
+      minimumDate={minDay === undefined ? undefined : startOfDay(convertDayToDate(minDay))}
+      maximumDate={maxDay === undefined ? undefined : endOfDay(convertDayToDate(maxDay))}
+      onChange={(date) => onChange(convertDateToDay(date))}
+    />
+  );
+}
+
+/** A row of a `Section` that opens the system's time picker. `value` is the minute of the day. */
+export function TimeField({ value, onChange, ...rowProps }: FieldProps<number>): ReactElement {
+  const { device } = useApplication().services;
+  return (
+    <PickerField
+      {...rowProps}
+      mode="time"
+      value={convertMinuteOfDayToDate(value)}
+      valueText={formatMinuteOfDay(value, device.uses24HourClock())}
+      onChange={(date) => onChange(date.getHours() * 60 + date.getMinutes())}
+    />
+  );
+}
+
+interface PickerFieldProps extends FieldProps<Date> {
+  mode: 'date' | 'time';
+  valueText: string;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+function PickerField({ label, error, valueText, ...pickerProps }: PickerFieldProps): ReactElement {
+  const { services, errorReporter } = useApplication();
+  const theme = useTheme();
+  return (
+    <Row label={label} error={error}>
+      <services.DateTimePicker
+        {...pickerProps}
+        label={label}
+        colorScheme={theme.isDark ? 'dark' : 'light'}
+        accentColor={theme.accent}
+        uses24HourClock={services.device.uses24HourClock()}
+        onError={(pickerError) => errorReporter.reportError('date-picker', pickerError)}
+        renderButton={(openDialog) => (
+          <Touchable
+            label={label}
+            aria-valuetext={valueText}
+            onPress={openDialog}
+            style={styles.button}
+          >
+            <Text tone="accent">{valueText}</Text>
+          </Touchable>
+        )}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', minHeight: SIZES.touchTarget, paddingLeft: SPACING.xl },
+});

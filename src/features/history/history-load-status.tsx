@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { loadCore } from '../../application/core';
+import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/store-hooks';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ProgressIndicator } from '../../ui/progress-indicator';
+
+/** The content of a screen that needs the history, until the history has loaded. */
+export function HistoryLoadStatus(): ReactElement {
+  const application = useApplication();
+  const historyStatus = useObservable(application.store.historyStatus);
+  if (historyStatus !== 'failed') return <ProgressIndicator label="Loading your history" />;
+  return (
+    <EmptyState
+      icon="alert"
+      title="Your history could not be opened"
+      message="Nothing was changed or deleted. If this happens again, restart your device."
+    >
+      <Button label="Retry" onPress={() => loadCore(application)} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HistoryStats } from '../../application/history/history-stats';
+import { useApplication } from '../../application/react/application-context';
+import { formatClarityShift } from '../../domain/history/format-clarity-shift';
+import { buildHeatmap, get30DayRange } from '../../domain/history/heatmap';
+import type { DayIndex } from '../../domain/history/local-day';
+import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { Section } from '../../ui/section';
+import { SPACING } from '../../ui/tokens';
+import { HeatmapLegend } from './heatmap-legend';
+import { MonthHeatmap } from './month-heatmap';
+import { StatRow } from './stat-row';
+import { TotalsSection } from './totals-section';
+import { YearHeatmap } from './year-heatmap';
+
+interface HistoryOverviewProps {
+  stats: HistoryStats;
+  today: DayIndex;
+}
+
+export const HistoryOverview = memo(function HistoryOverview({
+  stats,
+  today,
+}: HistoryOverviewProps): ReactElement {
+  const firstWeekday = useApplication().services.device.getFirstWeekday();
+  const { dailySeconds, modeTotals } = stats;
+  const clarityStats = MODES.flatMap((mode) => {
+    const { averageClarityShift } = modeTotals[mode];
+    if (averageClarityShift === undefined) return [];
+    return { label: MODE_LABELS[mode], value: formatClarityShift(averageClarityShift) };
+  });
+
+  return (
+    <View style={styles.overview}>
+      <TotalsSection stats={stats} today={today} firstWeekday={firstWeekday} />
+      <MonthHeatmap heatmap={buildHeatmap(dailySeconds, get30DayRange(today), firstWeekday)} />
+      <YearHeatmap dailySeconds={dailySeconds} today={today} firstWeekday={firstWeekday} />
+      <HeatmapLegend />
+      {clarityStats.length > 0 && (
+        <Section title="Average clarity shift">
+          <StatRow stats={clarityStats} />
+        </Section>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  overview: {
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
+});

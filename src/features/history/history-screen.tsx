@@ -1,0 +1,105 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HistoryStats } from '../../application/history/history-stats';
+import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/store-hooks';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { ScrollArea } from '../../ui/scroll-area';
+import { useLayout } from '../../ui/use-layout';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { HistoryLoadStatus } from './history-load-status';
+import { HistoryOverview } from './history-overview';
+import { NoSessions } from './no-sessions';
+import { SessionList } from './session-list';
+import { UndoBar } from './undo-bar';
+import { useHistoryStats } from './use-history-stats';
+import { useToday } from './use-today';
+
+export function HistoryScreen(): ReactElement {
+  const { sessionDeletion } = useApplication();
+  const { deleteSession, undoDeletion, dismissUndo } = sessionDeletion;
+  const deletedSession = useObservable(sessionDeletion.lastDeletedSession);
+  const stats = useHistoryStats();
+  const { hasTwoPanes } = useLayout();
+  const { runAction, errorMessage } = useAsyncAction('history');
+
+  // Undo has no timeout. It is offered until the user leaves this screen.
+  useFocusEffect(useCallback(() => dismissUndo, [dismissUndo]));
+
+  return (
+    <Screen
+      title="History"
+      headerAction={
+        <IconButton
+          icon="plus"
+          label="Add a session"
+          onPress={() => router.navigate('/sessions/new')}
+        />
+      }
+      isScrollable={!stats}
+      isWide={hasTwoPanes}
+      errorMessage={errorMessage}
+      footer={
+        deletedSession && (
+          <UndoBar
+            key={deletedSession.id}
+            onUndo={() => runAction(undoDeletion)}
+            onDismiss={dismissUndo}
+          />
+        )
+      }
+    >
+      {stats ? (
+        <LoadedHistory stats={stats} onDelete={(id) => runAction(() => deleteSession(id))} />
+      ) : (
+        <HistoryLoadStatus />
+      )}
+    </Screen>
+  );
+}
+
+interface LoadedHistoryProps {
+  stats: HistoryStats;
+  onDelete: (sessionId: string) => Promise<unknown>;
+}
+
+function LoadedHistory({ stats, onDelete }: LoadedHistoryProps): ReactElement {
+  const { hasTwoPanes } = useLayout();
+  const today = useToday();
+  const isEmpty = stats.sessions.length === 0;
+  const overview = <HistoryOverview stats={stats} today={today} />;
+
+  if (hasTwoPanes) {
+    return (
+      <View style={styles.panes}>
+        <View style={styles.pane}>
+          <ScrollArea>{overview}</ScrollArea>
+        </View>
+        <View style={styles.pane}>
+          {isEmpty ? (
+            <NoSessions />
+          ) : (
+            <SessionList stats={stats} today={today} onDelete={onDelete} />
+          )}
+        </View>
+      </View>
+    );
+  }
+  if (isEmpty) {
+    return (
+      <ScrollArea>
+        <NoSessions />
+        {overview}
+      </ScrollArea>
+    );
+  }
+  return <SessionList stats={stats} today={today} header={overview} onDelete={onDelete} />;
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+});

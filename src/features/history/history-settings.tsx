@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { formatMinuteOfDay } from '../../domain/history/format-day';
+import { DAY_START_HOUR_RANGE, type Settings } from '../../domain/settings/settings';
+import { PickerRow } from '../../ui/picker-row';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+
+interface HistorySettingsProps {
+  settings: Settings;
+  onChange: (changes: Partial<Settings>) => unknown;
+}
+
+export function HistorySettings({ settings, onChange }: HistorySettingsProps): ReactElement {
+  const uses24HourClock = useApplication().services.device.uses24HourClock();
+  const hourOptions = Array.from({ length: DAY_START_HOUR_RANGE.max + 1 }, (_, hour) => ({
+    value: hour,
+    label: hour === 0 ? 'Midnight' : formatMinuteOfDay(hour * 60, uses24HourClock),
+  }));
+
+  return (
+    <Section title="History" footnote="A session before this hour counts toward the day before.">
+      <SwitchRow
+        label="Show streak"
+        value={!settings.streakHidden}
+        onChange={(isShown) => onChange({ streakHidden: !isShown })}
+      />
+      <PickerRow
+        label="Day starts at"
+        options={hourOptions}
+        value={settings.dayStartHour}
+        onChange={(dayStartHour) => onChange({ dayStartHour })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { formatDay } from '../../domain/history/format-day';
+import type { Heatmap, HeatmapCell } from '../../domain/history/heatmap';
+import { describeCell, describeCells } from '../../domain/history/heatmap-description';
+import { getWeekdayLabels } from '../../domain/history/heatmap-labels';
+import { DAYS_PER_WEEK, type DayIndex } from '../../domain/history/local-day';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { HeatmapHeading } from './heatmap-heading';
+
+const CELL_SIZE = 44;
+const COLUMN_PERCENT = 100 / DAYS_PER_WEEK;
+// The text of a cell has to fit in its circle.
+const MAX_CELL_FONT_SCALE = 1.2;
+
+/** The last 30 days as a calendar, with one row for each week. */
+export function MonthHeatmap({ heatmap }: { heatmap: Heatmap }): ReactElement {
+  const [selectedDay, setSelectedDay] = useState<DayIndex>();
+  const selectedCell = heatmap.cells.find(({ day }) => day === selectedDay);
+
+  return (
+    <View style={styles.heatmap}>
+      <HeatmapHeading
+        title="Last 30 days"
+        description={selectedCell ? describeCell(selectedCell) : describeCells(heatmap.cells)}
+      />
+      <View aria-hidden style={styles.weekdays}>
+        {getWeekdayLabels(heatmap).map((label) => (
+          <Text
+            key={label}
+            variant="caption"
+            isCentered
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+      <View style={{ height: heatmap.weekCount * SIZES.touchTarget }}>
+        {heatmap.cells.map((cell) => (
+          <DayCell
+            key={cell.day}
+            cell={cell}
+            isSelected={cell === selectedCell}
+            onPress={() => setSelectedDay(cell === selectedCell ? undefined : cell.day)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface DayCellProps {
+  cell: HeatmapCell;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function DayCell({ cell, isSelected, onPress }: DayCellProps): ReactElement {
+  const theme = useTheme();
+  const dayOfMonth = formatDay(cell.day, 'dayOfMonth');
+  const isMonthStart = dayOfMonth === '1';
+  return (
+    <Touchable
+      label={describeCell(cell)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        { top: cell.weekIndex * SIZES.touchTarget, left: `${cell.weekdayIndex * COLUMN_PERCENT}%` },
+      ]}
+    >
+      <Svg width={CELL_SIZE} height={CELL_SIZE} viewBox="-22 -22 44 44" style={styles.circle}>
+        <Circle r={18} fill={theme.heatmapBins[cell.binIndex]} />
+        {isSelected && <Circle r={21} fill="none" stroke={theme.text} strokeWidth={1.5} />}
+      </Svg>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        style={[{ color: theme.onHeatmapBins[cell.binIndex] }, isMonthStart && styles.month]}
+      >
+        {isMonthStart ? formatDay(cell.day, 'month') : dayOfMonth}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heatmap: { gap: SPACING.xs },
+  weekdays: { flexDirection: 'row', marginTop: SPACING.xs },
+  weekday: { flex: 1 },
+  cell: {
+    position: 'absolute',
+    width: `${COLUMN_PERCENT}%`,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  circle: { position: 'absolute' },
+  month: { fontWeight: '600' },
+});

@@ -1,0 +1,129 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { editSession } from '../../application/history/edit-session';
+import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/store-hooks';
+import { describeSessionStatus, formatSessionTime } from '../../domain/history/describe-session';
+import { formatDay } from '../../domain/history/format-day';
+import { getSessionDay } from '../../domain/history/local-day';
+import {
+  areEditsEqual,
+  sessionEditSchema,
+  type SessionEdit,
+} from '../../domain/history/session-edit';
+import { MODE_LABELS } from '../../domain/session/mode';
+import type { Session } from '../../domain/session/session';
+import { formatDuration } from '../../domain/time/format-duration';
+import { getFieldErrors } from '../../domain/validation/field-errors';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { AccentProvider } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { DiscardGuard } from '../navigation/discard-guard';
+import { StackScreen } from '../navigation/stack-screen';
+import { HistoryLoadStatus } from './history-load-status';
+import { SessionEditFields } from './session-edit-fields';
+
+export function SessionDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isLoaded = useObservable(useApplication().store.historyStatus) === 'loaded';
+  if (isLoaded) return <LoadedSessionDetail key={id} sessionId={id} />;
+  return (
+    <StackScreen title="Session">
+      <HistoryLoadStatus />
+    </StackScreen>
+  );
+}
+
+function LoadedSessionDetail({ sessionId }: { sessionId: string }): ReactElement {
+  const { store } = useApplication();
+  // Read once, so that a deleted session stays in view while its screen closes.
+  const [session] = useState(() => store.getRecord('sessions', sessionId));
+  if (!session) {
+    return (
+      <StackScreen title="Session">
+        <EmptyState
+          icon="history"
+          title="Session not found"
+          message="It may have been deleted. Go back to see your history."
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <AccentProvider name={session.mode}>
+      <SessionForm session={session} />
+    </AccentProvider>
+  );
+}
+
+function SessionForm({ session }: { session: Session }): ReactElement {
+  const application = useApplication();
+  const { runAction, isBusy, errorMessage } = useAsyncAction('history');
+  const [edit, setEdit] = useState<SessionEdit>(session);
+  const [isFinished, setIsFinished] = useState(false);
+  const errors = getFieldErrors(sessionEditSchema, edit);
+  const hasChanges = !areEditsEqual(edit, session);
+
+  async function saveEdit(): Promise<void> {
+    setIsFinished(await runAction(() => editSession(application, session.id, edit)));
+  }
+
+  async function deleteSession(): Promise<void> {
+    setIsFinished(await runAction(() => application.sessionDeletion.deleteSession(session.id)));
+  }
+
+  return (
+    <StackScreen
+      title={MODE_LABELS[session.mode]}
+      headerAction={
+        <IconButton
+          icon="trash"
+          label="Delete session"
+          isDisabled={isBusy}
+          onPress={deleteSession}
+        />
+      }
+      errorMessage={errorMessage}
+      footer={
+        <Button
+          label="Save"
+          isBusy={isBusy}
+          isDisabled={!hasChanges || Object.keys(errors).length > 0}
+          onPress={saveEdit}
+        />
+      }
+    >
+      <SessionFacts session={session} />
+      <SessionEditFields
+        edit={edit}
+        errors={errors}
+        onChange={(changes) => setEdit((current) => ({ ...current, ...changes }))}
+      />
+      <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
+    </StackScreen>
+  );
+}
+
+function SessionFacts({ session }: { session: Session }): ReactElement {
+  const uses24HourClock = useApplication().services.device.uses24HourClock();
+  const date = formatDay(getSessionDay(session, 0), 'full');
+  const startTime = formatSessionTime(session, 'startedAt', uses24HourClock);
+  const endTime = formatSessionTime(session, 'endedAt', uses24HourClock);
+  return (
+    <View accessible style={styles.facts}>
+      <Text variant="display" tone="accent" isCentered>
+        {formatDuration(session.actualSec)}
+      </Text>
+      <Text isCentered>{describeSessionStatus(session)}</Text>
+      <Text variant="secondary" isCentered>{`${date} · ${startTime} – ${endTime}`}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: SPACING.xs, paddingTop: SPACING.sm } });

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SectionItem } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+
+const COLUMN_COUNT = 3;
+// With larger text than this, the values stack.
+const MAX_COLUMN_FONT_SCALE = 1.2;
+
+interface Stat {
+  label: string;
+  value: string;
+}
+
+/** A row of a `Section` with up to three labelled values side by side. */
+export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
+  const hasColumns = useWindowDimensions().fontScale <= MAX_COLUMN_FONT_SCALE;
+  return (
+    <SectionItem>
+      <View style={hasColumns ? styles.columns : styles.stack}>
+        {stats.map(({ label, value }) => (
+          <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.stat}>
+            <Text variant="label">{value}</Text>
+            <Text variant="caption">{label}</Text>
+          </View>
+        ))}
+      </View>
+    </SectionItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  stack: { gap: SPACING.sm },
+  stat: { flexShrink: 1, minWidth: `${100 / COLUMN_COUNT}%`, paddingRight: SPACING.sm },
+});

@@ -1,0 +1,15 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { getToday } from '../../application/history/history-stats';
+import { subscribeToToday } from '../../application/history/subscribe-to-today';
+import { useApplication } from '../../application/react/application-context';
+import type { DayIndex } from '../../domain/history/local-day';
+
+export function useToday(): DayIndex {
+  const application = useApplication();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToToday(application, listener),
+    [application],
+  );
+  return useSyncExternalStore(subscribe, () => getToday(application));
+}

@@ -1,0 +1,124 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getCalendarYearRange, getEarlierYears } from '../../domain/history/calendar-years';
+import type { DailySeconds } from '../../domain/history/daily-totals';
+import { buildHeatmap, get52WeekRange, splitRange } from '../../domain/history/heatmap';
+import {
+  describeCell,
+  describeCells,
+  describeMonths,
+} from '../../domain/history/heatmap-description';
+import type { DayIndex } from '../../domain/history/local-day';
+import { getAdjustableProps } from '../../ui/adjustable-props';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { stepValue } from '../../ui/value-range';
+import { HeatmapHeading } from './heatmap-heading';
+import { WeekGrid } from './week-grid';
+
+interface YearHeatmapProps {
+  dailySeconds: DailySeconds;
+  today: DayIndex;
+  firstWeekday: number;
+}
+
+/**
+ * The last 52 weeks or an earlier calendar year, in two halves so that it fits a phone. A screen
+ * reader meets one element, and steps through its months.
+ */
+export function YearHeatmap({ dailySeconds, today, firstWeekday }: YearHeatmapProps): ReactElement {
+  const [year, setYear] = useState<number>();
+  const [selectedDay, setSelectedDay] = useState<DayIndex>();
+  const [spokenMonthIndex, setSpokenMonthIndex] = useState(0);
+
+  const recentRange = get52WeekRange(today, firstWeekday);
+  const { firstDay } = recentRange;
+  const years = useMemo(() => getEarlierYears(dailySeconds, firstDay), [dailySeconds, firstDay]);
+  const yearIndex = year === undefined ? -1 : years.indexOf(year);
+  const title = year === undefined ? 'Last 52 weeks' : String(year);
+  const range = year === undefined ? recentRange : getCalendarYearRange(year);
+
+  const halves = splitRange(range, firstWeekday).map((half) =>
+    buildHeatmap(dailySeconds, half, firstWeekday),
+  );
+  const cells = halves.flatMap((half) => half.cells);
+  const selectedCell = cells.find(({ day }) => day === selectedDay);
+  const months = describeMonths(cells);
+  const adjustableProps = getAdjustableProps(
+    `${title}, by month`,
+    months[spokenMonthIndex] ?? '',
+    (direction) =>
+      setSpokenMonthIndex(
+        stepValue(spokenMonthIndex, direction, { min: 0, max: months.length - 1, step: 1 }),
+      ),
+  );
+
+  function showYear(nextYear: number | undefined): void {
+    setYear(nextYear);
+    setSpokenMonthIndex(0);
+  }
+
+  return (
+    <View>
+      <HeatmapHeading title={title} description={describeCells(cells)}>
+        {(years.length > 0 || year !== undefined) && (
+          <>
+            <IconButton
+              icon="chevronLeft"
+              label="Earlier year"
+              isDisabled={yearIndex === years.length - 1}
+              onPress={() => showYear(years[yearIndex + 1])}
+            />
+            <IconButton
+              icon="chevronRight"
+              label="Later year"
+              isDisabled={year === undefined}
+              onPress={() => showYear(years[yearIndex - 1])}
+            />
+          </>
+        )}
+      </HeatmapHeading>
+      <View {...adjustableProps} style={styles.halves}>
+        {halves.map((heatmap, halfIndex) => (
+          <WeekGrid
+            key={halfIndex}
+            heatmap={heatmap}
+            columnCount={Math.max(...halves.map(({ weekCount }) => weekCount))}
+            selectedDay={selectedDay}
+            onSelectDay={setSelectedDay}
+          />
+        ))}
+      </View>
+      {/* A cell is smaller than a fingertip, so buttons correct a tap that missed. */}
+      {selectedCell && (
+        <View style={styles.selection}>
+          <IconButton
+            icon="chevronLeft"
+            label="Previous day"
+            size="small"
+            isDisabled={selectedCell.day === range.firstDay}
+            onPress={() => setSelectedDay(selectedCell.day - 1)}
+          />
+          <Text variant="secondary" tone="text" isCentered style={styles.selectionText}>
+            {describeCell(selectedCell)}
+          </Text>
+          <IconButton
+            icon="chevronRight"
+            label="Next day"
+            size="small"
+            isDisabled={selectedCell.day === range.lastDay}
+            onPress={() => setSelectedDay(selectedCell.day + 1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  halves: { gap: SPACING.sm },
+  selection: { flexDirection: 'row', alignItems: 'center' },
+  selectionText: { flex: 1 },
+});
