@@ -1,0 +1,52 @@
+import { sumDailySeconds } from '../../domain/history/daily-totals';
+import { buildWatchContext } from '../../domain/watch/watch-context';
+import type { Core } from '../core';
+import { receiveWatchSessions } from './receive-watch-sessions';
+
+async function sendWatchContext({ services, store }: Core): Promise<void> {
+  await store.loadHistory();
+  const settings = store.getValue('settings');
+  const context = buildWatchContext({
+    acknowledgedIds: store.getValue('acknowledgedWatchIds'),
+    dailySeconds: sumDailySeconds(store.getRecords('sessions'), settings.dayStartHour),
+    presets: store.getRecords('presets'),
+    settings,
+  });
+  await services.watchLink.sendContext(JSON.stringify(context));
+}
+
+/** Stores the sessions that the watch sends, and keeps the watch's context current. */
+export function addWatchOutput(core: Core): void {
+  const { services, store, outputs, isForeground } = core;
+  let revision = 1;
+  let sentRevision = 0;
+
+  const requestContextRun = outputs.addOutput('watch-context', async () => {
+    if (sentRevision === revision || !services.watchLink.hasWatchApp()) return;
+    const startRevision = revision;
+    await sendWatchContext(core);
+    sentRevision = startRevision;
+  });
+
+  function invalidateContext(): void {
+    revision++;
+    requestContextRun();
+  }
+
+  const requestInboxRun = outputs.addOutput('watch-inbox', async () => {
+    // The watch answers a context with its outbox. Answering an invalid session would never end.
+    if ((await receiveWatchSessions(core)) > 0) invalidateContext();
+  });
+
+  services.watchLink.setChangeListener((change) => {
+    if (change === 'inbox') requestInboxRun();
+    else invalidateContext();
+  });
+  store.subscribeToTable('sessions', invalidateContext);
+  store.subscribeToTable('presets', invalidateContext);
+  store.subscribeToValue('settings', invalidateContext);
+  // Opening the app recovers from any lost message or context.
+  isForeground.subscribe(() => {
+    if (isForeground.get()) invalidateContext();
+  });
+}

@@ -1,0 +1,69 @@
+import type { DailySeconds } from '../history/daily-totals';
+import type { DayRange } from '../history/local-day';
+import { listStreaks } from '../history/streak-ranges';
+import type { BreathePreset, BreathPattern, Preset } from '../presets/preset';
+import type { Settings } from '../settings/settings';
+import { toWellFormedText } from '../text/well-formed-text';
+
+// These limits keep the context under 64 KiB. WatchConnectivity refuses large payloads.
+const MAX_ACKNOWLEDGED_ID_COUNT = 200;
+const MAX_STREAK_COUNT = 100;
+const MAX_PATTERN_COUNT = 100;
+
+type NamedBreathPattern = BreathPattern & Pick<BreathePreset, 'id' | 'name'>;
+
+/**
+ * All that the phone tells the watch. The acknowledgements travel with the streaks, so a session
+ * never leaves the watch's outbox before the streaks include it.
+ */
+export interface WatchContext extends Pick<Settings, 'haptics' | 'dayStartHour' | 'streakHidden'> {
+  acknowledgedIds: string[];
+  /** Oldest first. An unsynced watch session can close the gap between two of them. */
+  streaks: DayRange[];
+  breathPatterns: NamedBreathPattern[];
+}
+
+interface WatchContextInputs {
+  /** The most recently received session is last. */
+  acknowledgedIds: string[];
+  dailySeconds: DailySeconds;
+  presets: readonly Preset[];
+  settings: Settings;
+}
+
+function getNamedPattern(preset: BreathePreset): NamedBreathPattern {
+  const { id, name, inhale, secondInhale, hold1, exhale, hold2, accelerates } = preset;
+  return {
+    id,
+    name: toWellFormedText(name),
+    inhale,
+    secondInhale,
+    hold1,
+    exhale,
+    hold2,
+    accelerates,
+  };
+}
+
+/** Moves a repeated id to the end too, because the watch still waits for its acknowledgement. */
+export function appendAcknowledgedIds(acknowledgedIds: string[], receivedIds: string[]): string[] {
+  const latestIds = new Set(receivedIds);
+  const earlierIds = acknowledgedIds.filter((id) => !latestIds.has(id));
+  return [...earlierIds, ...latestIds].slice(-MAX_ACKNOWLEDGED_ID_COUNT);
+}
+
+export function buildWatchContext(inputs: WatchContextInputs): WatchContext {
+  const { acknowledgedIds, dailySeconds, presets, settings } = inputs;
+  return {
+    acknowledgedIds,
+    streaks: listStreaks(dailySeconds).slice(-MAX_STREAK_COUNT),
+    breathPatterns: presets
+      .filter((preset) => preset.mode === 'breathe')
+      .sort((left, right) => left.order - right.order)
+      .slice(0, MAX_PATTERN_COUNT)
+      .map(getNamedPattern),
+    haptics: settings.haptics,
+    dayStartHour: settings.dayStartHour,
+    streakHidden: settings.streakHidden,
+  };
+}
