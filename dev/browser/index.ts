@@ -14,6 +14,7 @@ import { createFakeDateTimePicker } from '../fakes/fake-date-time-picker';
 import { FakeDisplay } from '../fakes/fake-display';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeNotifications } from '../fakes/fake-notifications';
+import { FakeWatchLink } from '../fakes/fake-watch-link';
 import { createBrowserAudio } from './browser-audio';
 import { createBrowserCipher } from './browser-cipher';
 import { createBrowserDatabase } from './browser-database';
@@ -40,4 +41,5 @@ registerApp({
   files: createBrowserFiles(),
   haptics: new FakeHaptics(),
   notifications: new FakeNotifications(clock),
+  watchLink: new FakeWatchLink(),
 });

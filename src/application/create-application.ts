@@ -7,6 +7,7 @@ import { addNotificationOutput, type NotificationStatus } from './outputs/notifi
 import type { Observable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { deleteTemporaryFiles } from './transfer/delete-temporary-files';
+import { addWatchOutput } from './watch/watch-output';
 
 export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
@@ -21,6 +22,7 @@ export function createApplication(services: Services): Application {
   const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);
   addHapticsOutput(core);
   addDisplayOutput(core);
+  addWatchOutput(core);
 
   void deleteTemporaryFiles(core);
   void loadCore(core);

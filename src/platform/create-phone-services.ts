@@ -16,6 +16,7 @@ import { createPhoneAppearance } from './create-phone-appearance';
 import { createPhoneAudio } from './create-phone-audio';
 import { createPhoneDateTimePicker } from './create-phone-date-time-picker';
 import { createPhoneTransfer } from './create-phone-transfer';
+import { createPhoneWatchLink } from './create-phone-watch-link';
 import { createDevice } from './device';
 import { createDisplay } from './display';
 import { createHaptics } from './haptics';
@@ -43,5 +44,6 @@ export function createPhoneServices(): Services {
     display: createDisplay({ os, brightness: Brightness, keepAwake: KeepAwake }),
     haptics: createHaptics(ExpoHaptics),
     notifications: createNotifications({ os, notifee, enums: NotifyKit, linking: Linking }),
+    watchLink: createPhoneWatchLink(),
   };
 }

@@ -11,6 +11,7 @@ import type { Display } from './display';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Notifications } from './notifications';
+import type { WatchLink } from './watch-link';
 
 /** Everything outside the app. Each entry point passes in its own implementations. */
 export interface Services {
@@ -27,4 +28,5 @@ export interface Services {
   files: Files;
   haptics: Haptics;
   notifications: Notifications;
+  watchLink: WatchLink;
 }

@@ -4,6 +4,7 @@ import { createFakeDateTimePicker } from '../../dev/fakes/fake-date-time-picker'
 import { FakeDisplay } from '../../dev/fakes/fake-display';
 import { FakeHaptics } from '../../dev/fakes/fake-haptics';
 import { FakeNotifications } from '../../dev/fakes/fake-notifications';
+import { FakeWatchLink } from '../../dev/fakes/fake-watch-link';
 import type { Services } from '../../src/services/services';
 import { FakeAppState } from '../fakes/fake-app-state';
 import { FakeAudio } from '../fakes/fake-audio';
@@ -30,6 +31,7 @@ export function createFakeServices() {
     files: new FakeFiles(),
     haptics: new FakeHaptics(),
     notifications: new FakeNotifications(clock),
+    watchLink: new FakeWatchLink(),
   } satisfies Services;
 }
 

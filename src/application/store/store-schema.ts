@@ -17,6 +17,8 @@ export interface Tables {
   presets: Preset;
   mixes: MixRecipe;
   setups: Setup;
+  /** Never reset, so that a late repeat cannot bring back a session that the user deleted. */
+  receivedWatchIds: { id: string };
 }
 
 export type TableName = keyof Tables;
@@ -27,6 +29,7 @@ export const DEFAULT_RECORDS: { [Name in TableName]: Tables[Name][] } = {
   presets: BUILT_IN_PRESETS,
   mixes: BUILT_IN_MIXES,
   setups: [],
+  receivedWatchIds: [],
 };
 
 /** Single values. Each is one row of the table `VALUES_TABLE_NAME`. */
@@ -40,6 +43,8 @@ export interface Values {
   lastStart: Pick<ActiveSession, 'preset' | 'mix'>;
   hasRequestedNotifications: boolean;
   replayedCommandIds: string[];
+  /** The latest of `receivedWatchIds`, which each context acknowledges to the watch. */
+  acknowledgedWatchIds: string[];
 }
 
 export type ValueName = keyof Values;
@@ -54,4 +59,5 @@ export const DEFAULT_VALUES: Values = {
   lastStart: { preset: DEFAULT_PRESETS.focus },
   hasRequestedNotifications: false,
   replayedCommandIds: [],
+  acknowledgedWatchIds: [],
 };
