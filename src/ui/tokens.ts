@@ -20,6 +20,8 @@ export interface Palette {
   scrim: string;
   accents: Record<AccentName, string>;
   heatmapBins: readonly [string, string, string, string, string];
+  /** Text on each of `heatmapBins`. */
+  onHeatmapBins: readonly [string, string, string, string, string];
 }
 
 const LIGHT: Palette = {
@@ -37,6 +39,7 @@ const LIGHT: Palette = {
   scrim: '#11171F73',
   accents: { focus: '#A34A1C', meditate: '#5F4DA8', breathe: '#146B68' },
   heatmapBins: ['#E9E5DD', '#8CC7BD', '#4A9E95', '#1F706B', '#0C4241'],
+  onHeatmapBins: ['#56606C', '#1E2630', '#11171F', '#FFFFFF', '#FFFFFF'],
 };
 
 const DARK: Palette = {
@@ -54,6 +57,7 @@ const DARK: Palette = {
   scrim: '#000000A6',
   accents: { focus: '#F0A875', meditate: '#B8A9F2', breathe: '#72CFC4' },
   heatmapBins: ['#28313D', '#245A59', '#338580', '#56B5AB', '#A3E8DD'],
+  onHeatmapBins: ['#A6AFBA', '#EEF0F2', '#000000', '#11171F', '#11171F'],
 };
 
 export const PALETTES: Record<ThemeName, Palette> = {

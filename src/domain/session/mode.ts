@@ -6,3 +6,5 @@ export const MODE_LABELS: Record<Mode, string> = {
   meditate: 'Meditate',
   breathe: 'Breathe',
 };
+
+export const MODE_OPTIONS = MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));

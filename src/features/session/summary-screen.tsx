@@ -14,6 +14,7 @@ import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { NewBadges } from '../badges/new-badges';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { goBack } from '../navigation/go-back';
 import { CenteredColumn } from './centered-column';
@@ -70,6 +71,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
         </View>
       </CenteredColumn>
       <ClarityShift sessionId={sessionId} />
+      <NewBadges sessionId={sessionId} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { HistorySettings } from '../history/history-settings';
 import { SoundSettings } from '../mixer/sound-settings';
 import { NotificationsRow } from './notifications-row';
 
@@ -39,6 +40,13 @@ export function SettingsScreen(): ReactElement {
     return runAction(() => updateSettings(application, changes));
   }
 
+  function changeHaptics(haptics: number): Promise<boolean> {
+    application.services.haptics
+      .playPulse('strong', haptics)
+      .catch((error: unknown) => application.errorReporter.reportError('haptics', error));
+    return changeSettings({ haptics });
+  }
+
   return (
     <Screen title="Settings" errorMessage={errorMessage}>
       <Section title="Sessions">
@@ -56,11 +64,12 @@ export function SettingsScreen(): ReactElement {
             label="Haptics"
             options={HAPTICS_OPTIONS}
             value={settings.haptics}
-            onChange={(haptics) => changeSettings({ haptics })}
+            onChange={changeHaptics}
           />
         </SectionItem>
       </Section>
       <SoundSettings changeSettings={changeSettings} />
+      <HistorySettings settings={settings} onChange={changeSettings} />
       <Section title="Theme">
         <SectionItem>
           <SegmentedControl

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { movePreset } from '../../application/presets/move-preset';
+import { useApplication } from '../../application/react/application-context';
+import { useRecords } from '../../application/react/store-hooks';
+import { describePreset } from '../../domain/presets/describe-preset';
+import { listPresets } from '../../domain/presets/preset-order';
+import { MODE_OPTIONS } from '../../domain/session/mode';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { LinkRow, Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { AccentProvider } from '../../ui/theme';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { StackScreen } from '../navigation/stack-screen';
+import { useModeParam } from '../navigation/use-mode-param';
+import { useOpenNewPreset } from './use-open-new-preset';
+
+export function PresetsScreen(): ReactElement {
+  const application = useApplication();
+  const mode = useModeParam();
+  const presets = listPresets(useRecords('presets'), mode);
+  const openNewPreset = useOpenNewPreset();
+  const [isReordering, setIsReordering] = useState(false);
+  const { runAction, errorMessage } = useAsyncAction('presets');
+
+  return (
+    <AccentProvider name={mode}>
+      <StackScreen
+        title="Presets"
+        headerAction={
+          <Button
+            variant="plain"
+            label={isReordering ? 'Done' : 'Reorder'}
+            onPress={() => setIsReordering(!isReordering)}
+          />
+        }
+        errorMessage={errorMessage}
+        footer={<Button label="New preset" icon="plus" onPress={() => openNewPreset(mode)} />}
+      >
+        <SegmentedControl
+          label="Mode"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={(nextMode) => router.setParams({ mode: nextMode })}
+        />
+        <Section>
+          {presets.map((preset, index) =>
+            isReordering ? (
+              <Row key={preset.id} label={preset.name} detail={describePreset(preset)}>
+                <IconButton
+                  icon="chevronUp"
+                  label={`Move ${preset.name} up`}
+                  variant="tinted"
+                  size="small"
+                  isDisabled={index === 0}
+                  onPress={() => runAction(() => movePreset(application, preset.id, -1))}
+                />
+                <IconButton
+                  icon="chevronDown"
+                  label={`Move ${preset.name} down`}
+                  variant="tinted"
+                  size="small"
+                  isDisabled={index === presets.length - 1}
+                  onPress={() => runAction(() => movePreset(application, preset.id, 1))}
+                />
+              </Row>
+            ) : (
+              <LinkRow
+                key={preset.id}
+                label={preset.name}
+                detail={describePreset(preset)}
+                onPress={() => router.navigate(`/presets/${preset.id}`)}
+              />
+            ),
+          )}
+        </Section>
+      </StackScreen>
+    </AccentProvider>
+  );
+}
