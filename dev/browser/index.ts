@@ -14,6 +14,8 @@ import { createFakeDateTimePicker } from '../fakes/fake-date-time-picker';
 import { FakeDisplay } from '../fakes/fake-display';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeNotifications } from '../fakes/fake-notifications';
+import { FakeSessionNotification } from '../fakes/fake-session-notification';
+import { FakeSurfaces } from '../fakes/fake-surfaces';
 import { FakeWatchLink } from '../fakes/fake-watch-link';
 import { createBrowserAudio } from './browser-audio';
 import { createBrowserCipher } from './browser-cipher';
@@ -41,5 +43,7 @@ registerApp({
   files: createBrowserFiles(),
   haptics: new FakeHaptics(),
   notifications: new FakeNotifications(clock),
+  sessionNotification: new FakeSessionNotification(),
+  surfaces: new FakeSurfaces(),
   watchLink: new FakeWatchLink(),
 });

@@ -4,7 +4,7 @@ import type { CommandQueue } from '../../src/services/command-queue';
 export class FakeCommandQueue implements CommandQueue {
   /** Push to this array to queue a command while JavaScript is not running. */
   commands: QueuedCommand[] = [];
-  private listener?: () => void;
+  private listener?: () => Promise<void>;
 
   async readCommands(): Promise<QueuedCommand[]> {
     return [...this.commands];
@@ -14,13 +14,13 @@ export class FakeCommandQueue implements CommandQueue {
     this.commands = this.commands.filter(({ id }) => !commandIds.includes(id));
   }
 
-  setCommandListener(listener: () => void): void {
+  setCommandListener(listener: () => Promise<void>): void {
     this.listener = listener;
   }
 
   /** Queues a command and tells the running app. */
-  sendCommand(command: QueuedCommand): void {
+  async sendCommand(command: QueuedCommand): Promise<void> {
     this.commands.push(command);
-    this.listener?.();
+    await this.listener?.();
   }
 }

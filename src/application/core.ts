@@ -26,9 +26,10 @@ export function createCore(services: Services): Core {
   const refreshSession = (): void => void sessionController.refreshSession();
   isForeground.subscribe(refreshSession);
   store.subscribeToValue('settings', refreshSession);
-  services.commandQueue.setCommandListener(refreshSession);
 
-  return { services, store, errorReporter, sessionController, outputs, isForeground };
+  const core = { services, store, errorReporter, sessionController, outputs, isForeground };
+  services.commandQueue.setCommandListener(() => refreshOutputs(core));
+  return core;
 }
 
 /** Loads the stored data and resumes the stored session. Call it again to retry a failed load. */
@@ -36,4 +37,10 @@ export async function loadCore({ store, sessionController, errorReporter }: Core
   await sessionController.refreshSession();
   if (store.loadStatus.get() !== 'loaded') return;
   await store.loadHistory().catch((error: unknown) => errorReporter.reportError('history', error));
+}
+
+/** Resolves when every output matches the session. Android may stop a background task after it. */
+export async function refreshOutputs(core: Core): Promise<void> {
+  await loadCore(core);
+  await core.outputs.waitUntilIdle();
 }

@@ -6,6 +6,8 @@ import { addHapticsOutput } from './outputs/haptics-output';
 import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
 import type { Observable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
+import { addSessionNotificationOutput } from './surfaces/session-notification-output';
+import { addSurfacesOutput } from './surfaces/surfaces-output';
 import { deleteTemporaryFiles } from './transfer/delete-temporary-files';
 import { addWatchOutput } from './watch/watch-output';
 
@@ -20,6 +22,8 @@ export function createApplication(services: Services): Application {
   const core = createCore(services);
   const sound = addSoundOutput(core);
   const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);
+  addSessionNotificationOutput(core, sound.isSessionUsingAudio);
+  addSurfacesOutput(core);
   addHapticsOutput(core);
   addDisplayOutput(core);
   addWatchOutput(core);

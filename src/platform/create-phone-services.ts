@@ -15,6 +15,7 @@ import { createAppState } from './app-state';
 import { createPhoneAppearance } from './create-phone-appearance';
 import { createPhoneAudio } from './create-phone-audio';
 import { createPhoneDateTimePicker } from './create-phone-date-time-picker';
+import { createPhoneSurfaces } from './create-phone-surfaces';
 import { createPhoneTransfer } from './create-phone-transfer';
 import { createPhoneWatchLink } from './create-phone-watch-link';
 import { createDevice } from './device';
@@ -28,19 +29,22 @@ const DATABASE_NAME = 'focus-timer.db';
 
 export function createPhoneServices(): Services {
   const os = Platform.OS;
+  const clock = createSystemClock();
+  const device = createDevice({
+    expoDevice: ExpoDevice,
+    localization: Localization,
+    accessibilityInfo: AccessibilityInfo,
+  });
   return {
+    ...createPhoneSurfaces({ clock, device }),
     ...createPhoneTransfer(),
     appearance: createPhoneAppearance(),
     appState: createAppState(AppState),
     audio: createPhoneAudio(),
-    clock: createSystemClock(),
+    clock,
     database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
     DateTimePicker: createPhoneDateTimePicker(),
-    device: createDevice({
-      expoDevice: ExpoDevice,
-      localization: Localization,
-      accessibilityInfo: AccessibilityInfo,
-    }),
+    device,
     display: createDisplay({ os, brightness: Brightness, keepAwake: KeepAwake }),
     haptics: createHaptics(ExpoHaptics),
     notifications: createNotifications({ os, notifee, enums: NotifyKit, linking: Linking }),

@@ -11,6 +11,8 @@ import type { Display } from './display';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Notifications } from './notifications';
+import type { SessionNotification } from './session-notification';
+import type { Surfaces } from './surfaces';
 import type { WatchLink } from './watch-link';
 
 /** Everything outside the app. Each entry point passes in its own implementations. */
@@ -28,5 +30,7 @@ export interface Services {
   files: Files;
   haptics: Haptics;
   notifications: Notifications;
+  sessionNotification: SessionNotification;
+  surfaces: Surfaces;
   watchLink: WatchLink;
 }

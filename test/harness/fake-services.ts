@@ -4,6 +4,8 @@ import { createFakeDateTimePicker } from '../../dev/fakes/fake-date-time-picker'
 import { FakeDisplay } from '../../dev/fakes/fake-display';
 import { FakeHaptics } from '../../dev/fakes/fake-haptics';
 import { FakeNotifications } from '../../dev/fakes/fake-notifications';
+import { FakeSessionNotification } from '../../dev/fakes/fake-session-notification';
+import { FakeSurfaces } from '../../dev/fakes/fake-surfaces';
 import { FakeWatchLink } from '../../dev/fakes/fake-watch-link';
 import type { Services } from '../../src/services/services';
 import { FakeAppState } from '../fakes/fake-app-state';
@@ -31,6 +33,8 @@ export function createFakeServices() {
     files: new FakeFiles(),
     haptics: new FakeHaptics(),
     notifications: new FakeNotifications(clock),
+    sessionNotification: new FakeSessionNotification(),
+    surfaces: new FakeSurfaces(),
     watchLink: new FakeWatchLink(),
   } satisfies Services;
 }
