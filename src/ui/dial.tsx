@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { RING_INSET } from './dial-geometry';
 import { useTheme } from './theme';
 import { SPACING } from './tokens';
 
-/** The distance from the edge of the dial to the center line of its ring. */
-export const RING_INSET = 20;
 const RING_WIDTH = 4;
 const TICK_COUNT = 60;
 const TICKS_PER_MAJOR_TICK = 5;

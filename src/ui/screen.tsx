@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './banner';
@@ -7,7 +7,11 @@ import { ScreenHeader } from './screen-header';
 import { ScrollArea } from './scroll-area';
 import { useTheme } from './theme';
 import { SIZES, SPACING } from './tokens';
+import { useKeyboardVisible } from './use-keyboard-visible';
 import { useLayout } from './use-layout';
+
+// A phone in landscape has no room for a field between the header, the footer and the keyboard.
+const MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD = 480;
 
 export interface ScreenProps {
   /** Without a title the screen has no header. */
@@ -86,15 +90,23 @@ export function Screen({
               <View style={[styles.fill, columnStyle]}>{content}</View>
             )}
             {(Boolean(footer) || errorMessage !== undefined) && (
-              <View style={[styles.footer, styles.formColumn]}>
+              <Footer>
                 {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
                 {footer}
-              </View>
+              </Footer>
             )}
           </View>
         </View>
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const { height } = useWindowDimensions();
+  const isHidden = useKeyboardVisible() && height < MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD;
+  return (
+    <View style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>{children}</View>
   );
 }
 
@@ -104,6 +116,7 @@ const styles = StyleSheet.create({
   formColumn: { width: '100%', maxWidth: SIZES.maxFormWidth, alignSelf: 'center' },
   figure: { alignItems: 'center', justifyContent: 'center' },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  hidden: { display: 'none' },
   centered: { justifyContent: 'center' },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

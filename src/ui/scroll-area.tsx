@@ -31,7 +31,7 @@ export function ScrollArea({ children, contentStyle }: ScrollAreaProps): ReactEl
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const minOffset = top + height + FIELD_MARGIN - viewportRef.current.height;
+        const minOffset = Math.min(top, top + height + FIELD_MARGIN - viewportRef.current.height);
         if (minOffset > viewportRef.current.top) scrollViewRef.current?.scrollTo({ y: minOffset });
       },
     );

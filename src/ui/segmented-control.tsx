@@ -7,6 +7,12 @@ import { useTheme } from './theme';
 import { RADIUS, SIZES, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
+// The track and the selected segment are drawn smaller than the touch target.
+const TRACK_INSET = 5;
+const SEGMENT_INSET = 3;
+// The width of a stepper, so that the two line up in neighboring rows.
+const MIN_WIDTH = 156;
+
 /** For two to four short options. */
 export function SegmentedControl<Value>({
   label,
@@ -15,13 +21,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const theme = useTheme();
-  const selectedStyle = { backgroundColor: theme.isDark ? theme.background : theme.surface };
+  const selectedStyle = { backgroundColor: theme.isDark ? theme.accentTint : theme.surface };
   return (
-    <View
-      accessibilityRole="radiogroup"
-      aria-label={label}
-      style={[styles.track, { backgroundColor: theme.fill }]}
-    >
+    <View accessibilityRole="radiogroup" aria-label={label} style={styles.group}>
+      <View style={[styles.track, { backgroundColor: theme.fill }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -51,13 +54,25 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: SIZES.touchTarget / 2 },
-  target: { flexGrow: 1, padding: SPACING.xs },
-  segment: {
-    justifyContent: 'center',
-    minHeight: SIZES.touchTarget - 2 * SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+  group: { flexDirection: 'row', flexWrap: 'wrap', minWidth: MIN_WIDTH },
+  track: {
+    position: 'absolute',
+    top: TRACK_INSET,
+    bottom: TRACK_INSET,
+    left: 0,
+    right: 0,
     borderRadius: RADIUS.surface,
+  },
+  target: {
+    flexGrow: 1,
+    paddingHorizontal: SEGMENT_INSET,
+    paddingVertical: TRACK_INSET + SEGMENT_INSET,
+  },
+  segment: {
+    minHeight: SIZES.touchTarget - 2 * (TRACK_INSET + SEGMENT_INSET),
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.surface - SEGMENT_INSET,
     overflow: 'hidden',
   },
   label: { fontWeight: '500' },

@@ -6,7 +6,7 @@ export interface ValueRange {
 
 export type StepDirection = 1 | -1;
 
-export function clampValue(value: number, { min, max }: ValueRange): number {
+export function clampValue(value: number, { min, max }: Omit<ValueRange, 'step'>): number {
   'worklet';
   return Math.min(max, Math.max(min, value));
 }

@@ -1,8 +1,9 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useApplication } from '../../application/react/application-context';
 import type { Settings } from '../../domain/settings/settings';
 import { ThemeProvider } from '../../ui/theme';
 import { PALETTES } from '../../ui/tokens';
@@ -14,13 +15,23 @@ interface AppThemeProps {
 
 /** Applies the theme to the screens, the navigators and the system's own views. */
 export function AppTheme({ setting, children }: AppThemeProps): ReactElement {
+  const { services, errorReporter } = useApplication();
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = setting === 'system' ? systemThemeName : setting;
   const { isDark, background } = PALETTES[themeName];
-  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [isDark, background]);
+
+  useEffect(() => {
+    services.appearance
+      .applyTheme(setting === 'black' ? 'dark' : setting, background)
+      .catch((error: unknown) => errorReporter.reportError('appearance', error));
+  }, [services, errorReporter, setting, background]);
 
   return (
-    <NavigationThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+    <NavigationThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <ThemeProvider name={themeName}>{children}</ThemeProvider>
     </NavigationThemeProvider>

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable, useValue } from '../../application/react/store-hooks';
+import { useOpenSessionOnLaunch } from '../session/use-open-session-on-launch';
 import { AppTheme } from './app-theme';
 import { LoadFailedScreen } from './load-failed-screen';
 import { ScreenErrorBoundary } from './screen-error-boundary';
@@ -33,6 +34,7 @@ export function RootLayout(): ReactElement {
 
 function RootStack(): ReactElement {
   const { theme } = useValue('settings');
+  useOpenSessionOnLaunch();
   return (
     <AppTheme setting={theme}>
       <Stack

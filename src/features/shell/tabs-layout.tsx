@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../ui/use-layout';
+import { ActiveSessionBar } from '../session/active-session-bar';
 import { ScreenErrorBoundary } from './screen-error-boundary';
 import { TabBar } from './tab-bar';
 
@@ -28,6 +29,7 @@ export function TabsLayout(): ReactElement {
         <View style={[styles.fill, hasSideRail && styles.railLayout]}>
           <View style={[styles.fill, paddingStyle]}>
             <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+            <ActiveSessionBar />
           </View>
           <TabBar
             isRail={hasSideRail}

@@ -1,0 +1,35 @@
+import { formatCount } from '../text/format-count';
+import { isDriftOff, type BreathePreset, type MeditatePreset, type Preset } from './preset';
+
+function listMeditateParts(preset: MeditatePreset): string[] {
+  const { kind, durationMin, intervalMin, intervalBell } = preset;
+  const parts = [kind === 'open' ? 'Open-ended' : `${durationMin} min`];
+  if (intervalMin !== undefined && intervalBell !== 'none')
+    parts.push(`bell every ${intervalMin} min`);
+  if (isDriftOff(preset)) parts.push('drift-off');
+  return parts;
+}
+
+function listBreatheParts(preset: BreathePreset): string[] {
+  const { inhale, secondInhale, hold1, exhale, hold2, durationMin, cycles } = preset;
+  const steps = [
+    secondInhale === undefined ? `In ${inhale}` : `In ${inhale} + ${secondInhale}`,
+    hold1 > 0 && `hold ${hold1}`,
+    `out ${exhale}`,
+    hold2 > 0 && `hold ${hold2}`,
+  ];
+  const length = cycles === undefined ? `${durationMin} min` : formatCount(cycles, 'cycle');
+  return [steps.filter(Boolean).join(', '), length];
+}
+
+/** Returns one line for a list, such as "4 × 25 min · 5 min break". */
+export function describePreset(preset: Preset): string {
+  switch (preset.mode) {
+    case 'focus':
+      return `${preset.cycles} × ${preset.workMin} min · ${preset.breakMin} min break`;
+    case 'meditate':
+      return listMeditateParts(preset).join(' · ');
+    case 'breathe':
+      return listBreatheParts(preset).join(' · ');
+  }
+}

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+
+import { useValue } from '../../application/react/store-hooks';
+import { getBreatheDurationMs } from '../../domain/breath/breath-steps';
+import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
+import {
+  BREATHE_CYCLES_RANGE,
+  BREATHE_MINUTES_RANGE,
+  type BreathePreset,
+} from '../../domain/presets/preset';
+import { convertBreatheLength, type LengthUnit } from '../../domain/presets/preset-changes';
+import { MIN_LOGGED_SEC } from '../../domain/session/outcome';
+import { SECOND_MS } from '../../domain/time/units';
+import type { Option } from '../../ui/option';
+import { Row } from '../../ui/row';
+import { RowNote } from '../../ui/row-note';
+import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import type { FieldsProps } from './fields-props';
+
+const UNIT_OPTIONS: Option<LengthUnit>[] = [
+  { value: 'minutes', label: 'Minutes' },
+  { value: 'cycles', label: 'Cycles' },
+];
+
+const GUIDANCE_OPTIONS: Option<BreathePreset['guidance']>[] = [
+  { value: 'visual', label: 'Visual' },
+  { value: 'haptic', label: 'Haptic' },
+];
+
+export function BreatheFields({
+  preset,
+  errors,
+  onChange,
+  NumberRow,
+}: FieldsProps<BreathePreset>): ReactElement {
+  const areHapticsOn = useValue('settings').haptics > 0;
+  // The duration of a draft with an invalid number is undefined.
+  const hasValidTiming = Object.keys(errors).every((fieldName) => fieldName === 'name');
+  const isTooShort = hasValidTiming && getBreatheDurationMs(preset) < MIN_LOGGED_SEC * SECOND_MS;
+
+  function changeUnit(unit: LengthUnit): unknown {
+    return onChange(convertBreatheLength(hasValidTiming ? preset : DEFAULT_PRESETS.breathe, unit));
+  }
+
+  return (
+    <Section>
+      {preset.durationMin !== undefined && (
+        <NumberRow
+          label="Length"
+          unit="min"
+          range={BREATHE_MINUTES_RANGE}
+          value={preset.durationMin}
+          error={errors.durationMin}
+          onChange={(durationMin) => onChange({ durationMin })}
+        />
+      )}
+      {preset.cycles !== undefined && (
+        <NumberRow
+          label="Cycles"
+          range={BREATHE_CYCLES_RANGE}
+          value={preset.cycles}
+          error={errors.cycles}
+          onChange={(cycles) => onChange({ cycles })}
+        />
+      )}
+      {isTooShort && <RowNote message="Under 60 seconds, so it will not be logged." />}
+      <Row label="Count in">
+        <SegmentedControl
+          label="Count in"
+          options={UNIT_OPTIONS}
+          value={preset.cycles === undefined ? 'minutes' : 'cycles'}
+          onChange={changeUnit}
+        />
+      </Row>
+      <Row label="Guidance">
+        <SegmentedControl
+          label="Guidance"
+          options={GUIDANCE_OPTIONS}
+          value={preset.guidance}
+          onChange={(guidance) => onChange({ guidance })}
+        />
+      </Row>
+      {preset.guidance === 'haptic' && (
+        <RowNote
+          message={
+            areHapticsOn
+              ? 'The screen dims. Close your eyes and follow the pulses.'
+              : 'Haptics are off. Turn them on in Settings to feel the pulses.'
+          }
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import { deletePreset } from '../../application/presets/delete-preset';
+import { useApplication } from '../../application/react/application-context';
+import type { Preset } from '../../domain/presets/preset';
+import { Dialog } from '../../ui/dialog';
+import { IconButton } from '../../ui/icon-button';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+interface DeletePresetButtonProps {
+  preset: Preset;
+  onDeleted: () => void;
+}
+
+export function DeletePresetButton({ preset, onDeleted }: DeletePresetButtonProps): ReactElement {
+  const application = useApplication();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { runAction, isBusy, errorMessage, clearError } = useAsyncAction(
+    'presets',
+    'The preset could not be deleted. Try again.',
+  );
+
+  function closeDialog(): void {
+    setIsConfirming(false);
+    clearError();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    if (!(await runAction(() => deletePreset(application, preset.id)))) return;
+    closeDialog();
+    onDeleted();
+  }
+
+  return (
+    <>
+      <IconButton icon="trash" label="Delete preset" onPress={() => setIsConfirming(true)} />
+      <Dialog
+        isOpen={isConfirming}
+        title={`Delete “${preset.name}”?`}
+        message="Sessions that you ran with it stay in your history."
+        errorMessage={errorMessage}
+        actions={[{ label: 'Delete', variant: 'destructive', isBusy, onPress: confirmDeletion }]}
+        onClose={closeDialog}
+      />
+    </>
+  );
+}

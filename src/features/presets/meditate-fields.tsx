@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+
+import {
+  FADE_SEC_RANGE,
+  isDriftOff,
+  MEDITATE_MINUTES_RANGE,
+  SETTLE_SEC_RANGE,
+  type MeditatePreset,
+} from '../../domain/presets/preset';
+import type { Option } from '../../ui/option';
+import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { BellFields } from './bell-fields';
+import type { FieldsProps } from './fields-props';
+
+const DEFAULT_DURATION_MIN = 10;
+
+// The buttons take larger steps than the one second that can be typed.
+const SETTLE_BUTTON_RANGE = { ...SETTLE_SEC_RANGE, step: 5 };
+const FADE_BUTTON_RANGE = { ...FADE_SEC_RANGE, step: 30 };
+
+const DRIFT_OFF_FOOTNOTE = 'Drift-off fades all sound away. No bell or alert wakes you at the end.';
+
+const KIND_OPTIONS: Option<MeditatePreset['kind']>[] = [
+  { value: 'countdown', label: 'Countdown' },
+  { value: 'open', label: 'Open-ended' },
+];
+
+export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement {
+  const { preset, errors, onChange, NumberRow } = props;
+  const { durationMin = DEFAULT_DURATION_MIN } = preset;
+  const isCountdown = preset.kind === 'countdown';
+
+  // An open-ended sit hides two fields, and an invalid value in a hidden field would block saving.
+  function changeKind(kind: MeditatePreset['kind']): unknown {
+    return onChange({
+      kind,
+      durationMin: errors.durationMin ? DEFAULT_DURATION_MIN : durationMin,
+      fadeSec: errors.fadeSec ? 0 : preset.fadeSec,
+    });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label="Kind of sit"
+        options={KIND_OPTIONS}
+        value={preset.kind}
+        onChange={changeKind}
+      />
+      <Section footnote={isDriftOff(preset) ? DRIFT_OFF_FOOTNOTE : undefined}>
+        {isCountdown && (
+          <NumberRow
+            label="Length"
+            unit="min"
+            range={MEDITATE_MINUTES_RANGE}
+            value={durationMin}
+            error={errors.durationMin}
+            onChange={(minutes) => onChange({ durationMin: minutes })}
+          />
+        )}
+        <NumberRow
+          label="Settle-in"
+          unit="s"
+          range={SETTLE_BUTTON_RANGE}
+          value={preset.settleSec}
+          error={errors.settleSec}
+          onChange={(settleSec) => onChange({ settleSec })}
+        />
+        {isCountdown && (
+          <NumberRow
+            label="Drift-off"
+            unit="s"
+            range={FADE_BUTTON_RANGE}
+            value={preset.fadeSec}
+            error={errors.fadeSec}
+            onChange={(fadeSec) => onChange({ fadeSec })}
+          />
+        )}
+      </Section>
+      <BellFields {...props} />
+    </>
+  );
+}

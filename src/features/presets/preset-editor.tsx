@@ -1,0 +1,112 @@
+import { useState, type ReactElement } from 'react';
+
+import { savePreset } from '../../application/presets/save-preset';
+import { useApplication } from '../../application/react/application-context';
+import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
+import { presetSchema, type Preset } from '../../domain/presets/preset';
+import { arePresetsEqual, type PresetChanges } from '../../domain/presets/preset-changes';
+import { getFieldErrors, type FieldErrors } from '../../domain/validation/field-errors';
+import { Button } from '../../ui/button';
+import { NumberField } from '../../ui/number-field';
+import { Section } from '../../ui/section';
+import { TextField } from '../../ui/text-field';
+import { AccentProvider } from '../../ui/theme';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { MixPickerRow } from '../mixer/mix-picker-row';
+import { DiscardGuard } from '../navigation/discard-guard';
+import { StackScreen } from '../navigation/stack-screen';
+import { DeletePresetButton } from './delete-preset-button';
+import type { NumberRowProps } from './fields-props';
+import { PresetFields } from './preset-fields';
+
+const UNIT_LABELS = { min: 'Minutes', s: 'Seconds' };
+
+function TypedNumberRow({ unit, ...fieldProps }: NumberRowProps): ReactElement {
+  return <NumberField {...fieldProps} detail={unit && UNIT_LABELS[unit]} />;
+}
+
+/** The invalid field may be scrolled out of view when Save is pressed. */
+function describeErrors(errors: FieldErrors): string | undefined {
+  if (errors.name !== undefined) return 'Check the name above.';
+  return Object.keys(errors).length > 0 ? 'Check the marked number.' : undefined;
+}
+
+interface PresetEditorProps {
+  title: string;
+  initialPreset: Preset;
+  isDeletable?: boolean;
+}
+
+export function PresetEditor({
+  title,
+  initialPreset,
+  isDeletable = false,
+}: PresetEditorProps): ReactElement {
+  const application = useApplication();
+  const [draft, setDraft] = useState(initialPreset);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+  const { runAction, isBusy, errorMessage } = useAsyncAction('presets');
+  const errors = getFieldErrors(presetSchema, draft);
+  const validationMessage = describeErrors(errors);
+  const originalPreset = BUILT_IN_PRESETS.find(({ id }) => id === draft.id);
+
+  function changeDraft(changes: PresetChanges): void {
+    setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+  }
+
+  async function submitDraft(): Promise<void> {
+    setHasSubmitted(true);
+    if (validationMessage !== undefined) return;
+    setIsFinished(await runAction(() => savePreset(application, draft)));
+  }
+
+  return (
+    <AccentProvider name={draft.mode}>
+      <StackScreen
+        title={title}
+        headerAction={
+          isDeletable && (
+            <DeletePresetButton preset={initialPreset} onDeleted={() => setIsFinished(true)} />
+          )
+        }
+        errorMessage={hasSubmitted ? (validationMessage ?? errorMessage) : undefined}
+        footer={
+          <Button label="Save" isBusy={isBusy} isDisabled={isFinished} onPress={submitDraft} />
+        }
+      >
+        <TextField
+          label="Name"
+          value={draft.name}
+          onChangeText={(name) => changeDraft({ name })}
+          error={hasSubmitted || draft.name !== '' ? errors.name : undefined}
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+        <PresetFields
+          preset={draft}
+          errors={errors}
+          onChange={changeDraft}
+          NumberRow={TypedNumberRow}
+        />
+        <Section title="Sound">
+          <MixPickerRow
+            label="Mix"
+            emptyLabel="Default"
+            value={draft.mixId}
+            onChange={(mixId) => changeDraft({ mixId })}
+          />
+        </Section>
+        {originalPreset && !arePresetsEqual(draft, originalPreset) && (
+          <Button
+            variant="plain"
+            icon="undo"
+            label="Reset to original"
+            onPress={() => setDraft(originalPreset)}
+          />
+        )}
+      </StackScreen>
+      <DiscardGuard hasChanges={!arePresetsEqual(draft, initialPreset)} isFinished={isFinished} />
+    </AccentProvider>
+  );
+}

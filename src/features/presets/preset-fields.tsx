@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import type { Preset } from '../../domain/presets/preset';
+import { BreathPatternFields } from './breath-pattern-fields';
+import { BreatheFields } from './breathe-fields';
+import type { FieldsProps } from './fields-props';
+import { FocusFields } from './focus-fields';
+import { MeditateFields } from './meditate-fields';
+
+export function PresetFields({ preset, ...fieldsProps }: FieldsProps<Preset>): ReactElement {
+  switch (preset.mode) {
+    case 'focus':
+      return <FocusFields preset={preset} {...fieldsProps} />;
+    case 'meditate':
+      return <MeditateFields preset={preset} {...fieldsProps} />;
+    case 'breathe':
+      return (
+        <>
+          <BreatheFields preset={preset} {...fieldsProps} />
+          <BreathPatternFields preset={preset} {...fieldsProps} />
+        </>
+      );
+  }
+}

@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useRecords } from '../../application/react/store-hooks';
+import { describePreset } from '../../domain/presets/describe-preset';
+import type { Preset } from '../../domain/presets/preset';
+import { arePresetsEqual } from '../../domain/presets/preset-changes';
+import { listPresets } from '../../domain/presets/preset-order';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { OptionList } from '../../ui/option-list';
+import { Sheet } from '../../ui/sheet';
+import { MAX_FONT_SCALE, Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { RADIUS, SIZES, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { useOpenNewPreset } from '../presets/use-open-new-preset';
+
+// The part of the header that a long preset name leaves to the title.
+const TITLE_WIDTH = 120;
+
+interface PresetPickerProps {
+  /** The preset of the setup, with the changes made on the screen. */
+  preset: Preset;
+  onSelect: (preset: Preset) => unknown;
+}
+
+export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElement {
+  const { mode } = preset;
+  const theme = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth =
+    Math.min(width, SIZES.maxFormWidth) - TITLE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const presets = listPresets(useRecords('presets'), mode);
+  const openNewPreset = useOpenNewPreset();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedPreset = presets.find((stored) => arePresetsEqual(stored, preset));
+  const selectedName = selectedPreset?.name ?? 'Custom';
+  const label = mode === 'breathe' ? 'Pattern' : 'Preset';
+  const options = presets.map((stored) => ({
+    value: stored.id,
+    label: stored.name,
+    detail: describePreset(stored),
+  }));
+
+  function selectPresetId(presetId: string | undefined): void {
+    setIsOpen(false);
+    const nextPreset = presets.find(({ id }) => id === presetId);
+    if (nextPreset) onSelect(nextPreset);
+  }
+
+  function openEditor(): void {
+    setIsOpen(false);
+    openNewPreset(mode);
+  }
+
+  function openPresets(): void {
+    setIsOpen(false);
+    router.navigate({ pathname: '/presets', params: { mode } });
+  }
+
+  return (
+    <>
+      <Touchable
+        label={label}
+        aria-valuetext={selectedName}
+        onPress={() => setIsOpen(true)}
+        style={[styles.target, { maxWidth }]}
+      >
+        <View style={[styles.pill, { backgroundColor: theme.accentTint }]}>
+          <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.name}>
+            {selectedName}
+          </Text>
+          <Icon name="chevronDown" size={16} tone="accent" />
+        </View>
+      </Touchable>
+      <Sheet
+        isOpen={isOpen}
+        title={label}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              label="Edit presets"
+              onPress={openPresets}
+              style={styles.action}
+            />
+            <Button
+              variant="secondary"
+              label="New preset"
+              onPress={openEditor}
+              style={styles.action}
+            />
+          </View>
+        }
+      >
+        <OptionList
+          label={label}
+          options={options}
+          value={selectedPreset?.id}
+          onChange={selectPresetId}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+  name: { flexShrink: 1, fontWeight: '600' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../../ui/use-layout';
+import { clampValue } from '../../ui/value-range';
+
+// The header, three and a half rows, the footer and the tabs. The half row shows that more follows.
+const CONTROLS_HEIGHT = 420;
+const ONE_PANE_RANGE = { min: 196, max: 300 };
+const TWO_PANE_RANGE = { min: 196, max: 400 };
+
+export function useFigureSize(): number {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  if (useLayout().hasTwoPanes)
+    return clampValue(Math.min(width * 0.36, height * 0.6), TWO_PANE_RANGE);
+  // The tabs hide the bottom inset from their screens. It is about as high as the top inset.
+  return clampValue(height - 2 * insets.top - CONTROLS_HEIGHT, ONE_PANE_RANGE);
+}

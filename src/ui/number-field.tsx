@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Input } from './input';
+import { parseDecimal } from './parse-decimal';
+import { Row, type RowProps } from './row';
+import { StepButtons } from './step-buttons';
+import { MAX_FONT_SCALE } from './text';
+import { SPACING } from './tokens';
+import type { ValueRange } from './value-range';
+
+const INPUT_WIDTH = 64;
+
+interface NumberFieldProps extends RowProps {
+  value: number;
+  /** Limits the step buttons only. */
+  range: ValueRange;
+  /** Receives what was typed, even out of range, and NaN for text that is not a number. */
+  onChange: (value: number) => unknown;
+}
+
+/** A row of a `Section` with a number that can be typed or stepped. */
+export function NumberField({
+  value,
+  range,
+  onChange,
+  ...rowProps
+}: NumberFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [typedText, setTypedText] = useState('');
+  // Unfinished text such as "5." stays for as long as it stands for the value.
+  const text = Object.is(parseDecimal(typedText), value) ? typedText : String(value);
+
+  function changeText(nextText: string): void {
+    setTypedText(nextText);
+    onChange(parseDecimal(nextText));
+  }
+
+  return (
+    <Row {...rowProps}>
+      <StepButtons label={rowProps.label} value={value} range={range} onChange={onChange}>
+        <Input
+          label={rowProps.label}
+          error={rowProps.error}
+          value={text}
+          onChangeText={changeText}
+          inputMode={Number.isInteger(range.step) ? 'numeric' : 'decimal'}
+          returnKeyType="done"
+          selectTextOnFocus
+          style={[styles.input, { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
+        />
+      </StepButtons>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { margin: SPACING.xs, paddingHorizontal: SPACING.xs, textAlign: 'center' },
+});
