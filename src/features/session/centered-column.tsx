@@ -9,5 +9,11 @@ export function CenteredColumn({ children }: { children: ReactNode }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
+  column: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingTop: SPACING.lg,
+  },
 });

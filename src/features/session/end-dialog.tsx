@@ -18,9 +18,9 @@ function describeOutcome(outcome: Outcome, actualSec: number): string {
     case 'discarded':
       return 'It is under a minute long, so nothing will be logged.';
     case 'abandoned':
-      return `It will be logged as an abandoned session of ${length}.`;
+      return `Ending now logs an abandoned session of ${length}.`;
     case 'completed':
-      return `It will be logged as a completed session of ${length}.`;
+      return `Ending now logs a completed session of ${length}.`;
   }
 }
 

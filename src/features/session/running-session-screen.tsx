@@ -7,7 +7,6 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { SPACING } from '../../ui/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { MixerButton } from '../mixer/mixer-button';
 import { SoundNotice } from '../mixer/sound-notice';
 import { StackScreen } from '../navigation/stack-screen';
 import { CenteredColumn } from './centered-column';
@@ -50,7 +49,6 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   return (
     <StackScreen
       title={preset.name}
-      headerAction={!session.isFinalBreak && <MixerButton mode={preset.mode} />}
       banner={
         <>
           <NotificationBanner />

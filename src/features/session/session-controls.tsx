@@ -7,6 +7,7 @@ import type { SessionAction } from '../../domain/session/command';
 import { isBreak, type Phase } from '../../domain/session/timeline';
 import { Button } from '../../ui/button';
 import { SPACING } from '../../ui/tokens';
+import { MixerButton } from '../mixer/mixer-button';
 
 interface SessionControlsProps {
   session: ActiveSession;
@@ -21,7 +22,7 @@ export function SessionControls({
   onAction,
   onEnd,
 }: SessionControlsProps): ReactElement {
-  const secondaryProps = { variant: 'secondary', style: styles.secondaryButton } as const;
+  const secondaryProps = { variant: 'secondary', style: styles.button } as const;
   const isPaused = session.status === 'paused';
   return (
     <>
@@ -42,16 +43,20 @@ export function SessionControls({
           />
         )}
       </View>
-      <Button
-        label={isPaused ? 'Resume' : 'Pause'}
-        icon={isPaused ? 'play' : 'pause'}
-        onPress={() => onAction({ type: isPaused ? 'resume' : 'pause' })}
-      />
+      <View style={styles.row}>
+        <Button
+          style={styles.button}
+          label={isPaused ? 'Resume' : 'Pause'}
+          icon={isPaused ? 'play' : 'pause'}
+          onPress={() => onAction({ type: isPaused ? 'resume' : 'pause' })}
+        />
+        {!session.isFinalBreak && <MixerButton mode={session.preset.mode} />}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  secondaryButton: { flex: 1 },
+  button: { flex: 1 },
 });
