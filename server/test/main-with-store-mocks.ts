@@ -18,10 +18,7 @@ class MockApiClient extends AppStoreServerAPIClient {
   protected override async makeFetchRequest(
     ...[path, , method, , headers]: Parameters<MakeFetchRequest>
   ) {
-    const response = await fetch(this.mockUrl + path, { method, headers });
-    // The library declares node-fetch's Response, and reads these three members of it.
-    const members = { ok: response.ok, status: response.status, json: () => response.json() };
-    return members as Awaited<ReturnType<MakeFetchRequest>>;
+    return fetch(this.mockUrl + path, { method, headers });
   }
 }
 

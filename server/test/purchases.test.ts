@@ -172,11 +172,15 @@ describe('Google Play', () => {
     expect(await verifyPurchase('google', mocks.google.createPurchase())).toBe('unavailable');
   });
 
-  test.each([404, 410])('HTTP %i for the token is invalid', async (status) => {
+  test.each([
+    [404, 'notFound', 'invalid'],
+    [410, 'purchaseTokenNoLongerValid', 'invalid'],
+    [404, 'applicationNotFound', 'unavailable'],
+  ])('HTTP %i with the reason %s is %s', async (status, reason, expected) => {
     const token = mocks.google.createPurchase();
-    mocks.google.setFailure(buildGoogleError(status, 'notFound'), token);
+    mocks.google.setFailure(buildGoogleError(status, reason), token);
 
-    expect(await verifyPurchase('google', token)).toBe('invalid');
+    expect(await verifyPurchase('google', token)).toBe(expected);
   });
 
   test('rejected credentials are unavailable', async () => {

@@ -1,10 +1,12 @@
 import { ROUTES } from '@focus-timer/contracts';
 import * as fc from 'fast-check';
+import { once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { buildBatch, buildEvent } from './event-builders';
 import { startTestServer, type TestServer } from './test-server';
+import { waitUntil } from './wait-until';
 
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 150 };
 const VIDEO_REQUEST = 'GET /v1/ads/videos/tea.mp4';
@@ -19,9 +21,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
+const connectToServer = () => connect(Number(new URL(server.url).port), '127.0.0.1');
+
 /** Sends a request that fetch would refuse or correct. Resolves to the status code. */
 async function sendRawRequest(requestLine: string, header: string, body = '') {
-  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  const socket = connectToServer();
   const headers = [
     'Host: localhost',
     'Connection: close',
@@ -94,4 +98,18 @@ test.each([
   [VIDEO_REQUEST, 'If-Modified-Since: never', 200],
 ])('answers %s with the header "%s" with %i', async (requestLine, header, expectedStatus) => {
   expect(await sendRawRequest(requestLine, header)).toBe(expectedStatus);
+});
+
+test('logs no server error when clients reset their connections', async () => {
+  const sockets = Array.from({ length: 20 }, connectToServer);
+  await Promise.all(sockets.map((socket) => once(socket, 'connect')));
+
+  for (const socket of sockets) {
+    socket.write('GET /v1/flags HTTP/1.1\r\nHost: localhost\r\n\r\n');
+    socket.resetAndDestroy();
+  }
+
+  await server.get('/v1/ads');
+  await waitUntil(() => server.getOutput().includes('"/v1/ads"'));
+  expect(server.getOutput()).not.toContain('Internal server error');
 });

@@ -21,6 +21,11 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     onConstructorPoisoning: 'remove',
   });
 
+  // A connection that the client has reset has no address, which the rate limiter requires.
+  app.addHook('onRequest', async (request) => {
+    if (!request.socket.remoteAddress) throw new HttpError(400, 'The connection is closed');
+  });
+
   await app.register(fastifyRateLimit, {
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: '1 minute',

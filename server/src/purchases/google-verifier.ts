@@ -10,7 +10,12 @@ type Purchase = androidpublisher_v3.Schema$ProductPurchaseV2;
 // The token becomes a URL path segment, so it must be printable ASCII and not `.` or `..`.
 const PURCHASE_TOKEN_PATTERN = /^(?!\.)[!-~]+$/;
 
-const unknownTokenErrorSchema = z.object({ status: z.literal([400, 404, 410]) });
+const rejectedLookupSchema = z.object({
+  response: z.object({ status: z.literal([400, 404, 410]), data: z.unknown() }),
+});
+const unknownAppSchema = z.object({
+  error: z.object({ errors: z.tuple([z.object({ reason: z.literal('applicationNotFound') })]) }),
+});
 
 export function createGoogleVerifier(
   { packageName, clientEmail, privateKey }: GoogleCredentials,
@@ -33,7 +38,7 @@ export function createGoogleVerifier(
     try {
       return (await purchases.productsv2.getproductpurchasev2({ packageName, token })).data;
     } catch (error) {
-      if (unknownTokenErrorSchema.safeParse(error).success) return undefined;
+      if (isUnknownTokenError(error)) return undefined;
       throw error;
     }
   }
@@ -51,6 +56,12 @@ export function createGoogleVerifier(
     }
     return result;
   };
+}
+
+// An unknown app is a 404 too, but it means that GOOGLE_PACKAGE_NAME is wrong.
+function isUnknownTokenError(error: unknown): boolean {
+  const response = rejectedLookupSchema.safeParse(error).data?.response;
+  return response !== undefined && !unknownAppSchema.safeParse(response.data).success;
 }
 
 function getResult({ productLineItem, purchaseStateContext }: Purchase): StoreResult {
