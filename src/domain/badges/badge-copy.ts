@@ -60,10 +60,13 @@ export function describeBadge(
   return variant === 'plain' ? rule : `${rule} ${getEncouragement(badge)}`;
 }
 
-/** Returns "12 of 25 hours". */
+/** Returns "12 of 25 hours", "3 of 7 days" or, for a number of sessions, "12 of 25". */
 export function describeBadgeProgress({ metric, threshold, progress }: Badge): string {
-  const noun = metric === 'hours' || metric === 'streak' ? METRIC_NOUNS[metric] : 'session';
-  return `${progress.toLocaleString('en-US')} of ${formatCount(threshold, noun)}`;
+  const hasUnit = metric === 'hours' || metric === 'streak';
+  const target = hasUnit
+    ? formatCount(threshold, METRIC_NOUNS[metric])
+    : threshold.toLocaleString('en-US');
+  return `${progress.toLocaleString('en-US')} of ${target}`;
 }
 
 /** Returns "12 of 108". */

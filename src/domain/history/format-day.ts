@@ -9,8 +9,6 @@ const DAY_PATTERNS = {
   date: 'MMM d, yyyy',
   /** Mon, Jun 15 */
   withoutYear: 'EEE, MMM d',
-  /** June 15 */
-  monthAndDay: 'MMMM d',
   /** June 2026 */
   monthAndYear: 'MMMM yyyy',
   /** 2026-06-15 */

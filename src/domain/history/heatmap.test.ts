@@ -1,7 +1,7 @@
 import { buildSessionAt, parseDay } from '../../../test/builders/history';
 import { getCalendarYearRange, getEarlierYears } from './calendar-years';
 import { sumDailySeconds } from './daily-totals';
-import { buildHeatmap, get30DayRange, get52WeekRange } from './heatmap';
+import { buildHeatmap, get30DayRange, get52WeekRange, splitRange } from './heatmap';
 import { describeMonths } from './heatmap-description';
 import { getMonthLabels, getWeekdayLabels } from './heatmap-labels';
 
@@ -68,6 +68,16 @@ test.each([
     });
   },
 );
+
+test.each([
+  ['52 weeks', get52WeekRange(MONDAY, 0), [26, 26]],
+  ['a year that touches 53 weeks', getCalendarYearRange(2025), [27, 26]],
+  ['a year that touches 54 weeks', getCalendarYearRange(2028), [27, 27]],
+])('splits %s between two weeks', (_name, range, expected) => {
+  const halves = splitRange(range, 0).map((half) => buildHeatmap(new Map(), half, 0));
+
+  expect(halves.map(({ weekCount }) => weekCount)).toEqual(expected);
+});
 
 test('a leap year has 366 cells', () => {
   expect(buildHeatmap(new Map(), getCalendarYearRange(2024), 1).cells).toHaveLength(366);

@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK, getWeekStart, type DayIndex, type DayRange } from './loc
 /** The minutes of each bin, by bin index. */
 export const HEATMAP_BIN_LABELS = ['0', '1–10', '11–30', '31–60', 'over 60'];
 
-const getBinIndex = scaleThreshold([1, 11, 31, 61], [0, 1, 2, 3, 4]);
+const getBinIndex = scaleThreshold<number, number>([1, 11, 31, 61], [0, 1, 2, 3, 4]);
 
 export interface HeatmapCell {
   day: DayIndex;

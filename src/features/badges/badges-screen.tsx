@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
-import { BADGE_GROUPS, type BadgeGroup } from '../../domain/badges/badge-definitions';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -12,17 +11,11 @@ import { HistoryLoadStatus } from '../history/history-load-status';
 import { useHistoryStats } from '../history/use-history-stats';
 import { StackScreen } from '../navigation/stack-screen';
 import { BadgeDetail } from './badge-detail';
+import { buildBadgeList } from './badge-list';
 import { BadgeTile } from './badge-tile';
 
-const GROUP_TITLES: Record<BadgeGroup, string> = {
-  hours: 'Total hours',
-  streak: 'Days in a row',
-  mode: 'Focus, meditate and breathe',
-  timeOfDay: 'Time of day',
-};
-
 const MIN_TILE_WIDTH = 112;
-// Each count divides every group into full rows.
+// Each count divides every section into full rows.
 const COLUMN_COUNTS = [6, 4, 3, 2];
 
 export function BadgesScreen(): ReactElement {
@@ -51,8 +44,6 @@ function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const columnCount =
     COLUMN_COUNTS.find((count) => count * MIN_TILE_WIDTH * fontScale <= width) ?? 1;
-  const getGroupBadges = (group: BadgeGroup): Badge[] =>
-    badges.filter((badge) => badge.group === group);
 
   function openBadge(badge: Badge): void {
     setSelectedBadge(badge);
@@ -62,24 +53,24 @@ function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
   return (
     <>
       <FlashList
-        data={BADGE_GROUPS.flatMap((group) => [group, ...getGroupBadges(group)])}
+        data={buildBadgeList(badges)}
         numColumns={columnCount}
-        keyExtractor={(item) => (typeof item === 'string' ? item : String(item.id))}
-        getItemType={(item) => typeof item}
+        keyExtractor={(item) => (item.type === 'heading' ? item.title : String(item.badge.id))}
+        getItemType={(item) => item.type}
         overrideItemLayout={(layout, item) => {
-          layout.span = typeof item === 'string' ? columnCount : 1;
+          layout.span = item.type === 'heading' ? columnCount : 1;
         }}
         contentContainerStyle={styles.grid}
         renderItem={({ item }) =>
-          typeof item === 'string' ? (
+          item.type === 'heading' ? (
             <View accessible accessibilityRole="header" style={styles.heading}>
               <Text variant="label" style={styles.title}>
-                {GROUP_TITLES[item]}
+                {item.title}
               </Text>
-              <Text variant="secondary">{describeUnlockedCount(getGroupBadges(item))}</Text>
+              <Text variant="secondary">{describeUnlockedCount(item.badges)}</Text>
             </View>
           ) : (
-            <BadgeTile badge={item} onPress={() => openBadge(item)} />
+            <BadgeTile badge={item.badge} onPress={() => openBadge(item.badge)} />
           )
         }
       />

@@ -10,7 +10,7 @@ import {
   MANUAL_DURATION_RANGE,
   type SessionDraft,
 } from '../../domain/history/manual-session';
-import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { MODE_OPTIONS } from '../../domain/session/mode';
 import { Button } from '../../ui/button';
 import { NumberField } from '../../ui/number-field';
 import { Section } from '../../ui/section';
@@ -21,8 +21,6 @@ import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
 import { DateField, TimeField } from './date-field';
 import { SessionEditFields } from './session-edit-fields';
-
-const MODE_OPTIONS = MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));
 
 export function AddSessionScreen(): ReactElement {
   const application = useApplication();

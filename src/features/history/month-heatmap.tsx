@@ -22,13 +22,18 @@ const MAX_CELL_FONT_SCALE = 1.2;
 export function MonthHeatmap({ heatmap }: { heatmap: Heatmap }): ReactElement {
   const [selectedDay, setSelectedDay] = useState<DayIndex>();
   const selectedCell = heatmap.cells.find(({ day }) => day === selectedDay);
+  const monthNames = new Set(heatmap.cells.map(({ day }) => formatDay(day, 'month')));
 
   return (
     <View style={styles.heatmap}>
       <HeatmapHeading
         title="Last 30 days"
         description={selectedCell ? describeCell(selectedCell) : describeCells(heatmap.cells)}
-      />
+      >
+        <Text variant="secondary" style={styles.monthNames}>
+          {[...monthNames].join(' – ')}
+        </Text>
+      </HeatmapHeading>
       <View aria-hidden style={styles.weekdays}>
         {getWeekdayLabels(heatmap).map((label) => (
           <Text
@@ -93,6 +98,7 @@ function DayCell({ cell, isSelected, onPress }: DayCellProps): ReactElement {
 
 const styles = StyleSheet.create({
   heatmap: { gap: SPACING.xs },
+  monthNames: { alignSelf: 'flex-start', padding: SPACING.xs },
   weekdays: { flexDirection: 'row', marginTop: SPACING.xs },
   weekday: { flex: 1 },
   cell: {

@@ -11,7 +11,7 @@ import {
   type DayHeading,
   type ModeFilter,
 } from '../../domain/history/session-list';
-import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { MODE_LABELS, MODE_OPTIONS } from '../../domain/session/mode';
 import { EmptyState } from '../../ui/empty-state';
 import type { Option } from '../../ui/option';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -20,10 +20,7 @@ import { AccentProvider, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { SessionRow } from './session-row';
 
-const FILTER_OPTIONS: Option<ModeFilter>[] = [
-  { value: 'all', label: 'All' },
-  ...MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] })),
-];
+const FILTER_OPTIONS: Option<ModeFilter>[] = [{ value: 'all', label: 'All' }, ...MODE_OPTIONS];
 
 interface SessionListProps {
   stats: HistoryStats;

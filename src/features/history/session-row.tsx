@@ -36,13 +36,22 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
   const theme = useTheme();
   const { device } = useApplication().services;
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The release that ends a swipe can also arrive as a press.
+  const isSwipingRef = useRef(false);
   const { id, mode, note } = session;
   const isCompleted = session.status === 'completed';
   const duration = formatDuration(session.actualSec);
   const details = getDetails(session, device.uses24HourClock());
 
   // The list recycles this component for other sessions.
-  useLayoutEffect(() => swipeableRef.current?.reset(), [id]);
+  useLayoutEffect(() => {
+    isSwipingRef.current = false;
+    swipeableRef.current?.reset();
+  }, [id]);
+
+  function openSession(): void {
+    if (!isSwipingRef.current) router.navigate(`/sessions/${id}`);
+  }
 
   async function deleteSession(): Promise<void> {
     await onDelete(id);
@@ -54,6 +63,8 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
     <Swipeable
       ref={swipeableRef}
       rightThreshold={DELETE_SWIPE_DISTANCE}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={() => void deleteSession()}
       childrenContainerStyle={{ backgroundColor: theme.background }}
       renderRightActions={() => (
@@ -69,7 +80,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') void deleteSession();
         }}
-        onPress={() => router.navigate(`/sessions/${id}`)}
+        onPress={openSession}
         style={styles.row}
       >
         <View

@@ -1,0 +1,148 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { updateSettings } from '../../src/application/settings/update-settings';
+import { HOUR_MS } from '../../src/domain/time/units';
+import { buildSessionAt } from '../builders/history';
+import { buildUuid } from '../builders/records';
+import { pressButton, runAndFlush, suspendApp } from '../harness/render-app';
+import { pressControl, renderWithSessions } from './render-with-sessions';
+
+const SESSION = buildSessionAt('2026-06-15T07:00-04:00', { preClarity: 1 });
+const ROW_LABEL = 'Focus, 25 min, 7:00 AM';
+
+function typeText(label: string, text: string) {
+  return runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+async function openSession() {
+  const rendered = await renderWithSessions([SESSION], '/history');
+  await pressButton(ROW_LABEL);
+  return rendered;
+}
+
+describe('the session detail', () => {
+  test('saves a note, which the list then shows', async () => {
+    await openSession();
+
+    await typeText('Note', 'Quiet morning');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: ROW_LABEL })).toHaveTextContent(/Quiet morning/);
+  });
+
+  test('removes one check-in and adds the other', async () => {
+    const { application } = await openSession();
+
+    await pressButton('Decrease before');
+    await pressButton('Increase after');
+    await pressButton('Save');
+
+    const { preClarity, postClarity } = application.store.getRecord('sessions', SESSION.id)!;
+    expect([preClarity, postClarity]).toEqual([undefined, 1]);
+  });
+
+  test('says why a note of 501 characters cannot be saved', async () => {
+    await openSession();
+
+    await typeText('Note', 'a'.repeat(501));
+
+    expect(screen.getByText('Use at most 500 characters')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('keeps the typed note when the write fails', async () => {
+    const { services } = await openSession();
+    await typeText('Note', 'Quiet morning');
+    services.database.failsWrites = true;
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Quiet morning');
+  });
+
+  test('asks before it discards a typed note', async () => {
+    await openSession();
+    await typeText('Note', 'Quiet morning');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('says so when the session does not exist', async () => {
+    await renderWithSessions([], `/sessions/${buildUuid()}`);
+
+    expect(screen.getByText('Session not found')).toBeOnTheScreen();
+  });
+});
+
+describe('a deletion', () => {
+  test('on the detail screen can be undone in History', async () => {
+    await openSession();
+    await pressButton('Delete session');
+    expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: ROW_LABEL })).toBeOnTheScreen();
+  });
+
+  test('is final once the user leaves History', async () => {
+    await openSession();
+    await pressButton('Delete session');
+
+    await pressControl('tab', 'Settings');
+    await pressControl('tab', 'History');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('is offered to a screen reader as an action of the row', async () => {
+    const { application } = await renderWithSessions([SESSION], '/history');
+
+    await runAndFlush(() =>
+      fireEvent(screen.getByLabelText(ROW_LABEL), 'accessibilityAction', {
+        nativeEvent: { actionName: 'delete' },
+      }),
+    );
+
+    expect(application.store.getRecords('sessions')).toEqual([]);
+  });
+});
+
+describe('adding a session by hand', () => {
+  test('lists it under its date', async () => {
+    await renderWithSessions([], '/history');
+    await pressButton('Add a session');
+
+    await pressControl('radio', 'Meditate');
+    await typeText('Date', '2026-06-10');
+    await typeText('Start time', '23:30');
+    await typeText('Minutes', '45');
+    await pressButton('Save');
+
+    expect(screen.getByText('Wed, Jun 10')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Meditate, 45 min, 11:30 PM')).toBeOnTheScreen();
+  });
+
+  test('says why a session that ends in the future cannot be saved', async () => {
+    await renderWithSessions([], '/sessions/new');
+
+    await typeText('Start time', '08:50');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/would end in the future/);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+});
+
+test('the summary shows the badges that the session earned', async () => {
+  const { application, services } = await renderWithSessions([], '/meditate');
+  await runAndFlush(() => updateSettings(application, { checkinsOn: false }));
+
+  await pressButton('Start');
+  await suspendApp(services, HOUR_MS);
+
+  expect(screen.getByText('Pebble')).toBeOnTheScreen();
+  expect(screen.getByText('Complete 1 meditation.')).toBeOnTheScreen();
+});
