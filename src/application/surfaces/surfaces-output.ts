@@ -1,0 +1,37 @@
+import { getProgress } from '../../domain/session/progress';
+import { buildSurfaceSnapshot, type SurfaceSnapshot } from '../../domain/surfaces/surface-snapshot';
+import type { Core } from '../core';
+import { getHistoryStats } from '../history/history-stats';
+import { addValueOutput } from './value-output';
+
+function getSnapshot({ store }: Core): SurfaceSnapshot {
+  const { streakHidden, dayStartHour } = store.getValue('settings');
+  // A session never waits for the history. The streak follows in a second snapshot.
+  const hasStreak = !streakHidden && store.historyStatus.get() === 'loaded';
+  // A widget cannot ask for the notification permission, so its session would end without an alert.
+  const canStart = store.getValue('hasRequestedNotifications');
+  return buildSurfaceSnapshot({
+    activeSession: store.getValue('activeSession'),
+    lastPreset: canStart ? store.getValue('lastStart').preset : undefined,
+    history: hasStreak ? getHistoryStats(store.getRecords('sessions'), dayStartHour) : undefined,
+  });
+}
+
+function getPhaseIndex({ store, services }: Core): number | undefined {
+  const session = store.getValue('activeSession');
+  return session && getProgress(session, services.clock.getNowMs()).phase.index;
+}
+
+export function addSurfacesOutput(core: Core): void {
+  const { services, store } = core;
+  const requestRun = addValueOutput(core, {
+    outputName: 'surfaces',
+    // A Live Activity shows the next phase only when the snapshot is published again.
+    getValue: () => ({ snapshot: getSnapshot(core), phaseIndex: getPhaseIndex(core) }),
+    publishValue: ({ snapshot }) => services.surfaces.publishSnapshot(snapshot),
+  });
+  store.historyStatus.subscribe(requestRun);
+  store.subscribeToTable('sessions', requestRun);
+  store.subscribeToValue('lastStart', requestRun);
+  store.subscribeToValue('hasRequestedNotifications', requestRun);
+}

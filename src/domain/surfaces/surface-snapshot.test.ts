@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+
+import {
+  buildActiveSession,
+  buildBreathePreset,
+  buildFocusPreset,
+} from '../../../test/builders/records';
+import { buildSurfaceSession, buildSurfaceSnapshot } from './surface-snapshot';
+
+test('names the preset instead of the round when there is one round', () => {
+  const lastPreset = buildFocusPreset({ name: 'Sprint', cycles: 1 });
+
+  expect(buildSurfaceSnapshot({ lastPreset }).lastPlan?.phases[0]?.detail).toBe('Sprint');
+});
+
+test('does not count the final break for the streak', () => {
+  const finalBreak = { ...buildActiveSession(buildFocusPreset()), isFinalBreak: true };
+
+  expect(buildSurfaceSession(finalBreak).plan.countsForStreak).toBe(false);
+});
+
+test('replaces half of an emoji in a name, and keeps a whole one', () => {
+  const lastPreset = buildFocusPreset({ name: '🍅 \uD83C' });
+
+  expect(buildSurfaceSnapshot({ lastPreset }).lastPlan?.name).toBe('🍅 \uFFFD');
+});
+
+test('gives every breath pattern a length in whole milliseconds, which Swift decodes as Int64', () => {
+  const breathSec = fc.integer({ min: 1, max: 40 }).map((halfSeconds) => halfSeconds / 2);
+  const fields = fc.record({
+    inhale: breathSec,
+    exhale: breathSec,
+    durationMin: fc.integer({ min: 1, max: 60 }),
+  });
+
+  fc.assert(
+    fc.property(fields, (pattern) => {
+      const lastPreset = buildBreathePreset({ ...pattern, accelerates: true });
+      const endMs = buildSurfaceSnapshot({ lastPreset }).lastPlan?.phases[0]?.endMs;
+
+      expect(Number.isInteger(endMs)).toBe(true);
+    }),
+    { seed: 7 },
+  );
+});

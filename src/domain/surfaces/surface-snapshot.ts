@@ -1,0 +1,117 @@
+import type { DailySeconds } from '../history/daily-totals';
+import type { DayRange } from '../history/local-day';
+import { listStreaks } from '../history/streak-ranges';
+import type { Preset } from '../presets/preset';
+import { getTimeline, type ActiveSession } from '../session/active-session';
+import { createActiveSession } from '../session/apply-command';
+import type { Mode } from '../session/mode';
+import { MIN_LOGGED_SEC } from '../session/outcome';
+import { getPhaseAlert, type PhaseAlert } from '../session/phase-notifications';
+import { getProgress } from '../session/progress';
+import { isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
+import { toWellFormedText } from '../text/well-formed-text';
+import { SECOND_MS } from '../time/units';
+
+// A session that finishes without JavaScript can close the gap between the last two streaks.
+const RECENT_STREAK_COUNT = 2;
+
+/** All that native code knows of the app. It holds no current time, so it changes only on a write. */
+export interface SurfaceSnapshot {
+  session?: SurfaceSession;
+  /** What a Start button runs. Without it, a surface only opens the app. */
+  lastPlan?: SurfacePlan;
+  /** Absent while the streak is hidden or the history has not loaded. */
+  streakHistory?: StreakHistory;
+}
+
+export interface SurfaceSession extends Pick<ActiveSession, 'anchorAtMs' | 'anchorElapsedMs'> {
+  id: string;
+  start: { timestampMs: number; utcOffsetMin: number };
+  plan: SurfacePlan;
+  isPaused: boolean;
+}
+
+export interface SurfacePlan {
+  mode: Mode;
+  name: string;
+  /** What the clock shows before Start. It is 0 for an open-ended sit. */
+  firstPracticeSec: number;
+  /** Whether a session that runs to its end is logged. */
+  countsForStreak: boolean;
+  phases: SurfacePhase[];
+}
+
+export interface SurfacePhase {
+  label: string;
+  detail: string;
+  startMs: number;
+  /** Absent in an open-ended sit, because JSON has no `Infinity`. */
+  endMs?: number;
+  alert: PhaseAlert;
+}
+
+export interface StreakHistory {
+  streaks: DayRange[];
+  dayStartHour: number;
+}
+
+interface SnapshotInputs {
+  activeSession?: ActiveSession;
+  lastPreset?: Preset;
+  history?: { dailySeconds: DailySeconds; dayStartHour: number };
+}
+
+function buildPhase(session: ActiveSession, phase: Phase, planName: string): SurfacePhase {
+  const { preset, isFinalBreak } = session;
+  const hasRounds = preset.mode === 'focus' && preset.cycles > 1 && !isFinalBreak;
+  return {
+    label: PHASE_LABELS[phase.kind],
+    detail: hasRounds ? `Round ${phase.round} of ${preset.cycles}` : planName,
+    startMs: phase.startMs,
+    endMs: phase.endMs === Infinity ? undefined : phase.endMs,
+    alert: getPhaseAlert(session, phase),
+  };
+}
+
+function buildPlan(session: ActiveSession): SurfacePlan {
+  const name = toWellFormedText(session.preset.name);
+  const timeline = getTimeline(session);
+  const firstPracticeMs = timeline.find(isPractice)?.durationMs ?? 0;
+  const { plannedSec = Infinity } = getProgress(session, session.anchorAtMs);
+  return {
+    mode: session.preset.mode,
+    name,
+    firstPracticeSec: firstPracticeMs === Infinity ? 0 : Math.ceil(firstPracticeMs / SECOND_MS),
+    countsForStreak: !session.isFinalBreak && plannedSec >= MIN_LOGGED_SEC,
+    phases: timeline.map((phase) => buildPhase(session, phase, name)),
+  };
+}
+
+/** A plan depends on none of the fields that tell one session of a preset from another. */
+function buildPresetPlan(preset: Preset): SurfacePlan {
+  const sessionFields = { sessionId: preset.id, device: 'phone', utcOffsetMin: 0 } as const;
+  return buildPlan(createActiveSession({ type: 'start', preset, ...sessionFields }, 0));
+}
+
+export function buildSurfaceSession(session: ActiveSession): SurfaceSession {
+  return {
+    id: session.id,
+    start: { timestampMs: session.startedAtMs, utcOffsetMin: session.utcOffsetMin },
+    plan: buildPlan(session),
+    isPaused: session.status === 'paused',
+    anchorAtMs: session.anchorAtMs,
+    anchorElapsedMs: session.anchorElapsedMs,
+  };
+}
+
+export function buildSurfaceSnapshot(inputs: SnapshotInputs): SurfaceSnapshot {
+  const { activeSession, lastPreset, history } = inputs;
+  return {
+    session: activeSession && buildSurfaceSession(activeSession),
+    lastPlan: lastPreset && buildPresetPlan(lastPreset),
+    streakHistory: history && {
+      streaks: listStreaks(history.dailySeconds).slice(-RECENT_STREAK_COUNT),
+      dayStartHour: history.dayStartHour,
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { IosSurfacesModule } from '../../modules/timer-surfaces';
+import type { CommandQueue } from '../services/command-queue';
+import type { Device } from '../services/device';
+import type { Surfaces } from '../services/surfaces';
+import { createCommandQueue } from './command-queue';
+
+export function createIosSurfaces(
+  nativeModule: IosSurfacesModule,
+  device: Device,
+): { commandQueue: CommandQueue; surfaces: Surfaces } {
+  return {
+    commandQueue: createCommandQueue(nativeModule, device.logError, (listener) => {
+      nativeModule.addListener('onCommand', () => void listener());
+    }),
+    surfaces: {
+      publishSnapshot: (snapshot) => nativeModule.publishSnapshot(JSON.stringify(snapshot)),
+    },
+  };
+}
