@@ -2,6 +2,7 @@ import type { DailySeconds } from '../history/daily-totals';
 import type { DayRange } from '../history/local-day';
 import { listStreaks } from '../history/streak-ranges';
 import type { BreathePreset, BreathPattern, Preset } from '../presets/preset';
+import { listPresets } from '../presets/preset-order';
 import type { Settings } from '../settings/settings';
 import { toWellFormedText } from '../text/well-formed-text';
 
@@ -57,9 +58,8 @@ export function buildWatchContext(inputs: WatchContextInputs): WatchContext {
   return {
     acknowledgedIds,
     streaks: listStreaks(dailySeconds).slice(-MAX_STREAK_COUNT),
-    breathPatterns: presets
+    breathPatterns: listPresets(presets, 'breathe')
       .filter((preset) => preset.mode === 'breathe')
-      .sort((left, right) => left.order - right.order)
       .slice(0, MAX_PATTERN_COUNT)
       .map(getNamedPattern),
     haptics: settings.haptics,
