@@ -13,7 +13,8 @@ import type { SynthesisContext } from './synthesis-context';
 import { BELL_TIMBRES, getBreathTimbre } from './tones/timbres';
 
 /** An audio clock that is off by 500 ppm drifts 5 ms from the wall clock in this time. */
-const SYNC_INTERVAL_SEC = 10;
+const CUE_SYNC_INTERVAL_SEC = 10;
+const MIX_SYNC_INTERVAL_SEC = 30;
 const PENDING_BELL_COUNT = 2;
 const PENDING_BREATH_TONE_COUNT = 6;
 /** A mix is muted when headphones disconnect, and must not go on from the speaker. */
@@ -43,7 +44,7 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
   let plan = SILENT_PLAN;
   let voiceCount = 0;
   let isBusy = false;
-  let isSyncScheduled = false;
+  let nextSyncSec = Infinity;
   let previewVoice: Voice | undefined;
 
   const mixer = createMixer(audioContext, addVoice, random);
@@ -69,11 +70,13 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     });
   }
 
-  function scheduleSync(): void {
-    if (isSyncScheduled) return;
-    isSyncScheduled = true;
-    startAudioTimer(audioContext, audioContext.currentTime + SYNC_INTERVAL_SEC, () => {
-      isSyncScheduled = false;
+  function scheduleSync(delaySec: number): void {
+    const syncSec = audioContext.currentTime + delaySec;
+    if (nextSyncSec <= syncSec) return;
+    nextSyncSec = syncSec;
+    startAudioTimer(audioContext, syncSec, () => {
+      if (nextSyncSec !== syncSec) return;
+      nextSyncSec = Infinity;
       syncGraph();
     });
   }
@@ -90,8 +93,9 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     else mixer.playMix(plan.mix, getMixEnvelope(plan, clock));
 
     const wasBusy = isBusy;
-    isBusy = voiceCount > 0 || bells.hasUpcomingCue() || breathTones.hasUpcomingCue();
-    if (isBusy) scheduleSync();
+    const hasUpcomingCue = bells.hasUpcomingCue() || breathTones.hasUpcomingCue();
+    isBusy = voiceCount > 0 || hasUpcomingCue;
+    if (isBusy) scheduleSync(hasUpcomingCue ? CUE_SYNC_INTERVAL_SEC : MIX_SYNC_INTERVAL_SEC);
     else if (wasBusy) onIdle?.();
   }
 

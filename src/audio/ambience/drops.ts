@@ -1,5 +1,6 @@
 import { createSampleBuffer, type Samples } from '../graph/sample-buffer';
-import { interpolateExponential, interpolateLinear, type Random, type Range } from '../random';
+import { interpolateExponential, interpolateLinear, type Range } from '../interpolation';
+import type { Random } from '../random';
 import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
 
 /** A drop is cut after this many time constants, 43 dB below its peak. */
@@ -91,5 +92,5 @@ export function createDropLoop(
       (isOnLeft ? right : left).set(farEar, offset + delayFrameCount);
     }
   }
-  return createSampleBuffer(audioContext, [left, right]);
+  return createSampleBuffer(audioContext, left, right);
 }

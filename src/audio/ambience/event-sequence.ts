@@ -1,5 +1,4 @@
 import type { Signal } from '../graph/modulation';
-import { interpolateLinear } from '../random';
 
 interface EventSequence<Event> {
   /** `getValue` receives the event in progress and the time since its start. */
@@ -27,11 +26,4 @@ export function createEventSequence<Event extends { durationSec: number }>(
       };
     },
   };
-}
-
-/** Interpolates in `contour`, whose values are evenly spaced over `fraction` from 0 to 1. */
-export function getContourValue(contour: number[], fraction: number): number {
-  const position = fraction * (contour.length - 1);
-  const index = Math.floor(position);
-  return interpolateLinear([contour[index] ?? 0, contour[index + 1] ?? 0], position - index);
 }

@@ -1,55 +1,34 @@
-import { createFilter, FLAT_Q_DB } from '../graph/filter';
+import { createFilter, type FilterOptions, FLAT_Q_DB } from '../graph/filter';
 import type { Voice } from '../graph/voice';
-import type { Random, Range } from '../random';
-import type { SynthesisNode } from '../synthesis-context';
-import { createNoiseLoops, type NoiseOptions, playWanderingLoop } from './noise';
+import type { Random } from '../random';
+import { NOISE_RATE_RANGE, playWanderingLoop } from './loop-playback';
+import { createNoiseLoop } from './noise';
 
+type NoiseColor = 'white' | 'pink' | 'brown';
+
+const LOOP_SEC = 29;
 const CORRELATION = 0.5;
-/** Nothing masks a repetition in steady noise, so these loops wander instead of slipping. */
-const RATE_RANGE: Range = [0.9, 0.98];
 
-const WHITE: NoiseOptions = { rms: 0.032, cutoffHz: Infinity };
-const PINK: NoiseOptions = { rms: 0.35, cutoffHz: Infinity };
-const BROWN: NoiseOptions = { rms: 0.056, cutoffHz: 70 };
+/** A step of 6 dB every two octaves gives the 3 dB per octave of pink noise. */
+const PINK_FILTERS = [80, 320, 1280, 5120].map((frequencyHz): FilterOptions => ({
+  type: 'highshelf',
+  frequencyHz,
+  gainDb: -6,
+}));
+const INFRASOUND_FILTER: FilterOptions = { type: 'highpass', frequencyHz: 25, q: FLAT_Q_DB };
 
-/** A 6 dB step every two octaves gives the 3 dB per octave of pink noise. */
-const PINK_SHELF_FREQUENCIES_HZ = [80, 320, 1280, 5120];
-const PINK_SHELF_GAIN_DB = -6;
-const INFRASOUND_LIMIT_HZ = 25;
+const SPECTRA: Record<NoiseColor, { rms: number; cutoffHz: number; filters: FilterOptions[] }> = {
+  white: { rms: 0.043, cutoffHz: Infinity, filters: [] },
+  pink: { rms: 0.43, cutoffHz: Infinity, filters: PINK_FILTERS },
+  brown: { rms: 0.072, cutoffHz: 70, filters: [INFRASOUND_FILTER] },
+};
 
-function playSteadyNoise(
-  voice: Voice,
-  options: NoiseOptions,
-  destination: SynthesisNode,
-  random: Random,
-): void {
-  const stereoOptions = { ...options, correlation: CORRELATION };
-  for (const loop of createNoiseLoops(voice.audioContext, stereoOptions, random)) {
-    playWanderingLoop(voice, loop, destination, RATE_RANGE, random);
-  }
-}
-
-export function playWhiteNoise(voice: Voice, random: Random): void {
-  playSteadyNoise(voice, WHITE, voice.output, random);
-}
-
-export function playPinkNoise(voice: Voice, random: Random): void {
+export function playNoiseColor(voice: Voice, color: NoiseColor, random: Random): void {
+  const { audioContext } = voice;
+  const { rms, cutoffHz, filters } = SPECTRA[color];
   let destination = voice.output;
-  for (const frequencyHz of PINK_SHELF_FREQUENCIES_HZ) {
-    destination = createFilter(voice.audioContext, destination, {
-      type: 'highshelf',
-      frequencyHz,
-      gainDb: PINK_SHELF_GAIN_DB,
-    });
-  }
-  playSteadyNoise(voice, PINK, destination, random);
-}
-
-export function playBrownNoise(voice: Voice, random: Random): void {
-  const highpass = createFilter(voice.audioContext, voice.output, {
-    type: 'highpass',
-    frequencyHz: INFRASOUND_LIMIT_HZ,
-    q: FLAT_Q_DB,
-  });
-  playSteadyNoise(voice, BROWN, highpass, random);
+  for (const options of filters) destination = createFilter(audioContext, destination, options);
+  const noise = { loopSec: LOOP_SEC, rms, cutoffHz, correlation: CORRELATION };
+  const loop = createNoiseLoop(audioContext, noise, random);
+  playWanderingLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
 }

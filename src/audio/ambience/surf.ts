@@ -1,13 +1,15 @@
 import { createFilter } from '../graph/filter';
 import { modulateParam } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
-import { createSmoothNoise, interpolateLinear, type Random, type Range } from '../random';
+import { interpolateContour, interpolateLinear, type Range } from '../interpolation';
+import { createSmoothNoise, type Random } from '../random';
 import { createDropLoop, type DropOptions } from './drops';
-import { createEventSequence, getContourValue } from './event-sequence';
-import { createNoiseLoops, playSlippingLoops } from './noise';
+import { createEventSequence } from './event-sequence';
+import { playSlippingLoop } from './loop-playback';
+import { createNoiseLoop, type NoiseOptions } from './noise';
 
 /** What is heard between two waves. */
-const OPEN_SEA = { rms: 0.0095, cutoffHz: 850, correlation: 0.68 };
+const OPEN_SEA: NoiseOptions = { loopSec: 23, rms: 0.0122, cutoffHz: 1150, correlation: 0.68 };
 
 const FOAM_BUBBLES: DropOptions = {
   loopSec: 11,
@@ -16,11 +18,11 @@ const FOAM_BUBBLES: DropOptions = {
   frequencyHz: [2500, 7500],
   q: [2, 8],
   timeConstantSec: [0.0002, 0.0006],
-  peakAmplitude: [0.005, 0.026],
+  peakAmplitude: [0.006, 0.032],
 };
 
 const WAVE_PERIOD_SEC: Range = [6.5, 9.5];
-const WAVE_HEIGHT_DB: Range = [15, 21];
+const WAVE_HEIGHT_DB: Range = [14, 22];
 const WAVE_BRIGHTNESS: Range = [0.8, 1.25];
 
 // A wave is a broad peak in the spectrum. It rolls in low, breaks a third of the way through, and
@@ -37,29 +39,27 @@ const CENTER_POINTS_PER_SEC = 2;
 export function playSurf(voice: Voice, random: Random): void {
   const { audioContext, output } = voice;
   const swell = createFilter(audioContext, output, { type: 'peaking', q: WAVE_Q });
-  const seaLoops = createNoiseLoops(audioContext, OPEN_SEA, random);
-  const foamLoop = createDropLoop(audioContext, FOAM_BUBBLES, random);
-  playSlippingLoops(voice, [...seaLoops, foamLoop], swell, random);
+  playSlippingLoop(voice, createNoiseLoop(audioContext, OPEN_SEA, random), swell, random);
+  voice.playLoop(createDropLoop(audioContext, FOAM_BUBBLES, random), swell);
 
   const waves = createEventSequence(() => ({
     durationSec: interpolateLinear(WAVE_PERIOD_SEC, random()),
     heightDb: interpolateLinear(WAVE_HEIGHT_DB, random()),
     brightness: interpolateLinear(WAVE_BRIGHTNESS, random()),
   }));
-  const getTurbulence = createSmoothNoise(random, TURBULENCE_STEP_SEC);
+  const getTurbulence = createSmoothNoise(TURBULENCE_RANGE, TURBULENCE_STEP_SEC, random);
   const getLevelDb = waves.createSignal(
-    (wave, waveSec) => wave.heightDb * getContourValue(WAVE_LEVELS, waveSec / wave.durationSec),
+    (wave, waveSec) => wave.heightDb * interpolateContour(WAVE_LEVELS, waveSec / wave.durationSec),
   );
   const getCenterHz = waves.createSignal(
     (wave, waveSec) =>
-      wave.brightness * getContourValue(WAVE_CENTERS_HZ, waveSec / wave.durationSec),
+      wave.brightness * interpolateContour(WAVE_CENTERS_HZ, waveSec / wave.durationSec),
   );
   modulateParam(
     voice,
     swell.gain,
     LEVEL_POINTS_PER_SEC,
-    (elapsedSec) =>
-      getLevelDb(elapsedSec) * interpolateLinear(TURBULENCE_RANGE, getTurbulence(elapsedSec)),
+    (elapsedSec) => getLevelDb(elapsedSec) * getTurbulence(elapsedSec),
   );
   modulateParam(voice, swell.frequency, CENTER_POINTS_PER_SEC, getCenterHz);
 }

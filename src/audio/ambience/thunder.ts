@@ -1,28 +1,27 @@
-import { createFilter, FLAT_Q_DB } from '../graph/filter';
+import { createFilter, type FilterOptions, FLAT_Q_DB } from '../graph/filter';
 import { modulateParam } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
 import {
-  createSmoothNoise,
   getSmoothStep,
   interpolateExponential,
   interpolateLinear,
-  type Random,
   type Range,
-} from '../random';
+} from '../interpolation';
+import { createSmoothNoise, type Random } from '../random';
 import type { SynthesisBuffer } from '../synthesis-context';
 import { createDropLoop, type DropOptions } from './drops';
 import { createEventSequence } from './event-sequence';
-import { createNoiseLoops, playSlippingLoops, playWanderingLoop } from './noise';
-import { DROP_RATE_RANGE } from './rain';
+import { DROP_RATE_RANGE, playSlippingLoop, playWanderingLoop } from './loop-playback';
+import { createNoiseLoop, type NoiseOptions } from './noise';
 
-const RUMBLE_NOISE = { rms: 0.13, cutoffHz: 170, correlation: 0.8 };
+const RUMBLE_NOISE: NoiseOptions = { loopSec: 17, rms: 0.21, cutoffHz: 280, correlation: 0.8 };
 
 const RUMBLE_INTERVAL_SEC: Range = [22, 88];
 const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
 const RUMBLE_DECAY_SEC: Range = [13, 19];
 const RUMBLE_GAIN: Range = [0.65, 1];
 /** A nearer strike is louder, brighter and more sudden. */
-const RUMBLE_START_CUTOFF_HZ: Range = [600, 1700];
+const RUMBLE_START_CUTOFF_HZ: Range = [800, 2000];
 const RUMBLE_END_CUTOFF_HZ = 110;
 const ROLL_RANGE: Range = [0.3, 1];
 const ROLL_STEP_SEC = 0.3;
@@ -31,23 +30,23 @@ const CUTOFF_POINTS_PER_SEC = 2;
 /** Only rain until the first rumble, which comes soon enough for the mixer's preview. */
 const INITIAL_SILENCE = { durationSec: 5, gain: 0, attackSec: 1, decaySec: 1, startCutoffHz: 600 };
 
-const RAIN_GAIN = 0.1;
-const RAIN_HIGHPASS_HZ = 900;
+const RAIN_GAIN = 0.05;
+const RAIN_FILTER: FilterOptions = { type: 'bandpass', frequencyHz: 1300, q: 0.7 };
 const RAIN_DROPS: DropOptions = {
   loopSec: 13,
   dropsPerSec: 110,
   variantCount: 70,
-  frequencyHz: [900, 4500],
-  q: [1.5, 9],
+  frequencyHz: [700, 3000],
+  q: [2, 9],
   timeConstantSec: [0.0004, 0.0015],
   peakAmplitude: [0.006, 0.05],
 };
 
-function playRumbles(voice: Voice, noiseLoops: SynthesisBuffer[], random: Random): void {
+function playRumbles(voice: Voice, noiseLoop: SynthesisBuffer, random: Random): void {
   const level = voice.audioContext.createGain();
   level.connect(voice.output);
   const lowpass = createFilter(voice.audioContext, level, { type: 'lowpass', q: FLAT_Q_DB });
-  playSlippingLoops(voice, noiseLoops, lowpass, random);
+  playSlippingLoop(voice, noiseLoop, lowpass, random);
 
   const rumbles = createEventSequence((index) => {
     if (index === 0) return INITIAL_SILENCE;
@@ -60,7 +59,7 @@ function playRumbles(voice: Voice, noiseLoops: SynthesisBuffer[], random: Random
       startCutoffHz: interpolateLinear(RUMBLE_START_CUTOFF_HZ, proximity),
     };
   });
-  const getRoll = createSmoothNoise(random, ROLL_STEP_SEC);
+  const getRoll = createSmoothNoise(ROLL_RANGE, ROLL_STEP_SEC, random);
   const getGain = rumbles.createSignal(({ gain, attackSec, decaySec }, rumbleSec) => {
     if (rumbleSec >= decaySec) return 0;
     return gain * getSmoothStep(rumbleSec / attackSec) * (1 - rumbleSec / decaySec) ** 2;
@@ -71,28 +70,24 @@ function playRumbles(voice: Voice, noiseLoops: SynthesisBuffer[], random: Random
   });
   modulateParam(voice, level.gain, GAIN_POINTS_PER_SEC, (elapsedSec) => {
     const gain = getGain(elapsedSec);
-    return gain === 0 ? 0 : gain * interpolateLinear(ROLL_RANGE, getRoll(elapsedSec));
+    return gain === 0 ? 0 : gain * getRoll(elapsedSec);
   });
   modulateParam(voice, lowpass.frequency, CUTOFF_POINTS_PER_SEC, getCutoffHz);
 }
 
-function playFaintRain(voice: Voice, noiseLoops: SynthesisBuffer[], random: Random): void {
+function playFaintRain(voice: Voice, noiseLoop: SynthesisBuffer, random: Random): void {
   const { audioContext, output } = voice;
   const level = audioContext.createGain();
   level.gain.value = RAIN_GAIN;
   level.connect(output);
-  const highpass = createFilter(audioContext, level, {
-    type: 'highpass',
-    frequencyHz: RAIN_HIGHPASS_HZ,
-    q: FLAT_Q_DB,
-  });
-  playSlippingLoops(voice, noiseLoops, highpass, random);
+  const bandpass = createFilter(audioContext, level, RAIN_FILTER);
+  playSlippingLoop(voice, noiseLoop, bandpass, random);
   const dropLoop = createDropLoop(audioContext, RAIN_DROPS, random);
   playWanderingLoop(voice, dropLoop, output, DROP_RATE_RANGE, random);
 }
 
 export function playThunder(voice: Voice, random: Random): void {
-  const noiseLoops = createNoiseLoops(voice.audioContext, RUMBLE_NOISE, random);
-  playRumbles(voice, noiseLoops, random);
-  playFaintRain(voice, noiseLoops, random);
+  const noiseLoop = createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random);
+  playRumbles(voice, noiseLoop, random);
+  playFaintRain(voice, noiseLoop, random);
 }

@@ -2,18 +2,18 @@ import { createFilter } from '../graph/filter';
 import { modulateParam, type Signal } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
 import {
-  createSmoothNoise,
   getSmoothStep,
   interpolateExponential,
   interpolateLinear,
-  type Random,
   type Range,
-} from '../random';
+} from '../interpolation';
+import { createSmoothNoise, type Random } from '../random';
 import type { SynthesisNode } from '../synthesis-context';
 import { createEventSequence } from './event-sequence';
-import { createNoiseLoops, playSlippingLoops } from './noise';
+import { NOISE_RATE_RANGE, playWanderingLoop } from './loop-playback';
+import { createNoiseLoop, type NoiseOptions } from './noise';
 
-const AIR = { rms: 0.12, cutoffHz: 260, correlation: 0.7 };
+const AIR: NoiseOptions = { loopSec: 23, rms: 0.125, cutoffHz: 210, correlation: 0.7 };
 
 /** From the output to the source. Each frequency rises with the wind speed. */
 const FILTERS = [
@@ -21,15 +21,15 @@ const FILTERS = [
   { type: 'peaking', q: 7, gainDb: 10, rangeHz: [170, 340] },
   { type: 'peaking', q: 12, gainDb: 9, rangeHz: [430, 900] },
   // The shelf restores the hiss of air over rock.
-  { type: 'highshelf', gainDb: 9, rangeHz: [3200, 1900] },
-  { type: 'bandpass', q: 0.45, rangeHz: [70, 190] },
+  { type: 'highshelf', gainDb: 11, rangeHz: [3600, 2300] },
+  { type: 'bandpass', q: 0.45, rangeHz: [60, 160] },
 ] as const;
 
 const GUST_DURATION_SEC: Range = [7, 17];
 const GUST_PEAK_FRACTION: Range = [0.3, 0.55];
 const LULL_SPEED: Range = [0, 0.3];
 const PEAK_SPEED: Range = [0.6, 1];
-const GAIN_RANGE: Range = [0.33, 1];
+const GAIN_RANGE: Range = [0.26, 1];
 const BUFFETING_RANGE: Range = [0.85, 1.15];
 const BUFFETING_STEP_SEC = 0.7;
 const GAIN_POINTS_PER_SEC = 3;
@@ -65,13 +65,12 @@ export function playWind(voice: Voice, random: Random): void {
   const level = audioContext.createGain();
   level.connect(voice.output);
   const getGain = mapWindSpeed(GAIN_RANGE);
-  const getBuffeting = createSmoothNoise(random, BUFFETING_STEP_SEC);
+  const getBuffeting = createSmoothNoise(BUFFETING_RANGE, BUFFETING_STEP_SEC, random);
   modulateParam(
     voice,
     level.gain,
     GAIN_POINTS_PER_SEC,
-    (elapsedSec) =>
-      getGain(elapsedSec) * interpolateLinear(BUFFETING_RANGE, getBuffeting(elapsedSec)),
+    (elapsedSec) => getGain(elapsedSec) * getBuffeting(elapsedSec),
   );
 
   let destination: SynthesisNode = level;
@@ -80,5 +79,6 @@ export function playWind(voice: Voice, random: Random): void {
     modulateParam(voice, filter.frequency, FILTER_POINTS_PER_SEC, mapWindSpeed(rangeHz));
     destination = filter;
   }
-  playSlippingLoops(voice, createNoiseLoops(audioContext, AIR, random), destination, random);
+  const loop = createNoiseLoop(audioContext, AIR, random);
+  playWanderingLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
 }

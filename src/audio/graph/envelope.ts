@@ -1,4 +1,4 @@
-import { interpolateLinear } from '../random';
+import { interpolateLinear } from '../interpolation';
 
 /**
  * A piecewise linear gain on the audio clock, sorted by time. It holds its first level before the

@@ -3,7 +3,7 @@ import type { SynthesisContext, SynthesisFilter, SynthesisNode } from '../synthe
 /** The `q` of a lowpass or highpass filter is in decibels. This value gives no resonance. */
 export const FLAT_Q_DB = -3;
 
-interface FilterOptions {
+export interface FilterOptions {
   type: SynthesisFilter['type'];
   /** Omitted when the frequency is modulated. */
   frequencyHz?: number;

@@ -2,13 +2,19 @@ import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
 
 export type Samples = Float32Array<ArrayBuffer>;
 
-/** No channel may be a `subarray`: the phone's engine would copy its whole backing buffer. */
+/** Neither channel may be a `subarray`: the phone's engine would copy its whole backing buffer. */
 export function createSampleBuffer(
   audioContext: SynthesisContext,
-  channels: [Samples] | [Samples, Samples],
+  left: Samples,
+  right: Samples,
 ): SynthesisBuffer {
-  const { sampleRate } = audioContext;
-  const buffer = audioContext.createBuffer(channels.length, channels[0].length, sampleRate);
-  channels.forEach((samples, channelIndex) => buffer.copyToChannel(samples, channelIndex));
+  const buffer = audioContext.createBuffer(2, left.length, audioContext.sampleRate);
+  buffer.copyToChannel(left, 0);
+  buffer.copyToChannel(right, 1);
   return buffer;
+}
+
+/** The phone's engine converts a loop's length to seconds and back, and can lose the last frame. */
+export function isExactLoopLength(frameCount: number, sampleRate: number): boolean {
+  return (frameCount / sampleRate) * sampleRate === frameCount;
 }

@@ -4,7 +4,7 @@ import type {
   SynthesisNode,
   SynthesisSource,
 } from '../synthesis-context';
-import { getEarliestStartSec, LOOKAHEAD_SEC } from './audio-clock';
+import { LOOKAHEAD_SEC } from './audio-clock';
 import { setEndedListener } from './ended-event';
 import { createConstantEnvelope, type Envelope } from './envelope';
 import { createFader } from './fader';
@@ -19,6 +19,7 @@ export interface Voice {
   audioContext: SynthesisContext;
   /** The root of the tree. */
   output: SynthesisNode;
+  /** Without `startSec`, the loop starts with the next block. */
   playLoop(buffer: SynthesisBuffer, destination: SynthesisNode, startSec?: number): SynthesisSource;
   /** Runs `scheduler` now and at each `extendSchedule`. */
   addScheduler(scheduler: Scheduler): void;
@@ -63,7 +64,7 @@ export function createVoice(
   return {
     audioContext,
     output: fader.node,
-    playLoop(buffer, destination, startSec = getEarliestStartSec(audioContext)) {
+    playLoop(buffer, destination, startSec = 0) {
       const source = audioContext.createBufferSource();
       source.buffer = buffer;
       source.loop = true;

@@ -2,7 +2,8 @@ import type { Mix } from '../../domain/sound/sound-plan';
 import { getEarliestStartSec } from '../graph/audio-clock';
 import { createFilter, FLAT_Q_DB } from '../graph/filter';
 import type { Voice } from '../graph/voice';
-import { interpolateLinear, type Random, type Range } from '../random';
+import { interpolateLinear, type Range } from '../interpolation';
+import { type Random, shuffleItems } from '../random';
 import { createResonator, type Resonator } from './resonator';
 import type { Timbre } from './timbres';
 
@@ -48,6 +49,8 @@ const NOTE_INTERVAL_SEC: Range = [0.4, 0.8];
 /** One lowpass sweep over a phrase makes the overtones of all five tubes decay first. */
 const DAMPING_CUTOFFS_HZ = Float32Array.of(7500, 5000, 3000, 1900, 1300, 1000);
 const DAMPING_DURATION_SEC = 5;
+/** The cutoff jumps up while the tubes are still silent. */
+const DAMPING_LEAD_SEC = 0.02;
 
 interface Instrument {
   intervalsSec: Record<Accent['rate'], Range>;
@@ -60,29 +63,31 @@ function strikeResonator(resonator: Resonator, timeSec: number, random: Random):
   }
 }
 
-function createBowl(voice: Voice, random: Random, firstAccentSec: number): Instrument {
-  const resonator = createResonator(voice, BOWL_TIMBRE, firstAccentSec);
+function createBowl(voice: Voice, random: Random): Instrument {
+  const resonator = createResonator(voice, BOWL_TIMBRE);
   return {
     intervalsSec: { sparse: [100, 170], medium: [50, 85], frequent: [25, 42] },
     scheduleAccent: (timeSec) => strikeResonator(resonator, timeSec, random),
   };
 }
 
-function createChime(voice: Voice, random: Random, firstAccentSec: number): Instrument {
+function createChime(voice: Voice, random: Random): Instrument {
   const damping = createFilter(voice.audioContext, voice.output, { type: 'lowpass', q: FLAT_Q_DB });
   const tubes = CHIME_NOTES.map((note) =>
-    createResonator({ ...voice, output: damping }, { ...CHIME_TIMBRE, ...note }, firstAccentSec),
+    createResonator({ ...voice, output: damping }, { ...CHIME_TIMBRE, ...note }),
   );
   return {
     intervalsSec: { sparse: [60, 110], medium: [30, 55], frequent: [14, 26] },
     scheduleAccent(timeSec) {
-      damping.frequency.setValueCurveAtTime(DAMPING_CUTOFFS_HZ, timeSec, DAMPING_DURATION_SEC);
-      const phrase = tubes
-        .map((tube) => ({ tube, sortKey: random() }))
-        .sort((left, right) => left.sortKey - right.sortKey)
-        .slice(0, 1 + Math.floor(random() * MAX_PHRASE_NOTE_COUNT));
+      const sweepStartSec = timeSec - DAMPING_LEAD_SEC;
+      damping.frequency.setValueCurveAtTime(
+        DAMPING_CUTOFFS_HZ,
+        sweepStartSec,
+        DAMPING_DURATION_SEC,
+      );
+      const noteCount = 1 + Math.floor(random() * MAX_PHRASE_NOTE_COUNT);
       let noteSec = timeSec;
-      for (const { tube } of phrase) {
+      for (const tube of shuffleItems(tubes, random).slice(0, noteCount)) {
         strikeResonator(tube, noteSec, random);
         noteSec += interpolateLinear(NOTE_INTERVAL_SEC, random());
       }
@@ -94,7 +99,7 @@ export function playAccent(voice: Voice, { kind, rate }: Accent, random: Random)
   const { audioContext } = voice;
   let nextAccentSec = audioContext.currentTime + FIRST_ACCENT_DELAY_SEC;
   const createInstrument = kind === 'bowl' ? createBowl : createChime;
-  const instrument = createInstrument(voice, random, nextAccentSec);
+  const instrument = createInstrument(voice, random);
   voice.addScheduler((untilSec) => {
     while (nextAccentSec < untilSec) {
       const wasMissed = nextAccentSec < getEarliestStartSec(audioContext);

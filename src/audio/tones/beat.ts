@@ -1,6 +1,8 @@
 import type { Mix } from '../../domain/sound/sound-plan';
+import { STEM_DEFAULTS } from '../../domain/sound/stems';
+import { createSampleBuffer } from '../graph/sample-buffer';
 import type { Voice } from '../graph/voice';
-import { createToneLoop, type Tone } from './tone-loop';
+import { createToneLoop, generateSine } from './tone-loop';
 
 const BEAT_HZ_BY_BAND = { alpha: 10, theta: 6, delta: 2, gamma: 40 };
 const BINAURAL_AMPLITUDE = 0.08;
@@ -17,27 +19,25 @@ const DRONE_TONES = [
   { ratio: 2, detuneHz: 0, leftAmplitude: 0.004, rightAmplitude: 0.004 },
 ];
 
-function listBeatTones({
-  kind,
-  carrierHz,
-  band = 'alpha',
-  solfeggioHz = 528,
-}: Mix['beat']): Tone[] {
-  if (kind === 'solfeggio') {
-    return DRONE_TONES.map(({ ratio, detuneHz, ...amplitudes }) => ({
-      frequencyHz: solfeggioHz * ratio + detuneHz,
-      ...amplitudes,
-    }));
-  }
+/** One second of a whole-number frequency loops without a seam. */
+function playBinauralBeat(voice: Voice, beat: Mix['beat']): void {
+  const { carrierHz, band = STEM_DEFAULTS.beat.band } = beat;
+  const { audioContext, output } = voice;
   const rightHz = carrierHz + BEAT_HZ_BY_BAND[band];
-  return [
-    { frequencyHz: carrierHz, leftAmplitude: BINAURAL_AMPLITUDE, rightAmplitude: 0 },
-    { frequencyHz: rightHz, leftAmplitude: 0, rightAmplitude: BINAURAL_AMPLITUDE },
-  ];
+  const left = generateSine(audioContext.sampleRate, carrierHz, BINAURAL_AMPLITUDE);
+  const right = generateSine(audioContext.sampleRate, rightHz, BINAURAL_AMPLITUDE);
+  voice.playLoop(createSampleBuffer(audioContext, left, right), output);
+}
+
+function playDrone(voice: Voice, beat: Mix['beat']): void {
+  const { solfeggioHz = STEM_DEFAULTS.beat.solfeggioHz } = beat;
+  for (const { ratio, detuneHz, ...amplitudes } of DRONE_TONES) {
+    const tone = { frequencyHz: solfeggioHz * ratio + detuneHz, ...amplitudes };
+    voice.playLoop(createToneLoop(voice.audioContext, tone), voice.output);
+  }
 }
 
 export function playBeat(voice: Voice, beat: Mix['beat']): void {
-  for (const tone of listBeatTones(beat)) {
-    voice.playLoop(createToneLoop(voice.audioContext, tone), voice.output);
-  }
+  if (beat.kind === 'binaural') playBinauralBeat(voice, beat);
+  else playDrone(voice, beat);
 }

@@ -38,18 +38,17 @@ function listTones(timbre: Timbre, partial: TimbrePartial): Tone[] {
 }
 
 /**
- * The loop starts at once, because the phone's engine cannot end a source before its start time.
- * It starts a whole number of loops before `strikeSec`, so that it is at phase 0 then.
+ * A loop starts almost at once, because the phone's engine cannot end a source before its start
+ * time. It starts a whole number of loops before `zeroPhaseSec`, so every strike begins alike.
  */
-function playTone(voice: Voice, tone: Tone, destination: SynthesisNode, strikeSec: number): void {
-  const buffer = createToneLoop(voice.audioContext, tone);
-  const delaySec = Math.max(0, strikeSec - getEarliestStartSec(voice.audioContext));
-  const silentLoopCount = Math.floor(delaySec / buffer.duration);
-  voice.playLoop(buffer, destination, strikeSec - silentLoopCount * buffer.duration);
+function getLoopStartSec(earliestSec: number, loopSec: number, zeroPhaseSec?: number): number {
+  if (zeroPhaseSec === undefined) return 0;
+  const silentLoopCount = Math.floor(Math.max(0, zeroPhaseSec - earliestSec) / loopSec);
+  return zeroPhaseSec - silentLoopCount * loopSec;
 }
 
 /** Additive synthesis: steady partials behind gains that rise at a strike and then decay. */
-export function createResonator(voice: Voice, timbre: Timbre, firstStrikeSec: number): Resonator {
+export function createResonator(voice: Voice, timbre: Timbre, zeroPhaseSec?: number): Resonator {
   const { audioContext } = voice;
   const nyquistHz = audioContext.sampleRate / 2;
   const partials = timbre.partials.filter(({ ratio }) => timbre.baseHz * ratio < nyquistHz);
@@ -58,10 +57,14 @@ export function createResonator(voice: Voice, timbre: Timbre, firstStrikeSec: nu
     const node = audioContext.createGain();
     node.gain.value = 0;
     node.connect(voice.output);
-    partials
+    const tones = partials
       .filter((partial) => partial.t60Sec === t60Sec)
-      .flatMap((partial) => listTones(timbre, partial))
-      .forEach((tone) => playTone(voice, tone, node, firstStrikeSec));
+      .flatMap((partial) => listTones(timbre, partial));
+    for (const tone of tones) {
+      const loop = createToneLoop(audioContext, tone);
+      const earliestSec = getEarliestStartSec(audioContext);
+      voice.playLoop(loop, node, getLoopStartSec(earliestSec, loop.duration, zeroPhaseSec));
+    }
     return { gain: node.gain, timeConstantSec: t60Sec / TIME_CONSTANTS_PER_T60 };
   });
   let lastPeak = { timeSec: 0, level: 0 };

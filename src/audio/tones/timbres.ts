@@ -6,6 +6,7 @@ import { SECOND_MS } from '../../domain/time/units';
 export interface TimbrePartial {
   /** The frequency as a multiple of `baseHz`. */
   ratio: number;
+  /** At the strike, relative to the other partials. */
   levelDb: number;
   /** The time in which the partial decays by 60 dB. */
   t60Sec: number;
@@ -51,13 +52,13 @@ export const BELL_TIMBRES: Record<Bell, Timbre> = {
   },
   tingsha: {
     baseHz: 2983,
-    amplitude: 0.26,
+    amplitude: 0.3,
     attackSec: 0.002,
     partials: [
       { ratio: 1, levelDb: 0, t60Sec: 5.3, beatHz: 1 },
-      { ratio: 2.31, levelDb: -4, t60Sec: 1.7 },
-      { ratio: 3.17, levelDb: -9, t60Sec: 0.4 },
-      { ratio: 4.11, levelDb: -13, t60Sec: 0.3 },
+      { ratio: 2.31, levelDb: -3, t60Sec: 1.7 },
+      { ratio: 3.17, levelDb: -5, t60Sec: 0.4 },
+      { ratio: 4.11, levelDb: -7, t60Sec: 0.3 },
     ],
   },
   woodblock: {

@@ -1,4 +1,4 @@
-import { createSampleBuffer } from '../graph/sample-buffer';
+import { createSampleBuffer, isExactLoopLength } from '../graph/sample-buffer';
 import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
 
 const MAX_FREQUENCY_ERROR_HZ = 0.02;
@@ -12,6 +12,21 @@ export interface Tone {
   rightPhaseRad?: number;
 }
 
+export function generateSine(
+  frameCount: number,
+  cycleCount: number,
+  amplitude: number,
+  phaseRad = 0,
+): Samples {
+  const { PI, sin } = Math;
+  const radiansPerFrame = (2 * PI * cycleCount) / frameCount;
+  const samples = new Float32Array(frameCount);
+  for (let index = 0; index < frameCount; index++) {
+    samples[index] = amplitude * sin(radiansPerFrame * index + phaseRad);
+  }
+  return samples;
+}
+
 /** Finds the shortest loop that holds a whole number of cycles of about `frequencyHz`. */
 function findLoopSize(
   frequencyHz: number,
@@ -23,9 +38,9 @@ function findLoopSize(
   for (let cycleCount = 1; ; cycleCount++) {
     const frameCount = Math.round((cycleCount * sampleRate) / frequencyHz);
     const errorHz = Math.abs((cycleCount * sampleRate) / frameCount - frequencyHz);
-    // The phone's engine converts the length to seconds and back, then rounds it down.
-    const keepsLastFrame = (frameCount / sampleRate) * sampleRate === frameCount;
-    if (frameCount >= MIN_FRAME_COUNT && errorHz <= MAX_FREQUENCY_ERROR_HZ && keepsLastFrame) {
+    const isAccurate =
+      errorHz <= MAX_FREQUENCY_ERROR_HZ && isExactLoopLength(frameCount, sampleRate);
+    if (frameCount >= MIN_FRAME_COUNT && isAccurate) {
       return { cycleCount, frameCount };
     }
   }
@@ -33,14 +48,9 @@ function findLoopSize(
 
 /** Returns a seamless loop of `tone`. Playing it costs a fraction of what an oscillator does. */
 export function createToneLoop(audioContext: SynthesisContext, tone: Tone): SynthesisBuffer {
-  const { frequencyHz, leftAmplitude, rightAmplitude, rightPhaseRad = 0 } = tone;
+  const { frequencyHz, leftAmplitude, rightAmplitude, rightPhaseRad } = tone;
   const { cycleCount, frameCount } = findLoopSize(frequencyHz, audioContext.sampleRate);
-  const radiansPerFrame = (2 * Math.PI * cycleCount) / frameCount;
-  const left = new Float32Array(frameCount);
-  const right = new Float32Array(frameCount);
-  for (let index = 0; index < frameCount; index++) {
-    left[index] = leftAmplitude * Math.sin(radiansPerFrame * index);
-    right[index] = rightAmplitude * Math.sin(radiansPerFrame * index + rightPhaseRad);
-  }
-  return createSampleBuffer(audioContext, [left, right]);
+  const left = generateSine(frameCount, cycleCount, leftAmplitude);
+  const right = generateSine(frameCount, cycleCount, rightAmplitude, rightPhaseRad);
+  return createSampleBuffer(audioContext, left, right);
 }

@@ -1,0 +1,48 @@
+import { modulateParam } from '../graph/modulation';
+import type { Voice } from '../graph/voice';
+import { interpolateLinear, type Range } from '../interpolation';
+import { createSmoothNoise, type Random } from '../random';
+import type { SynthesisBuffer, SynthesisNode } from '../synthesis-context';
+
+const WANDER_POINTS_PER_SEC = 1;
+const WANDER_STEP_SEC = 3;
+const SLIP_POINTS_PER_SEC = 40;
+const SLIP_INTERVAL_SEC: Range = [0.25, 0.6];
+const SLIP_RATE_RANGE: Range = [0.85, 1.15];
+
+/** Narrow enough that the color of noise stays the same. */
+export const NOISE_RATE_RANGE: Range = [0.9, 0.98];
+/** Each pass of a loop plays its drops at another pitch and in another rhythm. */
+export const DROP_RATE_RANGE: Range = [0.8, 1.2];
+
+/** Plays `loop` at a rate that glides within `rateRange`, so no two passes are alike. */
+export function playWanderingLoop(
+  voice: Voice,
+  loop: SynthesisBuffer,
+  destination: SynthesisNode,
+  rateRange: Range,
+  random: Random,
+): void {
+  const { playbackRate } = voice.playLoop(loop, destination);
+  const getRate = createSmoothNoise(rateRange, WANDER_STEP_SEC, random);
+  modulateParam(voice, playbackRate, WANDER_POINTS_PER_SEC, getRate);
+}
+
+/**
+ * Plays `loop` at rate 1, which needs no resampling, and shifts it by a few milliseconds twice a
+ * second, so that it has no fixed period. It suits noise that a moving filter or drops disguise.
+ */
+export function playSlippingLoop(
+  voice: Voice,
+  loop: SynthesisBuffer,
+  destination: SynthesisNode,
+  random: Random,
+): void {
+  const { playbackRate } = voice.playLoop(loop, destination);
+  let nextSlipSec = 0;
+  modulateParam(voice, playbackRate, SLIP_POINTS_PER_SEC, (elapsedSec) => {
+    if (elapsedSec < nextSlipSec) return 1;
+    nextSlipSec += interpolateLinear(SLIP_INTERVAL_SEC, random());
+    return interpolateLinear(SLIP_RATE_RANGE, random());
+  });
+}
