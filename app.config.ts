@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 import release from './release.json';
 
+const LIGHT_BACKGROUND = '#FAF7F2';
+const DARK_BACKGROUND = '#11171F';
+
 const appGroupId = `group.${release.bundleId}`;
 
 const config: ExpoConfig = {
@@ -11,6 +14,7 @@ const config: ExpoConfig = {
   scheme: 'focustimer',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: release.bundleId,
     appleTeamId: release.appleTeamId,
@@ -25,6 +29,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: release.bundleId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: DARK_BACKGROUND,
+    },
     permissions: ['android.permission.USE_EXACT_ALARM'],
     // Expo's template and the libraries declare these for features that the app does not use.
     blockedPermissions: [
@@ -40,6 +49,15 @@ const config: ExpoConfig = {
   experiments: { inlineModules: { watchedDirectories: ['modules/timer-surfaces/ios'] } },
   plugins: [
     'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'react-native-audio-api',
