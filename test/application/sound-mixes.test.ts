@@ -45,6 +45,16 @@ describe("a mode's mix", () => {
     expect(getModeMix(application, 'focus').ambience.kind).toBe('off');
   });
 
+  test('follows the default mix again once the user selects that mix', async () => {
+    const { application } = await launchWithRainRecipe();
+    await setModeMix(application, 'focus', WIND);
+    await setModeMix(application, 'focus', SILENT_MIX);
+
+    await updateSettings(application, { defaultMixId: RAIN.id });
+
+    expect(getModeMix(application, 'focus').name).toBe('Rain');
+  });
+
   test.each([
     ['focus', 'wind'],
     ['meditate', 'rain'],

@@ -24,7 +24,13 @@ export async function setModeMix(core: Core, mode: Mode, newMix: MixRecipe): Pro
   if (getModeSession(core, mode)) {
     await core.sessionController.dispatchAction({ type: 'setMix', mix });
   }
-  await updateSetup(core, mode, (setup) => ({ ...setup, mix }));
+  await updateSetup(core, mode, (setup) => {
+    // Selecting the preset's or the default mix makes the mode follow that setting again.
+    const inheritingSetup = { ...setup, mix: undefined };
+    const inheritedMix = mixRecipeSchema.parse(getSetupMix(core, inheritingSetup) ?? SILENT_MIX);
+    const isInherited = JSON.stringify(mix) === JSON.stringify(inheritedMix);
+    return isInherited ? inheritingSetup : { ...setup, mix };
+  });
 }
 
 /** True while the session itself plays the mode's mix, so that a change needs no preview. */
