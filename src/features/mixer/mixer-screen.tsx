@@ -1,15 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useValue } from '../../application/react/store-hooks';
-import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { MODE_LABELS } from '../../domain/session/mode';
 import { isMixSilent } from '../../domain/sound/stems';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { AccentProvider } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { StackScreen } from '../navigation/stack-screen';
+import { useModeParam } from '../navigation/use-mode-param';
 import { AccentSection } from './accent-section';
 import { AmbienceSection } from './ambience-section';
 import { BeatSection } from './beat-section';
@@ -19,9 +18,7 @@ import { SoundNotice } from './sound-notice';
 import { useMixEditor } from './use-mix-editor';
 
 export function MixerScreen(): ReactElement {
-  const parameters = useLocalSearchParams();
-  const lastMode = useValue('lastMode');
-  const mode = MODES.find((candidate) => candidate === parameters.mode) ?? lastMode;
+  const mode = useModeParam();
   const editor = useMixEditor(mode);
   const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
   const isSilent = isMixSilent(editor.mix);

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { useRecords, useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/store-hooks';
 import type { Settings } from '../../domain/settings/settings';
-import { SILENCE_LABEL, sortMixes } from '../../domain/sound/mix-list';
+import { SILENCE_LABEL } from '../../domain/sound/mix-list';
 import { VOLUME_RANGE } from '../../domain/sound/mix-recipe';
 import { FieldError } from '../../ui/field-error';
-import type { Option } from '../../ui/option';
-import { PickerRow } from '../../ui/picker-row';
 import { Section, SectionItem } from '../../ui/section';
 import { Slider } from '../../ui/slider';
 import { SwitchRow } from '../../ui/switch-row';
 import { BellPickerRow } from './bell-picker-row';
-import { describeMix } from './stem-options';
+import { MixPickerRow } from './mix-picker-row';
 import { useBellPreview } from './use-bell-preview';
 
 interface SoundSettingsProps {
@@ -20,16 +18,7 @@ interface SoundSettingsProps {
 
 export function SoundSettings({ changeSettings }: SoundSettingsProps): ReactElement {
   const settings = useValue('settings');
-  const recipes = useRecords('mixes');
   const { previewBell, errorMessage } = useBellPreview();
-  const mixOptions: Option<string | undefined>[] = [
-    { value: undefined, label: SILENCE_LABEL },
-    ...sortMixes(recipes).map((mix) => ({
-      value: mix.id,
-      label: mix.name,
-      detail: describeMix(mix),
-    })),
-  ];
 
   function changeBellVolume(bellVolume: number): Promise<unknown> {
     previewBell(settings.phaseBell === 'none' ? 'bowl' : settings.phaseBell, bellVolume);
@@ -41,10 +30,10 @@ export function SoundSettings({ changeSettings }: SoundSettingsProps): ReactElem
       title="Sound"
       footnote="The default mix plays unless a preset or a mode’s mixer has its own."
     >
-      <PickerRow
+      <MixPickerRow
         label="Default mix"
-        options={mixOptions}
-        value={recipes.find(({ id }) => id === settings.defaultMixId)?.id}
+        emptyLabel={SILENCE_LABEL}
+        value={settings.defaultMixId}
         onChange={(defaultMixId) => changeSettings({ defaultMixId })}
       />
       <BellPickerRow
