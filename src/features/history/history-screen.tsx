@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
@@ -24,10 +24,16 @@ export function HistoryScreen(): ReactElement {
   const deletedSession = useObservable(sessionDeletion.lastDeletedSession);
   const stats = useHistoryStats();
   const { hasTwoPanes } = useLayout();
-  const { runAction, errorMessage } = useAsyncAction('history');
+  const { runAction, errorMessage, clearError } = useAsyncAction('history');
+  const navigation = useNavigation();
+
+  function clearFooter(): void {
+    dismissUndo();
+    clearError();
+  }
 
   // Undo has no timeout. It is offered until the user leaves this screen.
-  useFocusEffect(useCallback(() => dismissUndo, [dismissUndo]));
+  useEffect(() => navigation.addListener('blur', clearFooter));
 
   return (
     <Screen
@@ -47,7 +53,7 @@ export function HistoryScreen(): ReactElement {
           <UndoBar
             key={deletedSession.id}
             onUndo={() => runAction(undoDeletion)}
-            onDismiss={dismissUndo}
+            onDismiss={clearFooter}
           />
         )
       }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,9 @@ import { Text } from '../../ui/text';
 import { AccentProvider, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { SessionRow } from './session-row';
+
+// FlashList keeps a layout for every item, so it receives a long history one page at a time.
+const PAGE_ITEM_COUNT = 60;
 
 const FILTER_OPTIONS: Option<ModeFilter>[] = [{ value: 'all', label: 'All' }, ...MODE_OPTIONS];
 
@@ -41,10 +45,16 @@ export function SessionList({
     () => buildSessionList(sessions, modeFilter, dayStartHour),
     [sessions, modeFilter, dayStartHour],
   );
+  const [itemCount, setItemCount] = useState(PAGE_ITEM_COUNT);
+  const pagedItems = useMemo(() => items.slice(0, itemCount), [items, itemCount]);
+  const isFocused = useIsFocused();
 
   return (
     <FlashList
-      data={items}
+      data={pagedItems}
+      // A hidden list can measure its rows as empty, and would then ask for every page.
+      onEndReached={isFocused ? () => setItemCount(pagedItems.length + PAGE_ITEM_COUNT) : undefined}
+      onEndReachedThreshold={2}
       keyExtractor={(item) => (item.type === 'day' ? String(item.day) : item.session.id)}
       getItemType={(item) => item.type}
       // Following a visible row would scroll the filter away when the filter changes.
