@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/store-hooks';
@@ -46,6 +46,19 @@ function FinishedSession({ result }: { result: SessionResult }): ReactElement {
 }
 
 function ClosedSession(): ReactElement {
-  useFocusEffect(goBack);
+  const { sessionController, store } = useApplication();
+  useFocusEffect(
+    useCallback(() => {
+      let isFocused = true;
+      // A widget's link can arrive before the start that the widget queued has been replayed.
+      void sessionController.refreshSession().then(() => {
+        const session = store.getValue('activeSession') ?? store.getValue('sessionResult');
+        if (isFocused && !session) goBack();
+      });
+      return () => {
+        isFocused = false;
+      };
+    }, [sessionController, store]),
+  );
   return <Screen />;
 }
