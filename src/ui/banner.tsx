@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from './button';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
-import { Text } from './text';
+import { Text, useFontScale } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { useAnnouncement } from './use-announcement';
@@ -22,7 +22,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'info', icon, action }: BannerProps): ReactElement {
   const theme = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
   return (

@@ -48,7 +48,7 @@ function DialogPanel({
   return (
     <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <View style={[styles.panel, { backgroundColor: theme.surface }]}>
-        <ScrollArea contentStyle={styles.content}>
+        <ScrollArea fitsContent contentStyle={styles.content}>
           <View style={styles.group}>
             <Text variant="title" accessibilityRole="header">
               {title}

@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getAdjustableProps } from './adjustable-props';
 import { Dial } from './dial';
 import { getLastTurnFraction, getTurnsBetween, isOnRing, RING_INSET } from './dial-geometry';
-import { Text } from './text';
+import { MAX_FIXED_FONT_SCALE, Text } from './text';
 import { useTheme } from './theme';
 import { RADIUS } from './tokens';
 import { usePendingValue } from './use-pending-value';
@@ -94,7 +94,11 @@ export function MinutesDial({
       <View {...adjustableProps}>
         <Dial size={size} progress={progress} hasFullTurn={minutes > MINUTES_PER_TURN}>
           <Text variant="timer">{minutes}</Text>
-          <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.unit}>
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={styles.unit}
+          >
             {unit}
           </Text>
         </Dial>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Input } from './input';
 import { parseDecimal } from './parse-decimal';
 import { Row, type RowProps } from './row';
 import { StepButtons } from './step-buttons';
-import { MAX_FONT_SCALE } from './text';
+import { useFontScale } from './text';
 import { SPACING } from './tokens';
 import type { ValueRange } from './value-range';
 
@@ -26,7 +26,7 @@ export function NumberField({
   onChange,
   ...rowProps
 }: NumberFieldProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [typedText, setTypedText] = useState('');
   // Unfinished text such as "5." stays for as long as it stands for the value.
   const text = Object.is(parseDecimal(typedText), value) ? typedText : String(value);
@@ -47,7 +47,7 @@ export function NumberField({
           inputMode={Number.isInteger(range.step) ? 'numeric' : 'decimal'}
           returnKeyType="done"
           selectTextOnFocus
-          style={[styles.input, { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
+          style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
         />
       </StepButtons>
     </Row>

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from './field-error';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
 import { Divider } from './section';
-import { Text, type Tone } from './text';
+import { Text, useFontScale, type Tone } from './text';
 import { SIZES, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
@@ -30,7 +30,7 @@ export function Row({
   error,
   children,
 }: RowProps & { children?: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View>
       <Divider />
@@ -54,7 +54,7 @@ export function Row({
 }
 
 function RowValue({ value }: { value: string }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Text
       tone="secondaryText"

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { MAX_FIXED_FONT_SCALE, Text } from './text';
 import { SIZES, SPACING } from './tokens';
 
 interface ScreenHeaderProps {
@@ -19,6 +19,7 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): Reac
         variant="title"
         accessibilityRole="header"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={[styles.title, !onBack && styles.leadingTitle]}
       >
         {title}

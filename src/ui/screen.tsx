@@ -12,6 +12,7 @@ import { useLayout } from './use-layout';
 
 // A phone in landscape has no room for a field between the header, the footer and the keyboard.
 const MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD = 480;
+const PANE_CONTENT_HEIGHT = 560;
 
 export interface ScreenProps {
   /** Without a title the screen has no header. */
@@ -47,8 +48,11 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const hasFigurePane = useLayout().hasTwoPanes && figure !== undefined;
   const columnStyle = !isWide && styles.formColumn;
+  // Beside the figure the form is centered. The minimum keeps it still when a row comes or goes.
+  const paneContentStyle = { minHeight: Math.min(PANE_CONTENT_HEIGHT, 0.7 * height) };
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -71,31 +75,30 @@ export function Screen({
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, { backgroundColor: theme.background }]}
     >
-      <View style={[styles.fill, safeAreaStyle]}>
-        {title !== undefined && (
-          <View style={!hasFigurePane && columnStyle}>
-            <ScreenHeader title={title} onBack={onBack} action={headerAction} />
-          </View>
-        )}
-        <View style={styles.panes}>
-          {hasFigurePane && <View style={[styles.fill, styles.figure]}>{figure}</View>}
-          <View style={styles.fill}>
-            {isScrollable ? (
-              <ScrollArea
-                contentStyle={[styles.content, columnStyle, hasFigurePane && styles.centered]}
-              >
-                {content}
-              </ScrollArea>
-            ) : (
-              <View style={[styles.fill, columnStyle]}>{content}</View>
-            )}
-            {(Boolean(footer) || errorMessage !== undefined) && (
-              <Footer>
-                {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
-                {footer}
-              </Footer>
-            )}
-          </View>
+      <View style={[styles.panes, safeAreaStyle]}>
+        {hasFigurePane && <View style={[styles.figure, styles.pane]}>{figure}</View>}
+        <View style={hasFigurePane ? [styles.pane, styles.formPane] : styles.fill}>
+          {title !== undefined && (
+            <View style={columnStyle}>
+              <ScreenHeader title={title} onBack={onBack} action={headerAction} />
+            </View>
+          )}
+          {isScrollable ? (
+            <ScrollArea
+              fitsContent={hasFigurePane}
+              contentStyle={[styles.content, columnStyle, hasFigurePane && paneContentStyle]}
+            >
+              {content}
+            </ScrollArea>
+          ) : (
+            <View style={[styles.fill, columnStyle]}>{content}</View>
+          )}
+          {(Boolean(footer) || errorMessage !== undefined) && (
+            <Footer>
+              {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+              {footer}
+            </Footer>
+          )}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -112,11 +115,12 @@ function Footer({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  pane: { flex: 1, maxWidth: SIZES.maxFormWidth },
+  formPane: { justifyContent: 'center', paddingRight: SPACING.lg },
   formColumn: { width: '100%', maxWidth: SIZES.maxFormWidth, alignSelf: 'center' },
   figure: { alignItems: 'center', justifyContent: 'center' },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
   hidden: { display: 'none' },
-  centered: { justifyContent: 'center' },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -17,10 +17,16 @@ const FIELD_MARGIN = SPACING.xxxl;
 interface ScrollAreaProps {
   children: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  /** Takes the height of the content, where a scroll view would take all that is available. */
+  fitsContent?: boolean;
 }
 
 /** A vertical scroll view that keeps its focused field in view when the keyboard shrinks it. */
-export function ScrollArea({ children, contentStyle }: ScrollAreaProps): ReactElement {
+export function ScrollArea({
+  children,
+  contentStyle,
+  fitsContent = false,
+}: ScrollAreaProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
@@ -45,6 +51,7 @@ export function ScrollArea({ children, contentStyle }: ScrollAreaProps): ReactEl
   return (
     <ScrollView
       ref={scrollViewRef}
+      style={fitsContent && styles.fit}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
@@ -65,4 +72,4 @@ export function ScrollArea({ children, contentStyle }: ScrollAreaProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 }, fit: { flexGrow: 0 } });

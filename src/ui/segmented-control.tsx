@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChoiceProps } from './option';
-import { Text } from './text';
+import { Text, useFontScale } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SIZES, SPACING } from './tokens';
 import { Touchable } from './touchable';
@@ -11,7 +11,12 @@ import { Touchable } from './touchable';
 const TRACK_INSET = 5;
 const SEGMENT_INSET = 3;
 // The width of a stepper, so that the two line up in neighboring rows.
-const MIN_WIDTH = 156;
+const COMPACT_WIDTH = 156;
+
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** For two options at the end of a `Row`. Otherwise the control takes the available width. */
+  isCompact?: boolean;
+}
 
 /** For two to four short options. */
 export function SegmentedControl<Value>({
@@ -19,11 +24,17 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  isCompact = false,
+}: SegmentedControlProps<Value>): ReactElement {
   const theme = useTheme();
+  const fontScale = useFontScale();
   const selectedStyle = { backgroundColor: theme.isDark ? theme.accentTint : theme.surface };
   return (
-    <View accessibilityRole="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      accessibilityRole="radiogroup"
+      aria-label={label}
+      style={[styles.group, isCompact && { width: COMPACT_WIDTH * fontScale, flexShrink: 1 }]}
+    >
       <View style={[styles.track, { backgroundColor: theme.fill }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -54,7 +65,7 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', minWidth: MIN_WIDTH },
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
   track: {
     position: 'absolute',
     top: TRACK_INSET,

@@ -51,7 +51,9 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
           title={title}
           action={<IconButton icon="close" label="Close" onPress={onClose} />}
         />
-        <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
+        <ScrollArea fitsContent contentStyle={styles.content}>
+          {children}
+        </ScrollArea>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
@@ -67,7 +69,7 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.maxFormWidth,
     paddingTop: SPACING.sm,
     borderRadius: RADIUS.overlay,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderWidth: 1,
   },
   bottomPanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Row, type RowProps } from './row';
 import { useTheme } from './theme';
+import { RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 import { usePendingValue } from './use-pending-value';
+
+const THUMB_SIZE = 20;
+const SLIDE_DURATION_MS = 150;
 
 interface SwitchRowProps extends RowProps {
   value: boolean;
@@ -15,6 +20,9 @@ interface SwitchRowProps extends RowProps {
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const theme = useTheme();
   const [isOn, changeValue] = usePendingValue(value, onChange);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_SIZE : 0, { duration: SLIDE_DURATION_MS }) }],
+  }));
   return (
     <Touchable
       label={rowProps.label}
@@ -24,17 +32,15 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       onPress={() => changeValue(!isOn)}
     >
       <Row {...rowProps}>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={{ false: theme.outline, true: theme.accent }}
-            ios_backgroundColor={theme.outline}
-            thumbColor={theme.switchThumb}
-          />
+        <View style={[styles.track, { backgroundColor: isOn ? theme.accent : theme.outline }]}>
+          <Animated.View style={[styles.thumb, { backgroundColor: theme.onAccent }, thumbStyle]} />
         </View>
       </Row>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  track: { width: 2 * (THUMB_SIZE + SPACING.xs), padding: SPACING.xs, borderRadius: RADIUS.pill },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.pill },
+});

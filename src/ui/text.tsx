@@ -1,10 +1,24 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useTheme } from './theme';
 import { TYPOGRAPHY } from './tokens';
+import { clampValue } from './value-range';
 
 export const MAX_FONT_SCALE = 2;
+
+/** For text in a place that cannot grow or scroll, such as a header or a dial. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
+
+/** Returns the factor by which `Text` is enlarged, for a width that must grow with it. */
+export function useFontScale(): number {
+  return clampValue(useWindowDimensions().fontScale, { min: 1, max: MAX_FONT_SCALE });
+}
 
 export type Tone = 'text' | 'secondaryText' | 'accent' | 'danger' | 'onAccent';
 

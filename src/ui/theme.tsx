@@ -1,8 +1,6 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 
-import { PALETTES, type AccentName, type Palette, type ThemeName } from './tokens';
-
-const TINT_ALPHA_HEX = '1F';
+import { PALETTES, TINT_ALPHA_HEX, type AccentName, type Palette, type ThemeName } from './tokens';
 
 interface Theme extends Palette {
   accent: string;

@@ -14,9 +14,8 @@ export interface Palette {
   text: string;
   secondaryText: string;
   danger: string;
-  /** Text and icons on an accent or on `danger`. */
+  /** Text and icons on an accent. */
   onAccent: string;
-  switchThumb: string;
   scrim: string;
   accents: Record<AccentName, string>;
   heatmapBins: readonly [string, string, string, string, string];
@@ -35,7 +34,6 @@ const LIGHT: Palette = {
   secondaryText: '#56606C',
   danger: '#AD2430',
   onAccent: '#FFFFFF',
-  switchThumb: '#FFFFFF',
   scrim: '#11171F73',
   accents: { focus: '#A34A1C', meditate: '#5F4DA8', breathe: '#146B68' },
   heatmapBins: ['#E9E5DD', '#8CC7BD', '#4A9E95', '#1F706B', '#0C4241'],
@@ -53,7 +51,6 @@ const DARK: Palette = {
   secondaryText: '#A6AFBA',
   danger: '#FF9D9D',
   onAccent: '#11171F',
-  switchThumb: '#FFFFFF',
   scrim: '#000000A6',
   accents: { focus: '#F0A875', meditate: '#B8A9F2', breathe: '#72CFC4' },
   heatmapBins: ['#28313D', '#245A59', '#338580', '#56B5AB', '#A3E8DD'],
@@ -65,6 +62,9 @@ export const PALETTES: Record<ThemeName, Palette> = {
   dark: DARK,
   black: { ...DARK, background: '#000000', surface: '#111418', fill: '#1F242B', border: '#2A3038' },
 };
+
+/** The alpha of an accent's tint, as the last two digits of a hexadecimal color. */
+export const TINT_ALPHA_HEX = '1F';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 

@@ -67,6 +67,7 @@ export function BreatheFields({
       {isTooShort && <RowNote message="Under 60 seconds, so it will not be logged." />}
       <Row label="Count in">
         <SegmentedControl
+          isCompact
           label="Count in"
           options={UNIT_OPTIONS}
           value={preset.cycles === undefined ? 'minutes' : 'cycles'}
@@ -75,6 +76,7 @@ export function BreatheFields({
       </Row>
       <Row label="Guidance">
         <SegmentedControl
+          isCompact
           label="Guidance"
           options={GUIDANCE_OPTIONS}
           value={preset.guidance}

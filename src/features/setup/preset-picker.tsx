@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRecords } from '../../application/react/store-hooks';
 import { describePreset } from '../../domain/presets/describe-preset';
@@ -11,14 +11,11 @@ import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { OptionList } from '../../ui/option-list';
 import { Sheet } from '../../ui/sheet';
-import { MAX_FONT_SCALE, Text } from '../../ui/text';
+import { MAX_FIXED_FONT_SCALE, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useOpenNewPreset } from '../presets/use-open-new-preset';
-
-// The part of the header that a long preset name leaves to the title.
-const TITLE_WIDTH = 120;
 
 interface PresetPickerProps {
   /** The preset of the setup, with the changes made on the screen. */
@@ -29,9 +26,6 @@ interface PresetPickerProps {
 export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElement {
   const { mode } = preset;
   const theme = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const maxWidth =
-    Math.min(width, SIZES.maxFormWidth) - TITLE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const presets = listPresets(useRecords('presets'), mode);
   const openNewPreset = useOpenNewPreset();
   const [isOpen, setIsOpen] = useState(false);
@@ -66,10 +60,16 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
         label={label}
         aria-valuetext={selectedName}
         onPress={() => setIsOpen(true)}
-        style={[styles.target, { maxWidth }]}
+        style={styles.target}
       >
         <View style={[styles.pill, { backgroundColor: theme.accentTint }]}>
-          <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="secondary"
+            tone="accent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={styles.name}
+          >
             {selectedName}
           </Text>
           <Icon name="chevronDown" size={16} tone="accent" />
@@ -108,7 +108,12 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
+  target: {
+    maxWidth: '60%',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.sm,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import {
 import type { PresetChanges } from '../../domain/presets/preset-changes';
 import { Dial } from '../../ui/dial';
 import { MinutesDial } from '../../ui/minutes-dial';
-import { Text } from '../../ui/text';
+import { MAX_FIXED_FONT_SCALE, Text } from '../../ui/text';
 import { PatternFigure } from './pattern-figure';
 import { useFigureSize } from './use-figure-size';
 
@@ -54,10 +54,10 @@ function OpenRing({ size }: { size: number }): ReactElement {
   const progress = useSharedValue(OPEN_RING_PROGRESS);
   return (
     <Dial size={size} progress={progress}>
-      <Text variant="display" maxFontSizeMultiplier={1.3}>
+      <Text variant="display" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         Open
       </Text>
-      <Text variant="secondary" isCentered maxFontSizeMultiplier={1.3}>
+      <Text variant="secondary" isCentered maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         End when ready
       </Text>
     </Dial>

@@ -62,7 +62,7 @@ function Tab({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.label}
       onPress={() => onSelect(tab.name)}
-      style={[styles.tab, isRail && styles.railTab]}
+      style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
     >
       <View style={[styles.indicator, isSelected && { backgroundColor: theme.accentTint }]}>
         <Icon name={tab.name} size={22} tone={tone} />
@@ -83,12 +83,12 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   rail: { justifyContent: 'center', borderRightWidth: StyleSheet.hairlineWidth },
   tab: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZES.mainButton + SPACING.xs,
   },
-  railTab: { width: RAIL_WIDTH, maxHeight: 76 },
+  barTab: { flex: 1 },
+  railTab: { flexShrink: 1, width: RAIL_WIDTH, height: 76 },
   indicator: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
