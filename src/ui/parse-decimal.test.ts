@@ -1,0 +1,15 @@
+import { parseDecimal } from './parse-decimal';
+
+test.each([
+  ['5.5', 5.5],
+  ['5,5', 5.5],
+  ['5.', 5],
+  ['.5', 0.5],
+  [' 12 ', 12],
+])('parses "%s" as %d', (text, expected) => {
+  expect(parseDecimal(text)).toBe(expected);
+});
+
+test.each(['', ' ', '.', '1.2.3', '1e1', '0x10', 'four'])('returns NaN for "%s"', (text) => {
+  expect(parseDecimal(text)).toBeNaN();
+});

@@ -1,0 +1,162 @@
+import { screen } from 'expo-router/testing-library';
+
+import { startSetup } from '../../src/application/session/start-session';
+import { MINUTE_MS } from '../../src/domain/time/units';
+import { buildBreathePreset } from '../builders/records';
+import { createFakeServices } from '../harness/fake-services';
+import { seedDatabase } from '../harness/launch-application';
+import { pressControl } from '../harness/operate-controls';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../harness/render-app';
+
+function getSelectedTab() {
+  return screen.getByRole('tab', { selected: true });
+}
+
+test('opens on the last-used mode', async () => {
+  const services = createFakeServices();
+  await seedDatabase(services, (transaction) => transaction.setValue('lastMode', 'meditate'));
+
+  await renderApp(services);
+
+  expect(getSelectedTab()).toHaveAccessibleName('Meditate');
+});
+
+test('leads from an unknown link to the tabs', async () => {
+  await renderApp(createFakeServices(), '/unknown');
+
+  await pressButton('Go back');
+
+  expect(getSelectedTab()).toHaveAccessibleName('Focus');
+});
+
+describe('a failed load', () => {
+  async function renderWithFailedLoad() {
+    const services = createFakeServices();
+    await seedDatabase(services, (transaction) => transaction.setValue('lastMode', 'breathe'));
+    services.database.unreadableTableName = 'presets';
+    await renderApp(services);
+    return services;
+  }
+
+  test('is shown again when Retry fails', async () => {
+    await renderWithFailedLoad();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen();
+  });
+
+  test('opens the stored data when Retry succeeds', async () => {
+    const services = await renderWithFailedLoad();
+    services.database.unreadableTableName = undefined;
+
+    await pressButton('Retry');
+
+    expect(getSelectedTab()).toHaveAccessibleName('Breathe');
+  });
+});
+
+describe('a screen that crashes', () => {
+  let consoleError: jest.SpyInstance;
+
+  // React logs each error that a boundary catches.
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  /** A pattern without steps makes the Breathe screen throw. */
+  async function crashBreatheDuringFocus() {
+    const services = createFakeServices();
+    const preset = buildBreathePreset({ inhale: 0, hold1: 0, exhale: 0, hold2: 0 });
+    await seedDatabase(services, (transaction) =>
+      transaction.putRecords('setups', [{ id: 'breathe', preset }]),
+    );
+    const application = await renderApp(services);
+    await runAndFlush(() => startSetup(application, 'focus'));
+    await pressControl('tab', 'Breathe');
+    return services;
+  }
+
+  test('is reported', async () => {
+    const services = await crashBreatheDuringFocus();
+
+    expect(services.device.loggedErrors.map(({ source }) => source)).toContain('screen');
+  });
+
+  test('shows a way back', async () => {
+    await crashBreatheDuringFocus();
+
+    await pressButton('Go back');
+
+    expect(getSelectedTab()).toHaveAccessibleName('Focus');
+  });
+
+  test('leaves the timer running', async () => {
+    const services = await crashBreatheDuringFocus();
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(screen.getByText('24:00')).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  test('turns check-ins off', async () => {
+    const { store } = await renderApp(createFakeServices(), '/settings');
+
+    await pressControl('switch', 'Check-ins');
+
+    expect(store.getValue('settings').checkinsOn).toBe(false);
+  });
+
+  test('shows a failed write beside the stored value', async () => {
+    const services = createFakeServices();
+    await renderApp(services, '/settings');
+    services.database.failsWrites = true;
+
+    await pressControl('switch', 'Check-ins');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+    expect(screen.getByRole('switch', { name: 'Check-ins' })).toBeChecked();
+  });
+
+  test('plays a pulse at the chosen haptics strength', async () => {
+    const services = createFakeServices();
+    await renderApp(services, '/settings');
+
+    await pressControl('radio', 'Gentle');
+
+    expect(services.haptics.pulses).toEqual([{ intensity: 'strong', strength: 1 }]);
+  });
+
+  test('applies the chosen theme to the system views', async () => {
+    const services = createFakeServices();
+    await renderApp(services, '/settings');
+
+    await pressControl('radio', 'Black');
+
+    expect(services.appearance.theme).toEqual({ colorScheme: 'dark', backgroundColor: '#000000' });
+  });
+
+  test('requests notifications that were never requested', async () => {
+    await renderApp(createFakeServices(), '/settings');
+
+    await pressButton('Notifications');
+
+    expect(screen.getByRole('button', { name: 'Notifications' })).toHaveAccessibilityValue({
+      text: 'On',
+    });
+  });
+
+  test('opens the system settings for denied notifications', async () => {
+    const services = createFakeServices();
+    services.notifications.promptAnswer = 'denied';
+    await renderApp(services, '/settings');
+    await pressButton('Notifications');
+
+    await pressButton('Notifications');
+
+    expect(services.notifications.settingsOpenCount).toBe(1);
+  });
+});
