@@ -25,7 +25,7 @@ export function subscribeToToday(core: Core, listener: () => void): Unsubscribe 
 
   function handleChange(): void {
     restartTimer();
-    listener();
+    if (core.isForeground.get()) listener();
   }
 
   restartTimer();

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCalendarYearRange, getEarlierYears } from '../../domain/history/calendar-years';
@@ -34,8 +34,7 @@ export function YearHeatmap({ dailySeconds, today, firstWeekday }: YearHeatmapPr
   const [spokenMonthIndex, setSpokenMonthIndex] = useState(0);
 
   const recentRange = get52WeekRange(today, firstWeekday);
-  const { firstDay } = recentRange;
-  const years = useMemo(() => getEarlierYears(dailySeconds, firstDay), [dailySeconds, firstDay]);
+  const years = getEarlierYears(dailySeconds, recentRange.firstDay);
   const yearIndex = year === undefined ? -1 : years.indexOf(year);
   const title = year === undefined ? 'Last 52 weeks' : String(year);
   const range = year === undefined ? recentRange : getCalendarYearRange(year);

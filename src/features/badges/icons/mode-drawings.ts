@@ -7,7 +7,6 @@ import {
   getCenteredOffsets,
   getPolarPoint,
   getRadialAngles,
-  mapRange,
   ORIGIN,
   type Drawing,
 } from './geometry';
