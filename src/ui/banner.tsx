@@ -27,7 +27,13 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
   useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: theme.fill }]}>
-      <View style={[styles.body, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+      <View
+        style={[
+          styles.body,
+          action && styles.bodyBeforeAction,
+          { flexBasis: MIN_MESSAGE_WIDTH * fontScale },
+        ]}
+      >
         <Icon
           name={icon ?? (isError ? 'alert' : 'info')}
           size={20}
@@ -64,5 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  bodyBeforeAction: { paddingRight: 0 },
   message: { flex: 1 },
 });

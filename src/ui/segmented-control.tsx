@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChoiceProps } from './option';
+import { RadioOptions } from './radio-options';
 import { Text, useFontScale } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SIZES, SPACING } from './tokens';
-import { Touchable } from './touchable';
 
 // The track and the selected segment are drawn smaller than the touch target.
 const TRACK_INSET = 5;
@@ -21,10 +21,8 @@ interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
 /** For two to four short options. */
 export function SegmentedControl<Value>({
   label,
-  options,
-  value,
-  onChange,
   isCompact = false,
+  ...choiceProps
 }: SegmentedControlProps<Value>): ReactElement {
   const theme = useTheme();
   const fontScale = useFontScale();
@@ -36,30 +34,22 @@ export function SegmentedControl<Value>({
       style={[styles.group, isCompact && { width: COMPACT_WIDTH * fontScale, flexShrink: 1 }]}
     >
       <View style={[styles.track, { backgroundColor: theme.fill }]} />
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            label={option.label}
-            accessibilityRole="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
-              <Text
-                variant="secondary"
-                tone={isSelected ? 'accent' : 'secondaryText'}
-                isCentered
-                style={styles.label}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      <RadioOptions
+        {...choiceProps}
+        optionStyle={styles.target}
+        renderOption={(option, isSelected) => (
+          <View style={[styles.segment, isSelected && selectedStyle]}>
+            <Text
+              variant="secondary"
+              tone={isSelected ? 'accent' : 'secondaryText'}
+              isCentered
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </View>
+        )}
+      />
     </View>
   );
 }

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { ChoiceProps, Option } from './option';
+import { Touchable } from './touchable';
+
+interface RadioOptionsProps<Value> extends Omit<ChoiceProps<Value>, 'label'> {
+  optionStyle?: StyleProp<ViewStyle>;
+  renderOption: (option: Option<Value>, isSelected: boolean) => ReactNode;
+}
+
+/** One radio button per option. The caller supplies the group around them. */
+export function RadioOptions<Value>({
+  options,
+  value,
+  onChange,
+  optionStyle,
+  renderOption,
+}: RadioOptionsProps<Value>): ReactElement[] {
+  return options.map((option) => (
+    <Touchable
+      key={String(option.value)}
+      label={option.label}
+      accessibilityRole="radio"
+      accessibilityHint={option.detail}
+      aria-checked={option.value === value}
+      onPress={() => onChange(option.value)}
+      style={optionStyle}
+    >
+      {renderOption(option, option.value === value)}
+    </Touchable>
+  ));
+}
