@@ -23,7 +23,14 @@ const COMPONENTS_BY_TAG = {
     },
   ],
   receiver: [
-    { $: { 'android:name': `${PACKAGE_NAME}.CommandReceiver`, 'android:exported': 'false' } },
+    {
+      $: { 'android:name': `${PACKAGE_NAME}.RefreshReceiver`, 'android:exported': 'false' },
+      // A reboot and an app update both remove the session notification.
+      'intent-filter': buildIntentFilter(
+        'android.intent.action.BOOT_COMPLETED',
+        'android.intent.action.MY_PACKAGE_REPLACED',
+      ),
+    },
     {
       $: { 'android:name': `${PACKAGE_NAME}.TimerWidgetProvider`, 'android:exported': 'false' },
       'intent-filter': buildIntentFilter(

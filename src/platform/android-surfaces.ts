@@ -8,7 +8,7 @@ import type { Device } from '../services/device';
 import type { Surfaces } from '../services/surfaces';
 import { createCommandQueue } from './command-queue';
 
-// RefreshTask.kt starts this task after each command, and at each phase end.
+// RefreshTask.kt starts this task after a command, a phase end or a reboot.
 const HEADLESS_TASK_NAME = 'RefreshSession';
 
 interface AndroidSurfacesDependencies {
