@@ -1,0 +1,117 @@
+import { AndroidConfig, XML } from 'expo/config-plugins';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { listLibraryManifestPaths } from './android-libraries';
+import { setUpPrebuild } from './prebuild';
+import { PROJECT_DIRECTORY } from './run-command';
+
+const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+
+const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-surfaces/android/src/main');
+
+const manifestPath = path.join(
+  setUpPrebuild('android'),
+  'android/app/src/main/AndroidManifest.xml',
+);
+
+async function readComponent(tag: 'activity' | 'receiver' | 'service', className: string) {
+  const application = getMainApplicationOrThrow(await readAndroidManifestAsync(manifestPath));
+  return application[tag]?.find(({ $ }) => $['android:name'] === className);
+}
+
+// `readAndroidManifestAsync` rejects the empty manifest that some libraries have.
+async function readPermissions(file: string) {
+  const document = await XML.readXMLAsync({ path: file });
+  return (document as AndroidConfig.Manifest.AndroidManifest).manifest['uses-permission'] ?? [];
+}
+
+function buildNamedElements(...names: string[]) {
+  return names.map((name) => ({ $: { 'android:name': name } }));
+}
+
+test('links the module of the widget and the tile', () => {
+  expect(listLibraryManifestPaths()).toContain(path.join(MODULE_DIRECTORY, 'AndroidManifest.xml'));
+});
+
+test('names only classes that the module has', async () => {
+  const application = getMainApplicationOrThrow(await readAndroidManifestAsync(manifestPath));
+  const { activity = [], receiver = [], service = [] } = application;
+  const sourcePaths = [...activity, ...receiver, ...service]
+    .map(({ $ }) => $['android:name'])
+    .filter((className) => className.startsWith('focustimer.surfaces.'))
+    .map((className) => path.join(MODULE_DIRECTORY, 'java', ...className.split('.')) + '.kt');
+
+  expect(sourcePaths.map(existsSync)).toEqual([true, true, true, true]);
+});
+
+test('declares the widget', async () => {
+  const actions = ['android.appwidget.action.APPWIDGET_UPDATE', 'android.intent.action.TIME_SET'];
+
+  expect(await readComponent('receiver', 'focustimer.surfaces.TimerWidgetProvider')).toMatchObject({
+    'intent-filter': [{ action: buildNamedElements(...actions) }],
+    'meta-data': buildNamedElements('android.appwidget.provider'),
+  });
+});
+
+test('declares the tile, to which only the system may bind', async () => {
+  expect(await readComponent('service', 'focustimer.surfaces.TimerTileService')).toMatchObject({
+    $: { 'android:permission': 'android.permission.BIND_QUICK_SETTINGS_TILE' },
+    'intent-filter': [
+      { action: buildNamedElements('android.service.quicksettings.action.QS_TILE') },
+    ],
+  });
+});
+
+test('accepts commands from no other app', async () => {
+  const receiver = await readComponent('receiver', 'focustimer.surfaces.RefreshReceiver');
+
+  expect(receiver?.$['android:exported']).toBe('false');
+});
+
+test('restores the session notification after a reboot or an app update', async () => {
+  const actions = [
+    'android.intent.action.BOOT_COMPLETED',
+    'android.intent.action.MY_PACKAGE_REPLACED',
+  ];
+
+  expect(await readComponent('receiver', 'focustimer.surfaces.RefreshReceiver')).toMatchObject({
+    'intent-filter': [{ action: buildNamedElements(...actions) }],
+  });
+});
+
+test('has one foreground service, for media playback', async () => {
+  const { service = [] } = getMainApplicationOrThrow(await readAndroidManifestAsync(manifestPath));
+
+  expect(service.filter(({ $ }) => 'android:foregroundServiceType' in $)).toMatchObject([
+    {
+      $: {
+        'android:name': 'app.notifee.core.ForegroundService',
+        'android:foregroundServiceType': 'mediaPlayback',
+      },
+    },
+  ]);
+});
+
+test('holds only the permissions that it uses, those of its libraries included', async () => {
+  const manifestPaths = [manifestPath, ...listLibraryManifestPaths().filter(existsSync)];
+  const permissions = (await Promise.all(manifestPaths.map(readPermissions))).flat();
+  const names = new Set(permissions.map(({ $ }) => $['android:name']));
+  for (const { $ } of permissions) {
+    if ($['tools:node'] === 'remove') names.delete($['android:name']);
+  }
+
+  expect([...names].sort()).toEqual([
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'android.permission.INTERNET',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
+    'android.permission.SCHEDULE_EXACT_ALARM',
+    'android.permission.USE_EXACT_ALARM',
+    'android.permission.VIBRATE',
+    'android.permission.WAKE_LOCK',
+    'com.android.vending.BILLING',
+  ]);
+});

@@ -1,0 +1,32 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { listFiles } from './list-files';
+import { runExpo } from './run-command';
+
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'focus-timer-export-'));
+  let sourcePaths: string[];
+
+  beforeAll(() => {
+    // The Hermes compiler has no build for Linux on Arm.
+    const options = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
+    runExpo(['export', '--platform', platform, ...options]);
+    sourcePaths = listFiles(outputDirectory, '.map').flatMap(
+      (file) => (JSON.parse(readFileSync(file, 'utf8')) as { sources: string[] }).sources,
+    );
+  });
+
+  afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+  test('holds the phone services', () => {
+    expect(sourcePaths).toContain('/src/platform/create-phone-services.ts');
+  });
+
+  test('holds no development, test or server file', () => {
+    const pattern = /^\/(bench|dev|server|test)\/|\.test\.tsx?$/;
+
+    expect(sourcePaths.filter((sourcePath) => pattern.test(sourcePath))).toEqual([]);
+  });
+});

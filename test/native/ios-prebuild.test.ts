@@ -1,0 +1,123 @@
+import path from 'node:path';
+
+import release from '../../release.json';
+import { setUpPrebuild } from './prebuild';
+import { readXcodeTarget, readXcodeTargets } from './xcode-targets';
+
+const APP_GROUP_ID = `group.${release.bundleId}`;
+
+const directory = setUpPrebuild('ios');
+
+function listSwiftDirectories(targetName: string) {
+  const { swiftFiles } = readXcodeTarget(directory, targetName);
+  return [...new Set(swiftFiles.map((file) => path.dirname(file)))].sort();
+}
+
+describe('the app', () => {
+  const readApp = () => readXcodeTarget(directory, 'FocusTimer');
+
+  test('embeds the widgets', () => {
+    expect(readApp().embeddedTargetNames).toContain('FocusTimerWidgets');
+  });
+
+  test('supports Live Activities', () => {
+    expect(readApp().infoPlist.NSSupportsLiveActivities).toBe(true);
+  });
+
+  test('has no background mode but audio', () => {
+    expect(readApp().infoPlist.UIBackgroundModes).toEqual(['audio']);
+  });
+
+  test('may send time-sensitive notifications', () => {
+    expect(readApp().entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(
+      true,
+    );
+  });
+
+  test('opens the links of the widgets', () => {
+    expect(readApp().infoPlist.CFBundleURLTypes).toContainEqual({
+      CFBundleURLSchemes: ['focustimer', release.bundleId],
+    });
+  });
+
+  test('asks for no protected resource but the local network of the development client', () => {
+    const usageKeys = Object.keys(readApp().infoPlist).filter((key) =>
+      /UsageDescription/.test(key),
+    );
+
+    expect(usageKeys).toEqual(['NSLocalNetworkUsageDescription']);
+  });
+
+  test('compiles the bridge module, the rules and the intents', () => {
+    expect(listSwiftDirectories('FocusTimer')).toEqual([
+      'modules/timer-surfaces/ios',
+      'targets/rules/Sources/Common',
+      'targets/rules/Sources/Surfaces',
+      'targets/rules/Sources/Watch',
+      'targets/widgets/_shared',
+    ]);
+  });
+});
+
+describe('the widgets', () => {
+  const readWidgets = () => readXcodeTarget(directory, 'FocusTimerWidgets');
+
+  test('are a WidgetKit extension', () => {
+    expect(readWidgets().infoPlist.NSExtension).toEqual({
+      NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
+    });
+  });
+
+  test('derive their bundle id from release.json', () => {
+    expect(readWidgets().buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toBe(
+      `${release.bundleId}.widgets`,
+    );
+  });
+
+  test('compile the rules, the views and the intents', () => {
+    expect(listSwiftDirectories('FocusTimerWidgets')).toEqual([
+      'targets/rules/Sources/Common',
+      'targets/rules/Sources/Surfaces',
+      'targets/rules/Sources/Watch',
+      'targets/widgets',
+      'targets/widgets/_shared',
+    ]);
+  });
+});
+
+test.each(['FocusTimer', 'FocusTimerWidgets'])(
+  '%s builds for iOS 18, which has controls',
+  (name) => {
+    expect(readXcodeTarget(directory, name).buildSettings.IPHONEOS_DEPLOYMENT_TARGET).toBe('18.0');
+  },
+);
+
+describe('every target', () => {
+  test('has the app group', () => {
+    for (const { entitlements } of readXcodeTargets(directory)) {
+      expect(entitlements['com.apple.security.application-groups']).toEqual([APP_GROUP_ID]);
+    }
+  });
+
+  test('can read the app group id from its Info.plist', () => {
+    for (const { infoPlist, buildSettings } of readXcodeTargets(directory)) {
+      const value = String(infoPlist.AppGroupId);
+
+      expect(value.replace('$(APP_GROUP_ID)', buildSettings.APP_GROUP_ID!)).toBe(APP_GROUP_ID);
+    }
+  });
+
+  test('is signed by the team in release.json', () => {
+    for (const { buildSettings } of readXcodeTargets(directory)) {
+      expect(buildSettings.DEVELOPMENT_TEAM).toBe(release.appleTeamId);
+    }
+  });
+
+  test('has no two Swift files with one name, which the compiler rejects', () => {
+    for (const { swiftFiles } of readXcodeTargets(directory)) {
+      const fileNames = swiftFiles.map((file) => path.basename(file));
+
+      expect(fileNames).toEqual([...new Set(fileNames)]);
+    }
+  });
+});
