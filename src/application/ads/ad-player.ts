@@ -1,0 +1,58 @@
+import type { Ad, AdPlayback } from '../../services/ads';
+import type { Core } from '../core';
+import { createObservable, type Observable } from '../runtime/observable';
+
+type AdPlacement = 'interstitial' | 'rewarded';
+export type AdOutcome = 'rewarded' | 'closed' | 'unavailable';
+
+export interface VisibleAd {
+  ad: Ad;
+  placement: AdPlacement;
+  playback: Omit<AdPlayback, 'close'>;
+  /** From 0 to 1. */
+  progress: Observable<number>;
+  closeAd: () => void;
+}
+
+export interface AdPlayer {
+  visibleAd: Observable<VisibleAd | undefined>;
+  /** Resolves when the ad has left the screen. It shows nothing during a session. */
+  showAd: (ad: Ad, placement: AdPlacement) => Promise<AdOutcome>;
+}
+
+export function createAdPlayer({ store, services }: Core): AdPlayer {
+  const visibleAd = createObservable<VisibleAd | undefined>(undefined);
+
+  async function showAd(ad: Ad, placement: AdPlacement): Promise<AdOutcome> {
+    if (store.getValue('activeSession') || visibleAd.get()) return 'closed';
+    return new Promise((resolve) => {
+      const progress = createObservable(0);
+      const playback = services.ads.show(ad, {
+        onProgress: progress.set,
+        // An interstitial grants nothing, and stays on its last frame until it is closed.
+        onReward: () => {
+          if (placement === 'rewarded') finishAd('rewarded');
+        },
+        onFail: (error) => {
+          services.device.logError('ads', error);
+          finishAd('unavailable');
+        },
+      });
+
+      function finishAd(outcome: AdOutcome): void {
+        visibleAd.set(undefined);
+        playback.close();
+        resolve(outcome);
+      }
+
+      visibleAd.set({ ad, placement, playback, progress, closeAd: () => finishAd('closed') });
+    });
+  }
+
+  // A widget or a control can start a session while an ad is on screen.
+  store.subscribeToValue('activeSession', () => {
+    if (store.getValue('activeSession')) visibleAd.get()?.closeAd();
+  });
+
+  return { visibleAd, showAd };
+}

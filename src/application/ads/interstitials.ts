@@ -1,0 +1,65 @@
+import { isAdDue, type AdSchedule } from '../../domain/ads/ad-schedule';
+import type { SessionResult } from '../../domain/session/session-result';
+import type { Ad } from '../../services/ads';
+import type { Core } from '../core';
+import { subscribeToAppOpen } from '../subscribe-to-app-open';
+import type { AdPlayer } from './ad-player';
+import { loadAd } from './load-ad';
+
+export interface Interstitials {
+  /**
+   * Shows an ad that is due and has loaded behind the summary. It never waits for one, because a
+   * late ad would open over the next Start.
+   */
+  showAdAfterSummary: (result: SessionResult) => void;
+}
+
+export function createInterstitials(core: Core, adPlayer: AdPlayer): Interstitials {
+  const { store, services, sessionController, errorReporter } = core;
+  let loadedAd: Ad | undefined;
+
+  function reportError(error: unknown): void {
+    errorReporter.reportError('ads', error);
+  }
+
+  function isDueAfter(result: SessionResult): boolean {
+    const schedule: AdSchedule = {
+      entitlement: store.getValue('entitlement'),
+      adFrequency: store.getValue('flags').adFrequency,
+      completedCountSinceAd: store.getValue('completedCountSinceAd'),
+    };
+    return isAdDue(result, schedule, services.clock.getNowMs());
+  }
+
+  async function preloadAd(): Promise<void> {
+    const result = store.getValue('sessionResult');
+    if (result && core.isForeground.get() && isDueAfter(result)) loadedAd = await loadAd(core);
+  }
+
+  async function countCompletedSession(): Promise<void> {
+    await store.runTransaction((transaction) => {
+      transaction.setValue('completedCountSinceAd', store.getValue('completedCountSinceAd') + 1);
+    });
+    await preloadAd();
+  }
+
+  function showAdAfterSummary(result: SessionResult): void {
+    if (!loadedAd || !isDueAfter(result)) return;
+    adPlayer.showAd(loadedAd, 'interstitial').catch(reportError);
+    loadedAd = undefined;
+    store
+      .runTransaction((transaction) => transaction.resetValue('completedCountSinceAd'))
+      .catch(reportError);
+  }
+
+  subscribeToAppOpen(core, () => void preloadAd());
+  sessionController.subscribeToEvents((event) => {
+    // The operator may withdraw an ad before this session ends.
+    if (event.type === 'started') loadedAd = undefined;
+    else if (event.result.outcome === 'completed' && !event.session.isFinalBreak) {
+      countCompletedSession().catch(reportError);
+    }
+  });
+
+  return { showAdAfterSummary };
+}

@@ -1,0 +1,50 @@
+import { removeEvents } from '../../domain/analytics/event-queue';
+import { MAX_BATCH_EVENT_COUNT, type EventBatch } from '../../services/analytics';
+import type { Core } from '../core';
+import { createRetryTimer } from '../runtime/retry-timer';
+import { subscribeToAppOpen } from '../subscribe-to-app-open';
+
+function getNextBatch({ store }: Core): EventBatch | undefined {
+  const queue = store.getValue('eventQueue');
+  if (!store.getValue('settings').analyticsOn || !queue?.events.length) return undefined;
+  return { ...queue, events: queue.events.slice(0, MAX_BATCH_EVENT_COUNT) };
+}
+
+/** A kill between the two steps repeats the batch, and the backend ignores its repeated ids. */
+async function sendBatch({ store, services }: Core, batch: EventBatch): Promise<void> {
+  await services.analytics.sendEvents(batch);
+  await store.runTransaction((transaction) => {
+    const queue = store.getValue('eventQueue');
+    if (!queue) return;
+    const events = removeEvents(queue.events, batch.events);
+    transaction.setValue('eventQueue', { ...queue, events });
+  });
+}
+
+/** Sends the queue when it changes and when the app is opened. A failure starts a backoff. */
+export function startEventSender(core: Core): void {
+  const { clock, device } = core.services;
+  const retryTimer = createRetryTimer(clock, () => void sendQueue());
+  let isSending = false;
+
+  async function sendQueue(): Promise<void> {
+    if (isSending) return;
+    isSending = true;
+    try {
+      for (let batch = getNextBatch(core); batch; batch = getNextBatch(core)) {
+        await sendBatch(core, batch);
+      }
+      retryTimer.resetBackoff();
+    } catch (error) {
+      device.logError('analytics', error);
+      retryTimer.scheduleRetry();
+    } finally {
+      isSending = false;
+    }
+  }
+
+  subscribeToAppOpen(core, () => void sendQueue());
+  core.store.subscribeToValue('eventQueue', () => {
+    if (!retryTimer.isScheduled()) void sendQueue();
+  });
+}

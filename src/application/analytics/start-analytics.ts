@@ -1,0 +1,60 @@
+import { errorTypeSchema } from '../../services/analytics';
+import type { Core } from '../core';
+import { subscribeToAppOpen } from '../subscribe-to-app-open';
+import type { Breadcrumbs } from './breadcrumbs';
+import { startEventSender } from './event-sender';
+import { trackEvent } from './track-event';
+
+function trackSessions(core: Core): void {
+  core.sessionController.subscribeToEvents((event) => {
+    if (event.session.isFinalBreak) return;
+    const { mode } = event.session.preset;
+    if (event.type === 'started') {
+      void trackEvent(core, { name: 'session_started', properties: { mode } });
+    } else if (event.result.outcome === 'completed') {
+      const { actualSec } = event.result;
+      void trackEvent(core, { name: 'session_completed', properties: { mode, actualSec } });
+    }
+  });
+}
+
+function trackCrashes(core: Core, { listBreadcrumbs }: Breadcrumbs): void {
+  // A part that fails on every retry would otherwise fill the queue.
+  const trackedSources = new Set<string>();
+
+  function trackCrash(error: unknown, isFatal: boolean): Promise<void> {
+    const errorName = error instanceof Error ? error.name : undefined;
+    const errorType = errorTypeSchema.safeParse(errorName).data ?? 'Other';
+    const properties = { errorType, isFatal, breadcrumbs: listBreadcrumbs() };
+    return trackEvent(core, { name: 'crash', properties });
+  }
+
+  core.services.crashHandler.setCrashListener(trackCrash);
+  core.errorReporter.subscribe(({ source, error }) => {
+    if (trackedSources.has(source)) return;
+    trackedSources.add(source);
+    void trackCrash(error, false);
+  });
+}
+
+/** Follows the stored setting, because a restored backup can turn analytics off too. */
+function clearQueueOnOptOut(core: Core): void {
+  const { store, errorReporter } = core;
+
+  function clearQueueIfOff(): void {
+    if (store.getValue('settings').analyticsOn || !store.getValue('eventQueue')) return;
+    store
+      .runTransaction((transaction) => transaction.resetValue('eventQueue'))
+      .catch((error: unknown) => errorReporter.reportError('analytics', error));
+  }
+
+  store.subscribeToValue('settings', clearQueueIfOff);
+  subscribeToAppOpen(core, clearQueueIfOff);
+}
+
+export function startAnalytics(core: Core, breadcrumbs: Breadcrumbs): void {
+  trackSessions(core);
+  trackCrashes(core, breadcrumbs);
+  clearQueueOnOptOut(core);
+  startEventSender(core);
+}

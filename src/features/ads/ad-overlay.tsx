@@ -1,0 +1,86 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { VisibleAd } from '../../application/ads/ad-player';
+import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/store-hooks';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
+import { Overlay } from '../../ui/overlay';
+import { Screen } from '../../ui/screen';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { AdContent } from './ad-content';
+import { AdReportForm } from './ad-report-form';
+import { useCloseCountdown } from './use-close-countdown';
+
+/** For the root layout. It is not a route, so that no link or back button can open an ad. */
+export function AdOverlay(): ReactElement | undefined {
+  const visibleAd = useObservable(useApplication().adPlayer.visibleAd);
+  return visibleAd && <AdScreen visibleAd={visibleAd} />;
+}
+
+function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
+  const { ad, playback, closeAd } = visibleAd;
+  const { breadcrumbs, isForeground } = useApplication();
+  const [step, setStep] = useState<'video' | 'report' | 'reported'>('video');
+  const [isMuted, setIsMuted] = useState(true);
+  const isPaused = !useObservable(isForeground) || step !== 'video';
+  const remainingSec = useCloseCountdown(visibleAd);
+  const isClosable = remainingSec === 0 || step === 'reported';
+
+  useAnnouncement(step === 'reported' ? 'Report sent' : undefined);
+  useEffect(() => breadcrumbs.addBreadcrumb('screen_ad'), [breadcrumbs]);
+  useEffect(() => playback.setPaused(isPaused), [playback, isPaused]);
+  useEffect(() => playback.setMuted(isMuted), [playback, isMuted]);
+
+  function handleBack(): void {
+    if (step === 'report') setStep('video');
+    else if (isClosable) closeAd();
+  }
+
+  const headerActions = {
+    video: <Button variant="plain" icon="flag" label="Report" onPress={() => setStep('report')} />,
+    report: <Button variant="plain" label="Cancel" onPress={() => setStep('video')} />,
+    reported: undefined,
+  };
+
+  const footer = (
+    <View style={styles.footer}>
+      {step === 'video' && (
+        <IconButton
+          icon={isMuted ? 'mute' : 'volume'}
+          label={isMuted ? 'Unmute' : 'Mute'}
+          size="large"
+          variant={isMuted ? 'filled' : 'tinted'}
+          onPress={() => setIsMuted(!isMuted)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={isClosable ? 'Close ad' : `Close in ${remainingSec}`}
+        isDisabled={!isClosable}
+        onPress={closeAd}
+        style={styles.closeButton}
+      />
+    </View>
+  );
+
+  return (
+    <Overlay isOpen onClose={handleBack}>
+      <Screen title="Advertisement" headerAction={headerActions[step]} footer={footer}>
+        {step === 'video' && <AdContent visibleAd={visibleAd} />}
+        {step === 'report' && <AdReportForm adId={ad.id} onSent={() => setStep('reported')} />}
+        {step === 'reported' && (
+          <EmptyState icon="check" title="Report sent" message="Thank you for telling us." />
+        )}
+      </Screen>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  closeButton: { flex: 1, minHeight: SIZES.mainButton },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { Banner } from '../../ui/banner';
+import { ProgressIndicator } from '../../ui/progress-indicator';
+import { LinkRow } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+const REASON_OPTIONS = [
+  { reason: 'inappropriate', label: 'It is inappropriate' },
+  { reason: 'misleading', label: 'It is misleading' },
+  { reason: 'broken', label: 'It does not play properly' },
+  { reason: 'other', label: 'Something else' },
+] as const;
+
+const FAILURE_MESSAGE = 'The report was not sent. Check your connection and try again.';
+
+interface AdReportFormProps {
+  adId: string;
+  onSent: () => void;
+}
+
+export function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement {
+  const { ads } = useApplication().services;
+  const { runAction, isBusy, errorMessage } = useAsyncAction('ads', FAILURE_MESSAGE);
+  return (
+    <>
+      <Section title="What is wrong with this ad?" footnote="Reports are anonymous.">
+        {REASON_OPTIONS.map(({ reason, label }) => (
+          <LinkRow
+            key={reason}
+            label={label}
+            isDisabled={isBusy}
+            onPress={() => runAction(() => ads.sendReport({ adId, reason }).then(onSent))}
+          />
+        ))}
+      </Section>
+      {isBusy && <ProgressIndicator label="Sending your report" />}
+      {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+    </>
+  );
+}

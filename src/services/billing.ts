@@ -1,0 +1,15 @@
+import type { PurchaseResult } from '../domain/entitlement/purchase-result';
+
+/** A method rejects when the phone's store fails. A backend failure is the status `unavailable`. */
+export interface Billing {
+  /** The lifetime product's price, formatted by the store for the user's storefront. */
+  getLocalizedPrice: () => Promise<string>;
+  /** Opens the store's payment dialog, then verifies the purchase. */
+  purchaseLifetime: () => Promise<PurchaseResult>;
+  /** Synchronizes with the store account, which can ask for a sign-in, then verifies. */
+  restore: () => Promise<PurchaseResult>;
+  /** Verifies the store account's purchases and `storedToken`. It opens no dialog. */
+  verify: (storedToken?: string) => Promise<PurchaseResult>;
+  /** The listener runs when the store delivers a purchase, such as a pending one that was paid. */
+  setPurchaseListener: (listener: () => void) => void;
+}

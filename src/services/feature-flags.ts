@@ -1,0 +1,7 @@
+import type { Flags } from '@focus-timer/contracts';
+
+export { DEFAULT_FLAGS, type Flags } from '@focus-timer/contracts';
+
+export interface FeatureFlags {
+  fetchFlags: () => Promise<Flags>;
+}
