@@ -4,6 +4,7 @@ import { getEarliestStartSec } from './graph/audio-clock';
 import { startAudioTimer } from './graph/ended-event';
 import { applyVolume, createConstantEnvelope } from './graph/envelope';
 import { createVoice, type Voice } from './graph/voice';
+import { createClockTracker } from './player/clock-tracker';
 import { createCueScheduler } from './player/cue-scheduler';
 import { createMixer } from './player/mixer';
 import { getCueEnvelope, getMixEnvelope, isMixActive, MIX_FADE_SEC } from './player/plan-envelopes';
@@ -47,6 +48,7 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
   let nextSyncSec = Infinity;
   let previewVoice: Voice | undefined;
 
+  const clockTracker = createClockTracker(audioContext, getNowMs);
   const mixer = createMixer(audioContext, addVoice, random);
   const bells = createCueScheduler<BellCue>({
     audioContext,
@@ -70,6 +72,10 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     });
   }
 
+  function hasUpcomingCue(): boolean {
+    return bells.hasUpcomingCue() || breathTones.hasUpcomingCue();
+  }
+
   function scheduleSync(delaySec: number): void {
     const syncSec = audioContext.currentTime + delaySec;
     if (nextSyncSec <= syncSec) return;
@@ -77,13 +83,14 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     startAudioTimer(audioContext, syncSec, () => {
       if (nextSyncSec !== syncSec) return;
       nextSyncSec = Infinity;
+      clockTracker.resetOffset();
       syncGraph();
     });
   }
 
-  /** Makes the graph match the plan, from a fresh reading of both clocks. */
+  /** Makes the graph match the plan. */
   function syncGraph(): void {
-    const clock = { nowMs: getNowMs(), nowSec: audioContext.currentTime };
+    const clock = clockTracker.readClocks();
     // Cues come first, because starting a stem takes long enough to delay a due bell.
     const cueEnvelope = getCueEnvelope(plan, clock);
     bells.setCues(plan.bellCues, cueEnvelope, clock);
@@ -93,15 +100,15 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     else mixer.playMix(plan.mix, getMixEnvelope(plan, clock));
 
     const wasBusy = isBusy;
-    const hasUpcomingCue = bells.hasUpcomingCue() || breathTones.hasUpcomingCue();
-    isBusy = voiceCount > 0 || hasUpcomingCue;
-    if (isBusy) scheduleSync(hasUpcomingCue ? CUE_SYNC_INTERVAL_SEC : MIX_SYNC_INTERVAL_SEC);
+    isBusy = voiceCount > 0 || hasUpcomingCue();
+    if (isBusy) scheduleSync(hasUpcomingCue() ? CUE_SYNC_INTERVAL_SEC : MIX_SYNC_INTERVAL_SEC);
     else if (wasBusy) onIdle?.();
   }
 
   return {
     setPlan(nextPlan) {
       plan = nextPlan;
+      if (!hasUpcomingCue()) clockTracker.resetOffset();
       syncGraph();
     },
     previewBell(bell, bellVolume) {

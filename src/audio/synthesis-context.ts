@@ -10,6 +10,7 @@ export interface SynthesisParam {
   setTargetAtTime(target: number, startSec: number, timeConstantSec: number): unknown;
   setValueCurveAtTime(values: Float32Array, startSec: number, durationSec: number): unknown;
   cancelAndHoldAtTime(timeSec: number): unknown;
+  cancelScheduledValues(timeSec: number): unknown;
 }
 
 export interface SynthesisNode {

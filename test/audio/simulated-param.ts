@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import type { SynthesisParam } from '../../src/audio/synthesis-context';
 
 const MAX_EVENT_COUNT = 64;
+const MAX_ANCHOR_DELAY_SEC = 0.001;
 
 interface ParamEvent {
   type: 'value' | 'ramp' | 'target' | 'curve';
@@ -29,11 +30,8 @@ export class SimulatedParam implements SynthesisParam {
   }
 
   linearRampToValueAtTime(value: number, endSec: number) {
-    const isAnchored =
-      this.holdSec === undefined ||
-      this.events.some(({ type, timeSec }) => type === 'value' && timeSec === this.holdSec);
-    assert.ok(isAnchored, 'a ramp after cancelAndHoldAtTime must follow setValueAtTime');
-    this.holdSec = undefined;
+    const isAnchor = this.holdSec === undefined || endSec - this.holdSec <= MAX_ANCHOR_DELAY_SEC;
+    assert.ok(isAnchor, 'the first event after cancelAndHoldAtTime must be at the hold time');
     this.addEvent({ type: 'ramp', timeSec: endSec, endSec, values: [value] });
   }
 
@@ -52,6 +50,10 @@ export class SimulatedParam implements SynthesisParam {
     this.holdSec = timeSec;
   }
 
+  cancelScheduledValues(timeSec: number) {
+    this.events = this.events.filter((event) => event.timeSec < timeSec);
+  }
+
   private addEvent(event: ParamEvent) {
     const { timeSec, values } = event;
     assert.ok(Number.isFinite(timeSec) && timeSec >= 0, `invalid event time ${timeSec}`);
@@ -61,5 +63,6 @@ export class SimulatedParam implements SynthesisParam {
     const overlapsCurve = queued.some(({ type, endSec }) => type === 'curve' && endSec > timeSec);
     assert.ok(!overlapsCurve, `the event at ${timeSec} overlaps a curve`);
     this.events.push(event);
+    this.holdSec = undefined;
   }
 }

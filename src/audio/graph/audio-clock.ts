@@ -11,12 +11,12 @@ export function getEarliestStartSec(audioContext: SynthesisContext): number {
   return audioContext.currentTime + SCHEDULING_LATENCY_SEC;
 }
 
-/** The wall clock and the audio clock, read at one instant. */
 export interface ClockReading {
   nowMs: number;
-  nowSec: number;
+  /** The audio clock minus the wall clock. */
+  offsetSec: number;
 }
 
 export function convertToAudioSec(clock: ClockReading, wallClockMs: number): number {
-  return clock.nowSec + (wallClockMs - clock.nowMs) / SECOND_MS;
+  return wallClockMs / SECOND_MS + clock.offsetSec;
 }

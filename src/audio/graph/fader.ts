@@ -3,7 +3,8 @@ import { getEarliestStartSec } from './audio-clock';
 import { createConstantEnvelope, type Envelope, getEnvelopeLevel } from './envelope';
 
 // The phone's engine keeps 64 events per parameter. Later points are set by a later call.
-const MAX_RAMP_COUNT = 48;
+const MAX_RAMP_COUNT = 32;
+const ANCHOR_MARGIN_SEC = 0.0001;
 
 export interface Fader {
   node: SynthesisGain;
@@ -16,7 +17,6 @@ export function createFader(audioContext: SynthesisContext, initialLevel: number
   const node = audioContext.createGain();
   node.gain.value = initialLevel;
   let scheduledEnvelope = createConstantEnvelope(initialLevel);
-  let anchorSec: number | undefined;
 
   function followEnvelope(envelope: Envelope, transitionSec: number): number {
     const startSec = getEarliestStartSec(audioContext);
@@ -27,13 +27,15 @@ export function createFader(audioContext: SynthesisContext, initialLevel: number
       ...envelope.filter(({ timeSec }) => timeSec > arrivalSec),
     ].slice(0, MAX_RAMP_COUNT);
 
-    node.gain.cancelAndHoldAtTime(startSec);
-    // A ramp starts at the previous event, so it needs an anchor. Cancelling keeps an anchor at
-    // `startSec`, and repeated calls at one audio time would fill the event queue with copies.
-    if (anchorSec !== startSec) node.gain.setValueAtTime(startLevel, startSec);
+    // Repeated calls at one audio time share an anchor, so they do not fill the event queue.
+    if (scheduledEnvelope[0]?.timeSec !== startSec) {
+      node.gain.cancelAndHoldAtTime(startSec);
+      // A ramp starts at the previous event, so without this anchor the level would jump.
+      node.gain.linearRampToValueAtTime(startLevel, startSec);
+    }
+    node.gain.cancelScheduledValues(startSec + ANCHOR_MARGIN_SEC);
     for (const { timeSec, level } of ramps) node.gain.linearRampToValueAtTime(level, timeSec);
 
-    anchorSec = startSec;
     scheduledEnvelope = [{ timeSec: startSec, level: startLevel }, ...ramps];
     return arrivalSec;
   }

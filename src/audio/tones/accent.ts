@@ -66,7 +66,7 @@ function strikeResonator(resonator: Resonator, timeSec: number, random: Random):
 function createBowl(voice: Voice, random: Random): Instrument {
   const resonator = createResonator(voice, BOWL_TIMBRE);
   return {
-    intervalsSec: { sparse: [100, 170], medium: [50, 85], frequent: [25, 42] },
+    intervalsSec: { sparse: [100, 170], medium: [50, 85], frequent: [28, 42] },
     scheduleAccent: (timeSec) => strikeResonator(resonator, timeSec, random),
   };
 }

@@ -1,6 +1,5 @@
 import { getEarliestStartSec } from '../graph/audio-clock';
 import type { Voice } from '../graph/voice';
-import type { SynthesisNode } from '../synthesis-context';
 import type { Timbre, TimbrePartial } from './timbres';
 import { createToneLoop, type Tone } from './tone-loop';
 

@@ -1,4 +1,4 @@
-import { createSampleBuffer, isExactLoopLength } from '../graph/sample-buffer';
+import { createSampleBuffer, isExactLoopLength, type Samples } from '../graph/sample-buffer';
 import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
 
 const MAX_FREQUENCY_ERROR_HZ = 0.02;
