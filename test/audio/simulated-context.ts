@@ -94,7 +94,7 @@ class SimulatedContext implements SynthesisContext {
   }
 }
 
-/** A context that renders no samples, and throws when a graph breaks a rule of the phone's engine. */
+/** Renders no samples, and throws when a graph breaks a rule of the phone's engine. */
 export function createSimulatedContext(sampleRate = 48000): SimulatedContext {
   return new SimulatedContext(sampleRate);
 }

@@ -1,0 +1,146 @@
+import fc from 'fast-check';
+
+import { AMBIENCE_KINDS, buildStems } from '../../test/audio/build-stems';
+import { createSeededRandom } from '../../test/audio/seeded-random';
+import { listIntervals } from '../../test/audio/signal-analysis';
+import { createSimulatedContext } from '../../test/audio/simulated-context';
+import { buildPlan, createSimulatedPlayer } from '../../test/audio/simulated-player';
+import { BELLS } from '../domain/sound/bell';
+import { SILENT_PLAN } from '../domain/sound/sound-plan';
+import { MINUTE_MS } from '../domain/time/units';
+import { startSoundscape } from './soundscape';
+
+// The simulated context throws when a graph breaks a rule of the phone's engine.
+
+describe('the simulated context', () => {
+  test('rejects a node that feeds two nodes', () => {
+    const audioContext = createSimulatedContext();
+    const node = audioContext.createGain();
+    node.connect(audioContext.destination);
+
+    expect(() => node.connect(audioContext.createGain())).toThrow('only one node');
+  });
+
+  test("rejects a parameter's 65th event", () => {
+    const { gain } = createSimulatedContext().createGain();
+    for (let timeSec = 1; timeSec <= 64; timeSec++) gain.setValueAtTime(1, timeSec);
+
+    expect(() => gain.setValueAtTime(1, 65)).toThrow('only 64 events');
+  });
+
+  test('rejects a ramp without an anchor', () => {
+    const { gain } = createSimulatedContext().createGain();
+    gain.cancelAndHoldAtTime(1);
+
+    expect(() => gain.linearRampToValueAtTime(0, 2)).toThrow('at the hold time');
+  });
+
+  test('rejects a subarray', () => {
+    const { gain } = createSimulatedContext().createGain();
+
+    expect(() => gain.setValueCurveAtTime(new Float32Array(4).subarray(2), 0, 1)).toThrow(
+      'subarray',
+    );
+  });
+});
+
+describe.each([44100, 48000])('at %d Hz', (sampleRate) => {
+  test.each(AMBIENCE_KINDS)('an hour of %s keeps the rules and leaves no node', (kind) => {
+    const audioContext = createSimulatedContext(sampleRate);
+    const mix = buildStems({
+      beat: { kind: 'solfeggio' },
+      ambience: { kind },
+      accent: { kind: 'chime' },
+    });
+
+    const soundscape = startSoundscape(audioContext, mix, createSeededRandom(1));
+    audioContext.advance(3600);
+    soundscape.stop();
+    audioContext.advance(60);
+
+    expect(audioContext.countLiveNodes()).toBe(0);
+  });
+});
+
+test.each([
+  { rate: 'sparse', minSec: 100, maxSec: 170 },
+  { rate: 'medium', minSec: 50, maxSec: 85 },
+  { rate: 'frequent', minSec: 28, maxSec: 42 },
+] as const)(
+  'a $rate bowl sounds every $minSec to $maxSec s through a 10-minute JavaScript stall',
+  ({ rate, minSec, maxSec }) => {
+    const { audioContext, player } = createSimulatedPlayer();
+    player.setPlan(buildPlan({ mix: buildStems({ accent: { kind: 'bowl', rate } }) }));
+
+    audioContext.advance(1000);
+    audioContext.advanceWithoutEvents(600);
+    audioContext.advance(200);
+
+    const intervalsSec = listIntervals(audioContext.listStrikeTimesSec());
+    expect(intervalsSec.length).toBeGreaterThan(1800 / maxSec - 1);
+    expect(Math.min(...intervalsSec)).toBeGreaterThan(minSec);
+    expect(Math.max(...intervalsSec)).toBeLessThan(maxSec);
+  },
+);
+
+test('a slider can move 100 times within one audio block of a 12-round session', () => {
+  const { player } = createSimulatedPlayer();
+  const audibleSpans = Array.from({ length: 12 }, (_, index) => ({
+    startMs: 2 * index * MINUTE_MS,
+    endMs: (2 * index + 1) * MINUTE_MS,
+  }));
+
+  expect(() => {
+    for (let vol = 1; vol <= 100; vol++) {
+      player.setPlan(
+        buildPlan({ audibleSpans, mix: buildStems({ beat: { kind: 'binaural', vol } }) }),
+      );
+    }
+  }).not.toThrow();
+});
+
+test('any series of plans and stalls keeps the rules and ends idle, with no node', () => {
+  const spanArbitrary = fc
+    .tuple(fc.nat(60_000), fc.nat(600_000))
+    .map(([startMs, durationMs]) => ({ startMs, endMs: startMs + durationMs }));
+  const mixArbitrary = fc.record({
+    beat: fc.record({ kind: fc.constantFrom('solfeggio', 'off'), vol: fc.nat(100) }),
+    ambience: fc.record({ kind: fc.constantFrom('wind', 'off', 'off', 'off') }),
+    accent: fc.record({ kind: fc.constantFrom('bowl', 'chime', 'off') }),
+  });
+  const bellArbitrary = fc.record({
+    id: fc.constantFrom('start', 'interval'),
+    bell: fc.constantFrom(...BELLS),
+    startMs: fc.nat(60_000),
+    repeat: fc.constantFrom(undefined, { periodMs: MINUTE_MS, endMs: Infinity }),
+  });
+  const planArbitrary = fc.record({
+    mix: mixArbitrary.map(buildStems),
+    audibleSpans: fc.array(spanArbitrary, { maxLength: 1 }),
+    driftOff: fc.option(spanArbitrary, { nil: undefined }),
+    bellCues: fc.array(bellArbitrary, { maxLength: 1 }),
+  });
+  const stepArbitrary = fc.record({
+    plan: planArbitrary.map(buildPlan),
+    stallSec: fc.constantFrom(0, 0, 3, 900),
+    playSec: fc.constantFrom(0, 0.016, 0.7, 45),
+  });
+
+  fc.assert(
+    fc.property(fc.array(stepArbitrary, { maxLength: 8 }), (steps) => {
+      const { audioContext, player } = createSimulatedPlayer({ driftPpm: 300 });
+
+      for (const { plan, stallSec, playSec } of steps) {
+        player.setPlan(plan);
+        audioContext.advanceWithoutEvents(stallSec);
+        audioContext.advance(playSec);
+      }
+      player.setPlan(SILENT_PLAN);
+      audioContext.advance(300);
+
+      expect(player.isIdle()).toBe(true);
+      expect(audioContext.countLiveNodes()).toBe(0);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});
