@@ -48,6 +48,7 @@ const config: ExpoConfig = {
   experiments: { inlineModules: { watchedDirectories: ['modules/timer-surfaces/ios'] } },
   plugins: [
     'expo-router',
+    'expo-iap',
     [
       'expo-splash-screen',
       {

@@ -8,15 +8,21 @@ import { createAppState } from '../../src/platform/app-state';
 import { createDevice } from '../../src/platform/device';
 import { createSystemClock } from '../../src/platform/system-clock';
 import { registerApp } from '../../src/register-app';
+import { FakeAds } from '../fakes/fake-ads';
+import { FakeAnalytics } from '../fakes/fake-analytics';
 import { FakeAppearance } from '../fakes/fake-appearance';
+import { FakeBilling } from '../fakes/fake-billing';
 import { FakeCommandQueue } from '../fakes/fake-command-queue';
+import { FakeCrashHandler } from '../fakes/fake-crash-handler';
 import { createFakeDateTimePicker } from '../fakes/fake-date-time-picker';
 import { FakeDisplay } from '../fakes/fake-display';
+import { FakeFeatureFlags } from '../fakes/fake-feature-flags';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeNotifications } from '../fakes/fake-notifications';
 import { FakeSessionNotification } from '../fakes/fake-session-notification';
 import { FakeSurfaces } from '../fakes/fake-surfaces';
 import { FakeWatchLink } from '../fakes/fake-watch-link';
+import { SampleAdVideo } from '../fakes/sample-ad-video';
 import { createBrowserAudio } from './browser-audio';
 import { createBrowserCipher } from './browser-cipher';
 import { createBrowserDatabase } from './browser-database';
@@ -25,12 +31,16 @@ import { createBrowserFiles } from './browser-files';
 const clock = createSystemClock();
 
 registerApp({
+  ads: new FakeAds(clock, SampleAdVideo),
+  analytics: new FakeAnalytics(),
   appearance: new FakeAppearance(),
   appState: createAppState(AppState),
   audio: createBrowserAudio(clock),
+  billing: new FakeBilling(),
   cipher: createBrowserCipher(),
   clock,
   commandQueue: new FakeCommandQueue(),
+  crashHandler: new FakeCrashHandler(),
   database: createBrowserDatabase(),
   DateTimePicker: createFakeDateTimePicker(TextInput),
   device: createDevice({
@@ -40,6 +50,7 @@ registerApp({
     accessibilityInfo: { isScreenReaderEnabled: async () => false },
   }),
   display: new FakeDisplay(),
+  featureFlags: new FakeFeatureFlags(),
   files: createBrowserFiles(),
   haptics: new FakeHaptics(),
   notifications: new FakeNotifications(clock),

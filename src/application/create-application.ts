@@ -1,9 +1,15 @@
 import type { Services } from '../services/services';
+import { createAdPlayer, type AdPlayer } from './ads/ad-player';
+import { createInterstitials, type Interstitials } from './ads/interstitials';
+import { createBreadcrumbs, type Breadcrumbs } from './analytics/breadcrumbs';
+import { startAnalytics } from './analytics/start-analytics';
 import { createCore, loadCore, type Core } from './core';
+import { refreshFlagsAtLaunch } from './flags/refresh-flags-at-launch';
 import { createSessionDeletion, type SessionDeletion } from './history/session-deletion';
 import { addDisplayOutput } from './outputs/display-output';
 import { addHapticsOutput } from './outputs/haptics-output';
 import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
+import { createPurchases, type Purchases } from './purchases/purchases';
 import type { Observable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { addSessionNotificationOutput } from './surfaces/session-notification-output';
@@ -15,6 +21,10 @@ export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
   sound: Sound;
   sessionDeletion: SessionDeletion;
+  purchases: Purchases;
+  adPlayer: AdPlayer;
+  interstitials: Interstitials;
+  breadcrumbs: Breadcrumbs;
 }
 
 /** Runs outside React, because Android delivers actions to an app that has no screen mounted. */
@@ -28,7 +38,21 @@ export function createApplication(services: Services): Application {
   addDisplayOutput(core);
   addWatchOutput(core);
 
+  const adPlayer = createAdPlayer(core);
+  const breadcrumbs = createBreadcrumbs(core);
+  startAnalytics(core, breadcrumbs);
+  refreshFlagsAtLaunch(core);
+
   void deleteTemporaryFiles(core);
   void loadCore(core);
-  return { ...core, notificationStatus, sound, sessionDeletion: createSessionDeletion(core) };
+  return {
+    ...core,
+    notificationStatus,
+    sound,
+    sessionDeletion: createSessionDeletion(core),
+    purchases: createPurchases(core),
+    adPlayer,
+    interstitials: createInterstitials(core, adPlayer),
+    breadcrumbs,
+  };
 }

@@ -12,8 +12,10 @@ import notifee, * as NotifyKit from 'react-native-notify-kit';
 
 import type { Services } from '../services/services';
 import { createAppState } from './app-state';
+import { createCrashHandler } from './crash-handler';
 import { createPhoneAppearance } from './create-phone-appearance';
 import { createPhoneAudio } from './create-phone-audio';
+import { createPhoneBackendServices } from './create-phone-backend-services';
 import { createPhoneDateTimePicker } from './create-phone-date-time-picker';
 import { createPhoneSurfaces } from './create-phone-surfaces';
 import { createPhoneTransfer } from './create-phone-transfer';
@@ -36,12 +38,14 @@ export function createPhoneServices(): Services {
     accessibilityInfo: AccessibilityInfo,
   });
   return {
+    ...createPhoneBackendServices({ clock, device }),
     ...createPhoneSurfaces({ clock, device }),
     ...createPhoneTransfer(),
     appearance: createPhoneAppearance(),
     appState: createAppState(AppState),
     audio: createPhoneAudio(),
     clock,
+    crashHandler: createCrashHandler(ErrorUtils, clock),
     database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
     DateTimePicker: createPhoneDateTimePicker(),
     device,

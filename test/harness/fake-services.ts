@@ -1,7 +1,12 @@
+import { FakeAds } from '../../dev/fakes/fake-ads';
+import { FakeAnalytics } from '../../dev/fakes/fake-analytics';
 import { FakeAppearance } from '../../dev/fakes/fake-appearance';
+import { FakeBilling } from '../../dev/fakes/fake-billing';
 import { FakeCommandQueue } from '../../dev/fakes/fake-command-queue';
+import { FakeCrashHandler } from '../../dev/fakes/fake-crash-handler';
 import { createFakeDateTimePicker } from '../../dev/fakes/fake-date-time-picker';
 import { FakeDisplay } from '../../dev/fakes/fake-display';
+import { FakeFeatureFlags } from '../../dev/fakes/fake-feature-flags';
 import { FakeHaptics } from '../../dev/fakes/fake-haptics';
 import { FakeNotifications } from '../../dev/fakes/fake-notifications';
 import { FakeSessionNotification } from '../../dev/fakes/fake-session-notification';
@@ -20,16 +25,21 @@ import { createFastCipher } from '../fakes/node-cipher';
 export function createFakeServices() {
   const clock = new FakeClock();
   return {
+    ads: new FakeAds(clock),
+    analytics: new FakeAnalytics(),
     appearance: new FakeAppearance(),
     appState: new FakeAppState(),
     audio: new FakeAudio(clock),
+    billing: new FakeBilling(),
     cipher: createFastCipher(),
     clock,
     commandQueue: new FakeCommandQueue(),
+    crashHandler: new FakeCrashHandler(),
     database: new FakeDatabase(),
     DateTimePicker: createFakeDateTimePicker('TextInput'),
     device: new FakeDevice(),
     display: new FakeDisplay(),
+    featureFlags: new FakeFeatureFlags(),
     files: new FakeFiles(),
     haptics: new FakeHaptics(),
     notifications: new FakeNotifications(clock),

@@ -3,6 +3,7 @@ import { getNextOrder } from '../../domain/presets/preset-order';
 import type { Mode } from '../../domain/session/mode';
 import { findUneditedRecipe } from '../../domain/sound/mix-list';
 import type { Core } from '../core';
+import { canSavePreset } from '../purchases/free-limits';
 import { getSetup } from './setups';
 
 /** Returns an unsaved and unnamed copy of what the screen of `mode` shows. */
@@ -16,6 +17,8 @@ export function createPresetDraft(core: Core, mode: Mode): Preset {
 export function savePreset(core: Core, draft: Preset): Promise<void> {
   const { store, services } = core;
   return store.runTransaction((transaction) => {
+    if (!canSavePreset(core, draft))
+      throw new RangeError(`preset ${draft.id} exceeds the free limit`);
     const storedPreset = store.getRecord('presets', draft.id);
     const preset = presetSchema.parse({
       ...draft,

@@ -2,6 +2,7 @@ import type { Mode } from '../../domain/session/mode';
 import { findMixByName } from '../../domain/sound/mix-list';
 import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
 import type { Core } from '../core';
+import { canSaveMix } from '../purchases/free-limits';
 import { getModeMix, setModeMix } from './mode-mix';
 
 function getNowIso({ services }: Core): string {
@@ -18,6 +19,7 @@ function getCustomMix({ store }: Core, mixId: string): MixRecipe {
 export async function saveMix(core: Core, mode: Mode, name: string): Promise<void> {
   const { store, services } = core;
   const savedRecipe = await store.runTransaction((transaction) => {
+    if (!canSaveMix(core, name)) throw new RangeError(`mix "${name}" exceeds the free limit`);
     const customRecipes = store.getRecords('mixes').filter(({ builtIn }) => !builtIn);
     const replacedRecipe = findMixByName(customRecipes, name);
     const recipe = mixRecipeSchema.parse({

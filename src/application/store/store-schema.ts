@@ -1,3 +1,4 @@
+import { FREE_ENTITLEMENT, type Entitlement } from '../../domain/entitlement/entitlement';
 import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import type { Preset } from '../../domain/presets/preset';
 import type { Setup } from '../../domain/presets/setup';
@@ -8,6 +9,8 @@ import type { SessionResult } from '../../domain/session/session-result';
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings/settings';
 import { BUILT_IN_MIXES } from '../../domain/sound/built-in-mixes';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
+import type { EventBatch } from '../../services/analytics';
+import { DEFAULT_FLAGS, type Flags } from '../../services/feature-flags';
 
 // These names and record types are the device database's format. Changing one needs a migration.
 
@@ -45,6 +48,14 @@ export interface Values {
   replayedCommandIds: string[];
   /** The latest of `receivedWatchIds`, which each context acknowledges to the watch. */
   acknowledgedWatchIds: string[];
+  entitlement: Entitlement;
+  /** Tells a purchase that is verified late from a restored one. */
+  hasUnverifiedPurchase: boolean;
+  completedCountSinceAd: number;
+  /** The last flags that the backend served. */
+  flags: Flags;
+  /** The unsent analytics events. Resetting it also discards the install id. */
+  eventQueue: EventBatch | undefined;
 }
 
 export type ValueName = keyof Values;
@@ -60,4 +71,9 @@ export const DEFAULT_VALUES: Values = {
   hasRequestedNotifications: false,
   replayedCommandIds: [],
   acknowledgedWatchIds: [],
+  entitlement: FREE_ENTITLEMENT,
+  hasUnverifiedPurchase: false,
+  completedCountSinceAd: 0,
+  flags: DEFAULT_FLAGS,
+  eventQueue: undefined,
 };

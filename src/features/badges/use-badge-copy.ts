@@ -1,4 +1,5 @@
 import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
 import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { formatDay } from '../../domain/history/format-day';
@@ -13,7 +14,8 @@ interface BadgeCopy {
 
 export function useBadgeCopy(badge: Badge): BadgeCopy {
   const { device } = useApplication().services;
-  const description = describeBadge(badge, 'plain', device.uses24HourClock());
+  const { badgeCopyVariant } = useValue('flags');
+  const description = describeBadge(badge, badgeCopyVariant, device.uses24HourClock());
   if (badge.unlockedAt) {
     const date = formatDay(convertDateToDay(new Date(badge.unlockedAt)), 'date');
     return { description, shortStatus: date, status: `Unlocked ${date}` };

@@ -5,6 +5,7 @@ import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { Dialog } from '../../ui/dialog';
 import { TextField } from '../../ui/text-field';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { PurchaseSheet } from '../store/purchase-sheet';
 
 interface MixNameDialogProps {
   title: string;
@@ -15,6 +16,8 @@ interface MixNameDialogProps {
   reservedRecipes: readonly MixRecipe[];
   /** A name of one of these replaces that recipe. */
   replaceableRecipes?: readonly MixRecipe[];
+  /** Submitting such a name opens the purchase sheet. */
+  exceedsFreeLimit?: (name: string) => boolean;
   onSubmit: (name: string) => Promise<unknown>;
   onClose: () => void;
 }
@@ -23,18 +26,22 @@ export function MixNameDialog({
   initialName,
   reservedRecipes,
   replaceableRecipes = [],
+  exceedsFreeLimit,
   onSubmit,
   ...dialogProps
 }: MixNameDialogProps): ReactElement {
   const { runAction, isBusy, errorMessage } = useAsyncAction('mixer');
   const [typedName, setTypedName] = useState<string>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = typedName ?? initialName;
   const nameError = getMixNameError(reservedRecipes, name);
   const replacedRecipe = isBusy ? undefined : findMixByName(replaceableRecipes, name);
 
   async function submitName(): Promise<void> {
     setTypedName(name);
-    if (nameError !== undefined || !(await runAction(() => onSubmit(name)))) return;
+    if (nameError !== undefined) return;
+    if (exceedsFreeLimit?.(name)) return setIsSheetOpen(true);
+    if (!(await runAction(() => onSubmit(name)))) return;
     setTypedName(undefined);
     dialogProps.onClose();
   }
@@ -57,6 +64,7 @@ export function MixNameDialog({
         onChangeText={setTypedName}
         onSubmitEditing={() => void submitName()}
       />
+      <PurchaseSheet limit="mixes" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </Dialog>
   );
 }

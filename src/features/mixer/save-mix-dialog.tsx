@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { canSaveMix } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/application-context';
 import { useRecords } from '../../application/react/store-hooks';
 import { saveMix } from '../../application/sound/mix-recipes';
@@ -25,6 +26,7 @@ export function SaveMixDialog({ mode, isOpen, onClose }: SaveMixDialogProps): Re
       initialName={customRecipes.find(({ id }) => id === mix.id)?.name ?? ''}
       reservedRecipes={recipes.filter(({ builtIn }) => builtIn)}
       replaceableRecipes={customRecipes}
+      exceedsFreeLimit={(name) => !canSaveMix(application, name)}
       onSubmit={(name) => saveMix(application, mode, name)}
       onClose={onClose}
     />

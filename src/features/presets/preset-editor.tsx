@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { savePreset } from '../../application/presets/save-preset';
+import { canSavePreset } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/application-context';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
@@ -15,6 +16,7 @@ import { useAsyncAction } from '../feedback/use-async-action';
 import { MixPickerRow } from '../mixer/mix-picker-row';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
+import { PurchaseSheet } from '../store/purchase-sheet';
 import { DeletePresetButton } from './delete-preset-button';
 import type { NumberRowProps } from './fields-props';
 import { PresetFields } from './preset-fields';
@@ -46,6 +48,7 @@ export function PresetEditor({
   const [draft, setDraft] = useState(initialPreset);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { runAction, isBusy, errorMessage } = useAsyncAction('presets');
   const errors = getFieldErrors(presetSchema, draft);
   const validationMessage = describeErrors(errors);
@@ -58,6 +61,8 @@ export function PresetEditor({
   async function submitDraft(): Promise<void> {
     setHasSubmitted(true);
     if (validationMessage !== undefined) return;
+    // A link can open the editor at the free limit.
+    if (!canSavePreset(application, draft)) return setIsSheetOpen(true);
     setIsFinished(await runAction(() => savePreset(application, draft)));
   }
 
@@ -106,6 +111,7 @@ export function PresetEditor({
           />
         )}
       </StackScreen>
+      <PurchaseSheet limit="presets" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
       <DiscardGuard hasChanges={!arePresetsEqual(draft, initialPreset)} isFinished={isFinished} />
     </AccentProvider>
   );

@@ -16,13 +16,12 @@ import { AccentProvider } from '../../ui/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { StackScreen } from '../navigation/stack-screen';
 import { useModeParam } from '../navigation/use-mode-param';
-import { useOpenNewPreset } from './use-open-new-preset';
+import { NewPresetButton } from './new-preset-button';
 
 export function PresetsScreen(): ReactElement {
   const application = useApplication();
   const mode = useModeParam();
   const presets = listPresets(useRecords('presets'), mode);
-  const openNewPreset = useOpenNewPreset();
   const [isReordering, setIsReordering] = useState(false);
   const { runAction, errorMessage } = useAsyncAction('presets');
 
@@ -38,7 +37,7 @@ export function PresetsScreen(): ReactElement {
           />
         }
         errorMessage={errorMessage}
-        footer={<Button label="New preset" icon="plus" onPress={() => openNewPreset(mode)} />}
+        footer={<NewPresetButton mode={mode} label="New preset" icon="plus" />}
       >
         <SegmentedControl
           label="Mode"

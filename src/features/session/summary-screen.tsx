@@ -35,7 +35,9 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
 
   async function leaveSummary(): Promise<void> {
     // The route leaves by itself once the summary is closed. A full disk must not trap the user.
-    if (!(await runAction(() => closeSummary(application)))) goBack();
+    const isClosed = await runAction(() => closeSummary(application));
+    if (isClosed) application.interstitials.showAdAfterSummary(result);
+    else goBack();
   }
 
   return (

@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { HistorySettings } from '../history/history-settings';
 import { SoundSettings } from '../mixer/sound-settings';
+import { StoreSettings } from '../store/store-settings';
 import { NotificationsRow } from './notifications-row';
 
 const HAPTICS_OPTIONS: Option<number>[] = [
@@ -80,6 +81,7 @@ export function SettingsScreen(): ReactElement {
           />
         </SectionItem>
       </Section>
+      <StoreSettings onChange={changeSettings} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { MAX_FIXED_FONT_SCALE, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useOpenNewPreset } from '../presets/use-open-new-preset';
+import { NewPresetButton } from '../presets/new-preset-button';
 
 interface PresetPickerProps {
   /** The preset of the setup, with the changes made on the screen. */
@@ -27,7 +27,6 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const { mode } = preset;
   const theme = useTheme();
   const presets = listPresets(useRecords('presets'), mode);
-  const openNewPreset = useOpenNewPreset();
   const [isOpen, setIsOpen] = useState(false);
   const selectedPreset = presets.find((stored) => arePresetsEqual(stored, preset));
   const selectedName = selectedPreset?.name ?? 'Custom';
@@ -42,11 +41,6 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
     setIsOpen(false);
     const nextPreset = presets.find(({ id }) => id === presetId);
     if (nextPreset) onSelect(nextPreset);
-  }
-
-  function openEditor(): void {
-    setIsOpen(false);
-    openNewPreset(mode);
   }
 
   function openPresets(): void {
@@ -87,10 +81,11 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
               onPress={openPresets}
               style={styles.action}
             />
-            <Button
+            <NewPresetButton
+              mode={mode}
               variant="secondary"
               label="New preset"
-              onPress={openEditor}
+              onOpenEditor={() => setIsOpen(false)}
               style={styles.action}
             />
           </View>

@@ -6,7 +6,6 @@ import { selectPreset } from '../../application/presets/select-preset';
 import { useApplication } from '../../application/react/application-context';
 import type { PresetChanges } from '../../domain/presets/preset-changes';
 import { MODE_LABELS, type Mode } from '../../domain/session/mode';
-import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Stepper } from '../../ui/stepper';
 import { AccentProvider } from '../../ui/theme';
@@ -14,8 +13,8 @@ import { SPACING } from '../../ui/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { MixerButton } from '../mixer/mixer-button';
 import type { NumberRowProps } from '../presets/fields-props';
+import { NewPresetButton } from '../presets/new-preset-button';
 import { PresetFields } from '../presets/preset-fields';
-import { useOpenNewPreset } from '../presets/use-open-new-preset';
 import { NotificationBanner } from '../session/notification-banner';
 import { StartButton } from '../session/start-button';
 import { PresetPicker } from './preset-picker';
@@ -34,7 +33,6 @@ function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
 export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
   const application = useApplication();
   const preset = useSetupPreset(mode);
-  const openNewPreset = useOpenNewPreset();
   const { runAction, errorMessage } = useAsyncAction('presets');
 
   function changeSetup(changes: PresetChanges): Promise<boolean> {
@@ -62,7 +60,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
         }
       >
         <PresetFields preset={preset} errors={{}} onChange={changeSetup} NumberRow={StepperRow} />
-        <Button variant="plain" label="Save as preset" onPress={() => openNewPreset(mode)} />
+        <NewPresetButton mode={mode} variant="plain" label="Save as preset" />
       </Screen>
     </AccentProvider>
   );

@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable, useValue } from '../../application/react/store-hooks';
+import { AdOverlay } from '../ads/ad-overlay';
+import { useScreenBreadcrumbs } from '../analytics/use-screen-breadcrumbs';
 import { useOpenSessionOnLaunch } from '../session/use-open-session-on-launch';
 import { AppTheme } from './app-theme';
 import { LoadFailedScreen } from './load-failed-screen';
@@ -35,12 +37,14 @@ export function RootLayout(): ReactElement {
 function RootStack(): ReactElement {
   const { theme } = useValue('settings');
   useOpenSessionOnLaunch();
+  useScreenBreadcrumbs();
   return (
     <AppTheme setting={theme}>
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       />
+      <AdOverlay />
     </AppTheme>
   );
 }

@@ -1,0 +1,22 @@
+import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import type { Application } from '../create-application';
+import { deleteTemporaryFiles } from './delete-temporary-files';
+import { resetUserRecords } from './user-data';
+
+/** Keeps the purchase and an analytics opt-out. An active session ends and is not logged. */
+export async function deleteAllData(application: Application): Promise<void> {
+  const { store, sessionController, sessionDeletion } = application;
+  await store.runTransaction((transaction) => {
+    const { analyticsOn } = store.getValue('settings');
+    resetUserRecords(transaction);
+    transaction.resetValue('activeSession');
+    transaction.resetValue('lastMode');
+    transaction.resetValue('completedCountSinceAd');
+    transaction.resetValue('eventQueue');
+    // `updatedAt` returns to the epoch, so that a later Merge restores the backup's settings.
+    transaction.setValue('settings', { ...DEFAULT_SETTINGS, analyticsOn });
+  });
+  sessionDeletion.dismissUndo();
+  await sessionController.refreshSession();
+  await deleteTemporaryFiles(application);
+}
