@@ -1,4 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { updateSettings } from '../../src/application/settings/update-settings';
 import { HOUR_MS } from '../../src/domain/time/units';
@@ -108,6 +110,48 @@ describe('a deletion', () => {
     );
 
     expect(application.store.getRecords('sessions')).toEqual([]);
+  });
+});
+
+describe('a swipe', () => {
+  function swipeRow(translationX: number, finalState: State = State.END) {
+    return runAndFlush(() => {
+      fireGestureHandler(getByGestureTestId(`swipe ${SESSION.id}`), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE },
+        { state: finalState, translationX },
+      ]);
+      // A worklet calls back through a microtask, and the route renderer fakes those.
+      jest.runAllTicks();
+    });
+  }
+
+  test.each([
+    [-120, 0],
+    [-119, 1],
+  ])('of %i dp leaves %i sessions', async (translationX, expected) => {
+    const { application } = await renderWithSessions([SESSION], '/history');
+
+    await swipeRow(translationX);
+
+    expect(application.store.getRecords('sessions')).toHaveLength(expected);
+  });
+
+  test('that the system cancels deletes nothing', async () => {
+    const { application } = await renderWithSessions([SESSION], '/history');
+
+    await swipeRow(-200, State.CANCELLED);
+
+    expect(application.store.getRecords('sessions')).toEqual([SESSION]);
+  });
+
+  test('whose deletion fails says so', async () => {
+    const { services } = await renderWithSessions([SESSION], '/history');
+    services.database.failsWrites = true;
+
+    await swipeRow(-200);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
   });
 });
 

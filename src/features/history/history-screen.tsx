@@ -69,7 +69,7 @@ export function HistoryScreen(): ReactElement {
 
 interface LoadedHistoryProps {
   stats: HistoryStats;
-  onDelete: (sessionId: string) => Promise<unknown>;
+  onDelete: (sessionId: string) => Promise<boolean>;
 }
 
 function LoadedHistory({ stats, onDelete }: LoadedHistoryProps): ReactElement {

@@ -31,7 +31,7 @@ interface SessionListProps {
   today: DayIndex;
   /** Scrolls with the list, above the filter. */
   header?: ReactElement;
-  onDelete: (sessionId: string) => Promise<unknown>;
+  onDelete: (sessionId: string) => Promise<boolean>;
 }
 
 export function SessionList({

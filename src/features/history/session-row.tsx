@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useApplication } from '../../application/react/application-context';
 import { formatSessionTime } from '../../domain/history/describe-session';
@@ -14,14 +15,14 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useSwipeToDelete } from './use-swipe-to-delete';
 
-const DELETE_SWIPE_DISTANCE = 120;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface SessionRowProps {
   session: Session;
-  /** It must not reject. */
-  onDelete: (sessionId: string) => Promise<unknown>;
+  /** Resolves to whether the session was deleted. */
+  onDelete: (sessionId: string) => Promise<boolean>;
 }
 
 function getDetails(session: Session, uses24HourClock: boolean): string[] {
@@ -35,77 +36,64 @@ function getDetails(session: Session, uses24HourClock: boolean): string[] {
 export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement {
   const theme = useTheme();
   const { device } = useApplication().services;
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  // The release that ends a swipe can also arrive as a press.
-  const isSwipingRef = useRef(false);
   const { id, mode, note } = session;
   const isCompleted = session.status === 'completed';
   const duration = formatDuration(session.actualSec);
   const details = getDetails(session, device.uses24HourClock());
-
-  // The list recycles this component for other sessions.
-  useLayoutEffect(() => {
-    isSwipingRef.current = false;
-    swipeableRef.current?.reset();
-  }, [id]);
+  const { gesture, offsetX } = useSwipeToDelete(id, onDelete);
+  const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   function openSession(): void {
-    if (!isSwipingRef.current) router.navigate(`/sessions/${id}`);
-  }
-
-  async function deleteSession(): Promise<void> {
-    await onDelete(id);
-    // The row is still mounted when the deletion failed.
-    swipeableRef.current?.close();
+    // The release that ends a swipe can also arrive as a press.
+    if (offsetX.get() === 0) router.navigate(`/sessions/${id}`);
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      rightThreshold={DELETE_SWIPE_DISTANCE}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
-      onSwipeableOpen={() => void deleteSession()}
-      childrenContainerStyle={{ backgroundColor: theme.background }}
-      renderRightActions={() => (
-        <View aria-hidden style={[styles.deleteAction, { backgroundColor: theme.danger }]}>
-          <Icon name="trash" tone="onAccent" />
-        </View>
-      )}
-    >
-      <Touchable
-        label={[MODE_LABELS[mode], duration, ...details].join(', ')}
-        accessibilityHint={note}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') void deleteSession();
-        }}
-        onPress={openSession}
-        style={styles.row}
-      >
-        <View
-          style={[styles.icon, { backgroundColor: isCompleted ? theme.accentTint : theme.fill }]}
-        >
-          <Icon name={mode} tone={isCompleted ? 'accent' : 'secondaryText'} />
-        </View>
-        <View style={styles.texts}>
-          <View style={styles.heading}>
-            <Text>{MODE_LABELS[mode]}</Text>
-            <Text tone={isCompleted ? 'text' : 'secondaryText'}>{duration}</Text>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.frame}>
+        <Animated.View style={swipeStyle}>
+          <Touchable
+            label={[MODE_LABELS[mode], duration, ...details].join(', ')}
+            accessibilityHint={note}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'delete') void onDelete(id);
+            }}
+            onPress={openSession}
+            style={styles.row}
+          >
+            <View
+              style={[
+                styles.icon,
+                { backgroundColor: isCompleted ? theme.accentTint : theme.fill },
+              ]}
+            >
+              <Icon name={mode} tone={isCompleted ? 'accent' : 'secondaryText'} />
+            </View>
+            <View style={styles.texts}>
+              <View style={styles.heading}>
+                <Text>{MODE_LABELS[mode]}</Text>
+                <Text tone={isCompleted ? 'text' : 'secondaryText'}>{duration}</Text>
+              </View>
+              <Text variant="caption">{details.join(' · ')}</Text>
+              {note !== '' && (
+                <Text variant="caption" tone="text" numberOfLines={1}>
+                  {note.replace(/\s+/g, ' ')}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+          <View aria-hidden style={[styles.deleteAction, { backgroundColor: theme.danger }]}>
+            <Icon name="trash" tone="onAccent" />
           </View>
-          <Text variant="caption">{details.join(' · ')}</Text>
-          {note !== '' && (
-            <Text variant="caption" tone="text" numberOfLines={1}>
-              {note.replace(/\s+/g, ' ')}
-            </Text>
-          )}
-        </View>
-      </Touchable>
-    </Swipeable>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -122,9 +110,12 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   deleteAction: {
-    flex: 1,
-    alignItems: 'flex-end',
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '100%',
+    width: '100%',
     justifyContent: 'center',
-    paddingRight: SPACING.xl,
+    paddingLeft: SPACING.xl,
   },
 });
