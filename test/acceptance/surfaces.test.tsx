@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { screen } from 'expo-router/testing-library';
+
+import { buildUuid } from '../builders/records';
+import { START_MS } from '../fakes/fake-clock';
+import { createFakeServices } from '../harness/fake-services';
+import { renderApp, runAndFlush } from '../harness/render-app';
+
+test('a tap on a widget opens a session whose start is still in the queue', async () => {
+  const services = createFakeServices();
+  await renderApp(services);
+  services.commandQueue.commands.push({
+    id: buildUuid(),
+    type: 'start',
+    sessionId: buildUuid(),
+    timestampMs: START_MS,
+  });
+
+  await runAndFlush(() => router.navigate('/session'));
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('a tap on an idle widget opens the last mode', async () => {
+  await renderApp(createFakeServices(), '/session');
+
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});
