@@ -10,7 +10,7 @@ export const SYNC_EVENT_TYPES = [
   'finishSession',
   'restartWatch',
   'restartPhone',
-  'killPhoneSoon',
+  'schedulePhoneKill',
   'toggleWriteFailure',
   'deliverSession',
   'dropSession',
@@ -66,7 +66,7 @@ export class WatchSyncSimulation {
     const { database } = this.services;
     if (type === 'finishSession') this.finishSession();
     if (type === 'restartWatch') this.sessionsInTransit.push(...this.outbox);
-    if (type === 'killPhoneSoon') this.limitPhoneWrites(index);
+    if (type === 'schedulePhoneKill') this.limitPhoneWrites(index);
     if (type === 'toggleWriteFailure') database.failsWrites = !database.failsWrites;
     if (type === 'deliverSession') this.deliverSession(index);
     if (type === 'dropSession') removeMessage(this.sessionsInTransit, index);

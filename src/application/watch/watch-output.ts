@@ -18,6 +18,7 @@ async function sendWatchContext({ services, store }: Core): Promise<void> {
 /** Stores the sessions that the watch sends, and keeps the watch's context current. */
 export function addWatchOutput(core: Core): void {
   const { services, store, outputs, isForeground } = core;
+  // An output also runs after each session update, when the context is usually unchanged.
   let revision = 1;
   let sentRevision = 0;
 
