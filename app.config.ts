@@ -18,6 +18,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: release.bundleId,
     appleTeamId: release.appleTeamId,
+    // EAS Build numbers only the phone app. The watch app and the extensions must match it.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     supportsTablet: true,
     // The first version with Control Center controls.
     deploymentTarget: '18.0',
