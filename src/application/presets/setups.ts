@@ -1,5 +1,6 @@
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import { presetSchema } from '../../domain/presets/preset';
+import { presetSchema, type Preset } from '../../domain/presets/preset';
+import { CUSTOM_PRESET_NAME, matchesStoredPreset } from '../../domain/presets/preset-changes';
 import type { Setup } from '../../domain/presets/setup';
 import type { Mode } from '../../domain/session/mode';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
@@ -9,6 +10,14 @@ export function getSetup({ store }: Core, mode: Mode): Setup {
   const defaultPreset = DEFAULT_PRESETS[mode];
   const preset = store.getRecord('presets', defaultPreset.id) ?? defaultPreset;
   return store.getRecord('setups', mode) ?? { id: mode, preset };
+}
+
+/** Returns what Start runs. A session does not take the name of a preset that it differs from. */
+export function getStartPreset({ store }: Core, { preset }: Setup): Preset {
+  const storedPreset = store.getRecord('presets', preset.id) ?? preset;
+  return matchesStoredPreset(preset, storedPreset)
+    ? preset
+    : { ...preset, name: CUSTOM_PRESET_NAME };
 }
 
 /** Returns the mix left in the mixer, else the preset's mix, else the default mix. */

@@ -43,3 +43,14 @@ export function arePresetsEqual(left: Preset, right: Preset): boolean {
   );
   return JSON.stringify(left, fieldNames) === JSON.stringify(right, fieldNames);
 }
+
+/** The name of a setup that differs from its stored preset. */
+export const CUSTOM_PRESET_NAME = 'Custom';
+
+/** A breathing pattern is still the stored one at another length or with other guidance. */
+export function matchesStoredPreset(preset: Preset, storedPreset: Preset): boolean {
+  if (preset.mode !== 'breathe' || storedPreset.mode !== 'breathe')
+    return arePresetsEqual(preset, storedPreset);
+  const { durationMin, cycles, guidance } = storedPreset;
+  return arePresetsEqual({ ...preset, durationMin, cycles, guidance }, storedPreset);
+}
