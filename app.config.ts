@@ -49,7 +49,8 @@ const config: ExpoConfig = {
   },
   experiments: { inlineModules: { watchedDirectories: ['modules/timer-surfaces/ios'] } },
   plugins: [
-    'expo-router',
+    // The sitemap is a development screen that a link could open in a release.
+    ['expo-router', { sitemap: false }],
     'expo-iap',
     [
       'expo-splash-screen',

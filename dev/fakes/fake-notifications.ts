@@ -13,6 +13,7 @@ export class FakeNotifications implements Notifications {
   promptCount = 0;
   settingsOpenCount = 0;
   private scheduled: PhaseNotification[] = [];
+  private readonly dismissedIds = new Set<string>();
 
   constructor(private readonly clock: Clock) {}
 
@@ -22,6 +23,10 @@ export class FakeNotifications implements Notifications {
 
   get delivered(): PhaseNotification[] {
     return this.scheduled.filter(({ timestampMs }) => timestampMs <= this.clock.getNowMs());
+  }
+
+  get displayed(): PhaseNotification[] {
+    return this.delivered.filter(({ id }) => !this.dismissedIds.has(id));
   }
 
   async getAccess(): Promise<NotificationAccess> {
@@ -50,6 +55,14 @@ export class FakeNotifications implements Notifications {
     if (this.pending.length >= MAX_PENDING_COUNT) return;
     this.scheduled = [...this.scheduled.filter(({ id }) => id !== notification.id), notification];
     this.scheduled.sort((left, right) => left.timestampMs - right.timestampMs);
+  }
+
+  async listDisplayedIds(): Promise<string[]> {
+    return this.displayed.map(({ id }) => id);
+  }
+
+  async dismissNotification(id: string): Promise<void> {
+    this.dismissedIds.add(id);
   }
 
   async cancelNotification(id: string): Promise<void> {

@@ -11,9 +11,9 @@ import type {
   NotificationEventListener,
   SessionNotification,
 } from '../services/session-notification';
+import { ANDROID_NOTIFICATION_OPTIONS } from './android-notification-options';
 
 const CHANNEL_ID = 'session';
-const OPEN_SESSION_ACTIVITY = 'focustimer.surfaces.OpenSessionActivity';
 
 // Android removes a service's notification some time after the request to stop. With one id, that
 // would remove the plain notification that has replaced it.
@@ -32,7 +32,10 @@ type NotifyKitFunction =
 interface SessionNotificationLibraries {
   os: PlatformOSType;
   notifee: Pick<typeof NotifyKit.default, NotifyKitFunction>;
-  enums: Pick<typeof NotifyKit, 'AndroidImportance' | 'AndroidVisibility' | 'EventType'>;
+  enums: Pick<
+    typeof NotifyKit,
+    'AndroidDefaults' | 'AndroidImportance' | 'AndroidVisibility' | 'EventType'
+  >;
 }
 
 function getClockOptions(content: SessionNotificationContent): NotifyKit.NotificationAndroid {
@@ -72,6 +75,7 @@ export function createSessionNotification({
       // The library renders the body as HTML, and it can hold a preset's name.
       body: content.body && escapeHtml(content.body),
       android: {
+        ...ANDROID_NOTIFICATION_OPTIONS,
         ...getClockOptions(content),
         channelId: CHANNEL_ID,
         asForegroundService: id === SERVICE_NOTIFICATION_ID,
@@ -79,8 +83,8 @@ export function createSessionNotification({
         autoCancel: false,
         onlyAlertOnce: true,
         visibility: enums.AndroidVisibility.PUBLIC,
-        smallIcon: 'notification_icon',
-        pressAction: { id: 'open-session', launchActivity: OPEN_SESSION_ACTIVITY },
+        // Android 7 has no channels, and the library's default includes a sound.
+        defaults: [enums.AndroidDefaults.LIGHTS],
         actions: content.actions.map((action) => ({
           title: NOTIFICATION_ACTION_LABELS[action],
           pressAction: { id: action },

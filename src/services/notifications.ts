@@ -10,7 +10,10 @@ export interface Notifications {
   /** Opens the system page on which the user can grant the missing access. */
   openSettings: () => Promise<void>;
   listPendingIds: () => Promise<string[]>;
-  /** Rejects a `timestampMs` in the past. */
+  /** Replaces a pending notification with the same id. Rejects a `timestampMs` in the past. */
   scheduleNotification: (notification: PhaseNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
+  /** The delivered notifications that the system still displays. */
+  listDisplayedIds: () => Promise<string[]>;
+  dismissNotification: (id: string) => Promise<void>;
 }

@@ -1,17 +1,18 @@
 import { sessionSchema } from '../../domain/session/session';
 import type { Core } from '../core';
 
+/** `postClarity` is undefined for a skipped check-in, which is then not offered again. */
 export async function savePostClarity(
   { store, services }: Core,
   sessionId: string,
-  postClarity: number,
+  postClarity: number | undefined,
 ): Promise<void> {
   await store.loadHistory();
   await store.runTransaction((transaction) => {
     const session = store.getRecord('sessions', sessionId);
     const result = store.getValue('sessionResult');
     const updatedAt = new Date(services.clock.getNowMs()).toISOString();
-    if (session)
+    if (session && postClarity !== undefined)
       transaction.putRecords('sessions', [
         sessionSchema.parse({ ...session, postClarity, updatedAt }),
       ]);

@@ -2,7 +2,7 @@ import { presetSchema } from '../../domain/presets/preset';
 import type { StartAction } from '../../domain/session/command';
 import type { Mode } from '../../domain/session/mode';
 import type { Core } from '../core';
-import { getSetup, getSetupMix } from '../presets/setups';
+import { getSetup, getSetupMix, getStartPreset } from '../presets/setups';
 import { requestNotificationsOnce } from '../settings/request-notifications';
 
 type StartOptions = Pick<StartAction, 'preset' | 'mix' | 'preClarity' | 'isFinalBreak'>;
@@ -31,5 +31,6 @@ export async function startSession(core: Core, options: StartOptions): Promise<v
 /** Starts what the screen of `mode` shows. */
 export function startSetup(core: Core, mode: Mode, preClarity?: number): Promise<void> {
   const setup = getSetup(core, mode);
-  return startSession(core, { preset: setup.preset, mix: getSetupMix(core, setup), preClarity });
+  const preset = getStartPreset(core, setup);
+  return startSession(core, { preset, mix: getSetupMix(core, setup), preClarity });
 }

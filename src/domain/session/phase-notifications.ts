@@ -11,6 +11,9 @@ const ID_SEPARATOR = '_';
 // The app can reach a phase end a moment before the system delivers its notification.
 const DELIVERY_GRACE_MS = MINUTE_MS;
 
+// Android stops the sound of a notification that is dismissed.
+const ALERT_SOUND_MS = 5 * SECOND_MS;
+
 const COMPLETION_TITLES: Record<Mode, string> = {
   focus: 'Focus complete',
   meditate: 'Meditation complete',
@@ -79,8 +82,24 @@ export function planNotifications(
     .filter(({ timestampMs }) => timestampMs > nowMs);
 }
 
+function parseTimestampMs(notificationId: string): number {
+  return Number(notificationId.split(ID_SEPARATOR)[1]);
+}
+
 /** Cancelling a notification that has only just become due would lose its alert. */
 export function isAwaitingDelivery(notificationId: string, nowMs: number): boolean {
-  const overdueMs = nowMs - Number(notificationId.split(ID_SEPARATOR)[1]);
+  const overdueMs = nowMs - parseTimestampMs(notificationId);
   return overdueMs >= 0 && overdueMs < DELIVERY_GRACE_MS;
+}
+
+/** The system displays the latest alert alone, and only until the user opens the app. */
+export function listStaleAlertIds(
+  displayedIds: string[],
+  nowMs: number,
+  isForeground: boolean,
+): string[] {
+  const alertIds = displayedIds.filter((id) => id.startsWith(ID_PREFIX));
+  const latestMs = Math.max(...alertIds.map(parseTimestampMs));
+  if (isForeground && nowMs - latestMs >= ALERT_SOUND_MS) return alertIds;
+  return alertIds.filter((id) => parseTimestampMs(id) < latestMs);
 }
