@@ -10,6 +10,7 @@ const PHONE_APP = 'FocusTimer';
 const WATCH_APP = 'FocusTimerWatch';
 const COMPLICATIONS = 'FocusTimerComplications';
 
+process.env.EAS_BUILD_IOS_BUILD_NUMBER = '42';
 const directory = setUpPrebuild('ios');
 const readTarget = (targetName: string) => readXcodeTarget(directory, targetName);
 
@@ -89,6 +90,11 @@ describe.each([
     const { buildSettings } = readTarget(name);
 
     expect(buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toBe(release.bundleId + idSuffix);
+  });
+
+  // App Store Connect rejects a watch app whose build number differs from the phone app's.
+  test('has the build number that EAS Build gives the phone app', () => {
+    expect(readTarget(name).buildSettings.CURRENT_PROJECT_VERSION).toBe('42');
   });
 
   test('has the app group', () => {
