@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { evaluateBadges } from '../badges/evaluate-badges';
+import type { Badge } from '../badges/evaluate-badges';
 import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import { presetSchema, type Preset } from '../presets/preset';
 import { sessionSchema, type Session } from '../session/session';
@@ -77,14 +77,16 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-export function encodeBackupPayload(userData: UserData, nowMs: number): Uint8Array {
+export function encodeBackupPayload(
+  userData: UserData,
+  badges: readonly Badge[],
+  nowMs: number,
+): Uint8Array {
   const payload = {
     schemaVersion: SCHEMA_VERSION,
     createdAt: new Date(nowMs).toISOString(),
     ...userData,
-    badges: evaluateBadges(userData.sessions, userData.settings.dayStartHour).map(
-      ({ id, unlockedAt }) => ({ id, unlockedAt }),
-    ),
+    badges: badges.map(({ id, unlockedAt }) => ({ id, unlockedAt })),
   };
   return new TextEncoder().encode(JSON.stringify(payload));
 }

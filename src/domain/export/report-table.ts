@@ -1,5 +1,6 @@
-import { formatDay, formatMinuteOfDay } from '../history/format-day';
-import { getMinuteOfDay, getSessionDay } from '../history/local-day';
+import { formatSessionTime } from '../history/describe-session';
+import { formatDay } from '../history/format-day';
+import { getSessionDay } from '../history/local-day';
 import { MODE_LABELS } from '../session/mode';
 import type { Session } from '../session/session';
 import { escapeHtml } from '../text/escape-html';
@@ -28,11 +29,10 @@ function formatClarity({ preClarity, postClarity }: Session): string {
 function renderRow(session: Session, uses24HourClock: boolean): string {
   // Beside a time of day, the date is that of the calendar, whatever hour the user's day starts.
   const calendarDay = getSessionDay(session, 0);
-  const startMinute = getMinuteOfDay(Date.parse(session.startedAt), session.utcOffsetMin);
   const note = shortenText(session.note.replace(/\s+/g, ' '), MAX_PRINTED_NOTE_LENGTH);
   const cells = [
     `<td>${formatDay(calendarDay, 'full')}</td>`,
-    `<td class="number">${formatMinuteOfDay(startMinute, uses24HourClock)}</td>`,
+    `<td class="number">${formatSessionTime(session, 'startedAt', uses24HourClock)}</td>`,
     `<td class="spaced ${session.mode}">${MODE_LABELS[session.mode]}</td>`,
     `<td class="number">${formatDuration(session.actualSec)}</td>`,
     `<td class="spaced">${session.status === 'completed' ? 'Completed' : 'Abandoned'}</td>`,

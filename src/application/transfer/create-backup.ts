@@ -1,0 +1,34 @@
+import { encodeBackupFile, IV_BYTE_COUNT, SALT_BYTE_COUNT } from '../../domain/backup/backup-file';
+import { encodeBackupPayload } from '../../domain/backup/backup-payload';
+import { encodePassword, passwordSchema } from '../../domain/backup/password';
+import { formatDay } from '../../domain/history/format-day';
+import { createFileSizeError, MAX_BACKUP_BYTE_COUNT } from '../../domain/transfer/limits';
+import type { Core } from '../core';
+import { getToday, loadHistoryStats } from '../history/history-stats';
+import { getUserData } from './user-data';
+
+async function buildPayload(core: Core): Promise<Uint8Array> {
+  const { badges } = await loadHistoryStats(core);
+  return encodeBackupPayload(getUserData(core.store), badges, core.services.clock.getNowMs());
+}
+
+async function encryptBackup(core: Core, password: string): Promise<Uint8Array> {
+  const { cipher } = core.services;
+  const salt = cipher.createRandomBytes(SALT_BYTE_COUNT);
+  const iv = cipher.createRandomBytes(IV_BYTE_COUNT);
+  // The payload is serialized while another thread derives the key.
+  const [key, payload] = await Promise.all([
+    cipher.deriveKey(encodePassword(password), salt),
+    buildPayload(core),
+  ]);
+  return encodeBackupFile({ salt, ...(await cipher.encryptData(key, iv, payload)) });
+}
+
+/** Encrypts the user's data and opens the share sheet. */
+export async function createBackup(core: Core, password: string): Promise<void> {
+  const bytes = await encryptBackup(core, passwordSchema.parse(password));
+  // A larger backup could not be restored.
+  if (bytes.length > MAX_BACKUP_BYTE_COUNT) throw createFileSizeError(MAX_BACKUP_BYTE_COUNT);
+  const name = `focus-timer-backup-${formatDay(getToday(core), 'iso')}.fbk`;
+  await core.services.files.shareFile({ name, bytes }, 'application/octet-stream');
+}

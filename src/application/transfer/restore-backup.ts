@@ -1,0 +1,55 @@
+import {
+  createAuthenticationError,
+  decodeBackupFile,
+  type BackupFile,
+} from '../../domain/backup/backup-file';
+import { decodeBackupPayload, type Backup } from '../../domain/backup/backup-payload';
+import { encodePassword } from '../../domain/backup/password';
+import { planRestore, type RestoreMode } from '../../domain/backup/plan-restore';
+import { MAX_BACKUP_BYTE_COUNT } from '../../domain/transfer/limits';
+import type { Core } from '../core';
+import type { Application } from '../create-application';
+import { pickFile } from './pick-file';
+import { getUserData, resetUserRecords } from './user-data';
+
+export interface PickedBackupFile extends BackupFile {
+  name: string;
+}
+
+/** Resolves with undefined when the user closes the picker. */
+export async function pickBackupFile(core: Core): Promise<PickedBackupFile | undefined> {
+  const file = await pickFile(core, MAX_BACKUP_BYTE_COUNT);
+  return file && { name: file.name, ...decodeBackupFile(file.bytes) };
+}
+
+/** Decrypts and validates `file`, and loads the history that a preview compares it with. */
+export async function unlockBackup(
+  { store, services: { cipher } }: Core,
+  file: BackupFile,
+  password: string,
+): Promise<Backup> {
+  const key = await cipher.deriveKey(encodePassword(password), file.salt);
+  const payload = await cipher.decryptData(key, file);
+  if (!payload) throw createAuthenticationError();
+  await store.loadHistory();
+  return decodeBackupPayload(payload);
+}
+
+/** Writes in one transaction. An active session goes on, and is logged when it ends. */
+export async function restoreBackup(
+  { store, sessionController, sessionDeletion }: Application,
+  backup: Backup,
+  mode: RestoreMode,
+): Promise<void> {
+  await store.loadHistory();
+  await store.runTransaction((transaction) => {
+    const plan = planRestore(getUserData(store), backup, mode);
+    if (mode === 'replace') resetUserRecords(transaction);
+    transaction.putRecords('sessions', plan.sessions.records);
+    transaction.putRecords('presets', plan.presets.records);
+    transaction.putRecords('mixes', plan.mixes.records);
+    transaction.setValue('settings', plan.settings);
+  });
+  sessionDeletion.dismissUndo();
+  await sessionController.refreshSession();
+}

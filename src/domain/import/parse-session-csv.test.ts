@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+
+import { buildSessionAt } from '../../../test/builders/history';
+import { buildUuid } from '../../../test/builders/records';
+import {
+  FOREST_HEADER,
+  GOODTIME_HEADER,
+  INSIGHT_TIMER_HEADER,
+  noteArbitrary,
+  OWN_HEADER,
+  parseCsvLines,
+} from '../../../test/builders/transfer';
+import { sessionSchema } from '../session/session';
+import { TransferError } from '../transfer/transfer-error';
+import { deriveSessionId } from './duplicates';
+import { parseSessionCsv } from './parse-session-csv';
+
+function buildRow({ id = '', start = '2025-04-20 08:00:30', actualSec = 600, note = '' } = {}) {
+  return `${id},focus,${start},,${actualSec},completed,,,${note}`;
+}
+
+describe('a file that was saved again', () => {
+  const CLEAN_TEXT = `${GOODTIME_HEADER}\n2025-04-20T08:25,25,0,1,,false,false\n2025-04-21T09:50,50,0,,2,false,false\n`;
+
+  test.each([
+    ['a byte-order mark', `\ufeff${CLEAN_TEXT}`],
+    ['semicolons', CLEAN_TEXT.replaceAll(',', ';')],
+    ['tabs', CLEAN_TEXT.replaceAll(',', '\t')],
+    ['capital letters', CLEAN_TEXT.toUpperCase()],
+    ['spaces around the delimiters', CLEAN_TEXT.replaceAll(',', ' , ')],
+    ['spaces before quoted fields', CLEAN_TEXT.replace(/[^,\n]+/g, ' "$&"')],
+    ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n\n,,,\n  \n')],
+    ['a title', `sep=,\n"My log; April\n\n${CLEAN_TEXT}`],
+    ['CR line ends', CLEAN_TEXT.replaceAll('\n', '\r')],
+    ['mixed line ends', CLEAN_TEXT.replace('\n', '\r\n')],
+    ['reversed columns', CLEAN_TEXT.replace(/.+/g, (line) => line.split(',').reverse().join())],
+    ['translated booleans', CLEAN_TEXT.replaceAll('false', 'FALSCH')],
+  ])('gives the same result with %s', (_change, csvText) => {
+    expect(parseSessionCsv(csvText)).toMatchObject({
+      sessions: [
+        { startedAt: '2025-04-20T12:00:00.000Z', actualSec: 1500, note: '1' },
+        { startedAt: '2025-04-21T13:00:00.000Z', actualSec: 3000, note: '2' },
+      ],
+      skippedRows: [],
+    });
+  });
+});
+
+describe('duplicates', () => {
+  test('skips a row that repeats an id in another letter case', () => {
+    const id = 'abcdef00-0000-4000-8000-000000000001';
+
+    const { skippedRows } = parseCsvLines(
+      OWN_HEADER,
+      buildRow({ id }),
+      buildRow({ id: id.toUpperCase(), actualSec: 900 }),
+    );
+
+    expect(skippedRows).toEqual([{ line: 3, reason: 'Duplicate of an earlier row' }]);
+  });
+
+  test('skips a row whose local minute and length are stored from another zone', () => {
+    const storedSessions = [buildSessionAt('2025-04-20T08:00+09:00', { actualSec: 600 })];
+
+    const { skippedRows } = parseSessionCsv(`${OWN_HEADER}\n${buildRow()}`, { storedSessions });
+
+    expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
+  });
+
+  test('keeps two rows of one minute that differ in length', () => {
+    expect(
+      parseCsvLines(OWN_HEADER, buildRow(), buildRow({ actualSec: 601 })).sessions,
+    ).toHaveLength(2);
+  });
+});
+
+describe('the order of day and month', () => {
+  function parseFirstDate(...starts: string[]) {
+    const { sessions } = parseCsvLines(
+      INSIGHT_TIMER_HEADER,
+      ...starts.map((start) => `${start},0:9:0,,`),
+    );
+    return sessions[0]?.startedAt.slice(0, 10);
+  }
+
+  test.each([
+    ['25/04/2025 08:00:00', '2025-04-03'],
+    ['04/25/2025 08:00:00', '2025-03-04'],
+  ])('follows the later row %s', (laterStart, expected) => {
+    expect(parseFirstDate('03/04/2025 08:00:00', laterStart)).toBe(expected);
+  });
+
+  test('is day first with dots', () => {
+    expect(parseFirstDate('03.04.2025 08:00')).toBe('2025-04-03');
+  });
+
+  test('is not needed when the day equals the month', () => {
+    expect(parseFirstDate('4/4/25 8:00')).toBe('2025-04-04');
+  });
+
+  test('is not guessed for ambiguous dates that a spreadsheet rewrote', () => {
+    expect(() => parseFirstDate('3/4/25 8:00')).toThrow(
+      '“3/4/25 8:00” on line 2, could have the day first',
+    );
+  });
+
+  test('must be the same in all rows', () => {
+    expect(() => parseFirstDate('25/4/25 8:00', '4/26/25 8:00')).toThrow(
+      /line 2 has the day first.*line 3 has the month first/,
+    );
+  });
+});
+
+test('counts a title, empty rows and line breaks in notes toward the line number', () => {
+  const { skippedRows } = parseCsvLines(
+    'My log',
+    OWN_HEADER,
+    buildRow({ note: '"a\r\nb"' }),
+    '',
+    'Total',
+  );
+
+  expect(skippedRows).toEqual([{ line: 6, reason: '“startedAt” is empty' }]);
+});
+
+test('reads the rows below a quote that is never closed', () => {
+  const result = parseCsvLines(
+    OWN_HEADER,
+    buildRow({ note: '"open' }),
+    buildRow({ actualSec: 700 }),
+    buildRow({ actualSec: 800, note: '"a, b"' }),
+  );
+
+  expect(result).toMatchObject({
+    sessions: [{ actualSec: 700 }, { actualSec: 800, note: 'a, b' }],
+    skippedRows: [{ line: 2, reason: 'A quotation mark is missing or misplaced' }],
+  });
+});
+
+test('shortens a long note without splitting an emoji', () => {
+  expect(parseCsvLines(OWN_HEADER, buildRow({ note: '🙂'.repeat(600) }))).toMatchObject({
+    sessions: [{ note: `${'🙂'.repeat(249)}…` }],
+    shortenedNoteCount: 1,
+  });
+});
+
+test.each([
+  ['This file is empty.', ' \n'],
+  ['This file has an unknown format.', 'date,steps\n2025-04-20,9000'],
+  ['The limit is 200,000 rows.', OWN_HEADER + '\nx,'.repeat(200_001)],
+  ['misplaced quotation mark', OWN_HEADER + '\n"a"b'.repeat(30)],
+])('refuses a file with the message: %s', (message, csvText) => {
+  expect(() => parseSessionCsv(csvText)).toThrow(message);
+});
+
+test('arbitrary text gives valid sessions or a named error', () => {
+  const fileArbitrary = fc.constantFrom(
+    '',
+    `${OWN_HEADER}\n${buildUuid(1)},focus,2025-04-20T08:00:00+02:00,2025-04-20T08:10:00+02:00,600,completed,3,9,"a"`,
+    `${INSIGHT_TIMER_HEADER}\n04/20/2025 08:00:00,0:10:0,,Yoga`,
+    `${FOREST_HEADER}\nSun Apr 20 08:00:00 GMT+02:00 2025,Sun Apr 20 09:00:00 GMT+02:00 2025,a,b,c,True`,
+    `${GOODTIME_HEADER}\n45767.35,25,0,a,b,false,false`,
+  );
+  const insertionArbitrary = fc.oneof(noteArbitrary, fc.stringMatching(/^[\de:./+-]{1,4}$/));
+
+  function parseOrRefuse(csvText: string) {
+    try {
+      return parseSessionCsv(csvText).sessions;
+    } catch (error) {
+      if (error instanceof TransferError) return [];
+      throw error;
+    }
+  }
+
+  const property = fc.property(
+    fileArbitrary,
+    fc.nat(190),
+    fc.nat(3),
+    insertionArbitrary,
+    (text, offset, removedCount, insertion) => {
+      const sessions = parseOrRefuse(
+        text.slice(0, offset) + insertion + text.slice(offset + removedCount),
+      );
+
+      const records = sessions.map((session) => ({
+        ...session,
+        id: deriveSessionId(session),
+        updatedAt: session.endedAt,
+      }));
+
+      expect(sessionSchema.array().safeParse(records).error).toBeUndefined();
+    },
+  );
+  fc.assert(property, { seed: 503, numRuns: 1500 });
+});
