@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from 'react';
+
+import { useValue } from '../../application/react/store-hooks';
+import type { ImportPreview } from '../../application/transfer/import-sessions';
+import { getCoveredRange } from '../../domain/export/select-sessions';
+import { formatTotalDuration } from '../../domain/history/format-total-duration';
+import { groupSkippedRows } from '../../domain/import/group-skipped-rows';
+import { MAX_NOTE_LENGTH } from '../../domain/session/session';
+import { formatCount } from '../../domain/text/format-count';
+import { formatDayRange } from '../../domain/transfer/format-day-range';
+import { Banner } from '../../ui/banner';
+import { ValueRow } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { SkippedRowsItem } from './skipped-rows-item';
+
+interface ImportSummaryProps {
+  fileName: string;
+  preview: ImportPreview;
+}
+
+// Memoized, because each render reads every row of the file.
+export const ImportSummary = memo(function ImportSummary({
+  fileName,
+  preview,
+}: ImportSummaryProps): ReactElement {
+  const { dayStartHour } = useValue('settings');
+  const { appName, sessions, skippedRows, shortenedNoteCount } = preview;
+  const totalSec = sessions.reduce((sumSec, { actualSec }) => sumSec + actualSec, 0);
+  const range = sessions.length > 0 ? getCoveredRange(sessions, dayStartHour) : undefined;
+  return (
+    <>
+      {!range && <Banner message="This file has no new sessions." />}
+      <Section title={fileName}>
+        <ValueRow label="Format" value={appName} />
+        {range && (
+          <>
+            <ValueRow
+              label="New sessions"
+              detail={formatDayRange(range)}
+              value={sessions.length.toLocaleString('en-US')}
+            />
+            <ValueRow label="Practice time" value={formatTotalDuration(totalSec)} />
+          </>
+        )}
+      </Section>
+      {shortenedNoteCount > 0 && (
+        <Banner
+          message={`${formatCount(shortenedNoteCount, 'note')} will be shortened to ${MAX_NOTE_LENGTH} characters.`}
+        />
+      )}
+      {skippedRows.length > 0 && (
+        <Section title={`${formatCount(skippedRows.length, 'row')} skipped`}>
+          {groupSkippedRows(skippedRows).map((group) => (
+            <SkippedRowsItem key={group.reason} {...group} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { goBack } from '../navigation/go-back';
+import { StackScreen } from '../navigation/stack-screen';
+
+interface CompletionScreenProps {
+  title: string;
+  heading: string;
+  message: string;
+}
+
+export function CompletionScreen({ title, heading, message }: CompletionScreenProps): ReactElement {
+  useAnnouncement(heading);
+  return (
+    <StackScreen title={title} footer={<Button label="Done" onPress={goBack} />}>
+      <EmptyState icon="check" title={heading} message={message} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { TransferError } from '../../domain/transfer/transfer-error';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+interface TransferAction {
+  /** It never rejects. */
+  runAction: (task: () => Promise<unknown>) => Promise<void>;
+  isBusy: boolean;
+  errorMessage: string | undefined;
+  clearError: () => void;
+}
+
+/** A `TransferError` shows its own message. Any other error is reported, and shows `failureMessage`. */
+export function useTransferAction(source: string, failureMessage: string): TransferAction {
+  const { clock } = useApplication().services;
+  const action = useAsyncAction(source, failureMessage);
+  const [refusalMessage, setRefusalMessage] = useState<string>();
+
+  function clearError(): void {
+    action.clearError();
+    setRefusalMessage(undefined);
+  }
+
+  async function runAction(task: () => Promise<unknown>): Promise<void> {
+    clearError();
+    await action.runAction(async () => {
+      // The activity indicator must be on screen before a long history occupies this thread.
+      await new Promise<void>((resolve) => clock.startTimer(0, resolve));
+      try {
+        await task();
+      } catch (error) {
+        if (!(error instanceof TransferError)) throw error;
+        setRefusalMessage(error.message);
+      }
+    });
+  }
+
+  return {
+    runAction,
+    isBusy: action.isBusy,
+    errorMessage: refusalMessage ?? action.errorMessage,
+    clearError,
+  };
+}
