@@ -27,7 +27,12 @@ const config: ExpoConfig = {
       'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.security.application-groups': [appGroupId],
     },
-    infoPlist: { AppGroupId: appGroupId, NSSupportsLiveActivities: true },
+    infoPlist: {
+      AppGroupId: appGroupId,
+      NSSupportsLiveActivities: true,
+      // react-native-blob-util links Photos, and App Store Connect then requires a purpose string.
+      NSPhotoLibraryUsageDescription: 'Focus Timer does not read or change your photos.',
+    },
   },
   android: {
     package: release.bundleId,

@@ -16,6 +16,7 @@ import { useAsyncAction } from '../feedback/use-async-action';
 import { HistorySettings } from '../history/history-settings';
 import { SoundSettings } from '../mixer/sound-settings';
 import { StoreSettings } from '../store/store-settings';
+import { DataSection } from '../transfer/data-section';
 import { NotificationsRow } from './notifications-row';
 
 const HAPTICS_OPTIONS: Option<number>[] = [
@@ -81,6 +82,7 @@ export function SettingsScreen(): ReactElement {
           />
         </SectionItem>
       </Section>
+      <DataSection />
       <StoreSettings onChange={changeSettings} />
     </Screen>
   );
