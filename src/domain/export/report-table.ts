@@ -17,13 +17,13 @@ const HEADER_ROW = `<tr>
   <th style="width: 70px" class="spaced">Mode</th>
   <th style="width: 70px" class="number">Length</th>
   <th style="width: 92px" class="spaced">Status</th>
-  <th style="width: 56px">Clarity</th>
+  <th style="width: 62px">Clarity</th>
   <th>Note</th>
 </tr>`;
 
 function formatClarity({ preClarity, postClarity }: Session): string {
-  if (preClarity === undefined && postClarity === undefined) return '';
-  return `${preClarity ?? '–'} → ${postClarity ?? '–'}`;
+  if (preClarity === undefined) return postClarity === undefined ? '' : `${postClarity} after`;
+  return postClarity === undefined ? `${preClarity} before` : `${preClarity} → ${postClarity}`;
 }
 
 function renderRow(session: Session, uses24HourClock: boolean): string {

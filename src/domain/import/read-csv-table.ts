@@ -57,7 +57,7 @@ export function readCsvTable(csvText: string): CsvTable {
   }
   throw new TransferError(
     'unknown-format',
-    'This file has an unknown format. Choose a CSV export of this app, Insight Timer, Forest or ' +
-      'Goodtime that has its header row and is saved as UTF-8.',
+    'This file has an unknown format. It must be a UTF-8 CSV with the columns of Insight Timer, ' +
+      'Forest, Goodtime or this app.',
   );
 }

@@ -47,7 +47,10 @@ export function ImportScreen(): ReactElement {
 
   async function chooseFile(): Promise<void> {
     const file = await pickCsvFile(application);
-    if (file) await showPreview(file);
+    if (!file) return;
+    // An error about this file must not appear under the preview of the previous one.
+    setStep({ type: 'pick' });
+    await showPreview(file);
   }
 
   async function confirmImport({ sessions }: ImportPreview): Promise<void> {

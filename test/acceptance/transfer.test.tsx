@@ -1,0 +1,229 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { getUserData } from '../../src/application/transfer/user-data';
+import { buildSession } from '../builders/records';
+import { GOODTIME_HEADER } from '../builders/transfer';
+import type { FakeServices } from '../harness/fake-services';
+import { advanceTime, pressButton, renderApp } from '../harness/render-app';
+import {
+  createBackupBytes,
+  createSeededServices,
+  PASSWORD,
+  type StoredData,
+} from '../harness/transfer';
+
+let services: FakeServices;
+
+async function openScreen(url: string, data?: StoredData) {
+  services = await createSeededServices(data);
+  return renderApp(services, url);
+}
+
+/** The work starts on a timer, after its activity indicator has rendered. */
+async function pressAndWait(name: string) {
+  await pressButton(name);
+  await advanceTime(services, 0);
+}
+
+function selectOption(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
+
+function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function submitBackupForm(password: string, confirmation = password) {
+  enterText('Password', password);
+  enterText('Confirm password', confirmation);
+  await pressAndWait('Create backup');
+}
+
+async function unlockFile(bytes: Uint8Array, password = PASSWORD) {
+  services.files.fileToPick = { name: 'backup.fbk', bytes };
+  await pressAndWait('Choose a backup file');
+  enterText('Backup password', password);
+  await pressAndWait('Unlock');
+}
+
+async function chooseCsvFile(...lines: string[]) {
+  services.files.setTextToPick(lines.join('\n'));
+  await pressAndWait('Choose a CSV file');
+}
+
+describe('Export', () => {
+  test('quotes a note that has a comma and a quote', async () => {
+    await openScreen('/export', { sessions: [buildSession({ note: 'Calm, "very"' })] });
+
+    await pressAndWait('Export CSV');
+
+    expect(Buffer.from(services.files.getLastSharedFile().bytes).toString()).toContain(
+      ',"Calm, ""very"""\r\n',
+    );
+  });
+
+  test('says that a range is empty', async () => {
+    await openScreen('/export', { sessions: [buildSession()] });
+    selectOption('Custom');
+    enterText('To', '2026-01-31');
+
+    await pressAndWait('Export CSV');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/There are no sessions on these dates/);
+  });
+
+  test('says that the disk is full', async () => {
+    await openScreen('/export', { sessions: [buildSession()] });
+    services.files.isDiskFull = true;
+
+    await pressAndWait('Export CSV');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Free up some storage/);
+  });
+
+  test.each([
+    [3430, 'Export PDF', 100],
+    [3431, 'Export summary', 2],
+    [3431, 'Export all 101 pages', 101],
+  ])('with %i sessions, "%s" prints %i pages', async (length, buttonName, pageCount) => {
+    await openScreen('/export', { sessions: Array.from({ length }, () => buildSession()) });
+    selectOption('PDF');
+
+    await pressAndWait(buttonName);
+
+    expect(services.files.sharedPdfs[0]?.html.match(/<section/g)).toHaveLength(pageCount);
+  });
+});
+
+describe('Backup', () => {
+  test('five sessions return after a backup, Delete all data and a restore', async () => {
+    const sessions = Array.from({ length: 5 }, () => buildSession());
+    const { store } = await openScreen('/settings', { sessions });
+    await pressButton('Back up');
+    await submitBackupForm(PASSWORD);
+    await pressButton('Back');
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+    await pressButton('Done');
+    expect(store.getRecords('sessions')).toEqual([]);
+
+    await pressButton('Restore a backup');
+    await unlockFile(services.files.getLastSharedFile().bytes);
+    await pressAndWait('Merge backup');
+
+    expect(store.getRecords('sessions')).toEqual(sessions);
+  });
+
+  test.each([
+    ['1234567', '1234567', 'Use at least 8 characters'],
+    ['12345678', '12345679', 'The passwords do not match'],
+  ])('refuses the passwords %s and %s', async (password, confirmation, message) => {
+    await openScreen('/backup');
+
+    await submitBackupForm(password, confirmation);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(services.files.sharedFiles).toEqual([]);
+  });
+
+  test('shows activity while the key is derived', async () => {
+    await openScreen('/backup');
+    services.cipher.deriveKey = () => new Promise(() => undefined);
+
+    await submitBackupForm(PASSWORD);
+
+    expect(screen.getByRole('button', { name: 'Create backup' })).toBeBusy();
+  });
+});
+
+describe('Restore', () => {
+  test('a wrong password shows the error and changes nothing', async () => {
+    const { store } = await openScreen('/restore', { sessions: [buildSession()] });
+    const dataBefore = getUserData(store);
+
+    await unlockFile(await createBackupBytes({ sessions: [buildSession()] }), 'not the password');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Wrong password or damaged file');
+    expect(getUserData(store)).toEqual(dataBefore);
+  });
+
+  async function requestReplace() {
+    const application = await openScreen('/restore', {
+      sessions: [buildSession(), buildSession()],
+    });
+    await unlockFile(await createBackupBytes({ sessions: [buildSession()] }));
+    selectOption('Replace');
+    return application;
+  }
+
+  test('shows what will change', async () => {
+    await requestReplace();
+
+    expect(screen.getByText('2 removed, 1 added')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Cancel', 2],
+    ['Replace everything', 1],
+  ])(
+    'answering the Replace warning with "%s" leaves %i sessions',
+    async (buttonName, sessionCount) => {
+      const { store } = await requestReplace();
+      await pressAndWait('Replace with backup');
+
+      await pressAndWait(buttonName);
+
+      expect(store.getRecords('sessions')).toHaveLength(sessionCount);
+    },
+  );
+});
+
+describe('Import', () => {
+  const ROWS = [
+    '2025-04-20T08:25,25,0,,,false',
+    '2025-04-20T08:30,5,0,,,true',
+    '2025-05-02T09:00,50,0,,,false',
+  ];
+
+  test('previews the format, dates, hours and skipped rows', async () => {
+    await openScreen('/import');
+
+    await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
+
+    for (const text of [
+      'Goodtime',
+      'Apr 20, 2025 – May 2, 2025',
+      '1 h 15 min',
+      'A break',
+      'Line 3',
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('stores the sessions once the user confirms', async () => {
+    const { store } = await openScreen('/import');
+    await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
+
+    await pressAndWait('Import 2 sessions');
+
+    expect(store.getRecords('sessions')).toHaveLength(2);
+  });
+
+  test('asks for the order of ambiguous dates', async () => {
+    await openScreen('/import');
+    await chooseCsvFile(GOODTIME_HEADER, '3/4/2025 08:25,25,0,,,false');
+
+    await pressAndWait('Day first (31/12)');
+
+    expect(screen.getByText('Apr 3, 2025')).toBeOnTheScreen();
+  });
+
+  test('says that a format is unknown', async () => {
+    await openScreen('/import');
+
+    await chooseCsvFile('date,steps');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/unknown format/);
+  });
+});

@@ -1,0 +1,59 @@
+import type { FileChooser, Page } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+
+const PASSWORD = 'quiet mind';
+const CSV_TEXT =
+  'Started At,Duration,Activity\n07/24/2023 05:45:00,0:9:0,Yoga\n07/25/2023 06:00:00,0:20:0,Meditation';
+
+function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function pickFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, buttonName),
+  ]);
+  await chooser.setFiles(file);
+}
+
+test('imported sessions return after a backup, Delete all data and a restore', async ({ page }) => {
+  await page.goto('/settings');
+  await clickButton(page, 'Import');
+  await pickFile(page, 'Choose a CSV file', {
+    name: 'log.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(CSV_TEXT),
+  });
+  await clickButton(page, 'Import 2 sessions');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Back up');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByLabel('Confirm password').fill(PASSWORD);
+  const [backup] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Create backup'),
+  ]);
+  await clickButton(page, 'Back');
+
+  await clickButton(page, 'Delete all data');
+  await clickButton(page, 'Delete everything');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Restore a backup');
+  await pickFile(page, 'Choose a backup file', await backup.path());
+  await page.getByLabel('Backup password').fill(PASSWORD);
+  await clickButton(page, 'Unlock');
+  await expect(page.getByText('2 added')).toBeVisible();
+  await clickButton(page, 'Merge backup');
+  await expect(page.getByText('Backup restored')).toBeVisible();
+
+  await page.goto('/export');
+  await expect(page.getByText('2 sessions')).toBeVisible();
+});
