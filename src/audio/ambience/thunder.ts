@@ -8,13 +8,12 @@ import {
   type Range,
 } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
-import type { SynthesisBuffer } from '../synthesis-context';
 import { createDropLoop, type DropOptions } from './drops';
 import { createEventSequence } from './event-sequence';
 import { DROP_RATE_RANGE, playSlippingLoop, playWanderingLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
-const RUMBLE_NOISE: NoiseOptions = { loopSec: 17, rms: 0.21, cutoffHz: 280, correlation: 0.8 };
+const RUMBLE_NOISE: NoiseOptions = { loopSec: 11, rms: 0.2, cutoffHz: 280, correlation: 0.8 };
 
 const RUMBLE_INTERVAL_SEC: Range = [22, 88];
 const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
@@ -30,7 +29,7 @@ const CUTOFF_POINTS_PER_SEC = 2;
 /** Only rain until the first rumble, which comes soon enough for the mixer's preview. */
 const INITIAL_SILENCE = { durationSec: 5, gain: 0, attackSec: 1, decaySec: 1, startCutoffHz: 600 };
 
-const RAIN_GAIN = 0.05;
+const RAIN_NOISE: NoiseOptions = { loopSec: 17, rms: 0.009, cutoffHz: 900, correlation: 0.6 };
 const RAIN_FILTER: FilterOptions = { type: 'bandpass', frequencyHz: 1300, q: 0.7 };
 const RAIN_DROPS: DropOptions = {
   loopSec: 13,
@@ -42,11 +41,16 @@ const RAIN_DROPS: DropOptions = {
   peakAmplitude: [0.006, 0.05],
 };
 
-function playRumbles(voice: Voice, noiseLoop: SynthesisBuffer, random: Random): void {
+function playRumbles(voice: Voice, random: Random): void {
   const level = voice.audioContext.createGain();
   level.connect(voice.output);
   const lowpass = createFilter(voice.audioContext, level, { type: 'lowpass', q: FLAT_Q_DB });
-  playSlippingLoop(voice, noiseLoop, lowpass, random);
+  playSlippingLoop(
+    voice,
+    createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random),
+    lowpass,
+    random,
+  );
 
   const rumbles = createEventSequence((index) => {
     if (index === 0) return INITIAL_SILENCE;
@@ -75,19 +79,15 @@ function playRumbles(voice: Voice, noiseLoop: SynthesisBuffer, random: Random): 
   modulateParam(voice, lowpass.frequency, CUTOFF_POINTS_PER_SEC, getCutoffHz);
 }
 
-function playFaintRain(voice: Voice, noiseLoop: SynthesisBuffer, random: Random): void {
+function playFaintRain(voice: Voice, random: Random): void {
   const { audioContext, output } = voice;
-  const level = audioContext.createGain();
-  level.gain.value = RAIN_GAIN;
-  level.connect(output);
-  const bandpass = createFilter(audioContext, level, RAIN_FILTER);
-  playSlippingLoop(voice, noiseLoop, bandpass, random);
+  const bandpass = createFilter(audioContext, output, RAIN_FILTER);
+  playSlippingLoop(voice, createNoiseLoop(audioContext, RAIN_NOISE, random), bandpass, random);
   const dropLoop = createDropLoop(audioContext, RAIN_DROPS, random);
   playWanderingLoop(voice, dropLoop, output, DROP_RATE_RANGE, random);
 }
 
 export function playThunder(voice: Voice, random: Random): void {
-  const noiseLoop = createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random);
-  playRumbles(voice, noiseLoop, random);
-  playFaintRain(voice, noiseLoop, random);
+  playRumbles(voice, random);
+  playFaintRain(voice, random);
 }

@@ -6,7 +6,7 @@ import { createConstantEnvelope, type Envelope, getEnvelopeLevel } from './envel
 const MAX_RAMP_COUNT = 32;
 const ANCHOR_MARGIN_SEC = 0.0001;
 
-export interface Fader {
+interface Fader {
   node: SynthesisGain;
   /** Glides from the current level onto `envelope`, and returns the time at which it arrives. */
   followEnvelope(envelope: Envelope, transitionSec: number): number;
