@@ -1,7 +1,7 @@
 import type { Device } from '../../services/device';
 import { createEmitter, type Emitter } from './emitter';
 
-export interface ErrorReport {
+interface ErrorReport {
   /** A constant that names the failed part, such as `notifications`. It never holds user data. */
   source: string;
   error: unknown;

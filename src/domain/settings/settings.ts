@@ -5,7 +5,7 @@ import { VOLUME_RANGE } from '../sound/mix-recipe';
 import { EPOCH_ISO } from '../time/units';
 import { createRangeSchema, idSchema, instantSchema } from '../validation/field-schemas';
 
-export const HAPTICS_RANGE = { min: 0, max: 3, step: 1 };
+const HAPTICS_RANGE = { min: 0, max: 3, step: 1 };
 export const DAY_START_HOUR_RANGE = { min: 0, max: 23, step: 1 };
 
 export const settingsSchema = z.object({

@@ -6,7 +6,7 @@ export interface NumberRange {
   step: number;
 }
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** The messages are shown to the user beside the field. */
 export function createRangeSchema({ min, max, step }: NumberRange): z.ZodNumber {
