@@ -2,7 +2,13 @@ import * as NotifyKit from 'react-native-notify-kit';
 
 import { createNotifications } from './notifications';
 
-const { AlarmType, AndroidImportance, AndroidNotificationSetting, AuthorizationStatus } = NotifyKit;
+const {
+  AlarmType,
+  AndroidDefaults,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} = NotifyKit;
 
 const NOTIFICATION = {
   id: 'phase-end_1',
@@ -21,11 +27,19 @@ function createSystem(
   os: 'ios' | 'android' = 'android',
 ) {
   const notifee = {
+    cancelDisplayedNotification: jest.fn(),
     cancelTriggerNotification: jest.fn(),
     createChannel: jest.fn(async (channel: NotifyKit.AndroidChannel) => channel.id),
     createTriggerNotification: jest.fn(
       async (_notification: NotifyKit.Notification, _trigger: NotifyKit.Trigger) => '',
     ),
+    getDisplayedNotifications: async () => [
+      {
+        id: 'phase-end_1',
+        notification: {},
+        trigger: { type: NotifyKit.TriggerType.TIMESTAMP as const, timestamp: 1 },
+      },
+    ],
     getNotificationSettings: jest
       .fn()
       .mockResolvedValue({ authorizationStatus, android: { alarm } }),
@@ -87,6 +101,40 @@ test.each([
   expect(notifee.createChannel.mock.lastCall?.[0]).toMatchObject(expectedChannel);
 });
 
+test('does not end Do Not Disturb with an alarm clock for a silent notification', async () => {
+  const { notifee, notifications } = createSystem();
+
+  await notifications.scheduleNotification({ ...NOTIFICATION, isSilent: true });
+
+  expect(notifee.createTriggerNotification.mock.lastCall?.[1]).toMatchObject({
+    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+test('gives a silent notification no sound on Android 7', async () => {
+  const { notifee, notifications } = createSystem();
+
+  await notifications.scheduleNotification({ ...NOTIFICATION, isSilent: true });
+
+  expect(notifee.createTriggerNotification.mock.lastCall?.[0].android?.defaults).toEqual([
+    AndroidDefaults.LIGHTS,
+  ]);
+});
+
+test('opens the session from a tap on Android', async () => {
+  const { notifee, notifications } = createSystem();
+
+  await notifications.scheduleNotification(NOTIFICATION);
+
+  expect(notifee.createTriggerNotification.mock.lastCall?.[0].android?.pressAction).toMatchObject({
+    launchActivity: 'focustimer.surfaces.OpenSessionActivity',
+  });
+});
+
+test('lists the ids of the displayed notifications', async () => {
+  expect(await createSystem().notifications.listDisplayedIds()).toEqual(['phase-end_1']);
+});
+
 test('opens the alarm page when only exact alarms are missing', async () => {
   const { notifee, notifications } = createSystem({ alarm: AndroidNotificationSetting.DISABLED });
 
@@ -101,4 +149,15 @@ test("opens the app's settings page on iOS", async () => {
   await notifications.openSettings();
 
   expect(linking.openSettings).toHaveBeenCalled();
+});
+
+test('shows the prompt instead of the settings page when iOS has never shown it', async () => {
+  const { notifee, notifications } = createSystem(
+    { authorizationStatus: AuthorizationStatus.NOT_DETERMINED },
+    'ios',
+  );
+
+  await notifications.openSettings();
+
+  expect(notifee.requestPermission).toHaveBeenCalled();
 });

@@ -3,15 +3,18 @@ import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { PhaseNotification } from '../domain/session/phase-notifications';
 import type { NotificationAccess, Notifications } from '../services/notifications';
+import { ANDROID_NOTIFICATION_OPTIONS } from './android-notification-options';
 
 // Android fixes a channel's sound when the channel is created. A new sound needs a new id.
 const SOUND_CHANNEL_ID = 'phase-end';
 const SILENT_CHANNEL_ID = 'phase-end-silent';
 
 type NotifyKitFunction =
+  | 'cancelDisplayedNotification'
   | 'cancelTriggerNotification'
   | 'createChannel'
   | 'createTriggerNotification'
+  | 'getDisplayedNotifications'
   | 'getNotificationSettings'
   | 'getTriggerNotificationIds'
   | 'isChannelBlocked'
@@ -22,6 +25,7 @@ type NotifyKitFunction =
 type NotifyKitEnum =
   | 'AlarmType'
   | 'AndroidCategory'
+  | 'AndroidDefaults'
   | 'AndroidImportance'
   | 'AndroidNotificationSetting'
   | 'AndroidVisibility'
@@ -65,6 +69,10 @@ export function createNotifications({
   async function scheduleNotification(notification: PhaseNotification): Promise<void> {
     const { id, title, body, isSilent, timestampMs } = notification;
     const channel = isSilent ? silentChannel : soundChannel;
+    // An alarm clock ends a scheduled Do Not Disturb, which must stay on after a drift-off sit.
+    const alarmType = isSilent
+      ? enums.AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : enums.AlarmType.SET_ALARM_CLOCK;
     await notifee.createChannel(channel);
     await notifee.createTriggerNotification(
       {
@@ -72,11 +80,14 @@ export function createNotifications({
         title,
         body,
         android: {
+          ...ANDROID_NOTIFICATION_OPTIONS,
           channelId: channel.id,
           category: enums.AndroidCategory.ALARM,
           visibility: enums.AndroidVisibility.PUBLIC,
-          smallIcon: 'notification_icon',
-          pressAction: { id: 'default' },
+          showTimestamp: true,
+          // Android 7 has no channels, and reads these two instead.
+          importance: channel.importance,
+          defaults: [isSilent ? enums.AndroidDefaults.LIGHTS : enums.AndroidDefaults.ALL],
         },
         ios: isSilent
           ? { interruptionLevel: 'passive' }
@@ -85,23 +96,36 @@ export function createNotifications({
       {
         type: enums.TriggerType.TIMESTAMP,
         timestamp: timestampMs,
-        alarmManager: { type: enums.AlarmType.SET_ALARM_CLOCK },
+        alarmManager: { type: alarmType },
       },
     );
   }
 
+  async function requestAccess(): Promise<void> {
+    await notifee.requestPermission({ alert: true, sound: true, badge: false });
+  }
+
+  async function openIosSettings(): Promise<void> {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    // iOS has no notification settings for an app that has not shown the prompt on this device.
+    if (authorizationStatus === enums.AuthorizationStatus.NOT_DETERMINED) await requestAccess();
+    else await linking.openSettings();
+  }
+
+  async function openAndroidSettings(): Promise<void> {
+    if ((await getAccess()) === 'inexact') await notifee.openAlarmPermissionSettings();
+    else await notifee.openNotificationSettings();
+  }
+
   return {
     getAccess,
-    scheduleNotification,
-    requestAccess: async () => {
-      await notifee.requestPermission({ alert: true, sound: true, badge: false });
-    },
-    openSettings: async () => {
-      if (os === 'ios') await linking.openSettings();
-      else if ((await getAccess()) === 'inexact') await notifee.openAlarmPermissionSettings();
-      else await notifee.openNotificationSettings();
-    },
+    requestAccess,
+    openSettings: os === 'ios' ? openIosSettings : openAndroidSettings,
     listPendingIds: () => notifee.getTriggerNotificationIds(),
+    scheduleNotification,
     cancelNotification: (id) => notifee.cancelTriggerNotification(id),
+    listDisplayedIds: async () =>
+      (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
+    dismissNotification: (id) => notifee.cancelDisplayedNotification(id),
   };
 }

@@ -122,6 +122,59 @@ test('leaves the notifications pending when the next launch cannot load', async 
   expect(listPendingMinutes(services)).toEqual([25, 30, 55]);
 });
 
+test('schedules the alarms again that a force stop cancelled but left listed', async () => {
+  const { services } = await launchWithSession(TWO_ROUNDS);
+  const listedIds = await services.notifications.listPendingIds();
+  await Promise.all(listedIds.map((id) => services.notifications.cancelNotification(id)));
+  jest.spyOn(services.notifications, 'listPendingIds').mockResolvedValue(listedIds);
+
+  await launchApplication(services);
+
+  expect(listPendingMinutes(services)).toEqual([25, 30, 55]);
+});
+
+describe('delivered alerts', () => {
+  async function finishInBackground() {
+    const { services } = await launchWithSession(TWO_ROUNDS);
+    services.appState.setForeground(false);
+    await services.clock.advanceTime(60 * MINUTE_MS);
+    return services;
+  }
+
+  test('are replaced by the latest one', async () => {
+    const services = await finishInBackground();
+
+    expect(services.notifications.displayed).toMatchObject([{ title: 'Focus complete' }]);
+  });
+
+  test('are dismissed when the app is opened', async () => {
+    const services = await finishInBackground();
+
+    services.appState.setForeground(true);
+    await flushPromises();
+
+    expect(services.notifications.displayed).toEqual([]);
+  });
+
+  test('are not dismissed while they sound', async () => {
+    const { services } = await launchWithSession(TWO_ROUNDS);
+
+    await services.clock.advanceTime(25 * MINUTE_MS);
+
+    expect(services.notifications.displayed).toMatchObject([{ title: 'Time for a break' }]);
+  });
+
+  test("do not include the running session's notification", async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.notifications, 'listDisplayedIds').mockResolvedValue(['session']);
+    const dismissNotification = jest.spyOn(services.notifications, 'dismissNotification');
+
+    await launchWithSession(TWO_ROUNDS, services);
+
+    expect(dismissNotification).not.toHaveBeenCalled();
+  });
+});
+
 describe('permission', () => {
   test('is not requested at launch', async () => {
     const services = createFakeServices();

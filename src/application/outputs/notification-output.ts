@@ -1,4 +1,8 @@
-import { isAwaitingDelivery, planNotifications } from '../../domain/session/phase-notifications';
+import {
+  isAwaitingDelivery,
+  listStaleAlertIds,
+  planNotifications,
+} from '../../domain/session/phase-notifications';
 import type { NotificationAccess } from '../../services/notifications';
 import type { Core } from '../core';
 import { createObservable, type Observable } from '../runtime/observable';
@@ -8,11 +12,14 @@ export type NotificationStatus = NotificationAccess | 'unrequested' | 'failed';
 
 /** `imminentBellAtMs` is the phase end, if any, at which the app is about to ring the bell itself. */
 export function addNotificationOutput(
-  { services, store, outputs }: Core,
+  { services, store, outputs, isForeground }: Core,
   imminentBellAtMs: Observable<number | undefined>,
 ): Observable<NotificationStatus> {
   const { clock, notifications } = services;
   const status = createObservable<NotificationStatus>('unrequested');
+  // Android cancels the alarms of an app that is force-stopped, and they are still listed as
+  // pending. Each launch therefore schedules them again.
+  let hasScheduledSinceLaunch = false;
 
   async function reconcileNotifications(access: NotificationAccess): Promise<void> {
     const pendingIds = await notifications.listPendingIds();
@@ -23,8 +30,10 @@ export function addNotificationOutput(
       imminentBellAtMs.get(),
     );
     const plannedIds = planned.map(({ id }) => id);
+    const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
     // iOS rejects every request while the permission is denied.
-    const missing = access === 'denied' ? [] : planned.filter(({ id }) => !pendingIds.includes(id));
+    const missing =
+      access === 'denied' ? [] : planned.filter(({ id }) => !scheduledIds.includes(id));
     const obsoleteIds = pendingIds.filter(
       (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs),
     );
@@ -34,6 +43,7 @@ export function addNotificationOutput(
       ...missing.map((notification) => notifications.scheduleNotification(notification)),
       ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
     ]);
+    if (access !== 'denied') hasScheduledSinceLaunch = true;
   }
 
   const requestRun = outputs.addOutput('notifications', async () => {
@@ -49,6 +59,13 @@ export function addNotificationOutput(
   });
   imminentBellAtMs.subscribe(requestRun);
   store.subscribeToValue('hasRequestedNotifications', requestRun);
+
+  // Android drops the new notifications of an app that has about 50 on display.
+  outputs.addOutput('stale-alerts', async () => {
+    const displayedIds = await notifications.listDisplayedIds();
+    const staleIds = listStaleAlertIds(displayedIds, clock.getNowMs(), isForeground.get());
+    await Promise.all(staleIds.map((id) => notifications.dismissNotification(id)));
+  });
 
   return status;
 }
