@@ -3,13 +3,17 @@ import { createDisplay } from './display';
 function createScreen(os: 'ios' | 'android', userBrightness = 0.8) {
   const screen = {
     brightness: userBrightness,
+    isReadable: true,
     isOverridden: false,
     keepAwakeTags: new Set<string | undefined>(),
   };
   const display = createDisplay({
     os,
     brightness: {
-      getBrightnessAsync: async () => screen.brightness,
+      getBrightnessAsync: async () => {
+        if (!screen.isReadable) throw new Error('SettingNotFoundException');
+        return screen.brightness;
+      },
       setBrightnessAsync: async (brightness) =>
         void Object.assign(screen, { brightness, isOverridden: true }),
       restoreSystemBrightnessAsync: async () =>
@@ -42,6 +46,15 @@ test("restores the user's brightness on iOS after two requests to dim", async ()
   await display.setDimmed(false);
 
   expect(screen.brightness).toBe(0.8);
+});
+
+test('dims on Android when the adaptive brightness cannot be read', async () => {
+  const { screen, display } = createScreen('android');
+  screen.isReadable = false;
+
+  await display.setDimmed(true);
+
+  expect(screen.brightness).toBe(0.01);
 });
 
 test('returns control of the brightness to Android', async () => {

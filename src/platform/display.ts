@@ -4,7 +4,9 @@ import type { PlatformOSType } from 'react-native';
 
 import type { Display } from '../services/display';
 
-const DIMMED_BRIGHTNESS = 0.05;
+const IOS_DIMMED_BRIGHTNESS = 0.05;
+// Android's scale is linear. On it, 0.05 would brighten the screen in a dark room.
+const ANDROID_DIMMED_BRIGHTNESS = 0.01;
 const KEEP_AWAKE_TAG = 'breathwork';
 
 interface DisplayLibraries {
@@ -17,25 +19,30 @@ interface DisplayLibraries {
 }
 
 export function createDisplay({ os, brightness, keepAwake }: DisplayLibraries): Display {
-  let userBrightness: number | undefined;
+  let userBrightness = 1;
+  let isDimmed = false;
   let isKeepAwakeActive = false;
 
-  async function dimScreen(): Promise<void> {
-    if (userBrightness !== undefined) return;
-    userBrightness = await brightness.getBrightnessAsync();
-    await brightness.setBrightnessAsync(Math.min(userBrightness, DIMMED_BRIGHTNESS));
+  // iOS changes the system's own brightness, so the user's value must be kept.
+  async function setIosDimmed(shouldDim: boolean): Promise<void> {
+    if (shouldDim) userBrightness = await brightness.getBrightnessAsync();
+    await brightness.setBrightnessAsync(
+      shouldDim ? Math.min(userBrightness, IOS_DIMMED_BRIGHTNESS) : userBrightness,
+    );
   }
 
-  async function restoreBrightness(): Promise<void> {
-    if (userBrightness === undefined) return;
-    // Android overrides the brightness of the activity alone. iOS changes the system's own.
-    if (os === 'android') await brightness.restoreSystemBrightnessAsync();
-    else await brightness.setBrightnessAsync(userBrightness);
-    userBrightness = undefined;
+  // Android overrides the activity's brightness alone. An adaptive brightness cannot be read.
+  async function setAndroidDimmed(shouldDim: boolean): Promise<void> {
+    if (shouldDim) await brightness.setBrightnessAsync(ANDROID_DIMMED_BRIGHTNESS);
+    else await brightness.restoreSystemBrightnessAsync();
   }
 
   return {
-    setDimmed: (isDimmed) => (isDimmed ? dimScreen() : restoreBrightness()),
+    setDimmed: async (shouldDim) => {
+      if (shouldDim === isDimmed) return;
+      await (os === 'android' ? setAndroidDimmed(shouldDim) : setIosDimmed(shouldDim));
+      isDimmed = shouldDim;
+    },
     setKeepAwake: async (isKeptAwake) => {
       if (isKeptAwake === isKeepAwakeActive) return;
       if (isKeptAwake) await keepAwake.activateKeepAwakeAsync(KEEP_AWAKE_TAG);
