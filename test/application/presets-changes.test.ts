@@ -5,11 +5,12 @@ import { movePreset } from '../../src/application/presets/move-preset';
 import { createPresetDraft, savePreset } from '../../src/application/presets/save-preset';
 import { selectPreset } from '../../src/application/presets/select-preset';
 import { getSetup } from '../../src/application/presets/setups';
+import { startSetup } from '../../src/application/session/start-session';
 import { getModeMix, setModeMix } from '../../src/application/sound/mode-mix';
 import { DEFAULT_PRESETS } from '../../src/domain/presets/built-in-presets';
 import { listPresets } from '../../src/domain/presets/preset-order';
 import { BUILT_IN_MIXES } from '../../src/domain/sound/built-in-mixes';
-import { buildFocusPreset, buildMix } from '../builders/records';
+import { buildBreathePreset, buildFocusPreset, buildMix } from '../builders/records';
 import { createFakeServices } from '../harness/fake-services';
 import { launchApplication } from '../harness/launch-application';
 
@@ -106,6 +107,31 @@ describe('selecting a preset', () => {
 
     expect(getModeMix(core, 'focus').name).toBe('Unsaved');
   });
+});
+
+test.each([
+  ['built-in', DEFAULT_PRESETS.breathe, 'haptic'],
+  ['custom', buildBreathePreset({ builtIn: false, guidance: 'visual' }), 'visual'],
+])('selecting a %s pattern in haptic mode sets the guidance', async (_kind, preset, guidance) => {
+  await adjustSetup(core, 'breathe', { guidance: 'haptic' });
+
+  await selectPreset(core, preset);
+
+  expect(getSetup(core, 'breathe').preset).toMatchObject({ guidance });
+});
+
+test.each([
+  ['meditate', {}, 'Short Sit'],
+  ['meditate', { durationMin: 60 }, 'Custom'],
+  ['breathe', { exhale: 8 }, 'Custom'],
+  ['breathe', { guidance: 'haptic' }, 'Box'],
+  ['breathe', { durationMin: undefined, cycles: 8 }, 'Box'],
+] as const)('a %s session with the changes %j is named %s', async (mode, changes, expectedName) => {
+  await adjustSetup(core, mode, changes);
+
+  await startSetup(core, mode);
+
+  expect(core.store.getValue('activeSession')?.preset.name).toBe(expectedName);
 });
 
 test('deleting the selected preset selects the first one', async () => {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../application/react/store-hooks';
 import { describePreset } from '../../domain/presets/describe-preset';
 import type { Preset } from '../../domain/presets/preset';
-import { arePresetsEqual } from '../../domain/presets/preset-changes';
+import { CUSTOM_PRESET_NAME, matchesStoredPreset } from '../../domain/presets/preset-changes';
 import { listPresets } from '../../domain/presets/preset-order';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -28,8 +28,8 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const theme = useTheme();
   const presets = listPresets(useRecords('presets'), mode);
   const [isOpen, setIsOpen] = useState(false);
-  const selectedPreset = presets.find((stored) => arePresetsEqual(stored, preset));
-  const selectedName = selectedPreset?.name ?? 'Custom';
+  const selectedPreset = presets.find((stored) => matchesStoredPreset(preset, stored));
+  const selectedName = selectedPreset?.name ?? CUSTOM_PRESET_NAME;
   const label = mode === 'breathe' ? 'Pattern' : 'Preset';
   const options = presets.map((stored) => ({
     value: stored.id,
