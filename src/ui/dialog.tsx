@@ -34,7 +34,8 @@ export function Dialog({
   );
 }
 
-function DialogPanel({
+/** The content of a dialog, for a caller that changes panels inside one `Overlay`. */
+export function DialogPanel({
   title,
   message,
   children,

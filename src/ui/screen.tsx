@@ -10,8 +10,6 @@ import { SIZES, SPACING } from './tokens';
 import { useKeyboardVisible } from './use-keyboard-visible';
 import { useLayout } from './use-layout';
 
-// A phone in landscape has no room for a field between the header, the footer and the keyboard.
-const MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD = 480;
 const PANE_CONTENT_HEIGHT = 560;
 
 export interface ScreenProps {
@@ -49,9 +47,11 @@ export function Screen({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const hasFigurePane = useLayout().hasTwoPanes && figure !== undefined;
+  const { hasTwoPanes, hasCompactHeight } = useLayout();
+  const hasFigurePane = hasTwoPanes && figure !== undefined;
+  const isFormCentered = hasFigurePane && !hasCompactHeight;
   const columnStyle = !isWide && styles.formColumn;
-  // Beside the figure the form is centered. The minimum keeps it still when a row comes or goes.
+  // The minimum keeps a centered form still when a row comes or goes.
   const paneContentStyle = { minHeight: Math.min(PANE_CONTENT_HEIGHT, 0.7 * height) };
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -85,8 +85,8 @@ export function Screen({
           )}
           {isScrollable ? (
             <ScrollArea
-              fitsContent={hasFigurePane}
-              contentStyle={[styles.content, columnStyle, hasFigurePane && paneContentStyle]}
+              fitsContent={isFormCentered}
+              contentStyle={[styles.content, columnStyle, isFormCentered && paneContentStyle]}
             >
               {content}
             </ScrollArea>
@@ -106,8 +106,9 @@ export function Screen({
 }
 
 function Footer({ children }: { children: ReactNode }): ReactElement {
-  const { height } = useWindowDimensions();
-  const isHidden = useKeyboardVisible() && height < MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD;
+  const { hasCompactHeight } = useLayout();
+  // A phone in landscape has no room for a field between the header, the footer and the keyboard.
+  const isHidden = useKeyboardVisible() && hasCompactHeight;
   return (
     <View style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>{children}</View>
   );

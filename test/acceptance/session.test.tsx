@@ -1,11 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
-import type { Preset } from '../../src/domain/presets/preset';
 import { DEFAULT_PRESETS } from '../../src/domain/presets/built-in-presets';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
-import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
-import { buildFocusPreset, buildMeditatePreset } from '../builders/records';
+import { MINUTE_MS } from '../../src/domain/time/units';
+import { buildActiveSession, buildFocusPreset, buildMeditatePreset } from '../builders/records';
 import { START_MS } from '../fakes/fake-clock';
 import { createFakeServices } from '../harness/fake-services';
 import { seedDatabase } from '../harness/launch-application';
@@ -16,27 +14,10 @@ import {
   runAndFlush,
   suspendApp,
 } from '../harness/render-app';
+import { pressStart } from './press-start';
 
 const SINGLE_BLOCK = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
 const FOUR_ROUNDS = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 });
-
-async function pressStart(
-  preset: Preset,
-  { checkinsOn = false, services = createFakeServices() } = {},
-) {
-  await seedDatabase(services, (transaction) => {
-    transaction.putRecords('setups', [{ id: preset.mode, preset }]);
-    transaction.setValue('settings', { ...DEFAULT_SETTINGS, checkinsOn });
-  });
-  const { store } = await renderApp(services, `/${preset.mode}`);
-  await pressButton('Start');
-  return { services, store };
-}
-
-function setClarity(clarity: number) {
-  const slider = screen.getByTestId('Clarity slider', { includeHiddenElements: true });
-  return runAndFlush(() => fireEvent(slider, 'valueChange', clarity));
-}
 
 describe('acceptance check 2: a 25/5 × 1 focus session on a locked phone', () => {
   test('alerts at its end', async () => {
@@ -98,6 +79,17 @@ test('acceptance check 5: each phase of box breathing lasts 4 seconds', async ()
   }
 });
 
+test('ignores a second Start while the permission prompt is open', async () => {
+  const services = createFakeServices();
+  const requestAccess = jest.spyOn(services.notifications, 'requestAccess');
+  requestAccess.mockReturnValue(new Promise(() => {}));
+  await pressStart(SINGLE_BLOCK, { services });
+
+  await pressButton('Start');
+
+  expect(requestAccess).toHaveBeenCalledTimes(1);
+});
+
 describe('the running session', () => {
   test('opens with the right time after a kill', async () => {
     const { services } = await pressStart(SINGLE_BLOCK);
@@ -106,7 +98,7 @@ describe('the running session', () => {
 
     await renderApp(services);
 
-    expect(screen).toHavePathname('/session');
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
     expect(screen.getByRole('timer')).toHaveTextContent('10:00');
   });
 
@@ -191,6 +183,18 @@ describe('the running session', () => {
     expect(screen.getByText(/timer ends may be missed in the background/)).toBeOnTheScreen();
   });
 
+  test('offers the permission prompt when a widget started the first session', async () => {
+    const services = createFakeServices();
+    await seedDatabase(services, (transaction) =>
+      transaction.setValue('activeSession', buildActiveSession(SINGLE_BLOCK, START_MS)),
+    );
+    await renderApp(services, '/session');
+
+    await pressButton('Turn on');
+
+    expect(services.notifications.promptCount).toBe(1);
+  });
+
   test('says that a pause could not be saved', async () => {
     const { services } = await pressStart(SINGLE_BLOCK);
     services.database.failsWrites = true;
@@ -219,140 +223,3 @@ function trackRenders() {
       .filter(({ props }) => !previousProps.has(props))
       .map(({ type }) => type);
 }
-
-describe('End', () => {
-  test.each([
-    [0.5, /nothing will be logged/],
-    [10, /an abandoned session of 10 min/],
-    [23, /a completed session of 23 min/],
-  ])('after %d of 25 minutes says %s', async (minuteCount, expectedMessage) => {
-    const { services } = await pressStart(SINGLE_BLOCK);
-    await advanceTime(services, minuteCount * MINUTE_MS);
-
-    await pressButton('End');
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('can keep the finished rounds', async () => {
-    const { services, store } = await pressStart(FOUR_ROUNDS);
-    await suspendApp(services, 95 * MINUTE_MS);
-
-    await pressButton('End');
-    await pressButton('Keep 3 finished rounds');
-
-    expect(store.getRecords('sessions')).toMatchObject([{ status: 'completed', actualSec: 4500 }]);
-  });
-
-  test('logs the stated length of a forgotten sit', async () => {
-    const { services, store } = await pressStart(buildMeditatePreset({ kind: 'open' }));
-    await suspendApp(services, 9 * HOUR_MS);
-
-    await pressButton('End');
-    fireEvent.changeText(screen.getByLabelText('Minutes'), '35');
-    await pressButton('End session');
-
-    expect(store.getRecords('sessions')).toMatchObject([{ status: 'completed', actualSec: 2100 }]);
-  });
-});
-
-describe('check-ins', () => {
-  test('give the clarity shift on the summary', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-    await setClarity(4);
-    await pressButton('Continue');
-    await advanceTime(services, 25 * MINUTE_MS);
-
-    await setClarity(7);
-    await pressButton('Continue');
-
-    expect(screen.getByText('+3')).toBeOnTheScreen();
-  });
-
-  test('store nothing for an untouched slider', async () => {
-    const { store } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-
-    await pressButton('Continue');
-
-    expect(store.getValue('activeSession')).not.toHaveProperty('preClarity');
-  });
-
-  test.each([
-    [9999, '/check-in'],
-    [10_000, '/session'],
-  ])('without input for %i ms lead to %s', async (delayMs, expectedPathname) => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-
-    await advanceTime(services, delayMs);
-
-    expect(screen).toHavePathname(expectedPathname);
-  });
-
-  test('wait after any input', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-    await setClarity(4);
-
-    await advanceTime(services, MINUTE_MS);
-
-    expect(screen).toHavePathname('/check-in');
-  });
-
-  test('wait while a screen reader is on', async () => {
-    const services = createFakeServices();
-    services.device.hasScreenReader = true;
-    await pressStart(SINGLE_BLOCK, { checkinsOn: true, services });
-
-    await advanceTime(services, MINUTE_MS);
-
-    expect(screen).toHavePathname('/check-in');
-  });
-
-  test('start the session when the phone is locked on them', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-
-    await suspendApp(services, 5 * MINUTE_MS);
-
-    expect(screen.getByRole('timer')).toHaveTextContent('20:00');
-  });
-
-  test('come after the session is saved', async () => {
-    const { services, store } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-    await pressButton('Skip');
-
-    await advanceTime(services, 25 * MINUTE_MS);
-
-    expect(screen.getByText('After your session')).toBeOnTheScreen();
-    expect(store.getRecords('sessions')).toHaveLength(1);
-  });
-
-  test('do not follow a drift-off sit', async () => {
-    const { services } = await pressStart(buildMeditatePreset({ durationMin: 10, fadeSec: 60 }), {
-      checkinsOn: true,
-    });
-    await pressButton('Skip');
-
-    await advanceTime(services, 10 * MINUTE_MS);
-
-    expect(screen.getByText('Session complete')).toBeOnTheScreen();
-  });
-});
-
-describe('the summary', () => {
-  test('offers the final break as a countdown', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
-    await advanceTime(services, 25 * MINUTE_MS);
-
-    await pressButton('Take a break (5 min)');
-
-    expect(screen.getByRole('timer')).toHaveTextContent('05:00');
-  });
-
-  test("leads back to the mode's screen", async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
-    await advanceTime(services, 25 * MINUTE_MS);
-
-    await pressButton('Done');
-
-    expect(screen).toHavePathname('/focus');
-  });
-});

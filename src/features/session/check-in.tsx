@@ -8,34 +8,52 @@ import { Slider } from '../../ui/slider';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { StackScreen } from '../navigation/stack-screen';
-import { CenteredColumn } from './centered-column';
+import { CenteredScreen } from './centered-screen';
 import { AUTO_SKIP_SEC, useAutoSkip } from './use-auto-skip';
 
 const INITIAL_SLIDER_VALUE = 5;
 
 interface CheckInProps {
   title: string;
+  /** Leaving the app submits an answer. With this set, it also skips an unanswered check-in. */
+  skipsInBackground?: boolean;
   /** `clarity` is undefined when the check-in was skipped or the slider was not touched. */
   onSubmit: (clarity: number | undefined) => Promise<void>;
 }
 
-export function CheckIn({ title, onSubmit }: CheckInProps): ReactElement {
+export function CheckIn({
+  title,
+  skipsInBackground = false,
+  onSubmit,
+}: CheckInProps): ReactElement {
   const { isForeground } = useApplication();
   const { runAction, errorMessage } = useAsyncAction('session');
   const [clarity, setClarity] = useState<number>();
   const submitClarity = (value?: number): void => void runAction(() => onSubmit(value));
   const willAutoSkip = useAutoSkip(clarity !== undefined, submitClarity);
 
-  // Someone who presses Start and locks the phone at once expects the timer to be running.
   const submitInBackground = useEffectEvent(() => {
-    if (!isForeground.get()) submitClarity(clarity);
+    if (!isForeground.get() && (skipsInBackground || clarity !== undefined)) submitClarity(clarity);
   });
   useEffect(() => isForeground.subscribe(() => submitInBackground()), [isForeground]);
 
   return (
-    <StackScreen
+    <CenteredScreen
       title={title}
+      figure={
+        <View style={styles.figure}>
+          <Text variant="display" isCentered>
+            How clear is your mind?
+          </Text>
+          <Text
+            variant="timer"
+            tone={clarity === undefined ? 'secondaryText' : 'accent'}
+            aria-hidden
+          >
+            {clarity ?? '–'}
+          </Text>
+        </View>
+      }
       errorMessage={errorMessage}
       footer={
         <>
@@ -44,39 +62,32 @@ export function CheckIn({ title, onSubmit }: CheckInProps): ReactElement {
         </>
       }
     >
-      <CenteredColumn>
-        <Text variant="display" isCentered>
-          How clear is your mind?
-        </Text>
-        <Text variant="timer" tone={clarity === undefined ? 'secondaryText' : 'accent'} aria-hidden>
-          {clarity ?? '–'}
-        </Text>
-        <View style={styles.scale}>
-          <Slider
-            label="Clarity"
-            hasHeading={false}
-            range={CLARITY_RANGE}
-            value={clarity ?? INITIAL_SLIDER_VALUE}
-            formatValue={(value) =>
-              clarity === undefined ? 'Not set' : `${value} of ${CLARITY_RANGE.max}`
-            }
-            onSlidingStart={() => setClarity((current) => current ?? INITIAL_SLIDER_VALUE)}
-            onChange={setClarity}
-          />
-          <View style={styles.scaleLabels}>
-            <Text variant="secondary">Foggy</Text>
-            <Text variant="secondary">Clear</Text>
-          </View>
+      <View style={styles.scale}>
+        <Slider
+          label="Clarity"
+          hasHeading={false}
+          range={CLARITY_RANGE}
+          value={clarity ?? INITIAL_SLIDER_VALUE}
+          formatValue={(value) =>
+            clarity === undefined ? 'Not set' : `${value} of ${CLARITY_RANGE.max}`
+          }
+          onSlidingStart={() => setClarity((current) => current ?? INITIAL_SLIDER_VALUE)}
+          onChange={setClarity}
+        />
+        <View style={styles.scaleLabels}>
+          <Text variant="secondary">Foggy</Text>
+          <Text variant="secondary">Clear</Text>
         </View>
-        <Text variant="caption" isCentered aria-hidden style={!willAutoSkip && styles.hidden}>
-          Skips by itself after {AUTO_SKIP_SEC} seconds
-        </Text>
-      </CenteredColumn>
-    </StackScreen>
+      </View>
+      <Text variant="caption" isCentered aria-hidden style={!willAutoSkip && styles.hidden}>
+        Skips by itself after {AUTO_SKIP_SEC} seconds
+      </Text>
+    </CenteredScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  figure: { alignItems: 'center', gap: SPACING.xl, paddingHorizontal: SPACING.lg },
   scale: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg },
   scaleLabels: { flexDirection: 'row', justifyContent: 'space-between' },
   hidden: { opacity: 0 },

@@ -7,8 +7,9 @@ import type { Outcome } from '../../domain/session/outcome';
 import { formatCount } from '../../domain/text/format-count';
 import { formatDuration } from '../../domain/time/format-duration';
 import type { ButtonProps } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
-import { RealLengthDialog } from './real-length-dialog';
+import { DialogPanel } from '../../ui/dialog';
+import { Overlay } from '../../ui/overlay';
+import { RealLengthPanel } from './real-length-panel';
 import { getMsUntilNextSecond, useProgress } from './use-progress';
 
 function describeOutcome(outcome: Outcome, actualSec: number): string {
@@ -30,13 +31,22 @@ interface EndDialogProps {
   onClose: () => void;
 }
 
-export function EndDialog({ session, onConfirm, onClose }: EndDialogProps): ReactElement {
+/** The panel can change while the dialog is open, and iOS cannot swap one modal for another. */
+export function EndDialog(props: EndDialogProps): ReactElement {
+  return (
+    <Overlay isOpen onClose={props.onClose}>
+      <EndPanel {...props} />
+    </Overlay>
+  );
+}
+
+function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement {
   const progress = useProgress(session, getMsUntilNextSecond);
   const { outcome, keepableRoundCount, needsRealLength } = getEndOptions(progress);
 
   if (needsRealLength) {
     return (
-      <RealLengthDialog
+      <RealLengthPanel
         timerSec={progress.actualSec}
         onConfirm={(actualSec) => onConfirm({ type: 'endWithLength', actualSec })}
         onClose={onClose}
@@ -53,8 +63,7 @@ export function EndDialog({ session, onConfirm, onClose }: EndDialogProps): Reac
     onPress: () => onConfirm({ type: 'endWithFinishedRounds' }),
   };
   return (
-    <Dialog
-      isOpen
+    <DialogPanel
       title="End this session?"
       message={describeOutcome(outcome, progress.actualSec)}
       actions={

@@ -1,28 +1,36 @@
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable, useValue } from '../../application/react/store-hooks';
+import { changeNotificationAccess } from '../../application/settings/request-notifications';
 import { Banner } from '../../ui/banner';
 import { useAsyncAction } from '../feedback/use-async-action';
 
+const OFF_MESSAGE = 'Notifications are off, so timer ends may be missed in the background.';
 const MESSAGES = {
-  denied: 'Notifications are off, so timer ends may be missed in the background.',
+  unrequested: OFF_MESSAGE,
+  denied: OFF_MESSAGE,
   inexact: 'Exact alarms are off, so timer ends may be late in the background.',
   failed: 'An alert could not be set, so a timer end may be missed in the background.',
 };
 
 export function NotificationBanner(): ReactElement | null {
-  const { notificationStatus, services, sessionController } = useApplication();
-  const status = useObservable(notificationStatus);
+  const application = useApplication();
+  const status = useObservable(application.notificationStatus);
+  const session = useValue('activeSession');
   const { runAction, errorMessage } = useAsyncAction(
     'notifications',
     'Open the Settings app, and allow notifications and alarms for Focus Timer.',
   );
 
-  if (status === 'granted' || status === 'unrequested') return null;
+  // A widget can start a session before the first Start has shown the prompt.
+  if (status === 'granted' || (status === 'unrequested' && !session)) return null;
   const action =
     status === 'failed'
-      ? { label: 'Retry', onPress: sessionController.refreshSession }
-      : { label: 'Turn on', onPress: () => runAction(() => services.notifications.openSettings()) };
+      ? { label: 'Retry', onPress: application.sessionController.refreshSession }
+      : {
+          label: 'Turn on',
+          onPress: () => runAction(() => changeNotificationAccess(application, status)),
+        };
   return <Banner icon="bell" message={errorMessage ?? MESSAGES[status]} action={action} />;
 }

@@ -18,6 +18,8 @@ export function PreCheckInScreen(): ReactElement {
     <AccentProvider name={mode}>
       <CheckIn
         title="Before you begin"
+        // Someone who presses Start and locks the phone at once expects the timer to be running.
+        skipsInBackground
         onSubmit={(clarity) => startSetup(application, mode, clarity)}
       />
     </AccentProvider>

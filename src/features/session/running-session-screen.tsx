@@ -1,24 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/store-hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
-import { SPACING } from '../../ui/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { SoundNotice } from '../mixer/sound-notice';
-import { StackScreen } from '../navigation/stack-screen';
-import { CenteredColumn } from './centered-column';
+import { CenteredScreen } from './centered-screen';
 import { EndDialog } from './end-dialog';
 import { NotificationBanner } from './notification-banner';
 import { SessionBloom } from './session-bloom';
 import { SessionControls } from './session-controls';
 import { SessionDial } from './session-dial';
+import { SessionHeading } from './session-heading';
 import { getMsUntilPhaseEnd, useProgress } from './use-progress';
+import { useSessionFigureSize } from './use-session-figure-size';
 
-const MAX_FIGURE_SIZE = 480;
-const FIGURE_TO_WINDOW_HEIGHT_RATIO = 0.45;
 const SAVE_PENDING_MESSAGE =
   'This session is not saved yet. Free up some storage, and it will be saved by itself.';
 
@@ -28,13 +25,14 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   const { runAction, errorMessage } = useAsyncAction('session');
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
   const { phase } = useProgress(session, getMsUntilPhaseEnd);
-  const { width, height } = useWindowDimensions();
-  const size = Math.min(
-    width - 2 * SPACING.xl,
-    height * FIGURE_TO_WINDOW_HEIGHT_RATIO,
-    MAX_FIGURE_SIZE,
-  );
+  const size = useSessionFigureSize();
   const { preset } = session;
+  const figure =
+    preset.mode === 'breathe' ? (
+      <SessionBloom session={session} pattern={preset} size={size} />
+    ) : (
+      <SessionDial session={session} phase={phase} size={size} />
+    );
 
   function dispatchAction(action: SessionAction): void {
     setIsEndDialogOpen(false);
@@ -47,7 +45,7 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   }
 
   return (
-    <StackScreen
+    <CenteredScreen
       title={preset.name}
       banner={
         <>
@@ -55,6 +53,7 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
           <SoundNotice />
         </>
       }
+      figure={figure}
       errorMessage={isSavePending ? SAVE_PENDING_MESSAGE : errorMessage}
       footer={
         <SessionControls
@@ -65,13 +64,7 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
         />
       }
     >
-      <CenteredColumn>
-        {preset.mode === 'breathe' ? (
-          <SessionBloom session={session} pattern={preset} size={size} />
-        ) : (
-          <SessionDial session={session} phase={phase} size={size} />
-        )}
-      </CenteredColumn>
+      <SessionHeading session={session} phase={phase} />
       {isEndDialogOpen && (
         <EndDialog
           session={session}
@@ -79,6 +72,6 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
           onClose={() => setIsEndDialogOpen(false)}
         />
       )}
-    </StackScreen>
+    </CenteredScreen>
   );
 }

@@ -1,20 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import {
-  BREATH_STEP_LABELS,
-  buildBreathLoop,
-  getBreathStep,
-  type BreathLoop,
-} from '../../domain/breath/breath-steps';
+import { buildBreathLoop } from '../../domain/breath/breath-steps';
 import type { BreathPattern } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { Bloom } from '../../ui/bloom';
 import { getBloomFullness } from './bloom-fullness';
-import { PhaseHeading } from './phase-heading';
-import { SessionTime } from './session-time';
 import { useAnimatedElapsedMs } from './use-animated-elapsed-ms';
-import { useProgress } from './use-progress';
 
 interface SessionBloomProps {
   session: ActiveSession;
@@ -26,29 +18,5 @@ export function SessionBloom({ session, pattern, size }: SessionBloomProps): Rea
   const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
   const elapsedMs = useAnimatedElapsedMs(session);
   const fullness = useDerivedValue(() => getBloomFullness(loop, elapsedMs.get()));
-  return (
-    <>
-      <Bloom size={size} fullness={fullness} />
-      <BreathHeading session={session} loop={loop} />
-    </>
-  );
-}
-
-function BreathHeading({
-  session,
-  loop,
-}: {
-  session: ActiveSession;
-  loop: BreathLoop;
-}): ReactElement {
-  const progress = useProgress(
-    session,
-    ({ elapsedMs }) => getBreathStep(loop, elapsedMs).endMs - elapsedMs,
-  );
-  const { kind } = getBreathStep(loop, progress.elapsedMs);
-  return (
-    <PhaseHeading label={BREATH_STEP_LABELS[kind]} isPaused={session.status === 'paused'}>
-      <SessionTime session={session} tone="secondaryText" />
-    </PhaseHeading>
-  );
+  return <Bloom size={size} fullness={fullness} />;
 }

@@ -2,29 +2,16 @@ import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import type { ActiveSession } from '../../domain/session/active-session';
-import { isBreak, PHASE_LABELS, type Phase } from '../../domain/session/timeline';
-import { formatDuration } from '../../domain/time/format-duration';
-import { HOUR_MS, SECOND_MS } from '../../domain/time/units';
+import type { Phase } from '../../domain/session/timeline';
+import { HOUR_MS } from '../../domain/time/units';
 import { Dial } from '../../ui/dial';
-import { Text } from '../../ui/text';
 import { TYPOGRAPHY } from '../../ui/tokens';
-import { PhaseHeading } from './phase-heading';
 import { SessionTime } from './session-time';
 import { useAnimatedElapsedMs } from './use-animated-elapsed-ms';
 
 // The arc is redrawn only when it has moved by one step, which is less than a pixel.
 const ARC_STEP_COUNT = 3000;
 const FONT_TO_DIAL_RATIO = { withHours: 0.19, withoutHours: 0.25 };
-
-function describePhase({ preset, isFinalBreak }: ActiveSession, phase: Phase): string {
-  if (isFinalBreak) return 'This break is not logged';
-  if (preset.mode === 'focus')
-    return `Round ${phase.round} of ${preset.cycles}${isBreak(phase) ? ' done' : ''}`;
-  if (phase.kind === 'settle') return 'Get comfortable';
-  return phase.durationMs === Infinity
-    ? 'Open-ended'
-    : formatDuration(phase.durationMs / SECOND_MS);
-}
 
 interface SessionDialProps {
   session: ActiveSession;
@@ -48,15 +35,8 @@ export function SessionDial({ session, phase, size }: SessionDialProps): ReactEl
   const fontSize = Math.min(size * fontRatio, TYPOGRAPHY.timer.fontSize);
 
   return (
-    <>
-      <Dial size={size} progress={arcFraction}>
-        <SessionTime session={session} variant="timer" style={{ fontSize }} />
-      </Dial>
-      <PhaseHeading label={PHASE_LABELS[phase.kind]} isPaused={session.status === 'paused'}>
-        <Text tone="secondaryText" isCentered>
-          {describePhase(session, phase)}
-        </Text>
-      </PhaseHeading>
-    </>
+    <Dial size={size} progress={arcFraction}>
+      <SessionTime session={session} variant="timer" style={{ fontSize }} />
+    </Dial>
   );
 }

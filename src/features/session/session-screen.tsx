@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useObservable, useValue } from '../../application/react/store-hooks';
 import { savePostClarity } from '../../application/session/session-summary';
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
 import { Screen } from '../../ui/screen';
@@ -29,13 +29,16 @@ export function SessionScreen(): ReactElement {
 function FinishedSession({ result }: { result: SessionResult }): ReactElement {
   const application = useApplication();
   const { checkinsOn } = useValue('settings');
-  const [isCheckInOpen, setIsCheckInOpen] = useState(
-    () => checkinsOn && needsPostCheckIn(result, application.services.clock.getNowMs()),
-  );
+  const [isSkipped, setIsSkipped] = useState(false);
+  // The check-in can expire while the app is in the background.
+  useObservable(application.isForeground);
+  const isCheckInOpen =
+    checkinsOn && !isSkipped && needsPostCheckIn(result, application.services.clock.getNowMs());
 
-  async function submitCheckIn(clarity: number | undefined): Promise<void> {
-    if (clarity !== undefined) await savePostClarity(application, result.sessionId, clarity);
-    setIsCheckInOpen(false);
+  function submitCheckIn(clarity: number | undefined): Promise<void> {
+    // Skip leads on to the summary even when its write fails.
+    if (clarity === undefined) setIsSkipped(true);
+    return savePostClarity(application, result.sessionId, clarity);
   }
 
   return isCheckInOpen ? (

@@ -16,7 +16,7 @@ export function StartButton({
   const application = useApplication();
   const activeSession = useValue('activeSession');
   const { checkinsOn } = useValue('settings');
-  const { runAction, errorMessage, clearError } = useAsyncAction('session');
+  const { runAction, isBusy, errorMessage, clearError } = useAsyncAction('session');
 
   async function beginSession(): Promise<void> {
     if (checkinsOn) {
@@ -28,13 +28,18 @@ export function StartButton({
     }
   }
 
+  function handlePress(): void {
+    // Android cancels a second permission request, and the session would start behind the first.
+    if (!isBusy) void runAction(beginSession);
+  }
+
   if (activeSession)
     return (
       <Button label="Return to session" style={style} onPress={() => router.navigate('/session')} />
     );
   return (
     <>
-      <Button label="Start" style={style} onPress={() => runAction(beginSession)} />
+      <Button label="Start" style={style} onPress={handlePress} />
       <Dialog
         isOpen={errorMessage !== undefined}
         title="The session did not start"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useApplication } from '../../application/react/application-context';
 import { closeSummary } from '../../application/session/session-summary';
 import { startSession } from '../../application/session/start-session';
+import { isDriftOff } from '../../domain/presets/preset';
 import type { Outcome } from '../../domain/session/outcome';
 import type { SessionResult } from '../../domain/session/session-result';
 import { planBreak } from '../../domain/session/timeline';
@@ -31,7 +32,8 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   const { runAction, errorMessage } = useAsyncAction('session');
   const { preset, actualSec, outcome, sessionId } = result;
   const { title, detail } = OUTCOME_TEXTS[outcome];
-  useAnnouncement(title);
+  // A screen reader's voice would wake the sleeper.
+  useAnnouncement(isDriftOff(preset) ? undefined : title);
 
   async function leaveSummary(): Promise<void> {
     // The route leaves by itself once the summary is closed. A full disk must not trap the user.

@@ -24,12 +24,17 @@ export function useAnimatedElapsedMs(session: ActiveSession): SharedValue<number
   const animatedElapsedMs = useSharedValue(getProgress(session, clock.getNowMs()).elapsedMs);
 
   useEffect(() => {
-    const { elapsedMs } = getProgress(session, clock.getNowMs());
-    animatedElapsedMs.set(elapsedMs);
-    if (isForeground && session.status === 'running') {
-      animatedElapsedMs.set(withTiming(elapsedMs + ANIMATION.duration, ANIMATION));
+    function restartAnimation(): void {
+      const { elapsedMs } = getProgress(session, clock.getNowMs());
+      animatedElapsedMs.set(elapsedMs);
+      if (isForeground && session.status === 'running') {
+        animatedElapsedMs.set(withTiming(elapsedMs + ANIMATION.duration, ANIMATION));
+      }
     }
-  }, [animatedElapsedMs, clock, isForeground, session]);
+    restartAnimation();
+    // The animation's clock is monotonic, and does not follow a change of the wall clock.
+    return application.sessionController.subscribeToUpdates(restartAnimation);
+  }, [animatedElapsedMs, application, clock, isForeground, session]);
 
   return animatedElapsedMs;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
@@ -12,9 +13,11 @@ export function useAutoSkip(hasInput: boolean, onSkip: () => void): boolean {
   const { clock, device } = application.services;
   const { reportError } = application.errorReporter;
   const isForeground = useObservable(application.isForeground);
+  // A session can end behind the mixer.
+  const isFocused = useIsFocused();
   const [hasScreenReader, setHasScreenReader] = useState<boolean>();
   const skipCheckIn = useEffectEvent(onSkip);
-  const isWaiting = isForeground && !hasInput && hasScreenReader === false;
+  const isWaiting = isForeground && isFocused && !hasInput && hasScreenReader === false;
 
   useEffect(() => {
     device

@@ -2,28 +2,27 @@ import { useState, type ReactElement } from 'react';
 
 import { formatDuration } from '../../domain/time/format-duration';
 import { createRangeSchema } from '../../domain/validation/field-schemas';
-import { Dialog } from '../../ui/dialog';
+import { DialogPanel } from '../../ui/dialog';
 import { TextField } from '../../ui/text-field';
 
-interface RealLengthDialogProps {
+interface RealLengthPanelProps {
   timerSec: number;
   onConfirm: (actualSec: number) => void;
   onClose: () => void;
 }
 
 /** Asks for the length of an open-ended sit whose timer was probably left running. */
-export function RealLengthDialog({
+export function RealLengthPanel({
   timerSec,
   onConfirm,
   onClose,
-}: RealLengthDialogProps): ReactElement {
+}: RealLengthPanelProps): ReactElement {
   const timerMin = Math.floor(timerSec / 60);
   const [text, setText] = useState(String(timerMin));
   const minutes = Number(text);
   const { error } = createRangeSchema({ min: 1, max: timerMin, step: 1 }).safeParse(minutes);
   return (
-    <Dialog
-      isOpen
+    <DialogPanel
       title="How long did you sit?"
       message={`The timer has run for ${formatDuration(timerSec)}. The length that you enter will be logged as a completed session.`}
       actions={[
@@ -43,6 +42,6 @@ export function RealLengthDialog({
         selectTextOnFocus
         error={error?.issues[0]?.message}
       />
-    </Dialog>
+    </DialogPanel>
   );
 }

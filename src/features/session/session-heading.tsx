@@ -1,0 +1,62 @@
+import { useMemo, type ReactElement } from 'react';
+
+import {
+  BREATH_STEP_LABELS,
+  buildBreathLoop,
+  getBreathStep,
+} from '../../domain/breath/breath-steps';
+import type { BreathPattern } from '../../domain/presets/preset';
+import type { ActiveSession } from '../../domain/session/active-session';
+import { isBreak, PHASE_LABELS, type Phase } from '../../domain/session/timeline';
+import { formatDuration } from '../../domain/time/format-duration';
+import { SECOND_MS } from '../../domain/time/units';
+import { Text } from '../../ui/text';
+import { PhaseHeading } from './phase-heading';
+import { SessionTime } from './session-time';
+import { useProgress } from './use-progress';
+
+function describePhase({ preset, isFinalBreak }: ActiveSession, phase: Phase): string {
+  if (isFinalBreak) return 'This break is not logged';
+  if (preset.mode === 'focus')
+    return `Round ${phase.round} of ${preset.cycles}${isBreak(phase) ? ' done' : ''}`;
+  if (phase.kind === 'settle') return 'Get comfortable';
+  return phase.durationMs === Infinity
+    ? 'Open-ended'
+    : formatDuration(phase.durationMs / SECOND_MS);
+}
+
+interface SessionHeadingProps {
+  session: ActiveSession;
+  phase: Phase;
+}
+
+export function SessionHeading({ session, phase }: SessionHeadingProps): ReactElement {
+  const { preset } = session;
+  if (preset.mode === 'breathe') return <BreathHeading session={session} pattern={preset} />;
+  return (
+    <PhaseHeading label={PHASE_LABELS[phase.kind]} isPaused={session.status === 'paused'}>
+      <Text tone="secondaryText" isCentered>
+        {describePhase(session, phase)}
+      </Text>
+    </PhaseHeading>
+  );
+}
+
+interface BreathHeadingProps {
+  session: ActiveSession;
+  pattern: BreathPattern;
+}
+
+function BreathHeading({ session, pattern }: BreathHeadingProps): ReactElement {
+  const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
+  const progress = useProgress(
+    session,
+    ({ elapsedMs }) => getBreathStep(loop, elapsedMs).endMs - elapsedMs,
+  );
+  const { kind } = getBreathStep(loop, progress.elapsedMs);
+  return (
+    <PhaseHeading label={BREATH_STEP_LABELS[kind]} isPaused={session.status === 'paused'}>
+      <SessionTime session={session} tone="secondaryText" />
+    </PhaseHeading>
+  );
+}

@@ -1,0 +1,172 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
+import { buildFocusPreset, buildMeditatePreset } from '../builders/records';
+import { createFakeServices } from '../harness/fake-services';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  runAndFlush,
+  suspendApp,
+} from '../harness/render-app';
+import { pressStart } from './press-start';
+
+const SINGLE_BLOCK = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
+
+function setClarity(clarity: number) {
+  const slider = screen.getByTestId('Clarity slider', { includeHiddenElements: true });
+  return runAndFlush(() => fireEvent(slider, 'valueChange', clarity));
+}
+
+describe('check-ins', () => {
+  test('give the clarity shift on the summary', async () => {
+    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    await setClarity(4);
+    await pressButton('Continue');
+    await advanceTime(services, 25 * MINUTE_MS);
+
+    await setClarity(7);
+    await pressButton('Continue');
+
+    expect(screen.getByText('+3')).toBeOnTheScreen();
+  });
+
+  test('store nothing for an untouched slider', async () => {
+    const { store } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+
+    await pressButton('Continue');
+
+    expect(store.getValue('activeSession')).not.toHaveProperty('preClarity');
+  });
+
+  test.each([
+    [9999, 'Before you begin'],
+    [10_000, 'Round 1 of 1'],
+  ])('without input for %i ms show "%s"', async (delayMs, expectedText) => {
+    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+
+    await advanceTime(services, delayMs);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('wait after any input', async () => {
+    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    await setClarity(4);
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(screen.getByRole('header', { name: 'Before you begin' })).toBeOnTheScreen();
+  });
+
+  test('wait while a screen reader is on', async () => {
+    const services = createFakeServices();
+    services.device.hasScreenReader = true;
+    await pressStart(SINGLE_BLOCK, { checkinsOn: true, services });
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(screen.getByRole('header', { name: 'Before you begin' })).toBeOnTheScreen();
+  });
+
+  test('start the session when the phone is locked on them', async () => {
+    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+
+    await suspendApp(services, 5 * MINUTE_MS);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('20:00');
+  });
+
+  test('come after the session is saved', async () => {
+    const { services, store } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    await pressButton('Skip');
+
+    await advanceTime(services, 25 * MINUTE_MS);
+
+    expect(screen.getByText('After your session')).toBeOnTheScreen();
+    expect(store.getRecords('sessions')).toHaveLength(1);
+  });
+
+  test('do not follow a drift-off sit', async () => {
+    const { services } = await pressStart(buildMeditatePreset({ durationMin: 10, fadeSec: 60 }), {
+      checkinsOn: true,
+    });
+    await pressButton('Skip');
+
+    await advanceTime(services, 10 * MINUTE_MS);
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+});
+
+describe('the post check-in', () => {
+  async function startBlock() {
+    const launch = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    await pressButton('Skip');
+    return launch;
+  }
+
+  async function finishBlock() {
+    const launch = await startBlock();
+    await advanceTime(launch.services, 25 * MINUTE_MS);
+    return launch;
+  }
+
+  test('stays when the phone is locked before an answer', async () => {
+    const { services } = await finishBlock();
+
+    await suspendApp(services, MINUTE_MS);
+
+    expect(screen.getByText('After your session')).toBeOnTheScreen();
+  });
+
+  test('stores an answer when the phone is locked on it', async () => {
+    const { services, store } = await finishBlock();
+    await setClarity(8);
+
+    await suspendApp(services, MINUTE_MS);
+
+    expect(store.getRecords('sessions')).toMatchObject([{ postClarity: 8 }]);
+  });
+
+  test('is not skipped behind the mixer', async () => {
+    const { services } = await startBlock();
+    await pressButton(/^Mixer/);
+    await advanceTime(services, 25 * MINUTE_MS);
+    await advanceTime(services, MINUTE_MS);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('After your session')).toBeOnTheScreen();
+  });
+
+  test('expires when the session ended in the background two hours ago', async () => {
+    const { services } = await startBlock();
+    await runAndFlush(() => services.appState.setForeground(false));
+    await advanceTime(services, 25 * MINUTE_MS);
+
+    await suspendApp(services, 2 * HOUR_MS);
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+
+  test('is not offered again after Skip and a relaunch', async () => {
+    const { services } = await finishBlock();
+    await pressButton('Skip');
+    screen.unmount();
+
+    await renderApp(services);
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+
+  test('can be skipped when writes fail', async () => {
+    const { services } = await finishBlock();
+    services.database.failsWrites = true;
+
+    await pressButton('Skip');
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+});
