@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { startSetup } from '../../src/application/session/start-session';
 import { MINUTE_MS } from '../../src/domain/time/units';
@@ -19,6 +22,28 @@ test('opens on the last-used mode', async () => {
   await renderApp(services);
 
   expect(getSelectedTab()).toHaveAccessibleName('Meditate');
+});
+
+test('lets the Android back button leave the app from the first tab', async () => {
+  await renderApp(createFakeServices());
+
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('limits the iOS back gesture to the edge of the screen', async () => {
+  await renderApp(createFakeServices(), '/check-in');
+
+  expect(screen.UNSAFE_getByType(ScreenStackItem).props).toHaveProperty(
+    'fullScreenSwipeEnabled',
+    false,
+  );
+});
+
+test("gives the tab bar the role that the system's screen reader knows", async () => {
+  await renderApp(createFakeServices());
+
+  const accessibilityRole = Platform.select({ ios: 'tabbar', android: 'tablist' });
+  expect(screen.UNSAFE_queryAllByProps({ accessibilityRole })).not.toHaveLength(0);
 });
 
 test('leads from an unknown link to the tabs', async () => {

@@ -41,7 +41,8 @@ function RootStack(): ReactElement {
   return (
     <AppTheme setting={theme}>
       <Stack
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a drag anywhere goes back by default, also one that misses a slider's thumb.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       />
       <AdOverlay />

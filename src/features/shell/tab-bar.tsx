@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MODE_LABELS, MODES } from '../../domain/session/mode';
@@ -30,7 +30,9 @@ export function TabBar(props: TabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
-      accessibilityRole="tablist"
+      // VoiceOver names tabs only inside a native view of role `tabbar`, which Android rejects.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
       style={[
         props.isRail ? [styles.rail, { paddingTop: insets.top }] : styles.bar,
         { paddingLeft: insets.left, paddingBottom: insets.bottom, borderColor: theme.border },
