@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { NotificationStatus } from '../../application/outputs/notification-output';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/store-hooks';
-import { requestNotificationsOnce } from '../../application/settings/request-notifications';
+import { changeNotificationAccess } from '../../application/settings/request-notifications';
 import { LinkRow } from '../../ui/row';
 import { useAsyncAction } from '../feedback/use-async-action';
 
@@ -23,18 +23,12 @@ export function NotificationsRow(): ReactElement {
     'Open your device’s settings to change notifications.',
   );
 
-  function requestAccess(): Promise<void> {
-    return status === 'unrequested'
-      ? requestNotificationsOnce(application)
-      : application.services.notifications.openSettings();
-  }
-
   return (
     <LinkRow
       label="Notifications"
       {...STATUS_TEXTS[status]}
       error={errorMessage}
-      onPress={() => runAction(requestAccess)}
+      onPress={() => runAction(() => changeNotificationAccess(application, status))}
     />
   );
 }
