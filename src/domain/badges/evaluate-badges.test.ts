@@ -4,6 +4,7 @@ import {
   buildSessionAt,
   dayStartHourArbitrary,
   historyArbitrary,
+  parseDay,
   reorderedHistoryArbitrary,
   sessionArbitrary,
 } from '../../../test/builders/history';
@@ -45,6 +46,12 @@ test("a badge's date is the end of the session that earned it", () => {
   const sessions = buildDailySessions(5, 9, { actualSec: 1200 });
 
   expect(findBadge('First Drop', sessions)?.unlockedAt).toBe('2020-01-03T09:20:00.000Z');
+});
+
+test("a badge's day is the date on which the session ended, by its own offset", () => {
+  const session = buildSessionAt('2026-06-14T23:50+09:00');
+
+  expect(findBadge('Spark', [session])?.unlockedDay).toBe(parseDay('2026-06-15'));
 });
 
 test('one session can pass several thresholds', () => {
@@ -146,6 +153,21 @@ test('the progress of a streak badge is the longest streak', () => {
     fc.property(historyArbitrary, dayStartHourArbitrary, (sessions, hour) => {
       expect(findBadge('Old Growth', sessions, hour)?.progress).toBe(
         getLongestStreak(sumDailySeconds(sessions, hour)),
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the badges dated up to an instant are those that the sessions up to it unlock', () => {
+  fc.assert(
+    fc.property(historyArbitrary, sessionArbitrary, (sessions, { endedAt: cutoff }) => {
+      const datedNames = evaluateBadges(sessions, 0)
+        .filter(({ unlockedAt }) => unlockedAt !== undefined && unlockedAt <= cutoff)
+        .map(({ name }) => name);
+
+      expect(datedNames).toEqual(
+        getUnlockedNames(sessions.filter(({ endedAt }) => endedAt <= cutoff)),
       );
     }),
     { seed: 1 },

@@ -1,14 +1,16 @@
-import { getDayIndex, getMinuteOfDay } from '../history/local-day';
+import { getDayIndex, type DayIndex } from '../history/local-day';
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import type { Session } from '../session/session';
 import { BADGE_DEFINITIONS, type BadgeDefinition } from './badge-definitions';
 import { BADGE_TABLES, type BadgeMetric } from './badge-tables';
-import { getDayPeriod } from './day-period';
+import { listCompletions } from './completions';
 import { createStreakTracker } from './streak-tracker';
 
 export interface Badge extends BadgeDefinition {
   /** The `endedAt` of the session that earned the badge. Undefined while it is locked. */
   unlockedAt: string | undefined;
+  /** The date of `unlockedAt` where that session took place. */
+  unlockedDay: DayIndex | undefined;
   /** The value of the metric, at most `threshold`. */
   progress: number;
 }
@@ -16,53 +18,48 @@ export interface Badge extends BadgeDefinition {
 interface MetricCounter {
   value: number;
   thresholds: number[];
-  /** One instant for each threshold that has been reached. */
-  unlockInstants: string[];
+  /** The session that reached each threshold, as far as they have been reached. */
+  unlockSessions: Session[];
 }
 
 function createCounters(): Record<BadgeMetric, MetricCounter> {
   const entries = BADGE_TABLES.map(({ metric, rows }): [BadgeMetric, MetricCounter] => [
     metric,
-    { value: 0, thresholds: rows.map(([, threshold]) => threshold), unlockInstants: [] },
+    { value: 0, thresholds: rows.map(([, threshold]) => threshold), unlockSessions: [] },
   ]);
   return Object.fromEntries(entries) as Record<BadgeMetric, MetricCounter>;
 }
 
-function raiseCounter(counter: MetricCounter, value: number, endedAt: string): void {
-  const { thresholds, unlockInstants } = counter;
+function updateCounter(counter: MetricCounter, value: number, session: Session): void {
+  const { thresholds, unlockSessions } = counter;
   counter.value = value;
-  while (value >= (thresholds[unlockInstants.length] ?? Infinity)) unlockInstants.push(endedAt);
+  while (value >= (thresholds[unlockSessions.length] ?? Infinity)) unlockSessions.push(session);
 }
 
 /** Replays the completed sessions in the order in which they ended. Returns all 108 in id order. */
 export function evaluateBadges(sessions: readonly Session[], dayStartHour: number): Badge[] {
-  const completions = sessions
-    .filter(({ status }) => status === 'completed')
-    .map((session) => ({ session, endedAtMs: Date.parse(session.endedAt) }))
-    .sort((left, right) => left.endedAtMs - right.endedAtMs);
+  const completions = listCompletions(sessions, dayStartHour);
   const counters = createCounters();
   const streakTracker = createStreakTracker();
   let totalSec = 0;
 
-  for (const { session } of completions) {
-    const { actualSec, endedAt, mode, utcOffsetMin } = session;
-    const startedAtMs = Date.parse(session.startedAt);
-    const dayPeriod = getDayPeriod(getMinuteOfDay(startedAtMs, utcOffsetMin));
+  for (const { session, mode, actualSec, day, dayPeriod } of completions) {
     totalSec += actualSec;
-    raiseCounter(counters.hours, Math.floor(totalSec / 3600), endedAt);
-    raiseCounter(counters[mode], counters[mode].value + 1, endedAt);
-    raiseCounter(counters[dayPeriod], counters[dayPeriod].value + 1, endedAt);
+    updateCounter(counters.hours, Math.floor(totalSec / 3600), session);
+    updateCounter(counters[mode], counters[mode].value + 1, session);
+    updateCounter(counters[dayPeriod], counters[dayPeriod].value + 1, session);
     if (actualSec >= MIN_LOGGED_SEC) {
-      const day = getDayIndex(startedAtMs, utcOffsetMin, dayStartHour);
-      raiseCounter(counters.streak, streakTracker.addDay(day), endedAt);
+      updateCounter(counters.streak, streakTracker.addDay(day), session);
     }
   }
 
   return BADGE_DEFINITIONS.map((definition) => {
-    const { value, unlockInstants } = counters[definition.metric];
+    const { value, unlockSessions } = counters[definition.metric];
+    const session = unlockSessions[definition.level - 1];
     return {
       ...definition,
-      unlockedAt: unlockInstants[definition.level - 1],
+      unlockedAt: session?.endedAt,
+      unlockedDay: session && getDayIndex(Date.parse(session.endedAt), session.utcOffsetMin, 0),
       progress: Math.min(value, definition.threshold),
     };
   });

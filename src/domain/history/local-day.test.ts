@@ -9,6 +9,7 @@ import {
 
 test.each([
   ['2026-06-15T23:59-04:00', 0, '2026-06-15'],
+  ['2026-06-15T23:59:59.999+14:00', 0, '2026-06-15'],
   ['2026-06-15T00:00+09:00', 0, '2026-06-15'],
   ['2026-06-15T03:59+05:45', 4, '2026-06-14'],
   ['2026-06-15T04:00+05:45', 4, '2026-06-15'],
@@ -29,6 +30,10 @@ test.each([
 
 test('reads the minute of the day from the local clock', () => {
   expect(getMinuteOfDay(Date.parse('2026-06-15T01:30:59Z'), -240)).toBe(21 * 60 + 30);
+});
+
+test('reads the minute of a day before 1970', () => {
+  expect(getMinuteOfDay(0, -300)).toBe(19 * 60);
 });
 
 test.each(['2026-03-08', '2026-11-01', '2028-02-29'])(

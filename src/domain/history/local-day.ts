@@ -1,5 +1,5 @@
 import type { Session } from '../session/session';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
+import { DAY_MS, MINUTE_MS } from '../time/units';
 
 /** A calendar date, as the number of days since 1970-01-01. Consecutive dates differ by 1. */
 export type DayIndex = number;
@@ -11,6 +11,7 @@ export interface DayRange {
 }
 
 export const DAYS_PER_WEEK = 7;
+const MINUTES_PER_DAY = 24 * 60;
 
 // 1970-01-01 was a Thursday, and 0 is Sunday.
 const EPOCH_WEEKDAY = 4;
@@ -21,7 +22,8 @@ export function getDayIndex(
   utcOffsetMin: number,
   dayStartHour: number,
 ): DayIndex {
-  return Math.floor((timestampMs + utcOffsetMin * MINUTE_MS - dayStartHour * HOUR_MS) / DAY_MS);
+  const localMin = timestampMs / MINUTE_MS + utcOffsetMin;
+  return Math.floor((localMin - dayStartHour * 60) / MINUTES_PER_DAY);
 }
 
 /** Uses the session's own offset, so neither travel nor daylight saving time moves a session. */
@@ -31,8 +33,8 @@ export function getSessionDay(session: Session, dayStartHour: number): DayIndex 
 
 /** Returns the whole minutes since local midnight, from 0 to 1439. */
 export function getMinuteOfDay(timestampMs: number, utcOffsetMin: number): number {
-  const localMs = timestampMs + utcOffsetMin * MINUTE_MS;
-  return Math.floor((localMs - Math.floor(localMs / DAY_MS) * DAY_MS) / MINUTE_MS);
+  const localMin = Math.floor(timestampMs / MINUTE_MS) + utcOffsetMin;
+  return ((localMin % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
 /** `firstWeekday` is 0 for Sunday and 6 for Saturday. */

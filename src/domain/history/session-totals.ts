@@ -32,7 +32,11 @@ export function sumSessions(sessions: readonly Session[]): SessionTotals {
 }
 
 export function sumSessionsByMode(sessions: readonly Session[]): Record<Mode, SessionTotals> {
-  const sumMode = (mode: Mode): SessionTotals =>
-    sumSessions(sessions.filter((session) => session.mode === mode));
-  return { focus: sumMode('focus'), meditate: sumMode('meditate'), breathe: sumMode('breathe') };
+  const groups: Record<Mode, Session[]> = { focus: [], meditate: [], breathe: [] };
+  for (const session of sessions) groups[session.mode].push(session);
+  return {
+    focus: sumSessions(groups.focus),
+    meditate: sumSessions(groups.meditate),
+    breathe: sumSessions(groups.breathe),
+  };
 }

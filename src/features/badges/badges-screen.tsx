@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { Text, useFontScale } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { HistoryLoadStatus } from '../history/history-load-status';
 import { useHistoryStats } from '../history/use-history-stats';
@@ -39,7 +39,8 @@ export function BadgesScreen(): ReactElement {
 }
 
 function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [selectedBadge, setSelectedBadge] = useState<Badge>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const columnCount =

@@ -3,7 +3,6 @@ import { useValue } from '../../application/react/store-hooks';
 import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { formatDay } from '../../domain/history/format-day';
-import { convertDateToDay } from '../../domain/history/local-day';
 
 interface BadgeCopy {
   description: string;
@@ -16,8 +15,8 @@ export function useBadgeCopy(badge: Badge): BadgeCopy {
   const { device } = useApplication().services;
   const { badgeCopyVariant } = useValue('flags');
   const description = describeBadge(badge, badgeCopyVariant, device.uses24HourClock());
-  if (badge.unlockedAt) {
-    const date = formatDay(convertDateToDay(new Date(badge.unlockedAt)), 'date');
+  if (badge.unlockedDay !== undefined) {
+    const date = formatDay(badge.unlockedDay, 'date');
     return { description, shortStatus: date, status: `Unlocked ${date}` };
   }
   const progress = describeBadgeProgress(badge);
