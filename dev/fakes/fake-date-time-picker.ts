@@ -27,9 +27,12 @@ export function createFakeDateTimePicker(
   textInput: ComponentType<TextInputProps> | 'TextInput',
 ): DateTimePicker {
   return function FakeDateTimePicker(props) {
+    const valueText = format(props.value, PATTERNS[props.mode]);
     return createElement<TextInputProps>(textInput, {
+      // The input is uncontrolled so that it accepts partial text. A new value remounts it.
+      key: valueText,
       'aria-label': props.label,
-      defaultValue: format(props.value, PATTERNS[props.mode]),
+      defaultValue: valueText,
       style: { width: 120, height: 48, fontSize: 17, textAlign: 'right', color: props.accentColor },
       onChangeText: (text) => {
         const date = parseText(text, props);

@@ -1,20 +1,20 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Button } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { updateSettings } from '../../src/application/settings/update-settings';
 import { HOUR_MS } from '../../src/domain/time/units';
+import type { DateTimePickerProps } from '../../src/services/date-time-picker';
 import { buildSessionAt } from '../builders/history';
 import { buildUuid } from '../builders/records';
+import { createFakeServices } from '../harness/fake-services';
+import { pressControl, typeText } from '../harness/operate-controls';
 import { pressButton, runAndFlush, suspendApp } from '../harness/render-app';
-import { pressControl, renderWithSessions } from './render-with-sessions';
+import { renderWithSessions } from './render-with-sessions';
 
 const SESSION = buildSessionAt('2026-06-15T07:00-04:00', { preClarity: 1 });
 const ROW_LABEL = 'Focus, 25 min, 7:00 AM';
-
-function typeText(label: string, text: string) {
-  return runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 async function openSession() {
   const rendered = await renderWithSessions([SESSION], '/history');
@@ -168,6 +168,34 @@ describe('adding a session by hand', () => {
 
     expect(screen.getByText('Wed, Jun 10')).toBeOnTheScreen();
     expect(screen.getByLabelText('Meditate, 45 min, 11:30 PM')).toBeOnTheScreen();
+  });
+
+  test('a longer duration moves the suggested start back', async () => {
+    await renderWithSessions([], '/sessions/new');
+
+    await typeText('Minutes', '45');
+
+    expect(screen.getByLabelText('Start time')).toHaveDisplayValue('08:15');
+  });
+
+  test('says so when the system picker fails to open', async () => {
+    function FailingPicker({ label, onError }: DateTimePickerProps) {
+      return (
+        <Button
+          title={label}
+          accessibilityLabel={label}
+          onPress={() => onError(new Error('no activity'))}
+        />
+      );
+    }
+    await renderWithSessions([], '/sessions/new', {
+      ...createFakeServices(),
+      DateTimePicker: FailingPicker,
+    });
+
+    await pressButton('Date');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be opened/);
   });
 
   test('says why a session that ends in the future cannot be saved', async () => {

@@ -1,10 +1,17 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { DAY_MS } from '../../src/domain/time/units';
+import { DAY_MS, HOUR_MS } from '../../src/domain/time/units';
 import { buildSessionAt } from '../builders/history';
 import { createFakeServices } from '../harness/fake-services';
-import { pressButton, renderApp, runAndFlush, suspendApp } from '../harness/render-app';
-import { pressControl, renderWithSessions } from './render-with-sessions';
+import { adjustControl, getAdjustable, pressControl, typeText } from '../harness/operate-controls';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  runAndFlush,
+  suspendApp,
+} from '../harness/render-app';
+import { renderWithSessions } from './render-with-sessions';
 
 // The clock shows 09:00 on Monday 2026-06-15.
 const SESSIONS = [
@@ -44,14 +51,16 @@ test('Retry loads a history that failed to load', async () => {
   expect(screen.getByLabelText('Today: 25 min')).toBeOnTheScreen();
 });
 
-test('shows the totals, the streaks and the average clarity shift', async () => {
+test.each([
+  'This week: 25 min',
+  'All time: 1 h 35 min',
+  'Streak: 2 days',
+  'Longest streak: 2 days',
+  'Focus: +1.5',
+])('shows "%s"', async (label) => {
   await renderWithSessions(SESSIONS, '/history');
 
-  expect(screen.getByLabelText('This week: 25 min')).toBeOnTheScreen();
-  expect(screen.getByLabelText('All time: 1 h 35 min')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Streak: 2 days')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Longest streak: 2 days')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Focus: +1.5')).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
 test("the week starts on the locale's first day", async () => {
@@ -67,6 +76,14 @@ test('shows the new day after a night in the background', async () => {
   const { services } = await renderWithSessions(SESSIONS, '/history');
 
   await suspendApp(services, DAY_MS);
+
+  expect(screen.getByLabelText('Today: 0 min')).toBeOnTheScreen();
+});
+
+test('shows the new day when midnight passes with the screen open', async () => {
+  const { services } = await renderWithSessions(SESSIONS, '/history');
+
+  await advanceTime(services, 15 * HOUR_MS);
 
   expect(screen.getByLabelText('Today: 0 min')).toBeOnTheScreen();
 });
@@ -87,15 +104,29 @@ test('browses back to the previous year that has sessions', async () => {
   expect(screen.getByLabelText('2023: 1 of 365 days, 1 h')).toBeOnTheScreen();
 });
 
+test('browses on to an earlier year after the shown year loses its only session', async () => {
+  const session = buildSessionAt('2022-03-01T07:00Z');
+  const { application } = await renderWithSessions(
+    [buildSessionAt('2023-03-01T07:00Z'), session, buildSessionAt('2021-03-01T07:00Z')],
+    '/history',
+  );
+  await pressButton('Earlier year');
+  await pressButton('Earlier year');
+  await runAndFlush(() => application.sessionDeletion.deleteSession(session.id));
+
+  await pressButton('Earlier year');
+
+  expect(screen.getByText('2021')).toBeOnTheScreen();
+});
+
 test('a screen reader steps through the 52 weeks by month', async () => {
   await renderWithSessions([buildSessionAt('2025-07-04T09:00Z')], '/history');
-  const heatmap = screen.getByRole('adjustable', { name: 'Last 52 weeks, by month' });
 
-  await runAndFlush(() =>
-    fireEvent(heatmap, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
-  );
+  await adjustControl('Last 52 weeks, by month', 'increment');
 
-  expect(heatmap).toHaveAccessibilityValue({ text: 'July 2025: 1 of 31 days, 25 min' });
+  expect(getAdjustable('Last 52 weeks, by month')).toHaveAccessibilityValue({
+    text: 'July 2025: 1 of 31 days, 25 min',
+  });
 });
 
 test('filters the list by mode', async () => {
@@ -105,6 +136,66 @@ test('filters the list by mode', async () => {
 
   expect(screen.getByLabelText('Meditate, 10 min, 7:00 AM')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Focus, 25 min/)).toBeNull();
+});
+
+test('ignores a layout event of a row that a filter has removed', async () => {
+  await renderWithSessions(SESSIONS, '/history');
+  const lastCell = screen.root.find(
+    ({ type, props }) => typeof type === 'string' && props.index === 5,
+  );
+  const { onLayout } = lastCell.props as { onLayout: (event: unknown) => void };
+
+  await pressControl('radio', 'Meditate');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 360, height: 60 } } })).not.toThrow();
+});
+
+describe('going to a date', () => {
+  const TODAY_ROW_LABEL = /^Focus, 25 min/;
+
+  test('starts the list on that day', async () => {
+    await renderWithSessions(SESSIONS, '/history');
+
+    await typeText('Go to date', '2023-03-01');
+
+    expect(screen.getByLabelText(/^(Focus|Meditate), /)).toHaveTextContent(/1 h/);
+  });
+
+  test('from a heatmap cell hides the later days', async () => {
+    await renderWithSessions(SESSIONS, '/history');
+    await pressButton(/^Sun, Jun 14, 2026/);
+
+    await pressButton("Show this day's sessions");
+
+    expect(screen.queryByLabelText(TODAY_ROW_LABEL)).toBeNull();
+  });
+
+  test('from a heatmap cell clears the mode filter', async () => {
+    await renderWithSessions(SESSIONS, '/history');
+    await pressControl('radio', 'Focus');
+    await pressButton(/^Sun, Jun 14, 2026/);
+
+    await pressButton("Show this day's sessions");
+
+    expect(screen.getByLabelText('Meditate, 10 min, 7:00 AM')).toBeOnTheScreen();
+  });
+
+  test('before the first session says what to do', async () => {
+    await renderWithSessions(SESSIONS, '/history');
+
+    await typeText('Go to date', '2020-01-01');
+
+    expect(screen.getByText('Choose a later date.')).toBeOnTheScreen();
+  });
+
+  test('is undone by Show latest', async () => {
+    await renderWithSessions(SESSIONS, '/history');
+    await typeText('Go to date', '2023-03-01');
+
+    await pressButton('Show latest');
+
+    expect(screen.getByLabelText(TODAY_ROW_LABEL)).toBeOnTheScreen();
+  });
 });
 
 test('Settings hides the streak', async () => {
@@ -128,9 +219,9 @@ test('a later start of the day moves a night session to the day before', async (
 });
 
 describe('the badge grid', () => {
-  test('shows the date of an unlocked badge', async () => {
+  test('shows the unlock date of the place where the badge was earned', async () => {
     await renderWithSessions(
-      [buildSessionAt('2026-06-01T09:00-04:00', { actualSec: 3600 })],
+      [buildSessionAt('2026-06-01T07:00+09:00', { actualSec: 3600 })],
       '/badges',
     );
 

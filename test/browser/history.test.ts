@@ -39,5 +39,13 @@ test("a tap in an earlier year's heatmap shows the day under the finger", async 
 
   await grid.click({ position: { x: 1.5 * cellSize, y: 2.5 * cellSize } });
 
-  await expect(page.getByText('Tue, Jan 10, 2023: 45 minutes')).toBeVisible();
+  await expect(page.getByLabel('Tue, Jan 10, 2023: 45 minutes')).toBeVisible();
+});
+
+test('the header button scrolls past the heatmaps to the sessions', async ({ page }) => {
+  await addSession(page);
+
+  await page.getByRole('button', { name: 'Show latest sessions' }).click();
+
+  await expect(page.getByRole('button', { name: /^Focus, 45 min/ })).toBeInViewport();
 });

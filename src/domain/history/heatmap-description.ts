@@ -1,14 +1,14 @@
 import { formatCount } from '../text/format-count';
-import { formatDuration } from '../time/format-duration';
 import { formatDay } from './format-day';
+import { formatTotalDuration } from './format-total-duration';
 import type { HeatmapCell } from './heatmap';
 import { convertDayToDate } from './local-day';
 
 /** Returns "12 of 30 days, 6 h 40 min". */
 export function describeCells(cells: readonly HeatmapCell[]): string {
   const activeCells = cells.filter(({ minutes }) => minutes > 0);
-  const totalMinutes = activeCells.reduce((sum, { minutes }) => sum + minutes, 0);
-  return `${activeCells.length} of ${formatCount(cells.length, 'day')}, ${formatDuration(totalMinutes * 60)}`;
+  const totalSec = cells.reduce((sum, { completedSec }) => sum + completedSec, 0);
+  return `${activeCells.length} of ${formatCount(cells.length, 'day')}, ${formatTotalDuration(totalSec)}`;
 }
 
 /** Returns "Mon, Jun 15, 2026: 25 minutes". */

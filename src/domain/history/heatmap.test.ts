@@ -2,7 +2,7 @@ import { buildSessionAt, parseDay } from '../../../test/builders/history';
 import { getCalendarYearRange, getEarlierYears } from './calendar-years';
 import { sumDailySeconds } from './daily-totals';
 import { buildHeatmap, get30DayRange, get52WeekRange, splitRange } from './heatmap';
-import { describeMonths } from './heatmap-description';
+import { describeCells, describeMonths } from './heatmap-description';
 import { getMonthLabels, getWeekdayLabels } from './heatmap-labels';
 
 const MONDAY = parseDay('2026-06-15');
@@ -122,4 +122,15 @@ test('describes a heatmap month by month', () => {
     'May 2026: 0 of 15 days, 0 min',
     'June 2026: 2 of 15 days, 1 h 10 min',
   ]);
+});
+
+test("a heatmap's total keeps the seconds that its cells round away", () => {
+  const dailySeconds = new Map([
+    [MONDAY - 1, 90],
+    [MONDAY, 90],
+  ]);
+
+  const { cells } = buildHeatmap(dailySeconds, get30DayRange(MONDAY), 1);
+
+  expect(describeCells(cells)).toBe('2 of 30 days, 3 min');
 });

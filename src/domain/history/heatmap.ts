@@ -10,6 +10,8 @@ const getBinIndex = scaleThreshold<number, number>([1, 11, 31, 61], [0, 1, 2, 3,
 
 export interface HeatmapCell {
   day: DayIndex;
+  completedSec: number;
+  /** `completedSec`, rounded down. */
   minutes: number;
   binIndex: number;
   /** 0 for the week that holds the first day. */
@@ -42,9 +44,11 @@ export function buildHeatmap(
   const firstWeekStart = getWeekStart(firstDay, firstWeekday);
   const cells: HeatmapCell[] = [];
   for (let day = firstDay; day <= lastDay; day++) {
-    const minutes = Math.floor((dailySeconds.get(day) ?? 0) / 60);
+    const completedSec = dailySeconds.get(day) ?? 0;
+    const minutes = Math.floor(completedSec / 60);
     cells.push({
       day,
+      completedSec,
       minutes,
       binIndex: getBinIndex(minutes),
       weekIndex: Math.floor((day - firstWeekStart) / DAYS_PER_WEEK),

@@ -2,6 +2,7 @@ import { parseDay } from '../../../test/builders/history';
 import { buildUuid } from '../../../test/builders/records';
 import { createSystemClock } from '../../platform/system-clock';
 import {
+  alignDraftEnd,
   buildManualSession,
   createSessionDraft,
   getDraftErrors,
@@ -61,4 +62,17 @@ test('refuses a session of 0 minutes', () => {
   expect(getDraftErrors(buildDraft({ durationMin: 0 }), NOW_MS, timeZone)).toEqual({
     durationMin: 'Choose a value from 1 to 720',
   });
+});
+
+test('aligning the end moves the start back by the duration', () => {
+  expect(alignDraftEnd(buildDraft({ durationMin: 600 }), NOW_MS, timeZone)).toMatchObject({
+    day: parseDay('2026-06-14'),
+    minuteOfDay: 23 * 60,
+  });
+});
+
+test('aligning the end keeps the start while the duration is not a number', () => {
+  const draft = buildDraft({ minuteOfDay: 8 * 60, durationMin: NaN });
+
+  expect(alignDraftEnd(draft, NOW_MS, timeZone).minuteOfDay).toBe(8 * 60);
 });

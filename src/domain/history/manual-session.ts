@@ -25,17 +25,31 @@ interface TimeZone {
   getUtcOffsetMin: (timestampMs: number) => number;
 }
 
-/** Returns a draft of a session that has just ended. */
-export function createSessionDraft(mode: Mode, nowMs: number, timeZone: TimeZone): SessionDraft {
-  const startedAtMs = nowMs - DEFAULT_DURATION_MIN * MINUTE_MS;
+export type DraftStart = Pick<SessionDraft, 'day' | 'minuteOfDay'>;
+
+function getDraftStart(durationMin: number, endedAtMs: number, timeZone: TimeZone): DraftStart {
+  const startedAtMs = endedAtMs - durationMin * MINUTE_MS;
   const utcOffsetMin = timeZone.getUtcOffsetMin(startedAtMs);
   return {
-    mode,
     day: getDayIndex(startedAtMs, utcOffsetMin, 0),
     minuteOfDay: getMinuteOfDay(startedAtMs, utcOffsetMin),
-    durationMin: DEFAULT_DURATION_MIN,
-    note: '',
   };
+}
+
+/** Returns a draft of a session that has just ended. */
+export function createSessionDraft(mode: Mode, nowMs: number, timeZone: TimeZone): SessionDraft {
+  const start = getDraftStart(DEFAULT_DURATION_MIN, nowMs, timeZone);
+  return { mode, ...start, durationMin: DEFAULT_DURATION_MIN, note: '' };
+}
+
+/** Moves the start so that `draft` ends at `endedAtMs`, unless its `durationMin` is invalid. */
+export function alignDraftEnd(
+  draft: SessionDraft,
+  endedAtMs: number,
+  timeZone: TimeZone,
+): SessionDraft {
+  if (getFieldErrors(draftSchema, draft).durationMin) return draft;
+  return { ...draft, ...getDraftStart(draft.durationMin, endedAtMs, timeZone) };
 }
 
 interface DraftTimes {

@@ -1,4 +1,4 @@
-import { buildSessionAt } from '../../../test/builders/history';
+import { buildSessionAt, parseDay } from '../../../test/builders/history';
 import { formatDay } from './format-day';
 import { buildSessionList, type SessionListItem } from './session-list';
 
@@ -15,7 +15,7 @@ test('lists the sessions newest first, under their days', () => {
     buildSessionAt('2026-06-15T19:00Z', { note: 'third' }),
   ];
 
-  const items = buildSessionList(sessions, 'all', 0);
+  const items = buildSessionList(sessions, { mode: 'all' }, 0);
 
   expect(formatItems(items)).toEqual(['2026-06-15', 'third', 'second', '2026-06-12', 'first']);
 });
@@ -26,7 +26,10 @@ test('a mode filter also removes the days without that mode', () => {
     buildSessionAt('2026-06-12T07:00Z', { mode: 'breathe', note: 'box' }),
   ];
 
-  expect(formatItems(buildSessionList(sessions, 'breathe', 0))).toEqual(['2026-06-12', 'box']);
+  expect(formatItems(buildSessionList(sessions, { mode: 'breathe' }, 0))).toEqual([
+    '2026-06-12',
+    'box',
+  ]);
 });
 
 test('lists a day once when travel returns to it', () => {
@@ -36,7 +39,7 @@ test('lists a day once when travel returns to it', () => {
     buildSessionAt('2026-06-14T21:00-10:00', { note: 'Honolulu' }),
   ];
 
-  const items = buildSessionList(sessions, 'all', 0);
+  const items = buildSessionList(sessions, { mode: 'all' }, 0);
 
   expect(formatItems(items)).toEqual([
     '2026-06-15',
@@ -53,5 +56,17 @@ test("a day's heading sums only its completed sessions", () => {
     buildSessionAt('2026-06-15T19:00Z', { status: 'abandoned' }),
   ];
 
-  expect(buildSessionList(sessions, 'all', 0)[0]).toMatchObject({ completedSec: 600 });
+  expect(buildSessionList(sessions, { mode: 'all' }, 0)[0]).toMatchObject({ completedSec: 600 });
+});
+
+test('a date filter keeps its own day and the earlier ones', () => {
+  const sessions = [
+    buildSessionAt('2026-06-13T07:00Z', { note: 'before' }),
+    buildSessionAt('2026-06-14T23:59Z', { note: 'on' }),
+    buildSessionAt('2026-06-15T00:00Z', { note: 'after' }),
+  ];
+
+  const items = buildSessionList(sessions, { mode: 'all', lastDay: parseDay('2026-06-14') }, 0);
+
+  expect(formatItems(items)).toEqual(['2026-06-14', 'on', '2026-06-13', 'before']);
 });

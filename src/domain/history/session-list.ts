@@ -2,7 +2,11 @@ import type { Mode } from '../session/mode';
 import type { Session } from '../session/session';
 import { getDayIndex, type DayIndex } from './local-day';
 
-export type ModeFilter = Mode | 'all';
+export interface SessionFilter {
+  mode: Mode | 'all';
+  /** Sessions of a later day are left out. */
+  lastDay?: DayIndex;
+}
 
 export interface DayHeading {
   type: 'day';
@@ -15,17 +19,18 @@ export type SessionListItem = DayHeading | { type: 'session'; session: Session }
 /** Returns the matching sessions, newest first, with a heading before each day. */
 export function buildSessionList(
   sessions: readonly Session[],
-  modeFilter: ModeFilter,
+  { mode, lastDay = Infinity }: SessionFilter,
   dayStartHour: number,
 ): SessionListItem[] {
   // Across time zones a later session can belong to an earlier day, so the day sorts first.
   const entries = sessions
-    .filter(({ mode }) => modeFilter === 'all' || mode === modeFilter)
+    .filter((session) => mode === 'all' || session.mode === mode)
     .map((session) => {
       const startedAtMs = Date.parse(session.startedAt);
       const day = getDayIndex(startedAtMs, session.utcOffsetMin, dayStartHour);
       return { session, startedAtMs, day };
     })
+    .filter(({ day }) => day <= lastDay)
     .sort((left, right) => right.day - left.day || right.startedAtMs - left.startedAtMs);
 
   const items: SessionListItem[] = [];

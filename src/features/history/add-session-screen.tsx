@@ -5,9 +5,11 @@ import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/store-hooks';
 import { getDayIndex } from '../../domain/history/local-day';
 import {
+  alignDraftEnd,
   createSessionDraft,
   getDraftErrors,
   MANUAL_DURATION_RANGE,
+  type DraftStart,
   type SessionDraft,
 } from '../../domain/history/manual-session';
 import { MODE_OPTIONS } from '../../domain/session/mode';
@@ -30,11 +32,22 @@ export function AddSessionScreen(): ReactElement {
   const { runAction, isBusy, errorMessage } = useAsyncAction('history');
   const [initialDraft] = useState(() => createSessionDraft(lastMode, nowMs, clock));
   const [draft, setDraft] = useState(initialDraft);
+  const [isStartChosen, setIsStartChosen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const errors = getDraftErrors(draft, nowMs, clock);
 
   function changeDraft(changes: Partial<SessionDraft>): void {
     setDraft((current) => ({ ...current, ...changes }));
+  }
+
+  function changeStart(start: Partial<DraftStart>): void {
+    setIsStartChosen(true);
+    changeDraft(start);
+  }
+
+  function changeDuration(durationMin: number): void {
+    changeDraft({ durationMin });
+    if (!isStartChosen) setDraft((current) => alignDraftEnd(current, nowMs, clock));
   }
 
   async function saveDraft(): Promise<void> {
@@ -66,20 +79,20 @@ export function AddSessionScreen(): ReactElement {
             label="Date"
             value={draft.day}
             maxDay={getDayIndex(nowMs, clock.getUtcOffsetMin(nowMs), 0)}
-            onChange={(day) => changeDraft({ day })}
+            onChange={(day) => changeStart({ day })}
           />
           <TimeField
             label="Start time"
             value={draft.minuteOfDay}
             error={errors.minuteOfDay}
-            onChange={(minuteOfDay) => changeDraft({ minuteOfDay })}
+            onChange={(minuteOfDay) => changeStart({ minuteOfDay })}
           />
           <NumberField
             label="Minutes"
             value={draft.durationMin}
             range={MANUAL_DURATION_RANGE}
             error={errors.durationMin}
-            onChange={(durationMin) => changeDraft({ durationMin })}
+            onChange={changeDuration}
           />
         </Section>
         <SessionEditFields edit={draft} errors={errors} onChange={changeDraft} />

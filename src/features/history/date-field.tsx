@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
@@ -16,6 +16,8 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+
+const PICKER_FAILED_MESSAGE = 'The picker could not be opened. Try again.';
 
 interface FieldProps<Value> {
   label: string;
@@ -74,15 +76,28 @@ interface PickerFieldProps extends FieldProps<Date> {
 function PickerField({ label, error, valueText, ...pickerProps }: PickerFieldProps): ReactElement {
   const { services, errorReporter } = useApplication();
   const theme = useTheme();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function handleError(pickerError: unknown): void {
+    errorReporter.reportError('date-picker', pickerError);
+    setHasFailed(true);
+  }
+
+  function handleChange(date: Date): void {
+    setHasFailed(false);
+    pickerProps.onChange(date);
+  }
+
   return (
-    <Row label={label} error={error}>
+    <Row label={label} error={hasFailed ? PICKER_FAILED_MESSAGE : error}>
       <services.DateTimePicker
         {...pickerProps}
         label={label}
         colorScheme={theme.isDark ? 'dark' : 'light'}
         accentColor={theme.accent}
         uses24HourClock={services.device.uses24HourClock()}
-        onError={(pickerError) => errorReporter.reportError('date-picker', pickerError)}
+        onChange={handleChange}
+        onError={handleError}
         renderButton={(openDialog) => (
           <Touchable
             label={label}

@@ -18,11 +18,13 @@ import { YearHeatmap } from './year-heatmap';
 interface HistoryOverviewProps {
   stats: HistoryStats;
   today: DayIndex;
+  onShowDay: (day: DayIndex) => void;
 }
 
 export const HistoryOverview = memo(function HistoryOverview({
   stats,
   today,
+  onShowDay,
 }: HistoryOverviewProps): ReactElement {
   const firstWeekday = useApplication().services.device.getFirstWeekday();
   const { dailySeconds, modeTotals } = stats;
@@ -35,8 +37,16 @@ export const HistoryOverview = memo(function HistoryOverview({
   return (
     <View style={styles.overview}>
       <TotalsSection stats={stats} today={today} firstWeekday={firstWeekday} />
-      <MonthHeatmap heatmap={buildHeatmap(dailySeconds, get30DayRange(today), firstWeekday)} />
-      <YearHeatmap dailySeconds={dailySeconds} today={today} firstWeekday={firstWeekday} />
+      <MonthHeatmap
+        heatmap={buildHeatmap(dailySeconds, get30DayRange(today), firstWeekday)}
+        onShowDay={onShowDay}
+      />
+      <YearHeatmap
+        dailySeconds={dailySeconds}
+        onShowDay={onShowDay}
+        today={today}
+        firstWeekday={firstWeekday}
+      />
       <HeatmapLegend />
       {clarityStats.length > 0 && (
         <Section title="Average clarity shift">
@@ -52,6 +62,5 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.lg,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xl,
   },
 });

@@ -1,10 +1,11 @@
 import { router, useNavigation } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/store-hooks';
+import type { DayIndex } from '../../domain/history/local-day';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { ScrollArea } from '../../ui/scroll-area';
@@ -13,7 +14,7 @@ import { useAsyncAction } from '../feedback/use-async-action';
 import { HistoryLoadStatus } from './history-load-status';
 import { HistoryOverview } from './history-overview';
 import { NoSessions } from './no-sessions';
-import { SessionList } from './session-list';
+import { SessionList, type SessionListHandle } from './session-list';
 import { UndoBar } from './undo-bar';
 import { useHistoryStats } from './use-history-stats';
 import { useToday } from './use-today';
@@ -26,6 +27,8 @@ export function HistoryScreen(): ReactElement {
   const { hasTwoPanes } = useLayout();
   const { runAction, errorMessage, clearError } = useAsyncAction('history');
   const navigation = useNavigation();
+  const listRef = useRef<SessionListHandle>(null);
+  const isListBelowOverview = !hasTwoPanes && stats !== undefined && stats.sessions.length > 0;
 
   function clearFooter(): void {
     dismissUndo();
@@ -39,11 +42,20 @@ export function HistoryScreen(): ReactElement {
     <Screen
       title="History"
       headerAction={
-        <IconButton
-          icon="plus"
-          label="Add a session"
-          onPress={() => router.navigate('/sessions/new')}
-        />
+        <>
+          {isListBelowOverview && (
+            <IconButton
+              icon="list"
+              label="Show latest sessions"
+              onPress={() => listRef.current?.showDay()}
+            />
+          )}
+          <IconButton
+            icon="plus"
+            label="Add a session"
+            onPress={() => router.navigate('/sessions/new')}
+          />
+        </>
       }
       isScrollable={!stats}
       isWide={hasTwoPanes}
@@ -59,7 +71,11 @@ export function HistoryScreen(): ReactElement {
       }
     >
       {stats ? (
-        <LoadedHistory stats={stats} onDelete={(id) => runAction(() => deleteSession(id))} />
+        <LoadedHistory
+          stats={stats}
+          listRef={listRef}
+          onDelete={(id) => runAction(() => deleteSession(id))}
+        />
       ) : (
         <HistoryLoadStatus />
       )}
@@ -69,14 +85,16 @@ export function HistoryScreen(): ReactElement {
 
 interface LoadedHistoryProps {
   stats: HistoryStats;
+  listRef: RefObject<SessionListHandle | null>;
   onDelete: (sessionId: string) => Promise<boolean>;
 }
 
-function LoadedHistory({ stats, onDelete }: LoadedHistoryProps): ReactElement {
+function LoadedHistory({ stats, listRef, onDelete }: LoadedHistoryProps): ReactElement {
   const { hasTwoPanes } = useLayout();
   const today = useToday();
   const isEmpty = stats.sessions.length === 0;
-  const overview = <HistoryOverview stats={stats} today={today} />;
+  const showDay = useCallback((day: DayIndex) => listRef.current?.showDay(day), [listRef]);
+  const overview = <HistoryOverview stats={stats} today={today} onShowDay={showDay} />;
 
   if (hasTwoPanes) {
     return (
@@ -88,7 +106,7 @@ function LoadedHistory({ stats, onDelete }: LoadedHistoryProps): ReactElement {
           {isEmpty ? (
             <NoSessions />
           ) : (
-            <SessionList stats={stats} today={today} onDelete={onDelete} />
+            <SessionList ref={listRef} stats={stats} today={today} onDelete={onDelete} />
           )}
         </View>
       </View>
@@ -102,7 +120,9 @@ function LoadedHistory({ stats, onDelete }: LoadedHistoryProps): ReactElement {
       </ScrollArea>
     );
   }
-  return <SessionList stats={stats} today={today} header={overview} onDelete={onDelete} />;
+  return (
+    <SessionList ref={listRef} stats={stats} today={today} header={overview} onDelete={onDelete} />
+  );
 }
 
 const styles = StyleSheet.create({

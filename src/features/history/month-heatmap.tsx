@@ -12,14 +12,20 @@ import { useTheme } from '../../ui/theme';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { HeatmapHeading } from './heatmap-heading';
+import { ShowDayButton } from './show-day-button';
 
 const CELL_SIZE = 44;
 const COLUMN_PERCENT = 100 / DAYS_PER_WEEK;
 // The text of a cell has to fit in its circle.
 const MAX_CELL_FONT_SCALE = 1.2;
 
+interface MonthHeatmapProps {
+  heatmap: Heatmap;
+  onShowDay: (day: DayIndex) => void;
+}
+
 /** The last 30 days as a calendar, with one row for each week. */
-export function MonthHeatmap({ heatmap }: { heatmap: Heatmap }): ReactElement {
+export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactElement {
   const [selectedDay, setSelectedDay] = useState<DayIndex>();
   const selectedCell = heatmap.cells.find(({ day }) => day === selectedDay);
   const monthNames = new Set(heatmap.cells.map(({ day }) => formatDay(day, 'month')));
@@ -30,9 +36,13 @@ export function MonthHeatmap({ heatmap }: { heatmap: Heatmap }): ReactElement {
         title="Last 30 days"
         description={selectedCell ? describeCell(selectedCell) : describeCells(heatmap.cells)}
       >
-        <Text variant="secondary" style={styles.monthNames}>
-          {[...monthNames].join(' – ')}
-        </Text>
+        {selectedCell ? (
+          <ShowDayButton onPress={() => onShowDay(selectedCell.day)} />
+        ) : (
+          <Text variant="secondary" style={styles.monthNames}>
+            {[...monthNames].join(' – ')}
+          </Text>
+        )}
       </HeatmapHeading>
       <View aria-hidden style={styles.weekdays}>
         {getWeekdayLabels(heatmap).map((label) => (

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
@@ -10,23 +10,26 @@ import type { DayIndex } from '../../domain/history/local-day';
 import {
   buildSessionList,
   type DayHeading,
-  type ModeFilter,
+  type SessionFilter,
+  type SessionListItem,
 } from '../../domain/history/session-list';
-import { MODE_LABELS, MODE_OPTIONS } from '../../domain/session/mode';
-import { EmptyState } from '../../ui/empty-state';
-import type { Option } from '../../ui/option';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { AccentProvider, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { ListCell } from './list-cell';
+import { NoMatchingSessions, SessionFilters } from './session-filters';
 import { SessionRow } from './session-row';
 
 // FlashList keeps a layout for every item, so it receives a long history one page at a time.
 const PAGE_ITEM_COUNT = 60;
 
-const FILTER_OPTIONS: Option<ModeFilter>[] = [{ value: 'all', label: 'All' }, ...MODE_OPTIONS];
+export interface SessionListHandle {
+  /** Lists every mode from `day` backward, and scrolls to the list. The default is today. */
+  showDay: (day?: DayIndex) => void;
+}
 
 interface SessionListProps {
+  ref: Ref<SessionListHandle>;
   stats: HistoryStats;
   today: DayIndex;
   /** Scrolls with the list, above the filter. */
@@ -35,23 +38,41 @@ interface SessionListProps {
 }
 
 export function SessionList({
+  ref,
   stats: { sessions, dayStartHour },
   today,
   header,
   onDelete,
 }: SessionListProps): ReactElement {
-  const [modeFilter, setModeFilter] = useState<ModeFilter>('all');
+  const listRef = useRef<FlashListRef<SessionListItem>>(null);
+  const headerHeightRef = useRef(0);
+  const [filter, setFilter] = useState<SessionFilter>({ mode: 'all' });
   const items = useMemo(
-    () => buildSessionList(sessions, modeFilter, dayStartHour),
-    [sessions, modeFilter, dayStartHour],
+    () => buildSessionList(sessions, filter, dayStartHour),
+    [sessions, filter, dayStartHour],
   );
   const [itemCount, setItemCount] = useState(PAGE_ITEM_COUNT);
   const pagedItems = useMemo(() => items.slice(0, itemCount), [items, itemCount]);
   const isFocused = useIsFocused();
 
+  function changeFilter(mode: SessionFilter['mode'], lastDay = today): void {
+    // Today sets no limit, so that the list follows midnight and shows future-dated sessions.
+    setFilter({ mode, lastDay: lastDay < today ? lastDay : undefined });
+    setItemCount(PAGE_ITEM_COUNT);
+  }
+
+  useImperativeHandle(ref, () => ({
+    showDay: (day) => {
+      changeFilter('all', day);
+      listRef.current?.scrollToOffset({ offset: headerHeightRef.current, animated: false });
+    },
+  }));
+
   return (
     <FlashList
+      ref={listRef}
       data={pagedItems}
+      CellRendererComponent={ListCell}
       // A hidden list can measure its rows as empty, and would then ask for every page.
       onEndReached={isFocused ? () => setItemCount(pagedItems.length + PAGE_ITEM_COUNT) : undefined}
       onEndReachedThreshold={2}
@@ -62,29 +83,22 @@ export function SessionList({
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
-          {header}
-          <View style={styles.filter}>
-            <Text variant="label" accessibilityRole="header" style={styles.title}>
-              Sessions
-            </Text>
-            <SegmentedControl
-              label="Filter by mode"
-              options={FILTER_OPTIONS}
-              value={modeFilter}
-              onChange={setModeFilter}
-            />
+          <View
+            onLayout={({ nativeEvent }) => {
+              headerHeightRef.current = nativeEvent.layout.height;
+            }}
+          >
+            {header}
           </View>
+          <SessionFilters
+            filter={filter}
+            today={today}
+            onChangeMode={(mode) => changeFilter(mode, filter.lastDay)}
+            onChangeLastDay={(lastDay) => changeFilter(filter.mode, lastDay)}
+          />
         </>
       }
-      ListEmptyComponent={
-        modeFilter === 'all' ? undefined : (
-          <EmptyState
-            icon={modeFilter}
-            title="None in this mode"
-            message={`Start a session from the ${MODE_LABELS[modeFilter]} tab.`}
-          />
-        )
-      }
+      ListEmptyComponent={<NoMatchingSessions {...filter} />}
       renderItem={({ item }) =>
         item.type === 'day' ? (
           <DayHeadingRow heading={item} today={today} />
@@ -112,8 +126,6 @@ function DayHeadingRow({ heading, today }: { heading: DayHeading; today: DayInde
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
-  filter: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  title: { paddingLeft: SPACING.xs },
   day: {
     flexDirection: 'row',
     gap: SPACING.sm,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SectionItem } from '../../ui/section';
-import { Text } from '../../ui/text';
+import { Text, useFontScale } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 
 const COLUMN_COUNT = 3;
@@ -16,7 +16,7 @@ interface Stat {
 
 /** A row of a `Section` with up to three labelled values side by side. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
-  const hasColumns = useWindowDimensions().fontScale <= MAX_COLUMN_FONT_SCALE;
+  const hasColumns = useFontScale() <= MAX_COLUMN_FONT_SCALE;
   return (
     <SectionItem>
       <View style={hasColumns ? styles.columns : styles.stack}>

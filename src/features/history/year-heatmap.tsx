@@ -3,39 +3,44 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCalendarYearRange, getEarlierYears } from '../../domain/history/calendar-years';
 import type { DailySeconds } from '../../domain/history/daily-totals';
+import { formatDay } from '../../domain/history/format-day';
 import { buildHeatmap, get52WeekRange, splitRange } from '../../domain/history/heatmap';
-import {
-  describeCell,
-  describeCells,
-  describeMonths,
-} from '../../domain/history/heatmap-description';
+import { describeCells, describeMonths } from '../../domain/history/heatmap-description';
 import type { DayIndex } from '../../domain/history/local-day';
+import { formatCount } from '../../domain/text/format-count';
 import { getAdjustableProps } from '../../ui/adjustable-props';
 import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { stepValue } from '../../ui/value-range';
 import { HeatmapHeading } from './heatmap-heading';
+import { ShowDayButton } from './show-day-button';
 import { WeekGrid } from './week-grid';
 
 interface YearHeatmapProps {
   dailySeconds: DailySeconds;
   today: DayIndex;
   firstWeekday: number;
+  onShowDay: (day: DayIndex) => void;
 }
 
 /**
  * The last 52 weeks or an earlier calendar year, in two halves so that it fits a phone. A screen
  * reader meets one element, and steps through its months.
  */
-export function YearHeatmap({ dailySeconds, today, firstWeekday }: YearHeatmapProps): ReactElement {
+export function YearHeatmap({
+  dailySeconds,
+  today,
+  firstWeekday,
+  onShowDay,
+}: YearHeatmapProps): ReactElement {
   const [year, setYear] = useState<number>();
   const [selectedDay, setSelectedDay] = useState<DayIndex>();
   const [spokenMonthIndex, setSpokenMonthIndex] = useState(0);
 
   const recentRange = get52WeekRange(today, firstWeekday);
   const years = getEarlierYears(dailySeconds, recentRange.firstDay);
-  const yearIndex = year === undefined ? -1 : years.indexOf(year);
+  const earlierYear = years.find((otherYear) => otherYear < (year ?? Infinity));
+  const laterYear = years.filter((otherYear) => otherYear > (year ?? Infinity)).at(-1);
   const title = year === undefined ? 'Last 52 weeks' : String(year);
   const range = year === undefined ? recentRange : getCalendarYearRange(year);
 
@@ -67,14 +72,14 @@ export function YearHeatmap({ dailySeconds, today, firstWeekday }: YearHeatmapPr
             <IconButton
               icon="chevronLeft"
               label="Earlier year"
-              isDisabled={yearIndex === years.length - 1}
-              onPress={() => showYear(years[yearIndex + 1])}
+              isDisabled={earlierYear === undefined}
+              onPress={() => showYear(earlierYear)}
             />
             <IconButton
               icon="chevronRight"
               label="Later year"
               isDisabled={year === undefined}
-              onPress={() => showYear(years[yearIndex - 1])}
+              onPress={() => showYear(laterYear)}
             />
           </>
         )}
@@ -92,7 +97,10 @@ export function YearHeatmap({ dailySeconds, today, firstWeekday }: YearHeatmapPr
       </View>
       {/* A cell is smaller than a fingertip, so buttons correct a tap that missed. */}
       {selectedCell && (
-        <View style={styles.selection}>
+        <HeatmapHeading
+          title={formatDay(selectedCell.day, 'full')}
+          description={formatCount(selectedCell.minutes, 'minute')}
+        >
           <IconButton
             icon="chevronLeft"
             label="Previous day"
@@ -100,9 +108,6 @@ export function YearHeatmap({ dailySeconds, today, firstWeekday }: YearHeatmapPr
             isDisabled={selectedCell.day === range.firstDay}
             onPress={() => setSelectedDay(selectedCell.day - 1)}
           />
-          <Text variant="secondary" tone="text" isCentered style={styles.selectionText}>
-            {describeCell(selectedCell)}
-          </Text>
           <IconButton
             icon="chevronRight"
             label="Next day"
@@ -110,14 +115,11 @@ export function YearHeatmap({ dailySeconds, today, firstWeekday }: YearHeatmapPr
             isDisabled={selectedCell.day === range.lastDay}
             onPress={() => setSelectedDay(selectedCell.day + 1)}
           />
-        </View>
+          <ShowDayButton onPress={() => onShowDay(selectedCell.day)} />
+        </HeatmapHeading>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  halves: { gap: SPACING.sm },
-  selection: { flexDirection: 'row', alignItems: 'center' },
-  selectionText: { flex: 1 },
-});
+const styles = StyleSheet.create({ halves: { gap: SPACING.sm, paddingBottom: SPACING.xs } });

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DayIndex } from '../../domain/history/local-day';
+import type { SessionFilter } from '../../domain/history/session-list';
+import { MODE_LABELS, MODE_OPTIONS } from '../../domain/session/mode';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import type { Option } from '../../ui/option';
+import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Text } from '../../ui/text';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { DateField } from './date-field';
+
+const MODE_FILTER_OPTIONS: Option<SessionFilter['mode']>[] = [
+  { value: 'all', label: 'All' },
+  ...MODE_OPTIONS,
+];
+
+interface SessionFiltersProps {
+  filter: SessionFilter;
+  today: DayIndex;
+  onChangeMode: (mode: SessionFilter['mode']) => void;
+  onChangeLastDay: (lastDay: DayIndex) => void;
+}
+
+export function SessionFilters({
+  filter: { mode, lastDay },
+  today,
+  onChangeMode,
+  onChangeLastDay,
+}: SessionFiltersProps): ReactElement {
+  return (
+    <View style={styles.filters}>
+      <View style={styles.heading}>
+        <Text variant="label" accessibilityRole="header">
+          Sessions
+        </Text>
+        {lastDay !== undefined && (
+          <Button variant="plain" label="Show latest" onPress={() => onChangeLastDay(today)} />
+        )}
+      </View>
+      <SegmentedControl
+        label="Filter by mode"
+        options={MODE_FILTER_OPTIONS}
+        value={mode}
+        onChange={onChangeMode}
+      />
+      <Section>
+        <DateField
+          label="Go to date"
+          value={lastDay ?? today}
+          maxDay={today}
+          onChange={onChangeLastDay}
+        />
+      </Section>
+    </View>
+  );
+}
+
+export function NoMatchingSessions({ mode, lastDay }: SessionFilter): ReactElement {
+  if (mode !== 'all' && lastDay === undefined) {
+    const message = `Start a session from the ${MODE_LABELS[mode]} tab.`;
+    return <EmptyState icon={mode} title="None in this mode" message={message} />;
+  }
+  return <EmptyState icon="calendar" title="None by this date" message="Choose a later date." />;
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: SIZES.touchTarget,
+    paddingLeft: SPACING.xs,
+  },
+});
