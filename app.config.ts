@@ -50,6 +50,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
     ],
   },
   experiments: { inlineModules: { watchedDirectories: ['modules/timer-surfaces/ios'] } },

@@ -21,6 +21,12 @@ export async function savePostClarity(
   });
 }
 
+/** Replays the command queue first, because a widget may have started a session. */
+export async function hasSessionOrSummary({ sessionController, store }: Core): Promise<boolean> {
+  await sessionController.refreshSession();
+  return Boolean(store.getValue('activeSession') ?? store.getValue('sessionResult'));
+}
+
 export function closeSummary({ store }: Core): Promise<void> {
   return store.runTransaction((transaction) => transaction.resetValue('sessionResult'));
 }

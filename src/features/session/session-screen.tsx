@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable, useValue } from '../../application/react/store-hooks';
-import { savePostClarity } from '../../application/session/session-summary';
+import { hasSessionOrSummary, savePostClarity } from '../../application/session/session-summary';
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
 import { Screen } from '../../ui/screen';
 import { AccentProvider } from '../../ui/theme';
@@ -49,19 +49,17 @@ function FinishedSession({ result }: { result: SessionResult }): ReactElement {
 }
 
 function ClosedSession(): ReactElement {
-  const { sessionController, store } = useApplication();
+  const application = useApplication();
   useFocusEffect(
     useCallback(() => {
       let isFocused = true;
-      // A widget's link can arrive before the start that the widget queued has been replayed.
-      void sessionController.refreshSession().then(() => {
-        const session = store.getValue('activeSession') ?? store.getValue('sessionResult');
-        if (isFocused && !session) goBack();
+      void hasSessionOrSummary(application).then((hasSession) => {
+        if (isFocused && !hasSession) goBack();
       });
       return () => {
         isFocused = false;
       };
-    }, [sessionController, store]),
+    }, [application]),
   );
   return <Screen />;
 }
