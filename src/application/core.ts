@@ -29,6 +29,10 @@ export function createCore(services: Services): Core {
 
   const core = { services, store, errorReporter, sessionController, outputs, isForeground };
   services.commandQueue.setCommandListener(() => refreshOutputs(core));
+  // Any write retries a failed load, and the stored session must then resume too.
+  store.loadStatus.subscribe(() => {
+    if (store.loadStatus.get() === 'loaded') void loadCore(core);
+  });
   return core;
 }
 

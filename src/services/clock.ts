@@ -1,6 +1,8 @@
 export interface Clock {
   /** Wall-clock time. Unlike a monotonic clock, it advances while the phone sleeps. */
   getNowMs: () => number;
+  /** Time since an arbitrary origin. It cannot be set, and it stops while the phone sleeps. */
+  getMonotonicMs: () => number;
   /** The local offset from UTC at `timestampMs`. East is positive. */
   getUtcOffsetMin: (timestampMs: number) => number;
   /** Returns a function that cancels the timer. In a suspended app a timer fires late or never. */

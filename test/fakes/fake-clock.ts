@@ -12,6 +12,7 @@ interface Timer {
 export class FakeClock implements Clock {
   utcOffsetMin = -240;
   private nowMs = START_MS;
+  private totalJumpMs = 0;
   private timers = new Set<Timer>();
 
   get timerCount() {
@@ -20,6 +21,10 @@ export class FakeClock implements Clock {
 
   getNowMs() {
     return this.nowMs;
+  }
+
+  getMonotonicMs() {
+    return this.nowMs - START_MS - this.totalJumpMs;
   }
 
   getUtcOffsetMin() {
@@ -48,6 +53,9 @@ export class FakeClock implements Clock {
   /** Passes time with the app suspended, so no timer fires. A negative value sets the clock back. */
   jumpTime(durationMs: number) {
     this.nowMs += durationMs;
+    this.totalJumpMs += durationMs;
+    // Setting the clock back does not delay a timer.
+    for (const timer of this.timers) timer.dueMs += Math.min(0, durationMs);
   }
 
   cancelTimers() {

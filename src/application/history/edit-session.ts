@@ -1,4 +1,5 @@
 import { sessionEditSchema, type SessionEdit } from '../../domain/history/session-edit';
+import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 
 /** Replaces the note and both check-ins. A check-in that `edit` lacks is removed. */
@@ -12,7 +13,7 @@ export async function editSession(
   await store.runTransaction((transaction) => {
     const session = store.getRecord('sessions', sessionId);
     if (!session) throw new Error(`sessionId "${sessionId}" is not in the history`);
-    const updatedAt = new Date(services.clock.getNowMs()).toISOString();
+    const updatedAt = getNextUpdatedAt(session, services.clock.getNowMs());
     transaction.putRecords('sessions', [{ ...session, note, preClarity, postClarity, updatedAt }]);
   });
 }

@@ -12,7 +12,7 @@ export type NotificationStatus = NotificationAccess | 'unrequested' | 'failed';
 
 /** `imminentBellAtMs` is the phase end, if any, at which the app is about to ring the bell itself. */
 export function addNotificationOutput(
-  { services, store, outputs, isForeground }: Core,
+  { services, store, outputs, isForeground, sessionController }: Core,
   imminentBellAtMs: Observable<number | undefined>,
 ): Observable<NotificationStatus> {
   const { clock, notifications } = services;
@@ -49,7 +49,8 @@ export function addNotificationOutput(
   const requestRun = outputs.addOutput('notifications', async () => {
     try {
       const access = await notifications.getAccess();
-      await reconcileNotifications(access);
+      // The stored session may lack a widget's command, whose notifications native code has set.
+      if (!sessionController.isSavePending.get()) await reconcileNotifications(access);
       const isUnrequested = access === 'denied' && !store.getValue('hasRequestedNotifications');
       status.set(isUnrequested ? 'unrequested' : access);
     } catch (error) {

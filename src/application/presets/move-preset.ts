@@ -1,4 +1,5 @@
 import { reorderPresets } from '../../domain/presets/preset-order';
+import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 
 /** A negative `offset` moves the preset toward the top of its list. */
@@ -10,11 +11,11 @@ export function movePreset(
   return store.runTransaction((transaction) => {
     const preset = store.getRecord('presets', presetId);
     if (!preset) return;
-    const updatedAt = new Date(services.clock.getNowMs()).toISOString();
+    const nowMs = services.clock.getNowMs();
     const movedPresets = reorderPresets(store.getRecords('presets'), preset, offset);
     transaction.putRecords(
       'presets',
-      movedPresets.map((moved) => ({ ...moved, updatedAt })),
+      movedPresets.map((moved) => ({ ...moved, updatedAt: getNextUpdatedAt(moved, nowMs) })),
     );
   });
 }

@@ -2,6 +2,7 @@ import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { getNextOrder } from '../../domain/presets/preset-order';
 import type { Mode } from '../../domain/session/mode';
 import { findUneditedRecipe } from '../../domain/sound/mix-list';
+import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 import { canSavePreset } from '../purchases/free-limits';
 import { getSetup } from './setups';
@@ -23,7 +24,7 @@ export function savePreset(core: Core, draft: Preset): Promise<void> {
     const preset = presetSchema.parse({
       ...draft,
       order: storedPreset?.order ?? getNextOrder(store.getRecords('presets'), draft.mode),
-      updatedAt: new Date(services.clock.getNowMs()).toISOString(),
+      updatedAt: getNextUpdatedAt(storedPreset, services.clock.getNowMs()),
     });
     transaction.putRecords('presets', [preset]);
 

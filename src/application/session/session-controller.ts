@@ -8,6 +8,7 @@ import type { ErrorReporter } from '../runtime/error-reporter';
 import { createObservable, type Observable } from '../runtime/observable';
 import { createTaskQueue } from '../runtime/task-queue';
 import type { Store } from '../store/store';
+import { createSetbackTracker } from './clock-setback';
 import { writeSessionUpdate } from './write-session-update';
 
 const RETRY_DELAY_MS = 5000;
@@ -35,6 +36,7 @@ export function createSessionController(
   const events = createEmitter<SessionEvent>();
   const isSavePending = createObservable(false);
   const enqueueTask = createTaskQueue();
+  const setbackTracker = createSetbackTracker(clock);
   let cancelRefreshTimer: (() => void) | undefined;
 
   async function readQueuedCommands(): Promise<QueuedCommand[]> {
@@ -72,7 +74,10 @@ export function createSessionController(
   function updateSession(action?: SessionAction): Promise<void> {
     return enqueueTask(async () => {
       const queuedCommands = await readQueuedCommands();
-      const newEvents = await writeSessionUpdate(store, services, { queuedCommands, action });
+      const setbackMs = setbackTracker.measureSetbackMs(queuedCommands.length > 0);
+      const update = { setbackMs, queuedCommands, action };
+      const newEvents = await writeSessionUpdate(store, services, update);
+      setbackTracker.reset();
       await removeQueuedCommands(queuedCommands);
       isSavePending.set(false);
       publishUpdate();

@@ -1,4 +1,5 @@
 import { sessionSchema } from '../../domain/session/session';
+import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 
 /** `postClarity` is undefined for a skipped check-in, which is then not offered again. */
@@ -11,11 +12,12 @@ export async function savePostClarity(
   await store.runTransaction((transaction) => {
     const session = store.getRecord('sessions', sessionId);
     const result = store.getValue('sessionResult');
-    const updatedAt = new Date(services.clock.getNowMs()).toISOString();
-    if (session && postClarity !== undefined)
+    if (session && postClarity !== undefined) {
+      const updatedAt = getNextUpdatedAt(session, services.clock.getNowMs());
       transaction.putRecords('sessions', [
         sessionSchema.parse({ ...session, postClarity, updatedAt }),
       ]);
+    }
     if (result?.sessionId === sessionId)
       transaction.setValue('sessionResult', { ...result, isCheckInAnswered: true });
   });

@@ -1,3 +1,4 @@
+import { applyClockSetback } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import type { QueuedCommand } from '../../domain/session/queued-command';
 import { buildLoggedSession } from '../../domain/session/session-result';
@@ -16,6 +17,8 @@ import type { Transaction } from '../store/transaction';
 const RETAINED_COMMAND_ID_COUNT = 200;
 
 interface SessionUpdate {
+  /** How far the wall clock was set back since the previous update. */
+  setbackMs: number;
   queuedCommands: QueuedCommand[];
   action: SessionAction | undefined;
 }
@@ -42,13 +45,14 @@ function writeEvent(transaction: Transaction, event: SessionEvent): void {
 export function writeSessionUpdate(
   store: Store,
   { clock, device }: Services,
-  { queuedCommands, action }: SessionUpdate,
+  { setbackMs, queuedCommands, action }: SessionUpdate,
 ): Promise<SessionEvent[]> {
   return store.runTransaction((transaction) => {
     const storedSession = store.getValue('activeSession');
     const replayedIds = store.getValue('replayedCommandIds');
     const commandIds = new Set(replayedIds);
-    let state: SessionState = { activeSession: storedSession, events: [] };
+    const activeSession = storedSession && applyClockSetback(storedSession, setbackMs);
+    let state: SessionState = { activeSession, events: [] };
 
     for (const command of queuedCommands) {
       if (commandIds.has(command.id)) continue;

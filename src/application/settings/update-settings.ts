@@ -1,4 +1,5 @@
 import { settingsSchema, type Settings } from '../../domain/settings/settings';
+import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 
 export function updateSettings(
@@ -6,8 +7,9 @@ export function updateSettings(
   changes: Partial<Settings>,
 ): Promise<void> {
   return store.runTransaction((transaction) => {
-    const updatedAt = new Date(services.clock.getNowMs()).toISOString();
-    const settings = { ...store.getValue('settings'), ...changes, updatedAt };
+    const storedSettings = store.getValue('settings');
+    const updatedAt = getNextUpdatedAt(storedSettings, services.clock.getNowMs());
+    const settings = { ...storedSettings, ...changes, updatedAt };
     transaction.setValue('settings', settingsSchema.parse(settings));
   });
 }

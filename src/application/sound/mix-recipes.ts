@@ -1,13 +1,10 @@
 import type { Mode } from '../../domain/session/mode';
 import { findMixByName } from '../../domain/sound/mix-list';
 import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
+import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 import { canSaveMix } from '../purchases/free-limits';
 import { getModeMix, setModeMix } from './mode-mix';
-
-function getNowIso({ services }: Core): string {
-  return new Date(services.clock.getNowMs()).toISOString();
-}
 
 function getCustomMix({ store }: Core, mixId: string): MixRecipe {
   const recipe = store.getRecord('mixes', mixId);
@@ -27,7 +24,7 @@ export async function saveMix(core: Core, mode: Mode, name: string): Promise<voi
       id: replacedRecipe?.id ?? services.device.createUuid(),
       name,
       builtIn: false,
-      updatedAt: getNowIso(core),
+      updatedAt: getNextUpdatedAt(replacedRecipe, services.clock.getNowMs()),
     });
     transaction.putRecords('mixes', [recipe]);
     return recipe;
@@ -37,8 +34,9 @@ export async function saveMix(core: Core, mode: Mode, name: string): Promise<voi
 
 export function renameMix(core: Core, mixId: string, name: string): Promise<void> {
   return core.store.runTransaction((transaction) => {
-    const recipe = { ...getCustomMix(core, mixId), name, updatedAt: getNowIso(core) };
-    transaction.putRecords('mixes', [mixRecipeSchema.parse(recipe)]);
+    const recipe = getCustomMix(core, mixId);
+    const updatedAt = getNextUpdatedAt(recipe, core.services.clock.getNowMs());
+    transaction.putRecords('mixes', [mixRecipeSchema.parse({ ...recipe, name, updatedAt })]);
   });
 }
 
@@ -48,7 +46,8 @@ export function deleteMix(core: Core, mixId: string): Promise<void> {
     transaction.deleteRecords('mixes', [getCustomMix(core, mixId).id]);
     const { defaultMixId, ...settings } = core.store.getValue('settings');
     if (defaultMixId === mixId) {
-      transaction.setValue('settings', { ...settings, updatedAt: getNowIso(core) });
+      const updatedAt = getNextUpdatedAt(settings, core.services.clock.getNowMs());
+      transaction.setValue('settings', { ...settings, updatedAt });
     }
   });
 }

@@ -38,6 +38,16 @@ export function getTimeline({ preset, isFinalBreak, durationOverrides }: ActiveS
     : buildTimeline(preset, durationOverrides);
 }
 
+/** Moves the session's instants back with the wall clock, so that its progress stays the same. */
+export function applyClockSetback(session: ActiveSession, setbackMs: number): ActiveSession {
+  if (setbackMs === 0) return session;
+  return {
+    ...session,
+    startedAtMs: session.startedAtMs - setbackMs,
+    anchorAtMs: session.anchorAtMs - setbackMs,
+  };
+}
+
 /** Returns the wall-clock time at which a running session reaches `elapsedMs` on its timeline. */
 export function getTimestampMs(session: ActiveSession, elapsedMs: number): number {
   return session.anchorAtMs + elapsedMs - session.anchorElapsedMs;

@@ -23,7 +23,7 @@ export function advanceState(state: SessionState, nowMs: number): SessionState {
     const result = getSessionResult(session, nowMs);
     return { activeSession: undefined, events: [...events, { type: 'finished', session, result }] };
   }
-  // The wall clock was set back. Without a new anchor the timer would stall until it caught up.
+  // After a setback that no process measured, the timer would stall until the clock caught up.
   if (nowMs < session.anchorAtMs)
     return { activeSession: { ...session, anchorAtMs: nowMs }, events };
   return state;

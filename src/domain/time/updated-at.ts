@@ -1,0 +1,11 @@
+/**
+ * Returns the `updatedAt` of an edit. It is later than that of `storedRecord` even when the clock is
+ * not, so that a merge never replaces the edit with the version before it.
+ */
+export function getNextUpdatedAt(
+  storedRecord: { updatedAt: string } | undefined,
+  nowMs: number,
+): string {
+  const earliestMs = storedRecord ? Date.parse(storedRecord.updatedAt) + 1 : nowMs;
+  return new Date(Math.max(nowMs, earliestMs)).toISOString();
+}
