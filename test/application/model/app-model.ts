@@ -1,0 +1,98 @@
+import type { QueuedCommand } from '../../../src/domain/session/queued-command';
+import { putSessions, type HistoryModel, type SessionModel } from './history-model';
+import type { PlanName } from './plans';
+import {
+  applyTimerAction,
+  buildSessionModel,
+  countTime,
+  createTimer,
+  type TimerAction,
+  type TimerModel,
+} from './timer-model';
+
+/** What the app should have stored, and what it has yet to store. Each change makes a copy. */
+export interface AppModel {
+  timer?: TimerModel;
+  history: HistoryModel;
+  widgetPlanName: PlanName;
+  receivedWatchIds: string[];
+  queuedCommands: QueuedCommand[];
+  watchInbox: SessionModel[];
+  /** A kill loses these fields. */
+  memory: { clockSetbackMs: number; deletedSession?: SessionModel };
+}
+
+export const INITIAL_MODEL: AppModel = {
+  history: {},
+  widgetPlanName: 'pomodoro',
+  receivedWatchIds: [],
+  queuedCommands: [],
+  watchInbox: [],
+  memory: { clockSetbackMs: 0 },
+};
+
+function finishTimer(model: AppModel, timer: TimerModel): AppModel {
+  const session = buildSessionModel(timer);
+  const history = putSessions(model.history, session ? [session] : []);
+  return { ...model, timer: undefined, history };
+}
+
+function checkTimer(model: AppModel, nowMs: number): AppModel {
+  if (!model.timer) return model;
+  const timer = countTime(model.timer, nowMs);
+  if (timer.status === 'over') return finishTimer(model, timer);
+  // After a setback that no process measured, the timer goes on from its last command.
+  return nowMs < model.timer.countedUntilMs ? { ...model, timer } : model;
+}
+
+export function startTimer(model: AppModel, id: string, planName: PlanName, nowMs: number) {
+  if (model.timer) return model;
+  const widgetPlanName = planName === 'finalBreak' ? model.widgetPlanName : planName;
+  return { ...model, widgetPlanName, timer: createTimer(id, planName, nowMs) };
+}
+
+export function applyAction(model: AppModel, action: TimerAction, nowMs: number) {
+  if (!model.timer) return model;
+  const timer = applyTimerAction(model.timer, action, nowMs);
+  return timer.status === 'over' ? finishTimer(model, timer) : { ...model, timer };
+}
+
+function applyWidgetCommand(model: AppModel, { type, sessionId, timestampMs }: QueuedCommand) {
+  if (model.timer && timestampMs < model.timer.countedUntilMs) return model;
+  const checked = checkTimer(model, timestampMs);
+  if (type === 'start') return startTimer(checked, sessionId, model.widgetPlanName, timestampMs);
+  return sessionId === model.timer?.id ? applyAction(checked, type, timestampMs) : model;
+}
+
+function applyClockSetback(model: AppModel): AppModel {
+  const { timer, memory } = model;
+  return {
+    ...model,
+    memory: { ...memory, clockSetbackMs: 0 },
+    timer: timer && {
+      ...timer,
+      startedAtMs: timer.startedAtMs - memory.clockSetbackMs,
+      countedUntilMs: timer.countedUntilMs - memory.clockSetbackMs,
+    },
+  };
+}
+
+export function updateTimer(model: AppModel, nowMs: number): AppModel {
+  const replayed = model.queuedCommands.reduce(applyWidgetCommand, applyClockSetback(model));
+  return { ...checkTimer(replayed, nowMs), queuedCommands: [] };
+}
+
+export function receiveWatchInbox(model: AppModel): AppModel {
+  const { history, receivedWatchIds, watchInbox } = model;
+  const newSessions = watchInbox.filter(({ id }) => !receivedWatchIds.includes(id) && !history[id]);
+  return {
+    ...model,
+    history: putSessions(history, newSessions),
+    receivedWatchIds: [...receivedWatchIds, ...watchInbox.map(({ id }) => id)],
+    watchInbox: [],
+  };
+}
+
+export function setDeletedSession(model: AppModel, deletedSession?: SessionModel): AppModel {
+  return { ...model, memory: { ...model.memory, deletedSession } };
+}

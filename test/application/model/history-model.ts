@@ -1,0 +1,46 @@
+import type { Session } from '../../../src/domain/session/session';
+
+export interface SessionModel extends Pick<
+  Session,
+  'id' | 'mode' | 'actualSec' | 'status' | 'note'
+> {
+  startedAtMs: number;
+  endedAtMs: number;
+  updatedAtMs: number;
+}
+
+/** The sessions by id. */
+export type HistoryModel = Readonly<Record<string, SessionModel>>;
+
+export function putSessions(history: HistoryModel, sessions: SessionModel[]): HistoryModel {
+  return { ...history, ...Object.fromEntries(sessions.map((session) => [session.id, session])) };
+}
+
+export function removeSession(history: HistoryModel, sessionId: string): HistoryModel {
+  return Object.fromEntries(Object.entries(history).filter(([id]) => id !== sessionId));
+}
+
+/** An edit is newer than the version that it replaces, whatever the clock says. */
+export function editNote(history: HistoryModel, sessionId: string, note: string, nowMs: number) {
+  const session = history[sessionId]!;
+  const updatedAtMs = Math.max(nowMs, session.updatedAtMs + 1);
+  return putSessions(history, [{ ...session, note, updatedAtMs }]);
+}
+
+export function mergeSessions(history: HistoryModel, sessions: SessionModel[]) {
+  const newerSessions = sessions.filter(
+    ({ id, updatedAtMs }) => updatedAtMs > (history[id]?.updatedAtMs ?? -Infinity),
+  );
+  return putSessions(history, newerSessions);
+}
+
+function isDuplicate(left: SessionModel, right: SessionModel) {
+  const isSameMinute =
+    Math.floor(left.startedAtMs / 60_000) === Math.floor(right.startedAtMs / 60_000);
+  return left.id === right.id || (isSameMinute && left.actualSec === right.actualSec);
+}
+
+export function importSession(history: HistoryModel, session: SessionModel) {
+  if (Object.values(history).some((stored) => isDuplicate(stored, session))) return history;
+  return putSessions(history, [{ ...session, updatedAtMs: session.endedAtMs }]);
+}

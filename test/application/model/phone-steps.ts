@@ -1,0 +1,87 @@
+import { buildUuid } from '../../builders/records';
+import { updateTimer } from './app-model';
+import { buildExternalSession } from './external-session';
+import type { Simulation } from './simulation';
+import type { StepOf } from './steps';
+import { listPhaseEndsMs } from './timer-model';
+
+// These steps happen outside the app, whether or not it is running.
+
+export function jumpClock(simulation: Simulation, jumpMs: number) {
+  const { clock, commandQueue } = simulation.services;
+  clock.jumpTime(jumpMs);
+  if (jumpMs >= 0) return;
+  simulation.mayHaveStaleNotifications = true;
+  // The app measures a setback only while it runs and no command is waiting to be stored.
+  if (!simulation.application || commandQueue.commands.length > 0) return;
+  simulation.applyChange(({ memory, ...model }) => ({
+    ...model,
+    memory: { ...memory, clockSetbackMs: memory.clockSetbackMs - jumpMs },
+  }));
+}
+
+export function returnToForeground({ services }: Simulation) {
+  services.appState.setForeground(false);
+  services.appState.setForeground(true);
+}
+
+export async function repairStorage(simulation: Simulation, { trigger }: StepOf<'repairStorage'>) {
+  const { application, services, hasStorageFault } = simulation;
+  services.database.failsWrites = false;
+  services.database.unreadableTableName = undefined;
+  if (!application || !hasStorageFault) return;
+  if (trigger === 'foreground' || application.store.loadStatus.get() === 'loaded') {
+    return returnToForeground(simulation);
+  }
+  // A write that no screen asked for, such as that of fetched flags, retries a failed load too.
+  const write = application.store.runTransaction(() => {});
+  await simulation.trackUseCase(write, (model) => model);
+}
+
+function getWidgetTimer({ models, nowMs }: Simulation) {
+  return updateTimer(models[0]!, nowMs).timer;
+}
+
+/** On iOS, native code schedules the notifications of a command before JavaScript hears of it. */
+async function scheduleNativeNotifications(simulation: Simulation) {
+  const { notifications } = simulation.services;
+  for (const { id } of notifications.pending) await notifications.cancelNotification(id);
+  for (const timestampMs of listPhaseEndsMs(getWidgetTimer(simulation), simulation.nowMs)) {
+    const id = `phase-end_${timestampMs}_native`;
+    await notifications.scheduleNotification({
+      id,
+      timestampMs,
+      title: '',
+      body: '',
+      isSilent: false,
+    });
+  }
+}
+
+export async function pressWidget(simulation: Simulation, { action }: StepOf<'pressWidget'>) {
+  const { commandQueue, device } = simulation.services;
+  // A widget that is out of date still shows the stored session.
+  const shownId = (getWidgetTimer(simulation) ?? simulation.models[0]!.timer)?.id ?? buildUuid(0);
+  const command = {
+    id: device.createUuid(),
+    type: action,
+    sessionId: action === 'start' ? device.createUuid() : shownId,
+    timestampMs: simulation.nowMs,
+  };
+  simulation.applyChange((model) => ({
+    ...model,
+    queuedCommands: [...model.queuedCommands, command],
+  }));
+  await scheduleNativeNotifications(simulation);
+  void commandQueue.sendCommand(command);
+}
+
+/** The same `sessionIndex` sends the same session again. */
+export function sendWatchSession(simulation: Simulation, step: StepOf<'sendWatchSession'>) {
+  const session = buildExternalSession(step.sessionIndex);
+  simulation.applyChange((model) => ({ ...model, watchInbox: [...model.watchInbox, session] }));
+  simulation.services.watchLink.deliverMessage({
+    id: session.id,
+    json: JSON.stringify({ ...session, plannedSec: session.actualSec, utcOffsetMin: -240 }),
+  });
+}

@@ -1,0 +1,46 @@
+import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
+import type { Preset } from '../../../src/domain/presets/preset';
+import { buildBreathePreset, buildFocusPreset, buildMeditatePreset } from '../../builders/records';
+
+export type PhaseKind = 'work' | 'break' | 'settle' | 'sit' | 'breathe';
+
+interface Plan {
+  preset: Preset;
+  isFinalBreak?: boolean;
+  /** Literal, so that the model does not depend on the app's timeline. */
+  phases: [kind: PhaseKind, durationSec: number][];
+}
+
+function listFocusPhases(...durationsMin: number[]): Plan['phases'] {
+  return durationsMin.map((durationMin, index) => [
+    index % 2 === 0 ? 'work' : 'break',
+    durationMin * 60,
+  ]);
+}
+
+const FIVE_ROUNDS = buildFocusPreset({ workMin: 2, breakMin: 1, longBreakMin: 3, cycles: 5 });
+
+export const PLANS = {
+  pomodoro: { preset: DEFAULT_PRESETS.focus, phases: listFocusPhases(25, 5, 25, 5, 25, 5, 25) },
+  fiveRounds: { preset: FIVE_ROUNDS, phases: listFocusPhases(2, 1, 2, 1, 2, 1, 2, 3, 2) },
+  twoRounds: {
+    preset: buildFocusPreset({ workMin: 1, breakMin: 10, cycles: 2 }),
+    phases: listFocusPhases(1, 10, 1),
+  },
+  finalBreak: { preset: FIVE_ROUNDS, isFinalBreak: true, phases: [['break', 60]] },
+  countdownSit: {
+    preset: buildMeditatePreset({ settleSec: 30, durationMin: 5 }),
+    phases: [
+      ['settle', 30],
+      ['sit', 300],
+    ],
+  },
+  openSit: { preset: buildMeditatePreset({ kind: 'open' }), phases: [['sit', Infinity]] },
+  boxBreathing: { preset: buildBreathePreset({ durationMin: 2 }), phases: [['breathe', 128]] },
+  threeBreaths: {
+    preset: buildBreathePreset({ durationMin: undefined, cycles: 3 }),
+    phases: [['breathe', 48]],
+  },
+} satisfies Record<string, Plan>;
+
+export type PlanName = keyof typeof PLANS;

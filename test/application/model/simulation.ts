@@ -1,0 +1,117 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { flushPromises } from '../../fakes/flush-promises';
+import { createFakeServices } from '../../harness/fake-services';
+import { INITIAL_MODEL, receiveWatchInbox, updateTimer, type AppModel } from './app-model';
+import { AppProcess } from './app-process';
+import type { SessionModel } from './history-model';
+import { listPhaseEndsMs } from './timer-model';
+import {
+  getExpectedHistoryView,
+  getExpectedTimerView,
+  readHistoryView,
+  readTimerView,
+} from './views';
+
+type ModelChange = (model: AppModel) => AppModel;
+
+/** One phone with the real application layer on it, beside the model of what it should hold. */
+export class Simulation {
+  readonly services = createFakeServices();
+  /** Every state that the app may be in. A kill leaves open whether a write was committed. */
+  models = [INITIAL_MODEL];
+  process?: AppProcess;
+  backup?: { bytes: Uint8Array; sessions: SessionModel[] };
+  /** True from a kill in an update, or a clock setback, until the app can next store an update. */
+  mayHaveStaleNotifications = false;
+
+  constructor() {
+    this.services.notifications.access = 'granted';
+    this.services.watchLink.isWatchAppInstalled = true;
+  }
+
+  /** Undefined while the app is not running. */
+  get application() {
+    return this.process?.isAlive ? this.process.application : undefined;
+  }
+
+  get nowMs() {
+    return this.services.clock.getNowMs();
+  }
+
+  get hasStorageFault() {
+    const { failsWrites, unreadableTableName } = this.services.database;
+    return failsWrites || unreadableTableName !== undefined;
+  }
+
+  launchApp(callCountBeforeKill: number) {
+    this.applyChange((model) => ({ ...model, memory: INITIAL_MODEL.memory }));
+    this.process = new AppProcess(this.services, callCountBeforeKill);
+  }
+
+  applyChange(change: ModelChange) {
+    this.models = this.models.map(change);
+  }
+
+  private allowChange(change: ModelChange) {
+    const models = this.models.flatMap((model) => [model, change(model)]);
+    this.models = [...new Map(models.map((model) => [JSON.stringify(model), model])).values()];
+  }
+
+  /** A use case that resolves must make `change`, and one that rejects must change nothing. */
+  async trackUseCase(useCase: Promise<unknown>, change: ModelChange) {
+    try {
+      const isResolved = await Promise.race([useCase.then(() => true), flushPromises()]);
+      if (isResolved) return this.applyChange(change);
+    } catch (error) {
+      if (this.hasStorageFault) return;
+      throw error;
+    }
+    if (this.application) throw new Error('useCase did not settle, and the app was not killed');
+    this.allowChange(change);
+  }
+
+  /** Allows the writes that the app makes by itself to have been committed before a kill, or not. */
+  allowInterruptedWrites() {
+    this.allowChange((model) => updateTimer(model, this.nowMs));
+    this.allowChange(receiveWatchInbox);
+    this.mayHaveStaleNotifications = true;
+  }
+
+  checkInvariants() {
+    const { nowMs } = this;
+    const store = this.application?.store;
+    const canWrite = !this.services.database.failsWrites;
+    if (store && !this.hasStorageFault) expect(store.historyStatus.get()).toBe('loaded');
+
+    if (store?.loadStatus.get() === 'loaded') {
+      if (canWrite) {
+        this.applyChange((model) => updateTimer(model, nowMs));
+        this.mayHaveStaleNotifications = false;
+      }
+      this.keepMatchingModels(readTimerView(store, nowMs), (model) =>
+        getExpectedTimerView(model, nowMs),
+      );
+    }
+    if (store?.historyStatus.get() === 'loaded') {
+      if (canWrite) this.applyChange(receiveWatchInbox);
+      this.keepMatchingModels(readHistoryView(store), getExpectedHistoryView);
+    }
+    if (!this.mayHaveStaleNotifications) {
+      this.keepMatchingModels(
+        this.services.notifications.pending.map(({ timestampMs }) => timestampMs),
+        (model) => listPhaseEndsMs(updateTimer(model, nowMs).timer, nowMs),
+      );
+    }
+  }
+
+  /** Fails when no model matches. */
+  private keepMatchingModels(actual: unknown, getExpected: (model: AppModel) => unknown) {
+    const models = this.models.filter((model) => isDeepStrictEqual(actual, getExpected(model)));
+    if (models.length === 0) {
+      const expected = this.models.map(getExpected);
+      throw new Error(`no model matches: ${JSON.stringify({ actual, expected }, undefined, 2)}`);
+    }
+    this.models = models;
+  }
+}

@@ -1,0 +1,63 @@
+import * as fc from 'fast-check';
+
+import { PLANS, type PlanName } from './plans';
+import { TIMER_ACTIONS } from './timer-model';
+
+// The constants make a step land exactly on a phase end, the 60-second limit or the 90% limit.
+const durationSec = fc.oneof(
+  { weight: 4, arbitrary: fc.constantFrom(30, 59, 60, 120, 180, 300) },
+  { weight: 4, arbitrary: fc.integer({ min: 2, max: 200 }) },
+  { weight: 1, arbitrary: fc.integer({ min: 200, max: 10_000 }) },
+);
+
+/** The wall clock jumps by this much just before the step. A jump forward is also a sleep. */
+const clockJumpSec = fc.oneof(
+  { weight: 3, arbitrary: fc.constant(0) },
+  { weight: 3, arbitrary: durationSec },
+  { weight: 1, arbitrary: durationSec.map((sec) => -sec) },
+);
+
+const planName = fc.constantFrom(...(Object.keys(PLANS) as PlanName[]));
+const sessionIndex = fc.nat(5);
+
+function defineStep<const Type extends string, Fields extends object>(
+  weight: number,
+  type: Type,
+  fields: { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> },
+) {
+  // A launch makes the most service calls.
+  const callCountBeforeKill = fc.oneof(
+    { weight: 6, arbitrary: fc.constant(Infinity) },
+    { weight: 1, arbitrary: fc.nat(type === 'openApp' ? 24 : 7) },
+  );
+  const arbitrary = fc
+    .tuple(fc.record<Fields>(fields), callCountBeforeKill)
+    .map(([values, callCount]) => ({ type, ...values, callCountBeforeKill: callCount }));
+  return { weight, arbitrary };
+}
+
+export const stepArbitrary = fc.oneof(
+  defineStep(8, 'start', { planName, clockJumpSec }),
+  defineStep(14, 'pressControl', { action: fc.constantFrom(...TIMER_ACTIONS), clockJumpSec }),
+  defineStep(12, 'pressWidget', {
+    action: fc.constantFrom('start', 'pause', 'resume'),
+    clockJumpSec,
+  }),
+  defineStep(10, 'advanceTime', { durationSec }),
+  defineStep(8, 'openApp', { clockJumpSec }),
+  defineStep(4, 'killApp', {}),
+  defineStep(2, 'failWrites', {}),
+  defineStep(2, 'failLoad', { tableName: fc.constantFrom('values', 'mixes', 'sessions') }),
+  defineStep(12, 'repairStorage', { trigger: fc.constantFrom('foreground', 'write') }),
+  defineStep(4, 'sendWatchSession', { sessionIndex }),
+  defineStep(4, 'editSession', { sessionIndex, note: fc.constantFrom('calm', 'tired', '') }),
+  defineStep(3, 'deleteSession', { sessionIndex }),
+  defineStep(2, 'undoDeletion', {}),
+  defineStep(2, 'importCsv', { sessionIndex }),
+  defineStep(3, 'createBackup', {}),
+  defineStep(4, 'restoreBackup', { mode: fc.constantFrom('merge', 'replace') }),
+  defineStep(1, 'deleteAllData', {}),
+);
+
+export type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+export type StepOf<Type extends Step['type']> = Extract<Step, { type: Type }>;

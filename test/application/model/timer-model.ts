@@ -1,0 +1,130 @@
+import type { SessionModel } from './history-model';
+import { PLANS, type PhaseKind, type PlanName } from './plans';
+
+// The timing rules, stated a second time without the app's code. Each phase has a counter.
+
+export const TIMER_ACTIONS = [
+  'pause',
+  'resume',
+  'skipBreak',
+  'extend',
+  'end',
+  'endWithFinishedRounds',
+] as const;
+export type TimerAction = (typeof TIMER_ACTIONS)[number];
+
+interface PhaseCounter {
+  kind: PhaseKind;
+  spentMs: number;
+  remainingMs: number;
+}
+
+export interface TimerModel {
+  id: string;
+  planName: PlanName;
+  startedAtMs: number;
+  /** The counters include the time up to this instant. */
+  countedUntilMs: number;
+  status: 'running' | 'paused' | 'over';
+  phases: PhaseCounter[];
+}
+
+function sumMs(phases: PhaseCounter[], field: 'spentMs' | 'remainingMs') {
+  return phases.reduce((totalMs, phase) => totalMs + phase[field], 0);
+}
+
+export function createTimer(id: string, planName: PlanName, nowMs: number): TimerModel {
+  const phases = PLANS[planName].phases.map(([kind, durationSec]) => ({
+    kind,
+    spentMs: 0,
+    remainingMs: durationSec * 1000,
+  }));
+  return { id, planName, startedAtMs: nowMs, countedUntilMs: nowMs, status: 'running', phases };
+}
+
+export function getCurrentPhase({ phases }: TimerModel) {
+  return phases.find(({ remainingMs }) => remainingMs > 0);
+}
+
+/** Returns a copy of `timer` that has counted up to `nowMs`, or up to its end. */
+export function countTime(timer: TimerModel, nowMs: number): TimerModel {
+  const next = { ...timer, phases: timer.phases.map((phase) => ({ ...phase })) };
+  let uncountedMs = timer.status === 'running' ? Math.max(0, nowMs - timer.countedUntilMs) : 0;
+  for (const phase of next.phases) {
+    const countedMs = Math.min(uncountedMs, phase.remainingMs);
+    phase.spentMs += countedMs;
+    phase.remainingMs -= countedMs;
+    uncountedMs -= countedMs;
+  }
+  next.countedUntilMs = nowMs - uncountedMs;
+  if (!getCurrentPhase(next)) next.status = 'over';
+  return next;
+}
+
+function keepFinishedRounds(timer: TimerModel): TimerModel {
+  const keptCount =
+    timer.phases.findLastIndex(({ kind, remainingMs }) => kind === 'work' && remainingMs === 0) + 1;
+  if (keptCount === 0) return timer;
+  return {
+    ...timer,
+    phases: timer.phases.slice(0, keptCount),
+    countedUntilMs: timer.countedUntilMs - sumMs(timer.phases.slice(keptCount), 'spentMs'),
+  };
+}
+
+/** `timer` must not be over at `nowMs`. */
+export function applyTimerAction(
+  timer: TimerModel,
+  action: TimerAction,
+  nowMs: number,
+): TimerModel {
+  const next = countTime(timer, nowMs);
+  const phase = getCurrentPhase(next)!;
+  switch (action) {
+    case 'pause':
+      return timer.status === 'running' ? { ...next, status: 'paused' } : timer;
+    case 'resume':
+      return timer.status === 'paused' ? { ...next, status: 'running' } : timer;
+    case 'skipBreak':
+      if (phase.kind !== 'break') return timer;
+      phase.remainingMs = 0;
+      return next;
+    case 'extend':
+      if (!['work', 'sit'].includes(phase.kind) || phase.remainingMs === Infinity) return timer;
+      phase.remainingMs += 300_000;
+      return next;
+    case 'end':
+      return { ...next, status: 'over' };
+    case 'endWithFinishedRounds':
+      return { ...keepFinishedRounds(next), status: 'over' };
+  }
+}
+
+export function listPhaseEndsMs(timer: TimerModel | undefined, nowMs: number) {
+  if (timer?.status !== 'running') return [];
+  const phases = countTime(timer, nowMs).phases.filter(({ remainingMs }) => remainingMs > 0);
+  return phases
+    .map((_, index) => nowMs + sumMs(phases.slice(0, index + 1), 'remainingMs'))
+    .filter(Number.isFinite);
+}
+
+/** Returns what a timer that is over adds to the history. */
+export function buildSessionModel(timer: TimerModel): SessionModel | undefined {
+  const { id, planName, startedAtMs, countedUntilMs, phases } = timer;
+  const practice = phases.filter(({ kind }) => kind !== 'break' && kind !== 'settle');
+  const practicedMs = sumMs(practice, 'spentMs');
+  const missedMs = planName === 'openSit' ? 0 : sumMs(practice, 'remainingMs');
+  if (practicedMs < 60_000) return undefined;
+
+  const endedAtMs = Math.max(countedUntilMs, startedAtMs + sumMs(phases, 'spentMs'));
+  return {
+    id,
+    mode: PLANS[planName].preset.mode,
+    startedAtMs,
+    endedAtMs,
+    actualSec: Math.floor(practicedMs / 1000),
+    status: practicedMs >= 9 * missedMs ? 'completed' : 'abandoned',
+    note: '',
+    updatedAtMs: endedAtMs,
+  };
+}

@@ -1,0 +1,35 @@
+import type { Application } from '../../../src/application/create-application';
+import { startSession } from '../../../src/application/session/start-session';
+import { FakeDevice } from '../../fakes/fake-device';
+import { applyAction, startTimer, updateTimer } from './app-model';
+import { PLANS } from './plans';
+import type { Simulation } from './simulation';
+import type { StepOf } from './steps';
+
+export function pressStart(
+  simulation: Simulation,
+  application: Application,
+  { planName }: StepOf<'start'>,
+) {
+  const { nowMs } = simulation;
+  const sessionId = simulation.services.device.createUuid();
+  const device = Object.assign(new FakeDevice(), { createUuid: () => sessionId });
+  return simulation.trackUseCase(
+    startSession(
+      { ...application, services: { ...application.services, device } },
+      { preset: PLANS[planName].preset, isFinalBreak: planName === 'finalBreak' },
+    ),
+    (model) => startTimer(updateTimer(model, nowMs), sessionId, planName, nowMs),
+  );
+}
+
+export function pressControl(
+  simulation: Simulation,
+  { sessionController }: Application,
+  { action }: StepOf<'pressControl'>,
+) {
+  const { nowMs } = simulation;
+  return simulation.trackUseCase(sessionController.dispatchAction({ type: action }), (model) =>
+    applyAction(updateTimer(model, nowMs), action, nowMs),
+  );
+}

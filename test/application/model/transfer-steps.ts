@@ -1,0 +1,71 @@
+import type { Application } from '../../../src/application/create-application';
+import { createBackup } from '../../../src/application/transfer/create-backup';
+import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
+import { importSessions, previewImport } from '../../../src/application/transfer/import-sessions';
+import { OWN_HEADER } from '../../builders/transfer';
+import { PASSWORD, restoreBytes } from '../../harness/transfer';
+import { INITIAL_MODEL, setDeletedSession, type AppModel } from './app-model';
+import { buildExternalSession } from './external-session';
+import { importSession, mergeSessions, type SessionModel } from './history-model';
+import type { Simulation } from './simulation';
+import type { StepOf } from './steps';
+import { getExpectedHistoryView } from './views';
+
+function formatNewYorkTime(timestampMs: number) {
+  return new Date(timestampMs - 4 * 3_600_000).toISOString().replace('Z', '-04:00');
+}
+
+function formatCsvRow({ id, mode, startedAtMs, endedAtMs, actualSec, status, note }: SessionModel) {
+  const times = [startedAtMs, endedAtMs].map(formatNewYorkTime);
+  return [id, mode, ...times, actualSec, status, '', '', note].join();
+}
+
+function clearUserData(model: AppModel): AppModel {
+  return { ...model, history: {}, widgetPlanName: INITIAL_MODEL.widgetPlanName };
+}
+
+/** The file holds the sessions of the last backup and one more. */
+export function importCsv(
+  simulation: Simulation,
+  application: Application,
+  { sessionIndex }: StepOf<'importCsv'>,
+) {
+  const rows = [...(simulation.backup?.sessions ?? []), buildExternalSession(sessionIndex)];
+  const csvText = [OWN_HEADER, ...rows.map(formatCsvRow)].join('\n');
+  return simulation.trackUseCase(
+    previewImport(application, csvText).then(({ sessions }) =>
+      importSessions(application, sessions),
+    ),
+    (model) => ({ ...model, history: rows.reduce(importSession, model.history) }),
+  );
+}
+
+export async function saveBackup(simulation: Simulation, application: Application) {
+  if (application.store.historyStatus.get() !== 'loaded') return;
+  await createBackup(application, PASSWORD);
+  simulation.backup = {
+    bytes: simulation.services.files.getLastSharedFile().bytes,
+    sessions: getExpectedHistoryView(simulation.models[0]!),
+  };
+}
+
+export async function restoreSavedBackup(
+  simulation: Simulation,
+  application: Application,
+  { mode }: StepOf<'restoreBackup'>,
+) {
+  const { backup, services } = simulation;
+  if (!backup) return;
+  const restore = restoreBytes({ ...application, services }, backup.bytes, mode);
+  await simulation.trackUseCase(restore, (model) => {
+    const kept = setDeletedSession(mode === 'merge' ? model : clearUserData(model), undefined);
+    return { ...kept, history: mergeSessions(kept.history, backup.sessions) };
+  });
+}
+
+export function pressDeleteAllData(simulation: Simulation, application: Application) {
+  return simulation.trackUseCase(deleteAllData(application), (model) => ({
+    ...setDeletedSession(clearUserData(model), undefined),
+    timer: undefined,
+  }));
+}

@@ -1,0 +1,43 @@
+import type { Store } from '../../../src/application/store/store';
+import { getProgress } from '../../../src/domain/session/progress';
+import type { AppModel } from './app-model';
+import type { SessionModel } from './history-model';
+import { countTime, getCurrentPhase } from './timer-model';
+
+// Each pair of functions describes one thing in the same terms, from the app and from the model.
+
+export function readTimerView(store: Store, nowMs: number) {
+  const session = store.getValue('activeSession');
+  if (!session) return undefined;
+  const { remainingMs } = getProgress(session, nowMs);
+  return { id: session.id, status: session.status, remainingMs };
+}
+
+export function getExpectedTimerView({ timer }: AppModel, nowMs: number) {
+  if (!timer) return undefined;
+  const remainingMs = getCurrentPhase(countTime(timer, nowMs))?.remainingMs ?? 0;
+  return { id: timer.id, status: timer.status, remainingMs };
+}
+
+function sortById(sessions: SessionModel[]) {
+  return sessions.sort((left, right) => (left.id < right.id ? -1 : 1));
+}
+
+export function readHistoryView(store: Store) {
+  return sortById(
+    store.getRecords('sessions').map(({ id, mode, actualSec, status, note, ...session }) => ({
+      id,
+      mode,
+      actualSec,
+      status,
+      note,
+      startedAtMs: Date.parse(session.startedAt),
+      endedAtMs: Date.parse(session.endedAt),
+      updatedAtMs: Date.parse(session.updatedAt),
+    })),
+  );
+}
+
+export function getExpectedHistoryView({ history }: AppModel) {
+  return sortById(Object.values(history));
+}
