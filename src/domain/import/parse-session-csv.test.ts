@@ -148,6 +148,8 @@ test.each([
   ['This file is empty.', ' \n'],
   ['This file has an unknown format.', 'date,steps\n2025-04-20,9000'],
   ['The limit is 200,000 rows.', OWN_HEADER + '\nx,'.repeat(200_001)],
+  ['The limit is 1,048,576 lines.', OWN_HEADER + '\n'.repeat(1_048_577)],
+  ['Line 2 is too long.', `${OWN_HEADER}\n${','.repeat(100_001)}`],
   ['misplaced quotation mark', OWN_HEADER + '\n"a"b'.repeat(30)],
 ])('refuses a file with the message: %s', (message, csvText) => {
   expect(() => parseSessionCsv(csvText)).toThrow(message);

@@ -1,7 +1,7 @@
 import { parse } from 'papaparse';
 
-import { formatCount } from '../text/format-count';
 import { TransferError } from '../transfer/transfer-error';
+import { assertLineLimits, assertRowCount } from './csv-limits';
 
 export interface CsvRow {
   line: number;
@@ -15,8 +15,6 @@ export interface CsvDialect {
   newline: '\n' | '\r';
 }
 
-// Leaves room for breaks and repeats beside the largest import, and bounds the memory used.
-const MAX_ROW_COUNT = 200_000;
 // Each broken quote can cost one more pass over the rest of the file.
 const MAX_BROKEN_ROW_COUNT = 20;
 
@@ -33,19 +31,12 @@ function trimUnlessQuoted(cell: string, rowText: string): string {
   return rowText.includes(`"${cell.replaceAll('"', '""')}"`) ? cell : trimmedCell;
 }
 
-function assertRowCount(rowCount: number): void {
-  if (rowCount <= MAX_ROW_COUNT) return;
-  throw new TransferError(
-    'too-many-sessions',
-    `This file is too long. The limit is ${formatCount(MAX_ROW_COUNT, 'row')}.`,
-  );
-}
-
 /**
  * Returns the rows that are not empty. After a row with a broken quote, reading resumes on the
  * next line, so that the quote does not swallow the rows below it.
  */
 export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: number): CsvRow[] {
+  assertLineLimits(csvText, dialect.newline, firstLine);
   const rows: CsvRow[] = [];
   let line = firstLine;
 
