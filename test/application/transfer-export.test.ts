@@ -2,6 +2,7 @@ import { createApplication } from '../../src/application/create-application';
 import { exportSessions } from '../../src/application/transfer/export-sessions';
 import type { DayRange } from '../../src/domain/history/local-day';
 import { buildSessionAt, parseDay } from '../builders/history';
+import { buildSession } from '../builders/records';
 import { launchApplication } from '../harness/launch-application';
 import { createSeededServices, launchWithData, type StoredData } from '../harness/transfer';
 
@@ -70,6 +71,14 @@ test.each(['csv', 'pdf'] as const)('an empty range writes no %s file', async (fo
   ).rejects.toThrow('no sessions on these dates');
 
   expect(application.services.files.hasTemporaryFiles).toBe(false);
+});
+
+test('refuses a report of more than 300 pages', async () => {
+  const application = await launchWithData({
+    sessions: Array.from({ length: 10_431 }, () => buildSession()),
+  });
+
+  await expect(exportSessions(application, { format: 'pdf' })).rejects.toThrow('at most 300 pages');
 });
 
 test('the next launch deletes an exported file', async () => {

@@ -17,6 +17,8 @@ export function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
     h2 { font-size: 20px; font-weight: 400; }
     h3 { margin: 44px 0 10px; font-size: 14px; font-weight: 600; }
     .page { position: relative; width: ${widthPt}pt; height: ${pageHeightPx}px; padding: 56px 60px 0; overflow: hidden; }
+    /* Containment cuts the memory that a WebView needs for each page. */
+    .page { contain: strict; }
     .page + .page { page-break-before: always; }
     footer { position: absolute; right: 60px; bottom: 0; left: 60px; }
     header, footer { display: flex; align-items: baseline; justify-content: space-between; font-size: 11px; }

@@ -6,7 +6,8 @@ import type { Session } from '../session/session';
 import { escapeHtml } from '../text/escape-html';
 import { formatDuration } from '../time/format-duration';
 import { shortenText } from '../transfer/shorten-text';
-import { ROWS_PER_PAGE, type Report } from './report';
+import { TransferError } from '../transfer/transfer-error';
+import { canPrintSessionTable, MAX_PAGE_COUNT, ROWS_PER_PAGE, type Report } from './report';
 
 // More than the column shows. The style sheet cuts the line at the column's edge.
 const MAX_PRINTED_NOTE_LENGTH = 100;
@@ -43,6 +44,12 @@ function renderRow(session: Session, uses24HourClock: boolean): string {
 }
 
 export function renderTablePages({ sessions, uses24HourClock }: Report): string[] {
+  if (!canPrintSessionTable(sessions.length)) {
+    throw new TransferError(
+      'too-many-pages',
+      `A report holds at most ${MAX_PAGE_COUNT} pages. Choose fewer dates, or CSV.`,
+    );
+  }
   const pages: string[] = [];
   for (let rowIndex = 0; rowIndex < sessions.length; rowIndex += ROWS_PER_PAGE) {
     const rows = sessions

@@ -6,6 +6,8 @@ export const ROWS_PER_PAGE = 35;
 /** The summary and the heatmaps. */
 export const OVERVIEW_PAGE_COUNT = 2;
 const MAX_UNCONFIRMED_PAGE_COUNT = 100;
+// A WebView takes megabytes to print each page, and Android kills the app when it runs out.
+export const MAX_PAGE_COUNT = 300;
 
 /** What a PDF report is made from. */
 export interface Report {
@@ -24,6 +26,10 @@ export interface Report {
 
 export function countReportPages(sessionCount: number): number {
   return OVERVIEW_PAGE_COUNT + Math.ceil(sessionCount / ROWS_PER_PAGE);
+}
+
+export function canPrintSessionTable(sessionCount: number): boolean {
+  return countReportPages(sessionCount) <= MAX_PAGE_COUNT;
 }
 
 /** A long report is first offered without its session table. */

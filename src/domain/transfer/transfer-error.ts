@@ -1,5 +1,6 @@
 type TransferErrorCode =
   | 'empty-range'
+  | 'too-many-pages'
   | 'file-too-large'
   | 'not-utf-8'
   | 'empty-file'

@@ -3,19 +3,18 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useApplication } from '../../application/react/application-context';
 import { useSessions, useValue } from '../../application/react/store-hooks';
 import { exportSessions, type ExportFormat } from '../../application/transfer/export-sessions';
-import { countReportPages, isLongReport, OVERVIEW_PAGE_COUNT } from '../../domain/export/report';
+import { isLongReport } from '../../domain/export/report';
 import { selectSessions } from '../../domain/export/select-sessions';
 import type { DayRange } from '../../domain/history/local-day';
 import type { Session } from '../../domain/session/session';
-import { formatCount } from '../../domain/text/format-count';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import type { Option } from '../../ui/option';
 import { OptionList } from '../../ui/option-list';
-import { Text } from '../../ui/text';
 import { HistoryLoadStatus } from '../history/history-load-status';
 import { StackScreen } from '../navigation/stack-screen';
 import { useTransferAction } from '../transfer/use-transfer-action';
+import { LongReportChoice } from './long-report-choice';
 import { RangeSection } from './range-section';
 
 const TITLE = 'Export';
@@ -66,25 +65,8 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
     return runAction(() => exportSessions(application, { format, range, hasSessionTable }));
   }
 
-  // The choice is not a dialog, because iOS cannot open the share sheet while a modal closes.
   const footer = offersSummary ? (
-    <>
-      <Text variant="caption" isCentered>
-        This is a long report. Its summary and heatmaps alone take {OVERVIEW_PAGE_COUNT} pages.
-      </Text>
-      <Button
-        label="Export summary"
-        icon="export"
-        isBusy={isBusy}
-        onPress={() => runExport(false)}
-      />
-      <Button
-        label={`Export all ${formatCount(countReportPages(sessionCount), 'page')}`}
-        variant="plain"
-        isDisabled={isBusy}
-        onPress={() => runExport(true)}
-      />
-    </>
+    <LongReportChoice sessionCount={sessionCount} isBusy={isBusy} onExport={runExport} />
   ) : (
     <Button
       label={`Export ${format.toUpperCase()}`}
