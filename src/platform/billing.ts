@@ -37,13 +37,30 @@ function hasErrorCode(error: unknown, code: `${ExpoIap.ErrorCode}`): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }
 
+function addLifetimePurchase(
+  purchasesByToken: Map<string, ExpoIap.Purchase>,
+  purchase: ExpoIap.Purchase,
+): void {
+  const { productId, purchaseToken } = purchase;
+  if (productId === LIFETIME_PRODUCT_ID && purchaseToken)
+    purchasesByToken.set(purchaseToken, purchase);
+}
+
 export function createBilling({ store, iap, backend, device }: BillingDependencies): Billing {
   // The listener can deliver a purchase before the store lists it.
-  const deliveredPurchases = new Set<ExpoIap.Purchase>();
+  const deliveredPurchases = new Map<string, ExpoIap.Purchase>();
+  let connection: Promise<boolean> | undefined;
 
-  /** Runs before every operation, because Google Play can drop the connection at any time. */
-  async function connectToStore(): Promise<void> {
-    if (!(await iap.initConnection())) throw new Error(`store "${store}" refused the connection`);
+  /** After a failure the next operation connects again, since Google Play can drop a connection. */
+  async function runWithConnection<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      connection ??= iap.initConnection();
+      if (!(await connection)) throw new Error(`store "${store}" refused the connection`);
+      return await operation();
+    } catch (error) {
+      connection = undefined;
+      throw error;
+    }
   }
 
   async function verifyToken(purchaseToken: string): Promise<Verification> {
@@ -59,34 +76,35 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
   async function finishPurchase(purchase: ExpoIap.Purchase): Promise<void> {
     try {
       await iap.finishTransaction({ purchase, isConsumable: false });
-      deliveredPurchases.delete(purchase);
     } catch (error) {
       // The purchase is valid regardless, and the next verification finishes it.
       device.logError('billing', error);
     }
   }
 
-  async function verify(storedToken?: string): Promise<PurchaseResult> {
-    await connectToStore();
-    const purchases = [...(await iap.getAvailablePurchases()), ...deliveredPurchases].filter(
-      ({ productId }) => productId === LIFETIME_PRODUCT_ID,
-    );
-    const tokens = [storedToken, ...purchases.map(({ purchaseToken }) => purchaseToken)].filter(
-      (token) => typeof token === 'string',
-    );
-    const verifications = await Promise.all([...new Set(tokens)].map(verifyToken));
+  async function getPurchasesByToken(): Promise<Map<string, ExpoIap.Purchase>> {
+    const purchasesByToken = new Map(deliveredPurchases);
+    for (const purchase of await iap.getAvailablePurchases())
+      addLifetimePurchase(purchasesByToken, purchase);
+    return purchasesByToken;
+  }
 
-    for (const purchase of purchases) {
-      const verification = verifications.find(
-        ({ purchaseToken }) => purchaseToken === purchase.purchaseToken,
-      );
-      if (verification?.status === 'verified') await finishPurchase(purchase);
+  async function verify(storedToken?: string): Promise<PurchaseResult> {
+    const purchasesByToken = await getPurchasesByToken();
+    const tokens = [...new Set([storedToken, ...purchasesByToken.keys()])];
+    const verifications = await Promise.all(
+      tokens.filter((token) => token !== undefined).map(verifyToken),
+    );
+
+    for (const { status, purchaseToken } of verifications) {
+      const purchase = purchasesByToken.get(purchaseToken);
+      if (purchase && status === 'verified') await finishPurchase(purchase);
+      if (status !== 'unavailable') deliveredPurchases.delete(purchaseToken);
     }
     return combineVerifications(verifications);
   }
 
   async function purchaseLifetime(): Promise<PurchaseResult> {
-    await connectToStore();
     try {
       // Both native modules reject this promise with the error that they emit as an event.
       await iap.requestPurchase({
@@ -102,7 +120,6 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
   }
 
   async function restore(): Promise<PurchaseResult> {
-    await connectToStore();
     try {
       await iap.restorePurchases();
     } catch (error) {
@@ -113,7 +130,6 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
   }
 
   async function getLocalizedPrice(): Promise<string> {
-    await connectToStore();
     const products = await iap.fetchProducts({ skus: [LIFETIME_PRODUCT_ID], type: 'in-app' });
     const product = products?.[0];
     if (!product) throw new Error(`store "${store}" has no product "${LIFETIME_PRODUCT_ID}"`);
@@ -122,10 +138,16 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
 
   function setPurchaseListener(listener: () => void): void {
     iap.purchaseUpdatedListener((purchase) => {
-      deliveredPurchases.add(purchase);
+      addLifetimePurchase(deliveredPurchases, purchase);
       listener();
     });
   }
 
-  return { getLocalizedPrice, purchaseLifetime, restore, verify, setPurchaseListener };
+  return {
+    getLocalizedPrice: () => runWithConnection(getLocalizedPrice),
+    purchaseLifetime: () => runWithConnection(purchaseLifetime),
+    restore: () => runWithConnection(restore),
+    verify: (storedToken) => runWithConnection(() => verify(storedToken)),
+    setPurchaseListener,
+  };
 }

@@ -37,7 +37,9 @@ export function createBreadcrumbs({ store, sessionController, isForeground }: Co
   let wasPaused = false;
 
   function addBreadcrumb(breadcrumb: Breadcrumb): void {
-    breadcrumbs = [...breadcrumbs, breadcrumb].slice(-MAX_BREADCRUMB_COUNT);
+    const isOptedOut =
+      store.loadStatus.get() === 'loaded' && !store.getValue('settings').analyticsOn;
+    breadcrumbs = isOptedOut ? [] : [...breadcrumbs, breadcrumb].slice(-MAX_BREADCRUMB_COUNT);
   }
 
   isForeground.subscribe(() =>

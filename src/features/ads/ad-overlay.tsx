@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Overlay } from '../../ui/overlay';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { AdContent } from './ad-content';
@@ -57,13 +58,17 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
           onPress={() => setIsMuted(!isMuted)}
         />
       )}
-      <Button
-        variant="secondary"
-        label={isClosable ? 'Close ad' : `Close in ${remainingSec}`}
-        isDisabled={!isClosable}
-        onPress={closeAd}
-        style={styles.closeButton}
-      />
+      {isClosable ? (
+        <Button variant="secondary" label="Close ad" onPress={closeAd} style={styles.closeArea} />
+      ) : (
+        <View style={styles.closeArea}>
+          <Text
+            tone="secondaryText"
+            isCentered
+            isTabular
+          >{`You can close this in ${remainingSec}`}</Text>
+        </View>
+      )}
     </View>
   );
 
@@ -82,5 +87,5 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  closeButton: { flex: 1, minHeight: SIZES.mainButton },
+  closeArea: { flex: 1, justifyContent: 'center', minHeight: SIZES.mainButton },
 });

@@ -26,11 +26,16 @@ export function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement 
   const { runAction, isBusy, errorMessage } = useAsyncAction('ads', FAILURE_MESSAGE);
   return (
     <>
-      <Section title="What is wrong with this ad?" footnote="Reports are anonymous.">
+      <Section
+        title="What is wrong with this ad?"
+        footnote="Choose a reason to send an anonymous report."
+      >
         {REASON_OPTIONS.map(({ reason, label }) => (
           <LinkRow
             key={reason}
             label={label}
+            tone="accent"
+            hasChevron={false}
             isDisabled={isBusy}
             onPress={() => runAction(() => ads.sendReport({ adId, reason }).then(onSent))}
           />

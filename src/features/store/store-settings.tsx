@@ -26,7 +26,7 @@ export function StoreSettings({ onChange }: StoreSettingsProps): ReactElement {
       />
       <SwitchRow
         label="Analytics"
-        detail="Share anonymous usage and crash reports"
+        detail="Anonymous usage and crash reports"
         value={settings.analyticsOn}
         onChange={(analyticsOn) => onChange({ analyticsOn })}
       />

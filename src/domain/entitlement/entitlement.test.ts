@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+
+import { DAY_MS, HOUR_MS } from '../time/units';
+import { applyPurchaseResult, FREE_ENTITLEMENT, grantAdFreePass, isAdFree } from './entitlement';
+import { combineVerifications, type Verification } from './purchase-result';
+
+const LIFETIME = { lifetime: true, purchaseToken: 'stored' };
+const PROPERTY_OPTIONS = { seed: 6 };
+
+function generateVerifications(...statuses: Verification['status'][]) {
+  return fc.array(
+    fc.record({
+      status: fc.constantFrom(...statuses),
+      purchaseToken: fc.constantFrom('stored', 'other'),
+    }),
+  );
+}
+
+test('a verified purchase grants lifetime', () => {
+  const result = { status: 'verified', purchaseToken: 'new' } as const;
+
+  expect(applyPurchaseResult(FREE_ENTITLEMENT, result, HOUR_MS)).toEqual({
+    lifetime: true,
+    purchaseToken: 'new',
+    lastVerifiedAt: '1970-01-01T01:00:00.000Z',
+  });
+});
+
+test.each([
+  ['stored', false],
+  ['other', true],
+])('after a refund of the %s purchase, lifetime is %s', (purchaseToken, expected) => {
+  expect(applyPurchaseResult(LIFETIME, { status: 'revoked', purchaseToken }, 0).lifetime).toBe(
+    expected,
+  );
+});
+
+test('answers that neither verify nor revoke leave any entitlement unchanged', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(FREE_ENTITLEMENT, LIFETIME),
+      generateVerifications('unavailable', 'pending', 'invalid'),
+      (entitlement, verifications) => {
+        expect(applyPurchaseResult(entitlement, combineVerifications(verifications), 0)).toBe(
+          entitlement,
+        );
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('a verified purchase outweighs any other answers', () => {
+  fc.assert(
+    fc.property(
+      generateVerifications('unavailable', 'revoked', 'pending', 'invalid'),
+      (verifications) => {
+        const verified = { status: 'verified', purchaseToken: 'new' } as const;
+
+        expect(combineVerifications([...verifications, verified])).toBe(verified);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('a refund does not outweigh a purchase that could not be checked', () => {
+  const result = combineVerifications([
+    { status: 'revoked', purchaseToken: 'stored' },
+    { status: 'unavailable', purchaseToken: 'other' },
+  ]);
+
+  expect(result.status).toBe('unavailable');
+});
+
+test.each([
+  [DAY_MS - 1, true],
+  [DAY_MS, false],
+])('%i ms after a pass was granted, ad-free is %s', (nowMs, expected) => {
+  expect(isAdFree(grantAdFreePass(FREE_ENTITLEMENT, 0), nowMs)).toBe(expected);
+});
+
+test('a second pass replaces the first', () => {
+  const entitlement = grantAdFreePass(grantAdFreePass(FREE_ENTITLEMENT, 0), HOUR_MS);
+
+  expect(entitlement.adFreeUntil).toBe('1970-01-02T01:00:00.000Z');
+});

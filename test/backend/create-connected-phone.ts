@@ -1,0 +1,43 @@
+import type { VerificationRequest } from '@focus-timer/contracts';
+
+import { createAds } from '../../src/platform/ads';
+import { createAnalytics } from '../../src/platform/analytics';
+import { createBackendClient } from '../../src/platform/backend-client';
+import { createBilling } from '../../src/platform/billing';
+import { createFeatureFlags } from '../../src/platform/feature-flags';
+import { FakeIap } from '../fakes/fake-iap';
+import { FakeVideoPlayer } from '../fakes/fake-video-player';
+import { createFakeServices } from '../harness/fake-services';
+import { launchApplication } from '../harness/launch-application';
+
+/** A simulated phone whose billing, ads, analytics and flags are the real HTTP clients. */
+export function createConnectedPhone(store: VerificationRequest['store'] = 'google') {
+  const services = createFakeServices();
+  const { clock, device } = services;
+  const iap = new FakeIap();
+  const videoUrls: string[] = [];
+  const video = {
+    createVideoPlayer: (videoUrl: string) => {
+      videoUrls.push(videoUrl);
+      return new FakeVideoPlayer();
+    },
+    VideoView: () => null,
+  };
+
+  function launchApp(backendUrl: string) {
+    const backend = createBackendClient(backendUrl, clock);
+    return launchApplication({
+      ...services,
+      ads: createAds({ video, linking: { openURL: jest.fn() }, backend, clock }),
+      analytics: createAnalytics(backend, device),
+      billing: createBilling({ store, iap, backend, device }),
+      featureFlags: createFeatureFlags(backend),
+    });
+  }
+
+  function hasLoggedError(expectedSource: string) {
+    return device.loggedErrors.some(({ source }) => source === expectedSource);
+  }
+
+  return { services, iap, videoUrls, launchApp, hasLoggedError };
+}

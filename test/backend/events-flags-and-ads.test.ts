@@ -1,0 +1,120 @@
+import { startTestServer, type TestServer } from '../../server/test/test-server';
+import { waitUntil } from '../../server/test/wait-until';
+import { watchRewardedAd } from '../../src/application/ads/watch-rewarded-ad';
+import { trackEvent } from '../../src/application/analytics/track-event';
+import type { Application } from '../../src/application/create-application';
+import { exportSessions } from '../../src/application/transfer/export-sessions';
+import { completeSession } from '../harness/complete-session';
+import { createConnectedPhone } from './create-connected-phone';
+
+const TEA_AD = {
+  id: 'tea',
+  advertiser: 'Example Tea',
+  title: 'Loose-leaf tea',
+  videoFile: 'tea.mp4',
+};
+const PURCHASE_EVENT = { name: 'purchase_done', properties: {} } as const;
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(() => server.database.query('TRUNCATE events'));
+afterAll(() => server.close());
+
+function waitForEmptyQueue({ store }: Application) {
+  return waitUntil(() => store.getValue('eventQueue')?.events.length === 0);
+}
+
+const countStoredEvents = () =>
+  server.database.query('SELECT count(*)::int AS event_count FROM events');
+
+describe('events', () => {
+  test('of every kind are stored after an outage and a relaunch', async () => {
+    const { services, launchApp } = createConnectedPhone();
+    await server.stop();
+    const application = await launchApp(server.url);
+    await services.crashHandler.emitFatalError(new TypeError('Private'));
+    await completeSession(application, services);
+    await exportSessions(application, { format: 'csv' });
+    await trackEvent(application, PURCHASE_EVENT);
+    await server.restart();
+
+    await waitForEmptyQueue(await launchApp(server.url));
+
+    expect(
+      await server.database.query('SELECT name, properties FROM events ORDER BY name'),
+    ).toEqual([
+      {
+        name: 'crash',
+        properties: { errorType: 'TypeError', isFatal: true, breadcrumbs: ['app_launched'] },
+      },
+      { name: 'export_done', properties: { format: 'csv' } },
+      { name: 'purchase_done', properties: {} },
+      { name: 'session_completed', properties: { mode: 'focus', actualSec: 60 } },
+      { name: 'session_started', properties: { mode: 'focus' } },
+    ]);
+  });
+
+  test('that need several batches are all stored', async () => {
+    const application = await createConnectedPhone().launchApp(server.url);
+
+    for (let index = 0; index < 120; index++) await trackEvent(application, PURCHASE_EVENT);
+    await waitForEmptyQueue(application);
+
+    expect(await countStoredEvents()).toEqual([{ event_count: 120 }]);
+  });
+
+  test('that are sent twice are stored once', async () => {
+    const { services, launchApp, hasLoggedError } = createConnectedPhone();
+    await trackEvent(await launchApp(server.url), PURCHASE_EVENT);
+    // The acknowledged event cannot be removed from the queue.
+    services.database.failsWrites = true;
+    await waitUntil(() => hasLoggedError('analytics'));
+    services.database.failsWrites = false;
+
+    await waitForEmptyQueue(await launchApp(server.url));
+
+    expect(await countStoredEvents()).toEqual([{ event_count: 1 }]);
+  });
+});
+
+test("the server's flags are stored at launch", async () => {
+  server.writeFlags({ adFrequency: 7, badgeCopyVariant: 'encouraging' });
+
+  const { store } = await createConnectedPhone().launchApp(server.url);
+  await waitUntil(() => store.getValue('flags').adFrequency !== 3);
+
+  expect(store.getValue('flags')).toEqual({ adFrequency: 7, badgeCopyVariant: 'encouraging' });
+});
+
+describe('ads', () => {
+  test("the player's URL serves the catalog's video, also from a backendUrl that ends in a slash", async () => {
+    server.writeAds([TEA_AD], 'video bytes');
+    const { launchApp, videoUrls } = createConnectedPhone();
+
+    void watchRewardedAd(await launchApp(`${server.url}/`), () => false);
+    await waitUntil(() => videoUrls.length > 0);
+
+    expect(await (await fetch(videoUrls[0]!)).text()).toBe('video bytes');
+  });
+
+  test('an empty catalog has no video', async () => {
+    server.writeAds([]);
+    const { services } = await createConnectedPhone().launchApp(server.url);
+
+    expect(await services.ads.load()).toBeUndefined();
+  });
+
+  test('a report is stored', async () => {
+    server.writeAds([TEA_AD]);
+    const { services } = await createConnectedPhone().launchApp(server.url);
+
+    await services.ads.sendReport({ adId: 'tea', reason: 'misleading' });
+
+    expect(await server.database.query('SELECT ad_id, reason FROM ad_reports')).toEqual([
+      { ad_id: 'tea', reason: 'misleading' },
+    ]);
+  });
+});
