@@ -1,4 +1,6 @@
+import type { DailySeconds } from '../domain/history/daily-totals';
 import type { Services } from '../services/services';
+import { trackDailySeconds } from './history/daily-seconds-tracker';
 import { createErrorReporter, type ErrorReporter } from './runtime/error-reporter';
 import { createObservable, type Observable } from './runtime/observable';
 import { createOutputRegistry, type OutputRegistry } from './session/output-registry';
@@ -13,10 +15,13 @@ export interface Core {
   sessionController: SessionController;
   outputs: OutputRegistry;
   isForeground: Observable<boolean>;
+  /** The history must be loaded. */
+  getDailySeconds: () => DailySeconds;
 }
 
 export function createCore(services: Services): Core {
   const store = createStore(services.database);
+  const getDailySeconds = trackDailySeconds(store);
   const errorReporter = createErrorReporter(services.device);
   const sessionController = createSessionController(services, store, errorReporter);
   const outputs = createOutputRegistry(sessionController, errorReporter);
@@ -27,7 +32,15 @@ export function createCore(services: Services): Core {
   isForeground.subscribe(refreshSession);
   store.subscribeToValue('settings', refreshSession);
 
-  const core = { services, store, errorReporter, sessionController, outputs, isForeground };
+  const core = {
+    services,
+    store,
+    errorReporter,
+    sessionController,
+    outputs,
+    isForeground,
+    getDailySeconds,
+  };
   services.commandQueue.setCommandListener(() => refreshOutputs(core));
   // Any write retries a failed load, and the stored session must then resume too.
   store.loadStatus.subscribe(() => {

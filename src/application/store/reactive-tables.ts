@@ -1,10 +1,16 @@
 import { createStore as createTinybaseStore } from 'tinybase/store';
 
 import type { TableChange } from '../../services/database';
-import type { Unsubscribe } from '../runtime/emitter';
+import { createEmitter, type Unsubscribe } from '../runtime/emitter';
 
 // A record is one JSON cell, because tinybase drops a string cell that starts with U+FFFD.
 const JSON_CELL_ID = 'json';
+
+/** `previous` is undefined for an added record, and `current` for a deleted one. */
+export interface RecordChange<Item> {
+  previous: Item | undefined;
+  current: Item | undefined;
+}
 
 /** The getters return the same object until the record or the table changes. */
 export interface ReactiveTables {
@@ -14,42 +20,42 @@ export interface ReactiveTables {
   applyChanges: (changes: TableChange[]) => void;
   subscribeToTable: (tableName: string, listener: () => void) => Unsubscribe;
   subscribeToRecord: (tableName: string, id: string, listener: () => void) => Unsubscribe;
+  subscribeToChanges: (
+    tableName: string,
+    listener: (change: RecordChange<unknown>) => void,
+  ) => Unsubscribe;
 }
 
 export function createReactiveTables(): ReactiveTables {
   const tinybase = createTinybaseStore();
   const parsedTables = new Map<string, Map<string, unknown>>();
   const recordLists = new Map<string, unknown[]>();
+  const recordChanges = createEmitter<RecordChange<unknown> & { tableName: string }>();
 
-  function updateCaches(tableName: string, id: string, json: unknown): void {
+  // A tinybase cell listener could keep the caches, but it doubles the time that a load takes.
+  function writeRow(tableName: string, id: string, json: string | undefined): void {
+    if (tinybase.getCell(tableName, id, JSON_CELL_ID) === json) return;
     const parsedTable = parsedTables.get(tableName) ?? new Map<string, unknown>();
-    if (typeof json === 'string') parsedTable.set(id, JSON.parse(json));
-    else parsedTable.delete(id);
+    const previous = parsedTable.get(id);
+    if (json === undefined) {
+      parsedTable.delete(id);
+      tinybase.delRow(tableName, id);
+    } else {
+      parsedTable.set(id, JSON.parse(json));
+      tinybase.setCell(tableName, id, JSON_CELL_ID, json);
+    }
     parsedTables.set(tableName, parsedTable);
     recordLists.delete(tableName);
+    recordChanges.emit({ tableName, previous, current: parsedTable.get(id) });
   }
-
-  // tinybase calls mutator listeners before all others, so that subscribers read fresh caches.
-  const isMutator = true;
-  tinybase.addCellListener(
-    null,
-    null,
-    JSON_CELL_ID,
-    (_store, tableName, id, _cellId, json) => updateCaches(tableName, id, json),
-    isMutator,
-  );
 
   function applyChange(change: TableChange): void {
     const { tableName } = change;
-    switch (change.type) {
-      case 'put':
-        for (const { id, json } of change.rows) tinybase.setCell(tableName, id, JSON_CELL_ID, json);
-        break;
-      case 'delete':
-        for (const id of change.ids) tinybase.delRow(tableName, id);
-        break;
-      case 'clear':
-        tinybase.delTable(tableName);
+    if (change.type === 'put') {
+      for (const { id, json } of change.rows) writeRow(tableName, id, json);
+    } else {
+      const ids = change.type === 'delete' ? change.ids : tinybase.getRowIds(tableName);
+      for (const id of ids) writeRow(tableName, id, undefined);
     }
   }
 
@@ -71,5 +77,9 @@ export function createReactiveTables(): ReactiveTables {
       const listenerId = tinybase.addRowListener(tableName, id, () => listener());
       return () => tinybase.delListener(listenerId);
     },
+    subscribeToChanges: (tableName, listener) =>
+      recordChanges.subscribe((change) => {
+        if (change.tableName === tableName) listener(change);
+      }),
   };
 }

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../runtime/emitter';
 import type { Observable } from '../runtime/observable';
 import { createTaskQueue } from '../runtime/task-queue';
 import { createLoader, type LoadStatus } from './loader';
-import { createReactiveTables } from './reactive-tables';
+import { createReactiveTables, type RecordChange } from './reactive-tables';
 import {
   DEFAULT_RECORDS,
   DEFAULT_VALUES,
@@ -16,7 +16,7 @@ import {
 import { buildPutChange, createTransaction, type Transaction } from './transaction';
 
 // One batch is parsed between two frames.
-const BATCH_ROW_COUNT = 500;
+const BATCH_ROW_COUNT = 250;
 
 const TABLE_NAMES = Object.keys(DEFAULT_RECORDS) as TableName[];
 
@@ -39,6 +39,10 @@ export interface Store {
   runTransaction: <Result>(collectChanges: (transaction: Transaction) => Result) => Promise<Result>;
   subscribeToTable: (tableName: TableName, listener: () => void) => Unsubscribe;
   subscribeToValue: (valueName: ValueName, listener: () => void) => Unsubscribe;
+  /** The listener runs for each session that is loaded or changed, before any table listener. */
+  subscribeToSessionChanges: (
+    listener: (change: RecordChange<Tables['sessions']>) => void,
+  ) => Unsubscribe;
 }
 
 export function createStore(database: Database): Store {
@@ -117,5 +121,9 @@ export function createStore(database: Database): Store {
       tables.subscribeToRecord(VALUES_TABLE_NAME, valueName, () => {
         if (isLoaded(VALUES_TABLE_NAME)) listener();
       }),
+    subscribeToSessionChanges: (listener) =>
+      tables.subscribeToChanges('sessions', (change) =>
+        listener(change as RecordChange<Tables['sessions']>),
+      ),
   };
 }

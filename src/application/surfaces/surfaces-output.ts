@@ -1,10 +1,9 @@
 import { getProgress } from '../../domain/session/progress';
 import { buildSurfaceSnapshot, type SurfaceSnapshot } from '../../domain/surfaces/surface-snapshot';
 import type { Core } from '../core';
-import { getHistoryStats } from '../history/history-stats';
 import { addValueOutput } from './value-output';
 
-function getSnapshot({ store }: Core): SurfaceSnapshot {
+function getSnapshot({ store, getDailySeconds }: Core): SurfaceSnapshot {
   const { streakHidden, dayStartHour } = store.getValue('settings');
   // A session never waits for the history. The streak follows in a second snapshot.
   const hasStreak = !streakHidden && store.historyStatus.get() === 'loaded';
@@ -13,7 +12,7 @@ function getSnapshot({ store }: Core): SurfaceSnapshot {
   return buildSurfaceSnapshot({
     activeSession: store.getValue('activeSession'),
     lastPreset: canStart ? store.getValue('lastStart').preset : undefined,
-    history: hasStreak ? getHistoryStats(store.getRecords('sessions'), dayStartHour) : undefined,
+    history: hasStreak ? { dailySeconds: getDailySeconds(), dayStartHour } : undefined,
   });
 }
 

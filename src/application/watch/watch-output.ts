@@ -1,14 +1,13 @@
-import { sumDailySeconds } from '../../domain/history/daily-totals';
 import { buildWatchContext } from '../../domain/watch/watch-context';
 import type { Core } from '../core';
 import { receiveWatchSessions } from './receive-watch-sessions';
 
-async function sendWatchContext({ services, store }: Core): Promise<void> {
+async function sendWatchContext({ services, store, getDailySeconds }: Core): Promise<void> {
   await store.loadHistory();
   const settings = store.getValue('settings');
   const context = buildWatchContext({
     acknowledgedIds: store.getValue('acknowledgedWatchIds'),
-    dailySeconds: sumDailySeconds(store.getRecords('sessions'), settings.dayStartHour),
+    dailySeconds: getDailySeconds(),
     presets: store.getRecords('presets'),
     settings,
   });
