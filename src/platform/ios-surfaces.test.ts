@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import { FakeDevice } from '../../test/fakes/fake-device';
+import { flushPromises } from '../../test/fakes/flush-promises';
 import { createIosSurfaces } from './ios-surfaces';
 
 function createSystem() {
@@ -8,6 +9,7 @@ function createSystem() {
     publishSnapshot: jest.fn(),
     readCommands: jest.fn(),
     removeCommands: jest.fn(),
+    finishReplay: jest.fn(),
   });
   return { nativeModule, ...createIosSurfaces(nativeModule, new FakeDevice()) };
 }
@@ -22,12 +24,22 @@ test('hands the snapshot to Swift as JSON', async () => {
   );
 });
 
-test('calls the listener when Swift has queued a command', () => {
+test('finishes a replay request after the listener has run', async () => {
   const { nativeModule, commandQueue } = createSystem();
-  const listener = jest.fn();
-  commandQueue.setCommandListener(listener);
+  commandQueue.setCommandListener(async () => {});
 
-  nativeModule.emit('onCommand');
+  nativeModule.emit('onReplayRequest', { requestId: 'a' });
+  await flushPromises();
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(nativeModule.finishReplay.mock.calls).toEqual([['a']]);
+});
+
+test('keeps a replay request open while the listener is running', async () => {
+  const { nativeModule, commandQueue } = createSystem();
+  commandQueue.setCommandListener(() => new Promise(() => {}));
+
+  nativeModule.emit('onReplayRequest', { requestId: 'a' });
+  await flushPromises();
+
+  expect(nativeModule.finishReplay).not.toHaveBeenCalled();
 });

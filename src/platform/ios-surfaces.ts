@@ -10,7 +10,11 @@ export function createIosSurfaces(
 ): { commandQueue: CommandQueue; surfaces: Surfaces } {
   return {
     commandQueue: createCommandQueue(nativeModule, device.logError, (listener) => {
-      nativeModule.addListener('onCommand', () => void listener());
+      nativeModule.addListener('onReplayRequest', ({ requestId }) => {
+        listener()
+          .finally(() => nativeModule.finishReplay(requestId))
+          .catch((error: unknown) => device.logError('command-queue', error));
+      });
     }),
     surfaces: {
       publishSnapshot: (snapshot) => nativeModule.publishSnapshot(JSON.stringify(snapshot)),

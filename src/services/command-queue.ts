@@ -5,6 +5,6 @@ export interface CommandQueue {
   /** Returns the commands in the order that they were queued, and leaves them in the queue. */
   readCommands: () => Promise<QueuedCommand[]>;
   removeCommands: (commandIds: string[]) => Promise<void>;
-  /** On Android, an app in the background is kept running until the listener's promise resolves. */
+  /** An app in the background is kept running until the listener's promise resolves. */
   setCommandListener: (listener: () => Promise<void>) => void;
 }
