@@ -104,6 +104,19 @@ test('publishes again when the app returns to the foreground', async () => {
   expect(services.surfaces.publishCount).toBe(1);
 });
 
+test('publishes again when the app returns to the foreground during a publication', async () => {
+  const { services, application } = await launchWithSession(TWO_ROUNDS);
+  services.appState.setForeground(false);
+  const publishSnapshot = jest
+    .spyOn(services.surfaces, 'publishSnapshot')
+    .mockImplementationOnce(async () => services.appState.setForeground(true));
+
+  await application.sessionController.dispatchAction({ type: 'pause' });
+  await flushPromises();
+
+  expect(publishSnapshot).toHaveBeenCalledTimes(2);
+});
+
 test('repeats a failed publication at the next update', async () => {
   const { services, application } = await launchWithSession(TWO_ROUNDS);
   services.surfaces.publishError = new Error('no space left on device');

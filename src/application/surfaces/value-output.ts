@@ -25,9 +25,13 @@ export function addValueOutput<Value>(
     const value = getValue();
     const json = JSON.stringify(value ?? null);
     if (json === publishedJson) return;
-    // A failed call may have been applied in part, so no value counts as published after it.
-    publishedJson = undefined;
-    await publishValue(value);
     publishedJson = json;
+    try {
+      await publishValue(value);
+    } catch (error) {
+      // A failed call may have been applied in part, so no value counts as published after it.
+      publishedJson = undefined;
+      throw error;
+    }
   });
 }
