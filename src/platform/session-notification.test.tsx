@@ -4,7 +4,7 @@ import { flushPromises } from '../../test/fakes/flush-promises';
 import type { SessionNotificationContent } from '../domain/surfaces/session-notification-content';
 import { createSessionNotification } from './session-notification';
 
-const { EventType } = NotifyKit;
+const { AuthorizationStatus, EventType } = NotifyKit;
 
 const SILENT: SessionNotificationContent = {
   title: 'Focus',
@@ -18,6 +18,7 @@ const WITH_AUDIO = { ...SILENT, isUsingAudio: true };
 /** As on Android, only stopping the service removes the service's notification. */
 class FakeNotifyKit {
   displayed: NotifyKit.Notification[] = [];
+  authorizationStatus = AuthorizationStatus.AUTHORIZED;
   refusesService = false;
   runningTaskCount = 0;
   sendBackgroundEvent = async (_event: NotifyKit.Event) => {};
@@ -25,6 +26,9 @@ class FakeNotifyKit {
 
   createChannel = async (channel: NotifyKit.AndroidChannel) => channel.id;
   onForegroundEvent = jest.fn();
+  getNotificationSettings = jest
+    .fn()
+    .mockImplementation(async () => ({ authorizationStatus: this.authorizationStatus }));
 
   onBackgroundEvent(observer: FakeNotifyKit['sendBackgroundEvent']) {
     this.sendBackgroundEvent = observer;
@@ -120,6 +124,26 @@ test('shows a plain notification when Android refuses the service', async () => 
   await expect(service.setContent(WITH_AUDIO)).rejects.toThrow('StartNotAllowed');
 
   expect(notifee.displayed.map(isService)).toEqual([false]);
+});
+
+describe('without the notification permission', () => {
+  test('requests no plain notification', async () => {
+    const { notifee, service } = await showContents();
+    notifee.authorizationStatus = AuthorizationStatus.DENIED;
+
+    await service.setContent(SILENT);
+
+    expect(notifee.displayed).toEqual([]);
+  });
+
+  test('still runs the service', async () => {
+    const { notifee, service } = await showContents();
+    notifee.authorizationStatus = AuthorizationStatus.DENIED;
+
+    await service.setContent(WITH_AUDIO);
+
+    expect(notifee.runningTaskCount).toBe(1);
+  });
 });
 
 test('shows nothing on iOS', async () => {

@@ -24,6 +24,7 @@ type NotifyKitFunction =
   | 'cancelDisplayedNotification'
   | 'createChannel'
   | 'displayNotification'
+  | 'getNotificationSettings'
   | 'onBackgroundEvent'
   | 'onForegroundEvent'
   | 'registerForegroundService'
@@ -34,7 +35,11 @@ interface SessionNotificationLibraries {
   notifee: Pick<typeof NotifyKit.default, NotifyKitFunction>;
   enums: Pick<
     typeof NotifyKit,
-    'AndroidDefaults' | 'AndroidImportance' | 'AndroidVisibility' | 'EventType'
+    | 'AndroidDefaults'
+    | 'AndroidImportance'
+    | 'AndroidVisibility'
+    | 'AuthorizationStatus'
+    | 'EventType'
   >;
 }
 
@@ -93,6 +98,13 @@ export function createSessionNotification({
     });
   }
 
+  /** Without the permission, the library rejects every notification but the service's. */
+  async function displayPlainContent(content: SessionNotificationContent): Promise<void> {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    if (authorizationStatus !== enums.AuthorizationStatus.AUTHORIZED) return;
+    await displayContent(PLAIN_NOTIFICATION_ID, content);
+  }
+
   async function stopService(): Promise<void> {
     if (!finishServiceTask) return;
     await notifee.stopForegroundService();
@@ -109,7 +121,7 @@ export function createSessionNotification({
     } catch (error) {
       // Android can refuse a service to an app in the background. The countdown must still show.
       finishServiceTask = undefined;
-      await displayContent(PLAIN_NOTIFICATION_ID, content);
+      await displayPlainContent(content);
       throw error;
     }
     await notifee.cancelDisplayedNotification(PLAIN_NOTIFICATION_ID);
@@ -121,7 +133,7 @@ export function createSessionNotification({
     if (!content?.isUsingAudio) await stopService();
 
     if (!content) await notifee.cancelDisplayedNotification(PLAIN_NOTIFICATION_ID);
-    else if (!content.isUsingAudio) await displayContent(PLAIN_NOTIFICATION_ID, content);
+    else if (!content.isUsingAudio) await displayPlainContent(content);
     else if (finishServiceTask) await displayContent(SERVICE_NOTIFICATION_ID, content);
     else await startService(content);
   }
