@@ -1,22 +1,35 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
+import type { QueuedCommand } from '../../src/domain/session/queued-command';
 import { buildUuid } from '../builders/records';
 import { START_MS } from '../fakes/fake-clock';
 import { createFakeServices } from '../harness/fake-services';
 import { renderApp, runAndFlush } from '../harness/render-app';
 
+const START_COMMAND: QueuedCommand = {
+  id: buildUuid(),
+  type: 'start',
+  sessionId: buildUuid(),
+  timestampMs: START_MS,
+};
+
 test('a tap on a widget opens a session whose start is still in the queue', async () => {
   const services = createFakeServices();
   await renderApp(services);
-  services.commandQueue.commands.push({
-    id: buildUuid(),
-    type: 'start',
-    sessionId: buildUuid(),
-    timestampMs: START_MS,
-  });
+  services.commandQueue.commands.push(START_COMMAND);
 
   await runAndFlush(() => router.navigate('/session'));
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('a launch opens a session whose start is replayed after the first render', async () => {
+  const services = createFakeServices();
+  services.commandQueue.commands.push(START_COMMAND);
+  jest.spyOn(services.commandQueue, 'readCommands').mockResolvedValueOnce([]);
+
+  await renderApp(services);
 
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { AndroidConfig, XML } from 'expo/config-plugins';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { ANDROID_NOTIFICATION_OPTIONS } from '../../src/platform/android-notification-options';
 import { listLibraryManifestPaths } from './android-libraries';
 import { setUpPrebuild } from './prebuild';
 import { PROJECT_DIRECTORY } from './run-command';
@@ -91,6 +92,22 @@ test('has one foreground service, for media playback', async () => {
       },
     },
   ]);
+});
+
+test("replaces notify-kit's exact-alarm permission with one that ends at API 32", async () => {
+  expect(await readPermissions(manifestPath)).toContainEqual({
+    $: {
+      'android:name': 'android.permission.SCHEDULE_EXACT_ALARM',
+      'android:maxSdkVersion': '32',
+      'tools:node': 'replace',
+    },
+  });
+});
+
+test('declares the activity that a tap on a notification opens', async () => {
+  const className = ANDROID_NOTIFICATION_OPTIONS.pressAction!.launchActivity!;
+
+  expect(await readComponent('activity', className)).toBeDefined();
 });
 
 test('holds only the permissions that it uses, those of its libraries included', async () => {

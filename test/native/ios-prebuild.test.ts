@@ -40,12 +40,15 @@ describe('the app', () => {
     });
   });
 
-  test('asks for no protected resource but the local network of the development client', () => {
+  test('has only the purpose strings that the development client and react-native-blob-util need', () => {
     const usageKeys = Object.keys(readApp().infoPlist).filter((key) =>
       /UsageDescription/.test(key),
     );
 
-    expect(usageKeys).toEqual(['NSLocalNetworkUsageDescription']);
+    expect(usageKeys.sort()).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   test('compiles the bridge module, the rules and the intents', () => {
