@@ -8,9 +8,11 @@ import type { SessionModel } from './history-model';
 import { listPhaseEndsMs } from './timer-model';
 import {
   getExpectedHistoryView,
+  getExpectedStreakDays,
   getExpectedTimerView,
   readHistoryView,
   readTimerView,
+  readWatchStreakDays,
 } from './views';
 
 type ModelChange = (model: AppModel) => AppModel;
@@ -96,6 +98,7 @@ export class Simulation {
     if (store?.historyStatus.get() === 'loaded') {
       if (canWrite) this.applyChange(receiveWatchInbox);
       this.keepMatchingModels(readHistoryView(store), getExpectedHistoryView);
+      this.keepMatchingModels(readWatchStreakDays(this.services), getExpectedStreakDays);
     }
     if (!this.mayHaveStaleNotifications) {
       this.keepMatchingModels(

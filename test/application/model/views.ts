@@ -1,5 +1,7 @@
 import type { Store } from '../../../src/application/store/store';
 import { getProgress } from '../../../src/domain/session/progress';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/time/units';
+import type { FakeServices } from '../../harness/fake-services';
 import type { AppModel } from './app-model';
 import type { SessionModel } from './history-model';
 import { countTime, getCurrentPhase } from './timer-model';
@@ -40,4 +42,19 @@ export function readHistoryView(store: Store) {
 
 export function getExpectedHistoryView({ history }: AppModel) {
   return sortById(Object.values(history));
+}
+
+export function readWatchStreakDays({ watchLink }: FakeServices) {
+  return watchLink.sentContexts
+    .at(-1)
+    ?.streaks.flatMap(({ firstDay, lastDay }) =>
+      Array.from({ length: lastDay - firstDay + 1 }, (_, index) => firstDay + index),
+    );
+}
+
+export function getExpectedStreakDays({ history }: AppModel) {
+  const days = Object.values(history)
+    .filter(({ status }) => status === 'completed')
+    .map(({ startedAtMs }) => Math.floor((startedAtMs - 4 * HOUR_MS) / DAY_MS));
+  return [...new Set(days)].sort((left, right) => left - right);
 }
