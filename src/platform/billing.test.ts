@@ -90,11 +90,11 @@ test('any other purchase error rejects', async () => {
   await expect(billing.purchaseLifetime()).rejects.toThrow('network-error');
 });
 
-test('closing the sign-in dialog cancels a restore', async () => {
+test('a restore that could not synchronize rejects instead of finding no purchase', async () => {
   const { iap, billing } = createStoreBilling();
-  iap.errorCodes.restorePurchases = 'user-cancelled';
+  iap.errorCodes.restorePurchases = 'sync-error';
 
-  expect(await billing.restore()).toEqual({ status: 'cancelled' });
+  await expect(billing.restore()).rejects.toThrow('sync-error');
 });
 
 test('sends no request for an account without the lifetime product', async () => {

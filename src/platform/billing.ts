@@ -119,13 +119,9 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
     return verify();
   }
 
+  /** A closed sign-in dialog rejects too, because the iOS module gives that error no code. */
   async function restore(): Promise<PurchaseResult> {
-    try {
-      await iap.restorePurchases();
-    } catch (error) {
-      if (hasErrorCode(error, 'user-cancelled')) return { status: 'cancelled' };
-      throw error;
-    }
+    await iap.restorePurchases();
     return verify();
   }
 
