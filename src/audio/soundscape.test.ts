@@ -1,4 +1,4 @@
-import { AMBIENCE_KINDS, buildStems } from '../../test/audio/build-stems';
+import { buildStems } from '../../test/audio/build-stems';
 import {
   createOfflineContext,
   type Recording,
@@ -20,6 +20,8 @@ import {
   measureToneDb,
   sliceSeconds,
 } from '../../test/audio/signal-analysis';
+import { listOctaveLevelsDb, measurePeakAutocorrelation } from '../../test/audio/spectrum';
+import { AMBIENCE_KINDS } from '../domain/sound/mix-recipe';
 import { scheduleBell } from './bell';
 import { startSoundscape } from './soundscape';
 
@@ -92,6 +94,36 @@ describe.each([
   test(`varies in level by ${levelRangeDb.join(' to ')} dB`, () => {
     expect(measureLevelRangeDb(recording.left)).toBeGreaterThan(levelRangeDb[0]);
     expect(measureLevelRangeDb(recording.left)).toBeLessThan(levelRangeDb[1]);
+  });
+});
+
+test.each([
+  { kind: 'rain', expectedDb: [-29, -20, -16, -12, -9, -7, -7, -7] },
+  { kind: 'surf', expectedDb: [-20, -16, -10, -7, -6, -7, -9, -14] },
+  { kind: 'wind', expectedDb: [-7, -7, -4, -11, -18, -24, -31, -36] },
+  { kind: 'thunder', expectedDb: [-10, -5, -5, -7, -11, -16, -22, -35] },
+] as const)('each octave of $kind is within 3 dB of its target', async ({ kind, expectedDb }) => {
+  const { left } = await renderAfterFadeIn({ ambience: { kind } }, 40);
+
+  const errorsDb = listOctaveLevelsDb(left).map((levelDb, index) =>
+    Math.abs(levelDb - (expectedDb[index] ?? NaN)),
+  );
+
+  expect(Math.max(...errorsDb)).toBeLessThan(3);
+});
+
+describe('autocorrelation', () => {
+  test('is 1 for a binaural beat, which is a loop', async () => {
+    const { left } = await renderAfterFadeIn({ beat: { kind: 'binaural' } }, 3);
+
+    expect(measurePeakAutocorrelation(left, 1)).toBeCloseTo(1);
+  });
+
+  // The longest buffer of either lasts 23 s.
+  test.each(['rain', 'surf'] as const)('stays under 0.05 for %s', async (kind) => {
+    const { left } = await renderAfterFadeIn({ ambience: { kind } }, 60);
+
+    expect(measurePeakAutocorrelation(left, 27)).toBeLessThan(0.05);
   });
 });
 

@@ -28,7 +28,7 @@ const WAVE_BRIGHTNESS: Range = [0.8, 1.25];
 // A wave is a broad peak in the spectrum. It rolls in low, breaks a third of the way through, and
 // moves up to the hiss of foam as it drains.
 const WAVE_LEVELS = [0.1, 0.17, 0.36, 0.62, 1, 0.96, 0.88, 0.79, 0.68, 0.55, 0.39, 0.22, 0.1];
-const WAVE_CENTERS_HZ = [900, 320, 300, 380, 600, 900, 1300, 1800, 2400, 3000, 3400, 3000, 900];
+const WAVE_CENTERS_HZ = [900, 160, 130, 160, 420, 880, 1400, 2000, 2600, 3100, 3400, 3000, 900];
 const WAVE_Q = 0.13;
 
 const TURBULENCE_RANGE: Range = [0.92, 1.08];

@@ -35,10 +35,10 @@ const RAIN_DROPS: DropOptions = {
   loopSec: 13,
   dropsPerSec: 110,
   variantCount: 70,
-  frequencyHz: [700, 3000],
+  frequencyHz: [700, 3200],
   q: [2, 9],
   timeConstantSec: [0.0004, 0.0015],
-  peakAmplitude: [0.006, 0.05],
+  peakAmplitude: [0.008, 0.065],
 };
 
 function playRumbles(voice: Voice, random: Random): void {
@@ -84,7 +84,7 @@ function playFaintRain(voice: Voice, random: Random): void {
   const bandpass = createFilter(audioContext, output, RAIN_FILTER);
   playSlippingLoop(voice, createNoiseLoop(audioContext, RAIN_NOISE, random), bandpass, random);
   const dropLoop = createDropLoop(audioContext, RAIN_DROPS, random);
-  playWanderingLoop(voice, dropLoop, output, DROP_RATE_RANGE, random);
+  playWanderingLoop(voice, dropLoop, bandpass, DROP_RATE_RANGE, random);
 }
 
 export function playThunder(voice: Voice, random: Random): void {

@@ -21,7 +21,7 @@ const FILTERS = [
   { type: 'peaking', q: 7, gainDb: 10, rangeHz: [170, 340] },
   { type: 'peaking', q: 12, gainDb: 9, rangeHz: [430, 900] },
   // The shelf restores the hiss of air over rock.
-  { type: 'highshelf', gainDb: 11, rangeHz: [3600, 2300] },
+  { type: 'highshelf', gainDb: 11, rangeHz: [2700, 1700] },
   { type: 'bandpass', q: 0.45, rangeHz: [60, 160] },
 ] as const;
 

@@ -12,7 +12,15 @@ export const CARRIER_HZ_RANGE = { min: 100, max: 500, step: 1 };
 export const SOLFEGGIO_FREQUENCIES_HZ = [174, 285, 396, 417, 528, 639, 741, 852, 963] as const;
 
 const BEAT_KINDS = ['binaural', 'solfeggio'] as const;
-const AMBIENCE_KINDS = ['rain', 'surf', 'thunder', 'wind', 'white', 'pink', 'brown'] as const;
+export const AMBIENCE_KINDS = [
+  'rain',
+  'surf',
+  'thunder',
+  'wind',
+  'white',
+  'pink',
+  'brown',
+] as const;
 const ACCENT_KINDS = ['bowl', 'chime'] as const;
 
 const volumeSchema = createRangeSchema(VOLUME_RANGE);
