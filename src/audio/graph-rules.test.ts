@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { AMBIENCE_KINDS, buildStems } from '../../test/audio/build-stems';
+import { buildStems } from '../../test/audio/build-stems';
 import { createSeededRandom } from '../../test/audio/seeded-random';
 import { listIntervals } from '../../test/audio/signal-analysis';
 import { createSimulatedContext } from '../../test/audio/simulated-context';
 import { buildPlan, createSimulatedPlayer } from '../../test/audio/simulated-player';
 import { BELLS } from '../domain/sound/bell';
+import { AMBIENCE_KINDS } from '../domain/sound/mix-recipe';
 import { SILENT_PLAN } from '../domain/sound/sound-plan';
 import { MINUTE_MS } from '../domain/time/units';
 import { startSoundscape } from './soundscape';
@@ -26,6 +27,14 @@ describe('the simulated context', () => {
     for (let timeSec = 1; timeSec <= 64; timeSec++) gain.setValueAtTime(1, timeSec);
 
     expect(() => gain.setValueAtTime(1, 65)).toThrow('only 64 events');
+  });
+
+  test('rejects more commands than the audio thread can queue', () => {
+    const { gain } = createSimulatedContext().createGain();
+
+    expect(() => {
+      for (let index = 0; index < 8192; index++) gain.cancelScheduledValues(0);
+    }).toThrow('command queue is full');
   });
 
   test('rejects a ramp without an anchor', () => {
@@ -95,6 +104,26 @@ test('a slider can move 100 times within one audio block of a 12-round session',
       player.setPlan(
         buildPlan({ audibleSpans, mix: buildStems({ beat: { kind: 'binaural', vol } }) }),
       );
+    }
+  }).not.toThrow();
+});
+
+test('the largest plan can start and change 30 times within one device buffer', () => {
+  const { player } = createSimulatedPlayer();
+  const repeat = { periodMs: MINUTE_MS, endMs: 30 * MINUTE_MS };
+  const plan = buildPlan({
+    bellCues: [{ id: 'interval', bell: 'gong', startMs: MINUTE_MS, repeat }],
+    driftOff: { startMs: 25 * MINUTE_MS, endMs: 30 * MINUTE_MS },
+  });
+
+  expect(() => {
+    for (let vol = 1; vol <= 30; vol++) {
+      const mix = buildStems({
+        beat: { kind: 'solfeggio' },
+        ambience: { kind: 'wind', vol },
+        accent: { kind: 'chime' },
+      });
+      player.setPlan({ ...plan, mix });
     }
   }).not.toThrow();
 });

@@ -1,15 +1,5 @@
 import type { Mix } from '../../src/domain/sound/sound-plan';
 
-export const AMBIENCE_KINDS = [
-  'rain',
-  'surf',
-  'thunder',
-  'wind',
-  'white',
-  'pink',
-  'brown',
-] as const;
-
 /** Every stem is off unless `stems` gives its kind, and at volume 100 unless it gives a volume. */
 export function buildStems(stems: { [Stem in keyof Mix]?: Partial<Mix[Stem]> }): Mix {
   return {

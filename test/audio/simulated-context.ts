@@ -10,10 +10,13 @@ import {
 } from './simulated-nodes';
 
 const MAX_QUEUED_GRAPH_CALL_COUNT = 1024;
+/** The patch of react-native-audio-api raises this from 1,024. */
+const MAX_QUEUED_COMMAND_COUNT = 8192;
 
 class SimulatedContext implements SynthesisContext {
   currentTime = 0;
   private queuedGraphCallCount = 0;
+  private queuedCommandCount = 0;
   readonly destination: SimulatedNode = new SimulatedNode(this);
   private readonly gains: SimulatedGain[] = [];
   private readonly unendedSources = new Set<SimulatedSource>();
@@ -45,11 +48,17 @@ class SimulatedContext implements SynthesisContext {
     assert.ok(this.queuedGraphCallCount < MAX_QUEUED_GRAPH_CALL_COUNT, 'the graph queue is full');
   }
 
+  countCommands(commandCount: number) {
+    this.queuedCommandCount += commandCount;
+    assert.ok(this.queuedCommandCount < MAX_QUEUED_COMMAND_COUNT, 'the command queue is full');
+  }
+
   /** Advances the audio clock, and dispatches each ended event at its time. */
   advance(durationSec: number) {
     const targetSec = this.currentTime + durationSec;
     for (;;) {
       this.queuedGraphCallCount = 0;
+      this.queuedCommandCount = 0;
       const sources = [...this.unendedSources];
       const nextEndSec = Math.min(...sources.map(({ endSec }) => endSec));
       if (nextEndSec > targetSec) break;
@@ -69,6 +78,10 @@ class SimulatedContext implements SynthesisContext {
 
   countLiveNodes() {
     return this.destination.listTree().length - 1;
+  }
+
+  countEndedListeners() {
+    return [...this.unendedSources].filter(({ onEnded }) => onEnded).length;
   }
 
   /** Counts each live source's buffer twice, because the phone's engine copies it. */

@@ -5,10 +5,9 @@ import type {
   SynthesisFilter,
   SynthesisSource,
 } from '../../src/audio/synthesis-context';
-import { assertWholeArray, SimulatedParam } from './simulated-param';
+import { assertWholeArray, type ParamContext, SimulatedParam } from './simulated-param';
 
-interface NodeContext {
-  currentTime: number;
+interface NodeContext extends ParamContext {
   sampleRate: number;
   countGraphCall(): void;
 }
@@ -69,6 +68,7 @@ export class SimulatedGain extends SimulatedNode {
 export class SimulatedFilter extends SimulatedNode implements SynthesisFilter {
   type: SynthesisFilter['type'] = 'lowpass';
   readonly frequency = new SimulatedParam(this.context);
+  readonly detune = new SimulatedParam(this.context);
   readonly Q = new SimulatedParam(this.context);
   readonly gain = new SimulatedParam(this.context);
 }
@@ -77,6 +77,7 @@ export class SimulatedSource extends SimulatedNode implements SynthesisSource {
   buffer: SimulatedBuffer | null = null;
   loop = false;
   readonly playbackRate = new SimulatedParam(this.context);
+  readonly detune = new SimulatedParam(this.context);
   onEnded: (() => void) | null = null;
   startSec = Infinity;
   endSec = Infinity;
@@ -87,12 +88,15 @@ export class SimulatedSource extends SimulatedNode implements SynthesisSource {
     const { duration, frameCount, sampleRate } = this.buffer;
     assert.equal(sampleRate, this.context.sampleRate, "a buffer must have the context's rate");
     assert.ok(!this.loop || duration * sampleRate >= frameCount, 'the loop loses its last frame');
+    // One each for `buffer`, `loop` and this call.
+    this.context.countCommands(3);
     this.startSec = Math.max(timeSec, this.context.currentTime);
     if (!this.loop) this.endSec = this.startSec + duration;
   }
 
   stop(timeSec: number) {
     assert.equal(this.endSec, Infinity, 'a source must be stopped only once');
+    this.context.countCommands(1);
     this.endSec = Math.max(timeSec, this.startSec, this.context.currentTime);
   }
 }

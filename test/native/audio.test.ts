@@ -6,10 +6,18 @@ import { PROJECT_DIRECTORY } from './run-command';
 
 const ANDROID_PLAYER_PATH =
   'node_modules/react-native-audio-api/android/src/main/cpp/audioapi/android/core/AudioPlayer.cpp';
+const CONTEXT_HEADER_PATH =
+  'node_modules/react-native-audio-api/common/cpp/audioapi/core/BaseAudioContext.h';
 
 function readText(directory: string, relativePath: string) {
   return readFileSync(path.join(directory, relativePath), 'utf8');
 }
+
+test('the engine queues as many commands as the simulated context allows', () => {
+  expect(readText(PROJECT_DIRECTORY, CONTEXT_HEADER_PATH)).toContain(
+    'AUDIO_SCHEDULER_CAPACITY = 8192;',
+  );
+});
 
 describe('iOS', () => {
   const directory = setUpPrebuild('ios');
