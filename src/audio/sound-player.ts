@@ -1,7 +1,7 @@
 import type { Bell } from '../domain/sound/bell';
 import { type BellCue, SILENT_PLAN, type SoundPlan } from '../domain/sound/sound-plan';
 import { getEarliestStartSec } from './graph/audio-clock';
-import { startAudioTimer } from './graph/ended-event';
+import { removeEndedListeners, startAudioTimer } from './graph/ended-event';
 import { applyVolume, createConstantEnvelope } from './graph/envelope';
 import { createVoice, type Voice } from './graph/voice';
 import { createClockTracker } from './player/clock-tracker';
@@ -28,6 +28,8 @@ interface SoundPlayerOptions {
   getNowMs: () => number;
   /** Called each time the last sound has ended and none is pending. */
   onIdle?: () => void;
+  /** Receives an error in an audio event's handler, which the phone's engine would discard. */
+  onError?: (error: unknown) => void;
   random?: Random;
 }
 
@@ -37,11 +39,13 @@ export interface SoundPlayer {
   /** Strikes `bell` at once, and fades out the previous preview. */
   previewBell(bell: Bell, bellVolume: number): void;
   isIdle(): boolean;
+  /** Call it before the context is closed. The player must not be used afterwards. */
+  dispose(): void;
 }
 
 /** Plays a plan on the audio clock. It uses no JavaScript timer. */
 export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
-  const { audioContext, getNowMs, onIdle, random = Math.random } = options;
+  const { audioContext, getNowMs, onIdle, onError, random = Math.random } = options;
   let plan = SILENT_PLAN;
   let voiceCount = 0;
   let isBusy = false;
@@ -68,7 +72,7 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     isBusy = true;
     return createVoice(audioContext, audioContext.destination, initialLevel, () => {
       voiceCount -= 1;
-      syncGraph();
+      handleAudioEvent();
     });
   }
 
@@ -84,8 +88,17 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
       if (nextSyncSec !== syncSec) return;
       nextSyncSec = Infinity;
       clockTracker.resetOffset();
-      syncGraph();
+      handleAudioEvent();
     });
+  }
+
+  function handleAudioEvent(): void {
+    try {
+      syncGraph();
+    } catch (error) {
+      if (!onError) throw error;
+      onError(error);
+    }
   }
 
   /** Makes the graph match the plan. */
@@ -118,5 +131,6 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
       previewVoice = playNote(addVoice, BELL_TIMBRES[bell], startSec, envelope);
     },
     isIdle: () => !isBusy,
+    dispose: () => removeEndedListeners(audioContext),
   };
 }

@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
 
+import type { AppStateStatus } from 'react-native';
+
 import type { AudioStateModule } from '../../modules/audio-state/audio-state-module';
 import {
   createAndroidAudioSession,
@@ -15,7 +17,7 @@ function collectEvents(audioSession: AudioSession) {
 }
 
 describe('iOS', () => {
-  function createSession() {
+  function createSession(currentState: AppStateStatus = 'active') {
     const system = new EventEmitter();
     const audioManager: IosAudioManager = {
       observeAudioInterruptions: jest.fn(),
@@ -23,7 +25,17 @@ describe('iOS', () => {
       setAudioSessionOptions: jest.fn(),
       addSystemEventListener: (name, listener) => system.on(name, listener),
     };
-    const audioSession = createIosAudioSession(audioManager, { isMediaMuted: () => false });
+    const audioSession = createIosAudioSession(
+      audioManager,
+      { isMediaMuted: () => false },
+      {
+        currentState,
+        addEventListener: (name, listener) => {
+          system.on(name, listener);
+          return { remove: () => system.off(name, listener) };
+        },
+      },
+    );
     return { system, audioManager, audioSession, events: collectEvents(audioSession) };
   }
 
@@ -39,6 +51,17 @@ describe('iOS', () => {
     });
   });
 
+  test.each([
+    ['active', []],
+    ['background', [[false]]],
+  ] as const)('deactivation in the %s state makes the calls %j', async (state, expectedCalls) => {
+    const { audioSession, audioManager } = createSession(state);
+
+    await audioSession.deactivate();
+
+    expect(jest.mocked(audioManager.setAudioSessionActivity).mock.calls).toEqual(expectedCalls);
+  });
+
   test('asks the library to report interruptions', () => {
     expect(createSession().audioManager.observeAudioInterruptions).toHaveBeenCalledWith(true);
   });
@@ -48,6 +71,8 @@ describe('iOS', () => {
     ['interruption', { type: 'ended' }, []],
     ['routeChange', { reason: 'OldDeviceUnavailable' }, ['headphonesDisconnected']],
     ['routeChange', { reason: 'NewDeviceAvailable' }, []],
+    ['change', 'background', ['enteredBackground']],
+    ['change', 'inactive', []],
   ])('reports %s %j as %j', (name, payload, expectedEvents) => {
     const { system, events } = createSession();
 

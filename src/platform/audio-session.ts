@@ -1,8 +1,10 @@
+import type { AppStateStatic } from 'react-native';
 import type { AudioManager } from 'react-native-audio-api';
 
 import type { AudioStateModule } from '../../modules/audio-state/audio-state-module';
 
-export type AudioSessionEvent = 'interrupted' | 'headphonesDisconnected';
+/** After `enteredBackground`, a `deactivate` that had no effect on screen is to be repeated. */
+export type AudioSessionEvent = 'interrupted' | 'headphonesDisconnected' | 'enteredBackground';
 
 /** The operating system's side of playback: other apps' audio, calls, routes and volume. */
 export interface AudioSession {
@@ -24,6 +26,7 @@ export type IosAudioManager = Pick<
 export function createIosAudioSession(
   audioManager: IosAudioManager,
   audioState: Pick<AudioStateModule, 'isMediaMuted'>,
+  appState: Pick<AppStateStatic, 'currentState' | 'addEventListener'>,
 ): AudioSession {
   return {
     activate: () => {
@@ -35,7 +38,11 @@ export function createIosAudioSession(
       });
       return audioManager.setAudioSessionActivity(true);
     },
-    deactivate: () => audioManager.setAudioSessionActivity(false),
+    // Deactivation pauses every video of the app, such as an ad that outlasts the end bell.
+    // An active session that mixes with others and has no stream holds no device.
+    deactivate: async () => {
+      if (appState.currentState === 'background') await audioManager.setAudioSessionActivity(false);
+    },
     isMediaMuted: () => audioState.isMediaMuted(),
     setEventListener: (listener) => {
       audioManager.observeAudioInterruptions(true);
@@ -44,6 +51,9 @@ export function createIosAudioSession(
       });
       audioManager.addSystemEventListener('routeChange', ({ reason }) => {
         if (reason === 'OldDeviceUnavailable') listener('headphonesDisconnected');
+      });
+      appState.addEventListener('change', (state) => {
+        if (state === 'background') listener('enteredBackground');
       });
     },
   };

@@ -40,6 +40,29 @@ test('closes the context and the audio session after the last sound', async () =
   expect([contexts[0]?.state, phone.isSessionActive]).toEqual(['closed', false]);
 });
 
+test('leaves no ended listener on a context that it closes', async () => {
+  const { audio, advanceTime, contexts } = createDevice();
+  await audio.setPlan(BELL_IN_ONE_MINUTE);
+
+  await audio.setPlan(SILENT_PLAN);
+  await advanceTime(1000);
+
+  expect(contexts[0]?.countEndedListeners()).toBe(0);
+});
+
+test.each([
+  ['is deactivated when nothing plays', SILENT_PLAN, false],
+  ['stays active for a pending bell', BELL_IN_ONE_MINUTE, true],
+])('in the background, the audio session %s', async (_description, plan, expectedValue) => {
+  const { audio, emitEvent, phone } = createDevice();
+  phone.isSessionActive = true;
+  await audio.setPlan(plan);
+
+  await emitEvent('enteredBackground');
+
+  expect(phone.isSessionActive).toBe(expectedValue);
+});
+
 test('rejects and releases the audio session when the context does not start', async () => {
   const { audio, phone } = createDevice();
   phone.failsToResume = true;
@@ -70,15 +93,27 @@ test.each([
   [1000, ['suspended']],
   [3000, ['closed', 'running']],
 ])(
-  'a stream that is not running %i ms after its start leaves the contexts %j',
-  async (ageMs, expectedStates) => {
-    const { audio, advanceTime, contexts } = createDevice();
+  'a stream that has been stopped for %i ms leaves the contexts %j',
+  async (stoppedMs, expectedStates) => {
+    const { audio, advanceTime, contexts, stopStream } = createDevice();
     await audio.setPlan(BELL_IN_ONE_MINUTE);
-    for (const context of contexts) context.state = 'suspended';
-    await advanceTime(ageMs);
+    await advanceTime(20_000);
+    stopStream();
+    await advanceTime(stoppedMs);
 
     await audio.setPlan(BELL_IN_ONE_MINUTE);
 
     expect(contexts.map(({ state }) => state)).toEqual(expectedStates);
   },
 );
+
+test('closes a stalled context for a silent plan, and opens no other', async () => {
+  const { audio, advanceTime, contexts, stopStream } = createDevice();
+  await audio.setPlan(BELL_IN_ONE_MINUTE);
+  stopStream();
+  await advanceTime(3000);
+
+  await audio.setPlan(SILENT_PLAN);
+
+  expect(contexts.map(({ state }) => state)).toEqual(['closed']);
+});

@@ -4,9 +4,7 @@ import { isPlanSilent } from '../domain/sound/plan-operations';
 import type { Audio, AudioEvent } from '../services/audio';
 import type { Clock } from '../services/clock';
 import type { AudioSession } from './audio-session';
-
-// Android reports `suspended` while its stream is starting, and a second `resume` then fails.
-const MAX_STREAM_START_MS = 2000;
+import { startStreamMonitor, type StreamMonitor } from './stream-monitor';
 
 type DeviceContext = SynthesisContext & {
   readonly state: string;
@@ -17,13 +15,13 @@ type DeviceContext = SynthesisContext & {
 interface AudioLibraries {
   createContext: () => DeviceContext;
   audioSession: AudioSession;
-  clock: Pick<Clock, 'getNowMs'>;
+  clock: Clock;
 }
 
 export function createAudio({ createContext, audioSession, clock }: AudioLibraries): Audio {
   let audioContext: DeviceContext | undefined;
   let player: SoundPlayer | undefined;
-  let openedAtMs = 0;
+  let streamMonitor: StreamMonitor | undefined;
   let listener: ((event: AudioEvent) => void) | undefined;
   let lastOperation = Promise.resolve();
 
@@ -32,14 +30,13 @@ export function createAudio({ createContext, audioSession, clock }: AudioLibrari
     return lastOperation;
   }
 
-  function isStalled(): boolean {
-    return audioContext?.state !== 'running' && clock.getNowMs() - openedAtMs > MAX_STREAM_START_MS;
-  }
-
   // `suspend` would keep Android's stream open, and the library restarts it at a route change.
   async function closeContext(): Promise<void> {
     const closingContext = audioContext;
+    streamMonitor?.stop();
+    player?.dispose();
     audioContext = undefined;
+    streamMonitor = undefined;
     player = undefined;
     await closingContext?.close();
   }
@@ -57,22 +54,30 @@ export function createAudio({ createContext, audioSession, clock }: AudioLibrari
     if (player?.isIdle()) await releaseDevice();
   }
 
+  async function releaseUnusedSession(): Promise<void> {
+    if (!player) await releaseDevice();
+  }
+
   async function openPlayer(): Promise<SoundPlayer> {
     await closeContext();
     await audioSession.activate();
     audioContext = createContext();
     await audioContext.resume();
-    openedAtMs = clock.getNowMs();
+    streamMonitor = startStreamMonitor(audioContext, clock, () => listener?.({ type: 'stalled' }));
     return createSoundPlayer({
       audioContext,
       getNowMs: () => clock.getNowMs(),
       onIdle: () => void enqueueOperation(releaseIdleDevice),
+      onError: (error) => {
+        void enqueueOperation(releaseDevice);
+        listener?.({ type: 'playbackFailed', error });
+      },
     });
   }
 
   async function playSound(startSound: (soundPlayer: SoundPlayer) => void): Promise<void> {
     try {
-      if (!player || isStalled()) player = await openPlayer();
+      if (!player || streamMonitor?.isStalled()) player = await openPlayer();
       startSound(player);
     } catch (error) {
       await releaseDevice();
@@ -82,6 +87,7 @@ export function createAudio({ createContext, audioSession, clock }: AudioLibrari
   }
 
   audioSession.setEventListener((type) => {
+    if (type === 'enteredBackground') return void enqueueOperation(releaseUnusedSession);
     if (type === 'interrupted') {
       // iOS also reports an interruption to an app that was merely suspended.
       if (!audioContext) return;
@@ -94,6 +100,7 @@ export function createAudio({ createContext, audioSession, clock }: AudioLibrari
   return {
     setPlan: (plan) =>
       enqueueOperation(async () => {
+        if (isPlanSilent(plan) && streamMonitor?.isStalled()) await releaseDevice();
         if (player || !isPlanSilent(plan)) await playSound((opened) => opened.setPlan(plan));
       }),
     playBell: (bell, bellVolume) =>

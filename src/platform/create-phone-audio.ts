@@ -1,5 +1,5 @@
 import { requireNativeModule } from 'expo';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 
 import type { AudioStateModule } from '../../modules/audio-state/audio-state-module';
@@ -17,7 +17,7 @@ export function createPhoneAudio(): Audio {
     createContext: () => new AudioContext({ sampleRate: SAMPLE_RATE_HZ }),
     audioSession:
       Platform.OS === 'ios'
-        ? createIosAudioSession(AudioManager, audioState)
+        ? createIosAudioSession(AudioManager, audioState, AppState)
         : createAndroidAudioSession(audioState),
     clock: createSystemClock(),
   });

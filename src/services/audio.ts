@@ -7,6 +7,10 @@ export type AudioEvent =
   /** A call or an alarm has stopped all sound. `released` follows. */
   | { type: 'interrupted' }
   | { type: 'headphonesDisconnected' }
+  /** The device has stopped rendering. The next `setPlan` opens it again. */
+  | { type: 'stalled' }
+  /** The player cannot schedule further sound. `released` follows. */
+  | { type: 'playbackFailed'; error: unknown }
   | { type: 'releaseFailed'; error: unknown };
 
 /** Holds the audio device only while a sound is playing or pending. */

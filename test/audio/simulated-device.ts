@@ -52,6 +52,10 @@ export function createSimulatedDevice(clock: FakeClock) {
       listener?.(event);
       await flushPromises();
     },
+    /** The stream stops, as it does when a restart after a route change fails. */
+    stopStream: () => {
+      for (const context of listRunningContexts()) context.state = 'suspended';
+    },
     /** Advances the wall clock and the audio clock together. */
     advanceTime: async (durationMs: number) => {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {

@@ -71,6 +71,11 @@ export function addSoundOutput(core: Core): Sound {
       case 'headphonesDisconnected':
         previewMix.set(undefined);
         return muteSoundscape(core);
+      case 'stalled':
+        return requestRun();
+      case 'playbackFailed':
+        hasFailed.set(true);
+        return reportError(event.error);
       case 'releaseFailed':
         return reportError(event.error);
     }

@@ -2,14 +2,34 @@ import type { SynthesisContext, SynthesisSource } from '../synthesis-context';
 
 const TIMER_FRAME_COUNT = 128;
 
-export function setEndedListener(source: SynthesisSource, listener: () => void): void {
-  const handlerName = 'onEnded' in source ? 'onEnded' : 'onended';
-  // The phone's engine holds the handler until it is cleared, and drops the event of a source that
-  // was garbage-collected. The handler's reference to `source` prevents that.
-  source[handlerName] = () => {
-    source[handlerName] = null;
+// The phone's engine drops the ended event of a source that was garbage-collected.
+const observedSourcesByContext = new WeakMap<SynthesisContext, Set<SynthesisSource>>();
+
+function setHandler(source: SynthesisSource, handler: (() => void) | null): void {
+  source['onEnded' in source ? 'onEnded' : 'onended'] = handler;
+}
+
+export function setEndedListener(
+  audioContext: SynthesisContext,
+  source: SynthesisSource,
+  listener: () => void,
+): void {
+  const observedSources = observedSourcesByContext.get(audioContext) ?? new Set();
+  observedSourcesByContext.set(audioContext, observedSources.add(source));
+  setHandler(source, () => {
+    setHandler(source, null);
+    observedSources.delete(source);
     listener();
-  };
+  });
+}
+
+/**
+ * The phone's engine holds a handler until it is cleared, also after `close`. One handler keeps its
+ * whole context in memory, with that context's buffers, threads and worklet runtime.
+ */
+export function removeEndedListeners(audioContext: SynthesisContext): void {
+  for (const source of observedSourcesByContext.get(audioContext) ?? []) setHandler(source, null);
+  observedSourcesByContext.delete(audioContext);
 }
 
 /** Calls `listener` at `timeSec` on the audio clock, also while JavaScript timers are suspended. */
@@ -21,7 +41,7 @@ export function startAudioTimer(
   const silence = audioContext.createBufferSource();
   silence.buffer = audioContext.createBuffer(1, TIMER_FRAME_COUNT, audioContext.sampleRate);
   silence.connect(audioContext.destination);
-  setEndedListener(silence, () => {
+  setEndedListener(audioContext, silence, () => {
     silence.disconnect();
     listener();
   });

@@ -50,7 +50,7 @@ export function createVoice(
     isStopped = true;
     let playingCount = sources.length;
     for (const source of sources) {
-      setEndedListener(source, () => {
+      setEndedListener(audioContext, source, () => {
         playingCount -= 1;
         // The phone's engine never frees a source that is disconnected before it has ended.
         if (playingCount > 0) return;
