@@ -1,6 +1,14 @@
 import { updateSettings } from '../../src/application/settings/update-settings';
 import type { Settings } from '../../src/domain/settings/settings';
-import { buildFocusPreset, buildMeditatePreset, buildMix } from '../builders/records';
+import {
+  buildActiveSession,
+  buildFocusPreset,
+  buildMeditatePreset,
+  buildMix,
+} from '../builders/records';
+import { START_MS } from '../fakes/fake-clock';
+import { createFakeServices } from '../harness/fake-services';
+import { seedDatabase } from '../harness/launch-application';
 import { launchWithSound } from '../harness/launch-with-sound';
 
 const TWO_ROUNDS = buildFocusPreset({ workMin: 1, breakMin: 1, cycles: 2 });
@@ -62,6 +70,24 @@ describe('one alert marks each phase end', () => {
 
     expect(app.listAlerts()).toEqual({ bells, notifications });
   });
+
+  test.each([
+    [52, [], [60]],
+    [59, [60], []],
+  ])(
+    'locked focus whose headphones disconnect at second %i',
+    async (second, bells, notifications) => {
+      const app = await launchWithSound();
+      await app.startSession(TWO_ROUNDS, DRONE);
+      await app.setForeground(false);
+      await app.advanceToSecond(second);
+
+      await app.device.emitEvent('headphonesDisconnected');
+      await app.advanceToSecond(65);
+
+      expect(app.listAlerts()).toEqual({ bells, notifications });
+    },
+  );
 });
 
 describe('the notification sounds', () => {
@@ -167,4 +193,19 @@ test('a short start bell does not ring again at the next update', async () => {
   await app.advanceToSecond(5);
 
   expect(app.listAlerts().bells).toEqual([0]);
+});
+
+test.each([
+  [4000, [0]],
+  [11_000, []],
+])('a launch %i ms after a sit has started rings the bells %j', async (delayMs, expectedBells) => {
+  const services = createFakeServices();
+  const startedAtMs = START_MS - delayMs;
+  const session = { ...buildActiveSession(OPEN_SIT), startedAtMs, anchorAtMs: startedAtMs };
+  await seedDatabase(services, (transaction) => transaction.setValue('activeSession', session));
+
+  const app = await launchWithSound(services);
+  await app.advanceToSecond(5);
+
+  expect(app.listAlerts().bells).toEqual(expectedBells);
 });

@@ -27,6 +27,27 @@ describe('the audio device', () => {
     expect(app.device.phone.isSessionActive).toBe(false);
   });
 
+  test('is released within 250 ms when headphones disconnect during focus', async () => {
+    const app = await launchWithSound();
+    await app.startSession(TWO_ROUNDS, DRONE);
+    await app.advanceToSecond(10);
+
+    await app.device.emitEvent('headphonesDisconnected');
+    await app.advanceToSecond(10.25);
+
+    expect(app.device.phone.isSessionActive).toBe(false);
+  });
+
+  test('is released in an open-ended sit whose only stem is at volume 0', async () => {
+    const app = await launchWithSound();
+    const preset = buildMeditatePreset({ kind: 'open', startBell: 'woodblock' });
+    await app.startSession(preset, buildMix({ beat: { ...DRONE.beat, vol: 0 } }));
+
+    await app.advanceToSecond(5);
+
+    expect(app.device.phone.isSessionActive).toBe(false);
+  });
+
   test('opens for a resume from the lock screen', async () => {
     const app = await launchWithSound();
     await app.startSession(TWO_ROUNDS, DRONE);
@@ -119,4 +140,30 @@ test('bells ring after headphones disconnect', async () => {
   await app.advanceToSecond(65);
 
   expect(app.listAlerts()).toEqual({ bells: [0, 60], notifications: [] });
+});
+
+test('interval bells ring on a locked phone after the stream has stopped', async () => {
+  const app = await launchWithSound();
+  await app.startSession(buildMeditatePreset({ kind: 'open', intervalMin: 1 }));
+  await app.setForeground(false);
+  await app.advanceToSecond(20);
+
+  app.device.stopStream();
+  await app.advanceToSecond(125);
+
+  expect(app.listAlerts().bells).toEqual([0, 60, 120]);
+});
+
+test('an error while the player extends its schedule is shown as a failure', async () => {
+  const app = await launchWithSound();
+  await app.startSession(SIT);
+  for (const context of app.device.contexts) {
+    context.createBufferSource = () => {
+      throw new Error('std::bad_alloc');
+    };
+  }
+
+  await app.advanceToSecond(15);
+
+  expect(app.application.sound.hasFailed.get()).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { getTimestampMs, type ActiveSession } from '../../domain/session/active-session';
 import { getProgress } from '../../domain/session/progress';
-import { isPlanSilent } from '../../domain/sound/plan-operations';
+import { delayBell, isPlanSilent } from '../../domain/sound/plan-operations';
 import { planPhaseBell, planSessionSound } from '../../domain/sound/session-sound';
 import { SILENT_PLAN, type SoundPlan } from '../../domain/sound/sound-plan';
 import { SECOND_MS } from '../../domain/time/units';
@@ -35,7 +35,8 @@ export function createSoundPlanner({ services, store, isForeground }: Core): () 
   let plannedAnchorAtMs: number | undefined;
   // A cue up to this instant has rung, or a notification has replaced it.
   let handledUntilMs = -Infinity;
-  let foregroundBellAtMs: number | undefined;
+  let commandDelayMs = 0;
+  let plannedPhaseEndMs: number | undefined;
 
   function planBackgroundSound(session: ActiveSession, nowMs: number): SoundPlan {
     const isNewCommand =
@@ -44,22 +45,26 @@ export function createSoundPlanner({ services, store, isForeground }: Core): () 
 
     if (isNewCommand) {
       handledUntilMs = -Infinity;
+      commandDelayMs = nowMs - session.anchorAtMs;
     } else if (!audio.isDeviceHeld()) {
       // In the background, both systems let sound start only in answer to the user's command.
       if (!isForeground.get()) return SILENT_PLAN;
       handledUntilMs = nowMs;
     }
     // The wall clock can have been set back.
-    return planSessionSound(session, store.getValue('settings'), Math.min(handledUntilMs, nowMs));
+    const afterMs = Math.min(handledUntilMs, nowMs);
+    const plan = planSessionSound(session, store.getValue('settings'), afterMs);
+    // A widget's Start can wait seconds for the app to launch, and its start bell must still ring.
+    return delayBell(plan, session.startedAtMs, commandDelayMs);
   }
 
   function planForegroundBell(session: ActiveSession, phaseEndMs: number): SoundPlan {
     const remainingMs = phaseEndMs - clock.getNowMs();
     const ringsBell =
       remainingMs < MIN_HANDOVER_LEAD_MS
-        ? foregroundBellAtMs === phaseEndMs && audio.isDeviceHeld()
+        ? plannedPhaseEndMs === phaseEndMs && audio.isDeviceHeld()
         : remainingMs <= BELL_LEAD_MS && isForeground.get();
-    foregroundBellAtMs = ringsBell ? phaseEndMs : undefined;
+    plannedPhaseEndMs = ringsBell ? phaseEndMs : undefined;
     return ringsBell ? planPhaseBell(session, store.getValue('settings'), phaseEndMs) : SILENT_PLAN;
   }
 
@@ -75,7 +80,11 @@ export function createSoundPlanner({ services, store, isForeground }: Core): () 
 
     const phaseEndMs = getTimestampMs(session, phase.endMs);
     const plan = planBackgroundSound(session, nowMs);
-    if (!isPlanSilent(plan)) return { plan, playsInBackground: true, phaseEndMs };
-    return { plan: planForegroundBell(session, phaseEndMs), playsInBackground: false, phaseEndMs };
+    if (!isPlanSilent(plan)) {
+      plannedPhaseEndMs = phaseEndMs;
+      return { plan, playsInBackground: true, phaseEndMs };
+    }
+    const { bellCues, bellVolume } = planForegroundBell(session, phaseEndMs);
+    return { plan: { ...plan, bellCues, bellVolume }, playsInBackground: false, phaseEndMs };
   };
 }

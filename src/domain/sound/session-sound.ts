@@ -5,7 +5,6 @@ import { isBreak } from '../session/timeline';
 import type { Settings } from '../settings/settings';
 import { SECOND_MS } from '../time/units';
 import type { BellChoice } from './bell';
-import { SILENT_MIX } from './built-in-mixes';
 import { listBellCues, listBreathToneCues } from './session-cues';
 import { SILENT_PLAN, type SoundPlan, type TimeSpan } from './sound-plan';
 import { isMixSilent } from './stems';
@@ -45,8 +44,8 @@ export function planSessionSound(
 ): SoundPlan {
   if (session.status !== 'running' || session.isFinalBreak) return SILENT_PLAN;
 
-  // Stems that are switched off stop sooner than a pause fades, which matters on the speaker.
-  const mix = session.isSoundscapeMuted ? SILENT_MIX : session.mix;
+  // Spans without a mix stop the soundscape sooner than a pause does, which matters on the speaker.
+  const mix = session.isSoundscapeMuted || isMixSilent(session.mix) ? undefined : session.mix;
   const soundscapePlan: SoundPlan = {
     ...SILENT_PLAN,
     mix,
@@ -56,7 +55,7 @@ export function planSessionSound(
 
   const { mode } = session.preset;
   const hasBreathTones = breathTonesOn && mode === 'breathe';
-  const holdsDevice = !isMixSilent(mix) || hasBreathTones || mode === 'meditate';
+  const holdsDevice = mix !== undefined || hasBreathTones || mode === 'meditate';
   if (!holdsDevice || bellVolume === 0) return soundscapePlan;
   return {
     ...soundscapePlan,
