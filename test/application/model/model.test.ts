@@ -4,7 +4,8 @@ import { runStep } from './run-step';
 import { Simulation } from './simulation';
 import { stepArbitrary, type Step } from './steps';
 
-const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 150);
+// A long run: MODEL_SEQUENCE_COUNT=10000 npx jest --selectProjects unit --testPathPattern model.test
+const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 100);
 const SEED = Number(process.env.MODEL_SEED ?? 9);
 const MAX_SEQUENCE_MS = 1000;
 

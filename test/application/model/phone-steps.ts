@@ -45,6 +45,8 @@ function getWidgetTimer({ models, nowMs }: Simulation) {
 /** On iOS, native code schedules the notifications of a command before JavaScript hears of it. */
 async function scheduleNativeNotifications(simulation: Simulation) {
   const { notifications } = simulation.services;
+  // The notifications follow the first model, which may not be the true one.
+  if (simulation.models.length > 1) simulation.mayHaveStaleNotifications = true;
   for (const { id } of notifications.pending) await notifications.cancelNotification(id);
   for (const timestampMs of listPhaseEndsMs(getWidgetTimer(simulation), simulation.nowMs)) {
     const id = `phase-end_${timestampMs}_native`;
@@ -73,7 +75,13 @@ export async function pressWidget(simulation: Simulation, { action }: StepOf<'pr
     queuedCommands: [...model.queuedCommands, command],
   }));
   await scheduleNativeNotifications(simulation);
+  simulation.sentCommands.push(command);
   void commandQueue.sendCommand(command);
+}
+
+/** The queue delivers a command again when its removal failed. */
+export function repeatWidgetCommands({ services, sentCommands }: Simulation) {
+  for (const command of sentCommands) void services.commandQueue.sendCommand(command);
 }
 
 /** The same `sessionIndex` sends the same session again. */

@@ -4,6 +4,7 @@ import {
   jumpClock,
   pressWidget,
   repairStorage,
+  repeatWidgetCommands,
   returnToForeground,
   sendWatchSession,
 } from './phone-steps';
@@ -19,6 +20,8 @@ async function performStep(simulation: Simulation, step: Step) {
       return services.clock.advanceTime(step.durationSec * 1000);
     case 'pressWidget':
       return pressWidget(simulation, step);
+    case 'repeatWidgetCommands':
+      return repeatWidgetCommands(simulation);
     case 'sendWatchSession':
       return sendWatchSession(simulation, step);
     case 'killApp':
@@ -32,10 +35,11 @@ async function performStep(simulation: Simulation, step: Step) {
       return;
     case 'repairStorage':
       return repairStorage(simulation, step);
+    default:
+      // The other steps need a screen. While the app is not running, each launches it instead.
+      if (!application) return simulation.launchApp(step.callCountBeforeKill);
   }
 
-  // The other steps need a screen. While the app is not running, each launches it instead.
-  if (!application) return simulation.launchApp(step.callCountBeforeKill);
   switch (step.type) {
     case 'openApp':
       return returnToForeground(simulation);

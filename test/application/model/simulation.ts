@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { QueuedCommand } from '../../../src/domain/session/queued-command';
 import { flushPromises } from '../../fakes/flush-promises';
 import { createFakeServices } from '../../harness/fake-services';
 import { INITIAL_MODEL, receiveWatchInbox, updateTimer, type AppModel } from './app-model';
@@ -22,6 +23,7 @@ export class Simulation {
   readonly services = createFakeServices();
   /** Every state that the app may be in. A kill leaves open whether a write was committed. */
   models = [INITIAL_MODEL];
+  readonly sentCommands: QueuedCommand[] = [];
   process?: AppProcess;
   backup?: { bytes: Uint8Array; sessions: SessionModel[] };
   /** True from a kill in an update, or a clock setback, until the app can next store an update. */

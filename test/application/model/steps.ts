@@ -43,6 +43,7 @@ export const stepArbitrary = fc.oneof(
     action: fc.constantFrom('start', 'pause', 'resume'),
     clockJumpSec,
   }),
+  defineStep(2, 'repeatWidgetCommands', {}),
   defineStep(10, 'advanceTime', { durationSec }),
   defineStep(8, 'openApp', { clockJumpSec }),
   defineStep(4, 'killApp', {}),
