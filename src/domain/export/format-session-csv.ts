@@ -5,17 +5,7 @@ import { MINUTE_MS } from '../time/units';
 import { escapeFormula } from './formula-escape';
 
 const LINE_END = '\r\n';
-const HEADER = [
-  'id',
-  'mode',
-  'startedAt',
-  'endedAt',
-  'actualSec',
-  'status',
-  'preClarity',
-  'postClarity',
-  'note',
-];
+const HEADER = 'id,mode,startedAt,endedAt,actualSec,status,preClarity,postClarity,note';
 
 /** Returns "+05:30" for 330. */
 function formatUtcOffset(utcOffsetMin: number): string {
@@ -30,23 +20,29 @@ function formatWithOffset(instant: string, utcOffsetMin: number): string {
   return localTime.toISOString().replace('Z', formatUtcOffset(utcOffsetMin));
 }
 
-// Import trims a field unless it is quoted.
-function hasOuterWhitespace(value: unknown): boolean {
-  return typeof value === 'string' && value !== value.trim();
+function formatNote(note: string): string {
+  const text = escapeFormula(note);
+  // Import trims a field unless it is quoted.
+  return unparse([[text]], { quotes: text !== text.trim() });
 }
 
-/** Returns RFC 4180 text, with the rows in the order of `sessions`. */
-export function formatSessionCsv(sessions: readonly Session[]): string {
-  const rows = sessions.map((session) => [
+// Only the note can need quotes. Passing the whole table to `unparse` would keep an array and a
+// chain of partial strings alive for every row.
+function formatRow(session: Session): string {
+  return [
     session.id,
     session.mode,
     formatWithOffset(session.startedAt, session.utcOffsetMin),
     formatWithOffset(session.endedAt, session.utcOffsetMin),
     session.actualSec,
     session.status,
-    session.preClarity,
-    session.postClarity,
-    escapeFormula(session.note),
-  ]);
-  return unparse([HEADER, ...rows], { newline: LINE_END, quotes: hasOuterWhitespace }) + LINE_END;
+    session.preClarity ?? '',
+    session.postClarity ?? '',
+    formatNote(session.note),
+  ].join(',');
+}
+
+/** Returns RFC 4180 text, with the rows in the order of `sessions`. */
+export function formatSessionCsv(sessions: readonly Session[]): string {
+  return [HEADER, ...sessions.map(formatRow)].join(LINE_END) + LINE_END;
 }
