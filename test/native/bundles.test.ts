@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -22,6 +22,15 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   test('holds the phone services', () => {
     expect(sourcePaths).toContain('/src/platform/create-phone-services.ts');
+  });
+
+  test('has under 0.55 MB of assets', () => {
+    const assetDirectory = path.join(outputDirectory, 'assets');
+    const sizes = readdirSync(assetDirectory).map(
+      (name) => statSync(path.join(assetDirectory, name)).size,
+    );
+
+    expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(550_000);
   });
 
   test('holds no development, test or server file', () => {
