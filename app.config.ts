@@ -7,6 +7,17 @@ const DARK_BACKGROUND = '#11171F';
 
 const appGroupId = `group.${release.bundleId}`;
 
+/** The required-reason APIs that React Native and the libraries call. */
+const ACCESSED_API_REASONS = {
+  DiskSpace: 'E174.1',
+  FileTimestamp: 'C617.1',
+  SystemBootTime: '35F9.1',
+  UserDefaults: 'CA92.1',
+};
+
+/** The analytics events, in Apple's categories. See docs/privacy.md. */
+const COLLECTED_DATA_TYPES = ['CrashData', 'DeviceID', 'ProductInteraction', 'PurchaseHistory'];
+
 const config: ExpoConfig = {
   name: 'Focus Timer',
   slug: 'focus-interval-timer',
@@ -32,6 +43,19 @@ const config: ExpoConfig = {
       NSSupportsLiveActivities: true,
       // react-native-blob-util links Photos, and App Store Connect then requires a purpose string.
       NSPhotoLibraryUsageDescription: 'Focus Timer does not read or change your photos.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: false,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAnalytics'],
+      })),
     },
   },
   android: {

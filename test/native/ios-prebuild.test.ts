@@ -1,3 +1,5 @@
+import plist from '@expo/plist';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import release from '../../release.json';
@@ -32,6 +34,15 @@ describe('the app', () => {
     expect(readApp().entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(
       true,
     );
+  });
+
+  test('has a privacy manifest that declares no tracking', () => {
+    const manifest = readFileSync(
+      path.join(directory, 'ios/FocusTimer/PrivacyInfo.xcprivacy'),
+      'utf8',
+    );
+
+    expect(plist.parse(manifest)).toMatchObject({ NSPrivacyTracking: false });
   });
 
   test('opens the links of the widgets', () => {
