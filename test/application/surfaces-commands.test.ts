@@ -22,7 +22,7 @@ const FIRST_SESSION_COMMANDS = [
 async function createPhone(commands: QueuedCommand[], elapsedMs: number) {
   const services = createFakeServices();
   await seedDatabase(services, (transaction) => {
-    transaction.setValue('lastStart', { preset: buildFocusPreset({ workMin: 25, cycles: 1 }) });
+    transaction.setValue('lastPreset', buildFocusPreset({ workMin: 25, cycles: 1 }));
     transaction.setValue('hasRequestedNotifications', true);
   });
   services.notifications.access = 'granted';

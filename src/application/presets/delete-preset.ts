@@ -3,7 +3,7 @@ import type { Core } from '../core';
 import { replaceSetupPreset } from './select-preset';
 import { getSetup } from './setups';
 
-/** Deleting the selected preset selects the first one of its mode. */
+/** The first preset of its mode replaces it on the mode's screen and on the widgets. */
 export function deletePreset(core: Core, presetId: string): Promise<void> {
   const { store } = core;
   return store.runTransaction((transaction) => {
@@ -16,8 +16,12 @@ export function deletePreset(core: Core, presetId: string): Promise<void> {
     const firstPreset = listPresets(store.getRecords('presets'), preset.mode).find(
       ({ id }) => id !== presetId,
     );
-    if (setup.preset.id === presetId && firstPreset) {
+    if (!firstPreset) return;
+    if (setup.preset.id === presetId) {
       transaction.putRecords('setups', [replaceSetupPreset(setup, firstPreset)]);
+    }
+    if (store.getValue('lastPreset').id === presetId) {
+      transaction.setValue('lastPreset', firstPreset);
     }
   });
 }

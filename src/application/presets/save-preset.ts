@@ -27,6 +27,7 @@ export function savePreset(core: Core, draft: Preset): Promise<void> {
       updatedAt: getNextUpdatedAt(storedPreset, services.clock.getNowMs()),
     });
     transaction.putRecords('presets', [preset]);
+    if (store.getValue('lastPreset').id === preset.id) transaction.setValue('lastPreset', preset);
 
     const setup = getSetup(core, preset.mode);
     if (storedPreset && setup.preset.id !== preset.id) return;

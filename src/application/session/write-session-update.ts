@@ -10,6 +10,7 @@ import {
   type SessionState,
 } from '../../domain/session/session-state';
 import type { Services } from '../../services/services';
+import { getWidgetStart } from '../presets/last-preset';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 
@@ -30,7 +31,7 @@ function writeEvent(transaction: Transaction, event: SessionEvent): void {
 
   if (event.type === 'started') {
     transaction.setValue('lastMode', session.preset.mode);
-    transaction.setValue('lastStart', { preset: session.preset, mix: session.mix });
+    transaction.setValue('lastPreset', session.preset);
     return;
   }
   const loggedSession = buildLoggedSession(session, event.result);
@@ -58,7 +59,7 @@ export function writeSessionUpdate(
       if (commandIds.has(command.id)) continue;
       commandIds.add(command.id);
       state = replayQueuedCommand(state, command, {
-        ...store.getValue('lastStart'),
+        ...getWidgetStart({ store }),
         device: device.kind,
         utcOffsetMin: clock.getUtcOffsetMin(command.timestampMs),
       });

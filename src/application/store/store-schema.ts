@@ -43,7 +43,7 @@ export interface Values {
   /** The tab that the app opens on. */
   lastMode: Mode;
   /** What a widget's Start button runs. */
-  lastStart: Pick<ActiveSession, 'preset' | 'mix'>;
+  lastPreset: Preset;
   hasRequestedNotifications: boolean;
   replayedCommandIds: string[];
   /** The latest of `receivedWatchIds`, which each context acknowledges to the watch. */
@@ -67,7 +67,7 @@ export const DEFAULT_VALUES: Values = {
   activeSession: undefined,
   sessionResult: undefined,
   lastMode: 'focus',
-  lastStart: { preset: DEFAULT_PRESETS.focus },
+  lastPreset: DEFAULT_PRESETS.focus,
   hasRequestedNotifications: false,
   replayedCommandIds: [],
   acknowledgedWatchIds: [],

@@ -11,7 +11,7 @@ function getSnapshot({ store, getDailySeconds }: Core): SurfaceSnapshot {
   const canStart = store.getValue('hasRequestedNotifications');
   return buildSurfaceSnapshot({
     activeSession: store.getValue('activeSession'),
-    lastPreset: canStart ? store.getValue('lastStart').preset : undefined,
+    lastPreset: canStart ? store.getValue('lastPreset') : undefined,
     history: hasStreak ? { dailySeconds: getDailySeconds(), dayStartHour } : undefined,
   });
 }
@@ -31,6 +31,6 @@ export function addSurfacesOutput(core: Core): void {
   });
   store.historyStatus.subscribe(requestRun);
   store.subscribeToTable('sessions', requestRun);
-  store.subscribeToValue('lastStart', requestRun);
+  store.subscribeToValue('lastPreset', requestRun);
   store.subscribeToValue('hasRequestedNotifications', requestRun);
 }

@@ -18,6 +18,6 @@ export function resetUserRecords(transaction: Transaction): void {
   transaction.resetTable('presets');
   transaction.resetTable('mixes');
   transaction.resetTable('setups');
-  transaction.resetValue('lastStart');
+  transaction.resetValue('lastPreset');
   transaction.resetValue('sessionResult');
 }
