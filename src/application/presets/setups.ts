@@ -6,7 +6,7 @@ import type { Mode } from '../../domain/session/mode';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import type { Core } from '../core';
 
-export function getSetup({ store }: Core, mode: Mode): Setup {
+export function getSetup({ store }: Pick<Core, 'store'>, mode: Mode): Setup {
   const defaultPreset = DEFAULT_PRESETS[mode];
   const preset = store.getRecord('presets', defaultPreset.id) ?? defaultPreset;
   return store.getRecord('setups', mode) ?? { id: mode, preset };
@@ -21,7 +21,7 @@ export function getStartPreset({ store }: Core, { preset }: Setup): Preset {
 }
 
 /** Returns the mix left in the mixer, else the preset's mix, else the default mix. */
-export function getSetupMix({ store }: Core, setup: Setup): MixRecipe | undefined {
+export function getSetupMix({ store }: Pick<Core, 'store'>, setup: Setup): MixRecipe | undefined {
   const findMix = (mixId?: string): MixRecipe | undefined =>
     mixId === undefined ? undefined : store.getRecord('mixes', mixId);
   return (
