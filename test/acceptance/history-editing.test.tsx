@@ -216,5 +216,5 @@ test('the summary shows the badges that the session earned', async () => {
   await suspendApp(services, HOUR_MS);
 
   expect(screen.getByText('Pebble')).toBeOnTheScreen();
-  expect(screen.getByText('Complete 1 meditation.')).toBeOnTheScreen();
+  expect(screen.getByText('Complete your first meditation.')).toBeOnTheScreen();
 });

@@ -12,7 +12,8 @@ test.each([
   ['First Drop', 'Practice for 1 hour in total.'],
   ['Old Growth', 'Practice 3,650 days in a row.'],
   ['Cairn', 'Complete 10 meditations.'],
-  ['Night Owl', 'Complete 20 night sessions, starting between 22:00 and 04:00.'],
+  ['Moonrise', 'Complete your first night session (22:00 to 04:00).'],
+  ['Night Owl', 'Complete 20 night sessions (22:00 to 04:00).'],
 ])('the plain copy of %s is its rule', (name, expected) => {
   expect(describeBadge(findBadge(name), 'plain', true)).toBe(expected);
 });
@@ -21,7 +22,7 @@ test.each([
   ['First Drop', 'Practice for 1 hour in total. You made the time for it.'],
   ['Dew', 'Practice for 2 hours in total. You are well on your way.'],
   ['Rill', 'Practice for 10 hours in total. Every session counts.'],
-  ['Pebble', 'Complete 1 meditation. Begin whenever you are ready.'],
+  ['Pebble', 'Complete your first meditation. Begin whenever you are ready.'],
 ])('the encouraging copy of %s fits its progress', (name, expected) => {
   expect(describeBadge(findBadge(name), 'encouraging', true)).toBe(expected);
 });

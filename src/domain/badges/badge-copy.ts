@@ -23,12 +23,13 @@ const METRIC_NOUNS: Record<BadgeMetric, string> = {
 function describePeriod(dayPeriod: DayPeriod, uses24HourClock: boolean): string {
   const { startHour, endHour } = DAY_PERIODS[dayPeriod];
   const formatHour = (hour: number): string => formatMinuteOfDay(hour * 60, uses24HourClock);
-  return `between ${formatHour(startHour)} and ${formatHour(endHour)}`;
+  return `${formatHour(startHour)} to ${formatHour(endHour)}`;
 }
 
 /** Returns the condition that unlocks `badge`. */
 function getBadgeRule({ metric, threshold }: Badge, uses24HourClock: boolean): string {
   const amount = formatCount(threshold, METRIC_NOUNS[metric]);
+  const sessions = threshold === 1 ? `your first ${METRIC_NOUNS[metric]}` : amount;
   switch (metric) {
     case 'hours':
       return `Practice for ${amount} in total.`;
@@ -37,9 +38,9 @@ function getBadgeRule({ metric, threshold }: Badge, uses24HourClock: boolean): s
     case 'focus':
     case 'meditate':
     case 'breathe':
-      return `Complete ${amount}.`;
+      return `Complete ${sessions}.`;
     default:
-      return `Complete ${amount}, starting ${describePeriod(metric, uses24HourClock)}.`;
+      return `Complete ${sessions} (${describePeriod(metric, uses24HourClock)}).`;
   }
 }
 
