@@ -5,10 +5,10 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH` if it is set and exists, else the first Chromium on `PATH`. */
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidatePaths = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap((directory) =>
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidatePaths = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : directories.flatMap((directory) =>
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
       );
   return candidatePaths.find((candidatePath) => existsSync(candidatePath));

@@ -31,7 +31,7 @@ export interface SurfaceSession extends Pick<ActiveSession, 'anchorAtMs' | 'anch
   isPaused: boolean;
 }
 
-export interface SurfacePlan {
+interface SurfacePlan {
   mode: Mode;
   name: string;
   /** What the clock shows before Start. It is 0 for an open-ended sit. */
@@ -50,7 +50,7 @@ export interface SurfacePhase {
   alert: PhaseAlert;
 }
 
-export interface StreakHistory {
+interface StreakHistory {
   streaks: DayRange[];
   dayStartHour: number;
 }
