@@ -42,6 +42,17 @@ test('a preview right after launch knows the stored sessions', async () => {
   expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
 });
 
+test('a preview reports its progress between batches of rows', async () => {
+  const csvText = GOODTIME_HEADER + '\n2025-04-20T08:25,25,0,,,false,false'.repeat(4000);
+  const fractions: number[] = [];
+
+  await previewImport(await launchWithData(), csvText, {
+    onProgress: async (fraction) => void fractions.push(fraction),
+  });
+
+  expect(fractions).toEqual([0.25, 0.5, 0.75]);
+});
+
 test('a newer export adds only its new rows, also after travel', async () => {
   const application = await launchWithData();
   await importText(application, ONE_ROW_CSV);

@@ -1,12 +1,14 @@
-import { createDuplicateIndex, deriveSessionId } from '../../domain/import/duplicates';
+import { deriveSessionId, getDuplicateKeys } from '../../domain/import/duplicates';
 import type { ImportedSession } from '../../domain/import/imported-session';
 import type { DateOrder } from '../../domain/import/parse-date';
-import { parseSessionCsv, type ParsedCsv } from '../../domain/import/parse-session-csv';
+import { createSessionParser, type ParsedCsv } from '../../domain/import/parse-session-csv';
 import type { Session } from '../../domain/session/session';
 import { assertImportFits, MAX_CSV_BYTE_COUNT } from '../../domain/transfer/limits';
 import { TransferError } from '../../domain/transfer/transfer-error';
 import type { Core } from '../core';
 import { pickFile } from './pick-file';
+
+const BATCH_ROW_COUNT = 1000;
 
 export interface CsvFile {
   name: string;
@@ -15,6 +17,13 @@ export interface CsvFile {
 
 export interface ImportPreview extends ParsedCsv {
   sessions: Session[];
+}
+
+interface PreviewOptions {
+  /** The user's answer to an `ambiguous-date-order` error. */
+  dateOrder?: DateOrder;
+  /** Awaited between two batches of rows, with the parsed share from 0 to 1. */
+  onProgress?: (fraction: number) => Promise<void>;
 }
 
 /** Resolves with undefined when the user closes the picker. */
@@ -40,17 +49,22 @@ function buildStoredSession(session: ImportedSession): Session {
 export async function previewImport(
   { store, services }: Core,
   csvText: string,
-  dateOrder?: DateOrder,
+  { dateOrder, onProgress }: PreviewOptions = {},
 ): Promise<ImportPreview> {
   await store.loadHistory();
   const storedSessions = store.getRecords('sessions');
-  const parsedCsv = parseSessionCsv(csvText, {
+  const { rows, parseRow, result } = createSessionParser(csvText, {
     dateOrder,
     storedSessions,
+    nowMs: services.clock.getNowMs(),
     getUtcOffsetMin: (timestampMs) => services.clock.getUtcOffsetMin(timestampMs),
   });
-  assertImportFits(storedSessions.length, parsedCsv.sessions.length);
-  return { ...parsedCsv, sessions: parsedCsv.sessions.map(buildStoredSession) };
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += BATCH_ROW_COUNT) {
+    if (rowIndex > 0) await onProgress?.(rowIndex / rows.length);
+    rows.slice(rowIndex, rowIndex + BATCH_ROW_COUNT).forEach(parseRow);
+  }
+  assertImportFits(storedSessions.length, result.sessions.length);
+  return { ...result, sessions: result.sessions.map(buildStoredSession) };
 }
 
 /** Stores the previewed sessions that are still new, and resolves with their count. */
@@ -61,8 +75,10 @@ export async function importSessions(
   await store.loadHistory();
   return store.runTransaction((transaction) => {
     const storedSessions = store.getRecords('sessions');
-    const storedIndex = createDuplicateIndex(storedSessions);
-    const newSessions = sessions.filter((session) => !storedIndex.hasDuplicate(session));
+    const storedKeys = new Set(storedSessions.flatMap(getDuplicateKeys));
+    const newSessions = sessions.filter(
+      (session) => !getDuplicateKeys(session).some((key) => storedKeys.has(key)),
+    );
     assertImportFits(storedSessions.length, newSessions.length);
     transaction.putRecords('sessions', newSessions);
     return newSessions.length;

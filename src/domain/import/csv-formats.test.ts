@@ -77,6 +77,7 @@ describe('Forest', () => {
     ['Piano,"Scales, étude"', 'Piano: Scales, étude'],
     ['Piano,', 'Piano'],
     [',Scales', 'Scales'],
+    ['Unset,Scales', 'Scales'],
   ])('joins the tag and note %s', (cells, note) => {
     expect(parseCsvLines(FOREST_HEADER, `${TIMES},${cells},Cedar,True`).sessions).toMatchObject([
       { note },
@@ -99,6 +100,17 @@ describe('Goodtime', () => {
         actualSec: 2400,
         note: 'Essay: Draft',
       },
+    ]);
+  });
+
+  test('reads the three columns of older versions', () => {
+    const { sessions } = parseCsvLines(
+      'time-of-completion,duration,label',
+      '2021-01-10-09-25,25,Essay',
+    );
+
+    expect(sessions).toMatchObject([
+      { startedAt: '2021-01-10T14:00:00.000Z', actualSec: 1500, note: 'Essay' },
     ]);
   });
 

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../time/units';
 import { normalizeKeyword, parseBoolean, parseDurationSec, parseNumber } from './parse-cell';
+import { quoteGoodtimeFields } from './quote-goodtime-fields';
 import { readOwnRow } from './read-own-row';
 import { RowError, type RowReader } from './row-reader';
 import { MAX_PLAUSIBLE_SEC, type SessionFields } from './session-fields';
@@ -11,9 +12,13 @@ export interface CsvFormat {
   dateColumns: string[];
   /** Matches the app's own spelling of a date, when that spelling has the month first. */
   monthFirstSpelling?: RegExp;
+  /** Turns the text below the header into valid CSV, for an app that does not write it so. */
+  repairBody?: (headerText: string, bodyText: string) => string;
   /** Throws a `RowError` to skip the row. */
   readRow: (row: RowReader) => SessionFields;
 }
+
+const FOREST_EMPTY_TAG = /^Unset$/;
 
 function assertPlausible(actualSec: number): void {
   if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
@@ -53,13 +58,12 @@ function readForestRow(row: RowReader): SessionFields {
     endedAtMs,
     actualSec,
     status: row.readValue('Is Success', parseBoolean, 'true or false') ? 'completed' : 'abandoned',
-    note: joinNote(row.getText('Tag'), row.getText('Note')),
+    note: joinNote(row.getText('Tag').replace(FOREST_EMPTY_TAG, ''), row.getText('Note')),
   };
 }
 
-function readGoodtimeRow(row: RowReader): SessionFields {
-  const end = row.readTime('end');
-  if (row.readValue('is_break', parseBoolean, 'true or false')) throw new RowError('A break');
+function readGoodtimeSession(row: RowReader, endColumnName: string): SessionFields {
+  const end = row.readTime(endColumnName);
   const actualSec = Math.round(row.readValue('duration', parseNumber, 'a number') * 60);
   assertPlausible(actualSec);
   return {
@@ -69,6 +73,11 @@ function readGoodtimeRow(row: RowReader): SessionFields {
     status: 'completed',
     note: joinNote(row.getText('label'), row.getText('notes')),
   };
+}
+
+function readGoodtimeRow(row: RowReader): SessionFields {
+  if (row.readValue('is_break', parseBoolean, 'true or false')) throw new RowError('A break');
+  return readGoodtimeSession(row, 'end');
 }
 
 export const CSV_FORMATS: CsvFormat[] = [
@@ -95,6 +104,14 @@ export const CSV_FORMATS: CsvFormat[] = [
     appName: 'Goodtime',
     requiredColumns: ['end', 'duration', 'is_break'],
     dateColumns: ['end'],
+    repairBody: quoteGoodtimeFields,
     readRow: readGoodtimeRow,
+  },
+  {
+    appName: 'Goodtime',
+    requiredColumns: ['time-of-completion', 'duration'],
+    dateColumns: ['time-of-completion'],
+    // Older versions export neither breaks nor notes.
+    readRow: (row) => readGoodtimeSession(row, 'time-of-completion'),
   },
 ];

@@ -10,9 +10,22 @@ interface DateCell {
 const YEAR_FIRST_DATE = /^\d{4}/;
 // No locale writes the month first with dots.
 const DOTTED_DATE = /^\d+\./;
+const SHORT_DATE = /^(\d\d?)\D+\d\d?\D+(\d\d?)\D/;
 
 function describeCell({ line, text }: DateCell): string {
   return `“${text}” on line ${line}`;
+}
+
+/** 24-03-14 is also valid with the day first, but no log has more years than days of the month. */
+function assertYearIsLast(cells: DateCell[]): void {
+  const matches = cells.map(({ text }) => SHORT_DATE.exec(text)).filter((match) => match !== null);
+  const days = new Set(matches.map((match) => match[1]));
+  const years = new Set(matches.map((match) => match[2]));
+  if (years.size <= days.size) return;
+  throw new TransferError(
+    'ambiguous-year',
+    'The dates in this file could have the year first or last. Write the years with four digits, then try again.',
+  );
 }
 
 /**
@@ -26,6 +39,8 @@ export function detectDateOrder(cells: DateCell[], exportSpelling?: RegExp): Dat
 
   for (const cell of cells) {
     if (YEAR_FIRST_DATE.test(cell.text)) continue;
+    if (dayFirstCell && parseDateTime(cell.text, 'day-first')) continue;
+    if (monthFirstCell && parseDateTime(cell.text, 'month-first')) continue;
     const dayFirstMs = parseDateTime(cell.text, 'day-first')?.localMs;
     const monthFirstMs = parseDateTime(cell.text, 'month-first')?.localMs;
     if (dayFirstMs === monthFirstMs) continue;
@@ -41,11 +56,17 @@ export function detectDateOrder(cells: DateCell[], exportSpelling?: RegExp): Dat
         'the month first. Write all dates the same way, then try again.',
     );
   }
-  if (dayFirstCell) return 'day-first';
+  if (dayFirstCell) {
+    assertYearIsLast(cells);
+    return 'day-first';
+  }
   const [ambiguousCell] = ambiguousCells;
   if (monthFirstCell || !ambiguousCell) return 'month-first';
   if (ambiguousCells.every(({ text }) => exportSpelling?.test(text))) return 'month-first';
-  if (ambiguousCells.every(({ text }) => DOTTED_DATE.test(text))) return 'day-first';
+  // A day-first spreadsheet misreads a month-first 03/04/2024, and saves it as 03.04.2024.
+  if (!exportSpelling && ambiguousCells.every(({ text }) => DOTTED_DATE.test(text))) {
+    return 'day-first';
+  }
   throw new TransferError(
     'ambiguous-date-order',
     `The dates in this file, such as ${describeCell(ambiguousCell)}, could have the day first or ` +

@@ -1,4 +1,4 @@
-import { parseDurationSec, parseNumber } from './parse-cell';
+import { parseBoolean, parseDurationSec, parseNumber } from './parse-cell';
 
 test.each([
   '1500',
@@ -25,8 +25,20 @@ test.each([
   ['0:7:5', 425],
   ['00:07:05', 425],
   ['12:07:05 AM', 425],
+  ['0.07.05', 425],
   ['7m 5s', 425],
   ['30:00:00', 108_000],
 ])('reads the duration %s', (text, expectedSec) => {
   expect(parseDurationSec(text)).toBe(expectedSec);
+});
+
+test.each([
+  ['WAHR', 'FALSCH'],
+  ['SANT', 'FALSKT'],
+  ['TOSI', 'EPÄTOSI'],
+  ['PRAWDA', 'FAŁSZ'],
+  ['DOĞRU', 'YANLIŞ'],
+  ['ИСТИНА', 'ЛОЖЬ'],
+])('reads the booleans %s and %s', (...texts) => {
+  expect(texts.map(parseBoolean)).toEqual([true, false]);
 });

@@ -1,27 +1,21 @@
 // Each parser returns undefined for a text that it cannot read.
 
 // A spreadsheet saves booleans in the language of its user.
-const TRUE_KEYWORDS = [
-  'true',
-  '1',
-  'yes',
-  'wahr',
-  'vrai',
-  'verdadero',
-  'verdadeiro',
-  'vero',
-  'waar',
-];
-const FALSE_KEYWORDS = ['false', '0', 'no', 'falsch', 'faux', 'falso', 'onwaar'];
+const TRUE_KEYWORD =
+  /^(?:true|1|yes|wahr|vrai|verdadei?ro|vero|waar|san[tdn]|tosi|pra[wv]da|igaz|doğru|истина)$/;
+const FALSE_KEYWORD =
+  /^(?:false|0|no|falsch|faux|falso|onwaar|falskt?|usann|epätosi|fałsz|nepravda|hamis|yanliş|ложь)$/;
 
+const DIGITS = /^\d+$/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:[,. '’]\d{3})+(?:[.,]\d{1,2})?$/;
 const GROUP_SEPARATOR = /\D(?=\d{3})/g;
 const PLAIN_NUMBER = /^\d+(?:\.\d*)?(?:e[+-]?\d+)?$/;
 
-const CLOCK_DURATION = /^(\d+):([0-5]?\d):([0-5]?\d)(?:[.,]\d+)? ?([ap]m)?$/;
+const CLOCK_DURATION = /^(\d+)[:.]([0-5]?\d)[:.]([0-5]?\d)(?:[.,]\d+)? ?([ap]m)?$/;
 const UNIT_DURATION = /^(?=\d)(?:(\d+)h ?)?(?:(\d+)m ?)?(?:(\d+)s)?$/;
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
+const LOWERCASE_WORD = /^[a-z]*$/;
 
 /** Folds letter case, full-width characters and no-break spaces. */
 export function normalizeCell(text: string): string {
@@ -32,7 +26,7 @@ export function normalizeCell(text: string): string {
 
 /** Returns "issuccess" for "Is Success" and for "is_success". */
 export function normalizeKeyword(text: string): string {
-  return normalizeCell(text).replace(/[\s_.-]/g, '');
+  return LOWERCASE_WORD.test(text) ? text : normalizeCell(text).replace(/[\s_.-]/g, '');
 }
 
 export function parseKeyword<Keyword extends string>(
@@ -45,12 +39,13 @@ export function parseKeyword<Keyword extends string>(
 
 export function parseBoolean(text: string): boolean | undefined {
   const keyword = normalizeKeyword(text);
-  if (TRUE_KEYWORDS.includes(keyword)) return true;
-  return FALSE_KEYWORDS.includes(keyword) ? false : undefined;
+  if (TRUE_KEYWORD.test(keyword)) return true;
+  return FALSE_KEYWORD.test(keyword) ? false : undefined;
 }
 
 /** Every imported number is whole and not negative, so "1.500" and "1,500" are both 1500. */
 export function parseNumber(text: string): number | undefined {
+  if (DIGITS.test(text)) return Number(text);
   const cell = normalizeCell(text);
   const ungroupedText = GROUPED_NUMBER.test(cell) ? cell.replace(GROUP_SEPARATOR, '') : cell;
   const numberText = ungroupedText.replace(',', '.');
@@ -63,7 +58,7 @@ export function convertTo24Hour(hour: number, meridiem: string | undefined): num
   return (hour % 12) + (meridiem.startsWith('p') ? 12 : 0);
 }
 
-/** Reads "1:5:3", and a spreadsheet's "01:05:03", "1:05:03 AM" and "1h 5m 3s". */
+/** Reads "1:5:3", and a spreadsheet's "01:05:03", "1.05.03", "1:05:03 AM" and "1h 5m 3s". */
 export function parseDurationSec(text: string): number | undefined {
   const cell = normalizeCell(text);
   const match = CLOCK_DURATION.exec(cell) ?? UNIT_DURATION.exec(cell);

@@ -1,35 +1,24 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
+import { normalizeTime } from './normalize-time';
 import { convertTo24Hour, normalizeCell } from './parse-cell';
-import { parseDateMs, type DateOrder } from './parse-date';
+import { getMidnightMs, parseDateMs, type DateOrder } from './parse-date';
 
 export interface WrittenTime {
   /** The date and time on the wall clock, counted as if that clock were in UTC. */
   localMs: number;
   /** Undefined when the text states no offset. */
   utcOffsetMin: number | undefined;
+  /** In lowercase, such as "cet". */
+  zoneName?: string;
 }
 
 const CLOCK = /(?<!\d)(\d{1,2}):([0-5]?\d)(?::([0-5]?\d(?:[.,]\d+)?))?(?!\d)/;
 const MERIDIEM = /(?: ?([ap])\.? ?m\b\.?)?/;
-const ZONE_NAME = /(?: ?(z|utc|[a-z]{2,4}t)\b)?/;
+const ZONE_NAME = /(?: ?(z|utc|msk|wib|wita|[a-z]{2,4}t)\b)?/;
 const OFFSET = /(?: ?([+-])(1[0-7]|0?\d)(?::?([0-5]\d))?(?!\d))?/;
 const TIME = new RegExp(CLOCK.source + MERIDIEM.source + ZONE_NAME.source + OFFSET.source);
-
-// Java's date text, which Forest writes on Android, names some zones instead of their offset.
-const ZONE_NAMES_BY_OFFSET_HOURS: [number, string[]][] = [
-  [-8, ['pst']],
-  [-7, ['pdt', 'mst']],
-  [-6, ['mdt', 'cst']],
-  [-5, ['cdt', 'est']],
-  [-4, ['edt']],
-  [0, ['z', 'utc', 'gmt', 'wet']],
-  [1, ['bst', 'west', 'cet']],
-  [2, ['cest', 'eet']],
-  [3, ['eest']],
-  [9, ['jst', 'kst']],
-  [10, ['aest']],
-  [11, ['aedt']],
-];
+const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)T/;
+const ISO_DATE_TIME = new RegExp(`${ISO_DATE.source}${TIME.source}$`);
 
 // A spreadsheet's serial number counts days from this date.
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -44,32 +33,41 @@ function parseSerialNumber(text: string): WrittenTime {
   return { localMs: SERIAL_EPOCH_MS + elapsedSec * SECOND_MS, utcOffsetMin: undefined };
 }
 
-function parseOffsetMin(groups: (string | undefined)[]): number | undefined {
-  const [zoneName, sign, hours, minutes = '0'] = groups;
-  if (sign !== undefined) {
-    const absoluteMin = Number(hours) * 60 + Number(minutes);
-    return sign === '-' ? 0 - absoluteMin : absoluteMin;
-  }
-  if (zoneName === undefined) return undefined;
-  const zone = ZONE_NAMES_BY_OFFSET_HOURS.find(([, names]) => names.includes(zoneName));
-  return zone && zone[0] * 60;
+function parseOffsetMin(sign: string, hours: string | undefined, minutes = '0'): number {
+  const absoluteMin = Number(hours) * 60 + Number(minutes);
+  return sign === '-' ? 0 - absoluteMin : absoluteMin;
 }
 
-/** Returns undefined unless `text` holds both a date and a time of day. */
-export function parseDateTime(text: string, dateOrder: DateOrder): WrittenTime | undefined {
-  const cell = normalizeCell(text);
-  if (SERIAL_NUMBER.test(cell)) return parseSerialNumber(cell);
-
-  const match = TIME.exec(cell);
-  if (!match) return undefined;
-  const [timeText, hours, minutes, seconds = '0', meridiem, ...offsetGroups] = match;
-  const midnightMs = parseDateMs(cell.replace(timeText, ' '), dateOrder);
+/** `timeGroups` holds the capture groups of `TIME`. */
+function addTimeOfDay(
+  midnightMs: number | undefined,
+  timeGroups: (string | undefined)[],
+): WrittenTime | undefined {
+  const [hours, minutes, seconds = '0', meridiem, zoneName, sign, offsetHours, offsetMinutes] =
+    timeGroups;
   const hour = convertTo24Hour(Number(hours), meridiem);
   if (midnightMs === undefined || hour > 23) return undefined;
 
   const secondsMs = Math.round(parseDecimal(seconds) * SECOND_MS);
   return {
     localMs: midnightMs + hour * HOUR_MS + Number(minutes) * MINUTE_MS + secondsMs,
-    utcOffsetMin: parseOffsetMin(offsetGroups),
+    utcOffsetMin: sign === undefined ? undefined : parseOffsetMin(sign, offsetHours, offsetMinutes),
+    zoneName,
   };
+}
+
+/** Returns undefined unless `text` holds both a date and a time of day. */
+export function parseDateTime(text: string, dateOrder: DateOrder): WrittenTime | undefined {
+  // Most exports use ISO 8601, which needs neither normalization nor a search for its parts.
+  const isoMatch = ISO_DATE_TIME.exec(text);
+  if (isoMatch) {
+    const midnightMs = getMidnightMs(Number(isoMatch[1]), Number(isoMatch[2]), Number(isoMatch[3]));
+    return addTimeOfDay(midnightMs, isoMatch.slice(4));
+  }
+
+  const cell = normalizeTime(normalizeCell(text));
+  if (SERIAL_NUMBER.test(cell)) return parseSerialNumber(cell);
+  const timeMatch = TIME.exec(cell);
+  if (!timeMatch) return undefined;
+  return addTimeOfDay(parseDateMs(cell.replace(timeMatch[0], ' '), dateOrder), timeMatch.slice(1));
 }

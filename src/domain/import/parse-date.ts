@@ -5,27 +5,27 @@ const MAX_YEAR = 2199;
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const TOKEN = /\d+|[^\d\s,./-]+/g;
-// Weekdays, ordinal suffixes, and the words that join a date to its time.
-const IGNORED_TOKEN = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|st|nd|rd|th|t|at)$/;
+// Weekdays, ordinal and year suffixes, and the words that join a date to its time.
+const IGNORED_TOKEN = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|st|nd|rd|th|г|t|at|klo?)$/;
 
 function isMonthName(token: string): boolean {
   return MONTH_PREFIXES.includes(token.slice(0, 3));
 }
 
-function getMidnightMs(
-  yearToken: string,
-  monthToken: string,
-  dayToken: string,
-): number | undefined {
-  const year = Number(yearToken) + (yearToken.length === 2 ? 2000 : 0);
-  const monthIndex = isMonthName(monthToken)
-    ? MONTH_PREFIXES.indexOf(monthToken.slice(0, 3))
-    : Number(monthToken) - 1;
-  const day = Number(dayToken);
-  const date = new Date(Date.UTC(year, monthIndex, day));
+/** `month` is 1 for January. Returns undefined for a date that is not on the calendar. */
+export function getMidnightMs(year: number, month: number, day: number): number | undefined {
+  const isInRange = year >= MIN_YEAR && year <= MAX_YEAR && month >= 1 && month <= 12 && day >= 1;
+  const midnightMs = Date.UTC(year, month - 1, day);
   // Date.UTC turns 30 February into a day of March.
-  const isOnCalendar = date.getUTCMonth() === monthIndex && date.getUTCDate() === day;
-  return isOnCalendar && year >= MIN_YEAR && year <= MAX_YEAR ? date.getTime() : undefined;
+  return isInRange && midnightMs < Date.UTC(year, month, 1) ? midnightMs : undefined;
+}
+
+function parseTokens(yearToken: string, monthToken: string, dayToken: string): number | undefined {
+  const year = Number(yearToken) + (yearToken.length === 2 ? 2000 : 0);
+  const month = isMonthName(monthToken)
+    ? MONTH_PREFIXES.indexOf(monthToken.slice(0, 3)) + 1
+    : Number(monthToken);
+  return getMidnightMs(year, month, Number(dayToken));
 }
 
 /**
@@ -36,9 +36,9 @@ export function parseDateMs(text: string, dateOrder: DateOrder): number | undefi
   const tokens = (text.match(TOKEN) ?? []).filter((token) => !IGNORED_TOKEN.test(token));
   if (tokens.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = tokens;
-  if (isMonthName(first)) return getMidnightMs(third, first, second);
-  if (first.length === 4) return getMidnightMs(first, second, third);
+  if (isMonthName(first)) return parseTokens(third, first, second);
+  if (first.length === 4) return parseTokens(first, second, third);
   return isMonthName(second) || dateOrder === 'day-first'
-    ? getMidnightMs(third, second, first)
-    : getMidnightMs(third, first, second);
+    ? parseTokens(third, second, first)
+    : parseTokens(third, first, second);
 }

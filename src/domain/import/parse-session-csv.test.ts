@@ -67,6 +67,14 @@ describe('duplicates', () => {
     expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
   });
 
+  test('skips a row whose instant and length are stored from another zone', () => {
+    const storedSessions = [buildSessionAt('2025-04-20T21:00+09:00', { actualSec: 600 })];
+
+    const { skippedRows } = parseSessionCsv(`${OWN_HEADER}\n${buildRow()}`, { storedSessions });
+
+    expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
+  });
+
   test('keeps two rows of one minute that differ in length', () => {
     expect(
       parseCsvLines(OWN_HEADER, buildRow(), buildRow({ actualSec: 601 })).sessions,
@@ -91,7 +99,25 @@ describe('the order of day and month', () => {
   });
 
   test('is day first with dots', () => {
-    expect(parseFirstDate('03.04.2025 08:00')).toBe('2025-04-03');
+    const { sessions } = parseCsvLines(OWN_HEADER, buildRow({ start: '03.04.2025 08:00' }));
+
+    expect(sessions).toMatchObject([{ startedAt: '2025-04-03T12:00:00.000Z' }]);
+  });
+
+  test('is not guessed from dots when the export had the month first', () => {
+    expect(() => parseFirstDate('03.04.2025 08:00')).toThrow('could have the day first');
+  });
+
+  test('is month first when a day-first spreadsheet rewrote only the dates that it could read', () => {
+    expect(parseFirstDate('03.04.2025 08:00', '03/25/2025 08:00:00')).toBe('2025-03-04');
+  });
+
+  test('is day first when two-digit years end the dates', () => {
+    expect(parseFirstDate('14/03/24 8:00', '13/03/24 8:00')).toBe('2024-03-14');
+  });
+
+  test('is not guessed when two-digit years may start the dates', () => {
+    expect(() => parseFirstDate('24/03/14 8:00', '24/03/13 8:00')).toThrow('with four digits');
   });
 
   test('is not needed when the day equals the month', () => {
@@ -108,6 +134,33 @@ describe('the order of day and month', () => {
     expect(() => parseFirstDate('25/4/25 8:00', '4/26/25 8:00')).toThrow(
       /line 2 has the day first.*line 3 has the month first/,
     );
+  });
+});
+
+test('returns an id in lowercase, as a backup holds it', () => {
+  const { sessions } = parseCsvLines(
+    OWN_HEADER,
+    buildRow({ id: 'ABCDEF00-0000-4000-8000-000000000001' }),
+  );
+
+  expect(sessions).toMatchObject([{ id: 'abcdef00-0000-4000-8000-000000000001' }]);
+});
+
+describe('a row in the future', () => {
+  const nowMs = Date.parse('2025-04-20T12:00Z');
+
+  test('is skipped, as when its year is of the Buddhist era', () => {
+    const csvText = `${OWN_HEADER}\n${buildRow({ start: '13/3/67 21:10' })}`;
+
+    expect(parseSessionCsv(csvText, { nowMs }).skippedRows).toEqual([
+      { line: 2, reason: 'In the future' },
+    ]);
+  });
+
+  test('is kept when this app logged it', () => {
+    const csvText = `${OWN_HEADER}\n${buildRow({ id: buildUuid(1), start: '2026-03-13 21:10' })}`;
+
+    expect(parseSessionCsv(csvText, { nowMs }).sessions).toHaveLength(1);
   });
 });
 
@@ -146,7 +199,8 @@ test('shortens a long note without splitting an emoji', () => {
 
 test.each([
   ['This file is empty.', ' \n'],
-  ['This file has an unknown format.', 'date,steps\n2025-04-20,9000'],
+  ['This file has an unknown format.', 'date,duration\n2025-04-20,9000'],
+  ['Forest, but its “Is Success” column is missing.', 'Start Time,End Time,Tag'],
   ['The limit is 200,000 rows.', OWN_HEADER + '\nx,'.repeat(200_001)],
   ['The limit is 1,048,576 lines.', OWN_HEADER + '\n'.repeat(1_048_577)],
   ['Line 2 is too long.', `${OWN_HEADER}\n${','.repeat(100_001)}`],

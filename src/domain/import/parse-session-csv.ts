@@ -1,14 +1,14 @@
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../session/session';
-import { SECOND_MS } from '../time/units';
+import { DAY_MS, SECOND_MS } from '../time/units';
 import { shortenText } from '../transfer/shorten-text';
 import { detectDateOrder } from './detect-date-order';
-import { createDuplicateIndex } from './duplicates';
+import { getDuplicateKeys } from './duplicates';
 import type { ImportedSession, SkippedRow } from './imported-session';
 import type { DateOrder } from './parse-date';
 import type { CsvRow } from './read-csv-rows';
 import { readCsvTable, type CsvTable } from './read-csv-table';
-import { createRowReader, RowError } from './row-reader';
+import { RowError, RowReader, type RowContext } from './row-reader';
 import type { SessionFields } from './session-fields';
 import { getSystemUtcOffsetMin, type GetUtcOffsetMin } from './time-zone';
 
@@ -19,6 +19,8 @@ interface ParseOptions {
   getUtcOffsetMin?: GetUtcOffsetMin;
   /** A row that duplicates one of these is skipped. */
   storedSessions?: readonly Session[];
+  /** A row without an id that starts more than a day after this time is skipped. */
+  nowMs?: number;
 }
 
 export interface ParsedCsv {
@@ -26,6 +28,13 @@ export interface ParsedCsv {
   sessions: ImportedSession[];
   skippedRows: SkippedRow[];
   shortenedNoteCount: number;
+}
+
+interface SessionParser {
+  rows: CsvRow[];
+  /** Adds `row` to the sessions or to the skipped rows of `result`. */
+  parseRow: (row: CsvRow) => void;
+  result: ParsedCsv;
 }
 
 function detectTableDateOrder({ format, rows, getCell }: CsvTable): DateOrder {
@@ -42,51 +51,84 @@ function assertWellFormed({ cells, hasBrokenQuotes }: CsvRow, columnCount: numbe
   }
 }
 
+function assertNotInFuture({ id, start }: SessionFields, nowMs: number): void {
+  // A row with an id was logged by this app, perhaps before its clock was set back.
+  if (id === undefined && start.timestampMs > nowMs + DAY_MS) throw new RowError('In the future');
+}
+
+function isNoteTooLong(note: string): boolean {
+  return note.length > MAX_NOTE_LENGTH && !sessionSchema.shape.note.safeParse(note).success;
+}
+
 function buildSession(fields: SessionFields, getUtcOffsetMin: GetUtcOffsetMin): ImportedSession {
-  const { start, endedAtMs = start.timestampMs + fields.actualSec * SECOND_MS, ...rest } = fields;
+  const { start, actualSec, endedAtMs = start.timestampMs + actualSec * SECOND_MS } = fields;
   if (endedAtMs < start.timestampMs) throw new RowError('Ends before it starts');
-  if (fields.actualSec < MIN_LOGGED_SEC) throw new RowError('Shorter than 1 minute');
+  if (actualSec < MIN_LOGGED_SEC) throw new RowError('Shorter than 1 minute');
   return {
-    ...rest,
+    mode: fields.mode,
     startedAt: new Date(start.timestampMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),
     utcOffsetMin: start.utcOffsetMin ?? getUtcOffsetMin(start.timestampMs),
+    actualSec,
+    status: fields.status,
+    preClarity: fields.preClarity,
+    postClarity: fields.postClarity,
+    note: fields.note,
     device: 'phone',
+    ...(fields.id !== undefined && { id: fields.id }),
   };
+}
+
+/** Lets the caller pause between rows. Throws a `TransferError` when the whole file cannot be read. */
+export function createSessionParser(csvText: string, options: ParseOptions): SessionParser {
+  const {
+    getUtcOffsetMin = getSystemUtcOffsetMin,
+    storedSessions = [],
+    nowMs = Infinity,
+  } = options;
+  const table = readCsvTable(csvText);
+  const { format, columnCount, rows, getCell } = table;
+  const dateOrder = options.dateOrder ?? detectTableDateOrder(table);
+  const context: RowContext = { getCell, dateOrder, getUtcOffsetMin };
+  const storedKeys = new Set(storedSessions.flatMap(getDuplicateKeys));
+  const fileKeys = new Set<string>();
+  const result: ParsedCsv = {
+    appName: format.appName,
+    sessions: [],
+    skippedRows: [],
+    shortenedNoteCount: 0,
+  };
+
+  function addSession(session: ImportedSession): void {
+    const keys = getDuplicateKeys(session);
+    if (keys.some((key) => storedKeys.has(key))) throw new RowError('Already in your history');
+    if (keys.some((key) => fileKeys.has(key))) throw new RowError('Duplicate of an earlier row');
+    if (isNoteTooLong(session.note)) {
+      session.note = shortenText(session.note, MAX_NOTE_LENGTH);
+      result.shortenedNoteCount += 1;
+    }
+    keys.forEach((key) => fileKeys.add(key));
+    result.sessions.push(session);
+  }
+
+  function parseRow(row: CsvRow): void {
+    try {
+      assertWellFormed(row, columnCount);
+      const fields = format.readRow(new RowReader(row, context));
+      assertNotInFuture(fields, nowMs);
+      addSession(buildSession(fields, getUtcOffsetMin));
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      result.skippedRows.push({ line: row.line, reason: error.message });
+    }
+  }
+
+  return { rows, parseRow, result };
 }
 
 /** Skips and lists each bad row. Throws a `TransferError` when the whole file cannot be read. */
 export function parseSessionCsv(csvText: string, options: ParseOptions = {}): ParsedCsv {
-  const { getUtcOffsetMin = getSystemUtcOffsetMin, storedSessions = [] } = options;
-  const table = readCsvTable(csvText);
-  const dateOrder = options.dateOrder ?? detectTableDateOrder(table);
-  const storedIndex = createDuplicateIndex(storedSessions);
-  const fileIndex = createDuplicateIndex([]);
-  const sessions: ImportedSession[] = [];
-  const skippedRows: SkippedRow[] = [];
-  let shortenedNoteCount = 0;
-
-  function addRow(row: CsvRow): void {
-    assertWellFormed(row, table.columnCount);
-    const reader = createRowReader((name) => table.getCell(row, name), dateOrder, getUtcOffsetMin);
-    const session = buildSession(table.format.readRow(reader), getUtcOffsetMin);
-    if (storedIndex.hasDuplicate(session)) throw new RowError('Already in your history');
-    if (fileIndex.hasDuplicate(session)) throw new RowError('Duplicate of an earlier row');
-    if (!sessionSchema.shape.note.safeParse(session.note).success) {
-      session.note = shortenText(session.note, MAX_NOTE_LENGTH);
-      shortenedNoteCount += 1;
-    }
-    fileIndex.addSession(session);
-    sessions.push(session);
-  }
-
-  for (const row of table.rows) {
-    try {
-      addRow(row);
-    } catch (error) {
-      if (!(error instanceof RowError)) throw error;
-      skippedRows.push({ line: row.line, reason: error.message });
-    }
-  }
-  return { appName: table.format.appName, sessions, skippedRows, shortenedNoteCount };
+  const { rows, parseRow, result } = createSessionParser(csvText, options);
+  rows.forEach(parseRow);
+  return result;
 }

@@ -7,6 +7,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 // A title or export details may precede the header.
 const HEADER_SEARCH_LENGTH = 8192;
 const LINE = /([^\r\n]*)(\r*\n|\r|$)/g;
+const UNKNOWN_FORMAT_MESSAGE =
+  'This file has an unknown format. It must be a UTF-8 CSV with the columns of Insight Timer, ' +
+  'Forest, Goodtime or this app.';
 
 export interface CsvTable {
   format: CsvFormat;
@@ -17,10 +20,24 @@ export interface CsvTable {
   getCell: (row: CsvRow, columnName: string) => string;
 }
 
+function getMissingColumns({ requiredColumns }: CsvFormat, headerKeywords: string[]): string[] {
+  return requiredColumns.filter((name) => !headerKeywords.includes(normalizeKeyword(name)));
+}
+
 function findFormat(headerKeywords: string[]): CsvFormat | undefined {
-  return CSV_FORMATS.find(({ requiredColumns }) =>
-    requiredColumns.every((columnName) => headerKeywords.includes(normalizeKeyword(columnName))),
-  );
+  return CSV_FORMATS.find((format) => getMissingColumns(format, headerKeywords).length === 0);
+}
+
+/** Returns a message when the header lacks only one of a format's columns. */
+function describeMissingColumn(headerKeywords: string[]): string | undefined {
+  for (const format of CSV_FORMATS) {
+    const missingColumns = getMissingColumns(format, headerKeywords);
+    // One matching name, such as "duration", could be from any app.
+    if (missingColumns.length === 1 && format.requiredColumns.length > 2) {
+      return `This looks like an export of ${format.appName}, but its “${missingColumns[0]}” column is missing.`;
+    }
+  }
+  return undefined;
 }
 
 function createCellGetter(headerKeywords: string[]): CsvTable['getCell'] {
@@ -37,6 +54,7 @@ export function readCsvTable(csvText: string): CsvTable {
 
   let bodyOffset = 0;
   let line = 0;
+  let missingColumnMessage: string | undefined;
   for (const [fullLine, text = '', lineEnd] of csvText
     .slice(0, HEADER_SEARCH_LENGTH)
     .matchAll(LINE)) {
@@ -46,18 +64,16 @@ export function readCsvTable(csvText: string): CsvTable {
       const dialect: CsvDialect = { delimiter, newline: lineEnd === '\r' ? '\r' : '\n' };
       const headerKeywords = readCsvRows(text, dialect, line)[0]?.cells.map(normalizeKeyword) ?? [];
       const format = findFormat(headerKeywords);
+      missingColumnMessage ??= describeMissingColumn(headerKeywords);
       if (!format) continue;
+      const bodyText = csvText.slice(bodyOffset);
       return {
         format,
         columnCount: headerKeywords.length,
-        rows: readCsvRows(csvText.slice(bodyOffset), dialect, line + 1),
+        rows: readCsvRows(format.repairBody?.(text, bodyText) ?? bodyText, dialect, line + 1),
         getCell: createCellGetter(headerKeywords),
       };
     }
   }
-  throw new TransferError(
-    'unknown-format',
-    'This file has an unknown format. It must be a UTF-8 CSV with the columns of Insight Timer, ' +
-      'Forest, Goodtime or this app.',
-  );
+  throw new TransferError('unknown-format', missingColumnMessage ?? UNKNOWN_FORMAT_MESSAGE);
 }

@@ -10,14 +10,17 @@ import { MAX_PLAUSIBLE_SEC, type SessionFields } from './session-fields';
 const STATUSES = sessionSchema.shape.status.options;
 // A spreadsheet drops the seconds of both times.
 const ROUNDING_TOLERANCE_SEC = 60;
+const CLARITY_EXPECTATION = `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`;
+
+function parseClarity(text: string): number | undefined {
+  const clarity = parseNumber(text) ?? NaN;
+  const isInRange = clarity >= CLARITY_RANGE.min && clarity <= CLARITY_RANGE.max;
+  return isInRange && Number.isInteger(clarity) ? clarity : undefined;
+}
 
 function readClarity(row: RowReader, columnName: string): number | undefined {
   if (!row.hasValue(columnName)) return undefined;
-  return row.readValue(
-    columnName,
-    (text) => sessionSchema.shape.preClarity.safeParse(parseNumber(text)).data,
-    `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`,
-  );
+  return row.readValue(columnName, parseClarity, CLARITY_EXPECTATION);
 }
 
 /** Reads a row of this app's own CSV. An id that is not a uuid counts as missing. */
@@ -30,7 +33,8 @@ export function readOwnRow(row: RowReader): SessionFields {
     throw new RowError('“actualSec” is longer than the time from start to end');
   }
   return {
-    id: idSchema.safeParse(row.getText('id').trim()).data,
+    // This app's ids are lowercase, and Merge compares them exactly.
+    id: idSchema.safeParse(row.getText('id').trim().toLowerCase()).data,
     mode: row.readValue('mode', (text) => parseKeyword(text, MODES), 'focus, meditate or breathe'),
     start,
     endedAtMs,

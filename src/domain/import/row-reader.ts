@@ -1,51 +1,55 @@
 import type { DateOrder } from './parse-date';
 import { parseDateTime } from './parse-date-time';
-import { resolveTimestampMs, type GetUtcOffsetMin } from './time-zone';
+import type { CsvRow } from './read-csv-rows';
+import { resolveTime, type GetUtcOffsetMin, type ResolvedTime } from './time-zone';
 
 /** Skips one row. The message is the reason that the user sees. */
 export class RowError extends Error {}
 
-export interface RowTime {
-  timestampMs: number;
-  /** Undefined when the cell states no offset. */
-  utcOffsetMin: number | undefined;
+/** What all rows of a file share. */
+export interface RowContext {
+  getCell: (row: CsvRow, columnName: string) => string;
+  dateOrder: DateOrder;
+  getUtcOffsetMin: GetUtcOffsetMin;
 }
 
-/** Each `read` function throws a `RowError` that names the column when its cell is invalid. */
-export interface RowReader {
-  getText: (columnName: string) => string;
-  hasValue: (columnName: string) => boolean;
+/** Each `read` method throws a `RowError` that names the column when its cell is invalid. */
+export class RowReader {
+  private readonly row: CsvRow;
+  private readonly context: RowContext;
+
+  constructor(row: CsvRow, context: RowContext) {
+    this.row = row;
+    this.context = context;
+  }
+
+  getText(columnName: string): string {
+    return this.context.getCell(this.row, columnName);
+  }
+
+  hasValue(columnName: string): boolean {
+    return this.getText(columnName).trim() !== '';
+  }
+
   /** `expectation` completes the sentence "The cell is not …". */
-  readValue: <Value>(
+  readValue<Value>(
     columnName: string,
     parseValue: (text: string) => Value | undefined,
     expectation: string,
-  ) => Value;
-  readTime: (columnName: string) => RowTime;
-}
-
-export function createRowReader(
-  getText: RowReader['getText'],
-  dateOrder: DateOrder,
-  getUtcOffsetMin: GetUtcOffsetMin,
-): RowReader {
-  const hasValue: RowReader['hasValue'] = (columnName) => getText(columnName).trim() !== '';
-
-  const readValue: RowReader['readValue'] = (columnName, parseValue, expectation) => {
-    const value = parseValue(getText(columnName));
+  ): Value {
+    const value = parseValue(this.getText(columnName));
     if (value !== undefined) return value;
-    throw new RowError(
-      `“${columnName}” is ${hasValue(columnName) ? `not ${expectation}` : 'empty'}`,
-    );
-  };
-
-  function readTime(columnName: string): RowTime {
-    const time = readValue(columnName, (text) => parseDateTime(text, dateOrder), 'a date and time');
-    return {
-      timestampMs: resolveTimestampMs(time, getUtcOffsetMin),
-      utcOffsetMin: time.utcOffsetMin,
-    };
+    const cause = this.hasValue(columnName) ? `not ${expectation}` : 'empty';
+    throw new RowError(`“${columnName}” is ${cause}`);
   }
 
-  return { getText, hasValue, readValue, readTime };
+  readTime(columnName: string): ResolvedTime {
+    const { dateOrder, getUtcOffsetMin } = this.context;
+    const time = this.readValue(
+      columnName,
+      (text) => parseDateTime(text, dateOrder),
+      'a date and time',
+    );
+    return resolveTime(time, getUtcOffsetMin);
+  }
 }

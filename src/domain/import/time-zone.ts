@@ -4,26 +4,68 @@ import type { WrittenTime } from './parse-date-time';
 /** Returns a zone's offset from UTC at `timestampMs`. East is positive. */
 export type GetUtcOffsetMin = (timestampMs: number) => number;
 
+export interface ResolvedTime {
+  timestampMs: number;
+  /** Undefined when the offset is that of the device's zone. */
+  utcOffsetMin: number | undefined;
+}
+
+// Java's date text, which Forest writes on Android, names some zones instead of their offset.
+// Some names have several meanings: CST is also in China, PST in Manila and BST in Bangladesh.
+const OFFSET_HOURS_BY_ZONE_NAME: Partial<Record<string, number[]>> = {
+  pst: [-8, 8],
+  pdt: [-7],
+  mst: [-7],
+  mdt: [-6],
+  cst: [-6, 8],
+  cdt: [-5],
+  est: [-5],
+  edt: [-4],
+  z: [0],
+  utc: [0],
+  gmt: [0],
+  wet: [0],
+  west: [1],
+  bst: [1, 6],
+  cet: [1],
+  cest: [2],
+  eet: [2],
+  eest: [3],
+  jst: [9],
+  kst: [9],
+  aest: [10],
+  aedt: [11],
+};
+
 export function getSystemUtcOffsetMin(timestampMs: number): number {
   // Subtraction gives 0 in UTC, where negation would give -0.
   return 0 - Math.round(new Date(timestampMs).getTimezoneOffset());
 }
 
-/**
- * A time without an offset is in the zone of `getUtcOffsetMin`. Where the clocks change, a repeated
- * time is its first occurrence, and a skipped time moves forward.
- */
-export function resolveTimestampMs(
-  { localMs, utcOffsetMin }: WrittenTime,
-  getUtcOffsetMin: GetUtcOffsetMin,
-): number {
-  const applyOffset = (offsetMin: number): number => localMs - offsetMin * MINUTE_MS;
-  const isInEffect = (offsetMin: number): boolean =>
-    getUtcOffsetMin(applyOffset(offsetMin)) === offsetMin;
-  if (utcOffsetMin !== undefined) return applyOffset(utcOffsetMin);
-
+/** Where the clocks change, a repeated time is its first occurrence, and a skipped time stays as written. */
+function resolveLocalTime(localMs: number, getUtcOffsetMin: GetUtcOffsetMin): ResolvedTime {
   const earlierOffsetMin = getUtcOffsetMin(localMs - DAY_MS);
-  if (isInEffect(earlierOffsetMin)) return applyOffset(earlierOffsetMin);
-  const laterOffsetMin = getUtcOffsetMin(localMs + DAY_MS);
-  return applyOffset(isInEffect(laterOffsetMin) ? laterOffsetMin : earlierOffsetMin);
+  for (const offsetMin of [earlierOffsetMin, getUtcOffsetMin(localMs + DAY_MS)]) {
+    const { timestampMs } = applyOffset(localMs, offsetMin);
+    if (getUtcOffsetMin(timestampMs) === offsetMin) return { timestampMs, utcOffsetMin: undefined };
+  }
+  return applyOffset(localMs, earlierOffsetMin);
+}
+
+function applyOffset(localMs: number, utcOffsetMin: number): ResolvedTime {
+  return { timestampMs: localMs - utcOffsetMin * MINUTE_MS, utcOffsetMin };
+}
+
+/** A time with neither an offset nor a known zone name is in the zone of `getUtcOffsetMin`. */
+export function resolveTime(
+  { localMs, utcOffsetMin, zoneName = '' }: WrittenTime,
+  getUtcOffsetMin: GetUtcOffsetMin,
+): ResolvedTime {
+  if (utcOffsetMin !== undefined) return applyOffset(localMs, utcOffsetMin);
+  const offsetsMin = OFFSET_HOURS_BY_ZONE_NAME[zoneName]?.map((hours) => hours * 60) ?? [];
+  const namedOffsetMin =
+    offsetsMin.find((offsetMin) => offsetMin === getUtcOffsetMin(localMs)) ?? offsetsMin[0];
+  return namedOffsetMin === undefined
+    ? resolveLocalTime(localMs, getUtcOffsetMin)
+    : applyOffset(localMs, namedOffsetMin);
 }

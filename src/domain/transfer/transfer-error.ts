@@ -7,6 +7,7 @@ type TransferErrorCode =
   | 'unknown-format'
   | 'broken-quotes'
   | 'ambiguous-date-order'
+  | 'ambiguous-year'
   | 'mixed-date-order'
   | 'too-many-sessions'
   | 'not-a-backup'

@@ -30,14 +30,17 @@ type ImportStep =
 export function ImportScreen(): ReactElement {
   const application = useApplication();
   const [step, setStep] = useState<ImportStep>({ type: 'pick' });
-  const { runAction, isBusy, errorMessage } = useTransferAction(
+  const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'import',
     'The import failed, and your history is unchanged. Free up some storage and try again.',
   );
 
   async function showPreview(file: CsvFile, dateOrder?: DateOrder): Promise<void> {
     try {
-      const preview = await previewImport(application, file.text, dateOrder);
+      const preview = await previewImport(application, file.text, {
+        dateOrder,
+        onProgress: showProgress,
+      });
       setStep({ type: 'preview', fileName: file.name, preview });
     } catch (error) {
       if (!(error instanceof TransferError) || error.code !== 'ambiguous-date-order') throw error;
@@ -101,7 +104,9 @@ export function ImportScreen(): ReactElement {
     <StackScreen
       title={TITLE}
       errorMessage={errorMessage}
-      footer={isBusy ? <ProgressIndicator label="One moment…" /> : buttons}
+      footer={
+        isBusy ? <ProgressIndicator label="One moment…" fraction={progressFraction} /> : buttons
+      }
     >
       {step.type === 'pick' && (
         <EmptyState

@@ -8,6 +8,9 @@ interface TransferAction {
   /** It never rejects. */
   runAction: (task: () => Promise<unknown>) => Promise<void>;
   isBusy: boolean;
+  /** Sets `progressFraction` until the task ends, and lets the screen render it. */
+  showProgress: (fraction: number) => Promise<void>;
+  progressFraction: number | undefined;
   errorMessage: string | undefined;
   clearError: () => void;
 }
@@ -17,6 +20,16 @@ export function useTransferAction(source: string, failureMessage: string): Trans
   const { clock } = useApplication().services;
   const action = useAsyncAction(source, failureMessage);
   const [refusalMessage, setRefusalMessage] = useState<string>();
+  const [progressFraction, setProgressFraction] = useState<number>();
+
+  function waitForRender(): Promise<void> {
+    return new Promise((resolve) => clock.startTimer(0, resolve));
+  }
+
+  function showProgress(fraction: number): Promise<void> {
+    setProgressFraction(fraction);
+    return waitForRender();
+  }
 
   function clearError(): void {
     action.clearError();
@@ -27,7 +40,7 @@ export function useTransferAction(source: string, failureMessage: string): Trans
     clearError();
     await action.runAction(async () => {
       // The activity indicator must be on screen before a long history occupies this thread.
-      await new Promise<void>((resolve) => clock.startTimer(0, resolve));
+      await waitForRender();
       try {
         await task();
       } catch (error) {
@@ -35,11 +48,14 @@ export function useTransferAction(source: string, failureMessage: string): Trans
         setRefusalMessage(error.message);
       }
     });
+    setProgressFraction(undefined);
   }
 
   return {
     runAction,
     isBusy: action.isBusy,
+    showProgress,
+    progressFraction,
     errorMessage: refusalMessage ?? action.errorMessage,
     clearError,
   };
