@@ -49,17 +49,20 @@ export async function exportSessions(core: Core, options: ExportOptions): Promis
   const { format, hasSessionTable = true } = options;
   await store.loadHistory();
   const { dayStartHour } = store.getValue('settings');
-  const sessions = sortOldestFirst(
-    selectSessions(store.getRecords('sessions'), options.range, dayStartHour),
+  const selectedSessions = selectSessions(
+    store.getRecords('sessions'),
+    options.range,
+    dayStartHour,
   );
-  if (sessions.length === 0) {
+  if (selectedSessions.length === 0) {
     throw new TransferError(
       'empty-range',
       'There are no sessions on these dates. Choose other dates.',
     );
   }
 
-  const range = options.range ?? getCoveredRange(sessions, dayStartHour);
+  const range = options.range ?? getCoveredRange(selectedSessions, dayStartHour);
+  const sessions = sortOldestFirst(selectedSessions);
   const dates = `${formatDay(range.firstDay, 'iso')}-to-${formatDay(range.lastDay, 'iso')}`;
   const name = `focus-timer-${dates}.${format}`;
   if (format === 'csv') {
