@@ -1,10 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import { startSession } from '../../src/application/session/start-session';
 import { getUserData } from '../../src/application/transfer/user-data';
-import { buildSession } from '../builders/records';
+import { MINUTE_MS } from '../../src/domain/time/units';
+import { buildFocusPreset, buildSession } from '../builders/records';
 import { GOODTIME_HEADER } from '../builders/transfer';
 import type { FakeServices } from '../harness/fake-services';
-import { advanceTime, pressButton, renderApp } from '../harness/render-app';
+import { pressControl, typeText } from '../harness/operate-controls';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../harness/render-app';
 import {
   createBackupBytes,
   createSeededServices,
@@ -25,24 +28,16 @@ async function pressAndWait(name: string) {
   await advanceTime(services, 0);
 }
 
-function selectOption(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
-
-function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function submitBackupForm(password: string, confirmation = password) {
-  enterText('Password', password);
-  enterText('Confirm password', confirmation);
+  await typeText('Password', password);
+  await typeText('Confirm password', confirmation);
   await pressAndWait('Create backup');
 }
 
 async function unlockFile(bytes: Uint8Array, password = PASSWORD) {
   services.files.fileToPick = { name: 'backup.fbk', bytes };
   await pressAndWait('Choose a backup file');
-  enterText('Backup password', password);
+  await typeText('Backup password', password);
   await pressAndWait('Unlock');
 }
 
@@ -64,8 +59,8 @@ describe('Export', () => {
 
   test('says that a range is empty', async () => {
     await openScreen('/export', { sessions: [buildSession()] });
-    selectOption('Custom');
-    enterText('To', '2026-01-31');
+    await pressControl('radio', 'Custom');
+    await typeText('To', '2026-01-31');
 
     await pressAndWait('Export CSV');
 
@@ -87,11 +82,21 @@ describe('Export', () => {
     [3431, 'Export all 101 pages', 101],
   ])('with %i sessions, "%s" prints %i pages', async (length, buttonName, pageCount) => {
     await openScreen('/export', { sessions: Array.from({ length }, () => buildSession()) });
-    selectOption('PDF');
+    await pressControl('radio', 'PDF');
 
     await pressAndWait(buttonName);
 
     expect(services.files.sharedPdfs[0]?.html.match(/<section/g)).toHaveLength(pageCount);
+  });
+
+  test('shows activity while a long report is printed', async () => {
+    await openScreen('/export', { sessions: Array.from({ length: 3431 }, () => buildSession()) });
+    services.files.sharePdf = () => new Promise(() => undefined);
+    await pressControl('radio', 'PDF');
+
+    await pressAndWait('Export all 101 pages');
+
+    expect(screen.getByRole('progressbar', { name: 'Creating the report…' })).toBeOnTheScreen();
   });
 });
 
@@ -152,7 +157,7 @@ describe('Restore', () => {
       sessions: [buildSession(), buildSession()],
     });
     await unlockFile(await createBackupBytes({ sessions: [buildSession()] }));
-    selectOption('Replace');
+    await pressControl('radio', 'Replace');
     return application;
   }
 
@@ -160,6 +165,16 @@ describe('Restore', () => {
     await requestReplace();
 
     expect(screen.getByText('2 removed, 1 added')).toBeOnTheScreen();
+  });
+
+  test('counts a session that ends while the preview is open', async () => {
+    const application = await requestReplace();
+    const preset = buildFocusPreset({ workMin: 1, cycles: 1 });
+    await runAndFlush(() => startSession(application, { preset }));
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(screen.getByText('3 removed, 1 added')).toBeOnTheScreen();
   });
 
   test.each([

@@ -7,6 +7,7 @@ import {
   OVERVIEW_PAGE_COUNT,
 } from '../../domain/export/report';
 import { Button } from '../../ui/button';
+import { ProgressIndicator } from '../../ui/progress-indicator';
 import { Text } from '../../ui/text';
 
 interface LongReportChoiceProps {
@@ -21,6 +22,7 @@ export function LongReportChoice({
   isBusy,
   onExport,
 }: LongReportChoiceProps): ReactElement {
+  if (isBusy) return <ProgressIndicator label="Creating the report…" />;
   const canPrintTable = canPrintSessionTable(sessionCount);
   return (
     <>
@@ -29,17 +31,11 @@ export function LongReportChoice({
           ? `This is a long report. Its summary and heatmaps alone take ${OVERVIEW_PAGE_COUNT} pages.`
           : `A report holds at most ${MAX_PAGE_COUNT} pages. To list every session, choose fewer dates, or CSV.`}
       </Text>
-      <Button
-        label="Export summary"
-        icon="export"
-        isBusy={isBusy}
-        onPress={() => onExport(false)}
-      />
+      <Button label="Export summary" icon="export" onPress={() => onExport(false)} />
       {canPrintTable && (
         <Button
           label={`Export all ${countReportPages(sessionCount)} pages`}
           variant="plain"
-          isDisabled={isBusy}
           onPress={() => onExport(true)}
         />
       )}
