@@ -42,7 +42,7 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   }
 
   const headerActions = {
-    video: <Button variant="plain" icon="flag" label="Report" onPress={() => setStep('report')} />,
+    video: <Button variant="plain" label="Report" onPress={() => setStep('report')} />,
     report: <Button variant="plain" label="Cancel" onPress={() => setStep('video')} />,
     reported: undefined,
   };
