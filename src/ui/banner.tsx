@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 // The action moves under the message when the message would be narrower than this.
-const MIN_MESSAGE_WIDTH = 200;
+const MIN_MESSAGE_WIDTH = 180;
 
 interface BannerProps {
   message: string;
@@ -48,7 +48,7 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
           {message}
         </Text>
       </View>
-      {action && <Button variant="plain" {...action} />}
+      {action && <Button variant="plain" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -66,10 +66,11 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  bodyBeforeAction: { paddingRight: 0 },
+  bodyBeforeAction: { paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  action: { paddingLeft: SPACING.xs },
   message: { flex: 1 },
 });

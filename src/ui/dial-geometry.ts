@@ -1,3 +1,5 @@
+import { TYPOGRAPHY } from './tokens';
+
 /** The distance from the edge of a dial to the center line of its ring. */
 export const RING_INSET = 20;
 const RING_TOUCH_WIDTH = 48;
@@ -6,6 +8,11 @@ const RING_TOUCH_WIDTH = 48;
 interface Point {
   x: number;
   y: number;
+}
+
+/** Returns the font size of the number in a dial. `ringRatio` is its share of the ring's diameter. */
+export function getDialFontSize(dialSize: number, ringRatio: number): number {
+  return Math.min((dialSize - 2 * RING_INSET) * ringRatio, TYPOGRAPHY.timer.fontSize);
 }
 
 export function isOnRing({ x, y }: Point, dialSize: number): boolean {

@@ -79,5 +79,5 @@ export function Dial({ size, progress, hasFullTurn = false, children }: DialProp
 }
 
 const styles = StyleSheet.create({
-  center: { alignItems: 'center', justifyContent: 'center', padding: RING_INSET + SPACING.md },
+  center: { alignItems: 'center', justifyContent: 'center', padding: RING_INSET + SPACING.sm },
 });

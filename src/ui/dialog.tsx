@@ -6,7 +6,7 @@ import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
 import { Overlay } from './overlay';
 import { ScrollArea } from './scroll-area';
-import { Text } from './text';
+import { Text, useFontScale } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
 
@@ -45,10 +45,26 @@ export function DialogPanel({
   onClose,
 }: DialogPanelProps): ReactElement {
   const theme = useTheme();
+  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    marginTop: insets.top,
+    marginBottom: insets.bottom,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
   return (
-    <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-      <View style={[styles.panel, { backgroundColor: theme.surface }]}>
+    <View style={[styles.frame, safeAreaStyle]}>
+      <View
+        style={[
+          styles.panel,
+          {
+            maxWidth: MAX_DIALOG_WIDTH * fontScale,
+            backgroundColor: theme.surface,
+            borderColor: theme.border,
+          },
+        ]}
+      >
         <ScrollArea fitsContent contentStyle={styles.content}>
           <View style={styles.group}>
             <Text variant="title" accessibilityRole="header">
@@ -81,7 +97,7 @@ const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_DIALOG_WIDTH,
+    borderWidth: 1,
     borderRadius: RADIUS.overlay,
     overflow: 'hidden',
   },

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
-import { Text } from './text';
+import { Text, useFontScale } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
+
+const MAX_MESSAGE_WIDTH = 320;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,6 +19,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const theme = useTheme();
+  const maxWidth = MAX_MESSAGE_WIDTH * useFontScale();
   return (
     <View style={styles.container}>
       <View style={[styles.iconCircle, { backgroundColor: theme.accentTint }]}>
@@ -25,7 +28,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <Text variant="title" accessibilityRole="header" isCentered>
         {title}
       </Text>
-      <Text variant="secondary" isCentered style={styles.message}>
+      <Text variant="secondary" isCentered style={[styles.message, { maxWidth }]}>
         {message}
       </Text>
       {children}
@@ -42,5 +45,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   iconCircle: { padding: SPACING.lg, marginBottom: SPACING.sm, borderRadius: RADIUS.pill },
-  message: { maxWidth: 320, marginBottom: SPACING.sm },
+  message: { marginBottom: SPACING.sm },
 });

@@ -25,7 +25,6 @@ export const ICON_PATHS = {
   play: 'M8 5v14l11-7z',
   pause: 'M9 5v14M15 5v14',
   stop: 'M8 6h8a2 2 0 0 1 2 2v8a2 2 0 0 1-2 2H8a2 2 0 0 1-2-2V8a2 2 0 0 1 2-2z',
-  skip: 'M6 6v12l9-6zM18.5 6v12',
   edit: 'M4 20l1-4.5L16 4.5a2.47 2.47 0 0 1 3.5 3.5L8.5 19zM14 6.5l3.5 3.5',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13M10 11v5M14 11v5',
   undo: 'M8 5L4 9l4 4M4 9h10.5a5 5 0 0 1 0 10H10',
@@ -35,9 +34,6 @@ export const ICON_PATHS = {
   volume: `${SPEAKER}M15.5 9.5a4 4 0 0 1 0 5M18.5 7a8 8 0 0 1 0 10`,
   mute: `${SPEAKER}M16 9.5l5 5M21 9.5l-5 5`,
   headphones: 'M4 14v-2a8 8 0 0 1 16 0v2M4 14h4v6H6a2 2 0 0 1-2-2zM20 14h-4v6h2a2 2 0 0 0 2-2z',
-  haptics:
-    'M9.5 4h5A1.5 1.5 0 0 1 16 5.5v13a1.5 1.5 0 0 1-1.5 1.5h-5A1.5 1.5 0 0 1 8 18.5v-13A1.5 1.5 0 0 1 9.5 4zM4.5 9v6M19.5 9v6',
-  moon: 'M20 14.5A8.5 8.5 0 1 1 9.5 4 7.5 7.5 0 0 0 20 14.5z',
   calendar:
     'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 10h16M8 3v4M16 3v4',
   badge: `${drawCircle(12, 9, 6)}M8.5 14L7.5 21l4.5-2.5 4.5 2.5-1-7`,
@@ -46,10 +42,6 @@ export const ICON_PATHS = {
   file: 'M14 3H7a2 2 0 0 0-2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V8zM14 3v5h5M9 13h6M9 17h4',
   backup: 'M12 3l7.5 3v5.5c0 4.5-3 8-7.5 9.5-4.5-1.5-7.5-5-7.5-9.5V6zM9 12l2 2 4-4',
   lock: 'M7 11h10a2 2 0 0 1 2 2v5a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2v-5a2 2 0 0 1 2-2zM8 11V8a4 4 0 0 1 8 0v3',
-  eye: `M2.5 12C5 7.5 8.3 5.5 12 5.5s7 2 9.5 6.5c-2.5 4.5-5.8 6.5-9.5 6.5s-7-2-9.5-6.5z${drawCircle(12, 12, 2.5)}`,
-  store: 'M5.5 8h13l1 12h-15zM9 11V7a3 3 0 0 1 6 0v4',
-  video: `${RING}M10 8.5v7l5.5-3.5z`,
-  flag: 'M6 21V4h12l-3 4.5 3 4.5H6',
   info: `${RING}M12 11v5.5M12 7.7v.1`,
   alert: `${RING}M12 7.5V13M12 16.2v.1`,
 };

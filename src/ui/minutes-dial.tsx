@@ -12,8 +12,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAdjustableProps } from './adjustable-props';
 import { Dial } from './dial';
-import { getLastTurnFraction, getTurnsBetween, isOnRing, RING_INSET } from './dial-geometry';
-import { MAX_FIXED_FONT_SCALE, Text } from './text';
+import {
+  getDialFontSize,
+  getLastTurnFraction,
+  getTurnsBetween,
+  isOnRing,
+  RING_INSET,
+} from './dial-geometry';
+import { Text } from './text';
 import { useTheme } from './theme';
 import { RADIUS } from './tokens';
 import { usePendingValue } from './use-pending-value';
@@ -21,6 +27,7 @@ import { clampValue, stepValue, type ValueRange } from './value-range';
 
 const MINUTES_PER_TURN = 60;
 const KNOB_SIZE = 26;
+const FONT_TO_RING_RATIO = 0.37;
 
 const turnScale = scaleLinear([0, MINUTES_PER_TURN], [0, 1]);
 
@@ -93,12 +100,10 @@ export function MinutesDial({
     <GestureDetector gesture={drag}>
       <View {...adjustableProps}>
         <Dial size={size} progress={progress} hasFullTurn={minutes > MINUTES_PER_TURN}>
-          <Text variant="timer">{minutes}</Text>
-          <Text
-            variant="secondary"
-            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            style={styles.unit}
-          >
+          <Text variant="timer" style={{ fontSize: getDialFontSize(size, FONT_TO_RING_RATIO) }}>
+            {minutes}
+          </Text>
+          <Text variant="secondary" style={styles.unit}>
             {unit}
           </Text>
         </Dial>

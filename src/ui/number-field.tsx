@@ -9,7 +9,7 @@ import { useFontScale } from './text';
 import { SPACING } from './tokens';
 import type { ValueRange } from './value-range';
 
-const INPUT_WIDTH = 64;
+const INPUT_WIDTH = 56;
 
 interface NumberFieldProps extends RowProps {
   value: number;

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './text';
 import { useTheme } from './theme';
 
 interface OverlayProps {
@@ -37,7 +38,8 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
             style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }]}
           />
           <KeyboardAvoidingView behavior="padding" style={styles.content}>
-            {children}
+            {/* An overlay that a header's button opens must not inherit the header's limit. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
           </KeyboardAvoidingView>
         </SafeAreaProvider>
       </GestureHandlerRootView>

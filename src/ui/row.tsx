@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from './field-error';
 import { Icon } from './icon';
@@ -11,7 +11,8 @@ import { Touchable } from './touchable';
 
 // The control moves under the label when the label would be narrower than this.
 const MIN_LABEL_WIDTH = 96;
-const MAX_VALUE_WIDTH = 160;
+// The largest part of the form's width that a value takes before it wraps.
+const MAX_VALUE_WIDTH_RATIO = 0.41;
 
 export interface RowProps {
   label: string;
@@ -54,13 +55,10 @@ export function Row({
 }
 
 function RowValue({ value }: { value: string }): ReactElement {
-  const fontScale = useFontScale();
+  const formWidth = Math.min(useWindowDimensions().width, SIZES.maxFormWidth);
+  const maxWidth = formWidth * MAX_VALUE_WIDTH_RATIO * useFontScale();
   return (
-    <Text
-      tone="secondaryText"
-      numberOfLines={2}
-      style={[styles.value, { maxWidth: MAX_VALUE_WIDTH * fontScale }]}
-    >
+    <Text tone="secondaryText" style={[styles.value, { maxWidth }]}>
       {value}
     </Text>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
-import { MAX_FIXED_FONT_SCALE, Text } from './text';
+import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from './text';
 import { SIZES, SPACING } from './tokens';
 
 interface ScreenHeaderProps {
@@ -15,16 +15,17 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): Reac
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
-      <Text
-        variant="title"
-        accessibilityRole="header"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        style={[styles.title, !onBack && styles.leadingTitle]}
-      >
-        {title}
-      </Text>
-      {action}
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        <Text
+          variant="title"
+          accessibilityRole="header"
+          numberOfLines={2}
+          style={[styles.title, !onBack && styles.leadingTitle]}
+        >
+          {title}
+        </Text>
+        {action}
+      </MaxFontScaleContext>
     </View>
   );
 }
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: SIZES.mainButton,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
   leadingTitle: { marginLeft: SPACING.md },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './banner';
@@ -10,7 +10,8 @@ import { SIZES, SPACING } from './tokens';
 import { useKeyboardVisible } from './use-keyboard-visible';
 import { useLayout } from './use-layout';
 
-const PANE_CONTENT_HEIGHT = 560;
+// The form beside a figure has a fixed height, so that it stays still when a row comes or goes.
+const MAX_FORM_PANE_HEIGHT = 780;
 
 export interface ScreenProps {
   /** Without a title the screen has no header. */
@@ -19,7 +20,7 @@ export interface ScreenProps {
   headerAction?: ReactNode;
   /** Comes first in the content, above the figure. */
   banner?: ReactNode;
-  /** Sits above `children`, or in a left pane of its own when the window has two panes. */
+  /** Sits above `children`, or in a left pane of its own in a wide or low window. */
   figure?: ReactNode;
   children?: ReactNode;
   /** Pinned above the footer, so that it is seen at any scroll position. */
@@ -46,13 +47,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const { hasTwoPanes, hasCompactHeight } = useLayout();
-  const hasFigurePane = hasTwoPanes && figure !== undefined;
-  const isFormCentered = hasFigurePane && !hasCompactHeight;
+  const { hasTwoPanes, isLandscapePhone } = useLayout();
+  const hasFigurePane = (hasTwoPanes || isLandscapePhone) && figure !== undefined;
   const columnStyle = !isWide && styles.formColumn;
-  // The minimum keeps a centered form still when a row comes or goes.
-  const paneContentStyle = { minHeight: Math.min(PANE_CONTENT_HEIGHT, 0.7 * height) };
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -76,26 +73,26 @@ export function Screen({
       style={[styles.fill, { backgroundColor: theme.background }]}
     >
       <View style={[styles.panes, safeAreaStyle]}>
-        {hasFigurePane && <View style={[styles.figure, styles.pane]}>{figure}</View>}
-        <View style={hasFigurePane ? [styles.pane, styles.formPane] : styles.fill}>
+        {hasFigurePane && <View style={[styles.figure, styles.figurePane]}>{figure}</View>}
+        <View style={hasFigurePane ? styles.formPane : styles.fill}>
           {title !== undefined && (
             <View style={columnStyle}>
               <ScreenHeader title={title} onBack={onBack} action={headerAction} />
             </View>
           )}
           {isScrollable ? (
-            <ScrollArea
-              fitsContent={isFormCentered}
-              contentStyle={[styles.content, columnStyle, isFormCentered && paneContentStyle]}
-            >
-              {content}
-            </ScrollArea>
+            <ScrollArea contentStyle={[styles.content, columnStyle]}>{content}</ScrollArea>
           ) : (
             <View style={[styles.fill, columnStyle]}>{content}</View>
           )}
           {(Boolean(footer) || errorMessage !== undefined) && (
             <Footer>
-              {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+              {/* A long error in large text scrolls, so that the buttons stay on screen. */}
+              {errorMessage !== undefined && (
+                <ScrollArea fitsContent>
+                  <Banner tone="error" message={errorMessage} />
+                </ScrollArea>
+              )}
               {footer}
             </Footer>
           )}
@@ -106,9 +103,9 @@ export function Screen({
 }
 
 function Footer({ children }: { children: ReactNode }): ReactElement {
-  const { hasCompactHeight } = useLayout();
+  const { isLandscapePhone } = useLayout();
   // A phone in landscape has no room for a field between the header, the footer and the keyboard.
-  const isHidden = useKeyboardVisible() && hasCompactHeight;
+  const isHidden = useKeyboardVisible() && isLandscapePhone;
   return (
     <View style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>{children}</View>
   );
@@ -117,11 +114,23 @@ function Footer({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  pane: { flex: 1, maxWidth: SIZES.maxFormWidth },
-  formPane: { justifyContent: 'center', paddingRight: SPACING.lg },
+  figurePane: { flex: 1, maxWidth: SIZES.maxFormWidth },
+  formPane: {
+    alignSelf: 'center',
+    width: '50%',
+    minWidth: SIZES.minFormWidth,
+    maxWidth: SIZES.maxFormWidth,
+    height: '100%',
+    maxHeight: MAX_FORM_PANE_HEIGHT,
+  },
   formColumn: { width: '100%', maxWidth: SIZES.maxFormWidth, alignSelf: 'center' },
   figure: { alignItems: 'center', justifyContent: 'center' },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
   hidden: { display: 'none' },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: {
+    flexShrink: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

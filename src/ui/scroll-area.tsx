@@ -51,7 +51,7 @@ export function ScrollArea({
   return (
     <ScrollView
       ref={scrollViewRef}
-      style={fitsContent && styles.fit}
+      style={fitsContent ? styles.fit : styles.fill}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
@@ -72,4 +72,8 @@ export function ScrollArea({
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 }, fit: { flexGrow: 0 } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  fill: { flex: 1 },
+  fit: { flexGrow: 0 },
+});

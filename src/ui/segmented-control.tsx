@@ -11,7 +11,7 @@ import { RADIUS, SIZES, SPACING } from './tokens';
 const TRACK_INSET = 5;
 const SEGMENT_INSET = 3;
 // The width of a stepper, so that the two line up in neighboring rows.
-const COMPACT_WIDTH = 156;
+const COMPACT_WIDTH = 148;
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** For two options at the end of a `Row`. Otherwise the control takes the available width. */
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   segment: {
     minHeight: SIZES.touchTarget - 2 * (TRACK_INSET + SEGMENT_INSET),
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.surface - SEGMENT_INSET,
     overflow: 'hidden',
   },

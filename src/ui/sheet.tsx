@@ -32,14 +32,18 @@ export function Sheet({
 function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const isCentered = useLayout().hasSideRail;
+  const { hasSideRail, isLandscapePhone } = useLayout();
+  const isCentered = hasSideRail && !isLandscapePhone;
+  const safeAreaStyle = {
+    paddingTop: insets.top + SPACING.xl,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   const positionStyle = isCentered
     ? { marginBottom: insets.bottom + SPACING.xl }
     : [styles.bottomPanel, { paddingBottom: insets.bottom }];
   return (
-    <View
-      style={[styles.frame, isCentered && styles.centered, { paddingTop: insets.top + SPACING.xl }]}
-    >
+    <View style={[styles.frame, isCentered && styles.centered, safeAreaStyle]}>
       <View
         style={[
           styles.panel,

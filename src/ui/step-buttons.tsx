@@ -77,6 +77,6 @@ function StepButton({
 }
 
 const styles = StyleSheet.create({
-  // The negative margin aligns the visible circle, not its touch target, with the edge of a row.
-  container: { flexDirection: 'row', alignItems: 'center', marginRight: -6 },
+  // With the negative margin, a row lays out the visible circles and not their touch targets.
+  container: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -6 },
 });

@@ -43,5 +43,5 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  value: { justifyContent: 'center', minWidth: 72, minHeight: SIZES.touchTarget },
+  value: { justifyContent: 'center', minWidth: 64, minHeight: SIZES.touchTarget },
 });

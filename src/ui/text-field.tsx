@@ -15,17 +15,27 @@ export function TextField({ hint, ...inputProps }: TextFieldProps): ReactElement
   const { label, error } = inputProps;
   return (
     <View style={styles.field}>
-      <Text variant="caption" aria-hidden style={styles.label}>
+      <Text variant="caption" aria-hidden style={[styles.inset, styles.label]}>
         {label}
       </Text>
       <Input {...inputProps} />
-      {error !== undefined && <FieldError message={error} />}
-      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+      {error !== undefined && (
+        <View style={styles.inset}>
+          <FieldError message={error} />
+        </View>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" style={styles.inset}>
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  // Lines up with the typed text, and with the title and footnote of a `Section`.
+  inset: { paddingHorizontal: SPACING.lg },
   label: { fontWeight: '600' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -10,10 +10,22 @@ import { useTheme } from './theme';
 import { TYPOGRAPHY } from './tokens';
 import { clampValue } from './value-range';
 
+type Variant = keyof typeof TYPOGRAPHY;
+
 export const MAX_FONT_SCALE = 2;
 
 /** For text in a place that cannot grow or scroll, such as a header or a dial. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
+
+/** Lowers the largest font scale of every `Text` inside. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+// As in the system's own text styles, large type grows less than body text.
+const MAX_VARIANT_FONT_SCALES: Partial<Record<Variant, number>> = {
+  timer: 1,
+  display: 1.4,
+  title: 1.7,
+};
 
 /** Returns the factor by which `Text` is enlarged, for a width that must grow with it. */
 export function useFontScale(): number {
@@ -23,7 +35,7 @@ export function useFontScale(): number {
 export type Tone = 'text' | 'secondaryText' | 'accent' | 'danger' | 'onAccent';
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TYPOGRAPHY;
+  variant?: Variant;
   /** Defaults to `secondaryText` for the `secondary` and `caption` variants. */
   tone?: Tone;
   isCentered?: boolean;
@@ -31,8 +43,8 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-// The timer sits inside a figure of fixed size, and is larger than any scaled body text.
-const TIMER_PROPS = { maxFontSizeMultiplier: 1, numberOfLines: 1, adjustsFontSizeToFit: true };
+// The timer sits inside a figure of fixed size.
+const TIMER_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 export function Text({
   variant = 'body',
@@ -43,9 +55,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...(variant === 'timer' && TIMER_PROPS)}
       {...textProps}
       style={[

@@ -51,8 +51,24 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_themeName, palette) =>
     expect(getLowestContrast([onAccent], accents)).toBeGreaterThanOrEqual(5.5);
   });
 
-  test('has 3:1 for the outline of a control', () => {
-    expect(getLowestContrast([outline], [background, surface])).toBeGreaterThanOrEqual(3);
+  test('has 3:1 for the outline of a control or a locked badge', () => {
+    expect(getLowestContrast([outline], [background, surface, fill])).toBeGreaterThanOrEqual(3);
+  });
+
+  test('has 3:1 for the thumb of a switch that is off', () => {
+    expect(getLowestContrast([onAccent], [outline])).toBeGreaterThanOrEqual(3);
+  });
+
+  test('has 3:1 for the icon on a swipe to delete', () => {
+    expect(getLowestContrast([onAccent], [danger])).toBeGreaterThanOrEqual(3);
+  });
+
+  test.each([0, 1, 2, 3, 4])('has 4.5:1 for the day on heatmap bin %d', (binIndex) => {
+    const { onHeatmapBins, heatmapBins } = palette;
+
+    expect(
+      getLowestContrast([onHeatmapBins[binIndex]!], [heatmapBins[binIndex]!]),
+    ).toBeGreaterThanOrEqual(4.5);
   });
 
   test.each(accents)('has 4.5:1 for the accent %s on its own tint', (accent) => {

@@ -29,7 +29,7 @@ const LIGHT: Palette = {
   surface: '#FFFFFF',
   fill: '#F0ECE4',
   border: '#E2DDD3',
-  outline: '#858C95',
+  outline: '#7F8690',
   text: '#1E2630',
   secondaryText: '#56606C',
   danger: '#AD2430',
@@ -70,7 +70,12 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48
 
 export const RADIUS = { field: 12, surface: 20, overlay: 28, pill: 999 } as const;
 
-export const SIZES = { touchTarget: 48, mainButton: 56, maxFormWidth: 560 } as const;
+export const SIZES = {
+  touchTarget: 48,
+  mainButton: 56,
+  minFormWidth: 320,
+  maxFormWidth: 560,
+} as const;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.38 } as const;
 

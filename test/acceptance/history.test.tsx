@@ -40,13 +40,13 @@ test('shows progress, and no empty state, while the history loads', async () => 
   expect(screen.queryByText('No sessions yet')).toBeNull();
 });
 
-test('Retry loads a history that failed to load', async () => {
+test('Try again loads a history that failed to load', async () => {
   const services = createFakeServices();
   services.database.unreadableTableName = 'sessions';
   await renderWithSessions(SESSIONS, '/history', services);
   services.database.unreadableTableName = undefined;
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(screen.getByLabelText('Today: 25 min')).toBeOnTheScreen();
 });

@@ -16,8 +16,8 @@ function listOpenModals() {
 describe('End', () => {
   test.each([
     [0.5, /nothing will be logged/],
-    [10, /an abandoned session of 10 min/],
-    [23, /a completed session of 23 min/],
+    [10, /10 min as an abandoned session/],
+    [23, /23 min as a completed session/],
   ])('after %d of 25 minutes says %s', async (minuteCount, expectedMessage) => {
     const { services } = await pressStart(SINGLE_BLOCK);
     await advanceTime(services, minuteCount * MINUTE_MS);

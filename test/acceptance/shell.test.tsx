@@ -63,19 +63,19 @@ describe('a failed load', () => {
     return services;
   }
 
-  test('is shown again when Retry fails', async () => {
+  test('is shown again when a retry fails', async () => {
     await renderWithFailedLoad();
 
-    await pressButton('Retry');
+    await pressButton('Try again');
 
     expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen();
   });
 
-  test('opens the stored data when Retry succeeds', async () => {
+  test('opens the stored data when a retry succeeds', async () => {
     const services = await renderWithFailedLoad();
     services.database.unreadableTableName = undefined;
 
-    await pressButton('Retry');
+    await pressButton('Try again');
 
     expect(getSelectedTab()).toHaveAccessibleName('Breathe');
   });

@@ -11,14 +11,14 @@ import { useBadgeCopy } from './use-badge-copy';
 
 export function BadgeTile({ badge, onPress }: { badge: Badge; onPress: () => void }): ReactElement {
   const { description, shortStatus, status } = useBadgeCopy(badge);
-  const { hasSideRail } = useLayout();
+  const { hasTwoPanes } = useLayout();
   return (
     <Touchable
       label={`${badge.name}. ${description} ${status}`}
       onPress={onPress}
       style={styles.tile}
     >
-      <Medallion badge={badge} size={hasSideRail ? 96 : 76} />
+      <Medallion badge={badge} size={hasTwoPanes ? 96 : 76} />
       <Text
         variant="secondary"
         tone={badge.unlockedAt ? 'text' : 'secondaryText'}

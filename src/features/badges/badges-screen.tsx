@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';
@@ -14,7 +15,7 @@ import { BadgeDetail } from './badge-detail';
 import { buildBadgeList } from './badge-list';
 import { BadgeTile } from './badge-tile';
 
-const MIN_TILE_WIDTH = 112;
+const MIN_TILE_WIDTH = 104;
 // Each count divides every section into full rows.
 const COLUMN_COUNTS = [6, 4, 3, 2];
 
@@ -39,7 +40,8 @@ export function BadgesScreen(): ReactElement {
 }
 
 function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
-  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - insets.left - insets.right;
   const fontScale = useFontScale();
   const [selectedBadge, setSelectedBadge] = useState<Badge>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../ui/text';
+import { Text, useFontScale } from '../../ui/text';
 import { SIZES, SPACING } from '../../ui/tokens';
+
+// `children` move under the labels when the labels would be narrower than this.
+const MIN_LABELS_WIDTH = 120;
 
 interface HeatmapHeadingProps {
   title: string;
@@ -15,23 +18,30 @@ export function HeatmapHeading({
   description,
   children,
 }: HeatmapHeadingProps): ReactElement {
+  const fontScale = useFontScale();
   return (
     <View style={styles.heading}>
       <View
         accessible
         accessibilityRole="header"
         aria-label={`${title}: ${description}`}
-        style={styles.labels}
+        style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}
       >
         <Text variant="label">{title}</Text>
         <Text variant="secondary">{description}</Text>
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', minHeight: SIZES.touchTarget },
-  labels: { flex: 1, paddingLeft: SPACING.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  labels: {
+    minHeight: SIZES.touchTarget,
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACING.xs,
+  },
 });

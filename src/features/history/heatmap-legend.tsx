@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
   },
   bin: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: 10, height: 10, borderRadius: RADIUS.pill },

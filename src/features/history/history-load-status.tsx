@@ -18,7 +18,7 @@ export function HistoryLoadStatus(): ReactElement {
       title="Your history could not be opened"
       message="Nothing was changed or deleted. If this happens again, restart your device."
     >
-      <Button label="Retry" onPress={() => loadCore(application)} />
+      <Button label="Try again" onPress={() => loadCore(application)} />
     </EmptyState>
   );
 }

@@ -121,7 +121,7 @@ function SessionFacts({ session }: { session: Session }): ReactElement {
         {formatDuration(session.actualSec)}
       </Text>
       <Text isCentered>{describeSessionStatus(session)}</Text>
-      <Text variant="secondary" isCentered>{`${date} · ${startTime} – ${endTime}`}</Text>
+      <Text variant="secondary" isCentered>{`${date}\n${startTime} – ${endTime}`}</Text>
     </View>
   );
 }

@@ -65,10 +65,10 @@ export function BreatheFields({
         />
       )}
       {isTooShort && <RowNote message="Under 60 seconds, so it will not be logged." />}
-      <Row label="Count in">
+      <Row label="Length in">
         <SegmentedControl
           isCompact
-          label="Count in"
+          label="Length in"
           options={UNIT_OPTIONS}
           value={preset.cycles === undefined ? 'minutes' : 'cycles'}
           onChange={changeUnit}

@@ -9,11 +9,5 @@ export function CenteredColumn({ children }: { children: ReactNode }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xl,
-    paddingTop: SPACING.lg,
-  },
+  column: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
 });

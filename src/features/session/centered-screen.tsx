@@ -4,19 +4,24 @@ import { useLayout } from '../../ui/use-layout';
 import { StackScreen } from '../navigation/stack-screen';
 import { CenteredColumn } from './centered-column';
 
-/** Centers `figure` and `children` together, or each in a pane of its own. */
+/**
+ * Centers `figure` above `children`, or beside them on a phone in landscape. `banner` comes last,
+ * so that it cannot push them out of view.
+ */
 export function CenteredScreen({
   figure,
   children,
+  banner,
   ...screenProps
 }: ComponentProps<typeof StackScreen>): ReactElement {
-  const { hasTwoPanes } = useLayout();
+  const { isLandscapePhone } = useLayout();
   return (
-    <StackScreen {...screenProps} figure={hasTwoPanes ? figure : undefined}>
+    <StackScreen {...screenProps} figure={isLandscapePhone ? figure : undefined}>
       <CenteredColumn>
-        {!hasTwoPanes && figure}
+        {!isLandscapePhone && figure}
         {children}
       </CenteredColumn>
+      {banner}
     </StackScreen>
   );
 }

@@ -19,9 +19,9 @@ function describeOutcome(outcome: Outcome, actualSec: number): string {
     case 'discarded':
       return 'It is under a minute long, so nothing will be logged.';
     case 'abandoned':
-      return `Ending now logs an abandoned session of ${length}.`;
+      return `Ending now logs ${length} as an abandoned session.`;
     case 'completed':
-      return `Ending now logs a completed session of ${length}.`;
+      return `Ending now logs ${length} as a completed session.`;
   }
 }
 

@@ -27,7 +27,7 @@ export function NotificationBanner(): ReactElement | null {
   if (status === 'granted' || (status === 'unrequested' && !session)) return null;
   const action =
     status === 'failed'
-      ? { label: 'Retry', onPress: application.sessionController.refreshSession }
+      ? { label: 'Try again', onPress: application.sessionController.refreshSession }
       : {
           label: 'Turn on',
           onPress: () => runAction(() => changeNotificationAccess(application, status)),

@@ -24,7 +24,7 @@ export function RealLengthPanel({
   return (
     <DialogPanel
       title="How long did you sit?"
-      message={`The timer has run for ${formatDuration(timerSec)}. The length that you enter will be logged as a completed session.`}
+      message={`The timer shows ${formatDuration(timerSec)}. If it was left running, enter the real length of your sit.`}
       actions={[
         {
           label: 'End session',

@@ -9,12 +9,10 @@ import { SoundNotice } from '../mixer/sound-notice';
 import { CenteredScreen } from './centered-screen';
 import { EndDialog } from './end-dialog';
 import { NotificationBanner } from './notification-banner';
-import { SessionBloom } from './session-bloom';
 import { SessionControls } from './session-controls';
-import { SessionDial } from './session-dial';
+import { SessionFigure } from './session-figure';
 import { SessionHeading } from './session-heading';
 import { getMsUntilPhaseEnd, useProgress } from './use-progress';
-import { useSessionFigureSize } from './use-session-figure-size';
 
 const SAVE_PENDING_MESSAGE =
   'This session is not saved yet. Free up some storage, and it will be saved by itself.';
@@ -25,14 +23,6 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   const { runAction, errorMessage } = useAsyncAction('session');
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
   const { phase } = useProgress(session, getMsUntilPhaseEnd);
-  const size = useSessionFigureSize();
-  const { preset } = session;
-  const figure =
-    preset.mode === 'breathe' ? (
-      <SessionBloom session={session} pattern={preset} size={size} />
-    ) : (
-      <SessionDial session={session} phase={phase} size={size} />
-    );
 
   function dispatchAction(action: SessionAction): void {
     setIsEndDialogOpen(false);
@@ -46,14 +36,14 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
 
   return (
     <CenteredScreen
-      title={preset.name}
+      title={session.preset.name}
       banner={
         <>
           <NotificationBanner />
           <SoundNotice />
         </>
       }
-      figure={figure}
+      figure={<SessionFigure session={session} phase={phase} />}
       errorMessage={isSavePending ? SAVE_PENDING_MESSAGE : errorMessage}
       footer={
         <SessionControls

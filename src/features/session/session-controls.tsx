@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasHapticGuidance } from '../../domain/breath/has-haptic-guidance';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { canExtend, EXTENSION_MIN } from '../../domain/session/apply-command';
 import type { SessionAction } from '../../domain/session/command';
 import { isBreak, type Phase } from '../../domain/session/timeline';
 import { Button } from '../../ui/button';
-import { SPACING } from '../../ui/tokens';
+import { useFontScale } from '../../ui/text';
+import { SIZES, SPACING } from '../../ui/tokens';
 import { MixerButton } from '../mixer/mixer-button';
 
 interface SessionControlsProps {
@@ -22,22 +24,25 @@ export function SessionControls({
   onAction,
   onEnd,
 }: SessionControlsProps): ReactElement {
-  const secondaryProps = { variant: 'secondary', style: styles.button } as const;
+  // With large text, the longer label takes width from End instead of wrapping.
+  const phaseButtonStyle = [styles.secondaryButton, { flex: useFontScale() }];
   const isPaused = session.status === 'paused';
   return (
     <>
       <View style={styles.row}>
-        <Button {...secondaryProps} label="End" onPress={onEnd} />
+        <Button variant="secondary" style={styles.secondaryButton} label="End" onPress={onEnd} />
         {canExtend(phase) && (
           <Button
-            {...secondaryProps}
+            variant="secondary"
+            style={phaseButtonStyle}
             label={`+${EXTENSION_MIN} min`}
             onPress={() => onAction({ type: 'extend' })}
           />
         )}
         {isBreak(phase) && !session.isFinalBreak && (
           <Button
-            {...secondaryProps}
+            variant="secondary"
+            style={phaseButtonStyle}
             label="Skip break"
             onPress={() => onAction({ type: 'skipBreak' })}
           />
@@ -45,7 +50,8 @@ export function SessionControls({
       </View>
       <View style={styles.row}>
         <Button
-          style={styles.button}
+          variant={hasHapticGuidance(session.preset) ? 'secondary' : 'primary'}
+          style={styles.mainButton}
           label={isPaused ? 'Resume' : 'Pause'}
           icon={isPaused ? 'play' : 'pause'}
           onPress={() => onAction({ type: isPaused ? 'resume' : 'pause' })}
@@ -58,5 +64,6 @@ export function SessionControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  secondaryButton: { flex: 1, paddingHorizontal: SPACING.xs },
+  mainButton: { flex: 1, minHeight: SIZES.mainButton },
 });

@@ -6,23 +6,23 @@ import { useObservable, useValue } from '../../application/react/store-hooks';
 import { hasSessionOrSummary, savePostClarity } from '../../application/session/session-summary';
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
 import { Screen } from '../../ui/screen';
-import { AccentProvider } from '../../ui/theme';
 import { goBack } from '../navigation/go-back';
 import { CheckIn } from './check-in';
 import { RunningSessionScreen } from './running-session-screen';
+import { SessionTheme } from './session-theme';
 import { SummaryScreen } from './summary-screen';
 
 /** Follows the stored session: running, then the post check-in, then the summary. */
 export function SessionScreen(): ReactElement {
   const session = useValue('activeSession');
   const result = useValue('sessionResult');
-  const mode = (session ?? result)?.preset.mode;
-  if (!mode) return <ClosedSession />;
+  const preset = (session ?? result)?.preset;
+  if (!preset) return <ClosedSession />;
   return (
-    <AccentProvider name={mode}>
+    <SessionTheme preset={preset}>
       {session && <RunningSessionScreen key={session.id} session={session} />}
       {result && <FinishedSession key={result.sessionId} result={result} />}
-    </AccentProvider>
+    </SessionTheme>
   );
 }
 

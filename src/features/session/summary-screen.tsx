@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import { closeSummary } from '../../application/session/session-summary';
@@ -14,7 +14,9 @@ import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { useLayout } from '../../ui/use-layout';
 import { NewBadges } from '../badges/new-badges';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { goBack } from '../navigation/go-back';
@@ -30,6 +32,7 @@ const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
 export function SummaryScreen({ result }: { result: SessionResult }): ReactElement {
   const application = useApplication();
   const { runAction, errorMessage } = useAsyncAction('session');
+  const { isLandscapePhone } = useLayout();
   const { preset, actualSec, outcome, sessionId } = result;
   const { title, detail } = OUTCOME_TEXTS[outcome];
   // A screen reader's voice would wake the sleeper.
@@ -61,8 +64,12 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
       }
     >
       <CenteredColumn>
-        <Icon name={preset.mode} size={48} tone="accent" />
-        <View>
+        <View style={styles.outcome}>
+          {!isLandscapePhone && (
+            <View style={styles.icon}>
+              <Icon name={preset.mode} size={48} tone="accent" />
+            </View>
+          )}
           <Text variant="display" accessibilityRole="header" isCentered>
             {title}
           </Text>
@@ -73,9 +80,17 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
             {detail}
           </Text>
         </View>
+        <View style={styles.sections}>
+          <ClarityShift sessionId={sessionId} />
+          <NewBadges sessionId={sessionId} />
+        </View>
       </CenteredColumn>
-      <ClarityShift sessionId={sessionId} />
-      <NewBadges sessionId={sessionId} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { paddingTop: SPACING.md },
+  icon: { alignItems: 'center', paddingVertical: SPACING.xl },
+  sections: { alignSelf: 'stretch', gap: SPACING.lg, paddingTop: SPACING.lg },
+});

@@ -44,7 +44,7 @@ export function PatternFigure({ preset, size }: PatternFigureProps): ReactElemen
         })}
       </View>
       {preset.accelerates && (
-        <Text variant="secondary" tone="text" isCentered>
+        <Text variant="secondary" tone="text" isCentered style={styles.caution}>
           Sit down for this one, and stop if you feel dizzy.
         </Text>
       )}
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
   figure: { alignItems: 'center', gap: SPACING.md },
   steps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   step: { alignItems: 'center', minWidth: 64, paddingHorizontal: SPACING.sm },
+  caution: { paddingHorizontal: SPACING.sm },
   seconds: { fontWeight: '300' },
 });

@@ -11,7 +11,7 @@ import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { OptionList } from '../../ui/option-list';
 import { Sheet } from '../../ui/sheet';
-import { MAX_FIXED_FONT_SCALE, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -57,13 +57,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
         style={styles.target}
       >
         <View style={[styles.pill, { backgroundColor: theme.accentTint }]}>
-          <Text
-            variant="secondary"
-            tone="accent"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            style={styles.name}
-          >
+          <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.name}>
             {selectedName}
           </Text>
           <Icon name="chevronDown" size={16} tone="accent" />

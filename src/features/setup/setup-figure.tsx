@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import {
@@ -9,10 +10,13 @@ import {
 import type { PresetChanges } from '../../domain/presets/preset-changes';
 import { Dial } from '../../ui/dial';
 import { MinutesDial } from '../../ui/minutes-dial';
-import { MAX_FIXED_FONT_SCALE, Text } from '../../ui/text';
+import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { clampValue } from '../../ui/value-range';
 import { PatternFigure } from './pattern-figure';
 import { useFigureSize } from './use-figure-size';
 
+const MIN_SIZE = 136;
 const OPEN_RING_PROGRESS = 11 / 12;
 
 interface SetupFigureProps {
@@ -20,8 +24,23 @@ interface SetupFigureProps {
   onChange: (changes: PresetChanges) => unknown;
 }
 
-export function SetupFigure({ preset, onChange }: SetupFigureProps): ReactElement {
-  const size = useFigureSize();
+export function SetupFigure(props: SetupFigureProps): ReactElement {
+  // In landscape, the rail, the form and the system's bars leave a small phone a narrow pane.
+  const [paneWidth, setPaneWidth] = useState(Infinity);
+  const size = clampValue(paneWidth - SPACING.sm, { min: MIN_SIZE, max: useFigureSize() });
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
+      style={styles.pane}
+    >
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        <ModeFigure {...props} size={size} />
+      </MaxFontScaleContext>
+    </View>
+  );
+}
+
+function ModeFigure({ preset, size, onChange }: SetupFigureProps & { size: number }): ReactElement {
   switch (preset.mode) {
     case 'focus':
       return (
@@ -54,12 +73,12 @@ function OpenRing({ size }: { size: number }): ReactElement {
   const progress = useSharedValue(OPEN_RING_PROGRESS);
   return (
     <Dial size={size} progress={progress}>
-      <Text variant="display" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-        Open
-      </Text>
-      <Text variant="secondary" isCentered maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+      <Text variant="display">Open</Text>
+      <Text variant="secondary" isCentered>
         End when ready
       </Text>
     </Dial>
   );
 }
+
+const styles = StyleSheet.create({ pane: { alignSelf: 'stretch', alignItems: 'center' } });

@@ -7,13 +7,15 @@ import { clampValue } from '../../ui/value-range';
 // The header, three and a half rows, the footer and the tabs. The half row shows that more follows.
 const CONTROLS_HEIGHT = 420;
 const ONE_PANE_RANGE = { min: 196, max: 300 };
-const TWO_PANE_RANGE = { min: 196, max: 400 };
+const MAX_TWO_PANE_SIZE = 400;
 
 export function useFigureSize(): number {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  if (useLayout().hasTwoPanes)
-    return clampValue(Math.min(width * 0.36, height * 0.6), TWO_PANE_RANGE);
+  const { hasTwoPanes, isLandscapePhone } = useLayout();
+  if (hasTwoPanes || isLandscapePhone) {
+    return Math.min(width * 0.36, height * 0.6, MAX_TWO_PANE_SIZE);
+  }
   // The tabs hide the bottom inset from their screens. It is about as high as the top inset.
   return clampValue(height - 2 * insets.top - CONTROLS_HEIGHT, ONE_PANE_RANGE);
 }

@@ -9,7 +9,7 @@ import { Screen } from '../../ui/screen';
 export function LoadFailedScreen(): ReactElement {
   const application = useApplication();
   return (
-    <Screen footer={<Button label="Retry" onPress={() => loadCore(application)} />}>
+    <Screen footer={<Button label="Try again" onPress={() => loadCore(application)} />}>
       <EmptyState
         icon="alert"
         title="Your data could not be opened"

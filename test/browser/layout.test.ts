@@ -1,0 +1,35 @@
+import { expect, test } from './fixtures';
+
+const SMALL_PHONE_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 568, height: 320 },
+];
+
+for (const viewport of SMALL_PHONE_VIEWPORTS) {
+  test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
+    test.use({ viewport });
+
+    test('the whole dial is in view', async ({ page }) => {
+      await page.goto('/focus');
+
+      await expect(page.getByRole('slider', { name: 'Work dial' })).toBeInViewport({ ratio: 1 });
+    });
+
+    test('a stepper is on the line of its label', async ({ page }) => {
+      await page.goto('/focus');
+
+      const label = await page.getByText('Work', { exact: true }).boundingBox();
+      const value = await page.getByText('25 min', { exact: true }).boundingBox();
+
+      expect(value!.y).toBeCloseTo(label!.y, 0);
+    });
+
+    test('a running session shows its round', async ({ page }) => {
+      await page.goto('/check-in');
+
+      await page.getByRole('button', { name: 'Skip' }).click();
+
+      await expect(page.getByText('Round 1 of 4')).toBeInViewport({ ratio: 1 });
+    });
+  });
+}
