@@ -1,11 +1,11 @@
+import { getSystemUtcOffsetMin } from '../domain/import/time-zone';
 import type { Clock } from '../services/clock';
 
 export function createSystemClock(): Clock {
   return {
     getNowMs: () => Date.now(),
     getMonotonicMs: () => performance.now(),
-    // Subtraction gives 0 in UTC, where negation would give -0.
-    getUtcOffsetMin: (timestampMs) => 0 - new Date(timestampMs).getTimezoneOffset(),
+    getUtcOffsetMin: getSystemUtcOffsetMin,
     startTimer: (delayMs, onTimeout) => {
       const timerId = setTimeout(onTimeout, delayMs);
       return () => clearTimeout(timerId);
