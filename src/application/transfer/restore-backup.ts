@@ -9,6 +9,7 @@ import { planRestore, type RestoreMode } from '../../domain/backup/plan-restore'
 import { MAX_BACKUP_BYTE_COUNT } from '../../domain/transfer/limits';
 import type { Core } from '../core';
 import type { Application } from '../create-application';
+import { refreshSetups } from '../presets/refresh-setups';
 import { pickFile } from './pick-file';
 import { getUserData, resetUserRecords } from './user-data';
 
@@ -44,10 +45,13 @@ export async function restoreBackup(
   await store.loadHistory();
   await store.runTransaction((transaction) => {
     const plan = planRestore(getUserData(store), backup, mode);
+    const presets = plan.presets.records;
+    const mixes = plan.mixes.records;
     if (mode === 'replace') resetUserRecords(transaction);
+    else refreshSetups(store, transaction, { presets, mixes });
     transaction.putRecords('sessions', plan.sessions.records);
-    transaction.putRecords('presets', plan.presets.records);
-    transaction.putRecords('mixes', plan.mixes.records);
+    transaction.putRecords('presets', presets);
+    transaction.putRecords('mixes', mixes);
     transaction.setValue('settings', plan.settings);
   });
   sessionDeletion.dismissUndo();
