@@ -28,8 +28,10 @@ export class FakeBilling implements Billing {
   }
 
   async verify(storedToken?: string): Promise<PurchaseResult> {
-    this.assertStoreReachable();
-    if (storedToken === undefined && !this.isOwned) return { status: 'none' };
+    if (storedToken === undefined) {
+      this.assertStoreReachable();
+      if (!this.isOwned) return { status: 'none' };
+    }
     return { status: this.verificationStatus, purchaseToken: storedToken ?? 'fake-token' };
   }
 

@@ -27,14 +27,65 @@ test('rejects a price request when the store lacks the product', async () => {
   await expect(billing.getLocalizedPrice()).rejects.toThrow('no product "focus_timer_lifetime"');
 });
 
-test('connects again after the store has dropped the connection', async () => {
-  const { iap, billing } = createStoreBilling();
-  await billing.verify();
-  iap.isConnected = false;
-  await expect(billing.verify()).rejects.toThrow('not-prepared');
+describe('after the store has dropped the connection', () => {
+  async function createDisconnectedBilling() {
+    const { iap, billing } = createStoreBilling();
+    await billing.verify();
+    iap.isConnected = false;
+    return billing;
+  }
 
-  expect(await billing.verify()).toEqual({ status: 'none' });
+  test('the price loads', async () => {
+    const billing = await createDisconnectedBilling();
+
+    expect(await billing.getLocalizedPrice()).toBe('14,99 €');
+  });
+
+  test('a verification lists the purchases', async () => {
+    const billing = await createDisconnectedBilling();
+
+    expect(await billing.verify()).toEqual({ status: 'none' });
+  });
 });
+
+describe('while the store cannot list purchases', () => {
+  test('a purchase that was just paid for is verified', async () => {
+    const { iap, billing } = createStoreBilling();
+    iap.errorCodes.getAvailablePurchases = 'service-error';
+
+    expect(await billing.purchaseLifetime()).toEqual({
+      status: 'verified',
+      purchaseToken: 'token',
+    });
+  });
+
+  test('a verification without a known token rejects instead of finding no purchase', async () => {
+    const { iap, billing } = createStoreBilling();
+    iap.errorCodes.getAvailablePurchases = 'service-error';
+
+    await expect(billing.verify()).rejects.toThrow('service-error');
+  });
+});
+
+test('finds the refund of a stored token while the store refuses the connection', async () => {
+  const { iap, billing } = createStoreBilling('revoked');
+  iap.initConnection = async () => false;
+
+  expect(await billing.verify('stored')).toEqual({ status: 'revoked', purchaseToken: 'stored' });
+});
+
+test.each([
+  ['iOS', buildPurchase('paid')],
+  ['Android', [buildPurchase('paid')]],
+])(
+  "verifies the result of the %s payment dialog before the store's event",
+  async (_platform, result) => {
+    const { iap, billing } = createStoreBilling();
+    iap.requestPurchase = async () => result;
+
+    expect(await billing.purchaseLifetime()).toEqual({ status: 'verified', purchaseToken: 'paid' });
+  },
+);
 
 test('finishes a verified purchase once, without consuming it', async () => {
   const { iap, billing } = createStoreBilling();

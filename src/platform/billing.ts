@@ -37,17 +37,20 @@ function hasErrorCode(error: unknown, code: `${ExpoIap.ErrorCode}`): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }
 
-function addLifetimePurchase(
+function addLifetimePurchases(
   purchasesByToken: Map<string, ExpoIap.Purchase>,
-  purchase: ExpoIap.Purchase,
+  purchases: ExpoIap.Purchase[],
 ): void {
-  const { productId, purchaseToken } = purchase;
-  if (productId === LIFETIME_PRODUCT_ID && purchaseToken)
-    purchasesByToken.set(purchaseToken, purchase);
+  for (const purchase of purchases) {
+    const { productId, purchaseToken } = purchase;
+    if (productId === LIFETIME_PRODUCT_ID && purchaseToken) {
+      purchasesByToken.set(purchaseToken, purchase);
+    }
+  }
 }
 
 export function createBilling({ store, iap, backend, device }: BillingDependencies): Billing {
-  // The listener can deliver a purchase before the store lists it.
+  // The payment dialog and the listener can deliver a purchase before the store lists it.
   const deliveredPurchases = new Map<string, ExpoIap.Purchase>();
   let connection: Promise<boolean> | undefined;
 
@@ -63,6 +66,11 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
     }
   }
 
+  /** A query opens no dialog, so a failed one is repeated once, on a new connection. */
+  function runQuery<Result>(query: () => Promise<Result>): Promise<Result> {
+    return runWithConnection(query).catch(() => runWithConnection(query));
+  }
+
   async function verifyToken(purchaseToken: string): Promise<Verification> {
     try {
       const response = await backend.postJson(ROUTES.verifyPurchase, { store, purchaseToken });
@@ -75,22 +83,22 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
 
   async function finishPurchase(purchase: ExpoIap.Purchase): Promise<void> {
     try {
-      await iap.finishTransaction({ purchase, isConsumable: false });
+      await runWithConnection(() => iap.finishTransaction({ purchase, isConsumable: false }));
     } catch (error) {
       // The purchase is valid regardless, and the next verification finishes it.
       device.logError('billing', error);
     }
   }
 
-  async function getPurchasesByToken(): Promise<Map<string, ExpoIap.Purchase>> {
-    const purchasesByToken = new Map(deliveredPurchases);
-    for (const purchase of await iap.getAvailablePurchases())
-      addLifetimePurchase(purchasesByToken, purchase);
-    return purchasesByToken;
-  }
-
   async function verify(storedToken?: string): Promise<PurchaseResult> {
-    const purchasesByToken = await getPurchasesByToken();
+    const purchasesByToken = new Map(deliveredPurchases);
+    try {
+      addLifetimePurchases(purchasesByToken, await runQuery(() => iap.getAvailablePurchases()));
+    } catch (error) {
+      if (storedToken === undefined && purchasesByToken.size === 0) throw error;
+      // The backend can verify the tokens that are already known without the phone's store.
+      device.logError('billing', error);
+    }
     const tokens = [...new Set([storedToken, ...purchasesByToken.keys()])];
     const verifications = await Promise.all(
       tokens.filter((token) => token !== undefined).map(verifyToken),
@@ -107,10 +115,12 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
   async function purchaseLifetime(): Promise<PurchaseResult> {
     try {
       // Both native modules reject this promise with the error that they emit as an event.
-      await iap.requestPurchase({
+      const purchases = await iap.requestPurchase({
         type: 'in-app',
         request: { apple: { sku: LIFETIME_PRODUCT_ID }, google: { skus: [LIFETIME_PRODUCT_ID] } },
       });
+      // iOS resolves to one purchase, and Android to an array.
+      addLifetimePurchases(deliveredPurchases, [purchases ?? []].flat());
     } catch (error) {
       if (hasErrorCode(error, 'user-cancelled')) return { status: 'cancelled' };
       if (hasErrorCode(error, 'deferred-payment')) return { status: 'deferred' };
@@ -126,7 +136,9 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
   }
 
   async function getLocalizedPrice(): Promise<string> {
-    const products = await iap.fetchProducts({ skus: [LIFETIME_PRODUCT_ID], type: 'in-app' });
+    const products = await runQuery(() =>
+      iap.fetchProducts({ skus: [LIFETIME_PRODUCT_ID], type: 'in-app' }),
+    );
     const product = products?.[0];
     if (!product) throw new Error(`store "${store}" has no product "${LIFETIME_PRODUCT_ID}"`);
     return product.displayPrice;
@@ -134,16 +146,16 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
 
   function setPurchaseListener(listener: () => void): void {
     iap.purchaseUpdatedListener((purchase) => {
-      addLifetimePurchase(deliveredPurchases, purchase);
+      addLifetimePurchases(deliveredPurchases, [purchase]);
       listener();
     });
   }
 
   return {
-    getLocalizedPrice: () => runWithConnection(getLocalizedPrice),
+    getLocalizedPrice,
     purchaseLifetime: () => runWithConnection(purchaseLifetime),
     restore: () => runWithConnection(restore),
-    verify: (storedToken) => runWithConnection(() => verify(storedToken)),
+    verify,
     setPurchaseListener,
   };
 }

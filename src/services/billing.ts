@@ -8,7 +8,7 @@ export interface Billing {
   purchaseLifetime: () => Promise<PurchaseResult>;
   /** Synchronizes with the store account, which can ask for a sign-in, then verifies. */
   restore: () => Promise<PurchaseResult>;
-  /** Verifies the store account's purchases and `storedToken`. It opens no dialog. */
+  /** Verifies the store account's purchases, and `storedToken` even when the phone's store fails. */
   verify: (storedToken?: string) => Promise<PurchaseResult>;
   /** The listener runs when the store delivers a purchase, such as a pending one that was paid. */
   setPurchaseListener: (listener: () => void) => void;

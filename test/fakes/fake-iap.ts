@@ -61,7 +61,7 @@ export class FakeIap implements IapLibrary {
     const purchase = buildPurchase(this.nextPurchaseToken);
     this.listedPurchases.push(purchase);
     this.emitPurchase(purchase);
-    return null;
+    return [purchase];
   };
 
   restorePurchases: IapLibrary['restorePurchases'] = async () => this.checkCall('restorePurchases');
