@@ -21,6 +21,7 @@ export class FakeAds implements Ads {
   failsToPlay = false;
   isMuted = true;
   loadCount = 0;
+  loadDurationMs = 0;
   readonly reports: AdReport[] = [];
   readonly openedLinks: string[] = [];
   private readonly clock: Clock;
@@ -33,6 +34,9 @@ export class FakeAds implements Ads {
 
   async load(): Promise<Ad | undefined> {
     this.loadCount += 1;
+    if (this.loadDurationMs > 0) {
+      await new Promise<void>((resolve) => this.clock.startTimer(this.loadDurationMs, resolve));
+    }
     this.assertBackendReachable();
     return this.availableAd;
   }

@@ -1,6 +1,5 @@
 import { screen } from 'expo-router/testing-library';
 
-import { SAMPLE_AD } from '../../dev/fakes/fake-ads';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/units';
 import { ONE_MINUTE_PRESET } from '../harness/complete-session';
@@ -101,8 +100,7 @@ describe('the rewarded video', () => {
 
   test('does not open when it loads after the user has left the Store', async () => {
     const services = createFakeServices();
-    services.ads.load = () =>
-      new Promise((resolve) => services.clock.startTimer(1000, () => resolve(SAMPLE_AD)));
+    services.ads.loadDurationMs = 1000;
     await pressWatchVideo(services);
 
     await pressButton('Back');

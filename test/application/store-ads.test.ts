@@ -1,4 +1,3 @@
-import { SAMPLE_AD } from '../../dev/fakes/fake-ads';
 import { watchRewardedAd } from '../../src/application/ads/watch-rewarded-ad';
 import type { Application } from '../../src/application/create-application';
 import { closeSummary } from '../../src/application/session/session-summary';
@@ -125,8 +124,7 @@ describe('the ad after a summary', () => {
 
   test('does not open when it loads after Done', async () => {
     const { services, application } = await launchWithAdFrequency(1);
-    services.ads.load = () =>
-      new Promise((resolve) => services.clock.startTimer(1000, () => resolve(SAMPLE_AD)));
+    services.ads.loadDurationMs = 1000;
     await listSessionsWithAd(application, services, 1);
 
     await services.clock.advanceTime(1000);
@@ -144,6 +142,16 @@ describe('the ad after a summary', () => {
       sessionId: buildUuid(),
       timestampMs: services.clock.getNowMs(),
     });
+
+    expect(application.adPlayer.visibleAd.get()).toBeUndefined();
+  });
+
+  test('closes when a purchase is verified', async () => {
+    const { services, application } = await launchWithAdFrequency(1);
+    expect(await listSessionsWithAd(application, services, 1)).toEqual([1]);
+
+    services.billing.deliverPurchase();
+    await flushPromises();
 
     expect(application.adPlayer.visibleAd.get()).toBeUndefined();
   });
@@ -176,6 +184,17 @@ describe('a rewarded video', () => {
     services.ads.failsToPlay = true;
 
     expect(await watchVideo(application, services, 2000)).toBe('unavailable');
+  });
+
+  test('is not shown when lifetime is bought while it loads', async () => {
+    const { services, application } = await launchWithAdFrequency(3);
+    services.ads.loadDurationMs = 1000;
+    void watchRewardedAd(application, () => false);
+    await application.purchases.purchaseLifetime();
+
+    await services.clock.advanceTime(1000);
+
+    expect(application.adPlayer.visibleAd.get()).toBeUndefined();
   });
 
   test('is not shown during a session', async () => {

@@ -16,15 +16,23 @@ export interface VisibleAd {
 
 export interface AdPlayer {
   visibleAd: Observable<VisibleAd | undefined>;
-  /** Resolves when the ad has left the screen. It shows nothing during a session. */
+  /** Resolves when the ad has left the screen. It shows none in a session or with lifetime. */
   showAd: (ad: Ad, placement: AdPlacement) => Promise<AdOutcome>;
 }
 
 export function createAdPlayer({ store, services }: Core): AdPlayer {
   const visibleAd = createObservable<VisibleAd | undefined>(undefined);
 
+  function areAdsBlocked(): boolean {
+    return store.getValue('activeSession') !== undefined || store.getValue('entitlement').lifetime;
+  }
+
+  function closeBlockedAd(): void {
+    if (areAdsBlocked()) visibleAd.get()?.closeAd();
+  }
+
   async function showAd(ad: Ad, placement: AdPlacement): Promise<AdOutcome> {
-    if (store.getValue('activeSession') || visibleAd.get()) return 'closed';
+    if (areAdsBlocked() || visibleAd.get()) return 'closed';
     return new Promise((resolve) => {
       const progress = createObservable(0);
       const playback = services.ads.show(ad, {
@@ -49,10 +57,9 @@ export function createAdPlayer({ store, services }: Core): AdPlayer {
     });
   }
 
-  // A widget or a control can start a session while an ad is on screen.
-  store.subscribeToValue('activeSession', () => {
-    if (store.getValue('activeSession')) visibleAd.get()?.closeAd();
-  });
+  // While an ad is on screen, a widget can start a session and a purchase can be verified.
+  store.subscribeToValue('activeSession', closeBlockedAd);
+  store.subscribeToValue('entitlement', closeBlockedAd);
 
   return { visibleAd, showAd };
 }
