@@ -25,7 +25,7 @@ export type Ad = z.infer<typeof adSchema>;
 /** An empty list means that no ad is available. */
 export const adCatalogSchema = z.object({ ads: z.array(adSchema) });
 
-export const AD_REPORT_REASONS = ['inappropriate', 'misleading', 'broken', 'other'] as const;
+const AD_REPORT_REASONS = ['inappropriate', 'misleading', 'broken', 'other'] as const;
 
 export const adReportSchema = z.object({ adId: adIdSchema, reason: z.enum(AD_REPORT_REASONS) });
 export type AdReport = z.infer<typeof adReportSchema>;

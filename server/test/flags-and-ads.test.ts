@@ -10,6 +10,10 @@ afterAll(() => server.close());
 
 const getJson = async (route: string): Promise<unknown> => (await server.get(route)).json();
 
+test.each(['/v1/flags', '/v1/ads'])('forbids caching of %s', async (route) => {
+  expect((await server.get(route)).headers.get('cache-control')).toBe('no-store');
+});
+
 describe('flags', () => {
   test('serves an edit of the file without a restart', async () => {
     server.writeFlags({ adFrequency: 5, badgeCopyVariant: 'encouraging' });

@@ -25,7 +25,11 @@ export async function registerAdRoutes(
     return entries;
   }
 
-  app.get(ROUTES.adCatalog, async () => ({ ads: (await readEntries()).map(convertToAd) }));
+  app.get(ROUTES.adCatalog, async (_request, reply) => {
+    // A CDN that caches the videos would otherwise also keep listing a withdrawn ad.
+    reply.header('cache-control', 'no-store');
+    return { ads: (await readEntries()).map(convertToAd) };
+  });
 
   app.get<{ Params: { fileName: string } }>(
     `${ROUTES.adVideos}:fileName`,

@@ -20,10 +20,11 @@ export async function registerRoutes(
   registerPurchaseRoute(app, verifiers, settings.STORE_TIMEOUT_MS);
   await registerAdRoutes(app, settings.ADS_DIRECTORY, database);
 
-  // The file is read on each request, so that an edit needs no restart.
-  app.get(ROUTES.flags, () =>
-    requireAvailable('The flags file', readJsonFile(settings.FLAGS_FILE, flagsSchema)),
-  );
+  // The file is read on each request and never cached, so that an edit applies at once.
+  app.get(ROUTES.flags, (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+    return requireAvailable('The flags file', readJsonFile(settings.FLAGS_FILE, flagsSchema));
+  });
 
   // A 429 would make a load balancer remove a healthy instance.
   app.get(ROUTES.health, { config: { rateLimit: false }, logLevel: 'error' }, async () => {
