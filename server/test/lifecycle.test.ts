@@ -46,6 +46,15 @@ function waitForBlockedConnections(connectionCount: number) {
   return waitUntil(async () => (await database.query(sql)).length === connectionCount);
 }
 
+/** Resolves once the batch's insert is waiting for a lock on the table. */
+async function postBlockedBatch(instance: ServerProcess) {
+  await waitUntil(() => instance.getOutput().includes('Deleted expired rows'));
+  const releaseLock = await acquireLock('LOCK TABLE events');
+  const responsePromise = postJson(`${instance.url}/v1/events`, buildBatch(1));
+  await waitForBlockedConnections(1);
+  return { responsePromise, releaseLock };
+}
+
 test('migrates an empty database once when several instances start together', async () => {
   const releaseLock = await acquireLock(`SELECT pg_advisory_lock(${MIGRATION_LOCK_ID})`);
   const startPromise = Promise.all([startInstance(), startInstance()]);
@@ -81,12 +90,20 @@ test.each(['SIGTERM', 'SIGKILL'] as const)(
   },
 );
 
+test('does not answer a batch before its commit', async () => {
+  const instance = await startInstance();
+  const { responsePromise, releaseLock } = await postBlockedBatch(instance);
+
+  const firstResponse = await Promise.race([responsePromise, fetch(`${instance.url}/healthz`)]);
+  await releaseLock();
+  await responsePromise;
+
+  expect(firstResponse.url).toBe(`${instance.url}/healthz`);
+});
+
 test('finishes a request in flight before it exits on SIGTERM', async () => {
   const instance = await startInstance();
-  await waitUntil(() => instance.getOutput().includes('Deleted expired rows'));
-  const releaseLock = await acquireLock('LOCK TABLE events');
-  const responsePromise = postJson(`${instance.url}/v1/events`, buildBatch(1));
-  await waitForBlockedConnections(1);
+  const { responsePromise, releaseLock } = await postBlockedBatch(instance);
 
   const exitCodePromise = instance.stop('SIGTERM');
   await waitUntil(() => instance.getOutput().includes('shutting down'));
@@ -94,4 +111,15 @@ test('finishes a request in flight before it exits on SIGTERM', async () => {
 
   expect((await responsePromise).status).toBe(200);
   expect(await exitCodePromise).toBe(0);
+});
+
+test('shuts down on a SIGTERM to `npm run server`', async () => {
+  const instance = await startServerProcess(
+    { DATABASE_URL: database.url, npm_config_update_notifier: 'false' },
+    ['npm', 'run', 'server'],
+  );
+
+  await instance.stop('SIGTERM');
+
+  expect(instance.getOutput()).toContain('Received SIGTERM, shutting down');
 });

@@ -3,21 +3,29 @@ import path from 'node:path';
 
 import { waitUntil } from './wait-until';
 
-const PRODUCTION_ENTRY = path.join(__dirname, '../src/main.ts');
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 // Nothing else is inherited, so a test server never receives a developer's store credentials.
 const INHERITED_VARIABLE_PATTERN = /^(PATH|HOME|USER|TMPDIR|PG[A-Z]+)$/;
+
+type Command = [executable: string, ...commandArguments: string[]];
+
+/** `entryPath` is relative to the project's root. */
+export function buildNodeCommand(entryPath: string): Command {
+  return [process.execPath, '--require', 'tsx/cjs', entryPath];
+}
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Runs the server in a child process, on loopback. Rejects with its output if it fails to start. */
 export async function startServerProcess(
   environment: Record<string, string>,
-  entryPath = PRODUCTION_ENTRY,
+  [executable, ...commandArguments] = buildNodeCommand('server/src/main.ts'),
 ) {
   const inheritedVariables = Object.fromEntries(
     Object.entries(process.env).filter(([name]) => INHERITED_VARIABLE_PATTERN.test(name)),
   );
-  const child = spawn(process.execPath, ['--require', 'tsx/cjs', entryPath], {
+  const child = spawn(executable, commandArguments, {
+    cwd: PROJECT_DIRECTORY,
     env: {
       ...inheritedVariables,
       NODE_ENV: 'production',

@@ -1,12 +1,11 @@
 import { DEFAULT_FLAGS } from '@focus-timer/contracts';
-import path from 'node:path';
 
 import type { CatalogEntry } from '../src/ads/read-ad-directory';
-import { startServerProcess } from './server-process';
+import { buildNodeCommand, startServerProcess } from './server-process';
 import { createTemporaryDatabase } from './temporary-database';
 import { createTemporaryDirectory } from './temporary-directory';
 
-const STORE_MOCK_ENTRY = path.join(__dirname, 'main-with-store-mocks.ts');
+const STORE_MOCK_COMMAND = buildNodeCommand('server/test/main-with-store-mocks.ts');
 
 interface TestServerOptions {
   /** Settings, as in docs/server.md. */
@@ -22,7 +21,7 @@ export async function startTestServer({ environment, stores = [] }: TestServerOp
   const database = await createTemporaryDatabase();
   const directory = createTemporaryDirectory();
   const writeFlags = (flags: unknown) => directory.writeFile('flags.json', JSON.stringify(flags));
-  const entryPath = stores.length > 0 ? STORE_MOCK_ENTRY : undefined;
+  const command = stores.length > 0 ? STORE_MOCK_COMMAND : undefined;
   const settings = {
     DATABASE_URL: database.url,
     FLAGS_FILE: writeFlags(DEFAULT_FLAGS),
@@ -36,7 +35,7 @@ export async function startTestServer({ environment, stores = [] }: TestServerOp
     directory.remove();
   }
 
-  let serverProcess = await startServerProcess(settings, entryPath).catch(async (error) => {
+  let serverProcess = await startServerProcess(settings, command).catch(async (error) => {
     await removeData();
     throw error;
   });
@@ -61,7 +60,7 @@ export async function startTestServer({ environment, stores = [] }: TestServerOp
     /** Stops the process if it is running, and starts another on the same port. */
     async restart() {
       await serverProcess.stop();
-      serverProcess = await startServerProcess({ ...settings, PORT: port }, entryPath);
+      serverProcess = await startServerProcess({ ...settings, PORT: port }, command);
     },
     async close() {
       await serverProcess.stop('SIGKILL');
