@@ -31,6 +31,15 @@ test('stores the fields of an event and nothing about the client', async () => {
   ]);
 });
 
+test.each(['session_started', 'export_done', 'purchase_done'])(
+  'stores %s with empty properties',
+  async (name) => {
+    await postEvents([{ ...buildEvent(), name, properties: {} }]);
+
+    expect(await server.database.query('SELECT name FROM events')).toEqual([{ name }]);
+  },
+);
+
 test('keeps the first event when a later batch repeats its id', async () => {
   const event = buildEvent();
   await postEvents([event]);

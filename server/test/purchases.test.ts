@@ -10,10 +10,7 @@ let server: TestServer;
 
 beforeAll(async () => {
   mocks = { apple: await startAppleMock(), google: await startGoogleMock() };
-  server = await startTestServer({
-    stores: [mocks.apple, mocks.google],
-    environment: { STORE_TIMEOUT_MS: '3000' },
-  });
+  server = await startTestServer({ stores: [mocks.apple, mocks.google] });
 });
 afterEach(() => {
   mocks.apple.setFailure(undefined);
@@ -21,8 +18,8 @@ afterEach(() => {
 });
 afterAll(() => Promise.all([mocks.apple.close(), mocks.google.close(), server.close()]));
 
-async function verifyPurchase(store: string, purchaseToken: string) {
-  const response = await server.post('/v1/purchases/verify', { store, purchaseToken });
+async function verifyPurchase(store: string, purchaseToken: string, testServer = server) {
+  const response = await testServer.post('/v1/purchases/verify', { store, purchaseToken });
   return verificationResponseSchema.parse(await response.json()).result;
 }
 
@@ -73,16 +70,23 @@ describe.each(['apple', 'google'] as const)('%s', (store) => {
   });
 });
 
-test('a store that never responds is unavailable', async () => {
-  mocks.apple.setFailure('timeout');
-  mocks.google.setFailure('timeout');
+describe('a store that never responds', () => {
+  let shortTimeoutServer: TestServer;
 
-  const results = await Promise.all([
-    verifyPurchase('apple', mocks.apple.createPurchase()),
-    verifyPurchase('google', mocks.google.createPurchase()),
-  ]);
+  beforeAll(async () => {
+    shortTimeoutServer = await startTestServer({
+      stores: [mocks.apple, mocks.google],
+      environment: { STORE_TIMEOUT_MS: '200' },
+    });
+  });
+  afterAll(() => shortTimeoutServer.close());
 
-  expect(results).toEqual(['unavailable', 'unavailable']);
+  test.each(['apple', 'google'] as const)('is unavailable: %s', async (store) => {
+    mocks[store].setFailure('timeout');
+    const token = mocks[store].createPurchase();
+
+    expect(await verifyPurchase(store, token, shortTimeoutServer)).toBe('unavailable');
+  });
 });
 
 describe('App Store', () => {

@@ -15,7 +15,7 @@ const LIFETIME = {
 };
 const CACHED_FLAGS = { adFrequency: 5, badgeCopyVariant: 'encouraging' } as const;
 const EXPORT_EVENT = { name: 'export_done', properties: { format: 'csv' } } as const;
-const NONSENSE = {
+const INVALID_BODY = {
   result: true,
   adFrequency: -1,
   badgeCopyVariant: 7,
@@ -42,7 +42,7 @@ describe.each<[string, MockResponse | 'closed']>([
   ['never answers', 'timeout'],
   ['answers with an empty body', { status: 200 }],
   ['answers with null', { status: 200, body: null }],
-  ['answers with invalid values', { status: 200, body: NONSENSE }],
+  ['answers with invalid values', { status: 200, body: INVALID_BODY }],
   ['answers "verified" with HTTP 500', { status: 500, body: { result: 'verified' } }],
   ['answers "revoked" with HTTP 429', { status: 429, body: { result: 'revoked' } }],
 ])('a backend that %s', (_description, response) => {
