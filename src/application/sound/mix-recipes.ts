@@ -3,6 +3,7 @@ import { findMixByName } from '../../domain/sound/mix-list';
 import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
+import { refreshSetups } from '../presets/refresh-setups';
 import { canSaveMix } from '../purchases/free-limits';
 import { getModeMix, setModeMix } from './mode-mix';
 
@@ -27,6 +28,7 @@ export async function saveMix(core: Core, mode: Mode, name: string): Promise<voi
       updatedAt: getNextUpdatedAt(replacedRecipe, services.clock.getNowMs()),
     });
     transaction.putRecords('mixes', [recipe]);
+    refreshSetups(store, transaction, { mixes: [recipe] });
     return recipe;
   });
   await setModeMix(core, mode, savedRecipe);
