@@ -1,4 +1,4 @@
-import { render } from 'expo-router/testing-library';
+import { render } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { Pressable, Text, TextInput, View } from 'react-native';
 
@@ -54,12 +54,12 @@ async function pressButtons(names: (string | RegExp)[]) {
   }
 }
 
-function expectLabelledControls() {
+function listUnlabelledControls() {
   const controls = listControls();
   // A screen that crashed would show the error boundary's controls instead of its own.
   expect(services.device.loggedErrors).toEqual([]);
   expect(controls).not.toEqual([]);
-  expect(controls.filter(({ role, label }) => !role || !label)).toEqual([]);
+  return controls.filter(({ role, label }) => !role || !label);
 }
 
 test('listControls finds controls that have no role or label', () => {
@@ -78,7 +78,7 @@ describe('each control has a role and a label', () => {
   test.each(ROUTES)('on %s', async (route) => {
     await openRoute(route);
 
-    expectLabelledControls();
+    expect(listUnlabelledControls()).toEqual([]);
   });
 
   test.each([
@@ -102,7 +102,7 @@ describe('each control has a role and a label', () => {
 
     await pressButtons(buttonNames);
 
-    expectLabelledControls();
+    expect(listUnlabelledControls()).toEqual([]);
   });
 
   test('in the import preview', async () => {
@@ -112,7 +112,7 @@ describe('each control has a role and a label', () => {
     await pressButtons(['Choose a CSV file']);
 
     expect(listControls()).toContainEqual({ role: 'button', label: 'Import 1 session' });
-    expectLabelledControls();
+    expect(listUnlabelledControls()).toEqual([]);
   });
 
   test('in the restore preview', async () => {
@@ -124,6 +124,6 @@ describe('each control has a role and a label', () => {
     await pressButtons(['Unlock']);
 
     expect(listControls()).toContainEqual({ role: 'button', label: 'Merge backup' });
-    expectLabelledControls();
+    expect(listUnlabelledControls()).toEqual([]);
   });
 });

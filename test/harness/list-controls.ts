@@ -9,9 +9,13 @@ function isControl({ type, props }: TestElement) {
   return typeof type === 'string' && HANDLER_NAMES.some((name) => props[name]);
 }
 
-function getRole({ type, props }: TestElement): string | undefined {
+function getRole({ type, props }: TestElement): unknown {
   // The native text field brings its own role.
   return String(type) === 'TextInput' ? 'textbox' : (props.role ?? props.accessibilityRole);
+}
+
+function getLabel({ props }: TestElement): unknown {
+  return props['aria-label'] ?? props.accessibilityLabel;
 }
 
 /** Lists the controls that are exposed to a screen reader. It finds them by their handlers. */
@@ -21,6 +25,6 @@ export function listControls() {
     .filter((element) => !isHiddenFromAccessibility(element))
     .map((element) => ({
       role: getRole(element),
-      label: element.props['aria-label'] ?? element.props.accessibilityLabel,
+      label: getLabel(element),
     }));
 }
