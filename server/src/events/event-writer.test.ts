@@ -30,12 +30,12 @@ test('writes simultaneous batches with one statement', async () => {
   expect(rowCounts).toEqual([6]);
 });
 
-test('limits a statement to 200 rows', async () => {
+test('starts a statement as soon as 30 rows are pending', async () => {
   const { database, rowCounts } = createRecordingDatabase();
 
-  await writeBatches(database, [50, 50, 50, 50, 1]);
+  await writeBatches(database, [29, 1, 50, 1]);
 
-  expect(rowCounts).toEqual([200, 1]);
+  expect(rowCounts).toEqual([30, 50, 1]);
 });
 
 test('rejects every batch of a failed statement', async () => {

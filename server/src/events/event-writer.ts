@@ -1,9 +1,9 @@
 import type { AnalyticsEvent } from '@focus-timer/contracts';
-import { setImmediate as waitForImmediate } from 'node:timers/promises';
 
 import type { Database } from '../database/database';
 
-const MAX_INSERT_ROW_COUNT = 200;
+// At this count the insert starts early, so that it runs while later requests are being parsed.
+const FLUSH_ROW_COUNT = 30;
 
 // Without ORDER BY, two concurrent inserts that share ids in a different order can deadlock.
 export const INSERT_EVENTS_SQL = `
@@ -22,33 +22,32 @@ interface EventRow {
   properties: object;
 }
 
-interface Insert {
-  rows: EventRow[];
-  commit: Promise<void>;
-}
-
 /** Resolves after the commit. An event whose `id` is already stored is ignored. */
 type EventWriter = (installId: string, events: AnalyticsEvent[]) => Promise<void>;
 
 /** Batches that arrive in one turn of the event loop share one statement and one commit. */
 export function createEventWriter(database: Database): EventWriter {
-  let nextInsert: Insert | undefined;
+  const pendingRows: EventRow[] = [];
+  const pendingResolvers: ((commit: Promise<void>) => void)[] = [];
 
-  async function insertAfterTurn(rows: EventRow[]): Promise<void> {
-    await waitForImmediate();
-    nextInsert = undefined;
-    const values = [JSON.stringify(rows)];
-    await database.query({ name: 'insert_events', text: INSERT_EVENTS_SQL, values });
+  function flushRows(): void {
+    if (pendingResolvers.length === 0) return;
+    const commit = insertRows(database, pendingRows.splice(0));
+    for (const resolve of pendingResolvers.splice(0)) resolve(commit);
   }
 
-  return (installId, events) => {
-    if (!nextInsert || nextInsert.rows.length + events.length > MAX_INSERT_ROW_COUNT) {
-      const rows: EventRow[] = [];
-      nextInsert = { rows, commit: insertAfterTurn(rows) };
-    }
-    nextInsert.rows.push(...convertToRows(installId, events));
-    return nextInsert.commit;
-  };
+  return (installId, events) =>
+    new Promise((resolve) => {
+      pendingRows.push(...convertToRows(installId, events));
+      pendingResolvers.push(resolve);
+      if (pendingRows.length >= FLUSH_ROW_COUNT) flushRows();
+      else if (pendingResolvers.length === 1) setImmediate(flushRows);
+    });
+}
+
+async function insertRows(database: Database, rows: EventRow[]): Promise<void> {
+  const values = [JSON.stringify(rows)];
+  await database.query({ name: 'insert_events', text: INSERT_EVENTS_SQL, values });
 }
 
 export function convertToRows(installId: string, events: AnalyticsEvent[]): EventRow[] {
