@@ -106,6 +106,7 @@ const config: ExpoConfig = {
     ['react-native-notify-kit', { android: { foregroundService: { types: ['mediaPlayback'] } } }],
     '@bacons/apple-targets',
     ['./plugins/with-shared-swift', { appGroupId }],
+    './plugins/with-srgb-colors',
     './plugins/with-android-surfaces',
     'react-native-quick-crypto',
     './plugins/with-exact-alarm-permission',

@@ -7,16 +7,16 @@ import type { DateTimePicker, DateTimePickerProps } from '../../src/services/dat
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-/** Like the system's picker, it yields no invalid value and none outside the bounds. */
+/** Like the system's picker, it yields no invalid value and none after `maximumDate`. */
 function parseText(
   text: string,
-  { mode, value, minimumDate, maximumDate }: DateTimePickerProps,
+  { mode, value, maximumDate }: DateTimePickerProps,
 ): Date | undefined {
   if (text.length !== PATTERNS[mode].length) return undefined;
   const date = parseISO(
     mode === 'date' ? `${text}T12:00` : `${format(value, PATTERNS.date)}T${text}`,
   );
-  return date >= (minimumDate ?? date) && date <= (maximumDate ?? date) ? date : undefined;
+  return date <= (maximumDate ?? date) ? date : undefined;
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { AppRegistry } from 'react-native';
 
-import type { AndroidSurfacesModule } from '../../modules/timer-surfaces';
+import type { AndroidSurfacesModule } from '../../modules/timer-surfaces/timer-surfaces-module';
 import { listSurfaceEntries } from '../domain/surfaces/surface-entry';
 import type { Clock } from '../services/clock';
 import type { CommandQueue } from '../services/command-queue';

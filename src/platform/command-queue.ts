@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CommandStoreModule } from '../../modules/timer-surfaces';
+import type { CommandStoreModule } from '../../modules/timer-surfaces/timer-surfaces-module';
 import { queuedCommandSchema, type QueuedCommand } from '../domain/session/queued-command';
 import type { CommandQueue } from '../services/command-queue';
 import type { Device } from '../services/device';
@@ -12,7 +12,7 @@ export function createCommandQueue(
   logError: Device['logError'],
   setCommandListener: CommandQueue['setCommandListener'],
 ): CommandQueue {
-  /** Removes an invalid command, so that it does not block the ones behind it. */
+  /** Removes an invalid command, so that it does not block the later commands. */
   async function readCommands(): Promise<QueuedCommand[]> {
     const commandsJson = await nativeModule.readCommands();
     const commands: QueuedCommand[] = [];

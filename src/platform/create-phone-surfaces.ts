@@ -6,7 +6,7 @@ import {
   TIMER_SURFACES_MODULE_NAME,
   type AndroidSurfacesModule,
   type IosSurfacesModule,
-} from '../../modules/timer-surfaces';
+} from '../../modules/timer-surfaces/timer-surfaces-module';
 import type { Services } from '../services/services';
 import { createAndroidSurfaces } from './android-surfaces';
 import { createIosSurfaces } from './ios-surfaces';

@@ -23,7 +23,6 @@ export function createDateTimePicker({
         mode={props.mode}
         accessibilityLabel={props.label}
         value={props.value}
-        minimumDate={props.minimumDate}
         maximumDate={props.maximumDate}
         themeVariant={props.colorScheme}
         accentColor={props.accentColor}
@@ -37,7 +36,6 @@ export function createDateTimePicker({
       androidPicker.open({
         mode: props.mode,
         value: props.value,
-        minimumDate: props.minimumDate,
         maximumDate: props.maximumDate,
         is24Hour: props.uses24HourClock,
         onValueChange: (_event, value) => props.onChange(value),

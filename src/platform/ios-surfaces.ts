@@ -1,4 +1,4 @@
-import type { IosSurfacesModule } from '../../modules/timer-surfaces';
+import type { IosSurfacesModule } from '../../modules/timer-surfaces/timer-surfaces-module';
 import type { CommandQueue } from '../services/command-queue';
 import type { Device } from '../services/device';
 import type { Surfaces } from '../services/surfaces';

@@ -3,9 +3,8 @@ import type { ComponentType, ReactElement } from 'react';
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   label: string;
-  /** In the device's time zone, like the bounds. */
+  /** In the device's time zone, like `maximumDate`. */
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   onChange: (value: Date) => void;
   onError: (error: unknown) => void;
