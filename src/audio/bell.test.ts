@@ -62,11 +62,11 @@ test('the gong starts, rings and stops without a click', async () => {
   expect(measureClickDb(left)).toBeLessThan(-70);
 });
 
-test.each(BELLS)('the %s leaves no node behind', (bell) => {
+test.each(BELLS)('the %s disconnects all its nodes when it ends', (bell) => {
   const audioContext = createSimulatedContext();
 
   scheduleBell(audioContext, audioContext.destination, bell, 1);
-  audioContext.advance(45);
+  audioContext.advanceTime(45);
 
   expect(audioContext.countLiveNodes()).toBe(0);
 });

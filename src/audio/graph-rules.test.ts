@@ -54,7 +54,7 @@ describe('the simulated context', () => {
 });
 
 describe.each([44100, 48000])('at %d Hz', (sampleRate) => {
-  test.each(AMBIENCE_KINDS)('an hour of %s keeps the rules and leaves no node', (kind) => {
+  test.each(AMBIENCE_KINDS)('an hour of %s leaks no node', (kind) => {
     const audioContext = createSimulatedContext(sampleRate);
     const mix = buildStems({
       beat: { kind: 'solfeggio' },
@@ -63,9 +63,9 @@ describe.each([44100, 48000])('at %d Hz', (sampleRate) => {
     });
 
     const soundscape = startSoundscape(audioContext, mix, createSeededRandom(1));
-    audioContext.advance(3600);
+    audioContext.advanceTime(3600);
     soundscape.stop();
-    audioContext.advance(60);
+    audioContext.advanceTime(60);
 
     expect(audioContext.countLiveNodes()).toBe(0);
   });
@@ -81,9 +81,9 @@ test.each([
     const { audioContext, player } = createSimulatedPlayer();
     player.setPlan(buildPlan({ mix: buildStems({ accent: { kind: 'bowl', rate } }) }));
 
-    audioContext.advance(1000);
-    audioContext.advanceWithoutEvents(600);
-    audioContext.advance(200);
+    audioContext.advanceTime(1000);
+    audioContext.advanceTimeWithoutEvents(600);
+    audioContext.advanceTime(200);
 
     const intervalsSec = listIntervals(audioContext.listStrikeTimesSec());
     expect(intervalsSec.length).toBeGreaterThan(1800 / maxSec - 1);
@@ -128,7 +128,7 @@ test('the largest plan can start and change 30 times within one device buffer', 
   }).not.toThrow();
 });
 
-test('any series of plans and stalls keeps the rules and ends idle, with no node', () => {
+test('the silent plan releases every voice after any series of plans and stalls', () => {
   const spanArbitrary = fc
     .tuple(fc.nat(60_000), fc.nat(600_000))
     .map(([startMs, durationMs]) => ({ startMs, endMs: startMs + durationMs }));
@@ -161,11 +161,11 @@ test('any series of plans and stalls keeps the rules and ends idle, with no node
 
       for (const { plan, stallSec, playSec } of steps) {
         player.setPlan(plan);
-        audioContext.advanceWithoutEvents(stallSec);
-        audioContext.advance(playSec);
+        audioContext.advanceTimeWithoutEvents(stallSec);
+        audioContext.advanceTime(playSec);
       }
       player.setPlan(SILENT_PLAN);
-      audioContext.advance(300);
+      audioContext.advanceTime(300);
 
       expect(player.isIdle()).toBe(true);
       expect(audioContext.countLiveNodes()).toBe(0);

@@ -26,7 +26,7 @@ describe('a 240-minute sit with no JavaScript timer', () => {
       const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer({ driftPpm });
 
       player.setPlan(buildPlan({ bellCues: [BELL_EACH_MINUTE] }));
-      audioContext.advance(240.5 * 60);
+      audioContext.advanceTime(240.5 * 60);
 
       const errorsMs = listStrikeTimesMs().map((timeMs, index) =>
         Math.abs(timeMs - (index + 1) * MINUTE_MS),
@@ -36,11 +36,11 @@ describe('a 240-minute sit with no JavaScript timer', () => {
     },
   );
 
-  test('starts a lone end bell within 10 ms', () => {
+  test('starts a single end bell within 10 ms', () => {
     const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer({ driftPpm: 200 });
 
     player.setPlan(buildBellPlan(240 * MINUTE_MS));
-    audioContext.advance(241 * 60);
+    audioContext.advanceTime(241 * 60);
 
     expect(listStrikeTimesMs()).toEqual([expect.closeTo(240 * MINUTE_MS, -1)]);
   });
@@ -50,7 +50,7 @@ describe('a 240-minute sit with no JavaScript timer', () => {
     player.setPlan(buildPlan({ mix: FULL_MIX, bellCues: [BELL_EACH_MINUTE] }));
 
     const nodeCounts = Array.from({ length: 240 * 4 }, () => {
-      audioContext.advance(15);
+      audioContext.advanceTime(15);
       return audioContext.countLiveNodes();
     });
 
@@ -66,7 +66,7 @@ describe('bells', () => {
     const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer();
 
     player.setPlan(buildBellPlan(-latenessMs));
-    audioContext.advance(60);
+    audioContext.advanceTime(60);
 
     expect(listStrikeTimesMs()).toEqual(expectedMs);
   });
@@ -74,12 +74,12 @@ describe('bells', () => {
   test('a pause postpones a bell', () => {
     const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer();
     player.setPlan(buildBellPlan(10_000));
-    audioContext.advance(5);
+    audioContext.advanceTime(5);
 
     player.setPlan(SILENT_PLAN);
-    audioContext.advance(20);
+    audioContext.advanceTime(20);
     player.setPlan(buildBellPlan(30_000));
-    audioContext.advance(60);
+    audioContext.advanceTime(60);
 
     expect(listStrikeTimesMs()).toEqual([30_000]);
   });
@@ -87,12 +87,12 @@ describe('bells', () => {
   test('a bell is not struck again after a pause that began just after it', () => {
     const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer();
     player.setPlan(buildBellPlan(10_000));
-    audioContext.advance(10.5);
+    audioContext.advanceTime(10.5);
 
     player.setPlan(SILENT_PLAN);
-    audioContext.advance(60);
+    audioContext.advanceTime(60);
     player.setPlan(buildBellPlan(70_000));
-    audioContext.advance(60);
+    audioContext.advanceTime(60);
 
     expect(listStrikeTimesMs()).toEqual([10_000]);
   });
@@ -100,10 +100,10 @@ describe('bells', () => {
   test('an extension at the last instant still gets its end bell', () => {
     const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer();
     player.setPlan(buildBellPlan(10_000));
-    audioContext.advance(9.99);
+    audioContext.advanceTime(9.99);
 
     player.setPlan(buildBellPlan(310_000));
-    audioContext.advance(400);
+    audioContext.advanceTime(400);
 
     expect(listStrikeTimesMs()).toEqual([10_000, 310_000]);
   });
@@ -111,11 +111,11 @@ describe('bells', () => {
   test('a due end bell rings although the plan is cleared while the audio clock lags', () => {
     const { audioContext, player, listStrikeTimesMs, shiftWallClock } = createSimulatedPlayer();
     player.setPlan(buildBellPlan(8000));
-    audioContext.advance(5);
+    audioContext.advanceTime(5);
     shiftWallClock(3000);
 
     player.setPlan(SILENT_PLAN);
-    audioContext.advance(60);
+    audioContext.advanceTime(60);
 
     expect(listStrikeTimesMs()).toEqual([5050]);
   });
@@ -125,7 +125,7 @@ describe('bells', () => {
     player.setPlan(buildPlan({ bellCues: [BELL_EACH_MINUTE] }));
 
     shiftWallClock(60.25 * MINUTE_MS);
-    audioContext.advance(70);
+    audioContext.advanceTime(70);
 
     expect(listStrikeTimesMs()).toEqual([45_000]);
   });
@@ -134,7 +134,7 @@ describe('bells', () => {
     const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer({ jitterMs: 200 });
 
     player.setPlan(buildPlan({ bellCues: [BELL_EACH_MINUTE] }));
-    audioContext.advance(60.5 * 60);
+    audioContext.advanceTime(60.5 * 60);
 
     expect(listStrikeTimesMs()).toHaveLength(60);
   });
@@ -143,7 +143,7 @@ describe('bells', () => {
     const { audioContext, player, listStrikeTimesMs } = createSimulatedPlayer();
 
     player.setPlan(buildPlan({ bellCues: [BELL_EACH_MINUTE] }));
-    audioContext.advanceWithoutEvents(150);
+    audioContext.advanceTimeWithoutEvents(150);
 
     expect(listStrikeTimesMs()).toEqual([60_000, 120_000]);
   });
@@ -161,18 +161,18 @@ test('every step of the fastest breath pattern gets its tone, up to the end', ()
       ],
     }),
   );
-  audioContext.advance(90);
+  audioContext.advanceTime(90);
 
   expect(listStrikeTimesMs()).toEqual(Array.from({ length: 120 }, (_, index) => 500 * (index + 1)));
 });
 
-test('an audio clock that advances in bursts does not make pending tones pile up', () => {
+test('an audio clock that advances in bursts does not accumulate pending tones', () => {
   const { audioContext, player } = createSimulatedPlayer({ jitterMs: 100 });
   const repeat = { periodMs: 2000, endMs: Infinity };
   const cue = { id: 'inhale', kind: 'inhale', startMs: 1000, durationMs: 1000, repeat } as const;
 
   player.setPlan(buildPlan({ breathToneCues: [cue] }));
-  audioContext.advance(3.5);
+  audioContext.advanceTime(3.5);
 
   expect(audioContext.countLiveNodes()).toBeLessThan(50);
 });
@@ -193,7 +193,7 @@ describe('mixer changes', () => {
   ])('setting $change starts $expectedCount sources', ({ mix, expectedCount }) => {
     const { audioContext, player } = createSimulatedPlayer();
     player.setPlan(buildPlan({ mix: FULL_MIX }));
-    audioContext.advance(5);
+    audioContext.advanceTime(5);
     const sourceCount = audioContext.destination.listSources().length;
 
     player.setPlan(buildPlan({ mix }));
@@ -206,10 +206,10 @@ describe('idleness', () => {
   test('is reported once, after the last bell has rung out', () => {
     const { audioContext, player, idleTimesSec } = createSimulatedPlayer();
     player.setPlan({ ...buildBellPlan(10_000), mix: FULL_MIX });
-    audioContext.advance(10);
+    audioContext.advanceTime(10);
 
     player.setPlan(SILENT_PLAN);
-    audioContext.advance(120);
+    audioContext.advanceTime(120);
 
     expect(idleTimesSec.map(Math.round)).toEqual([36]);
   });
@@ -219,7 +219,7 @@ describe('idleness', () => {
     const audibleSpans = [{ startMs: 20 * MINUTE_MS, endMs: 45 * MINUTE_MS }];
 
     player.setPlan(buildPlan({ mix: FULL_MIX, audibleSpans }));
-    audioContext.advance(21 * 60);
+    audioContext.advanceTime(21 * 60);
 
     expect(idleTimesSec).toEqual([]);
   });
@@ -235,10 +235,10 @@ describe('idleness', () => {
   test('does not wait for a preview that a later preview replaced', () => {
     const { audioContext, player, idleTimesSec } = createSimulatedPlayer();
     player.previewBell('bowl', 80);
-    audioContext.advance(2);
+    audioContext.advanceTime(2);
 
     player.previewBell('woodblock', 80);
-    audioContext.advance(120);
+    audioContext.advanceTime(120);
 
     expect(idleTimesSec.map(Math.round)).toEqual([3]);
   });

@@ -27,7 +27,7 @@ import { startSoundscape } from './soundscape';
 
 const FADE_IN_SEC = 2;
 
-async function renderAfterFadeIn(
+async function renderMixAfterFadeIn(
   stems: Parameters<typeof buildStems>[0],
   durationSec: number,
 ): Promise<Recording> {
@@ -48,7 +48,10 @@ describe('beat', () => {
   ] as const)(
     '$band plays $carrierHz Hz left and $rightHz Hz right',
     async ({ rightHz, ...beat }) => {
-      const { left, right } = await renderAfterFadeIn({ beat: { kind: 'binaural', ...beat } }, 2);
+      const { left, right } = await renderMixAfterFadeIn(
+        { beat: { kind: 'binaural', ...beat } },
+        2,
+      );
 
       expect(measureFrequencyHz(left)).toBeCloseTo(beat.carrierHz, 1);
       expect(measureFrequencyHz(right)).toBeCloseTo(rightHz, 1);
@@ -58,14 +61,14 @@ describe('beat', () => {
   test("keeps each ear's tone out of the other ear", async () => {
     const beat = { kind: 'binaural', band: 'theta', carrierHz: 200 } as const;
 
-    const { left, right } = await renderAfterFadeIn({ beat }, 2);
+    const { left, right } = await renderMixAfterFadeIn({ beat }, 2);
 
     expect(measureToneDb(left, 200) - measureToneDb(left, 206)).toBeGreaterThan(60);
     expect(measureToneDb(right, 206) - measureToneDb(right, 200)).toBeGreaterThan(60);
   });
 
   test.each([174, 528, 963] as const)('the drone sounds at %d Hz', async (solfeggioHz) => {
-    const { left } = await renderAfterFadeIn({ beat: { kind: 'solfeggio', solfeggioHz } }, 9);
+    const { left } = await renderMixAfterFadeIn({ beat: { kind: 'solfeggio', solfeggioHz } }, 9);
 
     expect(measureFrequencyHz(left)).toBeCloseTo(solfeggioHz, 1);
   });
@@ -79,7 +82,7 @@ describe.each([
 ] as const)('$kind', ({ kind, minCrestDb, correlation, levelRangeDb }) => {
   let recording: Recording;
   beforeAll(async () => {
-    recording = await renderAfterFadeIn({ ambience: { kind } }, 60);
+    recording = await renderMixAfterFadeIn({ ambience: { kind } }, 60);
   });
 
   test(`peaks at least ${minCrestDb} dB above its mean level`, () => {
@@ -103,7 +106,7 @@ test.each([
   { kind: 'wind', expectedDb: [-7, -7, -4, -11, -18, -24, -31, -36] },
   { kind: 'thunder', expectedDb: [-10, -5, -5, -7, -11, -16, -22, -35] },
 ] as const)('each octave of $kind is within 3 dB of its target', async ({ kind, expectedDb }) => {
-  const { left } = await renderAfterFadeIn({ ambience: { kind } }, 40);
+  const { left } = await renderMixAfterFadeIn({ ambience: { kind } }, 40);
 
   const errorsDb = listOctaveLevelsDb(left).map((levelDb, index) =>
     Math.abs(levelDb - (expectedDb[index] ?? NaN)),
@@ -114,14 +117,14 @@ test.each([
 
 describe('autocorrelation', () => {
   test('is 1 for a binaural beat, which is a loop', async () => {
-    const { left } = await renderAfterFadeIn({ beat: { kind: 'binaural' } }, 3);
+    const { left } = await renderMixAfterFadeIn({ beat: { kind: 'binaural' } }, 3);
 
     expect(measurePeakAutocorrelation(left, 1)).toBeCloseTo(1);
   });
 
   // The longest buffer of either lasts 23 s.
   test.each(['rain', 'surf'] as const)('stays under 0.05 for %s', async (kind) => {
-    const { left } = await renderAfterFadeIn({ ambience: { kind } }, 60);
+    const { left } = await renderMixAfterFadeIn({ ambience: { kind } }, 60);
 
     expect(measurePeakAutocorrelation(left, 27)).toBeLessThan(0.05);
   });
@@ -156,7 +159,7 @@ describe('noise colors', () => {
     { kind: 'pink', slopeDb: -3 },
     { kind: 'brown', slopeDb: -6 },
   ] as const)('$kind noise changes by $slopeDb dB per octave', async ({ kind, slopeDb }) => {
-    const { left } = await renderAfterFadeIn({ ambience: { kind } }, 8);
+    const { left } = await renderMixAfterFadeIn({ ambience: { kind } }, 8);
     const blocks = Array.from({ length: 400 }, (_, index) =>
       sliceSeconds(left, index / 50, (index + 1) / 50),
     );
@@ -170,7 +173,7 @@ describe('noise colors', () => {
   });
 
   test('white noise has no gap where its loop or its automation wraps', async () => {
-    const { left } = await renderAfterFadeIn({ ambience: { kind: 'white' } }, 45);
+    const { left } = await renderMixAfterFadeIn({ ambience: { kind: 'white' } }, 45);
 
     const levelsDb = listLevelsDb(left);
 
@@ -186,7 +189,7 @@ describe('accent', () => {
   });
 
   test('the chime plays notes of the C major pentatonic scale', async () => {
-    const { left } = await renderAfterFadeIn({ accent: { kind: 'chime' } }, 3);
+    const { left } = await renderMixAfterFadeIn({ accent: { kind: 'chime' } }, 3);
 
     const scaleDb = [523.25, 587.33, 659.26, 783.99, 880].map((hz) => measureToneDb(left, hz));
     const otherDb = [554.37, 622.25, 698.46, 739.99, 830.61].map((hz) => measureToneDb(left, hz));
@@ -200,7 +203,7 @@ describe('level', () => {
     const kinds = AMBIENCE_KINDS.filter((kind) => kind !== 'thunder');
 
     const recordings = await Promise.all(
-      kinds.map((kind) => renderAfterFadeIn({ ambience: { kind } }, 24)),
+      kinds.map((kind) => renderMixAfterFadeIn({ ambience: { kind } }, 24)),
     );
 
     const levelsDb = recordings.map(({ left }) => measureRmsDb(left));

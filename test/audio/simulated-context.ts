@@ -54,7 +54,7 @@ class SimulatedContext implements SynthesisContext {
   }
 
   /** Advances the audio clock, and dispatches each ended event at its time. */
-  advance(durationSec: number) {
+  advanceTime(durationSec: number) {
     const targetSec = this.currentTime + durationSec;
     for (;;) {
       this.queuedGraphCallCount = 0;
@@ -71,8 +71,8 @@ class SimulatedContext implements SynthesisContext {
     this.currentTime = targetSec;
   }
 
-  /** Advances the audio clock while JavaScript is stalled. Ended events wait for `advance`. */
-  advanceWithoutEvents(durationSec: number) {
+  /** Advances the audio clock while JavaScript is stalled. Ended events wait for `advanceTime`. */
+  advanceTimeWithoutEvents(durationSec: number) {
     this.currentTime += durationSec;
   }
 

@@ -59,9 +59,10 @@ export function createSimulatedDevice(clock: FakeClock) {
     /** Advances the wall clock and the audio clock together. */
     advanceTime: async (durationMs: number) => {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
-        for (const context of listRunningContexts()) context.advanceWithoutEvents(STEP_MS / 1000);
+        for (const context of listRunningContexts())
+          context.advanceTimeWithoutEvents(STEP_MS / 1000);
         await clock.advanceTime(STEP_MS);
-        for (const context of listRunningContexts()) context.advance(0);
+        for (const context of listRunningContexts()) context.advanceTime(0);
       }
       await flushPromises();
     },

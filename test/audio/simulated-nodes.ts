@@ -65,6 +65,7 @@ export class SimulatedGain extends SimulatedNode {
   readonly gain = new SimulatedParam(this.context);
 }
 
+// Synthesis never reads `detune`, but constructing each parameter counts toward the command queue.
 export class SimulatedFilter extends SimulatedNode implements SynthesisFilter {
   type: SynthesisFilter['type'] = 'lowpass';
   readonly frequency = new SimulatedParam(this.context);

@@ -4,11 +4,11 @@ import { interpolateLinear, type Range } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
 import type { SynthesisBuffer, SynthesisNode } from '../synthesis-context';
 
-const WANDER_POINTS_PER_SEC = 1;
-const WANDER_STEP_SEC = 3;
-const SLIP_POINTS_PER_SEC = 40;
-const SLIP_INTERVAL_SEC: Range = [0.25, 0.6];
-const SLIP_RATE_RANGE: Range = [0.85, 1.15];
+const RATE_MODULATION_POINTS_PER_SEC = 1;
+const RATE_MODULATION_STEP_SEC = 3;
+const JITTER_POINTS_PER_SEC = 40;
+const JITTER_INTERVAL_SEC: Range = [0.25, 0.6];
+const JITTER_RATE_RANGE: Range = [0.85, 1.15];
 
 /** Narrow enough that the color of noise stays the same. */
 export const NOISE_RATE_RANGE: Range = [0.9, 0.98];
@@ -16,7 +16,7 @@ export const NOISE_RATE_RANGE: Range = [0.9, 0.98];
 export const DROP_RATE_RANGE: Range = [0.8, 1.2];
 
 /** Plays `loop` at a rate that glides within `rateRange`, so no two passes are alike. */
-export function playWanderingLoop(
+export function playRateModulatedLoop(
   voice: Voice,
   loop: SynthesisBuffer,
   destination: SynthesisNode,
@@ -24,25 +24,25 @@ export function playWanderingLoop(
   random: Random,
 ): void {
   const { playbackRate } = voice.playLoop(loop, destination);
-  const getRate = createSmoothNoise(rateRange, WANDER_STEP_SEC, random);
-  modulateParam(voice, playbackRate, WANDER_POINTS_PER_SEC, getRate);
+  const getRate = createSmoothNoise(rateRange, RATE_MODULATION_STEP_SEC, random);
+  modulateParam(voice, playbackRate, RATE_MODULATION_POINTS_PER_SEC, getRate);
 }
 
 /**
  * Plays `loop` at rate 1, which needs no resampling, and shifts it by a few milliseconds twice a
  * second, so that it has no fixed period. It suits noise that a moving filter or drops disguise.
  */
-export function playSlippingLoop(
+export function playJitteredLoop(
   voice: Voice,
   loop: SynthesisBuffer,
   destination: SynthesisNode,
   random: Random,
 ): void {
   const { playbackRate } = voice.playLoop(loop, destination);
-  let nextSlipSec = 0;
-  modulateParam(voice, playbackRate, SLIP_POINTS_PER_SEC, (elapsedSec) => {
-    if (elapsedSec < nextSlipSec) return 1;
-    nextSlipSec += interpolateLinear(SLIP_INTERVAL_SEC, random());
-    return interpolateLinear(SLIP_RATE_RANGE, random());
+  let nextJitterSec = 0;
+  modulateParam(voice, playbackRate, JITTER_POINTS_PER_SEC, (elapsedSec) => {
+    if (elapsedSec < nextJitterSec) return 1;
+    nextJitterSec += interpolateLinear(JITTER_INTERVAL_SEC, random());
+    return interpolateLinear(JITTER_RATE_RANGE, random());
   });
 }

@@ -1,7 +1,7 @@
 import { createFilter, type FilterOptions, FLAT_Q_DB } from '../graph/filter';
 import type { Voice } from '../graph/voice';
 import type { Random } from '../random';
-import { NOISE_RATE_RANGE, playWanderingLoop } from './loop-playback';
+import { NOISE_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop } from './noise';
 
 type NoiseColor = 'white' | 'pink' | 'brown';
@@ -30,5 +30,5 @@ export function playNoiseColor(voice: Voice, color: NoiseColor, random: Random):
   for (const options of filters) destination = createFilter(audioContext, destination, options);
   const noise = { loopSec: LOOP_SEC, rms, cutoffHz, correlation: CORRELATION };
   const loop = createNoiseLoop(audioContext, noise, random);
-  playWanderingLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
+  playRateModulatedLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
 }

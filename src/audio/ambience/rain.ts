@@ -4,11 +4,11 @@ import type { Voice } from '../graph/voice';
 import type { Range } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
 import { createDropLoop, type DropOptions } from './drops';
-import { DROP_RATE_RANGE, playSlippingLoop, playWanderingLoop } from './loop-playback';
+import { DROP_RATE_RANGE, playJitteredLoop, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
 /** Drops too distant to tell apart. */
-const DISTANT_RAIN: NoiseOptions = { loopSec: 13, rms: 0.027, cutoffHz: 2500, correlation: 0.7 };
+const RAIN_NOISE: NoiseOptions = { loopSec: 13, rms: 0.027, cutoffHz: 2500, correlation: 0.7 };
 
 const SMALL_DROPS: DropOptions = {
   loopSec: 11,
@@ -45,9 +45,9 @@ export function playRain(voice: Voice, random: Random): void {
     frequencyHz: 120,
     q: FLAT_Q_DB,
   });
-  playSlippingLoop(voice, createNoiseLoop(audioContext, DISTANT_RAIN, random), highpass, random);
+  playJitteredLoop(voice, createNoiseLoop(audioContext, RAIN_NOISE, random), highpass, random);
   for (const drops of [SMALL_DROPS, LARGE_DROPS]) {
     const loop = createDropLoop(audioContext, drops, random);
-    playWanderingLoop(voice, loop, intensity, DROP_RATE_RANGE, random);
+    playRateModulatedLoop(voice, loop, intensity, DROP_RATE_RANGE, random);
   }
 }

@@ -5,11 +5,11 @@ import { interpolateContour, interpolateLinear, type Range } from '../interpolat
 import { createSmoothNoise, type Random } from '../random';
 import { createDropLoop, type DropOptions } from './drops';
 import { createEventSequence } from './event-sequence';
-import { playSlippingLoop } from './loop-playback';
+import { playJitteredLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
 /** What is heard between two waves. */
-const OPEN_SEA: NoiseOptions = { loopSec: 23, rms: 0.0122, cutoffHz: 1150, correlation: 0.68 };
+const SURF_NOISE: NoiseOptions = { loopSec: 23, rms: 0.0122, cutoffHz: 1150, correlation: 0.68 };
 
 const FOAM_BUBBLES: DropOptions = {
   loopSec: 11,
@@ -38,9 +38,9 @@ const CENTER_POINTS_PER_SEC = 2;
 
 export function playSurf(voice: Voice, random: Random): void {
   const { audioContext, output } = voice;
-  const swell = createFilter(audioContext, output, { type: 'peaking', q: WAVE_Q });
-  playSlippingLoop(voice, createNoiseLoop(audioContext, OPEN_SEA, random), swell, random);
-  voice.playLoop(createDropLoop(audioContext, FOAM_BUBBLES, random), swell);
+  const waveFilter = createFilter(audioContext, output, { type: 'peaking', q: WAVE_Q });
+  playJitteredLoop(voice, createNoiseLoop(audioContext, SURF_NOISE, random), waveFilter, random);
+  voice.playLoop(createDropLoop(audioContext, FOAM_BUBBLES, random), waveFilter);
 
   const waves = createEventSequence(() => ({
     durationSec: interpolateLinear(WAVE_PERIOD_SEC, random()),
@@ -57,9 +57,9 @@ export function playSurf(voice: Voice, random: Random): void {
   );
   modulateParam(
     voice,
-    swell.gain,
+    waveFilter.gain,
     LEVEL_POINTS_PER_SEC,
     (elapsedSec) => getLevelDb(elapsedSec) * getTurbulence(elapsedSec),
   );
-  modulateParam(voice, swell.frequency, CENTER_POINTS_PER_SEC, getCenterHz);
+  modulateParam(voice, waveFilter.frequency, CENTER_POINTS_PER_SEC, getCenterHz);
 }

@@ -10,7 +10,7 @@ import {
 import { createSmoothNoise, type Random } from '../random';
 import { createDropLoop, type DropOptions } from './drops';
 import { createEventSequence } from './event-sequence';
-import { DROP_RATE_RANGE, playSlippingLoop, playWanderingLoop } from './loop-playback';
+import { DROP_RATE_RANGE, playJitteredLoop, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
 const RUMBLE_NOISE: NoiseOptions = { loopSec: 11, rms: 0.2, cutoffHz: 280, correlation: 0.8 };
@@ -45,7 +45,7 @@ function playRumbles(voice: Voice, random: Random): void {
   const level = voice.audioContext.createGain();
   level.connect(voice.output);
   const lowpass = createFilter(voice.audioContext, level, { type: 'lowpass', q: FLAT_Q_DB });
-  playSlippingLoop(
+  playJitteredLoop(
     voice,
     createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random),
     lowpass,
@@ -82,9 +82,9 @@ function playRumbles(voice: Voice, random: Random): void {
 function playFaintRain(voice: Voice, random: Random): void {
   const { audioContext, output } = voice;
   const bandpass = createFilter(audioContext, output, RAIN_FILTER);
-  playSlippingLoop(voice, createNoiseLoop(audioContext, RAIN_NOISE, random), bandpass, random);
+  playJitteredLoop(voice, createNoiseLoop(audioContext, RAIN_NOISE, random), bandpass, random);
   const dropLoop = createDropLoop(audioContext, RAIN_DROPS, random);
-  playWanderingLoop(voice, dropLoop, bandpass, DROP_RATE_RANGE, random);
+  playRateModulatedLoop(voice, dropLoop, bandpass, DROP_RATE_RANGE, random);
 }
 
 export function playThunder(voice: Voice, random: Random): void {

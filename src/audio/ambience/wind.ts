@@ -10,10 +10,10 @@ import {
 import { createSmoothNoise, type Random } from '../random';
 import type { SynthesisNode } from '../synthesis-context';
 import { createEventSequence } from './event-sequence';
-import { NOISE_RATE_RANGE, playWanderingLoop } from './loop-playback';
+import { NOISE_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
-const AIR: NoiseOptions = { loopSec: 23, rms: 0.125, cutoffHz: 210, correlation: 0.7 };
+const WIND_NOISE: NoiseOptions = { loopSec: 23, rms: 0.125, cutoffHz: 210, correlation: 0.7 };
 
 /** From the output to the source. Each frequency rises with the wind speed. */
 const FILTERS = [
@@ -79,6 +79,6 @@ export function playWind(voice: Voice, random: Random): void {
     modulateParam(voice, filter.frequency, FILTER_POINTS_PER_SEC, mapWindSpeed(rangeHz));
     destination = filter;
   }
-  const loop = createNoiseLoop(audioContext, AIR, random);
-  playWanderingLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
+  const loop = createNoiseLoop(audioContext, WIND_NOISE, random);
+  playRateModulatedLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
 }

@@ -77,7 +77,7 @@ export function createCueScheduler<CueType extends Cue>(
       .slice(0, maxPendingCount);
   }
 
-  function canReuse(
+  function canReuseNote(
     pending: PendingNote<CueType>,
     note: PlannedNote<CueType>,
     startSec: number,
@@ -96,7 +96,7 @@ export function createCueScheduler<CueType extends Cue>(
       .filter(({ timeMs }) => timeMs <= clock.nowMs + LOOKAHEAD_SEC * SECOND_MS)
       .map((note) => {
         const plannedSec = convertToAudioSec(clock, note.timeMs);
-        const reused = pendingNotes.find((pending) => canReuse(pending, note, plannedSec));
+        const reused = pendingNotes.find((pending) => canReuseNote(pending, note, plannedSec));
         return { note, plannedSec, reused };
       });
     // Cancelling comes first, because a stale note could start while a new one is being built.

@@ -46,10 +46,10 @@ const CHIME_NOTES = [
 ];
 const MAX_PHRASE_NOTE_COUNT = 3;
 const NOTE_INTERVAL_SEC: Range = [0.4, 0.8];
-/** One lowpass sweep over a phrase makes the overtones of all five tubes decay first. */
+/** One lowpass sweep over a phrase makes the overtones of all five resonators decay first. */
 const DAMPING_CUTOFFS_HZ = Float32Array.of(7500, 5000, 3000, 1900, 1300, 1000);
 const DAMPING_DURATION_SEC = 5;
-/** The cutoff jumps up while the tubes are still silent. */
+/** The cutoff jumps up while the resonators are still silent. */
 const DAMPING_LEAD_SEC = 0.02;
 
 interface Instrument {
@@ -73,7 +73,7 @@ function createBowl(voice: Voice, random: Random): Instrument {
 
 function createChime(voice: Voice, random: Random): Instrument {
   const damping = createFilter(voice.audioContext, voice.output, { type: 'lowpass', q: FLAT_Q_DB });
-  const tubes = CHIME_NOTES.map((note) =>
+  const resonators = CHIME_NOTES.map((note) =>
     createResonator({ ...voice, output: damping }, { ...CHIME_TIMBRE, ...note }),
   );
   return {
@@ -87,8 +87,8 @@ function createChime(voice: Voice, random: Random): Instrument {
       );
       const noteCount = 1 + Math.floor(random() * MAX_PHRASE_NOTE_COUNT);
       let noteSec = timeSec;
-      for (const tube of shuffleItems(tubes, random).slice(0, noteCount)) {
-        strikeResonator(tube, noteSec, random);
+      for (const resonator of shuffleItems(resonators, random).slice(0, noteCount)) {
+        strikeResonator(resonator, noteSec, random);
         noteSec += interpolateLinear(NOTE_INTERVAL_SEC, random());
       }
     },

@@ -23,7 +23,9 @@ function getRelativeAmplitude(partial: TimbrePartial): number {
 
 function listTones(timbre: Timbre, partial: TimbrePartial): Tone[] {
   const { pan = 0 } = timbre;
-  const amplitudeSum = timbre.partials.reduce((sum, each) => sum + getRelativeAmplitude(each), 0);
+  const amplitudeSum = timbre.partials
+    .map(getRelativeAmplitude)
+    .reduce((sum, value) => sum + value, 0);
   const amplitude = (timbre.amplitude * getRelativeAmplitude(partial)) / amplitudeSum;
   const createTone = (detuneHz: number, share: number): Tone => ({
     frequencyHz: timbre.baseHz * partial.ratio + detuneHz,
