@@ -36,9 +36,9 @@ export interface RestorePlan {
 
 const SETTING_NAMES = settingsSchema.omit({ updatedAt: true }).keyof().options;
 
-function overwritesStored(restored: Versioned, stored: Versioned, mode: RestoreMode): boolean {
-  const leadMs = Date.parse(restored.updatedAt) - Date.parse(stored.updatedAt);
-  return mode === 'merge' ? leadMs > 0 : leadMs !== 0;
+function shouldOverwriteRecord(restored: Versioned, stored: Versioned, mode: RestoreMode): boolean {
+  const differenceMs = Date.parse(restored.updatedAt) - Date.parse(stored.updatedAt);
+  return mode === 'merge' ? differenceMs > 0 : differenceMs !== 0;
 }
 
 function planTable<Item extends StoredRecord>(
@@ -53,7 +53,7 @@ function planTable<Item extends StoredRecord>(
     const storedRecord = unmatchedById.get(record.id);
     unmatchedById.delete(record.id);
     if (!storedRecord) addedRecords.push(record);
-    else if (overwritesStored(record, storedRecord, mode)) changedRecords.push(record);
+    else if (shouldOverwriteRecord(record, storedRecord, mode)) changedRecords.push(record);
   }
 
   const counts = { addedCount: addedRecords.length, changedCount: changedRecords.length };
@@ -65,7 +65,7 @@ function planTable<Item extends StoredRecord>(
 }
 
 function planSettings(stored: Settings, restored: Settings, mode: RestoreMode): Settings {
-  if (mode === 'merge' && !overwritesStored(restored, stored, mode)) return stored;
+  if (mode === 'merge' && !shouldOverwriteRecord(restored, stored, mode)) return stored;
   // A restore can turn analytics off, and never on.
   return { ...restored, analyticsOn: restored.analyticsOn && stored.analyticsOn };
 }

@@ -4,7 +4,7 @@ import type { BadgeMetric } from './badge-tables';
 import { DAY_PERIODS, type DayPeriod } from './day-period';
 import type { Badge } from './evaluate-badges';
 
-export type BadgeCopyVariant = 'plain' | 'encouraging';
+type BadgeCopyVariant = 'plain' | 'encouraging';
 
 const METRIC_NOUNS: Record<BadgeMetric, string> = {
   hours: 'hour',

@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 
 import { breathePresetArbitrary } from '../../../test/builders/arbitraries';
 import { BUILT_IN_PRESETS } from '../presets/built-in-presets';

@@ -10,7 +10,7 @@ const SPACING_CURVATURE = 0.5;
 
 export type PulseIntensity = 'weak' | 'medium' | 'strong';
 
-export interface Pulse {
+interface Pulse {
   /** The offset on the session's timeline. */
   elapsedMs: number;
   intensity: PulseIntensity;

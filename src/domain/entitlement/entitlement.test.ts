@@ -35,7 +35,7 @@ test.each([
   );
 });
 
-test('answers that neither verify nor revoke leave any entitlement unchanged', () => {
+test('results that neither verify nor revoke leave any entitlement unchanged', () => {
   fc.assert(
     fc.property(
       fc.constantFrom(FREE_ENTITLEMENT, LIFETIME),
@@ -50,7 +50,7 @@ test('answers that neither verify nor revoke leave any entitlement unchanged', (
   );
 });
 
-test('a verified purchase outweighs any other answers', () => {
+test('a verified purchase takes precedence over any other verifications', () => {
   fc.assert(
     fc.property(
       generateVerifications('unavailable', 'revoked', 'pending', 'invalid'),
@@ -64,7 +64,7 @@ test('a verified purchase outweighs any other answers', () => {
   );
 });
 
-test('a refund does not outweigh a purchase that could not be checked', () => {
+test('a purchase that could not be checked takes precedence over a refund', () => {
   const result = combineVerifications([
     { status: 'revoked', purchaseToken: 'stored' },
     { status: 'unavailable', purchaseToken: 'other' },

@@ -1,5 +1,5 @@
-// A store account can hold several purchases. A refund must not outweigh a valid purchase, or one
-// that could not be checked.
+// A store account can hold several purchases. A valid purchase, or one that could not be checked,
+// takes precedence over a refund.
 const STATUS_PRECEDENCE = ['verified', 'unavailable', 'revoked', 'pending', 'invalid'] as const;
 
 /** The backend's answer for one purchase. `unavailable` also stands for no answer. */

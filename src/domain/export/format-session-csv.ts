@@ -2,7 +2,7 @@ import { unparse } from 'papaparse';
 
 import type { Session } from '../session/session';
 import { MINUTE_MS } from '../time/units';
-import { escapeFormula } from './formula-escape';
+import { escapeFormula } from '../transfer/formula-escape';
 
 const LINE_END = '\r\n';
 const HEADER = 'id,mode,startedAt,endedAt,actualSec,status,preClarity,postClarity,note';
@@ -15,7 +15,7 @@ function formatUtcOffset(utcOffsetMin: number): string {
   return sign + parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
 
-function formatWithOffset(instant: string, utcOffsetMin: number): string {
+function formatLocalInstant(instant: string, utcOffsetMin: number): string {
   const localTime = new Date(Date.parse(instant) + utcOffsetMin * MINUTE_MS);
   return localTime.toISOString().replace('Z', formatUtcOffset(utcOffsetMin));
 }
@@ -32,8 +32,8 @@ function formatRow(session: Session): string {
   return [
     session.id,
     session.mode,
-    formatWithOffset(session.startedAt, session.utcOffsetMin),
-    formatWithOffset(session.endedAt, session.utcOffsetMin),
+    formatLocalInstant(session.startedAt, session.utcOffsetMin),
+    formatLocalInstant(session.endedAt, session.utcOffsetMin),
     session.actualSec,
     session.status,
     session.preClarity ?? '',

@@ -4,8 +4,8 @@ import { getSessionDay } from '../history/local-day';
 import { MODE_LABELS } from '../session/mode';
 import type { Session } from '../session/session';
 import { escapeHtml } from '../text/escape-html';
+import { shortenText } from '../text/shorten-text';
 import { formatDuration } from '../time/format-duration';
-import { shortenText } from '../transfer/shorten-text';
 import { TransferError } from '../transfer/transfer-error';
 import { canPrintSessionTable, MAX_PAGE_COUNT, ROWS_PER_PAGE, type Report } from './report';
 

@@ -5,7 +5,7 @@ import { convertDayToDate, DAYS_PER_WEEK } from './local-day';
 // The week columns that a month label needs in order not to touch the next one.
 const MONTH_LABEL_WEEK_COUNT = 3;
 
-export interface MonthLabel {
+interface MonthLabel {
   weekIndex: number;
   text: string;
 }

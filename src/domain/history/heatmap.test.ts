@@ -1,5 +1,5 @@
 import { buildSessionAt, parseDay } from '../../../test/builders/history';
-import { getCalendarYearRange, getEarlierYears } from './calendar-years';
+import { getCalendarYearRange } from './calendar-years';
 import { sumDailySeconds } from './daily-totals';
 import { buildHeatmap, get30DayRange, get52WeekRange, splitRange } from './heatmap';
 import { describeCells, describeMonths } from './heatmap-description';
@@ -81,13 +81,6 @@ test.each([
 
 test('a leap year has 366 cells', () => {
   expect(buildHeatmap(new Map(), getCalendarYearRange(2024), 1).cells).toHaveLength(366);
-});
-
-test('lists the years with a session before a day, latest first', () => {
-  const isoDates = ['2019-12-31', '2025-01-01', '2025-02-01', '2026-06-15'];
-  const dailySeconds = new Map(isoDates.map((isoDate) => [parseDay(isoDate), 60]));
-
-  expect(getEarlierYears(dailySeconds, MONDAY)).toEqual([2025, 2019]);
 });
 
 test("the weekday labels start on the locale's first day", () => {

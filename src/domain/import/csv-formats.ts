@@ -10,8 +10,8 @@ export interface CsvFormat {
   /** A header that holds all of these columns has this format. */
   requiredColumns: string[];
   dateColumns: string[];
-  /** Matches the app's own spelling of a date, when that spelling has the month first. */
-  monthFirstSpelling?: RegExp;
+  /** Matches the app's own date format, when that format has the month first. */
+  monthFirstPattern?: RegExp;
   /** Turns the text below the header into valid CSV, for an app that does not write it so. */
   repairBody?: (headerText: string, bodyText: string) => string;
   /** Throws a `RowError` to skip the row. */
@@ -20,7 +20,7 @@ export interface CsvFormat {
 
 const FOREST_EMPTY_TAG = /^Unset$/;
 
-function assertPlausible(actualSec: number): void {
+function assertPlausibleDuration(actualSec: number): void {
   if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
 }
 
@@ -32,7 +32,7 @@ function joinNote(label: string, note: string): string {
 function readInsightTimerRow(row: RowReader): SessionFields {
   const start = row.readTime('Started At');
   const actualSec = row.readValue('Duration', parseDurationSec, 'hours:minutes:seconds');
-  assertPlausible(actualSec);
+  assertPlausibleDuration(actualSec);
   const activity = row
     .getText('Activity')
     .trim()
@@ -51,7 +51,7 @@ function readForestRow(row: RowReader): SessionFields {
   const start = row.readTime('Start Time');
   const endedAtMs = row.readTime('End Time').timestampMs;
   const actualSec = Math.round((endedAtMs - start.timestampMs) / SECOND_MS);
-  assertPlausible(actualSec);
+  assertPlausibleDuration(actualSec);
   return {
     mode: 'focus',
     start,
@@ -65,7 +65,7 @@ function readForestRow(row: RowReader): SessionFields {
 function readGoodtimeSession(row: RowReader, endColumnName: string): SessionFields {
   const end = row.readTime(endColumnName);
   const actualSec = Math.round(row.readValue('duration', parseNumber, 'a number') * 60);
-  assertPlausible(actualSec);
+  assertPlausibleDuration(actualSec);
   return {
     mode: 'focus',
     start: { ...end, timestampMs: end.timestampMs - actualSec * SECOND_MS },
@@ -91,7 +91,7 @@ export const CSV_FORMATS: CsvFormat[] = [
     appName: 'Insight Timer',
     requiredColumns: ['Started At', 'Duration', 'Activity'],
     dateColumns: ['Started At'],
-    monthFirstSpelling: /^\d\d\/\d\d\/\d{4} \d\d:\d\d:\d\d$/,
+    monthFirstPattern: /^\d\d\/\d\d\/\d{4} \d\d:\d\d:\d\d$/,
     readRow: readInsightTimerRow,
   },
   {

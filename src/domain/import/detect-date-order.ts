@@ -29,10 +29,10 @@ function assertYearIsLast(cells: DateCell[]): void {
 }
 
 /**
- * Decides once for a whole file whether 01/02/2024 is in January or in February. `exportSpelling`
+ * Decides once for a whole file whether 01/02/2024 is in January or in February. `monthFirstPattern`
  * matches the dates of an app that writes the month first, until a spreadsheet rewrites them.
  */
-export function detectDateOrder(cells: DateCell[], exportSpelling?: RegExp): DateOrder {
+export function detectDateOrder(cells: DateCell[], monthFirstPattern?: RegExp): DateOrder {
   let dayFirstCell: DateCell | undefined;
   let monthFirstCell: DateCell | undefined;
   const ambiguousCells: DateCell[] = [];
@@ -62,9 +62,9 @@ export function detectDateOrder(cells: DateCell[], exportSpelling?: RegExp): Dat
   }
   const [ambiguousCell] = ambiguousCells;
   if (monthFirstCell || !ambiguousCell) return 'month-first';
-  if (ambiguousCells.every(({ text }) => exportSpelling?.test(text))) return 'month-first';
+  if (ambiguousCells.every(({ text }) => monthFirstPattern?.test(text))) return 'month-first';
   // A day-first spreadsheet misreads a month-first 03/04/2024, and saves it as 03.04.2024.
-  if (!exportSpelling && ambiguousCells.every(({ text }) => DOTTED_DATE.test(text))) {
+  if (!monthFirstPattern && ambiguousCells.every(({ text }) => DOTTED_DATE.test(text))) {
     return 'day-first';
   }
   throw new TransferError(

@@ -1,7 +1,7 @@
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../session/session';
+import { shortenText } from '../text/shorten-text';
 import { DAY_MS, SECOND_MS } from '../time/units';
-import { shortenText } from '../transfer/shorten-text';
 import { detectDateOrder } from './detect-date-order';
 import { getDuplicateKeys } from './duplicates';
 import type { ImportedSession, SkippedRow } from './imported-session';
@@ -41,10 +41,10 @@ function detectTableDateOrder({ format, rows, getCell }: CsvTable): DateOrder {
   const dateCells = rows.flatMap((row) =>
     format.dateColumns.map((name) => ({ line: row.line, text: getCell(row, name).trim() })),
   );
-  return detectDateOrder(dateCells, format.monthFirstSpelling);
+  return detectDateOrder(dateCells, format.monthFirstPattern);
 }
 
-function assertWellFormed({ cells, hasBrokenQuotes }: CsvRow, columnCount: number): void {
+function assertWellFormedRow({ cells, hasBrokenQuotes }: CsvRow, columnCount: number): void {
   if (hasBrokenQuotes) throw new RowError('A quotation mark is missing or misplaced');
   if (cells.slice(columnCount).some((cell) => cell !== '')) {
     throw new RowError('More values than the header has columns');
@@ -56,6 +56,7 @@ function assertNotInFuture({ id, start }: SessionFields, nowMs: number): void {
   if (id === undefined && start.timestampMs > nowMs + DAY_MS) throw new RowError('In the future');
 }
 
+/** The schema counts code points, which never exceed `length`, so most notes skip it. */
 function isNoteTooLong(note: string): boolean {
   return note.length > MAX_NOTE_LENGTH && !sessionSchema.shape.note.safeParse(note).success;
 }
@@ -113,7 +114,7 @@ export function createSessionParser(csvText: string, options: ParseOptions): Ses
 
   function parseRow(row: CsvRow): void {
     try {
-      assertWellFormed(row, columnCount);
+      assertWellFormedRow(row, columnCount);
       const fields = format.readRow(new RowReader(row, context));
       assertNotInFuture(fields, nowMs);
       addSession(buildSession(fields, getUtcOffsetMin));

@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 const HEADER = 'end,duration,interruptions,label,notes,is_break,is_archived';
 
 const ROW_START = /^(\d{4}-\d\d-\d\dT[\d:.]+,\d+,\d+,)/;
-// Stops at the next row, so that a row without its end does not swallow the one below it.
+// Stops at the next row, so that a row without its end does not consume the one below it.
 const LABEL_AND_NOTES = /((?:(?!\n\d{4}-\d\d-\d\dT)[\s\S]){0,10000}?)/;
 const ROW_END = /(?=,(?:true|false),(?:true|false)$)/;
 const ROW = new RegExp(ROW_START.source + LABEL_AND_NOTES.source + ROW_END.source, 'gm');

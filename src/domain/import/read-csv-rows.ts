@@ -33,7 +33,7 @@ function trimUnlessQuoted(cell: string, rowText: string): string {
 
 /**
  * Returns the rows that are not empty. After a row with a broken quote, reading resumes on the
- * next line, so that the quote does not swallow the rows below it.
+ * next line, so that the quote does not consume the rows below it.
  */
 export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: number): CsvRow[] {
   assertLineLimits(csvText, dialect.newline, firstLine);

@@ -1,7 +1,7 @@
-import { unescapeFormula } from '../export/formula-escape';
 import { MODES } from '../session/mode';
 import { CLARITY_RANGE, sessionSchema } from '../session/session';
 import { SECOND_MS } from '../time/units';
+import { unescapeFormula } from '../transfer/formula-escape';
 import { idSchema } from '../validation/field-schemas';
 import { parseKeyword, parseNumber } from './parse-cell';
 import { RowError, type RowReader } from './row-reader';

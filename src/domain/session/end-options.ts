@@ -3,7 +3,7 @@ import { getOutcome, type Outcome } from './outcome';
 import type { Progress } from './progress';
 
 /** What the End dialog says and offers. */
-export interface EndOptions {
+interface EndOptions {
   outcome: Outcome;
   /** The number of finished rounds that the user may keep as a completed session, or 0. */
   keepableRoundCount: number;

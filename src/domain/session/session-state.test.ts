@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 
 import { actionArbitrary, presetArbitrary } from '../../../test/builders/arbitraries';
 import { buildActiveSession, buildFocusPreset } from '../../../test/builders/records';

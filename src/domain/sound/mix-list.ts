@@ -1,4 +1,5 @@
 import { nameSchema } from '../validation/field-schemas';
+import { SILENT_MIX } from './built-in-mixes';
 import type { MixRecipe } from './mix-recipe';
 import { isMixSilent, isSameSound } from './stems';
 
@@ -22,8 +23,9 @@ export function getMixNameError(
   otherRecipes: readonly MixRecipe[],
   name: string,
 ): string | undefined {
-  const namesake = findMixByName(otherRecipes, name);
-  if (namesake) return `${namesake.builtIn ? 'A built-in' : 'Another'} mix has this name`;
+  const existingRecipe = findMixByName(otherRecipes, name);
+  if (existingRecipe)
+    return `${existingRecipe.builtIn ? 'A built-in' : 'Another'} mix has this name`;
   return nameSchema.safeParse(name).error?.issues[0]?.message;
 }
 
@@ -38,6 +40,6 @@ export function findUneditedRecipe(
 export function getMixLabel(mix: MixRecipe, recipes: readonly MixRecipe[]): string {
   if (isMixSilent(mix)) return SILENCE_LABEL;
   const recipe = recipes.find(({ id }) => id === mix.id);
-  if (!recipe) return 'Unsaved mix';
+  if (!recipe) return SILENT_MIX.name;
   return isSameSound(recipe, mix) ? recipe.name : `${recipe.name} (edited)`;
 }

@@ -32,7 +32,7 @@ function buildSit(fields: Partial<MeditatePreset>) {
   return buildActiveSession(buildMeditatePreset({ ...bells, durationMin: 10, ...fields }));
 }
 
-function applyAtMinute(session: ActiveSession, type: CommandType, minute: number) {
+function applyCommandAtMinute(session: ActiveSession, type: CommandType, minute: number) {
   return applyCommand(session, { type, timestampMs: minute * MINUTE_MS }) ?? session;
 }
 
@@ -63,13 +63,13 @@ describe('meditation', () => {
   });
 
   test('moves the remaining bells by the length of a pause', () => {
-    const paused = applyAtMinute(buildSit({ intervalMin: 4 }), 'pause', 5);
+    const paused = applyCommandAtMinute(buildSit({ intervalMin: 4 }), 'pause', 5);
 
-    expect(listBells(applyAtMinute(paused, 'resume', 7))).toEqual(['tingsha@10', 'gong@12']);
+    expect(listBells(applyCommandAtMinute(paused, 'resume', 7))).toEqual(['tingsha@10', 'gong@12']);
   });
 
   test('rings an interval bell at the former end of an extended sit', () => {
-    const extended = applyAtMinute(buildSit({ intervalMin: 5 }), 'extend', 6);
+    const extended = applyCommandAtMinute(buildSit({ intervalMin: 5 }), 'extend', 6);
 
     expect(listBells(extended)).toEqual(['tingsha@10', 'gong@15']);
   });
@@ -123,7 +123,7 @@ describe('focus with a soundscape', () => {
   });
 
   test('rings no bell for a skipped break', () => {
-    const skipped = applyAtMinute(buildRainSession(TWO_ROUNDS), 'skipBreak', 27);
+    const skipped = applyCommandAtMinute(buildRainSession(TWO_ROUNDS), 'skipBreak', 27);
 
     expect(listBells(skipped)).toEqual(['bowl@52']);
   });
@@ -136,7 +136,7 @@ describe('focus with a soundscape', () => {
       let minute = 0;
       for (const [type, delayMin] of steps) {
         minute += delayMin;
-        session = applyAtMinute(session, type, minute);
+        session = applyCommandAtMinute(session, type, minute);
       }
       const nowMs = minute * MINUTE_MS;
 
@@ -178,7 +178,7 @@ describe('breath tones', () => {
 test.each<[string, ActiveSession]>([
   ['focus without a soundscape', buildActiveSession(TWO_ROUNDS)],
   ['focus with a muted soundscape', { ...buildRainSession(TWO_ROUNDS), isSoundscapeMuted: true }],
-  ['a paused session', applyAtMinute(buildRainSession(TWO_ROUNDS), 'pause', 1)],
+  ['a paused session', applyCommandAtMinute(buildRainSession(TWO_ROUNDS), 'pause', 1)],
   ['the final break', { ...buildRainSession(TWO_ROUNDS), isFinalBreak: true }],
   ['breathwork without tones', buildActiveSession(buildBreathePreset())],
   ['a sit without bells', buildSit({ startBell: 'none', endBell: 'none' })],

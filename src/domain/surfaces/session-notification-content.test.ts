@@ -9,13 +9,18 @@ import { getSessionNotificationContent } from './session-notification-content';
 
 const pomodoro = buildActiveSession(buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 }));
 
-test('counts down to the end of a work block, which it offers to extend', () => {
+test('counts down to the end of a work block', () => {
   expect(getSessionNotificationContent(pomodoro, MINUTE_MS, false)).toMatchObject({
     title: 'Focus',
     body: 'Round 1 of 4',
     clockEndsAtMs: 25 * MINUTE_MS,
-    actions: ['pause', 'extend'],
   });
+});
+
+test('offers to extend a work block', () => {
+  const content = getSessionNotificationContent(pomodoro, MINUTE_MS, false);
+
+  expect(content?.actions).toEqual(['pause', 'extend']);
 });
 
 test('offers to skip a break', () => {

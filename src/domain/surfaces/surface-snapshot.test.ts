@@ -19,10 +19,16 @@ test('does not count the final break for the streak', () => {
   expect(buildSurfaceSession(finalBreak).plan.countsForStreak).toBe(false);
 });
 
-test('replaces half of an emoji in a name, and keeps a whole one', () => {
-  const lastPreset = buildFocusPreset({ name: '🍅 \uD83C' });
+test('replaces an unpaired surrogate in a name', () => {
+  const lastPreset = buildFocusPreset({ name: 'Tea \uD83C' });
 
-  expect(buildSurfaceSnapshot({ lastPreset }).lastPlan?.name).toBe('🍅 \uFFFD');
+  expect(buildSurfaceSnapshot({ lastPreset }).lastPlan?.name).toBe('Tea \uFFFD');
+});
+
+test('keeps a surrogate pair in a name', () => {
+  const lastPreset = buildFocusPreset({ name: '🍅' });
+
+  expect(buildSurfaceSnapshot({ lastPreset }).lastPlan?.name).toBe('🍅');
 });
 
 test('gives every breath pattern a length in whole milliseconds, which Swift decodes as Int64', () => {

@@ -9,7 +9,7 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import { getPhaseAlert, type PhaseAlert } from '../session/phase-notifications';
 import { getProgress } from '../session/progress';
 import { isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
-import { toWellFormedText } from '../text/well-formed-text';
+import { replaceUnpairedSurrogates } from '../text/replace-unpaired-surrogates';
 import { SECOND_MS } from '../time/units';
 
 // A session that finishes without JavaScript can close the gap between the last two streaks.
@@ -74,7 +74,7 @@ function buildPhase(session: ActiveSession, phase: Phase, planName: string): Sur
 }
 
 function buildPlan(session: ActiveSession): SurfacePlan {
-  const name = toWellFormedText(session.preset.name);
+  const name = replaceUnpairedSurrogates(session.preset.name);
   const timeline = getTimeline(session);
   const firstPracticeMs = timeline.find(isPractice)?.durationMs ?? 0;
   const { plannedSec = Infinity } = getProgress(session, session.anchorAtMs);

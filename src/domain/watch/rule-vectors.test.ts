@@ -76,20 +76,20 @@ describe.each(BUILT_IN_PRESETS.filter((preset) => preset.mode === 'breathe'))('$
 describe.each(streakVectors)('a streak that $name', (vector) => {
   const { dayStartHour, phoneStarts, watchStarts, now } = vector;
 
-  function buildSessionAt({ localTime, utcOffsetMin }: typeof now) {
+  function buildVectorSession({ localTime, utcOffsetMin }: typeof now) {
     const startedAt = new Date(Date.parse(`${localTime}Z`) - utcOffsetMin * 60_000).toISOString();
     return buildSession({ startedAt, utcOffsetMin });
   }
 
   test('reaches the watch as ranges of days', () => {
-    const dailySeconds = sumDailySeconds(phoneStarts.map(buildSessionAt), dayStartHour);
+    const dailySeconds = sumDailySeconds(phoneStarts.map(buildVectorSession), dayStartHour);
 
     expect(listStreaks(dailySeconds)).toEqual(vector.phoneStreaks);
   });
 
   test('has the same length on the phone after the sync', () => {
-    const sessions = [...phoneStarts, ...watchStarts].map(buildSessionAt);
-    const today = getSessionDay(buildSessionAt(now), dayStartHour);
+    const sessions = [...phoneStarts, ...watchStarts].map(buildVectorSession);
+    const today = getSessionDay(buildVectorSession(now), dayStartHour);
 
     const dayCount = getCurrentStreak(sumDailySeconds(sessions, dayStartHour), today);
 

@@ -4,7 +4,7 @@ import { listStreaks } from '../history/streak-ranges';
 import type { BreathePreset, BreathPattern, Preset } from '../presets/preset';
 import { listPresets } from '../presets/preset-order';
 import type { Settings } from '../settings/settings';
-import { toWellFormedText } from '../text/well-formed-text';
+import { replaceUnpairedSurrogates } from '../text/replace-unpaired-surrogates';
 
 // These limits keep the context under 64 KiB. WatchConnectivity refuses large payloads.
 const MAX_ACKNOWLEDGED_ID_COUNT = 200;
@@ -36,7 +36,7 @@ function getNamedPattern(preset: BreathePreset): NamedBreathPattern {
   const { id, name, inhale, secondInhale, hold1, exhale, hold2, accelerates } = preset;
   return {
     id,
-    name: toWellFormedText(name),
+    name: replaceUnpairedSurrogates(name),
     inhale,
     secondInhale,
     hold1,
