@@ -3,8 +3,13 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import release from '../../release.json';
+import { listFiles } from './list-files';
 import { setUpPrebuild } from './prebuild';
 import { readXcodeTarget, readXcodeTargets } from './xcode-targets';
+
+interface ColorSet {
+  colors: { color: { 'color-space': string } }[];
+}
 
 const APP_GROUP_ID = `group.${release.bundleId}`;
 
@@ -103,6 +108,18 @@ test.each(['FocusTimer', 'FocusTimerWidgets'])(
   '%s builds for iOS 18, which has controls',
   (name) => {
     expect(readXcodeTarget(directory, name).buildSettings.IPHONEOS_DEPLOYMENT_TARGET).toBe('18.0');
+  },
+);
+
+test.each(['widgets', 'watch', 'watch-complications'])(
+  'targets/%s has only sRGB colors',
+  (name) => {
+    const colorSpaces = listFiles(path.join(directory, 'targets', name), '.colorset')
+      .map((colorSet) => readFileSync(path.join(colorSet, 'Contents.json'), 'utf8'))
+      .flatMap((json) => (JSON.parse(json) as ColorSet).colors)
+      .map(({ color }) => color['color-space']);
+
+    expect(new Set(colorSpaces)).toEqual(new Set(['srgb']));
   },
 );
 
