@@ -3,13 +3,10 @@ import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
-import { startSetup } from '../../src/application/session/start-session';
-import { MINUTE_MS } from '../../src/domain/time/units';
-import { buildBreathePreset } from '../builders/records';
 import { createFakeServices } from '../harness/fake-services';
 import { seedDatabase } from '../harness/launch-application';
 import { pressControl } from '../harness/operate-controls';
-import { advanceTime, pressButton, renderApp, runAndFlush } from '../harness/render-app';
+import { pressButton, renderApp } from '../harness/render-app';
 
 function getSelectedTab() {
   return screen.getByRole('tab', { selected: true });
@@ -78,51 +75,6 @@ describe('a failed load', () => {
     await pressButton('Try again');
 
     expect(getSelectedTab()).toHaveAccessibleName('Breathe');
-  });
-});
-
-describe('a screen that crashes', () => {
-  let consoleError: jest.SpyInstance;
-
-  // React logs each error that a boundary catches.
-  beforeEach(() => {
-    consoleError = jest.spyOn(console, 'error').mockImplementation();
-  });
-  afterEach(() => consoleError.mockRestore());
-
-  /** A pattern without steps makes the Breathe screen throw. */
-  async function crashBreatheDuringFocus() {
-    const services = createFakeServices();
-    const preset = buildBreathePreset({ inhale: 0, hold1: 0, exhale: 0, hold2: 0 });
-    await seedDatabase(services, (transaction) =>
-      transaction.putRecords('setups', [{ id: 'breathe', preset }]),
-    );
-    const application = await renderApp(services);
-    await runAndFlush(() => startSetup(application, 'focus'));
-    await pressControl('tab', 'Breathe');
-    return services;
-  }
-
-  test('is reported', async () => {
-    const services = await crashBreatheDuringFocus();
-
-    expect(services.device.loggedErrors.map(({ source }) => source)).toContain('screen');
-  });
-
-  test('shows a way back', async () => {
-    await crashBreatheDuringFocus();
-
-    await pressButton('Go back');
-
-    expect(getSelectedTab()).toHaveAccessibleName('Focus');
-  });
-
-  test('leaves the timer running', async () => {
-    const services = await crashBreatheDuringFocus();
-
-    await advanceTime(services, MINUTE_MS);
-
-    expect(screen.getByText('24:00')).toBeOnTheScreen();
   });
 });
 

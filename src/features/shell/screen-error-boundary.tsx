@@ -2,9 +2,8 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
 import { goBack } from '../navigation/go-back';
+import { CrashScreen } from './crash-screen';
 
 interface BoundaryProps {
   onError: (error: unknown) => void;
@@ -29,7 +28,7 @@ class ErrorBoundary extends Component<BoundaryProps, BoundaryState> {
   override render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <Screen
+      <CrashScreen
         footer={
           <>
             <Button label="Go back" onPress={goBack} />
@@ -40,18 +39,12 @@ class ErrorBoundary extends Component<BoundaryProps, BoundaryState> {
             />
           </>
         }
-      >
-        <EmptyState
-          icon="alert"
-          title="This screen stopped working"
-          message="Your history is safe, and a running timer goes on."
-        />
-      </Screen>
+      />
     );
   }
 }
 
-/** Wraps each route, so that the navigator outlives a crash and can still lead away from it. */
+/** Wraps each route, so that the navigator stays mounted after a crash and can still go back. */
 export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactElement {
   const { errorReporter } = useApplication();
   return (
