@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import type { QueuedCommand } from '../../src/domain/session/queued-command';
-import { buildUuid } from '../builders/records';
+import { MINUTE_MS } from '../../src/domain/time/units';
+import { buildFocusPreset, buildUuid } from '../builders/records';
 import { START_MS } from '../fakes/fake-clock';
 import { createFakeServices } from '../harness/fake-services';
-import { renderApp, runAndFlush } from '../harness/render-app';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../harness/render-app';
+import { pressStart } from './press-start';
 
 const START_COMMAND: QueuedCommand = {
   id: buildUuid(),
@@ -38,4 +40,15 @@ test('a tap on an idle widget opens the last mode', async () => {
   await renderApp(createFakeServices(), '/session');
 
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});
+
+test('Done returns to the tabs after a widget was tapped with the mixer open', async () => {
+  const { services } = await pressStart(buildFocusPreset({ workMin: 25, cycles: 1 }));
+  await pressButton(/^Mixer/);
+  await runAndFlush(() => router.navigate('/session'));
+  await advanceTime(services, 25 * MINUTE_MS);
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Focus');
 });

@@ -7,6 +7,7 @@ import { hasSessionOrSummary, savePostClarity } from '../../application/session/
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
 import { Screen } from '../../ui/screen';
 import { goBack } from '../navigation/go-back';
+import { useSingleInstanceRoute } from '../navigation/use-single-instance-route';
 import { CheckIn } from './check-in';
 import { RunningSessionScreen } from './running-session-screen';
 import { SessionTheme } from './session-theme';
@@ -14,6 +15,7 @@ import { SummaryScreen } from './summary-screen';
 
 /** Follows the stored session: running, then the post check-in, then the summary. */
 export function SessionScreen(): ReactElement {
+  useSingleInstanceRoute();
   const session = useValue('activeSession');
   const result = useValue('sessionResult');
   const preset = (session ?? result)?.preset;
@@ -36,7 +38,7 @@ function FinishedSession({ result }: { result: SessionResult }): ReactElement {
     checkinsOn && !isSkipped && needsPostCheckIn(result, application.services.clock.getNowMs());
 
   function submitCheckIn(clarity: number | undefined): Promise<void> {
-    // Skip leads on to the summary even when its write fails.
+    // Skip opens the summary even when its write fails.
     if (clarity === undefined) setIsSkipped(true);
     return savePostClarity(application, result.sessionId, clarity);
   }
