@@ -1,34 +1,46 @@
 // Installs `crypto.getRandomValues`, which uuid reads.
 import 'react-native-get-random-values';
 
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { requireNativeModule } from 'expo';
 import * as Brightness from 'expo-brightness';
 import * as ExpoDevice from 'expo-device';
+import * as DocumentPicker from 'expo-document-picker';
 import * as ExpoHaptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
+import * as SystemUi from 'expo-system-ui';
+import { AccessibilityInfo, Appearance, AppState, Linking, Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import notifee, * as NotifyKit from 'react-native-notify-kit';
+import * as QuickBase64 from 'react-native-quick-base64';
+import QuickCrypto from 'react-native-quick-crypto';
 
+import type { WatchLinkModule } from '../../modules/watch-link/watch-link-module';
 import type { Services } from '../services/services';
 import { createAppState } from './app-state';
+import { createAppearance } from './appearance';
+import { createCipher } from './cipher';
 import { createCrashHandler } from './crash-handler';
-import { createPhoneAppearance } from './create-phone-appearance';
 import { createPhoneAudio } from './create-phone-audio';
 import { createPhoneBackendServices } from './create-phone-backend-services';
-import { createPhoneDateTimePicker } from './create-phone-date-time-picker';
 import { createPhoneSurfaces } from './create-phone-surfaces';
-import { createPhoneTransfer } from './create-phone-transfer';
-import { createPhoneWatchLink } from './create-phone-watch-link';
+import { createDateTimePicker } from './date-time-picker';
 import { createDevice } from './device';
 import { createDisplay } from './display';
+import { createFiles } from './files';
 import { createHaptics } from './haptics';
 import { createNotifications } from './notifications';
 import { createSqliteDatabase } from './sqlite-database';
 import { createSystemClock } from './system-clock';
+import { createWatchLink } from './watch-link';
 
 const DATABASE_NAME = 'focus-timer.db';
 
+/** A service that takes more than one factory call has a `create-phone-*.ts` file of its own. */
 export function createPhoneServices(): Services {
   const os = Platform.OS;
   const clock = createSystemClock();
@@ -40,18 +52,30 @@ export function createPhoneServices(): Services {
   return {
     ...createPhoneBackendServices({ clock, device }),
     ...createPhoneSurfaces({ clock, device }),
-    ...createPhoneTransfer(),
-    appearance: createPhoneAppearance(),
+    appearance: createAppearance({ appearance: Appearance, systemUi: SystemUi }),
     appState: createAppState(AppState),
-    audio: createPhoneAudio(),
+    audio: createPhoneAudio({ clock }),
+    cipher: createCipher(QuickCrypto),
     clock,
     crashHandler: createCrashHandler(ErrorUtils, clock),
     database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
-    DateTimePicker: createPhoneDateTimePicker(),
+    DateTimePicker: createDateTimePicker({
+      os,
+      NativePicker,
+      androidPicker: DateTimePickerAndroid,
+    }),
     device,
     display: createDisplay({ os, brightness: Brightness, keepAwake: KeepAwake }),
+    files: createFiles({
+      fs: BlobUtil.fs,
+      base64: QuickBase64,
+      documentPicker: DocumentPicker,
+      localization: Localization,
+      print: Print,
+      sharing: Sharing,
+    }),
     haptics: createHaptics(ExpoHaptics),
     notifications: createNotifications({ os, notifee, enums: NotifyKit, linking: Linking }),
-    watchLink: createPhoneWatchLink(),
+    watchLink: createWatchLink(os, () => requireNativeModule<WatchLinkModule>('WatchLink')),
   };
 }

@@ -1,3 +1,5 @@
+import type { PlatformOSType } from 'react-native';
+
 import type { WatchLinkModule } from '../../modules/watch-link/watch-link-module';
 import type { WatchLink } from '../services/watch-link';
 
@@ -10,7 +12,7 @@ const NO_WATCH_LINK: WatchLink = {
   setChangeListener: () => {},
 };
 
-export function createWatchLink(os: string, loadModule: () => WatchLinkModule): WatchLink {
+export function createWatchLink(os: PlatformOSType, loadModule: () => WatchLinkModule): WatchLink {
   if (os !== 'ios') return NO_WATCH_LINK;
   const nativeModule = loadModule();
   let subscription: { remove: () => void } | undefined;
