@@ -30,6 +30,7 @@ export interface Application extends Core {
 /** Runs outside React, because Android delivers actions to an app that has no screen mounted. */
 export function createApplication(services: Services): Application {
   const core = createCore(services);
+
   const sound = addSoundOutput(core);
   const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);
@@ -38,10 +39,14 @@ export function createApplication(services: Services): Application {
   addDisplayOutput(core);
   addWatchOutput(core);
 
-  const adPlayer = createAdPlayer(core);
   const breadcrumbs = createBreadcrumbs(core);
   startAnalytics(core, breadcrumbs);
   refreshFlagsAtLaunch(core);
+
+  const sessionDeletion = createSessionDeletion(core);
+  const purchases = createPurchases(core);
+  const adPlayer = createAdPlayer(core);
+  const interstitials = createInterstitials(core, adPlayer);
 
   void deleteTemporaryFiles(core);
   void loadCore(core);
@@ -49,10 +54,10 @@ export function createApplication(services: Services): Application {
     ...core,
     notificationStatus,
     sound,
-    sessionDeletion: createSessionDeletion(core),
-    purchases: createPurchases(core),
+    sessionDeletion,
+    purchases,
     adPlayer,
-    interstitials: createInterstitials(core, adPlayer),
+    interstitials,
     breadcrumbs,
   };
 }

@@ -24,7 +24,7 @@ function createSystem() {
   return { clock, taskProviders, nativeModule, ...services };
 }
 
-test('hands Kotlin the entries from the current phase on', async () => {
+test('passes the entries from the current phase on to Kotlin', async () => {
   const { clock, nativeModule, surfaces } = createSystem();
   const lastPreset = buildFocusPreset({ name: 'Writing', workMin: 25, breakMin: 5, cycles: 2 });
   const activeSession = buildActiveSession(lastPreset, START_MS);

@@ -3,7 +3,7 @@ import type { AudioManager } from 'react-native-audio-api';
 
 import type { AudioStateModule } from '../../modules/audio-state/audio-state-module';
 
-/** After `enteredBackground`, a `deactivate` that had no effect on screen is to be repeated. */
+/** After `enteredBackground`, a `deactivate` that was skipped in the foreground must be repeated. */
 export type AudioSessionEvent = 'interrupted' | 'headphonesDisconnected' | 'enteredBackground';
 
 /** The operating system's side of playback: other apps' audio, calls, routes and volume. */

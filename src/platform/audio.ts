@@ -1,5 +1,6 @@
 import { createSoundPlayer, type SoundPlayer } from '../audio/sound-player';
 import type { SynthesisContext } from '../audio/synthesis-context';
+import { createTaskQueue } from '../domain/concurrency/task-queue';
 import { isPlanSilent } from '../domain/sound/plan-operations';
 import type { Audio, AudioEvent } from '../services/audio';
 import type { Clock } from '../services/clock';
@@ -12,23 +13,18 @@ type DeviceContext = SynthesisContext & {
   close: () => Promise<void>;
 };
 
-interface AudioLibraries {
+interface AudioDependencies {
   createContext: () => DeviceContext;
   audioSession: AudioSession;
   clock: Clock;
 }
 
-export function createAudio({ createContext, audioSession, clock }: AudioLibraries): Audio {
+export function createAudio({ createContext, audioSession, clock }: AudioDependencies): Audio {
   let audioContext: DeviceContext | undefined;
   let player: SoundPlayer | undefined;
   let streamMonitor: StreamMonitor | undefined;
   let listener: ((event: AudioEvent) => void) | undefined;
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueTask = createTaskQueue();
 
   // `suspend` would keep Android's stream open, and the library restarts it at a route change.
   async function closeContext(): Promise<void> {
@@ -67,9 +63,9 @@ export function createAudio({ createContext, audioSession, clock }: AudioLibrari
     return createSoundPlayer({
       audioContext,
       getNowMs: () => clock.getNowMs(),
-      onIdle: () => void enqueueOperation(releaseIdleDevice),
+      onIdle: () => void enqueueTask(releaseIdleDevice),
       onError: (error) => {
-        void enqueueOperation(releaseDevice);
+        void enqueueTask(releaseDevice);
         listener?.({ type: 'playbackFailed', error });
       },
     });
@@ -87,24 +83,25 @@ export function createAudio({ createContext, audioSession, clock }: AudioLibrari
   }
 
   audioSession.setEventListener((type) => {
-    if (type === 'enteredBackground') return void enqueueOperation(releaseUnusedSession);
+    if (type === 'enteredBackground') return void enqueueTask(releaseUnusedSession);
     if (type === 'interrupted') {
       // iOS also reports an interruption to an app that was merely suspended.
       if (!audioContext) return;
       // An interrupted context renders nothing, so its player would never become idle.
-      void enqueueOperation(releaseDevice);
+      void enqueueTask(releaseDevice);
     }
     listener?.({ type });
   });
 
   return {
     setPlan: (plan) =>
-      enqueueOperation(async () => {
+      enqueueTask(async () => {
         if (isPlanSilent(plan) && streamMonitor?.isStalled()) await releaseDevice();
-        if (player || !isPlanSilent(plan)) await playSound((opened) => opened.setPlan(plan));
+        if (player || !isPlanSilent(plan))
+          await playSound((soundPlayer) => soundPlayer.setPlan(plan));
       }),
     playBell: (bell, bellVolume) =>
-      enqueueOperation(() => playSound((opened) => opened.previewBell(bell, bellVolume))),
+      enqueueTask(() => playSound((soundPlayer) => soundPlayer.previewBell(bell, bellVolume))),
     isDeviceHeld: () => player !== undefined,
     isAudible: () => audioContext?.state === 'running' && !audioSession.isMediaMuted(),
     setEventListener: (newListener) => {

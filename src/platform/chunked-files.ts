@@ -5,7 +5,7 @@ import type * as QuickBase64 from 'react-native-quick-base64';
 // which a whole backup would exhaust.
 const CHUNK_BYTE_COUNT = 4 * 1024 * 1024;
 
-export interface FileLibraries {
+export interface FileSystemLibraries {
   fs: Pick<FS, 'appendFile' | 'exists' | 'mkdir' | 'mv' | 'readFile' | 'slice' | 'unlink'> & {
     dirs: Pick<FS['dirs'], 'CacheDir'>;
     stat: (path: string) => Promise<Pick<Awaited<ReturnType<FS['stat']>>, 'size'>>;
@@ -15,7 +15,7 @@ export interface FileLibraries {
 
 /** The file at `path` must not exist yet. */
 export async function writeInChunks(
-  { fs, base64 }: FileLibraries,
+  { fs, base64 }: FileSystemLibraries,
   path: string,
   bytes: Uint8Array,
 ): Promise<void> {
@@ -27,7 +27,7 @@ export async function writeInChunks(
 
 /** The library reads only whole files, so each chunk is first copied to a file beside `path`. */
 export async function readInChunks(
-  { fs, base64 }: FileLibraries,
+  { fs, base64 }: FileSystemLibraries,
   path: string,
   byteCount: number,
 ): Promise<Uint8Array> {

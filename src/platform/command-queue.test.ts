@@ -13,7 +13,7 @@ function createQueue() {
   return { nativeModule, logError, queue: createCommandQueue(nativeModule, logError, jest.fn()) };
 }
 
-test('returns the commands behind an invalid one', async () => {
+test('returns the commands after an invalid one', async () => {
   expect(await createQueue().queue.readCommands()).toEqual([VALID_COMMAND]);
 });
 

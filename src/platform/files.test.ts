@@ -137,7 +137,7 @@ test.each([2, 3])(
   },
 );
 
-test('rejects a chunk that was cut short', async () => {
+test('rejects a truncated chunk', async () => {
   const libraries = createLibraries(SMALL_FILE.bytes);
   libraries.fs.readFile = async () => '';
 

@@ -5,13 +5,13 @@ import type * as Sharing from 'expo-sharing';
 
 import { getPaperSize, type PaperSize } from '../domain/export/paper-size';
 import type { Files } from '../services/files';
-import { readInChunks, writeInChunks, type FileLibraries } from './chunked-files';
+import { readInChunks, writeInChunks, type FileSystemLibraries } from './chunked-files';
 
 // These are in the cache directory, which expo-sharing's FileProvider serves on Android.
 const OUTPUT_DIRECTORY_NAME = 'Exports';
 const TEMPORARY_DIRECTORY_NAMES = [OUTPUT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
-export interface FilesLibraries extends FileLibraries {
+export interface FilesLibraries extends FileSystemLibraries {
   documentPicker: Pick<typeof DocumentPicker, 'getDocumentAsync'>;
   localization: { getLocales: () => Pick<Locale, 'regionCode'>[] };
   print: Pick<typeof Print, 'printToFileAsync'>;

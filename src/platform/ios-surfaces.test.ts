@@ -14,7 +14,7 @@ function createSystem() {
   return { nativeModule, ...createIosSurfaces(nativeModule, new FakeDevice()) };
 }
 
-test('hands the snapshot to Swift as JSON', async () => {
+test('passes the snapshot to Swift as JSON', async () => {
   const { nativeModule, surfaces } = createSystem();
 
   await surfaces.publishSnapshot({ streakHistory: { streaks: [], dayStartHour: 4 } });

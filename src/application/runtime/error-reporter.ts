@@ -2,7 +2,7 @@ import type { Device } from '../../services/device';
 import { createEmitter, type Emitter } from './emitter';
 
 interface ErrorReport {
-  /** A constant that names the failed part, such as `notifications`. It never holds user data. */
+  /** A constant that names the failed component, such as `notifications`. It is never user data. */
   source: string;
   error: unknown;
 }

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../domain/concurrency/task-queue';
 import type { SessionAction } from '../../domain/session/command';
 import { getProgress } from '../../domain/session/progress';
 import type { QueuedCommand } from '../../domain/session/queued-command';
@@ -6,9 +7,8 @@ import type { Services } from '../../services/services';
 import { createEmitter, type Emitter } from '../runtime/emitter';
 import type { ErrorReporter } from '../runtime/error-reporter';
 import { createObservable, type Observable } from '../runtime/observable';
-import { createTaskQueue } from '../runtime/task-queue';
 import type { Store } from '../store/store';
-import { createSetbackTracker } from './clock-setback';
+import { createSetbackTracker } from './setback-tracker';
 import { writeSessionUpdate } from './write-session-update';
 
 const RETRY_DELAY_MS = 5000;
@@ -77,7 +77,7 @@ export function createSessionController(
       const setbackMs = setbackTracker.measureSetbackMs(queuedCommands.length > 0);
       const update = { setbackMs, queuedCommands, action };
       const newEvents = await writeSessionUpdate(store, services, update);
-      setbackTracker.reset();
+      setbackTracker.resetSetback();
       await removeQueuedCommands(queuedCommands);
       isSavePending.set(false);
       publishUpdate();

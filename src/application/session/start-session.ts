@@ -7,7 +7,7 @@ import { requestNotificationsOnce } from '../settings/request-notifications';
 
 type StartOptions = Pick<StartAction, 'preset' | 'mix' | 'preClarity' | 'isFinalBreak'>;
 
-/** The prompt comes before the start, so that the timer does not run behind it. Never rejects. */
+/** The prompt comes before the start, so the timer does not run while it is open. Never rejects. */
 export function requestNotificationsForStart(core: Core): Promise<void> {
   return requestNotificationsOnce(core).catch((error: unknown) =>
     core.errorReporter.reportError('notifications', error),

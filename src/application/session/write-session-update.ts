@@ -10,7 +10,7 @@ import {
   type SessionState,
 } from '../../domain/session/session-state';
 import type { Services } from '../../services/services';
-import { getWidgetStart } from '../presets/last-preset';
+import { getWidgetStart } from '../presets/widget-start';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 

@@ -37,10 +37,13 @@ export function addSoundOutput(core: Core): Sound {
   function trackPhaseEnd(plan: SoundPlan, phaseEndMs: number): void {
     if (phaseEndMs === Infinity) return imminentBellAtMs.set(undefined);
     const untilLeadMs = phaseEndMs - BELL_LEAD_MS - clock.getNowMs();
-    const isNear = untilLeadMs <= 0;
+    const isImminent = untilLeadMs <= 0;
     const hasBell = plan.bellCues.some(({ startMs }) => startMs === phaseEndMs);
-    imminentBellAtMs.set(isNear && hasBell && audio.isAudible() ? phaseEndMs : undefined);
-    cancelBellTimer = clock.startTimer(isNear ? BELL_CHECK_INTERVAL_MS : untilLeadMs, requestRun);
+    imminentBellAtMs.set(isImminent && hasBell && audio.isAudible() ? phaseEndMs : undefined);
+    cancelBellTimer = clock.startTimer(
+      isImminent ? BELL_CHECK_INTERVAL_MS : untilLeadMs,
+      requestRun,
+    );
   }
 
   const requestRun = outputs.addOutput('sound', async () => {

@@ -6,7 +6,7 @@ import { SILENT_PLAN, type SoundPlan } from '../../domain/sound/sound-plan';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Core } from '../core';
 
-/** How early the app takes a phase end's alert over. An Android alarm needs 5 s of lead time. */
+/** How early a bell replaces a phase end's notification. An Android alarm needs 5 s of lead time. */
 export const BELL_LEAD_MS = 12 * SECOND_MS;
 
 /** A command that is replayed later than this makes no sound of its own. */
@@ -47,7 +47,7 @@ export function createSoundPlanner({ services, store, isForeground }: Core): () 
       handledUntilMs = -Infinity;
       commandDelayMs = nowMs - session.anchorAtMs;
     } else if (!audio.isDeviceHeld()) {
-      // In the background, both systems let sound start only in answer to the user's command.
+      // In the background, both systems let sound start only in response to the user's command.
       if (!isForeground.get()) return SILENT_PLAN;
       handledUntilMs = nowMs;
     }

@@ -20,13 +20,13 @@ export interface Tables {
   presets: Preset;
   mixes: MixRecipe;
   setups: Setup;
-  /** Never reset, so that a late repeat cannot bring back a session that the user deleted. */
+  /** Never reset, so that a redelivery cannot restore a session that the user deleted. */
   receivedWatchIds: { id: string };
 }
 
 export type TableName = keyof Tables;
 
-/** The records that a table holds before any write. A stored record with the same id wins. */
+/** A table's records before any write. A stored record replaces the one with its id. */
 export const DEFAULT_RECORDS: { [Name in TableName]: Tables[Name][] } = {
   sessions: [],
   presets: BUILT_IN_PRESETS,

@@ -1,7 +1,7 @@
+import { createTaskQueue } from '../../domain/concurrency/task-queue';
 import type { Database, StoredRow, TableChange } from '../../services/database';
 import type { Unsubscribe } from '../runtime/emitter';
 import type { Observable } from '../runtime/observable';
-import { createTaskQueue } from '../runtime/task-queue';
 import { createLoader, type LoadStatus } from './loader';
 import { createReactiveTables, type RecordChange } from './reactive-tables';
 import {
@@ -20,7 +20,7 @@ const BATCH_ROW_COUNT = 250;
 
 const TABLE_NAMES = Object.keys(DEFAULT_RECORDS) as TableName[];
 
-/** A getter throws until its data has loaded, so that nobody mistakes a part for the whole. */
+/** A getter throws until its data has loaded, so that no caller reads a partly loaded table. */
 export interface Store {
   loadStatus: Observable<LoadStatus>;
   historyStatus: Observable<LoadStatus>;
@@ -34,7 +34,7 @@ export interface Store {
   getValue: <Name extends ValueName>(valueName: Name) => Values[Name];
   /**
    * Calls `collectChanges` once every earlier write has settled, commits its changes to the
-   * database, and only then shows them. When it rejects, nothing has changed.
+   * database, and only then applies them in memory. When it rejects, nothing has changed.
    */
   runTransaction: <Result>(collectChanges: (transaction: Transaction) => Result) => Promise<Result>;
   subscribeToTable: (tableName: TableName, listener: () => void) => Unsubscribe;

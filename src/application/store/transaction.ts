@@ -12,7 +12,7 @@ import {
 export interface Transaction {
   putRecords: <Name extends TableName>(tableName: Name, records: readonly Tables[Name][]) => void;
   deleteRecords: (tableName: TableName, ids: readonly string[]) => void;
-  /** Leaves the table with its default records alone. */
+  /** Replaces all records of the table with its `DEFAULT_RECORDS`. */
   resetTable: (tableName: TableName) => void;
   setValue: <Name extends ValueName>(valueName: Name, value: Values[Name]) => void;
   resetValue: (valueName: ValueName) => void;

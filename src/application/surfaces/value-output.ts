@@ -7,7 +7,7 @@ interface ValueOutput<Value> {
 }
 
 /**
- * Adds an output that publishes only a changed value, because both systems ration updates of
+ * Adds an output that publishes only a changed value, because both systems rate-limit updates of
  * widgets and notifications. Returns a function that requests a further run.
  */
 export function addValueOutput<Value>(
@@ -16,7 +16,7 @@ export function addValueOutput<Value>(
 ): () => void {
   let publishedJson: string | undefined;
 
-  // Opening the app brings back a surface that the user dismissed or the system refused.
+  // Opening the app restores a surface that the user dismissed or the system refused.
   isForeground.subscribe(() => {
     if (isForeground.get()) publishedJson = undefined;
   });

@@ -4,7 +4,8 @@ import { encodePassword, passwordSchema } from '../../domain/backup/password';
 import { formatDay } from '../../domain/history/format-day';
 import { createFileSizeError, MAX_BACKUP_BYTE_COUNT } from '../../domain/transfer/limits';
 import type { Core } from '../core';
-import { getToday, loadHistoryStats } from '../history/history-stats';
+import { loadHistoryStats } from '../history/history-stats';
+import { getToday } from '../history/today';
 import { getUserData } from './user-data';
 
 async function buildPayload(core: Core): Promise<Uint8Array> {

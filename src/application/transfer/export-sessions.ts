@@ -12,7 +12,8 @@ import { getCurrentStreak } from '../../domain/history/streak';
 import { TransferError } from '../../domain/transfer/transfer-error';
 import { trackEvent } from '../analytics/track-event';
 import type { Core } from '../core';
-import { getToday, loadHistoryStats } from '../history/history-stats';
+import { loadHistoryStats } from '../history/history-stats';
+import { getToday } from '../history/today';
 
 export type ExportFormat = 'csv' | 'pdf';
 

@@ -22,7 +22,7 @@ export interface ImportPreview extends ParsedCsv {
 interface PreviewOptions {
   /** The user's answer to an `ambiguous-date-order` error. */
   dateOrder?: DateOrder;
-  /** Awaited between two batches of rows, with the parsed share from 0 to 1. */
+  /** Awaited between two batches of rows, with the parsed fraction from 0 to 1. */
   onProgress?: (fraction: number) => Promise<void>;
 }
 
@@ -41,7 +41,7 @@ export async function pickCsvFile(core: Core): Promise<CsvFile | undefined> {
 }
 
 function buildStoredSession(session: ImportedSession): Session {
-  // An imported session counts as never edited, so an edited copy in a backup wins a merge.
+  // An imported session counts as never edited, so a merge replaces it with an edited copy.
   return { ...session, id: session.id ?? deriveSessionId(session), updatedAt: session.endedAt };
 }
 

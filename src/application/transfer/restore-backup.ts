@@ -36,7 +36,7 @@ export async function unlockBackup(
   return decodeBackupPayload(payload);
 }
 
-/** Writes in one transaction. An active session goes on, and is logged when it ends. */
+/** Writes in one transaction. An active session continues, and is logged when it ends. */
 export async function restoreBackup(
   { store, sessionController, sessionDeletion }: Application,
   backup: Backup,

@@ -20,7 +20,7 @@ function parseMessages({ errorReporter }: Core, messages: WatchMessage[]): Sessi
 function storeSessions({ store }: Core, sessions: Session[]): Promise<void> {
   return store.runTransaction((transaction) => {
     const unseenSessions = sessions.filter(({ id }) => !store.getRecord('receivedWatchIds', id));
-    // A backup from another phone can bring a session before the watch does.
+    // A backup from another phone can add a session before the watch sends it.
     const newSessions = unseenSessions.filter(({ id }) => !store.getRecord('sessions', id));
     const unseenIdRecords = unseenSessions.map(({ id }) => ({ id }));
     const acknowledgedIds = appendAcknowledgedIds(

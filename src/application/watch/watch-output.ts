@@ -34,7 +34,7 @@ export function addWatchOutput(core: Core): void {
   }
 
   const requestInboxRun = outputs.addOutput('watch-inbox', async () => {
-    // The watch answers a context with its outbox. Answering an invalid session would never end.
+    // The watch resends its outbox for each context, so a context for an invalid session would loop.
     if ((await receiveWatchSessions(core)) > 0) invalidateContext();
   });
 

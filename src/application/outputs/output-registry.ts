@@ -1,6 +1,6 @@
+import { createTaskQueue } from '../../domain/concurrency/task-queue';
 import type { ErrorReporter } from '../runtime/error-reporter';
-import { createTaskQueue } from '../runtime/task-queue';
-import type { SessionController } from './session-controller';
+import type { SessionController } from '../session/session-controller';
 
 export interface OutputRegistry {
   /**

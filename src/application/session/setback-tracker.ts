@@ -5,10 +5,10 @@ import type { Clock } from '../../services/clock';
 const MIN_SETBACK_MS = SECOND_MS;
 
 export interface SetbackTracker {
-  /** Returns how far the wall clock was set back since `reset`. Call it before each update. */
+  /** Returns how far the wall clock was set back since `resetSetback`. Call it before an update. */
   measureSetbackMs: (hasQueuedCommands: boolean) => number;
   /** Call it once the update is stored. */
-  reset: () => void;
+  resetSetback: () => void;
 }
 
 /** Sleep increases the wall clock's lead over the monotonic clock. Only a setback decreases it. */
@@ -28,7 +28,7 @@ export function createSetbackTracker(clock: Clock): SetbackTracker {
       hasEarlierCommands = hasQueuedCommands;
       return setbackMs;
     },
-    reset: () => {
+    resetSetback: () => {
       setbackMs = 0;
       hasEarlierCommands = false;
     },

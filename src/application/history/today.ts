@@ -1,0 +1,45 @@
+import { getDayIndex, type DayIndex } from '../../domain/history/local-day';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
+import type { Core } from '../core';
+import type { Unsubscribe } from '../runtime/emitter';
+
+/** Returns the day that a session started now would belong to. */
+export function getToday({ store, services: { clock } }: Core): DayIndex {
+  const nowMs = clock.getNowMs();
+  return getDayIndex(nowMs, clock.getUtcOffsetMin(nowMs), store.getValue('settings').dayStartHour);
+}
+
+function getMsUntilTomorrow(core: Core): number {
+  const { clock } = core.services;
+  const nowMs = clock.getNowMs();
+  const localNowMs = nowMs + clock.getUtcOffsetMin(nowMs) * MINUTE_MS;
+  const { dayStartHour } = core.store.getValue('settings');
+  return (getToday(core) + 1) * DAY_MS + dayStartHour * HOUR_MS - localNowMs;
+}
+
+/** Calls `listener` whenever `getToday` may have changed. No timer runs in the background. */
+export function subscribeToToday(core: Core, listener: () => void): Unsubscribe {
+  let cancelTimer: (() => void) | undefined;
+
+  function restartTimer(): void {
+    cancelTimer?.();
+    if (!core.isForeground.get()) return;
+    // The UTC offset can change before tomorrow.
+    const delayMs = Math.min(getMsUntilTomorrow(core), HOUR_MS);
+    cancelTimer = core.services.clock.startTimer(delayMs, handleChange);
+  }
+
+  function handleChange(): void {
+    restartTimer();
+    if (core.isForeground.get()) listener();
+  }
+
+  restartTimer();
+  const unsubscribeFromAppState = core.isForeground.subscribe(handleChange);
+  const unsubscribeFromSettings = core.store.subscribeToValue('settings', handleChange);
+  return () => {
+    cancelTimer?.();
+    unsubscribeFromAppState();
+    unsubscribeFromSettings();
+  };
+}
