@@ -1,15 +1,15 @@
 import { addManualSession } from '../../src/application/history/add-manual-session';
 import { editSession } from '../../src/application/history/edit-session';
-import { getToday, loadHistoryStats } from '../../src/application/history/history-stats';
+import { loadHistoryStats } from '../../src/application/history/history-stats';
+import { getToday } from '../../src/application/history/today';
 import { updateSettings } from '../../src/application/settings/update-settings';
 import type { Core } from '../../src/application/core';
 import { createApplication } from '../../src/application/create-application';
 import type { SessionDraft } from '../../src/domain/history/manual-session';
-import type { Session } from '../../src/domain/session/session';
 import { buildSessionAt, parseDay } from '../builders/history';
 import { buildSession } from '../builders/records';
-import { createFakeServices } from '../harness/fake-services';
-import { launchApplication, seedDatabase } from '../harness/launch-application';
+import { launchApplication } from '../harness/launch-application';
+import { createSeededServices, launchWithData } from '../harness/launch-with-data';
 
 const DRAFT: SessionDraft = {
   mode: 'meditate',
@@ -19,12 +19,6 @@ const DRAFT: SessionDraft = {
   note: '',
 };
 
-async function launchWithSessions(...sessions: Session[]) {
-  const services = createFakeServices();
-  await seedDatabase(services, (transaction) => transaction.putRecords('sessions', sessions));
-  return { services, application: await launchApplication(services) };
-}
-
 async function loadUnlockDate(core: Core, badgeName: string) {
   const { badges } = await loadHistoryStats(core);
   return badges.find(({ name }) => name === badgeName)?.unlockedAt;
@@ -32,9 +26,9 @@ async function loadUnlockDate(core: Core, badgeName: string) {
 
 describe('the statistics', () => {
   test('wait for the whole history right after launch', async () => {
-    const { services } = await launchWithSessions(
-      ...Array.from({ length: 1200 }, () => buildSession()),
-    );
+    const services = await createSeededServices({
+      sessions: Array.from({ length: 1200 }, () => buildSession()),
+    });
 
     const stats = await loadHistoryStats(createApplication(services));
 
@@ -42,16 +36,15 @@ describe('the statistics', () => {
   });
 
   test('are computed once while the history is unchanged', async () => {
-    const { application } = await launchWithSessions(buildSession());
+    const application = await launchWithData({ sessions: [buildSession()] });
 
     expect(await loadHistoryStats(application)).toBe(await loadHistoryStats(application));
   });
 
   test('follow a change of the hour at which a day starts', async () => {
-    const { application } = await launchWithSessions(
-      buildSessionAt('2026-06-12T22:00Z'),
-      buildSessionAt('2026-06-14T01:00Z'),
-    );
+    const application = await launchWithData({
+      sessions: [buildSessionAt('2026-06-12T22:00Z'), buildSessionAt('2026-06-14T01:00Z')],
+    });
     await loadHistoryStats(application);
 
     await updateSettings(application, { dayStartHour: 4 });
@@ -60,7 +53,7 @@ describe('the statistics', () => {
   });
 
   test('count the hours before the start of a day as the day before', async () => {
-    const { application } = await launchWithSessions();
+    const application = await launchWithData();
 
     await updateSettings(application, { dayStartHour: 10 });
 
@@ -71,7 +64,7 @@ describe('the statistics', () => {
 describe('editing a session', () => {
   test('replaces the note and the check-ins, and marks the record as newer', async () => {
     const session = buildSessionAt('2026-06-01T07:00Z', { preClarity: 4, postClarity: 6 });
-    const { application } = await launchWithSessions(session);
+    const application = await launchWithData({ sessions: [session] });
 
     await editSession(application, session.id, { note: 'Calm', postClarity: 9 });
 
@@ -88,7 +81,7 @@ describe('editing a session', () => {
 
   test('refuses a note of 501 characters', async () => {
     const session = buildSession();
-    const { application } = await launchWithSessions(session);
+    const application = await launchWithData({ sessions: [session] });
 
     await expect(editSession(application, session.id, { note: 'a'.repeat(501) })).rejects.toThrow(
       'Use at most 500 characters',
@@ -96,12 +89,11 @@ describe('editing a session', () => {
   });
 });
 
-describe('adding a session by hand', () => {
+describe('adding a session manually', () => {
   test('repairs a streak', async () => {
-    const { application } = await launchWithSessions(
-      buildSessionAt('2026-06-12T07:00Z'),
-      buildSessionAt('2026-06-14T07:00Z'),
-    );
+    const application = await launchWithData({
+      sessions: [buildSessionAt('2026-06-12T07:00Z'), buildSessionAt('2026-06-14T07:00Z')],
+    });
 
     await addManualSession(application, DRAFT);
 
@@ -109,7 +101,7 @@ describe('adding a session by hand', () => {
   });
 
   test('refuses a date in the future', async () => {
-    const { application } = await launchWithSessions();
+    const application = await launchWithData();
 
     await expect(
       addManualSession(application, { ...DRAFT, day: parseDay('2026-06-16') }),
@@ -121,7 +113,7 @@ describe('deleting a session', () => {
   const session = buildSessionAt('2026-06-12T07:00Z', { note: 'Keep me', preClarity: 4 });
 
   test('locks the badge that it earned', async () => {
-    const { application } = await launchWithSessions(session);
+    const application = await launchWithData({ sessions: [session] });
     expect(await loadUnlockDate(application, 'Spark')).toBe('2026-06-12T07:25:00.000Z');
 
     await application.sessionDeletion.deleteSession(session.id);
@@ -130,7 +122,9 @@ describe('deleting a session', () => {
   });
 
   test("moves the badge's date to the next session that earns it", async () => {
-    const { application } = await launchWithSessions(session, buildSessionAt('2026-06-14T07:00Z'));
+    const application = await launchWithData({
+      sessions: [session, buildSessionAt('2026-06-14T07:00Z')],
+    });
 
     await application.sessionDeletion.deleteSession(session.id);
 
@@ -138,18 +132,19 @@ describe('deleting a session', () => {
   });
 
   test('can be undone, which stores the same record', async () => {
-    const { application, services } = await launchWithSessions(session);
+    const application = await launchWithData({ sessions: [session] });
     await application.sessionDeletion.deleteSession(session.id);
 
     await application.sessionDeletion.undoDeletion();
 
-    expect((await launchApplication(services)).store.getRecords('sessions')).toEqual([session]);
+    const { store } = await launchApplication(application.services);
+    expect(store.getRecords('sessions')).toEqual([session]);
   });
 
   test('can still be undone after a failed undo', async () => {
-    const { application, services } = await launchWithSessions(session);
+    const application = await launchWithData({ sessions: [session] });
     await application.sessionDeletion.deleteSession(session.id);
-    services.database.failsWrites = true;
+    application.services.database.failsWrites = true;
 
     await expect(application.sessionDeletion.undoDeletion()).rejects.toThrow('disk is full');
 
@@ -157,8 +152,8 @@ describe('deleting a session', () => {
   });
 
   test('offers no undo when the deletion fails', async () => {
-    const { application, services } = await launchWithSessions(session);
-    services.database.failsWrites = true;
+    const application = await launchWithData({ sessions: [session] });
+    application.services.database.failsWrites = true;
 
     await expect(application.sessionDeletion.deleteSession(session.id)).rejects.toThrow(
       'disk is full',

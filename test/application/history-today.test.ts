@@ -1,5 +1,4 @@
-import { getToday } from '../../src/application/history/history-stats';
-import { subscribeToToday } from '../../src/application/history/subscribe-to-today';
+import { getToday, subscribeToToday } from '../../src/application/history/today';
 import { formatDay } from '../../src/domain/history/format-day';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/units';
 import { createFakeServices } from '../harness/fake-services';

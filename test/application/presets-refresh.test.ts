@@ -5,12 +5,8 @@ import { startSetup } from '../../src/application/session/start-session';
 import { saveMix } from '../../src/application/sound/mix-recipes';
 import { getModeMix, setModeMix } from '../../src/application/sound/mode-mix';
 import { buildFocusPreset, buildMix } from '../builders/records';
-import {
-  createBackupBytes,
-  launchWithData,
-  restoreBytes,
-  type FakeApplication,
-} from '../harness/transfer';
+import { createBackupBytes, restoreBytes } from '../harness/backup-bytes';
+import { launchWithData, type FakeApplication } from '../harness/launch-with-data';
 
 const WRITING = buildFocusPreset({ name: 'Writing', workMin: 40 });
 const RAIN = buildMix({ name: 'Rain', ambience: { kind: 'rain', vol: 60 } });

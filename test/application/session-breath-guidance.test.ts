@@ -41,7 +41,7 @@ test('plays pulses at the strength in the settings', async () => {
   expect(services.haptics.pulses.at(-1)?.strength).toBe(3);
 });
 
-test('does not catch up on the pulses that a stall made late', async () => {
+test('skips the pulses that a stall made late', async () => {
   const { services } = await launchWithSession(HAPTIC_PRESET);
 
   services.clock.jumpTime(9500);

@@ -1,8 +1,7 @@
 import type { Application } from '../../src/application/create-application';
 import { getProgress } from '../../src/domain/session/progress';
-import type { QueuedCommand } from '../../src/domain/session/queued-command';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
-import { buildFocusPreset, buildUuid } from '../builders/records';
+import { buildFocusPreset, buildQueuedCommand } from '../builders/records';
 import { flushPromises } from '../fakes/flush-promises';
 import { launchApplication } from '../harness/launch-application';
 import { launchWithSession } from '../harness/launch-with-session';
@@ -19,9 +18,9 @@ function getRemainingMin({ store, services }: Application) {
   return remainingMs / MINUTE_MS;
 }
 
-function buildCommand({ store, services }: Application, type: QueuedCommand['type']) {
+function buildPauseCommand({ store, services }: Application) {
   const sessionId = store.getValue('activeSession')!.id;
-  return { id: buildUuid(), type, sessionId, timestampMs: services.clock.getNowMs() };
+  return buildQueuedCommand('pause', services.clock.getNowMs(), sessionId);
 }
 
 describe('after the wall clock is set back while the app runs', () => {
@@ -65,7 +64,7 @@ describe('after the wall clock is set back while the app runs', () => {
     const { services, application } = await launchAtTenMinutes();
     services.clock.jumpTime(-HOUR_MS);
 
-    await services.commandQueue.sendCommand(buildCommand(application, 'pause'));
+    await services.commandQueue.sendCommand(buildPauseCommand(application));
     await services.clock.advanceTime(HOUR_MS);
 
     expect(getRemainingMin(application)).toBe(15);
@@ -87,7 +86,7 @@ describe('after the wall clock is set back while the app runs', () => {
 describe('a pause that was queued before the wall clock was set back keeps its time left', () => {
   test('at the next launch', async () => {
     const { services, application } = await launchAtTenMinutes();
-    services.commandQueue.commands.push(buildCommand(application, 'pause'));
+    services.commandQueue.commands.push(buildPauseCommand(application));
     services.clock.jumpTime(-HOUR_MS);
 
     expect(getRemainingMin(await launchApplication(services))).toBe(15);
@@ -96,7 +95,7 @@ describe('a pause that was queued before the wall clock was set back keeps its t
   test('once it can be stored', async () => {
     const { services, application } = await launchAtTenMinutes();
     services.database.failsWrites = true;
-    await services.commandQueue.sendCommand(buildCommand(application, 'pause'));
+    await services.commandQueue.sendCommand(buildPauseCommand(application));
     services.clock.jumpTime(-HOUR_MS);
 
     services.database.failsWrites = false;

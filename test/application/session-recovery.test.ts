@@ -119,22 +119,27 @@ async function logSession(preset: Preset, steps: Step[], { isKilled }: { isKille
   return (await launchApplication(services)).store.getRecords('sessions');
 }
 
+const stepsArbitrary = fc.array(
+  fc.record({ action: actionArbitrary, uptimeMs: delayMsArbitrary, downtimeMs: delayMsArbitrary }),
+);
+const RUN_PARAMETERS = { seed: 5, numRuns: 150 };
+
 test('logs the same session with a kill at any instant as without one', async () => {
-  const stepsArbitrary = fc.array(
-    fc.record({
-      action: actionArbitrary,
-      uptimeMs: delayMsArbitrary,
-      downtimeMs: delayMsArbitrary,
-    }),
-  );
+  const property = fc.asyncProperty(presetArbitrary, stepsArbitrary, async (preset, steps) => {
+    const expectedSessions = await logSession(preset, steps, { isKilled: false });
 
-  await fc.assert(
-    fc.asyncProperty(presetArbitrary, stepsArbitrary, async (preset, steps) => {
-      const expectedSessions = await logSession(preset, steps, { isKilled: false });
+    expect(await logSession(preset, steps, { isKilled: true })).toEqual(expectedSessions);
+  });
 
-      expect(await logSession(preset, steps, { isKilled: true })).toEqual(expectedSessions);
-      expect(expectedSessions.length).toBeLessThanOrEqual(1);
-    }),
-    { seed: 5, numRuns: 150 },
-  );
+  await fc.assert(property, RUN_PARAMETERS);
+});
+
+test('logs a session at most once with a kill at any instant', async () => {
+  const property = fc.asyncProperty(presetArbitrary, stepsArbitrary, async (preset, steps) => {
+    const sessions = await logSession(preset, steps, { isKilled: true });
+
+    expect(sessions.length).toBeLessThanOrEqual(1);
+  });
+
+  await fc.assert(property, RUN_PARAMETERS);
 });

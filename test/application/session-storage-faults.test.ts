@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../src/domain/time/units';
-import { buildFocusPreset, buildUuid } from '../builders/records';
+import { buildFocusPreset, buildQueuedCommand } from '../builders/records';
 import { START_MS } from '../fakes/fake-clock';
 import { createFakeServices } from '../harness/fake-services';
 import { launchApplication } from '../harness/launch-application';
@@ -31,12 +31,7 @@ test("keeps the notification of a widget's session that cannot be stored yet", a
   await services.notifications.scheduleNotification(notification);
   services.database.failsWrites = true;
 
-  await services.commandQueue.sendCommand({
-    id: buildUuid(),
-    type: 'start',
-    sessionId: buildUuid(),
-    timestampMs: START_MS,
-  });
+  await services.commandQueue.sendCommand(buildQueuedCommand('start', START_MS));
 
   expect(services.notifications.pending).toEqual([notification]);
 });

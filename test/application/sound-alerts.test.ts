@@ -171,7 +171,7 @@ test.each([
   expect(app.listAlerts().bells).toEqual(expectedBells);
 });
 
-test('a bell does not ring again after a pause just behind it', async () => {
+test('a bell does not ring again after a pause one second later', async () => {
   const app = await launchWithSound();
   await app.startSession(SIT);
   await app.advanceToSecond(81);

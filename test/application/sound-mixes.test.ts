@@ -7,28 +7,27 @@ import { unmuteSoundscape } from '../../src/application/sound/sound-actions';
 import { BUILT_IN_MIXES, SILENT_MIX } from '../../src/domain/sound/built-in-mixes';
 import { buildFocusPreset, buildMix } from '../builders/records';
 import { flushPromises } from '../fakes/flush-promises';
-import { createFakeServices, type FakeServices } from '../harness/fake-services';
-import { launchApplication, seedDatabase } from '../harness/launch-application';
+import type { FakeServices } from '../harness/fake-services';
+import { launchApplication } from '../harness/launch-application';
+import { launchWithData, type FakeApplication } from '../harness/launch-with-data';
 
 const RAIN = buildMix({ name: 'Rain', ambience: { kind: 'rain', vol: 60 } });
 const WIND = buildMix({ name: 'Wind', ambience: { kind: 'wind', vol: 30 } });
 
-async function launchWithRainRecipe() {
-  const services = createFakeServices();
-  await seedDatabase(services, (transaction) => transaction.putRecords('mixes', [RAIN]));
-  return { services, application: await launchApplication(services) };
+function launchWithRainRecipe() {
+  return launchWithData({ mixes: [RAIN] });
 }
 
 async function launchWithRainSession() {
-  const { services, application } = await launchWithRainRecipe();
+  const application = await launchWithRainRecipe();
   await startSession(application, { preset: buildFocusPreset(), mix: RAIN });
   await flushPromises();
-  return { services, application };
+  return application;
 }
 
-async function getAudibleAmbience({ audio }: FakeServices) {
+async function getAudibleAmbience({ services }: FakeApplication) {
   await flushPromises();
-  return audio.audibleMix?.ambience.kind;
+  return services.audio.audibleMix?.ambience.kind;
 }
 
 function listCustomMixes({ store }: Application) {
@@ -37,7 +36,7 @@ function listCustomMixes({ store }: Application) {
 
 describe("a mode's mix", () => {
   test('can be silence although a default mix is set', async () => {
-    const { application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
     await updateSettings(application, { defaultMixId: RAIN.id });
 
     await setModeMix(application, 'focus', SILENT_MIX);
@@ -46,7 +45,7 @@ describe("a mode's mix", () => {
   });
 
   test('follows the default mix again once the user selects that mix', async () => {
-    const { application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
     await setModeMix(application, 'focus', WIND);
     await setModeMix(application, 'focus', SILENT_MIX);
 
@@ -61,18 +60,18 @@ describe("a mode's mix", () => {
   ] as const)(
     'set to wind for %s leaves a focus session playing %s',
     async (mode, expectedKind) => {
-      const { services, application } = await launchWithRainSession();
+      const application = await launchWithRainSession();
 
       await setModeMix(application, mode, WIND);
 
-      expect(await getAudibleAmbience(services)).toBe(expectedKind);
+      expect(await getAudibleAmbience(application)).toBe(expectedKind);
     },
   );
 });
 
 describe('recipes', () => {
   test('saving a changed recipe under a new name keeps the original', async () => {
-    const { application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
     await setModeMix(application, 'focus', { ...RAIN, ambience: WIND.ambience });
 
     await saveMix(application, 'focus', ' Breeze ');
@@ -84,7 +83,7 @@ describe('recipes', () => {
   });
 
   test('saving under an existing name replaces that recipe', async () => {
-    const { application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
     await setModeMix(application, 'focus', WIND);
 
     await saveMix(application, 'focus', 'rain');
@@ -93,7 +92,7 @@ describe('recipes', () => {
   });
 
   test('renaming sets updatedAt', async () => {
-    const { application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
 
     await renameMix(application, RAIN.id, 'Drizzle');
 
@@ -103,7 +102,7 @@ describe('recipes', () => {
   });
 
   test('deleting the default mix clears the setting', async () => {
-    const { application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
     await updateSettings(application, { defaultMixId: RAIN.id });
 
     await deleteMix(application, RAIN.id);
@@ -112,15 +111,15 @@ describe('recipes', () => {
   });
 
   test('deleting a recipe leaves the active session playing it', async () => {
-    const { services, application } = await launchWithRainSession();
+    const application = await launchWithRainSession();
 
     await deleteMix(application, RAIN.id);
 
-    expect(await getAudibleAmbience(services)).toBe('rain');
+    expect(await getAudibleAmbience(application)).toBe('rain');
   });
 
   test.each(BUILT_IN_MIXES)('$name cannot be deleted', async ({ id }) => {
-    const { application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
 
     await expect(deleteMix(application, id)).rejects.toThrow('is not a custom mix');
   });
@@ -128,33 +127,33 @@ describe('recipes', () => {
 
 describe('disconnected headphones', () => {
   test('keep the soundscape muted across a relaunch', async () => {
-    const { services } = await launchWithRainSession();
-    services.audio.disconnectHeadphones();
+    const application = await launchWithRainSession();
+    application.services.audio.disconnectHeadphones();
     await flushPromises();
 
-    await launchApplication(services);
+    await launchApplication(application.services);
 
-    expect(await getAudibleAmbience(services)).toBeUndefined();
+    expect(await getAudibleAmbience(application)).toBeUndefined();
   });
 
   test('mute the soundscape only until the user turns it on', async () => {
-    const { services, application } = await launchWithRainSession();
-    services.audio.disconnectHeadphones();
+    const application = await launchWithRainSession();
+    application.services.audio.disconnectHeadphones();
 
     await unmuteSoundscape(application);
 
-    expect(await getAudibleAmbience(services)).toBe('rain');
+    expect(await getAudibleAmbience(application)).toBe('rain');
   });
 });
 
 describe('a mix preview', () => {
   test('plays while the session is paused', async () => {
-    const { services, application } = await launchWithRainSession();
+    const application = await launchWithRainSession();
     await application.sessionController.dispatchAction({ type: 'pause' });
 
     application.sound.previewMix.set(WIND);
 
-    expect(await getAudibleAmbience(services)).toBe('wind');
+    expect(await getAudibleAmbience(application)).toBe('wind');
   });
 
   test.each<[string, (services: FakeServices) => void]>([
@@ -162,12 +161,12 @@ describe('a mix preview', () => {
     ['a call arrives', ({ audio }) => audio.receiveCall()],
     ['headphones disconnect', ({ audio }) => audio.disconnectHeadphones()],
   ])('stops when %s', async (_description, triggerEvent) => {
-    const { services, application } = await launchWithRainRecipe();
+    const application = await launchWithRainRecipe();
     application.sound.previewMix.set(WIND);
     await flushPromises();
 
-    triggerEvent(services);
+    triggerEvent(application.services);
 
-    expect(await getAudibleAmbience(services)).toBeUndefined();
+    expect(await getAudibleAmbience(application)).toBeUndefined();
   });
 });

@@ -1,6 +1,6 @@
 import type { QueuedCommand } from '../../src/domain/session/queued-command';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
-import { buildFocusPreset, buildUuid } from '../builders/records';
+import { buildFocusPreset, buildQueuedCommand, buildUuid } from '../builders/records';
 import { START_MS } from '../fakes/fake-clock';
 import { createFakeServices } from '../harness/fake-services';
 import { launchApplication, seedDatabase } from '../harness/launch-application';
@@ -8,14 +8,14 @@ import { launchApplication, seedDatabase } from '../harness/launch-application';
 const FIRST_ID = buildUuid();
 const SECOND_ID = buildUuid();
 
-function buildCommand(type: QueuedCommand['type'], sessionId: string, minute: number) {
-  return { id: buildUuid(), type, sessionId, timestampMs: START_MS + minute * MINUTE_MS };
+function buildCommandAt(type: QueuedCommand['type'], sessionId: string, minute: number) {
+  return buildQueuedCommand(type, START_MS + minute * MINUTE_MS, sessionId);
 }
 
 const FIRST_SESSION_COMMANDS = [
-  buildCommand('start', FIRST_ID, 0),
-  buildCommand('pause', FIRST_ID, 10),
-  buildCommand('resume', FIRST_ID, 17),
+  buildCommandAt('start', FIRST_ID, 0),
+  buildCommandAt('pause', FIRST_ID, 10),
+  buildCommandAt('resume', FIRST_ID, 17),
 ];
 
 /** A phone in the background, whose last preset is one 25-minute block. */
@@ -46,9 +46,9 @@ describe('commands that were queued without JavaScript', () => {
   test('log two sessions in a row', async () => {
     const commands = [
       ...FIRST_SESSION_COMMANDS,
-      buildCommand('start', SECOND_ID, 40),
-      buildCommand('pause', SECOND_ID, 41),
-      buildCommand('resume', SECOND_ID, 44),
+      buildCommandAt('start', SECOND_ID, 40),
+      buildCommandAt('pause', SECOND_ID, 41),
+      buildCommandAt('resume', SECOND_ID, 44),
     ];
 
     const { store } = await launchApplication(await createPhone(commands, 3 * HOUR_MS));
@@ -76,7 +76,7 @@ describe('commands that were queued without JavaScript', () => {
     expect(services.commandQueue.commands).toEqual(FIRST_SESSION_COMMANDS);
   });
 
-  test('do not bring back a deleted session when they are delivered again', async () => {
+  test('do not restore a deleted session when they are delivered again', async () => {
     const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
     await launchApplication(services);
     await seedDatabase(services, (transaction) =>
@@ -91,10 +91,10 @@ describe('commands that were queued without JavaScript', () => {
 });
 
 test.each([
-  ['is older than the last command', buildCommand('pause', FIRST_ID, 16)],
-  ['is for another session', buildCommand('pause', SECOND_ID, 20)],
-  ['starts a second session', buildCommand('start', SECOND_ID, 20)],
-  ['resumes a running session', buildCommand('resume', FIRST_ID, 20)],
+  ['is older than the last command', buildCommandAt('pause', FIRST_ID, 16)],
+  ['is for another session', buildCommandAt('pause', SECOND_ID, 20)],
+  ['starts a second session', buildCommandAt('start', SECOND_ID, 20)],
+  ['resumes a running session', buildCommandAt('resume', FIRST_ID, 20)],
 ])('a command that %s changes nothing', async (_description, command) => {
   const services = await createPhone(FIRST_SESSION_COMMANDS, 20 * MINUTE_MS);
   const { store } = await launchApplication(services);
@@ -110,7 +110,7 @@ describe('the background task of a command', () => {
     const services = await createPhone([], 0);
     await launchApplication(services);
 
-    await services.commandQueue.sendCommand(buildCommand('start', FIRST_ID, 0));
+    await services.commandQueue.sendCommand(buildCommandAt('start', FIRST_ID, 0));
 
     expect(services.notifications.pending).toMatchObject([
       { timestampMs: START_MS + 25 * MINUTE_MS },
@@ -118,10 +118,10 @@ describe('the background task of a command', () => {
   });
 
   test('has cancelled the alert for a pause when it finishes', async () => {
-    const services = await createPhone([buildCommand('start', FIRST_ID, 0)], 10 * MINUTE_MS);
+    const services = await createPhone([buildCommandAt('start', FIRST_ID, 0)], 10 * MINUTE_MS);
     await launchApplication(services);
 
-    await services.commandQueue.sendCommand(buildCommand('pause', FIRST_ID, 10));
+    await services.commandQueue.sendCommand(buildCommandAt('pause', FIRST_ID, 10));
 
     expect(services.notifications.pending).toEqual([]);
   });

@@ -1,4 +1,3 @@
-import type { Application } from '../../src/application/create-application';
 import { deletePreset } from '../../src/application/presets/delete-preset';
 import { savePreset } from '../../src/application/presets/save-preset';
 import { selectPreset } from '../../src/application/presets/select-preset';
@@ -8,36 +7,28 @@ import { deleteMix } from '../../src/application/sound/mix-recipes';
 import { setModeMix } from '../../src/application/sound/mode-mix';
 import { DEFAULT_PRESETS } from '../../src/domain/presets/built-in-presets';
 import { SILENT_MIX } from '../../src/domain/sound/built-in-mixes';
-import { buildFocusPreset, buildMix, buildUuid } from '../builders/records';
+import { buildFocusPreset, buildMix, buildQueuedCommand } from '../builders/records';
 import { flushPromises } from '../fakes/flush-promises';
-import { createFakeServices, type FakeServices } from '../harness/fake-services';
-import { launchApplication, seedDatabase } from '../harness/launch-application';
+import { launchWithData, type FakeApplication } from '../harness/launch-with-data';
 
 const RAIN = buildMix({ name: 'Rain', ambience: { kind: 'rain', vol: 60 } });
 const WIND = buildMix({ name: 'Wind', ambience: { kind: 'wind', vol: 30 } });
 const WRITING = buildFocusPreset({ name: 'Writing', workMin: 40, mixId: RAIN.id });
 
-let services: FakeServices;
-let application: Application;
+let application: FakeApplication;
 
 // The last session ran "Writing" with its mix.
 beforeEach(async () => {
-  services = createFakeServices();
-  await seedDatabase(services, (transaction) => transaction.putRecords('mixes', [RAIN, WIND]));
-  application = await launchApplication(services);
+  application = await launchWithData({ mixes: [RAIN, WIND] });
   await savePreset(application, WRITING);
   await startSetup(application, 'focus');
   await application.sessionController.dispatchAction({ type: 'end' });
 });
 
 async function startFromWidget() {
-  await services.commandQueue.sendCommand({
-    id: buildUuid(),
-    type: 'start',
-    sessionId: buildUuid(),
-    timestampMs: services.clock.getNowMs(),
-  });
-  return application.store.getValue('activeSession');
+  const { services, store } = application;
+  await services.commandQueue.sendCommand(buildQueuedCommand('start', services.clock.getNowMs()));
+  return store.getValue('activeSession');
 }
 
 describe("a widget's Start", () => {
@@ -71,6 +62,6 @@ describe("a widget's Start", () => {
     await deletePreset(application, WRITING.id);
     await flushPromises();
 
-    expect(services.surfaces.snapshot.lastPlan?.name).toBe('Pomodoro');
+    expect(application.services.surfaces.snapshot.lastPlan?.name).toBe('Pomodoro');
   });
 });

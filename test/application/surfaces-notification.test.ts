@@ -45,7 +45,7 @@ describe('after the app was killed', () => {
     expect(services.sessionNotification.content?.clockEndsAtMs).toBe(START_MS + 25 * MINUTE_MS);
   });
 
-  test('the alert at a phase end brings up the next phase', async () => {
+  test('the alert at a phase end shows the next phase', async () => {
     const services = await relaunchInBackground(0);
     services.clock.jumpTime(25 * MINUTE_MS);
 
@@ -77,7 +77,7 @@ describe('the foreground service', () => {
     expect(services.sessionNotification.content?.isUsingAudio).toBe(true);
   });
 
-  test('goes on while the end bell rings out', async () => {
+  test('continues while the end bell rings out', async () => {
     const { services } = await launchWithSession(SIT_WITH_BELLS);
 
     await services.clock.advanceTime(10 * MINUTE_MS);

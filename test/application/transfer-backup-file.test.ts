@@ -2,7 +2,8 @@ import { createBackup } from '../../src/application/transfer/create-backup';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { buildSession } from '../builders/records';
 import { createNodeCipher } from '../fakes/node-cipher';
-import { createBackupBytes, launchWithData, PASSWORD, restoreBytes } from '../harness/transfer';
+import { createBackupBytes, PASSWORD, restoreBytes } from '../harness/backup-bytes';
+import { launchWithData } from '../harness/launch-with-data';
 
 const DAMAGED_MESSAGE = 'Wrong password or damaged file';
 const SESSION = buildSession({ note: 'Séance 🙂' });
@@ -10,6 +11,12 @@ const SESSION = buildSession({ note: 'Séance 🙂' });
 function encodeText(text: string) {
   return new TextEncoder().encode(text);
 }
+
+test('a backup starts with the magic bytes and the version', async () => {
+  const bytes = await createBackupBytes();
+
+  expect([...bytes.slice(0, 5)]).toEqual([0x46, 0x42, 0x4b, 0x31, 0x01]);
+});
 
 describe('with WebCrypto alone', () => {
   async function deriveKey(password: string, salt: BufferSource) {
@@ -33,7 +40,6 @@ describe('with WebCrypto alone', () => {
       bytes.slice(33),
     );
 
-    expect([...bytes.slice(0, 5)]).toEqual([0x46, 0x42, 0x4b, 0x31, 0x01]);
     expect(JSON.parse(new TextDecoder().decode(plaintext))).toEqual<Record<string, unknown>>({
       schemaVersion: 1,
       createdAt: '2026-06-15T13:00:00.000Z',
@@ -113,7 +119,7 @@ test.each([
 });
 
 test.each([4, 5, 20, 33, 49, 50, -16, -1])(
-  'refuses a file that is cut at offset %i',
+  'refuses a file that is truncated at offset %i',
   async (offset) => {
     const bytes = (await createBackupBytes()).slice(0, offset);
 

@@ -6,7 +6,8 @@ import { BUILT_IN_PRESETS } from '../../src/domain/presets/built-in-presets';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { HOUR_MS } from '../../src/domain/time/units';
 import { buildFocusPreset, buildMix, buildSession } from '../builders/records';
-import { createBackupBytes, launchWithData, restoreBytes } from '../harness/transfer';
+import { createBackupBytes, restoreBytes } from '../harness/backup-bytes';
+import { launchWithData } from '../harness/launch-with-data';
 
 test('leaves no copy of the user’s text in the database', async () => {
   const preset = buildFocusPreset({ name: 'Private', cycles: 1 });
@@ -85,7 +86,7 @@ describe('during a session', () => {
   });
 });
 
-test('withdraws the Undo of a deleted session', async () => {
+test('dismisses the Undo of a deleted session', async () => {
   const session = buildSession();
   const application = await launchWithData({ sessions: [session] });
   await application.sessionDeletion.deleteSession(session.id);

@@ -4,7 +4,7 @@ import type { DayRange } from '../../src/domain/history/local-day';
 import { buildSessionAt, parseDay } from '../builders/history';
 import { buildSession } from '../builders/records';
 import { launchApplication } from '../harness/launch-application';
-import { createSeededServices, launchWithData, type StoredData } from '../harness/transfer';
+import { createSeededServices, launchWithData, type StoredData } from '../harness/launch-with-data';
 
 const RANGE = { firstDay: parseDay('2026-06-13'), lastDay: parseDay('2026-06-14') };
 const SESSIONS = [
@@ -100,7 +100,7 @@ test.each([
   'Sun, Jun 14, 2026 11:59 PM Focus 25 min Completed 4 → 8 last',
   'The CSV export holds them whole.',
   'Page 3 of 3',
-])('the report says: %s', async (text) => {
+])('the report contains: %s', async (text) => {
   expect(await exportReportText()).toContain(text);
 });
 

@@ -11,12 +11,8 @@ import { formatSessionCsv } from '../../src/domain/export/format-session-csv';
 import { historyArbitrary } from '../builders/history';
 import { buildSession } from '../builders/records';
 import { GOODTIME_HEADER } from '../builders/transfer';
-import {
-  createBackupBytes,
-  createSeededServices,
-  launchWithData,
-  restoreBytes,
-} from '../harness/transfer';
+import { createBackupBytes, restoreBytes } from '../harness/backup-bytes';
+import { createSeededServices, launchWithData } from '../harness/launch-with-data';
 
 const ONE_ROW_CSV = `${GOODTIME_HEADER}\n2025-04-20T08:25,25,0,Café,,false,false`;
 const TWO_ROW_CSV = `${ONE_ROW_CSV}\n2025-04-21T08:50,50,0,,,false,false`;
@@ -33,7 +29,7 @@ test('a preview writes nothing', async () => {
   expect(application.store.getRecords('sessions')).toEqual([]);
 });
 
-test('a preview right after launch knows the stored sessions', async () => {
+test('a preview right after launch skips the stored sessions', async () => {
   const sessions = [buildSession()];
   const application = createApplication(await createSeededServices({ sessions }));
 
@@ -53,7 +49,7 @@ test('a preview reports its progress between batches of rows', async () => {
   expect(fractions).toEqual([0.25, 0.5, 0.75]);
 });
 
-test('a newer export adds only its new rows, also after travel', async () => {
+test('a newer export adds only its new rows, also after a time zone change', async () => {
   const application = await launchWithData();
   await importText(application, ONE_ROW_CSV);
   application.services.clock.utcOffsetMin = 540;
@@ -96,15 +92,27 @@ test('an import on a full disk adds nothing', async () => {
   expect(application.store.getRecords('sessions')).toEqual([]);
 });
 
-test('an import may reach 50,000 stored sessions and not pass them', async () => {
-  const application = await launchWithData();
-  const sessions = Array.from({ length: 49_999 }, () => buildSession());
-  await application.store.runTransaction((transaction) =>
-    transaction.putRecords('sessions', sessions),
-  );
+describe('with 49,999 stored sessions', () => {
+  async function launchBelowLimit() {
+    const application = await launchWithData();
+    const sessions = Array.from({ length: 49_999 }, () => buildSession());
+    await application.store.runTransaction((transaction) =>
+      transaction.putRecords('sessions', sessions),
+    );
+    return application;
+  }
 
-  await expect(previewImport(application, TWO_ROW_CSV)).rejects.toThrow('50,001 sessions');
-  await expect(importText(application, ONE_ROW_CSV)).resolves.toBe(1);
+  test('one more is imported', async () => {
+    const application = await launchBelowLimit();
+
+    await expect(importText(application, ONE_ROW_CSV)).resolves.toBe(1);
+  });
+
+  test('two more are refused', async () => {
+    const application = await launchBelowLimit();
+
+    await expect(previewImport(application, TWO_ROW_CSV)).rejects.toThrow('50,001 sessions');
+  });
 });
 
 test.each([

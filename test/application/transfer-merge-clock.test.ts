@@ -7,12 +7,8 @@ import { renameMix, saveMix } from '../../src/application/sound/mix-recipes';
 import { getUserData } from '../../src/application/transfer/user-data';
 import { DAY_MS } from '../../src/domain/time/units';
 import { buildFocusPreset, buildMix, buildSession } from '../builders/records';
-import {
-  createBackupBytes,
-  launchWithData,
-  restoreBytes,
-  type FakeApplication,
-} from '../harness/transfer';
+import { createBackupBytes, restoreBytes } from '../harness/backup-bytes';
+import { launchWithData, type FakeApplication } from '../harness/launch-with-data';
 
 const SESSION = buildSession();
 const PRESET = buildFocusPreset();

@@ -13,15 +13,10 @@ import { createSqliteDatabase } from '../../src/platform/sqlite-database';
 import { buildFocusPreset, buildMix, buildSession, buildUuid } from '../builders/records';
 import { noteArbitrary } from '../builders/transfer';
 import { createSqlJsConnection } from '../fakes/sql-js-connection';
+import { createBackupBytes, PASSWORD, restoreBytes } from '../harness/backup-bytes';
 import { createFakeServices } from '../harness/fake-services';
 import { launchApplication, seedDatabase } from '../harness/launch-application';
-import {
-  createBackupBytes,
-  createSeededServices,
-  launchWithData,
-  PASSWORD,
-  restoreBytes,
-} from '../harness/transfer';
+import { createSeededServices, launchWithData } from '../harness/launch-with-data';
 
 const RESTORE_MODES = ['merge', 'replace'] as const;
 
@@ -48,7 +43,7 @@ test('no backup is shared when the history cannot be loaded', async () => {
   expect(services.files.sharedFiles).toEqual([]);
 });
 
-test('Merge on a new phone brings back the settings', async () => {
+test('Merge on a new phone restores the settings', async () => {
   const application = await launchWithData();
 
   await restoreBytes(

@@ -21,9 +21,10 @@ import { createNodeCipher } from '../fakes/node-cipher';
 import { createSqlJsConnection } from '../fakes/sql-js-connection';
 import { TABLES, VALUES } from '../fixtures/version-1/device-state';
 import { USER_DATA } from '../fixtures/version-1/user-data';
+import { restoreBytes } from '../harness/backup-bytes';
 import { createFakeServices } from '../harness/fake-services';
 import { launchApplication } from '../harness/launch-application';
-import { launchWithData, restoreBytes } from '../harness/transfer';
+import { launchWithData } from '../harness/launch-with-data';
 
 function readFixture(fileName: string) {
   return new Uint8Array(readFileSync(path.join(__dirname, '../fixtures/version-1', fileName)));

@@ -62,7 +62,7 @@ test('unlocks a badge at the end of the watch session that earned it', async () 
   expect(badges.map(({ unlockedAt }) => unlockedAt)).toContain('2026-06-15T13:55:00.250Z');
 });
 
-test('does not overwrite a session that a backup brought first', async () => {
+test('does not overwrite a session that a backup added first', async () => {
   const restoredSession = buildSession({ id: message.id, note: 'Edited on the old phone' });
   await seedDatabase(services, (transaction) =>
     transaction.putRecords('sessions', [restoredSession]),
@@ -74,7 +74,7 @@ test('does not overwrite a session that a backup brought first', async () => {
   expect(store.getRecords('sessions')).toEqual([restoredSession]);
 });
 
-describe('a late repeat', () => {
+describe('a redelivered session', () => {
   let application: Application;
 
   beforeEach(async () => {
@@ -82,7 +82,7 @@ describe('a late repeat', () => {
     await deliverMessages(message);
   });
 
-  async function repeatAfterRelaunch() {
+  async function redeliverAfterRelaunch() {
     const { store } = await launchApplication(services);
     await deliverMessages(message);
     return store.getRecords('sessions');
@@ -91,27 +91,27 @@ describe('a late repeat', () => {
   test('does not overwrite an edit', async () => {
     await editSession(application, message.id, { note: 'On the train' });
 
-    expect(await repeatAfterRelaunch()).toMatchObject([{ note: 'On the train' }]);
+    expect(await redeliverAfterRelaunch()).toMatchObject([{ note: 'On the train' }]);
   });
 
-  test('does not bring back a deleted session', async () => {
+  test('does not restore a deleted session', async () => {
     await application.sessionDeletion.deleteSession(message.id);
 
-    expect(await repeatAfterRelaunch()).toEqual([]);
+    expect(await redeliverAfterRelaunch()).toEqual([]);
   });
 
-  test('does not bring back a session after Delete all data', async () => {
+  test('does not restore a session after Delete all data', async () => {
     await deleteAllData(application);
 
-    expect(await repeatAfterRelaunch()).toEqual([]);
+    expect(await redeliverAfterRelaunch()).toEqual([]);
   });
 
-  test('does not bring back a session after Replace', async () => {
+  test('does not restore a session after Replace', async () => {
     const userData = getUserData(application.store);
     const backup = { ...userData, sessions: [], createdAt: '2026-06-01T00:00:00.000Z' };
     await restoreBackup(application, backup, 'replace');
 
-    expect(await repeatAfterRelaunch()).toEqual([]);
+    expect(await redeliverAfterRelaunch()).toEqual([]);
   });
 
   test('is acknowledged again after 200 newer sessions', async () => {
@@ -125,7 +125,7 @@ describe('a late repeat', () => {
 });
 
 describe('an invalid payload', () => {
-  test('does not block the one behind it', async () => {
+  test('does not block the next one', async () => {
     const { store } = await launchApplication(services);
 
     await deliverMessages(invalidMessage, message);
@@ -142,7 +142,7 @@ describe('an invalid payload', () => {
     expect(services.device.loggedErrors).toMatchObject([{ source: 'watch-session' }]);
   });
 
-  test('gets no answer that would make the watch send it again', async () => {
+  test('gets no context that would make the watch send it again', async () => {
     await launchApplication(services);
 
     await deliverMessages(invalidMessage);

@@ -9,14 +9,26 @@ const eventsArbitrary = fc.array(
   { maxLength: 120, size: 'max' },
 );
 
-test('every session is stored exactly once and the outbox empties', async () => {
+test('every session is stored exactly once', async () => {
   const property = fc.asyncProperty(eventsArbitrary, async (events) => {
     const simulation = new WatchSyncSimulation();
     for (const event of events) await simulation.runEvent(event);
 
-    await simulation.deliverEverything();
+    await simulation.deliverAllMessages();
 
     expect([...simulation.writtenIds].sort()).toEqual(simulation.finishedIds);
+  });
+
+  await fc.assert(property, RUN_PARAMETERS);
+});
+
+test('no message stays queued on either device', async () => {
+  const property = fc.asyncProperty(eventsArbitrary, async (events) => {
+    const simulation = new WatchSyncSimulation();
+    for (const event of events) await simulation.runEvent(event);
+
+    await simulation.deliverAllMessages();
+
     expect(simulation.outbox).toEqual([]);
     expect(simulation.services.watchLink.inbox.size).toBe(0);
   });

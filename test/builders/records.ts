@@ -7,6 +7,7 @@ import type {
 } from '../../src/domain/presets/preset';
 import type { ActiveSession } from '../../src/domain/session/active-session';
 import { createActiveSession } from '../../src/domain/session/apply-command';
+import type { QueuedCommand } from '../../src/domain/session/queued-command';
 import type { Session } from '../../src/domain/session/session';
 import type { MixRecipe } from '../../src/domain/sound/mix-recipe';
 
@@ -73,4 +74,12 @@ export function buildActiveSession(preset: Preset, startedAtMs = 0): ActiveSessi
     { type: 'start', sessionId: buildUuid(), preset, device: 'phone', utcOffsetMin: 0 },
     startedAtMs,
   );
+}
+
+export function buildQueuedCommand(
+  type: QueuedCommand['type'],
+  timestampMs: number,
+  sessionId = buildUuid(),
+): QueuedCommand {
+  return { id: buildUuid(), type, sessionId, timestampMs };
 }

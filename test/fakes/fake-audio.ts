@@ -10,7 +10,6 @@ export class FakeAudio implements Audio {
   /** The bells that were rung outside a plan. */
   playedBells: { bell: Bell; bellVolume: number }[] = [];
   failsToStart = false;
-  isMediaMuted = false;
   private isHeld = false;
   private listener?: (event: AudioEvent) => void;
 
@@ -36,7 +35,7 @@ export class FakeAudio implements Audio {
   }
 
   isAudible() {
-    return this.isHeld && !this.isMediaMuted;
+    return this.isHeld;
   }
 
   /** A new listener belongs to a new process, which starts without sound. */

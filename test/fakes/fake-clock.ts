@@ -15,10 +15,6 @@ export class FakeClock implements Clock {
   private totalJumpMs = 0;
   private timers = new Set<Timer>();
 
-  get timerCount() {
-    return this.timers.size;
-  }
-
   getNowMs() {
     return this.nowMs;
   }

@@ -7,7 +7,6 @@ const FIRST_UUID_INDEX = 900_000_000_000;
 export class FakeDevice implements Device {
   kind: Device['kind'] = 'phone';
   firstWeekday = 1;
-  has24HourClock = false;
   hasScreenReader = false;
   readonly loggedErrors: { source: string; error: unknown }[] = [];
   private nextUuidIndex = FIRST_UUID_INDEX;
@@ -17,7 +16,7 @@ export class FakeDevice implements Device {
   }
 
   uses24HourClock() {
-    return this.has24HourClock;
+    return false;
   }
 
   async isScreenReaderEnabled() {

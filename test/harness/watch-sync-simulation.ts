@@ -53,7 +53,7 @@ export class WatchSyncSimulation {
   }
 
   /** Ends the faults, opens the phone app once, and delivers all that is in transit. */
-  async deliverEverything() {
+  async deliverAllMessages() {
     this.services.database.failsWrites = false;
     await this.restartPhone();
     while (this.sessionsInTransit.length + this.contextsInTransit.length > 0) {

@@ -37,11 +37,11 @@ function finishTimer(model: AppModel, timer: TimerModel): AppModel {
   return { ...model, timer: undefined, history };
 }
 
-function checkTimer(model: AppModel, nowMs: number): AppModel {
+function advanceTimer(model: AppModel, nowMs: number): AppModel {
   if (!model.timer) return model;
   const timer = countTime(model.timer, nowMs);
   if (timer.status === 'over') return finishTimer(model, timer);
-  // After a setback that no process measured, the timer goes on from its last command.
+  // After a setback that no process measured, the timer continues from its last command.
   return nowMs < model.timer.countedUntilMs ? { ...model, timer } : model;
 }
 
@@ -59,9 +59,9 @@ export function applyAction(model: AppModel, action: TimerAction, nowMs: number)
 
 function applyWidgetCommand(model: AppModel, { type, sessionId, timestampMs }: QueuedCommand) {
   if (model.timer && timestampMs < model.timer.countedUntilMs) return model;
-  const checked = checkTimer(model, timestampMs);
-  if (type === 'start') return startTimer(checked, sessionId, model.widgetPlanName, timestampMs);
-  return sessionId === model.timer?.id ? applyAction(checked, type, timestampMs) : model;
+  const advanced = advanceTimer(model, timestampMs);
+  if (type === 'start') return startTimer(advanced, sessionId, model.widgetPlanName, timestampMs);
+  return sessionId === model.timer?.id ? applyAction(advanced, type, timestampMs) : model;
 }
 
 function applyClockSetback(model: AppModel): AppModel {
@@ -79,7 +79,7 @@ function applyClockSetback(model: AppModel): AppModel {
 
 export function updateTimer(model: AppModel, nowMs: number): AppModel {
   const replayed = model.queuedCommands.reduce(applyWidgetCommand, applyClockSetback(model));
-  return { ...checkTimer(replayed, nowMs), queuedCommands: [] };
+  return { ...advanceTimer(replayed, nowMs), queuedCommands: [] };
 }
 
 export function receiveWatchInbox(model: AppModel): AppModel {

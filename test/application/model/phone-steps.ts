@@ -42,7 +42,7 @@ function getWidgetTimer({ models, nowMs }: Simulation) {
   return updateTimer(models[0]!, nowMs).timer;
 }
 
-/** On iOS, native code schedules the notifications of a command before JavaScript hears of it. */
+/** On iOS, native code schedules the notifications of a command before JavaScript receives it. */
 async function scheduleNativeNotifications(simulation: Simulation) {
   const { notifications } = simulation.services;
   // The notifications follow the first model, which may not be the true one.

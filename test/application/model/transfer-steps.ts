@@ -3,7 +3,7 @@ import { createBackup } from '../../../src/application/transfer/create-backup';
 import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
 import { importSessions, previewImport } from '../../../src/application/transfer/import-sessions';
 import { OWN_HEADER } from '../../builders/transfer';
-import { PASSWORD, restoreBytes } from '../../harness/transfer';
+import { PASSWORD, restoreBytes } from '../../harness/backup-bytes';
 import { INITIAL_MODEL, setDeletedSession, type AppModel } from './app-model';
 import { buildExternalSession } from './external-session';
 import { importSession, mergeSessions, type SessionModel } from './history-model';
