@@ -15,12 +15,12 @@ function startVideo() {
   return { clock, player, playback, outcomes, onProgress };
 }
 
-test("starts muted and leaves the user's music playing", () => {
-  expect(startVideo().player).toMatchObject({
-    isPlaying: true,
-    muted: true,
-    audioMixingMode: 'mixWithOthers',
-  });
+test('starts playing muted', () => {
+  expect(startVideo().player).toMatchObject({ isPlaying: true, muted: true });
+});
+
+test("leaves the user's music playing", () => {
+  expect(startVideo().player.audioMixingMode).toBe('mixWithOthers');
 });
 
 test('reports 5 of 20 seconds as a quarter', () => {
@@ -95,12 +95,20 @@ test('a paused video does not count as stalled', async () => {
   expect(outcomes).toEqual([]);
 });
 
-test('releases the player once, and does not use it afterwards', () => {
+test('releases the player once when it is closed twice', () => {
+  const { player, playback } = startVideo();
+
+  playback.close();
+  playback.close();
+
+  expect(player.isReleased).toBe(true);
+});
+
+test('does not play after it was closed', () => {
   const { player, playback } = startVideo();
 
   playback.close();
   playback.setPaused(false);
-  playback.close();
 
-  expect(player).toMatchObject({ isReleased: true, isPlaying: false });
+  expect(player.isPlaying).toBe(false);
 });

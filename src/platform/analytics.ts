@@ -4,14 +4,14 @@ import type { Analytics } from '../services/analytics';
 import type { Device } from '../services/device';
 import { HttpStatusError, type BackendClient } from './backend-client';
 
-// The backend would refuse the same batch again, and it would block the events behind it.
+// The backend would refuse the same batch again, and it would block the later events.
 const PERMANENT_FAILURE_STATUSES = [400, 413, 415];
 
 export function createAnalytics(backend: BackendClient, device: Device): Analytics {
   return {
     sendEvents: async (batch) => {
       try {
-        // A misconfigured proxy can also answer 200. Only this body acknowledges the events.
+        // A misconfigured proxy can also return 200. Only this body acknowledges the events.
         eventBatchResponseSchema.parse(await backend.postJson(ROUTES.events, batch));
       } catch (error) {
         const isPermanent =

@@ -8,7 +8,7 @@ export class HttpStatusError extends Error {
   readonly status: number;
 
   constructor(path: string, status: number) {
-    super(`${path} answered with HTTP status ${status}`);
+    super(`${path} responded with HTTP status ${status}`);
     this.status = status;
   }
 }
@@ -36,7 +36,7 @@ export function createBackendClient(backendUrl: string, clock: Clock): BackendCl
     return new Promise((resolve, reject) => {
       const controller = new AbortController();
       const cancelTimeout = clock.startTimer(REQUEST_TIMEOUT_MS, () => {
-        reject(new Error(`${path} did not answer within ${REQUEST_TIMEOUT_MS} ms`));
+        reject(new Error(`${path} did not respond within ${REQUEST_TIMEOUT_MS} ms`));
         controller.abort();
       });
       fetchJson(path, { ...options, signal: controller.signal })

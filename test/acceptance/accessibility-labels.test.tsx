@@ -4,12 +4,12 @@ import { Pressable, Text, TextInput, View } from 'react-native';
 
 import { startSetup } from '../../src/application/session/start-session';
 import { buildFocusPreset, buildMix, buildSession, buildUuid } from '../builders/records';
+import { createBackupBytes, PASSWORD } from '../harness/backup-bytes';
 import { createFakeServices, type FakeServices } from '../harness/fake-services';
 import { launchApplication, seedDatabase } from '../harness/launch-application';
 import { listControls } from '../harness/list-controls';
 import { typeText } from '../harness/operate-controls';
 import { advanceTime, pressButton, renderApp } from '../harness/render-app';
-import { createBackupBytes, PASSWORD } from '../harness/transfer';
 
 // A session and a preset share this id, so that it suits every `[id]` route.
 const RECORD_ID = buildUuid();

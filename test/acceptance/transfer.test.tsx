@@ -5,15 +5,11 @@ import { getUserData } from '../../src/application/transfer/user-data';
 import { MINUTE_MS } from '../../src/domain/time/units';
 import { buildFocusPreset, buildSession } from '../builders/records';
 import { GOODTIME_HEADER } from '../builders/transfer';
+import { createBackupBytes, PASSWORD } from '../harness/backup-bytes';
 import type { FakeServices } from '../harness/fake-services';
+import { createSeededServices, type StoredData } from '../harness/launch-with-data';
 import { pressControl, typeText } from '../harness/operate-controls';
 import { advanceTime, pressButton, renderApp, runAndFlush } from '../harness/render-app';
-import {
-  createBackupBytes,
-  createSeededServices,
-  PASSWORD,
-  type StoredData,
-} from '../harness/transfer';
 
 let services: FakeServices;
 

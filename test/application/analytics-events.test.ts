@@ -6,15 +6,11 @@ import { exportSessions } from '../../src/application/transfer/export-sessions';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
 import { buildFocusPreset, buildSession } from '../builders/records';
 import { flushPromises } from '../fakes/flush-promises';
+import { createBackupBytes, restoreBytes } from '../harness/backup-bytes';
 import { completeSession, ONE_MINUTE_PRESET } from '../harness/complete-session';
 import { createFakeServices } from '../harness/fake-services';
 import { launchApplication } from '../harness/launch-application';
-import {
-  createBackupBytes,
-  launchWithData,
-  restoreBytes,
-  type FakeApplication,
-} from '../harness/transfer';
+import { launchWithData, type FakeApplication } from '../harness/launch-with-data';
 
 const EXPORT_EVENT = { name: 'export_done', properties: { format: 'csv' } } as const;
 

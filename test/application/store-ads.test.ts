@@ -3,7 +3,7 @@ import type { Application } from '../../src/application/create-application';
 import { closeSummary } from '../../src/application/session/session-summary';
 import { startSession } from '../../src/application/session/start-session';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/units';
-import { buildFocusPreset, buildMeditatePreset, buildUuid } from '../builders/records';
+import { buildFocusPreset, buildMeditatePreset, buildQueuedCommand } from '../builders/records';
 import { flushPromises } from '../fakes/flush-promises';
 import { completeSession, ONE_MINUTE_PRESET } from '../harness/complete-session';
 import { createFakeServices, type FakeServices } from '../harness/fake-services';
@@ -136,12 +136,7 @@ describe('the ad after a summary', () => {
     const { services, application } = await launchWithAdFrequency(1);
     expect(await listSessionsWithAd(application, services, 1)).toEqual([1]);
 
-    await services.commandQueue.sendCommand({
-      id: 'command',
-      type: 'start',
-      sessionId: buildUuid(),
-      timestampMs: services.clock.getNowMs(),
-    });
+    await services.commandQueue.sendCommand(buildQueuedCommand('start', services.clock.getNowMs()));
 
     expect(application.adPlayer.visibleAd.get()).toBeUndefined();
   });

@@ -5,7 +5,7 @@ import { HOUR_MS } from '../../src/domain/time/units';
 import { buildBreathePreset, buildFocusPreset, buildMix } from '../builders/records';
 import { flushPromises } from '../fakes/flush-promises';
 import { launchApplication } from '../harness/launch-application';
-import { launchWithData } from '../harness/transfer';
+import { launchWithData } from '../harness/launch-with-data';
 
 const THREE_PRESETS = [buildFocusPreset(), buildFocusPreset(), buildFocusPreset()];
 const THREE_MIXES = ['Rain', 'Surf', 'Wind'].map((name) => buildMix({ name }));

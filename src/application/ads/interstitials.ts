@@ -8,7 +8,7 @@ import { loadAd } from './load-ad';
 
 export interface Interstitials {
   /**
-   * Shows an ad that is due and has loaded behind the summary. It never waits for one, because a
+   * Shows an ad that is due and has loaded during the summary. It never waits for one, because a
    * late ad would open over the next Start.
    */
   showAdAfterSummary: (result: SessionResult) => void;

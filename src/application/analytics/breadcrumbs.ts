@@ -21,7 +21,7 @@ const SCREEN_BREADCRUMBS = new Map<string | undefined, Breadcrumb>([
   ['store', 'screen_store'],
 ]);
 
-/** The latest steps of this launch. They stay in memory unless a crash event takes them. */
+/** The latest steps of this launch. They stay in memory unless a crash event includes them. */
 export interface Breadcrumbs {
   addBreadcrumb: (breadcrumb: Breadcrumb) => void;
   /** Oldest first. */

@@ -19,7 +19,7 @@ function trackSessions(core: Core): void {
 }
 
 function trackCrashes(core: Core, { listBreadcrumbs }: Breadcrumbs): void {
-  // A part that fails on every retry would otherwise fill the queue.
+  // A source that fails on every retry would otherwise fill the queue.
   const trackedSources = new Set<string>();
 
   function trackCrash(error: unknown, isFatal: boolean): Promise<void> {

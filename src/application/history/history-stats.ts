@@ -1,6 +1,5 @@
 import { evaluateBadges, type Badge } from '../../domain/badges/evaluate-badges';
 import { sumDailySeconds, type DailySeconds } from '../../domain/history/daily-totals';
-import { getDayIndex, type DayIndex } from '../../domain/history/local-day';
 import { sumSessionsByMode, type SessionTotals } from '../../domain/history/session-totals';
 import { getLongestStreak } from '../../domain/history/streak';
 import type { Mode } from '../../domain/session/mode';
@@ -42,10 +41,4 @@ export function getHistoryStats(sessions: readonly Session[], dayStartHour: numb
 export async function loadHistoryStats({ store }: Core): Promise<HistoryStats> {
   await store.loadHistory();
   return getHistoryStats(store.getRecords('sessions'), store.getValue('settings').dayStartHour);
-}
-
-/** Returns the day that a session started now would belong to. */
-export function getToday({ store, services: { clock } }: Core): DayIndex {
-  const nowMs = clock.getNowMs();
-  return getDayIndex(nowMs, clock.getUtcOffsetMin(nowMs), store.getValue('settings').dayStartHour);
 }

@@ -1,9 +1,9 @@
+import { createTaskQueue } from '../../domain/concurrency/task-queue';
 import { isRecentlyVerified } from '../../domain/entitlement/entitlement';
 import type { PurchaseResult, PurchaseStatus } from '../../domain/entitlement/purchase-result';
 import type { Core } from '../core';
 import { createObservable, type Observable } from '../runtime/observable';
 import { createRetryTimer } from '../runtime/retry-timer';
-import { createTaskQueue } from '../runtime/task-queue';
 import { subscribeToAppOpen } from '../subscribe-to-app-open';
 import { savePurchaseResult } from './save-purchase-result';
 
@@ -29,7 +29,7 @@ export function createPurchases(core: Core): Purchases {
     if (newStatus !== 'cancelled' && !isStillDeferred) status.set(newStatus);
   }
 
-  /** Operations run in order, so that a slow answer cannot overwrite a newer one. */
+  /** Operations run in order, so that a slow response cannot overwrite a newer one. */
   function runOperation(operation: () => Promise<PurchaseResult>): Promise<PurchaseStatus> {
     return enqueueTask(async () => {
       try {

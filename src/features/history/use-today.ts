@@ -1,7 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getToday } from '../../application/history/history-stats';
-import { subscribeToToday } from '../../application/history/subscribe-to-today';
+import { getToday, subscribeToToday } from '../../application/history/today';
 import { useApplication } from '../../application/react/application-context';
 import type { DayIndex } from '../../domain/history/local-day';
 
