@@ -1,4 +1,4 @@
-import { getSystemUtcOffsetMin } from '../domain/import/time-zone';
+import { getSystemUtcOffsetMin } from '../domain/time/utc-offset';
 import type { Clock } from '../services/clock';
 
 export function createSystemClock(): Clock {

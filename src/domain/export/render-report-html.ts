@@ -1,5 +1,5 @@
 import { sumDailySeconds } from '../history/daily-totals';
-import { formatDayRange } from '../transfer/format-day-range';
+import { formatDayRange } from '../history/format-day';
 import type { Report } from './report';
 import { renderHeatmapPage } from './report-heatmaps';
 import { buildReportStyles } from './report-styles';

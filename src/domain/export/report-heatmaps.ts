@@ -1,5 +1,5 @@
 import type { DailySeconds } from '../history/daily-totals';
-import { formatDay } from '../history/format-day';
+import { formatDay, formatDayRange } from '../history/format-day';
 import {
   buildHeatmap,
   get30DayRange,
@@ -10,7 +10,6 @@ import {
 } from '../history/heatmap';
 import { getMonthLabels, getWeekdayLabels } from '../history/heatmap-labels';
 import { DAYS_PER_WEEK, type DayIndex } from '../history/local-day';
-import { formatDayRange } from '../transfer/format-day-range';
 import type { Report } from './report';
 
 // All sizes are SVG units, which print at about one CSS pixel.

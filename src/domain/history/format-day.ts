@@ -1,6 +1,11 @@
 import { format } from 'date-fns/format';
 
-import { convertDayToDate, convertMinuteOfDayToDate, type DayIndex } from './local-day';
+import {
+  convertDayToDate,
+  convertMinuteOfDayToDate,
+  type DayIndex,
+  type DayRange,
+} from './local-day';
 
 const DAY_PATTERNS = {
   /** Mon, Jun 15, 2026 */
@@ -21,6 +26,12 @@ const DAY_PATTERNS = {
 
 export function formatDay(day: DayIndex, style: keyof typeof DAY_PATTERNS): string {
   return format(convertDayToDate(day), DAY_PATTERNS[style]);
+}
+
+/** Returns "Jun 1, 2026 – Jun 15, 2026", or one date for a range of one day. */
+export function formatDayRange({ firstDay, lastDay }: DayRange): string {
+  const firstDate = formatDay(firstDay, 'date');
+  return firstDay === lastDay ? firstDate : `${firstDate} – ${formatDay(lastDay, 'date')}`;
 }
 
 /** Returns "Today", "Yesterday" or the date, with the year when it is not the current one. */

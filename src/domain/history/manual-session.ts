@@ -1,6 +1,7 @@
 import type { Mode } from '../session/mode';
 import type { Session } from '../session/session';
 import { DAY_MS, MINUTE_MS } from '../time/units';
+import type { GetUtcOffsetMin } from '../time/utc-offset';
 import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
 import { createRangeSchema } from '../validation/field-schemas';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
@@ -22,7 +23,7 @@ export interface SessionDraft extends SessionEdit {
 }
 
 interface TimeZone {
-  getUtcOffsetMin: (timestampMs: number) => number;
+  getUtcOffsetMin: GetUtcOffsetMin;
 }
 
 export type DraftStart = Pick<SessionDraft, 'day' | 'minuteOfDay'>;

@@ -2,6 +2,7 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../session/session';
 import { shortenText } from '../text/shorten-text';
 import { DAY_MS, SECOND_MS } from '../time/units';
+import { getSystemUtcOffsetMin, type GetUtcOffsetMin } from '../time/utc-offset';
 import { detectDateOrder } from './detect-date-order';
 import { getDuplicateKeys } from './duplicates';
 import type { ImportedSession, SkippedRow } from './imported-session';
@@ -10,7 +11,6 @@ import type { CsvRow } from './read-csv-rows';
 import { readCsvTable, type CsvTable } from './read-csv-table';
 import { RowError, RowReader, type RowContext } from './row-reader';
 import type { SessionFields } from './session-fields';
-import { getSystemUtcOffsetMin, type GetUtcOffsetMin } from './time-zone';
 
 interface ParseOptions {
   /** The user's answer to an `ambiguous-date-order` error. */

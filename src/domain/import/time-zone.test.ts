@@ -1,5 +1,6 @@
+import { getSystemUtcOffsetMin } from '../time/utc-offset';
 import { parseDateTime } from './parse-date-time';
-import { getSystemUtcOffsetMin, resolveTime } from './time-zone';
+import { resolveTime } from './time-zone';
 
 function resolveText(text: string, getUtcOffsetMin = getSystemUtcOffsetMin) {
   return resolveTime(parseDateTime(text, 'month-first')!, getUtcOffsetMin);

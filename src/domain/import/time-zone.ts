@@ -1,8 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../time/units';
+import type { GetUtcOffsetMin } from '../time/utc-offset';
 import type { WrittenTime } from './parse-date-time';
-
-/** Returns a zone's offset from UTC at `timestampMs`. East is positive. */
-export type GetUtcOffsetMin = (timestampMs: number) => number;
 
 export interface ResolvedTime {
   timestampMs: number;
@@ -36,11 +34,6 @@ const OFFSET_HOURS_BY_ZONE_NAME: Partial<Record<string, number[]>> = {
   aest: [10],
   aedt: [11],
 };
-
-export function getSystemUtcOffsetMin(timestampMs: number): number {
-  // Subtraction gives 0 in UTC, where negation would give -0.
-  return 0 - Math.round(new Date(timestampMs).getTimezoneOffset());
-}
 
 /** Where the clocks change, a repeated time is its first occurrence, and a skipped time stays as written. */
 function resolveLocalTime(localMs: number, getUtcOffsetMin: GetUtcOffsetMin): ResolvedTime {

@@ -1,4 +1,4 @@
-import { EPOCH_ISO } from '../time/units';
+import { EPOCH_ISO } from '../time/updated-at';
 import type { BreathePreset, FocusPreset, MeditatePreset, Preset } from './preset';
 
 // The ids are stored in users' databases and backups, and must never change.

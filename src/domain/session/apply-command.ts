@@ -6,7 +6,7 @@ import { isBreak, type Phase } from './timeline';
 
 export const EXTENSION_MIN = 5;
 
-export function canExtend({ kind, durationMs }: Phase): boolean {
+export function canExtendPhase({ kind, durationMs }: Phase): boolean {
   return kind === 'work' || (kind === 'meditate' && durationMs !== Infinity);
 }
 
@@ -80,7 +80,7 @@ export function applyCommand(
       if (!isBreak(phase)) return session;
       return setPhaseDuration(anchored, phase, elapsedMs - phase.startMs);
     case 'extend':
-      if (!canExtend(phase)) return session;
+      if (!canExtendPhase(phase)) return session;
       return setPhaseDuration(anchored, phase, phase.durationMs + EXTENSION_MIN * MINUTE_MS);
     case 'setMix':
       return { ...session, mix: command.mix };

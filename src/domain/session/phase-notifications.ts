@@ -3,7 +3,7 @@ import { formatDuration } from '../time/format-duration';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 import { getTimeline, getTimestampMs, type ActiveSession } from './active-session';
 import type { Mode } from './mode';
-import { isBreak, type Phase } from './timeline';
+import { describeRound, isBreak, type Phase } from './timeline';
 
 const ID_PREFIX = 'phase-end';
 const ID_SEPARATOR = '_';
@@ -42,7 +42,7 @@ function getAlertText({ preset, isFinalBreak }: ActiveSession, nextPhase?: Phase
   if (preset.mode !== 'focus') return { title: 'Meditation begins', body: 'Settle-in is over.' };
 
   const length = formatDuration(nextPhase.durationMs / SECOND_MS);
-  const round = `Round ${nextPhase.round} of ${preset.cycles}`;
+  const round = describeRound(nextPhase, preset);
   return isBreak(nextPhase)
     ? { title: 'Time for a break', body: `${round} is done. Rest for ${length}.` }
     : { title: 'Back to focus', body: `${round}, ${length}.` };

@@ -33,6 +33,11 @@ export const PHASE_LABELS: Record<PhaseKind, string> = {
   breathe: 'Breathe',
 };
 
+/** Returns "Round 2 of 4". */
+export function describeRound({ round }: Phase, { cycles }: FocusPreset): string {
+  return `Round ${round} of ${cycles}`;
+}
+
 export function isBreak({ kind }: Phase): boolean {
   return kind === 'break' || kind === 'longBreak';
 }

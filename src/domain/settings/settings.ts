@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { bellChoiceSchema } from '../sound/bell';
 import { VOLUME_RANGE } from '../sound/mix-recipe';
-import { EPOCH_ISO } from '../time/units';
+import { EPOCH_ISO } from '../time/updated-at';
 import { createRangeSchema, idSchema, instantSchema } from '../validation/field-schemas';
 
 const HAPTICS_RANGE = { min: 0, max: 3, step: 1 };

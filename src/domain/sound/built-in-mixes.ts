@@ -1,4 +1,4 @@
-import { EPOCH_ISO } from '../time/units';
+import { EPOCH_ISO } from '../time/updated-at';
 import type { MixRecipe } from './mix-recipe';
 
 // The ids are stored in users' databases and backups, and must never change.

@@ -1,5 +1,5 @@
 import type { ActiveSession } from '../session/active-session';
-import { canExtend, EXTENSION_MIN } from '../session/apply-command';
+import { canExtendPhase, EXTENSION_MIN } from '../session/apply-command';
 import { getProgress } from '../session/progress';
 import { isBreak } from '../session/timeline';
 import { formatTimer } from '../time/format-duration';
@@ -29,7 +29,7 @@ function listActions(session: ActiveSession, nowMs: number): NotificationAction[
   if (session.status === 'paused') return ['resume'];
   const { phase } = getProgress(session, nowMs);
   if (isBreak(phase)) return ['pause', 'skipBreak'];
-  return canExtend(phase) ? ['pause', 'extend'] : ['pause'];
+  return canExtendPhase(phase) ? ['pause', 'extend'] : ['pause'];
 }
 
 /** Returns undefined when no notification is needed. */

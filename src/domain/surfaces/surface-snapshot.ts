@@ -8,7 +8,7 @@ import type { Mode } from '../session/mode';
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import { getPhaseAlert, type PhaseAlert } from '../session/phase-notifications';
 import { getProgress } from '../session/progress';
-import { isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
+import { describeRound, isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
 import { replaceUnpairedSurrogates } from '../text/replace-unpaired-surrogates';
 import { SECOND_MS } from '../time/units';
 
@@ -66,7 +66,7 @@ function buildPhase(session: ActiveSession, phase: Phase, planName: string): Sur
   const hasRounds = preset.mode === 'focus' && preset.cycles > 1 && !isFinalBreak;
   return {
     label: PHASE_LABELS[phase.kind],
-    detail: hasRounds ? `Round ${phase.round} of ${preset.cycles}` : planName,
+    detail: hasRounds ? describeRound(phase, preset) : planName,
     startMs: phase.startMs,
     endMs: phase.endMs === Infinity ? undefined : phase.endMs,
     alert: getPhaseAlert(session, phase),

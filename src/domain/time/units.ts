@@ -2,6 +2,3 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
-
-/** `updatedAt` of a default or built-in record, so that any edited copy wins a merge. */
-export const EPOCH_ISO = new Date(0).toISOString();

@@ -1,3 +1,6 @@
+/** `updatedAt` of a default or built-in record, so that any edited copy wins a merge. */
+export const EPOCH_ISO = new Date(0).toISOString();
+
 /**
  * Returns the `updatedAt` of an edit. It is later than that of `storedRecord` even when the clock is
  * not, so that a merge never replaces the edit with the version before it.

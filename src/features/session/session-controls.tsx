@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasHapticGuidance } from '../../domain/breath/has-haptic-guidance';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { canExtend, EXTENSION_MIN } from '../../domain/session/apply-command';
+import { canExtendPhase, EXTENSION_MIN } from '../../domain/session/apply-command';
 import type { SessionAction } from '../../domain/session/command';
 import { isBreak, type Phase } from '../../domain/session/timeline';
 import { Button } from '../../ui/button';
@@ -31,7 +31,7 @@ export function SessionControls({
     <>
       <View style={styles.row}>
         <Button variant="secondary" style={styles.secondaryButton} label="End" onPress={onEnd} />
-        {canExtend(phase) && (
+        {canExtendPhase(phase) && (
           <Button
             variant="secondary"
             style={phaseButtonStyle}

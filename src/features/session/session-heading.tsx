@@ -7,7 +7,7 @@ import {
 } from '../../domain/breath/breath-steps';
 import type { BreathPattern } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { isBreak, PHASE_LABELS, type Phase } from '../../domain/session/timeline';
+import { describeRound, isBreak, PHASE_LABELS, type Phase } from '../../domain/session/timeline';
 import { formatDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { Text } from '../../ui/text';
@@ -18,7 +18,7 @@ import { useProgress } from './use-progress';
 function describePhase({ preset, isFinalBreak }: ActiveSession, phase: Phase): string {
   if (isFinalBreak) return 'This break is not logged';
   if (preset.mode === 'focus')
-    return `Round ${phase.round} of ${preset.cycles}${isBreak(phase) ? ' done' : ''}`;
+    return `${describeRound(phase, preset)}${isBreak(phase) ? ' done' : ''}`;
   if (phase.kind === 'settle') return 'Get comfortable';
   return phase.durationMs === Infinity
     ? 'Open-ended'
