@@ -17,7 +17,7 @@ interface BannerProps {
   /** An error is also announced by the screen reader. */
   tone?: 'info' | 'error';
   icon?: IconName;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 export function Banner({ message, tone = 'info', icon, action }: BannerProps): ReactElement {

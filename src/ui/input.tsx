@@ -5,20 +5,16 @@ import { MAX_FONT_SCALE } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from './tokens';
 
-export interface InputProps extends ComponentPropsWithRef<typeof TextInput> {
+export interface InputProps extends Omit<
+  ComponentPropsWithRef<typeof TextInput>,
+  'onFocus' | 'onBlur'
+> {
   label: string;
   error?: string;
 }
 
 /** The text box of a field. `label` and `error` are spoken here, and drawn by the field. */
-export function Input({
-  label,
-  error,
-  style,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: InputProps): ReactElement {
+export function Input({ label, error, style, ...inputProps }: InputProps): ReactElement {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? theme.accent : theme.outline;
@@ -28,16 +24,9 @@ export function Input({
       aria-label={label}
       accessibilityHint={error}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={theme.secondaryText}
       cursorColor={theme.accent}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       style={[
         styles.input,
         inputProps.multiline && styles.multiline,

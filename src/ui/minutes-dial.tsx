@@ -78,12 +78,12 @@ export function MinutesDial({
   const drag = Gesture.Pan()
     .withTestId(label)
     .manualActivation(true)
-    // A touch beside the ring is left to the scroll view.
+    // The scroll view handles a touch outside the ring.
     .onTouchesDown(({ allTouches }, stateManager) => {
       if (allTouches.some((touch) => isOnRing(touch, size))) stateManager.activate();
       else stateManager.fail();
     })
-    // Ends an animation that is still on its way to the value.
+    // Cancels an unfinished animation of `turns`.
     .onStart(() => turns.set(startTurns))
     .onChange(({ x, y, changeX, changeY }) => {
       const addedTurns = getTurnsBetween({ x: x - changeX, y: y - changeY }, { x, y }, size);
@@ -107,7 +107,9 @@ export function MinutesDial({
             {unit}
           </Text>
         </Dial>
-        <Animated.View style={[styles.knobArm, { left: (size - KNOB_SIZE) / 2 }, rotationStyle]}>
+        <Animated.View
+          style={[styles.knobContainer, { left: (size - KNOB_SIZE) / 2 }, rotationStyle]}
+        >
           <View
             style={[styles.knob, { backgroundColor: theme.accent, borderColor: theme.background }]}
           />
@@ -119,7 +121,7 @@ export function MinutesDial({
 
 const styles = StyleSheet.create({
   unit: { marginTop: -6, marginBottom: 6 },
-  knobArm: { position: 'absolute', top: 0, bottom: 0 },
+  knobContainer: { position: 'absolute', top: 0, bottom: 0 },
   knob: {
     width: KNOB_SIZE,
     height: KNOB_SIZE,

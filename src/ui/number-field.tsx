@@ -28,7 +28,7 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const fontScale = useFontScale();
   const [typedText, setTypedText] = useState('');
-  // Unfinished text such as "5." stays for as long as it stands for the value.
+  // Unfinished text such as "5." is kept while it parses to `value`.
   const text = Object.is(parseDecimal(typedText), value) ? typedText : String(value);
 
   function changeText(nextText: string): void {

@@ -5,7 +5,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { SPACING } from './tokens';
 
-/** A remark on the row above it in a `Section`. */
+/** A note about the row above it in a `Section`. */
 export function RowNote({ message }: { message: string }): ReactElement {
   return (
     <View style={styles.note}>

@@ -10,7 +10,7 @@ import { SIZES, SPACING } from './tokens';
 import { useKeyboardVisible } from './use-keyboard-visible';
 import { useLayout } from './use-layout';
 
-// The form beside a figure has a fixed height, so that it stays still when a row comes or goes.
+// The form beside a figure has a fixed height, so that adding a row does not shift it.
 const MAX_FORM_PANE_HEIGHT = 780;
 
 export interface ScreenProps {
@@ -29,7 +29,7 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** When false, `children` fill the screen without padding. For a list that scrolls by itself. */
   isScrollable?: boolean;
-  /** Lifts the width limit of a form. */
+  /** Removes the width limit of a form. */
   isWide?: boolean;
 }
 
@@ -66,7 +66,7 @@ export function Screen({
 
   return (
     // Edge-to-edge Android does not resize the window, so both platforms need the padding.
-    // The keyboard covers the bottom inset, which the offset takes back.
+    // The keyboard covers the bottom inset, so `keyboardVerticalOffset` subtracts it.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}

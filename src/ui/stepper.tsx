@@ -13,7 +13,7 @@ interface StepperProps extends RowProps {
   value: number;
   range: ValueRange;
   onChange: (value: number) => unknown;
-  formatValue?: (value: number) => string;
+  formatValue: (value: number) => string;
 }
 
 /** A row of a `Section` that steps a number within its range. */
@@ -21,7 +21,7 @@ export function Stepper({
   value,
   range,
   onChange,
-  formatValue = String,
+  formatValue,
   ...rowProps
 }: StepperProps): ReactElement {
   const [pendingValue, changeValue] = usePendingValue(value, onChange);

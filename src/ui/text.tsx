@@ -14,7 +14,7 @@ type Variant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
 
-/** For text in a place that cannot grow or scroll, such as a header or a dial. */
+/** For text in a container that cannot grow or scroll, such as a header or a dial. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
 
 /** Lowers the largest font scale of every `Text` inside. */

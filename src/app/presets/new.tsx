@@ -1,1 +1,1 @@
-export { NewPresetScreen as default } from '../../features/presets/preset-editor-screens';
+export { NewPresetScreen as default } from '../../features/presets/new-preset-screen';

@@ -1,5 +1,4 @@
 import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -27,26 +26,18 @@ interface FieldProps<Value> {
 }
 
 interface DateFieldProps extends FieldProps<DayIndex> {
-  minDay?: DayIndex;
-  maxDay?: DayIndex;
+  maxDay: DayIndex;
 }
 
 /** A row of a `Section` that opens the system's date picker. */
-export function DateField({
-  value,
-  onChange,
-  minDay,
-  maxDay,
-  ...rowProps
-}: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, maxDay, ...rowProps }: DateFieldProps): ReactElement {
   return (
     <PickerField
       {...rowProps}
       mode="date"
       value={convertDayToDate(value)}
       valueText={formatDay(value, 'date')}
-      minimumDate={minDay === undefined ? undefined : startOfDay(convertDayToDate(minDay))}
-      maximumDate={maxDay === undefined ? undefined : endOfDay(convertDayToDate(maxDay))}
+      maximumDate={endOfDay(convertDayToDate(maxDay))}
       onChange={(date) => onChange(convertDateToDay(date))}
     />
   );
@@ -69,7 +60,6 @@ export function TimeField({ value, onChange, ...rowProps }: FieldProps<number>):
 interface PickerFieldProps extends FieldProps<Date> {
   mode: 'date' | 'time';
   valueText: string;
-  minimumDate?: Date;
   maximumDate?: Date;
 }
 

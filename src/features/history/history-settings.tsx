@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
 import { formatMinuteOfDay } from '../../domain/history/format-day';
 import { DAY_START_HOUR_RANGE, type Settings } from '../../domain/settings/settings';
 import { PickerRow } from '../../ui/picker-row';
@@ -8,11 +9,11 @@ import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
 
 interface HistorySettingsProps {
-  settings: Settings;
   onChange: (changes: Partial<Settings>) => unknown;
 }
 
-export function HistorySettings({ settings, onChange }: HistorySettingsProps): ReactElement {
+export function HistorySettings({ onChange }: HistorySettingsProps): ReactElement {
+  const settings = useValue('settings');
   const uses24HourClock = useApplication().services.device.uses24HourClock();
   const hourOptions = Array.from({ length: DAY_START_HOUR_RANGE.max + 1 }, (_, hour) => ({
     value: hour,

@@ -99,7 +99,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
         />
       }
     >
-      <SessionFacts session={session} />
+      <SessionOverview session={session} />
       <SessionEditFields
         edit={edit}
         errors={errors}
@@ -110,13 +110,13 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   );
 }
 
-function SessionFacts({ session }: { session: Session }): ReactElement {
+function SessionOverview({ session }: { session: Session }): ReactElement {
   const uses24HourClock = useApplication().services.device.uses24HourClock();
   const date = formatDay(getSessionDay(session, 0), 'full');
   const startTime = formatSessionTime(session, 'startedAt', uses24HourClock);
   const endTime = formatSessionTime(session, 'endedAt', uses24HourClock);
   return (
-    <View accessible style={styles.facts}>
+    <View accessible style={styles.overview}>
       <Text variant="display" tone="accent" isCentered>
         {formatDuration(session.actualSec)}
       </Text>
@@ -126,4 +126,4 @@ function SessionFacts({ session }: { session: Session }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ facts: { gap: SPACING.xs, paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({ overview: { gap: SPACING.xs, paddingTop: SPACING.sm } });

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DayIndex } from '../../domain/history/local-day';
 import type { SessionFilter } from '../../domain/history/session-list';
-import { MODE_LABELS, MODE_OPTIONS } from '../../domain/session/mode';
+import { MODE_OPTIONS } from '../../domain/session/mode';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import type { Option } from '../../ui/option';
 import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -57,14 +56,6 @@ export function SessionFilters({
       </Section>
     </View>
   );
-}
-
-export function NoMatchingSessions({ mode, lastDay }: SessionFilter): ReactElement {
-  if (mode !== 'all' && lastDay === undefined) {
-    const message = `Start a session from the ${MODE_LABELS[mode]} tab.`;
-    return <EmptyState icon={mode} title="None in this mode" message={message} />;
-  }
-  return <EmptyState icon="calendar" title="None by this date" message="Choose a later date." />;
 }
 
 const styles = StyleSheet.create({

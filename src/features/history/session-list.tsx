@@ -17,7 +17,8 @@ import { Text } from '../../ui/text';
 import { AccentProvider, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { ListCell } from './list-cell';
-import { NoMatchingSessions, SessionFilters } from './session-filters';
+import { NoMatchingSessions } from './no-matching-sessions';
+import { SessionFilters } from './session-filters';
 import { SessionRow } from './session-row';
 
 // FlashList keeps a layout for every item, so it receives a long history one page at a time.

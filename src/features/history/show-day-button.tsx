@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '../../ui/icon-button';
 
-/** Leads from a selected heatmap cell to its day in the session list. */
+/** Scrolls the session list to the day of the selected heatmap cell. */
 export function ShowDayButton({ onPress }: { onPress: () => void }): ReactElement {
   return (
     <IconButton

@@ -24,8 +24,8 @@ interface YearHeatmapProps {
 }
 
 /**
- * The last 52 weeks or an earlier calendar year, in two halves so that it fits a phone. A screen
- * reader meets one element, and steps through its months.
+ * The last 52 weeks or an earlier calendar year, in two halves so that it fits a phone. It is one
+ * `adjustable` element, whose value steps through the months.
  */
 export function YearHeatmap({
   dailySeconds,
@@ -95,7 +95,7 @@ export function YearHeatmap({
           />
         ))}
       </View>
-      {/* A cell is smaller than a fingertip, so buttons correct a tap that missed. */}
+      {/* A cell is smaller than a touch target, so buttons move the selection by one day. */}
       {selectedCell && (
         <HeatmapHeading
           title={formatDay(selectedCell.day, 'full')}

@@ -10,13 +10,13 @@ import { PurchaseSheet } from '../store/purchase-sheet';
 interface MixNameDialogProps {
   title: string;
   isOpen: boolean;
-  /** The field holds this until the user types. Typed text outlasts a dismissal. */
+  /** The field's value until the user types. Typed text is kept when the dialog is dismissed. */
   initialName: string;
-  /** A name of one of these is an error. */
+  /** A name that matches one of these recipes is invalid. */
   reservedRecipes: readonly MixRecipe[];
-  /** A name of one of these replaces that recipe. */
+  /** A name that matches one of these recipes replaces it. */
   replaceableRecipes?: readonly MixRecipe[];
-  /** Submitting such a name opens the purchase sheet. */
+  /** When it returns true, submitting `name` opens the purchase sheet. */
   exceedsFreeLimit?: (name: string) => boolean;
   onSubmit: (name: string) => Promise<unknown>;
   onClose: () => void;

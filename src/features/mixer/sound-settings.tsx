@@ -13,16 +13,16 @@ import { MixPickerRow } from './mix-picker-row';
 import { useBellPreview } from './use-bell-preview';
 
 interface SoundSettingsProps {
-  changeSettings: (changes: Partial<Settings>) => Promise<unknown>;
+  onChange: (changes: Partial<Settings>) => unknown;
 }
 
-export function SoundSettings({ changeSettings }: SoundSettingsProps): ReactElement {
+export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
   const settings = useValue('settings');
   const { previewBell, errorMessage } = useBellPreview();
 
-  function changeBellVolume(bellVolume: number): Promise<unknown> {
+  function changeBellVolume(bellVolume: number): unknown {
     previewBell(settings.phaseBell === 'none' ? 'bowl' : settings.phaseBell, bellVolume);
-    return changeSettings({ bellVolume });
+    return onChange({ bellVolume });
   }
 
   return (
@@ -34,13 +34,13 @@ export function SoundSettings({ changeSettings }: SoundSettingsProps): ReactElem
         label="Default mix"
         emptyLabel={SILENCE_LABEL}
         value={settings.defaultMixId}
-        onChange={(defaultMixId) => changeSettings({ defaultMixId })}
+        onChange={(defaultMixId) => onChange({ defaultMixId })}
       />
       <BellPickerRow
         label="Phase bell"
         detail="Focus and Breathe"
         value={settings.phaseBell}
-        onChange={(phaseBell) => changeSettings({ phaseBell })}
+        onChange={(phaseBell) => onChange({ phaseBell })}
       />
       <SectionItem>
         <Slider
@@ -55,7 +55,7 @@ export function SoundSettings({ changeSettings }: SoundSettingsProps): ReactElem
         label="Breath tones"
         detail="A soft tone marks each phase, also on a locked phone"
         value={settings.breathTonesOn}
-        onChange={(breathTonesOn) => changeSettings({ breathTonesOn })}
+        onChange={(breathTonesOn) => onChange({ breathTonesOn })}
       />
     </Section>
   );

@@ -2,17 +2,17 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { DiscardDialog } from '../feedback/discard-dialog';
+import { Dialog } from '../../ui/dialog';
 import { goBack } from './go-back';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
   /** Set it once the form is saved. The guard then goes back without asking. */
-  isFinished?: boolean;
+  isFinished: boolean;
 }
 
 /** Asks before a back button or a swipe leaves a route that has unsaved input. */
-export function DiscardGuard({ hasChanges, isFinished = false }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
@@ -27,9 +27,12 @@ export function DiscardGuard({ hasChanges, isFinished = false }: DiscardGuardPro
   }
 
   return (
-    <DiscardDialog
+    <Dialog
       isOpen={blockedAction !== undefined}
-      onDiscard={discardChanges}
+      title="Discard changes?"
+      message="What you entered has not been saved."
+      actions={[{ label: 'Discard', variant: 'destructive', onPress: discardChanges }]}
+      closeLabel="Keep editing"
       onClose={() => setBlockedAction(undefined)}
     />
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-/** A route that was opened by a link has nothing under it, and goes to the tabs instead. */
+/** A route that a link opened has no previous route, and is replaced by the tabs instead. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');

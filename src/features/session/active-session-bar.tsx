@@ -14,7 +14,7 @@ import { Touchable } from '../../ui/touchable';
 import { SessionTime } from './session-time';
 import { getMsUntilPhaseEnd, useProgress } from './use-progress';
 
-/** Leads from the tabs back to the running session, or to its summary. */
+/** Navigates from the tabs to the running session, or to its summary. */
 export function ActiveSessionBar(): ReactElement | null {
   const session = useValue('activeSession');
   const result = useValue('sessionResult');

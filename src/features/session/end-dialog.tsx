@@ -13,7 +13,7 @@ import { RealLengthPanel } from './real-length-panel';
 import { getMsUntilNextSecond, useProgress } from './use-progress';
 
 function describeOutcome(outcome: Outcome, actualSec: number): string {
-  // Whole minutes keep the text still while it is being read.
+  // Rounded down to whole minutes, so that the message does not change every second.
   const length = formatDuration(actualSec - (actualSec % 60));
   switch (outcome) {
     case 'discarded':

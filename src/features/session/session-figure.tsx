@@ -10,7 +10,7 @@ import { SessionDial } from './session-dial';
 const MIN_SIZE = 64;
 const MAX_SIZE = 480;
 
-// The largest parts of the window's width and height that the figure takes.
+// The figure's maximum size, as fractions of the window's width and height.
 const ONE_PANE_RATIOS = { width: 0.86, height: 0.45 };
 const TWO_PANE_RATIOS = { width: 0.38, height: 0.8 };
 

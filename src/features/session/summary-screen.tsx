@@ -35,11 +35,11 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   const { isLandscapePhone } = useLayout();
   const { preset, actualSec, outcome, sessionId } = result;
   const { title, detail } = OUTCOME_TEXTS[outcome];
-  // A screen reader's voice would wake the sleeper.
+  // A drift-off sit must end silently, also with a screen reader.
   useAnnouncement(isDriftOff(preset) ? undefined : title);
 
   async function leaveSummary(): Promise<void> {
-    // The route leaves by itself once the summary is closed. A full disk must not trap the user.
+    // The route goes back once `closeSummary` is stored. Done must also work when that write fails.
     const isClosed = await runAction(() => closeSummary(application));
     if (isClosed) application.interstitials.showAdAfterSummary(result);
     else goBack();

@@ -4,14 +4,14 @@ import { useEffect, useRef } from 'react';
 import { useApplication } from '../../application/react/application-context';
 import { hasSessionOrSummary } from '../../application/session/session-summary';
 
-/** For the root layout: a launch that lands on the last-used mode goes on to an unfinished session. */
+/** For the root layout: opens an unfinished session when the initial route is the last-used mode. */
 export function useOpenSessionOnLaunch(): void {
   const application = useApplication();
   const pathname = usePathname();
   const isLaunchingRef = useRef(true);
 
   useEffect(() => {
-    // The index route is still to redirect.
+    // The index route has not redirected yet.
     if (!isLaunchingRef.current || pathname === '/') return;
     isLaunchingRef.current = false;
     if (pathname !== `/${application.store.getValue('lastMode')}`) return;

@@ -70,8 +70,8 @@ export function SettingsScreen(): ReactElement {
           />
         </SectionItem>
       </Section>
-      <SoundSettings changeSettings={changeSettings} />
-      <HistorySettings settings={settings} onChange={changeSettings} />
+      <SoundSettings onChange={changeSettings} />
+      <HistorySettings onChange={changeSettings} />
       <Section title="Theme">
         <SectionItem>
           <SegmentedControl

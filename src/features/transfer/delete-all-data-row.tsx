@@ -13,7 +13,7 @@ const WARNING =
   'Your sessions, badges, presets, mixes and settings will be deleted from this device. Only a ' +
   'backup can bring them back. A purchase is kept.';
 const ACTIVE_SESSION_WARNING = 'The session in progress will end and will not be logged.';
-const CONFIRMATION = {
+const COMPLETION_PROPS = {
   title: 'All data deleted',
   message: 'Your history is empty, and your settings are back to their defaults.',
   closeLabel: 'Done',
@@ -28,7 +28,7 @@ export function DeleteAllDataRow(): ReactElement {
     'delete-all-data',
     'Nothing was deleted. Free up some storage and try again.',
   );
-  useAnnouncement(isDeleted ? CONFIRMATION.title : undefined);
+  useAnnouncement(isDeleted ? COMPLETION_PROPS.title : undefined);
 
   function openDialog(): void {
     clearError();
@@ -42,7 +42,7 @@ export function DeleteAllDataRow(): ReactElement {
     isBusy,
     onPress: async () => setIsDeleted(await runAction(() => deleteAllData(application))),
   };
-  const question = {
+  const confirmationProps = {
     title: 'Delete all data?',
     message: hasActiveSession ? `${WARNING} ${ACTIVE_SESSION_WARNING}` : WARNING,
     actions: [deleteAction],
@@ -55,7 +55,7 @@ export function DeleteAllDataRow(): ReactElement {
       <Dialog
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        {...(isDeleted ? CONFIRMATION : question)}
+        {...(isDeleted ? COMPLETION_PROPS : confirmationProps)}
       />
     </>
   );

@@ -19,7 +19,7 @@ interface TransferAction {
 export function useTransferAction(source: string, failureMessage: string): TransferAction {
   const { clock } = useApplication().services;
   const action = useAsyncAction(source, failureMessage);
-  const [refusalMessage, setRefusalMessage] = useState<string>();
+  const [transferErrorMessage, setTransferErrorMessage] = useState<string>();
   const [progressFraction, setProgressFraction] = useState<number>();
 
   function waitForRender(): Promise<void> {
@@ -33,19 +33,19 @@ export function useTransferAction(source: string, failureMessage: string): Trans
 
   function clearError(): void {
     action.clearError();
-    setRefusalMessage(undefined);
+    setTransferErrorMessage(undefined);
   }
 
   async function runAction(task: () => Promise<unknown>): Promise<void> {
     clearError();
     await action.runAction(async () => {
-      // The activity indicator must be on screen before a long history occupies this thread.
+      // The activity indicator must be on screen before `task` blocks the JavaScript thread.
       await waitForRender();
       try {
         await task();
       } catch (error) {
         if (!(error instanceof TransferError)) throw error;
-        setRefusalMessage(error.message);
+        setTransferErrorMessage(error.message);
       }
     });
     setProgressFraction(undefined);
@@ -56,7 +56,7 @@ export function useTransferAction(source: string, failureMessage: string): Trans
     isBusy: action.isBusy,
     showProgress,
     progressFraction,
-    errorMessage: refusalMessage ?? action.errorMessage,
+    errorMessage: transferErrorMessage ?? action.errorMessage,
     clearError,
   };
 }

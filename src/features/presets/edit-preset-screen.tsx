@@ -1,18 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
-import { createPresetDraft } from '../../application/presets/save-preset';
 import { useApplication } from '../../application/react/application-context';
 import { NotFoundScreen } from '../navigation/not-found-screen';
-import { useModeParam } from '../navigation/use-mode-param';
 import { PresetEditor } from './preset-editor';
-
-export function NewPresetScreen(): ReactElement {
-  const application = useApplication();
-  const mode = useModeParam();
-  const preset = useMemo(() => createPresetDraft(application, mode), [application, mode]);
-  return <PresetEditor key={preset.id} title={`New ${mode} preset`} initialPreset={preset} />;
-}
 
 export function EditPresetScreen(): ReactElement {
   const { store } = useApplication();

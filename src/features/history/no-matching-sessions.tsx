@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import type { SessionFilter } from '../../domain/history/session-list';
+import { MODE_LABELS } from '../../domain/session/mode';
+import { EmptyState } from '../../ui/empty-state';
+
+export function NoMatchingSessions({ mode, lastDay }: SessionFilter): ReactElement {
+  if (mode !== 'all' && lastDay === undefined) {
+    const message = `Start a session from the ${MODE_LABELS[mode]} tab.`;
+    return <EmptyState icon={mode} title="None in this mode" message={message} />;
+  }
+  return <EmptyState icon="calendar" title="None by this date" message="Choose a later date." />;
+}
