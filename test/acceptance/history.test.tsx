@@ -219,7 +219,7 @@ test('a later start of the day moves a night session to the day before', async (
 });
 
 describe('the badge grid', () => {
-  test('shows the unlock date of the place where the badge was earned', async () => {
+  test('shows the unlock date in the time zone of the session that earned the badge', async () => {
     await renderWithSessions(
       [buildSessionAt('2026-06-01T07:00+09:00', { actualSec: 3600 })],
       '/badges',

@@ -1,24 +1,16 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { startSession } from '../../src/application/session/start-session';
 import { updateSettings } from '../../src/application/settings/update-settings';
 import { buildFocusPreset, buildMix } from '../builders/records';
 import { createFakeServices } from '../harness/fake-services';
 import { seedDatabase } from '../harness/launch-application';
-import { pressControl, typeText } from '../harness/operate-controls';
+import { pressControl } from '../harness/operate-controls';
 import { pressButton, renderApp, runAndFlush } from '../harness/render-app';
+import { moveSlider } from './move-slider';
+import { submitName } from './submit-name';
 
 const DRIZZLE = buildMix({ name: 'Drizzle', ambience: { kind: 'rain', vol: 30 } });
-
-function moveSlider(label: string, eventName: 'valueChange' | 'slidingComplete', value: number) {
-  const slider = screen.getByTestId(`${label} slider`, { includeHiddenElements: true });
-  return runAndFlush(() => fireEvent(slider, eventName, value));
-}
-
-async function submitName(name: string) {
-  await typeText('Name', name);
-  await pressButton('Save');
-}
 
 async function openMixerWithDrizzle(services = createFakeServices()) {
   await seedDatabase(services, (transaction) => {

@@ -136,7 +136,7 @@ test('resets a built-in preset to its original values', async () => {
   expect(screen.getByLabelText('Inhale')).toHaveDisplayValue('4');
 });
 
-test('says that the link of a deleted preset leads nowhere', async () => {
+test('shows the not-found screen for the link of a deleted preset', async () => {
   await renderApp(createFakeServices(), '/presets/deleted-id');
 
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();

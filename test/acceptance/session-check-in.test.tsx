@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
 import { buildFocusPreset, buildMeditatePreset } from '../builders/records';
@@ -10,30 +10,26 @@ import {
   runAndFlush,
   suspendApp,
 } from '../harness/render-app';
+import { moveSlider } from './move-slider';
 import { pressStart } from './press-start';
 
-const SINGLE_BLOCK = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
-
-function setClarity(clarity: number) {
-  const slider = screen.getByTestId('Clarity slider', { includeHiddenElements: true });
-  return runAndFlush(() => fireEvent(slider, 'valueChange', clarity));
-}
+const ONE_ROUND = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
 
 describe('check-ins', () => {
   test('give the clarity shift on the summary', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-    await setClarity(4);
+    const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
+    await moveSlider('Clarity', 'valueChange', 4);
     await pressButton('Continue');
     await advanceTime(services, 25 * MINUTE_MS);
 
-    await setClarity(7);
+    await moveSlider('Clarity', 'valueChange', 7);
     await pressButton('Continue');
 
     expect(screen.getByText('+3')).toBeOnTheScreen();
   });
 
   test('store nothing for an untouched slider', async () => {
-    const { store } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    const { store } = await pressStart(ONE_ROUND, { checkinsOn: true });
 
     await pressButton('Continue');
 
@@ -44,7 +40,7 @@ describe('check-ins', () => {
     [9999, 'Before you begin'],
     [10_000, 'Round 1 of 1'],
   ])('without input for %i ms show "%s"', async (delayMs, expectedText) => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
 
     await advanceTime(services, delayMs);
 
@@ -52,8 +48,8 @@ describe('check-ins', () => {
   });
 
   test('wait after any input', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
-    await setClarity(4);
+    const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
+    await moveSlider('Clarity', 'valueChange', 4);
 
     await advanceTime(services, MINUTE_MS);
 
@@ -63,7 +59,7 @@ describe('check-ins', () => {
   test('wait while a screen reader is on', async () => {
     const services = createFakeServices();
     services.device.hasScreenReader = true;
-    await pressStart(SINGLE_BLOCK, { checkinsOn: true, services });
+    await pressStart(ONE_ROUND, { checkinsOn: true, services });
 
     await advanceTime(services, MINUTE_MS);
 
@@ -71,7 +67,7 @@ describe('check-ins', () => {
   });
 
   test('start the session when the phone is locked on them', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
 
     await suspendApp(services, 5 * MINUTE_MS);
 
@@ -79,7 +75,7 @@ describe('check-ins', () => {
   });
 
   test('come after the session is saved', async () => {
-    const { services, store } = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+    const { services, store } = await pressStart(ONE_ROUND, { checkinsOn: true });
     await pressButton('Skip');
 
     await advanceTime(services, 25 * MINUTE_MS);
@@ -101,20 +97,20 @@ describe('check-ins', () => {
 });
 
 describe('the post check-in', () => {
-  async function startBlock() {
-    const launch = await pressStart(SINGLE_BLOCK, { checkinsOn: true });
+  async function startRound() {
+    const launch = await pressStart(ONE_ROUND, { checkinsOn: true });
     await pressButton('Skip');
     return launch;
   }
 
-  async function finishBlock() {
-    const launch = await startBlock();
+  async function finishRound() {
+    const launch = await startRound();
     await advanceTime(launch.services, 25 * MINUTE_MS);
     return launch;
   }
 
   test('stays when the phone is locked before an answer', async () => {
-    const { services } = await finishBlock();
+    const { services } = await finishRound();
 
     await suspendApp(services, MINUTE_MS);
 
@@ -122,8 +118,8 @@ describe('the post check-in', () => {
   });
 
   test('stores an answer when the phone is locked on it', async () => {
-    const { services, store } = await finishBlock();
-    await setClarity(8);
+    const { services, store } = await finishRound();
+    await moveSlider('Clarity', 'valueChange', 8);
 
     await suspendApp(services, MINUTE_MS);
 
@@ -131,7 +127,7 @@ describe('the post check-in', () => {
   });
 
   test('is not skipped behind the mixer', async () => {
-    const { services } = await startBlock();
+    const { services } = await startRound();
     await pressButton(/^Mixer/);
     await advanceTime(services, 25 * MINUTE_MS);
     await advanceTime(services, MINUTE_MS);
@@ -142,7 +138,7 @@ describe('the post check-in', () => {
   });
 
   test('expires when the session ended in the background two hours ago', async () => {
-    const { services } = await startBlock();
+    const { services } = await startRound();
     await runAndFlush(() => services.appState.setForeground(false));
     await advanceTime(services, 25 * MINUTE_MS);
 
@@ -152,7 +148,7 @@ describe('the post check-in', () => {
   });
 
   test('is not offered again after Skip and a relaunch', async () => {
-    const { services } = await finishBlock();
+    const { services } = await finishRound();
     await pressButton('Skip');
     screen.unmount();
 
@@ -162,7 +158,7 @@ describe('the post check-in', () => {
   });
 
   test('can be skipped when writes fail', async () => {
-    const { services } = await finishBlock();
+    const { services } = await finishRound();
     services.database.failsWrites = true;
 
     await pressButton('Skip');

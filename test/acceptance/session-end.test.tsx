@@ -1,12 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Modal } from 'react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
 import { buildFocusPreset, buildMeditatePreset } from '../builders/records';
+import { typeText } from '../harness/operate-controls';
 import { advanceTime, pressButton, suspendApp } from '../harness/render-app';
 import { pressStart } from './press-start';
 
-const SINGLE_BLOCK = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
+const ONE_ROUND = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
 const FOUR_ROUNDS = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 });
 
 function listOpenModals() {
@@ -19,7 +20,7 @@ describe('End', () => {
     [10, /10 min as an abandoned session/],
     [23, /23 min as a completed session/],
   ])('after %d of 25 minutes says %s', async (minuteCount, expectedMessage) => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     await advanceTime(services, minuteCount * MINUTE_MS);
 
     await pressButton('End');
@@ -52,7 +53,7 @@ describe('End', () => {
     await suspendApp(services, 9 * HOUR_MS);
 
     await pressButton('End');
-    fireEvent.changeText(screen.getByLabelText('Minutes'), '35');
+    await typeText('Minutes', '35');
     await pressButton('End session');
 
     expect(store.getRecords('sessions')).toMatchObject([{ status: 'completed', actualSec: 2100 }]);
@@ -61,7 +62,7 @@ describe('End', () => {
 
 describe('the summary', () => {
   test('offers the final break as a countdown', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     await advanceTime(services, 25 * MINUTE_MS);
 
     await pressButton('Take a break (5 min)');
@@ -79,7 +80,7 @@ describe('the summary', () => {
   });
 
   test("leads back to the mode's screen", async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     await advanceTime(services, 25 * MINUTE_MS);
 
     await pressButton('Done');

@@ -16,12 +16,12 @@ import {
 } from '../harness/render-app';
 import { pressStart } from './press-start';
 
-const SINGLE_BLOCK = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
+const ONE_ROUND = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
 const FOUR_ROUNDS = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 });
 
 describe('acceptance check 2: a 25/5 × 1 focus session on a locked phone', () => {
   test('alerts at its end', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
 
     await suspendApp(services, 25 * MINUTE_MS);
 
@@ -31,7 +31,7 @@ describe('acceptance check 2: a 25/5 × 1 focus session on a locked phone', () =
   });
 
   test('is logged as completed', async () => {
-    const { services, store } = await pressStart(SINGLE_BLOCK);
+    const { services, store } = await pressStart(ONE_ROUND);
 
     await suspendApp(services, 25 * MINUTE_MS);
 
@@ -45,7 +45,7 @@ test.each([
 ])(
   'acceptance check 3: %i ms after a two-minute pause at 10:00, the timer shows %s',
   async (delayMs, expectedTime) => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     await advanceTime(services, 15 * MINUTE_MS);
     await pressButton('Pause');
     await advanceTime(services, 2 * MINUTE_MS);
@@ -83,7 +83,7 @@ test('ignores a second Start while the permission prompt is open', async () => {
   const services = createFakeServices();
   const requestAccess = jest.spyOn(services.notifications, 'requestAccess');
   requestAccess.mockReturnValue(new Promise(() => {}));
-  await pressStart(SINGLE_BLOCK, { services });
+  await pressStart(ONE_ROUND, { services });
 
   await pressButton('Start');
 
@@ -92,7 +92,7 @@ test('ignores a second Start while the permission prompt is open', async () => {
 
 describe('the running session', () => {
   test('opens with the right time after a kill', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     screen.unmount();
     services.clock.jumpTime(15 * MINUTE_MS);
 
@@ -103,7 +103,7 @@ describe('the running session', () => {
   });
 
   test('is reached again through the bar above the tabs', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     await pressButton('Back');
     await advanceTime(services, MINUTE_MS);
 
@@ -113,7 +113,7 @@ describe('the running session', () => {
   });
 
   test('gains five minutes from "+5 min"', async () => {
-    await pressStart(SINGLE_BLOCK);
+    await pressStart(ONE_ROUND);
 
     await pressButton('+5 min');
 
@@ -147,7 +147,7 @@ describe('the running session', () => {
   });
 
   test('renders nothing between two seconds', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     const listRenderedTypes = trackRenders();
 
     await advanceTime(services, 999);
@@ -156,7 +156,7 @@ describe('the running session', () => {
   });
 
   test('renders only the time at the next second', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     const listRenderedTypes = trackRenders();
 
     await advanceTime(services, 1000);
@@ -165,7 +165,7 @@ describe('the running session', () => {
   });
 
   test('does not tick in the background', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     await runAndFlush(() => services.appState.setForeground(false));
     const startTimer = jest.spyOn(services.clock, 'startTimer');
 
@@ -178,7 +178,7 @@ describe('the running session', () => {
     const services = createFakeServices();
     services.notifications.promptAnswer = 'denied';
 
-    await pressStart(SINGLE_BLOCK, { services });
+    await pressStart(ONE_ROUND, { services });
 
     expect(screen.getByText(/timer ends may be missed in the background/)).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('the running session', () => {
   test('offers the permission prompt when a widget started the first session', async () => {
     const services = createFakeServices();
     await seedDatabase(services, (transaction) =>
-      transaction.setValue('activeSession', buildActiveSession(SINGLE_BLOCK, START_MS)),
+      transaction.setValue('activeSession', buildActiveSession(ONE_ROUND, START_MS)),
     );
     await renderApp(services, '/session');
 
@@ -196,7 +196,7 @@ describe('the running session', () => {
   });
 
   test('says that a pause could not be saved', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     services.database.failsWrites = true;
 
     await pressButton('Pause');
@@ -205,7 +205,7 @@ describe('the running session', () => {
   });
 
   test('says that a finished session is not saved yet', async () => {
-    const { services } = await pressStart(SINGLE_BLOCK);
+    const { services } = await pressStart(ONE_ROUND);
     services.database.failsWrites = true;
 
     await advanceTime(services, 25 * MINUTE_MS);

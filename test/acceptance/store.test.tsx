@@ -3,8 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { buildFocusPreset, buildMix } from '../builders/records';
 import { createFakeServices } from '../harness/fake-services';
 import { seedDatabase } from '../harness/launch-application';
-import { pressControl, typeText } from '../harness/operate-controls';
+import { pressControl } from '../harness/operate-controls';
 import { pressButton, renderApp, runAndFlush } from '../harness/render-app';
+import { submitName } from './submit-name';
 
 const BUY_LABEL = 'Buy lifetime for $14.99';
 
@@ -26,11 +27,6 @@ async function renderWithCustomRecords(recordCount: number, url: string) {
   return renderApp(services, url);
 }
 
-async function saveWithName(name: string) {
-  await typeText('Name', name);
-  await pressButton('Save');
-}
-
 describe('acceptance check 7: a free user with 3 custom focus presets', () => {
   test.each([
     ['/presets?mode=focus', ['New preset']],
@@ -47,7 +43,7 @@ describe('acceptance check 7: a free user with 3 custom focus presets', () => {
   test('gets the purchase sheet from an editor that a link opened', async () => {
     await renderWithCustomRecords(3, '/presets/new?mode=focus');
 
-    await saveWithName('Four');
+    await submitName('Four');
 
     expect(screen.getByText('Unlock more presets')).toBeOnTheScreen();
   });
@@ -59,7 +55,7 @@ describe('acceptance check 7: a free user with 3 custom focus presets', () => {
     await pressButton('Continue');
 
     await pressButton('New preset');
-    await saveWithName('Four');
+    await submitName('Four');
 
     expect(screen.getByRole('button', { name: 'Four' })).toBeOnTheScreen();
   });
@@ -76,7 +72,7 @@ test('a third custom preset opens the editor', async () => {
 test('a fourth mix keeps its typed name through the purchase', async () => {
   const { store } = await renderWithCustomRecords(3, '/mixer?mode=focus');
   await pressButton('Save mix');
-  await saveWithName('Four');
+  await submitName('Four');
 
   await pressButton(BUY_LABEL);
   await pressButton('Continue');

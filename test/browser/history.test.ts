@@ -11,21 +11,31 @@ async function addSession(page: Page) {
   await page.getByRole('button', { name: 'Save' }).click();
 }
 
-test('a session is deleted by a swipe, restored by Undo and kept after a reload', async ({
-  page,
-}) => {
-  await addSession(page);
+async function swipeSessionRow(page: Page) {
   const row = page.getByRole('button', { name: /^Focus, 45 min/ });
   await row.scrollIntoViewIfNeeded();
   const { x, y, width, height } = (await row.boundingBox())!;
-
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + 20, y + height / 2, { steps: 20 });
   await page.mouse.up();
+}
+
+test('a swipe deletes a session', async ({ page }) => {
+  await addSession(page);
+
+  await swipeSessionRow(page);
+
   await expect(page.getByText('No sessions yet')).toBeVisible();
+});
+
+test('a session that Undo restored is kept after a reload', async ({ page }) => {
+  await addSession(page);
+  await swipeSessionRow(page);
+  await page.getByText('No sessions yet').waitFor();
+
   await page.getByRole('button', { name: 'Undo' }).click();
-  await expect(page.getByText('No sessions yet')).toBeHidden();
+  await page.getByText('No sessions yet').waitFor({ state: 'hidden' });
   await page.reload();
 
   await expect(page.getByLabel('All time: 45 min')).toBeVisible();

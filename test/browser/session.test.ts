@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/domain/time/units';
 import { expect, test } from './fixtures';
 
 test('a session that is paused, reloaded, resumed and finished is in History', async ({ page }) => {
@@ -52,7 +53,9 @@ test('the ring follows a wall clock that was set forward', async ({ page }) => {
   const arc = page.locator('circle[stroke-dasharray]').last();
   const readLength = async (name: string) => parseFloat((await arc.getAttribute(name)) ?? '');
 
-  await page.clock.setSystemTime('2026-06-15T09:05:00-04:00');
+  // The installed clock also runs while the page loads, so the jump is relative to the page's time.
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.setSystemTime(nowMs + 5 * MINUTE_MS);
   await page.clock.fastForward('00:10');
 
   await expect

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { runCommand } from './run-command';
+import { runAutolinking } from './run-command';
 
 interface ExpoModules {
   modules: { projects?: { sourceDir: string }[] }[];
@@ -10,17 +10,10 @@ interface ReactNativeModules {
   dependencies: Record<string, { platforms: { android?: { sourceDir: string } | null } }>;
 }
 
-function runAutolinking(command: string): unknown {
-  const cliPath = require.resolve('expo/bin/autolinking');
-  return JSON.parse(
-    runCommand(process.execPath, [cliPath, command, '--platform', 'android', '--json']),
-  );
-}
-
-/** Returns where the manifest is, if it has one, of each library that Gradle will link. */
+/** Returns the manifest path of each library that Gradle will link. The file may not exist. */
 export function listLibraryManifestPaths() {
-  const { modules } = runAutolinking('resolve') as ExpoModules;
-  const { dependencies } = runAutolinking('react-native-config') as ReactNativeModules;
+  const { modules } = runAutolinking('resolve', 'android') as ExpoModules;
+  const { dependencies } = runAutolinking('react-native-config', 'android') as ReactNativeModules;
   return [
     ...modules.flatMap(({ projects = [] }) => projects),
     ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android ?? []),

@@ -1,4 +1,4 @@
-import { cpSync, existsSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -23,8 +23,7 @@ export function setUpPrebuild(platform: 'ios' | 'android') {
 
   beforeAll(() => {
     for (const name of PREBUILD_INPUTS) {
-      const source = path.join(PROJECT_DIRECTORY, name);
-      if (existsSync(source)) cpSync(source, path.join(directory, name), { recursive: true });
+      cpSync(path.join(PROJECT_DIRECTORY, name), path.join(directory, name), { recursive: true });
     }
     symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
     runExpo(['prebuild', '--no-install', '--platform', platform], directory);

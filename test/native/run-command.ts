@@ -4,6 +4,7 @@ import path from 'node:path';
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+const AUTOLINKING_CLI_PATH = require.resolve('expo/bin/autolinking');
 
 /** Returns the command's output, and throws it when the exit status is not 0. */
 export function runCommand(command: string, args: string[], cwd = PROJECT_DIRECTORY) {
@@ -20,4 +21,9 @@ export function runCommand(command: string, args: string[], cwd = PROJECT_DIRECT
 
 export function runExpo(args: string[], cwd?: string) {
   return runCommand(process.execPath, [EXPO_CLI_PATH, ...args], cwd);
+}
+
+export function runAutolinking(command: string, platform: 'android' | 'apple'): unknown {
+  const args = [AUTOLINKING_CLI_PATH, command, '--platform', platform, '--json'];
+  return JSON.parse(runCommand(process.execPath, args));
 }
