@@ -29,8 +29,9 @@ function assertYearIsLast(cells: DateCell[]): void {
 }
 
 /**
- * Decides once for a whole file whether 01/02/2024 is in January or in February. `monthFirstPattern`
- * matches the dates of an app that writes the month first, until a spreadsheet rewrites them.
+ * Decides once for a whole file whether 01/02/2024 is in January or in February.
+ * `monthFirstPattern` matches the dates of an app that writes the month first, until a spreadsheet
+ * rewrites them.
  */
 export function detectDateOrder(cells: DateCell[], monthFirstPattern?: RegExp): DateOrder {
   let dayFirstCell: DateCell | undefined;

@@ -2,7 +2,7 @@ import type { GetUtcOffsetMin } from '../time/utc-offset';
 import type { DateOrder } from './parse-date';
 import { parseDateTime } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
-import { resolveTime, type ResolvedTime } from './time-zone';
+import { resolveTime, type ResolvedTime } from './resolve-time';
 
 /** Skips one row. The message is the reason that the user sees. */
 export class RowError extends Error {}

@@ -1,6 +1,6 @@
 import { DAY_MS, SECOND_MS } from '../time/units';
 import type { ImportedSession } from './imported-session';
-import type { ResolvedTime } from './time-zone';
+import type { ResolvedTime } from './resolve-time';
 
 /** A longer row of another app is a forgotten timer. */
 export const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;

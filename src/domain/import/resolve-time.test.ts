@@ -1,6 +1,6 @@
 import { getSystemUtcOffsetMin } from '../time/utc-offset';
 import { parseDateTime } from './parse-date-time';
-import { resolveTime } from './time-zone';
+import { resolveTime } from './resolve-time';
 
 function resolveText(text: string, getUtcOffsetMin = getSystemUtcOffsetMin) {
   return resolveTime(parseDateTime(text, 'month-first')!, getUtcOffsetMin);
