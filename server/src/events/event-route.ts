@@ -4,7 +4,7 @@ import {
   eventBatchSchema,
   ROUTES,
 } from '@focus-timer/contracts';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 
 import type { Database } from '../database/database';
 import { parseBody } from '../http/http-error';
@@ -13,8 +13,11 @@ import { createEventWriter } from './event-writer';
 export function registerEventRoute(app: FastifyInstance, database: Database): void {
   const writeEvents = createEventWriter(database);
 
-  // This is the busiest route, so it logs only its failures.
-  app.post(ROUTES.events, { logLevel: 'error' }, async (request): Promise<EventBatchResponse> => {
+  // This is the busiest route, so its requests share one logger, which logs only failures.
+  const errorLogger = app.log.child({}, { level: 'error' });
+  const routeOptions: RouteShorthandOptions = { childLoggerFactory: () => errorLogger };
+
+  app.post(ROUTES.events, routeOptions, async (request): Promise<EventBatchResponse> => {
     const { installId, events } = parseBody(eventBatchSchema, request.body);
     const validEvents = events
       .map((event) => analyticsEventSchema.safeParse(event).data)

@@ -30,6 +30,12 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: '1 minute',
     cache: MAX_RATE_LIMITED_CLIENT_COUNT,
+    // Only a refusal carries the limit headers.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
 
   // The default handler logs the URL and is not rate limited.
