@@ -37,6 +37,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first render of the routes compiles the whole app when the cache is cold.
   testTimeout: 180_000,
+  // On Node 20 a Jest process keeps the memory of each finished test file, so it is restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{src,contracts,dev}/**/*.test.ts',
