@@ -35,3 +35,29 @@ test("keeps the notification of a widget's session that cannot be stored yet", a
 
   expect(services.notifications.pending).toEqual([notification]);
 });
+
+test("keeps a widget's pause when the first read of the command queue fails", async () => {
+  const { services, application } = await launchWithSession(
+    buildFocusPreset({ workMin: 25, cycles: 1 }),
+  );
+  const sessionId = application.store.getValue('activeSession')!.id;
+  services.commandQueue.commands.push(buildQueuedCommand('pause', START_MS + MINUTE_MS, sessionId));
+  services.clock.jumpTime(60 * MINUTE_MS);
+  jest.spyOn(services.commandQueue, 'readCommands').mockRejectedValueOnce(new Error('I/O error'));
+
+  const { store } = await launchApplication(services);
+  await services.clock.advanceTime(MINUTE_MS);
+
+  expect(store.getValue('activeSession')?.status).toBe('paused');
+});
+
+test('logs the session although the command queue stays unreadable', async () => {
+  const { services, application } = await launchWithSession(
+    buildFocusPreset({ workMin: 25, cycles: 1 }),
+  );
+  jest.spyOn(services.commandQueue, 'readCommands').mockRejectedValue(new Error('I/O error'));
+
+  await services.clock.advanceTime(26 * MINUTE_MS);
+
+  expect(application.store.getRecords('sessions')).toMatchObject([{ actualSec: 1500 }]);
+});

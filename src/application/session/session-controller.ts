@@ -12,6 +12,8 @@ import { createSetbackTracker } from './setback-tracker';
 import { writeSessionUpdate } from './write-session-update';
 
 const RETRY_DELAY_MS = 5000;
+// A command queue that stays unreadable must not keep a finished session from being logged.
+const MAX_READ_RETRY_COUNT = 3;
 
 export interface SessionController {
   /** Stamps the action with the current time. It rejects, with no change, when the write fails. */
@@ -37,12 +39,18 @@ export function createSessionController(
   const isSavePending = createObservable(false);
   const enqueueTask = createTaskQueue();
   const setbackTracker = createSetbackTracker(clock);
+  let failedReadCount = 0;
   let cancelRefreshTimer: (() => void) | undefined;
 
-  async function readQueuedCommands(): Promise<QueuedCommand[]> {
+  /** Without the queue, a session that a widget paused would be logged as if it had run on. */
+  async function readQueuedCommands(canRetry: boolean): Promise<QueuedCommand[]> {
     try {
-      return await commandQueue.readCommands();
+      const commands = await commandQueue.readCommands();
+      failedReadCount = 0;
+      return commands;
     } catch (error) {
+      failedReadCount += 1;
+      if (canRetry && failedReadCount <= MAX_READ_RETRY_COUNT) throw error;
       reportError('command-queue', error);
       return [];
     }
@@ -73,7 +81,7 @@ export function createSessionController(
 
   function updateSession(action?: SessionAction): Promise<void> {
     return enqueueTask(async () => {
-      const queuedCommands = await readQueuedCommands();
+      const queuedCommands = await readQueuedCommands(action === undefined);
       const setbackMs = setbackTracker.measureSetbackMs(queuedCommands.length > 0);
       const update = { setbackMs, queuedCommands, action };
       const newEvents = await writeSessionUpdate(store, services, update);
