@@ -1,28 +1,15 @@
-import { startAppleMock, type AppleMock } from '../../server/test/apple-mock';
-import { startGoogleMock, type GoogleMock } from '../../server/test/google-mock';
-import { startTestServer, type TestServer } from '../../server/test/test-server';
+import { setUpPurchaseBackend } from '../../server/test/purchase-backend';
 import { waitUntil } from '../../server/test/wait-until';
 import type { Application } from '../../src/application/create-application';
 import { MINUTE_MS } from '../../src/domain/time/units';
 import { buildPurchase } from '../fakes/fake-iap';
 import { createConnectedPhone } from './create-connected-phone';
 
-let mocks: { apple: AppleMock; google: GoogleMock };
-let server: TestServer;
-
-beforeAll(async () => {
-  mocks = { apple: await startAppleMock(), google: await startGoogleMock() };
-  server = await startTestServer({ stores: [mocks.apple, mocks.google] });
-});
-afterEach(() => {
-  mocks.apple.setFailure(undefined);
-  mocks.google.setFailure(undefined);
-});
-afterAll(() => Promise.all([mocks.apple.close(), mocks.google.close(), server.close()]));
+const backend = setUpPurchaseBackend();
 
 async function buyLifetime(store: 'apple' | 'google', purchaseToken: string) {
   const phone = createConnectedPhone(store);
-  const application = await phone.launchApp(server.url);
+  const application = await phone.launchApp(backend.server.url);
   phone.iap.nextPurchaseToken = purchaseToken;
   await application.purchases.purchaseLifetime();
   // This waits behind the verification that the store's event started.
@@ -39,18 +26,18 @@ async function waitForStatusChange({ purchases }: Application, oldStatus: string
 }
 
 describe.each([
-  ['apple', () => mocks.apple.createPurchase({ bundleId: 'com.example.other' })],
-  ['google', () => mocks.google.createPurchase({ packageName: 'com.example.other' })],
+  ['apple', () => backend.apple.createPurchase({ bundleId: 'com.example.other' })],
+  ['google', () => backend.google.createPurchase({ packageName: 'com.example.other' })],
 ] as const)('%s', (store, createOtherAppPurchase) => {
   test('a valid purchase grants lifetime', async () => {
-    const { application } = await buyLifetime(store, mocks[store].createPurchase());
+    const { application } = await buyLifetime(store, backend[store].createPurchase());
 
     expect(getPurchaseState(application)).toEqual({ status: 'verified', lifetime: true });
   });
 
   test.each([
-    ['a forged purchase', () => mocks[store].createForgedPurchase()],
-    ['a purchase of another product', () => mocks[store].createPurchase({ productId: 'tip' })],
+    ['a forged purchase', () => backend[store].createForgedPurchase()],
+    ['a purchase of another product', () => backend[store].createPurchase({ productId: 'tip' })],
     ['a purchase in another app', createOtherAppPurchase],
   ])('%s grants nothing', async (_description, createPurchase) => {
     const { application } = await buyLifetime(store, createPurchase());
@@ -60,8 +47,8 @@ describe.each([
 
   test('a restored purchase grants lifetime', async () => {
     const { iap, launchApp } = createConnectedPhone(store);
-    const application = await launchApp(server.url);
-    iap.listedPurchases = [buildPurchase(mocks[store].createPurchase())];
+    const application = await launchApp(backend.server.url);
+    iap.listedPurchases = [buildPurchase(backend[store].createPurchase())];
 
     await application.purchases.restorePurchases();
 
@@ -69,39 +56,39 @@ describe.each([
   });
 
   test('a refund removes lifetime at the next launch', async () => {
-    const purchaseToken = mocks[store].createPurchase();
+    const purchaseToken = backend[store].createPurchase();
     const { iap, launchApp } = await buyLifetime(store, purchaseToken);
-    mocks[store].refund(purchaseToken);
+    backend[store].refund(purchaseToken);
     iap.listedPurchases = [];
 
-    const application = await launchApp(server.url);
+    const application = await launchApp(backend.server.url);
     await waitForStatusChange(application, 'none');
 
     expect(getPurchaseState(application)).toEqual({ status: 'revoked', lifetime: false });
   });
 
   test('a store outage grants nothing', async () => {
-    mocks[store].setFailure({ status: 503 });
+    backend[store].setFailure({ status: 503 });
 
-    const { application } = await buyLifetime(store, mocks[store].createPurchase());
+    const { application } = await buyLifetime(store, backend[store].createPurchase());
 
     expect(getPurchaseState(application)).toEqual({ status: 'unavailable', lifetime: false });
   });
 
   test('a store outage does not remove lifetime', async () => {
-    const { launchApp } = await buyLifetime(store, mocks[store].createPurchase());
-    mocks[store].setFailure({ status: 503 });
+    const { launchApp } = await buyLifetime(store, backend[store].createPurchase());
+    backend[store].setFailure({ status: 503 });
 
-    const application = await launchApp(server.url);
+    const application = await launchApp(backend.server.url);
     await waitForStatusChange(application, 'none');
 
     expect(getPurchaseState(application)).toEqual({ status: 'unavailable', lifetime: true });
   });
 
   test('a purchase made while the backend is down is verified by a later retry', async () => {
-    await server.stop();
-    const { application, services } = await buyLifetime(store, mocks[store].createPurchase());
-    await server.restart();
+    await backend.server.stop();
+    const { application, services } = await buyLifetime(store, backend[store].createPurchase());
+    await backend.server.restart();
 
     services.clock.jumpTime(MINUTE_MS);
     await services.clock.advanceTime(0);
@@ -115,17 +102,17 @@ describe('a pending purchase', () => {
   test('on Google Play grants nothing', async () => {
     const { application } = await buyLifetime(
       'google',
-      mocks.google.createPurchase({ purchaseState: 'PENDING' }),
+      backend.google.createPurchase({ purchaseState: 'PENDING' }),
     );
 
     expect(getPurchaseState(application)).toEqual({ status: 'pending', lifetime: false });
   });
 
   test('on Google Play grants lifetime once it is paid', async () => {
-    const purchaseToken = mocks.google.createPurchase({ purchaseState: 'PENDING' });
+    const purchaseToken = backend.google.createPurchase({ purchaseState: 'PENDING' });
     const { application, iap } = await buyLifetime('google', purchaseToken);
 
-    mocks.google.completePayment(purchaseToken);
+    backend.google.completePayment(purchaseToken);
     iap.emitPurchase(buildPurchase(purchaseToken));
     await waitForStatusChange(application, 'pending');
 
@@ -134,11 +121,11 @@ describe('a pending purchase', () => {
 
   test('on the App Store grants lifetime once it is approved', async () => {
     const { iap, launchApp } = createConnectedPhone('apple');
-    const application = await launchApp(server.url);
+    const application = await launchApp(backend.server.url);
     iap.errorCodes.requestPurchase = 'deferred-payment';
     await application.purchases.purchaseLifetime();
 
-    iap.emitPurchase(buildPurchase(mocks.apple.createPurchase()));
+    iap.emitPurchase(buildPurchase(backend.apple.createPurchase()));
     await waitForStatusChange(application, 'deferred');
 
     expect(getPurchaseState(application)).toEqual({ status: 'verified', lifetime: true });
