@@ -1,4 +1,5 @@
 import type { AnalyticsEvent } from '@focus-timer/contracts';
+import { z } from 'zod';
 
 export {
   errorTypeSchema,
@@ -12,11 +13,16 @@ export type EventContent = {
   [Event in AnalyticsEvent as Event['name']]: Pick<Event, 'name' | 'properties'>;
 }[AnalyticsEvent['name']];
 
-export interface EventBatch {
-  installId: string;
+// The app reads only the id of a queued event. The backend validates the rest.
+const eventIdSchema = z.object({ id: z.string() });
+
+export const eventQueueSchema = z.object({
+  installId: z.uuid(),
   /** Oldest first. */
-  events: AnalyticsEvent[];
-}
+  events: z.array(z.custom<AnalyticsEvent>((event) => eventIdSchema.safeParse(event).success)),
+});
+
+export type EventBatch = z.infer<typeof eventQueueSchema>;
 
 export interface Analytics {
   /** Takes at most `MAX_BATCH_EVENT_COUNT` events. It rejects when they should be sent again. */

@@ -1,30 +1,35 @@
-import { FREE_ENTITLEMENT, type Entitlement } from '../../domain/entitlement/entitlement';
-import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import type { Preset } from '../../domain/presets/preset';
-import type { Setup } from '../../domain/presets/setup';
-import type { ActiveSession } from '../../domain/session/active-session';
-import type { Mode } from '../../domain/session/mode';
-import type { Session } from '../../domain/session/session';
-import type { SessionResult } from '../../domain/session/session-result';
-import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings/settings';
-import { BUILT_IN_MIXES } from '../../domain/sound/built-in-mixes';
-import type { MixRecipe } from '../../domain/sound/mix-recipe';
-import type { EventBatch } from '../../services/analytics';
-import { DEFAULT_FLAGS, type Flags } from '../../services/feature-flags';
+import { z } from 'zod';
 
-// These names and record types are the device database's format. Changing one needs a migration.
+import { entitlementSchema, FREE_ENTITLEMENT } from '../../domain/entitlement/entitlement';
+import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
+import { presetSchema } from '../../domain/presets/preset';
+import { setupSchema } from '../../domain/presets/setup';
+import { activeSessionSchema } from '../../domain/session/active-session';
+import { MODES } from '../../domain/session/mode';
+import { sessionSchema } from '../../domain/session/session';
+import { sessionResultSchema } from '../../domain/session/session-result';
+import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/settings/settings';
+import { BUILT_IN_MIXES } from '../../domain/sound/built-in-mixes';
+import { mixRecipeSchema } from '../../domain/sound/mix-recipe';
+import { eventQueueSchema } from '../../services/analytics';
+import { DEFAULT_FLAGS, flagsSchema } from '../../services/feature-flags';
+
+// These names and schemas are the device database's format. Each row is parsed at load, so a new
+// optional or defaulted field needs no migration. A stricter schema would hide stored rows.
+
+export const TABLE_SCHEMAS = {
+  sessions: sessionSchema,
+  presets: presetSchema,
+  mixes: mixRecipeSchema,
+  setups: setupSchema,
+  /** Never reset, so that a redelivery cannot restore a session that the user deleted. */
+  receivedWatchIds: z.object({ id: z.string() }),
+};
+
+export type TableName = keyof typeof TABLE_SCHEMAS;
 
 /** The record type of each table. */
-export interface Tables {
-  sessions: Session;
-  presets: Preset;
-  mixes: MixRecipe;
-  setups: Setup;
-  /** Never reset, so that a redelivery cannot restore a session that the user deleted. */
-  receivedWatchIds: { id: string };
-}
-
-export type TableName = keyof Tables;
+export type Tables = { [Name in TableName]: z.infer<(typeof TABLE_SCHEMAS)[Name]> };
 
 /** A table's records before any write. A stored record replaces the one with its id. */
 export const DEFAULT_RECORDS: { [Name in TableName]: Tables[Name][] } = {
@@ -36,29 +41,31 @@ export const DEFAULT_RECORDS: { [Name in TableName]: Tables[Name][] } = {
 };
 
 /** Single values. Each is one row of the table `VALUES_TABLE_NAME`. */
-export interface Values {
-  settings: Settings;
-  activeSession: ActiveSession | undefined;
-  sessionResult: SessionResult | undefined;
+export const VALUE_SCHEMAS = {
+  settings: settingsSchema,
+  activeSession: activeSessionSchema.optional(),
+  sessionResult: sessionResultSchema.optional(),
   /** The tab that the app opens on. */
-  lastMode: Mode;
+  lastMode: z.enum(MODES),
   /** What a widget's Start button runs. */
-  lastPreset: Preset;
-  hasRequestedNotifications: boolean;
-  replayedCommandIds: string[];
+  lastPreset: presetSchema,
+  hasRequestedNotifications: z.boolean(),
+  replayedCommandIds: z.array(z.string()),
   /** The latest of `receivedWatchIds`, which each context acknowledges to the watch. */
-  acknowledgedWatchIds: string[];
-  entitlement: Entitlement;
+  acknowledgedWatchIds: z.array(z.string()),
+  entitlement: entitlementSchema,
   /** Tells a purchase that is verified late from a restored one. */
-  hasUnverifiedPurchase: boolean;
-  completedCountSinceAd: number;
+  hasUnverifiedPurchase: z.boolean(),
+  completedCountSinceAd: z.int().nonnegative(),
   /** The last flags that the backend served. */
-  flags: Flags;
+  flags: flagsSchema,
   /** The unsent analytics events. Resetting it also discards the install id. */
-  eventQueue: EventBatch | undefined;
-}
+  eventQueue: eventQueueSchema.optional(),
+};
 
-export type ValueName = keyof Values;
+export type ValueName = keyof typeof VALUE_SCHEMAS;
+
+export type Values = { [Name in ValueName]: z.infer<(typeof VALUE_SCHEMAS)[Name]> };
 
 export const VALUES_TABLE_NAME = 'values';
 

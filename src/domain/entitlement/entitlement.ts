@@ -1,16 +1,21 @@
+import { z } from 'zod';
+
 import { DAY_MS } from '../time/units';
+import { instantSchema } from '../validation/field-schemas';
 import type { PurchaseResult } from './purchase-result';
 
 const PASS_DURATION_MS = DAY_MS;
 const VERIFICATION_INTERVAL_MS = DAY_MS;
 
-export interface Entitlement {
-  lifetime: boolean;
-  adFreeUntil?: string;
-  lastVerifiedAt?: string;
+export const entitlementSchema = z.object({
+  lifetime: z.boolean(),
+  adFreeUntil: instantSchema.optional(),
+  lastVerifiedAt: instantSchema.optional(),
   /** The purchase that granted `lifetime`. After a refund the store no longer lists it. */
-  purchaseToken?: string;
-}
+  purchaseToken: z.string().optional(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const FREE_ENTITLEMENT: Entitlement = { lifetime: false };
 

@@ -1,36 +1,33 @@
-import type { Preset } from '../presets/preset';
-import type { MixRecipe } from '../sound/mix-recipe';
-import type { DeviceKind } from './session';
-import {
-  buildFinalBreakTimeline,
-  buildTimeline,
-  type DurationOverrides,
-  type Phase,
-} from './timeline';
+import { z } from 'zod';
+
+import { presetSchema } from '../presets/preset';
+import { mixRecipeSchema } from '../sound/mix-recipe';
+import { timestampMsSchema } from '../validation/field-schemas';
+import { sessionSchema } from './session';
+import { buildFinalBreakTimeline, buildTimeline, type Phase } from './timeline';
 
 /**
  * The stored record of the session in progress. It changes only when a command is applied:
  * every deadline follows from the anchor, so nothing counts ticks.
  */
-export interface ActiveSession {
-  id: string;
-  startedAtMs: number;
-  utcOffsetMin: number;
-  device: DeviceKind;
+export const activeSessionSchema = z.object({
+  ...sessionSchema.pick({ id: true, utcOffsetMin: true, device: true, preClarity: true }).shape,
+  startedAtMs: timestampMsSchema,
   /** Copies, so that editing or deleting the originals does not affect the session. */
-  preset: Preset;
-  mix?: MixRecipe;
-  isSoundscapeMuted: boolean;
-  preClarity?: number;
+  preset: presetSchema,
+  mix: mixRecipeSchema.optional(),
+  isSoundscapeMuted: z.boolean(),
   /** True for the unlogged break that follows a focus session. */
-  isFinalBreak: boolean;
-  durationOverrides: DurationOverrides;
+  isFinalBreak: z.boolean(),
+  durationOverrides: z.partialRecord(z.int().nonnegative(), z.number().nonnegative()),
   /** An `ended` record is logged and cleared in the transaction that ends it. */
-  status: 'running' | 'paused' | 'ended';
+  status: z.enum(['running', 'paused', 'ended']),
   /** The anchor: the session was `anchorElapsedMs` into its timeline at the instant `anchorAtMs`. */
-  anchorAtMs: number;
-  anchorElapsedMs: number;
-}
+  anchorAtMs: timestampMsSchema,
+  anchorElapsedMs: z.number().nonnegative(),
+});
+
+export type ActiveSession = z.infer<typeof activeSessionSchema>;
 
 export function getTimeline({ preset, isFinalBreak, durationOverrides }: ActiveSession): Phase[] {
   return isFinalBreak && preset.mode === 'focus'

@@ -1,24 +1,28 @@
-import { isDriftOff, type Preset } from '../presets/preset';
+import { z } from 'zod';
+
+import { isDriftOff, presetSchema } from '../presets/preset';
 import { HOUR_MS } from '../time/units';
+import { idSchema, timestampMsSchema } from '../validation/field-schemas';
 import { getTimestampMs, type ActiveSession } from './active-session';
-import { getOutcome, type Outcome } from './outcome';
+import { getOutcome, OUTCOMES } from './outcome';
 import { getProgress } from './progress';
-import type { Session } from './session';
+import { sessionSchema, type Session } from './session';
 
 // A later answer would no longer describe the effect of the session.
 const MAX_CHECK_IN_DELAY_MS = HOUR_MS;
 
 /** How a session ended. It is stored until the user closes the summary. */
-export interface SessionResult {
+export const sessionResultSchema = z.object({
+  ...sessionSchema.pick({ actualSec: true, plannedSec: true }).shape,
   /** The id of the logged session, unless the outcome is `discarded`. */
-  sessionId: string;
-  preset: Preset;
-  outcome: Outcome;
-  actualSec: number;
-  plannedSec: number | undefined;
-  endedAtMs: number;
-  isCheckInAnswered?: boolean;
-}
+  sessionId: idSchema,
+  preset: presetSchema,
+  outcome: z.enum(OUTCOMES),
+  endedAtMs: timestampMsSchema,
+  isCheckInAnswered: z.boolean().optional(),
+});
+
+export type SessionResult = z.infer<typeof sessionResultSchema>;
 
 /** `session` must be over at `nowMs`. The result does not depend on how long ago it ended. */
 export function getSessionResult(session: ActiveSession, nowMs: number): SessionResult {

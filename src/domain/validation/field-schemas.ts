@@ -7,6 +7,7 @@ export interface NumberRange {
 }
 
 const MAX_NAME_LENGTH = 40;
+const MAX_TIMESTAMP_MS = 8.64e15;
 
 /** The messages are shown to the user beside the field. */
 export function createRangeSchema({ min, max, step }: NumberRange): z.ZodNumber {
@@ -21,8 +22,16 @@ export function createRangeSchema({ min, max, step }: NumberRange): z.ZodNumber 
 
 export const idSchema = z.guid();
 
-/** An instant in UTC, as `Date.prototype.toISOString` writes it. */
-export const instantSchema = z.iso.datetime();
+// `toISOString` gives a year outside 0000 to 9999 a sign and six digits.
+const expandedYearInstantSchema = z
+  .string()
+  .refine((text) => /^[+-]\d{6}-/.test(text) && new Date(text).toJSON() === text);
+
+/** An instant in UTC, as `Date.prototype.toISOString` writes it. Stored rows hold any year. */
+export const instantSchema = z.union([z.iso.datetime(), expandedYearInstantSchema]);
+
+/** Milliseconds since the epoch, within the range of `Date`. */
+export const timestampMsSchema = z.number().min(-MAX_TIMESTAMP_MS).max(MAX_TIMESTAMP_MS);
 
 export const nameSchema = z
   .string()
