@@ -14,7 +14,7 @@ const NOTIFICATION = {
   id: 'phase-end_1',
   title: 'Title',
   body: 'Body',
-  isSilent: false,
+  sound: 'gong' as const,
   timestampMs: 1_900_000_000_123,
 };
 
@@ -33,6 +33,7 @@ function createSystem(
     createTriggerNotification: jest.fn(
       async (_notification: NotifyKit.Notification, _trigger: NotifyKit.Trigger) => '',
     ),
+    displayNotification: jest.fn(),
     getDisplayedNotifications: async () => [
       {
         id: 'phase-end_1',
@@ -85,7 +86,10 @@ test.each([
 ])('with isSilent %s, the iOS options are %j', async (isSilent, expectedOptions) => {
   const { notifee, notifications } = createSystem();
 
-  await notifications.scheduleNotification({ ...NOTIFICATION, isSilent });
+  await notifications.scheduleNotification({
+    ...NOTIFICATION,
+    sound: isSilent ? 'silent' : 'gong',
+  });
 
   expect(notifee.createTriggerNotification.mock.lastCall?.[0].ios).toEqual(expectedOptions);
 });
@@ -96,7 +100,10 @@ test.each([
 ])('with isSilent %s, the Android channel has %j', async (isSilent, expectedChannel) => {
   const { notifee, notifications } = createSystem();
 
-  await notifications.scheduleNotification({ ...NOTIFICATION, isSilent });
+  await notifications.scheduleNotification({
+    ...NOTIFICATION,
+    sound: isSilent ? 'silent' : 'gong',
+  });
 
   expect(notifee.createChannel.mock.lastCall?.[0]).toMatchObject(expectedChannel);
 });
@@ -104,7 +111,7 @@ test.each([
 test('does not end Do Not Disturb with an alarm clock for a silent notification', async () => {
   const { notifee, notifications } = createSystem();
 
-  await notifications.scheduleNotification({ ...NOTIFICATION, isSilent: true });
+  await notifications.scheduleNotification({ ...NOTIFICATION, sound: 'silent' });
 
   expect(notifee.createTriggerNotification.mock.lastCall?.[1]).toMatchObject({
     alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
@@ -114,7 +121,7 @@ test('does not end Do Not Disturb with an alarm clock for a silent notification'
 test('gives a silent notification no sound on Android 7', async () => {
   const { notifee, notifications } = createSystem();
 
-  await notifications.scheduleNotification({ ...NOTIFICATION, isSilent: true });
+  await notifications.scheduleNotification({ ...NOTIFICATION, sound: 'silent' });
 
   expect(notifee.createTriggerNotification.mock.lastCall?.[0].android?.defaults).toEqual([
     AndroidDefaults.LIGHTS,

@@ -2,7 +2,7 @@ import type { LinkingImpl, PlatformOSType } from 'react-native';
 import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { PhaseNotification } from '../domain/session/phase-notifications';
-import type { NotificationAccess, Notifications } from '../services/notifications';
+import type { Notice, NotificationAccess, Notifications } from '../services/notifications';
 import { ANDROID_NOTIFICATION_OPTIONS } from './android-notification-options';
 
 // Android fixes a channel's sound when the channel is created. A new sound needs a new id.
@@ -14,6 +14,7 @@ type NotifyKitFunction =
   | 'cancelTriggerNotification'
   | 'createChannel'
   | 'createTriggerNotification'
+  | 'displayNotification'
   | 'getDisplayedNotifications'
   | 'getNotificationSettings'
   | 'getTriggerNotificationIds'
@@ -67,7 +68,8 @@ export function createNotifications({
   }
 
   async function scheduleNotification(notification: PhaseNotification): Promise<void> {
-    const { id, title, body, isSilent, timestampMs } = notification;
+    const { id, title, body, sound, timestampMs } = notification;
+    const isSilent = sound === 'silent' || sound === 'vibration';
     const channel = isSilent ? silentChannel : soundChannel;
     // An alarm clock ends a scheduled Do Not Disturb, which must stay on after a drift-off sit.
     const alarmType = isSilent
@@ -101,6 +103,16 @@ export function createNotifications({
     );
   }
 
+  async function showNotice(notice: Notice): Promise<void> {
+    if ((await getAccess()) === 'denied') return;
+    await notifee.createChannel(soundChannel);
+    await notifee.displayNotification({
+      ...notice,
+      android: { ...ANDROID_NOTIFICATION_OPTIONS, channelId: soundChannel.id },
+      ios: { interruptionLevel: 'timeSensitive', sound: 'default' },
+    });
+  }
+
   async function requestAccess(): Promise<void> {
     await notifee.requestPermission({ alert: true, sound: true, badge: false });
   }
@@ -124,6 +136,7 @@ export function createNotifications({
     listPendingIds: () => notifee.getTriggerNotificationIds(),
     scheduleNotification,
     cancelNotification: (id) => notifee.cancelTriggerNotification(id),
+    showNotice,
     listDisplayedIds: async () =>
       (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
     dismissNotification: (id) => notifee.cancelDisplayedNotification(id),

@@ -26,7 +26,7 @@ describe('acceptance check 2: a 25/5 × 1 focus session on a locked phone', () =
     await suspendApp(services, 25 * MINUTE_MS);
 
     expect(services.notifications.delivered).toMatchObject([
-      { timestampMs: START_MS + 25 * MINUTE_MS, isSilent: false },
+      { timestampMs: START_MS + 25 * MINUTE_MS, sound: 'bowl' },
     ]);
   });
 

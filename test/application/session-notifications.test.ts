@@ -17,9 +17,9 @@ test('schedules a notification with sound at each phase end', async () => {
   const { services } = await launchWithSession(TWO_ROUNDS);
 
   expect(services.notifications.pending).toMatchObject([
-    { timestampMs: START_MS + 25 * MINUTE_MS, isSilent: false, title: 'Time for a break' },
-    { timestampMs: START_MS + 30 * MINUTE_MS, isSilent: false, title: 'Back to focus' },
-    { timestampMs: START_MS + 55 * MINUTE_MS, isSilent: false, title: 'Focus complete' },
+    { timestampMs: START_MS + 25 * MINUTE_MS, sound: 'bowl', title: 'Time for a break' },
+    { timestampMs: START_MS + 30 * MINUTE_MS, sound: 'bowl', title: 'Back to focus' },
+    { timestampMs: START_MS + 55 * MINUTE_MS, sound: 'bowl', title: 'Focus complete' },
   ]);
 });
 
@@ -98,7 +98,7 @@ test.each([
 test('ends a drift-off sit with a silent notification', async () => {
   const { services } = await launchWithSession(buildMeditatePreset({ fadeSec: 60 }));
 
-  expect(services.notifications.pending).toMatchObject([{ isSilent: true }]);
+  expect(services.notifications.pending).toMatchObject([{ sound: 'silent' }]);
 });
 
 test('does not cancel a notification that the system is about to deliver', async () => {

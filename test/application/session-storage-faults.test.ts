@@ -26,7 +26,7 @@ test("keeps the notification of a widget's session that cannot be stored yet", a
     timestampMs,
     title: 'Time for a break',
     body: '',
-    isSilent: false,
+    sound: 'bowl' as const,
   };
   await services.notifications.scheduleNotification(notification);
   services.database.failsWrites = true;

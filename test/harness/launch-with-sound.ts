@@ -33,7 +33,7 @@ export async function launchWithSound(services = createFakeServices()) {
     listAlerts: () => ({
       bells: device.listStrikeSeconds(),
       notifications: services.notifications.delivered
-        .filter(({ isSilent }) => !isSilent)
+        .filter(({ sound }) => sound !== 'silent')
         .map(({ timestampMs }) => (timestampMs - START_MS) / 1000),
     }),
   };

@@ -26,6 +26,7 @@ export function addNotificationOutput(
     const nowMs = clock.getNowMs();
     const planned = planNotifications(
       store.getValue('activeSession'),
+      store.getValue('settings'),
       nowMs,
       imminentBellAtMs.get(),
     );

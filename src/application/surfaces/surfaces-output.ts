@@ -4,12 +4,14 @@ import type { Core } from '../core';
 import { addValueOutput } from './value-output';
 
 function getSnapshot({ store, getDailySeconds }: Core): SurfaceSnapshot {
-  const { streakHidden, dayStartHour } = store.getValue('settings');
+  const settings = store.getValue('settings');
+  const { streakHidden, dayStartHour } = settings;
   // A session never waits for the history. The streak follows in a second snapshot.
   const hasStreak = !streakHidden && store.historyStatus.get() === 'loaded';
   // A widget cannot ask for the notification permission, so its session would end without an alert.
   const canStart = store.getValue('hasRequestedNotifications');
   return buildSurfaceSnapshot({
+    settings,
     activeSession: store.getValue('activeSession'),
     lastPreset: canStart ? store.getValue('lastPreset') : undefined,
     history: hasStreak ? { dailySeconds: getDailySeconds(), dayStartHour } : undefined,

@@ -1,9 +1,11 @@
 import { isDriftOff } from '../presets/preset';
+import type { Settings } from '../settings/settings';
+import type { Bell, BellChoice } from '../sound/bell';
 import { formatDuration } from '../time/format-duration';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 import { getTimeline, getTimestampMs, type ActiveSession } from './active-session';
 import type { Mode } from './mode';
-import { describeRound, isBreak, type Phase } from './timeline';
+import { describeRound, isBreak, isPractice, type Phase } from './timeline';
 
 const ID_PREFIX = 'phase-end';
 const ID_SEPARATOR = '_';
@@ -25,9 +27,16 @@ interface AlertText {
   body: string;
 }
 
+/**
+ * A bell also vibrates, where the system allows it. `vibration` plays nothing. `silent` neither
+ * vibrates nor wakes the screen.
+ */
+export type AlertSound = Bell | 'vibration' | 'silent';
+
+export type BellSettings = Pick<Settings, 'phaseBell' | 'bellVolume'>;
+
 export interface PhaseAlert extends AlertText {
-  /** A silent notification has no sound or vibration, and does not wake the screen. */
-  isSilent: boolean;
+  sound: AlertSound;
 }
 
 export interface PhaseNotification extends PhaseAlert {
@@ -36,7 +45,9 @@ export interface PhaseNotification extends PhaseAlert {
   timestampMs: number;
 }
 
-function getAlertText({ preset, isFinalBreak }: ActiveSession, nextPhase?: Phase): AlertText {
+export function getAlertText(session: ActiveSession, phase: Phase): AlertText {
+  const { preset, isFinalBreak } = session;
+  const nextPhase = getTimeline(session)[phase.index + 1];
   if (isFinalBreak) return { title: 'Break over', body: 'Start again when you are ready.' };
   if (!nextPhase) return { title: COMPLETION_TITLES[preset.mode], body: 'Your session has ended.' };
   if (preset.mode !== 'focus') return { title: 'Meditation begins', body: 'Settle-in is over.' };
@@ -48,18 +59,33 @@ function getAlertText({ preset, isFinalBreak }: ActiveSession, nextPhase?: Phase
     : { title: 'Back to focus', body: `${round}, ${length}.` };
 }
 
+function getAlertSound(
+  { preset }: ActiveSession,
+  phase: Phase,
+  settings: BellSettings,
+): AlertSound {
+  const getBellOr = (bell: BellChoice, fallback: AlertSound): AlertSound =>
+    bell === 'none' || settings.bellVolume === 0 ? fallback : bell;
+
+  if (preset.mode !== 'meditate') return getBellOr(settings.phaseBell, 'vibration');
+  // The end of the settle-in asks nothing of the user, so a vibration would only disturb the sit.
+  if (!isPractice(phase)) return getBellOr(preset.startBell, 'silent');
+  return isDriftOff(preset) ? 'silent' : getBellOr(preset.endBell, 'vibration');
+}
+
 /** Returns the alert that marks the end of `phase`. */
-export function getPhaseAlert(session: ActiveSession, phase: Phase): PhaseAlert {
-  const nextPhase = getTimeline(session)[phase.index + 1];
-  return {
-    ...getAlertText(session, nextPhase),
-    isSilent: !nextPhase && isDriftOff(session.preset),
-  };
+export function getPhaseAlert(
+  session: ActiveSession,
+  phase: Phase,
+  settings: BellSettings,
+): PhaseAlert {
+  return { ...getAlertText(session, phase), sound: getAlertSound(session, phase, settings) };
 }
 
 /** `bellAtMs` is a phase end at which the app rings the bell itself. Its notification is silent. */
 export function planNotifications(
   session: ActiveSession | undefined,
+  settings: BellSettings,
   nowMs: number,
   bellAtMs?: number,
 ): PhaseNotification[] {
@@ -68,16 +94,10 @@ export function planNotifications(
     .filter(({ endMs }) => endMs !== Infinity && endMs > session.anchorElapsedMs)
     .map((phase) => {
       const timestampMs = getTimestampMs(session, phase.endMs);
-      const alert = getPhaseAlert(session, phase);
-      const isSilent = alert.isSilent || timestampMs === bellAtMs;
-      const idParts = [
-        ID_PREFIX,
-        timestampMs,
-        session.id,
-        phase.index,
-        isSilent ? 'silent' : 'sound',
-      ];
-      return { ...alert, isSilent, timestampMs, id: idParts.join(ID_SEPARATOR) };
+      const alert = getPhaseAlert(session, phase, settings);
+      const sound = timestampMs === bellAtMs ? 'silent' : alert.sound;
+      const id = [ID_PREFIX, timestampMs, session.id, phase.index, sound].join(ID_SEPARATOR);
+      return { ...alert, sound, timestampMs, id };
     })
     .filter(({ timestampMs }) => timestampMs > nowMs);
 }

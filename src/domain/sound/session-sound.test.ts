@@ -143,7 +143,7 @@ describe('focus with a soundscape', () => {
       const { bellCues } = planSessionSound(session, DEFAULT_SETTINGS, nowMs);
 
       expect(bellCues.map(({ startMs }) => startMs)).toEqual(
-        planNotifications(session, nowMs).map(({ timestampMs }) => timestampMs),
+        planNotifications(session, DEFAULT_SETTINGS, nowMs).map(({ timestampMs }) => timestampMs),
       );
     });
 

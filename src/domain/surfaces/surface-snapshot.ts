@@ -6,9 +6,10 @@ import { getTimeline, type ActiveSession } from '../session/active-session';
 import { createActiveSession } from '../session/apply-command';
 import type { Mode } from '../session/mode';
 import { MIN_LOGGED_SEC } from '../session/outcome';
-import { getPhaseAlert, type PhaseAlert } from '../session/phase-notifications';
+import { getPhaseAlert, type BellSettings, type PhaseAlert } from '../session/phase-notifications';
 import { getProgress } from '../session/progress';
 import { describeRound, isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
+import { DEFAULT_SETTINGS } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/replace-unpaired-surrogates';
 import { SECOND_MS } from '../time/units';
 
@@ -56,12 +57,18 @@ interface StreakHistory {
 }
 
 interface SnapshotInputs {
+  settings?: BellSettings;
   activeSession?: ActiveSession;
   lastPreset?: Preset;
   history?: { dailySeconds: DailySeconds; dayStartHour: number };
 }
 
-function buildPhase(session: ActiveSession, phase: Phase, planName: string): SurfacePhase {
+function buildPhase(
+  session: ActiveSession,
+  phase: Phase,
+  planName: string,
+  settings: BellSettings,
+): SurfacePhase {
   const { preset, isFinalBreak } = session;
   const hasRounds = preset.mode === 'focus' && preset.cycles > 1 && !isFinalBreak;
   return {
@@ -69,11 +76,11 @@ function buildPhase(session: ActiveSession, phase: Phase, planName: string): Sur
     detail: hasRounds ? describeRound(phase, preset) : planName,
     startMs: phase.startMs,
     endMs: phase.endMs === Infinity ? undefined : phase.endMs,
-    alert: getPhaseAlert(session, phase),
+    alert: getPhaseAlert(session, phase, settings),
   };
 }
 
-function buildPlan(session: ActiveSession): SurfacePlan {
+function buildPlan(session: ActiveSession, settings: BellSettings): SurfacePlan {
   const name = replaceUnpairedSurrogates(session.preset.name);
   const timeline = getTimeline(session);
   const firstPracticeMs = timeline.find(isPractice)?.durationMs ?? 0;
@@ -83,21 +90,24 @@ function buildPlan(session: ActiveSession): SurfacePlan {
     name,
     firstPracticeSec: firstPracticeMs === Infinity ? 0 : Math.ceil(firstPracticeMs / SECOND_MS),
     countsForStreak: !session.isFinalBreak && plannedSec >= MIN_LOGGED_SEC,
-    phases: timeline.map((phase) => buildPhase(session, phase, name)),
+    phases: timeline.map((phase) => buildPhase(session, phase, name, settings)),
   };
 }
 
 /** A plan depends on none of the fields that tell one session of a preset from another. */
-function buildPresetPlan(preset: Preset): SurfacePlan {
+function buildPresetPlan(preset: Preset, settings: BellSettings): SurfacePlan {
   const sessionFields = { sessionId: preset.id, device: 'phone', utcOffsetMin: 0 } as const;
-  return buildPlan(createActiveSession({ type: 'start', preset, ...sessionFields }, 0));
+  return buildPlan(createActiveSession({ type: 'start', preset, ...sessionFields }, 0), settings);
 }
 
-export function buildSurfaceSession(session: ActiveSession): SurfaceSession {
+export function buildSurfaceSession(
+  session: ActiveSession,
+  settings: BellSettings = DEFAULT_SETTINGS,
+): SurfaceSession {
   return {
     id: session.id,
     start: { timestampMs: session.startedAtMs, utcOffsetMin: session.utcOffsetMin },
-    plan: buildPlan(session),
+    plan: buildPlan(session, settings),
     isPaused: session.status === 'paused',
     anchorAtMs: session.anchorAtMs,
     anchorElapsedMs: session.anchorElapsedMs,
@@ -105,10 +115,10 @@ export function buildSurfaceSession(session: ActiveSession): SurfaceSession {
 }
 
 export function buildSurfaceSnapshot(inputs: SnapshotInputs): SurfaceSnapshot {
-  const { activeSession, lastPreset, history } = inputs;
+  const { activeSession, lastPreset, history, settings = DEFAULT_SETTINGS } = inputs;
   return {
-    session: activeSession && buildSurfaceSession(activeSession),
-    lastPlan: lastPreset && buildPresetPlan(lastPreset),
+    session: activeSession && buildSurfaceSession(activeSession, settings),
+    lastPlan: lastPreset && buildPresetPlan(lastPreset, settings),
     streakHistory: history && {
       streaks: listStreaks(history.dailySeconds).slice(-RECENT_STREAK_COUNT),
       dayStartHour: history.dayStartHour,

@@ -14,6 +14,7 @@ import { buildSurfaceSnapshot } from './surface-snapshot';
 
 // targets/rules/Tests/Surfaces/SurfaceVectorTests.swift runs the same vectors.
 
+const settings = { phaseBell: 'bowl', bellVolume: 80 } as const;
 const driftOffSit = buildMeditatePreset({ name: 'Sleep', durationMin: 30, fadeSec: 300 });
 
 const SNAPSHOT_INPUTS: Record<string, Parameters<typeof buildSurfaceSnapshot>[0]> = {
@@ -45,11 +46,11 @@ function replayCommands(snapshotName: string, commands: unknown[]) {
   for (const command of commands) {
     state = replayQueuedCommand(state, queuedCommandSchema.parse(command), startFields);
   }
-  return { ...inputs, activeSession: state.activeSession };
+  return { ...inputs, settings, activeSession: state.activeSession };
 }
 
 test.each(Object.entries(snapshotVectors))('builds the snapshot "%s"', (name, expected) => {
-  const snapshotJson = JSON.stringify(buildSurfaceSnapshot(SNAPSHOT_INPUTS[name]!));
+  const snapshotJson = JSON.stringify(buildSurfaceSnapshot({ ...SNAPSHOT_INPUTS[name], settings }));
 
   expect(JSON.parse(snapshotJson)).toEqual(expected);
 });
@@ -64,7 +65,7 @@ describe.each(commandVectors)('$name', (vector) => {
   });
 
   test('has the expected notifications', () => {
-    const notifications = planNotifications(inputs.activeSession, vector.nowMs);
+    const notifications = planNotifications(inputs.activeSession, settings, vector.nowMs);
 
     expect(notifications).toEqual(vector.expectedNotifications);
   });

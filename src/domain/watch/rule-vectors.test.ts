@@ -15,7 +15,7 @@ import { getTimeline } from '../session/active-session';
 import { applyCommand } from '../session/apply-command';
 import type { Command } from '../session/command';
 import { getOutcome } from '../session/outcome';
-import { getPhaseAlert } from '../session/phase-notifications';
+import { getAlertText } from '../session/phase-notifications';
 import { getProgress } from '../session/progress';
 import { getSessionResult } from '../session/session-result';
 
@@ -24,7 +24,7 @@ describe('a timeline', () => {
     const session = buildActiveSession(buildFocusPreset(plan));
 
     const phases = getTimeline(session).map((phase) => {
-      const { title, body } = getPhaseAlert(session, phase);
+      const { title, body } = getAlertText(session, phase);
       return { ...phase, alertTitle: title, alertBody: body };
     });
 

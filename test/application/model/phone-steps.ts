@@ -55,7 +55,7 @@ async function scheduleNativeNotifications(simulation: Simulation) {
       timestampMs,
       title: '',
       body: '',
-      isSilent: false,
+      sound: 'bowl',
     });
   }
 }
