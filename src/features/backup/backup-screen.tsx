@@ -24,7 +24,7 @@ export function BackupScreen(): ReactElement {
   const [isShared, setIsShared] = useState(false);
   const { runAction, isBusy, errorMessage } = useTransferAction(
     'backup',
-    'The backup could not be created. Free up some storage and try again.',
+    'The backup could not be created.',
   );
   const errors = getFieldErrors(passwordFormSchema, { password, confirmation });
 

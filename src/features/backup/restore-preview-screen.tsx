@@ -78,7 +78,7 @@ export function RestorePreviewScreen({
   const plan = useRestorePlan(backup, mode);
   const { runAction, isBusy, errorMessage } = useTransferAction(
     'restore',
-    'The restore failed, and your data is unchanged. Free up some storage and try again.',
+    'The restore failed, and your data is unchanged.',
   );
 
   function runRestore(): Promise<void> {

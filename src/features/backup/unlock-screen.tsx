@@ -21,7 +21,7 @@ export function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void 
   const [password, setPassword] = useState('');
   const { runAction, isBusy, errorMessage } = useTransferAction(
     'restore',
-    'The backup could not be opened. Free up some storage and try again.',
+    'The backup could not be opened.',
   );
 
   function chooseFile(): Promise<void> {

@@ -48,7 +48,7 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
   const [range, setRange] = useState<DayRange>();
   const { runAction, isBusy, errorMessage, clearError } = useTransferAction(
     'export',
-    'The file could not be created. Free up some storage and try again.',
+    'The file could not be created.',
   );
   const sessionCount = useMemo(
     () => selectSessions(sessions, range, dayStartHour).length,

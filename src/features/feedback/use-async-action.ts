@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
+import { describeFailure } from './describe-failure';
 
-const SAVE_FAILED_MESSAGE = 'That could not be saved. Free up some storage and try again.';
+const SAVE_FAILED_SUMMARY = 'That could not be saved.';
 
 interface AsyncAction {
   /** Resolves to whether `task` succeeded. It never rejects. */
@@ -13,21 +14,21 @@ interface AsyncAction {
   clearError: () => void;
 }
 
-/** `source` names the feature in the error report. `failureMessage` is shown to the user. */
-export function useAsyncAction(source: string, failureMessage = SAVE_FAILED_MESSAGE): AsyncAction {
+/** `source` names the feature in the error report. `failureSummary` tells the user what failed. */
+export function useAsyncAction(source: string, failureSummary = SAVE_FAILED_SUMMARY): AsyncAction {
   const { errorReporter } = useApplication();
   const [pendingCount, setPendingCount] = useState(0);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function runAction(task: () => Promise<unknown>): Promise<boolean> {
     setPendingCount((count) => count + 1);
     try {
       await task();
-      setHasFailed(false);
+      setErrorMessage(undefined);
       return true;
     } catch (error) {
       errorReporter.reportError(source, error);
-      setHasFailed(true);
+      setErrorMessage(describeFailure(failureSummary, error));
       return false;
     } finally {
       setPendingCount((count) => count - 1);
@@ -37,7 +38,7 @@ export function useAsyncAction(source: string, failureMessage = SAVE_FAILED_MESS
   return {
     runAction,
     isBusy: pendingCount > 0,
-    errorMessage: hasFailed ? failureMessage : undefined,
-    clearError: () => setHasFailed(false),
+    errorMessage,
+    clearError: () => setErrorMessage(undefined),
   };
 }

@@ -32,7 +32,7 @@ export function ImportScreen(): ReactElement {
   const [step, setStep] = useState<ImportStep>({ type: 'pick' });
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'import',
-    'The import failed, and your history is unchanged. Free up some storage and try again.',
+    'The import failed, and your history is unchanged.',
   );
 
   async function showPreview(file: CsvFile, dateOrder?: DateOrder): Promise<void> {

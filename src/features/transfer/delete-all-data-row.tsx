@@ -26,7 +26,7 @@ export function DeleteAllDataRow(): ReactElement {
   const [isDeleted, setIsDeleted] = useState(false);
   const { runAction, isBusy, errorMessage, clearError } = useAsyncAction(
     'delete-all-data',
-    'Nothing was deleted. Free up some storage and try again.',
+    'Nothing was deleted.',
   );
   useAnnouncement(isDeleted ? COMPLETION_PROPS.title : undefined);
 
