@@ -1,3 +1,5 @@
+import type { GetUtcOffsetMin } from '../../src/domain/time/utc-offset';
+import { createUtcOffsetReader, createZoneFormatter } from '../../src/platform/system-clock';
 import type { Clock } from '../../src/services/clock';
 import { flushPromises } from './flush-promises';
 
@@ -10,7 +12,9 @@ interface Timer {
 }
 
 export class FakeClock implements Clock {
+  /** The offset at every instant, until `setTimeZone` is called. */
   utcOffsetMin = -240;
+  private getZoneOffsetMin?: GetUtcOffsetMin;
   private nowMs = START_MS;
   private totalJumpMs = 0;
   private timers = new Set<Timer>();
@@ -23,8 +27,13 @@ export class FakeClock implements Clock {
     return this.nowMs - START_MS - this.totalJumpMs;
   }
 
-  getUtcOffsetMin() {
-    return this.utcOffsetMin;
+  getUtcOffsetMin(timestampMs: number) {
+    return this.getZoneOffsetMin?.(timestampMs) ?? this.utcOffsetMin;
+  }
+
+  /** Moves the phone to an IANA zone, such as "Asia/Tokyo", with its clock changes. */
+  setTimeZone(timeZone: string) {
+    this.getZoneOffsetMin = createUtcOffsetReader(createZoneFormatter(timeZone));
   }
 
   startTimer(delayMs: number, onTimeout: () => void) {
