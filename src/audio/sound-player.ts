@@ -105,9 +105,9 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
   function syncGraph(): void {
     const clock = clockTracker.readClocks();
     // Cues come first, because starting a stem takes long enough to delay a due bell.
-    const cueEnvelope = getCueEnvelope(plan, clock);
-    bells.setCues(plan.bellCues, cueEnvelope, clock);
-    breathTones.setCues(plan.breathToneCues, cueEnvelope, clock);
+    const { bellCues, bellVolume, breathToneCues, breathToneVolume } = plan;
+    bells.setCues(bellCues, getCueEnvelope(plan, bellVolume, clock), clock);
+    breathTones.setCues(breathToneCues, getCueEnvelope(plan, breathToneVolume, clock), clock);
     if (!isMixActive(plan, clock)) mixer.stopMix(MIX_FADE_SEC);
     else if (!plan.mix) mixer.stopMix(MUTE_FADE_SEC);
     else mixer.playMix(plan.mix, getMixEnvelope(plan, clock));

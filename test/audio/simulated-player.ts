@@ -4,10 +4,10 @@ import { SECOND_MS } from '../../src/domain/time/units';
 import { createSeededRandom } from './seeded-random';
 import { createSimulatedContext } from './simulated-context';
 
-/** A plan that is audible from time 0 without an end, with bells at full volume. */
+/** A plan that is audible from time 0 without an end, with cues at full volume. */
 export function buildPlan(fields: Partial<SoundPlan>): SoundPlan {
   const audibleSpans = [{ startMs: 0, endMs: Infinity }];
-  return { ...SILENT_PLAN, audibleSpans, bellVolume: 100, ...fields };
+  return { ...SILENT_PLAN, audibleSpans, bellVolume: 100, breathToneVolume: 100, ...fields };
 }
 
 /**

@@ -1,8 +1,11 @@
 import type { SessionResult } from '../../domain/session/session-result';
 import type { BellChoice } from '../../domain/sound/bell';
 import { isPlanSilent } from '../../domain/sound/plan-operations';
-import { getManualEndBell, planSessionSound } from '../../domain/sound/session-sound';
-import { isMixSilent } from '../../domain/sound/stems';
+import {
+  getManualEndBell,
+  hasContinuousSound,
+  planSessionSound,
+} from '../../domain/sound/session-sound';
 import type { Core } from '../core';
 import { MAX_COMMAND_AGE_MS } from './sound-planner';
 
@@ -29,8 +32,10 @@ export async function pauseAudibleSession(core: Core): Promise<void> {
   if (!isPlanSilent(plan)) await sessionController.dispatchAction({ type: 'pause' });
 }
 
+/** Mutes breath tones too. */
 export async function muteSoundscape({ store, sessionController }: Core): Promise<void> {
-  if (isMixSilent(store.getValue('activeSession')?.mix)) return;
+  const session = store.getValue('activeSession');
+  if (!session || !hasContinuousSound(session, store.getValue('settings'))) return;
   await sessionController.dispatchAction({ type: 'setSoundscapeMuted', isMuted: true });
 }
 

@@ -43,8 +43,8 @@ export function getMixEnvelope(plan: SoundPlan, clock: ClockReading): Envelope {
   return multiplyEnvelopes(spanEnvelope, getDriftOffEnvelope(plan, clock));
 }
 
-export function getCueEnvelope(plan: SoundPlan, clock: ClockReading): Envelope {
-  return applyVolume(getDriftOffEnvelope(plan, clock), plan.bellVolume);
+export function getCueEnvelope(plan: SoundPlan, volume: number, clock: ClockReading): Envelope {
+  return applyVolume(getDriftOffEnvelope(plan, clock), volume);
 }
 
 /** Returns whether the mix is audible now or will be later. */

@@ -6,6 +6,8 @@ import { EPOCH_ISO } from '../time/updated-at';
 import { createRangeSchema, idSchema, instantSchema } from '../validation/field-schemas';
 
 const HAPTICS_RANGE = { min: 0, max: 3, step: 1 };
+/** The lowest volume is audible, because only the switch turns breath tones off. */
+export const BREATH_TONE_VOLUME_RANGE = { ...VOLUME_RANGE, min: 20 };
 export const DAY_START_HOUR_RANGE = { min: 0, max: 23, step: 1 };
 
 export const settingsSchema = z.object({
@@ -19,7 +21,11 @@ export const settingsSchema = z.object({
   /** The bell at each focus phase end and at the end of breathwork. */
   phaseBell: bellChoiceSchema,
   bellVolume: createRangeSchema(VOLUME_RANGE),
+  /** Every session holds the audio device, whose bell the silent switch does not mute. */
+  ringsWhenSilenced: z.boolean().optional(),
   breathTonesOn: z.boolean(),
+  /** Undefined until the user sets it. Read it with `getBreathToneVolume`. */
+  breathToneVolume: createRangeSchema(BREATH_TONE_VOLUME_RANGE).optional(),
   dayStartHour: createRangeSchema(DAY_START_HOUR_RANGE),
   streakHidden: z.boolean(),
   updatedAt: instantSchema,

@@ -2,14 +2,17 @@ import { isDriftOff } from '../presets/preset';
 import { getTimeline, getTimestampMs, type ActiveSession } from '../session/active-session';
 import type { SessionResult } from '../session/session-result';
 import { isBreak } from '../session/timeline';
-import type { Settings } from '../settings/settings';
+import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../settings/settings';
 import { SECOND_MS } from '../time/units';
 import type { BellChoice } from './bell';
 import { listBellCues, listBreathToneCues } from './session-cues';
 import { SILENT_PLAN, type SoundPlan, type TimeSpan } from './sound-plan';
 import { isMixSilent } from './stems';
 
-type SoundSettings = Pick<Settings, 'phaseBell' | 'bellVolume' | 'breathTonesOn'>;
+type SoundSettings = Pick<
+  Settings,
+  'phaseBell' | 'bellVolume' | 'ringsWhenSilenced' | 'breathTonesOn' | 'breathToneVolume'
+>;
 
 /** Breaks are silent. Phases that touch share one span, so that nothing fades between them. */
 function listAudibleSpans(session: ActiveSession, afterMs: number): TimeSpan[] {
@@ -33,35 +36,49 @@ function getDriftOffSpan(session: ActiveSession): TimeSpan | undefined {
   return { startMs: endMs - Math.min(preset.fadeSec * SECOND_MS, sit.durationMs), endMs };
 }
 
+export function getBreathToneVolume({ breathToneVolume, bellVolume }: SoundSettings): number {
+  return breathToneVolume ?? Math.max(bellVolume, BREATH_TONE_VOLUME_RANGE.min);
+}
+
+function hasSoundscape({ mix, isFinalBreak }: ActiveSession): boolean {
+  return !isFinalBreak && !isMixSilent(mix);
+}
+
+function hasBreathTones({ preset }: ActiveSession, { breathTonesOn }: SoundSettings): boolean {
+  return breathTonesOn && preset.mode === 'breathe';
+}
+
+/** The soundscape and breath tones are continuous. Unlike bells, they can be muted. */
+export function hasContinuousSound(session: ActiveSession, settings: SoundSettings): boolean {
+  return hasSoundscape(session) || hasBreathTones(session, settings);
+}
+
 /**
  * Returns the sound that a session plays after `afterMs`, also while the phone is locked.
- * Phase bells alone do not hold the audio device, because a notification can replace each of them.
+ * Without `ringsWhenSilenced`, phase bells alone do not hold the audio device, because a
+ * notification can replace each of them.
  */
 export function planSessionSound(
   session: ActiveSession,
-  { phaseBell, bellVolume, breathTonesOn }: SoundSettings,
+  settings: SoundSettings,
   afterMs = -Infinity,
 ): SoundPlan {
-  if (session.status !== 'running' || session.isFinalBreak) return SILENT_PLAN;
+  if (session.status !== 'running') return SILENT_PLAN;
 
-  // Spans without a mix stop the soundscape sooner than a pause does, which matters on the speaker.
-  const mix = session.isSoundscapeMuted || isMixSilent(session.mix) ? undefined : session.mix;
-  const soundscapePlan: SoundPlan = {
-    ...SILENT_PLAN,
-    mix,
+  const { phaseBell, bellVolume, ringsWhenSilenced } = settings;
+  const playsMix = !session.isSoundscapeMuted && hasSoundscape(session);
+  const playsTones = !session.isSoundscapeMuted && hasBreathTones(session, settings);
+  const holdsDevice =
+    playsMix || playsTones || session.preset.mode === 'meditate' || ringsWhenSilenced;
+  return {
+    mix: playsMix ? session.mix : undefined,
+    // Spans without a mix stop the soundscape sooner than a pause, which matters on the speaker.
     audibleSpans: listAudibleSpans(session, afterMs),
     driftOff: getDriftOffSpan(session),
-  };
-
-  const { mode } = session.preset;
-  const hasBreathTones = breathTonesOn && mode === 'breathe';
-  const holdsDevice = mix !== undefined || hasBreathTones || mode === 'meditate';
-  if (!holdsDevice || bellVolume === 0) return soundscapePlan;
-  return {
-    ...soundscapePlan,
-    bellCues: listBellCues(session, phaseBell, afterMs),
-    breathToneCues: hasBreathTones ? listBreathToneCues(session, afterMs) : [],
+    bellCues: holdsDevice && bellVolume > 0 ? listBellCues(session, phaseBell, afterMs) : [],
+    breathToneCues: playsTones ? listBreathToneCues(session, afterMs) : [],
     bellVolume,
+    breathToneVolume: getBreathToneVolume(settings),
   };
 }
 

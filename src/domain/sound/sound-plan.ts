@@ -43,8 +43,9 @@ export interface SoundPlan {
   driftOff?: TimeSpan;
   bellCues: BellCue[];
   breathToneCues: BreathToneCue[];
-  /** From 0 to 100. It applies to bells and breath tones. */
+  /** Both volumes are from 0 to 100. */
   bellVolume: number;
+  breathToneVolume: number;
 }
 
 /** The plan while no session runs, or while it is paused. */
@@ -53,4 +54,5 @@ export const SILENT_PLAN: SoundPlan = {
   bellCues: [],
   breathToneCues: [],
   bellVolume: 0,
+  breathToneVolume: 0,
 };

@@ -37,7 +37,7 @@ export function SoundNotice(): ReactElement | null {
     <Banner
       tone={errorMessage === undefined ? 'info' : 'error'}
       icon="headphones"
-      message={errorMessage ?? 'Headphones disconnected, so the soundscape is muted.'}
+      message={errorMessage ?? 'Headphones disconnected, so only bells play.'}
       action={{ label: 'Unmute', onPress: () => runAction(() => unmuteSoundscape(application)) }}
     />
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/store-hooks';
-import type { Settings } from '../../domain/settings/settings';
+import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../../domain/settings/settings';
 import { SILENCE_LABEL } from '../../domain/sound/mix-list';
 import { VOLUME_RANGE } from '../../domain/sound/mix-recipe';
+import { getBreathToneVolume } from '../../domain/sound/session-sound';
 import { FieldError } from '../../ui/field-error';
 import { Section, SectionItem } from '../../ui/section';
 import { Slider } from '../../ui/slider';
@@ -42,6 +43,12 @@ export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
         value={settings.phaseBell}
         onChange={(phaseBell) => onChange({ phaseBell })}
       />
+      <SwitchRow
+        label="Ring when silenced"
+        detail="Bells play at the media volume. Uses more battery."
+        value={settings.ringsWhenSilenced ?? false}
+        onChange={(ringsWhenSilenced) => onChange({ ringsWhenSilenced })}
+      />
       <SectionItem>
         <Slider
           label="Bell volume"
@@ -57,6 +64,16 @@ export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
         value={settings.breathTonesOn}
         onChange={(breathTonesOn) => onChange({ breathTonesOn })}
       />
+      {settings.breathTonesOn && (
+        <SectionItem>
+          <Slider
+            label="Tone volume"
+            value={getBreathToneVolume(settings)}
+            range={BREATH_TONE_VOLUME_RANGE}
+            onCommit={(breathToneVolume) => onChange({ breathToneVolume })}
+          />
+        </SectionItem>
+      )}
     </Section>
   );
 }
