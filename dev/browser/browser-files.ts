@@ -1,30 +1,43 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import { getPaperSize } from '../../src/domain/export/paper-size';
-import type { Files } from '../../src/services/files';
+import type { Files, HtmlDocument, NamedFile } from '../../src/services/files';
 
-function downloadFile(name: string, content: Blob): void {
+async function downloadFile({ name, bytes }: NamedFile, type: string): Promise<void> {
   const link = document.createElement('a');
   link.download = name;
-  link.href = URL.createObjectURL(content);
+  link.href = URL.createObjectURL(new Blob([bytes.slice()], { type }));
   link.click();
   URL.revokeObjectURL(link.href);
 }
 
-/** Downloads stand in for the share sheet. A report downloads as the HTML that a phone prints. */
+/** Downloads the HTML that a phone prints. */
+function downloadReport({ name, html }: HtmlDocument): Promise<void> {
+  return downloadFile({ name: `${name}.html`, bytes: new TextEncoder().encode(html) }, 'text/html');
+}
+
+function openFileChooser(): Promise<File | undefined> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(input.files?.[0]));
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.click();
+  });
+}
+
+/** Downloads stand in for the share sheet and the save dialog. */
 export function createBrowserFiles(): Files {
   return {
     pickFile: async (maxByteCount) => {
-      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+      const file = await openFileChooser();
       if (!file) return 'cancelled';
       if (file.size > maxByteCount) return 'too-large';
       return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
     },
-    shareFile: async ({ name, bytes }, type) =>
-      downloadFile(name, new Blob([bytes.slice()], { type })),
+    shareFile: (file, mimeType) => downloadFile(file, mimeType).then(() => 'shared'),
+    saveFile: (file, mimeType) => downloadFile(file, mimeType).then(() => 'saved'),
     getPaperSize: () => getPaperSize(navigator.language.split('-')[1]),
-    sharePdf: async ({ name, html }) =>
-      downloadFile(`${name}.html`, new Blob([html], { type: 'text/html' })),
+    sharePdf: (report) => downloadReport(report).then(() => 'shared'),
+    savePdf: (report) => downloadReport(report).then(() => 'saved'),
     deleteTemporaryFiles: async () => undefined,
   };
 }

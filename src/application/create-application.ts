@@ -14,7 +14,7 @@ import type { Observable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { addSessionNotificationOutput } from './surfaces/session-notification-output';
 import { addSurfacesOutput } from './surfaces/surfaces-output';
-import { deleteTemporaryFiles } from './transfer/delete-temporary-files';
+import { deleteExpiredFiles } from './transfer/delete-temporary-files';
 import { addWatchOutput } from './watch/watch-output';
 
 export interface Application extends Core {
@@ -48,7 +48,7 @@ export function createApplication(services: Services): Application {
   const adPlayer = createAdPlayer(core);
   const interstitials = createInterstitials(core, adPlayer);
 
-  void deleteTemporaryFiles(core);
+  void deleteExpiredFiles(core);
   void loadCore(core);
   return {
     ...core,

@@ -6,9 +6,12 @@ import type * as QuickBase64 from 'react-native-quick-base64';
 const CHUNK_BYTE_COUNT = 4 * 1024 * 1024;
 
 export interface FileSystemLibraries {
-  fs: Pick<FS, 'appendFile' | 'exists' | 'mkdir' | 'mv' | 'readFile' | 'slice' | 'unlink'> & {
+  fs: Pick<
+    FS,
+    'appendFile' | 'exists' | 'ls' | 'mkdir' | 'mv' | 'readFile' | 'slice' | 'unlink'
+  > & {
     dirs: Pick<FS['dirs'], 'CacheDir'>;
-    stat: (path: string) => Promise<Pick<Awaited<ReturnType<FS['stat']>>, 'size'>>;
+    stat: (path: string) => Promise<Pick<Awaited<ReturnType<FS['stat']>>, 'lastModified' | 'size'>>;
   };
   base64: Pick<typeof QuickBase64, 'fromByteArray' | 'toByteArray'>;
 }

@@ -2,10 +2,10 @@
 import 'react-native-get-random-values';
 
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import * as DocumentPicker from '@react-native-documents/picker';
 import { requireNativeModule } from 'expo';
 import * as Brightness from 'expo-brightness';
 import * as ExpoDevice from 'expo-device';
-import * as DocumentPicker from 'expo-document-picker';
 import * as ExpoHaptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
@@ -67,6 +67,8 @@ export function createPhoneServices(): Services {
     device,
     display: createDisplay({ os, brightness: Brightness, keepAwake: KeepAwake }),
     files: createFiles({
+      clock,
+      device,
       fs: BlobUtil.fs,
       base64: QuickBase64,
       documentPicker: DocumentPicker,

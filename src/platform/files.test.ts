@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   existsSync,
   mkdirSync,
@@ -11,11 +12,13 @@ import { appendFile, mkdir, readFile, rename, rm, stat, writeFile } from 'node:f
 import { tmpdir } from 'node:os';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { createFiles, type FilesLibraries } from './files';
+import { DAY_MS, HOUR_MS } from '../domain/time/units';
+import { createFiles, type FilesDependencies } from './files';
 
 // Three chunks. The period of the pattern does not divide the chunk size.
 const LARGE_CONTENT = Buffer.alloc(9_000_000, 'abcdefg');
 const SMALL_FILE = { name: 'log.csv', bytes: Buffer.from('a,b') };
+const CANCELLATION = Object.assign(new Error('cancelled'), { code: 'OPERATION_CANCELED' });
 
 let cacheDirectory: string;
 
@@ -38,19 +41,23 @@ function writeCachedFile(directoryName: string, content: string | Buffer) {
   return pathToFileURL(path).href;
 }
 
-/** Like the real libraries, the file system takes paths, and Expo's modules use URIs. */
+/** Like the real libraries, the file system takes paths, and the others use URIs. */
 function createLibraries(pickedContent?: Buffer) {
-  return {
+  const savedContents: string[] = [];
+  const libraries = {
+    clock: { getNowMs: () => Date.now() },
+    device: { createUuid: randomUUID },
     fs: {
       dirs: { CacheDir: cacheDirectory },
       appendFile: (path, data) => appendFile(path, String(data), 'base64').then(() => data.length),
       exists: async (path) => existsSync(path),
-      mkdir: (path) => mkdir(path),
+      ls: async (path) => readdirSync(path),
+      mkdir: (path) => mkdir(path, { recursive: true }).then(() => undefined),
       mv: (path, destination) => rename(path, destination).then(() => true),
       readFile: (path, encoding) => readFile(path, encoding),
       slice: (path, destination, start, end) =>
         writeFile(destination, readFileSync(path).subarray(start, end)).then(() => destination),
-      stat: (path) => stat(path),
+      stat: (path) => stat(path).then(({ size, mtimeMs }) => ({ size, lastModified: mtimeMs })),
       unlink: (path) => rm(path, { recursive: true }),
     },
     base64: {
@@ -58,10 +65,20 @@ function createLibraries(pickedContent?: Buffer) {
       toByteArray: (text) => Buffer.from(text, 'base64'),
     },
     documentPicker: {
-      getDocumentAsync: async () => {
-        if (!pickedContent) return { canceled: true, assets: null };
-        const uri = writeCachedFile('DocumentPicker', pickedContent);
-        return { canceled: false, assets: [{ uri, name: 'log.csv', lastModified: 0 }] };
+      errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+      isErrorWithCode: (error): error is typeof CANCELLATION => error === CANCELLATION,
+      pick: async () => {
+        if (!pickedContent) throw CANCELLATION;
+        return [{ uri: 'content://log', name: 'log.csv', size: null }];
+      },
+      keepLocalCopy: async ({ files: [{ uri: sourceUri }] }) => [
+        pickedContent?.length
+          ? { status: 'success', sourceUri, localUri: writeCachedFile('Copy', pickedContent) }
+          : { status: 'error', sourceUri, copyError: 'No data was copied' },
+      ],
+      saveDocuments: async ({ sourceUris }) => {
+        savedContents.push(readFileSync(fileURLToPath(sourceUris[0]!), 'utf8'));
+        return [{ uri: 'content://saved', name: null, error: null }];
       },
     },
     localization: { getLocales: () => [{ regionCode: 'DE' }] },
@@ -72,7 +89,8 @@ function createLibraries(pickedContent?: Buffer) {
       })),
     },
     sharing: { shareAsync: jest.fn<Promise<void>, [string]>() },
-  } satisfies FilesLibraries;
+  } satisfies FilesDependencies;
+  return { ...libraries, savedContents };
 }
 
 test('shares the URI of a file that holds every chunk', async () => {
@@ -84,13 +102,72 @@ test('shares the URI of a file that holds every chunk', async () => {
   expect(readFileSync(fileURLToPath(uri)).equals(LARGE_CONTENT)).toBe(true);
 });
 
-test('keeps only the file that was shared last', async () => {
-  const files = createFiles(createLibraries());
+function createFilesWithPicker(overrides: Partial<FilesDependencies['documentPicker']>) {
+  const { documentPicker, ...libraries } = createLibraries();
+  return createFiles({ ...libraries, documentPicker: { ...documentPicker, ...overrides } });
+}
+
+test('a share leaves an earlier file of the same name unchanged', async () => {
+  const libraries = createLibraries();
+  const files = createFiles(libraries);
 
   await files.shareFile(SMALL_FILE, 'text/csv');
-  await files.sharePdf({ name: 'report.pdf', html: '' });
+  await files.shareFile({ ...SMALL_FILE, bytes: Buffer.from('c,d') }, 'text/csv');
 
-  expect(listCachedFiles()).toEqual(['report.pdf']);
+  const [uri] = libraries.sharing.shareAsync.mock.calls[0]!;
+  expect(readFileSync(fileURLToPath(uri), 'utf8')).toBe('a,b');
+});
+
+test.each([
+  [23, ['report.pdf']],
+  [25, []],
+  [-25, []],
+])('deleting day-old files %i hours after a share leaves %j', async (hourCount, expected) => {
+  const libraries = createLibraries();
+  const files = createFiles(libraries);
+  await files.sharePdf({ name: 'report.pdf', html: '' });
+  libraries.clock.getNowMs = () => Date.now() + hourCount * HOUR_MS;
+
+  await files.deleteTemporaryFiles(DAY_MS);
+
+  expect(listCachedFiles()).toEqual(expected);
+});
+
+test('passes the content to the save dialog', async () => {
+  const libraries = createLibraries();
+
+  await createFiles(libraries).saveFile(SMALL_FILE, 'text/csv');
+
+  expect(libraries.savedContents).toEqual(['a,b']);
+});
+
+test('keeps no copy of a saved file', async () => {
+  await createFiles(createLibraries()).savePdf({ name: 'report.pdf', html: '' });
+
+  expect(listCachedFiles()).toEqual([]);
+});
+
+test('reports a closed save dialog', async () => {
+  const files = createFilesWithPicker({ saveDocuments: () => Promise.reject(CANCELLATION) });
+
+  expect(await files.saveFile(SMALL_FILE, 'text/csv')).toBe('cancelled');
+});
+
+test('rejects when the save dialog resolves with an error', async () => {
+  const files = createFilesWithPicker({
+    saveDocuments: async () => [{ uri: '', name: null, error: 'No output stream' }],
+  });
+
+  await expect(files.saveFile(SMALL_FILE, 'text/csv')).rejects.toThrow('No output stream');
+});
+
+test.each([
+  [0, { name: 'log.csv', bytes: new Uint8Array() }],
+  [4, 'too-large'],
+])('needs no copy of a picked file of %i bytes when the limit is 3', async (size, expected) => {
+  const files = createFilesWithPicker({ pick: async () => [{ uri: '', name: 'log.csv', size }] });
+
+  expect(await files.pickFile(3)).toEqual(expected);
 });
 
 test('leaves no partial file when the disk fills up', async () => {

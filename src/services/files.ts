@@ -11,14 +11,22 @@ export interface HtmlDocument {
   html: string;
 }
 
-/** The share functions resolve when the share sheet closes, whether or not the file was sent. */
+/** The share sheet, or the system's save dialog. */
+export type FileDestination = 'share' | 'device';
+export type SaveResult = 'saved' | 'cancelled';
+export type DeliveryResult = SaveResult | 'shared';
+
 export interface Files {
   /** Opens the system's picker. A file larger than `maxByteCount` is not read. */
   pickFile: (maxByteCount: number) => Promise<NamedFile | 'cancelled' | 'too-large'>;
-  shareFile: (file: NamedFile, mimeType: string) => Promise<void>;
-  /** The paper of the user's region. */
+  /** Resolves when the share sheet closes, whether or not the file was sent. */
+  shareFile: (file: NamedFile, mimeType: string) => Promise<'shared'>;
+  /** Opens the system's save dialog. */
+  saveFile: (file: NamedFile, mimeType: string) => Promise<SaveResult>;
+  /** The paper of the user's region. `sharePdf` and `savePdf` print on it with no margins. */
   getPaperSize: () => PaperSize;
-  /** Prints on that paper with no margins. */
-  sharePdf: (document: HtmlDocument) => Promise<void>;
-  deleteTemporaryFiles: () => Promise<void>;
+  sharePdf: (document: HtmlDocument) => Promise<'shared'>;
+  savePdf: (document: HtmlDocument) => Promise<SaveResult>;
+  /** Deletes the temporary files that were written at least `minAgeMs` ago. */
+  deleteTemporaryFiles: (minAgeMs: number) => Promise<void>;
 }

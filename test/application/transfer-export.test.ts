@@ -1,6 +1,7 @@
 import { createApplication } from '../../src/application/create-application';
 import { exportSessions } from '../../src/application/transfer/export-sessions';
 import type { DayRange } from '../../src/domain/history/local-day';
+import { HOUR_MS } from '../../src/domain/time/units';
 import { buildSessionAt, parseDay } from '../builders/history';
 import { buildSession } from '../builders/records';
 import { launchApplication } from '../harness/launch-application';
@@ -81,12 +82,16 @@ test('refuses a report of more than 300 pages', async () => {
   await expect(exportSessions(application, { format: 'pdf' })).rejects.toThrow('at most 300 pages');
 });
 
-test('the next launch deletes an exported file', async () => {
+test.each([
+  [23, 'keeps', true],
+  [24, 'deletes', false],
+])('a launch after %i hours %s a shared file', async (hourCount, _verb, expected) => {
   const services = await runExport({ format: 'csv' });
+  services.clock.jumpTime(hourCount * HOUR_MS);
 
   await launchApplication(services);
 
-  expect(services.files.hasTemporaryFiles).toBe(false);
+  expect(services.files.hasTemporaryFiles).toBe(expected);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { getPaperSize } from '../../src/domain/export/paper-size';
+import type { Clock } from '../../src/services/clock';
 import type { Files, HtmlDocument, NamedFile } from '../../src/services/files';
 
 export class FakeFiles implements Files {
@@ -6,8 +7,20 @@ export class FakeFiles implements Files {
   fileToPick?: NamedFile;
   sharedFiles: (NamedFile & { mimeType: string })[] = [];
   sharedPdfs: HtmlDocument[] = [];
-  hasTemporaryFiles = false;
+  savedFiles: (NamedFile & { mimeType: string })[] = [];
+  savedPdfs: HtmlDocument[] = [];
+  cancelsSaveDialog = false;
   isDiskFull = false;
+  private sharedAtMs?: number;
+  private readonly clock: Clock;
+
+  constructor(clock: Clock) {
+    this.clock = clock;
+  }
+
+  get hasTemporaryFiles() {
+    return this.sharedAtMs !== undefined;
+  }
 
   getLastSharedFile() {
     const file = this.sharedFiles.at(-1);
@@ -25,8 +38,11 @@ export class FakeFiles implements Files {
   }
 
   async shareFile(file: NamedFile, mimeType: string) {
-    this.writeTemporaryFile();
-    this.sharedFiles.push({ ...file, mimeType });
+    return this.recordShare(this.sharedFiles, { ...file, mimeType });
+  }
+
+  async saveFile(file: NamedFile, mimeType: string) {
+    return this.recordSave(this.savedFiles, { ...file, mimeType });
   }
 
   getPaperSize() {
@@ -34,16 +50,33 @@ export class FakeFiles implements Files {
   }
 
   async sharePdf(document: HtmlDocument) {
-    this.writeTemporaryFile();
-    this.sharedPdfs.push(document);
+    return this.recordShare(this.sharedPdfs, document);
   }
 
-  async deleteTemporaryFiles() {
-    this.hasTemporaryFiles = false;
+  async savePdf(document: HtmlDocument) {
+    return this.recordSave(this.savedPdfs, document);
   }
 
-  private writeTemporaryFile() {
+  async deleteTemporaryFiles(minAgeMs: number) {
+    if (this.sharedAtMs === undefined) return;
+    if (Math.abs(this.clock.getNowMs() - this.sharedAtMs) >= minAgeMs) this.sharedAtMs = undefined;
+  }
+
+  private recordShare<Item>(items: Item[], item: Item): 'shared' {
+    this.assertFreeSpace();
+    this.sharedAtMs = this.clock.getNowMs();
+    items.push(item);
+    return 'shared';
+  }
+
+  private recordSave<Item>(items: Item[], item: Item) {
+    this.assertFreeSpace();
+    if (this.cancelsSaveDialog) return 'cancelled';
+    items.push(item);
+    return 'saved';
+  }
+
+  private assertFreeSpace() {
     if (this.isDiskFull) throw new Error('ENOSPC: no space left on device');
-    this.hasTemporaryFiles = true;
   }
 }

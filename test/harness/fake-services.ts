@@ -40,7 +40,7 @@ export function createFakeServices() {
     device: new FakeDevice(),
     display: new FakeDisplay(),
     featureFlags: new FakeFeatureFlags(),
-    files: new FakeFiles(),
+    files: new FakeFiles(clock),
     haptics: new FakeHaptics(),
     notifications: new FakeNotifications(clock),
     sessionNotification: new FakeSessionNotification(),

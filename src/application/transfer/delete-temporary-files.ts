@@ -1,8 +1,19 @@
+import { DAY_MS } from '../../domain/time/units';
 import type { Core } from '../core';
 
-/** Reports a failure instead of rejecting. The next launch or export tries again. */
-export function deleteTemporaryFiles({ services, errorReporter }: Core): Promise<void> {
+// The app that receives a shared file may read it hours later, as when it waits for a network.
+const SHARED_FILE_LIFETIME_MS = DAY_MS;
+
+/** Reports a failure instead of rejecting. The next launch tries again. */
+export function deleteTemporaryFiles(
+  { services, errorReporter }: Core,
+  minAgeMs = 0,
+): Promise<void> {
   return services.files
-    .deleteTemporaryFiles()
+    .deleteTemporaryFiles(minAgeMs)
     .catch((error: unknown) => errorReporter.reportError('temporary-files', error));
+}
+
+export function deleteExpiredFiles(core: Core): Promise<void> {
+  return deleteTemporaryFiles(core, SHARED_FILE_LIFETIME_MS);
 }

@@ -47,9 +47,13 @@ export function encodeBackupFile({ salt, iv, ciphertext, tag }: BackupFile): Uin
   return bytes;
 }
 
+export function isBackupFile(bytes: Uint8Array): boolean {
+  return MAGIC_BYTES.every((byte, index) => bytes[index] === byte);
+}
+
 /** The returned parts are views of `bytes`, not copies. */
 export function decodeBackupFile(bytes: Uint8Array): BackupFile {
-  if (!MAGIC_BYTES.every((byte, index) => bytes[index] === byte)) {
+  if (!isBackupFile(bytes)) {
     throw new TransferError(
       'not-a-backup',
       'This file is not a Focus Timer backup. Choose a file whose name ends in .fbk.',
