@@ -1,22 +1,24 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { createElement, type ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { LocalMs } from '../../src/domain/time/utc-offset';
 import type { DateTimePicker, DateTimePickerProps } from '../../src/services/date-time-picker';
 
-const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+function formatParts(localMs: LocalMs): { date: string; time: string } {
+  const isoText = new Date(localMs).toISOString();
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
 
-/** Like the system's picker, it yields no invalid value and none after `maximumDate`. */
+/** Like the system's picker, it yields no invalid value and none after `maxLocalMs`. */
 function parseText(
   text: string,
-  { mode, value, maximumDate }: DateTimePickerProps,
-): Date | undefined {
-  if (text.length !== PATTERNS[mode].length) return undefined;
-  const date = parseISO(
-    mode === 'date' ? `${text}T12:00` : `${format(value, PATTERNS.date)}T${text}`,
-  );
-  return date <= (maximumDate ?? date) ? date : undefined;
+  { mode, valueLocalMs, maxLocalMs = Infinity }: DateTimePickerProps,
+): LocalMs | undefined {
+  const parts = formatParts(valueLocalMs);
+  if (text.length !== parts[mode].length) return undefined;
+  parts[mode] = text;
+  const localMs = Date.parse(`${parts.date}T${parts.time}Z`);
+  return localMs <= maxLocalMs ? localMs : undefined;
 }
 
 /**
@@ -27,7 +29,7 @@ export function createFakeDateTimePicker(
   textInput: ComponentType<TextInputProps> | 'TextInput',
 ): DateTimePicker {
   return function FakeDateTimePicker(props) {
-    const valueText = format(props.value, PATTERNS[props.mode]);
+    const valueText = formatParts(props.valueLocalMs)[props.mode];
     return createElement<TextInputProps>(textInput, {
       // The input is uncontrolled so that it accepts partial text. A new value remounts it.
       key: valueText,
@@ -35,8 +37,8 @@ export function createFakeDateTimePicker(
       defaultValue: valueText,
       style: { width: 120, height: 48, fontSize: 17, textAlign: 'right', color: props.accentColor },
       onChangeText: (text) => {
-        const date = parseText(text, props);
-        if (date) props.onChange(date);
+        const localMs = parseText(text, props);
+        if (localMs !== undefined) props.onChange(localMs);
       },
     });
   };

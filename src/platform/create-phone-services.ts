@@ -60,6 +60,7 @@ export function createPhoneServices(): Services {
     crashHandler: createCrashHandler(ErrorUtils, clock),
     database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
     DateTimePicker: createDateTimePicker({
+      clock,
       os,
       NativePicker,
       androidPicker: DateTimePickerAndroid,

@@ -3,12 +3,14 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { Button } from 'react-native';
 
+import { FakeClock } from '../../test/fakes/fake-clock';
 import { createDateTimePicker } from './date-time-picker';
 
-const VALUE = new Date('2026-06-15T16:00:00Z');
-const MAXIMUM_DATE = new Date('2026-06-20T16:00:00Z');
-const PICKED_DATE = new Date('2026-06-01T16:00:00Z');
-const PICKED_EVENT = { nativeEvent: { timestamp: PICKED_DATE.getTime(), utcOffset: -240 } };
+// The system is in Tokyo, while `Date` is still in New York.
+const VALUE = new Date('2026-06-15T12:00+09:00');
+const MAXIMUM_DATE = new Date('2026-06-20T23:59+09:00');
+const PICKED_DATE = new Date('2026-06-01T07:30+09:00');
+const PICKED_EVENT = { nativeEvent: { timestamp: PICKED_DATE.getTime(), utcOffset: 540 } };
 
 function renderPicker(os: 'ios' | 'android') {
   const shownPickers: ComponentProps<typeof NativePicker>[] = [];
@@ -17,8 +19,11 @@ function renderPicker(os: 'ios' | 'android') {
     return null;
   };
   const onChange = jest.fn();
+  const clock = new FakeClock();
+  clock.setTimeZone('Asia/Tokyo');
   const DateTimePicker = createDateTimePicker({
     os,
+    clock,
     NativePicker: showPicker,
     androidPicker: { open: showPicker },
   });
@@ -26,8 +31,8 @@ function renderPicker(os: 'ios' | 'android') {
     <DateTimePicker
       mode="date"
       label="From"
-      value={VALUE}
-      maximumDate={MAXIMUM_DATE}
+      valueLocalMs={Date.parse('2026-06-15T12:00Z')}
+      maxLocalMs={Date.parse('2026-06-20T23:59Z')}
       onChange={onChange}
       onError={jest.fn()}
       colorScheme="dark"
@@ -46,12 +51,12 @@ describe('on iOS', () => {
     ]);
   });
 
-  test('reports the picked date', () => {
+  test('reports the picked date as the picker showed it', () => {
     const { shownPickers, onChange } = renderPicker('ios');
 
     shownPickers[0]?.onValueChange?.(PICKED_EVENT, PICKED_DATE);
 
-    expect(onChange).toHaveBeenCalledWith(PICKED_DATE);
+    expect(onChange).toHaveBeenCalledWith(Date.parse('2026-06-01T07:30Z'));
   });
 });
 
@@ -70,12 +75,12 @@ describe('on Android', () => {
     ]);
   });
 
-  test('reports the picked date', () => {
+  test('reports the picked date as the picker showed it', () => {
     const { shownPickers, onChange } = renderPicker('android');
     fireEvent.press(screen.getByRole('button'));
 
     shownPickers[0]?.onValueChange?.(PICKED_EVENT, PICKED_DATE);
 
-    expect(onChange).toHaveBeenCalledWith(PICKED_DATE);
+    expect(onChange).toHaveBeenCalledWith(Date.parse('2026-06-01T07:30Z'));
   });
 });

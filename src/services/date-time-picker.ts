@@ -1,12 +1,13 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import type { LocalMs } from '../domain/time/utc-offset';
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   label: string;
-  /** In the device's time zone, like `maximumDate`. */
-  value: Date;
-  maximumDate?: Date;
-  onChange: (value: Date) => void;
+  valueLocalMs: LocalMs;
+  maxLocalMs?: LocalMs;
+  onChange: (localMs: LocalMs) => void;
   onError: (error: unknown) => void;
   colorScheme: 'light' | 'dark';
   accentColor: string;

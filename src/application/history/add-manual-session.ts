@@ -15,10 +15,9 @@ export async function addManualSession(
   if (invalidFields.length > 0) {
     throw new RangeError(`draft has invalid fields: ${invalidFields.join(', ')}`);
   }
-  const session = buildManualSession(draft, clock, {
+  const session = buildManualSession(draft, nowMs, clock, {
     id: device.createUuid(),
     device: device.kind,
-    updatedAt: new Date(nowMs).toISOString(),
   });
   await store.runTransaction((transaction) => transaction.putRecords('sessions', [session]));
 }

@@ -1,11 +1,9 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
-import {
-  convertDayToDate,
-  convertMinuteOfDayToDate,
-  type DayIndex,
-  type DayRange,
-} from './local-day';
+import { DAY_MS, MINUTE_MS } from '../time/units';
+import type { LocalMs } from '../time/utc-offset';
+import type { DayIndex, DayRange } from './local-day';
 
 const DAY_PATTERNS = {
   /** Mon, Jun 15, 2026 */
@@ -24,8 +22,13 @@ const DAY_PATTERNS = {
   weekday: 'EEE',
 };
 
+// With a plain Date, date-fns would apply the JavaScript engine's time zone.
+function formatLocalTime(localMs: LocalMs, pattern: string): string {
+  return format(new UTCDateMini(localMs), pattern);
+}
+
 export function formatDay(day: DayIndex, style: keyof typeof DAY_PATTERNS): string {
-  return format(convertDayToDate(day), DAY_PATTERNS[style]);
+  return formatLocalTime(day * DAY_MS, DAY_PATTERNS[style]);
 }
 
 /** Returns "Jun 1, 2026 – Jun 15, 2026", or one date for a range of one day. */
@@ -44,5 +47,5 @@ export function formatRelativeDay(day: DayIndex, today: DayIndex): string {
 
 /** Returns "21:05" or "9:05 PM". */
 export function formatMinuteOfDay(minuteOfDay: number, uses24HourClock: boolean): string {
-  return format(convertMinuteOfDayToDate(minuteOfDay), uses24HourClock ? 'HH:mm' : 'h:mm a');
+  return formatLocalTime(minuteOfDay * MINUTE_MS, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }

@@ -2,7 +2,7 @@ import { formatCount } from '../text/format-count';
 import { formatDay } from './format-day';
 import { formatTotalDuration } from './format-total-duration';
 import type { HeatmapCell } from './heatmap';
-import { convertDayToDate } from './local-day';
+import { isFirstDayOfMonth } from './local-day';
 
 /** Returns "12 of 30 days, 6 h 40 min". */
 export function describeCells(cells: readonly HeatmapCell[]): string {
@@ -20,7 +20,7 @@ export function describeCell({ day, minutes }: HeatmapCell): string {
 export function describeMonths(cells: readonly HeatmapCell[]): string[] {
   const months: { name: string; cells: HeatmapCell[] }[] = [];
   for (const cell of cells) {
-    if (months.length === 0 || convertDayToDate(cell.day).getDate() === 1) {
+    if (months.length === 0 || isFirstDayOfMonth(cell.day)) {
       months.push({ name: formatDay(cell.day, 'monthAndYear'), cells: [] });
     }
     months.at(-1)?.cells.push(cell);

@@ -1,5 +1,6 @@
 import type { Session } from '../session/session';
 import { DAY_MS, MINUTE_MS } from '../time/units';
+import type { TimeZone } from '../time/utc-offset';
 
 /** A calendar date, as the number of days since 1970-01-01. Consecutive dates differ by 1. */
 export type DayIndex = number;
@@ -26,6 +27,11 @@ export function getDayIndex(
   return Math.floor((localMin - dayStartHour * 60) / MINUTES_PER_DAY);
 }
 
+/** Returns the calendar date at `timestampMs`, whatever hour the user's day starts at. */
+export function getLocalDay(timestampMs: number, timeZone: TimeZone): DayIndex {
+  return getDayIndex(timestampMs, timeZone.getUtcOffsetMin(timestampMs), 0);
+}
+
 /** Uses the session's own offset, so neither travel nor daylight saving time moves a session. */
 export function getSessionDay(session: Session, dayStartHour: number): DayIndex {
   return getDayIndex(Date.parse(session.startedAt), session.utcOffsetMin, dayStartHour);
@@ -43,18 +49,6 @@ export function getWeekStart(day: DayIndex, firstWeekday: number): DayIndex {
   return Math.floor((day + offsetDays) / DAYS_PER_WEEK) * DAYS_PER_WEEK - offsetDays;
 }
 
-/** Returns noon of `day` in the device's time zone, for date-fns and the date picker. */
-export function convertDayToDate(day: DayIndex): Date {
-  const utcDate = new Date(day * DAY_MS);
-  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
-}
-
-/** Returns the calendar date of `date` in the device's time zone. */
-export function convertDateToDay(date: Date): DayIndex {
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
-}
-
-/** Returns that time of day in the device's time zone, on a date with no clock change. */
-export function convertMinuteOfDayToDate(minuteOfDay: number): Date {
-  return new Date(2026, 0, 15, 0, minuteOfDay);
+export function isFirstDayOfMonth(day: DayIndex): boolean {
+  return new Date(day * DAY_MS).getUTCDate() === 1;
 }

@@ -1,16 +1,24 @@
-import { parseDay } from '../../../test/builders/history';
+import fc from 'fast-check';
+
+import { buildSessionAt, parseDay } from '../../../test/builders/history';
 import { buildUuid } from '../../../test/builders/records';
-import { createSystemClock } from '../../platform/system-clock';
+import { createUtcOffsetReader, createZoneFormatter } from '../../platform/system-clock';
+import { MINUTE_MS } from '../time/units';
 import {
   alignDraftEnd,
   buildManualSession,
   createSessionDraft,
+  findOverlappingSession,
   getDraftErrors,
+  getDraftTimes,
   type SessionDraft,
 } from './manual-session';
 
-// The tests run in the time zone of New York.
-const timeZone = createSystemClock();
+function createTimeZone(name: string) {
+  return { getUtcOffsetMin: createUtcOffsetReader(createZoneFormatter(name)) };
+}
+
+const timeZone = createTimeZone('America/New_York');
 const NOW_MS = Date.parse('2026-06-15T09:00-04:00');
 
 function buildDraft(fields: Partial<SessionDraft>) {
@@ -26,6 +34,7 @@ test('a new draft just after midnight starts on the day before', () => {
 test.each([
   ['2026-01-10', 9, '2026-01-10T14:00:00.000Z', -300],
   ['2026-03-08', 1, '2026-03-08T06:00:00.000Z', -300],
+  ['2026-03-08', 2, '2026-03-08T07:00:00.000Z', -300],
   ['2026-03-08', 4, '2026-03-08T08:00:00.000Z', -240],
   ['2025-11-02', 0, '2025-11-02T04:00:00.000Z', -240],
   ['2025-11-02', 3, '2025-11-02T08:00:00.000Z', -300],
@@ -34,10 +43,9 @@ test.each([
   (isoDate, hour, startedAt, utcOffsetMin) => {
     const draft = buildDraft({ day: parseDay(isoDate), minuteOfDay: hour * 60 });
 
-    const session = buildManualSession(draft, timeZone, {
+    const session = buildManualSession(draft, NOW_MS, timeZone, {
       id: buildUuid(),
       device: 'phone',
-      updatedAt: startedAt,
     });
 
     expect(session).toMatchObject({ startedAt, utcOffsetMin });
@@ -75,4 +83,71 @@ test('aligning the end keeps the start while the duration is not a number', () =
   const draft = buildDraft({ minuteOfDay: 8 * 60, durationMin: NaN });
 
   expect(alignDraftEnd(draft, NOW_MS, timeZone).minuteOfDay).toBe(8 * 60);
+});
+
+describe.each([
+  ['Europe/Berlin', '2027-10-31T02:30+02:00', '2027-10-31T00:10:00.000Z', 120],
+  ['Europe/Berlin', '2027-10-31T02:30+01:00', '2027-10-31T01:10:00.000Z', 60],
+  ['America/New_York', '2027-11-07T01:40-04:00', '2027-11-07T05:20:00.000Z', -240],
+  ['America/New_York', '2027-11-07T01:40-05:00', '2027-11-07T06:20:00.000Z', -300],
+])('an untouched draft in %s at %s', (zoneName, now, startedAt, utcOffsetMin) => {
+  const zone = createTimeZone(zoneName);
+  const nowMs = Date.parse(now);
+  const draft = createSessionDraft('focus', nowMs, zone);
+
+  test('is valid', () => {
+    expect(getDraftErrors(draft, nowMs, zone)).toEqual({});
+  });
+
+  test('starts 20 minutes ago', () => {
+    const session = buildManualSession(draft, nowMs, zone, { id: buildUuid(), device: 'phone' });
+
+    expect(session).toMatchObject({ startedAt, utcOffsetMin });
+  });
+});
+
+test.each([
+  ['Europe/Berlin', '2027-03-28T01:00Z'],
+  ['Europe/Berlin', '2027-10-31T01:00Z'],
+  ['America/Santiago', '2026-04-05T03:00Z'],
+  ['Australia/Lord_Howe', '2026-04-04T15:00Z'],
+])('an aligned draft of any length ends now, in %s around %s', (zoneName, clockChange) => {
+  const zone = createTimeZone(zoneName);
+  const elapsedMinutes = fc.integer({ min: -120, max: 240 });
+
+  fc.assert(
+    fc.property(elapsedMinutes, fc.integer({ min: 1, max: 240 }), (elapsedMin, durationMin) => {
+      const nowMs = Date.parse(clockChange) + elapsedMin * MINUTE_MS;
+      const draft = alignDraftEnd(buildDraft({ durationMin }), nowMs, zone);
+
+      expect(getDraftTimes(draft, nowMs, zone).endedAtMs).toBe(nowMs);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+describe('a session from 07:00:30 to 07:25:30', () => {
+  const session = buildSessionAt('2026-06-15T07:00:30Z');
+
+  function findOverlap(start: string, end: string) {
+    return findOverlappingSession([session], {
+      startedAtMs: Date.parse(`2026-06-15T${start}Z`),
+      endedAtMs: Date.parse(`2026-06-15T${end}Z`),
+    });
+  }
+
+  test.each([
+    ['06:00', '08:00'],
+    ['07:10', '07:11'],
+    ['07:24', '07:44'],
+  ])('overlaps %s to %s', (start, end) => {
+    expect(findOverlap(start, end)).toBe(session);
+  });
+
+  test.each([
+    ['06:40', '07:00'],
+    ['07:25', '07:45'],
+  ])('does not overlap %s to %s', (start, end) => {
+    expect(findOverlap(start, end)).toBeUndefined();
+  });
 });

@@ -1,7 +1,7 @@
 import type { Mode } from '../session/mode';
 import type { Session } from '../session/session';
 import { DAY_MS, MINUTE_MS } from '../time/units';
-import type { GetUtcOffsetMin } from '../time/utc-offset';
+import { findOccurrences, type TimeZone } from '../time/utc-offset';
 import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
 import { createRangeSchema } from '../validation/field-schemas';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
@@ -20,10 +20,6 @@ export interface SessionDraft extends SessionEdit {
   day: DayIndex;
   minuteOfDay: number;
   durationMin: number;
-}
-
-interface TimeZone {
-  getUtcOffsetMin: GetUtcOffsetMin;
 }
 
 export type DraftStart = Pick<SessionDraft, 'day' | 'minuteOfDay'>;
@@ -59,13 +55,13 @@ interface DraftTimes {
   utcOffsetMin: number;
 }
 
-function getDraftTimes(draft: SessionDraft, timeZone: TimeZone): DraftTimes {
+/** A start in the hour that repeats is the later of the two, unless that would end after `nowMs`. */
+export function getDraftTimes(draft: SessionDraft, nowMs: number, timeZone: TimeZone): DraftTimes {
   const localMs = draft.day * DAY_MS + draft.minuteOfDay * MINUTE_MS;
-  // The offset depends on the instant, so estimate the instant first.
-  const estimatedMs = localMs - timeZone.getUtcOffsetMin(localMs) * MINUTE_MS;
-  const utcOffsetMin = timeZone.getUtcOffsetMin(estimatedMs);
-  const startedAtMs = localMs - utcOffsetMin * MINUTE_MS;
-  return { startedAtMs, endedAtMs: startedAtMs + draft.durationMin * MINUTE_MS, utcOffsetMin };
+  const durationMs = draft.durationMin * MINUTE_MS;
+  const { first, last } = findOccurrences(localMs, timeZone);
+  const { timestampMs, utcOffsetMin } = last.timestampMs + durationMs <= nowMs ? last : first;
+  return { startedAtMs: timestampMs, endedAtMs: timestampMs + durationMs, utcOffsetMin };
 }
 
 export function getDraftErrors(
@@ -74,18 +70,31 @@ export function getDraftErrors(
   timeZone: TimeZone,
 ): FieldErrors {
   const errors = getFieldErrors(draftSchema, draft);
-  if (!errors.durationMin && getDraftTimes(draft, timeZone).endedAtMs > nowMs) {
+  if (!errors.durationMin && getDraftTimes(draft, nowMs, timeZone).endedAtMs > nowMs) {
     errors.minuteOfDay = 'This session would end in the future. Choose an earlier start.';
   }
   return errors;
 }
 
+/** Less than a minute in common is no overlap, because a draft has no seconds. */
+export function findOverlappingSession(
+  sessions: readonly Session[],
+  { startedAtMs, endedAtMs }: Pick<DraftTimes, 'startedAtMs' | 'endedAtMs'>,
+): Session | undefined {
+  return sessions.find(
+    (session) =>
+      Date.parse(session.endedAt) - startedAtMs >= MINUTE_MS &&
+      endedAtMs - Date.parse(session.startedAt) >= MINUTE_MS,
+  );
+}
+
 export function buildManualSession(
   draft: SessionDraft,
+  nowMs: number,
   timeZone: TimeZone,
-  fields: Pick<Session, 'id' | 'device' | 'updatedAt'>,
+  fields: Pick<Session, 'id' | 'device'>,
 ): Session {
-  const { startedAtMs, endedAtMs, utcOffsetMin } = getDraftTimes(draft, timeZone);
+  const { startedAtMs, endedAtMs, utcOffsetMin } = getDraftTimes(draft, nowMs, timeZone);
   return {
     ...fields,
     mode: draft.mode,
@@ -97,5 +106,6 @@ export function buildManualSession(
     preClarity: draft.preClarity,
     postClarity: draft.postClarity,
     note: draft.note,
+    updatedAt: new Date(nowMs).toISOString(),
   };
 }

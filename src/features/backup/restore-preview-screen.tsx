@@ -11,8 +11,9 @@ import {
   type RestorePlan,
 } from '../../domain/backup/plan-restore';
 import { formatDay } from '../../domain/history/format-day';
-import { convertDateToDay } from '../../domain/history/local-day';
+import { getLocalDay } from '../../domain/history/local-day';
 import { formatCount } from '../../domain/text/format-count';
+import type { TimeZone } from '../../domain/time/utc-offset';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import type { Option } from '../../ui/option';
@@ -36,10 +37,10 @@ function describeChanges({ addedCount, changedCount, removedCount }: ChangeCount
   return changes.length > 0 ? changes.join(', ') : 'No change';
 }
 
-function describeBackup({ createdAt, sessions }: Backup): string {
+function describeBackup({ createdAt, sessions }: Backup, timeZone: TimeZone): string {
   const content = `holds ${formatCount(sessions.length, 'session')}`;
   if (createdAt === undefined) return `This backup ${content}.`;
-  return `This backup from ${formatDay(convertDateToDay(new Date(createdAt)), 'date')} ${content}.`;
+  return `This backup from ${formatDay(getLocalDay(Date.parse(createdAt), timeZone), 'date')} ${content}.`;
 }
 
 function describeReplacement({ sessions: { removedCount } }: RestorePlan): string {
@@ -98,7 +99,7 @@ export function RestorePreviewScreen({
 
   return (
     <StackScreen title="Restore" errorMessage={errorMessage} footer={footer}>
-      <Text variant="secondary">{describeBackup(backup)}</Text>
+      <Text variant="secondary">{describeBackup(backup, application.services.clock)}</Text>
       <OptionList label="How to restore" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       <Section title="What will change">
         <ValueRow label="Sessions" value={describeChanges(plan.sessions)} />

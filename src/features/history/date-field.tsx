@@ -1,15 +1,11 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
-import {
-  convertDateToDay,
-  convertDayToDate,
-  convertMinuteOfDayToDate,
-  type DayIndex,
-} from '../../domain/history/local-day';
+import { getMinuteOfDay, type DayIndex } from '../../domain/history/local-day';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
+import type { LocalMs } from '../../domain/time/utc-offset';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -17,6 +13,9 @@ import { SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const PICKER_FAILED_MESSAGE = 'The picker could not be opened. Try again.';
+// A picker needs both a date and a time. No clock change falls on these.
+const DATE_PICKER_TIME_MS = 12 * HOUR_MS;
+const TIME_PICKER_DATE_MS = Date.UTC(2026, 0, 15);
 
 interface FieldProps<Value> {
   label: string;
@@ -35,10 +34,10 @@ export function DateField({ value, onChange, maxDay, ...rowProps }: DateFieldPro
     <PickerField
       {...rowProps}
       mode="date"
-      value={convertDayToDate(value)}
+      value={value * DAY_MS + DATE_PICKER_TIME_MS}
       valueText={formatDay(value, 'date')}
-      maximumDate={endOfDay(convertDayToDate(maxDay))}
-      onChange={(date) => onChange(convertDateToDay(date))}
+      maxLocalMs={(maxDay + 1) * DAY_MS - 1}
+      onChange={(localMs) => onChange(Math.floor(localMs / DAY_MS))}
     />
   );
 }
@@ -50,20 +49,26 @@ export function TimeField({ value, onChange, ...rowProps }: FieldProps<number>):
     <PickerField
       {...rowProps}
       mode="time"
-      value={convertMinuteOfDayToDate(value)}
+      value={TIME_PICKER_DATE_MS + value * MINUTE_MS}
       valueText={formatMinuteOfDay(value, device.uses24HourClock())}
-      onChange={(date) => onChange(date.getHours() * 60 + date.getMinutes())}
+      onChange={(localMs) => onChange(getMinuteOfDay(localMs, 0))}
     />
   );
 }
 
-interface PickerFieldProps extends FieldProps<Date> {
+interface PickerFieldProps extends FieldProps<LocalMs> {
   mode: 'date' | 'time';
   valueText: string;
-  maximumDate?: Date;
+  maxLocalMs?: LocalMs;
 }
 
-function PickerField({ label, error, valueText, ...pickerProps }: PickerFieldProps): ReactElement {
+function PickerField({
+  label,
+  error,
+  value,
+  valueText,
+  ...pickerProps
+}: PickerFieldProps): ReactElement {
   const { services, errorReporter } = useApplication();
   const theme = useTheme();
   const [hasFailed, setHasFailed] = useState(false);
@@ -73,9 +78,9 @@ function PickerField({ label, error, valueText, ...pickerProps }: PickerFieldPro
     setHasFailed(true);
   }
 
-  function handleChange(date: Date): void {
+  function handleChange(localMs: LocalMs): void {
     setHasFailed(false);
-    pickerProps.onChange(date);
+    pickerProps.onChange(localMs);
   }
 
   return (
@@ -83,6 +88,7 @@ function PickerField({ label, error, valueText, ...pickerProps }: PickerFieldPro
       <services.DateTimePicker
         {...pickerProps}
         label={label}
+        valueLocalMs={value}
         colorScheme={theme.isDark ? 'dark' : 'light'}
         accentColor={theme.accent}
         uses24HourClock={services.device.uses24HourClock()}
