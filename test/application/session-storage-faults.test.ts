@@ -61,3 +61,57 @@ test('logs the session although the command queue stays unreadable', async () =>
 
   expect(application.store.getRecords('sessions')).toMatchObject([{ actualSec: 1500 }]);
 });
+
+describe('an hour after a widget paused the session, with the command queue unreadable', () => {
+  async function launchWithUnreadableQueue() {
+    const { services, application } = await launchWithSession(
+      buildFocusPreset({ workMin: 25, cycles: 1 }),
+    );
+    const { commandQueue, clock } = services;
+    const sessionId = application.store.getValue('activeSession')!.id;
+    commandQueue.commands.push(buildQueuedCommand('pause', START_MS + MINUTE_MS, sessionId));
+    clock.jumpTime(60 * MINUTE_MS);
+    const failedRead = jest
+      .spyOn(commandQueue, 'readCommands')
+      .mockRejectedValue(new Error('I/O error'));
+    return { ...(await launchApplication(services)), clock, failedRead };
+  }
+
+  test('the history loads', async () => {
+    const { store } = await launchWithUnreadableQueue();
+
+    expect(store.historyStatus.get()).toBe('loaded');
+  });
+
+  test('the pause survives any number of refreshes in one second', async () => {
+    const { store, sessionController, clock, failedRead } = await launchWithUnreadableQueue();
+
+    await Promise.all(Array.from({ length: 20 }, sessionController.refreshSession));
+    await clock.advanceTime(1000);
+    failedRead.mockRestore();
+    await clock.advanceTime(1000);
+
+    expect(store.getValue('activeSession')).toMatchObject({
+      status: 'paused',
+      anchorElapsedMs: MINUTE_MS,
+    });
+  });
+
+  test('time in suspension does not count toward the deadline', async () => {
+    const { store, sessionController, clock } = await launchWithUnreadableQueue();
+    clock.cancelTimers();
+    await clock.advanceTime(10 * MINUTE_MS);
+
+    await sessionController.refreshSession();
+
+    expect(store.getRecords('sessions')).toEqual([]);
+  });
+
+  test('an action does not log the session as completed', async () => {
+    const { store, sessionController } = await launchWithUnreadableQueue();
+
+    await expect(sessionController.dispatchAction({ type: 'end' })).rejects.toThrow('I/O error');
+
+    expect(store.getRecords('sessions')).toEqual([]);
+  });
+});

@@ -1,4 +1,5 @@
 import { createTaskQueue } from '../../domain/concurrency/task-queue';
+import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { getProgress } from '../../domain/session/progress';
 import type { QueuedCommand } from '../../domain/session/queued-command';
@@ -8,12 +9,13 @@ import { createEmitter, type Emitter } from '../runtime/emitter';
 import type { ErrorReporter } from '../runtime/error-reporter';
 import { createObservable, type Observable } from '../runtime/observable';
 import type { Store } from '../store/store';
+import { createAudibleSessionTracker } from './audible-session';
+import { createCommandReader } from './command-reader';
 import { createSetbackTracker } from './setback-tracker';
 import { writeSessionUpdate } from './write-session-update';
 
-const RETRY_DELAY_MS = 5000;
-// A command queue that stays unreadable must not keep a finished session from being logged.
-const MAX_READ_RETRY_COUNT = 3;
+const WRITE_RETRY_DELAY_MS = 5000;
+const READ_RETRY_DELAY_MS = 1000;
 
 export interface SessionController {
   /** Stamps the action with the current time. It rejects, with no change, when the write fails. */
@@ -22,6 +24,8 @@ export interface SessionController {
   refreshSession: () => Promise<void>;
   /** True while a finished session or a queued command waits for a write to succeed. */
   isSavePending: Observable<boolean>;
+  /** What sound follows: the stored session, with a pause, end or mute that is not stored. */
+  audibleSession: Observable<ActiveSession | undefined>;
   /** The listener runs after every action and refresh, and so at every phase end. */
   subscribeToUpdates: Emitter<void>['subscribe'];
   /** The listener runs once a start or a finish is stored. */
@@ -31,30 +35,18 @@ export interface SessionController {
 export function createSessionController(
   services: Services,
   store: Store,
-  { reportError }: ErrorReporter,
+  errorReporter: ErrorReporter,
 ): SessionController {
   const { clock, commandQueue } = services;
+  const { reportError } = errorReporter;
   const updates = createEmitter();
   const events = createEmitter<SessionEvent>();
   const isSavePending = createObservable(false);
   const enqueueTask = createTaskQueue();
   const setbackTracker = createSetbackTracker(clock);
-  let failedReadCount = 0;
+  const commandReader = createCommandReader(services, errorReporter);
+  const { audibleSession, applyStop, releaseStop } = createAudibleSessionTracker(store, clock);
   let cancelRefreshTimer: (() => void) | undefined;
-
-  /** Without the queue, a session that a widget paused would be logged as if it had run on. */
-  async function readQueuedCommands(canRetry: boolean): Promise<QueuedCommand[]> {
-    try {
-      const commands = await commandQueue.readCommands();
-      failedReadCount = 0;
-      return commands;
-    } catch (error) {
-      failedReadCount += 1;
-      if (canRetry && failedReadCount <= MAX_READ_RETRY_COUNT) throw error;
-      reportError('command-queue', error);
-      return [];
-    }
-  }
 
   async function removeQueuedCommands(commands: QueuedCommand[]): Promise<void> {
     try {
@@ -65,7 +57,8 @@ export function createSessionController(
   }
 
   function getRefreshDelayMs(): number {
-    if (isSavePending.get()) return RETRY_DELAY_MS;
+    if (commandReader.isRetrying()) return READ_RETRY_DELAY_MS;
+    if (isSavePending.get()) return WRITE_RETRY_DELAY_MS;
     const session = store.getValue('activeSession');
     if (session?.status !== 'running') return Infinity;
     return getProgress(session, clock.getNowMs()).remainingMs;
@@ -79,13 +72,37 @@ export function createSessionController(
     updates.emit();
   }
 
-  function updateSession(action?: SessionAction): Promise<void> {
-    return enqueueTask(async () => {
-      const queuedCommands = await readQueuedCommands(action === undefined);
-      const setbackMs = setbackTracker.measureSetbackMs(queuedCommands.length > 0);
-      const update = { setbackMs, queuedCommands, action };
+  function isSessionOver(): boolean {
+    const session = store.getValue('activeSession');
+    return session !== undefined && getProgress(session, clock.getNowMs()).isOver;
+  }
+
+  async function writeUpdate(
+    queuedCommands: QueuedCommand[],
+    action: SessionAction | undefined,
+  ): Promise<SessionEvent[]> {
+    const setbackMs = setbackTracker.measureSetbackMs(queuedCommands.length > 0);
+    const update = { setbackMs, queuedCommands, action };
+    try {
       const newEvents = await writeSessionUpdate(store, services, update);
       setbackTracker.resetSetback();
+      releaseStop(action ? [...queuedCommands, action] : queuedCommands);
+      return newEvents;
+    } catch (error) {
+      for (const { type, sessionId } of queuedCommands) {
+        if (type !== 'start' && sessionId === audibleSession.get()?.id) applyStop({ type });
+      }
+      // An earlier update can have released the stop that `dispatchAction` applied.
+      if (action) applyStop(action);
+      throw error;
+    }
+  }
+
+  function updateSession(action?: SessionAction): Promise<void> {
+    return enqueueTask(async () => {
+      await store.loadEssentials();
+      const queuedCommands = await commandReader.readCommands(!action || isSessionOver());
+      const newEvents = await writeUpdate(queuedCommands, action);
       await removeQueuedCommands(queuedCommands);
       isSavePending.set(false);
       publishUpdate();
@@ -106,9 +123,13 @@ export function createSessionController(
   }
 
   return {
-    dispatchAction: updateSession,
+    dispatchAction: async (action) => {
+      applyStop(action);
+      await updateSession(action);
+    },
     refreshSession,
     isSavePending,
+    audibleSession,
     subscribeToUpdates: updates.subscribe,
     subscribeToEvents: events.subscribe,
   };
