@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseSessionCsv } from '../../src/domain/import/parse-session-csv';
+import { parseSessionCsv } from '../harness/parse-session-csv';
 
 export const OWN_HEADER = 'id,mode,startedAt,endedAt,actualSec,status,preClarity,postClarity,note';
 export const INSIGHT_TIMER_HEADER = 'Started At,Duration,Preset,Activity';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { sessionArbitrary } from '../../../test/builders/history';
 import { buildSession, buildUuid } from '../../../test/builders/records';
 import { noteArbitrary } from '../../../test/builders/transfer';
-import { parseSessionCsv } from '../import/parse-session-csv';
+import { parseSessionCsv } from '../../../test/harness/parse-session-csv';
 import { formatSessionCsv } from './format-session-csv';
 
 function formatNoteField(note: string) {

@@ -10,10 +10,10 @@ import {
   OWN_HEADER,
   parseCsvLines,
 } from '../../../test/builders/transfer';
+import { parseSessionCsv } from '../../../test/harness/parse-session-csv';
 import { sessionSchema } from '../session/session';
 import { TransferError } from '../transfer/transfer-error';
 import { deriveSessionId } from './duplicates';
-import { parseSessionCsv } from './parse-session-csv';
 
 function buildRow({ id = '', start = '2025-04-20 08:00:30', actualSec = 600, note = '' } = {}) {
   return `${id},focus,${start},,${actualSec},completed,,,${note}`;

@@ -2,7 +2,7 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../session/session';
 import { shortenText } from '../text/shorten-text';
 import { DAY_MS, SECOND_MS } from '../time/units';
-import { getSystemUtcOffsetMin, type GetUtcOffsetMin } from '../time/utc-offset';
+import type { GetUtcOffsetMin } from '../time/utc-offset';
 import { detectDateOrder } from './detect-date-order';
 import { getDuplicateKeys } from './duplicates';
 import type { ImportedSession, SkippedRow } from './imported-session';
@@ -12,11 +12,11 @@ import { readCsvTable, type CsvTable } from './read-csv-table';
 import { RowError, RowReader, type RowContext } from './row-reader';
 import type { SessionFields } from './session-fields';
 
-interface ParseOptions {
+export interface ParseOptions {
   /** The user's answer to an `ambiguous-date-order` error. */
   dateOrder?: DateOrder;
   /** The zone of a time that states no offset. */
-  getUtcOffsetMin?: GetUtcOffsetMin;
+  getUtcOffsetMin: GetUtcOffsetMin;
   /** A row that duplicates one of these is skipped. */
   storedSessions?: readonly Session[];
   /** A row without an id that starts more than a day after this time is skipped. */
@@ -61,7 +61,7 @@ function isNoteTooLong(note: string): boolean {
   return note.length > MAX_NOTE_LENGTH && !sessionSchema.shape.note.safeParse(note).success;
 }
 
-function buildSession(fields: SessionFields, getUtcOffsetMin: GetUtcOffsetMin): ImportedSession {
+function buildSession(fields: SessionFields): ImportedSession {
   const { start, actualSec, endedAtMs = start.timestampMs + actualSec * SECOND_MS } = fields;
   if (endedAtMs < start.timestampMs) throw new RowError('Ends before it starts');
   if (actualSec < MIN_LOGGED_SEC) throw new RowError('Shorter than 1 minute');
@@ -69,7 +69,7 @@ function buildSession(fields: SessionFields, getUtcOffsetMin: GetUtcOffsetMin): 
     mode: fields.mode,
     startedAt: new Date(start.timestampMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),
-    utcOffsetMin: start.utcOffsetMin ?? getUtcOffsetMin(start.timestampMs),
+    utcOffsetMin: start.utcOffsetMin,
     actualSec,
     status: fields.status,
     preClarity: fields.preClarity,
@@ -82,11 +82,7 @@ function buildSession(fields: SessionFields, getUtcOffsetMin: GetUtcOffsetMin): 
 
 /** Lets the caller pause between rows. Throws a `TransferError` when the whole file cannot be read. */
 export function createSessionParser(csvText: string, options: ParseOptions): SessionParser {
-  const {
-    getUtcOffsetMin = getSystemUtcOffsetMin,
-    storedSessions = [],
-    nowMs = Infinity,
-  } = options;
+  const { getUtcOffsetMin, storedSessions = [], nowMs = Infinity } = options;
   const table = readCsvTable(csvText);
   const { format, columnCount, rows, getCell } = table;
   const dateOrder = options.dateOrder ?? detectTableDateOrder(table);
@@ -117,7 +113,7 @@ export function createSessionParser(csvText: string, options: ParseOptions): Ses
       assertWellFormedRow(row, columnCount);
       const fields = format.readRow(new RowReader(row, context));
       assertNotInFuture(fields, nowMs);
-      addSession(buildSession(fields, getUtcOffsetMin));
+      addSession(buildSession(fields));
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       result.skippedRows.push({ line: row.line, reason: error.message });
@@ -125,11 +121,4 @@ export function createSessionParser(csvText: string, options: ParseOptions): Ses
   }
 
   return { rows, parseRow, result };
-}
-
-/** Skips and lists each bad row. Throws a `TransferError` when the whole file cannot be read. */
-export function parseSessionCsv(csvText: string, options: ParseOptions = {}): ParsedCsv {
-  const { rows, parseRow, result } = createSessionParser(csvText, options);
-  rows.forEach(parseRow);
-  return result;
 }

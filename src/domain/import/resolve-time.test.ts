@@ -1,8 +1,8 @@
-import { getSystemUtcOffsetMin } from '../time/utc-offset';
+import { createSystemClock } from '../../platform/system-clock';
 import { parseDateTime } from './parse-date-time';
 import { resolveTime } from './resolve-time';
 
-function resolveText(text: string, getUtcOffsetMin = getSystemUtcOffsetMin) {
+function resolveText(text: string, getUtcOffsetMin = createSystemClock().getUtcOffsetMin) {
   return resolveTime(parseDateTime(text, 'month-first')!, getUtcOffsetMin);
 }
 

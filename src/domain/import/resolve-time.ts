@@ -1,12 +1,6 @@
-import { DAY_MS, MINUTE_MS } from '../time/units';
-import type { GetUtcOffsetMin } from '../time/utc-offset';
+import { MINUTE_MS } from '../time/units';
+import { findOccurrences, type GetUtcOffsetMin, type ZonedTime } from '../time/utc-offset';
 import type { WrittenTime } from './parse-date-time';
-
-export interface ResolvedTime {
-  timestampMs: number;
-  /** Undefined when the offset is that of the device's zone. */
-  utcOffsetMin: number | undefined;
-}
 
 // Java's date text, which Forest writes on Android, names some zones instead of their offset.
 // Some names have several meanings: CST is also in China, PST in Manila and BST in Bangladesh.
@@ -35,17 +29,7 @@ const OFFSET_HOURS_BY_ZONE_NAME: Partial<Record<string, number[]>> = {
   aedt: [11],
 };
 
-/** Where the clocks change, a repeated time is its first occurrence, and a skipped time stays as written. */
-function resolveLocalTime(localMs: number, getUtcOffsetMin: GetUtcOffsetMin): ResolvedTime {
-  const earlierOffsetMin = getUtcOffsetMin(localMs - DAY_MS);
-  for (const offsetMin of [earlierOffsetMin, getUtcOffsetMin(localMs + DAY_MS)]) {
-    const { timestampMs } = applyOffset(localMs, offsetMin);
-    if (getUtcOffsetMin(timestampMs) === offsetMin) return { timestampMs, utcOffsetMin: undefined };
-  }
-  return applyOffset(localMs, earlierOffsetMin);
-}
-
-function applyOffset(localMs: number, utcOffsetMin: number): ResolvedTime {
+function applyOffset(localMs: number, utcOffsetMin: number): ZonedTime {
   return { timestampMs: localMs - utcOffsetMin * MINUTE_MS, utcOffsetMin };
 }
 
@@ -53,12 +37,12 @@ function applyOffset(localMs: number, utcOffsetMin: number): ResolvedTime {
 export function resolveTime(
   { localMs, utcOffsetMin, zoneName = '' }: WrittenTime,
   getUtcOffsetMin: GetUtcOffsetMin,
-): ResolvedTime {
+): ZonedTime {
   if (utcOffsetMin !== undefined) return applyOffset(localMs, utcOffsetMin);
   const offsetsMin = OFFSET_HOURS_BY_ZONE_NAME[zoneName]?.map((hours) => hours * 60) ?? [];
   const namedOffsetMin =
     offsetsMin.find((offsetMin) => offsetMin === getUtcOffsetMin(localMs)) ?? offsetsMin[0];
   return namedOffsetMin === undefined
-    ? resolveLocalTime(localMs, getUtcOffsetMin)
+    ? findOccurrences(localMs, { getUtcOffsetMin }).first
     : applyOffset(localMs, namedOffsetMin);
 }

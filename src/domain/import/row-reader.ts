@@ -1,8 +1,8 @@
-import type { GetUtcOffsetMin } from '../time/utc-offset';
+import type { GetUtcOffsetMin, ZonedTime } from '../time/utc-offset';
 import type { DateOrder } from './parse-date';
 import { parseDateTime } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
-import { resolveTime, type ResolvedTime } from './resolve-time';
+import { resolveTime } from './resolve-time';
 
 /** Skips one row. The message is the reason that the user sees. */
 export class RowError extends Error {}
@@ -44,7 +44,7 @@ export class RowReader {
     throw new RowError(`“${columnName}” is ${cause}`);
   }
 
-  readTime(columnName: string): ResolvedTime {
+  readTime(columnName: string): ZonedTime {
     const { dateOrder, getUtcOffsetMin } = this.context;
     const time = this.readValue(
       columnName,

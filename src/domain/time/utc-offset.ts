@@ -33,16 +33,12 @@ export function findOccurrences(
   }
 
   const beforeChange = applyOffsetAt(localMs - DAY_MS);
-  const [first = beforeChange, last = first] = [
-    beforeChange,
-    applyOffsetAt(localMs + DAY_MS),
-  ].filter(
+  const afterChange = applyOffsetAt(localMs + DAY_MS);
+  if (beforeChange.utcOffsetMin === afterChange.utcOffsetMin) {
+    return { first: beforeChange, last: beforeChange };
+  }
+  const [first = beforeChange, last = first] = [beforeChange, afterChange].filter(
     ({ timestampMs, utcOffsetMin }) => timeZone.getUtcOffsetMin(timestampMs) === utcOffsetMin,
   );
   return { first, last };
-}
-
-export function getSystemUtcOffsetMin(timestampMs: number): number {
-  // Subtraction gives 0 in UTC, where negation would give -0.
-  return 0 - Math.round(new Date(timestampMs).getTimezoneOffset());
 }

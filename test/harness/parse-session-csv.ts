@@ -1,0 +1,15 @@
+import {
+  createSessionParser,
+  type ParsedCsv,
+  type ParseOptions,
+} from '../../src/domain/import/parse-session-csv';
+import { createSystemClock } from '../../src/platform/system-clock';
+
+const { getUtcOffsetMin } = createSystemClock();
+
+/** Parses every row at once. A time without an offset is in the process's time zone by default. */
+export function parseSessionCsv(csvText: string, options: Partial<ParseOptions> = {}): ParsedCsv {
+  const { rows, parseRow, result } = createSessionParser(csvText, { getUtcOffsetMin, ...options });
+  rows.forEach(parseRow);
+  return result;
+}
