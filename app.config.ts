@@ -40,6 +40,8 @@ const config: ExpoConfig = {
     },
     infoPlist: {
       AppGroupId: appGroupId,
+      // react-native-worklets requests every frame, even when idle. This limits an iPhone to 60 Hz.
+      CADisableMinimumFrameDurationOnPhone: false,
       NSSupportsLiveActivities: true,
       // react-native-blob-util links Photos, and App Store Connect then requires a purpose string.
       NSPhotoLibraryUsageDescription: 'Focus Timer does not read or change your photos.',

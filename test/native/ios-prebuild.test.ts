@@ -31,6 +31,10 @@ describe('the app', () => {
     expect(readApp().infoPlist.NSSupportsLiveActivities).toBe(true);
   });
 
+  test('draws at no more than 60 Hz on an iPhone', () => {
+    expect(readApp().infoPlist.CADisableMinimumFrameDurationOnPhone).toBe(false);
+  });
+
   test('has no background mode but audio', () => {
     expect(readApp().infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
