@@ -23,6 +23,8 @@ function subscribeToRefreshTriggers(core: Core): void {
   const { services, store, sessionController, isForeground } = core;
   const refreshSession = (): void => void sessionController.refreshSession();
   isForeground.subscribe(refreshSession);
+  // A permission prompt or Control Center can change what the outputs read from the system.
+  services.appState.setInactiveListener(refreshSession);
   store.subscribeToValue('settings', refreshSession);
   services.commandQueue.setCommandListener(() => refreshOutputs(core));
   // Any write retries a failed load, and the stored session must then resume too.

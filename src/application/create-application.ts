@@ -10,7 +10,7 @@ import { addDisplayOutput } from './outputs/display-output';
 import { addHapticsOutput } from './outputs/haptics-output';
 import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
 import { createPurchases, type Purchases } from './purchases/purchases';
-import type { Observable } from './runtime/observable';
+import type { Observable, WritableObservable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { addSessionNotificationOutput } from './surfaces/session-notification-output';
 import { addSurfacesOutput } from './surfaces/surfaces-output';
@@ -19,6 +19,7 @@ import { addWatchOutput } from './watch/watch-output';
 
 export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
+  isSessionScreenFocused: WritableObservable<boolean>;
   sound: Sound;
   sessionDeletion: SessionDeletion;
   purchases: Purchases;
@@ -36,7 +37,7 @@ export function createApplication(services: Services): Application {
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);
   addSurfacesOutput(core);
   addHapticsOutput(core);
-  addDisplayOutput(core);
+  const isSessionScreenFocused = addDisplayOutput(core);
   addWatchOutput(core);
 
   const breadcrumbs = createBreadcrumbs(core);
@@ -53,6 +54,7 @@ export function createApplication(services: Services): Application {
   return {
     ...core,
     notificationStatus,
+    isSessionScreenFocused,
     sound,
     sessionDeletion,
     purchases,

@@ -1,4 +1,5 @@
 import { updateSettings } from '../../src/application/settings/update-settings';
+import type { Preset } from '../../src/domain/presets/preset';
 import { MINUTE_MS } from '../../src/domain/time/units';
 import { buildBreathePreset, buildFocusPreset } from '../builders/records';
 import { flushPromises } from '../fakes/flush-promises';
@@ -14,6 +15,13 @@ const HAPTIC_PRESET = buildBreathePreset({
 });
 
 type Launch = Awaited<ReturnType<typeof launchWithSession>>;
+
+async function launchOnSessionScreen(preset: Preset) {
+  const launch = await launchWithSession(preset);
+  launch.application.isSessionScreenFocused.set(true);
+  await flushPromises();
+  return launch;
+}
 
 const INTERRUPTIONS: [string, (launch: Launch) => unknown][] = [
   ['a pause', ({ application }) => application.sessionController.dispatchAction({ type: 'pause' })],
@@ -67,7 +75,7 @@ test.each([
   ],
   ['focus', { isKeptAwake: false, isDimmed: false }, buildFocusPreset()],
 ])('during %s the display is %j', async (_description, expectedDisplay, preset) => {
-  const { services } = await launchWithSession(preset);
+  const { services } = await launchOnSessionScreen(preset);
 
   expect(services.display).toMatchObject(expectedDisplay);
 });
@@ -75,7 +83,7 @@ test.each([
 test.each(INTERRUPTIONS)(
   'restores the display after %s',
   async (_description, interruptSession) => {
-    const launch = await launchWithSession(HAPTIC_PRESET);
+    const launch = await launchOnSessionScreen(HAPTIC_PRESET);
 
     await interruptSession(launch);
     await flushPromises();
@@ -83,6 +91,15 @@ test.each(INTERRUPTIONS)(
     expect(launch.services.display).toMatchObject({ isKeptAwake: false, isDimmed: false });
   },
 );
+
+test('restores the brightness while the app is inactive', async () => {
+  const { services } = await launchOnSessionScreen(HAPTIC_PRESET);
+
+  services.appState.setInactive(true);
+  await flushPromises();
+
+  expect(services.display.isDimmed).toBe(false);
+});
 
 test.each(INTERRUPTIONS)('plays no pulse after %s', async (_description, interruptSession) => {
   const launch = await launchWithSession(HAPTIC_PRESET);

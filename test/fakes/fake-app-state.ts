@@ -1,19 +1,34 @@
 import type { AppState } from '../../src/services/app-state';
 
 export class FakeAppState implements AppState {
-  private isActive = true;
-  private listener?: (isForeground: boolean) => void;
+  private state: 'active' | 'inactive' | 'background' = 'active';
+  private changeListener?: (isForeground: boolean) => void;
+  private inactiveListener?: () => void;
 
   isForeground() {
-    return this.isActive;
+    return this.state !== 'background';
   }
 
   setChangeListener(listener: (isForeground: boolean) => void) {
-    this.listener = listener;
+    this.changeListener = listener;
+  }
+
+  isInactive() {
+    return this.state === 'inactive';
+  }
+
+  setInactiveListener(listener: () => void) {
+    this.inactiveListener = listener;
   }
 
   setForeground(isForeground: boolean) {
-    this.isActive = isForeground;
-    this.listener?.(isForeground);
+    this.state = isForeground ? 'active' : 'background';
+    this.changeListener?.(isForeground);
+  }
+
+  /** Opens or closes Control Center over the app. */
+  setInactive(isInactive: boolean) {
+    this.state = isInactive ? 'inactive' : 'active';
+    this.inactiveListener?.();
   }
 }

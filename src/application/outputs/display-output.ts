@@ -1,17 +1,28 @@
 import { getRunningBreathePreset } from '../../domain/breath/running-breathe-preset';
 import type { Core } from '../core';
+import { createObservable, type WritableObservable } from '../runtime/observable';
 
-/** Keeps the screen awake during breathwork, because a locked phone plays no haptics. */
-export function addDisplayOutput({ services, store, outputs, isForeground }: Core): void {
-  const { clock, display } = services;
+/**
+ * Keeps the screen awake during breathwork, because a locked phone plays no haptics. Returns
+ * `isSessionScreenFocused`, which that screen sets: haptic guidance dims no other screen.
+ */
+export function addDisplayOutput(core: Core): WritableObservable<boolean> {
+  const { services, store, outputs, isForeground } = core;
+  const { appState, clock, display } = services;
+  const isSessionScreenFocused = createObservable(false);
 
-  outputs.addOutput('display', async () => {
+  const requestRun = outputs.addOutput('display', async () => {
     const preset = isForeground.get()
       ? getRunningBreathePreset(store.getValue('activeSession'), clock.getNowMs())
       : undefined;
+    // iOS ignores a brightness change from the background, so it is restored while inactive.
+    const canDim = isSessionScreenFocused.get() && !appState.isInactive();
     await Promise.all([
-      display.setDimmed(preset?.guidance === 'haptic'),
+      display.setDimmed(canDim && preset?.guidance === 'haptic'),
       display.setKeepAwake(preset !== undefined),
     ]);
   });
+
+  isSessionScreenFocused.subscribe(requestRun);
+  return isSessionScreenFocused;
 }

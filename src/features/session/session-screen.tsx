@@ -16,6 +16,13 @@ import { SummaryScreen } from './summary-screen';
 /** Follows the stored session: running, then the post check-in, then the summary. */
 export function SessionScreen(): ReactElement {
   useSingleInstanceRoute();
+  const { isSessionScreenFocused } = useApplication();
+  useFocusEffect(
+    useCallback(() => {
+      isSessionScreenFocused.set(true);
+      return () => isSessionScreenFocused.set(false);
+    }, [isSessionScreenFocused]),
+  );
   const session = useValue('activeSession');
   const result = useValue('sessionResult');
   const preset = (session ?? result)?.preset;
