@@ -68,7 +68,8 @@ describe('iOS', () => {
 
   test.each([
     ['interruption', { type: 'began' }, ['interrupted']],
-    ['interruption', { type: 'ended' }, []],
+    ['interruption', { type: 'ended', shouldResume: true }, ['interruptionEnded']],
+    ['interruption', { type: 'ended', shouldResume: false }, []],
     ['routeChange', { reason: 'OldDeviceUnavailable' }, ['headphonesDisconnected']],
     ['routeChange', { reason: 'NewDeviceAvailable' }, []],
     ['change', 'background', ['enteredBackground']],
@@ -99,6 +100,7 @@ describe('Android', () => {
 
   test.each([
     ['onCallStart', 'interrupted'],
+    ['onCallEnd', 'interruptionEnded'],
     ['onBecomingNoisy', 'headphonesDisconnected'],
   ])('reports %s as %s', async (name, expectedEvent) => {
     const { system, events } = await createActiveSession();
@@ -106,6 +108,26 @@ describe('Android', () => {
     system.emit(name);
 
     expect(events).toEqual([expectedEvent]);
+  });
+
+  test('reports the end of a call that has stopped the playback', async () => {
+    const { system, audioSession, events } = await createActiveSession();
+    system.emit('onCallStart');
+    await audioSession.deactivate();
+
+    system.emit('onCallEnd');
+
+    expect(events).toEqual(['interrupted', 'interruptionEnded']);
+  });
+
+  test('leaves no native listener after the end of such a call', async () => {
+    const { system, audioSession } = await createActiveSession();
+    system.emit('onCallStart');
+    await audioSession.deactivate();
+
+    system.emit('onCallEnd');
+
+    expect(system.eventNames()).toEqual([]);
   });
 
   test('leaves no native listener after two activations and a deactivation', async () => {

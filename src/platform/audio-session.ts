@@ -4,7 +4,8 @@ import type { AudioManager } from 'react-native-audio-api';
 import type { AudioStateModule } from '../../modules/audio-state/audio-state-module';
 
 /** After `enteredBackground`, a `deactivate` that was skipped in the foreground must be repeated. */
-export type AudioSessionEvent = 'interrupted' | 'headphonesDisconnected' | 'enteredBackground';
+export type AudioSessionEvent =
+  'interrupted' | 'interruptionEnded' | 'headphonesDisconnected' | 'enteredBackground';
 
 /** The operating system's side of playback: other apps' audio, calls, routes and volume. */
 export interface AudioSession {
@@ -46,8 +47,9 @@ export function createIosAudioSession(
     isMediaMuted: () => audioState.isMediaMuted(),
     setEventListener: (listener) => {
       audioManager.observeAudioInterruptions(true);
-      audioManager.addSystemEventListener('interruption', ({ type }) => {
+      audioManager.addSystemEventListener('interruption', ({ type, shouldResume }) => {
         if (type === 'began') listener('interrupted');
+        else if (shouldResume) listener('interruptionEnded');
       });
       audioManager.addSystemEventListener('routeChange', ({ reason }) => {
         if (reason === 'OldDeviceUnavailable') listener('headphonesDisconnected');
@@ -66,19 +68,35 @@ export function createIosAudioSession(
 export function createAndroidAudioSession(audioState: AudioStateModule): AudioSession {
   let listener: ((event: AudioSessionEvent) => void) | undefined;
   let subscriptions: { remove: () => void }[] = [];
+  let isActive = false;
+  let isInCall = false;
+
+  // The module polls while it has a listener, so it has one only for playback or a call's end.
+  function removeUnusedSubscriptions(): void {
+    if (isActive || isInCall) return;
+    for (const subscription of subscriptions) subscription.remove();
+    subscriptions = [];
+  }
+
+  function reportCall(hasStarted: boolean): void {
+    isInCall = hasStarted;
+    removeUnusedSubscriptions();
+    listener?.(hasStarted ? 'interrupted' : 'interruptionEnded');
+  }
 
   return {
-    // The module polls for calls while it has a listener, so it has one only during playback.
     activate: async () => {
+      isActive = true;
       if (subscriptions.length > 0) return;
       subscriptions = [
-        audioState.addListener('onCallStart', () => listener?.('interrupted')),
+        audioState.addListener('onCallStart', () => reportCall(true)),
+        audioState.addListener('onCallEnd', () => reportCall(false)),
         audioState.addListener('onBecomingNoisy', () => listener?.('headphonesDisconnected')),
       ];
     },
     deactivate: async () => {
-      for (const subscription of subscriptions) subscription.remove();
-      subscriptions = [];
+      isActive = false;
+      removeUnusedSubscriptions();
     },
     isMediaMuted: () => audioState.isMediaMuted(),
     setEventListener: (newListener) => {

@@ -6,6 +6,8 @@ export type AudioEvent =
   | { type: 'released' }
   /** A call or an alarm has stopped all sound. `released` follows. */
   | { type: 'interrupted' }
+  /** The system allows sound again. It does not report the end of every interruption. */
+  | { type: 'interruptionEnded' }
   | { type: 'headphonesDisconnected' }
   /** The device has stopped rendering. The next `setPlan` opens it again. */
   | { type: 'stalled' }

@@ -184,6 +184,19 @@ test('a bell does not ring again after a pause one second later', async () => {
   expect(app.listAlerts().bells).toEqual([20, 80, 240]);
 });
 
+test('a bell at the instant of a pause does not ring again at the resume', async () => {
+  const app = await launchWithSound();
+  await app.startSession(SIT);
+  await app.advanceToSecond(20);
+  await app.dispatchAction({ type: 'pause' });
+  await app.advanceToSecond(90);
+
+  await app.dispatchAction({ type: 'resume' });
+  await app.advanceToSecond(95);
+
+  expect(app.listAlerts().bells).toEqual([20]);
+});
+
 test('a short start bell does not ring again at the next update', async () => {
   const app = await launchWithSound();
   await app.startSession(OPEN_SIT);

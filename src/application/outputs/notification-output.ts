@@ -1,5 +1,6 @@
 import {
   isAwaitingDelivery,
+  isPauseNotice,
   listStaleAlertIds,
   planNotifications,
 } from '../../domain/session/phase-notifications';
@@ -66,6 +67,8 @@ export function addNotificationOutput(
   outputs.addOutput('stale-alerts', async () => {
     const displayedIds = await notifications.listDisplayedIds();
     const staleIds = listStaleAlertIds(displayedIds, clock.getNowMs(), isForeground.get());
+    const isInterrupted = store.getValue('activeSession')?.interruptedAtMs !== undefined;
+    if (!isInterrupted) staleIds.push(...displayedIds.filter(isPauseNotice));
     await Promise.all(staleIds.map((id) => notifications.dismissNotification(id)));
   });
 

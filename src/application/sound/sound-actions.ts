@@ -29,7 +29,7 @@ export async function pauseAudibleSession(core: Core): Promise<void> {
   const session = store.getValue('activeSession');
   if (!session) return;
   const plan = planSessionSound(session, store.getValue('settings'), services.clock.getNowMs());
-  if (!isPlanSilent(plan)) await sessionController.dispatchAction({ type: 'pause' });
+  if (!isPlanSilent(plan)) await sessionController.dispatchAction({ type: 'beginInterruption' });
 }
 
 /** Mutes breath tones too. */

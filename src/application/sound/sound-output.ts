@@ -4,7 +4,8 @@ import { SECOND_MS } from '../../domain/time/units';
 import type { AudioEvent } from '../../services/audio';
 import type { Core } from '../core';
 import { createObservable, type Observable, type WritableObservable } from '../runtime/observable';
-import { muteSoundscape, pauseAudibleSession, ringManualEndBell } from './sound-actions';
+import { createAudioUse } from './audio-use';
+import { muteSoundscape, ringManualEndBell } from './sound-actions';
 import { BELL_LEAD_MS, createSoundPlanner } from './sound-planner';
 
 // Just before a bell, the output checks this often that the bell will still be heard.
@@ -26,7 +27,7 @@ export function addSoundOutput(core: Core): Sound {
   const { services, outputs, errorReporter, isForeground, sessionController } = core;
   const { audio, clock } = services;
   const imminentBellAtMs = createObservable<number | undefined>(undefined);
-  const isSessionUsingAudio = createObservable(false);
+  const audioUse = createAudioUse(core);
   const hasFailed = createObservable(false);
   const previewMix = createObservable<Mix | undefined>(undefined);
   const planSound = createSoundPlanner(core);
@@ -57,7 +58,8 @@ export function addSoundOutput(core: Core): Sound {
       throw error;
     }
     hasFailed.set(false);
-    if (playsInBackground && audio.isDeviceHeld()) isSessionUsingAudio.set(true);
+    if (playsInBackground && audio.isDeviceHeld()) audioUse.beginUse();
+    else audioUse.endIdleUse();
     trackPhaseEnd(plan, phaseEndMs);
   });
 
@@ -65,12 +67,14 @@ export function addSoundOutput(core: Core): Sound {
     switch (event.type) {
       case 'released':
         imminentBellAtMs.set(undefined);
-        return isSessionUsingAudio.set(false);
+        return audioUse.endIdleUse();
       case 'interrupted':
         // A bell that was about to ring would restart the device during the call.
         if (imminentBellAtMs.get() !== undefined) cancelBellTimer?.();
         previewMix.set(undefined);
-        return pauseAudibleSession(core);
+        return audioUse.pauseForInterruption();
+      case 'interruptionEnded':
+        return sessionController.dispatchAction({ type: 'endInterruption' });
       case 'headphonesDisconnected':
         previewMix.set(undefined);
         return muteSoundscape(core);
@@ -94,7 +98,7 @@ export function addSoundOutput(core: Core): Sound {
 
   return {
     imminentBellAtMs,
-    isSessionUsingAudio,
+    isSessionUsingAudio: audioUse.isInUse,
     hasFailed,
     previewMix,
     retryPlayback: requestRun,

@@ -22,6 +22,8 @@ export const activeSessionSchema = z.object({
   durationOverrides: z.partialRecord(z.int().nonnegative(), z.number().nonnegative()),
   /** An `ended` record is logged and cleared in the transaction that ends it. */
   status: z.enum(['running', 'paused', 'ended']),
+  /** Set while the session is paused by an audio interruption and not by the user. */
+  interruptedAtMs: timestampMsSchema.optional(),
   /** The anchor: the session was `anchorElapsedMs` into its timeline at the instant `anchorAtMs`. */
   anchorAtMs: timestampMsSchema,
   anchorElapsedMs: z.number().nonnegative(),
@@ -42,6 +44,7 @@ export function applyClockSetback(session: ActiveSession, setbackMs: number): Ac
     ...session,
     startedAtMs: session.startedAtMs - setbackMs,
     anchorAtMs: session.anchorAtMs - setbackMs,
+    interruptedAtMs: session.interruptedAtMs && session.interruptedAtMs - setbackMs,
   };
 }
 

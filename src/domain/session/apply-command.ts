@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 import type { ActiveSession } from './active-session';
 import type { Command, StartAction } from './command';
+import { getAutoResumeRemainingMs } from './interruption';
 import { getProgress, type Progress } from './progress';
 import { isBreak, type Phase } from './timeline';
 
@@ -26,6 +27,10 @@ export function createActiveSession(action: StartAction, timestampMs: number): A
     anchorAtMs: timestampMs,
     anchorElapsedMs: 0,
   };
+}
+
+function resumeSession(session: ActiveSession): ActiveSession {
+  return { ...session, status: 'running', interruptedAtMs: undefined };
 }
 
 function setPhaseDuration(session: ActiveSession, phase: Phase, durationMs: number): ActiveSession {
@@ -73,9 +78,17 @@ export function applyCommand(
 
   switch (command.type) {
     case 'pause':
+      // The user's pause replaces that of an interruption, and so is never resumed automatically.
+      if (session.interruptedAtMs !== undefined) return { ...session, interruptedAtMs: undefined };
       return session.status === 'running' ? { ...anchored, status: 'paused' } : session;
     case 'resume':
-      return session.status === 'paused' ? { ...anchored, status: 'running' } : session;
+      return session.status === 'paused' ? resumeSession(anchored) : session;
+    case 'beginInterruption':
+      if (session.status !== 'running') return session;
+      return { ...anchored, status: 'paused', interruptedAtMs: command.timestampMs };
+    case 'endInterruption':
+      if (getAutoResumeRemainingMs(session, command.timestampMs) === 0) return session;
+      return resumeSession(anchored);
     case 'skipBreak':
       if (!isBreak(phase)) return session;
       return setPhaseDuration(anchored, phase, elapsedMs - phase.startMs);

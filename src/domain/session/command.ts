@@ -17,6 +17,10 @@ export type SessionAction =
   | StartAction
   | { type: 'pause' }
   | { type: 'resume' }
+  /** Pauses for a call, an alarm or a voice assistant. */
+  | { type: 'beginInterruption' }
+  /** Resumes a session that `beginInterruption` paused a short time ago. */
+  | { type: 'endInterruption' }
   | { type: 'skipBreak' }
   | { type: 'extend' }
   | { type: 'setMix'; mix: MixRecipe }

@@ -4,11 +4,16 @@ import type { Bell, BellChoice } from '../sound/bell';
 import { formatDuration } from '../time/format-duration';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 import { getTimeline, getTimestampMs, type ActiveSession } from './active-session';
+import { AUTO_RESUME_WINDOW_MS } from './interruption';
 import type { Mode } from './mode';
 import { describeRound, isBreak, isPractice, type Phase } from './timeline';
 
 const ID_PREFIX = 'phase-end';
 const ID_SEPARATOR = '_';
+const PAUSE_ID_PART = 'paused';
+
+// An Android alarm needs this much lead time.
+const PAUSE_NOTICE_DELAY_MS = 5 * SECOND_MS;
 
 // The app can reach a phase end a moment before the system delivers its notification.
 const DELIVERY_GRACE_MS = MINUTE_MS;
@@ -82,6 +87,32 @@ export function getPhaseAlert(
   return { ...getAlertText(session, phase), sound: getAlertSound(session, phase, settings) };
 }
 
+/**
+ * An interrupted app can be suspended at any moment, so both notices are scheduled at once. The
+ * first is silent, and corrects a Live Activity that still counts down. The second sounds as the
+ * session's end would have, once the session can no longer resume by itself.
+ */
+function planPauseNotices(session: ActiveSession, settings: BellSettings): PhaseNotification[] {
+  const { interruptedAtMs } = session;
+  const lastPhase = getTimeline(session).at(-1);
+  if (interruptedAtMs === undefined || !lastPhase) return [];
+
+  const buildNotice = (delayMs: number, sound: AlertSound): PhaseNotification => {
+    const timestampMs = interruptedAtMs + delayMs;
+    return {
+      id: [ID_PREFIX, timestampMs, session.id, PAUSE_ID_PART, sound].join(ID_SEPARATOR),
+      title: 'Timer paused',
+      body: 'A call or another sound interrupted your session. Open it to resume.',
+      sound,
+      timestampMs,
+    };
+  };
+  return [
+    buildNotice(PAUSE_NOTICE_DELAY_MS, 'silent'),
+    buildNotice(AUTO_RESUME_WINDOW_MS, getAlertSound(session, lastPhase, settings)),
+  ];
+}
+
 /** `bellAtMs` is a phase end at which the app rings the bell itself. Its notification is silent. */
 export function planNotifications(
   session: ActiveSession | undefined,
@@ -89,7 +120,10 @@ export function planNotifications(
   nowMs: number,
   bellAtMs?: number,
 ): PhaseNotification[] {
-  if (session?.status !== 'running') return [];
+  if (!session) return [];
+  if (session.status !== 'running') {
+    return planPauseNotices(session, settings).filter(({ timestampMs }) => timestampMs > nowMs);
+  }
   return getTimeline(session)
     .filter(({ endMs }) => endMs !== Infinity && endMs > session.anchorElapsedMs)
     .map((phase) => {
@@ -110,6 +144,10 @@ function parseTimestampMs(notificationId: string): number {
 export function isAwaitingDelivery(notificationId: string, nowMs: number): boolean {
   const overdueMs = nowMs - parseTimestampMs(notificationId);
   return overdueMs >= 0 && overdueMs < DELIVERY_GRACE_MS;
+}
+
+export function isPauseNotice(notificationId: string): boolean {
+  return notificationId.split(ID_SEPARATOR).includes(PAUSE_ID_PART);
 }
 
 /** The system displays the latest alert alone, and only until the user opens the app. */

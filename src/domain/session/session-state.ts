@@ -1,4 +1,4 @@
-import type { ActiveSession } from './active-session';
+import { applyClockSetback, type ActiveSession } from './active-session';
 import { applyCommand } from './apply-command';
 import type { Command, StartAction } from './command';
 import { getProgress } from './progress';
@@ -24,8 +24,10 @@ export function advanceState(state: SessionState, nowMs: number): SessionState {
     return { activeSession: undefined, events: [...events, { type: 'finished', session, result }] };
   }
   // After a setback that no process measured, the timer would stall until the clock caught up.
-  if (nowMs < session.anchorAtMs)
-    return { activeSession: { ...session, anchorAtMs: nowMs }, events };
+  if (nowMs < session.anchorAtMs) {
+    const moved = applyClockSetback(session, session.anchorAtMs - nowMs);
+    return { activeSession: { ...moved, startedAtMs: session.startedAtMs }, events };
+  }
   return state;
 }
 

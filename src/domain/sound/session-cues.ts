@@ -71,8 +71,10 @@ export function listBellCues(
   phaseBell: BellChoice,
   afterMs: number,
 ): BellCue[] {
+  // A bell at the anchor has rung before the command, unless that command was the start.
+  const rungUntilMs = session.anchorElapsedMs > 0 ? Math.max(afterMs, session.anchorAtMs) : afterMs;
   return listTimelineBells(session, phaseBell).flatMap(({ bell, ...timelineCue }) => {
-    const cue = buildCue(session, timelineCue, afterMs);
+    const cue = buildCue(session, timelineCue, rungUntilMs);
     return cue && bell !== 'none' ? [{ ...cue, bell }] : [];
   });
 }
