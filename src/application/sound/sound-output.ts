@@ -90,6 +90,7 @@ export function addSoundOutput(core: Core): Sound {
 
   audio.setEventListener((event) => void handleAudioEvent(event).catch(reportError));
   previewMix.subscribe(requestRun);
+  sessionController.audibleSession.subscribe(requestRun);
   isForeground.subscribe(() => previewMix.set(undefined));
   sessionController.subscribeToEvents((event) => {
     if (event.type === 'started') previewMix.set(undefined);

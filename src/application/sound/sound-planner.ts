@@ -30,7 +30,8 @@ const NO_SOUND: SessionSound = {
 };
 
 /** Returns a function that decides what the active session plays from now on. */
-export function createSoundPlanner({ services, store, isForeground }: Core): () => SessionSound {
+export function createSoundPlanner(core: Core): () => SessionSound {
+  const { services, store, isForeground, sessionController } = core;
   const { audio, clock } = services;
   let plannedAnchorAtMs: number | undefined;
   // A cue up to this instant has rung, or a notification has replaced it.
@@ -70,7 +71,7 @@ export function createSoundPlanner({ services, store, isForeground }: Core): () 
 
   return () => {
     const nowMs = clock.getNowMs();
-    const session = store.getValue('activeSession');
+    const session = sessionController.audibleSession.get();
     if (session?.status !== 'running') {
       plannedAnchorAtMs = undefined;
       return NO_SOUND;
