@@ -51,18 +51,23 @@ export function Button({
       onPress={onPress}
       isDisabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, variant === 'primary' && styles.primary, { backgroundColor }, style]}
+      style={[
+        BUTTON_STYLES.button,
+        variant === 'primary' && BUTTON_STYLES.primary,
+        { backgroundColor },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={theme[tone]} />}
       {icon && !isBusy && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant="label" tone={tone} isCentered style={styles.label}>
+      <Text variant="label" tone={tone} isCentered style={BUTTON_STYLES.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+export const BUTTON_STYLES = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',

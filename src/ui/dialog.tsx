@@ -4,21 +4,27 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
+import { HoldButton, type HoldButtonProps } from './hold-button';
 import { Overlay } from './overlay';
 import { ScrollArea } from './scroll-area';
 import { Text, useFontScale } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
+import { useKeyboardVisible } from './use-keyboard-visible';
+import { useLayout } from './use-layout';
 
 const MAX_DIALOG_WIDTH = 400;
+const MAX_LANDSCAPE_DIALOG_WIDTH = 560;
 
 interface DialogPanelProps {
   title: string;
   message?: string;
   children?: ReactNode;
   errorMessage?: string;
-  /** Stacked above the button that closes the dialog. */
+  /** Come before the button that closes the dialog. */
   actions?: ButtonProps[];
+  /** Follows `actions`. */
+  holdAction?: HoldButtonProps;
   closeLabel?: string;
   onClose: () => void;
 }
@@ -40,13 +46,12 @@ export function DialogPanel({
   message,
   children,
   errorMessage,
-  actions = [],
-  closeLabel = 'Cancel',
-  onClose,
+  ...buttonProps
 }: DialogPanelProps): ReactElement {
   const theme = useTheme();
   const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
+  const maxWidth = useLayout().isLandscapePhone ? MAX_LANDSCAPE_DIALOG_WIDTH : MAX_DIALOG_WIDTH;
   const safeAreaStyle = {
     marginTop: insets.top,
     marginBottom: insets.bottom,
@@ -59,7 +64,7 @@ export function DialogPanel({
         style={[
           styles.panel,
           {
-            maxWidth: MAX_DIALOG_WIDTH * fontScale,
+            maxWidth: maxWidth * fontScale,
             backgroundColor: theme.surface,
             borderColor: theme.border,
           },
@@ -73,15 +78,36 @@ export function DialogPanel({
             {message !== undefined && <Text tone="secondaryText">{message}</Text>}
           </View>
           {children}
-          {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
-          <View style={styles.group}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button variant="plain" label={closeLabel} onPress={onClose} />
-          </View>
         </ScrollArea>
+        {errorMessage !== undefined && (
+          <ScrollArea fitsContent contentStyle={styles.error}>
+            <Banner tone="error" message={errorMessage} />
+          </ScrollArea>
+        )}
+        <DialogButtons {...buttonProps} />
       </View>
+    </View>
+  );
+}
+
+/** Pinned under the scrolling content: a column, or a row on a phone in landscape. */
+function DialogButtons({
+  actions = [],
+  holdAction,
+  closeLabel = 'Cancel',
+  onClose,
+}: Pick<DialogPanelProps, 'actions' | 'holdAction' | 'closeLabel' | 'onClose'>): ReactElement {
+  const { isLandscapePhone } = useLayout();
+  // A phone in landscape has no room for a field between the buttons and the keyboard.
+  const isHidden = useKeyboardVisible() && isLandscapePhone;
+  const buttonStyle = isLandscapePhone && styles.rowButton;
+  return (
+    <View style={[styles.buttons, isLandscapePhone && styles.buttonRow, isHidden && styles.hidden]}>
+      {actions.map((action) => (
+        <Button key={action.label} style={buttonStyle} {...action} />
+      ))}
+      {holdAction && <HoldButton style={buttonStyle} {...holdAction} />}
+      <Button variant="plain" label={closeLabel} style={buttonStyle} onPress={onClose} />
     </View>
   );
 }
@@ -101,6 +127,11 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.overlay,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.md },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.lg },
   group: { gap: SPACING.sm },
+  error: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.lg },
+  buttons: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: SPACING.lg },
+  rowButton: { flexGrow: 1 },
+  hidden: { display: 'none' },
 });

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { usePressGuardOnClose, usePressGuardStyle } from './press-guard';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from './text';
 import { useTheme } from './theme';
 
@@ -17,7 +18,7 @@ interface OverlayProps {
  * gesture root and safe area. iOS shows one at a time, unless one is nested in the other.
  */
 export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactElement {
-  const theme = useTheme();
+  usePressGuardOnClose(isOpen);
   return (
     <Modal
       visible={isOpen}
@@ -30,13 +31,7 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
     >
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
         <SafeAreaProvider>
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }]}
-          />
+          <Scrim onPress={onClose} />
           <KeyboardAvoidingView behavior="padding" style={styles.content}>
             {/* An overlay that a header's button opens must not inherit the header's limit. */}
             <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
@@ -44,6 +39,20 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const theme = useTheme();
+  const guardStyle = usePressGuardStyle();
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }, guardStyle]}
+    />
   );
 }
 

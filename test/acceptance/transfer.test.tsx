@@ -8,7 +8,7 @@ import { GOODTIME_HEADER } from '../builders/transfer';
 import { createBackupBytes, PASSWORD } from '../harness/backup-bytes';
 import type { FakeServices } from '../harness/fake-services';
 import { createSeededServices, type StoredData } from '../harness/launch-with-data';
-import { pressControl, typeText } from '../harness/operate-controls';
+import { holdButton, pressControl, typeText } from '../harness/operate-controls';
 import { advanceTime, pressButton, renderApp, runAndFlush } from '../harness/render-app';
 
 let services: FakeServices;
@@ -104,7 +104,7 @@ describe('Backup', () => {
     await submitBackupForm(PASSWORD);
     await pressButton('Back');
     await pressButton('Delete all data');
-    await pressButton('Delete everything');
+    await holdButton('Hold to delete');
     await pressButton('Done');
     expect(store.getRecords('sessions')).toEqual([]);
 

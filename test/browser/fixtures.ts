@@ -1,6 +1,15 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 
 export { expect };
+
+/** Holds a confirmation button until its action has removed it. */
+export async function holdButton(page: Page, name: string) {
+  const button = page.getByRole('button', { name });
+  await button.hover();
+  await page.mouse.down();
+  await button.waitFor({ state: 'hidden' });
+  await page.mouse.up();
+}
 
 /** Fails a test whose page throws, and keeps a saved source file from reloading the page. */
 export const test = baseTest.extend({

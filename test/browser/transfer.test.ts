@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 
-import { expect, test } from './fixtures';
+import { expect, holdButton, test } from './fixtures';
 
 const PASSWORD = 'quiet mind';
 const CSV_TEXT =
@@ -43,7 +43,7 @@ test('imported sessions return after a backup, Delete all data and a restore', a
   await clickButton(page, 'Back');
 
   await clickButton(page, 'Delete all data');
-  await clickButton(page, 'Delete everything');
+  await holdButton(page, 'Hold to delete');
   await clickButton(page, 'Done');
 
   await clickButton(page, 'Restore a backup');

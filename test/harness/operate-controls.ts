@@ -6,6 +6,19 @@ export function pressControl(role: 'radio' | 'switch' | 'tab', name: string) {
   return runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
+/** Runs the timers of the controls, which do not use the application's clock. */
+export function advanceUiTimers(durationMs: number) {
+  return runAndFlush(() => jest.advanceTimersByTime(durationMs));
+}
+
+/** Keeps a finger on a button, by default for long enough to confirm a `HoldButton`. */
+export async function holdButton(name: string, durationMs = 1500) {
+  await runAndFlush(() => fireEvent(screen.getByRole('button', { name }), 'pressIn'));
+  await advanceUiTimers(durationMs);
+  const button = screen.queryByRole('button', { name });
+  if (button) await runAndFlush(() => fireEvent(button, 'pressOut'));
+}
+
 export function typeText(label: string, text: string) {
   return runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import type { ReactNode } from 'react';
 
 import { ApplicationContext } from '../../src/application/react/application-context';
+import { PressGuardDurationContext } from '../../src/ui/press-guard';
 import { flushPromises } from '../fakes/flush-promises';
 import type { FakeServices } from './fake-services';
 import { launchApplication } from './launch-application';
@@ -14,13 +15,22 @@ export async function runAndFlush(task: () => unknown = () => undefined) {
   });
 }
 
-/** Renders the real routes. To relaunch, call `screen.unmount()` and pass the same `services`. */
-export async function renderApp(services: FakeServices, initialUrl = '/') {
+/**
+ * Renders the real routes. To relaunch, call `screen.unmount()` and pass the same `services`.
+ * The press guard is off by default, so that a test can press a button as soon as it appears.
+ */
+export async function renderApp(
+  services: FakeServices,
+  initialUrl = '/',
+  { pressGuardMs = 0 } = {},
+) {
   const application = await launchApplication(services);
   renderRouter('./src/app', {
     initialUrl,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <ApplicationContext value={application}>{children}</ApplicationContext>
+      <ApplicationContext value={application}>
+        <PressGuardDurationContext value={pressGuardMs}>{children}</PressGuardDurationContext>
+      </ApplicationContext>
     ),
   });
   await runAndFlush();

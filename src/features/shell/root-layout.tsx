@@ -4,12 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable, useValue } from '../../application/react/store-hooks';
+import { PressGuardRoot } from '../../ui/press-guard';
 import { AdOverlay } from '../ads/ad-overlay';
 import { useScreenBreadcrumbs } from '../analytics/use-screen-breadcrumbs';
 import { useOpenSessionOnLaunch } from '../session/use-open-session-on-launch';
 import { AppTheme } from './app-theme';
 import { LoadFailedScreen } from './load-failed-screen';
-import { ScreenErrorBoundary } from './screen-error-boundary';
+import { RouteLayout } from './route-layout';
 
 // The splash screen stays until the stored theme and tab are known.
 void SplashScreen.preventAutoHideAsync();
@@ -24,12 +25,14 @@ export function RootLayout(): ReactElement {
 
   return (
     <GestureHandlerRootView>
-      {loadStatus === 'loaded' && <RootStack />}
-      {loadStatus === 'failed' && (
-        <AppTheme setting="system">
-          <LoadFailedScreen />
-        </AppTheme>
-      )}
+      <PressGuardRoot>
+        {loadStatus === 'loaded' && <RootStack />}
+        {loadStatus === 'failed' && (
+          <AppTheme setting="system">
+            <LoadFailedScreen />
+          </AppTheme>
+        )}
+      </PressGuardRoot>
     </GestureHandlerRootView>
   );
 }
@@ -43,7 +46,7 @@ function RootStack(): ReactElement {
       <Stack
         // From iOS 26 a drag anywhere goes back by default, also one that misses a slider's thumb.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       />
       <AdOverlay />
     </AppTheme>

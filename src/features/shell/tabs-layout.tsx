@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useLayout } from '../../ui/use-layout';
 import { ActiveSessionBar } from '../session/active-session-bar';
-import { ScreenErrorBoundary } from './screen-error-boundary';
+import { RouteLayout } from './route-layout';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {
@@ -22,7 +22,7 @@ export function TabsLayout(): ReactElement {
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       // `layout` draws the tabs, so that a bar can sit under the screens and beside the rail.
       tabBar={() => null}
       layout={({ state, navigation, children }) => (

@@ -1,16 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useSessions, useValue } from '../../application/react/store-hooks';
 import { deleteAllData } from '../../application/transfer/delete-all-data';
-import type { ButtonProps } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
+import { DialogPanel } from '../../ui/dialog';
+import { Overlay } from '../../ui/overlay';
 import { LinkRow } from '../../ui/row';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { DataLossPanel } from './data-loss-dialog';
 
 const WARNING =
-  'Your sessions, badges, presets, mixes and settings will be deleted from this device. Only a ' +
+  'Your badges, presets, mixes and settings will be deleted from this device. Only a ' +
   'backup can bring them back. A purchase is kept.';
 const ACTIVE_SESSION_WARNING = 'The session in progress will end and will not be logged.';
 const COMPLETION_PROPS = {
@@ -21,6 +22,7 @@ const COMPLETION_PROPS = {
 
 export function DeleteAllDataRow(): ReactElement {
   const application = useApplication();
+  const sessionCount = useSessions()?.length;
   const hasActiveSession = useValue('activeSession') !== undefined;
   const [isOpen, setIsOpen] = useState(false);
   const [isDeleted, setIsDeleted] = useState(false);
@@ -36,27 +38,33 @@ export function DeleteAllDataRow(): ReactElement {
     setIsOpen(true);
   }
 
-  const deleteAction: ButtonProps = {
-    label: 'Delete everything',
-    variant: 'destructive',
-    isBusy,
-    onPress: async () => setIsDeleted(await runAction(() => deleteAllData(application))),
-  };
-  const confirmationProps = {
-    title: 'Delete all data?',
-    message: hasActiveSession ? `${WARNING} ${ACTIVE_SESSION_WARNING}` : WARNING,
-    actions: [deleteAction],
-    errorMessage,
-  };
+  function closeDialog(): void {
+    setIsOpen(false);
+  }
+
+  async function deleteData(): Promise<void> {
+    setIsDeleted(await runAction(() => deleteAllData(application)));
+  }
 
   return (
     <>
       <LinkRow label="Delete all data" tone="danger" hasChevron={false} onPress={openDialog} />
-      <Dialog
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        {...(isDeleted ? COMPLETION_PROPS : confirmationProps)}
-      />
+      <Overlay isOpen={isOpen} onClose={closeDialog}>
+        {isDeleted ? (
+          <DialogPanel {...COMPLETION_PROPS} onClose={closeDialog} />
+        ) : (
+          <DataLossPanel
+            title="Delete all data?"
+            message={hasActiveSession ? `${WARNING} ${ACTIVE_SESSION_WARNING}` : WARNING}
+            lostSessionCount={sessionCount}
+            confirmLabel="Hold to delete"
+            isBusy={isBusy}
+            errorMessage={errorMessage}
+            onConfirm={deleteData}
+            onClose={closeDialog}
+          />
+        )}
+      </Overlay>
     </>
   );
 }
