@@ -45,6 +45,31 @@ describe('after the app was killed', () => {
     expect(services.sessionNotification.content?.clockEndsAtMs).toBe(START_MS + 25 * MINUTE_MS);
   });
 
+  test('a pause that cannot be stored tells the user', async () => {
+    const services = await relaunchInBackground(10 * MINUTE_MS);
+    services.database.failsWrites = true;
+
+    await services.sessionNotification.pressAction('pause');
+
+    expect(services.notifications.notices).toMatchObject([
+      {
+        title: 'The timer is still running',
+        body: 'The change could not be saved. Free up some storage and try again.',
+      },
+    ]);
+  });
+
+  test('a stored pause removes the notice of a failed one', async () => {
+    const services = await relaunchInBackground(10 * MINUTE_MS);
+    services.database.failsWrites = true;
+    await services.sessionNotification.pressAction('pause');
+    services.database.failsWrites = false;
+
+    await services.sessionNotification.pressAction('pause');
+
+    expect(services.notifications.notices).toEqual([]);
+  });
+
   test('the alert at a phase end shows the next phase', async () => {
     const services = await relaunchInBackground(0);
     services.clock.jumpTime(25 * MINUTE_MS);

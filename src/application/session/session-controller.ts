@@ -4,6 +4,7 @@ import type { SessionAction } from '../../domain/session/command';
 import { getProgress } from '../../domain/session/progress';
 import type { QueuedCommand } from '../../domain/session/queued-command';
 import type { SessionEvent } from '../../domain/session/session-state';
+import { getStorageFault, type StorageFault } from '../../domain/storage/storage-fault';
 import type { Services } from '../../services/services';
 import { createEmitter, type Emitter } from '../runtime/emitter';
 import type { ErrorReporter } from '../runtime/error-reporter';
@@ -24,6 +25,8 @@ export interface SessionController {
   refreshSession: () => Promise<void>;
   /** True while a finished session or a queued command waits for a write to succeed. */
   isSavePending: Observable<boolean>;
+  /** Why the last failed refresh failed, if the storage was the cause. */
+  saveFault: Observable<StorageFault | undefined>;
   /** What sound follows: the stored session, with a pause, end or mute that is not stored. */
   audibleSession: Observable<ActiveSession | undefined>;
   /** The listener runs after every action and refresh, and so at every phase end. */
@@ -42,6 +45,7 @@ export function createSessionController(
   const updates = createEmitter();
   const events = createEmitter<SessionEvent>();
   const isSavePending = createObservable(false);
+  const saveFault = createObservable<StorageFault | undefined>(undefined);
   const enqueueTask = createTaskQueue();
   const setbackTracker = createSetbackTracker(clock);
   const commandReader = createCommandReader(services, errorReporter);
@@ -117,6 +121,7 @@ export function createSessionController(
       reportError('session', error);
       // Without the stored session, outputs must leave the pending notifications as they are.
       if (store.loadStatus.get() !== 'loaded') return;
+      saveFault.set(getStorageFault(error));
       isSavePending.set(true);
       publishUpdate();
     }
@@ -129,6 +134,7 @@ export function createSessionController(
     },
     refreshSession,
     isSavePending,
+    saveFault,
     audibleSession,
     subscribeToUpdates: updates.subscribe,
     subscribeToEvents: events.subscribe,

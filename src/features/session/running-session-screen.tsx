@@ -14,12 +14,15 @@ import { SessionFigure } from './session-figure';
 import { SessionHeading } from './session-heading';
 import { getMsUntilPhaseEnd, useProgress } from './use-progress';
 
-const SAVE_PENDING_MESSAGE =
+const SAVE_PENDING_MESSAGE = 'This session is not saved yet. The app will keep trying.';
+const DISK_FULL_MESSAGE =
   'This session is not saved yet. Free up some storage, and it will be saved by itself.';
 
 export function RunningSessionScreen({ session }: { session: ActiveSession }): ReactElement {
   const { sessionController } = useApplication();
   const isSavePending = useObservable(sessionController.isSavePending);
+  const isDiskFull = useObservable(sessionController.saveFault) === 'disk-full';
+  const savePendingMessage = isDiskFull ? DISK_FULL_MESSAGE : SAVE_PENDING_MESSAGE;
   const { runAction, errorMessage } = useAsyncAction('session');
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
   const { phase } = useProgress(session, getMsUntilPhaseEnd);
@@ -44,7 +47,7 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
         </>
       }
       figure={<SessionFigure session={session} phase={phase} />}
-      errorMessage={isSavePending ? SAVE_PENDING_MESSAGE : errorMessage}
+      errorMessage={isSavePending ? savePendingMessage : errorMessage}
       footer={
         <SessionControls
           session={session}
