@@ -1,7 +1,12 @@
 import { parse } from 'papaparse';
 
-import { TransferError } from '../transfer/transfer-error';
-import { assertLineLimits, assertRowCount } from './csv-limits';
+import {
+  assertBrokenRowCount,
+  assertColumnCount,
+  assertLineLimits,
+  assertRowCount,
+  MAX_ROW_LENGTH,
+} from './csv-limits';
 
 export interface CsvRow {
   line: number;
@@ -15,69 +20,82 @@ export interface CsvDialect {
   newline: '\n' | '\r';
 }
 
-// Each broken quote can cost one more pass over the rest of the file.
-const MAX_BROKEN_ROW_COUNT = 20;
+// Papa Parse follows a broken quote to the end of its input, so it gets the text in chunks.
+// A chunk is longer than any valid row with its line end.
+const CHUNK_LENGTH = MAX_ROW_LENGTH + 2;
 
 /** Papa Parse takes a quote as plain text when a space precedes it. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
-  const quotedField = new RegExp(`(^|[\\r\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g');
-  return text.replace(quotedField, '$1$2');
+  // Each repetition of a group takes stack space, so the count needs a bound.
+  const quotedField = `"[^"]*(?:""[^"]*){0,${MAX_ROW_LENGTH / 2}}"`;
+  return text.replace(new RegExp(`(^|[\\r\\n${delimiter}]) *(${quotedField})`, 'g'), '$1$2');
 }
 
-function trimUnlessQuoted(cell: string, rowText: string): string {
-  const trimmedCell = cell.trim();
-  if (trimmedCell === cell) return cell;
-  return rowText.includes(`"${cell.replaceAll('"', '""')}"`) ? cell : trimmedCell;
+/** Papa Parse does not report which cells were quoted, so this locates each one in `rowText`. */
+function trimUnquotedCells(cells: string[], rowText: string, delimiter: string): string[] {
+  let cellOffset = 0;
+  return cells.map((cell) => {
+    const isQuoted = rowText[cellOffset] === '"';
+    const cellText = isQuoted ? `"${cell.replaceAll('"', '""')}"` : cell;
+    cellOffset = rowText.indexOf(delimiter, cellOffset + cellText.length) + 1;
+    return isQuoted ? cell : cell.trim();
+  });
 }
 
 /**
  * Returns the rows that are not empty. After a row with a broken quote, reading resumes on the
- * next line, so that the quote does not consume the rows below it.
+ * next line, so that the quote does not consume the rows below it. A quote that stays open for
+ * `MAX_ROW_LENGTH` characters counts as broken.
  */
 export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: number): CsvRow[] {
-  assertLineLimits(csvText, dialect.newline, firstLine);
+  const { delimiter, newline } = dialect;
+  assertLineLimits(csvText, newline, firstLine);
+  const text = removeSpacesBeforeQuotes(csvText, delimiter);
   const rows: CsvRow[] = [];
+  let rowOffset = 0;
   let line = firstLine;
+  let brokenRowCount = 0;
 
-  /** Returns the text that is left to read. */
-  function readUntilBrokenRow(text: string): string {
-    let rowOffset = 0;
-    parse<string[]>(text, {
-      ...dialect,
-      // Fast mode splits the whole text into lines before the row limit can apply.
-      fastMode: false,
-      step: ({ data, errors, meta }, parser) => {
-        const rowText = text.slice(rowOffset, meta.cursor);
-        if (errors.length > 0) {
-          rows.push({ line, cells: [], hasBrokenQuotes: true });
-          const [firstLineText = ''] = rowText.split(dialect.newline, 1);
-          rowOffset += firstLineText.length + 1;
-          line += 1;
-          return parser.abort();
-        }
-        const cells = data.map((cell) => trimUnlessQuoted(cell, rowText));
-        if (cells.some((cell) => cell.trim() !== '')) {
-          rows.push({ line, cells, hasBrokenQuotes: false });
-          assertRowCount(rows.length);
-        }
-        rowOffset = meta.cursor;
-        line += rowText.split(dialect.newline).length - 1;
-      },
-    });
-    return text.slice(rowOffset);
+  function addRow(rawCells: string[], rowText: string): void {
+    assertColumnCount(rawCells.length, line);
+    if (rawCells.some((cell) => cell.trim() !== '')) {
+      const cells = trimUnquotedCells(rawCells, rowText, delimiter);
+      rows.push({ line, cells, hasBrokenQuotes: false });
+      assertRowCount(rows.length);
+    }
+    rowOffset += rowText.length;
+    line += rowText.split(newline).length - 1;
   }
 
-  let remainingText = removeSpacesBeforeQuotes(csvText, dialect.delimiter);
-  for (let brokenRowCount = 0; remainingText !== ''; brokenRowCount++) {
-    if (brokenRowCount > MAX_BROKEN_ROW_COUNT) {
-      throw new TransferError(
-        'broken-quotes',
-        `Many rows, such as line ${line - 1}, have a misplaced quotation mark. Export the file again.`,
-      );
-    }
+  function addBrokenRow(rowText: string): void {
+    brokenRowCount += 1;
+    assertBrokenRowCount(brokenRowCount, line);
+    rows.push({ line, cells: [], hasBrokenQuotes: true });
+    const [firstLineText = ''] = rowText.split(newline, 1);
+    rowOffset += firstLineText.length + 1;
+    line += 1;
+  }
+
+  function readChunk(chunkOffset: number): void {
+    parse<string[]>(text.slice(chunkOffset, chunkOffset + CHUNK_LENGTH), {
+      ...dialect,
+      step: ({ data, errors, meta }, parser) => {
+        const isTruncated = meta.cursor === CHUNK_LENGTH;
+        // The next chunk starts with this row.
+        if (isTruncated && rowOffset > chunkOffset) return parser.abort();
+        const rowText = text.slice(rowOffset, chunkOffset + meta.cursor);
+        if (!isTruncated && errors.length === 0) return addRow(data, rowText);
+        addBrokenRow(rowText);
+        parser.abort();
+      },
+    });
+  }
+
+  while (rowOffset < text.length) {
     // Papa Parse drops a leading byte-order mark, which would shift its offsets.
-    remainingText = readUntilBrokenRow(remainingText.replace(/^\ufeff+/, ''));
+    if (text[rowOffset] === '\ufeff') rowOffset += 1;
+    else readChunk(rowOffset);
   }
   return rows;
 }
