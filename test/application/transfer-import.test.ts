@@ -118,6 +118,7 @@ describe('with 49,999 stored sessions', () => {
 test.each([
   ['in Latin-1', Buffer.from(ONE_ROW_CSV, 'latin1'), 'Save it as UTF-8'],
   ['in UTF-16', Buffer.from(`\ufeff${ONE_ROW_CSV}`, 'utf16le'), 'Save it as UTF-8'],
+  ['that is a backup', Buffer.from('FBK1\x01\xff', 'latin1'), 'Use Restore'],
   ['of more than 32 MiB', new Uint8Array(32 * 1024 * 1024 + 1), 'The limit is 32 MB.'],
 ])('refuses a file %s', async (_case, bytes, message) => {
   const application = await launchWithData();

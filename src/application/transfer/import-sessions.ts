@@ -1,4 +1,5 @@
-import { deriveSessionId, getDuplicateKeys } from '../../domain/import/duplicates';
+import { isBackupFile } from '../../domain/backup/backup-file';
+import { createDuplicateIndex, deriveSessionId } from '../../domain/import/duplicates';
 import type { ImportedSession } from '../../domain/import/imported-session';
 import type { DateOrder } from '../../domain/import/parse-date';
 import { createSessionParser, type ParsedCsv } from '../../domain/import/parse-session-csv';
@@ -30,6 +31,12 @@ interface PreviewOptions {
 export async function pickCsvFile(core: Core): Promise<CsvFile | undefined> {
   const file = await pickFile(core, MAX_CSV_BYTE_COUNT);
   if (!file) return undefined;
+  if (isBackupFile(file.bytes)) {
+    throw new TransferError(
+      'unknown-format',
+      `“${file.name}” is a backup, not a CSV file. Use Restore, under Your data in Settings.`,
+    );
+  }
   try {
     return { name: file.name, text: new TextDecoder('utf-8', { fatal: true }).decode(file.bytes) };
   } catch {
@@ -75,10 +82,8 @@ export async function importSessions(
   await store.loadHistory();
   return store.runTransaction((transaction) => {
     const storedSessions = store.getRecords('sessions');
-    const storedKeys = new Set(storedSessions.flatMap(getDuplicateKeys));
-    const newSessions = sessions.filter(
-      (session) => !getDuplicateKeys(session).some((key) => storedKeys.has(key)),
-    );
+    const { hasDuplicate } = createDuplicateIndex(storedSessions);
+    const newSessions = sessions.filter((session) => !hasDuplicate(session));
     assertImportFits(storedSessions.length, newSessions.length);
     transaction.putRecords('sessions', newSessions);
     return newSessions.length;

@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 
-import { sessionArbitrary } from '../../../test/builders/history';
+import { historyArbitrary, sessionArbitrary } from '../../../test/builders/history';
 import { buildSession, buildUuid } from '../../../test/builders/records';
 import { noteArbitrary } from '../../../test/builders/transfer';
 import { parseSessionCsv } from '../../../test/harness/parse-session-csv';
+import type { Session } from '../session/session';
+import { DAY_MS } from '../time/units';
+import { incomingSessionSchema } from '../validation/incoming-records';
 import { formatSessionCsv } from './format-session-csv';
 
 function formatNoteField(note: string) {
@@ -59,11 +62,38 @@ test('any notes survive export and import', () => {
   fc.assert(property, { seed: 501, numRuns: 1000 });
 });
 
-test('every column of any session survives export and import', () => {
-  const property = fc.property(sessionArbitrary, (session) => {
-    const { sessions } = parseSessionCsv(formatSessionCsv([session]));
+function expectRoundTrip(sessions: Session[]) {
+  const expected = sessions.map((session) => ({ ...session, updatedAt: undefined }));
+  expect(parseSessionCsv(formatSessionCsv(sessions)).sessions).toEqual(expected);
+}
 
-    expect(sessions).toEqual([{ ...session, updatedAt: undefined }]);
-  });
-  fc.assert(property, { seed: 502 });
+test('any history survives export and import, also with sessions of equal start and length', () => {
+  fc.assert(fc.property(historyArbitrary, expectRoundTrip), { seed: 502 });
+});
+
+test('every column of any session that the app accepts survives export and import', () => {
+  const boundariesMs = ['0001', '1900', '1970', '2026', '2200', '9998'].map(Date.parse);
+  const clarityArbitrary = fc.option(fc.integer({ min: 1, max: 10 }), { nil: undefined });
+  const acceptedSessionArbitrary = fc
+    .record({
+      session: sessionArbitrary,
+      boundaryMs: fc.constantFrom(...boundariesMs),
+      shiftMs: fc.integer({ min: -2 * DAY_MS, max: 2 * DAY_MS }),
+      pausedMs: fc.nat(DAY_MS),
+      actualSec: fc.nat(200_000),
+      utcOffsetMin: fc.integer({ min: -1080, max: 1080 }),
+      preClarity: clarityArbitrary,
+      postClarity: clarityArbitrary,
+      note: noteArbitrary,
+    })
+    .map(({ session, boundaryMs, shiftMs, pausedMs, ...fields }) => ({
+      ...session,
+      ...fields,
+      startedAt: new Date(boundaryMs + shiftMs).toISOString(),
+      endedAt: new Date(boundaryMs + shiftMs + fields.actualSec * 1000 + pausedMs).toISOString(),
+    }))
+    .filter((session) => incomingSessionSchema.safeParse(session).success);
+
+  const property = fc.property(acceptedSessionArbitrary, (session) => expectRoundTrip([session]));
+  fc.assert(property, { seed: 508, numRuns: 1000 });
 });

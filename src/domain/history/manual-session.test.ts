@@ -25,6 +25,12 @@ function buildDraft(fields: Partial<SessionDraft>) {
   return { ...createSessionDraft('meditate', NOW_MS, timeZone), ...fields };
 }
 
+test.each(['0001-01-01', '1899-12-31'])('rejects a draft on %s', (isoDate) => {
+  expect(getDraftErrors(buildDraft({ day: parseDay(isoDate) }), NOW_MS, timeZone)).toEqual({
+    minuteOfDay: 'Choose a date from 1900 to 2199.',
+  });
+});
+
 test('a new draft just after midnight starts on the day before', () => {
   const draft = createSessionDraft('focus', Date.parse('2026-06-15T00:05-04:00'), timeZone);
 

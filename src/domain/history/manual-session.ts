@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../time/units';
 import { findOccurrences, type TimeZone } from '../time/utc-offset';
 import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
 import { createRangeSchema } from '../validation/field-schemas';
+import { isInSupportedYears, MAX_YEAR, MIN_YEAR } from '../validation/incoming-records';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
 import { sessionEditSchema, type SessionEdit } from './session-edit';
 
@@ -70,8 +71,12 @@ export function getDraftErrors(
   timeZone: TimeZone,
 ): FieldErrors {
   const errors = getFieldErrors(draftSchema, draft);
-  if (!errors.durationMin && getDraftTimes(draft, nowMs, timeZone).endedAtMs > nowMs) {
+  if (errors.durationMin) return errors;
+  const { startedAtMs, endedAtMs, utcOffsetMin } = getDraftTimes(draft, nowMs, timeZone);
+  if (endedAtMs > nowMs) {
     errors.minuteOfDay = 'This session would end in the future. Choose an earlier start.';
+  } else if (!isInSupportedYears(startedAtMs, utcOffsetMin)) {
+    errors.minuteOfDay = `Choose a date from ${MIN_YEAR} to ${MAX_YEAR}.`;
   }
   return errors;
 }

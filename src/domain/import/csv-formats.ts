@@ -3,7 +3,7 @@ import { normalizeKeyword, parseBoolean, parseDurationSec, parseNumber } from '.
 import { quoteGoodtimeFields } from './quote-goodtime-fields';
 import { readOwnRow } from './read-own-row';
 import { RowError, type RowReader } from './row-reader';
-import { MAX_PLAUSIBLE_SEC, type SessionFields } from './session-fields';
+import { assertPlausibleDuration, type SessionFields } from './session-fields';
 
 export interface CsvFormat {
   appName: string;
@@ -19,10 +19,6 @@ export interface CsvFormat {
 }
 
 const FOREST_EMPTY_TAG = /^Unset$/;
-
-function assertPlausibleDuration(actualSec: number): void {
-  if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
-}
 
 /** Returns "Thesis: Chapter 2", or the one part that is not empty. */
 function joinNote(label: string, note: string): string {

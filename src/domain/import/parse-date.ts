@@ -1,7 +1,7 @@
+import { MAX_YEAR, MIN_YEAR } from '../validation/incoming-records';
+
 export type DateOrder = 'day-first' | 'month-first';
 
-const MIN_YEAR = 1900;
-const MAX_YEAR = 2199;
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const TOKEN = /\d+|[^\d\s,./-]+/g;

@@ -11,8 +11,8 @@ import {
   parseCsvLines,
 } from '../../../test/builders/transfer';
 import { parseSessionCsv } from '../../../test/harness/parse-session-csv';
-import { sessionSchema } from '../session/session';
 import { TransferError } from '../transfer/transfer-error';
+import { incomingSessionSchema } from '../validation/incoming-records';
 import { deriveSessionId } from './duplicates';
 
 function buildRow({ id = '', start = '2025-04-20 08:00:30', actualSec = 600, note = '' } = {}) {
@@ -75,6 +75,30 @@ describe('duplicates', () => {
     expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
   });
 
+  test('keeps two rows that differ only in their ids', () => {
+    const rows = [buildRow({ id: buildUuid() }), buildRow({ id: buildUuid() })];
+
+    expect(parseCsvLines(OWN_HEADER, ...rows).sessions).toHaveLength(2);
+  });
+
+  describe('of a Focus row with the time of a stored session', () => {
+    const DERIVED_ID = '00000001-0000-8000-8000-000000000258';
+
+    test.each([
+      ['keeps an own row beside an own session', buildUuid(), buildUuid(), 'focus', 1],
+      ['skips an own row that was imported without its id', buildUuid(), DERIVED_ID, 'focus', 0],
+      ['keeps a row without an id beside an own sit', '', buildUuid(), 'meditate', 1],
+      ['skips a row without an id beside an imported sit', '', DERIVED_ID, 'meditate', 0],
+    ] as const)('%s', (_case, rowId, id, mode, expectedCount) => {
+      const storedSessions = [
+        buildSessionAt('2025-04-20T08:00-04:00', { id, mode, actualSec: 600 }),
+      ];
+      const csvText = `${OWN_HEADER}\n${buildRow({ id: rowId })}`;
+
+      expect(parseSessionCsv(csvText, { storedSessions }).sessions).toHaveLength(expectedCount);
+    });
+  });
+
   test('keeps two rows of one minute that differ in length', () => {
     expect(
       parseCsvLines(OWN_HEADER, buildRow(), buildRow({ actualSec: 601 })).sessions,
@@ -89,6 +113,23 @@ test('returns an id in lowercase, as a backup holds it', () => {
   );
 
   expect(sessions).toMatchObject([{ id: 'abcdef00-0000-4000-8000-000000000001' }]);
+});
+
+test.each([
+  [660, []],
+  [661, [{ line: 2, reason: '“actualSec” is longer than the time from start to end' }]],
+])('checks an actualSec of %i against ten minutes from start to end', (actualSec, expected) => {
+  const row = `,focus,2025-01-10 10:00,2025-01-10 10:10,${actualSec},completed,,,`;
+
+  expect(parseCsvLines(OWN_HEADER, row).skippedRows).toEqual(expected);
+});
+
+test('skips a row that would end in the year 2200', () => {
+  const row = buildRow({ id: buildUuid(), start: '2199-12-31 23:55' });
+
+  expect(parseCsvLines(OWN_HEADER, row).skippedRows).toEqual([
+    { line: 2, reason: 'Outside the years 1900 to 2199' },
+  ]);
 });
 
 describe('a row in the future', () => {
@@ -189,7 +230,7 @@ test('arbitrary text gives valid sessions or a named error', () => {
         updatedAt: session.endedAt,
       }));
 
-      expect(sessionSchema.array().safeParse(records).error).toBeUndefined();
+      expect(incomingSessionSchema.array().safeParse(records).error).toBeUndefined();
     },
   );
   fc.assert(property, { seed: 503, numRuns: 1500 });

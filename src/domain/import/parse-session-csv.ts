@@ -1,10 +1,14 @@
-import { MIN_LOGGED_SEC } from '../session/outcome';
 import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../session/session';
 import { shortenText } from '../text/shorten-text';
 import { DAY_MS, SECOND_MS } from '../time/units';
 import type { GetUtcOffsetMin } from '../time/utc-offset';
+import {
+  exceedsElapsedTime,
+  EXCESS_LENGTH_MESSAGE,
+  getSessionTimesError,
+} from '../validation/incoming-records';
 import { detectDateOrder } from './detect-date-order';
-import { getDuplicateKeys } from './duplicates';
+import { createDuplicateIndex } from './duplicates';
 import type { ImportedSession, SkippedRow } from './imported-session';
 import type { DateOrder } from './parse-date';
 import type { CsvRow } from './read-csv-rows';
@@ -63,13 +67,16 @@ function isNoteTooLong(note: string): boolean {
 
 function buildSession(fields: SessionFields): ImportedSession {
   const { start, actualSec, endedAtMs = start.timestampMs + actualSec * SECOND_MS } = fields;
-  if (endedAtMs < start.timestampMs) throw new RowError('Ends before it starts');
-  if (actualSec < MIN_LOGGED_SEC) throw new RowError('Shorter than 1 minute');
+  const { timestampMs: startedAtMs, utcOffsetMin } = start;
+  const times = { startedAtMs, endedAtMs, utcOffsetMin, actualSec };
+  const reason = getSessionTimesError(times);
+  if (reason !== undefined) throw new RowError(reason);
+  if (exceedsElapsedTime(times)) throw new RowError(EXCESS_LENGTH_MESSAGE);
   return {
     mode: fields.mode,
-    startedAt: new Date(start.timestampMs).toISOString(),
+    startedAt: new Date(startedAtMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),
-    utcOffsetMin: start.utcOffsetMin,
+    utcOffsetMin,
     actualSec,
     status: fields.status,
     preClarity: fields.preClarity,
@@ -87,8 +94,8 @@ export function createSessionParser(csvText: string, options: ParseOptions): Ses
   const { format, columnCount, rows, getCell } = table;
   const dateOrder = options.dateOrder ?? detectTableDateOrder(table);
   const context: RowContext = { getCell, dateOrder, getUtcOffsetMin };
-  const storedKeys = new Set(storedSessions.flatMap(getDuplicateKeys));
-  const fileKeys = new Set<string>();
+  const storedIndex = createDuplicateIndex(storedSessions);
+  const fileIndex = createDuplicateIndex([]);
   const result: ParsedCsv = {
     appName: format.appName,
     sessions: [],
@@ -97,14 +104,16 @@ export function createSessionParser(csvText: string, options: ParseOptions): Ses
   };
 
   function addSession(session: ImportedSession): void {
-    const keys = getDuplicateKeys(session);
-    if (keys.some((key) => storedKeys.has(key))) throw new RowError('Already in your history');
-    if (keys.some((key) => fileKeys.has(key))) throw new RowError('Duplicate of an earlier row');
+    if (storedIndex.hasDuplicate(session)) throw new RowError('Already in your history');
+    // Rows with different ids were different sessions in the history that they were exported from.
+    const isRepeated =
+      session.id === undefined ? fileIndex.hasDuplicate(session) : fileIndex.hasId(session.id);
+    if (isRepeated) throw new RowError('Duplicate of an earlier row');
     if (isNoteTooLong(session.note)) {
       session.note = shortenText(session.note, MAX_NOTE_LENGTH);
       result.shortenedNoteCount += 1;
     }
-    keys.forEach((key) => fileKeys.add(key));
+    fileIndex.addSession(session);
     result.sessions.push(session);
   }
 

@@ -1,15 +1,12 @@
 import { MODES } from '../session/mode';
 import { CLARITY_RANGE, sessionSchema } from '../session/session';
-import { SECOND_MS } from '../time/units';
 import { unescapeFormula } from '../transfer/formula-escape';
 import { idSchema } from '../validation/field-schemas';
 import { parseKeyword, parseNumber } from './parse-cell';
-import { RowError, type RowReader } from './row-reader';
-import { MAX_PLAUSIBLE_SEC, type SessionFields } from './session-fields';
+import type { RowReader } from './row-reader';
+import { assertPlausibleDuration, type SessionFields } from './session-fields';
 
 const STATUSES = sessionSchema.shape.status.options;
-// A spreadsheet drops the seconds of both times.
-const ROUNDING_TOLERANCE_SEC = 60;
 const CLARITY_EXPECTATION = `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`;
 
 function parseClarity(text: string): number | undefined {
@@ -28,10 +25,7 @@ export function readOwnRow(row: RowReader): SessionFields {
   const start = row.readTime('startedAt');
   const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
   const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'a number'));
-  const elapsedSec = endedAtMs === undefined ? 0 : (endedAtMs - start.timestampMs) / SECOND_MS;
-  if (actualSec > Math.max(MAX_PLAUSIBLE_SEC, elapsedSec + ROUNDING_TOLERANCE_SEC)) {
-    throw new RowError('“actualSec” is longer than the time from start to end');
-  }
+  if (endedAtMs === undefined) assertPlausibleDuration(actualSec);
   return {
     // This app's ids are lowercase, and Merge compares them exactly.
     id: idSchema.safeParse(row.getText('id').trim().toLowerCase()).data,

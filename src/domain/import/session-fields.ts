@@ -1,9 +1,10 @@
 import { DAY_MS, SECOND_MS } from '../time/units';
-import type { ImportedSession } from './imported-session';
 import type { ZonedTime } from '../time/utc-offset';
+import type { ImportedSession } from './imported-session';
+import { RowError } from './row-reader';
 
 /** A longer row of another app is a forgotten timer. */
-export const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;
+const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;
 
 /** What a format reads from one row. */
 export interface SessionFields extends Pick<
@@ -13,4 +14,8 @@ export interface SessionFields extends Pick<
   start: ZonedTime;
   /** Undefined when the session ended `actualSec` after its start. */
   endedAtMs?: number;
+}
+
+export function assertPlausibleDuration(actualSec: number): void {
+  if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getOutcome } from '../session/outcome';
 import { sessionSchema, type Session } from '../session/session';
 import { SECOND_MS } from '../time/units';
+import { incomingSessionSchema } from '../validation/incoming-records';
 
 const watchSessionSchema = sessionSchema
   .pick({ id: true, presetId: true, utcOffsetMin: true, actualSec: true, status: true })
@@ -26,7 +27,7 @@ const watchSessionSchema = sessionSchema
 export function parseWatchSession(json: string): Session {
   const { startedAtMs, endedAtMs, ...fields } = watchSessionSchema.parse(JSON.parse(json));
   const endedAt = new Date(endedAtMs).toISOString();
-  return sessionSchema.parse({
+  return incomingSessionSchema.parse({
     ...fields,
     startedAt: new Date(startedAtMs).toISOString(),
     endedAt,

@@ -49,11 +49,14 @@ export function ImportScreen(): ReactElement {
   }
 
   async function chooseFile(): Promise<void> {
-    const file = await pickCsvFile(application);
-    if (!file) return;
-    // An error about this file must not appear under the preview of the previous one.
-    setStep({ type: 'pick' });
-    await showPreview(file);
+    try {
+      const file = await pickCsvFile(application);
+      if (file) await showPreview(file);
+    } catch (error) {
+      // An error about this file must not appear under the preview of the previous one.
+      setStep({ type: 'pick' });
+      throw error;
+    }
   }
 
   async function confirmImport({ sessions }: ImportPreview): Promise<void> {

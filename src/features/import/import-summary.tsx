@@ -6,7 +6,7 @@ import { getCoveredRange } from '../../domain/export/select-sessions';
 import { formatDayRange } from '../../domain/history/format-day';
 import { formatTotalDuration } from '../../domain/history/format-total-duration';
 import { groupSkippedRows } from '../../domain/import/group-skipped-rows';
-import { MAX_NOTE_LENGTH } from '../../domain/session/session';
+import { MAX_NOTE_LENGTH, type Session } from '../../domain/session/session';
 import { formatCount } from '../../domain/text/format-count';
 import { Banner } from '../../ui/banner';
 import { ValueRow } from '../../ui/row';
@@ -18,6 +18,12 @@ interface ImportSummaryProps {
   preview: ImportPreview;
 }
 
+function sumSeconds(sessions: Session[], status: Session['status']): number {
+  return sessions
+    .filter((session) => session.status === status)
+    .reduce((sumSec, { actualSec }) => sumSec + actualSec, 0);
+}
+
 // Memoized, because each render reads every row of the file.
 export const ImportSummary = memo(function ImportSummary({
   fileName,
@@ -25,7 +31,8 @@ export const ImportSummary = memo(function ImportSummary({
 }: ImportSummaryProps): ReactElement {
   const { dayStartHour } = useValue('settings');
   const { appName, sessions, skippedRows, shortenedNoteCount } = preview;
-  const totalSec = sessions.reduce((sumSec, { actualSec }) => sumSec + actualSec, 0);
+  const completedSec = sumSeconds(sessions, 'completed');
+  const abandonedSec = sumSeconds(sessions, 'abandoned');
   const range = sessions.length > 0 ? getCoveredRange(sessions, dayStartHour) : undefined;
   return (
     <>
@@ -39,8 +46,15 @@ export const ImportSummary = memo(function ImportSummary({
               detail={formatDayRange(range)}
               value={sessions.length.toLocaleString('en-US')}
             />
-            <ValueRow label="Practice time" value={formatTotalDuration(totalSec)} />
+            <ValueRow label="Completed time" value={formatTotalDuration(completedSec)} />
           </>
+        )}
+        {abandonedSec > 0 && (
+          <ValueRow
+            label="Abandoned time"
+            detail="Not counted in your totals"
+            value={formatTotalDuration(abandonedSec)}
+          />
         )}
       </Section>
       {shortenedNoteCount > 0 && (

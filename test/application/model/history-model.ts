@@ -34,13 +34,7 @@ export function mergeSessions(history: HistoryModel, sessions: SessionModel[]) {
   return putSessions(history, newerSessions);
 }
 
-function isDuplicate(left: SessionModel, right: SessionModel) {
-  const isSameMinute =
-    Math.floor(left.startedAtMs / 60_000) === Math.floor(right.startedAtMs / 60_000);
-  return left.id === right.id || (isSameMinute && left.actualSec === right.actualSec);
-}
-
 export function importSession(history: HistoryModel, session: SessionModel) {
-  if (Object.values(history).some((stored) => isDuplicate(stored, session))) return history;
+  if (session.id in history) return history;
   return putSessions(history, [{ ...session, updatedAtMs: session.endedAtMs }]);
 }
