@@ -6,7 +6,7 @@ import { noteArbitrary } from '../../../test/builders/transfer';
 import { parseSessionCsv } from '../../../test/harness/parse-session-csv';
 import type { Session } from '../session/session';
 import { DAY_MS } from '../time/units';
-import { incomingSessionSchema } from '../validation/incoming-records';
+import { incomingSessionSchema } from '../validation/incoming-session';
 import { formatSessionCsv } from './format-session-csv';
 
 function formatNoteField(note: string) {

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../time/units';
 import { findOccurrences, type TimeZone } from '../time/utc-offset';
 import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
 import { createRangeSchema } from '../validation/field-schemas';
-import { isInSupportedYears, MAX_YEAR, MIN_YEAR } from '../validation/incoming-records';
+import { isInSupportedYears, MAX_YEAR, MIN_YEAR } from '../validation/incoming-session';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
 import { sessionEditSchema, type SessionEdit } from './session-edit';
 

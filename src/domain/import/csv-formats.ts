@@ -59,12 +59,11 @@ function readForestRow(row: RowReader): SessionFields {
 }
 
 function readGoodtimeSession(row: RowReader, endColumnName: string): SessionFields {
-  const end = row.readTime(endColumnName);
   const actualSec = Math.round(row.readValue('duration', parseNumber, 'a number') * 60);
   assertPlausibleDuration(actualSec);
   return {
     mode: 'focus',
-    start: { ...end, timestampMs: end.timestampMs - actualSec * SECOND_MS },
+    start: row.readTimeBefore(endColumnName, actualSec * SECOND_MS),
     actualSec,
     status: 'completed',
     note: joinNote(row.getText('label'), row.getText('notes')),

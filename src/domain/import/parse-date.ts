@@ -1,4 +1,4 @@
-import { MAX_YEAR, MIN_YEAR } from '../validation/incoming-records';
+import { MAX_YEAR, MIN_YEAR } from '../validation/incoming-session';
 
 export type DateOrder = 'day-first' | 'month-first';
 

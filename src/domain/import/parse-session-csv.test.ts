@@ -12,7 +12,7 @@ import {
 } from '../../../test/builders/transfer';
 import { parseSessionCsv } from '../../../test/harness/parse-session-csv';
 import { TransferError } from '../transfer/transfer-error';
-import { incomingSessionSchema } from '../validation/incoming-records';
+import { incomingSessionSchema } from '../validation/incoming-session';
 import { deriveSessionId } from './duplicates';
 
 function buildRow({ id = '', start = '2025-04-20 08:00:30', actualSec = 600, note = '' } = {}) {

@@ -2,11 +2,7 @@ import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../session/session
 import { shortenText } from '../text/shorten-text';
 import { DAY_MS, SECOND_MS } from '../time/units';
 import type { GetUtcOffsetMin } from '../time/utc-offset';
-import {
-  exceedsElapsedTime,
-  EXCESS_LENGTH_MESSAGE,
-  getSessionTimesError,
-} from '../validation/incoming-records';
+import { getSessionTimesError } from '../validation/incoming-session';
 import { detectDateOrder } from './detect-date-order';
 import { createDuplicateIndex } from './duplicates';
 import type { ImportedSession, SkippedRow } from './imported-session';
@@ -71,7 +67,6 @@ function buildSession(fields: SessionFields): ImportedSession {
   const times = { startedAtMs, endedAtMs, utcOffsetMin, actualSec };
   const reason = getSessionTimesError(times);
   if (reason !== undefined) throw new RowError(reason);
-  if (exceedsElapsedTime(times)) throw new RowError(EXCESS_LENGTH_MESSAGE);
   return {
     mode: fields.mode,
     startedAt: new Date(startedAtMs).toISOString(),

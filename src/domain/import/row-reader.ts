@@ -1,6 +1,6 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../time/utc-offset';
 import type { DateOrder } from './parse-date';
-import { parseDateTime } from './parse-date-time';
+import { parseDateTime, type WrittenTime } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
 import { resolveTime } from './resolve-time';
 
@@ -45,12 +45,25 @@ export class RowReader {
   }
 
   readTime(columnName: string): ZonedTime {
-    const { dateOrder, getUtcOffsetMin } = this.context;
-    const time = this.readValue(
-      columnName,
-      (text) => parseDateTime(text, dateOrder),
-      'a date and time',
-    );
-    return resolveTime(time, getUtcOffsetMin);
+    return resolveTime(this.readWrittenTime(columnName), this.context.getUtcOffsetMin);
+  }
+
+  /** Returns the time `durationMs` before the cell's. The device's offset can change in between. */
+  readTimeBefore(columnName: string, durationMs: number): ZonedTime {
+    const { getUtcOffsetMin } = this.context;
+    const writtenTime = this.readWrittenTime(columnName);
+    const end = resolveTime(writtenTime, getUtcOffsetMin);
+    const timestampMs = end.timestampMs - durationMs;
+    const statesZone = writtenTime.utcOffsetMin !== undefined || writtenTime.zoneName !== undefined;
+    const isInDeviceZone = !statesZone && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
+    return {
+      timestampMs,
+      utcOffsetMin: isInDeviceZone ? getUtcOffsetMin(timestampMs) : end.utcOffsetMin,
+    };
+  }
+
+  private readWrittenTime(columnName: string): WrittenTime {
+    const { dateOrder } = this.context;
+    return this.readValue(columnName, (text) => parseDateTime(text, dateOrder), 'a date and time');
   }
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getOutcome } from '../session/outcome';
 import { sessionSchema, type Session } from '../session/session';
 import { SECOND_MS } from '../time/units';
-import { incomingSessionSchema } from '../validation/incoming-records';
+import { incomingSessionSchema } from '../validation/incoming-session';
 
 const watchSessionSchema = sessionSchema
   .pick({ id: true, presetId: true, utcOffsetMin: true, actualSec: true, status: true })
