@@ -110,6 +110,7 @@ const config: ExpoConfig = {
     ['./plugins/with-shared-swift', { appGroupId }],
     './plugins/with-srgb-colors',
     './plugins/with-android-surfaces',
+    './plugins/with-alert-sounds',
     'react-native-quick-crypto',
     './plugins/with-exact-alarm-permission',
   ],

@@ -7,7 +7,7 @@ const MAX_PENDING_COUNT = 64;
 
 /** Like the system, it delivers by the clock, whether or not the app is running. */
 export class FakeNotifications implements Notifications {
-  access: NotificationAccess = 'denied';
+  access: NotificationAccess = 'unrequested';
   /** What the user answers to the permission prompt. */
   promptAnswer: NotificationAccess = 'granted';
   promptCount = 0;
@@ -36,6 +36,7 @@ export class FakeNotifications implements Notifications {
   }
 
   async requestAccess(): Promise<void> {
+    if (this.access !== 'unrequested') return;
     this.promptCount += 1;
     this.access = this.promptAnswer;
   }

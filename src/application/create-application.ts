@@ -35,7 +35,7 @@ export function createApplication(services: Services): Application {
   const sound = addSoundOutput(core);
   const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);
-  addSurfacesOutput(core);
+  addSurfacesOutput(core, notificationStatus);
   addHapticsOutput(core);
   const isSessionScreenFocused = addDisplayOutput(core);
   addWatchOutput(core);

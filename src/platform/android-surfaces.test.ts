@@ -12,6 +12,7 @@ function createSystem() {
   const taskProviders = new Map<string, TaskProvider>();
   const nativeModule = {
     publishEntries: jest.fn(async (_entriesJson: string) => {}),
+    isBackgroundRestricted: jest.fn(),
     readCommands: jest.fn(),
     removeCommands: jest.fn(),
   };

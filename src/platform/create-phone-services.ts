@@ -13,9 +13,8 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import * as SystemUi from 'expo-system-ui';
-import { AccessibilityInfo, Appearance, AppState, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import notifee, * as NotifyKit from 'react-native-notify-kit';
 import * as QuickBase64 from 'react-native-quick-base64';
 import QuickCrypto from 'react-native-quick-crypto';
 
@@ -33,7 +32,6 @@ import { createDevice } from './device';
 import { createDisplay } from './display';
 import { createFiles } from './files';
 import { createHaptics } from './haptics';
-import { createNotifications } from './notifications';
 import { createSqliteDatabase } from './sqlite-database';
 import { createSystemClock } from './system-clock';
 import { createWatchLink } from './watch-link';
@@ -78,7 +76,6 @@ export function createPhoneServices(): Services {
       sharing: Sharing,
     }),
     haptics: createHaptics(ExpoHaptics),
-    notifications: createNotifications({ os, notifee, enums: NotifyKit, linking: Linking }),
     watchLink: createWatchLink(os, () => requireNativeModule<WatchLinkModule>('WatchLink')),
   };
 }

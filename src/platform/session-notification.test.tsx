@@ -126,6 +126,43 @@ test('shows a plain notification when Android refuses the service', async () => 
   expect(notifee.displayed.map(isService)).toEqual([false]);
 });
 
+describe('after Android has stopped the service and refused to start it again', () => {
+  async function refuseRestart() {
+    const system = await showContents(WITH_AUDIO);
+    system.notifee.displayed = [];
+    system.notifee.refusesService = true;
+    await expect(system.service.setContent(WITH_AUDIO)).rejects.toThrow('StartNotAllowed');
+    return system;
+  }
+
+  test('shows a plain notification', async () => {
+    const { notifee } = await refuseRestart();
+
+    expect(notifee.displayed.map(isService)).toEqual([false]);
+  });
+
+  test('finishes the service task', async () => {
+    const { notifee } = await refuseRestart();
+
+    expect(notifee.runningTaskCount).toBe(0);
+  });
+
+  test('starts the service with the next update that Android allows', async () => {
+    const { notifee, service } = await refuseRestart();
+    notifee.refusesService = false;
+
+    await service.setContent(WITH_AUDIO);
+
+    expect(notifee.displayed.map(isService)).toEqual([true]);
+  });
+});
+
+test('has a group of its own', async () => {
+  const { notifee } = await showContents(SILENT);
+
+  expect(notifee.displayed[0]?.android?.groupId).toBe('session');
+});
+
 describe('without the notification permission', () => {
   test('requests no plain notification', async () => {
     const { notifee, service } = await showContents();

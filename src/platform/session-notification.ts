@@ -11,7 +11,7 @@ import type {
   NotificationEventListener,
   SessionNotification,
 } from '../services/session-notification';
-import { ANDROID_NOTIFICATION_OPTIONS } from './android-notification-options';
+import { getAndroidOptions } from './android-notification-options';
 
 const CHANNEL_ID = 'session';
 
@@ -61,7 +61,7 @@ export function createSessionNotification({
 }: SessionNotificationLibraries): SessionNotification {
   // The service's headless task keeps JavaScript timers running until this promise resolves.
   let serviceTask = Promise.resolve();
-  let finishServiceTask: (() => void) | undefined;
+  let resolveServiceTask: (() => void) | undefined;
   notifee.registerForegroundService(() => serviceTask);
 
   async function displayContent(id: string, content: SessionNotificationContent): Promise<void> {
@@ -80,7 +80,7 @@ export function createSessionNotification({
       // The library renders the body as HTML, and it can hold a preset's name.
       body: content.body && escapeHtml(content.body),
       android: {
-        ...ANDROID_NOTIFICATION_OPTIONS,
+        ...getAndroidOptions(id),
         ...getClockOptions(content),
         channelId: CHANNEL_ID,
         asForegroundService: id === SERVICE_NOTIFICATION_ID,
@@ -105,22 +105,31 @@ export function createSessionNotification({
     await displayContent(PLAIN_NOTIFICATION_ID, content);
   }
 
-  async function stopService(): Promise<void> {
-    if (!finishServiceTask) return;
-    await notifee.stopForegroundService();
-    finishServiceTask();
-    finishServiceTask = undefined;
+  function startServiceTask(): void {
+    serviceTask = new Promise((resolve) => {
+      resolveServiceTask = resolve;
+    });
   }
 
-  async function startService(content: SessionNotificationContent): Promise<void> {
-    serviceTask = new Promise((resolve) => {
-      finishServiceTask = resolve;
-    });
+  function finishServiceTask(): void {
+    resolveServiceTask?.();
+    resolveServiceTask = undefined;
+  }
+
+  async function stopService(): Promise<void> {
+    if (!resolveServiceTask) return;
+    await notifee.stopForegroundService();
+    finishServiceTask();
+  }
+
+  /** Android can stop the service without an event, so any update may start it again. */
+  async function displayServiceContent(content: SessionNotificationContent): Promise<void> {
+    if (!resolveServiceTask) startServiceTask();
     try {
       await displayContent(SERVICE_NOTIFICATION_ID, content);
     } catch (error) {
       // Android can refuse a service to an app in the background. The countdown must still show.
-      finishServiceTask = undefined;
+      finishServiceTask();
       await displayPlainContent(content);
       throw error;
     }
@@ -134,8 +143,7 @@ export function createSessionNotification({
 
     if (!content) await notifee.cancelDisplayedNotification(PLAIN_NOTIFICATION_ID);
     else if (!content.isUsingAudio) await displayPlainContent(content);
-    else if (finishServiceTask) await displayContent(SERVICE_NOTIFICATION_ID, content);
-    else await startService(content);
+    else await displayServiceContent(content);
   }
 
   async function handleEvent(

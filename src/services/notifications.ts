@@ -1,7 +1,18 @@
 import type { PhaseNotification } from '../domain/session/phase-notifications';
 
-/** `inexact` means that Android allows notifications but not exact alarms. */
-export type NotificationAccess = 'granted' | 'denied' | 'inexact';
+/** `granted`, or the reason why an alert can be missed. */
+export type NotificationAccess =
+  | 'granted'
+  // This device has not shown the permission prompt.
+  | 'unrequested'
+  | 'denied'
+  // iOS has Sounds or Lock Screen turned off for the app.
+  | 'soundOff'
+  | 'lockScreenOff'
+  // Android restricts battery use, has an alert channel off or silent, or denies exact alarms.
+  | 'batteryRestricted'
+  | 'channelMuted'
+  | 'inexact';
 
 /** A message about the timer itself, such as that it has paused. */
 export interface Notice {
@@ -12,7 +23,7 @@ export interface Notice {
 
 export interface Notifications {
   getAccess: () => Promise<NotificationAccess>;
-  /** Shows the system prompt, if the system still allows it. */
+  /** Shows the system prompt if the system still allows it, at most once per launch. */
   requestAccess: () => Promise<void>;
   /** Opens the system page on which the user can grant the missing access. */
   openSettings: () => Promise<void>;

@@ -2,7 +2,8 @@ import { AndroidConfig, XML } from 'expo/config-plugins';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { ANDROID_NOTIFICATION_OPTIONS } from '../../src/platform/android-notification-options';
+import { BELLS } from '../../src/domain/sound/bell';
+import { getAndroidOptions } from '../../src/platform/android-notification-options';
 import { listLibraryManifestPaths } from './android-libraries';
 import { setUpPrebuild } from './prebuild';
 import { PROJECT_DIRECTORY } from './run-command';
@@ -11,10 +12,8 @@ const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Ma
 
 const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-surfaces/android/src/main');
 
-const manifestPath = path.join(
-  setUpPrebuild('android'),
-  'android/app/src/main/AndroidManifest.xml',
-);
+const appDirectory = path.join(setUpPrebuild('android'), 'android/app/src/main');
+const manifestPath = path.join(appDirectory, 'AndroidManifest.xml');
 
 async function readComponent(tag: 'activity' | 'receiver' | 'service', className: string) {
   const application = getMainApplicationOrThrow(await readAndroidManifestAsync(manifestPath));
@@ -44,6 +43,10 @@ test('names only classes that the module has', async () => {
     .map((className) => path.join(MODULE_DIRECTORY, 'java', ...className.split('.')) + '.kt');
 
   expect(sourcePaths.map(existsSync)).toEqual([true, true, true, true]);
+});
+
+test.each(BELLS)('has the notification sound of the %s', (bell) => {
+  expect(existsSync(path.join(appDirectory, `res/raw/alert_${bell}.wav`))).toBe(true);
 });
 
 test('declares the widget', async () => {
@@ -105,7 +108,7 @@ test("replaces notify-kit's exact-alarm permission with one that ends at API 32"
 });
 
 test('declares the activity that a tap on a notification opens', async () => {
-  const className = ANDROID_NOTIFICATION_OPTIONS.pressAction!.launchActivity!;
+  const className = getAndroidOptions('session').pressAction!.launchActivity!;
 
   expect(await readComponent('activity', className)).toBeDefined();
 });

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import release from '../../release.json';
+import { BELLS } from '../../src/domain/sound/bell';
 import { listFiles } from './list-files';
 import { setUpPrebuild } from './prebuild';
 import { readXcodeTarget, readXcodeTargets } from './xcode-targets';
@@ -43,6 +44,10 @@ describe('the app', () => {
     expect(readApp().entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(
       true,
     );
+  });
+
+  test.each([...BELLS, 'vibration'])('bundles the notification sound "%s"', (sound) => {
+    expect(readApp().resourcePaths).toContain(`../assets/alert-sounds/alert_${sound}.wav`);
   });
 
   test('has a privacy manifest that declares no tracking', () => {

@@ -70,6 +70,13 @@ export function readXcodeTargets(projectDirectory: string) {
       .map(({ name }) => removeQuotes(name));
   }
 
+  function listResourcePaths(target: XcodeObject) {
+    return getObjects(target.buildPhases)
+      .filter(({ isa }) => isa === 'PBXResourcesBuildPhase')
+      .flatMap(({ files }) => getObjects(files))
+      .map(({ fileRef }) => removeQuotes(getObject(fileRef).path));
+  }
+
   /** An exception removes a file from a target that has the group, and adds it to any other. */
   function listMemberFiles(target: XcodeObject, group: XcodeObject) {
     const parent = removeQuotes(group.sourceTree) === 'SOURCE_ROOT' ? 'ios' : 'targets';
@@ -91,6 +98,7 @@ export function readXcodeTargets(projectDirectory: string) {
       infoPlist: readPlist(buildSettings.INFOPLIST_FILE),
       entitlements: readPlist(buildSettings.CODE_SIGN_ENTITLEMENTS),
       embeddedTargetNames: listEmbeddedTargetNames(target),
+      resourcePaths: listResourcePaths(target),
       swiftFiles: listObjects('PBXFileSystemSynchronizedRootGroup').flatMap((group) =>
         listMemberFiles(target, group),
       ),

@@ -8,8 +8,8 @@ import type { NotificationAccess } from '../../services/notifications';
 import type { Core } from '../core';
 import { createObservable, type Observable } from '../runtime/observable';
 
-/** `unrequested` lasts until the first Start. `failed` means that the system refused a request. */
-export type NotificationStatus = NotificationAccess | 'unrequested' | 'failed';
+/** `failed` means that the system refused a request. */
+export type NotificationStatus = NotificationAccess | 'failed';
 
 /** `imminentBellAtMs` is the phase end, if any, at which the app is about to ring the bell itself. */
 export function addNotificationOutput(
@@ -17,7 +17,8 @@ export function addNotificationOutput(
   imminentBellAtMs: Observable<number | undefined>,
 ): Observable<NotificationStatus> {
   const { clock, notifications } = services;
-  const status = createObservable<NotificationStatus>('unrequested');
+  // No warning shows before the system has answered.
+  const status = createObservable<NotificationStatus>('granted');
   // Android cancels the alarms of an app that is force-stopped, and they are still listed as
   // pending. Each launch therefore schedules them again.
   let hasScheduledSinceLaunch = false;
@@ -33,9 +34,9 @@ export function addNotificationOutput(
     );
     const plannedIds = planned.map(({ id }) => id);
     const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
-    // iOS rejects every request while the permission is denied.
-    const missing =
-      access === 'denied' ? [] : planned.filter(({ id }) => !scheduledIds.includes(id));
+    // iOS rejects every request without the permission.
+    const hasPermission = access !== 'denied' && access !== 'unrequested';
+    const missing = hasPermission ? planned.filter(({ id }) => !scheduledIds.includes(id)) : [];
     const obsoleteIds = pendingIds.filter(
       (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs),
     );
@@ -45,7 +46,7 @@ export function addNotificationOutput(
       ...missing.map((notification) => notifications.scheduleNotification(notification)),
       ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
     ]);
-    if (access !== 'denied') hasScheduledSinceLaunch = true;
+    if (hasPermission) hasScheduledSinceLaunch = true;
   }
 
   const requestRun = outputs.addOutput('notifications', async () => {
@@ -53,15 +54,13 @@ export function addNotificationOutput(
       const access = await notifications.getAccess();
       // The stored session may lack a widget's command, whose notifications native code has set.
       if (!sessionController.isSavePending.get()) await reconcileNotifications(access);
-      const isUnrequested = access === 'denied' && !store.getValue('hasRequestedNotifications');
-      status.set(isUnrequested ? 'unrequested' : access);
+      status.set(access);
     } catch (error) {
       status.set('failed');
       throw error;
     }
   });
   imminentBellAtMs.subscribe(requestRun);
-  store.subscribeToValue('hasRequestedNotifications', requestRun);
 
   // Android drops the new notifications of an app that has about 50 on display.
   outputs.addOutput('stale-alerts', async () => {

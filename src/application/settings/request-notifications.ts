@@ -1,10 +1,18 @@
 import type { Core } from '../core';
 import type { NotificationStatus } from '../outputs/notification-output';
 
-/** Shows the system's permission prompt, unless it has been shown before. */
-export async function requestNotificationsOnce({ store, services }: Core): Promise<void> {
-  if (store.getValue('hasRequestedNotifications')) return;
+/**
+ * The system decides whether its prompt appears. `hasRequestedNotifications` cannot, because a
+ * device restore brings it back without the permission.
+ */
+export async function requestNotificationsOnce({
+  store,
+  services,
+  sessionController,
+}: Core): Promise<void> {
   await services.notifications.requestAccess();
+  await sessionController.refreshSession();
+  if (store.getValue('hasRequestedNotifications')) return;
   await store.runTransaction((transaction) =>
     transaction.setValue('hasRequestedNotifications', true),
   );

@@ -18,8 +18,8 @@ const PAUSE_NOTICE_DELAY_MS = 5 * SECOND_MS;
 // The app can reach a phase end a moment before the system delivers its notification.
 const DELIVERY_GRACE_MS = MINUTE_MS;
 
-// Android stops the sound of a notification that is dismissed.
-const ALERT_SOUND_MS = 5 * SECOND_MS;
+/** The longest sound file. Android stops the sound of a notification that is dismissed. */
+export const MAX_ALERT_SOUND_SEC = 10;
 
 const COMPLETION_TITLES: Record<Mode, string> = {
   focus: 'Focus complete',
@@ -158,6 +158,6 @@ export function listStaleAlertIds(
 ): string[] {
   const alertIds = displayedIds.filter((id) => id.startsWith(ID_PREFIX));
   const latestMs = Math.max(...alertIds.map(parseTimestampMs));
-  if (isForeground && nowMs - latestMs >= ALERT_SOUND_MS) return alertIds;
+  if (isForeground && nowMs - latestMs >= MAX_ALERT_SOUND_SEC * SECOND_MS) return alertIds;
   return alertIds.filter((id) => parseTimestampMs(id) < latestMs);
 }

@@ -10,6 +10,10 @@ const OFF_MESSAGE = 'Notifications are off, so timer ends may be missed in the b
 const MESSAGES = {
   unrequested: OFF_MESSAGE,
   denied: OFF_MESSAGE,
+  soundOff: 'Notification sounds are off, so timer ends may be silent in the background.',
+  lockScreenOff: 'Lock Screen alerts are off, so timer ends may be missed while locked.',
+  batteryRestricted: 'Battery use is restricted, so timer ends may be missed in the background.',
+  channelMuted: 'Some timer alerts are off or silent, so timer ends may be missed.',
   inexact: 'Exact alarms are off, so timer ends may be late in the background.',
   failed: 'An alert could not be set, so a timer end may be missed in the background.',
 };
@@ -29,7 +33,7 @@ export function NotificationBanner(): ReactElement | null {
     status === 'failed'
       ? { label: 'Try again', onPress: application.sessionController.refreshSession }
       : {
-          label: 'Turn on',
+          label: status === 'batteryRestricted' ? 'Change' : 'Turn on',
           onPress: () => runAction(() => changeNotificationAccess(application, status)),
         };
   return <Banner icon="bell" message={errorMessage ?? MESSAGES[status]} action={action} />;

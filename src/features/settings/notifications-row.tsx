@@ -11,6 +11,10 @@ const STATUS_TEXTS: Record<NotificationStatus, { value: string; detail?: string 
   granted: { value: 'On' },
   unrequested: { value: 'Allow', detail: 'Hear timer ends while locked' },
   denied: { value: 'Off', detail: 'Turn them on to hear timer ends while locked' },
+  soundOff: { value: 'Silent', detail: 'Turn on Sounds' },
+  lockScreenOff: { value: 'Partly off', detail: 'Turn on Lock Screen alerts' },
+  batteryRestricted: { value: 'Restricted', detail: 'Allow battery use in the background' },
+  channelMuted: { value: 'Partly off', detail: 'Turn on all timer alerts, with sound' },
   inexact: { value: 'May be late', detail: 'Allow alarms and reminders' },
   failed: { value: 'Not working', detail: 'Check the system settings' },
 };
