@@ -5,7 +5,7 @@ import { updateSettings } from '../../src/application/settings/update-settings';
 import { buildFocusPreset, buildMix } from '../builders/records';
 import { createFakeServices } from '../harness/fake-services';
 import { seedDatabase } from '../harness/launch-application';
-import { pressControl } from '../harness/operate-controls';
+import { pressControl, typeText } from '../harness/operate-controls';
 import { pressButton, renderApp, runAndFlush } from '../harness/render-app';
 import { moveSlider } from './move-slider';
 import { submitName } from './submit-name';
@@ -124,6 +124,29 @@ describe('recipes', () => {
     await submitName('Evening');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Evening');
+  });
+
+  test('Save mix reopens without a cancelled name', async () => {
+    await openMixerWithDrizzle();
+    await pressButton('Save mix');
+    await typeText('Name', 'Evening');
+    await pressButton('Cancel');
+
+    await pressButton('Save mix');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drizzle');
+  });
+
+  test('Rename reopens without a cancelled name', async () => {
+    await openMixerWithDrizzle();
+    await pressButton('Mix');
+    await pressButton('Rename Drizzle');
+    await typeText('Name', 'Evening');
+    await pressButton('Cancel');
+
+    await pressButton('Rename Drizzle');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drizzle');
   });
 
   test('a recipe can be renamed', async () => {

@@ -91,6 +91,34 @@ describe('recipes', () => {
     expect(listCustomMixes(application)).toMatchObject([{ id: RAIN.id, ambience: WIND.ambience }]);
   });
 
+  test('saving the second of two recipes with one name keeps the first', async () => {
+    const secondRain = { ...WIND, name: 'Rain' };
+    const application = await launchWithData({ mixes: [RAIN, secondRain] });
+    await setModeMix(application, 'focus', { ...secondRain, ambience: { kind: 'surf', vol: 10 } });
+
+    await saveMix(application, 'focus', 'Rain');
+
+    expect(listCustomMixes(application)).toMatchObject([
+      RAIN,
+      { id: secondRain.id, ambience: { kind: 'surf' } },
+    ]);
+  });
+
+  test.each([
+    ['two other recipes', 'Rain'],
+    ['a built-in recipe', 'Low Tide'],
+  ])('saving under the name of %s is refused', async (_description, name) => {
+    const application = await launchWithData({ mixes: [RAIN, { ...WIND, name: 'Rain' }] });
+
+    await expect(saveMix(application, 'focus', name)).rejects.toThrow('name must be unique');
+  });
+
+  test("renaming to another recipe's name is refused", async () => {
+    const application = await launchWithData({ mixes: [RAIN, WIND] });
+
+    await expect(renameMix(application, WIND.id, 'rain')).rejects.toThrow('name must be unique');
+  });
+
   test('renaming sets updatedAt', async () => {
     const application = await launchWithRainRecipe();
 
@@ -152,6 +180,15 @@ describe('a mix preview', () => {
     await application.sessionController.dispatchAction({ type: 'pause' });
 
     application.sound.previewMix.set(WIND);
+
+    expect(await getAudibleAmbience(application)).toBe('wind');
+  });
+
+  test('keeps playing under Control Center', async () => {
+    const application = await launchWithRainRecipe();
+    application.sound.previewMix.set(WIND);
+
+    application.services.appState.setInactive(true);
 
     expect(await getAudibleAmbience(application)).toBe('wind');
   });

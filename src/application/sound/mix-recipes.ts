@@ -1,5 +1,5 @@
 import type { Mode } from '../../domain/session/mode';
-import { findMixByName } from '../../domain/sound/mix-list';
+import { findMixByName, findReplacedMix } from '../../domain/sound/mix-list';
 import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
@@ -13,15 +13,22 @@ function getCustomMix({ store }: Core, mixId: string): MixRecipe {
   return recipe;
 }
 
-/** Saves the mode's mix as a recipe and selects it. It replaces a custom recipe of that name. */
+function assertUniqueName(otherRecipes: readonly MixRecipe[], name: string): void {
+  const recipe = findMixByName(otherRecipes, name);
+  if (recipe) throw new RangeError(`name must be unique, but mix ${recipe.id} has it`);
+}
+
+/** Saves the mode's mix as a recipe and selects it. It replaces the result of `findReplacedMix`. */
 export async function saveMix(core: Core, mode: Mode, name: string): Promise<void> {
   const { store, services } = core;
   const savedRecipe = await store.runTransaction((transaction) => {
     if (!canSaveMix(core, name)) throw new RangeError(`mix "${name}" exceeds the free limit`);
-    const customRecipes = store.getRecords('mixes').filter(({ builtIn }) => !builtIn);
-    const replacedRecipe = findMixByName(customRecipes, name);
+    const mix = getModeMix(core, mode);
+    const recipes = store.getRecords('mixes');
+    const replacedRecipe = findReplacedMix(recipes, mix.id, name);
+    if (!replacedRecipe) assertUniqueName(recipes, name);
     const recipe = mixRecipeSchema.parse({
-      ...getModeMix(core, mode),
+      ...mix,
       id: replacedRecipe?.id ?? services.device.createUuid(),
       name,
       builtIn: false,
@@ -37,6 +44,8 @@ export async function saveMix(core: Core, mode: Mode, name: string): Promise<voi
 export function renameMix(core: Core, mixId: string, name: string): Promise<void> {
   return core.store.runTransaction((transaction) => {
     const recipe = getCustomMix(core, mixId);
+    const otherRecipes = core.store.getRecords('mixes').filter(({ id }) => id !== mixId);
+    assertUniqueName(otherRecipes, name);
     const updatedAt = getNextUpdatedAt(recipe, core.services.clock.getNowMs());
     transaction.putRecords('mixes', [mixRecipeSchema.parse({ ...recipe, name, updatedAt })]);
   });

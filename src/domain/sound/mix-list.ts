@@ -13,9 +13,25 @@ export function sortMixes(recipes: readonly MixRecipe[]): MixRecipe[] {
   );
 }
 
+function hasName(recipe: MixRecipe, name: string): boolean {
+  return recipe.name.toLowerCase() === name.trim().toLowerCase();
+}
+
 export function findMixByName(recipes: readonly MixRecipe[], name: string): MixRecipe | undefined {
-  const lowerCaseName = name.trim().toLowerCase();
-  return recipes.find((recipe) => recipe.name.toLowerCase() === lowerCaseName);
+  return recipes.find((recipe) => hasName(recipe, name));
+}
+
+/**
+ * Returns the custom recipe that saving the mix `mixId` as `name` replaces. Version 1 could store
+ * several recipes under one name. Of those, only the recipe with `mixId` is ever replaced.
+ */
+export function findReplacedMix(
+  recipes: readonly MixRecipe[],
+  mixId: string,
+  name: string,
+): MixRecipe | undefined {
+  const matches = recipes.filter((recipe) => !recipe.builtIn && hasName(recipe, name));
+  return matches.length === 1 ? matches[0] : matches.find(({ id }) => id === mixId);
 }
 
 /** Returns the message for a name that is invalid, or that one of `otherRecipes` has. */

@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 
-import { findMixByName, getMixNameError } from '../../domain/sound/mix-list';
+import { getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
-import { Dialog } from '../../ui/dialog';
+import { DialogPanel } from '../../ui/dialog';
+import { Overlay } from '../../ui/overlay';
 import { TextField } from '../../ui/text-field';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { PurchaseSheet } from '../store/purchase-sheet';
 
-interface MixNameDialogProps {
+interface MixNamePanelProps {
   title: string;
-  isOpen: boolean;
-  /** The field's value until the user types. Typed text is kept when the dialog is dismissed. */
+  /** The field's value each time that the dialog opens. */
   initialName: string;
-  /** A name that matches one of these recipes is invalid. */
+  /** A name that matches one of these recipes is invalid, unless it replaces a recipe. */
   reservedRecipes: readonly MixRecipe[];
-  /** A name that matches one of these recipes replaces it. */
-  replaceableRecipes?: readonly MixRecipe[];
+  /** Returns the recipe that submitting `name` replaces. */
+  findReplacedRecipe?: (name: string) => MixRecipe | undefined;
   /** When it returns true, submitting `name` opens the purchase sheet. */
   exceedsFreeLimit?: (name: string) => boolean;
   onSubmit: (name: string) => Promise<unknown>;
@@ -23,40 +23,58 @@ interface MixNameDialogProps {
 }
 
 export function MixNameDialog({
+  isOpen,
+  ...panelProps
+}: MixNamePanelProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Overlay isOpen={isOpen} onClose={panelProps.onClose}>
+      <MixNamePanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+function MixNamePanel({
+  title,
   initialName,
   reservedRecipes,
-  replaceableRecipes = [],
+  findReplacedRecipe,
   exceedsFreeLimit,
   onSubmit,
-  ...dialogProps
-}: MixNameDialogProps): ReactElement {
+  onClose,
+}: MixNamePanelProps): ReactElement {
   const { runAction, isBusy, errorMessage } = useAsyncAction('mixer');
   const [typedName, setTypedName] = useState<string>();
+  const [isSaved, setIsSaved] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = typedName ?? initialName;
-  const nameError = getMixNameError(reservedRecipes, name);
-  const replacedRecipe = isBusy ? undefined : findMixByName(replaceableRecipes, name);
+  const replacedRecipe = findReplacedRecipe?.(name);
+  const nameError = replacedRecipe ? undefined : getMixNameError(reservedRecipes, name);
+  // While the dialog fades out, `name` matches the recipe that it has just saved.
+  const isReplacing = replacedRecipe !== undefined && !isBusy && !isSaved;
 
   async function submitName(): Promise<void> {
     setTypedName(name);
     if (nameError !== undefined) return;
     if (exceedsFreeLimit?.(name)) return setIsSheetOpen(true);
     if (!(await runAction(() => onSubmit(name)))) return;
-    setTypedName(undefined);
-    dialogProps.onClose();
+    setIsSaved(true);
+    onClose();
   }
 
   return (
-    <Dialog
-      {...dialogProps}
+    <DialogPanel
+      title={title}
       errorMessage={errorMessage}
-      actions={[{ label: replacedRecipe ? 'Replace' : 'Save', onPress: submitName, isBusy }]}
+      actions={[{ label: isReplacing ? 'Replace' : 'Save', onPress: submitName, isBusy }]}
+      onClose={onClose}
     >
       <TextField
         label="Name"
         value={name}
         error={typedName === undefined ? undefined : nameError}
-        hint={replacedRecipe && 'This replaces your saved mix. Change the name to keep both.'}
+        hint={
+          isReplacing ? 'This replaces your saved mix. Change the name to keep both.' : undefined
+        }
         autoFocus
         selectTextOnFocus
         autoCapitalize="words"
@@ -65,6 +83,6 @@ export function MixNameDialog({
         onSubmitEditing={() => void submitName()}
       />
       <PurchaseSheet limit="mixes" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </Dialog>
+    </DialogPanel>
   );
 }

@@ -13,10 +13,14 @@ import { MixNameDialog } from './mix-name-dialog';
 export function RecipeActions({ recipe }: { recipe: MixRecipe }): ReactElement {
   const application = useApplication();
   const recipes = useRecords('mixes');
-  const { runAction, isBusy, errorMessage } = useAsyncAction('mixer');
+  const { runAction, isBusy, errorMessage, clearError } = useAsyncAction('mixer');
   const [openDialog, setOpenDialog] = useState<'rename' | 'delete'>();
-  const closeDialog = (): void => setOpenDialog(undefined);
   const deleteRecipe = (): Promise<boolean> => runAction(() => deleteMix(application, recipe.id));
+
+  function closeDialog(): void {
+    setOpenDialog(undefined);
+    clearError();
+  }
 
   return (
     <>

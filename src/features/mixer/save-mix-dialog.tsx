@@ -5,6 +5,7 @@ import { useApplication } from '../../application/react/application-context';
 import { useRecords } from '../../application/react/store-hooks';
 import { saveMix } from '../../application/sound/mix-recipes';
 import type { Mode } from '../../domain/session/mode';
+import { findReplacedMix } from '../../domain/sound/mix-list';
 import { MixNameDialog } from './mix-name-dialog';
 import { useModeMix } from './use-mode-mix';
 
@@ -18,14 +19,13 @@ export function SaveMixDialog({ mode, isOpen, onClose }: SaveMixDialogProps): Re
   const application = useApplication();
   const mix = useModeMix(mode);
   const recipes = useRecords('mixes');
-  const customRecipes = recipes.filter(({ builtIn }) => !builtIn);
   return (
     <MixNameDialog
       title="Name this mix"
       isOpen={isOpen}
-      initialName={customRecipes.find(({ id }) => id === mix.id)?.name ?? ''}
-      reservedRecipes={recipes.filter(({ builtIn }) => builtIn)}
-      replaceableRecipes={customRecipes}
+      initialName={recipes.find(({ id, builtIn }) => id === mix.id && !builtIn)?.name ?? ''}
+      reservedRecipes={recipes}
+      findReplacedRecipe={(name) => findReplacedMix(recipes, mix.id, name)}
       exceedsFreeLimit={(name) => !canSaveMix(application, name)}
       onSubmit={(name) => saveMix(application, mode, name)}
       onClose={onClose}
