@@ -74,6 +74,23 @@ describe('check-ins', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('20:00');
   });
 
+  test('stay open under Control Center', async () => {
+    const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
+
+    await runAndFlush(() => services.appState.setInactive(true));
+
+    expect(screen.getByRole('header', { name: 'Before you begin' })).toBeOnTheScreen();
+  });
+
+  test('start no session when the user answers and goes back', async () => {
+    const { store } = await pressStart(ONE_ROUND, { checkinsOn: true });
+    await moveSlider('Clarity', 'valueChange', 4);
+
+    await pressButton('Back');
+
+    expect(store.getValue('activeSession')).toBeUndefined();
+  });
+
   test('come after the session is saved', async () => {
     const { services, store } = await pressStart(ONE_ROUND, { checkinsOn: true });
     await pressButton('Skip');
@@ -124,6 +141,19 @@ describe('the post check-in', () => {
     await suspendApp(services, MINUTE_MS);
 
     expect(store.getRecords('sessions')).toMatchObject([{ postClarity: 8 }]);
+  });
+
+  test.each([
+    ['Back', 8],
+    ['Skip', undefined],
+  ])('rated 8 and left with %s stores %s', async (buttonName, expectedClarity) => {
+    const { store } = await finishRound();
+    await moveSlider('Clarity', 'valueChange', 8);
+
+    await pressButton(buttonName);
+    await runAndFlush();
+
+    expect(store.getRecords('sessions')[0]!.postClarity).toBe(expectedClarity);
   });
 
   test('is not skipped behind the mixer', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
@@ -17,6 +17,8 @@ interface CheckInProps {
   title: string;
   /** Leaving the app submits an answer. With this set, it also skips an unanswered check-in. */
   skipsInBackground?: boolean;
+  /** Submits an answer when the screen closes, as it does on Back. */
+  submitsOnUnmount?: boolean;
   /** `clarity` is undefined when the check-in was skipped or the slider was not touched. */
   onSubmit: (clarity: number | undefined) => Promise<void>;
 }
@@ -24,18 +26,34 @@ interface CheckInProps {
 export function CheckIn({
   title,
   skipsInBackground = false,
+  submitsOnUnmount = false,
   onSubmit,
 }: CheckInProps): ReactElement {
   const { isForeground } = useApplication();
   const { runAction, errorMessage } = useAsyncAction('session');
   const [clarity, setClarity] = useState<number>();
-  const submitClarity = (value?: number): void => void runAction(() => onSubmit(value));
+  const isSubmittedRef = useRef(false);
+
+  function submitClarity(value?: number): void {
+    // Set before the write, whose commit unmounts this component.
+    isSubmittedRef.current = true;
+    void runAction(() => onSubmit(value)).then((isSaved) => {
+      isSubmittedRef.current = isSaved;
+    });
+  }
+
   const willAutoSkip = useAutoSkip(clarity !== undefined, submitClarity);
 
   const submitInBackground = useEffectEvent(() => {
     if (!isForeground.get() && (skipsInBackground || clarity !== undefined)) submitClarity(clarity);
   });
   useEffect(() => isForeground.subscribe(() => submitInBackground()), [isForeground]);
+
+  const submitOnUnmount = useEffectEvent(() => {
+    if (submitsOnUnmount && clarity !== undefined && !isSubmittedRef.current)
+      submitClarity(clarity);
+  });
+  useEffect(() => () => submitOnUnmount(), []);
 
   return (
     <CenteredScreen
