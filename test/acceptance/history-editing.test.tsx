@@ -104,6 +104,27 @@ describe('a deletion', () => {
     expect(screen.getByRole('button', { name: ROW_LABEL })).toBeOnTheScreen();
   });
 
+  test('is named beside Undo', async () => {
+    await openSession();
+
+    await pressButton('Delete session');
+
+    expect(screen.getByText('Deleted Focus, 25 min')).toBeOnTheScreen();
+    expect(screen.getByText('Today, 7:00 AM')).toBeOnTheScreen();
+  });
+
+  test('can be undone after opening another session', async () => {
+    await renderWithSessions([SESSION, buildSessionAt('2026-06-15T08:00-04:00')], '/history');
+    await pressButton(ROW_LABEL);
+    await pressButton('Delete session');
+    await pressButton('Focus, 25 min, 8:00 AM');
+    await pressButton('Back');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: ROW_LABEL })).toBeOnTheScreen();
+  });
+
   test('is final once the user leaves History', async () => {
     await openSession();
     await pressButton('Delete session');

@@ -8,6 +8,7 @@ import { createApplication } from '../../src/application/create-application';
 import type { SessionDraft } from '../../src/domain/history/manual-session';
 import { buildSessionAt, parseDay } from '../builders/history';
 import { buildSession } from '../builders/records';
+import { completeSession } from '../harness/complete-session';
 import { launchApplication } from '../harness/launch-application';
 import { createSeededServices, launchWithData } from '../harness/launch-with-data';
 
@@ -129,6 +130,25 @@ describe('deleting a session', () => {
     await application.sessionDeletion.deleteSession(session.id);
 
     expect(await loadUnlockDate(application, 'Spark')).toBe('2026-06-14T07:25:00.000Z');
+  });
+
+  test('closes its pending summary', async () => {
+    const application = await launchWithData();
+    await completeSession(application, application.services);
+    const { sessionId } = application.store.getValue('sessionResult')!;
+
+    await application.sessionDeletion.deleteSession(sessionId);
+
+    expect(application.store.getValue('sessionResult')).toBeUndefined();
+  });
+
+  test("keeps another session's pending summary", async () => {
+    const application = await launchWithData({ sessions: [session] });
+    await completeSession(application, application.services);
+
+    await application.sessionDeletion.deleteSession(session.id);
+
+    expect(application.store.getValue('sessionResult')?.outcome).toBe('completed');
   });
 
   test('can be undone, which stores the same record', async () => {

@@ -6,6 +6,7 @@ import { createObservable, type Observable } from '../runtime/observable';
 export interface SessionDeletion {
   /** The session that `undoDeletion` would restore. */
   lastDeletedSession: Observable<Session | undefined>;
+  /** Also closes the session's pending summary. */
   deleteSession: (sessionId: string) => Promise<void>;
   /** When it rejects, the deletion can still be undone. */
   undoDeletion: () => Promise<void>;
@@ -19,6 +20,8 @@ export function createSessionDeletion({ store }: Core): SessionDeletion {
     await store.loadHistory();
     const session = await store.runTransaction((transaction) => {
       transaction.deleteRecords('sessions', [sessionId]);
+      if (store.getValue('sessionResult')?.sessionId === sessionId)
+        transaction.resetValue('sessionResult');
       return store.getRecord('sessions', sessionId);
     });
     if (session) lastDeletedSession.set(session);

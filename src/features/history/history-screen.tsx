@@ -1,4 +1,5 @@
 import { router, useNavigation } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,9 @@ export function HistoryScreen(): ReactElement {
   const { hasTwoPanes } = useLayout();
   const { runAction, errorMessage, clearError } = useAsyncAction('history');
   const navigation = useNavigation();
+  const isTabSelected = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === 'history',
+  );
   const listRef = useRef<SessionListHandle>(null);
   const isListBelowOverview = !hasTwoPanes && stats !== undefined && stats.sessions.length > 0;
 
@@ -35,8 +39,12 @@ export function HistoryScreen(): ReactElement {
     clearError();
   }
 
-  // Undo has no timeout. It is offered until the user leaves this screen.
-  useEffect(() => navigation.addListener('blur', clearFooter));
+  useEffect(() => navigation.addListener('blur', clearError));
+
+  // Undo has no timeout, and stays while another screen is open over this tab.
+  useEffect(() => {
+    if (!isTabSelected) dismissUndo();
+  }, [isTabSelected, dismissUndo]);
 
   return (
     <Screen
@@ -64,6 +72,7 @@ export function HistoryScreen(): ReactElement {
         deletedSession && (
           <UndoBar
             key={deletedSession.id}
+            session={deletedSession}
             onUndo={() => runAction(undoDeletion)}
             onDismiss={clearFooter}
           />

@@ -1,28 +1,45 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
+import { formatSessionTime } from '../../domain/history/describe-session';
+import { formatRelativeDay } from '../../domain/history/format-day';
+import { getSessionDay } from '../../domain/history/local-day';
+import { MODE_LABELS } from '../../domain/session/mode';
+import type { Session } from '../../domain/session/session';
+import { formatDuration } from '../../domain/time/format-duration';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
-
-const MESSAGE = 'Session deleted';
+import { useToday } from './use-today';
 
 interface UndoBarProps {
+  session: Session;
   onUndo: () => unknown;
   onDismiss: () => void;
 }
 
-export function UndoBar({ onUndo, onDismiss }: UndoBarProps): ReactElement {
+export function UndoBar({ session, onUndo, onDismiss }: UndoBarProps): ReactElement {
   const theme = useTheme();
-  useAnnouncement(`${MESSAGE}. Undo is below the list.`);
+  const { device } = useApplication().services;
+  const { dayStartHour } = useValue('settings');
+  const day = formatRelativeDay(getSessionDay(session, dayStartHour), useToday());
+  const time = formatSessionTime(session, 'startedAt', device.uses24HourClock());
+  const title = `Deleted ${MODE_LABELS[session.mode]}, ${formatDuration(session.actualSec)}`;
+  const detail = `${day}, ${time}`;
+  useAnnouncement(`${title}. ${detail}. Undo is below the list.`);
   return (
     <View style={[styles.bar, { backgroundColor: theme.fill }]}>
-      <Text variant="secondary" tone="text" style={styles.message}>
-        {MESSAGE}
-      </Text>
+      <View accessible style={styles.message}>
+        <Text variant="secondary" tone="text">
+          {title}
+        </Text>
+        <Text variant="caption">{detail}</Text>
+      </View>
       <Button variant="plain" label="Undo" onPress={onUndo} />
       <IconButton icon="close" label="Dismiss" size="small" onPress={onDismiss} />
     </View>
@@ -31,5 +48,5 @@ export function UndoBar({ onUndo, onDismiss }: UndoBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.surface },
-  message: { flex: 1, paddingLeft: SPACING.lg },
+  message: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
 });
