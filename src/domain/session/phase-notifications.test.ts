@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+
+import {
+  buildActiveSession,
+  buildBreathePreset,
+  buildFocusPreset,
+  buildMeditatePreset,
+} from '../../../test/builders/records';
+import { BELLS } from '../sound/bell';
+import { listBellCues } from '../sound/session-cues';
+import { planNotifications } from './phase-notifications';
+
+const bellChoice = fc.constantFrom(...BELLS, 'none' as const);
+const sitPreset = fc
+  .record({
+    startBell: bellChoice,
+    endBell: bellChoice,
+    settleSec: fc.constantFrom(0, 30),
+    fadeSec: fc.constantFrom(0, 60),
+    kind: fc.constantFrom('countdown' as const, 'open' as const),
+  })
+  .map(buildMeditatePreset);
+const anyPreset = fc.oneof(
+  sitPreset,
+  fc.integer({ min: 1, max: 6 }).map((cycles) => buildFocusPreset({ cycles })),
+  fc.constant(buildBreathePreset()),
+);
+
+test('the notifications play the bells that the app itself would ring', () => {
+  const property = fc.property(anyPreset, bellChoice, (preset, phaseBell) => {
+    const session = buildActiveSession(preset, 0);
+    const expectedBells = listBellCues(session, phaseBell, 0).map(({ startMs, bell }) => [
+      startMs,
+      bell,
+    ]);
+
+    const bells = planNotifications(session, { phaseBell, bellVolume: 80 }, 0)
+      .filter(({ sound }) => sound !== 'silent' && sound !== 'vibration')
+      .map(({ timestampMs, sound }) => [timestampMs, sound]);
+
+    expect(bells).toEqual(expectedBells);
+  });
+
+  fc.assert(property, { seed: 7, numRuns: 500 });
+});
