@@ -4,7 +4,8 @@ import type * as Print from 'expo-print';
 import type * as Sharing from 'expo-sharing';
 
 import { getPaperSize, type PaperSize } from '../domain/export/paper-size';
-import type { Files, HtmlDocument, NamedFile, SaveResult } from '../services/files';
+import type { SaveResult } from '../domain/transfer/delivery';
+import type { Files, HtmlDocument, NamedFile } from '../services/files';
 import { readInChunks, writeInChunks } from './chunked-files';
 import {
   createTemporaryFile,

@@ -1,4 +1,5 @@
 import type { PaperSize } from '../domain/export/paper-size';
+import type { SaveResult } from '../domain/transfer/delivery';
 
 export interface NamedFile {
   name: string;
@@ -10,11 +11,6 @@ export interface HtmlDocument {
   name: string;
   html: string;
 }
-
-/** The share sheet, or the system's save dialog. */
-export type FileDestination = 'share' | 'device';
-export type SaveResult = 'saved' | 'cancelled';
-export type DeliveryResult = SaveResult | 'shared';
 
 export interface Files {
   /** Opens the system's picker. A file larger than `maxByteCount` is not read. */

@@ -41,7 +41,7 @@ describe('with WebCrypto alone', () => {
     );
 
     expect(JSON.parse(new TextDecoder().decode(plaintext))).toEqual<Record<string, unknown>>({
-      schemaVersion: 1,
+      schemaVersion: 2,
       createdAt: '2026-06-15T13:00:00.000Z',
       sessions: [SESSION],
       presets: expect.any(Array),

@@ -112,3 +112,14 @@ test.each([
 test('the report leaves out a hidden streak', async () => {
   expect(await exportReportText({ streakHidden: true })).not.toMatch(/streak/i);
 });
+
+test.each([
+  ['csv', 'savedFiles'],
+  ['pdf', 'savedPdfs'],
+] as const)('saves a %s file to the device', async (format, listName) => {
+  const { files } = await runExport({ format, destination: 'device' });
+
+  expect(files[listName]).toMatchObject([
+    { name: `focus-timer-2026-06-12-to-2026-06-15.${format}` },
+  ]);
+});

@@ -2,11 +2,14 @@ import { encodeBackupFile, IV_BYTE_COUNT, SALT_BYTE_COUNT } from '../../domain/b
 import { encodeBackupPayload } from '../../domain/backup/backup-payload';
 import { encodePassword, passwordSchema } from '../../domain/backup/password';
 import { formatDay } from '../../domain/history/format-day';
+import type { DeliveryResult, FileDestination } from '../../domain/transfer/delivery';
 import { createFileSizeError, MAX_BACKUP_BYTE_COUNT } from '../../domain/transfer/limits';
 import type { Core } from '../core';
 import { loadHistoryStats } from '../history/history-stats';
 import { getToday } from '../history/today';
 import { getUserData } from './user-data';
+
+const MIME_TYPE = 'application/octet-stream';
 
 async function buildPayload(core: Core): Promise<Uint8Array> {
   const { badges } = await loadHistoryStats(core);
@@ -25,11 +28,19 @@ async function encryptBackup(core: Core, password: string): Promise<Uint8Array> 
   return encodeBackupFile({ salt, ...(await cipher.encryptData(key, iv, payload)) });
 }
 
-/** Encrypts the user's data and opens the share sheet. */
-export async function createBackup(core: Core, password: string): Promise<void> {
+/** Encrypts the user's data and opens the share sheet or the save dialog. */
+export async function createBackup(
+  core: Core,
+  password: string,
+  destination: FileDestination = 'share',
+): Promise<DeliveryResult> {
   const bytes = await encryptBackup(core, passwordSchema.parse(password));
   // A larger backup could not be restored.
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) throw createFileSizeError(MAX_BACKUP_BYTE_COUNT);
   const name = `focus-timer-backup-${formatDay(getToday(core), 'iso')}.fbk`;
-  await core.services.files.shareFile({ name, bytes }, 'application/octet-stream');
+  const { files } = core.services;
+  const file = { name, bytes };
+  return destination === 'share'
+    ? files.shareFile(file, MIME_TYPE)
+    : files.saveFile(file, MIME_TYPE);
 }

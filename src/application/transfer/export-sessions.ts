@@ -9,11 +9,15 @@ import {
 import { formatDay } from '../../domain/history/format-day';
 import type { DayRange } from '../../domain/history/local-day';
 import { getCurrentStreak } from '../../domain/history/streak';
+import type { DeliveryResult, FileDestination } from '../../domain/transfer/delivery';
 import { TransferError } from '../../domain/transfer/transfer-error';
+import type { Files, HtmlDocument, NamedFile } from '../../services/files';
 import { trackEvent } from '../analytics/track-event';
 import type { Core } from '../core';
 import { loadHistoryStats } from '../history/history-stats';
 import { getToday } from '../history/today';
+
+const CSV_MIME_TYPE = 'text/csv';
 
 export type ExportFormat = 'csv' | 'pdf';
 
@@ -23,6 +27,7 @@ interface ExportOptions {
   range?: DayRange;
   /** False leaves a PDF with only its summary and heatmaps. */
   hasSessionTable?: boolean;
+  destination?: FileDestination;
 }
 
 async function buildReport(
@@ -44,10 +49,28 @@ async function buildReport(
   };
 }
 
-/** Writes the file and opens the share sheet. */
-export async function exportSessions(core: Core, options: ExportOptions): Promise<void> {
+function deliverCsv(
+  files: Files,
+  file: NamedFile,
+  destination: FileDestination,
+): Promise<DeliveryResult> {
+  return destination === 'share'
+    ? files.shareFile(file, CSV_MIME_TYPE)
+    : files.saveFile(file, CSV_MIME_TYPE);
+}
+
+function deliverPdf(
+  files: Files,
+  document: HtmlDocument,
+  destination: FileDestination,
+): Promise<DeliveryResult> {
+  return destination === 'share' ? files.sharePdf(document) : files.savePdf(document);
+}
+
+/** Writes the file and opens the share sheet or the save dialog. */
+export async function exportSessions(core: Core, options: ExportOptions): Promise<DeliveryResult> {
   const { store, services } = core;
-  const { format, hasSessionTable = true } = options;
+  const { format, hasSessionTable = true, destination = 'share' } = options;
   await store.loadHistory();
   const { dayStartHour } = store.getValue('settings');
   const selectedSessions = selectSessions(
@@ -66,12 +89,20 @@ export async function exportSessions(core: Core, options: ExportOptions): Promis
   const sessions = sortOldestFirst(selectedSessions);
   const dates = `${formatDay(range.firstDay, 'iso')}-to-${formatDay(range.lastDay, 'iso')}`;
   const name = `focus-timer-${dates}.${format}`;
+  let result: DeliveryResult;
   if (format === 'csv') {
     const bytes = new TextEncoder().encode(formatSessionCsv(sessions));
-    await services.files.shareFile({ name, bytes }, 'text/csv');
+    result = await deliverCsv(services.files, { name, bytes }, destination);
   } else {
     const report = await buildReport(core, { sessions, range, hasSessionTable });
-    await services.files.sharePdf({ name, html: renderReportHtml(report) });
+    result = await deliverPdf(
+      services.files,
+      { name, html: renderReportHtml(report) },
+      destination,
+    );
   }
-  await trackEvent(core, { name: 'export_done', properties: { format } });
+  if (result !== 'cancelled') {
+    await trackEvent(core, { name: 'export_done', properties: { format } });
+  }
+  return result;
 }

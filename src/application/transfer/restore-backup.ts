@@ -3,9 +3,13 @@ import {
   decodeBackupFile,
   type BackupFile,
 } from '../../domain/backup/backup-file';
-import { decodeBackupPayload, type Backup } from '../../domain/backup/backup-payload';
+import {
+  decodeBackupPayload,
+  type Backup,
+  type UserData,
+} from '../../domain/backup/backup-payload';
 import { encodePassword } from '../../domain/backup/password';
-import { planRestore, type RestoreMode } from '../../domain/backup/plan-restore';
+import { planRestore, type MergeChoices, type RestoreMode } from '../../domain/backup/plan-restore';
 import { MAX_BACKUP_BYTE_COUNT } from '../../domain/transfer/limits';
 import type { Core } from '../core';
 import type { Application } from '../create-application';
@@ -20,7 +24,7 @@ export interface PickedBackupFile extends BackupFile {
 /** Resolves with undefined when the user closes the picker. */
 export async function pickBackupFile(core: Core): Promise<PickedBackupFile | undefined> {
   const file = await pickFile(core, MAX_BACKUP_BYTE_COUNT);
-  return file && { name: file.name, ...decodeBackupFile(file.bytes) };
+  return file && { name: file.name, ...decodeBackupFile(file.bytes, file.name) };
 }
 
 /** Decrypts and validates `file`, and loads the history that a preview compares it with. */
@@ -39,12 +43,13 @@ export async function unlockBackup(
 /** Writes in one transaction. An active session continues, and is logged when it ends. */
 export async function restoreBackup(
   { store, sessionController, sessionDeletion }: Application,
-  backup: Backup,
+  backup: UserData,
   mode: RestoreMode,
+  choices?: MergeChoices,
 ): Promise<void> {
   await store.loadHistory();
   await store.runTransaction((transaction) => {
-    const plan = planRestore(getUserData(store), backup, mode);
+    const plan = planRestore(getUserData(store), backup, mode, choices);
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;
     if (mode === 'replace') resetUserRecords(transaction);

@@ -52,11 +52,11 @@ export function isBackupFile(bytes: Uint8Array): boolean {
 }
 
 /** The returned parts are views of `bytes`, not copies. */
-export function decodeBackupFile(bytes: Uint8Array): BackupFile {
+export function decodeBackupFile(bytes: Uint8Array, fileName: string): BackupFile {
   if (!isBackupFile(bytes)) {
     throw new TransferError(
       'not-a-backup',
-      'This file is not a Focus Timer backup. Choose a file whose name ends in .fbk.',
+      `“${fileName}” is not a Focus Timer backup. Choose a file whose name ends in .fbk.`,
     );
   }
   const version = bytes[VERSION_OFFSET] ?? 0;

@@ -4,13 +4,14 @@ import type { Badge } from '../badges/evaluate-badges';
 import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import { presetSchema, type Preset } from '../presets/preset';
 import { sessionSchema, type Session } from '../session/session';
+import { recoverSettings } from '../settings/recover-settings';
 import { settingsSchema, type Settings } from '../settings/settings';
 import { mixRecipeSchema, type MixRecipe } from '../sound/mix-recipe';
 import { TransferError } from '../transfer/transfer-error';
 import { instantSchema } from '../validation/field-schemas';
 import { createNewerVersionError } from './backup-file';
 
-const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 
 /** What a backup restores. Badges follow from the sessions. */
 export interface UserData {
@@ -22,17 +23,21 @@ export interface UserData {
 
 export interface Backup extends UserData {
   createdAt?: string;
+  /** The records that were left out, because they are invalid or repeat an id. */
+  skippedCounts: Record<Exclude<keyof UserData, 'settings'>, number>;
+  /** Each invalid setting holds its fallback value. */
+  hasInvalidSettings: boolean;
 }
 
 const versionSchema = z.object({ schemaVersion: z.int().positive() });
 
-// The records are validated one at a time, which stops at the first invalid one.
+// The records are validated one at a time, so that an invalid one does not block the others.
 const envelopeSchema = z.object({
-  createdAt: instantSchema.optional(),
+  createdAt: instantSchema.optional().catch(undefined),
   sessions: z.array(z.unknown()),
   presets: z.array(z.unknown()),
   mixes: z.array(z.unknown()),
-  settings: settingsSchema,
+  settings: z.unknown().optional(),
 });
 
 // Each mode's screen falls back to a built-in preset, which it finds by id.
@@ -45,28 +50,25 @@ function createPayloadError(cause: string): TransferError {
   return new TransferError('invalid-payload', `This backup cannot be restored: ${cause}.`);
 }
 
-function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, ownerName: string): Value {
-  const result = schema.safeParse(value);
+function parsePayload<Value>(schema: z.ZodType<Value>, payload: unknown): Value {
+  const result = schema.safeParse(payload);
   if (result.success) return result.data;
   const fieldPath = result.error.issues[0]?.path.join('.');
   throw createPayloadError(
-    fieldPath ? `${ownerName} has no valid “${fieldPath}”` : `${ownerName} is not valid`,
+    fieldPath ? `its content has no valid “${fieldPath}”` : 'its content is not valid',
   );
 }
 
-function parseRecords<Item extends { id: string }>(
+function parseValidRecords<Item extends { id: string }>(
   schema: z.ZodType<Item>,
   values: unknown[],
-  noun: string,
 ): Item[] {
-  const ids = new Set<string>();
-  return values.map((value, index) => {
-    const recordName = `${noun} ${index + 1}`;
-    const record = parseValue(schema, value, recordName);
-    if (ids.has(record.id)) throw createPayloadError(`${recordName} repeats an earlier id`);
-    ids.add(record.id);
-    return record;
-  });
+  const recordsById = new Map<string, Item>();
+  for (const value of values) {
+    const record = schema.safeParse(value).data;
+    if (record && !recordsById.has(record.id)) recordsById.set(record.id, record);
+  }
+  return [...recordsById.values()];
 }
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -91,16 +93,27 @@ export function encodeBackupPayload(
   return new TextEncoder().encode(JSON.stringify(payload));
 }
 
-/** Validates every record, and drops the keys that this version does not know. */
+/** Skips invalid records, and drops the keys that this version does not know. */
 export function decodeBackupPayload(bytes: Uint8Array): Backup {
   const payload = parseJson(bytes);
-  const { schemaVersion } = parseValue(versionSchema, payload, 'its content');
+  const { schemaVersion } = parsePayload(versionSchema, payload);
   if (schemaVersion > SCHEMA_VERSION) throw createNewerVersionError();
-  const envelope = parseValue(envelopeSchema, payload, 'its content');
+  const envelope = parsePayload(envelopeSchema, payload);
+  // These are the schemas of stored rows. A stricter one would skip a record that the app holds.
+  const sessions = parseValidRecords(sessionSchema, envelope.sessions);
+  const presets = parseValidRecords(restoredPresetSchema, envelope.presets);
+  const mixes = parseValidRecords(mixRecipeSchema, envelope.mixes);
   return {
-    ...envelope,
-    sessions: parseRecords(sessionSchema, envelope.sessions, 'session'),
-    presets: parseRecords(restoredPresetSchema, envelope.presets, 'preset'),
-    mixes: parseRecords(mixRecipeSchema, envelope.mixes, 'mix'),
+    createdAt: envelope.createdAt,
+    sessions,
+    presets,
+    mixes,
+    settings: recoverSettings(envelope.settings),
+    skippedCounts: {
+      sessions: envelope.sessions.length - sessions.length,
+      presets: envelope.presets.length - presets.length,
+      mixes: envelope.mixes.length - mixes.length,
+    },
+    hasInvalidSettings: !settingsSchema.safeParse(envelope.settings).success,
   };
 }

@@ -1,4 +1,4 @@
-import { buildSession } from '../../../test/builders/records';
+import { buildMix, buildSession } from '../../../test/builders/records';
 import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
 import type { UserData } from './backup-payload';
@@ -29,13 +29,20 @@ test.each([
 });
 
 test.each([
-  ['merge', { addedCount: 2, changedCount: 0, removedCount: 0 }],
-  ['replace', { addedCount: 2, changedCount: 1, removedCount: 1 }],
+  ['merge', { addedCount: 2, changes: [], removedCount: 0 }],
+  [
+    'replace',
+    {
+      addedCount: 2,
+      changes: [{ before: { note: '' }, after: { note: 'Calm' } }],
+      removedCount: 1,
+    },
+  ],
 ] as const)('counts the changes of %s', (mode, expected) => {
   const session = buildSession({ updatedAt: LATER });
   const stored = buildData({ sessions: [session, buildSession()] });
   const backup = buildData({
-    sessions: [{ ...session, updatedAt: EARLIER }, buildSession(), buildSession()],
+    sessions: [{ ...session, note: 'Calm', updatedAt: EARLIER }, buildSession(), buildSession()],
   });
 
   expect(planRestore(stored, backup, mode).sessions).toMatchObject(expected);
@@ -62,4 +69,108 @@ test.each(['merge', 'replace'] as const)('%s never turns analytics on', (mode) =
   const backup = buildSettingsData({ analyticsOn: true, updatedAt: LATER });
 
   expect(planRestore(stored, backup, mode).settings.analyticsOn).toBe(false);
+});
+
+test('Replace lists a session that differs in content and not in updatedAt', () => {
+  const before = buildSession();
+  const after = { ...before, status: 'abandoned' as const, note: 'Interrupted' };
+
+  const plan = planRestore(
+    buildData({ sessions: [before] }),
+    buildData({ sessions: [after] }),
+    'replace',
+  );
+
+  expect(plan.sessions.changes).toEqual([{ before, after }]);
+});
+
+test.each(['merge', 'replace'] as const)('%s lists no change for updatedAt alone', (mode) => {
+  const session = buildSession({ updatedAt: EARLIER });
+  const backup = buildData({ sessions: [{ ...session, updatedAt: LATER }] });
+
+  expect(planRestore(buildData({ sessions: [session] }), backup, mode).sessions.changes).toEqual(
+    [],
+  );
+});
+
+test('Replace lists an edited built-in preset that the backup lacks as changed', () => {
+  const stored = buildData({ presets: [{ ...BUILT_IN_PRESETS[0]!, order: 99 }] });
+
+  expect(planRestore(stored, buildData(), 'replace').presets.changes).toHaveLength(1);
+});
+
+test.each([
+  ['merge', ['New']],
+  ['replace', ['Edited', 'New']],
+] as const)('%s with keepsStoredSessions writes the notes %j', (mode, expected) => {
+  const session = buildSession({ updatedAt: EARLIER });
+  const backup = buildData({
+    sessions: [{ ...session, note: 'Edited', updatedAt: LATER }, buildSession({ note: 'New' })],
+  });
+
+  const plan = planRestore(buildData({ sessions: [session] }), backup, mode, {
+    keepsStoredSessions: true,
+  });
+
+  expect(plan.sessions.records.map(({ note }) => note)).toEqual(expected);
+});
+
+test('Merge reports that older settings differ', () => {
+  const stored = buildSettingsData({ haptics: 1, updatedAt: LATER });
+  const backup = buildSettingsData({ theme: 'black', updatedAt: EARLIER });
+
+  expect(planRestore(stored, backup, 'merge')).toMatchObject({
+    hasDifferentSettings: true,
+    usesBackupSettings: false,
+  });
+});
+
+test.each([
+  [true, LATER, EARLIER, 'black'],
+  [false, EARLIER, LATER, 'light'],
+])(
+  'usesBackupSettings %s overrides updatedAt',
+  (usesBackupSettings, storedAt, restoredAt, expected) => {
+    const stored = buildSettingsData({ theme: 'light', updatedAt: storedAt });
+    const backup = buildSettingsData({ theme: 'black', updatedAt: restoredAt });
+
+    expect(planRestore(stored, backup, 'merge', { usesBackupSettings }).settings.theme).toBe(
+      expected,
+    );
+  },
+);
+
+describe('mix names', () => {
+  function buildMixData(names: string[]) {
+    return buildData({ mixes: names.map((name) => buildMix({ name })) });
+  }
+
+  test.each([
+    [['M2'], ['m2'], ['m2 (2)']],
+    [['M2'], ['M2', 'M2 (2)'], ['M2 (3)', 'M2 (2)']],
+    [[], ['M2', 'M2', 'M2'], ['M2', 'M2 (2)', 'M2 (3)']],
+    [['a'.repeat(40)], ['a'.repeat(40)], [`${'a'.repeat(35)}… (2)`]],
+  ])('with %j stored, Merge writes %j as %j', (storedNames, restoredNames, expected) => {
+    const plan = planRestore(buildMixData(storedNames), buildMixData(restoredNames), 'merge');
+
+    expect(plan.mixes.records.map(({ name }) => name)).toEqual(expected);
+  });
+
+  test.each([
+    ['merge', [{ oldName: 'M2', newName: 'M2 (2)' }]],
+    ['replace', []],
+  ] as const)('%s of a stored name reports the renames %j', (mode, expected) => {
+    expect(planRestore(buildMixData(['M2']), buildMixData(['M2']), mode).mixes.renames).toEqual(
+      expected,
+    );
+  });
+
+  test('Merge reuses the name of a stored mix that it renames', () => {
+    const mix = buildMix({ name: 'M2', updatedAt: EARLIER });
+    const backup = buildData({
+      mixes: [buildMix({ name: 'M2' }), { ...mix, name: 'M1', updatedAt: LATER }],
+    });
+
+    expect(planRestore(buildData({ mixes: [mix] }), backup, 'merge').mixes.renames).toEqual([]);
+  });
 });

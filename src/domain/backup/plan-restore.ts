@@ -1,10 +1,21 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import type { Preset } from '../presets/preset';
 import type { Session } from '../session/session';
-import { settingsSchema, type Settings } from '../settings/settings';
+import type { Settings } from '../settings/settings';
+import { BUILT_IN_MIXES } from '../sound/built-in-mixes';
 import type { MixRecipe } from '../sound/mix-recipe';
 import type { UserData } from './backup-payload';
+import { assignUniqueMixNames, type MixRename } from './unique-mix-names';
 
 export type RestoreMode = 'merge' | 'replace';
+
+/** Where a choice is undefined, the later `updatedAt` wins. Replace ignores the choices. */
+export interface MergeChoices {
+  keepsStoredSessions?: boolean;
+  usesBackupSettings?: boolean;
+}
 
 interface Versioned {
   updatedAt: string;
@@ -12,71 +23,130 @@ interface Versioned {
 
 interface StoredRecord extends Versioned {
   id: string;
-  builtIn?: boolean;
 }
 
-export interface ChangeCounts {
-  addedCount: number;
-  changedCount: number;
-  removedCount: number;
+export interface ChangedRecord<Item> {
+  before: Item;
+  after: Item;
 }
 
-interface TablePlan<Item> extends ChangeCounts {
+export interface TablePlan<Item> {
   /** Merge writes these over the table. Replace empties the table first. */
   records: readonly Item[];
+  addedCount: number;
+  removedCount: number;
+  changes: ChangedRecord<Item>[];
 }
 
-export interface RestorePlan {
+interface SettingsPlan {
+  settings: Settings;
+  hasDifferentSettings: boolean;
+  usesBackupSettings: boolean;
+}
+
+export interface RestorePlan extends SettingsPlan {
   sessions: TablePlan<Session>;
   presets: TablePlan<Preset>;
-  mixes: TablePlan<MixRecipe>;
-  settings: Settings;
-  changesSettings: boolean;
+  mixes: TablePlan<MixRecipe> & { renames: MixRename[] };
 }
 
-const SETTING_NAMES = settingsSchema.omit({ updatedAt: true }).keyof().options;
+function isNewer(restored: Versioned, stored: Versioned | undefined): boolean {
+  return !stored || Date.parse(restored.updatedAt) > Date.parse(stored.updatedAt);
+}
 
-function shouldOverwriteRecord(restored: Versioned, stored: Versioned, mode: RestoreMode): boolean {
-  const differenceMs = Date.parse(restored.updatedAt) - Date.parse(stored.updatedAt);
-  return mode === 'merge' ? differenceMs > 0 : differenceMs !== 0;
+function hasSameContent(left: Versioned, right: Versioned): boolean {
+  return isDeepEqual({ ...left, updatedAt: right.updatedAt }, right);
+}
+
+function indexById<Item extends StoredRecord>(records: readonly Item[]): Map<string, Item> {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** Replace resets each of `builtInRecords` that the backup lacks. */
+function selectRecordsToWrite<Item extends StoredRecord>(
+  stored: readonly Item[],
+  restored: readonly Item[],
+  mode: RestoreMode,
+  builtInRecords: readonly Item[] = [],
+): Item[] {
+  if (mode === 'replace') return [...indexById(builtInRecords.concat(restored)).values()];
+  const storedById = indexById(stored);
+  return restored.filter((record) => isNewer(record, storedById.get(record.id)));
+}
+
+function excludeRecords<Item extends StoredRecord>(
+  records: readonly Item[],
+  excludedRecords: readonly Item[],
+): Item[] {
+  const excludedById = indexById(excludedRecords);
+  return records.filter(({ id }) => !excludedById.has(id));
 }
 
 function planTable<Item extends StoredRecord>(
-  storedRecords: readonly Item[],
-  restoredRecords: readonly Item[],
+  stored: readonly Item[],
+  records: readonly Item[],
   mode: RestoreMode,
 ): TablePlan<Item> {
-  const unmatchedById = new Map(storedRecords.map((record) => [record.id, record]));
-  const addedRecords: Item[] = [];
-  const changedRecords: Item[] = [];
-  for (const record of restoredRecords) {
-    const storedRecord = unmatchedById.get(record.id);
-    unmatchedById.delete(record.id);
-    if (!storedRecord) addedRecords.push(record);
-    else if (shouldOverwriteRecord(record, storedRecord, mode)) changedRecords.push(record);
+  const unmatchedById = indexById(stored);
+  const changes: ChangedRecord<Item>[] = [];
+  let addedCount = 0;
+  for (const after of records) {
+    const before = unmatchedById.get(after.id);
+    unmatchedById.delete(after.id);
+    if (!before) addedCount += 1;
+    else if (!hasSameContent(before, after)) changes.push({ before, after });
   }
-
-  const counts = { addedCount: addedRecords.length, changedCount: changedRecords.length };
-  if (mode === 'merge') {
-    return { ...counts, removedCount: 0, records: addedRecords.concat(changedRecords) };
-  }
-  const removedCount = [...unmatchedById.values()].filter(({ builtIn }) => !builtIn).length;
-  return { ...counts, removedCount, records: restoredRecords };
+  return { records, addedCount, changes, removedCount: mode === 'merge' ? 0 : unmatchedById.size };
 }
 
-function planSettings(stored: Settings, restored: Settings, mode: RestoreMode): Settings {
-  if (mode === 'merge' && !shouldOverwriteRecord(restored, stored, mode)) return stored;
-  // A restore can turn analytics off, and never on.
-  return { ...restored, analyticsOn: restored.analyticsOn && stored.analyticsOn };
+function planMixes(
+  stored: readonly MixRecipe[],
+  restored: readonly MixRecipe[],
+  mode: RestoreMode,
+): RestorePlan['mixes'] {
+  const writtenMixes = selectRecordsToWrite(stored, restored, mode, BUILT_IN_MIXES);
+  const keptMixes = mode === 'merge' ? excludeRecords(stored, writtenMixes) : [];
+  const { mixes, renames } = assignUniqueMixNames(writtenMixes, keptMixes);
+  return { ...planTable(stored, mixes, mode), renames };
 }
 
-export function planRestore(stored: UserData, restored: UserData, mode: RestoreMode): RestorePlan {
-  const settings = planSettings(stored.settings, restored.settings, mode);
+function planSettings(
+  stored: Settings,
+  restored: Settings,
+  mode: RestoreMode,
+  choices: MergeChoices,
+): SettingsPlan {
+  const backupWins = mode === 'replace' || isNewer(restored, stored);
+  const usesBackupSettings = mode === 'replace' || (choices.usesBackupSettings ?? backupWins);
+  const backupSettings = {
+    ...restored,
+    // A restore can turn analytics off, and never on.
+    analyticsOn: restored.analyticsOn && stored.analyticsOn,
+    updatedAt: (backupWins ? restored : stored).updatedAt,
+  };
   return {
-    sessions: planTable(stored.sessions, restored.sessions, mode),
-    presets: planTable(stored.presets, restored.presets, mode),
-    mixes: planTable(stored.mixes, restored.mixes, mode),
-    settings,
-    changesSettings: SETTING_NAMES.some((name) => settings[name] !== stored.settings[name]),
+    settings: usesBackupSettings ? backupSettings : stored,
+    hasDifferentSettings: !hasSameContent(stored, backupSettings),
+    usesBackupSettings,
+  };
+}
+
+/** The preview shows this plan, and the restore writes it. */
+export function planRestore(
+  stored: UserData,
+  restored: UserData,
+  mode: RestoreMode,
+  choices: MergeChoices = {},
+): RestorePlan {
+  const sessions =
+    mode === 'merge' && choices.keepsStoredSessions
+      ? excludeRecords(restored.sessions, stored.sessions)
+      : selectRecordsToWrite(stored.sessions, restored.sessions, mode);
+  const presets = selectRecordsToWrite(stored.presets, restored.presets, mode, BUILT_IN_PRESETS);
+  return {
+    sessions: planTable(stored.sessions, sessions, mode),
+    presets: planTable(stored.presets, presets, mode),
+    mixes: planMixes(stored.mixes, restored.mixes, mode),
+    ...planSettings(stored.settings, restored.settings, mode, choices),
   };
 }

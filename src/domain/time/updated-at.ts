@@ -1,6 +1,9 @@
 /** `updatedAt` of a default or built-in record, so that any edited copy wins a merge. */
 export const EPOCH_ISO = new Date(0).toISOString();
 
+// A later instant has a six-digit year, which `instantSchema` rejects.
+const MAX_INSTANT_MS = Date.parse('9999-12-31T23:59:59.999Z');
+
 /**
  * Returns the `updatedAt` of an edit. It is later than that of `storedRecord` even when the clock is
  * not, so that a merge never replaces the edit with the version before it.
@@ -10,5 +13,5 @@ export function getNextUpdatedAt(
   nowMs: number,
 ): string {
   const earliestMs = storedRecord ? Date.parse(storedRecord.updatedAt) + 1 : nowMs;
-  return new Date(Math.max(nowMs, earliestMs)).toISOString();
+  return new Date(Math.min(Math.max(nowMs, earliestMs), MAX_INSTANT_MS)).toISOString();
 }

@@ -6,7 +6,7 @@ export interface NumberRange {
   step: number;
 }
 
-const MAX_NAME_LENGTH = 40;
+export const MAX_NAME_LENGTH = 40;
 const MAX_TIMESTAMP_MS = 8.64e15;
 
 /** The messages are shown to the user beside the field. */

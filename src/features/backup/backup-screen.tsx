@@ -1,19 +1,27 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import { createBackup } from '../../application/transfer/create-backup';
 import { MIN_PASSWORD_LENGTH, passwordFormSchema } from '../../domain/backup/password';
+import type { DeliveryResult, FileDestination } from '../../domain/transfer/delivery';
 import { getFieldErrors } from '../../domain/validation/field-errors';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { StackScreen } from '../navigation/stack-screen';
+import { DeliveryButtons } from '../transfer/delivery-buttons';
 import { useTransferAction } from '../transfer/use-transfer-action';
 import { PasswordField } from './password-field';
 
-// The share sheet does not say whether the file was saved.
-const SHARED_MESSAGE = 'Backup created. If you did not save or send the file, create it again.';
+const RESULT_BANNERS: Record<DeliveryResult, ComponentProps<typeof Banner>> = {
+  saved: { icon: 'check', message: 'Backup saved.' },
+  shared: {
+    icon: 'check',
+    message: 'Backup created. If you did not send the file, share it again.',
+  },
+  cancelled: { message: 'The backup was not saved.' },
+};
 
 export function BackupScreen(): ReactElement {
   const application = useApplication();
@@ -21,28 +29,26 @@ export function BackupScreen(): ReactElement {
   const [password, setPassword] = useState('');
   const [confirmation, setConfirmation] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isShared, setIsShared] = useState(false);
+  const [result, setResult] = useState<DeliveryResult>();
   const { runAction, isBusy, errorMessage } = useTransferAction(
     'backup',
     'The backup could not be created.',
   );
   const errors = getFieldErrors(passwordFormSchema, { password, confirmation });
+  useAnnouncement(result && RESULT_BANNERS[result].message);
 
-  async function submitForm(): Promise<void> {
+  async function submitForm(destination: FileDestination): Promise<void> {
     setIsSubmitted(true);
-    setIsShared(false);
+    setResult(undefined);
     if (Object.keys(errors).length > 0) return;
     Keyboard.dismiss();
-    await runAction(async () => {
-      await createBackup(application, password);
-      setIsShared(true);
-    });
+    await runAction(async () => setResult(await createBackup(application, password, destination)));
   }
 
   const footer = (
     <>
-      {isShared && <Banner icon="check" message={SHARED_MESSAGE} />}
-      <Button label="Create backup" icon="lock" isBusy={isBusy} onPress={submitForm} />
+      {result && <Banner {...RESULT_BANNERS[result]} />}
+      <DeliveryButtons isBusy={isBusy} onPress={submitForm} />
     </>
   );
 
@@ -73,7 +79,7 @@ export function BackupScreen(): ReactElement {
         readOnly={isBusy}
         autoComplete="new-password"
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={() => setIsSubmitted(true)}
       />
     </StackScreen>
   );

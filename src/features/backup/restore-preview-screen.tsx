@@ -3,64 +3,45 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useApplication } from '../../application/react/application-context';
 import { useRecords, useSessions, useValue } from '../../application/react/store-hooks';
 import { restoreBackup } from '../../application/transfer/restore-backup';
-import type { Backup } from '../../domain/backup/backup-payload';
-import {
-  planRestore,
-  type ChangeCounts,
-  type RestoreMode,
-  type RestorePlan,
-} from '../../domain/backup/plan-restore';
-import { formatDay } from '../../domain/history/format-day';
-import { getLocalDay } from '../../domain/history/local-day';
+import type { Backup, UserData } from '../../domain/backup/backup-payload';
+import { planRestore, type MergeChoices, type RestoreMode } from '../../domain/backup/plan-restore';
 import { formatCount } from '../../domain/text/format-count';
-import type { TimeZone } from '../../domain/time/utc-offset';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
 import type { Option } from '../../ui/option';
 import { OptionList } from '../../ui/option-list';
 import { ValueRow } from '../../ui/row';
+import { RowNote } from '../../ui/row-note';
 import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { StackScreen } from '../navigation/stack-screen';
+import { DataLossDialog } from '../transfer/data-loss-dialog';
 import { useTransferAction } from '../transfer/use-transfer-action';
+import {
+  describeBackup,
+  describeChanges,
+  describeDamage,
+  describeReplacement,
+  describeSettings,
+} from './describe-restore';
+import { SessionChangesSection } from './session-changes-section';
 
 const MODE_OPTIONS: Option<RestoreMode>[] = [
-  { value: 'merge', label: 'Merge', detail: 'Add to what is here. The newer copy wins.' },
+  { value: 'merge', label: 'Merge', detail: 'Add the backup to what is here.' },
   { value: 'replace', label: 'Replace', detail: 'Keep only what is in the backup.' },
 ];
 
-function describeChanges({ addedCount, changedCount, removedCount }: ChangeCounts): string {
-  const counts = { removed: removedCount, added: addedCount, changed: changedCount };
-  const changes = Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([verb, count]) => `${count.toLocaleString('en-US')}\u00a0${verb}`);
-  return changes.length > 0 ? changes.join(', ') : 'No change';
-}
-
-function describeBackup({ createdAt, sessions }: Backup, timeZone: TimeZone): string {
-  const content = `holds ${formatCount(sessions.length, 'session')}`;
-  if (createdAt === undefined) return `This backup ${content}.`;
-  return `This backup from ${formatDay(getLocalDay(Date.parse(createdAt), timeZone), 'date')} ${content}.`;
-}
-
-function describeReplacement({ sessions: { removedCount } }: RestorePlan): string {
-  const warning =
-    'The backup will replace your sessions, presets, mixes and settings. This cannot be undone.';
-  if (removedCount === 0) return warning;
-  return `You will lose ${formatCount(removedCount, 'session')} that the backup does not hold. ${warning}`;
-}
-
 /** Follows the store, because a session can end while the preview is open. */
-function useRestorePlan(backup: Backup, mode: RestoreMode): RestorePlan {
+function useUserData(): UserData {
   const sessions = useSessions();
   const presets = useRecords('presets');
   const mixes = useRecords('mixes');
   const settings = useValue('settings');
-  if (!sessions)
-    throw new Error('useRestorePlan was called before unlockBackup loaded the history');
+  if (!sessions) throw new Error('useUserData was called before unlockBackup loaded the history');
   return useMemo(
-    () => planRestore({ sessions, presets, mixes, settings }, backup, mode),
-    [sessions, presets, mixes, settings, backup, mode],
+    () => ({ sessions, presets, mixes, settings }),
+    [sessions, presets, mixes, settings],
   );
 }
 
@@ -75,8 +56,17 @@ export function RestorePreviewScreen({
 }: RestorePreviewScreenProps): ReactElement {
   const application = useApplication();
   const [mode, setMode] = useState<RestoreMode>('merge');
+  const [choices, setChoices] = useState<MergeChoices>();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
-  const plan = useRestorePlan(backup, mode);
+  const stored = useUserData();
+  const defaultPlan = useMemo(() => planRestore(stored, backup, mode), [stored, backup, mode]);
+  const plan = useMemo(
+    () => (choices ? planRestore(stored, backup, mode, choices) : defaultPlan),
+    [stored, backup, mode, choices, defaultPlan],
+  );
+  // The sessions stay listed after the user chooses to keep this phone's copies.
+  const sessionChanges = defaultPlan.sessions.changes;
+  const damageMessage = describeDamage(backup);
   const { runAction, isBusy, errorMessage } = useTransferAction(
     'restore',
     'The restore failed, and your data is unchanged.',
@@ -85,7 +75,7 @@ export function RestorePreviewScreen({
   function runRestore(): Promise<void> {
     setIsWarningOpen(false);
     return runAction(async () => {
-      await restoreBackup(application, backup, mode);
+      await restoreBackup(application, backup, mode, choices);
       onRestore();
     });
   }
@@ -100,18 +90,44 @@ export function RestorePreviewScreen({
   return (
     <StackScreen title="Restore" errorMessage={errorMessage} footer={footer}>
       <Text variant="secondary">{describeBackup(backup, application.services.clock)}</Text>
+      {damageMessage !== undefined && <Banner icon="alert" message={damageMessage} />}
       <OptionList label="How to restore" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       <Section title="What will change">
         <ValueRow label="Sessions" value={describeChanges(plan.sessions)} />
+        {mode === 'merge' && sessionChanges.length > 0 && (
+          <SwitchRow
+            label="Keep this phone’s copies"
+            detail={`Of the ${formatCount(sessionChanges.length, 'session')} listed below`}
+            value={choices?.keepsStoredSessions ?? false}
+            onChange={(keepsStoredSessions) => setChoices({ ...choices, keepsStoredSessions })}
+          />
+        )}
         <ValueRow label="Presets" value={describeChanges(plan.presets)} />
         <ValueRow label="Mixes" value={describeChanges(plan.mixes)} />
-        <ValueRow label="Settings" value={plan.changesSettings ? 'From the backup' : 'No change'} />
+        {plan.mixes.renames.map(({ oldName, newName }) => (
+          <RowNote
+            key={newName}
+            message={`Another mix is named “${oldName}”, so the backup’s becomes “${newName}”.`}
+          />
+        ))}
+        <ValueRow label="Settings" value={describeSettings(plan)} />
+        {mode === 'merge' && plan.hasDifferentSettings && (
+          <SwitchRow
+            label="Use the backup’s settings"
+            detail="They differ from this phone’s"
+            value={plan.usesBackupSettings}
+            onChange={(usesBackupSettings) => setChoices({ ...choices, usesBackupSettings })}
+          />
+        )}
       </Section>
-      <Dialog
+      {sessionChanges.length > 0 && <SessionChangesSection changes={sessionChanges} />}
+      <DataLossDialog
         isOpen={isWarningOpen}
         title="Replace all data?"
         message={describeReplacement(plan)}
-        actions={[{ label: 'Replace everything', variant: 'destructive', onPress: runRestore }]}
+        lostSessionCount={plan.sessions.removedCount}
+        confirmLabel="Hold to replace"
+        onConfirm={runRestore}
         onClose={() => setIsWarningOpen(false)}
       />
     </StackScreen>

@@ -25,7 +25,15 @@ export function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void 
   );
 
   function chooseFile(): Promise<void> {
-    return runAction(async () => setFile((await pickBackupFile(application)) ?? file));
+    return runAction(async () => {
+      try {
+        setFile((await pickBackupFile(application)) ?? file);
+      } catch (error) {
+        // The error is about the new file, so the previous file's name must not stay beside it.
+        setFile(undefined);
+        throw error;
+      }
+    });
   }
 
   async function submitPassword(): Promise<void> {

@@ -3,21 +3,25 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useApplication } from '../../application/react/application-context';
 import { useSessions, useValue } from '../../application/react/store-hooks';
 import { exportSessions, type ExportFormat } from '../../application/transfer/export-sessions';
-import { isLongReport } from '../../domain/export/report';
+import { canPrintSessionTable, isLongReport } from '../../domain/export/report';
 import { selectSessions } from '../../domain/export/select-sessions';
 import type { DayRange } from '../../domain/history/local-day';
 import type { Session } from '../../domain/session/session';
-import { Button } from '../../ui/button';
+import type { DeliveryResult, FileDestination } from '../../domain/transfer/delivery';
+import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import type { Option } from '../../ui/option';
 import { OptionList } from '../../ui/option-list';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { HistoryLoadStatus } from '../history/history-load-status';
 import { StackScreen } from '../navigation/stack-screen';
+import { DeliveryButtons } from '../transfer/delivery-buttons';
 import { useTransferAction } from '../transfer/use-transfer-action';
 import { LongReportChoice } from './long-report-choice';
 import { RangeSection } from './range-section';
 
 const TITLE = 'Export';
+const SAVED_MESSAGE = 'File saved.';
 const FORMAT_OPTIONS: Option<ExportFormat>[] = [
   { value: 'csv', label: 'CSV', detail: 'Every session, for a spreadsheet' },
   { value: 'pdf', label: 'PDF', detail: 'A report to print or share' },
@@ -46,6 +50,8 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
   const { dayStartHour } = useValue('settings');
   const [format, setFormat] = useState<ExportFormat>('csv');
   const [range, setRange] = useState<DayRange>();
+  const [allowsLongTable, setAllowsLongTable] = useState(false);
+  const [result, setResult] = useState<DeliveryResult>();
   const { runAction, isBusy, errorMessage, clearError } = useTransferAction(
     'export',
     'The file could not be created.',
@@ -54,31 +60,44 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
     () => selectSessions(sessions, range, dayStartHour).length,
     [sessions, range, dayStartHour],
   );
-  const offersSummary = format === 'pdf' && isLongReport(sessionCount);
+  const isLongPdf = format === 'pdf' && isLongReport(sessionCount);
+  const hasSessionTable = !isLongPdf || (allowsLongTable && canPrintSessionTable(sessionCount));
+  useAnnouncement(result === 'saved' ? SAVED_MESSAGE : undefined);
+
+  function changeFormat(newFormat: ExportFormat): void {
+    setResult(undefined);
+    setFormat(newFormat);
+  }
 
   function changeRange(newRange: DayRange | undefined): void {
     clearError();
+    setResult(undefined);
     setRange(newRange);
   }
 
-  function runExport(hasSessionTable: boolean): Promise<void> {
-    return runAction(() => exportSessions(application, { format, range, hasSessionTable }));
+  function runExport(destination: FileDestination): Promise<void> {
+    const options = { format, range, hasSessionTable, destination };
+    setResult(undefined);
+    return runAction(async () => setResult(await exportSessions(application, options)));
   }
 
-  const footer = offersSummary ? (
-    <LongReportChoice sessionCount={sessionCount} isBusy={isBusy} onExport={runExport} />
-  ) : (
-    <Button
-      label={`Export ${format.toUpperCase()}`}
-      icon="export"
-      isBusy={isBusy}
-      onPress={() => runExport(true)}
-    />
+  const footer = (
+    <>
+      {result === 'saved' && <Banner icon="check" message={SAVED_MESSAGE} />}
+      {isLongPdf && (
+        <LongReportChoice
+          sessionCount={sessionCount}
+          hasSessionTable={hasSessionTable}
+          onChange={setAllowsLongTable}
+        />
+      )}
+      <DeliveryButtons isBusy={isBusy} onPress={runExport} />
+    </>
   );
 
   return (
     <StackScreen title={TITLE} errorMessage={errorMessage} footer={footer}>
-      <OptionList label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+      <OptionList label="Format" options={FORMAT_OPTIONS} value={format} onChange={changeFormat} />
       <RangeSection range={range} sessionCount={sessionCount} onChange={changeRange} />
     </StackScreen>
   );

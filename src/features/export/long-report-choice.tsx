@@ -6,39 +6,36 @@ import {
   MAX_PAGE_COUNT,
   OVERVIEW_PAGE_COUNT,
 } from '../../domain/export/report';
-import { Button } from '../../ui/button';
-import { ProgressIndicator } from '../../ui/progress-indicator';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 
 interface LongReportChoiceProps {
   sessionCount: number;
-  isBusy: boolean;
-  onExport: (hasSessionTable: boolean) => unknown;
+  hasSessionTable: boolean;
+  onChange: (hasSessionTable: boolean) => void;
 }
 
-/** This is not a dialog, because iOS cannot open the share sheet while a modal closes. */
 export function LongReportChoice({
   sessionCount,
-  isBusy,
-  onExport,
+  hasSessionTable,
+  onChange,
 }: LongReportChoiceProps): ReactElement {
-  if (isBusy) return <ProgressIndicator label="Creating the report…" />;
-  const canPrintTable = canPrintSessionTable(sessionCount);
-  return (
-    <>
+  if (!canPrintSessionTable(sessionCount)) {
+    return (
       <Text variant="caption" isCentered>
-        {canPrintTable
-          ? `This is a long report. Its summary and heatmaps alone take ${OVERVIEW_PAGE_COUNT} pages.`
-          : `A report holds at most ${MAX_PAGE_COUNT} pages. To list every session, choose fewer dates, or CSV.`}
+        {`A report holds at most ${MAX_PAGE_COUNT} pages, so this one has only its summary and heatmaps. To list every session, choose fewer dates, or CSV.`}
       </Text>
-      <Button label="Export summary" icon="export" onPress={() => onExport(false)} />
-      {canPrintTable && (
-        <Button
-          label={`Export all ${countReportPages(sessionCount)} pages`}
-          variant="plain"
-          onPress={() => onExport(true)}
-        />
-      )}
-    </>
+    );
+  }
+  return (
+    <Section>
+      <SwitchRow
+        label="List every session"
+        detail={`${countReportPages(sessionCount)} pages instead of ${OVERVIEW_PAGE_COUNT}`}
+        value={hasSessionTable}
+        onChange={onChange}
+      />
+    </Section>
   );
 }
