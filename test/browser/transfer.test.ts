@@ -38,7 +38,7 @@ test('imported sessions return after a backup, Delete all data and a restore', a
   await page.getByLabel('Confirm password').fill(PASSWORD);
   const [backup] = await Promise.all([
     page.waitForEvent('download'),
-    clickButton(page, 'Create backup'),
+    clickButton(page, 'Save to device'),
   ]);
   await clickButton(page, 'Back');
 
