@@ -5,8 +5,18 @@ export const LIFETIME_PRODUCT_ID = 'focus_timer_lifetime';
 
 const MAX_PURCHASE_TOKEN_LENGTH = 16 * 1024;
 
+const storeSchema = z.enum(['apple', 'google']);
+
+export const availabilityRequestSchema = z.object({ store: storeSchema });
+
+export const availabilityResponseSchema = z.object({
+  /** Whether a purchase that is made in that store now could be verified. */
+  isAvailable: z.boolean(),
+});
+export type AvailabilityResponse = z.infer<typeof availabilityResponseSchema>;
+
 export const verificationRequestSchema = z.object({
-  store: z.enum(['apple', 'google']),
+  store: storeSchema,
   /** Apple's signed transaction (a JWS), or Google's purchase token. */
   purchaseToken: z.string().min(1).max(MAX_PURCHASE_TOKEN_LENGTH),
 });

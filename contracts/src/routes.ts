@@ -1,6 +1,8 @@
 export const ROUTES = {
   events: '/v1/events',
   flags: '/v1/flags',
+  /** Takes `store` in the query string. */
+  purchaseAvailability: '/v1/purchases/availability',
   verifyPurchase: '/v1/purchases/verify',
   adCatalog: '/v1/ads',
   /** A prefix: the video's file name follows it. */

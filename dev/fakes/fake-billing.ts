@@ -9,6 +9,7 @@ export class FakeBilling implements Billing {
   verificationStatus: Verification['status'] = 'verified';
   isOwned = false;
   isStoreReachable = true;
+  canVerifyPurchases = true;
   private listener?: () => void;
 
   async getLocalizedPrice(): Promise<string> {
@@ -17,6 +18,7 @@ export class FakeBilling implements Billing {
   }
 
   async purchaseLifetime(): Promise<PurchaseResult> {
+    if (!this.canVerifyPurchases) return { status: 'not-started' };
     this.assertStoreReachable();
     if (this.dialogResult !== 'paid') return { status: this.dialogResult };
     this.deliverPurchase();

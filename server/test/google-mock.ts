@@ -14,6 +14,7 @@ interface Purchase {
   packageName: string;
   productId: string;
   purchaseState: 'PURCHASED' | 'PENDING' | 'CANCELLED' | 'PURCHASE_STATE_UNSPECIFIED';
+  refundableQuantity: number;
   acknowledgementCount: number;
 }
 
@@ -68,6 +69,7 @@ export async function startGoogleMock() {
         packageName: PACKAGE_NAME,
         productId: LIFETIME_PRODUCT_ID,
         purchaseState: 'PURCHASED',
+        refundableQuantity: 1,
         acknowledgementCount: 0,
         ...overrides,
       });
@@ -78,8 +80,11 @@ export async function startGoogleMock() {
     completePayment(purchaseToken: string) {
       getPurchase(purchaseToken).purchaseState = 'PURCHASED';
     },
-    refund(purchaseToken: string) {
-      getPurchase(purchaseToken).purchaseState = 'CANCELLED';
+    /** `revoke` is the parameter of Google's `orders.refund`. */
+    refund(purchaseToken: string, { revoke = true } = {}) {
+      const purchase = getPurchase(purchaseToken);
+      purchase.refundableQuantity = 0;
+      if (revoke) purchase.purchaseState = 'CANCELLED';
     },
     getAcknowledgementCount: (token: string) => getPurchase(token).acknowledgementCount,
     /** Gives `response` to every request whose path ends with `pathSuffix`. undefined ends it. */
@@ -104,7 +109,12 @@ function buildPurchaseResource(purchase: Purchase): androidpublisher_v3.Schema$P
   const acknowledgementState = purchase.acknowledgementCount > 0 ? 'ACKNOWLEDGED' : 'PENDING';
   return {
     kind: 'androidpublisher#productPurchaseV2',
-    productLineItem: [{ productId: purchase.productId }],
+    productLineItem: [
+      {
+        productId: purchase.productId,
+        productOfferDetails: { quantity: 1, refundableQuantity: purchase.refundableQuantity },
+      },
+    ],
     purchaseStateContext: { purchaseState: purchase.purchaseState },
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${acknowledgementState}`,
   };

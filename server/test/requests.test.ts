@@ -21,7 +21,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const connectToServer = () => connect(Number(new URL(server.url).port), '127.0.0.1');
+const connectToServer = ({ url } = server) => connect(Number(new URL(url).port), '127.0.0.1');
 
 /** Sends a request that fetch would refuse or correct. Resolves to the status code. */
 async function sendRawRequest(requestLine: string, header: string, body = '') {
@@ -44,6 +44,40 @@ test.each(['apple', 'google'])(
     expect(await response.json()).toEqual({ result: 'unavailable' });
   },
 );
+
+test.each(['apple', 'google'])('reports no availability without %s credentials', async (store) => {
+  const response = await server.get(`/v1/purchases/availability?store=${store}`);
+
+  expect(await response.json()).toEqual({ isAvailable: false });
+});
+
+test('rejects an availability request for an unknown store', async () => {
+  expect((await server.get('/v1/purchases/availability?store=other')).status).toBe(400);
+});
+
+describe('with a short REQUEST_TIMEOUT_MS', () => {
+  // Shorter than Node's default interval between timeout checks.
+  const TEST_TIMEOUT_MS = 20_000;
+  let shortTimeoutServer: TestServer;
+
+  beforeAll(async () => {
+    shortTimeoutServer = await startTestServer({ environment: { REQUEST_TIMEOUT_MS: '200' } });
+  });
+  afterAll(() => shortTimeoutServer.close());
+
+  test(
+    'closes a request whose body is incomplete',
+    async () => {
+      const socket = connectToServer(shortTimeoutServer);
+      const headers = ['Host: localhost', JSON_HEADER, 'Content-Length: 100'];
+
+      socket.write(['POST /v1/events HTTP/1.1', ...headers, '', '{'].join('\r\n'));
+
+      expect(await text(socket)).toMatch(/^HTTP\/1.1 408/);
+    },
+    TEST_TIMEOUT_MS,
+  );
+});
 
 describe.each([ROUTES.events, ROUTES.verifyPurchase, ROUTES.adReports])('POST %s', (route) => {
   test.each([

@@ -8,7 +8,7 @@ function createStoreBilling(result = 'verified') {
   const billing = createBilling({
     store: 'google',
     iap,
-    backend: { getUrl: jest.fn(), getJson: jest.fn(), postJson },
+    backend: { getUrl: jest.fn(), getJson: async () => ({ isAvailable: true }), postJson },
     device: new FakeDevice(),
   });
   const onPurchase = jest.fn();

@@ -1,4 +1,5 @@
 import {
+  availabilityResponseSchema,
   LIFETIME_PRODUCT_ID,
   ROUTES,
   verificationResponseSchema,
@@ -71,6 +72,16 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
     return runWithConnection(query).catch(() => runWithConnection(query));
   }
 
+  async function canVerifyPurchases(): Promise<boolean> {
+    try {
+      const response = await backend.getJson(`${ROUTES.purchaseAvailability}?store=${store}`);
+      return availabilityResponseSchema.parse(response).isAvailable;
+    } catch (error) {
+      device.logError('billing', error);
+      return false;
+    }
+  }
+
   async function verifyToken(purchaseToken: string): Promise<Verification> {
     try {
       const response = await backend.postJson(ROUTES.verifyPurchase, { store, purchaseToken });
@@ -112,7 +123,7 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
     return combineVerifications(verifications);
   }
 
-  async function purchaseLifetime(): Promise<PurchaseResult> {
+  async function openPaymentDialog(): Promise<PurchaseResult> {
     try {
       // Both native modules reject this promise with the error that they emit as an event.
       const purchases = await iap.requestPurchase({
@@ -127,6 +138,11 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
       if (!hasErrorCode(error, 'already-owned')) throw error;
     }
     return verify();
+  }
+
+  async function purchaseLifetime(): Promise<PurchaseResult> {
+    if (!(await canVerifyPurchases())) return { status: 'not-started' };
+    return runWithConnection(openPaymentDialog);
   }
 
   /** A closed sign-in dialog rejects too, because the iOS module gives that error no code. */
@@ -153,7 +169,7 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
 
   return {
     getLocalizedPrice,
-    purchaseLifetime: () => runWithConnection(purchaseLifetime),
+    purchaseLifetime,
     restore: () => runWithConnection(restore),
     verify,
     setPurchaseListener,

@@ -4,7 +4,7 @@ import type { PurchaseResult } from '../domain/entitlement/purchase-result';
 export interface Billing {
   /** The lifetime product's price, formatted by the store for the user's storefront. */
   getLocalizedPrice: () => Promise<string>;
-  /** Opens the store's payment dialog, then verifies the purchase. */
+  /** Opens the store's payment dialog if the backend can verify a purchase, then verifies it. */
   purchaseLifetime: () => Promise<PurchaseResult>;
   /** Synchronizes with the store account, which can ask for a sign-in, then verifies. */
   restore: () => Promise<PurchaseResult>;

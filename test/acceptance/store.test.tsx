@@ -88,6 +88,7 @@ describe('the Store', () => {
     [{ dialogResult: 'deferred' }, /^Your purchase is pending/],
     [{ verificationStatus: 'unavailable' }, /could not be confirmed yet/],
     [{ verificationStatus: 'invalid' }, /did not recognize this purchase/],
+    [{ canVerifyPurchases: false }, /^Purchases are unavailable right now/],
     [{ isStoreReachable: false }, /Check your connection/],
   ])('after a purchase with %j shows %s', async (billingState, expectedText) => {
     const services = createFakeServices();

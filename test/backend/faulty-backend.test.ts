@@ -4,6 +4,7 @@ import { loadAd } from '../../src/application/ads/load-ad';
 import { watchRewardedAd } from '../../src/application/ads/watch-rewarded-ad';
 import { trackEvent } from '../../src/application/analytics/track-event';
 import { completeSession } from '../harness/complete-session';
+import { buildPurchase } from '../fakes/fake-iap';
 import { seedDatabase } from '../harness/launch-application';
 import { createConnectedPhone } from './create-connected-phone';
 
@@ -78,10 +79,19 @@ describe.each<[string, MockResponse | 'closed']>([
     expect(store.getValue('entitlement')).toEqual(LIFETIME);
   });
 
-  test('does not grant lifetime', async () => {
-    const { store, purchases } = await phone.launchApp(backendUrl);
+  test('prevents a payment', async () => {
+    const { purchases } = await phone.launchApp(backendUrl);
 
     await Promise.all([purchases.purchaseLifetime(), waitForFailure('billing')]);
+
+    expect(phone.iap.listedPurchases).toEqual([]);
+  });
+
+  test('does not grant lifetime', async () => {
+    phone.iap.listedPurchases = [buildPurchase('token')];
+
+    const { store } = await phone.launchApp(backendUrl);
+    await waitForFailure('billing');
 
     expect(store.getValue('entitlement')).toEqual({ lifetime: false });
   });

@@ -7,10 +7,15 @@ import { createConnectedPhone } from './create-connected-phone';
 
 const backend = setUpPurchaseBackend();
 
-async function buyLifetime(store: 'apple' | 'google', purchaseToken: string) {
+async function buyLifetime(
+  store: 'apple' | 'google',
+  purchaseToken: string,
+  onDialogOpen?: () => unknown,
+) {
   const phone = createConnectedPhone(store);
   const application = await phone.launchApp(backend.server.url);
   phone.iap.nextPurchaseToken = purchaseToken;
+  phone.iap.onDialogOpen = onDialogOpen;
   await application.purchases.purchaseLifetime();
   // This waits behind the verification that the store's event started.
   await application.purchases.verifyPurchases();
@@ -67,10 +72,18 @@ describe.each([
     expect(getPurchaseState(application)).toEqual({ status: 'revoked', lifetime: false });
   });
 
-  test('a store outage grants nothing', async () => {
-    backend[store].setFailure({ status: 503 });
+  test('rejected store credentials prevent a payment', async () => {
+    backend[store].setFailure({ status: 401 });
 
-    const { application } = await buyLifetime(store, backend[store].createPurchase());
+    const { iap } = await buyLifetime(store, backend[store].createPurchase());
+
+    expect(iap.listedPurchases).toEqual([]);
+  });
+
+  test('a store outage that starts during the payment grants nothing', async () => {
+    const { application } = await buyLifetime(store, backend[store].createPurchase(), () =>
+      backend[store].setFailure({ status: 503 }),
+    );
 
     expect(getPurchaseState(application)).toEqual({ status: 'unavailable', lifetime: false });
   });
@@ -85,9 +98,12 @@ describe.each([
     expect(getPurchaseState(application)).toEqual({ status: 'unavailable', lifetime: true });
   });
 
-  test('a purchase made while the backend is down is verified by a later retry', async () => {
-    await backend.server.stop();
-    const { application, services } = await buyLifetime(store, backend[store].createPurchase());
+  test('a purchase during which the backend stops is verified by a later retry', async () => {
+    const { application, services } = await buyLifetime(
+      store,
+      backend[store].createPurchase(),
+      () => backend.server.stop(),
+    );
     await backend.server.restart();
 
     services.clock.jumpTime(MINUTE_MS);
@@ -96,6 +112,15 @@ describe.each([
 
     expect(getPurchaseState(application)).toEqual({ status: 'verified', lifetime: true });
   });
+});
+
+test('the app acknowledges a Google purchase that the server could not', async () => {
+  const purchaseToken = backend.google.createPurchase();
+  backend.google.setFailure({ status: 503 }, ':acknowledge');
+
+  const { iap } = await buyLifetime('google', purchaseToken);
+
+  expect(iap.finishedTransactions).toContainEqual({ purchaseToken, isConsumable: false });
 });
 
 describe('a pending purchase', () => {

@@ -37,6 +37,8 @@ export class FakeIap implements IapLibrary {
   listedPurchases: Purchase[] = [];
   /** The token of the purchase that the payment dialog makes. */
   nextPurchaseToken = 'token';
+  /** Awaited while the payment dialog is open. */
+  onDialogOpen?: () => unknown;
   /** The named calls reject with these codes. */
   errorCodes: Partial<Record<keyof IapLibrary, `${ErrorCode}`>> = {};
   readonly finishedTransactions: {
@@ -58,6 +60,7 @@ export class FakeIap implements IapLibrary {
 
   requestPurchase: IapLibrary['requestPurchase'] = async () => {
     this.checkCall('requestPurchase');
+    await this.onDialogOpen?.();
     const purchase = buildPurchase(this.nextPurchaseToken);
     this.listedPurchases.push(purchase);
     this.emitPurchase(purchase);

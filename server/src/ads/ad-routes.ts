@@ -3,7 +3,7 @@ import { type Ad, adReportSchema, ROUTES } from '@focus-timer/contracts';
 import type { FastifyInstance } from 'fastify';
 
 import type { Database } from '../database/database';
-import { HttpError, parseBody, requireAvailable } from '../http/http-error';
+import { HttpError, parseInput, requireAvailable } from '../http/http-error';
 import { type CatalogEntry, readAdDirectory } from './read-ad-directory';
 
 export async function registerAdRoutes(
@@ -41,7 +41,7 @@ export async function registerAdRoutes(
   );
 
   app.post(ROUTES.adReports, async (request, reply) => {
-    const { adId, reason } = parseBody(adReportSchema, request.body);
+    const { adId, reason } = parseInput(adReportSchema, request.body);
     await database.query({
       text: 'INSERT INTO ad_reports (ad_id, reason) VALUES ($1, $2)',
       values: [adId, reason],

@@ -23,6 +23,7 @@ const settingsSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: createIntegerSchema(0, 65_535).default(3000),
   LOG_LEVEL: z.enum(['info', 'warn', 'error']).default('info'),
+  REQUEST_TIMEOUT_MS: createIntegerSchema(1, MAX_TIMEOUT_MS).default(30_000),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(600),
   TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).optional(),
   EVENT_RETENTION_DAYS: createIntegerSchema(1, 3650).default(90),

@@ -8,7 +8,7 @@ import {
 import type { FastifyInstance } from 'fastify';
 
 import type { Database } from '../database/database';
-import { parseBody } from '../http/http-error';
+import { parseInput } from '../http/http-error';
 
 // Without ORDER BY, two concurrent inserts that share ids in a different order can deadlock.
 const INSERT_EVENTS_SQL = `
@@ -21,7 +21,7 @@ const INSERT_EVENTS_SQL = `
 export function registerEventRoute(app: FastifyInstance, database: Database): void {
   // This is the busiest route, so it logs only failures.
   app.post(ROUTES.events, { logLevel: 'error' }, async (request): Promise<EventBatchResponse> => {
-    const { installId, events } = parseBody(eventBatchSchema, request.body);
+    const { installId, events } = parseInput(eventBatchSchema, request.body);
     const validEvents = events
       .map((event) => analyticsEventSchema.safeParse(event).data)
       .filter((event) => event !== undefined);

@@ -6,7 +6,7 @@ import type { Settings } from '../config/settings';
 import { HttpError } from './http-error';
 import { LOG_SERIALIZERS } from './log-serializers';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+const TIMEOUT_CHECK_INTERVAL_MS = 500;
 const MAX_RATE_LIMITED_CLIENT_COUNT = 100_000;
 
 /** Returns a Fastify instance with limits, logging and error handling, and without routes. */
@@ -14,7 +14,13 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   const app = fastify({
     logger: { level: settings.LOG_LEVEL, serializers: LOG_SERIALIZERS },
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: settings.REQUEST_TIMEOUT_MS,
+    // Node gives a body the longer of `headersTimeout` and `requestTimeout`. By default the first
+    // is 60 seconds, and both are checked only every 30.
+    http: {
+      headersTimeout: settings.REQUEST_TIMEOUT_MS,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     // By default, such a key in one event rejects its whole batch.
     onProtoPoisoning: 'remove',

@@ -12,9 +12,9 @@ export class HttpError extends Error {
   }
 }
 
-/** Answers 400 when `body` does not match `schema`. */
-export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
-  const result = schema.safeParse(body);
+/** Responds with 400 when `input`, a body or a query, does not match `schema`. */
+export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Input {
+  const result = schema.safeParse(input);
   if (!result.success) throw new HttpError(400, describeError(result.error));
   return result.data;
 }

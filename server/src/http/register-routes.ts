@@ -5,7 +5,7 @@ import { registerAdRoutes } from '../ads/ad-routes';
 import type { Settings } from '../config/settings';
 import type { Database } from '../database/database';
 import { registerEventRoute } from '../events/event-route';
-import { registerPurchaseRoute } from '../purchases/purchase-route';
+import { registerPurchaseRoutes } from '../purchases/purchase-routes';
 import type { Verifiers } from '../purchases/verifier';
 import { readJsonFile } from '../read-json-file';
 import { requireAvailable } from './http-error';
@@ -17,7 +17,7 @@ export async function registerRoutes(
   verifiers: Verifiers,
 ): Promise<void> {
   registerEventRoute(app, database);
-  registerPurchaseRoute(app, verifiers, settings.STORE_TIMEOUT_MS);
+  registerPurchaseRoutes(app, verifiers, settings.STORE_TIMEOUT_MS);
   await registerAdRoutes(app, settings.ADS_DIRECTORY, database);
 
   // The file is read on each request and never cached, so that an edit applies at once.

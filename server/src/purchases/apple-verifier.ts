@@ -17,6 +17,7 @@ import type { StoreResult, Verifier } from './verifier';
 // environments, Xcode and LocalTesting, accept unsigned data and must never be added.
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
 
+const NONEXISTENT_TRANSACTION_ID = '0';
 const UNKNOWN_TRANSACTION_ERRORS: APIException['apiError'][] = [
   APIError.INVALID_TRANSACTION_ID,
   APIError.TRANSACTION_ID_NOT_FOUND,
@@ -54,13 +55,22 @@ export function createAppleVerifier(
     ),
   }));
 
-  return async (purchaseToken) => {
+  async function fetchTokenResult(purchaseToken: string): Promise<StoreResult> {
     for (const clients of environmentClients) {
       const transaction = await decodeToken(clients.tokenVerifier, purchaseToken);
       // A signed transaction still verifies after a refund, so Apple is asked every time.
       if (transaction?.transactionId) return fetchResult(clients, transaction.transactionId);
     }
     return 'invalid';
+  }
+
+  return {
+    // Both environments take the same key, and Production rejects it until the app is released.
+    checkAccess: () =>
+      Promise.any(
+        environmentClients.map((clients) => fetchResult(clients, NONEXISTENT_TRANSACTION_ID)),
+      ),
+    verifyPurchase: async (purchaseToken) => ({ result: await fetchTokenResult(purchaseToken) }),
   };
 }
 

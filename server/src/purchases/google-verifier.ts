@@ -3,12 +3,13 @@ import { LIFETIME_PRODUCT_ID } from '@focus-timer/contracts';
 import { z } from 'zod';
 
 import type { GoogleCredentials } from '../config/store-credentials';
-import type { StoreResult, Verifier } from './verifier';
+import type { StoreResult, StoreVerification, Verifier } from './verifier';
 
 type Purchase = androidpublisher_v3.Schema$ProductPurchaseV2;
 
 // The token becomes a URL path segment, so it must be printable ASCII and not `.` or `..`.
 const PURCHASE_TOKEN_PATTERN = /^(?!\.)[!-~]+$/;
+const NONEXISTENT_PURCHASE_TOKEN = 'nonexistent';
 
 const rejectedLookupSchema = z.object({
   response: z.object({ status: z.literal([400, 404, 410]), data: z.unknown() }),
@@ -43,19 +44,23 @@ export function createGoogleVerifier(
     }
   }
 
-  return async (token) => {
-    if (!PURCHASE_TOKEN_PATTERN.test(token)) return 'invalid';
+  async function verifyPurchase(token: string): Promise<StoreVerification> {
+    if (!PURCHASE_TOKEN_PATTERN.test(token)) return { result: 'invalid' };
     const purchase = await fetchPurchase(token);
-    if (purchase === undefined) return 'invalid';
+    if (purchase === undefined) return { result: 'invalid' };
 
     const result = getResult(purchase);
     const isAcknowledged = purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
-    // Google refunds a purchase that is not acknowledged within 3 days.
-    if (result === 'verified' && !isAcknowledged) {
-      await purchases.products.acknowledge({ packageName, productId: LIFETIME_PRODUCT_ID, token });
-    }
-    return result;
-  };
+    if (result !== 'verified' || isAcknowledged) return { result };
+    return {
+      result,
+      // Google refunds a purchase that is not acknowledged within 3 days.
+      acknowledgePurchase: () =>
+        purchases.products.acknowledge({ packageName, productId: LIFETIME_PRODUCT_ID, token }),
+    };
+  }
+
+  return { checkAccess: () => fetchPurchase(NONEXISTENT_PURCHASE_TOKEN), verifyPurchase };
 }
 
 // An unknown app is a 404 too, but it means that GOOGLE_PACKAGE_NAME is wrong.
@@ -66,10 +71,12 @@ function isUnknownTokenError(error: unknown): boolean {
 
 function getResult({ productLineItem, purchaseStateContext }: Purchase): StoreResult {
   if (!productLineItem) throw new Error('The response has no productLineItem');
-  if (!productLineItem.some((item) => item.productId === LIFETIME_PRODUCT_ID)) return 'invalid';
+  const lineItem = productLineItem.find((item) => item.productId === LIFETIME_PRODUCT_ID);
+  if (!lineItem) return 'invalid';
   switch (purchaseStateContext?.purchaseState) {
     case 'PURCHASED':
-      return 'verified';
+      // A refund without revocation changes only `refundableQuantity`.
+      return lineItem.productOfferDetails?.refundableQuantity === 0 ? 'revoked' : 'verified';
     case 'PENDING':
       return 'pending';
     case 'CANCELLED':

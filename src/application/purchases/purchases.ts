@@ -1,6 +1,10 @@
 import { createTaskQueue } from '../../domain/concurrency/task-queue';
 import { isRecentlyVerified } from '../../domain/entitlement/entitlement';
-import type { PurchaseResult, PurchaseStatus } from '../../domain/entitlement/purchase-result';
+import {
+  isAbortedPurchase,
+  type PurchaseResult,
+  type PurchaseStatus,
+} from '../../domain/entitlement/purchase-result';
 import type { Core } from '../core';
 import { createObservable, type Observable } from '../runtime/observable';
 import { createRetryTimer } from '../runtime/retry-timer';
@@ -26,7 +30,7 @@ export function createPurchases(core: Core): Purchases {
   function updateStatus(newStatus: PurchaseStatus): void {
     // The store lists nothing while Ask to Buy awaits approval.
     const isStillDeferred = status.get() === 'deferred' && newStatus === 'none';
-    if (newStatus !== 'cancelled' && !isStillDeferred) status.set(newStatus);
+    if (!isAbortedPurchase(newStatus) && !isStillDeferred) status.set(newStatus);
   }
 
   /** Operations run in order, so that a slow response cannot overwrite a newer one. */
@@ -46,7 +50,7 @@ export function createPurchases(core: Core): Purchases {
 
   async function requestPurchase(): Promise<PurchaseResult> {
     const result = await billing.purchaseLifetime();
-    if (result.status !== 'cancelled') {
+    if (!isAbortedPurchase(result.status)) {
       await store.runTransaction((transaction) =>
         transaction.setValue('hasUnverifiedPurchase', true),
       );

@@ -9,12 +9,19 @@ export interface Verification {
 }
 
 /**
- * Three results have no purchase to verify: `none` when the store account holds none, `cancelled`
- * when the user closed the store's dialog, and `deferred` while Ask to Buy awaits approval.
+ * Four results have no purchase to verify: `none` when the store account holds none, `cancelled`
+ * when the user closed the store's dialog, `deferred` while Ask to Buy awaits approval, and
+ * `not-started` when the dialog was not opened because the backend could not verify a purchase.
  */
-export type PurchaseResult = Verification | { status: 'none' | 'cancelled' | 'deferred' };
+export type PurchaseResult =
+  Verification | { status: 'none' | 'cancelled' | 'deferred' | 'not-started' };
 
 export type PurchaseStatus = PurchaseResult['status'];
+
+/** Such an attempt charged nothing, and says nothing about earlier purchases. */
+export function isAbortedPurchase(status: PurchaseStatus): boolean {
+  return status === 'cancelled' || status === 'not-started';
+}
 
 /** Of several verifications with the same status, the first one wins. */
 export function combineVerifications(verifications: readonly Verification[]): PurchaseResult {

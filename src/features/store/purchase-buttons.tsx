@@ -21,11 +21,24 @@ const STATUS_MESSAGES: Partial<Record<PurchaseStatus, string>> = {
 };
 const NOT_FOUND_MESSAGE =
   'No purchase found. Check that you are signed in to the account you paid with.';
+const NOT_STARTED_MESSAGE =
+  'Purchases are unavailable right now. You were not charged. Check your connection or try later.';
 const NO_PRICE_MESSAGE = 'The price could not be loaded. The store shows it before you pay.';
 const FAILURE_MESSAGE =
   'That did not go through. Check your connection and try again. You will not pay twice.';
 
 type Operation = 'purchaseLifetime' | 'restorePurchases' | 'verifyPurchases';
+
+interface OperationResult {
+  operation: Operation;
+  status: PurchaseStatus;
+}
+
+function getMessage(status: PurchaseStatus, lastResult?: OperationResult): string | undefined {
+  if (lastResult?.status === 'not-started') return NOT_STARTED_MESSAGE;
+  const isNotFound = lastResult?.operation === 'restorePurchases' && lastResult.status === 'none';
+  return STATUS_MESSAGES[status] ?? (isNotFound ? NOT_FOUND_MESSAGE : undefined);
+}
 
 export function PurchaseButtons(): ReactElement {
   const { purchases } = useApplication();
@@ -33,19 +46,17 @@ export function PurchaseButtons(): ReactElement {
   const { price, hasFailed: hasNoPrice } = useLocalizedPrice();
   const { runAction, isBusy, errorMessage } = useAsyncAction('billing', FAILURE_MESSAGE);
   const [isRestoring, setIsRestoring] = useState(false);
-  const [isNotFound, setIsNotFound] = useState(false);
-  const message = STATUS_MESSAGES[status] ?? (isNotFound ? NOT_FOUND_MESSAGE : undefined);
+  const [lastResult, setLastResult] = useState<OperationResult>();
+  const message = getMessage(status, lastResult);
   const isAwaitingVerification = status === 'pending' || status === 'unavailable';
   const buyLabel = price === undefined ? 'Buy lifetime' : `Buy lifetime for ${price}`;
   useAnnouncement(message);
 
   function runOperation(operation: Operation): Promise<boolean> {
-    const isRestore = operation === 'restorePurchases';
-    setIsRestoring(isRestore);
-    setIsNotFound(false);
+    setIsRestoring(operation === 'restorePurchases');
+    setLastResult(undefined);
     return runAction(async () => {
-      const newStatus = await purchases[operation]();
-      setIsNotFound(isRestore && newStatus === 'none');
+      setLastResult({ operation, status: await purchases[operation]() });
     });
   }
 
