@@ -68,3 +68,15 @@ describe('after a device restore, which brings back the database without the per
     expect(services.surfaces.snapshot.lastPlan?.name).toBe('Writing');
   });
 });
+
+test('the status follows a change that the user made while the app was inactive', async () => {
+  const { application, services } = await launchWithSession(ONE_ROUND);
+  services.appState.setInactive(true);
+  await flushPromises();
+
+  services.notifications.access = 'denied';
+  services.appState.setInactive(false);
+  await flushPromises();
+
+  expect(application.notificationStatus.get()).toBe('denied');
+});

@@ -29,7 +29,9 @@ export function UndoBar({ session, onUndo, onDismiss }: UndoBarProps): ReactElem
   const { dayStartHour } = useValue('settings');
   const day = formatRelativeDay(getSessionDay(session, dayStartHour), useToday());
   const time = formatSessionTime(session, 'startedAt', device.uses24HourClock());
-  const title = `Deleted ${MODE_LABELS[session.mode]}, ${formatDuration(session.actualSec)}`;
+  // Non-breaking spaces keep the duration on one line.
+  const duration = formatDuration(session.actualSec).replaceAll(' ', '\u00a0');
+  const title = `Deleted ${MODE_LABELS[session.mode]}, ${duration}`;
   const detail = `${day}, ${time}`;
   useAnnouncement(`${title}. ${detail}. Undo is below the list.`);
   return (
