@@ -1,5 +1,5 @@
 import { parseDay } from '../../../test/builders/history';
-import { formatMinuteOfDay, formatRelativeDay } from './format-day';
+import { formatDay, formatMinuteOfDay, formatRelativeDay } from './format-day';
 
 test.each([
   ['2026-06-15', 'Today'],
@@ -12,9 +12,24 @@ test.each([
 
 test.each([
   [0, false, '12:00 AM'],
+  [720, false, '12:00 PM'],
   [1265, false, '9:05 PM'],
   [0, true, '00:00'],
   [1265, true, '21:05'],
 ])('minute %i with uses24HourClock %s reads "%s"', (minuteOfDay, uses24HourClock, expected) => {
   expect(formatMinuteOfDay(minuteOfDay, uses24HourClock)).toBe(expected);
+});
+
+test.each([
+  ['full', 'Sun, Nov 1, 2026'],
+  ['date', 'Nov 1, 2026'],
+  ['withoutYear', 'Sun, Nov 1'],
+  ['monthAndYear', 'November 2026'],
+  ['iso', '2026-11-01'],
+  ['year', '2026'],
+  ['month', 'Nov'],
+  ['dayOfMonth', '1'],
+  ['weekday', 'Sun'],
+] as const)('2026-11-01 in the style %s reads "%s"', (style, expected) => {
+  expect(formatDay(parseDay('2026-11-01'), style)).toBe(expected);
 });

@@ -1,34 +1,47 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { format } from 'date-fns/format';
-
-import { DAY_MS, MINUTE_MS } from '../time/units';
-import type { LocalMs } from '../time/utc-offset';
+import { padTwoDigits } from '../time/format-duration';
+import { DAY_MS } from '../time/units';
 import type { DayIndex, DayRange } from './local-day';
 
-const DAY_PATTERNS = {
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+const formatWeekday = (date: Date): string => WEEKDAY_NAMES[date.getUTCDay()]!;
+const formatLongMonth = (date: Date): string => MONTH_NAMES[date.getUTCMonth()]!;
+const formatMonth = (date: Date): string => formatLongMonth(date).slice(0, 3);
+const formatMonthAndDay = (date: Date): string => `${formatMonth(date)} ${date.getUTCDate()}`;
+
+const DAY_FORMATTERS = {
   /** Mon, Jun 15, 2026 */
-  full: 'EEE, MMM d, yyyy',
+  full: (date) => `${formatWeekday(date)}, ${formatMonthAndDay(date)}, ${date.getUTCFullYear()}`,
   /** Jun 15, 2026 */
-  date: 'MMM d, yyyy',
+  date: (date) => `${formatMonthAndDay(date)}, ${date.getUTCFullYear()}`,
   /** Mon, Jun 15 */
-  withoutYear: 'EEE, MMM d',
+  withoutYear: (date) => `${formatWeekday(date)}, ${formatMonthAndDay(date)}`,
   /** June 2026 */
-  monthAndYear: 'MMMM yyyy',
+  monthAndYear: (date) => `${formatLongMonth(date)} ${date.getUTCFullYear()}`,
   /** 2026-06-15 */
-  iso: 'yyyy-MM-dd',
-  year: 'yyyy',
-  month: 'MMM',
-  dayOfMonth: 'd',
-  weekday: 'EEE',
-};
+  iso: (date) => date.toISOString().slice(0, 10),
+  year: (date) => String(date.getUTCFullYear()),
+  month: formatMonth,
+  dayOfMonth: (date) => String(date.getUTCDate()),
+  weekday: formatWeekday,
+} satisfies Record<string, (date: Date) => string>;
 
-// With a plain Date, date-fns would apply the JavaScript engine's time zone.
-function formatLocalTime(localMs: LocalMs, pattern: string): string {
-  return format(new UTCDateMini(localMs), pattern);
-}
-
-export function formatDay(day: DayIndex, style: keyof typeof DAY_PATTERNS): string {
-  return formatLocalTime(day * DAY_MS, DAY_PATTERNS[style]);
+export function formatDay(day: DayIndex, style: keyof typeof DAY_FORMATTERS): string {
+  return DAY_FORMATTERS[style](new Date(day * DAY_MS));
 }
 
 /** Returns "Jun 1, 2026 – Jun 15, 2026", or one date for a range of one day. */
@@ -47,5 +60,8 @@ export function formatRelativeDay(day: DayIndex, today: DayIndex): string {
 
 /** Returns "21:05" or "9:05 PM". */
 export function formatMinuteOfDay(minuteOfDay: number, uses24HourClock: boolean): string {
-  return formatLocalTime(minuteOfDay * MINUTE_MS, uses24HourClock ? 'HH:mm' : 'h:mm a');
+  const hour = Math.floor(minuteOfDay / 60) % 24;
+  const minuteText = padTwoDigits(minuteOfDay % 60);
+  if (uses24HourClock) return `${padTwoDigits(hour)}:${minuteText}`;
+  return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
 }

@@ -12,7 +12,7 @@ function splitDuration(totalSec: number): DurationParts {
   };
 }
 
-function padTwoDigits(value: number): string {
+export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
