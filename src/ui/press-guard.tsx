@@ -11,7 +11,7 @@ import {
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 /** Longer than the interval of a double tap, and than the time to react to a change. */
-export const PRESS_GUARD_MS = 400;
+const PRESS_GUARD_MS = 400;
 
 /** The duration for which a new control takes no touches. 0 disables the guard. */
 export const PressGuardDurationContext = createContext(PRESS_GUARD_MS);

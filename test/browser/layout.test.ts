@@ -33,3 +33,18 @@ for (const viewport of SMALL_PHONE_VIEWPORTS) {
     });
   });
 }
+
+for (const viewport of [...SMALL_PHONE_VIEWPORTS, { width: 640, height: 360 }]) {
+  test(`a dialog's buttons are in view at ${viewport.width} × ${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await page.goto('/settings');
+
+    await page.getByRole('button', { name: 'Delete all data' }).click();
+
+    for (const name of ['Back up first', 'Hold to delete', 'Cancel']) {
+      await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+    }
+  });
+}

@@ -1,0 +1,69 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildSession } from '../builders/records';
+import { advanceUiTimers, holdButton } from '../harness/operate-controls';
+import { pressButton, runAndFlush } from '../harness/render-app';
+import { renderWithSessions } from './render-with-sessions';
+
+async function openDialogWithTwoSessions() {
+  const { services, application } = await renderWithSessions(
+    [buildSession(), buildSession()],
+    '/settings',
+  );
+  await pressButton('Delete all data');
+  return { services, store: application.store };
+}
+
+test('says how many sessions will be lost', async () => {
+  await openDialogWithTwoSessions();
+
+  expect(screen.getByText(/^You will lose 2 sessions\./)).toBeOnTheScreen();
+});
+
+test('"Back up first" opens the backup form', async () => {
+  await openDialogWithTwoSessions();
+
+  await pressButton('Back up first');
+
+  expect(screen.getByLabelText('Confirm password')).toBeOnTheScreen();
+});
+
+test('a tap deletes nothing', async () => {
+  const { store } = await openDialogWithTwoSessions();
+
+  await pressButton('Hold to delete');
+  await advanceUiTimers(5000);
+
+  expect(store.getRecords('sessions')).toHaveLength(2);
+});
+
+test('two short holds delete nothing', async () => {
+  const { store } = await openDialogWithTwoSessions();
+
+  await holdButton('Hold to delete', 1400);
+  await holdButton('Hold to delete', 1400);
+
+  expect(store.getRecords('sessions')).toHaveLength(2);
+});
+
+test('a hold of 1.5 seconds deletes the sessions', async () => {
+  const { store } = await openDialogWithTwoSessions();
+
+  await holdButton('Hold to delete', 1500);
+
+  expect(store.getRecords('sessions')).toEqual([]);
+});
+
+test.each([
+  ['VoiceOver', 'accessibilityTap'],
+  ['TalkBack', 'accessibilityAction'],
+])('%s confirms without a hold', async (_screenReader, eventName) => {
+  const { store } = await openDialogWithTwoSessions();
+  const button = screen.getByRole('button', { name: 'Hold to delete' });
+
+  await runAndFlush(() =>
+    fireEvent(button, eventName, { nativeEvent: { actionName: 'activate' } }),
+  );
+
+  expect(store.getRecords('sessions')).toEqual([]);
+});
