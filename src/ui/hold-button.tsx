@@ -33,7 +33,7 @@ export function HoldButton({
   const theme = useTheme();
   const [isHeld, setIsHeld] = useState(false);
   const progress = useSharedValue(0);
-  const progressStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
+  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   const completeHold = useEffectEvent(() => {
     setIsHeld(false);
     void onConfirm();
@@ -87,5 +87,5 @@ export function HoldButton({
 
 const styles = StyleSheet.create({
   button: { overflow: 'hidden' },
-  progress: { position: 'absolute', top: 0, bottom: 0, left: 0, opacity: 0.3 },
+  progress: { position: 'absolute', inset: 0, transformOrigin: 'left', opacity: 0.3 },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { Button } from './button';
 import { Overlay } from './overlay';
@@ -12,6 +12,11 @@ function sendEvent(eventName: 'pressIn' | 'press' | 'accessibilityTap') {
   fireEvent(screen.getByRole('button'), eventName);
 }
 
+/** Unlike `fireEvent.press`, this respects the `pointerEvents` of the native view. */
+function tapButton() {
+  return userEvent.press(screen.getByRole('button'));
+}
+
 const onPress = jest.fn();
 
 beforeEach(() => {
@@ -23,27 +28,27 @@ describe.each([
   [399, 0],
   [400, 1],
 ])('after %i ms a press calls the handler %i times', (delayMs, callCount) => {
-  test('when the button has appeared', () => {
+  test('when the button has appeared', async () => {
     render(<Button label="Pause" onPress={onPress} />);
 
     advanceTimers(delayMs);
-    sendEvent('press');
+    await tapButton();
 
     expect(onPress).toHaveBeenCalledTimes(callCount);
   });
 
-  test('when the label has changed', () => {
+  test('when the label has changed', async () => {
     render(<Button label="Pause" onPress={onPress} />);
     advanceTimers(1000);
 
     screen.rerender(<Button label="Resume" onPress={onPress} />);
     advanceTimers(delayMs);
-    sendEvent('press');
+    await tapButton();
 
     expect(onPress).toHaveBeenCalledTimes(callCount);
   });
 
-  test('when its scope was reset', () => {
+  test('when its scope was reset', async () => {
     const buildScope = (isFocused: boolean) => (
       <PressGuardScope resetKey={isFocused}>
         <Button label="Start" onPress={onPress} />
@@ -54,7 +59,7 @@ describe.each([
 
     screen.rerender(buildScope(true));
     advanceTimers(delayMs);
-    sendEvent('press');
+    await tapButton();
 
     expect(onPress).toHaveBeenCalledTimes(callCount);
   });
@@ -67,7 +72,7 @@ describe.each([
       </Overlay>,
     ],
     ['unmounted', null],
-  ])('when an overlay has %s', (_change, closedOverlay) => {
+  ])('when an overlay has %s', async (_change, closedOverlay) => {
     const button = <Button label="Start" onPress={onPress} />;
     render(
       <PressGuardRoot>
@@ -86,7 +91,7 @@ describe.each([
       </PressGuardRoot>,
     );
     advanceTimers(delayMs);
-    sendEvent('press');
+    await tapButton();
 
     expect(onPress).toHaveBeenCalledTimes(callCount);
   });
@@ -104,13 +109,13 @@ test('ignores a release after the label has changed under the finger', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('accepts rapid presses of a button that keeps its label', () => {
+test('accepts rapid presses of a button that keeps its label', async () => {
   render(<Button label="+5 min" onPress={onPress} />);
   advanceTimers(1000);
 
-  sendEvent('press');
+  await tapButton();
   screen.rerender(<Button label="+5 min" onPress={() => void onPress()} />);
-  sendEvent('press');
+  await tapButton();
 
   expect(onPress).toHaveBeenCalledTimes(2);
 });

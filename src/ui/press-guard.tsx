@@ -13,26 +13,21 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 /** Longer than the interval of a double tap, and than the time to react to a change. */
 const PRESS_GUARD_MS = 400;
 
-/** The duration for which a new control takes no touches. 0 disables the guard. */
-export const PressGuardDurationContext = createContext(PRESS_GUARD_MS);
-
 const IsScopeGuardedContext = createContext(false);
 const OverlayCloseListenerContext = createContext<(() => void) | undefined>(undefined);
 
 /** True after the mount, after each change of `resetKey`, and while a scope above is guarded. */
 function useIsGuarded(resetKey: unknown): boolean {
-  const durationMs = use(PressGuardDurationContext);
   const isScopeGuarded = use(IsScopeGuardedContext);
   const [guard, setGuard] = useState({ resetKey, isExpired: false });
   if (guard.resetKey !== resetKey) setGuard({ resetKey, isExpired: false });
 
   useEffect(() => {
-    if (durationMs === 0) return;
-    const timeoutId = setTimeout(() => setGuard({ resetKey, isExpired: true }), durationMs);
+    const timeoutId = setTimeout(() => setGuard({ resetKey, isExpired: true }), PRESS_GUARD_MS);
     return () => clearTimeout(timeoutId);
-  }, [resetKey, durationMs]);
+  }, [resetKey]);
 
-  return durationMs > 0 && (isScopeGuarded || !guard.isExpired);
+  return isScopeGuarded || !guard.isExpired;
 }
 
 /**

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAdjustableProps } from './adjustable-props';
+import { usePressGuardStyle } from './press-guard';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { SIZES, SPACING } from './tokens';
@@ -37,6 +38,7 @@ export function Slider({
   hasHeading = true,
 }: SliderProps): ReactElement {
   const theme = useTheme();
+  const guardStyle = usePressGuardStyle(label);
   const [dragValue, setDragValue] = useState<number>();
   const [pendingValue, commitValue] = usePendingValue(value, (nextValue) => onCommit?.(nextValue));
   const valueText = formatValue(dragValue ?? pendingValue);
@@ -59,7 +61,7 @@ export function Slider({
         </View>
       )}
       {/* The native slider would be read as a percentage, whatever its range. */}
-      <View aria-hidden>
+      <View aria-hidden collapsable={false} style={guardStyle}>
         <NativeSlider
           testID={`${label} slider`}
           value={pendingValue}

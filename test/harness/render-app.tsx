@@ -2,7 +2,6 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import type { ReactNode } from 'react';
 
 import { ApplicationContext } from '../../src/application/react/application-context';
-import { PressGuardDurationContext } from '../../src/ui/press-guard';
 import { flushPromises } from '../fakes/flush-promises';
 import type { FakeServices } from './fake-services';
 import { launchApplication } from './launch-application';
@@ -15,28 +14,20 @@ export async function runAndFlush(task: () => unknown = () => undefined) {
   });
 }
 
-/**
- * Renders the real routes. To relaunch, call `screen.unmount()` and pass the same `services`.
- * The press guard is off by default, so that a test can press a button as soon as it appears.
- */
-export async function renderApp(
-  services: FakeServices,
-  initialUrl = '/',
-  { pressGuardMs = 0 } = {},
-) {
+/** Renders the real routes. To relaunch, call `screen.unmount()` and pass the same `services`. */
+export async function renderApp(services: FakeServices, initialUrl = '/') {
   const application = await launchApplication(services);
   renderRouter('./src/app', {
     initialUrl,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <ApplicationContext value={application}>
-        <PressGuardDurationContext value={pressGuardMs}>{children}</PressGuardDurationContext>
-      </ApplicationContext>
+      <ApplicationContext value={application}>{children}</ApplicationContext>
     ),
   });
   await runAndFlush();
   return application;
 }
 
+/** Calls the handler without a touch, so the press guard does not delay it. */
 export function pressButton(name: string | RegExp) {
   return runAndFlush(() => fireEvent.press(screen.getByRole('button', { name })));
 }
