@@ -6,8 +6,11 @@ import { loadHistoryStats } from '../../src/application/history/history-stats';
 import { getSetup, updateSetup } from '../../src/application/presets/setups';
 import { startSession } from '../../src/application/session/start-session';
 import { createBackup } from '../../src/application/transfer/create-backup';
+import { importSessions, previewImport } from '../../src/application/transfer/import-sessions';
 import { restoreBackup } from '../../src/application/transfer/restore-backup';
 import { getUserData } from '../../src/application/transfer/user-data';
+import { planRestore } from '../../src/domain/backup/plan-restore';
+import { formatSessionCsv } from '../../src/domain/export/format-session-csv';
 import { MINUTE_MS } from '../../src/domain/time/units';
 import { createSqliteDatabase } from '../../src/platform/sqlite-database';
 import { buildFocusPreset, buildMix, buildSession, buildUuid } from '../builders/records';
@@ -66,6 +69,20 @@ test.each(RESTORE_MODES)('%s keeps presets and mixes over the free limit', async
   expect([...restored.presets, ...restored.mixes].filter(({ builtIn }) => !builtIn)).toEqual([
     ...presets,
     ...mixes,
+  ]);
+});
+
+test('the Merge preview lists a note that was rewritten after the backup and imported from CSV', async () => {
+  const session = buildSession({ note: 'Original', updatedAt: '2026-06-15T14:00:00.000Z' });
+  const application = await launchWithData();
+  const csvText = formatSessionCsv([{ ...session, note: 'Rewritten' }]);
+  await importSessions(application, (await previewImport(application, csvText)).sessions);
+  const stored = getUserData(application.store);
+
+  const plan = planRestore(stored, { ...stored, sessions: [session] }, 'merge');
+
+  expect(plan.sessions.changes).toMatchObject([
+    { before: { note: 'Rewritten' }, after: { note: 'Original' } },
   ]);
 });
 

@@ -42,8 +42,7 @@ export function describeSettings({
 }
 
 export function describeReplacement({ sessions: { changes } }: RestorePlan): string {
-  const warning =
-    'The backup will replace your sessions, presets, mixes and settings. This cannot be undone.';
-  if (changes.length === 0) return warning;
-  return `${formatCount(changes.length, 'session')} will change. ${warning}`;
+  const sessionEffect =
+    changes.length > 0 ? `change ${formatCount(changes.length, 'session')} and ` : '';
+  return `The backup will ${sessionEffect}replace your presets, mixes and settings. This cannot be undone.`;
 }

@@ -28,7 +28,7 @@ import {
 import { SessionChangesSection } from './session-changes-section';
 
 const MODE_OPTIONS: Option<RestoreMode>[] = [
-  { value: 'merge', label: 'Merge', detail: 'Add the backup to what is here.' },
+  { value: 'merge', label: 'Merge', detail: 'Add to what is here. Update older copies.' },
   { value: 'replace', label: 'Replace', detail: 'Keep only what is in the backup.' },
 ];
 

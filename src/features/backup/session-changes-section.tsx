@@ -39,7 +39,7 @@ function SessionChangeItem({ change }: { change: ChangedRecord<Session> }): Reac
         <FieldDifferenceText key={difference.label} {...difference} />
       ))}
       {differences.length === 0 && (
-        <Text variant="caption">Only details such as its preset or mix differ.</Text>
+        <Text variant="caption">Only details differ, such as its preset or plan.</Text>
       )}
     </SectionItem>
   );
