@@ -29,6 +29,7 @@ import { createBrowserDatabase } from './browser-database';
 import { createBrowserFiles } from './browser-files';
 
 const clock = createSystemClock();
+const database = createBrowserDatabase();
 
 registerApp({
   ads: new FakeAds(clock, SampleAdVideo),
@@ -41,7 +42,8 @@ registerApp({
   clock,
   commandQueue: new FakeCommandQueue(),
   crashHandler: new FakeCrashHandler(),
-  database: createBrowserDatabase(),
+  database,
+  databaseFile: database,
   DateTimePicker: createFakeDateTimePicker(TextInput),
   device: createDevice({
     expoDevice: ExpoDevice,

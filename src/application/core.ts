@@ -34,9 +34,11 @@ function subscribeToRefreshTriggers(core: Core): void {
 }
 
 export function createCore(services: Services): Core {
-  const store = createStore(services.database);
-  const getDailySeconds = trackDailySeconds(store);
   const errorReporter = createErrorReporter(services.device);
+  const store = createStore(services.database, (error) =>
+    errorReporter.reportError('storage', error),
+  );
+  const getDailySeconds = trackDailySeconds(store);
   const sessionController = createSessionController(services, store, errorReporter);
   const outputs = createOutputRegistry(sessionController, errorReporter);
   const isForeground = createObservable(services.appState.isForeground());

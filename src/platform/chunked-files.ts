@@ -28,9 +28,14 @@ export async function writeInChunks(
   }
 }
 
+export interface FileReadLibraries {
+  fs: Pick<FS, 'readFile' | 'slice' | 'unlink'>;
+  base64: Pick<typeof QuickBase64, 'toByteArray'>;
+}
+
 /** The library reads only whole files, so each chunk is first copied to a file beside `path`. */
 export async function readInChunks(
-  { fs, base64 }: FileSystemLibraries,
+  { fs, base64 }: FileReadLibraries,
   path: string,
   byteCount: number,
 ): Promise<Uint8Array> {

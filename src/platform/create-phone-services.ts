@@ -11,7 +11,7 @@ import * as KeepAwake from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { openDatabaseAsync } from 'expo-sqlite';
+import * as SQLite from 'expo-sqlite';
 import * as SystemUi from 'expo-system-ui';
 import { AccessibilityInfo, Appearance, AppState, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
@@ -32,11 +32,9 @@ import { createDevice } from './device';
 import { createDisplay } from './display';
 import { createFiles } from './files';
 import { createHaptics } from './haptics';
-import { createSqliteDatabase } from './sqlite-database';
+import { createSqliteStorage } from './sqlite-storage';
 import { createSystemClock } from './system-clock';
 import { createWatchLink } from './watch-link';
-
-const DATABASE_NAME = 'focus-timer.db';
 
 /** A service that takes more than one factory call has a `create-phone-*.ts` file of its own. */
 export function createPhoneServices(): Services {
@@ -50,13 +48,13 @@ export function createPhoneServices(): Services {
   return {
     ...createPhoneBackendServices({ clock, device }),
     ...createPhoneSurfaces({ clock, device }),
+    ...createSqliteStorage({ sqlite: SQLite, fs: BlobUtil.fs, base64: QuickBase64 }),
     appearance: createAppearance({ appearance: Appearance, systemUi: SystemUi }),
     appState: createAppState(AppState),
     audio: createPhoneAudio({ clock }),
     cipher: createCipher(QuickCrypto),
     clock,
     crashHandler: createCrashHandler(ErrorUtils, clock),
-    database: createSqliteDatabase(() => openDatabaseAsync(DATABASE_NAME)),
     DateTimePicker: createDateTimePicker({
       clock,
       os,

@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import { createSqlJsConnection } from '../../test/fakes/sql-js-connection';
+import { getStorageFault } from '../domain/storage/storage-fault';
 import { createSqliteDatabase } from './sqlite-database';
 
 async function openDatabase() {
@@ -14,21 +15,34 @@ function buildPut(ids: string[], json = '{}', tableName = 'sessions') {
 
 const MANY_IDS = Array.from({ length: 12_000 }, (_, index) => `id-${index}`);
 
-test('gives a new database schema version 1', async () => {
+test('gives a new database schema version 2', async () => {
   const { sqlite, database } = await openDatabase();
 
   await database.readRows('sessions', '', 1);
 
-  expect(sqlite.exec('PRAGMA user_version')[0]?.values).toEqual([[1]]);
+  expect(sqlite.exec('PRAGMA user_version')[0]?.values).toEqual([[2]]);
 });
 
 test('refuses a database from a newer version of the app', async () => {
   const { sqlite, database } = await openDatabase();
-  sqlite.exec('PRAGMA user_version = 2');
+  sqlite.exec('PRAGMA user_version = 3');
 
-  await expect(database.writeChanges([])).rejects.toThrow(
-    'schemaVersion must be at most 1, received 2',
-  );
+  const fault = await database.writeChanges([]).catch(getStorageFault);
+
+  expect(fault).toBe('newer-version');
+});
+
+test('retries a failed migration on the same connection', async () => {
+  const sqlite = new (await initSqlJs()).Database();
+  const openConnection = jest.fn(async () => createSqlJsConnection(sqlite));
+  const database = createSqliteDatabase(openConnection);
+  sqlite.exec('PRAGMA max_page_count = 1');
+  await expect(database.writeChanges([])).rejects.toThrow('disk is full');
+  sqlite.exec('PRAGMA max_page_count = 100');
+
+  await database.writeChanges([buildPut(['a'])]);
+
+  expect(openConnection).toHaveBeenCalledTimes(1);
 });
 
 test('reads the batch after an id', async () => {
@@ -96,6 +110,6 @@ test('changes nothing when the disk fills in the middle of a write', async () =>
     buildPut(MANY_IDS),
   ]);
 
-  await expect(write).rejects.toThrow();
+  await expect(write).rejects.toThrow('database or disk is full');
   expect(await database.readRows('sessions', '', 9)).toMatchObject([{ id: 'a' }]);
 });

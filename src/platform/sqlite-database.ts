@@ -1,12 +1,11 @@
 import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
 
+import { StorageError } from '../domain/storage/storage-fault';
 import type { Database, StoredRow, TableChange } from '../services/database';
+import { salvageTable, SCAN_SQL } from './sqlite-salvage';
 
 /** The part of expo-sqlite's `SQLiteDatabase` that this file uses, without the overloads. */
-export interface SqliteConnection extends Pick<
-  SQLiteDatabase,
-  'execAsync' | 'withTransactionAsync'
-> {
+export interface SqliteConnection extends Pick<SQLiteDatabase, 'execAsync' | 'closeAsync'> {
   runAsync: (sql: string, parameters: SQLiteBindValue[]) => Promise<unknown>;
   getAllAsync: <Row>(sql: string, parameters: SQLiteBindValue[]) => Promise<Row[]>;
 }
@@ -19,24 +18,42 @@ const MIGRATIONS = [
     json TEXT NOT NULL CHECK (json_valid(json)),
     PRIMARY KEY (table_name, id)
   ) WITHOUT ROWID`,
+  '-- Records gain fields that version 1 would drop.',
 ];
 
 // SQLite binds at most 32,766 parameters to a statement.
 const ROWS_PER_STATEMENT = 500;
 
+/**
+ * SQLite rolls back by itself on a full disk. `ROLLBACK` then fails too, and expo-sqlite's
+ * `withTransactionAsync` would reject with that error instead of the cause.
+ */
+async function runInTransaction(
+  connection: SqliteConnection,
+  task: () => Promise<void>,
+): Promise<void> {
+  try {
+    await connection.execAsync('BEGIN');
+    await task();
+    await connection.execAsync('COMMIT');
+  } catch (error) {
+    await Promise.allSettled([connection.execAsync('ROLLBACK')]);
+    throw error;
+  }
+}
+
 async function migrateSchema(connection: SqliteConnection): Promise<void> {
-  // FULL makes a commit survive a power loss.
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const schemaVersion = row?.user_version ?? 0;
   if (schemaVersion > MIGRATIONS.length) {
-    throw new RangeError(
+    throw new StorageError(
+      'newer-version',
       `schemaVersion must be at most ${MIGRATIONS.length}, received ${schemaVersion}`,
     );
   }
   if (schemaVersion === MIGRATIONS.length) return;
 
-  await connection.withTransactionAsync(async () => {
+  await runInTransaction(connection, async () => {
     for (const script of MIGRATIONS.slice(schemaVersion)) await connection.execAsync(script);
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
@@ -74,31 +91,72 @@ async function writeChange(connection: SqliteConnection, change: TableChange): P
   }
 }
 
-export function createSqliteDatabase(openConnection: () => Promise<SqliteConnection>): Database {
-  let migratedConnection: SqliteConnection | undefined;
+function writeChanges(connection: SqliteConnection, changes: TableChange[]): Promise<void> {
+  return runInTransaction(connection, async () => {
+    for (const change of changes) await writeChange(connection, change);
+  });
+}
+
+/** Uses no write-ahead log, so that the file is complete once this resolves. */
+export async function fillNewDatabase(
+  connection: SqliteConnection,
+  changes: TableChange[],
+): Promise<void> {
+  await migrateSchema(connection);
+  // A row that is no longer JSON is kept as it is.
+  await connection.execAsync('PRAGMA ignore_check_constraints = ON');
+  await writeChanges(connection, changes);
+}
+
+interface SqliteDatabase extends Database {
+  /** The next operation opens a new connection. */
+  closeConnection: () => Promise<void>;
+}
+
+export function createSqliteDatabase(
+  openConnection: () => Promise<SqliteConnection>,
+): SqliteDatabase {
+  // A failed migration keeps its connection. expo-sqlite shares one native database between the
+  // connections to a file, and closes it when any of them is garbage collected.
+  let currentConnection: SqliteConnection | undefined;
+  let isMigrated = false;
 
   async function getConnection(): Promise<SqliteConnection> {
-    if (!migratedConnection) {
-      const connection = await openConnection();
+    currentConnection ??= await openConnection();
+    return currentConnection;
+  }
+
+  async function getMigratedConnection(): Promise<SqliteConnection> {
+    const connection = await getConnection();
+    if (!isMigrated) {
+      // FULL makes a commit survive a power loss.
+      await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
       await migrateSchema(connection);
-      migratedConnection = connection;
+      isMigrated = true;
     }
-    return migratedConnection;
+    return connection;
   }
 
   return {
     readRows: async (tableName, afterId, limit) => {
-      const connection = await getConnection();
-      return connection.getAllAsync<StoredRow>(
-        'SELECT id, json FROM records WHERE table_name = ? AND id > ? ORDER BY id LIMIT ?',
-        [tableName, afterId, limit],
-      );
+      const connection = await getMigratedConnection();
+      return connection.getAllAsync<StoredRow>(SCAN_SQL.forward, [tableName, afterId, limit]);
     },
-    writeChanges: async (changes) => {
+    salvageRows: async (tableName) => {
       const connection = await getConnection();
-      await connection.withTransactionAsync(async () => {
-        for (const change of changes) await writeChange(connection, change);
-      });
+      // Without this, SQLite refuses to read any page of a truncated file.
+      await connection.execAsync('PRAGMA writable_schema = ON');
+      return salvageTable(
+        (sql, parameters) => connection.getAllAsync(sql, parameters),
+        tableName,
+      ).finally(() => connection.execAsync('PRAGMA writable_schema = OFF'));
+    },
+    writeChanges: async (changes) => writeChanges(await getMigratedConnection(), changes),
+    closeConnection: async () => {
+      const connection = currentConnection;
+      currentConnection = undefined;
+      isMigrated = false;
+      await connection?.closeAsync();
     },
   };
 }

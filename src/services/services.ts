@@ -8,7 +8,7 @@ import type { Cipher } from './cipher';
 import type { Clock } from './clock';
 import type { CommandQueue } from './command-queue';
 import type { CrashHandler } from './crash-handler';
-import type { Database } from './database';
+import type { Database, DatabaseFile } from './database';
 import type { DateTimePicker } from './date-time-picker';
 import type { Device } from './device';
 import type { Display } from './display';
@@ -33,6 +33,7 @@ export interface Services {
   commandQueue: CommandQueue;
   crashHandler: CrashHandler;
   database: Database;
+  databaseFile: DatabaseFile;
   DateTimePicker: DateTimePicker;
   device: Device;
   display: Display;

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import initSqlJs from 'sql.js';
 
-import { createStore, type Store } from '../../src/application/store/store';
+import { parseRow, type StoredTableName } from '../../src/application/store/parse-row';
+import type { Store } from '../../src/application/store/store';
 import { DEFAULT_VALUES, type TableName } from '../../src/application/store/store-schema';
 import { HOUR_MS } from '../../src/domain/time/units';
 import { EPOCH_ISO } from '../../src/domain/time/updated-at';
@@ -14,7 +15,7 @@ import { TABLES, VALUES } from '../fixtures/version-1/device-state';
 import { USER_DATA } from '../fixtures/version-1/user-data';
 import { restoreBytes } from '../harness/backup-bytes';
 import { createFakeServices } from '../harness/fake-services';
-import { launchApplication } from '../harness/launch-application';
+import { launchApplication, openStore } from '../harness/launch-application';
 import { launchWithData } from '../harness/launch-with-data';
 
 function readFixture(fileName: string) {
@@ -27,7 +28,7 @@ async function openDatabase() {
 }
 
 async function loadStore() {
-  const store = createStore(await openDatabase());
+  const store = openStore(await openDatabase());
   await store.loadHistory();
   return store;
 }
@@ -62,6 +63,12 @@ describe('the version 1 database', () => {
     },
   );
 
+  test('has no invalid row', async () => {
+    const store = await loadStore();
+
+    expect(store.invalidRowKeys.get()).toEqual([]);
+  });
+
   test('has a running session that the app finishes and logs', async () => {
     const services = { ...createFakeServices(), database: await openDatabase() };
     services.clock.jumpTime(3 * HOUR_MS);
@@ -94,3 +101,60 @@ test.each(['merge', 'replace'] as const)(
     }).toMatchObject(USER_DATA);
   },
 );
+
+// Version 1 stored these without a check: from a CSV file, under a wrong clock, or by editing a
+// record whose `updatedAt` was the last instant of the year 9999.
+describe('an extreme version 1 row', () => {
+  const YEAR_10000 = '+010000-01-01T00:00:00.000Z';
+  const LONG_NAME = '🧘'.repeat(40);
+  const LATE_PRESET = { ...VALUES.lastPreset, name: LONG_NAME, updatedAt: YEAR_10000 };
+  const EARLY_EVENT = {
+    ...VALUES.eventQueue.events[1],
+    occurredAt: '1969-12-31T23:59:59.000Z',
+    properties: { mode: 'meditate', actualSec: 400 * 24 * 3600 },
+  };
+
+  function expectWholeRecord(tableName: StoredTableName, id: string, record: object) {
+    const row = parseRow(tableName, { id, json: JSON.stringify(record) });
+
+    expect(row).toMatchObject({ isValid: true, record: JSON.parse(row.json) as object });
+  }
+
+  test.each<[keyof typeof TABLES, object]>([
+    ['sessions', { utcOffsetMin: 18 * 60 }],
+    ['sessions', { utcOffsetMin: -18 * 60 }],
+    ['sessions', { startedAt: '0001-01-01T00:00:00.000Z' }],
+    ['sessions', { startedAt: '-000001-12-31T23:00:00.000Z' }],
+    ['sessions', { startedAt: '2026-06-12T13:00:00Z' }],
+    ['sessions', { endedAt: '1970-01-01T00:00:00.000Z' }],
+    ['sessions', { endedAt: YEAR_10000, updatedAt: YEAR_10000 }],
+    ['sessions', { updatedAt: '9999-12-31T23:59:59.999Z' }],
+    ['sessions', { actualSec: 0 }],
+    ['sessions', { actualSec: Number.MAX_SAFE_INTEGER }],
+    ['sessions', { id: 'ABCDEF00-0000-0000-0000-000000000000' }],
+    ['sessions', { note: '🧘'.repeat(500) }],
+    ['sessions', { note: ' \0\uD83D\r\n' }],
+    ['presets', { name: LONG_NAME, order: -1, updatedAt: YEAR_10000 }],
+    ['mixes', { name: LONG_NAME, updatedAt: '9999-12-31T23:59:59.999Z' }],
+    ['setups', { preset: LATE_PRESET, mix: undefined }],
+    ['receivedWatchIds', { id: 'ABCDEF00-0000-0000-0000-000000000000' }],
+  ])('of the table %s is valid (case %#)', (tableName, fields) => {
+    const record = { ...TABLES[tableName][0]!, ...fields };
+
+    expectWholeRecord(tableName, record.id, record);
+  });
+
+  test.each([
+    ['settings', { updatedAt: YEAR_10000, defaultMixId: undefined }],
+    ['activeSession', { startedAtMs: -1, anchorAtMs: -1, preset: LATE_PRESET, mix: undefined }],
+    ['activeSession', { durationOverrides: { 1: 0 }, status: 'paused', isFinalBreak: true }],
+    ['sessionResult', { outcome: 'discarded', actualSec: 0, plannedSec: undefined, endedAtMs: -1 }],
+    ['lastPreset', LATE_PRESET],
+    ['entitlement', { lifetime: false, adFreeUntil: YEAR_10000, purchaseToken: undefined }],
+    ['flags', { adFrequency: 1000 }],
+    ['eventQueue', { events: [EARLY_EVENT] }],
+    ['eventQueue', { events: [] }],
+  ] as const)('of the value %s is valid (case %#)', (valueName, fields) => {
+    expectWholeRecord('values', valueName, { ...VALUES[valueName], ...fields });
+  });
+});

@@ -11,19 +11,13 @@ export function createSqlJsConnection(database: Database): SqliteConnection {
     getAllAsync: async <Row>(sql: string, parameters: SQLiteBindValue[]) => {
       const statement = database.prepare(sql, parameters as SqlValue[]);
       const rows: Row[] = [];
-      while (statement.step()) rows.push(statement.getAsObject() as Row);
-      statement.free();
+      try {
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
+      } finally {
+        statement.free();
+      }
       return rows;
     },
-    withTransactionAsync: async (task) => {
-      database.exec('BEGIN');
-      try {
-        await task();
-        database.exec('COMMIT');
-      } catch (error) {
-        database.exec('ROLLBACK');
-        throw error;
-      }
-    },
+    closeAsync: async () => database.close(),
   };
 }

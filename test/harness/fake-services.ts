@@ -24,6 +24,7 @@ import { createFastCipher } from '../fakes/node-cipher';
 /** One simulated phone. It outlives each application that is launched on it. */
 export function createFakeServices() {
   const clock = new FakeClock();
+  const database = new FakeDatabase();
   return {
     ads: new FakeAds(clock),
     analytics: new FakeAnalytics(),
@@ -35,7 +36,8 @@ export function createFakeServices() {
     clock,
     commandQueue: new FakeCommandQueue(),
     crashHandler: new FakeCrashHandler(),
-    database: new FakeDatabase(),
+    database,
+    databaseFile: database,
     DateTimePicker: createFakeDateTimePicker('TextInput'),
     device: new FakeDevice(),
     display: new FakeDisplay(),

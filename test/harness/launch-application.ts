@@ -13,10 +13,17 @@ export async function launchApplication(services: Services & { clock: FakeClock 
   return application;
 }
 
+/** A store without an application. An error that it would report fails the test. */
+export function openStore(database: Services['database']) {
+  return createStore(database, (error) => {
+    throw error;
+  });
+}
+
 /** Stores data before a launch. */
 export function seedDatabase(
   { database }: Pick<Services, 'database'>,
   collectChanges: (transaction: Transaction) => void,
 ) {
-  return createStore(database).runTransaction(collectChanges);
+  return openStore(database).runTransaction(collectChanges);
 }

@@ -1,8 +1,7 @@
 import { buildSession } from '../../../test/builders/records';
 import { FakeDatabase } from '../../../test/fakes/fake-database';
-import { seedDatabase } from '../../../test/harness/launch-application';
+import { seedDatabase, openStore } from '../../../test/harness/launch-application';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
-import { createStore } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { trackDailySeconds } from './daily-seconds-tracker';
 
@@ -40,7 +39,7 @@ test.each<[string, (transaction: Transaction) => void, number, number]>([
 ])('has the total of the day after %s', async (_name, collectChanges, day, totalSec) => {
   const database = new FakeDatabase();
   await seedDatabase({ database }, ({ putRecords }) => putRecords('sessions', [SESSION]));
-  const store = createStore(database);
+  const store = openStore(database);
   const getDailySeconds = trackDailySeconds(store);
   await store.loadHistory();
 

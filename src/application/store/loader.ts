@@ -4,6 +4,8 @@ export type LoadStatus = 'loading' | 'loaded' | 'failed';
 
 export interface Loader {
   status: Observable<LoadStatus>;
+  /** The error of the latest failed run. */
+  getError: () => unknown;
   /** All callers share one run of the task. After a failure, the next call runs it again. */
   load: () => Promise<void>;
 }
@@ -11,12 +13,14 @@ export interface Loader {
 export function createLoader(task: () => Promise<void>): Loader {
   const status = createObservable<LoadStatus>('loading');
   let currentRun: Promise<void> | undefined;
+  let latestError: unknown;
 
   async function runTask(): Promise<void> {
     try {
       await task();
     } catch (error) {
       currentRun = undefined;
+      latestError = error;
       status.set('failed');
       throw error;
     }
@@ -31,5 +35,5 @@ export function createLoader(task: () => Promise<void>): Loader {
     return currentRun;
   }
 
-  return { status, load };
+  return { status, getError: () => latestError, load };
 }

@@ -57,6 +57,8 @@ export const VALUE_SCHEMAS = {
   /** Tells a purchase that is verified late from a restored one. */
   hasUnverifiedPurchase: z.boolean(),
   completedCountSinceAd: z.int().nonnegative(),
+  /** The invalid rows whose notice the user has closed. */
+  dismissedInvalidRowKeys: z.array(z.string()),
   /** The last flags that the backend served. */
   flags: flagsSchema,
   /** The unsent analytics events. Resetting it also discards the install id. */
@@ -81,6 +83,7 @@ export const DEFAULT_VALUES: Values = {
   entitlement: FREE_ENTITLEMENT,
   hasUnverifiedPurchase: false,
   completedCountSinceAd: 0,
+  dismissedInvalidRowKeys: [],
   flags: DEFAULT_FLAGS,
   eventQueue: undefined,
 };

@@ -1,6 +1,6 @@
 import { buildFocusPreset, buildSession } from '../../../test/builders/records';
 import { FakeDatabase } from '../../../test/fakes/fake-database';
-import { seedDatabase } from '../../../test/harness/launch-application';
+import { openStore, seedDatabase } from '../../../test/harness/launch-application';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import type { Session } from '../../domain/session/session';
 import { createStore } from './store';
@@ -8,7 +8,7 @@ import { createStore } from './store';
 async function createStoreWithSessions(sessions: Session[]) {
   const database = new FakeDatabase();
   await seedDatabase({ database }, (transaction) => transaction.putRecords('sessions', sessions));
-  return { database, store: createStore(database) };
+  return { database, store: openStore(database) };
 }
 
 test.each([0, 500, 1001])('loads all of %i sessions', async (sessionCount) => {
@@ -85,7 +85,7 @@ test('retries a load that failed', async () => {
 });
 
 test('lets each transaction read the result of the one before it', async () => {
-  const store = createStore(new FakeDatabase());
+  const store = openStore(new FakeDatabase());
   const appendId = (id: string) =>
     store.runTransaction((transaction) =>
       transaction.setValue('replayedCommandIds', [...store.getValue('replayedCommandIds'), id]),
@@ -97,7 +97,7 @@ test('lets each transaction read the result of the one before it', async () => {
 });
 
 test('shows a listener every change of the transaction', async () => {
-  const store = createStore(new FakeDatabase());
+  const store = openStore(new FakeDatabase());
   const observedModes: string[] = [];
   store.subscribeToTable('presets', () => observedModes.push(store.getValue('lastMode')));
 
@@ -110,7 +110,7 @@ test('shows a listener every change of the transaction', async () => {
 });
 
 test('leaves the built-in records in a table that is reset', async () => {
-  const store = createStore(new FakeDatabase());
+  const store = openStore(new FakeDatabase());
   await store.runTransaction((transaction) =>
     transaction.putRecords('presets', [buildFocusPreset()]),
   );
@@ -118,4 +118,46 @@ test('leaves the built-in records in a table that is reset', async () => {
   await store.runTransaction((transaction) => transaction.resetTable('presets'));
 
   expect(store.getRecords('presets')).toEqual(BUILT_IN_PRESETS);
+});
+
+describe('when listeners throw', () => {
+  const listenerError = new Error('listener failed');
+
+  async function commitWithFailingListeners() {
+    const reportError = jest.fn();
+    const laterListener = jest.fn();
+    const store = createStore(new FakeDatabase(), reportError);
+    await store.loadHistory();
+    const throwError = () => {
+      throw listenerError;
+    };
+    store.subscribeToSessionChanges(throwError);
+    store.subscribeToTable('sessions', throwError);
+    store.subscribeToValue('lastMode', throwError);
+    store.subscribeToValue('lastMode', laterListener);
+
+    await store.runTransaction((transaction) => {
+      transaction.putRecords('sessions', [buildSession()]);
+      transaction.setValue('lastMode', 'breathe');
+    });
+    return { store, reportError, laterListener };
+  }
+
+  test('applies the whole transaction', async () => {
+    const { store } = await commitWithFailingListeners();
+
+    expect(store.getValue('lastMode')).toBe('breathe');
+  });
+
+  test('runs the other listeners', async () => {
+    const { laterListener } = await commitWithFailingListeners();
+
+    expect(laterListener).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports each error', async () => {
+    const { reportError } = await commitWithFailingListeners();
+
+    expect(reportError.mock.calls).toEqual([[listenerError], [listenerError], [listenerError]]);
+  });
 });

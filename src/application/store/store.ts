@@ -1,7 +1,10 @@
 import { createTaskQueue } from '../../domain/concurrency/task-queue';
-import type { Database, StoredRow, TableChange } from '../../services/database';
+import { getStorageFault } from '../../domain/storage/storage-fault';
+import type { Database, DatabaseFile, TableChange } from '../../services/database';
 import type { Unsubscribe } from '../runtime/emitter';
-import type { Observable } from '../runtime/observable';
+import { createObservable, type Observable } from '../runtime/observable';
+import { createInvalidRows } from './invalid-rows';
+import { loadTable } from './load-table';
 import { createLoader, type LoadStatus } from './loader';
 import { createReactiveTables, type RecordChange } from './reactive-tables';
 import {
@@ -15,15 +18,18 @@ import {
 } from './store-schema';
 import { buildPutChange, createTransaction, type Transaction } from './transaction';
 
-// One batch is parsed between two frames.
-const BATCH_ROW_COUNT = 250;
-
 const TABLE_NAMES = Object.keys(DEFAULT_RECORDS) as TableName[];
 
 /** A getter throws until its data has loaded, so that no caller reads a partly loaded table. */
 export interface Store {
   loadStatus: Observable<LoadStatus>;
   historyStatus: Observable<LoadStatus>;
+  /** Why `loadStatus` is `failed`. */
+  getLoadError: () => unknown;
+  /** Identifies the rows that failed their schema. They are left out, and stay in the database. */
+  invalidRowKeys: Observable<readonly string[]>;
+  /** True from when SQLite cannot read a page until `rebuildDatabase`. Writes may fail meanwhile. */
+  isCorrupt: Observable<boolean>;
   /** Resolves when everything but the sessions is loaded. It retries a failed load. */
   loadEssentials: () => Promise<void>;
   /** Resolves when the sessions are loaded too. It retries a failed load. */
@@ -35,8 +41,12 @@ export interface Store {
   /**
    * Calls `collectChanges` once every earlier write has settled, commits its changes to the
    * database, and only then applies them in memory. When it rejects, nothing has changed.
+   * A listener that throws does not make it reject.
    */
   runTransaction: <Result>(collectChanges: (transaction: Transaction) => Result) => Promise<Result>;
+  readDatabaseFile: (databaseFile: DatabaseFile) => Promise<Uint8Array>;
+  /** Replaces the database with a new one that has every readable row, valid or not. */
+  rebuildDatabase: (databaseFile: DatabaseFile) => Promise<void>;
   subscribeToTable: (tableName: TableName, listener: () => void) => Unsubscribe;
   subscribeToValue: (valueName: ValueName, listener: () => void) => Unsubscribe;
   /** The listener runs for each session that is loaded or changed, before any table listener. */
@@ -45,36 +55,37 @@ export interface Store {
   ) => Unsubscribe;
 }
 
-export function createStore(database: Database): Store {
-  const tables = createReactiveTables();
-  const enqueueTask = createTaskQueue();
+export function createStore(database: Database, reportError: (error: unknown) => void): Store {
+  const tables = createReactiveTables(reportError);
+  const invalidRows = createInvalidRows();
+  const isCorrupt = createObservable(false);
+  const taskQueue = createTaskQueue();
+  const loadContext = { database, enqueueTask, tables, invalidRows };
   tables.applyChanges(TABLE_NAMES.map((name) => buildPutChange(name, DEFAULT_RECORDS[name])));
 
-  function loadBatch(tableName: string, afterId: string): Promise<StoredRow[]> {
-    return enqueueTask(async () => {
-      const rows = await database.readRows(tableName, afterId, BATCH_ROW_COUNT);
-      tables.applyChanges([{ type: 'put', tableName, rows }]);
-      return rows;
-    });
-  }
-
-  async function loadTable(tableName: string): Promise<void> {
-    let afterId: string | undefined = '';
-    while (afterId !== undefined) {
-      const rows = await loadBatch(tableName, afterId);
-      afterId = rows[BATCH_ROW_COUNT - 1]?.id;
+  /** Every database operation runs through this, so that any of them can detect corruption. */
+  async function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    try {
+      return await taskQueue(task);
+    } catch (error) {
+      if (getStorageFault(error) === 'corrupt' && !isCorrupt.get()) {
+        isCorrupt.set(true);
+        reportError(error);
+      }
+      throw error;
     }
   }
 
   const essentials = createLoader(async () => {
-    for (const tableName of [VALUES_TABLE_NAME, ...TABLE_NAMES]) {
-      if (tableName !== 'sessions') await loadTable(tableName);
+    await loadTable(loadContext, VALUES_TABLE_NAME);
+    for (const tableName of TABLE_NAMES) {
+      if (tableName !== 'sessions') await loadTable(loadContext, tableName);
     }
   });
 
   const history = createLoader(async () => {
     await essentials.load();
-    await loadTable('sessions');
+    await loadTable(loadContext, 'sessions');
   });
 
   function isLoaded(tableName: string): boolean {
@@ -88,6 +99,9 @@ export function createStore(database: Database): Store {
   return {
     loadStatus: essentials.status,
     historyStatus: history.status,
+    getLoadError: essentials.getError,
+    invalidRowKeys: invalidRows.keys,
+    isCorrupt,
     loadEssentials: essentials.load,
     loadHistory: history.load,
     getRecords: <Name extends TableName>(tableName: Name) => {
@@ -110,7 +124,19 @@ export function createStore(database: Database): Store {
         const result = collectChanges(createTransaction(changes));
         if (changes.length > 0) await database.writeChanges(changes);
         tables.applyChanges(changes);
+        invalidRows.removeChangedRows(changes);
         return result;
+      });
+    },
+    readDatabaseFile: (databaseFile) => enqueueTask(() => databaseFile.readBytes()),
+    rebuildDatabase: async (databaseFile) => {
+      await history.load();
+      await enqueueTask(async () => {
+        await databaseFile.replaceFile([
+          ...tables.listPutChanges(),
+          ...invalidRows.listPutChanges(),
+        ]);
+        isCorrupt.set(false);
       });
     },
     subscribeToTable: (tableName, listener) =>

@@ -1,12 +1,13 @@
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import type { Application } from '../create-application';
+import { runWithRepair } from '../store/repair-database';
 import { deleteTemporaryFiles } from './delete-temporary-files';
 import { resetUserRecords } from './user-data';
 
 /** Keeps the purchase and an analytics opt-out. An active session ends and is not logged. */
 export async function deleteAllData(application: Application): Promise<void> {
   const { store, sessionController, sessionDeletion } = application;
-  await store.runTransaction((transaction) => {
+  await runWithRepair(application, (transaction) => {
     const { analyticsOn } = store.getValue('settings');
     resetUserRecords(transaction);
     transaction.resetValue('activeSession');

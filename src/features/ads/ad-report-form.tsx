@@ -14,7 +14,7 @@ const REASON_OPTIONS = [
   { reason: 'other', label: 'Something else' },
 ] as const;
 
-const FAILURE_MESSAGE = 'The report was not sent. Check your connection and try again.';
+const FAILURE_ADVICE = 'Check your connection and try again.';
 
 interface AdReportFormProps {
   adId: string;
@@ -23,7 +23,11 @@ interface AdReportFormProps {
 
 export function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement {
   const { ads } = useApplication().services;
-  const { runAction, isBusy, errorMessage } = useAsyncAction('ads', FAILURE_MESSAGE);
+  const { runAction, isBusy, errorMessage } = useAsyncAction(
+    'ads',
+    'The report was not sent.',
+    FAILURE_ADVICE,
+  );
   return (
     <>
       <Section

@@ -6,8 +6,8 @@ const ADVICE: Record<StorageFault, string> = {
   'newer-version': 'Update the app and try again.',
 };
 
-/** Adds what to do about the cause of `error` to `summary`, which says what failed. */
-export function describeFailure(summary: string, error: unknown): string {
+/** `summary` says what failed. `advice` says what to do, unless `error` is a storage fault. */
+export function describeFailure(summary: string, error: unknown, advice = 'Try again.'): string {
   const fault = getStorageFault(error);
-  return `${summary} ${fault ? ADVICE[fault] : 'Try again.'}`;
+  return `${summary} ${fault ? ADVICE[fault] : advice}`;
 }

@@ -14,8 +14,12 @@ interface AsyncAction {
   clearError: () => void;
 }
 
-/** `source` names the feature in the error report. `failureSummary` tells the user what failed. */
-export function useAsyncAction(source: string, failureSummary = SAVE_FAILED_SUMMARY): AsyncAction {
+/** `source` names the feature in the error report. The texts are those of `describeFailure`. */
+export function useAsyncAction(
+  source: string,
+  failureSummary = SAVE_FAILED_SUMMARY,
+  advice?: string,
+): AsyncAction {
   const { errorReporter } = useApplication();
   const [pendingCount, setPendingCount] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -28,7 +32,7 @@ export function useAsyncAction(source: string, failureSummary = SAVE_FAILED_SUMM
       return true;
     } catch (error) {
       errorReporter.reportError(source, error);
-      setErrorMessage(describeFailure(failureSummary, error));
+      setErrorMessage(describeFailure(failureSummary, error, advice));
       return false;
     } finally {
       setPendingCount((count) => count - 1);

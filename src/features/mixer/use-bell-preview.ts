@@ -13,7 +13,8 @@ export function useBellPreview(): BellPreview {
   const application = useApplication();
   const { runAction, errorMessage } = useAsyncAction(
     'sound',
-    'The bell could not be played. If you are on a call, try again after it.',
+    'The bell could not be played.',
+    'If you are on a call, try again after it.',
   );
   return {
     previewBell: (bell, bellVolume) =>

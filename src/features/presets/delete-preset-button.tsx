@@ -17,7 +17,7 @@ export function DeletePresetButton({ preset, onDeleted }: DeletePresetButtonProp
   const [isConfirming, setIsConfirming] = useState(false);
   const { runAction, isBusy, errorMessage, clearError } = useAsyncAction(
     'presets',
-    'The preset could not be deleted. Try again.',
+    'The preset could not be deleted.',
   );
 
   function closeDialog(): void {

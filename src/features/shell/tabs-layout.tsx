@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useLayout } from '../../ui/use-layout';
 import { ActiveSessionBar } from '../session/active-session-bar';
+import { DamageNotice } from './damage-notice';
 import { RouteLayout } from './route-layout';
 import { TabBar } from './tab-bar';
 
@@ -29,7 +30,8 @@ export function TabsLayout(): ReactElement {
         <View style={[styles.fill, hasSideRail && styles.railLayout]}>
           <View style={[styles.fill, paddingStyle]}>
             <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
-            <ActiveSessionBar />
+            <DamageNotice />
+<ActiveSessionBar />
           </View>
           <TabBar
             isRail={hasSideRail}

@@ -24,8 +24,7 @@ const NOT_FOUND_MESSAGE =
 const NOT_STARTED_MESSAGE =
   'Purchases are unavailable right now. You were not charged. Check your connection or try later.';
 const NO_PRICE_MESSAGE = 'The price could not be loaded. The store shows it before you pay.';
-const FAILURE_MESSAGE =
-  'That did not go through. Check your connection and try again. You will not pay twice.';
+const FAILURE_ADVICE = 'Check your connection and try again. You will not pay twice.';
 
 type Operation = 'purchaseLifetime' | 'restorePurchases' | 'verifyPurchases';
 
@@ -44,7 +43,11 @@ export function PurchaseButtons(): ReactElement {
   const { purchases } = useApplication();
   const status = useObservable(purchases.status);
   const { price, hasFailed: hasNoPrice } = useLocalizedPrice();
-  const { runAction, isBusy, errorMessage } = useAsyncAction('billing', FAILURE_MESSAGE);
+  const { runAction, isBusy, errorMessage } = useAsyncAction(
+    'billing',
+    'That did not go through.',
+    FAILURE_ADVICE,
+  );
   const [isRestoring, setIsRestoring] = useState(false);
   const [lastResult, setLastResult] = useState<OperationResult>();
   const message = getMessage(status, lastResult);

@@ -1,0 +1,40 @@
+import { formatDay } from '../../domain/history/format-day';
+import { getStorageFault } from '../../domain/storage/storage-fault';
+import type { Core } from '../core';
+import { getToday } from '../history/today';
+import type { Transaction } from './transaction';
+
+/** Opens the system's save dialog for the database file as it is. */
+export async function saveDatabaseCopy(core: Core): Promise<'saved' | 'cancelled'> {
+  const { databaseFile, files } = core.services;
+  const bytes = await core.store.readDatabaseFile(databaseFile);
+  const name = `focus-timer-damaged-${formatDay(getToday(core), 'iso')}.db`;
+  return files.saveFile({ name, bytes }, 'application/octet-stream');
+}
+
+/** Starts a new database with every readable row, and saves a session that waited for it. */
+export async function repairDatabase({ store, services, sessionController }: Core): Promise<void> {
+  await store.rebuildDatabase(services.databaseFile);
+  await sessionController.refreshSession();
+}
+
+/** For a transaction that discards the user's data, which a corrupt database must not prevent. */
+export async function runWithRepair<Result>(
+  { store, services }: Core,
+  collectChanges: (transaction: Transaction) => Result,
+): Promise<Result> {
+  try {
+    return await store.runTransaction(collectChanges);
+  } catch (error) {
+    if (getStorageFault(error) !== 'corrupt') throw error;
+    await store.rebuildDatabase(services.databaseFile);
+    return store.runTransaction(collectChanges);
+  }
+}
+
+/** Hides the notice of the invalid rows until another row is damaged. */
+export function dismissInvalidRows({ store }: Core): Promise<void> {
+  return store.runTransaction((transaction) =>
+    transaction.setValue('dismissedInvalidRowKeys', [...store.invalidRowKeys.get()]),
+  );
+}
