@@ -19,13 +19,20 @@ export function createFakeSqliteDisk() {
   async function openDatabaseAsync(databaseName: string) {
     const path = `/SQLite/${databaseName}`;
     const sqlite = new (await initSqlJs()).Database(new Uint8Array(files.get(path) ?? []));
+    const connection = createSqlJsConnection(sqlite);
+    // sql.js cannot export a file whose header is damaged.
+    let hasCommitted = false;
+    async function execAsync(sql: string) {
+      await connection.execAsync(sql);
+      hasCommitted ||= sql === 'COMMIT';
+    }
     function closeDatabase() {
       closeFunctions.delete(closeDatabase);
-      files.set(path, Buffer.from(sqlite.export()));
+      if (hasCommitted) files.set(path, Buffer.from(sqlite.export()));
       sqlite.close();
     }
     closeFunctions.add(closeDatabase);
-    return { ...createSqlJsConnection(sqlite), closeAsync: async () => closeDatabase() };
+    return { ...connection, execAsync, closeAsync: async () => closeDatabase() };
   }
 
   const libraries: SqliteLibraries = {

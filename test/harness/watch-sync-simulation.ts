@@ -116,6 +116,7 @@ export class WatchSyncSimulation {
     return {
       database: {
         readRows: (...query) => database.readRows(...query),
+        salvageRows: (tableName) => database.salvageRows(tableName),
         writeChanges: async (changes) => {
           await runWrite(() => database.writeChanges(changes));
           for (const change of changes) {

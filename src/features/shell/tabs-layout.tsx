@@ -31,7 +31,7 @@ export function TabsLayout(): ReactElement {
           <View style={[styles.fill, paddingStyle]}>
             <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
             <DamageNotice />
-<ActiveSessionBar />
+            <ActiveSessionBar />
           </View>
           <TabBar
             isRail={hasSideRail}
