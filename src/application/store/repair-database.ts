@@ -18,7 +18,7 @@ export async function repairDatabase({ store, services, sessionController }: Cor
   await sessionController.refreshSession();
 }
 
-/** For a transaction that discards the user's data, which a corrupt database must not prevent. */
+/** For a restore or a deletion of all data, which a corrupt database must not prevent. */
 export async function runWithRepair<Result>(
   { store, services }: Core,
   collectChanges: (transaction: Transaction) => Result,

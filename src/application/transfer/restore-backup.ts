@@ -14,6 +14,7 @@ import { MAX_BACKUP_BYTE_COUNT } from '../../domain/transfer/limits';
 import type { Core } from '../core';
 import type { Application } from '../create-application';
 import { refreshSetups } from '../presets/refresh-setups';
+import { runWithRepair } from '../store/repair-database';
 import { pickFile } from './pick-file';
 import { getUserData, resetUserRecords } from './user-data';
 
@@ -42,13 +43,14 @@ export async function unlockBackup(
 
 /** Writes in one transaction. An active session continues, and is logged when it ends. */
 export async function restoreBackup(
-  { store, sessionController, sessionDeletion }: Application,
+  application: Application,
   backup: UserData,
   mode: RestoreMode,
   choices?: MergeChoices,
 ): Promise<void> {
+  const { store, sessionController, sessionDeletion } = application;
   await store.loadHistory();
-  await store.runTransaction((transaction) => {
+  await runWithRepair(application, (transaction) => {
     const plan = planRestore(getUserData(store), backup, mode, choices);
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;

@@ -24,6 +24,7 @@ export function NotificationBanner(): ReactElement | null {
   const session = useValue('activeSession');
   const { runAction, errorMessage } = useAsyncAction(
     'notifications',
+    'Settings could not be opened.',
     'Open the Settings app, and allow notifications and alarms for Focus Timer.',
   );
 

@@ -24,6 +24,7 @@ export function NotificationsRow(): ReactElement {
   const status = useObservable(application.notificationStatus);
   const { runAction, errorMessage } = useAsyncAction(
     'notifications',
+    'Settings could not be opened.',
     'Open your device’s settings to change notifications.',
   );
 
