@@ -13,7 +13,7 @@ export class FakeAudio implements Audio {
   private isHeld = false;
   private listener?: (event: AudioEvent) => void;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(protected readonly clock: Clock) {}
 
   get audibleMix() {
     if (isMixSilent(this.plan.mix)) return undefined;
@@ -56,6 +56,10 @@ export class FakeAudio implements Audio {
     if (!this.isHeld) return;
     this.listener?.({ type: 'interrupted' });
     this.releaseDevice();
+  }
+
+  endCall() {
+    this.listener?.({ type: 'interruptionEnded' });
   }
 
   disconnectHeadphones() {

@@ -6,6 +6,7 @@ import {
   buildSessionModel,
   countTime,
   createTimer,
+  moveTimerBack,
   type TimerAction,
   type TimerModel,
 } from './timer-model';
@@ -14,6 +15,8 @@ import {
 export interface AppModel {
   timer?: TimerModel;
   history: HistoryModel;
+  /** The offset of the phone's time zone. */
+  utcOffsetMin: number;
   widgetPlanName: PlanName;
   receivedWatchIds: string[];
   queuedCommands: QueuedCommand[];
@@ -24,6 +27,7 @@ export interface AppModel {
 
 export const INITIAL_MODEL: AppModel = {
   history: {},
+  utcOffsetMin: -240,
   widgetPlanName: 'pomodoro',
   receivedWatchIds: [],
   queuedCommands: [],
@@ -42,13 +46,14 @@ function advanceTimer(model: AppModel, nowMs: number): AppModel {
   const timer = countTime(model.timer, nowMs);
   if (timer.status === 'over') return finishTimer(model, timer);
   // After a setback that no process measured, the timer continues from its last command.
-  return nowMs < model.timer.countedUntilMs ? { ...model, timer } : model;
+  const setbackMs = model.timer.countedUntilMs - nowMs;
+  return setbackMs > 0 ? { ...model, timer: moveTimerBack(model.timer, setbackMs) } : model;
 }
 
 export function startTimer(model: AppModel, id: string, planName: PlanName, nowMs: number) {
   if (model.timer) return model;
   const widgetPlanName = planName === 'finalBreak' ? model.widgetPlanName : planName;
-  return { ...model, widgetPlanName, timer: createTimer(id, planName, nowMs) };
+  return { ...model, widgetPlanName, timer: createTimer(id, planName, nowMs, model.utcOffsetMin) };
 }
 
 export function applyAction(model: AppModel, action: TimerAction, nowMs: number) {
@@ -70,9 +75,8 @@ function applyClockSetback(model: AppModel): AppModel {
     ...model,
     memory: { ...memory, clockSetbackMs: 0 },
     timer: timer && {
-      ...timer,
+      ...moveTimerBack(timer, memory.clockSetbackMs),
       startedAtMs: timer.startedAtMs - memory.clockSetbackMs,
-      countedUntilMs: timer.countedUntilMs - memory.clockSetbackMs,
     },
   };
 }

@@ -10,6 +10,7 @@ export class AppProcess {
   constructor(
     services: FakeServices,
     public remainingCallCount: number,
+    private readonly onKill: () => void,
   ) {
     services.clock.cancelTimers();
     this.application = createApplication({
@@ -21,12 +22,17 @@ export class AppProcess {
     });
   }
 
+  kill() {
+    this.isAlive = false;
+    this.onKill();
+  }
+
   private interceptCalls<Service extends object>(service: Service): Service {
     return new Proxy(service, {
       get:
         (_, methodName) =>
         (...parameters: unknown[]): unknown => {
-          if (this.remainingCallCount-- === 0) this.isAlive = false;
+          if (this.remainingCallCount-- === 0) this.kill();
           if (!this.isAlive) return new Promise(() => {});
           return Reflect.apply(
             Reflect.get(service, methodName) as () => unknown,

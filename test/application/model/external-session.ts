@@ -13,6 +13,7 @@ export function buildExternalSession(sessionIndex: number): SessionModel {
     actualSec: 600,
     status: 'completed',
     note: '',
+    utcOffsetMin: -240,
     updatedAtMs: endedAtMs,
   };
 }

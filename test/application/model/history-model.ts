@@ -2,7 +2,7 @@ import type { Session } from '../../../src/domain/session/session';
 
 export interface SessionModel extends Pick<
   Session,
-  'id' | 'mode' | 'actualSec' | 'status' | 'note'
+  'id' | 'mode' | 'actualSec' | 'status' | 'note' | 'utcOffsetMin'
 > {
   startedAtMs: number;
   endedAtMs: number;

@@ -20,7 +20,7 @@ const FINAL_STEPS: Step[] = [
 ];
 
 test(
-  'the timer, the history and the notifications match the model after every step',
+  'the timer, the history, the notifications and the alerts match the model after every step',
   async () => {
     const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' });
 

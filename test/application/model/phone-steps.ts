@@ -1,14 +1,18 @@
 import { buildUuid } from '../../builders/records';
+import { listChosenAlerts } from './alert-model';
+import { checkAlertsDuring } from './alert-rule';
 import { updateTimer } from './app-model';
 import { buildExternalSession } from './external-session';
 import type { Simulation } from './simulation';
-import type { StepOf } from './steps';
-import { listPhaseEndsMs } from './timer-model';
+import { UTC_OFFSETS_MIN, type StepOf } from './steps';
 
 // These steps happen outside the app, whether or not it is running.
 
-export function jumpClock(simulation: Simulation, jumpMs: number) {
-  const { clock, commandQueue } = simulation.services;
+export async function jumpClock(simulation: Simulation, jumpMs: number) {
+  const { audio, clock, commandQueue } = simulation.services;
+  // A phone that plays audio does not sleep, so its jump is a clock change that skips phase ends.
+  const isSleep = jumpMs > 0 && !audio.isDeviceHeld();
+  if (isSleep) return checkAlertsDuring(simulation, () => clock.jumpTime(jumpMs));
   clock.jumpTime(jumpMs);
   if (jumpMs >= 0) return;
   simulation.mayHaveStaleNotifications = true;
@@ -18,6 +22,11 @@ export function jumpClock(simulation: Simulation, jumpMs: number) {
     ...model,
     memory: { ...memory, clockSetbackMs: memory.clockSetbackMs - jumpMs },
   }));
+}
+
+export function changeTimeZone(simulation: Simulation, { timeZone }: StepOf<'changeTimeZone'>) {
+  simulation.services.clock.setTimeZone(timeZone);
+  simulation.applyChange((model) => ({ ...model, utcOffsetMin: UTC_OFFSETS_MIN[timeZone] }));
 }
 
 export function returnToForeground({ services }: Simulation) {
@@ -48,15 +57,14 @@ async function scheduleNativeNotifications(simulation: Simulation) {
   // The notifications follow the first model, which may not be the true one.
   if (simulation.models.length > 1) simulation.mayHaveStaleNotifications = true;
   for (const { id } of notifications.pending) await notifications.cancelNotification(id);
-  for (const timestampMs of listPhaseEndsMs(getWidgetTimer(simulation), simulation.nowMs)) {
+  const alerts = listChosenAlerts(
+    getWidgetTimer(simulation),
+    simulation.settings,
+    simulation.nowMs,
+  );
+  for (const { timestampMs, sound } of alerts) {
     const id = `phase-end_${timestampMs}_native`;
-    await notifications.scheduleNotification({
-      id,
-      timestampMs,
-      title: '',
-      body: '',
-      sound: 'bowl',
-    });
+    await notifications.scheduleNotification({ id, timestampMs, title: '', body: '', sound });
   }
 }
 

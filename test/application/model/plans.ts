@@ -29,10 +29,22 @@ export const PLANS = {
   },
   finalBreak: { preset: FIVE_ROUNDS, isFinalBreak: true, phases: [['break', 60]] },
   countdownSit: {
-    preset: buildMeditatePreset({ settleSec: 30, durationMin: 5 }),
+    preset: buildMeditatePreset({ settleSec: 30, durationMin: 5, endBell: 'gong' }),
     phases: [
       ['settle', 30],
       ['sit', 300],
+    ],
+  },
+  sitWithoutBells: {
+    preset: buildMeditatePreset({
+      settleSec: 30,
+      durationMin: 2,
+      startBell: 'none',
+      endBell: 'none',
+    }),
+    phases: [
+      ['settle', 30],
+      ['sit', 120],
     ],
   },
   openSit: { preset: buildMeditatePreset({ kind: 'open' }), phases: [['sit', Infinity]] },

@@ -1,6 +1,8 @@
 import { flushPromises } from '../../fakes/flush-promises';
+import { checkAlertsDuring } from './alert-rule';
 import { deleteListedSession, editListedSession, undoDeletion } from './history-steps';
 import {
+  changeTimeZone,
   jumpClock,
   pressWidget,
   repairStorage,
@@ -9,6 +11,12 @@ import {
   sendWatchSession,
 } from './phone-steps';
 import type { Simulation } from './simulation';
+import {
+  beginInterruption,
+  changeSoundSettings,
+  endInterruption,
+  setPhoneVolume,
+} from './sound-steps';
 import type { Step } from './steps';
 import { pressControl, pressStart } from './timer-steps';
 import { importCsv, pressDeleteAllData, restoreSavedBackup, saveBackup } from './transfer-steps';
@@ -17,7 +25,21 @@ async function performStep(simulation: Simulation, step: Step) {
   const { application, services } = simulation;
   switch (step.type) {
     case 'advanceTime':
-      return services.clock.advanceTime(step.durationSec * 1000);
+      return checkAlertsDuring(simulation, () =>
+        services.clock.advanceTime(step.durationSec * 1000),
+      );
+    case 'changeTimeZone':
+      return changeTimeZone(simulation, step);
+    case 'lockPhone':
+      return services.appState.setForeground(false);
+    case 'beginInterruption':
+      return beginInterruption(simulation, step);
+    case 'endInterruption':
+      return endInterruption(simulation, step);
+    case 'disconnectHeadphones':
+      return services.audio.disconnectHeadphones();
+    case 'setPhoneVolume':
+      return setPhoneVolume(simulation, step);
     case 'pressWidget':
       return pressWidget(simulation, step);
     case 'repeatWidgetCommands':
@@ -25,8 +47,7 @@ async function performStep(simulation: Simulation, step: Step) {
     case 'sendWatchSession':
       return sendWatchSession(simulation, step);
     case 'killApp':
-      if (simulation.process) simulation.process.isAlive = false;
-      return;
+      return simulation.process?.kill();
     case 'failWrites':
       services.database.failsWrites = true;
       return;
@@ -36,8 +57,9 @@ async function performStep(simulation: Simulation, step: Step) {
     case 'repairStorage':
       return repairStorage(simulation, step);
     default:
-      // The other steps need a screen. While the app is not running, each launches it instead.
+      // The other steps need a screen. While the app has none, each opens the app instead.
       if (!application) return simulation.launchApp(step.callCountBeforeKill);
+      if (!services.appState.isForeground()) return services.appState.setForeground(true);
   }
 
   switch (step.type) {
@@ -47,6 +69,8 @@ async function performStep(simulation: Simulation, step: Step) {
       return pressStart(simulation, application, step);
     case 'pressControl':
       return pressControl(simulation, application, step);
+    case 'changeSoundSettings':
+      return changeSoundSettings(simulation, application, step);
     case 'editSession':
       return editListedSession(simulation, application, step);
     case 'deleteSession':
@@ -68,7 +92,7 @@ export async function runStep(simulation: Simulation, step: Step) {
   const liveProcess = simulation.application && simulation.process;
   const previousProcess = simulation.process;
   if (liveProcess) liveProcess.remainingCallCount = step.callCountBeforeKill;
-  if ('clockJumpSec' in step) jumpClock(simulation, step.clockJumpSec * 1000);
+  if ('clockJumpSec' in step) await jumpClock(simulation, step.clockJumpSec * 1000);
 
   await performStep(simulation, step);
   await flushPromises();

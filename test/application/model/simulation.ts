@@ -1,26 +1,37 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { QueuedCommand } from '../../../src/domain/session/queued-command';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { flushPromises } from '../../fakes/flush-promises';
 import { createFakeServices } from '../../harness/fake-services';
 import { INITIAL_MODEL, receiveWatchInbox, updateTimer, type AppModel } from './app-model';
 import { AppProcess } from './app-process';
 import type { SessionModel } from './history-model';
-import { listPhaseEndsMs } from './timer-model';
+import { RecordingAudio } from './recording-audio';
 import {
   getExpectedHistoryView,
+  getExpectedNotificationView,
   getExpectedStreakDays,
   getExpectedTimerView,
   readHistoryView,
+  readNotificationView,
   readTimerView,
   readWatchStreakDays,
 } from './views';
 
 type ModelChange = (model: AppModel) => AppModel;
 
+// This long before its own bell, the app makes the notification silent. A kill then loses both.
+const BELL_LEAD_MS = 12_000;
+
+function createServices(isAppRunning: () => boolean) {
+  const services = createFakeServices();
+  return { ...services, audio: new RecordingAudio(services.clock, isAppRunning) };
+}
+
 /** One phone with the real application layer on it, beside the model of what it should hold. */
 export class Simulation {
-  readonly services = createFakeServices();
+  readonly services = createServices((): boolean => this.application !== undefined);
   /** Every state that the app may be in. A kill leaves open whether a write was committed. */
   models = [INITIAL_MODEL];
   readonly sentCommands: QueuedCommand[] = [];
@@ -28,6 +39,13 @@ export class Simulation {
   backup?: { bytes: Uint8Array; sessions: SessionModel[] };
   /** True from a kill in an update, or a clock setback, until the app can next store an update. */
   mayHaveStaleNotifications = false;
+  /** True from a kill, an interruption or a failed write, until the app next holds the device. */
+  mayLackAudio = false;
+  /** The one-alert rule does not apply to a phase end up to this instant. */
+  uncheckedUntilMs = -Infinity;
+  isSilenced = false;
+  /** The settings that the app last showed. */
+  settings = DEFAULT_SETTINGS;
 
   constructor() {
     this.services.notifications.access = 'granted';
@@ -50,14 +68,27 @@ export class Simulation {
 
   launchApp(callCountBeforeKill: number) {
     this.applyChange((model) => ({ ...model, memory: INITIAL_MODEL.memory }));
-    this.process = new AppProcess(this.services, callCountBeforeKill);
+    this.services.appState.setForeground(true);
+    this.process = new AppProcess(this.services, callCountBeforeKill, () => this.stopAudio());
+  }
+
+  private stopAudio() {
+    this.mayLackAudio = true;
+    this.skipAlertChecks(BELL_LEAD_MS);
+    this.services.audio.releaseDevice();
+  }
+
+  /** Only a bell that the app is about to ring itself is at risk, so the device must be held. */
+  skipAlertChecks(durationMs: number) {
+    if (!this.services.audio.isDeviceHeld()) return;
+    this.uncheckedUntilMs = Math.max(this.uncheckedUntilMs, this.nowMs + durationMs);
   }
 
   applyChange(change: ModelChange) {
     this.models = this.models.map(change);
   }
 
-  private allowChange(change: ModelChange) {
+  allowChange(change: ModelChange) {
     const models = this.models.flatMap((model) => [model, change(model)]);
     this.models = [...new Map(models.map((model) => [JSON.stringify(model), model])).values()];
   }
@@ -84,11 +115,15 @@ export class Simulation {
 
   checkInvariants() {
     const { nowMs } = this;
+    const { audio } = this.services;
     const store = this.application?.store;
     const canWrite = !this.services.database.failsWrites;
+    if (this.hasStorageFault) this.mayLackAudio = true;
+    else if (audio.isDeviceHeld()) this.mayLackAudio = false;
     if (store && !this.hasStorageFault) expect(store.historyStatus.get()).toBe('loaded');
 
     if (store?.loadStatus.get() === 'loaded') {
+      this.settings = store.getValue('settings');
       if (canWrite) {
         this.applyChange((model) => updateTimer(model, nowMs));
         this.mayHaveStaleNotifications = false;
@@ -103,9 +138,8 @@ export class Simulation {
       this.keepMatchingModels(readWatchStreakDays(this.services), getExpectedStreakDays);
     }
     if (!this.mayHaveStaleNotifications) {
-      this.keepMatchingModels(
-        this.services.notifications.pending.map(({ timestampMs }) => timestampMs),
-        (model) => listPhaseEndsMs(updateTimer(model, nowMs).timer, nowMs),
+      this.keepMatchingModels(readNotificationView(this.services), (model) =>
+        getExpectedNotificationView(model, nowMs),
       );
     }
   }

@@ -20,6 +20,24 @@ const clockJumpSec = fc.oneof(
 const planName = fc.constantFrom(...(Object.keys(PLANS) as PlanName[]));
 const sessionIndex = fc.nat(5);
 
+/** The offsets in June, when every sequence takes place. */
+export const UTC_OFFSETS_MIN = {
+  'America/New_York': -240,
+  'America/Los_Angeles': -420,
+  'Asia/Kolkata': 330,
+  'Pacific/Auckland': 720,
+};
+const timeZone = fc.constantFrom(
+  ...(Object.keys(UTC_OFFSETS_MIN) as (keyof typeof UTC_OFFSETS_MIN)[]),
+);
+
+const soundSettings = fc.record({
+  phaseBell: fc.constantFrom('bowl', 'tingsha', 'woodblock', 'none'),
+  bellVolume: fc.constantFrom(80, 50, 20, 0),
+  ringsWhenSilenced: fc.boolean(),
+  breathTonesOn: fc.boolean(),
+});
+
 function defineStep<const Type extends string, Fields extends object>(
   weight: number,
   type: Type,
@@ -37,16 +55,26 @@ function defineStep<const Type extends string, Fields extends object>(
 }
 
 export const stepArbitrary = fc.oneof(
-  defineStep(8, 'start', { planName, clockJumpSec }),
+  defineStep(8, 'start', { planName, hasSoundscape: fc.boolean(), clockJumpSec }),
   defineStep(14, 'pressControl', { action: fc.constantFrom(...TIMER_ACTIONS), clockJumpSec }),
   defineStep(12, 'pressWidget', {
     action: fc.constantFrom('start', 'pause', 'resume'),
     clockJumpSec,
   }),
   defineStep(2, 'repeatWidgetCommands', {}),
-  defineStep(10, 'advanceTime', { durationSec }),
+  defineStep(20, 'advanceTime', { durationSec }),
   defineStep(8, 'openApp', { clockJumpSec }),
   defineStep(4, 'killApp', {}),
+  defineStep(5, 'lockPhone', {}),
+  defineStep(6, 'beginInterruption', { blocksAudio: fc.boolean() }),
+  defineStep(10, 'endInterruption', { isReported: fc.constantFrom(true, true, false) }),
+  defineStep(2, 'disconnectHeadphones', {}),
+  defineStep(4, 'setPhoneVolume', {
+    isSilenced: fc.boolean(),
+    isMediaMuted: fc.constantFrom(false, false, true),
+  }),
+  defineStep(5, 'changeSoundSettings', { changes: soundSettings }),
+  defineStep(2, 'changeTimeZone', { timeZone }),
   defineStep(2, 'failWrites', {}),
   defineStep(2, 'failLoad', { tableName: fc.constantFrom('values', 'mixes', 'sessions') }),
   defineStep(12, 'repairStorage', { trigger: fc.constantFrom('foreground', 'write') }),

@@ -11,7 +11,9 @@ export const TIMER_ACTIONS = [
   'end',
   'endWithFinishedRounds',
 ] as const;
-export type TimerAction = (typeof TIMER_ACTIONS)[number];
+export type TimerAction = (typeof TIMER_ACTIONS)[number] | 'beginInterruption' | 'endInterruption';
+
+export const AUTO_RESUME_WINDOW_MS = 120_000;
 
 interface PhaseCounter {
   kind: PhaseKind;
@@ -23,9 +25,11 @@ export interface TimerModel {
   id: string;
   planName: PlanName;
   startedAtMs: number;
+  utcOffsetMin: number;
   /** The counters include the time up to this instant. */
   countedUntilMs: number;
   status: 'running' | 'paused' | 'over';
+  interruptedAtMs?: number;
   phases: PhaseCounter[];
 }
 
@@ -33,13 +37,26 @@ function sumMs(phases: PhaseCounter[], field: 'spentMs' | 'remainingMs') {
   return phases.reduce((totalMs, phase) => totalMs + phase[field], 0);
 }
 
-export function createTimer(id: string, planName: PlanName, nowMs: number): TimerModel {
+export function createTimer(
+  id: string,
+  planName: PlanName,
+  nowMs: number,
+  utcOffsetMin: number,
+): TimerModel {
   const phases = PLANS[planName].phases.map(([kind, durationSec]) => ({
     kind,
     spentMs: 0,
     remainingMs: durationSec * 1000,
   }));
-  return { id, planName, startedAtMs: nowMs, countedUntilMs: nowMs, status: 'running', phases };
+  return {
+    id,
+    planName,
+    startedAtMs: nowMs,
+    utcOffsetMin,
+    countedUntilMs: nowMs,
+    status: 'running',
+    phases,
+  };
 }
 
 export function getCurrentPhase({ phases }: TimerModel) {
@@ -59,6 +76,15 @@ export function countTime(timer: TimerModel, nowMs: number): TimerModel {
   next.countedUntilMs = nowMs - uncountedMs;
   if (!getCurrentPhase(next)) next.status = 'over';
   return next;
+}
+
+/** Moves the instants of the timer's last commands back with the clock. */
+export function moveTimerBack(timer: TimerModel, setbackMs: number): TimerModel {
+  return {
+    ...timer,
+    countedUntilMs: timer.countedUntilMs - setbackMs,
+    interruptedAtMs: timer.interruptedAtMs && timer.interruptedAtMs - setbackMs,
+  };
 }
 
 function keepFinishedRounds(timer: TimerModel): TimerModel {
@@ -82,9 +108,17 @@ export function applyTimerAction(
   const phase = getCurrentPhase(next)!;
   switch (action) {
     case 'pause':
-      return timer.status === 'running' ? { ...next, status: 'paused' } : timer;
+      if (timer.status !== 'running') return { ...timer, interruptedAtMs: undefined };
+      return { ...next, status: 'paused' };
     case 'resume':
-      return timer.status === 'paused' ? { ...next, status: 'running' } : timer;
+      if (timer.status !== 'paused') return timer;
+      return { ...next, status: 'running', interruptedAtMs: undefined };
+    case 'beginInterruption':
+      if (timer.status !== 'running') return timer;
+      return { ...next, status: 'paused', interruptedAtMs: nowMs };
+    case 'endInterruption':
+      if (nowMs >= (timer.interruptedAtMs ?? -Infinity) + AUTO_RESUME_WINDOW_MS) return timer;
+      return applyTimerAction(timer, 'resume', nowMs);
     case 'skipBreak':
       if (phase.kind !== 'break') return timer;
       phase.remainingMs = 0;
@@ -100,17 +134,20 @@ export function applyTimerAction(
   }
 }
 
-export function listPhaseEndsMs(timer: TimerModel | undefined, nowMs: number) {
+export function listPhaseEnds(timer: TimerModel | undefined, nowMs: number) {
   if (timer?.status !== 'running') return [];
   const phases = countTime(timer, nowMs).phases.filter(({ remainingMs }) => remainingMs > 0);
   return phases
-    .map((_, index) => nowMs + sumMs(phases.slice(0, index + 1), 'remainingMs'))
-    .filter(Number.isFinite);
+    .map(({ kind }, index) => ({
+      kind,
+      timestampMs: nowMs + sumMs(phases.slice(0, index + 1), 'remainingMs'),
+    }))
+    .filter(({ timestampMs }) => timestampMs !== Infinity);
 }
 
 /** Returns what a timer that is over adds to the history. */
 export function buildSessionModel(timer: TimerModel): SessionModel | undefined {
-  const { id, planName, startedAtMs, countedUntilMs, phases } = timer;
+  const { id, planName, startedAtMs, utcOffsetMin, countedUntilMs, phases } = timer;
   const practice = phases.filter(({ kind }) => kind !== 'break' && kind !== 'settle');
   const practicedMs = sumMs(practice, 'spentMs');
   const missedMs = planName === 'openSit' ? 0 : sumMs(practice, 'remainingMs');
@@ -122,6 +159,7 @@ export function buildSessionModel(timer: TimerModel): SessionModel | undefined {
     mode: PLANS[planName].preset.mode,
     startedAtMs,
     endedAtMs,
+    utcOffsetMin,
     actualSec: Math.floor(practicedMs / 1000),
     status: practicedMs >= 9 * missedMs ? 'completed' : 'abandoned',
     note: '',

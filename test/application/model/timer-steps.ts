@@ -1,15 +1,18 @@
 import type { Application } from '../../../src/application/create-application';
 import { startSession } from '../../../src/application/session/start-session';
+import { buildMix } from '../../builders/records';
 import { FakeDevice } from '../../fakes/fake-device';
 import { applyAction, startTimer, updateTimer } from './app-model';
 import { PLANS } from './plans';
 import type { Simulation } from './simulation';
 import type { StepOf } from './steps';
 
+const RAIN = buildMix({ ambience: { kind: 'rain', vol: 60 } });
+
 export function pressStart(
   simulation: Simulation,
   application: Application,
-  { planName }: StepOf<'start'>,
+  { planName, hasSoundscape }: StepOf<'start'>,
 ) {
   const { nowMs } = simulation;
   const sessionId = simulation.services.device.createUuid();
@@ -17,7 +20,11 @@ export function pressStart(
   return simulation.trackUseCase(
     startSession(
       { ...application, services: { ...application.services, device } },
-      { preset: PLANS[planName].preset, isFinalBreak: planName === 'finalBreak' },
+      {
+        preset: PLANS[planName].preset,
+        mix: hasSoundscape ? RAIN : undefined,
+        isFinalBreak: planName === 'finalBreak',
+      },
     ),
     (model) => startTimer(updateTimer(model, nowMs), sessionId, planName, nowMs),
   );

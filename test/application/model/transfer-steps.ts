@@ -11,12 +11,16 @@ import type { Simulation } from './simulation';
 import type { StepOf } from './steps';
 import { getExpectedHistoryView } from './views';
 
-function formatNewYorkTime(timestampMs: number) {
-  return new Date(timestampMs - 4 * 3_600_000).toISOString().replace('Z', '-04:00');
+function formatLocalTime(timestampMs: number, utcOffsetMin: number) {
+  const offsetMs = utcOffsetMin * 60_000;
+  const hoursAndMinutes = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  const offset = (offsetMs < 0 ? '-' : '+') + hoursAndMinutes;
+  return new Date(timestampMs + offsetMs).toISOString().replace('Z', offset);
 }
 
-function formatCsvRow({ id, mode, startedAtMs, endedAtMs, actualSec, status, note }: SessionModel) {
-  const times = [startedAtMs, endedAtMs].map(formatNewYorkTime);
+function formatCsvRow(session: SessionModel) {
+  const { id, mode, startedAtMs, endedAtMs, utcOffsetMin, actualSec, status, note } = session;
+  const times = [startedAtMs, endedAtMs].map((timeMs) => formatLocalTime(timeMs, utcOffsetMin));
   return [id, mode, ...times, actualSec, status, '', '', note].join();
 }
 

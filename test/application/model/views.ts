@@ -1,10 +1,11 @@
 import type { Store } from '../../../src/application/store/store';
 import { getProgress } from '../../../src/domain/session/progress';
-import { DAY_MS, HOUR_MS } from '../../../src/domain/time/units';
+import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import type { FakeServices } from '../../harness/fake-services';
-import type { AppModel } from './app-model';
+import { listPauseNoticeTimesMs } from './alert-model';
+import { updateTimer, type AppModel } from './app-model';
 import type { SessionModel } from './history-model';
-import { countTime, getCurrentPhase } from './timer-model';
+import { countTime, getCurrentPhase, listPhaseEnds } from './timer-model';
 
 // Each pair of functions describes one thing in the same terms, from the app and from the model.
 
@@ -21,6 +22,27 @@ export function getExpectedTimerView({ timer }: AppModel, nowMs: number) {
   return { id: timer.id, status: timer.status, remainingMs };
 }
 
+export function readNotificationView({ notifications }: FakeServices) {
+  return notifications.pending.map(({ timestampMs, title }) => ({
+    timestampMs,
+    isPauseNotice: title === 'Timer paused',
+  }));
+}
+
+export function getExpectedNotificationView(model: AppModel, nowMs: number) {
+  const { timer } = updateTimer(model, nowMs);
+  return [
+    ...listPhaseEnds(timer, nowMs).map(({ timestampMs }) => ({
+      timestampMs,
+      isPauseNotice: false,
+    })),
+    ...listPauseNoticeTimesMs(timer, nowMs).map((timestampMs) => ({
+      timestampMs,
+      isPauseNotice: true,
+    })),
+  ];
+}
+
 function sortById(sessions: SessionModel[]) {
   return sessions.sort((left, right) => (left.id < right.id ? -1 : 1));
 }
@@ -33,6 +55,7 @@ export function readHistoryView(store: Store) {
       actualSec,
       status,
       note,
+      utcOffsetMin: session.utcOffsetMin,
       startedAtMs: Date.parse(session.startedAt),
       endedAtMs: Date.parse(session.endedAt),
       updatedAtMs: Date.parse(session.updatedAt),
@@ -55,6 +78,8 @@ export function readWatchStreakDays({ watchLink }: FakeServices) {
 export function getExpectedStreakDays({ history }: AppModel) {
   const days = Object.values(history)
     .filter(({ status }) => status === 'completed')
-    .map(({ startedAtMs }) => Math.floor((startedAtMs - 4 * HOUR_MS) / DAY_MS));
+    .map(({ startedAtMs, utcOffsetMin }) =>
+      Math.floor((startedAtMs + utcOffsetMin * MINUTE_MS) / DAY_MS),
+    );
   return [...new Set(days)].sort((left, right) => left - right);
 }
