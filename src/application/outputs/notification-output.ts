@@ -1,4 +1,5 @@
 import {
+  haveSameTimestamp,
   isAwaitingDelivery,
   isPauseNotice,
   listStaleAlertIds,
@@ -33,12 +34,20 @@ export function addNotificationOutput(
       imminentBellAtMs.get(),
     );
     const plannedIds = planned.map(({ id }) => id);
+    // An unsaved session may lack a widget's command, whose notifications native code has set.
+    // Only a phase end that both agree on can then change, such as its sound for the app's bell.
+    const isSaved = !sessionController.isSavePending.get();
+    const canChange = (id: string): boolean =>
+      isSaved ||
+      [plannedIds, pendingIds].every((ids) => ids.some((other) => haveSameTimestamp(id, other)));
     const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
     // iOS rejects every request without the permission.
     const hasPermission = access !== 'denied' && access !== 'unrequested';
-    const missing = hasPermission ? planned.filter(({ id }) => !scheduledIds.includes(id)) : [];
+    const missing = hasPermission
+      ? planned.filter(({ id }) => !scheduledIds.includes(id) && canChange(id))
+      : [];
     const obsoleteIds = pendingIds.filter(
-      (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs),
+      (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs) && canChange(id),
     );
 
     // All requests start at once, so that locking the phone cannot suspend the app between two.
@@ -46,14 +55,13 @@ export function addNotificationOutput(
       ...missing.map((notification) => notifications.scheduleNotification(notification)),
       ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
     ]);
-    if (hasPermission) hasScheduledSinceLaunch = true;
+    if (hasPermission && isSaved) hasScheduledSinceLaunch = true;
   }
 
   const requestRun = outputs.addOutput('notifications', async () => {
     try {
       const access = await notifications.getAccess();
-      // The stored session may lack a widget's command, whose notifications native code has set.
-      if (!sessionController.isSavePending.get()) await reconcileNotifications(access);
+      await reconcileNotifications(access);
       status.set(access);
     } catch (error) {
       status.set('failed');

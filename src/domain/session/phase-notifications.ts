@@ -140,6 +140,10 @@ function parseTimestampMs(notificationId: string): number {
   return Number(notificationId.split(ID_SEPARATOR)[1]);
 }
 
+export function haveSameTimestamp(leftId: string, rightId: string): boolean {
+  return parseTimestampMs(leftId) === parseTimestampMs(rightId);
+}
+
 /** Cancelling a notification that has only just become due would lose its alert. */
 export function isAwaitingDelivery(notificationId: string, nowMs: number): boolean {
   const overdueMs = nowMs - parseTimestampMs(notificationId);
