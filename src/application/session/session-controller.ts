@@ -77,6 +77,7 @@ export function createSessionController(
   }
 
   function isSessionOver(): boolean {
+    if (store.loadStatus.get() !== 'loaded') return false;
     const session = store.getValue('activeSession');
     return session !== undefined && getProgress(session, clock.getNowMs()).isOver;
   }
@@ -104,7 +105,8 @@ export function createSessionController(
 
   function updateSession(action?: SessionAction): Promise<void> {
     return enqueueTask(async () => {
-      await store.loadEssentials();
+      // The write retries a failed load and rejects, but a setback must be measured before that.
+      await Promise.allSettled([store.loadEssentials()]);
       const queuedCommands = await commandReader.readCommands(!action || isSessionOver());
       const newEvents = await writeUpdate(queuedCommands, action);
       await removeQueuedCommands(queuedCommands);
