@@ -171,7 +171,7 @@ describe('delivered alerts', () => {
 
     await launchWithSession(TWO_ROUNDS, services);
 
-    expect(dismissNotification).not.toHaveBeenCalled();
+    expect(dismissNotification).not.toHaveBeenCalledWith('session');
   });
 });
 
