@@ -18,6 +18,12 @@ test('reads a row of 100,000 characters', () => {
   expect(readRows(`a\n${longText}\nb`).map(({ cells }) => cells[0])).toEqual(['a', longText, 'b']);
 });
 
+test('ignores the spaces before quoted cells throughout a long file', () => {
+  const rows = readRows(' "a, ""b", "c"\n'.repeat(20_000));
+
+  expect(new Set(rows.map(({ cells }) => cells.join('|')))).toEqual(new Set(['a, "b|c']));
+});
+
 test('reads 1,024 columns', () => {
   expect(readRows('a' + ',a'.repeat(1023))[0]?.cells).toHaveLength(1024);
 });

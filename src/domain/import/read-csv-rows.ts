@@ -24,12 +24,28 @@ export interface CsvDialect {
 // A chunk is longer than any valid row with its line end.
 const CHUNK_LENGTH = MAX_ROW_LENGTH + 2;
 
+/** Splits `text` into parts of about `CHUNK_LENGTH`, and never inside a match of `pattern`. */
+function splitBeforeMatches(text: string, pattern: RegExp): string[] {
+  const parts: string[] = [];
+  let partOffset = 0;
+  for (const { index } of text.matchAll(pattern)) {
+    if (index - partOffset < CHUNK_LENGTH) continue;
+    parts.push(text.slice(partOffset, index));
+    partOffset = index;
+  }
+  return [...parts, text.slice(partOffset)];
+}
+
 /** Papa Parse takes a quote as plain text when a space precedes it. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
   // Each repetition of a group takes stack space, so the count needs a bound.
   const quotedField = `"[^"]*(?:""[^"]*){0,${MAX_ROW_LENGTH / 2}}"`;
-  return text.replace(new RegExp(`(^|[\\r\\n${delimiter}]) *(${quotedField})`, 'g'), '$1$2');
+  const pattern = new RegExp(`(^|[\\r\\n${delimiter}]) *(${quotedField})`, 'g');
+  // One `replace` holds all of its matches in memory, and a file can have millions.
+  return splitBeforeMatches(text, pattern)
+    .map((part) => part.replace(pattern, '$1$2'))
+    .join('');
 }
 
 /** Papa Parse does not report which cells were quoted, so this locates each one in `rowText`. */
