@@ -62,13 +62,19 @@ test('any notes survive export and import', () => {
   fc.assert(property, { seed: 501, numRuns: 1000 });
 });
 
-function expectRoundTrip(sessions: Session[]) {
-  const expected = sessions.map((session) => ({ ...session, updatedAt: undefined }));
-  expect(parseSessionCsv(formatSessionCsv(sessions)).sessions).toEqual(expected);
+function exportAndImport(sessions: Session[]) {
+  return parseSessionCsv(formatSessionCsv(sessions)).sessions;
+}
+
+function removeUpdatedAt(session: Session) {
+  return { ...session, updatedAt: undefined };
 }
 
 test('any history survives export and import, also with sessions of equal start and length', () => {
-  fc.assert(fc.property(historyArbitrary, expectRoundTrip), { seed: 502 });
+  const property = fc.property(historyArbitrary, (sessions) => {
+    expect(exportAndImport(sessions)).toEqual(sessions.map(removeUpdatedAt));
+  });
+  fc.assert(property, { seed: 502 });
 });
 
 test('every column of any session that the app accepts survives export and import', () => {
@@ -94,6 +100,8 @@ test('every column of any session that the app accepts survives export and impor
     }))
     .filter((session) => incomingSessionSchema.safeParse(session).success);
 
-  const property = fc.property(acceptedSessionArbitrary, (session) => expectRoundTrip([session]));
+  const property = fc.property(acceptedSessionArbitrary, (session) => {
+    expect(exportAndImport([session])).toEqual([removeUpdatedAt(session)]);
+  });
   fc.assert(property, { seed: 508, numRuns: 1000 });
 });
