@@ -30,6 +30,18 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedLayers])
   message: `${target} may import only: ${allowedLayers.join(', ') || 'its own files'}.`,
 }));
 
+// Hermes keeps the time zone that the process started with, and so does a stored formatter.
+const LOCAL_TIME_SYNTAX = [
+  'MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes|Seconds|Milliseconds)$/]',
+  'MemberExpression[property.name=/^(getTimezoneOffset|to(Locale)?(Date|Time)String)$/]',
+  "MemberExpression[object.callee.name='Date'][property.name=/^to(Locale)?String$/]",
+  "MemberExpression[object.name='Intl'][property.name='DateTimeFormat']",
+  "NewExpression[callee.name='Date'][arguments.length>1]",
+].map((selector) => ({
+  selector,
+  message: "Take the offset from clock.getUtcOffsetMin, and use Date's UTC methods.",
+}));
+
 module.exports = defineConfig(
   globalIgnores(['ios', 'android', 'dist', '**/.expo', '**/.build', '**/expo-env.d.ts']),
   expoConfig,
@@ -65,6 +77,11 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['{src,dev,modules}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/system-clock.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...LOCAL_TIME_SYNTAX] },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
@@ -72,6 +89,7 @@ module.exports = defineConfig(
       'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'fetch', 'performance'],
       'no-restricted-syntax': [
         'error',
+        ...LOCAL_TIME_SYNTAX,
         {
           selector:
             "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",

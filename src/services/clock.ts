@@ -3,7 +3,7 @@ export interface Clock {
   getNowMs: () => number;
   /** Time since an arbitrary origin. It cannot be set, and it stops while the phone sleeps. */
   getMonotonicMs: () => number;
-  /** The local offset from UTC at `timestampMs`. East is positive. */
+  /** The offset from UTC at `timestampMs` in the system's current time zone. East is positive. */
   getUtcOffsetMin: (timestampMs: number) => number;
   /** Returns a function that cancels the timer. In a suspended app a timer fires late or never. */
   startTimer: (delayMs: number, onTimeout: () => void) => () => void;
