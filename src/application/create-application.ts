@@ -1,3 +1,4 @@
+import type { Session } from '../domain/session/session';
 import type { Services } from '../services/services';
 import { createAdPlayer, type AdPlayer } from './ads/ad-player';
 import { createInterstitials, type Interstitials } from './ads/interstitials';
@@ -10,7 +11,7 @@ import { addDisplayOutput } from './outputs/display-output';
 import { addHapticsOutput } from './outputs/haptics-output';
 import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
 import { createPurchases, type Purchases } from './purchases/purchases';
-import type { Observable, WritableObservable } from './runtime/observable';
+import { createObservable, type Observable, type WritableObservable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { addSessionNotificationOutput } from './surfaces/session-notification-output';
 import { addSurfacesOutput } from './surfaces/surfaces-output';
@@ -22,6 +23,8 @@ export interface Application extends Core {
   isSessionScreenFocused: WritableObservable<boolean>;
   sound: Sound;
   sessionDeletion: SessionDeletion;
+  /** The session that was added by hand, while History confirms it. */
+  lastAddedSession: WritableObservable<Session | undefined>;
   purchases: Purchases;
   adPlayer: AdPlayer;
   interstitials: Interstitials;
@@ -57,6 +60,7 @@ export function createApplication(services: Services): Application {
     isSessionScreenFocused,
     sound,
     sessionDeletion,
+    lastAddedSession: createObservable<Session | undefined>(undefined),
     purchases,
     adPlayer,
     interstitials,

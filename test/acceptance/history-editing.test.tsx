@@ -205,6 +205,35 @@ describe('adding a session manually', () => {
     expect(screen.getByLabelText('Meditate, 45 min, 11:30 PM')).toBeOnTheScreen();
   });
 
+  test('confirms it under a filter that hides its row', async () => {
+    await renderWithSessions([SESSION], '/history');
+    await pressControl('radio', 'Breathe');
+    await pressButton('Add a session');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Added Focus, 20 min')).toBeOnTheScreen();
+  });
+
+  test('names the session that it overlaps', async () => {
+    await renderWithSessions([], '/history');
+    await pressButton('Add a session');
+    await pressButton('Save');
+
+    await pressButton('Add a session');
+
+    expect(screen.getByText(/^This overlaps Focus, 20 min \(Today, 8:40 AM\)/)).toBeOnTheScreen();
+  });
+
+  test('saves an overlapping session on request', async () => {
+    const { application } = await renderWithSessions([SESSION], '/sessions/new');
+    await typeText('Start time', '07:10');
+
+    await pressButton('Save anyway');
+
+    expect(application.store.getRecords('sessions')).toHaveLength(2);
+  });
+
   test('a longer duration moves the suggested start back', async () => {
     await renderWithSessions([], '/sessions/new');
 

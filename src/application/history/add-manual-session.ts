@@ -3,10 +3,10 @@ import {
   getDraftErrors,
   type SessionDraft,
 } from '../../domain/history/manual-session';
-import type { Core } from '../core';
+import type { Application } from '../create-application';
 
 export async function addManualSession(
-  { store, services }: Core,
+  { store, services, lastAddedSession }: Application,
   draft: SessionDraft,
 ): Promise<void> {
   const { clock, device } = services;
@@ -20,4 +20,5 @@ export async function addManualSession(
     device: device.kind,
   });
   await store.runTransaction((transaction) => transaction.putRecords('sessions', [session]));
+  lastAddedSession.set(session);
 }

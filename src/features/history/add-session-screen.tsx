@@ -1,28 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { addManualSession } from '../../application/history/add-manual-session';
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
-import { getDayIndex } from '../../domain/history/local-day';
+import { useSessions, useValue } from '../../application/react/store-hooks';
+import { getLocalDay } from '../../domain/history/local-day';
 import {
   alignDraftEnd,
   createSessionDraft,
+  findOverlappingSession,
   getDraftErrors,
+  getDraftTimes,
   MANUAL_DURATION_RANGE,
   type DraftStart,
   type SessionDraft,
 } from '../../domain/history/manual-session';
 import { MODE_OPTIONS } from '../../domain/session/mode';
+import type { Session } from '../../domain/session/session';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { NumberField } from '../../ui/number-field';
 import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { AccentProvider } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
 import { DateField, TimeField } from './date-field';
 import { SessionEditFields } from './session-edit-fields';
+import { useSessionName } from './use-session-name';
 
 export function AddSessionScreen(): ReactElement {
   const application = useApplication();
@@ -35,6 +41,15 @@ export function AddSessionScreen(): ReactElement {
   const [isStartChosen, setIsStartChosen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const errors = getDraftErrors(draft, nowMs, clock);
+  const sessions = useSessions();
+  const { startedAtMs, endedAtMs } = getDraftTimes(draft, nowMs, clock);
+  const overlappingSession = useMemo(
+    () => findOverlappingSession(sessions ?? [], { startedAtMs, endedAtMs }),
+    [sessions, startedAtMs, endedAtMs],
+  );
+  // Once it is stored, the draft overlaps itself.
+  const isSaving = isBusy || isFinished;
+  const hasOverlap = overlappingSession !== undefined && !isSaving;
 
   function changeDraft(changes: Partial<SessionDraft>): void {
     setDraft((current) => ({ ...current, ...changes }));
@@ -51,7 +66,10 @@ export function AddSessionScreen(): ReactElement {
   }
 
   async function saveDraft(): Promise<void> {
-    setIsFinished(await runAction(() => addManualSession(application, draft)));
+    await runAction(async () => {
+      await addManualSession(application, draft);
+      setIsFinished(true);
+    });
   }
 
   return (
@@ -61,8 +79,8 @@ export function AddSessionScreen(): ReactElement {
         errorMessage={errorMessage}
         footer={
           <Button
-            label="Save"
-            isBusy={isBusy || isFinished}
+            label={hasOverlap ? 'Save anyway' : 'Save'}
+            isBusy={isSaving}
             isDisabled={Object.keys(errors).length > 0}
             onPress={saveDraft}
           />
@@ -78,7 +96,7 @@ export function AddSessionScreen(): ReactElement {
           <DateField
             label="Date"
             value={draft.day}
-            maxDay={getDayIndex(nowMs, clock.getUtcOffsetMin(nowMs), 0)}
+            maxDay={getLocalDay(nowMs, clock)}
             onChange={(day) => changeStart({ day })}
           />
           <TimeField
@@ -95,9 +113,17 @@ export function AddSessionScreen(): ReactElement {
             onChange={changeDuration}
           />
         </Section>
+        {hasOverlap && <OverlapWarning session={overlappingSession} />}
         <SessionEditFields edit={draft} errors={errors} onChange={changeDraft} />
         <DiscardGuard hasChanges={draft !== initialDraft} isFinished={isFinished} />
       </StackScreen>
     </AccentProvider>
   );
+}
+
+function OverlapWarning({ session }: { session: Session }): ReactElement {
+  const { name, startText } = useSessionName(session);
+  const message = `This overlaps ${name} (${startText}), which is already in your history.`;
+  useAnnouncement(message);
+  return <Banner icon="alert" message={message} />;
 }

@@ -15,15 +15,16 @@ import { useAsyncAction } from '../feedback/use-async-action';
 import { HistoryLoadStatus } from './history-load-status';
 import { HistoryOverview } from './history-overview';
 import { NoSessions } from './no-sessions';
+import { SessionChangeBar } from './session-change-bar';
 import { SessionList, type SessionListHandle } from './session-list';
-import { UndoBar } from './undo-bar';
 import { useHistoryStats } from './use-history-stats';
 import { useToday } from './use-today';
 
 export function HistoryScreen(): ReactElement {
-  const { sessionDeletion } = useApplication();
+  const { sessionDeletion, lastAddedSession } = useApplication();
   const { deleteSession, undoDeletion, dismissUndo } = sessionDeletion;
   const deletedSession = useObservable(sessionDeletion.lastDeletedSession);
+  const addedSession = useObservable(lastAddedSession);
   const stats = useHistoryStats();
   const { hasTwoPanes } = useLayout();
   const { runAction, errorMessage, clearError } = useAsyncAction('history');
@@ -39,7 +40,17 @@ export function HistoryScreen(): ReactElement {
     clearError();
   }
 
+  function dismissAddition(): void {
+    lastAddedSession.set(undefined);
+  }
+
+  function handleDelete(sessionId: string): Promise<boolean> {
+    dismissAddition();
+    return runAction(() => deleteSession(sessionId));
+  }
+
   useEffect(() => navigation.addListener('blur', clearError));
+  useEffect(() => navigation.addListener('blur', dismissAddition));
 
   // Undo has no timeout, and stays while another screen is open over this tab.
   useEffect(() => {
@@ -69,22 +80,26 @@ export function HistoryScreen(): ReactElement {
       isWide={hasTwoPanes}
       errorMessage={errorMessage}
       footer={
-        deletedSession && (
-          <UndoBar
-            key={deletedSession.id}
-            session={deletedSession}
-            onUndo={() => runAction(undoDeletion)}
-            onDismiss={clearFooter}
-          />
+        (deletedSession ?? addedSession) && (
+          <>
+            {deletedSession && (
+              <SessionChangeBar
+                key={deletedSession.id}
+                change="Deleted"
+                session={deletedSession}
+                onUndo={() => runAction(undoDeletion)}
+                onDismiss={clearFooter}
+              />
+            )}
+            {addedSession && (
+              <SessionChangeBar change="Added" session={addedSession} onDismiss={dismissAddition} />
+            )}
+          </>
         )
       }
     >
       {stats ? (
-        <LoadedHistory
-          stats={stats}
-          listRef={listRef}
-          onDelete={(id) => runAction(() => deleteSession(id))}
-        />
+        <LoadedHistory stats={stats} listRef={listRef} onDelete={handleDelete} />
       ) : (
         <HistoryLoadStatus />
       )}

@@ -1,0 +1,21 @@
+import { useApplication } from '../../application/react/application-context';
+import { useValue } from '../../application/react/store-hooks';
+import { formatSessionTime } from '../../domain/history/describe-session';
+import { formatRelativeDay } from '../../domain/history/format-day';
+import { getSessionDay } from '../../domain/history/local-day';
+import { MODE_LABELS } from '../../domain/session/mode';
+import type { Session } from '../../domain/session/session';
+import { formatDuration } from '../../domain/time/format-duration';
+import { useToday } from './use-today';
+
+/** Identifies a session outside the list: "Focus, 25 min" and "Today, 7:00 AM". */
+export function useSessionName(session: Session): { name: string; startText: string } {
+  const { device } = useApplication().services;
+  const { dayStartHour } = useValue('settings');
+  const day = formatRelativeDay(getSessionDay(session, dayStartHour), useToday());
+  const time = formatSessionTime(session, 'startedAt', device.uses24HourClock());
+  return {
+    name: `${MODE_LABELS[session.mode]}, ${formatDuration(session.actualSec)}`,
+    startText: `${day}, ${time}`,
+  };
+}
