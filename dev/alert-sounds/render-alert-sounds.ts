@@ -1,7 +1,9 @@
 import { OfflineAudioContext } from 'node-web-audio-api';
 import path from 'node:path';
 
-import { scheduleBell } from '../../src/audio/bell';
+import { createVoice } from '../../src/audio/graph/voice';
+import { scheduleNote } from '../../src/audio/tones/resonator';
+import { BELL_TIMBRES } from '../../src/audio/tones/timbres';
 import { MAX_ALERT_SOUND_SEC } from '../../src/domain/session/phase-notifications';
 import { BELLS, type Bell } from '../../src/domain/sound/bell';
 
@@ -61,7 +63,7 @@ async function renderBellWav(bell: Bell): Promise<Buffer> {
   output.gain.setValueAtTime(OUTPUT_GAIN, durationSec / 2);
   output.gain.linearRampToValueAtTime(0, durationSec);
   output.connect(audioContext.destination);
-  scheduleBell(audioContext, output, bell, 0);
+  scheduleNote(createVoice(audioContext, output, 1), BELL_TIMBRES[bell], 0);
 
   const buffer = await audioContext.startRendering();
   const decimationFactor = RENDER_SAMPLE_RATE / sampleRate;

@@ -1,4 +1,4 @@
-import { buildStems } from '../../test/audio/build-stems';
+import { buildStems } from '../../test/audio/playback';
 import { renderPlans } from '../../test/audio/render';
 import {
   measureClickDb,

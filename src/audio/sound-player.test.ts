@@ -1,4 +1,4 @@
-import { buildStems } from '../../test/audio/build-stems';
+import { buildStems } from '../../test/audio/playback';
 import { buildPlan, createSimulatedPlayer } from '../../test/audio/simulated-player';
 import { type BellCue, SILENT_PLAN } from '../domain/sound/sound-plan';
 import { MINUTE_MS } from '../domain/time/units';
@@ -19,7 +19,7 @@ function buildBellPlan(startMs: number) {
   return buildPlan({ bellCues: [{ id: 'bell', bell: 'gong', startMs }] });
 }
 
-describe('a 240-minute sit with no JavaScript timer', () => {
+describe('a 240-minute meditation with no JavaScript timer', () => {
   test.each([-500, -37, 0, 120, 500])(
     'starts every bell within 10 ms when the audio clock drifts by %d ppm',
     (driftPpm) => {

@@ -1,16 +1,15 @@
 import type { Bell } from '../domain/sound/bell';
 import { type BellCue, SILENT_PLAN, type SoundPlan } from '../domain/sound/sound-plan';
-import { getEarliestStartSec } from './graph/audio-clock';
+import { createClockTracker, getEarliestStartSec } from './graph/audio-clock';
 import { removeEndedListeners, startAudioTimer } from './graph/ended-event';
 import { applyVolume, createConstantEnvelope } from './graph/envelope';
 import { createVoice, type Voice } from './graph/voice';
-import { createClockTracker } from './player/clock-tracker';
 import { createCueScheduler } from './player/cue-scheduler';
 import { createMixer } from './player/mixer';
 import { getCueEnvelope, getMixEnvelope, isMixActive, MIX_FADE_SEC } from './player/plan-envelopes';
-import { playNote } from './player/play-note';
 import type { Random } from './random';
 import type { SynthesisContext } from './synthesis-context';
+import { playNote } from './tones/resonator';
 import { BELL_TIMBRES, getBreathTimbre } from './tones/timbres';
 
 /** An audio clock that is off by 500 ppm drifts 5 ms from the wall clock in this time. */

@@ -1,11 +1,10 @@
 import { OfflineAudioContext } from 'node-web-audio-api';
 
-import { scheduleBell } from '../../src/audio/bell';
 import { createSoundPlayer } from '../../src/audio/sound-player';
-import { startSoundscape } from '../../src/audio/soundscape';
 import type { Bell } from '../../src/domain/sound/bell';
 import type { Mix, SoundPlan } from '../../src/domain/sound/sound-plan';
 import { SECOND_MS } from '../../src/domain/time/units';
+import { buildStems, scheduleBell, startSoundscape } from './playback';
 import { createSeededRandom } from './seeded-random';
 
 // Jest's sandbox takes `ArrayBuffer` and `Float32Array` from different realms, which makes
@@ -14,6 +13,7 @@ Object.assign(globalThis, { ArrayBuffer: new Float32Array().buffer.constructor }
 
 export const SAMPLE_RATE = 48000;
 const SEED = 1;
+const FADE_IN_SEC = 2;
 
 export interface Recording {
   left: Float32Array;
@@ -34,6 +34,15 @@ export function renderMix(mix: Mix, durationSec: number) {
   const audioContext = createOfflineContext(durationSec);
   startSoundscape(audioContext, mix, createSeededRandom(SEED));
   return renderContext(audioContext);
+}
+
+export async function renderMixAfterFadeIn(
+  stems: Parameters<typeof buildStems>[0],
+  durationSec: number,
+): Promise<Recording> {
+  const { left, right } = await renderMix(buildStems(stems), FADE_IN_SEC + durationSec);
+  const startFrame = FADE_IN_SEC * SAMPLE_RATE;
+  return { left: left.subarray(startFrame), right: right.subarray(startFrame) };
 }
 
 export function renderBell(bell: Bell, startTimeSec: number, durationSec: number) {

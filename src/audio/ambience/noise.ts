@@ -1,6 +1,9 @@
+import { createFilter, type FilterOptions, FLAT_Q_DB } from '../graph/filter';
 import { createSampleBuffer, isExactLoopLength, type Samples } from '../graph/sample-buffer';
+import type { Voice } from '../graph/voice';
 import { type Random, shuffleItems } from '../random';
 import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
+import { NOISE_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 
 const GENERATED_SEC = 3;
 /** Too short for a listener to recognize a grain when it returns. */
@@ -97,4 +100,36 @@ export function createNoiseLoop(
     (isMirrored ? left : right).set(grain[1], offset);
   }
   return createSampleBuffer(audioContext, left, right);
+}
+
+type NoiseColor = 'white' | 'pink' | 'brown';
+
+const COLOR_LOOP_SEC = 29;
+const COLOR_CORRELATION = 0.5;
+
+/** A step of 6 dB every two octaves gives the 3 dB per octave of pink noise. */
+const PINK_FILTERS = [80, 320, 1280, 5120].map((frequencyHz): FilterOptions => ({
+  type: 'highshelf',
+  frequencyHz,
+  gainDb: -6,
+}));
+const INFRASOUND_FILTER: FilterOptions = { type: 'highpass', frequencyHz: 25, q: FLAT_Q_DB };
+
+const SPECTRUM_BY_COLOR: Record<
+  NoiseColor,
+  { rms: number; cutoffHz: number; filters: FilterOptions[] }
+> = {
+  white: { rms: 0.043, cutoffHz: Infinity, filters: [] },
+  pink: { rms: 0.43, cutoffHz: Infinity, filters: PINK_FILTERS },
+  brown: { rms: 0.072, cutoffHz: 70, filters: [INFRASOUND_FILTER] },
+};
+
+export function playNoiseColor(voice: Voice, color: NoiseColor, random: Random): void {
+  const { audioContext } = voice;
+  const { rms, cutoffHz, filters } = SPECTRUM_BY_COLOR[color];
+  let destination = voice.output;
+  for (const options of filters) destination = createFilter(audioContext, destination, options);
+  const noise = { loopSec: COLOR_LOOP_SEC, rms, cutoffHz, correlation: COLOR_CORRELATION };
+  const loop = createNoiseLoop(audioContext, noise, random);
+  playRateModulatedLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
 }

@@ -1,10 +1,9 @@
 import { createFilter } from '../graph/filter';
-import { modulateParam } from '../graph/modulation';
+import { createEventSequence, modulateParam } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
 import { interpolateContour, interpolateLinear, type Range } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
 import { createDropLoop, type DropOptions } from './drops';
-import { createEventSequence } from './event-sequence';
 import { playJitteredLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 

@@ -1,5 +1,5 @@
 import { createFilter, type FilterOptions, FLAT_Q_DB } from '../graph/filter';
-import { modulateParam } from '../graph/modulation';
+import { createEventSequence, modulateParam } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
 import {
   getSmoothStep,
@@ -9,7 +9,6 @@ import {
 } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
 import { createDropLoop, type DropOptions } from './drops';
-import { createEventSequence } from './event-sequence';
 import { DROP_RATE_RANGE, playJitteredLoop, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 

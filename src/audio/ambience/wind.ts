@@ -1,5 +1,5 @@
 import { createFilter } from '../graph/filter';
-import { modulateParam, type Signal } from '../graph/modulation';
+import { createEventSequence, modulateParam, type Signal } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
 import {
   getSmoothStep,
@@ -9,7 +9,6 @@ import {
 } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
 import type { SynthesisNode } from '../synthesis-context';
-import { createEventSequence } from './event-sequence';
 import { NOISE_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
@@ -17,10 +16,10 @@ const WIND_NOISE: NoiseOptions = { loopSec: 23, rms: 0.125, cutoffHz: 210, corre
 
 /** From the output to the source. Each frequency rises with the wind speed. */
 const FILTERS = [
-  // Two narrow resonances are the howl of the canyon.
+  // Two narrow resonances give the wind its pitch.
   { type: 'peaking', q: 7, gainDb: 10, rangeHz: [170, 340] },
   { type: 'peaking', q: 12, gainDb: 9, rangeHz: [430, 900] },
-  // The shelf restores the hiss of air over rock.
+  // The shelf restores the high frequencies that the bandpass filter attenuates.
   { type: 'highshelf', gainDb: 11, rangeHz: [2700, 1700] },
   { type: 'bandpass', q: 0.45, rangeHz: [60, 160] },
 ] as const;

@@ -9,9 +9,8 @@ import {
 import type { Envelope } from '../graph/envelope';
 import type { Voice, VoiceFactory } from '../graph/voice';
 import type { SynthesisContext } from '../synthesis-context';
+import { playNote } from '../tones/resonator';
 import type { Timbre } from '../tones/timbres';
-import { isSameOccurrence, listOccurrences, type Occurrence } from './cue-occurrences';
-import { playNote } from './play-note';
 
 /** A cue that is at most this late still plays, as a start bell does once the device has opened. */
 const MAX_LATENESS_MS = 2 * SECOND_MS;
@@ -21,6 +20,13 @@ const MAX_TIMING_ERROR_SEC = 0.002;
 /** Clock drift is corrected only for a note this near, because a correction rebuilds the note. */
 const CORRECTION_WINDOW_SEC = 15;
 const CANCEL_FADE_SEC = 0.001;
+
+interface Occurrence<CueType extends Cue> {
+  cue: CueType;
+  /** Zero-based, counted from the cue's `startMs`. */
+  index: number;
+  timeMs: number;
+}
 
 type PlannedNote<CueType extends Cue> = Occurrence<CueType> & { envelope: Envelope };
 type PendingNote<CueType extends Cue> = PlannedNote<CueType> & { voice: Voice; startSec: number };
@@ -36,6 +42,25 @@ interface CueScheduler<CueType extends Cue> {
   /** Makes the pending notes match the next occurrences of `cues`. */
   setCues(cues: CueType[], envelope: Envelope, clock: ClockReading): void;
   hasUpcomingCue(): boolean;
+}
+
+/** Returns the first `maxCount` occurrences of `cue` at or after `fromMs`. */
+function listOccurrences<CueType extends Cue>(
+  cue: CueType,
+  fromMs: number,
+  maxCount: number,
+): Occurrence<CueType>[] {
+  const { startMs, repeat } = cue;
+  if (!repeat) return startMs >= fromMs ? [{ cue, index: 0, timeMs: startMs }] : [];
+  const firstIndex = Math.max(0, Math.ceil((fromMs - startMs) / repeat.periodMs));
+  return Array.from({ length: maxCount }, (_, offset) => {
+    const index = firstIndex + offset;
+    return { cue, index, timeMs: startMs + index * repeat.periodMs };
+  }).filter(({ timeMs }) => timeMs < repeat.endMs);
+}
+
+function isSameOccurrence(left: Occurrence<Cue>, right: Occurrence<Cue>): boolean {
+  return left.cue.id === right.cue.id && left.index === right.index;
 }
 
 export function createCueScheduler<CueType extends Cue>(
@@ -59,8 +84,8 @@ export function createCueScheduler<CueType extends Cue>(
     return index <= (lastPlayedIndexById.get(cue.id) ?? -1);
   }
 
-  function selectUpcomingNotes(planned: PlannedNote<CueType>[], nowMs: number): void {
-    for (const note of planned) {
+  function selectUpcomingNotes(plannedNotes: PlannedNote<CueType>[], nowMs: number): void {
+    for (const note of plannedNotes) {
       // An extension at the last instant, or a clock change, has moved it into the future.
       const wasPostponed = hasPlayed(note) && note.timeMs > nowMs + MAX_LATENESS_MS;
       if (wasPostponed) lastPlayedIndexById.set(note.cue.id, note.index - 1);
@@ -68,8 +93,8 @@ export function createCueScheduler<CueType extends Cue>(
     // A session is cleared at the time of its end bell, so a due note outlives its plan.
     const dueNotes = pendingNotes
       .filter(({ timeMs }) => timeMs <= nowMs && nowMs - timeMs <= MAX_PENDING_LATENESS_MS)
-      .filter((dueNote) => !planned.some((note) => isSameOccurrence(note, dueNote)));
-    const notes = [...planned, ...dueNotes].sort((left, right) => left.timeMs - right.timeMs);
+      .filter((dueNote) => !plannedNotes.some((note) => isSameOccurrence(note, dueNote)));
+    const notes = [...plannedNotes, ...dueNotes].sort((left, right) => left.timeMs - right.timeMs);
     // Overdue notes would all sound at once, so only the latest is kept.
     const latestDueMs = notes.findLast(({ timeMs }) => timeMs <= nowMs)?.timeMs ?? nowMs;
     upcomingNotes = notes
@@ -78,16 +103,17 @@ export function createCueScheduler<CueType extends Cue>(
   }
 
   function canReuseNote(
-    pending: PendingNote<CueType>,
+    pendingNote: PendingNote<CueType>,
     note: PlannedNote<CueType>,
     startSec: number,
   ): boolean {
-    if (!isSameOccurrence(pending, note)) return false;
+    if (!isSameOccurrence(pendingNote, note)) return false;
     const isSameTimbre =
-      JSON.stringify(getTimbre(pending.cue)) === JSON.stringify(getTimbre(note.cue));
-    const isOnTime = Math.abs(pending.startSec - startSec) <= MAX_TIMING_ERROR_SEC;
-    const remainingSec = Math.min(pending.startSec, startSec) - audioContext.currentTime;
-    const canCorrectLater = pending.timeMs === note.timeMs && remainingSec > CORRECTION_WINDOW_SEC;
+      JSON.stringify(getTimbre(pendingNote.cue)) === JSON.stringify(getTimbre(note.cue));
+    const isOnTime = Math.abs(pendingNote.startSec - startSec) <= MAX_TIMING_ERROR_SEC;
+    const remainingSec = Math.min(pendingNote.startSec, startSec) - audioContext.currentTime;
+    const canCorrectLater =
+      pendingNote.timeMs === note.timeMs && remainingSec > CORRECTION_WINDOW_SEC;
     return isSameTimbre && (isOnTime || canCorrectLater);
   }
 
@@ -96,17 +122,20 @@ export function createCueScheduler<CueType extends Cue>(
       .filter(({ timeMs }) => timeMs <= clock.nowMs + LOOKAHEAD_SEC * SECOND_MS)
       .map((note) => {
         const plannedSec = convertToAudioSec(clock, note.timeMs);
-        const reused = pendingNotes.find((pending) => canReuseNote(pending, note, plannedSec));
-        return { note, plannedSec, reused };
+        const reusedNote = pendingNotes.find((pendingNote) =>
+          canReuseNote(pendingNote, note, plannedSec),
+        );
+        return { note, plannedSec, reusedNote };
       });
     // Cancelling comes first, because a stale note could start while a new one is being built.
-    for (const pending of pendingNotes) {
-      if (!notes.some(({ reused }) => reused === pending)) pending.voice.fadeOut(CANCEL_FADE_SEC);
+    for (const pendingNote of pendingNotes) {
+      if (!notes.some(({ reusedNote }) => reusedNote === pendingNote))
+        pendingNote.voice.fadeOut(CANCEL_FADE_SEC);
     }
-    pendingNotes = notes.map(({ note, plannedSec, reused }) => {
-      if (reused) {
-        reused.voice.setEnvelope(note.envelope);
-        return { ...reused, ...note };
+    pendingNotes = notes.map(({ note, plannedSec, reusedNote }) => {
+      if (reusedNote) {
+        reusedNote.voice.setEnvelope(note.envelope);
+        return { ...reusedNote, ...note };
       }
       const startSec = Math.max(plannedSec, getEarliestStartSec(audioContext));
       const voice = playNote(addVoice, getTimbre(note.cue), startSec, note.envelope);

@@ -1,5 +1,9 @@
 import type { Mix } from '../../domain/sound/sound-plan';
-import { playAmbience } from '../ambience/ambience';
+import { playNoiseColor } from '../ambience/noise';
+import { playRain } from '../ambience/rain';
+import { playSurf } from '../ambience/surf';
+import { playThunder } from '../ambience/thunder';
+import { playWind } from '../ambience/wind';
 import { getEarliestStartSec } from '../graph/audio-clock';
 import { applyVolume, type Envelope, multiplyEnvelopes } from '../graph/envelope';
 import type { Voice, VoiceFactory } from '../graph/voice';
@@ -16,6 +20,23 @@ interface Stem {
   key: string;
   volume: number;
   play: (voice: Voice) => void;
+}
+
+type AmbienceKind = Exclude<Mix['ambience']['kind'], 'off'>;
+
+function playAmbience(voice: Voice, kind: AmbienceKind, random: Random): void {
+  switch (kind) {
+    case 'rain':
+      return playRain(voice, random);
+    case 'surf':
+      return playSurf(voice, random);
+    case 'thunder':
+      return playThunder(voice, random);
+    case 'wind':
+      return playWind(voice, random);
+    default:
+      return playNoiseColor(voice, kind, random);
+  }
 }
 
 function listStems({ beat, ambience, accent }: Mix, random: Random): Stem[] {

@@ -1,5 +1,7 @@
 import { getEarliestStartSec } from '../graph/audio-clock';
-import type { Voice } from '../graph/voice';
+import { startAudioTimer } from '../graph/ended-event';
+import { type Envelope, getEnvelopeLevel } from '../graph/envelope';
+import type { Voice, VoiceFactory } from '../graph/voice';
 import type { Timbre, TimbrePartial } from './timbres';
 import { createToneLoop, type Tone } from './tone-loop';
 
@@ -95,4 +97,19 @@ export function scheduleNote(voice: Voice, timbre: Timbre, startSec: number): nu
   createResonator(voice, timbre, startSec).scheduleStrike(startSec, 1);
   const longestT60Sec = Math.max(...timbre.partials.map(({ t60Sec }) => t60Sec));
   return startSec + timbre.attackSec + AUDIBLE_T60_COUNT * longestT60Sec;
+}
+
+/** Schedules a note that stops by itself, and that `voice.fadeOut` can stop sooner. */
+export function playNote(
+  addVoice: VoiceFactory,
+  timbre: Timbre,
+  startSec: number,
+  envelope: Envelope,
+): Voice {
+  const voice = addVoice(getEnvelopeLevel(envelope, startSec));
+  const endSec = scheduleNote(voice, timbre, startSec);
+  voice.setEnvelope(envelope);
+  // A voice takes one stop time, so it gets this one only when it has come.
+  startAudioTimer(voice.audioContext, endSec, () => voice.stopAt(endSec));
+  return voice;
 }

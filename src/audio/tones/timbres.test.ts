@@ -1,13 +1,13 @@
-import { renderBell } from '../../test/audio/render';
+import { scheduleBell } from '../../../test/audio/playback';
+import { renderBell } from '../../../test/audio/render';
 import {
   measureClickDb,
   measurePeak,
   measureToneDb,
   sliceSeconds,
-} from '../../test/audio/signal-analysis';
-import { createSimulatedContext } from '../../test/audio/simulated-context';
-import { BELLS } from '../domain/sound/bell';
-import { scheduleBell } from './bell';
+} from '../../../test/audio/signal-analysis';
+import { createSimulatedContext } from '../../../test/audio/simulated-context';
+import { BELLS } from '../../domain/sound/bell';
 
 test.each([
   { bell: 'bowl', partialsHz: [318, 894, 1644, 2569, 3647] },
