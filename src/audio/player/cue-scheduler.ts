@@ -45,7 +45,7 @@ interface CueScheduler<CueType extends Cue> {
 }
 
 /** Returns the first `maxCount` occurrences of `cue` at or after `fromMs`. */
-function listOccurrences<CueType extends Cue>(
+export function listOccurrences<CueType extends Cue>(
   cue: CueType,
   fromMs: number,
   maxCount: number,

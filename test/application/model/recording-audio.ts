@@ -1,4 +1,4 @@
-import { listOccurrences } from '../../../src/audio/player/cue-occurrences';
+import { listOccurrences } from '../../../src/audio/player/cue-scheduler';
 import type { Bell } from '../../../src/domain/sound/bell';
 import { isPlanSilent } from '../../../src/domain/sound/plan-operations';
 import type { SoundPlan } from '../../../src/domain/sound/sound-plan';
