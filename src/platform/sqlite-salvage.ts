@@ -15,8 +15,8 @@ const MAX_BATCH_ROW_COUNT = 256;
 
 // In sort order. The last one follows every id.
 const PROBE_CHARACTERS = [...'0123456789abcdefghijklmnopqrstuvwxyz~'];
-// Four hexadecimal digits tell apart the pages of the largest history.
-const PROBE_PREFIX_LENGTHS = [3, 2, 1, 0];
+// Six digits tell pages apart, also of imported sessions, whose ids start with their minute.
+const PROBE_PREFIX_LENGTHS = [5, 4, 3, 2, 1, 0];
 
 /** Returns ids after `afterId`, in order and at growing distances. */
 function listProbeIds(afterId: string): string[] {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import initSqlJs from 'sql.js';
 
-import { parseRow, type StoredTableName } from '../../src/application/store/parse-row';
+import { parseRow } from '../../src/application/store/parse-row';
 import type { Store } from '../../src/application/store/store';
 import { DEFAULT_VALUES, type TableName } from '../../src/application/store/store-schema';
 import { HOUR_MS } from '../../src/domain/time/units';
@@ -114,12 +114,6 @@ describe('an extreme version 1 row', () => {
     properties: { mode: 'meditate', actualSec: 400 * 24 * 3600 },
   };
 
-  function expectWholeRecord(tableName: StoredTableName, id: string, record: object) {
-    const row = parseRow(tableName, { id, json: JSON.stringify(record) });
-
-    expect(row).toMatchObject({ isValid: true, record: JSON.parse(row.json) as object });
-  }
-
   test.each<[keyof typeof TABLES, object]>([
     ['sessions', { utcOffsetMin: 18 * 60 }],
     ['sessions', { utcOffsetMin: -18 * 60 }],
@@ -140,8 +134,12 @@ describe('an extreme version 1 row', () => {
     ['receivedWatchIds', { id: 'ABCDEF00-0000-0000-0000-000000000000' }],
   ])('of the table %s is valid (case %#)', (tableName, fields) => {
     const record = { ...TABLES[tableName][0]!, ...fields };
+    const row = { id: record.id, json: JSON.stringify(record) };
 
-    expectWholeRecord(tableName, record.id, record);
+    expect(parseRow(tableName, row)).toMatchObject({
+      isValid: true,
+      record: JSON.parse(row.json) as object,
+    });
   });
 
   test.each([
@@ -155,6 +153,11 @@ describe('an extreme version 1 row', () => {
     ['eventQueue', { events: [EARLY_EVENT] }],
     ['eventQueue', { events: [] }],
   ] as const)('of the value %s is valid (case %#)', (valueName, fields) => {
-    expectWholeRecord('values', valueName, { ...VALUES[valueName], ...fields });
+    const row = { id: valueName, json: JSON.stringify({ ...VALUES[valueName], ...fields }) };
+
+    expect(parseRow('values', row)).toMatchObject({
+      isValid: true,
+      record: JSON.parse(row.json) as object,
+    });
   });
 });

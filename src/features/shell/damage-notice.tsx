@@ -38,7 +38,9 @@ export function DamageNotice(): ReactElement | null {
     <View style={styles.notice}>
       <Banner
         tone="error"
-        message={errorMessage ?? `${recordCount} could not be read. The rest is intact.`}
+        message={
+          errorMessage ?? `${recordCount} could not be read. A backup can restore what is missing.`
+        }
         action={{ label: 'OK', onPress: () => runAction(() => dismissInvalidRows(application)) }}
       />
     </View>

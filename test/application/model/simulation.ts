@@ -133,6 +133,7 @@ export class Simulation {
       );
     }
     if (store?.historyStatus.get() === 'loaded') {
+      expect(store.invalidRowKeys.get()).toEqual([]);
       if (canWrite) this.applyChange(receiveWatchInbox);
       this.keepMatchingModels(readHistoryView(store), getExpectedHistoryView);
       this.keepMatchingModels(readWatchStreakDays(this.services), getExpectedStreakDays);
