@@ -51,12 +51,12 @@ test("agrees with Node's Date in the process's time zone", () => {
 
 test('formats fewer than 150 times for every hour of a year', () => {
   const formatter = createZoneFormatter('Europe/Berlin');
-  const formatToParts = jest.spyOn(formatter, 'formatToParts');
-  const getUtcOffsetMin = createUtcOffsetReader(formatter);
+  const format = jest.fn((date?: Date | number) => formatter.format(date));
+  const getUtcOffsetMin = createUtcOffsetReader({ format });
 
   for (let elapsedMs = 0; elapsedMs < 365 * DAY_MS; elapsedMs += HOUR_MS) {
     getUtcOffsetMin(NOW_MS + elapsedMs);
   }
 
-  expect(formatToParts.mock.calls.length).toBeLessThan(150);
+  expect(format.mock.calls.length).toBeLessThan(150);
 });

@@ -7,8 +7,14 @@ import type { Clock } from '../services/clock';
 
 const ZONE_CHECK_INTERVAL_MS = SECOND_MS;
 const MINUTES_PER_DAY = 24 * 60;
+// The day, hour and minute of "6/15/2026, 21:05".
+const LOCAL_TIME_PATTERN = /\/(\d+)\/\d+\D+(\d+):(\d+)/;
 // A span with the same offset at both ends holds no clock change.
 const SAMPLE_SPANS_MS = [7 * DAY_MS, DAY_MS, HOUR_MS];
+
+interface ZoneFormatter {
+  format: (date: Date) => string;
+}
 
 /** Without `timeZone`, the formatter has the zone that the system has now. */
 export function createZoneFormatter(timeZone?: string): Intl.DateTimeFormat {
@@ -23,22 +29,23 @@ export function createZoneFormatter(timeZone?: string): Intl.DateTimeFormat {
   });
 }
 
-// On iOS, Hermes splits the offset of `timeZoneName` into mislabeled parts, so this compares clocks.
-function readUtcOffsetMin(formatter: Intl.DateTimeFormat, timestampMs: number): number {
+// Hermes formats `timeZoneName` differently on each platform, so this compares local time with UTC.
+function readUtcOffsetMin(formatter: ZoneFormatter, timestampMs: number): number {
   const date = new Date(timestampMs);
-  const parts = formatter.formatToParts(date);
-  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find((part) => part.type === type)?.value);
+  const text = formatter.format(date);
+  const [, day, hour, minute] = LOCAL_TIME_PATTERN.exec(text) ?? [];
+  if (!day) throw new Error(`text must match ${LOCAL_TIME_PATTERN}, received "${text}"`);
   // Midnight is hour 24 in some engines.
-  const differenceMin =
-    ((getPart('hour') % 24) - date.getUTCHours()) * 60 + getPart('minute') - date.getUTCMinutes();
-  const isSameDate = getPart('day') === date.getUTCDate();
+  const localMinuteOfDay = (Number(hour) % 24) * 60 + Number(minute);
+  const differenceMin = localMinuteOfDay - (date.getUTCHours() * 60 + date.getUTCMinutes());
+  const isSameDate = Number(day) === date.getUTCDate();
   return isSameDate ? differenceMin : differenceMin - Math.sign(differenceMin) * MINUTES_PER_DAY;
 }
 
 /** Caches sampled offsets, because formatting is slow and an import asks several times a row. */
-export function createUtcOffsetReader(formatter: Intl.DateTimeFormat): GetUtcOffsetMin {
+export function createUtcOffsetReader(formatter: ZoneFormatter): GetUtcOffsetMin {
   const sampledOffsetsMin = new Map<number, number>();
+  let lastSpan = { startMs: 0, endMs: 0, offsetMin: 0 };
 
   function sampleOffsetMin(timestampMs: number): number {
     let offsetMin = sampledOffsetsMin.get(timestampMs);
@@ -50,10 +57,14 @@ export function createUtcOffsetReader(formatter: Intl.DateTimeFormat): GetUtcOff
   }
 
   return (timestampMs) => {
+    if (timestampMs >= lastSpan.startMs && timestampMs < lastSpan.endMs) return lastSpan.offsetMin;
     for (const spanMs of SAMPLE_SPANS_MS) {
-      const spanStartMs = Math.floor(timestampMs / spanMs) * spanMs;
-      const offsetMin = sampleOffsetMin(spanStartMs);
-      if (offsetMin === sampleOffsetMin(spanStartMs + spanMs)) return offsetMin;
+      const startMs = Math.floor(timestampMs / spanMs) * spanMs;
+      const span = { startMs, endMs: startMs + spanMs, offsetMin: sampleOffsetMin(startMs) };
+      if (span.offsetMin === sampleOffsetMin(span.endMs)) {
+        lastSpan = span;
+        return span.offsetMin;
+      }
     }
     return readUtcOffsetMin(formatter, timestampMs);
   };

@@ -1,5 +1,9 @@
-import { MINUTE_MS } from '../time/units';
-import { findOccurrences, type GetUtcOffsetMin, type ZonedTime } from '../time/utc-offset';
+import {
+  applyOffset,
+  findOccurrences,
+  type GetUtcOffsetMin,
+  type ZonedTime,
+} from '../time/utc-offset';
 import type { WrittenTime } from './parse-date-time';
 
 // Java's date text, which Forest writes on Android, names some zones instead of their offset.
@@ -29,20 +33,18 @@ const OFFSET_HOURS_BY_ZONE_NAME: Partial<Record<string, number[]>> = {
   aedt: [11],
 };
 
-function applyOffset(localMs: number, utcOffsetMin: number): ZonedTime {
-  return { timestampMs: localMs - utcOffsetMin * MINUTE_MS, utcOffsetMin };
+function findNamedOffsetMin(
+  { localMs, zoneName = '' }: WrittenTime,
+  getUtcOffsetMin: GetUtcOffsetMin,
+): number | undefined {
+  const offsetsMin = OFFSET_HOURS_BY_ZONE_NAME[zoneName]?.map((hours) => hours * 60);
+  return offsetsMin?.find((offsetMin) => offsetMin === getUtcOffsetMin(localMs)) ?? offsetsMin?.[0];
 }
 
 /** A time with neither an offset nor a known zone name is in the zone of `getUtcOffsetMin`. */
-export function resolveTime(
-  { localMs, utcOffsetMin, zoneName = '' }: WrittenTime,
-  getUtcOffsetMin: GetUtcOffsetMin,
-): ZonedTime {
-  if (utcOffsetMin !== undefined) return applyOffset(localMs, utcOffsetMin);
-  const offsetsMin = OFFSET_HOURS_BY_ZONE_NAME[zoneName]?.map((hours) => hours * 60) ?? [];
-  const namedOffsetMin =
-    offsetsMin.find((offsetMin) => offsetMin === getUtcOffsetMin(localMs)) ?? offsetsMin[0];
-  return namedOffsetMin === undefined
-    ? findOccurrences(localMs, { getUtcOffsetMin }).first
-    : applyOffset(localMs, namedOffsetMin);
+export function resolveTime(time: WrittenTime, getUtcOffsetMin: GetUtcOffsetMin): ZonedTime {
+  const utcOffsetMin = time.utcOffsetMin ?? findNamedOffsetMin(time, getUtcOffsetMin);
+  return utcOffsetMin === undefined
+    ? findOccurrences(time.localMs, { getUtcOffsetMin }).first
+    : applyOffset(time.localMs, utcOffsetMin);
 }

@@ -19,6 +19,10 @@ export interface ZonedTime {
   utcOffsetMin: number;
 }
 
+export function applyOffset(localMs: LocalMs, utcOffsetMin: number): ZonedTime {
+  return { timestampMs: localMs - utcOffsetMin * MINUTE_MS, utcOffsetMin };
+}
+
 /**
  * Returns when the clocks showed `localMs`. `first` and `last` differ only in the hour that repeats
  * when the clocks go back. A skipped time takes the offset from before the change.
@@ -27,16 +31,13 @@ export function findOccurrences(
   localMs: LocalMs,
   timeZone: TimeZone,
 ): { first: ZonedTime; last: ZonedTime } {
-  function applyOffsetAt(timestampMs: number): ZonedTime {
-    const utcOffsetMin = timeZone.getUtcOffsetMin(timestampMs);
-    return { timestampMs: localMs - utcOffsetMin * MINUTE_MS, utcOffsetMin };
-  }
-
-  const beforeChange = applyOffsetAt(localMs - DAY_MS);
-  const afterChange = applyOffsetAt(localMs + DAY_MS);
-  if (beforeChange.utcOffsetMin === afterChange.utcOffsetMin) {
+  const beforeChange = applyOffset(localMs, timeZone.getUtcOffsetMin(localMs - DAY_MS));
+  const laterOffsetMin = timeZone.getUtcOffsetMin(localMs + DAY_MS);
+  if (beforeChange.utcOffsetMin === laterOffsetMin) {
     return { first: beforeChange, last: beforeChange };
   }
+
+  const afterChange = applyOffset(localMs, laterOffsetMin);
   const [first = beforeChange, last = first] = [beforeChange, afterChange].filter(
     ({ timestampMs, utcOffsetMin }) => timeZone.getUtcOffsetMin(timestampMs) === utcOffsetMin,
   );
