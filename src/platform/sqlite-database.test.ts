@@ -23,6 +23,31 @@ test('gives a new database schema version 2', async () => {
   expect(sqlite.exec('PRAGMA user_version')[0]?.values).toEqual([[2]]);
 });
 
+describe('a version 1 database', () => {
+  async function openVersion1Database() {
+    const { sqlite, database } = await openDatabase();
+    await database.writeChanges([buildPut(['a'])]);
+    sqlite.exec('PRAGMA user_version = 1');
+    return { sqlite, database: createSqliteDatabase(async () => createSqlJsConnection(sqlite)) };
+  }
+
+  test('is read while every write fails', async () => {
+    const { sqlite, database } = await openVersion1Database();
+    sqlite.exec('PRAGMA query_only = ON');
+
+    expect(await database.readRows('sessions', '', 9)).toEqual([{ id: 'a', json: '{}' }]);
+  });
+
+  test('is upgraded by its first write', async () => {
+    const { sqlite, database } = await openVersion1Database();
+    await database.readRows('sessions', '', 9);
+
+    await database.writeChanges([buildPut(['b'])]);
+
+    expect(sqlite.exec('PRAGMA user_version')[0]?.values).toEqual([[2]]);
+  });
+});
+
 test('refuses a database from a newer version of the app', async () => {
   const { sqlite, database } = await openDatabase();
   sqlite.exec('PRAGMA user_version = 3');

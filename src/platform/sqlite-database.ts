@@ -21,6 +21,9 @@ const MIGRATIONS = [
   '-- Records gain fields that version 1 would drop.',
 ];
 
+/** A database of this version is read without an upgrade, which a full disk would block. */
+const MIN_READABLE_VERSION = 1;
+
 // SQLite binds at most 32,766 parameters to a statement.
 const ROWS_PER_STATEMENT = 500;
 
@@ -42,7 +45,7 @@ async function runInTransaction(
   }
 }
 
-async function migrateSchema(connection: SqliteConnection): Promise<void> {
+async function readSchemaVersion(connection: SqliteConnection): Promise<number> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const schemaVersion = row?.user_version ?? 0;
   if (schemaVersion > MIGRATIONS.length) {
@@ -51,9 +54,11 @@ async function migrateSchema(connection: SqliteConnection): Promise<void> {
       `schemaVersion must be at most ${MIGRATIONS.length}, received ${schemaVersion}`,
     );
   }
-  if (schemaVersion === MIGRATIONS.length) return;
+  return schemaVersion;
+}
 
-  await runInTransaction(connection, async () => {
+function migrateSchema(connection: SqliteConnection, schemaVersion: number): Promise<void> {
+  return runInTransaction(connection, async () => {
     for (const script of MIGRATIONS.slice(schemaVersion)) await connection.execAsync(script);
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
@@ -102,7 +107,7 @@ export async function fillNewDatabase(
   connection: SqliteConnection,
   changes: TableChange[],
 ): Promise<void> {
-  await migrateSchema(connection);
+  await migrateSchema(connection, 0);
   // A row that is no longer JSON is kept as it is.
   await connection.execAsync('PRAGMA ignore_check_constraints = ON');
   await writeChanges(connection, changes);
@@ -119,27 +124,30 @@ export function createSqliteDatabase(
   // A failed migration keeps its connection. expo-sqlite shares one native database between the
   // connections to a file, and closes it when any of them is garbage collected.
   let currentConnection: SqliteConnection | undefined;
-  let isMigrated = false;
+  let schemaVersion: number | undefined;
 
   async function getConnection(): Promise<SqliteConnection> {
     currentConnection ??= await openConnection();
     return currentConnection;
   }
 
-  async function getMigratedConnection(): Promise<SqliteConnection> {
+  async function getMigratedConnection(minVersion: number): Promise<SqliteConnection> {
     const connection = await getConnection();
-    if (!isMigrated) {
+    if (schemaVersion === undefined) {
       // FULL makes a commit survive a power loss.
       await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
-      await migrateSchema(connection);
-      isMigrated = true;
+      schemaVersion = await readSchemaVersion(connection);
+    }
+    if (schemaVersion < minVersion) {
+      await migrateSchema(connection, schemaVersion);
+      schemaVersion = MIGRATIONS.length;
     }
     return connection;
   }
 
   return {
     readRows: async (tableName, afterId, limit) => {
-      const connection = await getMigratedConnection();
+      const connection = await getMigratedConnection(MIN_READABLE_VERSION);
       return connection.getAllAsync<StoredRow>(SCAN_SQL.forward, [tableName, afterId, limit]);
     },
     salvageRows: async (tableName) => {
@@ -151,11 +159,12 @@ export function createSqliteDatabase(
         tableName,
       ).finally(() => connection.execAsync('PRAGMA writable_schema = OFF'));
     },
-    writeChanges: async (changes) => writeChanges(await getMigratedConnection(), changes),
+    writeChanges: async (changes) =>
+      writeChanges(await getMigratedConnection(MIGRATIONS.length), changes),
     closeConnection: async () => {
       const connection = currentConnection;
       currentConnection = undefined;
-      isMigrated = false;
+      schemaVersion = undefined;
       await connection?.closeAsync();
     },
   };
