@@ -2,10 +2,19 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import initSqlJs from 'sql.js';
+import { z } from 'zod';
 
 import { parseRow } from '../../src/application/store/parse-row';
 import type { Store } from '../../src/application/store/store';
-import { DEFAULT_VALUES, type TableName } from '../../src/application/store/store-schema';
+import {
+  DEFAULT_VALUES,
+  type TableName,
+  type ValueName,
+} from '../../src/application/store/store-schema';
+import { presetSchema } from '../../src/domain/presets/preset';
+import { sessionSchema } from '../../src/domain/session/session';
+import { settingsSchema } from '../../src/domain/settings/settings';
+import { mixRecipeSchema } from '../../src/domain/sound/mix-recipe';
 import { HOUR_MS } from '../../src/domain/time/units';
 import { EPOCH_ISO } from '../../src/domain/time/updated-at';
 import { createSqliteDatabase } from '../../src/platform/sqlite-database';
@@ -41,27 +50,18 @@ function listUserRecords(store: Store, tableName: TableName) {
     .sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
-// `toMatchObject` requires every stored field, and allows the defaults of fields that came later.
+// Each table and value that came after version 1 is listed here with its default.
+const EXPECTED_TABLES: Record<TableName, unknown[]> = { ...TABLES };
+const EXPECTED_VALUES: Record<ValueName, unknown> = { ...VALUES, dismissedInvalidRowKeys: [] };
+
 describe('the version 1 database', () => {
-  test.each(Object.keys(TABLES) as (keyof typeof TABLES)[])(
-    'has the table %s',
-    async (tableName) => {
-      const store = await loadStore();
+  test.each(Object.keys(EXPECTED_TABLES) as TableName[])('has the table %s', async (tableName) => {
+    expect(listUserRecords(await loadStore(), tableName)).toEqual(EXPECTED_TABLES[tableName]);
+  });
 
-      expect(listUserRecords(store, tableName)).toMatchObject(TABLES[tableName]);
-      expect(TABLES[tableName]).not.toHaveLength(0);
-    },
-  );
-
-  test.each(Object.keys(VALUES) as (keyof typeof VALUES)[])(
-    'has the value %s',
-    async (valueName) => {
-      const store = await loadStore();
-
-      expect([store.getValue(valueName)]).toMatchObject([VALUES[valueName]]);
-      expect(store.getValue(valueName)).not.toEqual(DEFAULT_VALUES[valueName]);
-    },
-  );
+  test.each(Object.keys(EXPECTED_VALUES) as ValueName[])('has the value %s', async (valueName) => {
+    expect((await loadStore()).getValue(valueName)).toEqual(EXPECTED_VALUES[valueName]);
+  });
 
   test('has no invalid row', async () => {
     const store = await loadStore();
@@ -98,7 +98,7 @@ test.each(['merge', 'replace'] as const)(
       presets: listUserRecords(store, 'presets'),
       mixes: listUserRecords(store, 'mixes'),
       settings: store.getValue('settings'),
-    }).toMatchObject(USER_DATA);
+    }).toEqual(USER_DATA);
   },
 );
 
@@ -136,7 +136,8 @@ describe('an extreme version 1 row', () => {
     const record = { ...TABLES[tableName][0]!, ...fields };
     const row = { id: record.id, json: JSON.stringify(record) };
 
-    expect(parseRow(tableName, row)).toMatchObject({
+    expect(parseRow(tableName, row)).toEqual({
+      ...row,
       isValid: true,
       record: JSON.parse(row.json) as object,
     });
@@ -155,9 +156,49 @@ describe('an extreme version 1 row', () => {
   ] as const)('of the value %s is valid (case %#)', (valueName, fields) => {
     const row = { id: valueName, json: JSON.stringify({ ...VALUES[valueName], ...fields }) };
 
-    expect(parseRow('values', row)).toMatchObject({
+    expect(parseRow('values', row)).toEqual({
+      ...row,
       isValid: true,
       record: JSON.parse(row.json) as object,
     });
   });
+});
+
+test.each(Object.entries(TABLES))('the fixture of the table %s has records', (_name, records) => {
+  expect(records).not.toHaveLength(0);
+});
+
+test.each(Object.entries(VALUES))(
+  'the fixture of the value %s is not its default',
+  (name, value) => {
+    expect(value).not.toEqual(DEFAULT_VALUES[name as ValueName]);
+  },
+);
+
+const FIELDS_AFTER_VERSION_1 = ['ringsWhenSilenced', 'breathToneVolume'];
+
+type Fields = Record<string, unknown>;
+
+function listMissingFields(schema: z.ZodObject, records: Fields[]): string[] {
+  return Object.entries<unknown>(schema.shape).flatMap(([fieldName, fieldSchema]) => {
+    if (FIELDS_AFTER_VERSION_1.includes(fieldName)) return [];
+    const values = records.flatMap((record) => record[fieldName] ?? []);
+    if (values.length === 0) return [fieldName];
+    return fieldSchema instanceof z.ZodObject
+      ? listMissingFields(fieldSchema, values as Fields[])
+      : [];
+  });
+}
+
+test.each<[string, z.ZodObject, Fields[]]>([
+  ['a session', sessionSchema, USER_DATA.sessions],
+  ['a mix', mixRecipeSchema, USER_DATA.mixes],
+  ['the settings', settingsSchema, [USER_DATA.settings]],
+  ...presetSchema.options.map((schema): [string, z.ZodObject, Fields[]] => [
+    `a ${schema.shape.mode.value} preset`,
+    schema,
+    USER_DATA.presets.filter(({ mode }) => mode === schema.shape.mode.value),
+  ]),
+])('the fixtures hold every version 1 field of %s', (_name, schema, records) => {
+  expect(listMissingFields(schema, records)).toEqual([]);
 });
