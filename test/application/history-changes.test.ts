@@ -161,6 +161,17 @@ describe('deleting a session', () => {
     expect(store.getRecords('sessions')).toEqual([session]);
   });
 
+  test('can be undone after a later deletion is undone', async () => {
+    const sessions = [session, buildSession()];
+    const { sessionDeletion, store } = await launchWithData({ sessions });
+    for (const { id } of sessions) await sessionDeletion.deleteSession(id);
+
+    await sessionDeletion.undoDeletion();
+    await sessionDeletion.undoDeletion();
+
+    expect(sessions.map(({ id }) => store.getRecord('sessions', id))).toEqual(sessions);
+  });
+
   test('can still be undone after a failed undo', async () => {
     const application = await launchWithData({ sessions: [session] });
     await application.sessionDeletion.deleteSession(session.id);

@@ -8,13 +8,19 @@ export interface SessionDeletion {
   lastDeletedSession: Observable<Session | undefined>;
   /** Also closes the session's pending summary. */
   deleteSession: (sessionId: string) => Promise<void>;
-  /** When it rejects, the deletion can still be undone. */
+  /** Each call undoes one more deletion, latest first. When it rejects, that one can still be undone. */
   undoDeletion: () => Promise<void>;
   dismissUndo: () => void;
 }
 
 export function createSessionDeletion({ store }: Core): SessionDeletion {
   const lastDeletedSession = createObservable<Session | undefined>(undefined);
+  let deletedSessions: Session[] = [];
+
+  function setDeletedSessions(sessions: Session[]): void {
+    deletedSessions = sessions;
+    lastDeletedSession.set(sessions.at(-1));
+  }
 
   async function deleteSession(sessionId: string): Promise<void> {
     await store.loadHistory();
@@ -24,20 +30,20 @@ export function createSessionDeletion({ store }: Core): SessionDeletion {
         transaction.resetValue('sessionResult');
       return store.getRecord('sessions', sessionId);
     });
-    if (session) lastDeletedSession.set(session);
+    if (session) setDeletedSessions([...deletedSessions, session]);
   }
 
   async function undoDeletion(): Promise<void> {
     const session = lastDeletedSession.get();
     if (!session) return;
     await store.runTransaction((transaction) => transaction.putRecords('sessions', [session]));
-    if (lastDeletedSession.get() === session) lastDeletedSession.set(undefined);
+    setDeletedSessions(deletedSessions.filter((deletedSession) => deletedSession !== session));
   }
 
   return {
     lastDeletedSession,
     deleteSession,
     undoDeletion,
-    dismissUndo: () => lastDeletedSession.set(undefined),
+    dismissUndo: () => setDeletedSessions([]),
   };
 }

@@ -22,7 +22,7 @@ export interface AppModel {
   queuedCommands: QueuedCommand[];
   watchInbox: SessionModel[];
   /** A kill loses these fields. */
-  memory: { clockSetbackMs: number; deletedSession?: SessionModel };
+  memory: { clockSetbackMs: number; deletedSessions: SessionModel[] };
 }
 
 export const INITIAL_MODEL: AppModel = {
@@ -32,7 +32,7 @@ export const INITIAL_MODEL: AppModel = {
   receivedWatchIds: [],
   queuedCommands: [],
   watchInbox: [],
-  memory: { clockSetbackMs: 0 },
+  memory: { clockSetbackMs: 0, deletedSessions: [] },
 };
 
 function finishTimer(model: AppModel, timer: TimerModel): AppModel {
@@ -97,6 +97,6 @@ export function receiveWatchInbox(model: AppModel): AppModel {
   };
 }
 
-export function setDeletedSession(model: AppModel, deletedSession?: SessionModel): AppModel {
-  return { ...model, memory: { ...model.memory, deletedSession } };
+export function setDeletedSessions(model: AppModel, deletedSessions: SessionModel[]): AppModel {
+  return { ...model, memory: { ...model.memory, deletedSessions } };
 }

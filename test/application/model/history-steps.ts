@@ -1,6 +1,6 @@
 import type { Application } from '../../../src/application/create-application';
 import { editSession } from '../../../src/application/history/edit-session';
-import { setDeletedSession } from './app-model';
+import { setDeletedSessions } from './app-model';
 import { editNote, putSessions, removeSession } from './history-model';
 import type { Simulation } from './simulation';
 import type { StepOf } from './steps';
@@ -34,15 +34,18 @@ export async function deleteListedSession(
   const sessionId = pickSessionId(application, sessionIndex);
   if (!sessionId) return;
   await simulation.trackUseCase(application.sessionDeletion.deleteSession(sessionId), (model) => ({
-    ...setDeletedSession(model, model.history[sessionId]),
+    ...setDeletedSessions(
+      model,
+      model.memory.deletedSessions.concat(model.history[sessionId] ?? []),
+    ),
     history: removeSession(model.history, sessionId),
   }));
 }
 
 export function undoDeletion(simulation: Simulation, { sessionDeletion }: Application) {
   return simulation.trackUseCase(sessionDeletion.undoDeletion(), (model) => {
-    const { deletedSession } = model.memory;
-    const history = putSessions(model.history, deletedSession ? [deletedSession] : []);
-    return { ...setDeletedSession(model, undefined), history };
+    const { deletedSessions } = model.memory;
+    const history = putSessions(model.history, deletedSessions.slice(-1));
+    return { ...setDeletedSessions(model, deletedSessions.slice(0, -1)), history };
   });
 }

@@ -4,7 +4,7 @@ import { deleteAllData } from '../../../src/application/transfer/delete-all-data
 import { importSessions, previewImport } from '../../../src/application/transfer/import-sessions';
 import { OWN_HEADER } from '../../builders/transfer';
 import { PASSWORD, restoreBytes } from '../../harness/backup-bytes';
-import { INITIAL_MODEL, setDeletedSession, type AppModel } from './app-model';
+import { INITIAL_MODEL, setDeletedSessions, type AppModel } from './app-model';
 import { buildExternalSession } from './external-session';
 import { importSession, mergeSessions, type SessionModel } from './history-model';
 import type { Simulation } from './simulation';
@@ -62,14 +62,14 @@ export async function restoreSavedBackup(
   if (!backup) return;
   const restore = restoreBytes({ ...application, services }, backup.bytes, mode);
   await simulation.trackUseCase(restore, (model) => {
-    const kept = setDeletedSession(mode === 'merge' ? model : clearUserData(model), undefined);
+    const kept = setDeletedSessions(mode === 'merge' ? model : clearUserData(model), []);
     return { ...kept, history: mergeSessions(kept.history, backup.sessions) };
   });
 }
 
 export function pressDeleteAllData(simulation: Simulation, application: Application) {
   return simulation.trackUseCase(deleteAllData(application), (model) => ({
-    ...setDeletedSession(clearUserData(model), undefined),
+    ...setDeletedSessions(clearUserData(model), []),
     timer: undefined,
   }));
 }
