@@ -156,6 +156,40 @@ describe('the post check-in', () => {
     expect(store.getRecords('sessions')[0]!.postClarity).toBe(expectedClarity);
   });
 
+  test('closes on Back once its rating is saved', async () => {
+    await finishRound();
+    await moveSlider('Clarity', 'valueChange', 8);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
+  describe('with a rating that cannot be saved', () => {
+    async function rateOnFullDisk() {
+      const { services } = await finishRound();
+      await moveSlider('Clarity', 'valueChange', 8);
+      services.database.failsWrites = true;
+    }
+
+    test('shows the failure on Back', async () => {
+      await rateOnFullDisk();
+
+      await pressButton('Back');
+
+      expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved. Free up/);
+    });
+
+    test('closes on a second Back', async () => {
+      await rateOnFullDisk();
+      await pressButton('Back');
+
+      await pressButton('Back');
+
+      expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+    });
+  });
+
   test('is not skipped behind the mixer', async () => {
     const { services } = await startRound();
     await pressButton(/^Mixer/);

@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,8 +19,8 @@ interface CheckInProps {
   title: string;
   /** Leaving the app submits an answer. With this set, it also skips an unanswered check-in. */
   skipsInBackground?: boolean;
-  /** Submits an answer when the screen closes, as it does on Back. */
-  submitsOnUnmount?: boolean;
+  /** Submits an answer when the screen closes. Back waits for that write, to show its failure. */
+  submitsOnClose?: boolean;
   /** `clarity` is undefined when the check-in was skipped or the slider was not touched. */
   onSubmit: (clarity: number | undefined) => Promise<void>;
 }
@@ -26,32 +28,38 @@ interface CheckInProps {
 export function CheckIn({
   title,
   skipsInBackground = false,
-  submitsOnUnmount = false,
+  submitsOnClose = false,
   onSubmit,
 }: CheckInProps): ReactElement {
   const { isForeground } = useApplication();
+  const navigation = useNavigation();
   const { runAction, errorMessage } = useAsyncAction('session');
   const [clarity, setClarity] = useState<number>();
   const isSubmittedRef = useRef(false);
 
-  function submitClarity(value?: number): void {
+  async function submitClarity(value?: number): Promise<boolean> {
     // Set before the write, whose commit unmounts this component.
     isSubmittedRef.current = true;
-    void runAction(() => onSubmit(value)).then((isSaved) => {
-      isSubmittedRef.current = isSaved;
-    });
+    isSubmittedRef.current = await runAction(() => onSubmit(value));
+    return isSubmittedRef.current;
   }
 
-  const willAutoSkip = useAutoSkip(clarity !== undefined, submitClarity);
+  const willAutoSkip = useAutoSkip(clarity !== undefined, () => void submitClarity());
 
   const submitInBackground = useEffectEvent(() => {
-    if (!isForeground.get() && (skipsInBackground || clarity !== undefined)) submitClarity(clarity);
+    if (!isForeground.get() && (skipsInBackground || clarity !== undefined))
+      void submitClarity(clarity);
   });
   useEffect(() => isForeground.subscribe(() => submitInBackground()), [isForeground]);
 
+  const hasAnswerToSubmit = submitsOnClose && clarity !== undefined;
+  // Once a failure is on display, Back leaves.
+  usePreventRemove(hasAnswerToSubmit && errorMessage === undefined, ({ data }) => {
+    void submitClarity(clarity).then((isSaved) => isSaved && navigation.dispatch(data.action));
+  });
+
   const submitOnUnmount = useEffectEvent(() => {
-    if (submitsOnUnmount && clarity !== undefined && !isSubmittedRef.current)
-      submitClarity(clarity);
+    if (hasAnswerToSubmit && !isSubmittedRef.current) void submitClarity(clarity);
   });
   useEffect(() => () => submitOnUnmount(), []);
 

@@ -51,7 +51,7 @@ function FinishedSession({ result }: { result: SessionResult }): ReactElement {
   }
 
   return isCheckInOpen ? (
-    <CheckIn title="After your session" submitsOnUnmount onSubmit={submitCheckIn} />
+    <CheckIn title="After your session" submitsOnClose onSubmit={submitCheckIn} />
   ) : (
     <SummaryScreen result={result} />
   );
