@@ -337,3 +337,20 @@ describe('Import', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/unknown format/);
   });
 });
+
+test('Merge into a corrupt database waits for the repair, and keeps the backup unlocked', async () => {
+  const bytes = await createBackupBytes({ sessions: [buildSession()] });
+  services = await createSeededServices();
+  services.database.isCorrupt = true;
+  const { store } = await renderApp(services, '/restore');
+  await unlockFile(bytes);
+  expect(screen.getByRole('button', { name: 'Merge backup' })).toBeDisabled();
+
+  await pressButton('Repair');
+  await pressButton('Save a copy');
+  await pressButton('Repair now');
+  await pressButton('Done');
+  await pressAndWait('Merge backup');
+
+  expect(store.getRecords('sessions')).toHaveLength(1);
+});

@@ -138,13 +138,33 @@ describe('a database with unreadable pages', () => {
     expect(store.getValue('entitlement').lifetime).toBe(true);
   });
 
-  test.each(['replace', 'merge'] as const)('gets every session back by %s', async (mode) => {
+  test('gets every session back by Replace', async () => {
     const application = await launchOnFile(eraseSessionPages().file);
 
-    await restoreBytes(application, await createBackupBytes({ sessions: SESSIONS }), mode);
+    await restoreBytes(application, await createBackupBytes({ sessions: SESSIONS }), 'replace');
 
     const { store } = await launchOnDisk(application.disk);
     expect(store.getRecords('sessions').map(({ id }) => id)).toEqual(SESSION_IDS);
+  });
+
+  test('gets every session back by Merge after a repair', async () => {
+    const application = await launchOnFile(eraseSessionPages().file);
+    await repairDatabase(application);
+
+    await restoreBytes(application, await createBackupBytes({ sessions: SESSIONS }), 'merge');
+
+    const { store } = await launchOnDisk(application.disk);
+    expect(store.getRecords('sessions').map(({ id }) => id)).toEqual(SESSION_IDS);
+  });
+
+  test('is not replaced by Merge, so that a copy can still be saved', async () => {
+    const application = await launchOnFile(eraseSessionPages().file);
+    const bytes = await createBackupBytes({ sessions: SESSIONS });
+
+    await expect(restoreBytes(application, bytes, 'merge')).rejects.toThrow('malformed');
+
+    const { store } = await launchOnDisk(application.disk);
+    expect(store.isCorrupt.get()).toBe(true);
   });
 });
 

@@ -4,6 +4,7 @@ import { editSession } from '../../src/application/history/edit-session';
 import { getUserData } from '../../src/application/transfer/user-data';
 import { MODES } from '../../src/domain/session/mode';
 import type { Session } from '../../src/domain/session/session';
+import { clampSessionTimes } from '../../src/domain/validation/incoming-session';
 import { presetArbitrary } from '../builders/arbitraries';
 import { buildMix, buildSession } from '../builders/records';
 import { noteArbitrary } from '../builders/transfer';
@@ -14,6 +15,7 @@ const FIRST_INSTANT = '0001-01-01T00:00:00.000Z';
 const LAST_INSTANT = '9999-12-31T23:59:59.999Z';
 
 const instantArbitrary = fc.oneof(
+  fc.nat().map((seconds) => new Date(seconds * 1000).toISOString()),
   fc.constantFrom(FIRST_INSTANT, LAST_INSTANT),
   fc
     .date({ min: new Date(FIRST_INSTANT), max: new Date(LAST_INSTANT), noInvalidDate: true })
@@ -66,7 +68,7 @@ test.each(['merge', 'replace'] as const)(
 
       expect(getUserData(target.store)).toEqual({
         ...getUserData(source.store),
-        sessions: data.sessions,
+        sessions: data.sessions?.map(clampSessionTimes),
       });
     });
     await fc.assert(property, { seed: 504, numRuns: 20 });
@@ -82,6 +84,19 @@ test('an edit of a session with the last possible updatedAt survives a backup', 
   await restoreBytes(target, await createBackupBytes(getUserData(source.store)), 'merge');
 
   expect(target.store.getRecords('sessions')).toMatchObject([{ note: 'Calm' }]);
+});
+
+test('Merge keeps an edit of a session whose updatedAt was far in the future', async () => {
+  const session = buildSession({ updatedAt: '2150-01-01T00:00:00.000Z' });
+  const source = await launchWithData({ sessions: [session] });
+  const target = await launchWithData({ sessions: [session] });
+  await editSession(source, session.id, { note: 'Calm' });
+
+  await restoreBytes(target, await createBackupBytes(getUserData(source.store)), 'merge');
+  await restoreBytes(target, await createBackupBytes({ sessions: [session] }), 'merge');
+
+  const updatedAt = new Date(source.services.clock.getNowMs()).toISOString();
+  expect(target.store.getRecords('sessions')).toEqual([{ ...session, note: 'Calm', updatedAt }]);
 });
 
 test('a backup of a database with an invalid row restores the other rows', async () => {

@@ -79,7 +79,12 @@ test('the Merge preview lists a note that was rewritten after the backup and imp
   await importSessions(application, (await previewImport(application, csvText)).sessions);
   const stored = getUserData(application.store);
 
-  const plan = planRestore(stored, { ...stored, sessions: [session] }, 'merge');
+  const plan = planRestore(
+    stored,
+    { ...stored, sessions: [session] },
+    'merge',
+    application.services.clock.getNowMs(),
+  );
 
   expect(plan.sessions.changes).toMatchObject([
     { before: { note: 'Rewritten' }, after: { note: 'Original' } },

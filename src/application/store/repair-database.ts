@@ -18,7 +18,7 @@ export async function repairDatabase({ store, services, sessionController }: Cor
   await sessionController.refreshSession();
 }
 
-/** For a restore or a deletion of all data, which a corrupt database must not prevent. */
+/** It keeps no copy of a corrupt file, so it is only for a user who chose to discard the data. */
 export async function runWithRepair<Result>(
   { store, services }: Core,
   collectChanges: (transaction: Transaction) => Result,

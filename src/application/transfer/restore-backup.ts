@@ -15,6 +15,7 @@ import type { Core } from '../core';
 import type { Application } from '../create-application';
 import { refreshSetups } from '../presets/refresh-setups';
 import { runWithRepair } from '../store/repair-database';
+import type { Transaction } from '../store/transaction';
 import { pickFile } from './pick-file';
 import { getUserData, resetUserRecords } from './user-data';
 
@@ -48,10 +49,10 @@ export async function restoreBackup(
   mode: RestoreMode,
   choices?: MergeChoices,
 ): Promise<void> {
-  const { store, sessionController, sessionDeletion } = application;
-  await store.loadHistory();
-  await runWithRepair(application, (transaction) => {
-    const plan = planRestore(getUserData(store), backup, mode, choices);
+  const { store, services, sessionController, sessionDeletion } = application;
+
+  function collectChanges(transaction: Transaction): void {
+    const plan = planRestore(getUserData(store), backup, mode, services.clock.getNowMs(), choices);
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;
     if (mode === 'replace') resetUserRecords(transaction);
@@ -60,7 +61,11 @@ export async function restoreBackup(
     transaction.putRecords('presets', presets);
     transaction.putRecords('mixes', mixes);
     transaction.setValue('settings', plan.settings);
-  });
+  }
+
+  await store.loadHistory();
+  if (mode === 'replace') await runWithRepair(application, collectChanges);
+  else await store.runTransaction(collectChanges);
   sessionDeletion.dismissUndo();
   await sessionController.refreshSession();
 }

@@ -9,6 +9,7 @@ import { settingsSchema, type Settings } from '../settings/settings';
 import { mixRecipeSchema, type MixRecipe } from '../sound/mix-recipe';
 import { TransferError } from '../transfer/transfer-error';
 import { instantSchema } from '../validation/field-schemas';
+import { clampSessionTimes } from '../validation/incoming-session';
 import { createNewerVersionError } from './backup-file';
 
 const SCHEMA_VERSION = 2;
@@ -100,7 +101,7 @@ export function decodeBackupPayload(bytes: Uint8Array): Backup {
   if (schemaVersion > SCHEMA_VERSION) throw createNewerVersionError();
   const envelope = parsePayload(envelopeSchema, payload);
   // These are the schemas of stored rows. A stricter one would skip a record that the app holds.
-  const sessions = parseValidRecords(sessionSchema, envelope.sessions);
+  const sessions = parseValidRecords(sessionSchema, envelope.sessions).map(clampSessionTimes);
   const presets = parseValidRecords(restoredPresetSchema, envelope.presets);
   const mixes = parseValidRecords(mixRecipeSchema, envelope.mixes);
   return {

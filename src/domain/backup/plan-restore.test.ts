@@ -6,6 +6,9 @@ import { planRestore } from './plan-restore';
 
 const EARLIER = '2026-07-01T10:00:00Z';
 const LATER = '2026-07-01T10:00:00.500Z';
+const NOW_MS = Date.parse('2026-07-02T10:00:00Z');
+const NEXT_MONTH = '2026-08-02T10:00:00Z';
+const FAR_FUTURE = '9999-12-31T23:59:59.999Z';
 
 function buildData(fields: Partial<UserData> = {}): UserData {
   return { sessions: [], presets: [], mixes: [], settings: DEFAULT_SETTINGS, ...fields };
@@ -19,11 +22,14 @@ test.each([
   ['writes a newer', EARLIER, LATER, 1],
   ['ignores an older', LATER, EARLIER, 0],
   ['ignores an equally old', LATER, LATER, 0],
+  ['writes a slightly postdated', LATER, NEXT_MONTH, 1],
+  ['ignores a far postdated', EARLIER, FAR_FUTURE, 0],
+  ['replaces a far postdated', FAR_FUTURE, EARLIER, 1],
 ])('Merge %s copy of a stored record', (_case, storedAt, restoredAt, expectedCount) => {
   const session = buildSession({ updatedAt: storedAt });
   const backup = buildData({ sessions: [{ ...session, updatedAt: restoredAt }] });
 
-  const plan = planRestore(buildData({ sessions: [session] }), backup, 'merge');
+  const plan = planRestore(buildData({ sessions: [session] }), backup, 'merge', NOW_MS);
 
   expect(plan.sessions.records).toHaveLength(expectedCount);
 });
@@ -45,11 +51,16 @@ test.each([
     sessions: [{ ...session, note: 'Calm', updatedAt: EARLIER }, buildSession(), buildSession()],
   });
 
-  expect(planRestore(stored, backup, mode).sessions).toMatchObject(expected);
+  expect(planRestore(stored, backup, mode, NOW_MS).sessions).toMatchObject(expected);
 });
 
 test('Replace does not count a built-in preset as removed', () => {
-  const plan = planRestore(buildData({ presets: BUILT_IN_PRESETS }), buildData(), 'replace');
+  const plan = planRestore(
+    buildData({ presets: BUILT_IN_PRESETS }),
+    buildData(),
+    'replace',
+    NOW_MS,
+  );
 
   expect(plan.presets.removedCount).toBe(0);
 });
@@ -61,14 +72,14 @@ test.each([
   const stored = buildSettingsData({ theme: 'light', updatedAt: LATER });
   const backup = buildSettingsData({ theme: 'black', updatedAt: EARLIER });
 
-  expect(planRestore(stored, backup, mode).settings.theme).toBe(expected);
+  expect(planRestore(stored, backup, mode, NOW_MS).settings.theme).toBe(expected);
 });
 
 test.each(['merge', 'replace'] as const)('%s never turns analytics on', (mode) => {
   const stored = buildSettingsData({ analyticsOn: false });
   const backup = buildSettingsData({ analyticsOn: true, updatedAt: LATER });
 
-  expect(planRestore(stored, backup, mode).settings.analyticsOn).toBe(false);
+  expect(planRestore(stored, backup, mode, NOW_MS).settings.analyticsOn).toBe(false);
 });
 
 test('Replace lists a session that differs in content and not in updatedAt', () => {
@@ -79,6 +90,7 @@ test('Replace lists a session that differs in content and not in updatedAt', () 
     buildData({ sessions: [before] }),
     buildData({ sessions: [after] }),
     'replace',
+    NOW_MS,
   );
 
   expect(plan.sessions.changes).toEqual([{ before, after }]);
@@ -88,15 +100,15 @@ test.each(['merge', 'replace'] as const)('%s lists no change for updatedAt alone
   const session = buildSession({ updatedAt: EARLIER });
   const backup = buildData({ sessions: [{ ...session, updatedAt: LATER }] });
 
-  expect(planRestore(buildData({ sessions: [session] }), backup, mode).sessions.changes).toEqual(
-    [],
-  );
+  expect(
+    planRestore(buildData({ sessions: [session] }), backup, mode, NOW_MS).sessions.changes,
+  ).toEqual([]);
 });
 
 test('Replace lists an edited built-in preset that the backup lacks as changed', () => {
   const stored = buildData({ presets: [{ ...BUILT_IN_PRESETS[0]!, order: 99 }] });
 
-  expect(planRestore(stored, buildData(), 'replace').presets.changes).toHaveLength(1);
+  expect(planRestore(stored, buildData(), 'replace', NOW_MS).presets.changes).toHaveLength(1);
 });
 
 test.each([
@@ -108,7 +120,7 @@ test.each([
     sessions: [{ ...session, note: 'Edited', updatedAt: LATER }, buildSession({ note: 'New' })],
   });
 
-  const plan = planRestore(buildData({ sessions: [session] }), backup, mode, {
+  const plan = planRestore(buildData({ sessions: [session] }), backup, mode, NOW_MS, {
     keepsStoredSessions: true,
   });
 
@@ -119,7 +131,7 @@ test('Merge reports that older settings differ', () => {
   const stored = buildSettingsData({ haptics: 1, updatedAt: LATER });
   const backup = buildSettingsData({ theme: 'black', updatedAt: EARLIER });
 
-  expect(planRestore(stored, backup, 'merge')).toMatchObject({
+  expect(planRestore(stored, backup, 'merge', NOW_MS)).toMatchObject({
     hasDifferentSettings: true,
     usesBackupSettings: false,
   });
@@ -134,9 +146,9 @@ test.each([
     const stored = buildSettingsData({ theme: 'light', updatedAt: storedAt });
     const backup = buildSettingsData({ theme: 'black', updatedAt: restoredAt });
 
-    expect(planRestore(stored, backup, 'merge', { usesBackupSettings }).settings.theme).toBe(
-      expected,
-    );
+    expect(
+      planRestore(stored, backup, 'merge', NOW_MS, { usesBackupSettings }).settings.theme,
+    ).toBe(expected);
   },
 );
 
@@ -151,7 +163,12 @@ describe('mix names', () => {
     [[], ['M2', 'M2', 'M2'], ['M2', 'M2 (2)', 'M2 (3)']],
     [['a'.repeat(40)], ['a'.repeat(40)], [`${'a'.repeat(35)}… (2)`]],
   ])('with %j stored, Merge writes %j as %j', (storedNames, restoredNames, expected) => {
-    const plan = planRestore(buildMixData(storedNames), buildMixData(restoredNames), 'merge');
+    const plan = planRestore(
+      buildMixData(storedNames),
+      buildMixData(restoredNames),
+      'merge',
+      NOW_MS,
+    );
 
     expect(plan.mixes.records.map(({ name }) => name)).toEqual(expected);
   });
@@ -160,9 +177,9 @@ describe('mix names', () => {
     ['merge', [{ oldName: 'M2', newName: 'M2 (2)' }]],
     ['replace', []],
   ] as const)('%s of a stored name reports the renames %j', (mode, expected) => {
-    expect(planRestore(buildMixData(['M2']), buildMixData(['M2']), mode).mixes.renames).toEqual(
-      expected,
-    );
+    expect(
+      planRestore(buildMixData(['M2']), buildMixData(['M2']), mode, NOW_MS).mixes.renames,
+    ).toEqual(expected);
   });
 
   test('Merge reuses the name of a stored mix that it renames', () => {
@@ -171,6 +188,8 @@ describe('mix names', () => {
       mixes: [buildMix({ name: 'M2' }), { ...mix, name: 'M1', updatedAt: LATER }],
     });
 
-    expect(planRestore(buildData({ mixes: [mix] }), backup, 'merge').mixes.renames).toEqual([]);
+    expect(planRestore(buildData({ mixes: [mix] }), backup, 'merge', NOW_MS).mixes.renames).toEqual(
+      [],
+    );
   });
 });

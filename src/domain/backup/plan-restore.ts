@@ -6,6 +6,7 @@ import type { Session } from '../session/session';
 import type { Settings } from '../settings/settings';
 import { BUILT_IN_MIXES } from '../sound/built-in-mixes';
 import type { MixRecipe } from '../sound/mix-recipe';
+import { getEditTimeMs, type Versioned } from '../time/updated-at';
 import type { UserData } from './backup-payload';
 import { assignUniqueMixNames, type MixRename } from './unique-mix-names';
 
@@ -15,10 +16,6 @@ export type RestoreMode = 'merge' | 'replace';
 export interface MergeChoices {
   keepsStoredSessions?: boolean;
   usesBackupSettings?: boolean;
-}
-
-interface Versioned {
-  updatedAt: string;
 }
 
 interface StoredRecord extends Versioned {
@@ -50,8 +47,8 @@ export interface RestorePlan extends SettingsPlan {
   mixes: TablePlan<MixRecipe> & { renames: MixRename[] };
 }
 
-function isNewer(restored: Versioned, stored: Versioned | undefined): boolean {
-  return !stored || Date.parse(restored.updatedAt) > Date.parse(stored.updatedAt);
+function isNewer(restored: Versioned, stored: Versioned | undefined, nowMs: number): boolean {
+  return !stored || getEditTimeMs(restored, nowMs) > getEditTimeMs(stored, nowMs);
 }
 
 function hasSameContent(left: Versioned, right: Versioned): boolean {
@@ -67,11 +64,12 @@ function selectRecordsToWrite<Item extends StoredRecord>(
   stored: readonly Item[],
   restored: readonly Item[],
   mode: RestoreMode,
+  nowMs: number,
   builtInRecords: readonly Item[] = [],
 ): Item[] {
   if (mode === 'replace') return [...indexById(builtInRecords.concat(restored)).values()];
   const storedById = indexById(stored);
-  return restored.filter((record) => isNewer(record, storedById.get(record.id)));
+  return restored.filter((record) => isNewer(record, storedById.get(record.id), nowMs));
 }
 
 function excludeRecords<Item extends StoredRecord>(
@@ -103,8 +101,9 @@ function planMixes(
   stored: readonly MixRecipe[],
   restored: readonly MixRecipe[],
   mode: RestoreMode,
+  nowMs: number,
 ): RestorePlan['mixes'] {
-  const writtenMixes = selectRecordsToWrite(stored, restored, mode, BUILT_IN_MIXES);
+  const writtenMixes = selectRecordsToWrite(stored, restored, mode, nowMs, BUILT_IN_MIXES);
   const keptMixes = mode === 'merge' ? excludeRecords(stored, writtenMixes) : [];
   const { mixes, renames } = assignUniqueMixNames(writtenMixes, keptMixes);
   return { ...planTable(stored, mixes, mode), renames };
@@ -114,9 +113,10 @@ function planSettings(
   stored: Settings,
   restored: Settings,
   mode: RestoreMode,
+  nowMs: number,
   choices: MergeChoices,
 ): SettingsPlan {
-  const backupWins = mode === 'replace' || isNewer(restored, stored);
+  const backupWins = mode === 'replace' || isNewer(restored, stored, nowMs);
   const usesBackupSettings = mode === 'replace' || (choices.usesBackupSettings ?? backupWins);
   const backupSettings = {
     ...restored,
@@ -136,17 +136,24 @@ export function planRestore(
   stored: UserData,
   restored: UserData,
   mode: RestoreMode,
+  nowMs: number,
   choices: MergeChoices = {},
 ): RestorePlan {
   const sessions =
     mode === 'merge' && choices.keepsStoredSessions
       ? excludeRecords(restored.sessions, stored.sessions)
-      : selectRecordsToWrite(stored.sessions, restored.sessions, mode);
-  const presets = selectRecordsToWrite(stored.presets, restored.presets, mode, BUILT_IN_PRESETS);
+      : selectRecordsToWrite(stored.sessions, restored.sessions, mode, nowMs);
+  const presets = selectRecordsToWrite(
+    stored.presets,
+    restored.presets,
+    mode,
+    nowMs,
+    BUILT_IN_PRESETS,
+  );
   return {
     sessions: planTable(stored.sessions, sessions, mode),
     presets: planTable(stored.presets, presets, mode),
-    mixes: planMixes(stored.mixes, restored.mixes, mode),
-    ...planSettings(stored.settings, restored.settings, mode, choices),
+    mixes: planMixes(stored.mixes, restored.mixes, mode, nowMs),
+    ...planSettings(stored.settings, restored.settings, mode, nowMs, choices),
   };
 }

@@ -6,7 +6,7 @@ import { noteArbitrary } from '../../../test/builders/transfer';
 import { parseSessionCsv } from '../../../test/harness/parse-session-csv';
 import type { Session } from '../session/session';
 import { DAY_MS } from '../time/units';
-import { incomingSessionSchema } from '../validation/incoming-session';
+import { clampSessionTimes, incomingSessionSchema } from '../validation/incoming-session';
 import { formatSessionCsv } from './format-session-csv';
 
 function formatNoteField(note: string) {
@@ -77,10 +77,10 @@ test('any history survives export and import, also with sessions of equal start 
   fc.assert(property, { seed: 502 });
 });
 
-test('every column of any session that the app accepts survives export and import', () => {
+describe('every column survives export and import', () => {
   const boundariesMs = ['0001', '1900', '1970', '2026', '2200', '9998'].map(Date.parse);
   const clarityArbitrary = fc.option(fc.integer({ min: 1, max: 10 }), { nil: undefined });
-  const acceptedSessionArbitrary = fc
+  const storedSessionArbitrary = fc
     .record({
       session: sessionArbitrary,
       boundaryMs: fc.constantFrom(...boundariesMs),
@@ -97,11 +97,29 @@ test('every column of any session that the app accepts survives export and impor
       ...fields,
       startedAt: new Date(boundaryMs + shiftMs).toISOString(),
       endedAt: new Date(boundaryMs + shiftMs + fields.actualSec * 1000 + pausedMs).toISOString(),
-    }))
-    .filter((session) => incomingSessionSchema.safeParse(session).success);
+    }));
 
-  const property = fc.property(acceptedSessionArbitrary, (session) => {
-    expect(exportAndImport([session])).toEqual([removeUpdatedAt(session)]);
+  test('for any session that the app accepts', () => {
+    const acceptedSessionArbitrary = storedSessionArbitrary.filter(
+      (session) => incomingSessionSchema.safeParse(session).success,
+    );
+    const property = fc.property(acceptedSessionArbitrary, (session) => {
+      expect(exportAndImport([session])).toEqual([removeUpdatedAt(session)]);
+    });
+    fc.assert(property, { seed: 508, numRuns: 1000 });
   });
-  fc.assert(property, { seed: 508, numRuns: 1000 });
+
+  test('with clamped times, for any session that version 1 could store', () => {
+    const actualSecArbitrary = fc.oneof(fc.nat(200_000), fc.maxSafeNat());
+    const property = fc.property(
+      storedSessionArbitrary,
+      actualSecArbitrary,
+      (fields, actualSec) => {
+        const session = { ...fields, actualSec };
+
+        expect(exportAndImport([session])).toEqual([removeUpdatedAt(clampSessionTimes(session))]);
+      },
+    );
+    fc.assert(property, { seed: 509, numRuns: 500 });
+  });
 });

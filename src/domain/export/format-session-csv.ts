@@ -3,6 +3,7 @@ import { unparse } from 'papaparse';
 import type { Session } from '../session/session';
 import { MINUTE_MS } from '../time/units';
 import { escapeFormula } from '../transfer/formula-escape';
+import { clampSessionTimes } from '../validation/incoming-session';
 
 const LINE_END = '\r\n';
 const HEADER = 'id,mode,startedAt,endedAt,actualSec,status,preClarity,postClarity,note';
@@ -44,5 +45,5 @@ function formatRow(session: Session): string {
 
 /** Returns RFC 4180 text, with the rows in the order of `sessions`. */
 export function formatSessionCsv(sessions: readonly Session[]): string {
-  return [HEADER, ...sessions.map(formatRow)].join(LINE_END) + LINE_END;
+  return [HEADER, ...sessions.map(clampSessionTimes).map(formatRow)].join(LINE_END) + LINE_END;
 }

@@ -2,11 +2,14 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import { sessionSchema, type Session } from '../session/session';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 
-// A session within these limits survives CSV export and import. They apply to new sessions only,
-// because stored rows and backups can hold anything that `sessionSchema` accepts.
+// A session within these limits survives CSV export and import. A new session outside them is
+// rejected. One that version 1 stored still loads, and a restore or an export clamps it.
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
+const MIN_LOCAL_MS = Date.UTC(MIN_YEAR, 0);
+const MAX_LOCAL_MS = Date.UTC(MAX_YEAR + 1, 0) - 1;
+const MAX_ACTUAL_SEC = Math.floor((MAX_LOCAL_MS - MIN_LOCAL_MS) / SECOND_MS);
 const MAX_UTC_OFFSET_MIN = 17 * 60 + 59;
 // A spreadsheet drops the seconds of both times.
 const ROUNDING_TOLERANCE_MS = MINUTE_MS;
@@ -18,7 +21,7 @@ interface SessionTimes extends Pick<Session, 'utcOffsetMin' | 'actualSec'> {
 
 export function isInSupportedYears(timestampMs: number, utcOffsetMin: number): boolean {
   const localMs = timestampMs + utcOffsetMin * MINUTE_MS;
-  return localMs >= Date.UTC(MIN_YEAR, 0) && localMs < Date.UTC(MAX_YEAR + 1, 0);
+  return localMs >= MIN_LOCAL_MS && localMs <= MAX_LOCAL_MS;
 }
 
 /** Returns the reason to reject a session, written for the user, or undefined for a valid one. */
@@ -36,14 +39,39 @@ export function getSessionTimesError(times: SessionTimes): string | undefined {
   return undefined;
 }
 
-export const incomingSessionSchema = sessionSchema.superRefine(
-  ({ startedAt, endedAt, utcOffsetMin, actualSec }, context) => {
-    const message = getSessionTimesError({
-      startedAtMs: Date.parse(startedAt),
-      endedAtMs: Date.parse(endedAt),
-      utcOffsetMin,
-      actualSec,
-    });
-    if (message !== undefined) context.addIssue({ code: 'custom', message });
-  },
-);
+function getSessionTimes({ startedAt, endedAt, utcOffsetMin, actualSec }: Session): SessionTimes {
+  return {
+    startedAtMs: Date.parse(startedAt),
+    endedAtMs: Date.parse(endedAt),
+    utcOffsetMin,
+    actualSec,
+  };
+}
+
+export const incomingSessionSchema = sessionSchema.superRefine((session, context) => {
+  const message = getSessionTimesError(getSessionTimes(session));
+  if (message !== undefined) context.addIssue({ code: 'custom', message });
+});
+
+function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Returns `session` if it is within the limits, or else a copy with the nearest times that are. */
+export function clampSessionTimes(session: Session): Session {
+  const times = getSessionTimes(session);
+  if (getSessionTimesError(times) === undefined) return session;
+  const utcOffsetMin = clampNumber(times.utcOffsetMin, -MAX_UTC_OFFSET_MIN, MAX_UTC_OFFSET_MIN);
+  const actualSec = clampNumber(times.actualSec, MIN_LOGGED_SEC, MAX_ACTUAL_SEC);
+  const minMs = MIN_LOCAL_MS - utcOffsetMin * MINUTE_MS;
+  const maxMs = MAX_LOCAL_MS - utcOffsetMin * MINUTE_MS;
+  const startedAtMs = clampNumber(times.startedAtMs, minMs, maxMs - actualSec * SECOND_MS);
+  const endedAtMs = clampNumber(times.endedAtMs, startedAtMs + actualSec * SECOND_MS, maxMs);
+  return {
+    ...session,
+    startedAt: new Date(startedAtMs).toISOString(),
+    endedAt: new Date(endedAtMs).toISOString(),
+    utcOffsetMin,
+    actualSec,
+  };
+}

@@ -1,7 +1,13 @@
+import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useRecords, useSessions, useValue } from '../../application/react/store-hooks';
+import {
+  useObservable,
+  useRecords,
+  useSessions,
+  useValue,
+} from '../../application/react/store-hooks';
 import { restoreBackup } from '../../application/transfer/restore-backup';
 import type { Backup, UserData } from '../../domain/backup/backup-payload';
 import { planRestore, type MergeChoices, type RestoreMode } from '../../domain/backup/plan-restore';
@@ -58,11 +64,16 @@ export function RestorePreviewScreen({
   const [mode, setMode] = useState<RestoreMode>('merge');
   const [choices, setChoices] = useState<MergeChoices>();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const [nowMs] = useState(() => application.services.clock.getNowMs());
+  const needsRepair = useObservable(application.store.isCorrupt) && mode === 'merge';
   const stored = useUserData();
-  const defaultPlan = useMemo(() => planRestore(stored, backup, mode), [stored, backup, mode]);
+  const defaultPlan = useMemo(
+    () => planRestore(stored, backup, mode, nowMs),
+    [stored, backup, mode, nowMs],
+  );
   const plan = useMemo(
-    () => (choices ? planRestore(stored, backup, mode, choices) : defaultPlan),
-    [stored, backup, mode, choices, defaultPlan],
+    () => (choices ? planRestore(stored, backup, mode, nowMs, choices) : defaultPlan),
+    [stored, backup, mode, nowMs, choices, defaultPlan],
   );
   // The sessions stay listed after the user chooses to keep this phone's copies.
   const sessionChanges = defaultPlan.sessions.changes;
@@ -82,7 +93,7 @@ export function RestorePreviewScreen({
 
   const footer =
     mode === 'merge' ? (
-      <Button label="Merge backup" isBusy={isBusy} onPress={runRestore} />
+      <Button label="Merge backup" isBusy={isBusy} isDisabled={needsRepair} onPress={runRestore} />
     ) : (
       <Button label="Replace with backup" isBusy={isBusy} onPress={() => setIsWarningOpen(true)} />
     );
@@ -92,6 +103,13 @@ export function RestorePreviewScreen({
       <Text variant="secondary">{describeBackup(backup, application.services.clock)}</Text>
       {damageMessage !== undefined && <Banner icon="alert" message={damageMessage} />}
       <OptionList label="How to restore" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      {needsRepair && (
+        <Banner
+          tone="error"
+          message="Some data on this phone is damaged. Repair it before you merge."
+          action={{ label: 'Repair', onPress: () => router.navigate('/repair') }}
+        />
+      )}
       <Section title="What will change">
         <ValueRow label="Sessions" value={describeChanges(plan.sessions)} />
         {mode === 'merge' && sessionChanges.length > 0 && (
