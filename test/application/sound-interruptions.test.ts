@@ -42,6 +42,16 @@ test.each([
   expect(app.getStatus()).toBe(expectedStatus);
 });
 
+test('an interruption that ends before its pause is stored leaves the session running', async () => {
+  const { application, device, startSession } = await launchWithSound();
+  await startSession(buildMeditatePreset());
+
+  await Promise.all([device.emitEvent('interrupted'), device.emitEvent('interruptionEnded')]);
+
+  expect(application.store.getValue('activeSession')?.status).toBe('running');
+  expect(device.audio.isDeviceHeld()).toBe(true);
+});
+
 test('an extension does not lengthen the time in which a session resumes by itself', async () => {
   const app = await interruptSit();
   await app.advanceToSecond(130);
@@ -57,6 +67,20 @@ describe("the user's pause is not resumed", () => {
   test('when it was made during the interruption', async () => {
     const app = await interruptSit();
     await app.dispatchAction({ type: 'pause' });
+
+    await app.device.emitEvent('interruptionEnded');
+
+    expect(app.getStatus()).toBe('paused');
+  });
+
+  test('when native code queued it during the interruption', async () => {
+    const app = await interruptSit();
+    app.services.commandQueue.commands.push({
+      id: 'pause',
+      type: 'pause',
+      sessionId: app.application.store.getValue('activeSession')!.id,
+      timestampMs: app.services.clock.getNowMs(),
+    });
 
     await app.device.emitEvent('interruptionEnded');
 

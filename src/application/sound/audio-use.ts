@@ -10,6 +10,7 @@ interface AudioUse {
   /** Ends the use, unless the device is held or the session can still resume by itself. */
   endIdleUse: () => void;
   pauseForInterruption: () => Promise<void>;
+  resumeAfterInterruption: () => Promise<void>;
 }
 
 /**
@@ -19,7 +20,7 @@ interface AudioUse {
 export function createAudioUse(core: Core): AudioUse {
   const { audio, clock } = core.services;
   const isInUse = createObservable(false);
-  // An interruption releases the device before its pause is stored, so the check waits for that.
+  // The device's release and the interruption's end can both arrive before the pause is stored.
   const enqueueTask = createTaskQueue();
   let cancelTimer: (() => void) | undefined;
 
@@ -39,5 +40,7 @@ export function createAudioUse(core: Core): AudioUse {
     beginUse: () => isInUse.set(true),
     endIdleUse,
     pauseForInterruption: () => enqueueTask(() => pauseAudibleSession(core)),
+    resumeAfterInterruption: () =>
+      enqueueTask(() => core.sessionController.dispatchAction({ type: 'endInterruption' })),
   };
 }

@@ -74,7 +74,7 @@ export function addSoundOutput(core: Core): Sound {
         previewMix.set(undefined);
         return audioUse.pauseForInterruption();
       case 'interruptionEnded':
-        return sessionController.dispatchAction({ type: 'endInterruption' });
+        return audioUse.resumeAfterInterruption();
       case 'headphonesDisconnected':
         previewMix.set(undefined);
         return muteSoundscape(core);
