@@ -13,6 +13,7 @@ function createSystem() {
   const nativeModule = {
     publishEntries: jest.fn(async (_entriesJson: string) => {}),
     isBackgroundRestricted: jest.fn(),
+    hasRefusedPrompt: jest.fn(),
     readCommands: jest.fn(),
     removeCommands: jest.fn(),
   };

@@ -31,6 +31,7 @@ export function createPhoneSurfaces({
       notifications: createNotifications({
         ...libraries,
         isBackgroundRestricted: async () => false,
+        hasRefusedPrompt: async () => false,
       }),
       sessionNotification,
       ...createIosSurfaces(nativeModule, device),
@@ -41,6 +42,7 @@ export function createPhoneSurfaces({
     notifications: createNotifications({
       ...libraries,
       isBackgroundRestricted: () => nativeModule.isBackgroundRestricted(),
+      hasRefusedPrompt: () => nativeModule.hasRefusedPrompt(),
     }),
     sessionNotification,
     ...createAndroidSurfaces({ nativeModule, appRegistry: AppRegistry, clock, device }),

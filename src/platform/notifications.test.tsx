@@ -24,6 +24,7 @@ function createSystem(
     lockScreen = IOSNotificationSetting.ENABLED,
     channel = { id: 'phase-end-gong', importance: AndroidImportance.HIGH },
     isRestricted = false,
+    hasRefusedPrompt = false,
   } = {},
   os: 'ios' | 'android' = 'android',
 ) {
@@ -62,6 +63,7 @@ function createSystem(
       linking,
       enums: NotifyKit,
       isBackgroundRestricted,
+      hasRefusedPrompt: async () => hasRefusedPrompt,
     }),
   };
 }
@@ -213,6 +215,17 @@ test.each([
     expect(notifee.requestPermission).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test('does not prompt a user who has refused on this device', async () => {
+  const { notifee, notifications } = createSystem({
+    authorizationStatus: AuthorizationStatus.DENIED,
+    hasRefusedPrompt: true,
+  });
+
+  await notifications.requestAccess();
+
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+});
 
 test('opens the alarm page when only exact alarms are missing', async () => {
   const { notifee, notifications } = createSystem({ alarm: AndroidNotificationSetting.DISABLED });

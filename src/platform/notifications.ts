@@ -32,6 +32,8 @@ interface NotificationLibraries {
   enums: AlertEnums & Pick<typeof NotifyKit, NotifyKitEnum>;
   linking: Pick<LinkingImpl, 'openSettings'>;
   isBackgroundRestricted: () => Promise<boolean>;
+  /** True after a refusal on this device, while the system would still repeat its prompt. */
+  hasRefusedPrompt: () => Promise<boolean>;
 }
 
 export function createNotifications({
@@ -40,6 +42,7 @@ export function createNotifications({
   enums,
   linking,
   isBackgroundRestricted,
+  hasRefusedPrompt,
 }: NotificationLibraries): Notifications {
   const { AlarmType, AndroidNotificationSetting, AuthorizationStatus, IOSNotificationSetting } =
     enums;
@@ -68,11 +71,11 @@ export function createNotifications({
   }
 
   /**
-   * Also asks after a denial, because the library infers Android's from a preference that a device
-   * restore brings back. Each system limits how often it shows its prompt.
+   * The status `DENIED` does not prove a refusal: on Android the library infers it from a preference
+   * that a device restore brings back.
    */
   async function requestAccess(): Promise<void> {
-    if (hasRequestedSinceLaunch || (await isAuthorized())) return;
+    if (hasRequestedSinceLaunch || (await isAuthorized()) || (await hasRefusedPrompt())) return;
     await notifee.requestPermission({ alert: true, sound: true, badge: false });
     hasRequestedSinceLaunch = true;
   }

@@ -3,13 +3,13 @@ import type { StartAction } from '../../domain/session/command';
 import type { Mode } from '../../domain/session/mode';
 import type { Core } from '../core';
 import { getSetup, getSetupMix, getStartPreset } from '../presets/setups';
-import { requestNotificationsOnce } from '../settings/request-notifications';
+import { requestNotificationAccess } from '../settings/request-notifications';
 
 type StartOptions = Pick<StartAction, 'preset' | 'mix' | 'preClarity' | 'isFinalBreak'>;
 
 /** The prompt comes before the start, so the timer does not run while it is open. Never rejects. */
 export function requestNotificationsForStart(core: Core): Promise<void> {
-  return requestNotificationsOnce(core).catch((error: unknown) =>
+  return requestNotificationAccess(core).catch((error: unknown) =>
     core.errorReporter.reportError('notifications', error),
   );
 }

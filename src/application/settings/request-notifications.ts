@@ -5,7 +5,7 @@ import type { NotificationStatus } from '../outputs/notification-output';
  * The system decides whether its prompt appears. `hasRequestedNotifications` cannot, because a
  * device restore brings it back without the permission.
  */
-export async function requestNotificationsOnce({
+export async function requestNotificationAccess({
   store,
   services,
   sessionController,
@@ -21,6 +21,6 @@ export async function requestNotificationsOnce({
 /** Shows the prompt the first time, and the system's settings page afterwards. */
 export function changeNotificationAccess(core: Core, status: NotificationStatus): Promise<void> {
   return status === 'unrequested'
-    ? requestNotificationsOnce(core)
+    ? requestNotificationAccess(core)
     : core.services.notifications.openSettings();
 }
