@@ -1,17 +1,16 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildSession } from '../builders/records';
+import type { FakeDatabase } from '../fakes/fake-database';
+import { createSeededServices } from '../harness/launch-with-data';
 import { advanceUiTimers, holdButton } from '../harness/operate-controls';
-import { pressButton, runAndFlush } from '../harness/render-app';
+import { pressButton, renderApp, runAndFlush } from '../harness/render-app';
 import { renderWithSessions } from './render-with-sessions';
 
 async function openDialogWithTwoSessions() {
-  const { services, application } = await renderWithSessions(
-    [buildSession(), buildSession()],
-    '/settings',
-  );
+  const { application } = await renderWithSessions([buildSession(), buildSession()], '/settings');
   await pressButton('Delete all data');
-  return { services, store: application.store };
+  return application;
 }
 
 test('says how many sessions will be lost', async () => {
@@ -66,4 +65,30 @@ test.each([
   );
 
   expect(store.getRecords('sessions')).toEqual([]);
+});
+
+describe.each([
+  ['an invalid row', (database: FakeDatabase) => database.tables.get('sessions')?.set('a', '{')],
+  ['a corrupt file', (database: FakeDatabase) => (database.isCorrupt = true)],
+])('with %s', (_damage, damageDatabase) => {
+  async function openDialogWithDamage() {
+    const services = await createSeededServices({ sessions: [buildSession()] });
+    damageDatabase(services.database);
+    await renderApp(services, '/settings');
+    await pressButton('Delete all data');
+  }
+
+  test('says that the damaged records will be lost too', async () => {
+    await openDialogWithDamage();
+
+    expect(screen.getByText(/^You will lose 1 session, and the damaged records/)).toBeOnTheScreen();
+  });
+
+  test('deletes all data', async () => {
+    await openDialogWithDamage();
+
+    await holdButton('Hold to delete');
+
+    expect(screen.getByText('All data deleted')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/store-hooks';
 import { formatCount } from '../../domain/text/format-count';
 import { DialogPanel } from '../../ui/dialog';
 import { Overlay } from '../../ui/overlay';
@@ -19,10 +21,13 @@ interface DataLossPanelProps {
   onClose: () => void;
 }
 
-function describeLoss(sessionCount: number | undefined): string {
+function describeLoss(sessionCount: number | undefined, hasDamage: boolean): string {
   if (sessionCount === undefined) return 'You will lose the sessions on this device.';
-  if (sessionCount === 0) return 'You will lose no sessions.';
-  return `You will lose ${formatCount(sessionCount, 'session')}.`;
+  const losses = [
+    ...(sessionCount > 0 ? [formatCount(sessionCount, 'session')] : []),
+    ...(hasDamage ? ['the damaged records that a backup leaves out'] : []),
+  ];
+  return `You will lose ${losses.length > 0 ? losses.join(', and ') : 'no sessions'}.`;
 }
 
 /** Confirms an action that only a backup can undo. */
@@ -46,6 +51,10 @@ export function DataLossPanel({
   onConfirm,
   ...panelProps
 }: DataLossPanelProps): ReactElement {
+  const { store } = useApplication();
+  const isCorrupt = useObservable(store.isCorrupt);
+  const hasDamage = useObservable(store.invalidRowKeys).length > 0 || isCorrupt;
+
   function openBackup(): void {
     panelProps.onClose();
     router.navigate('/backup');
@@ -54,7 +63,7 @@ export function DataLossPanel({
   return (
     <DialogPanel
       {...panelProps}
-      message={`${describeLoss(lostSessionCount)} ${message}`}
+      message={`${describeLoss(lostSessionCount, hasDamage)} ${message}`}
       actions={[
         { label: 'Back up first', variant: 'secondary', isDisabled: isBusy, onPress: openBackup },
       ]}
