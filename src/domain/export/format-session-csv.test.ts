@@ -77,6 +77,14 @@ test('any history survives export and import, also with sessions of equal start 
   fc.assert(property, { seed: 502 });
 });
 
+test('an exported session with an uppercase id is not imported beside itself', () => {
+  const storedSessions = [buildSession({ id: 'ABCDEF00-0000-4000-8000-000000000000' })];
+
+  const { skippedRows } = parseSessionCsv(formatSessionCsv(storedSessions), { storedSessions });
+
+  expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
+});
+
 describe('every column survives export and import', () => {
   const boundariesMs = ['0001', '1900', '1970', '2026', '2200', '9998'].map(Date.parse);
   const clarityArbitrary = fc.option(fc.integer({ min: 1, max: 10 }), { nil: undefined });

@@ -48,7 +48,8 @@ export function createDuplicateIndex(sessions: readonly ImportedSession[]): Dupl
 
   function addSession(session: ImportedSession): void {
     const isOwn = isOwnSession(session);
-    ids.add(session.id ?? deriveSessionId(session));
+    // Import lowercases a row's id, and a restored id can be in uppercase.
+    ids.add(session.id?.toLowerCase() ?? deriveSessionId(session));
     for (const timeKey of getTimeKeys(session)) {
       (isOwn ? ownModeKeys : foreignModeKeys).add(`${session.mode} ${timeKey}`);
       if (!isOwn) foreignTimeKeys.add(timeKey);
