@@ -231,4 +231,21 @@ describe('Settings', () => {
 
     expect(services.audio.playedBells).toEqual([{ bell: 'bowl', bellVolume: 35 }]);
   });
+
+  test('"Ring when silenced" is off until it is pressed', async () => {
+    const { store } = await renderApp(createFakeServices(), '/settings');
+
+    await pressControl('switch', 'Ring when silenced');
+
+    expect(store.getValue('settings').ringsWhenSilenced).toBe(true);
+  });
+
+  test('breath tones have their own volume', async () => {
+    const { store } = await renderApp(createFakeServices(), '/settings');
+    await pressControl('switch', 'Breath tones');
+
+    await moveSlider('Tone volume', 'slidingComplete', 35);
+
+    expect(store.getValue('settings')).toMatchObject({ breathToneVolume: 35, bellVolume: 80 });
+  });
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { runStep } from './run-step';
 import { Simulation } from './simulation';
-import { stepArbitrary, type Step } from './steps';
+import { firstStepsArbitrary, stepArbitrary, type Step } from './steps';
 
 // A long run: MODEL_SEQUENCE_COUNT=10000 npx jest --selectProjects unit --testPathPattern model.test
 const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 100);
@@ -25,9 +25,10 @@ test(
     const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' });
 
     const result = fc.assert(
-      fc.asyncProperty(stepsArbitrary, async (steps) => {
+      fc.asyncProperty(firstStepsArbitrary, stepsArbitrary, async (firstSteps, steps) => {
         const simulation = new Simulation();
-        for (const step of [OPEN_APP, ...steps, ...FINAL_STEPS]) await runStep(simulation, step);
+        for (const step of [OPEN_APP, ...firstSteps, ...steps, ...FINAL_STEPS])
+          await runStep(simulation, step);
       }),
       { seed: SEED, numRuns: SEQUENCE_COUNT, unbiased: true, includeErrorInReport: true },
     );

@@ -39,7 +39,7 @@ export class Simulation {
   backup?: { bytes: Uint8Array; sessions: SessionModel[] };
   /** True from a kill in an update, or a clock setback, until the app can next store an update. */
   mayHaveStaleNotifications = false;
-  /** True from a kill, an interruption or a failed write, until the app next holds the device. */
+  /** True from a kill, an interruption or a failed write, until the app can next open the device. */
   mayLackAudio = false;
   /** The one-alert rule does not apply to a phase end up to this instant. */
   uncheckedUntilMs = -Infinity;
@@ -69,6 +69,7 @@ export class Simulation {
   launchApp(callCountBeforeKill: number) {
     this.applyChange((model) => ({ ...model, memory: INITIAL_MODEL.memory }));
     this.services.appState.setForeground(true);
+    this.mayLackAudio = this.services.audio.failsToStart;
     this.process = new AppProcess(this.services, callCountBeforeKill, () => this.stopAudio());
   }
 

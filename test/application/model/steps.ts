@@ -54,6 +54,15 @@ function defineStep<const Type extends string, Fields extends object>(
   return { weight, arbitrary };
 }
 
+const phoneVolumeStep = defineStep(4, 'setPhoneVolume', {
+  isSilenced: fc.boolean(),
+  isMediaMuted: fc.constantFrom(false, false, true),
+});
+const soundSettingsStep = defineStep(3, 'changeSoundSettings', { changes: soundSettings });
+
+/** Each sequence starts with these, so that few of its phase ends have the default sound. */
+export const firstStepsArbitrary = fc.tuple(phoneVolumeStep.arbitrary, soundSettingsStep.arbitrary);
+
 export const stepArbitrary = fc.oneof(
   defineStep(8, 'start', { planName, hasSoundscape: fc.boolean(), clockJumpSec }),
   defineStep(14, 'pressControl', { action: fc.constantFrom(...TIMER_ACTIONS), clockJumpSec }),
@@ -65,15 +74,12 @@ export const stepArbitrary = fc.oneof(
   defineStep(20, 'advanceTime', { durationSec }),
   defineStep(8, 'openApp', { clockJumpSec }),
   defineStep(4, 'killApp', {}),
-  defineStep(5, 'lockPhone', {}),
+  defineStep(10, 'lockPhone', {}),
   defineStep(6, 'beginInterruption', { blocksAudio: fc.boolean() }),
   defineStep(10, 'endInterruption', { isReported: fc.constantFrom(true, true, false) }),
   defineStep(2, 'disconnectHeadphones', {}),
-  defineStep(4, 'setPhoneVolume', {
-    isSilenced: fc.boolean(),
-    isMediaMuted: fc.constantFrom(false, false, true),
-  }),
-  defineStep(5, 'changeSoundSettings', { changes: soundSettings }),
+  phoneVolumeStep,
+  soundSettingsStep,
   defineStep(2, 'changeTimeZone', { timeZone }),
   defineStep(2, 'failWrites', {}),
   defineStep(2, 'failLoad', { tableName: fc.constantFrom('values', 'mixes', 'sessions') }),
