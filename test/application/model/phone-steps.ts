@@ -56,6 +56,8 @@ async function scheduleNativeNotifications(simulation: Simulation) {
   const { notifications } = simulation.services;
   // The notifications follow the first model, which may not be the true one.
   if (simulation.models.length > 1) simulation.mayHaveStaleNotifications = true;
+  // A command that leaves the timer interrupted did not apply, and changes no notification.
+  if (getWidgetTimer(simulation)?.interruptedAtMs !== undefined) return;
   for (const { id } of notifications.pending) await notifications.cancelNotification(id);
   const alerts = listChosenAlerts(
     getWidgetTimer(simulation),
