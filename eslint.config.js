@@ -5,11 +5,12 @@ const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**/*.{ts,tsx}'];
 
-/** The layers that each layer may import. See docs/architecture.md. */
+/** The layers that each layer may import, besides src/primitives. See docs/architecture.md. */
 const ALLOWED_IMPORTS = {
   'index.ts': ['src/register-app.tsx', 'src/platform'],
   'src/register-app.tsx': ['src/app-root.tsx', 'src/application', 'src/services'],
   'src/app-root.tsx': ['src/application'],
+  'src/primitives': [],
   'src/domain': [],
   'src/audio': ['src/domain'],
   'src/services': ['src/domain', 'contracts'],
@@ -26,7 +27,7 @@ const LAYERS = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'test', 'bench'];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedLayers]) => ({
   target,
-  from: LAYERS.filter((layer) => layer !== target && !allowedLayers.includes(layer)),
+  from: LAYERS.filter((layer) => ![target, 'src/primitives', ...allowedLayers].includes(layer)),
   message: `${target} may import only: ${allowedLayers.join(', ') || 'its own files'}.`,
 }));
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createVoice } from '../../src/audio/graph/voice';
 import { scheduleNote } from '../../src/audio/tones/resonator';
 import { BELL_TIMBRES } from '../../src/audio/tones/timbres';
-import { MAX_ALERT_SOUND_SEC } from '../../src/domain/session/phase-notifications';
+import { MAX_ALERT_SOUND_SEC } from '../../src/domain/notifications/phase-notifications';
 import { BELLS, type Bell } from '../../src/domain/sound/bell';
 
 export const SOUND_DIRECTORY = path.join(__dirname, '../../assets/alert-sounds');

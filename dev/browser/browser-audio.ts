@@ -1,4 +1,4 @@
-import { createAudio } from '../../src/platform/audio';
+import { createAudio } from '../../src/platform/audio/audio';
 import type { Audio } from '../../src/services/audio';
 import type { Clock } from '../../src/services/clock';
 

@@ -2,7 +2,7 @@ import {
   KEY_BYTE_COUNT,
   PBKDF2_ITERATION_COUNT,
   TAG_BYTE_COUNT,
-} from '../../src/domain/backup/backup-file';
+} from '../../src/domain/transfer/backup/backup-file';
 import type { Cipher } from '../../src/services/cipher';
 
 function importKey(bytes: Uint8Array, algorithm: string, usage: KeyUsage): Promise<CryptoKey> {

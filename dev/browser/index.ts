@@ -4,9 +4,9 @@ import * as ExpoDevice from 'expo-device';
 import * as Localization from 'expo-localization';
 import { AppState, TextInput } from 'react-native';
 
-import { createAppState } from '../../src/platform/app-state';
-import { createDevice } from '../../src/platform/device';
-import { createSystemClock } from '../../src/platform/system-clock';
+import { createAppState } from '../../src/platform/device/app-state';
+import { createDevice } from '../../src/platform/device/device';
+import { createSystemClock } from '../../src/platform/device/system-clock';
 import { registerApp } from '../../src/register-app';
 import { FakeAds } from '../fakes/fake-ads';
 import { FakeAnalytics } from '../fakes/fake-analytics';
@@ -20,8 +20,8 @@ import { FakeFeatureFlags } from '../fakes/fake-feature-flags';
 import { FakeHaptics } from '../fakes/fake-haptics';
 import { FakeNotifications } from '../fakes/fake-notifications';
 import { FakeSessionNotification } from '../fakes/fake-session-notification';
-import { FakeSurfaces } from '../fakes/fake-surfaces';
 import { FakeWatchLink } from '../fakes/fake-watch-link';
+import { FakeWidgets } from '../fakes/fake-widgets';
 import { SampleAdVideo } from '../fakes/sample-ad-video';
 import { createBrowserAudio } from './browser-audio';
 import { createBrowserCipher } from './browser-cipher';
@@ -57,6 +57,6 @@ registerApp({
   haptics: new FakeHaptics(),
   notifications: new FakeNotifications(clock),
   sessionNotification: new FakeSessionNotification(),
-  surfaces: new FakeSurfaces(),
+  widgets: new FakeWidgets(),
   watchLink: new FakeWatchLink(),
 });

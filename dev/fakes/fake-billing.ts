@@ -1,4 +1,4 @@
-import type { PurchaseResult, Verification } from '../../src/domain/entitlement/purchase-result';
+import type { PurchaseResult, Verification } from '../../src/domain/purchases/purchase-result';
 import type { Billing } from '../../src/services/billing';
 
 /** Grants the purchase locally. */

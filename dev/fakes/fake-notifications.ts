@@ -1,4 +1,4 @@
-import type { PhaseNotification } from '../../src/domain/session/phase-notifications';
+import type { PhaseNotification } from '../../src/domain/notifications/phase-notifications';
 import type { Clock } from '../../src/services/clock';
 import type { Notice, NotificationAccess, Notifications } from '../../src/services/notifications';
 

@@ -1,7 +1,7 @@
 import type {
   NotificationAction,
   SessionNotificationContent,
-} from '../../src/domain/surfaces/session-notification-content';
+} from '../../src/domain/notifications/session-notification-content';
 import type {
   NotificationEventListener,
   SessionNotification,

@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '../features/export/export-screen';
+export { ExportScreen as default } from '../features/transfer/export/export-screen';

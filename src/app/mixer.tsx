@@ -1,1 +1,1 @@
-export { MixerScreen as default } from '../features/mixer/mixer-screen';
+export { MixerScreen as default } from '../features/sound/mixer-screen';

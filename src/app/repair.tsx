@@ -1,1 +1,1 @@
-export { RepairScreen as default } from '../features/shell/repair-screen';
+export { RepairScreen as default } from '../features/storage/repair-screen';

@@ -1,22 +1,29 @@
 import type { Session } from '../domain/session/session';
+import {
+  createObservable,
+  type Observable,
+  type WritableObservable,
+} from '../primitives/observable';
 import type { Services } from '../services/services';
 import { createAdPlayer, type AdPlayer } from './ads/ad-player';
 import { createInterstitials, type Interstitials } from './ads/interstitials';
 import { createBreadcrumbs, type Breadcrumbs } from './analytics/breadcrumbs';
+import { refreshFlagsAtLaunch } from './analytics/flags';
 import { startAnalytics } from './analytics/start-analytics';
+import { addDisplayOutput } from './breath/display-output';
+import { addHapticsOutput } from './breath/haptics-output';
 import { createCore, loadCore, type Core } from './core';
-import { refreshFlagsAtLaunch } from './flags/refresh-flags-at-launch';
 import { createSessionDeletion, type SessionDeletion } from './history/session-deletion';
-import { addDisplayOutput } from './outputs/display-output';
-import { addHapticsOutput } from './outputs/haptics-output';
-import { addNotificationOutput, type NotificationStatus } from './outputs/notification-output';
+import {
+  addNotificationOutput,
+  type NotificationStatus,
+} from './notifications/notification-output';
+import { addSessionNotificationOutput } from './notifications/session-notification-output';
 import { createPurchases, type Purchases } from './purchases/purchases';
-import { createObservable, type Observable, type WritableObservable } from './runtime/observable';
 import { addSoundOutput, type Sound } from './sound/sound-output';
-import { addSessionNotificationOutput } from './surfaces/session-notification-output';
-import { addSurfacesOutput } from './surfaces/surfaces-output';
-import { deleteExpiredFiles } from './transfer/delete-temporary-files';
+import { deleteExpiredFiles } from './transfer/files';
 import { addWatchOutput } from './watch/watch-output';
+import { addWidgetsOutput } from './widgets/widgets-output';
 
 export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
@@ -38,7 +45,7 @@ export function createApplication(services: Services): Application {
   const sound = addSoundOutput(core);
   const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);
-  addSurfacesOutput(core, notificationStatus);
+  addWidgetsOutput(core, notificationStatus);
   addHapticsOutput(core);
   const isSessionScreenFocused = addDisplayOutput(core);
   addWatchOutput(core);

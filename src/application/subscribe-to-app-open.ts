@@ -4,11 +4,11 @@ import type { Core } from './core';
  * The listener runs once the store has loaded in the foreground, and at each return to it.
  * It does not run for a launch that only handles a notification or a widget.
  */
-export function subscribeToAppOpen({ store, isForeground }: Core, listener: () => void): void {
+export function subscribeToAppOpen({ storage, isForeground }: Core, listener: () => void): void {
   function notifyIfOpen(): void {
-    if (isForeground.get() && store.loadStatus.get() === 'loaded') listener();
+    if (isForeground.get() && storage.loadStatus.get() === 'loaded') listener();
   }
 
-  store.loadStatus.subscribe(notifyIfOpen);
+  storage.loadStatus.subscribe(notifyIfOpen);
   isForeground.subscribe(notifyIfOpen);
 }

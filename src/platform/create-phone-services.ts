@@ -20,21 +20,21 @@ import QuickCrypto from 'react-native-quick-crypto';
 
 import type { WatchLinkModule } from '../../modules/watch-link/watch-link-module';
 import type { Services } from '../services/services';
-import { createAppState } from './app-state';
-import { createAppearance } from './appearance';
-import { createCipher } from './cipher';
-import { createCrashHandler } from './crash-handler';
-import { createPhoneAudio } from './create-phone-audio';
-import { createPhoneBackendServices } from './create-phone-backend-services';
-import { createPhoneSurfaces } from './create-phone-surfaces';
-import { createDateTimePicker } from './date-time-picker';
-import { createDevice } from './device';
-import { createDisplay } from './display';
-import { createFiles } from './files';
-import { createHaptics } from './haptics';
-import { createSqliteStorage } from './sqlite-storage';
-import { createSystemClock } from './system-clock';
-import { createWatchLink } from './watch-link';
+import { createPhoneAudio } from './audio/create-phone-audio';
+import { createPhoneBackendServices } from './backend/create-phone-backend-services';
+import { createAppState } from './device/app-state';
+import { createAppearance } from './device/appearance';
+import { createCrashHandler } from './device/crash-handler';
+import { createDateTimePicker } from './device/date-time-picker';
+import { createDevice } from './device/device';
+import { createDisplay } from './device/display';
+import { createHaptics } from './device/haptics';
+import { createSystemClock } from './device/system-clock';
+import { createCipher } from './storage/cipher';
+import { createFiles } from './storage/files';
+import { createSqliteStorage } from './storage/sqlite-storage';
+import { createPhoneWidgets } from './widgets/create-phone-widgets';
+import { createWatchLink } from './widgets/watch-link';
 
 /** A service that takes more than one factory call has a `create-phone-*.ts` file of its own. */
 export function createPhoneServices(): Services {
@@ -47,7 +47,7 @@ export function createPhoneServices(): Services {
   });
   return {
     ...createPhoneBackendServices({ clock, device }),
-    ...createPhoneSurfaces({ clock, device }),
+    ...createPhoneWidgets({ clock, device }),
     ...createSqliteStorage({ sqlite: SQLite, fs: BlobUtil.fs, base64: QuickBase64 }),
     appearance: createAppearance({ appearance: Appearance, systemUi: SystemUi }),
     appState: createAppState(AppState),

@@ -1,4 +1,4 @@
-import type { EncryptedData } from '../domain/backup/backup-file';
+import type { EncryptedData } from '../domain/transfer/backup/backup-file';
 
 /** PBKDF2-HMAC-SHA256 and AES-256-GCM, with the parameters of the backup format. */
 export interface Cipher {

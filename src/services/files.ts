@@ -1,5 +1,5 @@
-import type { PaperSize } from '../domain/export/paper-size';
 import type { SaveResult } from '../domain/transfer/delivery';
+import type { PaperSize } from '../domain/transfer/export/paper-size';
 
 export interface NamedFile {
   name: string;

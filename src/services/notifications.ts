@@ -1,4 +1,4 @@
-import type { PhaseNotification } from '../domain/session/phase-notifications';
+import type { PhaseNotification } from '../domain/notifications/phase-notifications';
 
 /** `granted`, or the reason why an alert can be missed. */
 export type NotificationAccess =

@@ -17,8 +17,8 @@ import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Notifications } from './notifications';
 import type { SessionNotification } from './session-notification';
-import type { Surfaces } from './surfaces';
 import type { WatchLink } from './watch-link';
+import type { Widgets } from './widgets';
 
 /** Everything outside the app. Each entry point passes in its own implementations. */
 export interface Services {
@@ -42,6 +42,6 @@ export interface Services {
   haptics: Haptics;
   notifications: Notifications;
   sessionNotification: SessionNotification;
-  surfaces: Surfaces;
+  widgets: Widgets;
   watchLink: WatchLink;
 }

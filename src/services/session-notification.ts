@@ -1,7 +1,7 @@
 import type {
   NotificationAction,
   SessionNotificationContent,
-} from '../domain/surfaces/session-notification-content';
+} from '../domain/notifications/session-notification-content';
 
 /** `action` is undefined when a phase-end notification was delivered. */
 export type NotificationEventListener = (action?: NotificationAction) => Promise<void>;

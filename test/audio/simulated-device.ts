@@ -1,5 +1,5 @@
-import { createAudio } from '../../src/platform/audio';
-import type { AudioSessionEvent } from '../../src/platform/audio-session';
+import { createAudio } from '../../src/platform/audio/audio';
+import type { AudioSessionEvent } from '../../src/platform/audio/audio-session';
 import { START_MS, type FakeClock } from '../fakes/fake-clock';
 import { flushPromises } from '../fakes/flush-promises';
 import { createSimulatedContext } from './simulated-context';

@@ -1,10 +1,10 @@
 import type { VerificationRequest } from '@focus-timer/contracts';
 
-import { createAds } from '../../src/platform/ads';
-import { createAnalytics } from '../../src/platform/analytics';
-import { createBackendClient } from '../../src/platform/backend-client';
-import { createBilling } from '../../src/platform/billing';
-import { createFeatureFlags } from '../../src/platform/feature-flags';
+import { createAds } from '../../src/platform/backend/ads';
+import { createAnalytics } from '../../src/platform/backend/analytics';
+import { createBackendClient } from '../../src/platform/backend/backend-client';
+import { createBilling } from '../../src/platform/backend/billing';
+import { createFeatureFlags } from '../../src/platform/backend/feature-flags';
 import { FakeIap } from '../fakes/fake-iap';
 import { FakeVideoPlayer } from '../fakes/fake-video-player';
 import { createFakeServices } from '../harness/fake-services';

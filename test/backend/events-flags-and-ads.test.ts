@@ -3,7 +3,7 @@ import { waitUntil } from '../../server/test/wait-until';
 import { watchRewardedAd } from '../../src/application/ads/watch-rewarded-ad';
 import { trackEvent } from '../../src/application/analytics/track-event';
 import type { Application } from '../../src/application/create-application';
-import { exportSessions } from '../../src/application/transfer/export-sessions';
+import { exportSessions } from '../../src/application/transfer/export/export-sessions';
 import { completeSession } from '../harness/complete-session';
 import { createConnectedPhone } from './create-connected-phone';
 
@@ -23,8 +23,8 @@ beforeAll(async () => {
 beforeEach(() => server.database.query('TRUNCATE events'));
 afterAll(() => server.close());
 
-function waitForEmptyQueue({ store }: Application) {
-  return waitUntil(() => store.getValue('eventQueue')?.events.length === 0);
+function waitForEmptyQueue({ storage }: Application) {
+  return waitUntil(() => storage.getValue('eventQueue')?.events.length === 0);
 }
 
 const countStoredEvents = () =>
@@ -83,10 +83,10 @@ describe('events', () => {
 test("the server's flags are stored at launch", async () => {
   server.writeFlags({ adFrequency: 7, badgeCopyVariant: 'encouraging' });
 
-  const { store } = await createConnectedPhone().launchApp(server.url);
-  await waitUntil(() => store.getValue('flags').adFrequency !== 3);
+  const { storage } = await createConnectedPhone().launchApp(server.url);
+  await waitUntil(() => storage.getValue('flags').adFrequency !== 3);
 
-  expect(store.getValue('flags')).toEqual({ adFrequency: 7, badgeCopyVariant: 'encouraging' });
+  expect(storage.getValue('flags')).toEqual({ adFrequency: 7, badgeCopyVariant: 'encouraging' });
 });
 
 describe('ads', () => {

@@ -1,10 +1,10 @@
 import { startMockServer, type MockResponse } from '../../server/test/mock-server';
 import { waitUntil } from '../../server/test/wait-until';
-import { loadAd } from '../../src/application/ads/load-ad';
+import { loadAd } from '../../src/application/ads/ad-player';
 import { watchRewardedAd } from '../../src/application/ads/watch-rewarded-ad';
 import { trackEvent } from '../../src/application/analytics/track-event';
-import { completeSession } from '../harness/complete-session';
 import { buildPurchase } from '../fakes/fake-iap';
+import { completeSession } from '../harness/complete-session';
 import { seedDatabase } from '../harness/launch-application';
 import { createConnectedPhone } from './create-connected-phone';
 
@@ -65,7 +65,7 @@ describe.each<[string, MockResponse | 'closed']>([
 
     await completeSession(application, phone.services);
 
-    expect(application.store.getRecords('sessions')).toMatchObject([{ status: 'completed' }]);
+    expect(application.storage.getRecords('sessions')).toMatchObject([{ status: 'completed' }]);
   });
 
   test('does not remove lifetime', async () => {
@@ -73,10 +73,10 @@ describe.each<[string, MockResponse | 'closed']>([
       transaction.setValue('entitlement', LIFETIME),
     );
 
-    const { store } = await phone.launchApp(backendUrl);
+    const { storage } = await phone.launchApp(backendUrl);
     await waitForFailure('billing');
 
-    expect(store.getValue('entitlement')).toEqual(LIFETIME);
+    expect(storage.getValue('entitlement')).toEqual(LIFETIME);
   });
 
   test('prevents a payment', async () => {
@@ -90,10 +90,10 @@ describe.each<[string, MockResponse | 'closed']>([
   test('does not grant lifetime', async () => {
     phone.iap.listedPurchases = [buildPurchase('token')];
 
-    const { store } = await phone.launchApp(backendUrl);
+    const { storage } = await phone.launchApp(backendUrl);
     await waitForFailure('billing');
 
-    expect(store.getValue('entitlement')).toEqual({ lifetime: false });
+    expect(storage.getValue('entitlement')).toEqual({ lifetime: false });
   });
 
   test('leaves the cached flags', async () => {
@@ -101,10 +101,10 @@ describe.each<[string, MockResponse | 'closed']>([
       transaction.setValue('flags', CACHED_FLAGS),
     );
 
-    const { store } = await phone.launchApp(backendUrl);
+    const { storage } = await phone.launchApp(backendUrl);
     await waitForFailure('flags');
 
-    expect(store.getValue('flags')).toEqual(CACHED_FLAGS);
+    expect(storage.getValue('flags')).toEqual(CACHED_FLAGS);
   });
 
   test('has no video', async () => {
@@ -124,7 +124,7 @@ describe.each<[string, MockResponse | 'closed']>([
     await trackEvent(application, EXPORT_EVENT);
     await waitForFailure('analytics');
 
-    expect(application.store.getValue('eventQueue')?.events).toMatchObject([EXPORT_EVENT]);
+    expect(application.storage.getValue('eventQueue')?.events).toMatchObject([EXPORT_EVENT]);
   });
 });
 
@@ -135,7 +135,7 @@ test('a batch that is refused with HTTP 400 is dropped, so that it cannot block 
   await trackEvent(application, EXPORT_EVENT);
   await waitUntil(() => hasLoggedError('analytics'));
 
-  expect(application.store.getValue('eventQueue')?.events).toEqual([]);
+  expect(application.storage.getValue('eventQueue')?.events).toEqual([]);
 });
 
 test('requests for flags and ads carry no install id', async () => {

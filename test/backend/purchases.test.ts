@@ -22,8 +22,8 @@ async function buyLifetime(
   return { ...phone, application };
 }
 
-function getPurchaseState({ store, purchases }: Application) {
-  return { status: purchases.status.get(), lifetime: store.getValue('entitlement').lifetime };
+function getPurchaseState({ storage, purchases }: Application) {
+  return { status: purchases.status.get(), lifetime: storage.getValue('entitlement').lifetime };
 }
 
 async function waitForStatusChange({ purchases }: Application, oldStatus: string) {

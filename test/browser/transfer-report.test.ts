@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getPaperSize } from '../../src/domain/export/paper-size';
-import { renderReportHtml } from '../../src/domain/export/render-report-html';
-import { getCoveredRange } from '../../src/domain/export/select-sessions';
+import { getPaperSize } from '../../src/domain/transfer/export/paper-size';
+import { renderReportHtml } from '../../src/domain/transfer/export/render-report-html';
+import { getCoveredRange } from '../../src/domain/transfer/export/select-sessions';
 import { buildSession } from '../builders/records';
 import { expect, test } from './fixtures';
 

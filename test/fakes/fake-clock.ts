@@ -1,5 +1,5 @@
 import type { GetUtcOffsetMin } from '../../src/domain/time/utc-offset';
-import { createUtcOffsetReader, createZoneFormatter } from '../../src/platform/system-clock';
+import { createUtcOffsetReader, createZoneFormatter } from '../../src/platform/device/system-clock';
 import type { Clock } from '../../src/services/clock';
 import { flushPromises } from './flush-promises';
 

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 
-import type { SqliteLibraries } from '../../src/platform/sqlite-storage';
+import type { SqliteLibraries } from '../../src/platform/storage/sqlite-storage';
 import { createSqlJsConnection } from './sql-js-connection';
 
 export const DATABASE_PATH = '/SQLite/focus-timer.db';

@@ -1,7 +1,7 @@
 import type { VideoPlayerEvents } from 'expo-video';
 import { EventEmitter } from 'node:events';
 
-import type { AdVideoPlayer } from '../../src/platform/ad-playback';
+import type { AdVideoPlayer } from '../../src/platform/backend/ad-playback';
 
 /** expo-video's player. Like a native shared object, it throws once it has been released. */
 export class FakeVideoPlayer implements AdVideoPlayer {

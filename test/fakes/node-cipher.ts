@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, pbkdf2, pbkdf2Sync } from 'node:crypto';
 
-import { KEY_BYTE_COUNT } from '../../src/domain/backup/backup-file';
-import { createCipher } from '../../src/platform/cipher';
+import { KEY_BYTE_COUNT } from '../../src/domain/transfer/backup/backup-file';
+import { createCipher } from '../../src/platform/storage/cipher';
 import type { Cipher } from '../../src/services/cipher';
 
 /** The phone's cipher, on `node:crypto`. */

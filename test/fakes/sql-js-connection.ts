@@ -1,7 +1,7 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Database, SqlValue } from 'sql.js';
 
-import type { SqliteConnection } from '../../src/platform/sqlite-database';
+import type { SqliteConnection } from '../../src/platform/storage/sqlite-database';
 
 /** Runs the phone's SQL on sql.js, behind the interface of expo-sqlite. */
 export function createSqlJsConnection(database: Database): SqliteConnection {

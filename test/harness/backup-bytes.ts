@@ -1,10 +1,10 @@
-import { createBackup } from '../../src/application/transfer/create-backup';
+import { createBackup } from '../../src/application/transfer/backup/create-backup';
 import {
   pickBackupFile,
   restoreBackup,
   unlockBackup,
-} from '../../src/application/transfer/restore-backup';
-import type { RestoreMode } from '../../src/domain/backup/plan-restore';
+} from '../../src/application/transfer/backup/restore-backup';
+import type { RestoreMode } from '../../src/domain/transfer/backup/plan-restore';
 import type { FakeServices } from './fake-services';
 import { launchWithData, type FakeApplication, type StoredData } from './launch-with-data';
 

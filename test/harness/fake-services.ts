@@ -10,8 +10,8 @@ import { FakeFeatureFlags } from '../../dev/fakes/fake-feature-flags';
 import { FakeHaptics } from '../../dev/fakes/fake-haptics';
 import { FakeNotifications } from '../../dev/fakes/fake-notifications';
 import { FakeSessionNotification } from '../../dev/fakes/fake-session-notification';
-import { FakeSurfaces } from '../../dev/fakes/fake-surfaces';
 import { FakeWatchLink } from '../../dev/fakes/fake-watch-link';
+import { FakeWidgets } from '../../dev/fakes/fake-widgets';
 import type { Services } from '../../src/services/services';
 import { FakeAppState } from '../fakes/fake-app-state';
 import { FakeAudio } from '../fakes/fake-audio';
@@ -46,7 +46,7 @@ export function createFakeServices() {
     haptics: new FakeHaptics(),
     notifications: new FakeNotifications(clock),
     sessionNotification: new FakeSessionNotification(),
-    surfaces: new FakeSurfaces(),
+    widgets: new FakeWidgets(),
     watchLink: new FakeWatchLink(),
   } satisfies Services;
 }

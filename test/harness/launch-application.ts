@@ -1,6 +1,6 @@
 import { createApplication } from '../../src/application/create-application';
-import { createStore } from '../../src/application/store/store';
-import type { Transaction } from '../../src/application/store/transaction';
+import { createStorage } from '../../src/application/storage/storage';
+import type { Transaction } from '../../src/application/storage/transaction';
 import type { Services } from '../../src/services/services';
 import type { FakeClock } from '../fakes/fake-clock';
 import { flushPromises } from '../fakes/flush-promises';
@@ -14,8 +14,8 @@ export async function launchApplication(services: Services & { clock: FakeClock 
 }
 
 /** A store without an application. An error that it would report fails the test. */
-export function openStore(database: Services['database']) {
-  return createStore(database, (error) => {
+export function openStorage(database: Services['database']) {
+  return createStorage(database, (error) => {
     throw error;
   });
 }
@@ -25,5 +25,5 @@ export function seedDatabase(
   { database }: Pick<Services, 'database'>,
   collectChanges: (transaction: Transaction) => void,
 ) {
-  return openStore(database).runTransaction(collectChanges);
+  return openStorage(database).runTransaction(collectChanges);
 }

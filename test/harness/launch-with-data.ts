@@ -1,6 +1,6 @@
 import type { Application } from '../../src/application/create-application';
-import type { UserData } from '../../src/domain/backup/backup-payload';
 import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings/settings';
+import type { UserData } from '../../src/domain/transfer/backup/backup-payload';
 import { createFakeServices, type FakeServices } from './fake-services';
 import { launchApplication, seedDatabase } from './launch-application';
 

@@ -1,6 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { runAndFlush } from './render-app';
+import type { Preset } from '../../src/domain/presets/preset';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
+import { createFakeServices } from './fake-services';
+import { seedDatabase } from './launch-application';
+import { pressButton, renderApp, runAndFlush } from './render-app';
 
 export function pressControl(role: 'radio' | 'switch' | 'tab', name: string) {
   return runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
@@ -33,4 +37,32 @@ export function adjustControl(name: string, actionName: 'increment' | 'decrement
   return runAndFlush(() =>
     fireEvent(getAdjustable(name), 'accessibilityAction', { nativeEvent: { actionName } }),
   );
+}
+
+export function moveSlider(
+  label: string,
+  eventName: 'valueChange' | 'slidingComplete',
+  value: number,
+) {
+  const slider = screen.getByTestId(`${label} slider`, { includeHiddenElements: true });
+  return runAndFlush(() => fireEvent(slider, eventName, value));
+}
+
+/** Opens the screen of the preset's mode and presses Start. */
+export async function pressStart(
+  preset: Preset,
+  { checkinsOn = false, services = createFakeServices() } = {},
+) {
+  await seedDatabase(services, (transaction) => {
+    transaction.putRecords('setups', [{ id: preset.mode, preset }]);
+    transaction.setValue('settings', { ...DEFAULT_SETTINGS, checkinsOn });
+  });
+  const { storage } = await renderApp(services, `/${preset.mode}`);
+  await pressButton('Start');
+  return { services, storage };
+}
+
+export async function submitName(name: string) {
+  await typeText('Name', name);
+  await pressButton('Save');
 }

@@ -2,8 +2,8 @@ import {
   createSessionParser,
   type ParsedCsv,
   type ParseOptions,
-} from '../../src/domain/import/parse-session-csv';
-import { createSystemClock } from '../../src/platform/system-clock';
+} from '../../src/domain/transfer/import/parse-session-csv';
+import { createSystemClock } from '../../src/platform/device/system-clock';
 
 const { getUtcOffsetMin } = createSystemClock();
 

@@ -2,7 +2,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 import path from 'node:path';
 
 import appConfig from '../../app.config';
-import { PALETTES } from '../../src/ui/tokens';
+import { PALETTES } from '../../src/ui/theme/tokens';
 import getWidgetConfig from '../../targets/widgets/expo-target.config';
 import { PROJECT_DIRECTORY } from './run-command';
 

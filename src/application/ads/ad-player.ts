@@ -1,6 +1,16 @@
+import { createObservable, type Observable } from '../../primitives/observable';
 import type { Ad, AdPlayback } from '../../services/ads';
 import type { Core } from '../core';
-import { createObservable, type Observable } from '../runtime/observable';
+
+/** Resolves to undefined when the backend has no ad or cannot be reached. */
+export async function loadAd({ services }: Core): Promise<Ad | undefined> {
+  try {
+    return await services.ads.load();
+  } catch (error) {
+    services.device.logError('ads', error);
+    return undefined;
+  }
+}
 
 type AdPlacement = 'interstitial' | 'rewarded';
 export type AdOutcome = 'rewarded' | 'closed' | 'unavailable';
@@ -20,11 +30,13 @@ export interface AdPlayer {
   showAd: (ad: Ad, placement: AdPlacement) => Promise<AdOutcome>;
 }
 
-export function createAdPlayer({ store, services }: Core): AdPlayer {
+export function createAdPlayer({ storage, services }: Core): AdPlayer {
   const visibleAd = createObservable<VisibleAd | undefined>(undefined);
 
   function areAdsBlocked(): boolean {
-    return store.getValue('activeSession') !== undefined || store.getValue('entitlement').lifetime;
+    return (
+      storage.getValue('activeSession') !== undefined || storage.getValue('entitlement').lifetime
+    );
   }
 
   function closeBlockedAd(): void {
@@ -58,8 +70,8 @@ export function createAdPlayer({ store, services }: Core): AdPlayer {
   }
 
   // While an ad is on screen, a widget can start a session and a purchase can be verified.
-  store.subscribeToValue('activeSession', closeBlockedAd);
-  store.subscribeToValue('entitlement', closeBlockedAd);
+  storage.subscribeToValue('activeSession', closeBlockedAd);
+  storage.subscribeToValue('entitlement', closeBlockedAd);
 
   return { visibleAd, showAd };
 }

@@ -3,8 +3,7 @@ import type { SessionResult } from '../../domain/session/session-result';
 import type { Ad } from '../../services/ads';
 import type { Core } from '../core';
 import { subscribeToAppOpen } from '../subscribe-to-app-open';
-import type { AdPlayer } from './ad-player';
-import { loadAd } from './load-ad';
+import { loadAd, type AdPlayer } from './ad-player';
 
 export interface Interstitials {
   /**
@@ -15,7 +14,7 @@ export interface Interstitials {
 }
 
 export function createInterstitials(core: Core, adPlayer: AdPlayer): Interstitials {
-  const { store, services, sessionController, errorReporter } = core;
+  const { storage, services, sessionController, errorReporter } = core;
   let loadedAd: Ad | undefined;
 
   function reportError(error: unknown): void {
@@ -24,21 +23,21 @@ export function createInterstitials(core: Core, adPlayer: AdPlayer): Interstitia
 
   function isDueAfter(result: SessionResult): boolean {
     const schedule: AdSchedule = {
-      entitlement: store.getValue('entitlement'),
-      adFrequency: store.getValue('flags').adFrequency,
-      completedCountSinceAd: store.getValue('completedCountSinceAd'),
+      entitlement: storage.getValue('entitlement'),
+      adFrequency: storage.getValue('flags').adFrequency,
+      completedCountSinceAd: storage.getValue('completedCountSinceAd'),
     };
     return isAdDue(result, schedule, services.clock.getNowMs());
   }
 
   async function preloadAd(): Promise<void> {
-    const result = store.getValue('sessionResult');
+    const result = storage.getValue('sessionResult');
     if (result && core.isForeground.get() && isDueAfter(result)) loadedAd = await loadAd(core);
   }
 
   async function countCompletedSession(): Promise<void> {
-    await store.runTransaction((transaction) => {
-      transaction.setValue('completedCountSinceAd', store.getValue('completedCountSinceAd') + 1);
+    await storage.runTransaction((transaction) => {
+      transaction.setValue('completedCountSinceAd', storage.getValue('completedCountSinceAd') + 1);
     });
     await preloadAd();
   }
@@ -47,7 +46,7 @@ export function createInterstitials(core: Core, adPlayer: AdPlayer): Interstitia
     if (!loadedAd || !isDueAfter(result)) return;
     adPlayer.showAd(loadedAd, 'interstitial').catch(reportError);
     loadedAd = undefined;
-    store
+    storage
       .runTransaction((transaction) => transaction.resetValue('completedCountSinceAd'))
       .catch(reportError);
   }

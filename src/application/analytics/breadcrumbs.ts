@@ -32,13 +32,13 @@ export function getScreenBreadcrumb(pathname: string): Breadcrumb {
   return SCREEN_BREADCRUMBS.get(pathname.split('/')[1]) ?? 'screen_other';
 }
 
-export function createBreadcrumbs({ store, sessionController, isForeground }: Core): Breadcrumbs {
+export function createBreadcrumbs({ storage, sessionController, isForeground }: Core): Breadcrumbs {
   let breadcrumbs: Breadcrumb[] = ['app_launched'];
   let wasPaused = false;
 
   function addBreadcrumb(breadcrumb: Breadcrumb): void {
     const isOptedOut =
-      store.loadStatus.get() === 'loaded' && !store.getValue('settings').analyticsOn;
+      storage.loadStatus.get() === 'loaded' && !storage.getValue('settings').analyticsOn;
     breadcrumbs = isOptedOut ? [] : [...breadcrumbs, breadcrumb].slice(-MAX_BREADCRUMB_COUNT);
   }
 
@@ -50,8 +50,8 @@ export function createBreadcrumbs({ store, sessionController, isForeground }: Co
     else if (event.result.outcome === 'completed') addBreadcrumb('session_completed');
     else addBreadcrumb('session_ended');
   });
-  store.subscribeToValue('activeSession', () => {
-    const status = store.getValue('activeSession')?.status;
+  storage.subscribeToValue('activeSession', () => {
+    const status = storage.getValue('activeSession')?.status;
     if (status === 'paused' && !wasPaused) addBreadcrumb('session_paused');
     if (status === 'running' && wasPaused) addBreadcrumb('session_resumed');
     wasPaused = status === 'paused';

@@ -1,20 +1,20 @@
 import { removeEvents } from '../../domain/analytics/event-queue';
 import { MAX_BATCH_EVENT_COUNT, type EventBatch } from '../../services/analytics';
 import type { Core } from '../core';
-import { createRetryTimer } from '../runtime/retry-timer';
+import { createRetryTimer } from '../retry-timer';
 import { subscribeToAppOpen } from '../subscribe-to-app-open';
 
-function getNextBatch({ store }: Core): EventBatch | undefined {
-  const queue = store.getValue('eventQueue');
-  if (!store.getValue('settings').analyticsOn || !queue?.events.length) return undefined;
+function getNextBatch({ storage }: Core): EventBatch | undefined {
+  const queue = storage.getValue('eventQueue');
+  if (!storage.getValue('settings').analyticsOn || !queue?.events.length) return undefined;
   return { ...queue, events: queue.events.slice(0, MAX_BATCH_EVENT_COUNT) };
 }
 
 /** A kill between the two steps repeats the batch, and the backend ignores its repeated ids. */
-async function sendBatch({ store, services }: Core, batch: EventBatch): Promise<void> {
+async function sendBatch({ storage, services }: Core, batch: EventBatch): Promise<void> {
   await services.analytics.sendEvents(batch);
-  await store.runTransaction((transaction) => {
-    const queue = store.getValue('eventQueue');
+  await storage.runTransaction((transaction) => {
+    const queue = storage.getValue('eventQueue');
     if (!queue) return;
     const events = removeEvents(queue.events, batch.events);
     transaction.setValue('eventQueue', { ...queue, events });
@@ -44,7 +44,7 @@ export function startEventSender(core: Core): void {
   }
 
   subscribeToAppOpen(core, () => void sendQueue());
-  core.store.subscribeToValue('eventQueue', () => {
+  core.storage.subscribeToValue('eventQueue', () => {
     if (!retryTimer.isScheduled()) void sendQueue();
   });
 }

@@ -39,16 +39,16 @@ function trackCrashes(core: Core, { listBreadcrumbs }: Breadcrumbs): void {
 
 /** Follows the stored setting, because a restored backup can turn analytics off too. */
 function clearQueueOnOptOut(core: Core): void {
-  const { store, errorReporter } = core;
+  const { storage, errorReporter } = core;
 
   function clearQueueIfOff(): void {
-    if (store.getValue('settings').analyticsOn || !store.getValue('eventQueue')) return;
-    store
+    if (storage.getValue('settings').analyticsOn || !storage.getValue('eventQueue')) return;
+    storage
       .runTransaction((transaction) => transaction.resetValue('eventQueue'))
       .catch((error: unknown) => errorReporter.reportError('analytics', error));
   }
 
-  store.subscribeToValue('settings', clearQueueIfOff);
+  storage.subscribeToValue('settings', clearQueueIfOff);
   subscribeToAppOpen(core, clearQueueIfOff);
 }
 

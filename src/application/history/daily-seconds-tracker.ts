@@ -1,33 +1,33 @@
 import { sumDailySeconds, type DailySeconds } from '../../domain/history/daily-totals';
 import { getSessionDay } from '../../domain/history/local-day';
 import type { Session } from '../../domain/session/session';
-import type { Store } from '../store/store';
+import type { Storage } from '../storage/storage';
 
 /**
  * Returns a getter for the outputs that show a streak, so that a save does not make them read the
  * whole history. Create it before the history loads, and call the getter only after. Its map is
  * updated in place, and keeps a day whose sessions were all deleted, with 0 seconds.
  */
-export function trackDailySeconds(store: Store): () => DailySeconds {
+export function trackDailySeconds(storage: Storage): () => DailySeconds {
   let dailySeconds = new Map<number, number>();
   let trackedStartHour: number | undefined;
 
   function countSession(session: Session | undefined, sign: 1 | -1): void {
     if (session?.status !== 'completed') return;
-    trackedStartHour ??= store.getValue('settings').dayStartHour;
+    trackedStartHour ??= storage.getValue('settings').dayStartHour;
     const day = getSessionDay(session, trackedStartHour);
     dailySeconds.set(day, (dailySeconds.get(day) ?? 0) + sign * session.actualSec);
   }
 
-  store.subscribeToSessionChanges(({ previous, current }) => {
+  storage.subscribeToSessionChanges(({ previous, current }) => {
     countSession(previous, -1);
     countSession(current, 1);
   });
 
   return () => {
-    const { dayStartHour } = store.getValue('settings');
+    const { dayStartHour } = storage.getValue('settings');
     if (dayStartHour !== trackedStartHour) {
-      dailySeconds = sumDailySeconds(store.getRecords('sessions'), dayStartHour);
+      dailySeconds = sumDailySeconds(storage.getRecords('sessions'), dayStartHour);
       trackedStartHour = dayStartHour;
     }
     return dailySeconds;

@@ -38,7 +38,7 @@ export function getHistoryStats(sessions: readonly Session[], dayStartHour: numb
 }
 
 /** Waits for the whole history, and rejects when it cannot be loaded. */
-export async function loadHistoryStats({ store }: Core): Promise<HistoryStats> {
-  await store.loadHistory();
-  return getHistoryStats(store.getRecords('sessions'), store.getValue('settings').dayStartHour);
+export async function loadHistoryStats({ storage }: Core): Promise<HistoryStats> {
+  await storage.loadHistory();
+  return getHistoryStats(storage.getRecords('sessions'), storage.getValue('settings').dayStartHour);
 }

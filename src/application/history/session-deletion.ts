@@ -1,6 +1,6 @@
 import type { Session } from '../../domain/session/session';
+import { createObservable, type Observable } from '../../primitives/observable';
 import type { Core } from '../core';
-import { createObservable, type Observable } from '../runtime/observable';
 
 /** Lives outside the screens, so that History can undo a deletion made on the detail screen. */
 export interface SessionDeletion {
@@ -13,7 +13,7 @@ export interface SessionDeletion {
   dismissUndo: () => void;
 }
 
-export function createSessionDeletion({ store }: Core): SessionDeletion {
+export function createSessionDeletion({ storage }: Core): SessionDeletion {
   const lastDeletedSession = createObservable<Session | undefined>(undefined);
   let deletedSessions: Session[] = [];
 
@@ -23,12 +23,12 @@ export function createSessionDeletion({ store }: Core): SessionDeletion {
   }
 
   async function deleteSession(sessionId: string): Promise<void> {
-    await store.loadHistory();
-    const session = await store.runTransaction((transaction) => {
+    await storage.loadHistory();
+    const session = await storage.runTransaction((transaction) => {
       transaction.deleteRecords('sessions', [sessionId]);
-      if (store.getValue('sessionResult')?.sessionId === sessionId)
+      if (storage.getValue('sessionResult')?.sessionId === sessionId)
         transaction.resetValue('sessionResult');
-      return store.getRecord('sessions', sessionId);
+      return storage.getRecord('sessions', sessionId);
     });
     if (session) setDeletedSessions([...deletedSessions, session]);
   }
@@ -36,7 +36,7 @@ export function createSessionDeletion({ store }: Core): SessionDeletion {
   async function undoDeletion(): Promise<void> {
     const session = lastDeletedSession.get();
     if (!session) return;
-    await store.runTransaction((transaction) => transaction.putRecords('sessions', [session]));
+    await storage.runTransaction((transaction) => transaction.putRecords('sessions', [session]));
     setDeletedSessions(deletedSessions.filter((deletedSession) => deletedSession !== session));
   }
 

@@ -1,19 +1,23 @@
 import { getDayIndex, type DayIndex } from '../../domain/history/local-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
+import type { Unsubscribe } from '../../primitives/observable';
 import type { Core } from '../core';
-import type { Unsubscribe } from '../runtime/emitter';
 
 /** Returns the day that a session started now would belong to. */
-export function getToday({ store, services: { clock } }: Core): DayIndex {
+export function getToday({ storage, services: { clock } }: Core): DayIndex {
   const nowMs = clock.getNowMs();
-  return getDayIndex(nowMs, clock.getUtcOffsetMin(nowMs), store.getValue('settings').dayStartHour);
+  return getDayIndex(
+    nowMs,
+    clock.getUtcOffsetMin(nowMs),
+    storage.getValue('settings').dayStartHour,
+  );
 }
 
 function getMsUntilTomorrow(core: Core): number {
   const { clock } = core.services;
   const nowMs = clock.getNowMs();
   const localNowMs = nowMs + clock.getUtcOffsetMin(nowMs) * MINUTE_MS;
-  const { dayStartHour } = core.store.getValue('settings');
+  const { dayStartHour } = core.storage.getValue('settings');
   return (getToday(core) + 1) * DAY_MS + dayStartHour * HOUR_MS - localNowMs;
 }
 
@@ -36,7 +40,7 @@ export function subscribeToToday(core: Core, listener: () => void): Unsubscribe 
 
   restartTimer();
   const unsubscribeFromAppState = core.isForeground.subscribe(handleChange);
-  const unsubscribeFromSettings = core.store.subscribeToValue('settings', handleChange);
+  const unsubscribeFromSettings = core.storage.subscribeToValue('settings', handleChange);
   return () => {
     cancelTimer?.();
     unsubscribeFromAppState();

@@ -1,31 +1,44 @@
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
-import { CUSTOM_PRESET_NAME, matchesStoredPreset } from '../../domain/presets/preset-changes';
+import {
+  arePresetsEqual,
+  CUSTOM_PRESET_NAME,
+  limitInterval,
+  matchesStoredPreset,
+  type PresetChanges,
+} from '../../domain/presets/preset-changes';
 import type { Setup } from '../../domain/presets/setup';
+import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/mode';
+import { findUneditedRecipe } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import type { Core } from '../core';
+import type { Storage } from '../storage/storage';
+import type { Transaction } from '../storage/transaction';
 
-export function getSetup({ store }: Pick<Core, 'store'>, mode: Mode): Setup {
+export function getSetup({ storage }: Pick<Core, 'storage'>, mode: Mode): Setup {
   const defaultPreset = DEFAULT_PRESETS[mode];
-  const preset = store.getRecord('presets', defaultPreset.id) ?? defaultPreset;
-  return store.getRecord('setups', mode) ?? { id: mode, preset };
+  const preset = storage.getRecord('presets', defaultPreset.id) ?? defaultPreset;
+  return storage.getRecord('setups', mode) ?? { id: mode, preset };
 }
 
 /** Returns what Start runs. A session does not take the name of a preset that it differs from. */
-export function getStartPreset({ store }: Core, { preset }: Setup): Preset {
-  const storedPreset = store.getRecord('presets', preset.id) ?? preset;
+export function getStartPreset({ storage }: Core, { preset }: Setup): Preset {
+  const storedPreset = storage.getRecord('presets', preset.id) ?? preset;
   return matchesStoredPreset(preset, storedPreset)
     ? preset
     : { ...preset, name: CUSTOM_PRESET_NAME };
 }
 
 /** Returns the mix left in the mixer, else the preset's mix, else the default mix. */
-export function getSetupMix({ store }: Pick<Core, 'store'>, setup: Setup): MixRecipe | undefined {
+export function getSetupMix(
+  { storage }: Pick<Core, 'storage'>,
+  setup: Setup,
+): MixRecipe | undefined {
   const findMix = (mixId?: string): MixRecipe | undefined =>
-    mixId === undefined ? undefined : store.getRecord('mixes', mixId);
+    mixId === undefined ? undefined : storage.getRecord('mixes', mixId);
   return (
-    setup.mix ?? findMix(setup.preset.mixId) ?? findMix(store.getValue('settings').defaultMixId)
+    setup.mix ?? findMix(setup.preset.mixId) ?? findMix(storage.getValue('settings').defaultMixId)
   );
 }
 
@@ -34,8 +47,77 @@ export function updateSetup(
   mode: Mode,
   changeSetup: (setup: Setup) => Setup,
 ): Promise<void> {
-  return core.store.runTransaction((transaction) => {
+  return core.storage.runTransaction((transaction) => {
     const setup = changeSetup(getSetup(core, mode));
     transaction.putRecords('setups', [{ ...setup, preset: presetSchema.parse(setup.preset) }]);
   });
+}
+
+/** Changes what the screen of `mode` will start. The stored preset stays as it is. */
+export function adjustSetup(core: Core, mode: Mode, changes: PresetChanges): Promise<void> {
+  return updateSetup(core, mode, (setup) => ({
+    ...setup,
+    preset: limitInterval({ ...setup.preset, ...changes }),
+  }));
+}
+
+/** A preset that names no mix keeps the mix that was left in the mixer. */
+export function replaceSetupPreset(setup: Setup, preset: Preset): Setup {
+  return { ...setup, preset, mix: preset.mixId === undefined ? setup.mix : undefined };
+}
+
+/** Haptic guidance stays on from one built-in pattern to the next. */
+function keepHapticGuidance(previous: Preset, next: Preset): Preset {
+  const wasHaptic = previous.mode === 'breathe' && previous.guidance === 'haptic';
+  return wasHaptic && next.mode === 'breathe' && next.builtIn
+    ? { ...next, guidance: 'haptic' }
+    : next;
+}
+
+export function selectPreset(core: Core, preset: Preset): Promise<void> {
+  return updateSetup(core, preset.mode, (setup) =>
+    replaceSetupPreset(setup, keepHapticGuidance(setup.preset, preset)),
+  );
+}
+
+interface WrittenRecords {
+  presets?: readonly Preset[];
+  mixes: readonly MixRecipe[];
+}
+
+/**
+ * The setups and `lastPreset` hold copies of records. A copy that the user has not changed follows
+ * the record that `transaction` writes over its original.
+ */
+export function refreshSetups(
+  storage: Storage,
+  transaction: Transaction,
+  { presets = [], mixes }: WrittenRecords,
+): void {
+  function refreshPreset(copy: Preset): Preset {
+    const original = storage.getRecord('presets', copy.id);
+    if (!original || !arePresetsEqual(copy, original)) return copy;
+    return presets.find(({ id, mode }) => id === copy.id && mode === copy.mode) ?? copy;
+  }
+
+  function refreshMix(copy: MixRecipe): MixRecipe {
+    if (!findUneditedRecipe(copy, storage.getRecords('mixes'))) return copy;
+    return mixes.find(({ id }) => id === copy.id) ?? copy;
+  }
+
+  const setups = storage.getRecords('setups').map(({ id, preset, mix }) => ({
+    id,
+    preset: refreshPreset(preset),
+    mix: mix && refreshMix(mix),
+  }));
+  transaction.putRecords('setups', setups);
+  transaction.setValue('lastPreset', refreshPreset(storage.getValue('lastPreset')));
+}
+
+/** Returns the last preset, with the mix that it would play now on its mode's screen. */
+export function getWidgetStart(core: Pick<Core, 'storage'>): Pick<ActiveSession, 'preset' | 'mix'> {
+  const preset = core.storage.getValue('lastPreset');
+  const setup = getSetup(core, preset.mode);
+  const isSelected = setup.preset.id === preset.id;
+  return { preset, mix: getSetupMix(core, isSelected ? setup : replaceSetupPreset(setup, preset)) };
 }

@@ -1,15 +1,29 @@
-import { createTaskQueue } from '../../domain/concurrency/task-queue';
-import { isRecentlyVerified } from '../../domain/entitlement/entitlement';
+import { applyPurchaseResult, isRecentlyVerified } from '../../domain/purchases/entitlement';
 import {
   isAbortedPurchase,
   type PurchaseResult,
   type PurchaseStatus,
-} from '../../domain/entitlement/purchase-result';
+} from '../../domain/purchases/purchase-result';
+import { createObservable, type Observable } from '../../primitives/observable';
+import { createTaskQueue } from '../../primitives/task-queue';
+import { trackEvent } from '../analytics/track-event';
 import type { Core } from '../core';
-import { createObservable, type Observable } from '../runtime/observable';
-import { createRetryTimer } from '../runtime/retry-timer';
+import { createRetryTimer } from '../retry-timer';
 import { subscribeToAppOpen } from '../subscribe-to-app-open';
-import { savePurchaseResult } from './save-purchase-result';
+
+/** Tracks `purchase_done` at the first verification of a purchase that was made on this device. */
+export async function savePurchaseResult(core: Core, result: PurchaseResult): Promise<void> {
+  const { storage, services } = core;
+  const isNewPurchase = await storage.runTransaction((transaction) => {
+    const storedEntitlement = storage.getValue('entitlement');
+    const entitlement = applyPurchaseResult(storedEntitlement, result, services.clock.getNowMs());
+    if (entitlement === storedEntitlement) return false;
+    transaction.setValue('entitlement', entitlement);
+    transaction.resetValue('hasUnverifiedPurchase');
+    return entitlement.lifetime && storage.getValue('hasUnverifiedPurchase');
+  });
+  if (isNewPurchase) await trackEvent(core, { name: 'purchase_done', properties: {} });
+}
 
 /** Each action rejects, with the entitlement unchanged, when the phone's store or a write fails. */
 export interface Purchases {
@@ -21,7 +35,7 @@ export interface Purchases {
 }
 
 export function createPurchases(core: Core): Purchases {
-  const { store } = core;
+  const { storage } = core;
   const { billing, clock, device } = core.services;
   const status = createObservable<PurchaseStatus>('none');
   const enqueueTask = createTaskQueue();
@@ -51,7 +65,7 @@ export function createPurchases(core: Core): Purchases {
   async function requestPurchase(): Promise<PurchaseResult> {
     const result = await billing.purchaseLifetime();
     if (!isAbortedPurchase(result.status)) {
-      await store.runTransaction((transaction) =>
+      await storage.runTransaction((transaction) =>
         transaction.setValue('hasUnverifiedPurchase', true),
       );
     }
@@ -59,12 +73,12 @@ export function createPurchases(core: Core): Purchases {
   }
 
   function verifyPurchases(): Promise<PurchaseStatus> {
-    return runOperation(() => billing.verify(store.getValue('entitlement').purchaseToken));
+    return runOperation(() => billing.verify(storage.getValue('entitlement').purchaseToken));
   }
 
   function verifyInBackground(): void {
     // A purchase that is delivered before the load is verified when the app opens.
-    if (store.loadStatus.get() !== 'loaded') return;
+    if (storage.loadStatus.get() !== 'loaded') return;
     verifyPurchases().catch((error: unknown) => device.logError('billing', error));
   }
 
@@ -73,7 +87,7 @@ export function createPurchases(core: Core): Purchases {
   subscribeToAppOpen(core, () => {
     const isCurrent =
       status.get() === 'verified' &&
-      isRecentlyVerified(store.getValue('entitlement'), clock.getNowMs());
+      isRecentlyVerified(storage.getValue('entitlement'), clock.getNowMs());
     if (!isCurrent) verifyInBackground();
   });
 

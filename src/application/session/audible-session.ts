@@ -1,9 +1,9 @@
 import type { ActiveSession } from '../../domain/session/active-session';
 import { applyCommand } from '../../domain/session/apply-command';
 import type { SessionAction } from '../../domain/session/command';
+import { createObservable, type Observable } from '../../primitives/observable';
 import type { Clock } from '../../services/clock';
-import { createObservable, type Observable } from '../runtime/observable';
-import type { Store } from '../store/store';
+import type { Storage } from '../storage/storage';
 
 const SOUND_ACTION_TYPES: SessionAction['type'][] = ['resume', 'setMix', 'setSoundscapeMuted'];
 
@@ -18,12 +18,12 @@ interface AudibleSessionTracker {
 }
 
 /** Lets sound stop before the action that stops it is stored, and although that write fails. */
-export function createAudibleSessionTracker(store: Store, clock: Clock): AudibleSessionTracker {
+export function createAudibleSessionTracker(storage: Storage, clock: Clock): AudibleSessionTracker {
   const unsavedStop = createObservable<UnsavedStop | undefined>(undefined);
 
   function getAudibleSession(): ActiveSession | undefined {
-    if (store.loadStatus.get() !== 'loaded') return undefined;
-    const session = store.getValue('activeSession');
+    if (storage.loadStatus.get() !== 'loaded') return undefined;
+    const session = storage.getValue('activeSession');
     const stop = unsavedStop.get();
     return session && session.id === stop?.id ? { ...session, ...stop } : session;
   }
@@ -40,7 +40,7 @@ export function createAudibleSessionTracker(store: Store, clock: Clock): Audible
       }
     },
     releaseStop: (storedActions) => {
-      const isRunning = store.getValue('activeSession')?.status === 'running';
+      const isRunning = storage.getValue('activeSession')?.status === 'running';
       const hasSoundAction = storedActions.some(({ type }) => SOUND_ACTION_TYPES.includes(type));
       if (!isRunning || hasSoundAction) unsavedStop.set(undefined);
     },

@@ -1,7 +1,7 @@
 import type { QueuedCommand } from '../../domain/session/queued-command';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Services } from '../../services/services';
-import type { ErrorReporter } from '../runtime/error-reporter';
+import type { ErrorReporter } from '../error-reporter';
 
 // A command queue that stays unreadable must not keep a finished session from being logged.
 const READ_TIMEOUT_MS = 15 * SECOND_MS;

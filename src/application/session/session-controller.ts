@@ -1,15 +1,19 @@
-import { createTaskQueue } from '../../domain/concurrency/task-queue';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { getProgress } from '../../domain/session/progress';
 import type { QueuedCommand } from '../../domain/session/queued-command';
 import type { SessionEvent } from '../../domain/session/session-state';
 import { getStorageFault, type StorageFault } from '../../domain/storage/storage-fault';
+import {
+  createEmitter,
+  createObservable,
+  type Emitter,
+  type Observable,
+} from '../../primitives/observable';
+import { createTaskQueue } from '../../primitives/task-queue';
 import type { Services } from '../../services/services';
-import { createEmitter, type Emitter } from '../runtime/emitter';
-import type { ErrorReporter } from '../runtime/error-reporter';
-import { createObservable, type Observable } from '../runtime/observable';
-import type { Store } from '../store/store';
+import type { ErrorReporter } from '../error-reporter';
+import type { Storage } from '../storage/storage';
 import { createAudibleSessionTracker } from './audible-session';
 import { createCommandReader } from './command-reader';
 import { createSetbackTracker } from './setback-tracker';
@@ -37,7 +41,7 @@ export interface SessionController {
 
 export function createSessionController(
   services: Services,
-  store: Store,
+  storage: Storage,
   errorReporter: ErrorReporter,
 ): SessionController {
   const { clock, commandQueue } = services;
@@ -49,7 +53,7 @@ export function createSessionController(
   const enqueueTask = createTaskQueue();
   const setbackTracker = createSetbackTracker(clock);
   const commandReader = createCommandReader(services, errorReporter);
-  const { audibleSession, applyStop, releaseStop } = createAudibleSessionTracker(store, clock);
+  const { audibleSession, applyStop, releaseStop } = createAudibleSessionTracker(storage, clock);
   let cancelRefreshTimer: (() => void) | undefined;
 
   async function removeQueuedCommands(commands: QueuedCommand[]): Promise<void> {
@@ -63,7 +67,7 @@ export function createSessionController(
   function getRefreshDelayMs(): number {
     if (commandReader.isRetrying()) return READ_RETRY_DELAY_MS;
     if (isSavePending.get()) return WRITE_RETRY_DELAY_MS;
-    const session = store.getValue('activeSession');
+    const session = storage.getValue('activeSession');
     if (session?.status !== 'running') return Infinity;
     return getProgress(session, clock.getNowMs()).remainingMs;
   }
@@ -77,8 +81,8 @@ export function createSessionController(
   }
 
   function isSessionOver(): boolean {
-    if (store.loadStatus.get() !== 'loaded') return false;
-    const session = store.getValue('activeSession');
+    if (storage.loadStatus.get() !== 'loaded') return false;
+    const session = storage.getValue('activeSession');
     return session !== undefined && getProgress(session, clock.getNowMs()).isOver;
   }
 
@@ -89,7 +93,7 @@ export function createSessionController(
     const setbackMs = setbackTracker.measureSetbackMs(queuedCommands.length > 0);
     const update = { setbackMs, queuedCommands, action };
     try {
-      const newEvents = await writeSessionUpdate(store, services, update);
+      const newEvents = await writeSessionUpdate(storage, services, update);
       setbackTracker.resetSetback();
       releaseStop(action ? [...queuedCommands, action] : queuedCommands);
       return newEvents;
@@ -106,7 +110,7 @@ export function createSessionController(
   function updateSession(action?: SessionAction): Promise<void> {
     return enqueueTask(async () => {
       // The write retries a failed load and rejects, but a setback must be measured before that.
-      await Promise.allSettled([store.loadEssentials()]);
+      await Promise.allSettled([storage.loadEssentials()]);
       const queuedCommands = await commandReader.readCommands(!action || isSessionOver());
       const newEvents = await writeUpdate(queuedCommands, action);
       await removeQueuedCommands(queuedCommands);
@@ -122,7 +126,7 @@ export function createSessionController(
     } catch (error) {
       reportError('session', error);
       // Without the stored session, outputs must leave the pending notifications as they are.
-      if (store.loadStatus.get() !== 'loaded') return;
+      if (storage.loadStatus.get() !== 'loaded') return;
       saveFault.set(getStorageFault(error));
       isSavePending.set(true);
       publishUpdate();

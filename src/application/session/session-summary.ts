@@ -4,14 +4,14 @@ import type { Core } from '../core';
 
 /** `postClarity` is undefined for a skipped check-in, which is then not offered again. */
 export async function savePostClarity(
-  { store, services }: Core,
+  { storage, services }: Core,
   sessionId: string,
   postClarity: number | undefined,
 ): Promise<void> {
-  await store.loadHistory();
-  await store.runTransaction((transaction) => {
-    const session = store.getRecord('sessions', sessionId);
-    const result = store.getValue('sessionResult');
+  await storage.loadHistory();
+  await storage.runTransaction((transaction) => {
+    const session = storage.getRecord('sessions', sessionId);
+    const result = storage.getValue('sessionResult');
     if (session && postClarity !== undefined) {
       const updatedAt = getNextUpdatedAt(session, services.clock.getNowMs());
       transaction.putRecords('sessions', [
@@ -24,11 +24,11 @@ export async function savePostClarity(
 }
 
 /** Replays the command queue first, because a widget may have started a session. */
-export async function hasSessionOrSummary({ sessionController, store }: Core): Promise<boolean> {
+export async function hasSessionOrSummary({ sessionController, storage }: Core): Promise<boolean> {
   await sessionController.refreshSession();
-  return Boolean(store.getValue('activeSession') ?? store.getValue('sessionResult'));
+  return Boolean(storage.getValue('activeSession') ?? storage.getValue('sessionResult'));
 }
 
-export function closeSummary({ store }: Core): Promise<void> {
-  return store.runTransaction((transaction) => transaction.resetValue('sessionResult'));
+export function closeSummary({ storage }: Core): Promise<void> {
+  return storage.runTransaction((transaction) => transaction.resetValue('sessionResult'));
 }

@@ -2,8 +2,8 @@ import { presetSchema } from '../../domain/presets/preset';
 import type { StartAction } from '../../domain/session/command';
 import type { Mode } from '../../domain/session/mode';
 import type { Core } from '../core';
+import { requestNotificationAccess } from '../notifications/notification-access';
 import { getSetup, getSetupMix, getStartPreset } from '../presets/setups';
-import { requestNotificationAccess } from '../settings/request-notifications';
 
 type StartOptions = Pick<StartAction, 'preset' | 'mix' | 'preClarity' | 'isFinalBreak'>;
 

@@ -10,9 +10,9 @@ import {
   type SessionState,
 } from '../../domain/session/session-state';
 import type { Services } from '../../services/services';
-import { getWidgetStart } from '../presets/widget-start';
-import type { Store } from '../store/store';
-import type { Transaction } from '../store/transaction';
+import { getWidgetStart } from '../presets/setups';
+import type { Storage } from '../storage/storage';
+import type { Transaction } from '../storage/transaction';
 
 // The ids of earlier replays, kept in case native code delivers a command again.
 const RETAINED_COMMAND_ID_COUNT = 200;
@@ -44,13 +44,13 @@ function writeEvent(transaction: Transaction, event: SessionEvent): void {
  * the finished ones and the replayed ids, so a kill can neither lose nor repeat any of them.
  */
 export function writeSessionUpdate(
-  store: Store,
+  storage: Storage,
   { clock, device }: Services,
   { setbackMs, queuedCommands, action }: SessionUpdate,
 ): Promise<SessionEvent[]> {
-  return store.runTransaction((transaction) => {
-    const storedSession = store.getValue('activeSession');
-    const replayedIds = store.getValue('replayedCommandIds');
+  return storage.runTransaction((transaction) => {
+    const storedSession = storage.getValue('activeSession');
+    const replayedIds = storage.getValue('replayedCommandIds');
     const commandIds = new Set(replayedIds);
     const activeSession = storedSession && applyClockSetback(storedSession, setbackMs);
     let state: SessionState = { activeSession, events: [] };
@@ -59,7 +59,7 @@ export function writeSessionUpdate(
       if (commandIds.has(command.id)) continue;
       commandIds.add(command.id);
       state = replayQueuedCommand(state, command, {
-        ...getWidgetStart({ store }),
+        ...getWidgetStart({ storage }),
         device: device.kind,
         utcOffsetMin: clock.getUtcOffsetMin(command.timestampMs),
       });

@@ -3,11 +3,11 @@ import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 
 export function updateSettings(
-  { store, services }: Core,
+  { storage, services }: Core,
   changes: Partial<Settings>,
 ): Promise<void> {
-  return store.runTransaction((transaction) => {
-    const storedSettings = store.getValue('settings');
+  return storage.runTransaction((transaction) => {
+    const storedSettings = storage.getValue('settings');
     const updatedAt = getNextUpdatedAt(storedSettings, services.clock.getNowMs());
     const settings = { ...storedSettings, ...changes, updatedAt };
     transaction.setValue('settings', settingsSchema.parse(settings));

@@ -1,7 +1,7 @@
-import { createTaskQueue } from '../../domain/concurrency/task-queue';
 import { getAutoResumeRemainingMs } from '../../domain/session/interruption';
+import { createObservable, type Observable } from '../../primitives/observable';
+import { createTaskQueue } from '../../primitives/task-queue';
 import type { Core } from '../core';
-import { createObservable, type Observable } from '../runtime/observable';
 import { pauseAudibleSession } from './sound-actions';
 
 interface AudioUse {
@@ -28,7 +28,7 @@ export function createAudioUse(core: Core): AudioUse {
     void enqueueTask(async () => {
       cancelTimer?.();
       if (!isInUse.get() || audio.isDeviceHeld()) return;
-      const session = core.store.getValue('activeSession');
+      const session = core.storage.getValue('activeSession');
       const remainingMs = getAutoResumeRemainingMs(session, clock.getNowMs());
       if (remainingMs > 0) cancelTimer = clock.startTimer(remainingMs, endIdleUse);
       else isInUse.set(false);

@@ -3,12 +3,12 @@ import { findMixByName, findReplacedMix } from '../../domain/sound/mix-list';
 import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
-import { refreshSetups } from '../presets/refresh-setups';
+import { refreshSetups } from '../presets/setups';
 import { canSaveMix } from '../purchases/free-limits';
 import { getModeMix, setModeMix } from './mode-mix';
 
-function getCustomMix({ store }: Core, mixId: string): MixRecipe {
-  const recipe = store.getRecord('mixes', mixId);
+function getCustomMix({ storage }: Core, mixId: string): MixRecipe {
+  const recipe = storage.getRecord('mixes', mixId);
   if (!recipe || recipe.builtIn) throw new RangeError(`mixId ${mixId} is not a custom mix`);
   return recipe;
 }
@@ -20,11 +20,11 @@ function assertUniqueName(otherRecipes: readonly MixRecipe[], name: string): voi
 
 /** Saves the mode's mix as a recipe and selects it. It replaces the result of `findReplacedMix`. */
 export async function saveMix(core: Core, mode: Mode, name: string): Promise<void> {
-  const { store, services } = core;
-  const savedRecipe = await store.runTransaction((transaction) => {
+  const { storage, services } = core;
+  const savedRecipe = await storage.runTransaction((transaction) => {
     if (!canSaveMix(core, name)) throw new RangeError(`mix "${name}" exceeds the free limit`);
     const mix = getModeMix(core, mode);
-    const recipes = store.getRecords('mixes');
+    const recipes = storage.getRecords('mixes');
     const replacedRecipe = findReplacedMix(recipes, mix.id, name);
     if (!replacedRecipe) assertUniqueName(recipes, name);
     const recipe = mixRecipeSchema.parse({
@@ -35,16 +35,16 @@ export async function saveMix(core: Core, mode: Mode, name: string): Promise<voi
       updatedAt: getNextUpdatedAt(replacedRecipe, services.clock.getNowMs()),
     });
     transaction.putRecords('mixes', [recipe]);
-    refreshSetups(store, transaction, { mixes: [recipe] });
+    refreshSetups(storage, transaction, { mixes: [recipe] });
     return recipe;
   });
   await setModeMix(core, mode, savedRecipe);
 }
 
 export function renameMix(core: Core, mixId: string, name: string): Promise<void> {
-  return core.store.runTransaction((transaction) => {
+  return core.storage.runTransaction((transaction) => {
     const recipe = getCustomMix(core, mixId);
-    const otherRecipes = core.store.getRecords('mixes').filter(({ id }) => id !== mixId);
+    const otherRecipes = core.storage.getRecords('mixes').filter(({ id }) => id !== mixId);
     assertUniqueName(otherRecipes, name);
     const updatedAt = getNextUpdatedAt(recipe, core.services.clock.getNowMs());
     transaction.putRecords('mixes', [mixRecipeSchema.parse({ ...recipe, name, updatedAt })]);
@@ -53,9 +53,9 @@ export function renameMix(core: Core, mixId: string, name: string): Promise<void
 
 /** A setup or a session that holds a copy keeps it. A preset that names it plays the default mix. */
 export function deleteMix(core: Core, mixId: string): Promise<void> {
-  return core.store.runTransaction((transaction) => {
+  return core.storage.runTransaction((transaction) => {
     transaction.deleteRecords('mixes', [getCustomMix(core, mixId).id]);
-    const { defaultMixId, ...settings } = core.store.getValue('settings');
+    const { defaultMixId, ...settings } = core.storage.getValue('settings');
     if (defaultMixId === mixId) {
       const updatedAt = getNextUpdatedAt(settings, core.services.clock.getNowMs());
       transaction.setValue('settings', { ...settings, updatedAt });

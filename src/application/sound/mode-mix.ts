@@ -7,8 +7,8 @@ import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
 import type { Core } from '../core';
 import { getSetup, getSetupMix, updateSetup } from '../presets/setups';
 
-function getModeSession({ store }: Core, mode: Mode): ActiveSession | undefined {
-  const session = store.getValue('activeSession');
+function getModeSession({ storage }: Core, mode: Mode): ActiveSession | undefined {
+  const session = storage.getValue('activeSession');
   return session?.preset.mode === mode && !session.isFinalBreak ? session : undefined;
 }
 

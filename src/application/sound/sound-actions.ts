@@ -11,9 +11,9 @@ import { MAX_COMMAND_AGE_MS } from './sound-planner';
 
 /** `bellVolume` defaults to the setting. It rejects when audio cannot start. */
 export async function ringBell(
-  { services, store }: Core,
+  { services, storage }: Core,
   bell: BellChoice,
-  bellVolume = store.getValue('settings').bellVolume,
+  bellVolume = storage.getValue('settings').bellVolume,
 ): Promise<void> {
   if (bell !== 'none' && bellVolume > 0) await services.audio.playBell(bell, bellVolume);
 }
@@ -25,17 +25,17 @@ export async function ringManualEndBell(core: Core, result: SessionResult): Prom
 
 /** A session with no sound ahead, or with only a foreground bell, keeps running. */
 export async function pauseAudibleSession(core: Core): Promise<void> {
-  const { services, store, sessionController } = core;
-  const session = store.getValue('activeSession');
+  const { services, storage, sessionController } = core;
+  const session = storage.getValue('activeSession');
   if (!session) return;
-  const plan = planSessionSound(session, store.getValue('settings'), services.clock.getNowMs());
+  const plan = planSessionSound(session, storage.getValue('settings'), services.clock.getNowMs());
   if (!isPlanSilent(plan)) await sessionController.dispatchAction({ type: 'beginInterruption' });
 }
 
 /** Mutes breath tones too. */
-export async function muteSoundscape({ store, sessionController }: Core): Promise<void> {
-  const session = store.getValue('activeSession');
-  if (!session || !hasContinuousSound(session, store.getValue('settings'))) return;
+export async function muteSoundscape({ storage, sessionController }: Core): Promise<void> {
+  const session = storage.getValue('activeSession');
+  if (!session || !hasContinuousSound(session, storage.getValue('settings'))) return;
   await sessionController.dispatchAction({ type: 'setSoundscapeMuted', isMuted: true });
 }
 

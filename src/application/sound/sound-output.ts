@@ -1,9 +1,13 @@
 import { applyMixPreview } from '../../domain/sound/plan-operations';
 import type { Mix, SoundPlan } from '../../domain/sound/sound-plan';
 import { SECOND_MS } from '../../domain/time/units';
+import {
+  createObservable,
+  type Observable,
+  type WritableObservable,
+} from '../../primitives/observable';
 import type { AudioEvent } from '../../services/audio';
 import type { Core } from '../core';
-import { createObservable, type Observable, type WritableObservable } from '../runtime/observable';
 import { createAudioUse } from './audio-use';
 import { muteSoundscape, ringManualEndBell } from './sound-actions';
 import { BELL_LEAD_MS, createSoundPlanner } from './sound-planner';

@@ -31,7 +31,7 @@ const NO_SOUND: SessionSound = {
 
 /** Returns a function that decides what the active session plays from now on. */
 export function createSoundPlanner(core: Core): () => SessionSound {
-  const { services, store, isForeground, sessionController } = core;
+  const { services, storage, isForeground, sessionController } = core;
   const { audio, clock } = services;
   let plannedAnchorAtMs: number | undefined;
   // A cue up to this instant has rung, or a notification has replaced it.
@@ -54,7 +54,7 @@ export function createSoundPlanner(core: Core): () => SessionSound {
     }
     // The wall clock can have been set back.
     const afterMs = Math.min(handledUntilMs, nowMs);
-    const plan = planSessionSound(session, store.getValue('settings'), afterMs);
+    const plan = planSessionSound(session, storage.getValue('settings'), afterMs);
     // A widget's Start can wait seconds for the app to launch, and its start bell must still ring.
     return delayBell(plan, session.startedAtMs, commandDelayMs);
   }
@@ -66,7 +66,9 @@ export function createSoundPlanner(core: Core): () => SessionSound {
         ? plannedPhaseEndMs === phaseEndMs && audio.isDeviceHeld()
         : remainingMs <= BELL_LEAD_MS && isForeground.get();
     plannedPhaseEndMs = ringsBell ? phaseEndMs : undefined;
-    return ringsBell ? planPhaseBell(session, store.getValue('settings'), phaseEndMs) : SILENT_PLAN;
+    return ringsBell
+      ? planPhaseBell(session, storage.getValue('settings'), phaseEndMs)
+      : SILENT_PLAN;
   }
 
   return () => {

@@ -1,14 +1,14 @@
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import type { Application } from '../create-application';
-import { runWithRepair } from '../store/repair-database';
-import { deleteTemporaryFiles } from './delete-temporary-files';
-import { resetUserRecords } from './user-data';
+import { runWithRepair } from '../storage/repair-database';
+import { resetUserRecords } from './backup/user-data';
+import { deleteTemporaryFiles } from './files';
 
 /** Keeps the purchase and an analytics opt-out. An active session ends and is not logged. */
 export async function deleteAllData(application: Application): Promise<void> {
-  const { store, sessionController, sessionDeletion } = application;
+  const { storage, sessionController, sessionDeletion } = application;
   await runWithRepair(application, (transaction) => {
-    const { analyticsOn } = store.getValue('settings');
+    const { analyticsOn } = storage.getValue('settings');
     resetUserRecords(transaction);
     transaction.resetValue('activeSession');
     transaction.resetValue('lastMode');

@@ -17,14 +17,14 @@ function parseMessages({ errorReporter }: Core, messages: WatchMessage[]): Sessi
 }
 
 /** One transaction holds the sessions and their ids, so a kill can neither lose nor repeat one. */
-function storeSessions({ store }: Core, sessions: Session[]): Promise<void> {
-  return store.runTransaction((transaction) => {
-    const unseenSessions = sessions.filter(({ id }) => !store.getRecord('receivedWatchIds', id));
+function storeSessions({ storage }: Core, sessions: Session[]): Promise<void> {
+  return storage.runTransaction((transaction) => {
+    const unseenSessions = sessions.filter(({ id }) => !storage.getRecord('receivedWatchIds', id));
     // A backup from another phone can add a session before the watch sends it.
-    const newSessions = unseenSessions.filter(({ id }) => !store.getRecord('sessions', id));
+    const newSessions = unseenSessions.filter(({ id }) => !storage.getRecord('sessions', id));
     const unseenIdRecords = unseenSessions.map(({ id }) => ({ id }));
     const acknowledgedIds = appendAcknowledgedIds(
-      store.getValue('acknowledgedWatchIds'),
+      storage.getValue('acknowledgedWatchIds'),
       sessions.map(({ id }) => id),
     );
     transaction.putRecords('sessions', newSessions);
@@ -42,7 +42,7 @@ export async function receiveWatchSessions(core: Core): Promise<number> {
   const messages = await watchLink.readMessages();
   if (messages.length === 0) return 0;
 
-  await core.store.loadHistory();
+  await core.storage.loadHistory();
   const sessions = parseMessages(core, messages);
   await storeSessions(core, sessions);
   await watchLink.removeMessages(messages.map(({ id }) => id));

@@ -2,13 +2,13 @@ import { buildWatchContext } from '../../domain/watch/watch-context';
 import type { Core } from '../core';
 import { receiveWatchSessions } from './receive-watch-sessions';
 
-async function sendWatchContext({ services, store, getDailySeconds }: Core): Promise<void> {
-  await store.loadHistory();
-  const settings = store.getValue('settings');
+async function sendWatchContext({ services, storage, getDailySeconds }: Core): Promise<void> {
+  await storage.loadHistory();
+  const settings = storage.getValue('settings');
   const context = buildWatchContext({
-    acknowledgedIds: store.getValue('acknowledgedWatchIds'),
+    acknowledgedIds: storage.getValue('acknowledgedWatchIds'),
     dailySeconds: getDailySeconds(),
-    presets: store.getRecords('presets'),
+    presets: storage.getRecords('presets'),
     settings,
   });
   await services.watchLink.sendContext(JSON.stringify(context));
@@ -16,7 +16,7 @@ async function sendWatchContext({ services, store, getDailySeconds }: Core): Pro
 
 /** Stores the sessions that the watch sends, and keeps the watch's context current. */
 export function addWatchOutput(core: Core): void {
-  const { services, store, outputs, isForeground } = core;
+  const { services, storage, outputs, isForeground } = core;
   // An output also runs after each session update, when the context is usually unchanged.
   let revision = 1;
   let sentRevision = 0;
@@ -42,9 +42,9 @@ export function addWatchOutput(core: Core): void {
     if (change === 'inbox') requestInboxRun();
     else invalidateContext();
   });
-  store.subscribeToTable('sessions', invalidateContext);
-  store.subscribeToTable('presets', invalidateContext);
-  store.subscribeToValue('settings', invalidateContext);
+  storage.subscribeToTable('sessions', invalidateContext);
+  storage.subscribeToTable('presets', invalidateContext);
+  storage.subscribeToValue('settings', invalidateContext);
   // Opening the app recovers from any lost message or context.
   isForeground.subscribe(() => {
     if (isForeground.get()) invalidateContext();

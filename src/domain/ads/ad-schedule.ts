@@ -1,5 +1,5 @@
-import { isAdFree, type Entitlement } from '../entitlement/entitlement';
 import { isDriftOff } from '../presets/preset';
+import { isAdFree, type Entitlement } from '../purchases/entitlement';
 import type { SessionResult } from '../session/session-result';
 
 export interface AdSchedule {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildSessionAt, parseDay } from '../../../test/builders/history';
 import { buildUuid } from '../../../test/builders/records';
-import { createUtcOffsetReader, createZoneFormatter } from '../../platform/system-clock';
+import { createUtcOffsetReader, createZoneFormatter } from '../../platform/device/system-clock';
 import { MINUTE_MS } from '../time/units';
 import {
   alignDraftEnd,

@@ -7,10 +7,10 @@ import {
   buildMeditatePreset,
   buildMix,
 } from '../../../test/builders/records';
+import { planNotifications } from '../notifications/phase-notifications';
 import type { MeditatePreset, Preset } from '../presets/preset';
 import type { ActiveSession } from '../session/active-session';
 import { applyCommand } from '../session/apply-command';
-import { planNotifications } from '../session/phase-notifications';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { MINUTE_MS } from '../time/units';
 import { isPlanSilent } from './plan-operations';

@@ -10,12 +10,12 @@ import { sumDailySeconds } from '../history/daily-totals';
 import { getSessionDay } from '../history/local-day';
 import { getCurrentStreak } from '../history/streak';
 import { listStreaks } from '../history/streak-ranges';
+import { getAlertText } from '../notifications/phase-notifications';
 import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import { getTimeline } from '../session/active-session';
 import { applyCommand } from '../session/apply-command';
 import type { Command } from '../session/command';
 import { getOutcome } from '../session/outcome';
-import { getAlertText } from '../session/phase-notifications';
 import { getProgress } from '../session/progress';
 import { getSessionResult } from '../session/session-result';
 

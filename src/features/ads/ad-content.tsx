@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { VisibleAd } from '../../application/ads/ad-player';
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { ProgressIndicator } from '../../ui/progress-indicator';
-import { Text } from '../../ui/text';
-import { PALETTES, RADIUS } from '../../ui/tokens';
+import { useObservable } from '../../application/react/storage-hooks';
+import { Button } from '../../ui/inputs/button';
+import { Banner } from '../../ui/layout/banner';
+import { ProgressIndicator } from '../../ui/layout/progress-indicator';
+import { Text } from '../../ui/theme/text';
+import { PALETTES, RADIUS } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 const VIDEO_HEIGHT_RATIO = 0.42;

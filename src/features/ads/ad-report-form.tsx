@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { Banner } from '../../ui/banner';
-import { ProgressIndicator } from '../../ui/progress-indicator';
-import { LinkRow } from '../../ui/row';
-import { Section } from '../../ui/section';
+import { Banner } from '../../ui/layout/banner';
+import { ProgressIndicator } from '../../ui/layout/progress-indicator';
+import { LinkRow } from '../../ui/layout/row';
+import { Section } from '../../ui/layout/section';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 const REASON_OPTIONS = [

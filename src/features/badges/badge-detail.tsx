@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Badge } from '../../domain/badges/evaluate-badges';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
+import { Text } from '../../ui/theme/text';
+import { SPACING } from '../../ui/theme/tokens';
 import { Medallion } from './medallion';
 import { useBadgeCopy } from './use-badge-copy';
 

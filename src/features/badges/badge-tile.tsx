@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Badge } from '../../domain/badges/evaluate-badges';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
-import { useLayout } from '../../ui/use-layout';
+import { Touchable } from '../../ui/inputs/touchable';
+import { useLayout } from '../../ui/layout/use-layout';
+import { Text } from '../../ui/theme/text';
+import { SPACING } from '../../ui/theme/tokens';
 import { Medallion } from './medallion';
 import { useBadgeCopy } from './use-badge-copy';
 

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';
-import { Sheet } from '../../ui/sheet';
-import { Text, useFontScale } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
+import { Sheet } from '../../ui/overlays/sheet';
+import { Text, useFontScale } from '../../ui/theme/text';
+import { SPACING } from '../../ui/theme/tokens';
 import { HistoryLoadStatus } from '../history/history-load-status';
 import { useHistoryStats } from '../history/use-history-stats';
 import { StackScreen } from '../navigation/stack-screen';

@@ -5,8 +5,8 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { BadgeMetric } from '../../domain/badges/badge-tables';
 import type { Badge } from '../../domain/badges/evaluate-badges';
-import { useTheme } from '../../ui/theme';
-import type { AccentName } from '../../ui/tokens';
+import { useTheme } from '../../ui/theme/theme';
+import type { AccentName } from '../../ui/theme/tokens';
 import { getBadgeDrawing } from './icons/badge-drawings';
 
 const RING_RADIUS = 30;

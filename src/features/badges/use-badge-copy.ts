@@ -1,5 +1,5 @@
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { formatDay } from '../../domain/history/format-day';

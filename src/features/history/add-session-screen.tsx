@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { addManualSession } from '../../application/history/add-manual-session';
+import { addManualSession } from '../../application/history/session-editing';
 import { useApplication } from '../../application/react/application-context';
-import { useSessions, useValue } from '../../application/react/store-hooks';
+import { useSessions, useValue } from '../../application/react/storage-hooks';
 import { getLocalDay } from '../../domain/history/local-day';
 import {
   alignDraftEnd,
@@ -16,13 +16,13 @@ import {
 } from '../../domain/history/manual-session';
 import { MODE_OPTIONS } from '../../domain/session/mode';
 import type { Session } from '../../domain/session/session';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { NumberField } from '../../ui/number-field';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { AccentProvider } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { Button } from '../../ui/inputs/button';
+import { NumberField } from '../../ui/inputs/number-field';
+import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { Banner } from '../../ui/layout/banner';
+import { Section } from '../../ui/layout/section';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
+import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';

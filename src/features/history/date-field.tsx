@@ -6,11 +6,11 @@ import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getMinuteOfDay, type DayIndex } from '../../domain/history/local-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
 import type { LocalMs } from '../../domain/time/utc-offset';
-import { Row } from '../../ui/row';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { SIZES, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/inputs/touchable';
+import { Row } from '../../ui/layout/row';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 
 const PICKER_FAILED_MESSAGE = 'The picker could not be opened. Try again.';
 // A picker needs both a date and a time. No clock change falls on these.

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, useFontScale } from '../../ui/text';
-import { SIZES, SPACING } from '../../ui/tokens';
+import { Text, useFontScale } from '../../ui/theme/text';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 
 // `children` move under the labels when the labels would be narrower than this.
 const MIN_LABELS_WIDTH = 120;

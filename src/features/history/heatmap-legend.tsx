@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HEATMAP_BIN_LABELS } from '../../domain/history/heatmap';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 /** Hidden from screen readers, which are given the minutes instead of the colors. */
 export function HeatmapLegend(): ReactElement {

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 
 import { loadCore } from '../../application/core';
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ProgressIndicator } from '../../ui/progress-indicator';
+import { useObservable } from '../../application/react/storage-hooks';
+import { Button } from '../../ui/inputs/button';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { ProgressIndicator } from '../../ui/layout/progress-indicator';
 
 /** The content of a screen that needs the history, until the history has loaded. */
 export function HistoryLoadStatus(): ReactElement {
   const application = useApplication();
-  const historyStatus = useObservable(application.store.historyStatus);
+  const historyStatus = useObservable(application.storage.historyStatus);
   if (historyStatus !== 'failed') return <ProgressIndicator label="Loading your history" />;
   return (
     <EmptyState

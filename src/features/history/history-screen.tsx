@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable } from '../../application/react/storage-hooks';
 import type { DayIndex } from '../../domain/history/local-day';
-import { IconButton } from '../../ui/icon-button';
-import { Screen } from '../../ui/screen';
-import { ScrollArea } from '../../ui/scroll-area';
-import { useLayout } from '../../ui/use-layout';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { Screen } from '../../ui/layout/screen';
+import { ScrollArea } from '../../ui/layout/scroll-area';
+import { useLayout } from '../../ui/layout/use-layout';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { HistoryLoadStatus } from './history-load-status';
 import { HistoryOverview } from './history-overview';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { formatMinuteOfDay } from '../../domain/history/format-day';
 import { DAY_START_HOUR_RANGE, type Settings } from '../../domain/settings/settings';
-import { PickerRow } from '../../ui/picker-row';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { PickerRow } from '../../ui/inputs/picker-row';
+import { SwitchRow } from '../../ui/inputs/switch-row';
+import { Section } from '../../ui/layout/section';
 
 interface HistorySettingsProps {
   onChange: (changes: Partial<Settings>) => unknown;

@@ -7,10 +7,10 @@ import type { Heatmap, HeatmapCell } from '../../domain/history/heatmap';
 import { describeCell, describeCells } from '../../domain/history/heatmap-description';
 import { getWeekdayLabels } from '../../domain/history/heatmap-labels';
 import { DAYS_PER_WEEK, type DayIndex } from '../../domain/history/local-day';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { SIZES, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/inputs/touchable';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { HeatmapHeading } from './heatmap-heading';
 import { ShowDayButton } from './show-day-button';
 

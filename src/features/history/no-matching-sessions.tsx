@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { SessionFilter } from '../../domain/history/session-list';
 import { MODE_LABELS } from '../../domain/session/mode';
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/layout/empty-state';
 
 export function NoMatchingSessions({ mode, lastDay }: SessionFilter): ReactElement {
   if (mode !== 'all' && lastDay === undefined) {

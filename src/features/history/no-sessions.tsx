@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { Button } from '../../ui/inputs/button';
+import { EmptyState } from '../../ui/layout/empty-state';
 
 export function NoSessions(): ReactElement {
   return (

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../domain/session/session';
-import { Button } from '../../ui/button';
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { Button } from '../../ui/inputs/button';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { useSessionName } from './use-session-name';
 
 interface SessionChangeBarProps {

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { editSession } from '../../application/history/edit-session';
+import { editSession } from '../../application/history/session-editing';
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable } from '../../application/react/storage-hooks';
 import { describeSessionStatus, formatSessionTime } from '../../domain/history/describe-session';
 import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
@@ -17,12 +17,12 @@ import { MODE_LABELS } from '../../domain/session/mode';
 import type { Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
 import { getFieldErrors } from '../../domain/validation/field-errors';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
-import { AccentProvider } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
+import { Button } from '../../ui/inputs/button';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { Text } from '../../ui/theme/text';
+import { AccentProvider } from '../../ui/theme/theme';
+import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
@@ -31,7 +31,7 @@ import { SessionEditFields } from './session-edit-fields';
 
 export function SessionDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isLoaded = useObservable(useApplication().store.historyStatus) === 'loaded';
+  const isLoaded = useObservable(useApplication().storage.historyStatus) === 'loaded';
   if (isLoaded) return <LoadedSessionDetail key={id} sessionId={id} />;
   return (
     <StackScreen title="Session">
@@ -41,9 +41,9 @@ export function SessionDetailScreen(): ReactElement {
 }
 
 function LoadedSessionDetail({ sessionId }: { sessionId: string }): ReactElement {
-  const { store } = useApplication();
+  const { storage } = useApplication();
   // Read once, so that a deleted session stays in view while its screen closes.
-  const [session] = useState(() => store.getRecord('sessions', sessionId));
+  const [session] = useState(() => storage.getRecord('sessions', sessionId));
   if (!session) {
     return (
       <StackScreen title="Session">

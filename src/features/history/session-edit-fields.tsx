@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { SessionEdit } from '../../domain/history/session-edit';
 import { CLARITY_RANGE, MAX_NOTE_LENGTH } from '../../domain/session/session';
 import type { FieldErrors } from '../../domain/validation/field-errors';
-import { Section } from '../../ui/section';
-import { Stepper } from '../../ui/stepper';
-import { TextField } from '../../ui/text-field';
+import { Stepper } from '../../ui/inputs/stepper';
+import { TextField } from '../../ui/inputs/text-field';
+import { Section } from '../../ui/layout/section';
 
 // One step under the lowest clarity removes the check-in.
 const NO_CHECK_IN = CLARITY_RANGE.min - 1;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { DayIndex } from '../../domain/history/local-day';
 import type { SessionFilter } from '../../domain/history/session-list';
 import { MODE_OPTIONS } from '../../domain/session/mode';
-import { Button } from '../../ui/button';
-import type { Option } from '../../ui/option';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { Text } from '../../ui/text';
-import { SIZES, SPACING } from '../../ui/tokens';
+import { Button } from '../../ui/inputs/button';
+import type { Option } from '../../ui/inputs/option';
+import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { Section } from '../../ui/layout/section';
+import { Text } from '../../ui/theme/text';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { DateField } from './date-field';
 
 const MODE_FILTER_OPTIONS: Option<SessionFilter['mode']>[] = [

@@ -13,9 +13,9 @@ import {
   type SessionFilter,
   type SessionListItem,
 } from '../../domain/history/session-list';
-import { Text } from '../../ui/text';
-import { AccentProvider, useTheme } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
+import { Text } from '../../ui/theme/text';
+import { AccentProvider, useTheme } from '../../ui/theme/theme';
+import { SPACING } from '../../ui/theme/tokens';
 import { ListCell } from './list-cell';
 import { NoMatchingSessions } from './no-matching-sessions';
 import { SessionFilters } from './session-filters';

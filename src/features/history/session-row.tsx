@@ -10,11 +10,11 @@ import { formatClarityShift } from '../../domain/history/format-clarity-shift';
 import { MODE_LABELS } from '../../domain/session/mode';
 import { getClarityShift, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/inputs/touchable';
+import { Icon } from '../../ui/theme/icon';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { useSwipeToDelete } from './use-swipe-to-delete';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '../../ui/icon-button';
+import { IconButton } from '../../ui/inputs/icon-button';
 
 /** Scrolls the session list to the day of the selected heatmap cell. */
 export function ShowDayButton({ onPress }: { onPress: () => void }): ReactElement {

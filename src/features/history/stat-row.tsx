@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionItem } from '../../ui/section';
-import { Text, useFontScale } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
+import { SectionItem } from '../../ui/layout/section';
+import { Text, useFontScale } from '../../ui/theme/text';
+import { SPACING } from '../../ui/theme/tokens';
 
 const COLUMN_COUNT = 3;
 // With larger text than this, the values stack.

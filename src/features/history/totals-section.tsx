@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { HistoryStats } from '../../application/history/history-stats';
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
 import { sumWeekSeconds } from '../../domain/history/daily-totals';
 import { formatTotalDuration } from '../../domain/history/format-total-duration';
@@ -10,8 +10,8 @@ import type { DayIndex } from '../../domain/history/local-day';
 import { getCurrentStreak } from '../../domain/history/streak';
 import { MODES } from '../../domain/session/mode';
 import { formatCount } from '../../domain/text/format-count';
-import { LinkRow } from '../../ui/row';
-import { Section } from '../../ui/section';
+import { LinkRow } from '../../ui/layout/row';
+import { Section } from '../../ui/layout/section';
 import { StatRow } from './stat-row';
 
 interface TotalsSectionProps {

@@ -1,5 +1,5 @@
 import { getHistoryStats, type HistoryStats } from '../../application/history/history-stats';
-import { useSessions, useValue } from '../../application/react/store-hooks';
+import { useSessions, useValue } from '../../application/react/storage-hooks';
 
 /** Returns undefined until the whole history has loaded. */
 export function useHistoryStats(): HistoryStats | undefined {

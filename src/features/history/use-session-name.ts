@@ -1,5 +1,5 @@
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { formatSessionTime } from '../../domain/history/describe-session';
 import { formatRelativeDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';

@@ -6,9 +6,9 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { Heatmap, HeatmapCell } from '../../domain/history/heatmap';
 import { getMonthLabels, getWeekdayLabels } from '../../domain/history/heatmap-labels';
 import { DAYS_PER_WEEK, type DayIndex } from '../../domain/history/local-day';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { SPACING, TYPOGRAPHY } from '../../ui/tokens';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { SPACING, TYPOGRAPHY } from '../../ui/theme/tokens';
 
 // In the units of the view box.
 const CELL_SIZE = 10;

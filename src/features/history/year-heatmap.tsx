@@ -8,10 +8,10 @@ import { buildHeatmap, get52WeekRange, splitRange } from '../../domain/history/h
 import { describeCells, describeMonths } from '../../domain/history/heatmap-description';
 import type { DayIndex } from '../../domain/history/local-day';
 import { formatCount } from '../../domain/text/format-count';
-import { getAdjustableProps } from '../../ui/adjustable-props';
-import { IconButton } from '../../ui/icon-button';
-import { SPACING } from '../../ui/tokens';
-import { stepValue } from '../../ui/value-range';
+import { getAdjustableProps } from '../../ui/inputs/adjustable-props';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { stepValue } from '../../ui/inputs/value-range';
+import { SPACING } from '../../ui/theme/tokens';
 import { HeatmapHeading } from './heatmap-heading';
 import { ShowDayButton } from './show-day-button';
 import { WeekGrid } from './week-grid';

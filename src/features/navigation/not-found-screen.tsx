@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { Button } from '../../ui/inputs/button';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { Screen } from '../../ui/layout/screen';
 import { goBack } from './go-back';
 
 export function NotFoundScreen(): ReactElement {

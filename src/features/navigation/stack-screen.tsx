@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Screen, type ScreenProps } from '../../ui/screen';
+import { Screen, type ScreenProps } from '../../ui/layout/screen';
 import { goBack } from './go-back';
 
 /** A screen above the tabs, with a title and a back button. */

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { MODES, type Mode } from '../../domain/session/mode';
 
 /** Returns the route's `mode` parameter, or the last-used mode when it is missing or unknown. */

@@ -6,8 +6,8 @@ import {
   type MeditatePreset,
 } from '../../domain/presets/preset';
 import type { BellChoice } from '../../domain/sound/bell';
-import { Section } from '../../ui/section';
-import { BellPickerRow } from '../mixer/bell-picker-row';
+import { Section } from '../../ui/layout/section';
+import { BellPickerRow } from '../sound/bell-picker-row';
 import type { FieldsProps } from './fields-props';
 
 const DEFAULT_INTERVAL_MIN = 5;

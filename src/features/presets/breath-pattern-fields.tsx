@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { BREATH_SEC_RANGE, HOLD_SEC_RANGE, type BreathePreset } from '../../domain/presets/preset';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { SwitchRow } from '../../ui/inputs/switch-row';
+import { Section } from '../../ui/layout/section';
 import type { FieldsProps } from './fields-props';
 
 const DEFAULT_SECOND_INHALE_SEC = 1;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { getBreatheDurationMs } from '../../domain/breath/breath-steps';
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import {
@@ -11,11 +11,11 @@ import {
 import { convertBreatheLength, type LengthUnit } from '../../domain/presets/preset-changes';
 import { MIN_LOGGED_SEC } from '../../domain/session/outcome';
 import { SECOND_MS } from '../../domain/time/units';
-import type { Option } from '../../ui/option';
-import { Row } from '../../ui/row';
-import { RowNote } from '../../ui/row-note';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
+import type { Option } from '../../ui/inputs/option';
+import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { Row } from '../../ui/layout/row';
+import { RowNote } from '../../ui/layout/row-note';
+import { Section } from '../../ui/layout/section';
 import type { FieldsProps } from './fields-props';
 
 const UNIT_OPTIONS: Option<LengthUnit>[] = [

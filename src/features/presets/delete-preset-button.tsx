@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { deletePreset } from '../../application/presets/delete-preset';
+import { deletePreset } from '../../application/presets/presets';
 import { useApplication } from '../../application/react/application-context';
 import type { Preset } from '../../domain/presets/preset';
-import { Dialog } from '../../ui/dialog';
-import { IconButton } from '../../ui/icon-button';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { Dialog } from '../../ui/overlays/dialog';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 interface DeletePresetButtonProps {

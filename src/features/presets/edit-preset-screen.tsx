@@ -6,10 +6,10 @@ import { NotFoundScreen } from '../navigation/not-found-screen';
 import { PresetEditor } from './preset-editor';
 
 export function EditPresetScreen(): ReactElement {
-  const { store } = useApplication();
+  const { storage } = useApplication();
   const { id } = useLocalSearchParams<{ id: string }>();
   // Not a subscription, because the editor stays on screen while it closes after a deletion.
-  const preset = useMemo(() => store.getRecord('presets', id), [store, id]);
+  const preset = useMemo(() => storage.getRecord('presets', id), [storage, id]);
   if (!preset) return <NotFoundScreen />;
   return (
     <PresetEditor

@@ -5,8 +5,8 @@ import {
   FOCUS_MINUTES_RANGE,
   type FocusPreset,
 } from '../../domain/presets/preset';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { SwitchRow } from '../../ui/inputs/switch-row';
+import { Section } from '../../ui/layout/section';
 import type { FieldsProps } from './fields-props';
 
 const DEFAULT_LONG_BREAK_RATIO = 3;

@@ -7,9 +7,9 @@ import {
   SETTLE_SEC_RANGE,
   type MeditatePreset,
 } from '../../domain/presets/preset';
-import type { Option } from '../../ui/option';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
+import type { Option } from '../../ui/inputs/option';
+import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { Section } from '../../ui/layout/section';
 import { BellFields } from './bell-fields';
 import type { FieldsProps } from './fields-props';
 

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { canAddPreset } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/application-context';
 import type { Mode } from '../../domain/session/mode';
-import { Button, type ButtonProps } from '../../ui/button';
-import { PurchaseSheet } from '../store/purchase-sheet';
+import { Button, type ButtonProps } from '../../ui/inputs/button';
+import { PurchaseSheet } from '../purchases/purchase-sheet';
 
 interface NewPresetButtonProps extends Omit<ButtonProps, 'onPress'> {
   mode: Mode;

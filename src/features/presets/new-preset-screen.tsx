@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { createPresetDraft } from '../../application/presets/save-preset';
+import { createPresetDraft } from '../../application/presets/presets';
 import { useApplication } from '../../application/react/application-context';
 import { useModeParam } from '../navigation/use-mode-param';
 import { PresetEditor } from './preset-editor';

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { movePreset } from '../../application/presets/move-preset';
+import { movePreset } from '../../application/presets/presets';
 import { useApplication } from '../../application/react/application-context';
-import { useRecords } from '../../application/react/store-hooks';
+import { useRecords } from '../../application/react/storage-hooks';
 import { describePreset } from '../../domain/presets/describe-preset';
 import { listPresets } from '../../domain/presets/preset-order';
 import { MODE_OPTIONS } from '../../domain/session/mode';
-import { Button } from '../../ui/button';
-import { IconButton } from '../../ui/icon-button';
-import { LinkRow, Row } from '../../ui/row';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { AccentProvider } from '../../ui/theme';
+import { Button } from '../../ui/inputs/button';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { LinkRow, Row } from '../../ui/layout/row';
+import { Section } from '../../ui/layout/section';
+import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { StackScreen } from '../navigation/stack-screen';
 import { useModeParam } from '../navigation/use-mode-param';

@@ -2,15 +2,15 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/mode';
 import { PHASE_LABELS } from '../../domain/session/timeline';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { AccentProvider, useTheme } from '../../ui/theme';
-import { SIZES, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/inputs/touchable';
+import { Icon } from '../../ui/theme/icon';
+import { Text } from '../../ui/theme/text';
+import { AccentProvider, useTheme } from '../../ui/theme/theme';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { SessionTime } from './session-time';
 import { getMsUntilPhaseEnd, useProgress } from './use-progress';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../ui/tokens';
+import { SPACING } from '../../ui/theme/tokens';
 
 /** Centers its children in the space that a screen has left. */
 export function CenteredColumn({ children }: { children: ReactNode }): ReactElement {

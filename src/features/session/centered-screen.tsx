@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { useLayout } from '../../ui/use-layout';
+import { useLayout } from '../../ui/layout/use-layout';
 import { StackScreen } from '../navigation/stack-screen';
 import { CenteredColumn } from './centered-column';
 

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import { CLARITY_RANGE } from '../../domain/session/session';
-import { Button } from '../../ui/button';
-import { Slider } from '../../ui/slider';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
+import { Button } from '../../ui/inputs/button';
+import { Slider } from '../../ui/inputs/slider';
+import { Text } from '../../ui/theme/text';
+import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { CenteredScreen } from './centered-screen';
 import { AUTO_SKIP_SEC, useAutoSkip } from './use-auto-skip';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useSessions } from '../../application/react/store-hooks';
+import { useSessions } from '../../application/react/storage-hooks';
 import { formatClarityShift } from '../../domain/history/format-clarity-shift';
 import { getClarityShift } from '../../domain/session/session';
-import { ValueRow } from '../../ui/row';
-import { Section } from '../../ui/section';
+import { ValueRow } from '../../ui/layout/row';
+import { Section } from '../../ui/layout/section';
 
 export function ClarityShift({ sessionId }: { sessionId: string }): ReactElement | null {
   const session = useSessions()?.find(({ id }) => id === sessionId);

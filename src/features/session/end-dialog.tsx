@@ -6,9 +6,9 @@ import { getEndOptions } from '../../domain/session/end-options';
 import type { Outcome } from '../../domain/session/outcome';
 import { formatCount } from '../../domain/text/format-count';
 import { formatDuration } from '../../domain/time/format-duration';
-import type { ButtonProps } from '../../ui/button';
-import { DialogPanel } from '../../ui/dialog';
-import { Overlay } from '../../ui/overlay';
+import type { ButtonProps } from '../../ui/inputs/button';
+import { DialogPanel } from '../../ui/overlays/dialog';
+import { Overlay } from '../../ui/overlays/overlay';
 import { RealLengthPanel } from './real-length-panel';
 import { getMsUntilNextSecond, useProgress } from './use-progress';
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
+import { Text } from '../../ui/theme/text';
+import { SPACING } from '../../ui/theme/tokens';
 
 interface PhaseHeadingProps {
   label: string;

@@ -2,9 +2,9 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { startSetup } from '../../application/session/start-session';
-import { AccentProvider } from '../../ui/theme';
+import { AccentProvider } from '../../ui/theme/theme';
 import { useModeParam } from '../navigation/use-mode-param';
 import { CheckIn } from './check-in';
 

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { formatDuration } from '../../domain/time/format-duration';
 import { createRangeSchema } from '../../domain/validation/field-schemas';
-import { DialogPanel } from '../../ui/dialog';
-import { TextField } from '../../ui/text-field';
+import { TextField } from '../../ui/inputs/text-field';
+import { DialogPanel } from '../../ui/overlays/dialog';
 
 interface RealLengthPanelProps {
   timerSec: number;

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable } from '../../application/react/storage-hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { SoundNotice } from '../mixer/sound-notice';
+import { NotificationBanner } from '../notifications/notification-banner';
+import { SoundNotice } from '../sound/sound-notice';
 import { CenteredScreen } from './centered-screen';
 import { EndDialog } from './end-dialog';
-import { NotificationBanner } from './notification-banner';
 import { SessionControls } from './session-controls';
 import { SessionFigure } from './session-figure';
 import { SessionHeading } from './session-heading';

@@ -4,7 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { buildBreathLoop } from '../../domain/breath/breath-steps';
 import type { BreathPattern } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { Bloom } from '../../ui/bloom';
+import { Bloom } from '../../ui/figures/bloom';
 import { getBloomFullness } from './bloom-fullness';
 import { useAnimatedElapsedMs } from './use-animated-elapsed-ms';
 

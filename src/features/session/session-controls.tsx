@@ -6,10 +6,10 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import { canExtendPhase, EXTENSION_MIN } from '../../domain/session/apply-command';
 import type { SessionAction } from '../../domain/session/command';
 import { isBreak, type Phase } from '../../domain/session/timeline';
-import { Button } from '../../ui/button';
-import { useFontScale } from '../../ui/text';
-import { SIZES, SPACING } from '../../ui/tokens';
-import { MixerButton } from '../mixer/mixer-button';
+import { Button } from '../../ui/inputs/button';
+import { useFontScale } from '../../ui/theme/text';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
+import { MixerButton } from '../sound/mixer-button';
 
 interface SessionControlsProps {
   session: ActiveSession;

@@ -4,8 +4,8 @@ import { useDerivedValue } from 'react-native-reanimated';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Phase } from '../../domain/session/timeline';
 import { HOUR_MS } from '../../domain/time/units';
-import { Dial } from '../../ui/dial';
-import { getDialFontSize } from '../../ui/dial-geometry';
+import { Dial } from '../../ui/figures/dial';
+import { getDialFontSize } from '../../ui/figures/dial-geometry';
 import { SessionTime } from './session-time';
 import { useAnimatedElapsedMs } from './use-animated-elapsed-ms';
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Phase } from '../../domain/session/timeline';
-import { useLayout } from '../../ui/use-layout';
+import { useLayout } from '../../ui/layout/use-layout';
 import { SessionBloom } from './session-bloom';
 import { SessionDial } from './session-dial';
 

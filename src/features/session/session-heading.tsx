@@ -10,7 +10,7 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import { describeRound, isBreak, PHASE_LABELS, type Phase } from '../../domain/session/timeline';
 import { formatDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
-import { Text } from '../../ui/text';
+import { Text } from '../../ui/theme/text';
 import { PhaseHeading } from './phase-heading';
 import { SessionTime } from './session-time';
 import { useProgress } from './use-progress';

@@ -2,10 +2,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable, useValue } from '../../application/react/store-hooks';
+import { useObservable, useValue } from '../../application/react/storage-hooks';
 import { hasSessionOrSummary, savePostClarity } from '../../application/session/session-summary';
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
-import { Screen } from '../../ui/screen';
+import { Screen } from '../../ui/layout/screen';
 import { goBack } from '../navigation/go-back';
 import { useSingleInstanceRoute } from '../navigation/use-single-instance-route';
 import { CheckIn } from './check-in';

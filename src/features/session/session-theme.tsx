@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { hasHapticGuidance } from '../../domain/breath/has-haptic-guidance';
 import type { Preset } from '../../domain/presets/preset';
-import { AccentProvider, ThemeProvider } from '../../ui/theme';
+import { AccentProvider, ThemeProvider } from '../../ui/theme/theme';
 
 interface SessionThemeProps {
   preset: Preset;

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { formatDuration, formatTimer } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
-import { Text } from '../../ui/text';
+import { Text } from '../../ui/theme/text';
 import { getMsUntilNextSecond, useProgress } from './use-progress';
 
 type SessionTimeProps = ComponentProps<typeof Text> & { session: ActiveSession };

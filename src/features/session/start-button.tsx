@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { requestNotificationsForStart, startSetup } from '../../application/session/start-session';
 import type { Mode } from '../../domain/session/mode';
-import { Button, type ButtonProps } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
+import { Button, type ButtonProps } from '../../ui/inputs/button';
+import { Dialog } from '../../ui/overlays/dialog';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 export function StartButton({

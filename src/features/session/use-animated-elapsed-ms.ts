@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable } from '../../application/react/storage-hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { getProgress } from '../../domain/session/progress';
 import { DAY_MS } from '../../domain/time/units';

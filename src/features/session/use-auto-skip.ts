@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable } from '../../application/react/storage-hooks';
 import { SECOND_MS } from '../../domain/time/units';
 
 export const AUTO_SKIP_SEC = 10;

@@ -14,7 +14,7 @@ export function useOpenSessionOnLaunch(): void {
     // The index route has not redirected yet.
     if (!isLaunchingRef.current || pathname === '/') return;
     isLaunchingRef.current = false;
-    if (pathname !== `/${application.store.getValue('lastMode')}`) return;
+    if (pathname !== `/${application.storage.getValue('lastMode')}`) return;
     void hasSessionOrSummary(application).then((hasSession) => {
       if (hasSession) router.navigate('/session');
     });

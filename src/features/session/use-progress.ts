@@ -1,7 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable } from '../../application/react/storage-hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { getProgress, type Progress } from '../../domain/session/progress';
 import { SECOND_MS } from '../../domain/time/units';

@@ -2,22 +2,22 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/store-hooks';
+import { useValue } from '../../application/react/storage-hooks';
 import { updateSettings } from '../../application/settings/update-settings';
 import type { Settings } from '../../domain/settings/settings';
-import type { Option } from '../../ui/option';
-import { LinkRow } from '../../ui/row';
-import { Screen } from '../../ui/screen';
-import { Section, SectionItem } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { SwitchRow } from '../../ui/switch-row';
-import { Text } from '../../ui/text';
+import type { Option } from '../../ui/inputs/option';
+import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { SwitchRow } from '../../ui/inputs/switch-row';
+import { LinkRow } from '../../ui/layout/row';
+import { Screen } from '../../ui/layout/screen';
+import { Section, SectionItem } from '../../ui/layout/section';
+import { Text } from '../../ui/theme/text';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { HistorySettings } from '../history/history-settings';
-import { SoundSettings } from '../mixer/sound-settings';
-import { StoreSettings } from '../store/store-settings';
+import { NotificationsRow } from '../notifications/notifications-row';
+import { StoreSettings } from '../purchases/store-settings';
+import { SoundSettings } from '../sound/sound-settings';
 import { DataSection } from '../transfer/data-section';
-import { NotificationsRow } from './notifications-row';
 
 const HAPTICS_OPTIONS: Option<number>[] = [
   { value: 0, label: 'Off' },

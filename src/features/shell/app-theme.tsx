@@ -5,8 +5,8 @@ import { useColorScheme } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import type { Settings } from '../../domain/settings/settings';
-import { ThemeProvider } from '../../ui/theme';
-import { PALETTES } from '../../ui/tokens';
+import { ThemeProvider } from '../../ui/theme/theme';
+import { PALETTES } from '../../ui/theme/tokens';
 
 interface AppThemeProps {
   setting: Settings['theme'];

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { Screen } from '../../ui/layout/screen';
 
 export function CrashScreen({ footer }: { footer: ReactNode }): ReactElement {
   return (

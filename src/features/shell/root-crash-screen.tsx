@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/inputs/button';
 import { AppTheme } from './app-theme';
 import { CrashScreen } from './crash-screen';
 

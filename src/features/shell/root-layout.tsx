@@ -3,13 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable, useValue } from '../../application/react/store-hooks';
-import { PressGuardRoot } from '../../ui/press-guard';
+import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { PressGuardRoot } from '../../ui/inputs/press-guard';
 import { AdOverlay } from '../ads/ad-overlay';
 import { useScreenBreadcrumbs } from '../analytics/use-screen-breadcrumbs';
 import { useOpenSessionOnLaunch } from '../session/use-open-session-on-launch';
+import { LoadFailedScreen } from '../storage/load-failed-screen';
 import { AppTheme } from './app-theme';
-import { LoadFailedScreen } from './load-failed-screen';
 import { RouteLayout } from './route-layout';
 
 // The splash screen stays until the stored theme and tab are known.
@@ -17,7 +17,7 @@ void SplashScreen.preventAutoHideAsync();
 
 /** No route is mounted before the store has loaded everything but the history. */
 export function RootLayout(): ReactElement {
-  const loadStatus = useObservable(useApplication().store.loadStatus);
+  const loadStatus = useObservable(useApplication().storage.loadStatus);
 
   useEffect(() => {
     if (loadStatus !== 'loading') void SplashScreen.hideAsync();

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { PressGuardScope } from '../../ui/press-guard';
+import { PressGuardScope } from '../../ui/inputs/press-guard';
 import { ScreenErrorBoundary } from './screen-error-boundary';
 
 /** Wraps each route. A covered route stays mounted, so its controls reappear when it gains focus. */

@@ -1,7 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { Button } from '../../ui/button';
+import { Button } from '../../ui/inputs/button';
 import { goBack } from '../navigation/go-back';
 import { CrashScreen } from './crash-screen';
 

@@ -3,11 +3,11 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MODE_LABELS, MODES } from '../../domain/session/mode';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { AccentProvider, useTheme } from '../../ui/theme';
-import { RADIUS, SIZES, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/inputs/touchable';
+import { Icon } from '../../ui/theme/icon';
+import { Text } from '../../ui/theme/text';
+import { AccentProvider, useTheme } from '../../ui/theme/theme';
+import { RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
 
 const RAIL_WIDTH = 88;
 // Five labels share the width of a phone. iOS shows a larger one on a long press.

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '../../ui/use-layout';
+import { useLayout } from '../../ui/layout/use-layout';
 import { ActiveSessionBar } from '../session/active-session-bar';
-import { DamageNotice } from './damage-notice';
+import { DamageNotice } from '../storage/damage-notice';
 import { RouteLayout } from './route-layout';
 import { TabBar } from './tab-bar';
 

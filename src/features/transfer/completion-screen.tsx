@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { Button } from '../../ui/inputs/button';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { goBack } from '../navigation/go-back';
 import { StackScreen } from '../navigation/stack-screen';
 

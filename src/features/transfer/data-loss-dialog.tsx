@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/store-hooks';
+import { useObservable } from '../../application/react/storage-hooks';
 import { formatCount } from '../../domain/text/format-count';
-import { DialogPanel } from '../../ui/dialog';
-import { Overlay } from '../../ui/overlay';
+import { DialogPanel } from '../../ui/overlays/dialog';
+import { Overlay } from '../../ui/overlays/overlay';
 
 interface DataLossPanelProps {
   title: string;
@@ -51,9 +51,9 @@ export function DataLossPanel({
   onConfirm,
   ...panelProps
 }: DataLossPanelProps): ReactElement {
-  const { store } = useApplication();
-  const isCorrupt = useObservable(store.isCorrupt);
-  const hasDamage = useObservable(store.invalidRowKeys).length > 0 || isCorrupt;
+  const { storage } = useApplication();
+  const isCorrupt = useObservable(storage.isCorrupt);
+  const hasDamage = useObservable(storage.invalidRowKeys).length > 0 || isCorrupt;
 
   function openBackup(): void {
     panelProps.onClose();

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { LinkRow } from '../../ui/row';
-import { Section } from '../../ui/section';
+import { LinkRow } from '../../ui/layout/row';
+import { Section } from '../../ui/layout/section';
 import { DeleteAllDataRow } from './delete-all-data-row';
 
 export function DataSection(): ReactElement {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useSessions, useValue } from '../../application/react/store-hooks';
+import { useSessions, useValue } from '../../application/react/storage-hooks';
 import { deleteAllData } from '../../application/transfer/delete-all-data';
-import { DialogPanel } from '../../ui/dialog';
-import { Overlay } from '../../ui/overlay';
-import { LinkRow } from '../../ui/row';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { LinkRow } from '../../ui/layout/row';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
+import { DialogPanel } from '../../ui/overlays/dialog';
+import { Overlay } from '../../ui/overlays/overlay';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DataLossPanel } from './data-loss-dialog';
 

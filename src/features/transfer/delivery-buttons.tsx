@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FileDestination } from '../../domain/transfer/delivery';
-import { Button, type ButtonProps } from '../../ui/button';
-import { SPACING } from '../../ui/tokens';
+import { Button, type ButtonProps } from '../../ui/inputs/button';
+import { SPACING } from '../../ui/theme/tokens';
 
 interface DeliveryButtonsProps {
   isBusy: boolean;

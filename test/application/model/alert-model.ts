@@ -1,4 +1,7 @@
-import type { AlertSound, BellSettings } from '../../../src/domain/session/phase-notifications';
+import type {
+  AlertSound,
+  BellSettings,
+} from '../../../src/domain/notifications/phase-notifications';
 import { PLANS, type PhaseKind } from './plans';
 import { AUTO_RESUME_WINDOW_MS, listPhaseEnds, type TimerModel } from './timer-model';
 

@@ -1,4 +1,4 @@
-import type { AlertSound } from '../../../src/domain/session/phase-notifications';
+import type { AlertSound } from '../../../src/domain/notifications/phase-notifications';
 import { listChosenAlerts } from './alert-model';
 import { updateTimer } from './app-model';
 import type { Simulation } from './simulation';

@@ -1,5 +1,5 @@
 import type { Application } from '../../../src/application/create-application';
-import { editSession } from '../../../src/application/history/edit-session';
+import { editSession } from '../../../src/application/history/session-editing';
 import { setDeletedSessions } from './app-model';
 import { editNote, putSessions, removeSession } from './history-model';
 import type { Simulation } from './simulation';
@@ -7,9 +7,9 @@ import type { StepOf } from './steps';
 import { readHistoryView } from './views';
 
 /** Returns undefined when History lists no session. */
-function pickSessionId({ store }: Application, sessionIndex: number) {
-  if (store.historyStatus.get() !== 'loaded') return undefined;
-  const sessions = readHistoryView(store);
+function pickSessionId({ storage }: Application, sessionIndex: number) {
+  if (storage.historyStatus.get() !== 'loaded') return undefined;
+  const sessions = readHistoryView(storage);
   return sessions[sessionIndex % sessions.length]?.id;
 }
 

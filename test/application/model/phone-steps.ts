@@ -39,11 +39,11 @@ export async function repairStorage(simulation: Simulation, { trigger }: StepOf<
   services.database.failsWrites = false;
   services.database.unreadableTableName = undefined;
   if (!application || !hasStorageFault) return;
-  if (trigger === 'foreground' || application.store.loadStatus.get() === 'loaded') {
+  if (trigger === 'foreground' || application.storage.loadStatus.get() === 'loaded') {
     return returnToForeground(simulation);
   }
   // A write that no screen asked for, such as that of fetched flags, retries a failed load too.
-  const write = application.store.runTransaction(() => {});
+  const write = application.storage.runTransaction(() => {});
   await simulation.trackUseCase(write, (model) => model);
 }
 

@@ -121,22 +121,22 @@ export class Simulation {
     const canWrite = !this.services.database.failsWrites;
     if (this.hasStorageFault) this.mayLackAudio = true;
     else if (audio.isDeviceHeld()) this.mayLackAudio = false;
-    if (store && !this.hasStorageFault) expect(store.historyStatus.get()).toBe('loaded');
+    if (store && !this.hasStorageFault) expect(storage.historyStatus.get()).toBe('loaded');
 
     if (store?.loadStatus.get() === 'loaded') {
-      this.settings = store.getValue('settings');
+      this.settings = storage.getValue('settings');
       if (canWrite) {
         this.applyChange((model) => updateTimer(model, nowMs));
         this.mayHaveStaleNotifications = false;
       }
-      this.keepMatchingModels(readTimerView(store, nowMs), (model) =>
+      this.keepMatchingModels(readTimerView(storage, nowMs), (model) =>
         getExpectedTimerView(model, nowMs),
       );
     }
     if (store?.historyStatus.get() === 'loaded') {
-      expect(store.invalidRowKeys.get()).toEqual([]);
+      expect(storage.invalidRowKeys.get()).toEqual([]);
       if (canWrite) this.applyChange(receiveWatchInbox);
-      this.keepMatchingModels(readHistoryView(store), getExpectedHistoryView);
+      this.keepMatchingModels(readHistoryView(storage), getExpectedHistoryView);
       this.keepMatchingModels(readWatchStreakDays(this.services), getExpectedStreakDays);
     }
     if (!this.mayHaveStaleNotifications) {

@@ -1,7 +1,10 @@
 import type { Application } from '../../../src/application/create-application';
-import { createBackup } from '../../../src/application/transfer/create-backup';
+import { createBackup } from '../../../src/application/transfer/backup/create-backup';
 import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
-import { importSessions, previewImport } from '../../../src/application/transfer/import-sessions';
+import {
+  importSessions,
+  previewImport,
+} from '../../../src/application/transfer/import/import-sessions';
 import { OWN_HEADER } from '../../builders/transfer';
 import { PASSWORD, restoreBytes } from '../../harness/backup-bytes';
 import { INITIAL_MODEL, setDeletedSessions, type AppModel } from './app-model';
@@ -45,7 +48,7 @@ export function importCsv(
 }
 
 export async function saveBackup(simulation: Simulation, application: Application) {
-  if (application.store.historyStatus.get() !== 'loaded') return;
+  if (application.storage.historyStatus.get() !== 'loaded') return;
   await createBackup(application, PASSWORD);
   simulation.backup = {
     bytes: simulation.services.files.getLastSharedFile().bytes,

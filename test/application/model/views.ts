@@ -1,4 +1,4 @@
-import type { Store } from '../../../src/application/store/store';
+import type { Storage } from '../../../src/application/storage/storage';
 import { getProgress } from '../../../src/domain/session/progress';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import type { FakeServices } from '../../harness/fake-services';
@@ -9,8 +9,8 @@ import { countTime, getCurrentPhase, listPhaseEnds } from './timer-model';
 
 // Each pair of functions describes one thing in the same terms, from the app and from the model.
 
-export function readTimerView(store: Store, nowMs: number) {
-  const session = store.getValue('activeSession');
+export function readTimerView(storage: Storage, nowMs: number) {
+  const session = storage.getValue('activeSession');
   if (!session) return undefined;
   const { remainingMs } = getProgress(session, nowMs);
   return { id: session.id, status: session.status, remainingMs };
@@ -47,9 +47,9 @@ function sortById(sessions: SessionModel[]) {
   return sessions.sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
-export function readHistoryView(store: Store) {
+export function readHistoryView(storage: Storage) {
   return sortById(
-    store.getRecords('sessions').map(({ id, mode, actualSec, status, note, ...session }) => ({
+    storage.getRecords('sessions').map(({ id, mode, actualSec, status, note, ...session }) => ({
       id,
       mode,
       actualSec,

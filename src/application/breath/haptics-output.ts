@@ -1,0 +1,37 @@
+import { buildBreathLoop } from '../../domain/breath/breath-steps';
+import { getNextPulse } from '../../domain/breath/haptic-pulses';
+import { getRunningBreathePreset } from '../../domain/breath/running-breathe-preset';
+import { getProgress } from '../../domain/session/progress';
+import type { Core } from '../core';
+
+// The first pulse is due while the start is still being stored.
+const MAX_PULSE_LATENESS_MS = 100;
+
+/** Plays the pulse trains of breathwork in haptic mode. */
+export function addHapticsOutput({ services, storage, outputs, isForeground }: Core): void {
+  const { clock, haptics } = services;
+  let cancelPulseTimer: (() => void) | undefined;
+  let lastPulse: { sessionId: string; elapsedMs: number } | undefined;
+
+  const requestRun = outputs.addOutput('haptics', async () => {
+    cancelPulseTimer?.();
+    const nowMs = clock.getNowMs();
+    const session = storage.getValue('activeSession');
+    const preset = getRunningBreathePreset(session, nowMs);
+    const strength = storage.getValue('settings').haptics;
+    if (!session || preset?.guidance !== 'haptic' || strength === 0 || !isForeground.get()) return;
+
+    const { elapsedMs } = getProgress(session, nowMs);
+    const unplayedFromMs = lastPulse?.sessionId === session.id ? lastPulse.elapsedMs + 1 : 0;
+    const earliestMs = Math.max(unplayedFromMs, elapsedMs - MAX_PULSE_LATENESS_MS);
+    const pulse = getNextPulse(buildBreathLoop(preset), earliestMs);
+    if (pulse.elapsedMs > elapsedMs) {
+      cancelPulseTimer = clock.startTimer(pulse.elapsedMs - elapsedMs, requestRun);
+      return;
+    }
+
+    lastPulse = { sessionId: session.id, elapsedMs: pulse.elapsedMs };
+    requestRun();
+    await haptics.playPulse(pulse.intensity, strength);
+  });
+}

@@ -1,0 +1,83 @@
+import {
+  haveSameTimestamp,
+  isAwaitingDelivery,
+  isPauseNotice,
+  listStaleAlertIds,
+  planNotifications,
+} from '../../domain/notifications/phase-notifications';
+import { createObservable, type Observable } from '../../primitives/observable';
+import type { NotificationAccess } from '../../services/notifications';
+import type { Core } from '../core';
+
+/** `failed` means that the system refused a request. */
+export type NotificationStatus = NotificationAccess | 'failed';
+
+/** `imminentBellAtMs` is the phase end, if any, at which the app is about to ring the bell itself. */
+export function addNotificationOutput(
+  { services, storage, outputs, isForeground, sessionController }: Core,
+  imminentBellAtMs: Observable<number | undefined>,
+): Observable<NotificationStatus> {
+  const { clock, notifications } = services;
+  // No warning shows before the system has answered.
+  const status = createObservable<NotificationStatus>('granted');
+  // Android cancels the alarms of an app that is force-stopped, and they are still listed as
+  // pending. Each launch therefore schedules them again.
+  let hasScheduledSinceLaunch = false;
+
+  async function reconcileNotifications(access: NotificationAccess): Promise<void> {
+    const pendingIds = await notifications.listPendingIds();
+    const nowMs = clock.getNowMs();
+    const planned = planNotifications(
+      storage.getValue('activeSession'),
+      storage.getValue('settings'),
+      nowMs,
+      imminentBellAtMs.get(),
+    );
+    const plannedIds = planned.map(({ id }) => id);
+    // An unsaved session may lack a widget's command, whose notifications native code has set.
+    // Only a phase end that both agree on can then change, such as its sound for the app's bell.
+    const isSaved = !sessionController.isSavePending.get();
+    const canChange = (id: string): boolean =>
+      isSaved ||
+      [plannedIds, pendingIds].every((ids) => ids.some((other) => haveSameTimestamp(id, other)));
+    const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
+    // iOS rejects every request without the permission.
+    const hasPermission = access !== 'denied' && access !== 'unrequested';
+    const missing = hasPermission
+      ? planned.filter(({ id }) => !scheduledIds.includes(id) && canChange(id))
+      : [];
+    const obsoleteIds = pendingIds.filter(
+      (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs) && canChange(id),
+    );
+
+    // All requests start at once, so that locking the phone cannot suspend the app between two.
+    await Promise.all([
+      ...missing.map((notification) => notifications.scheduleNotification(notification)),
+      ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
+    ]);
+    if (hasPermission && isSaved) hasScheduledSinceLaunch = true;
+  }
+
+  const requestRun = outputs.addOutput('notifications', async () => {
+    try {
+      const access = await notifications.getAccess();
+      await reconcileNotifications(access);
+      status.set(access);
+    } catch (error) {
+      status.set('failed');
+      throw error;
+    }
+  });
+  imminentBellAtMs.subscribe(requestRun);
+
+  // Android drops the new notifications of an app that has about 50 on display.
+  outputs.addOutput('stale-alerts', async () => {
+    const displayedIds = await notifications.listDisplayedIds();
+    const staleIds = listStaleAlertIds(displayedIds, clock.getNowMs(), isForeground.get());
+    const isInterrupted = storage.getValue('activeSession')?.interruptedAtMs !== undefined;
+    if (!isInterrupted) staleIds.push(...displayedIds.filter(isPauseNotice));
+    await Promise.all(staleIds.map((id) => notifications.dismissNotification(id)));
+  });
+
+  return status;
+}

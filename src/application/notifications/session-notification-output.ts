@@ -1,0 +1,65 @@
+import {
+  getSessionNotificationContent,
+  type NotificationAction,
+} from '../../domain/notifications/session-notification-content';
+import { getStorageFault } from '../../domain/storage/storage-fault';
+import type { Observable } from '../../primitives/observable';
+import type { Notice } from '../../services/notifications';
+import { refreshOutputs, type Core } from '../core';
+import { addValueOutput } from '../session/value-output';
+
+const FAILURE_NOTICE_ID = 'action-failed';
+
+const FAILURE_TITLES: Record<NotificationAction, string> = {
+  pause: 'The timer is still running',
+  resume: 'The timer is still paused',
+  skipBreak: 'The break was not skipped',
+  extend: 'No time was added',
+};
+
+function buildFailureNotice(action: NotificationAction, error: unknown): Notice {
+  const body =
+    getStorageFault(error) === 'disk-full'
+      ? 'The change could not be saved. Free up some storage and try again.'
+      : 'The change could not be saved. Open the app and try again.';
+  return { id: FAILURE_NOTICE_ID, title: FAILURE_TITLES[action], body };
+}
+
+export function addSessionNotificationOutput(
+  core: Core,
+  isSessionUsingAudio: Observable<boolean>,
+): void {
+  const { services, storage, sessionController, errorReporter } = core;
+  const { clock, notifications, sessionNotification } = services;
+  const reportError = (error: unknown): void =>
+    errorReporter.reportError('session-notification', error);
+
+  const requestRun = addValueOutput(core, {
+    outputName: 'session-notification',
+    getValue: () =>
+      getSessionNotificationContent(
+        storage.getValue('activeSession'),
+        clock.getNowMs(),
+        isSessionUsingAudio.get(),
+      ),
+    publishValue: (content) => sessionNotification.setContent(content),
+  });
+  isSessionUsingAudio.subscribe(requestRun);
+
+  async function runAction(action: NotificationAction): Promise<void> {
+    try {
+      await sessionController.dispatchAction({ type: action });
+    } catch (error) {
+      reportError(error);
+      await notifications.showNotice(buildFailureNotice(action, error));
+    }
+  }
+
+  sessionNotification.setEventListener(async (action) => {
+    if (action) await runAction(action).catch(reportError);
+    await refreshOutputs(core);
+  });
+  storage.subscribeToValue('activeSession', () => {
+    notifications.dismissNotification(FAILURE_NOTICE_ID).catch(reportError);
+  });
+}

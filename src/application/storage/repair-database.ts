@@ -1,0 +1,44 @@
+import { formatDay } from '../../domain/history/format-day';
+import { getStorageFault } from '../../domain/storage/storage-fault';
+import type { Core } from '../core';
+import { getToday } from '../history/today';
+import type { Transaction } from './transaction';
+
+/** Opens the system's save dialog for the database file as it is. */
+export async function saveDatabaseCopy(core: Core): Promise<'saved' | 'cancelled'> {
+  const { databaseFile, files } = core.services;
+  const bytes = await core.storage.readDatabaseFile(databaseFile);
+  const name = `focus-timer-damaged-${formatDay(getToday(core), 'iso')}.db`;
+  return files.saveFile({ name, bytes }, 'application/octet-stream');
+}
+
+/** Starts a new database with every readable row, and saves a session that waited for it. */
+export async function repairDatabase({
+  storage,
+  services,
+  sessionController,
+}: Core): Promise<void> {
+  await storage.rebuildDatabase(services.databaseFile);
+  await sessionController.refreshSession();
+}
+
+/** It keeps no copy of a corrupt file, so it is only for a user who chose to discard the data. */
+export async function runWithRepair<Result>(
+  { storage, services }: Core,
+  collectChanges: (transaction: Transaction) => Result,
+): Promise<Result> {
+  try {
+    return await storage.runTransaction(collectChanges);
+  } catch (error) {
+    if (getStorageFault(error) !== 'corrupt') throw error;
+    await storage.rebuildDatabase(services.databaseFile);
+    return storage.runTransaction(collectChanges);
+  }
+}
+
+/** Hides the notice of the invalid rows until another row is damaged. */
+export function dismissInvalidRows({ storage }: Core): Promise<void> {
+  return storage.runTransaction((transaction) =>
+    transaction.setValue('dismissedInvalidRowKeys', [...storage.invalidRowKeys.get()]),
+  );
+}

@@ -1,0 +1,31 @@
+import { DAY_MS } from '../../domain/time/units';
+import { createFileSizeError } from '../../domain/transfer/limits';
+import type { NamedFile } from '../../services/files';
+import type { Core } from '../core';
+
+/** Resolves with undefined when the user closes the picker. */
+export async function pickFile(
+  { services }: Core,
+  maxByteCount: number,
+): Promise<NamedFile | undefined> {
+  const result = await services.files.pickFile(maxByteCount);
+  if (result === 'too-large') throw createFileSizeError(maxByteCount);
+  return result === 'cancelled' ? undefined : result;
+}
+
+// The app that receives a shared file may read it hours later, as when it waits for a network.
+const SHARED_FILE_LIFETIME_MS = DAY_MS;
+
+/** Reports a failure instead of rejecting. The next launch tries again. */
+export function deleteTemporaryFiles(
+  { services, errorReporter }: Core,
+  minAgeMs = 0,
+): Promise<void> {
+  return services.files
+    .deleteTemporaryFiles(minAgeMs)
+    .catch((error: unknown) => errorReporter.reportError('temporary-files', error));
+}
+
+export function deleteExpiredFiles(core: Core): Promise<void> {
+  return deleteTemporaryFiles(core, SHARED_FILE_LIFETIME_MS);
+}

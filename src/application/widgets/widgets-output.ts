@@ -1,0 +1,51 @@
+import { getProgress } from '../../domain/session/progress';
+import { buildWidgetSnapshot, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
+import type { Observable } from '../../primitives/observable';
+import type { Core } from '../core';
+import type { NotificationStatus } from '../notifications/notification-output';
+import { addValueOutput } from '../session/value-output';
+
+function getSnapshot(
+  { storage, getDailySeconds }: Core,
+  notificationStatus: NotificationStatus,
+): WidgetSnapshot {
+  const settings = storage.getValue('settings');
+  const { streakHidden, dayStartHour } = settings;
+  // A session never waits for the history. The streak follows in a second snapshot.
+  const hasStreak = !streakHidden && storage.historyStatus.get() === 'loaded';
+  // A widget cannot ask for the notification permission, so its session would end without an alert.
+  const canStart =
+    storage.getValue('hasRequestedNotifications') && notificationStatus !== 'unrequested';
+  return buildWidgetSnapshot({
+    settings,
+    activeSession: storage.getValue('activeSession'),
+    lastPreset: canStart ? storage.getValue('lastPreset') : undefined,
+    history: hasStreak ? { dailySeconds: getDailySeconds(), dayStartHour } : undefined,
+  });
+}
+
+function getPhaseIndex({ storage, services }: Core): number | undefined {
+  const session = storage.getValue('activeSession');
+  return session && getProgress(session, services.clock.getNowMs()).phase.index;
+}
+
+export function addWidgetsOutput(
+  core: Core,
+  notificationStatus: Observable<NotificationStatus>,
+): void {
+  const { services, storage } = core;
+  const requestRun = addValueOutput(core, {
+    outputName: 'widgets',
+    // A Live Activity shows the next phase only when the snapshot is published again.
+    getValue: () => ({
+      snapshot: getSnapshot(core, notificationStatus.get()),
+      phaseIndex: getPhaseIndex(core),
+    }),
+    publishValue: ({ snapshot }) => services.widgets.publishSnapshot(snapshot),
+  });
+  notificationStatus.subscribe(requestRun);
+  storage.historyStatus.subscribe(requestRun);
+  storage.subscribeToTable('sessions', requestRun);
+  storage.subscribeToValue('lastPreset', requestRun);
+  storage.subscribeToValue('hasRequestedNotifications', requestRun);
+}

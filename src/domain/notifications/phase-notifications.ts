@@ -1,0 +1,167 @@
+import { isDriftOff } from '../presets/preset';
+import { getTimeline, getTimestampMs, type ActiveSession } from '../session/active-session';
+import { AUTO_RESUME_WINDOW_MS } from '../session/interruption';
+import type { Mode } from '../session/mode';
+import { describeRound, isBreak, isPractice, type Phase } from '../session/timeline';
+import type { Settings } from '../settings/settings';
+import type { Bell, BellChoice } from '../sound/bell';
+import { formatDuration } from '../time/format-duration';
+import { MINUTE_MS, SECOND_MS } from '../time/units';
+
+const ID_PREFIX = 'phase-end';
+const ID_SEPARATOR = '_';
+const PAUSE_ID_PART = 'paused';
+
+// An Android alarm needs this much lead time.
+const PAUSE_NOTICE_DELAY_MS = 5 * SECOND_MS;
+
+// The app can reach a phase end a moment before the system delivers its notification.
+const DELIVERY_GRACE_MS = MINUTE_MS;
+
+/** The longest sound file. Android stops the sound of a notification that is dismissed. */
+export const MAX_ALERT_SOUND_SEC = 10;
+
+const COMPLETION_TITLES: Record<Mode, string> = {
+  focus: 'Focus complete',
+  meditate: 'Meditation complete',
+  breathe: 'Breathwork complete',
+};
+
+interface AlertText {
+  title: string;
+  body: string;
+}
+
+/**
+ * A bell also vibrates, where the system allows it. `vibration` plays nothing. `silent` neither
+ * vibrates nor wakes the screen.
+ */
+export type AlertSound = Bell | 'vibration' | 'silent';
+
+export type BellSettings = Pick<Settings, 'phaseBell' | 'bellVolume'>;
+
+export interface PhaseAlert extends AlertText {
+  sound: AlertSound;
+}
+
+export interface PhaseNotification extends PhaseAlert {
+  /** Starts with `phase-end_<timestampMs>_`. Two notifications with one id are identical. */
+  id: string;
+  timestampMs: number;
+}
+
+export function getAlertText(session: ActiveSession, phase: Phase): AlertText {
+  const { preset, isFinalBreak } = session;
+  const nextPhase = getTimeline(session)[phase.index + 1];
+  if (isFinalBreak) return { title: 'Break over', body: 'Start again when you are ready.' };
+  if (!nextPhase) return { title: COMPLETION_TITLES[preset.mode], body: 'Your session has ended.' };
+  if (preset.mode !== 'focus') return { title: 'Meditation begins', body: 'Settle-in is over.' };
+
+  const length = formatDuration(nextPhase.durationMs / SECOND_MS);
+  const round = describeRound(nextPhase, preset);
+  return isBreak(nextPhase)
+    ? { title: 'Time for a break', body: `${round} is done. Rest for ${length}.` }
+    : { title: 'Back to focus', body: `${round}, ${length}.` };
+}
+
+function getAlertSound(
+  { preset }: ActiveSession,
+  phase: Phase,
+  settings: BellSettings,
+): AlertSound {
+  const getBellOr = (bell: BellChoice, fallback: AlertSound): AlertSound =>
+    bell === 'none' || settings.bellVolume === 0 ? fallback : bell;
+
+  if (preset.mode !== 'meditate') return getBellOr(settings.phaseBell, 'vibration');
+  // The end of the settle-in asks nothing of the user, so a vibration would only disturb the sit.
+  if (!isPractice(phase)) return getBellOr(preset.startBell, 'silent');
+  return isDriftOff(preset) ? 'silent' : getBellOr(preset.endBell, 'vibration');
+}
+
+/** Returns the alert that marks the end of `phase`. */
+export function getPhaseAlert(
+  session: ActiveSession,
+  phase: Phase,
+  settings: BellSettings,
+): PhaseAlert {
+  return { ...getAlertText(session, phase), sound: getAlertSound(session, phase, settings) };
+}
+
+/**
+ * An interrupted app can be suspended at any moment, so both notices are scheduled at once. The
+ * first is silent, and corrects a Live Activity that still counts down. The second sounds as the
+ * session's end would have, once the session can no longer resume by itself.
+ */
+function planPauseNotices(session: ActiveSession, settings: BellSettings): PhaseNotification[] {
+  const { interruptedAtMs } = session;
+  const lastPhase = getTimeline(session).at(-1);
+  if (interruptedAtMs === undefined || !lastPhase) return [];
+
+  const buildNotice = (delayMs: number, sound: AlertSound): PhaseNotification => {
+    const timestampMs = interruptedAtMs + delayMs;
+    return {
+      id: [ID_PREFIX, timestampMs, session.id, PAUSE_ID_PART, sound].join(ID_SEPARATOR),
+      title: 'Timer paused',
+      body: 'A call or another sound interrupted your session. Open it to resume.',
+      sound,
+      timestampMs,
+    };
+  };
+  return [
+    buildNotice(PAUSE_NOTICE_DELAY_MS, 'silent'),
+    buildNotice(AUTO_RESUME_WINDOW_MS, getAlertSound(session, lastPhase, settings)),
+  ];
+}
+
+/** `bellAtMs` is a phase end at which the app rings the bell itself. Its notification is silent. */
+export function planNotifications(
+  session: ActiveSession | undefined,
+  settings: BellSettings,
+  nowMs: number,
+  bellAtMs?: number,
+): PhaseNotification[] {
+  if (!session) return [];
+  if (session.status !== 'running') {
+    return planPauseNotices(session, settings).filter(({ timestampMs }) => timestampMs > nowMs);
+  }
+  return getTimeline(session)
+    .filter(({ endMs }) => endMs !== Infinity && endMs > session.anchorElapsedMs)
+    .map((phase) => {
+      const timestampMs = getTimestampMs(session, phase.endMs);
+      const alert = getPhaseAlert(session, phase, settings);
+      const sound = timestampMs === bellAtMs ? 'silent' : alert.sound;
+      const id = [ID_PREFIX, timestampMs, session.id, phase.index, sound].join(ID_SEPARATOR);
+      return { ...alert, sound, timestampMs, id };
+    })
+    .filter(({ timestampMs }) => timestampMs > nowMs);
+}
+
+function parseTimestampMs(notificationId: string): number {
+  return Number(notificationId.split(ID_SEPARATOR)[1]);
+}
+
+export function haveSameTimestamp(leftId: string, rightId: string): boolean {
+  return parseTimestampMs(leftId) === parseTimestampMs(rightId);
+}
+
+/** Cancelling a notification that has only just become due would lose its alert. */
+export function isAwaitingDelivery(notificationId: string, nowMs: number): boolean {
+  const overdueMs = nowMs - parseTimestampMs(notificationId);
+  return overdueMs >= 0 && overdueMs < DELIVERY_GRACE_MS;
+}
+
+export function isPauseNotice(notificationId: string): boolean {
+  return notificationId.split(ID_SEPARATOR).includes(PAUSE_ID_PART);
+}
+
+/** The system displays the latest alert alone, and only until the user opens the app. */
+export function listStaleAlertIds(
+  displayedIds: string[],
+  nowMs: number,
+  isForeground: boolean,
+): string[] {
+  const alertIds = displayedIds.filter((id) => id.startsWith(ID_PREFIX));
+  const latestMs = Math.max(...alertIds.map(parseTimestampMs));
+  if (isForeground && nowMs - latestMs >= MAX_ALERT_SOUND_SEC * SECOND_MS) return alertIds;
+  return alertIds.filter((id) => parseTimestampMs(id) < latestMs);
+}

@@ -1,0 +1,72 @@
+import { TransferError } from '../transfer-error';
+
+// The layout is documented in docs/file-formats.md. Changing it needs a new FILE_VERSION.
+
+const MAGIC_BYTES = Array.from('FBK1', (character) => character.charCodeAt(0));
+const FILE_VERSION = 1;
+export const SALT_BYTE_COUNT = 16;
+export const IV_BYTE_COUNT = 12;
+export const TAG_BYTE_COUNT = 16;
+export const KEY_BYTE_COUNT = 32;
+export const PBKDF2_ITERATION_COUNT = 600_000;
+
+const VERSION_OFFSET = MAGIC_BYTES.length;
+const SALT_OFFSET = VERSION_OFFSET + 1;
+const IV_OFFSET = SALT_OFFSET + SALT_BYTE_COUNT;
+const CIPHERTEXT_OFFSET = IV_OFFSET + IV_BYTE_COUNT;
+
+export interface EncryptedData {
+  iv: Uint8Array;
+  ciphertext: Uint8Array;
+  tag: Uint8Array;
+}
+
+export interface BackupFile extends EncryptedData {
+  salt: Uint8Array;
+}
+
+export function createAuthenticationError(): TransferError {
+  return new TransferError('authentication-failed', 'Wrong password or damaged file');
+}
+
+export function createNewerVersionError(): TransferError {
+  return new TransferError(
+    'newer-version',
+    'This backup was made by a newer version of the app. Update the app, then try again.',
+  );
+}
+
+export function encodeBackupFile({ salt, iv, ciphertext, tag }: BackupFile): Uint8Array {
+  const tagOffset = CIPHERTEXT_OFFSET + ciphertext.length;
+  const bytes = new Uint8Array(tagOffset + TAG_BYTE_COUNT);
+  bytes.set([...MAGIC_BYTES, FILE_VERSION]);
+  bytes.set(salt, SALT_OFFSET);
+  bytes.set(iv, IV_OFFSET);
+  bytes.set(ciphertext, CIPHERTEXT_OFFSET);
+  bytes.set(tag, tagOffset);
+  return bytes;
+}
+
+export function isBackupFile(bytes: Uint8Array): boolean {
+  return MAGIC_BYTES.every((byte, index) => bytes[index] === byte);
+}
+
+/** The returned parts are views of `bytes`, not copies. */
+export function decodeBackupFile(bytes: Uint8Array, fileName: string): BackupFile {
+  if (!isBackupFile(bytes)) {
+    throw new TransferError(
+      'not-a-backup',
+      `“${fileName}” is not a Focus Timer backup. Choose a file whose name ends in .fbk.`,
+    );
+  }
+  const version = bytes[VERSION_OFFSET] ?? 0;
+  const tagOffset = bytes.length - TAG_BYTE_COUNT;
+  if (version > FILE_VERSION) throw createNewerVersionError();
+  if (version !== FILE_VERSION || tagOffset <= CIPHERTEXT_OFFSET) throw createAuthenticationError();
+  return {
+    salt: bytes.subarray(SALT_OFFSET, IV_OFFSET),
+    iv: bytes.subarray(IV_OFFSET, CIPHERTEXT_OFFSET),
+    ciphertext: bytes.subarray(CIPHERTEXT_OFFSET, tagOffset),
+    tag: bytes.subarray(tagOffset),
+  };
+}

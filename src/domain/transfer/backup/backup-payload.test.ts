@@ -1,0 +1,73 @@
+import { buildMeditatePreset, buildSession } from '../../../../test/builders/records';
+import { DEFAULT_PRESETS } from '../../presets/built-in-presets';
+import { DEFAULT_SETTINGS } from '../../settings/settings';
+import { decodeBackupPayload } from './backup-payload';
+
+const SESSION = buildSession();
+
+function decodePayload(fields: object) {
+  const payload = {
+    schemaVersion: 1,
+    sessions: [],
+    presets: [],
+    mixes: [],
+    settings: DEFAULT_SETTINGS,
+    ...fields,
+  };
+  return decodeBackupPayload(new TextEncoder().encode(JSON.stringify(payload)));
+}
+
+test.each([
+  ['a newer version of the app', { schemaVersion: 3, sessions: 'another shape' }],
+  ['its content has no valid “schemaVersion”', { schemaVersion: undefined }],
+  ['its content has no valid “sessions”', { sessions: undefined }],
+])('names the cause: %s', (message, fields) => {
+  expect(() => decodePayload(fields)).toThrow(message);
+});
+
+test('refuses a payload that is not JSON', () => {
+  expect(() => decodeBackupPayload(new TextEncoder().encode('{'))).toThrow('not JSON');
+});
+
+test('drops unknown keys', () => {
+  expect(decodePayload({ entitlement: { lifetime: true } })).not.toHaveProperty('entitlement');
+});
+
+test.each([
+  ['has an invalid field', buildSession({ actualSec: -1 })],
+  ['repeats an id', { ...SESSION, note: 'Second copy' }],
+  ['is not an object', null],
+])('skips and counts a session that %s', (_case, invalidSession) => {
+  const lastSession = buildSession();
+
+  expect(decodePayload({ sessions: [SESSION, invalidSession, lastSession] })).toMatchObject({
+    sessions: [SESSION, lastSession],
+    skippedCounts: { sessions: 1, presets: 0, mixes: 0 },
+  });
+});
+
+test('skips and counts an invalid mix', () => {
+  expect(decodePayload({ mixes: [{}] })).toMatchObject({ mixes: [], skippedCounts: { mixes: 1 } });
+});
+
+test('skips a preset with the id of another mode’s built-in preset', () => {
+  const presets = [buildMeditatePreset({ id: DEFAULT_PRESETS.focus.id })];
+
+  expect(decodePayload({ presets })).toMatchObject({ presets: [], skippedCounts: { presets: 1 } });
+});
+
+test('an invalid setting falls back alone', () => {
+  const settings = { ...DEFAULT_SETTINGS, theme: 'pink', dayStartHour: 4 };
+
+  expect(decodePayload({ settings })).toMatchObject({
+    settings: { theme: 'system', dayStartHour: 4 },
+    hasInvalidSettings: true,
+  });
+});
+
+test.each([{ createdAt: 'yesterday' }, { settings: undefined }])(
+  'restores the sessions of a payload with %p',
+  (fields) => {
+    expect(decodePayload({ ...fields, sessions: [SESSION] }).sessions).toEqual([SESSION]);
+  },
+);

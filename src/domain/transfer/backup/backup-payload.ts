@@ -1,0 +1,120 @@
+import { z } from 'zod';
+
+import type { Badge } from '../../badges/evaluate-badges';
+import { BUILT_IN_PRESETS } from '../../presets/built-in-presets';
+import { presetSchema, type Preset } from '../../presets/preset';
+import { sessionSchema, type Session } from '../../session/session';
+import { recoverSettings } from '../../settings/recover-settings';
+import { settingsSchema, type Settings } from '../../settings/settings';
+import { mixRecipeSchema, type MixRecipe } from '../../sound/mix-recipe';
+import { instantSchema } from '../../validation/field-schemas';
+import { clampSessionTimes } from '../../validation/incoming-session';
+import { TransferError } from '../transfer-error';
+import { createNewerVersionError } from './backup-file';
+
+const SCHEMA_VERSION = 2;
+
+/** What a backup restores. Badges follow from the sessions. */
+export interface UserData {
+  sessions: readonly Session[];
+  presets: readonly Preset[];
+  mixes: readonly MixRecipe[];
+  settings: Settings;
+}
+
+export interface Backup extends UserData {
+  createdAt?: string;
+  /** The records that were left out, because they are invalid or repeat an id. */
+  skippedCounts: Record<Exclude<keyof UserData, 'settings'>, number>;
+  /** Each invalid setting holds its fallback value. */
+  hasInvalidSettings: boolean;
+}
+
+const versionSchema = z.object({ schemaVersion: z.int().positive() });
+
+// The records are validated one at a time, so that an invalid one does not block the others.
+const envelopeSchema = z.object({
+  createdAt: instantSchema.optional().catch(undefined),
+  sessions: z.array(z.unknown()),
+  presets: z.array(z.unknown()),
+  mixes: z.array(z.unknown()),
+  settings: z.unknown().optional(),
+});
+
+// Each mode's screen falls back to a built-in preset, which it finds by id.
+const restoredPresetSchema = presetSchema.refine(
+  ({ id, mode }) => BUILT_IN_PRESETS.every((preset) => preset.id !== id || preset.mode === mode),
+  { path: ['mode'] },
+);
+
+function createPayloadError(cause: string): TransferError {
+  return new TransferError('invalid-payload', `This backup cannot be restored: ${cause}.`);
+}
+
+function parsePayload<Value>(schema: z.ZodType<Value>, payload: unknown): Value {
+  const result = schema.safeParse(payload);
+  if (result.success) return result.data;
+  const fieldPath = result.error.issues[0]?.path.join('.');
+  throw createPayloadError(
+    fieldPath ? `its content has no valid “${fieldPath}”` : 'its content is not valid',
+  );
+}
+
+function parseValidRecords<Item extends { id: string }>(
+  schema: z.ZodType<Item>,
+  values: unknown[],
+): Item[] {
+  const recordsById = new Map<string, Item>();
+  for (const value of values) {
+    const record = schema.safeParse(value).data;
+    if (record && !recordsById.has(record.id)) recordsById.set(record.id, record);
+  }
+  return [...recordsById.values()];
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw createPayloadError('its content is not JSON in UTF-8');
+  }
+}
+
+export function encodeBackupPayload(
+  userData: UserData,
+  badges: readonly Badge[],
+  nowMs: number,
+): Uint8Array {
+  const payload = {
+    schemaVersion: SCHEMA_VERSION,
+    createdAt: new Date(nowMs).toISOString(),
+    ...userData,
+    badges: badges.map(({ id, unlockedAt }) => ({ id, unlockedAt })),
+  };
+  return new TextEncoder().encode(JSON.stringify(payload));
+}
+
+/** Skips invalid records, and drops the keys that this version does not know. */
+export function decodeBackupPayload(bytes: Uint8Array): Backup {
+  const payload = parseJson(bytes);
+  const { schemaVersion } = parsePayload(versionSchema, payload);
+  if (schemaVersion > SCHEMA_VERSION) throw createNewerVersionError();
+  const envelope = parsePayload(envelopeSchema, payload);
+  // These are the schemas of stored rows. A stricter one would skip a record that the app holds.
+  const sessions = parseValidRecords(sessionSchema, envelope.sessions).map(clampSessionTimes);
+  const presets = parseValidRecords(restoredPresetSchema, envelope.presets);
+  const mixes = parseValidRecords(mixRecipeSchema, envelope.mixes);
+  return {
+    createdAt: envelope.createdAt,
+    sessions,
+    presets,
+    mixes,
+    settings: recoverSettings(envelope.settings),
+    skippedCounts: {
+      sessions: envelope.sessions.length - sessions.length,
+      presets: envelope.presets.length - presets.length,
+      mixes: envelope.mixes.length - mixes.length,
+    },
+    hasInvalidSettings: !settingsSchema.safeParse(envelope.settings).success,
+  };
+}

@@ -1,0 +1,38 @@
+import type { DayIndex, DayRange } from '../../history/local-day';
+import type { Session } from '../../session/session';
+import type { PaperSize } from './paper-size';
+
+export const ROWS_PER_PAGE = 35;
+/** The summary and the heatmaps. */
+export const OVERVIEW_PAGE_COUNT = 2;
+const MAX_UNCONFIRMED_PAGE_COUNT = 100;
+// A WebView takes megabytes to print each page, and Android kills the app when it runs out.
+export const MAX_PAGE_COUNT = 300;
+
+/** What a PDF report is made from. */
+export interface Report {
+  /** The sessions of `range`, oldest first. */
+  sessions: readonly Session[];
+  range: DayRange;
+  today: DayIndex;
+  /** Counts the whole history. Undefined when the user hides streaks. */
+  currentStreak: number | undefined;
+  hasSessionTable: boolean;
+  dayStartHour: number;
+  firstWeekday: number;
+  uses24HourClock: boolean;
+  paperSize: PaperSize;
+}
+
+export function countReportPages(sessionCount: number): number {
+  return OVERVIEW_PAGE_COUNT + Math.ceil(sessionCount / ROWS_PER_PAGE);
+}
+
+export function canPrintSessionTable(sessionCount: number): boolean {
+  return countReportPages(sessionCount) <= MAX_PAGE_COUNT;
+}
+
+/** A long report is first offered without its session table. */
+export function isLongReport(sessionCount: number): boolean {
+  return countReportPages(sessionCount) > MAX_UNCONFIRMED_PAGE_COUNT;
+}

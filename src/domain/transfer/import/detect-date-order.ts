@@ -1,0 +1,76 @@
+import { TransferError } from '../transfer-error';
+import type { DateOrder } from './parse-date';
+import { parseDateTime } from './parse-date-time';
+
+interface DateCell {
+  line: number;
+  text: string;
+}
+
+const YEAR_FIRST_DATE = /^\d{4}/;
+// No locale writes the month first with dots.
+const DOTTED_DATE = /^\d+\./;
+const SHORT_DATE = /^(\d\d?)\D+\d\d?\D+(\d\d?)\D/;
+
+function describeCell({ line, text }: DateCell): string {
+  return `“${text}” on line ${line}`;
+}
+
+/** 24-03-14 is also valid with the day first, but no log has more years than days of the month. */
+function assertYearIsLast(cells: DateCell[]): void {
+  const matches = cells.map(({ text }) => SHORT_DATE.exec(text)).filter((match) => match !== null);
+  const days = new Set(matches.map((match) => match[1]));
+  const years = new Set(matches.map((match) => match[2]));
+  if (years.size <= days.size) return;
+  throw new TransferError(
+    'ambiguous-year',
+    'The dates in this file could have the year first or last. Write the years with four digits, then try again.',
+  );
+}
+
+/**
+ * Decides once for a whole file whether 01/02/2024 is in January or in February.
+ * `monthFirstPattern` matches the dates of an app that writes the month first, until a spreadsheet
+ * rewrites them.
+ */
+export function detectDateOrder(cells: DateCell[], monthFirstPattern?: RegExp): DateOrder {
+  let dayFirstCell: DateCell | undefined;
+  let monthFirstCell: DateCell | undefined;
+  const ambiguousCells: DateCell[] = [];
+
+  for (const cell of cells) {
+    if (YEAR_FIRST_DATE.test(cell.text)) continue;
+    if (dayFirstCell && parseDateTime(cell.text, 'day-first')) continue;
+    if (monthFirstCell && parseDateTime(cell.text, 'month-first')) continue;
+    const dayFirstMs = parseDateTime(cell.text, 'day-first')?.localMs;
+    const monthFirstMs = parseDateTime(cell.text, 'month-first')?.localMs;
+    if (dayFirstMs === monthFirstMs) continue;
+    if (monthFirstMs === undefined) dayFirstCell ??= cell;
+    else if (dayFirstMs === undefined) monthFirstCell ??= cell;
+    else ambiguousCells.push(cell);
+  }
+
+  if (dayFirstCell && monthFirstCell) {
+    throw new TransferError(
+      'mixed-date-order',
+      `${describeCell(dayFirstCell)} has the day first, but ${describeCell(monthFirstCell)} has ` +
+        'the month first. Write all dates the same way, then try again.',
+    );
+  }
+  if (dayFirstCell) {
+    assertYearIsLast(cells);
+    return 'day-first';
+  }
+  const [ambiguousCell] = ambiguousCells;
+  if (monthFirstCell || !ambiguousCell) return 'month-first';
+  if (ambiguousCells.every(({ text }) => monthFirstPattern?.test(text))) return 'month-first';
+  // A day-first spreadsheet misreads a month-first 03/04/2024, and saves it as 03.04.2024.
+  if (!monthFirstPattern && ambiguousCells.every(({ text }) => DOTTED_DATE.test(text))) {
+    return 'day-first';
+  }
+  throw new TransferError(
+    'ambiguous-date-order',
+    `The dates in this file, such as ${describeCell(ambiguousCell)}, could have the day first or ` +
+      'the month first.',
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  applyOffset,
+  findOccurrences,
+  type GetUtcOffsetMin,
+  type ZonedTime,
+} from '../../time/utc-offset';
+import type { WrittenTime } from './parse-date-time';
+
+// Java's date text, which Forest writes on Android, names some zones instead of their offset.
+// Some names have several meanings: CST is also in China, PST in Manila and BST in Bangladesh.
+const OFFSET_HOURS_BY_ZONE_NAME: Partial<Record<string, number[]>> = {
+  pst: [-8, 8],
+  pdt: [-7],
+  mst: [-7],
+  mdt: [-6],
+  cst: [-6, 8],
+  cdt: [-5],
+  est: [-5],
+  edt: [-4],
+  z: [0],
+  utc: [0],
+  gmt: [0],
+  wet: [0],
+  west: [1],
+  bst: [1, 6],
+  cet: [1],
+  cest: [2],
+  eet: [2],
+  eest: [3],
+  jst: [9],
+  kst: [9],
+  aest: [10],
+  aedt: [11],
+};
+
+function findNamedOffsetMin(
+  { localMs, zoneName = '' }: WrittenTime,
+  getUtcOffsetMin: GetUtcOffsetMin,
+): number | undefined {
+  const offsetsMin = OFFSET_HOURS_BY_ZONE_NAME[zoneName]?.map((hours) => hours * 60);
+  return offsetsMin?.find((offsetMin) => offsetMin === getUtcOffsetMin(localMs)) ?? offsetsMin?.[0];
+}
+
+/** A time with neither an offset nor a known zone name is in the zone of `getUtcOffsetMin`. */
+export function resolveTime(time: WrittenTime, getUtcOffsetMin: GetUtcOffsetMin): ZonedTime {
+  const utcOffsetMin = time.utcOffsetMin ?? findNamedOffsetMin(time, getUtcOffsetMin);
+  return utcOffsetMin === undefined
+    ? findOccurrences(time.localMs, { getUtcOffsetMin }).first
+    : applyOffset(time.localMs, utcOffsetMin);
+}

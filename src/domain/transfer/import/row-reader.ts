@@ -1,0 +1,69 @@
+import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
+import type { DateOrder } from './parse-date';
+import { parseDateTime, type WrittenTime } from './parse-date-time';
+import type { CsvRow } from './read-csv-rows';
+import { resolveTime } from './resolve-time';
+
+/** Skips one row. The message is the reason that the user sees. */
+export class RowError extends Error {}
+
+/** What all rows of a file share. */
+export interface RowContext {
+  getCell: (row: CsvRow, columnName: string) => string;
+  dateOrder: DateOrder;
+  getUtcOffsetMin: GetUtcOffsetMin;
+}
+
+/** Each `read` method throws a `RowError` that names the column when its cell is invalid. */
+export class RowReader {
+  private readonly row: CsvRow;
+  private readonly context: RowContext;
+
+  constructor(row: CsvRow, context: RowContext) {
+    this.row = row;
+    this.context = context;
+  }
+
+  getText(columnName: string): string {
+    return this.context.getCell(this.row, columnName);
+  }
+
+  hasValue(columnName: string): boolean {
+    return this.getText(columnName).trim() !== '';
+  }
+
+  /** `expectation` completes the sentence "The cell is not …". */
+  readValue<Value>(
+    columnName: string,
+    parseValue: (text: string) => Value | undefined,
+    expectation: string,
+  ): Value {
+    const value = parseValue(this.getText(columnName));
+    if (value !== undefined) return value;
+    const cause = this.hasValue(columnName) ? `not ${expectation}` : 'empty';
+    throw new RowError(`“${columnName}” is ${cause}`);
+  }
+
+  readTime(columnName: string): ZonedTime {
+    return resolveTime(this.readWrittenTime(columnName), this.context.getUtcOffsetMin);
+  }
+
+  /** Returns the time `durationMs` before the cell's. The device's offset can change in between. */
+  readTimeBefore(columnName: string, durationMs: number): ZonedTime {
+    const { getUtcOffsetMin } = this.context;
+    const writtenTime = this.readWrittenTime(columnName);
+    const end = resolveTime(writtenTime, getUtcOffsetMin);
+    const timestampMs = end.timestampMs - durationMs;
+    const statesZone = writtenTime.utcOffsetMin !== undefined || writtenTime.zoneName !== undefined;
+    const isInDeviceZone = !statesZone && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
+    return {
+      timestampMs,
+      utcOffsetMin: isInDeviceZone ? getUtcOffsetMin(timestampMs) : end.utcOffsetMin,
+    };
+  }
+
+  private readWrittenTime(columnName: string): WrittenTime {
+    const { dateOrder } = this.context;
+    return this.readValue(columnName, (text) => parseDateTime(text, dateOrder), 'a date and time');
+  }
+}

@@ -1,0 +1,72 @@
+import {
+  buildActiveSession,
+  buildBreathePreset,
+  buildFocusPreset,
+  buildMeditatePreset,
+} from '../../../test/builders/records';
+import commandVectors from '../../../test/vectors/surface-commands.json';
+import snapshotVectors from '../../../test/vectors/surface-snapshots.json';
+import { planNotifications } from '../notifications/phase-notifications';
+import { queuedCommandSchema } from '../session/queued-command';
+import { replayQueuedCommand, type SessionState } from '../session/session-state';
+import { listWidgetEntries } from './widget-entry';
+import { buildWidgetSnapshot } from './widget-snapshot';
+
+// targets/rules/Tests/Widgets/WidgetVectorTests.swift runs the same vectors.
+
+const settings = { phaseBell: 'bowl', bellVolume: 80 } as const;
+const driftOffSit = buildMeditatePreset({ name: 'Sleep', durationMin: 30, fadeSec: 300 });
+
+const SNAPSHOT_INPUTS: Record<string, Parameters<typeof buildWidgetSnapshot>[0]> = {
+  empty: {},
+  focus: { lastPreset: buildFocusPreset({ name: 'Writing', workMin: 25, breakMin: 5, cycles: 2 }) },
+  openSit: { lastPreset: buildMeditatePreset({ name: 'Open sit', kind: 'open', settleSec: 30 }) },
+  pausedDriftOff: {
+    activeSession: {
+      ...buildActiveSession(driftOffSit, 1_000_000),
+      id: '00000000-0000-4000-8000-00000000000a',
+      status: 'paused',
+      anchorAtMs: 1_600_000,
+      anchorElapsedMs: 600_000,
+    },
+  },
+  streak: {
+    lastPreset: buildBreathePreset({ name: 'Two breaths', durationMin: undefined, cycles: 2 }),
+    history: {
+      dailySeconds: new Map([1, 4, 5, 8, 9, 10].map((day) => [day, 60])),
+      dayStartHour: 4,
+    },
+  },
+};
+
+function replayCommands(snapshotName: string, commands: unknown[]) {
+  const inputs = SNAPSHOT_INPUTS[snapshotName]!;
+  const startFields = { preset: inputs.lastPreset!, device: 'phone', utcOffsetMin: 0 } as const;
+  let state: SessionState = { activeSession: inputs.activeSession, events: [] };
+  for (const command of commands) {
+    state = replayQueuedCommand(state, queuedCommandSchema.parse(command), startFields);
+  }
+  return { ...inputs, settings, activeSession: state.activeSession };
+}
+
+test.each(Object.entries(snapshotVectors))('builds the snapshot "%s"', (name, expected) => {
+  const snapshotJson = JSON.stringify(buildWidgetSnapshot({ ...SNAPSHOT_INPUTS[name], settings }));
+
+  expect(JSON.parse(snapshotJson)).toEqual(expected);
+});
+
+describe.each(commandVectors)('$name', (vector) => {
+  const inputs = replayCommands(vector.snapshotName, vector.commands);
+
+  test('has the expected entries', () => {
+    const entries = listWidgetEntries(buildWidgetSnapshot(inputs), vector.nowMs, 0);
+
+    expect(entries).toEqual(vector.expectedEntries);
+  });
+
+  test('has the expected notifications', () => {
+    const notifications = planNotifications(inputs.activeSession, settings, vector.nowMs);
+
+    expect(notifications).toEqual(vector.expectedNotifications);
+  });
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { changeNotificationAccess } from '../../application/notifications/notification-access';
+import { useApplication } from '../../application/react/application-context';
+import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { Banner } from '../../ui/layout/banner';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+const OFF_MESSAGE = 'Notifications are off, so timer ends may be missed in the background.';
+const MESSAGES = {
+  unrequested: OFF_MESSAGE,
+  denied: OFF_MESSAGE,
+  soundOff: 'Notification sounds are off, so timer ends may be silent in the background.',
+  lockScreenOff: 'Lock Screen alerts are off, so timer ends may be missed while locked.',
+  batteryRestricted: 'Battery use is restricted, so timer ends may be missed in the background.',
+  channelMuted: 'Some timer alerts are off or silent, so timer ends may be missed.',
+  inexact: 'Exact alarms are off, so timer ends may be late in the background.',
+  failed: 'An alert could not be set, so a timer end may be missed in the background.',
+};
+
+export function NotificationBanner(): ReactElement | null {
+  const application = useApplication();
+  const status = useObservable(application.notificationStatus);
+  const session = useValue('activeSession');
+  const { runAction, errorMessage } = useAsyncAction(
+    'notifications',
+    'Settings could not be opened.',
+    'Open the Settings app, and allow notifications and alarms for Focus Timer.',
+  );
+
+  // A widget can start a session before the first Start has shown the prompt.
+  if (status === 'granted' || (status === 'unrequested' && !session)) return null;
+  const action =
+    status === 'failed'
+      ? { label: 'Try again', onPress: application.sessionController.refreshSession }
+      : {
+          label: status === 'batteryRestricted' ? 'Change' : 'Turn on',
+          onPress: () => runAction(() => changeNotificationAccess(application, status)),
+        };
+  return <Banner icon="bell" message={errorMessage ?? MESSAGES[status]} action={action} />;
+}

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRecords } from '../../../application/react/storage-hooks';
+import { describePreset } from '../../../domain/presets/describe-preset';
+import type { Preset } from '../../../domain/presets/preset';
+import { CUSTOM_PRESET_NAME, matchesStoredPreset } from '../../../domain/presets/preset-changes';
+import { listPresets } from '../../../domain/presets/preset-order';
+import { Button } from '../../../ui/inputs/button';
+import { OptionList } from '../../../ui/inputs/option-list';
+import { Touchable } from '../../../ui/inputs/touchable';
+import { Sheet } from '../../../ui/overlays/sheet';
+import { Icon } from '../../../ui/theme/icon';
+import { Text } from '../../../ui/theme/text';
+import { useTheme } from '../../../ui/theme/theme';
+import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
+import { NewPresetButton } from '../new-preset-button';
+
+interface PresetPickerProps {
+  /** The preset of the setup, with the changes made on the screen. */
+  preset: Preset;
+  onSelect: (preset: Preset) => unknown;
+}
+
+export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElement {
+  const { mode } = preset;
+  const theme = useTheme();
+  const presets = listPresets(useRecords('presets'), mode);
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedPreset = presets.find((stored) => matchesStoredPreset(preset, stored));
+  const selectedName = selectedPreset?.name ?? CUSTOM_PRESET_NAME;
+  const label = mode === 'breathe' ? 'Pattern' : 'Preset';
+  const options = presets.map((stored) => ({
+    value: stored.id,
+    label: stored.name,
+    detail: describePreset(stored),
+  }));
+
+  function selectPresetId(presetId: string | undefined): void {
+    setIsOpen(false);
+    const nextPreset = presets.find(({ id }) => id === presetId);
+    if (nextPreset) onSelect(nextPreset);
+  }
+
+  function openPresets(): void {
+    setIsOpen(false);
+    router.navigate({ pathname: '/presets', params: { mode } });
+  }
+
+  return (
+    <>
+      <Touchable
+        label={label}
+        aria-valuetext={selectedName}
+        onPress={() => setIsOpen(true)}
+        style={styles.target}
+      >
+        <View style={[styles.pill, { backgroundColor: theme.accentTint }]}>
+          <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.name}>
+            {selectedName}
+          </Text>
+          <Icon name="chevronDown" size={16} tone="accent" />
+        </View>
+      </Touchable>
+      <Sheet
+        isOpen={isOpen}
+        title={label}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              label="Edit presets"
+              onPress={openPresets}
+              style={styles.action}
+            />
+            <NewPresetButton
+              mode={mode}
+              variant="secondary"
+              label="New preset"
+              onOpenEditor={() => setIsOpen(false)}
+              style={styles.action}
+            />
+          </View>
+        }
+      >
+        <OptionList
+          label={label}
+          options={options}
+          value={selectedPreset?.id}
+          onChange={selectPresetId}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    maxWidth: '60%',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.sm,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+  name: { flexShrink: 1, fontWeight: '600' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import {
+  FOCUS_MINUTES_RANGE,
+  MEDITATE_MINUTES_RANGE,
+  type Preset,
+} from '../../../domain/presets/preset';
+import type { PresetChanges } from '../../../domain/presets/preset-changes';
+import { Dial } from '../../../ui/figures/dial';
+import { MinutesDial } from '../../../ui/figures/minutes-dial';
+import { clampValue } from '../../../ui/inputs/value-range';
+import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../../../ui/theme/text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { PatternFigure } from './pattern-figure';
+import { useFigureSize } from './use-figure-size';
+
+const MIN_SIZE = 136;
+const OPEN_RING_PROGRESS = 11 / 12;
+
+interface SetupFigureProps {
+  preset: Preset;
+  onChange: (changes: PresetChanges) => unknown;
+}
+
+export function SetupFigure(props: SetupFigureProps): ReactElement {
+  // In landscape, the rail, the form and the system's bars leave a small phone a narrow pane.
+  const [paneWidth, setPaneWidth] = useState(Infinity);
+  const size = clampValue(paneWidth - SPACING.sm, { min: MIN_SIZE, max: useFigureSize() });
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
+      style={styles.pane}
+    >
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        <ModeFigure {...props} size={size} />
+      </MaxFontScaleContext>
+    </View>
+  );
+}
+
+function ModeFigure({ preset, size, onChange }: SetupFigureProps & { size: number }): ReactElement {
+  switch (preset.mode) {
+    case 'focus':
+      return (
+        <MinutesDial
+          label="Work dial"
+          size={size}
+          range={FOCUS_MINUTES_RANGE}
+          value={preset.workMin}
+          onChange={(workMin) => onChange({ workMin })}
+        />
+      );
+    case 'meditate':
+      if (preset.kind === 'open' || preset.durationMin === undefined)
+        return <OpenRing size={size} />;
+      return (
+        <MinutesDial
+          label="Length dial"
+          size={size}
+          range={MEDITATE_MINUTES_RANGE}
+          value={preset.durationMin}
+          onChange={(durationMin) => onChange({ durationMin })}
+        />
+      );
+    case 'breathe':
+      return <PatternFigure preset={preset} size={size} />;
+  }
+}
+
+function OpenRing({ size }: { size: number }): ReactElement {
+  const progress = useSharedValue(OPEN_RING_PROGRESS);
+  return (
+    <Dial size={size} progress={progress}>
+      <Text variant="display">Open</Text>
+      <Text variant="secondary" isCentered>
+        End when ready
+      </Text>
+    </Dial>
+  );
+}
+
+const styles = StyleSheet.create({ pane: { alignSelf: 'stretch', alignItems: 'center' } });

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { adjustSetup, selectPreset } from '../../../application/presets/setups';
+import { useApplication } from '../../../application/react/application-context';
+import type { PresetChanges } from '../../../domain/presets/preset-changes';
+import { MODE_LABELS, type Mode } from '../../../domain/session/mode';
+import { Stepper } from '../../../ui/inputs/stepper';
+import { Screen } from '../../../ui/layout/screen';
+import { AccentProvider } from '../../../ui/theme/theme';
+import { SPACING } from '../../../ui/theme/tokens';
+import { useAsyncAction } from '../../feedback/use-async-action';
+import { NotificationBanner } from '../../notifications/notification-banner';
+import { StartButton } from '../../session/start-button';
+import { MixerButton } from '../../sound/mixer-button';
+import type { NumberRowProps } from '../fields-props';
+import { NewPresetButton } from '../new-preset-button';
+import { PresetFields } from '../preset-fields';
+import { PresetPicker } from './preset-picker';
+import { SetupFigure } from './setup-figure';
+import { useSetupPreset } from './use-setup-preset';
+
+function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
+  function formatValue(value: number): string {
+    if (value === 0) return 'Off';
+    return unit ? `${value} ${unit}` : String(value);
+  }
+  return <Stepper {...stepperProps} formatValue={formatValue} />;
+}
+
+/** The tab of one mode. Each change is stored at once, and Start runs what is shown. */
+export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
+  const application = useApplication();
+  const preset = useSetupPreset(mode);
+  const { runAction, errorMessage } = useAsyncAction('presets');
+
+  function changeSetup(changes: PresetChanges): Promise<boolean> {
+    return runAction(() => adjustSetup(application, mode, changes));
+  }
+
+  return (
+    <AccentProvider name={mode}>
+      <Screen
+        title={MODE_LABELS[mode]}
+        headerAction={
+          <PresetPicker
+            preset={preset}
+            onSelect={(selected) => runAction(() => selectPreset(application, selected))}
+          />
+        }
+        banner={<NotificationBanner />}
+        figure={<SetupFigure preset={preset} onChange={changeSetup} />}
+        errorMessage={errorMessage}
+        footer={
+          <View style={styles.actions}>
+            <StartButton mode={mode} style={styles.start} />
+            <MixerButton mode={mode} />
+          </View>
+        }
+      >
+        <PresetFields preset={preset} errors={{}} onChange={changeSetup} NumberRow={StepperRow} />
+        <NewPresetButton mode={mode} variant="plain" label="Save as preset" />
+      </Screen>
+    </AccentProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  start: { flex: 1 },
+});

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/storage-hooks';
+import type { PurchaseStatus } from '../../domain/purchases/purchase-result';
+import { Button } from '../../ui/inputs/button';
+import { Banner } from '../../ui/layout/banner';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
+import { SPACING } from '../../ui/theme/tokens';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { useLocalizedPrice } from './use-localized-price';
+
+const STATUS_MESSAGES: Partial<Record<PurchaseStatus, string>> = {
+  pending: 'Your purchase is pending. Lifetime unlocks when the payment goes through.',
+  deferred: 'Your purchase is pending. Lifetime unlocks when it is approved.',
+  unavailable:
+    'Your purchase could not be confirmed yet. The app keeps trying, and you will not pay twice.',
+  invalid: 'The store did not recognize this purchase. Try Restore purchases.',
+  revoked: 'This purchase was refunded or cancelled. Your presets and mixes are kept.',
+};
+const NOT_FOUND_MESSAGE =
+  'No purchase found. Check that you are signed in to the account you paid with.';
+const NOT_STARTED_MESSAGE =
+  'Purchases are unavailable right now. You were not charged. Check your connection or try later.';
+const NO_PRICE_MESSAGE = 'The price could not be loaded. The store shows it before you pay.';
+const FAILURE_ADVICE = 'Check your connection and try again. You will not pay twice.';
+
+type Operation = 'purchaseLifetime' | 'restorePurchases' | 'verifyPurchases';
+
+interface OperationResult {
+  operation: Operation;
+  status: PurchaseStatus;
+}
+
+function getMessage(status: PurchaseStatus, lastResult?: OperationResult): string | undefined {
+  if (lastResult?.status === 'not-started') return NOT_STARTED_MESSAGE;
+  const isNotFound = lastResult?.operation === 'restorePurchases' && lastResult.status === 'none';
+  return STATUS_MESSAGES[status] ?? (isNotFound ? NOT_FOUND_MESSAGE : undefined);
+}
+
+export function PurchaseButtons(): ReactElement {
+  const { purchases } = useApplication();
+  const status = useObservable(purchases.status);
+  const { price, hasFailed: hasNoPrice } = useLocalizedPrice();
+  const { runAction, isBusy, errorMessage } = useAsyncAction(
+    'billing',
+    'That did not go through.',
+    FAILURE_ADVICE,
+  );
+  const [isRestoring, setIsRestoring] = useState(false);
+  const [lastResult, setLastResult] = useState<OperationResult>();
+  const message = getMessage(status, lastResult);
+  const isAwaitingVerification = status === 'pending' || status === 'unavailable';
+  const buyLabel = price === undefined ? 'Buy lifetime' : `Buy lifetime for ${price}`;
+  useAnnouncement(message);
+
+  function runOperation(operation: Operation): Promise<boolean> {
+    setIsRestoring(operation === 'restorePurchases');
+    setLastResult(undefined);
+    return runAction(async () => {
+      setLastResult({ operation, status: await purchases[operation]() });
+    });
+  }
+
+  return (
+    <View style={styles.buttons}>
+      {message !== undefined && <Banner message={message} />}
+      {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+      {hasNoPrice && !message && !errorMessage && <Banner message={NO_PRICE_MESSAGE} />}
+      <Button
+        label={isAwaitingVerification ? 'Check again' : buyLabel}
+        isBusy={isBusy && !isRestoring}
+        isDisabled={isBusy}
+        onPress={() =>
+          runOperation(isAwaitingVerification ? 'verifyPurchases' : 'purchaseLifetime')
+        }
+      />
+      <Button
+        variant="plain"
+        label="Restore purchases"
+        isBusy={isBusy && isRestoring}
+        isDisabled={isBusy}
+        onPress={() => runOperation('restorePurchases')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.sm },
+});

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+
+import { getMixNameError } from '../../domain/sound/mix-list';
+import type { MixRecipe } from '../../domain/sound/mix-recipe';
+import { TextField } from '../../ui/inputs/text-field';
+import { DialogPanel } from '../../ui/overlays/dialog';
+import { Overlay } from '../../ui/overlays/overlay';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { PurchaseSheet } from '../purchases/purchase-sheet';
+
+interface MixNamePanelProps {
+  title: string;
+  /** The field's value each time that the dialog opens. */
+  initialName: string;
+  /** A name that matches one of these recipes is invalid, unless it replaces a recipe. */
+  reservedRecipes: readonly MixRecipe[];
+  /** Returns the recipe that submitting `name` replaces. */
+  findReplacedRecipe?: (name: string) => MixRecipe | undefined;
+  /** When it returns true, submitting `name` opens the purchase sheet. */
+  exceedsFreeLimit?: (name: string) => boolean;
+  onSubmit: (name: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function MixNameDialog({
+  isOpen,
+  ...panelProps
+}: MixNamePanelProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Overlay isOpen={isOpen} onClose={panelProps.onClose}>
+      <MixNamePanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+function MixNamePanel({
+  title,
+  initialName,
+  reservedRecipes,
+  findReplacedRecipe,
+  exceedsFreeLimit,
+  onSubmit,
+  onClose,
+}: MixNamePanelProps): ReactElement {
+  const { runAction, isBusy, errorMessage } = useAsyncAction('mixer');
+  const [typedName, setTypedName] = useState<string>();
+  const [isSaved, setIsSaved] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const name = typedName ?? initialName;
+  const replacedRecipe = findReplacedRecipe?.(name);
+  const nameError = replacedRecipe ? undefined : getMixNameError(reservedRecipes, name);
+  // While the dialog fades out, `name` matches the recipe that it has just saved.
+  const isReplacing = replacedRecipe !== undefined && !isBusy && !isSaved;
+
+  async function submitName(): Promise<void> {
+    setTypedName(name);
+    if (nameError !== undefined) return;
+    if (exceedsFreeLimit?.(name)) return setIsSheetOpen(true);
+    if (!(await runAction(() => onSubmit(name)))) return;
+    setIsSaved(true);
+    onClose();
+  }
+
+  return (
+    <DialogPanel
+      title={title}
+      errorMessage={errorMessage}
+      actions={[{ label: isReplacing ? 'Replace' : 'Save', onPress: submitName, isBusy }]}
+      onClose={onClose}
+    >
+      <TextField
+        label="Name"
+        value={name}
+        error={typedName === undefined ? undefined : nameError}
+        hint={
+          isReplacing ? 'This replaces your saved mix. Change the name to keep both.' : undefined
+        }
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onChangeText={setTypedName}
+        onSubmitEditing={() => void submitName()}
+      />
+      <PurchaseSheet limit="mixes" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </DialogPanel>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MODE_LABELS } from '../../domain/session/mode';
+import { isMixSilent } from '../../domain/sound/stems';
+import { Button } from '../../ui/inputs/button';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { AccentProvider } from '../../ui/theme/theme';
+import { SPACING } from '../../ui/theme/tokens';
+import { StackScreen } from '../navigation/stack-screen';
+import { useModeParam } from '../navigation/use-mode-param';
+import { AccentSection } from './accent-section';
+import { AmbienceSection } from './ambience-section';
+import { BeatSection } from './beat-section';
+import { RecipePicker } from './recipe-picker';
+import { SaveMixDialog } from './save-mix-dialog';
+import { SoundNotice } from './sound-notice';
+import { useMixEditor } from './use-mix-editor';
+
+export function MixerScreen(): ReactElement {
+  const mode = useModeParam();
+  const editor = useMixEditor(mode);
+  const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
+  const isSilent = isMixSilent(editor.mix);
+
+  const footer = (
+    <View style={styles.footer}>
+      {!editor.isLive && (
+        <IconButton
+          icon={editor.isPreviewing ? 'stop' : 'play'}
+          label={editor.isPreviewing ? 'Stop preview' : 'Play preview'}
+          size="large"
+          variant={editor.isPreviewing ? 'tinted' : 'filled'}
+          isDisabled={isSilent}
+          onPress={editor.togglePreview}
+        />
+      )}
+      <Button
+        label="Save mix"
+        isDisabled={isSilent}
+        onPress={() => setIsSaveDialogOpen(true)}
+        style={styles.saveButton}
+      />
+    </View>
+  );
+
+  return (
+    <AccentProvider name={mode}>
+      <StackScreen
+        title={`${MODE_LABELS[mode]} mixer`}
+        banner={<SoundNotice />}
+        errorMessage={editor.errorMessage}
+        footer={footer}
+      >
+        <RecipePicker editor={editor} />
+        <AmbienceSection editor={editor} />
+        <BeatSection editor={editor} />
+        <AccentSection editor={editor} />
+      </StackScreen>
+      <SaveMixDialog
+        mode={mode}
+        isOpen={isSaveDialogOpen}
+        onClose={() => setIsSaveDialogOpen(false)}
+      />
+    </AccentProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  saveButton: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { unmuteSoundscape } from '../../application/sound/sound-actions';
+import { Banner } from '../../ui/layout/banner';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+function getFailureMessage(isTimerRunning: boolean, hasNotifications: boolean): string {
+  if (!isTimerRunning) return 'Sound could not start.';
+  return hasNotifications
+    ? 'Sound could not start. The timer is running, and notifications alert you instead.'
+    : 'Sound could not start. The timer is still running.';
+}
+
+/** Says why a sound that should be playing is not. Otherwise it renders nothing. */
+export function SoundNotice(): ReactElement | null {
+  const application = useApplication();
+  const { sound } = application;
+  const session = useValue('activeSession');
+  const hasFailed = useObservable(sound.hasFailed);
+  const hasNotifications = useObservable(application.notificationStatus) === 'granted';
+  const { runAction, errorMessage } = useAsyncAction('sound');
+
+  if (hasFailed) {
+    return (
+      <Banner
+        tone="error"
+        icon="mute"
+        message={getFailureMessage(session?.status === 'running', hasNotifications)}
+        action={{ label: 'Try again', onPress: sound.retryPlayback }}
+      />
+    );
+  }
+  if (!session?.isSoundscapeMuted) return null;
+  return (
+    <Banner
+      tone={errorMessage === undefined ? 'info' : 'error'}
+      icon="headphones"
+      message={errorMessage ?? 'Headphones disconnected, so only bells play.'}
+      action={{ label: 'Unmute', onPress: () => runAction(() => unmuteSoundscape(application)) }}
+    />
+  );
+}

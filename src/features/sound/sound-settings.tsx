@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+
+import { useValue } from '../../application/react/storage-hooks';
+import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../../domain/settings/settings';
+import { SILENCE_LABEL } from '../../domain/sound/mix-list';
+import { VOLUME_RANGE } from '../../domain/sound/mix-recipe';
+import { getBreathToneVolume } from '../../domain/sound/session-sound';
+import { FieldError } from '../../ui/inputs/field-error';
+import { Slider } from '../../ui/inputs/slider';
+import { SwitchRow } from '../../ui/inputs/switch-row';
+import { Section, SectionItem } from '../../ui/layout/section';
+import { BellPickerRow } from './bell-picker-row';
+import { MixPickerRow } from './mix-picker-row';
+import { useBellPreview } from './use-bell-preview';
+
+interface SoundSettingsProps {
+  onChange: (changes: Partial<Settings>) => unknown;
+}
+
+export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
+  const settings = useValue('settings');
+  const { previewBell, errorMessage } = useBellPreview();
+
+  function changeBellVolume(bellVolume: number): unknown {
+    previewBell(settings.phaseBell === 'none' ? 'bowl' : settings.phaseBell, bellVolume);
+    return onChange({ bellVolume });
+  }
+
+  return (
+    <Section
+      title="Sound"
+      footnote="The default mix plays unless a preset or a mode’s mixer has its own."
+    >
+      <MixPickerRow
+        label="Default mix"
+        emptyLabel={SILENCE_LABEL}
+        value={settings.defaultMixId}
+        onChange={(defaultMixId) => onChange({ defaultMixId })}
+      />
+      <BellPickerRow
+        label="Phase bell"
+        detail="Focus and Breathe"
+        value={settings.phaseBell}
+        onChange={(phaseBell) => onChange({ phaseBell })}
+      />
+      <SwitchRow
+        label="Ring when silenced"
+        detail="Bells play at the media volume. Uses more battery."
+        value={settings.ringsWhenSilenced ?? false}
+        onChange={(ringsWhenSilenced) => onChange({ ringsWhenSilenced })}
+      />
+      <SectionItem>
+        <Slider
+          label="Bell volume"
+          value={settings.bellVolume}
+          range={VOLUME_RANGE}
+          onCommit={changeBellVolume}
+        />
+        {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      </SectionItem>
+      <SwitchRow
+        label="Breath tones"
+        detail="A soft tone marks each phase, also on a locked phone"
+        value={settings.breathTonesOn}
+        onChange={(breathTonesOn) => onChange({ breathTonesOn })}
+      />
+      {settings.breathTonesOn && (
+        <SectionItem>
+          <Slider
+            label="Tone volume"
+            value={getBreathToneVolume(settings)}
+            range={BREATH_TONE_VOLUME_RANGE}
+            onCommit={(breathToneVolume) => onChange({ breathToneVolume })}
+          />
+        </SectionItem>
+      )}
+    </Section>
+  );
+}

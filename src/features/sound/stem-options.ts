@@ -1,0 +1,57 @@
+import { SOLFEGGIO_FREQUENCIES_HZ } from '../../domain/sound/mix-recipe';
+import type { Mix } from '../../domain/sound/sound-plan';
+import { STEM_DEFAULTS } from '../../domain/sound/stems';
+import type { Option } from '../../ui/inputs/option';
+
+export const BEAT_OPTIONS: Option<Mix['beat']['kind']>[] = [
+  { value: 'binaural', label: 'Binaural' },
+  { value: 'solfeggio', label: 'Solfeggio' },
+];
+
+export const BAND_OPTIONS: Option<Mix['beat']['band']>[] = [
+  { value: 'delta', label: 'Delta 2 Hz' },
+  { value: 'theta', label: 'Theta 6 Hz' },
+  { value: 'alpha', label: 'Alpha 10 Hz' },
+  { value: 'gamma', label: 'Gamma 40 Hz' },
+];
+
+export const SOLFEGGIO_OPTIONS: Option<Mix['beat']['solfeggioHz']>[] = SOLFEGGIO_FREQUENCIES_HZ.map(
+  (value) => ({ value, label: `${value} Hz` }),
+);
+
+export const AMBIENCE_OPTIONS: Option<Mix['ambience']['kind']>[] = [
+  { value: 'rain', label: 'Rain' },
+  { value: 'surf', label: 'Ocean surf' },
+  { value: 'thunder', label: 'Distant thunder' },
+  { value: 'wind', label: 'Canyon wind' },
+  { value: 'white', label: 'White noise' },
+  { value: 'pink', label: 'Pink noise' },
+  { value: 'brown', label: 'Brown noise' },
+];
+
+export const ACCENT_OPTIONS: Option<Mix['accent']['kind']>[] = [
+  { value: 'bowl', label: 'Singing bowl' },
+  { value: 'chime', label: 'Chime' },
+];
+
+export const RATE_OPTIONS: Option<Mix['accent']['rate']>[] = [
+  { value: 'sparse', label: 'Sparse' },
+  { value: 'medium', label: 'Medium' },
+  { value: 'frequent', label: 'Frequent' },
+];
+
+function findLabel<Value>(options: Option<Value>[], value: Value): string | undefined {
+  return options.find((option) => option.value === value)?.label;
+}
+
+/** Returns the stems that are on, such as "Rain · Theta 6 Hz". */
+export function describeMix({ beat, ambience, accent }: Mix): string {
+  const { band, solfeggioHz } = { ...STEM_DEFAULTS.beat, ...beat };
+  const labels = [
+    findLabel(AMBIENCE_OPTIONS, ambience.kind),
+    beat.kind === 'binaural' && findLabel(BAND_OPTIONS, band),
+    beat.kind === 'solfeggio' && findLabel(SOLFEGGIO_OPTIONS, solfeggioHz),
+    findLabel(ACCENT_OPTIONS, accent.kind),
+  ];
+  return labels.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,86 @@
+import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { useApplication } from '../../../application/react/application-context';
+import { createBackup } from '../../../application/transfer/backup/create-backup';
+import { MIN_PASSWORD_LENGTH, passwordFormSchema } from '../../../domain/transfer/backup/password';
+import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
+import { getFieldErrors } from '../../../domain/validation/field-errors';
+import { Banner } from '../../../ui/layout/banner';
+import { useAnnouncement } from '../../../ui/layout/use-announcement';
+import { Text } from '../../../ui/theme/text';
+import { StackScreen } from '../../navigation/stack-screen';
+import { DeliveryButtons } from '../delivery-buttons';
+import { useTransferAction } from '../use-transfer-action';
+import { PasswordField } from './password-field';
+
+const RESULT_BANNERS: Record<DeliveryResult, ComponentProps<typeof Banner>> = {
+  saved: { icon: 'check', message: 'Backup saved.' },
+  shared: {
+    icon: 'check',
+    message: 'Backup created. If you did not send the file, share it again.',
+  },
+  cancelled: { message: 'The backup was not saved.' },
+};
+
+export function BackupScreen(): ReactElement {
+  const application = useApplication();
+  const confirmationInput = useRef<TextInput>(null);
+  const [password, setPassword] = useState('');
+  const [confirmation, setConfirmation] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [result, setResult] = useState<DeliveryResult>();
+  const { runAction, isBusy, errorMessage } = useTransferAction(
+    'backup',
+    'The backup could not be created.',
+  );
+  const errors = getFieldErrors(passwordFormSchema, { password, confirmation });
+  useAnnouncement(result && RESULT_BANNERS[result].message);
+
+  async function submitForm(destination: FileDestination): Promise<void> {
+    setIsSubmitted(true);
+    setResult(undefined);
+    if (Object.keys(errors).length > 0) return;
+    Keyboard.dismiss();
+    await runAction(async () => setResult(await createBackup(application, password, destination)));
+  }
+
+  const footer = (
+    <>
+      {result && <Banner {...RESULT_BANNERS[result]} />}
+      <DeliveryButtons isBusy={isBusy} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <StackScreen title="Back up" errorMessage={errorMessage} footer={footer}>
+      <Text variant="secondary">
+        One encrypted file holds your sessions, badges, presets, mixes and settings. Keep the
+        password safe: nobody can open the file without it.
+      </Text>
+      <PasswordField
+        label="Password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        value={password}
+        onChangeText={setPassword}
+        error={isSubmitted ? errors.password : undefined}
+        readOnly={isBusy}
+        autoComplete="new-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => confirmationInput.current?.focus()}
+      />
+      <PasswordField
+        ref={confirmationInput}
+        label="Confirm password"
+        value={confirmation}
+        onChangeText={setConfirmation}
+        error={isSubmitted ? errors.confirmation : undefined}
+        readOnly={isBusy}
+        autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={() => setIsSubmitted(true)}
+      />
+    </StackScreen>
+  );
+}

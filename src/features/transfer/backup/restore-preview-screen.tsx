@@ -1,0 +1,157 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useApplication } from '../../../application/react/application-context';
+import {
+  useObservable,
+  useRecords,
+  useSessions,
+  useValue,
+} from '../../../application/react/storage-hooks';
+import { restoreBackup } from '../../../application/transfer/backup/restore-backup';
+import { formatCount } from '../../../domain/text/format-count';
+import type { Backup, UserData } from '../../../domain/transfer/backup/backup-payload';
+import {
+  planRestore,
+  type MergeChoices,
+  type RestoreMode,
+} from '../../../domain/transfer/backup/plan-restore';
+import { Button } from '../../../ui/inputs/button';
+import type { Option } from '../../../ui/inputs/option';
+import { OptionList } from '../../../ui/inputs/option-list';
+import { SwitchRow } from '../../../ui/inputs/switch-row';
+import { Banner } from '../../../ui/layout/banner';
+import { ValueRow } from '../../../ui/layout/row';
+import { RowNote } from '../../../ui/layout/row-note';
+import { Section } from '../../../ui/layout/section';
+import { Text } from '../../../ui/theme/text';
+import { StackScreen } from '../../navigation/stack-screen';
+import { DataLossDialog } from '../data-loss-dialog';
+import { useTransferAction } from '../use-transfer-action';
+import {
+  describeBackup,
+  describeChanges,
+  describeDamage,
+  describeReplacement,
+  describeSettings,
+} from './describe-restore';
+import { SessionChangesSection } from './session-changes-section';
+
+const MODE_OPTIONS: Option<RestoreMode>[] = [
+  { value: 'merge', label: 'Merge', detail: 'Add to what is here. Update older copies.' },
+  { value: 'replace', label: 'Replace', detail: 'Keep only what is in the backup.' },
+];
+
+/** Follows the store, because a session can end while the preview is open. */
+function useUserData(): UserData {
+  const sessions = useSessions();
+  const presets = useRecords('presets');
+  const mixes = useRecords('mixes');
+  const settings = useValue('settings');
+  if (!sessions) throw new Error('useUserData was called before unlockBackup loaded the history');
+  return useMemo(
+    () => ({ sessions, presets, mixes, settings }),
+    [sessions, presets, mixes, settings],
+  );
+}
+
+interface RestorePreviewScreenProps {
+  backup: Backup;
+  onRestore: () => void;
+}
+
+export function RestorePreviewScreen({
+  backup,
+  onRestore,
+}: RestorePreviewScreenProps): ReactElement {
+  const application = useApplication();
+  const [mode, setMode] = useState<RestoreMode>('merge');
+  const [choices, setChoices] = useState<MergeChoices>();
+  const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const [nowMs] = useState(() => application.services.clock.getNowMs());
+  const needsRepair = useObservable(application.storage.isCorrupt) && mode === 'merge';
+  const stored = useUserData();
+  const defaultPlan = useMemo(
+    () => planRestore(stored, backup, mode, nowMs),
+    [stored, backup, mode, nowMs],
+  );
+  const plan = useMemo(
+    () => (choices ? planRestore(stored, backup, mode, nowMs, choices) : defaultPlan),
+    [stored, backup, mode, nowMs, choices, defaultPlan],
+  );
+  // The sessions stay listed after the user chooses to keep this phone's copies.
+  const sessionChanges = defaultPlan.sessions.changes;
+  const damageMessage = describeDamage(backup);
+  const { runAction, isBusy, errorMessage } = useTransferAction(
+    'restore',
+    'The restore failed, and your data is unchanged.',
+  );
+
+  function runRestore(): Promise<void> {
+    setIsWarningOpen(false);
+    return runAction(async () => {
+      await restoreBackup(application, backup, mode, choices);
+      onRestore();
+    });
+  }
+
+  const footer =
+    mode === 'merge' ? (
+      <Button label="Merge backup" isBusy={isBusy} isDisabled={needsRepair} onPress={runRestore} />
+    ) : (
+      <Button label="Replace with backup" isBusy={isBusy} onPress={() => setIsWarningOpen(true)} />
+    );
+
+  return (
+    <StackScreen title="Restore" errorMessage={errorMessage} footer={footer}>
+      <Text variant="secondary">{describeBackup(backup, application.services.clock)}</Text>
+      {damageMessage !== undefined && <Banner icon="alert" message={damageMessage} />}
+      <OptionList label="How to restore" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      {needsRepair && (
+        <Banner
+          tone="error"
+          message="Some data on this phone is damaged. Repair it before you merge."
+          action={{ label: 'Repair', onPress: () => router.navigate('/repair') }}
+        />
+      )}
+      <Section title="What will change">
+        <ValueRow label="Sessions" value={describeChanges(plan.sessions)} />
+        {mode === 'merge' && sessionChanges.length > 0 && (
+          <SwitchRow
+            label="Keep this phone’s copies"
+            detail={`Of the ${formatCount(sessionChanges.length, 'session')} listed below`}
+            value={choices?.keepsStoredSessions ?? false}
+            onChange={(keepsStoredSessions) => setChoices({ ...choices, keepsStoredSessions })}
+          />
+        )}
+        <ValueRow label="Presets" value={describeChanges(plan.presets)} />
+        <ValueRow label="Mixes" value={describeChanges(plan.mixes)} />
+        {plan.mixes.renames.map(({ oldName, newName }) => (
+          <RowNote
+            key={newName}
+            message={`Another mix is named “${oldName}”, so the backup’s becomes “${newName}”.`}
+          />
+        ))}
+        <ValueRow label="Settings" value={describeSettings(plan)} />
+        {mode === 'merge' && plan.hasDifferentSettings && (
+          <SwitchRow
+            label="Use the backup’s settings"
+            detail="They differ from this phone’s"
+            value={plan.usesBackupSettings}
+            onChange={(usesBackupSettings) => setChoices({ ...choices, usesBackupSettings })}
+          />
+        )}
+      </Section>
+      {sessionChanges.length > 0 && <SessionChangesSection changes={sessionChanges} />}
+      <DataLossDialog
+        isOpen={isWarningOpen}
+        title="Replace all data?"
+        message={describeReplacement(plan)}
+        lostSessionCount={plan.sessions.removedCount}
+        confirmLabel="Hold to replace"
+        onConfirm={runRestore}
+        onClose={() => setIsWarningOpen(false)}
+      />
+    </StackScreen>
+  );
+}

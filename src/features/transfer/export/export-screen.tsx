@@ -1,0 +1,107 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useApplication } from '../../../application/react/application-context';
+import { useSessions, useValue } from '../../../application/react/storage-hooks';
+import {
+  exportSessions,
+  type ExportFormat,
+} from '../../../application/transfer/export/export-sessions';
+import type { DayRange } from '../../../domain/history/local-day';
+import type { Session } from '../../../domain/session/session';
+import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
+import { canPrintSessionTable, isLongReport } from '../../../domain/transfer/export/report';
+import { selectSessions } from '../../../domain/transfer/export/select-sessions';
+import type { Option } from '../../../ui/inputs/option';
+import { OptionList } from '../../../ui/inputs/option-list';
+import { Banner } from '../../../ui/layout/banner';
+import { EmptyState } from '../../../ui/layout/empty-state';
+import { useAnnouncement } from '../../../ui/layout/use-announcement';
+import { HistoryLoadStatus } from '../../history/history-load-status';
+import { StackScreen } from '../../navigation/stack-screen';
+import { DeliveryButtons } from '../delivery-buttons';
+import { useTransferAction } from '../use-transfer-action';
+import { LongReportChoice } from './long-report-choice';
+import { RangeSection } from './range-section';
+
+const TITLE = 'Export';
+const SAVED_MESSAGE = 'File saved.';
+const FORMAT_OPTIONS: Option<ExportFormat>[] = [
+  { value: 'csv', label: 'CSV', detail: 'Every session, for a spreadsheet' },
+  { value: 'pdf', label: 'PDF', detail: 'A report to print or share' },
+];
+
+export function ExportScreen(): ReactElement {
+  const sessions = useSessions();
+  if (sessions && sessions.length > 0) return <ExportForm sessions={sessions} />;
+  return (
+    <StackScreen title={TITLE}>
+      {sessions ? (
+        <EmptyState
+          icon="export"
+          title="No sessions yet"
+          message="Finish a session, and you can export it here."
+        />
+      ) : (
+        <HistoryLoadStatus />
+      )}
+    </StackScreen>
+  );
+}
+
+function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElement {
+  const application = useApplication();
+  const { dayStartHour } = useValue('settings');
+  const [format, setFormat] = useState<ExportFormat>('csv');
+  const [range, setRange] = useState<DayRange>();
+  const [allowsLongTable, setAllowsLongTable] = useState(false);
+  const [result, setResult] = useState<DeliveryResult>();
+  const { runAction, isBusy, errorMessage, clearError } = useTransferAction(
+    'export',
+    'The file could not be created.',
+  );
+  const sessionCount = useMemo(
+    () => selectSessions(sessions, range, dayStartHour).length,
+    [sessions, range, dayStartHour],
+  );
+  const isLongPdf = format === 'pdf' && isLongReport(sessionCount);
+  const hasSessionTable = !isLongPdf || (allowsLongTable && canPrintSessionTable(sessionCount));
+  useAnnouncement(result === 'saved' ? SAVED_MESSAGE : undefined);
+
+  function changeFormat(newFormat: ExportFormat): void {
+    setResult(undefined);
+    setFormat(newFormat);
+  }
+
+  function changeRange(newRange: DayRange | undefined): void {
+    clearError();
+    setResult(undefined);
+    setRange(newRange);
+  }
+
+  function runExport(destination: FileDestination): Promise<void> {
+    const options = { format, range, hasSessionTable, destination };
+    setResult(undefined);
+    return runAction(async () => setResult(await exportSessions(application, options)));
+  }
+
+  const footer = (
+    <>
+      {result === 'saved' && <Banner icon="check" message={SAVED_MESSAGE} />}
+      {isLongPdf && (
+        <LongReportChoice
+          sessionCount={sessionCount}
+          hasSessionTable={hasSessionTable}
+          onChange={setAllowsLongTable}
+        />
+      )}
+      <DeliveryButtons isBusy={isBusy} onPress={runExport} />
+    </>
+  );
+
+  return (
+    <StackScreen title={TITLE} errorMessage={errorMessage} footer={footer}>
+      <OptionList label="Format" options={FORMAT_OPTIONS} value={format} onChange={changeFormat} />
+      <RangeSection range={range} sessionCount={sessionCount} onChange={changeRange} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import * as ExpoIap from 'expo-iap';
+import * as ExpoVideo from 'expo-video';
+import { Linking, Platform } from 'react-native';
+
+import release from '../../../release.json';
+import type { Services } from '../../services/services';
+import { createAds } from './ads';
+import { createAnalytics } from './analytics';
+import { createBackendClient } from './backend-client';
+import { createBilling } from './billing';
+import { createFeatureFlags } from './feature-flags';
+
+type BackendServices = Pick<Services, 'ads' | 'analytics' | 'billing' | 'featureFlags'>;
+
+export function createPhoneBackendServices({
+  clock,
+  device,
+}: Pick<Services, 'clock' | 'device'>): BackendServices {
+  const backend = createBackendClient(release.backendUrl, clock);
+  const store = Platform.OS === 'ios' ? 'apple' : 'google';
+  return {
+    ads: createAds({ video: ExpoVideo, linking: Linking, backend, clock }),
+    analytics: createAnalytics(backend, device),
+    billing: createBilling({ store, iap: ExpoIap, backend, device }),
+    featureFlags: createFeatureFlags(backend),
+  };
+}

@@ -1,0 +1,95 @@
+import type * as NotifyKit from 'react-native-notify-kit';
+
+import type { AlertSound } from '../../domain/notifications/phase-notifications';
+import { BELL_LABELS } from '../../domain/sound/bell';
+import type { Notice } from '../../services/notifications';
+import { getAndroidOptions } from './android-notification-options';
+
+// Android fixes a channel's sound when the channel is created, so each sound has its own.
+const CHANNEL_ID_PREFIX = 'phase-end';
+const SILENT_CHANNEL_ID = `${CHANNEL_ID_PREFIX}-silent`;
+
+// Pairs of a delay and a pulse.
+const VIBRATION_PATTERN_MS = [1, 400, 200, 400];
+
+/** `default` is the system's notification sound. */
+type NotificationSound = AlertSound | 'default';
+
+export type AlertEnums = Pick<
+  typeof NotifyKit,
+  'AndroidCategory' | 'AndroidDefaults' | 'AndroidImportance' | 'AndroidVisibility'
+>;
+
+/** Names a file of assets/alert-sounds, without its extension. */
+function getSoundName(sound: AlertSound): string {
+  return `alert_${sound}`;
+}
+
+export function buildChannel(
+  sound: NotificationSound,
+  { AndroidImportance }: AlertEnums,
+): NotifyKit.AndroidChannel {
+  if (sound === 'silent') {
+    return {
+      id: SILENT_CHANNEL_ID,
+      name: 'Silent timer alerts',
+      importance: AndroidImportance.LOW,
+      vibration: false,
+      lights: false,
+    };
+  }
+  const channel = {
+    id: `${CHANNEL_ID_PREFIX}-${sound}`,
+    importance: AndroidImportance.HIGH,
+    vibration: true,
+    vibrationPattern: VIBRATION_PATTERN_MS,
+  };
+  if (sound === 'default')
+    return { ...channel, id: CHANNEL_ID_PREFIX, name: 'Timer warnings', sound };
+  if (sound === 'vibration') return { ...channel, name: 'Timer alerts: Vibration only' };
+  return { ...channel, name: `Timer alerts: ${BELL_LABELS[sound]}`, sound: getSoundName(sound) };
+}
+
+/** Whether the user has turned off or silenced a channel that the app created to alert. */
+export function isAlertChannelMuted(
+  { id, importance }: NotifyKit.AndroidChannel,
+  { AndroidImportance }: AlertEnums,
+): boolean {
+  const isAlertChannel = id.startsWith(CHANNEL_ID_PREFIX) && id !== SILENT_CHANNEL_ID;
+  return isAlertChannel && importance !== undefined && importance < AndroidImportance.DEFAULT;
+}
+
+/** iOS vibrates only together with a sound, so the file for `vibration` holds silence. */
+function getIosOptions(sound: NotificationSound): NotifyKit.NotificationIOS {
+  if (sound === 'silent') return { interruptionLevel: 'passive' };
+  return {
+    interruptionLevel: 'timeSensitive',
+    sound: sound === 'default' ? sound : `${getSoundName(sound)}.wav`,
+  };
+}
+
+export function buildAlert(
+  { id, title, body }: Notice,
+  sound: NotificationSound,
+  enums: AlertEnums,
+): NotifyKit.Notification {
+  const channel = buildChannel(sound, enums);
+  return {
+    id,
+    title,
+    body,
+    android: {
+      ...getAndroidOptions(id),
+      channelId: channel.id,
+      category: enums.AndroidCategory.ALARM,
+      visibility: enums.AndroidVisibility.PUBLIC,
+      showTimestamp: true,
+      // Android 7 has no channels, and reads these four instead.
+      importance: channel.importance,
+      sound: channel.sound,
+      vibrationPattern: channel.vibrationPattern,
+      defaults: [enums.AndroidDefaults.LIGHTS],
+    },
+    ios: getIosOptions(sound),
+  };
+}

@@ -1,0 +1,252 @@
+import * as NotifyKit from 'react-native-notify-kit';
+
+import soundFileNames from '../../../test/vectors/surface-sounds.json';
+import type { AlertSound } from '../../domain/notifications/phase-notifications';
+import { BELLS } from '../../domain/sound/bell';
+import { createNotifications } from './notifications';
+
+const {
+  AlarmType,
+  AndroidDefaults,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  IOSNotificationSetting,
+} = NotifyKit;
+
+const NOTICE = { id: 'notice', title: 'Title', body: 'Body' };
+
+function createSystem(
+  {
+    authorizationStatus = AuthorizationStatus.AUTHORIZED,
+    alarm = AndroidNotificationSetting.ENABLED,
+    sound = IOSNotificationSetting.ENABLED,
+    lockScreen = IOSNotificationSetting.ENABLED,
+    channel = { id: 'phase-end-gong', importance: AndroidImportance.HIGH },
+    isRestricted = false,
+    hasRefusedPrompt = false,
+  } = {},
+  os: 'ios' | 'android' = 'android',
+) {
+  const notifee = {
+    cancelDisplayedNotification: jest.fn(),
+    cancelTriggerNotification: jest.fn(),
+    createChannel: jest.fn(async ({ id }: NotifyKit.AndroidChannel) => id),
+    createTriggerNotification: jest.fn(
+      async (_notification: NotifyKit.Notification, _trigger: NotifyKit.Trigger) => '',
+    ),
+    displayNotification: jest.fn(async (_notification: NotifyKit.Notification) => ''),
+    getChannels: jest.fn().mockResolvedValue([channel]),
+    getDisplayedNotifications: async () => [
+      {
+        id: 'phase-end_1',
+        notification: {},
+        trigger: { type: NotifyKit.TriggerType.TIMESTAMP as const, timestamp: 1 },
+      },
+    ],
+    getNotificationSettings: jest
+      .fn()
+      .mockResolvedValue({ authorizationStatus, android: { alarm }, ios: { sound, lockScreen } }),
+    getTriggerNotificationIds: jest.fn(),
+    openAlarmPermissionSettings: jest.fn(),
+    openNotificationSettings: jest.fn(),
+    requestPermission: jest.fn(),
+  };
+  const linking = { openSettings: jest.fn() };
+  const isBackgroundRestricted = async () => isRestricted;
+  return {
+    notifee,
+    linking,
+    notifications: createNotifications({
+      os,
+      notifee,
+      linking,
+      enums: NotifyKit,
+      isBackgroundRestricted,
+      hasRefusedPrompt: async () => hasRefusedPrompt,
+    }),
+  };
+}
+
+async function scheduleAlert(sound: AlertSound) {
+  const { notifee, notifications } = createSystem();
+  await notifications.scheduleNotification({
+    ...NOTICE,
+    id: 'phase-end_1',
+    sound,
+    timestampMs: 1_900_000_000_123,
+  });
+  const [{ android, ios }, trigger] = notifee.createTriggerNotification.mock.lastCall!;
+  return { android, ios, trigger, channel: notifee.createChannel.mock.lastCall![0] };
+}
+
+test.each([
+  [{}, 'granted'],
+  [{ alarm: AndroidNotificationSetting.NOT_SUPPORTED }, 'granted'],
+  [{ alarm: AndroidNotificationSetting.DISABLED }, 'inexact'],
+  [{ authorizationStatus: AuthorizationStatus.DENIED }, 'denied'],
+  [{ authorizationStatus: AuthorizationStatus.NOT_DETERMINED }, 'unrequested'],
+  [{ sound: IOSNotificationSetting.DISABLED }, 'soundOff'],
+  [{ lockScreen: IOSNotificationSetting.DISABLED }, 'lockScreenOff'],
+  [{ isRestricted: true }, 'batteryRestricted'],
+  [{ channel: { id: 'phase-end-gong', importance: AndroidImportance.NONE } }, 'channelMuted'],
+  [{ channel: { id: 'phase-end-gong', importance: AndroidImportance.LOW } }, 'channelMuted'],
+  [{ channel: { id: 'phase-end-silent', importance: AndroidImportance.LOW } }, 'granted'],
+  [{ channel: { id: 'session', importance: AndroidImportance.NONE } }, 'granted'],
+])('reads the system settings %j as %s', async (settings, expectedAccess) => {
+  expect(await createSystem(settings).notifications.getAccess()).toBe(expectedAccess);
+});
+
+test('schedules an alarm clock at the exact millisecond', async () => {
+  const { trigger } = await scheduleAlert('gong');
+
+  expect(trigger).toMatchObject({
+    timestamp: 1_900_000_000_123,
+    alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
+  });
+});
+
+test('does not end Do Not Disturb with an alarm clock for a silent notification', async () => {
+  const { trigger } = await scheduleAlert('silent');
+
+  expect(trigger).toMatchObject({
+    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+describe('an iOS alert', () => {
+  test.each([...BELLS, 'vibration'] as const)('plays the file for "%s"', async (sound) => {
+    const { ios } = await scheduleAlert(sound);
+
+    expect(ios).toEqual({ interruptionLevel: 'timeSensitive', sound: soundFileNames[sound] });
+  });
+
+  test('is passive when it is silent', async () => {
+    expect((await scheduleAlert('silent')).ios).toEqual({ interruptionLevel: 'passive' });
+  });
+});
+
+describe('an Android alert', () => {
+  test.each(BELLS)('has a channel that plays the %s', async (bell) => {
+    const { android, channel } = await scheduleAlert(bell);
+
+    expect(android?.channelId).toBe(`phase-end-${bell}`);
+    expect(channel).toMatchObject({ id: `phase-end-${bell}`, sound: `alert_${bell}` });
+  });
+
+  test.each(['gong', 'vibration'] as const)('vibrates for "%s"', async (sound) => {
+    const { channel } = await scheduleAlert(sound);
+
+    expect(channel).toMatchObject({ importance: AndroidImportance.HIGH, vibration: true });
+  });
+
+  test('does not vibrate when it is silent', async () => {
+    const { channel } = await scheduleAlert('silent');
+
+    expect(channel).toMatchObject({ importance: AndroidImportance.LOW, vibration: false });
+  });
+
+  test.each(['vibration', 'silent'] as const)('plays nothing for "%s"', async (sound) => {
+    const { android, channel } = await scheduleAlert(sound);
+
+    expect([channel.sound, android?.sound]).toEqual([undefined, undefined]);
+    expect(android?.defaults).toEqual([AndroidDefaults.LIGHTS]);
+  });
+
+  test('names its bell and vibration itself for Android 7', async () => {
+    const { android } = await scheduleAlert('gong');
+
+    expect(android).toMatchObject({ sound: 'alert_gong', vibrationPattern: [1, 400, 200, 400] });
+  });
+
+  test('has a group of its own', async () => {
+    expect((await scheduleAlert('gong')).android?.groupId).toBe('phase-end_1');
+  });
+
+  test('opens the session from a tap', async () => {
+    const { android } = await scheduleAlert('gong');
+
+    expect(android?.pressAction?.launchActivity).toBe('focustimer.widgets.OpenSessionActivity');
+  });
+});
+
+describe('a notice', () => {
+  test("has the system's sound", async () => {
+    const { notifee, notifications } = createSystem();
+
+    await notifications.showNotice(NOTICE);
+
+    expect(notifee.displayNotification.mock.lastCall?.[0]).toMatchObject({
+      ...NOTICE,
+      android: { sound: 'default' },
+      ios: { sound: 'default' },
+    });
+  });
+
+  test('is not requested without the permission', async () => {
+    const { notifee, notifications } = createSystem({
+      authorizationStatus: AuthorizationStatus.DENIED,
+    });
+
+    await notifications.showNotice(NOTICE);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+});
+
+test('lists the ids of the displayed notifications', async () => {
+  expect(await createSystem().notifications.listDisplayedIds()).toEqual(['phase-end_1']);
+});
+
+test.each([
+  ['NOT_DETERMINED', 1],
+  ['DENIED', 1],
+  ['AUTHORIZED', 0],
+] as const)(
+  'with the status %s, two requests in one launch ask the system %i times',
+  async (status, expectedCount) => {
+    const { notifee, notifications } = createSystem({
+      authorizationStatus: AuthorizationStatus[status],
+    });
+
+    await notifications.requestAccess();
+    await notifications.requestAccess();
+
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('does not prompt a user who has refused on this device', async () => {
+  const { notifee, notifications } = createSystem({
+    authorizationStatus: AuthorizationStatus.DENIED,
+    hasRefusedPrompt: true,
+  });
+
+  await notifications.requestAccess();
+
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+});
+
+test('opens the alarm page when only exact alarms are missing', async () => {
+  const { notifee, notifications } = createSystem({ alarm: AndroidNotificationSetting.DISABLED });
+
+  await notifications.openSettings();
+
+  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalled();
+});
+
+test("opens the app's settings page when battery use is restricted", async () => {
+  const { linking, notifications } = createSystem({ isRestricted: true });
+
+  await notifications.openSettings();
+
+  expect(linking.openSettings).toHaveBeenCalled();
+});
+
+test("opens the app's settings page on iOS", async () => {
+  const { linking, notifications } = createSystem({}, 'ios');
+
+  await notifications.openSettings();
+
+  expect(linking.openSettings).toHaveBeenCalled();
+});

@@ -1,0 +1,121 @@
+import type { LinkingImpl, PlatformOSType } from 'react-native';
+import type * as NotifyKit from 'react-native-notify-kit';
+
+import type { PhaseNotification } from '../../domain/notifications/phase-notifications';
+import type { Notice, NotificationAccess, Notifications } from '../../services/notifications';
+import { buildAlert, buildChannel, isAlertChannelMuted, type AlertEnums } from './alert-options';
+
+type NotifyKitFunction =
+  | 'cancelDisplayedNotification'
+  | 'cancelTriggerNotification'
+  | 'createChannel'
+  | 'createTriggerNotification'
+  | 'displayNotification'
+  | 'getChannels'
+  | 'getDisplayedNotifications'
+  | 'getNotificationSettings'
+  | 'getTriggerNotificationIds'
+  | 'openAlarmPermissionSettings'
+  | 'openNotificationSettings'
+  | 'requestPermission';
+
+type NotifyKitEnum =
+  | 'AlarmType'
+  | 'AndroidNotificationSetting'
+  | 'AuthorizationStatus'
+  | 'IOSNotificationSetting'
+  | 'TriggerType';
+
+interface NotificationLibraries {
+  os: PlatformOSType;
+  notifee: Pick<typeof NotifyKit.default, NotifyKitFunction>;
+  enums: AlertEnums & Pick<typeof NotifyKit, NotifyKitEnum>;
+  linking: Pick<LinkingImpl, 'openSettings'>;
+  isBackgroundRestricted: () => Promise<boolean>;
+  /** True after a refusal on this device, while the system would still repeat its prompt. */
+  hasRefusedPrompt: () => Promise<boolean>;
+}
+
+export function createNotifications({
+  os,
+  notifee,
+  enums,
+  linking,
+  isBackgroundRestricted,
+  hasRefusedPrompt,
+}: NotificationLibraries): Notifications {
+  const { AlarmType, AndroidNotificationSetting, AuthorizationStatus, IOSNotificationSetting } =
+    enums;
+  let hasRequestedSinceLaunch = false;
+
+  /** The library reports the other system's settings as enabled. The gravest cause comes first. */
+  async function getAccess(): Promise<NotificationAccess> {
+    const [{ authorizationStatus, android, ios }, channels, isRestricted] = await Promise.all([
+      notifee.getNotificationSettings(),
+      notifee.getChannels(),
+      isBackgroundRestricted(),
+    ]);
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'unrequested';
+    if (authorizationStatus !== AuthorizationStatus.AUTHORIZED) return 'denied';
+    if (isRestricted) return 'batteryRestricted';
+    if (channels.some((channel) => isAlertChannelMuted(channel, enums))) return 'channelMuted';
+    if (android.alarm === AndroidNotificationSetting.DISABLED) return 'inexact';
+    if (ios.sound === IOSNotificationSetting.DISABLED) return 'soundOff';
+    if (ios.lockScreen === IOSNotificationSetting.DISABLED) return 'lockScreenOff';
+    return 'granted';
+  }
+
+  async function isAuthorized(): Promise<boolean> {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    return authorizationStatus === AuthorizationStatus.AUTHORIZED;
+  }
+
+  /**
+   * The status `DENIED` does not prove a refusal: on Android the library infers it from a preference
+   * that a device restore brings back.
+   */
+  async function requestAccess(): Promise<void> {
+    if (hasRequestedSinceLaunch || (await isAuthorized()) || (await hasRefusedPrompt())) return;
+    await notifee.requestPermission({ alert: true, sound: true, badge: false });
+    hasRequestedSinceLaunch = true;
+  }
+
+  async function openSettings(): Promise<void> {
+    const access = await getAccess();
+    if (os === 'ios' || access === 'batteryRestricted') await linking.openSettings();
+    else if (access === 'inexact') await notifee.openAlarmPermissionSettings();
+    else await notifee.openNotificationSettings();
+  }
+
+  async function scheduleNotification(notification: PhaseNotification): Promise<void> {
+    const { sound, timestampMs } = notification;
+    // An alarm clock ends a scheduled Do Not Disturb, which must stay on after a drift-off sit.
+    const alarmType =
+      sound === 'silent' ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_ALARM_CLOCK;
+    await notifee.createChannel(buildChannel(sound, enums));
+    await notifee.createTriggerNotification(buildAlert(notification, sound, enums), {
+      type: enums.TriggerType.TIMESTAMP,
+      timestamp: timestampMs,
+      alarmManager: { type: alarmType },
+    });
+  }
+
+  async function showNotice(notice: Notice): Promise<void> {
+    if (!(await isAuthorized())) return;
+    await notifee.createChannel(buildChannel('default', enums));
+    await notifee.displayNotification(buildAlert(notice, 'default', enums));
+  }
+
+  return {
+    getAccess,
+    requestAccess,
+    openSettings,
+    listPendingIds: () => notifee.getTriggerNotificationIds(),
+    scheduleNotification,
+    cancelNotification: (id) => notifee.cancelTriggerNotification(id),
+    showNotice,
+    listDisplayedIds: async () =>
+      (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
+    dismissNotification: (id) => notifee.cancelDisplayedNotification(id),
+  };
+}

@@ -1,0 +1,167 @@
+import type { PlatformOSType } from 'react-native';
+import type * as NotifyKit from 'react-native-notify-kit';
+
+import {
+  NOTIFICATION_ACTION_LABELS,
+  NOTIFICATION_ACTIONS,
+  type SessionNotificationContent,
+} from '../../domain/notifications/session-notification-content';
+import { escapeHtml } from '../../domain/text/escape-html';
+import type {
+  NotificationEventListener,
+  SessionNotification,
+} from '../../services/session-notification';
+import { getAndroidOptions } from './android-notification-options';
+
+const CHANNEL_ID = 'session';
+
+// Android removes a service's notification some time after the request to stop. With one id, that
+// would remove the plain notification that has replaced it.
+const PLAIN_NOTIFICATION_ID = 'session';
+const SERVICE_NOTIFICATION_ID = 'session-audio';
+
+type NotifyKitFunction =
+  | 'cancelDisplayedNotification'
+  | 'createChannel'
+  | 'displayNotification'
+  | 'getNotificationSettings'
+  | 'onBackgroundEvent'
+  | 'onForegroundEvent'
+  | 'registerForegroundService'
+  | 'stopForegroundService';
+
+interface SessionNotificationLibraries {
+  os: PlatformOSType;
+  notifee: Pick<typeof NotifyKit.default, NotifyKitFunction>;
+  enums: Pick<
+    typeof NotifyKit,
+    | 'AndroidDefaults'
+    | 'AndroidImportance'
+    | 'AndroidVisibility'
+    | 'AuthorizationStatus'
+    | 'EventType'
+  >;
+}
+
+function getClockOptions(content: SessionNotificationContent): NotifyKit.NotificationAndroid {
+  const { clockStartsAtMs, clockEndsAtMs } = content;
+  if (clockStartsAtMs === undefined) return {};
+  return {
+    showTimestamp: true,
+    showChronometer: true,
+    chronometerDirection: clockEndsAtMs === undefined ? 'up' : 'down',
+    timestamp: clockEndsAtMs ?? clockStartsAtMs,
+  };
+}
+
+export function createSessionNotification({
+  os,
+  notifee,
+  enums,
+}: SessionNotificationLibraries): SessionNotification {
+  // The service's headless task keeps JavaScript timers running until this promise resolves.
+  let serviceTask = Promise.resolve();
+  let resolveServiceTask: (() => void) | undefined;
+  notifee.registerForegroundService(() => serviceTask);
+
+  async function displayContent(id: string, content: SessionNotificationContent): Promise<void> {
+    // A lock screen hides notifications of low importance. Without `sound` the channel is silent.
+    await notifee.createChannel({
+      id: CHANNEL_ID,
+      name: 'Running session',
+      importance: enums.AndroidImportance.DEFAULT,
+      badge: false,
+      lights: false,
+      vibration: false,
+    });
+    await notifee.displayNotification({
+      id,
+      title: content.title,
+      // The library renders the body as HTML, and it can hold a preset's name.
+      body: content.body && escapeHtml(content.body),
+      android: {
+        ...getAndroidOptions(id),
+        ...getClockOptions(content),
+        channelId: CHANNEL_ID,
+        asForegroundService: id === SERVICE_NOTIFICATION_ID,
+        ongoing: true,
+        autoCancel: false,
+        onlyAlertOnce: true,
+        visibility: enums.AndroidVisibility.PUBLIC,
+        // Android 7 has no channels, and the library's default includes a sound.
+        defaults: [enums.AndroidDefaults.LIGHTS],
+        actions: content.actions.map((action) => ({
+          title: NOTIFICATION_ACTION_LABELS[action],
+          pressAction: { id: action },
+        })),
+      },
+    });
+  }
+
+  /** Without the permission, the library rejects every notification but the service's. */
+  async function displayPlainContent(content: SessionNotificationContent): Promise<void> {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    if (authorizationStatus !== enums.AuthorizationStatus.AUTHORIZED) return;
+    await displayContent(PLAIN_NOTIFICATION_ID, content);
+  }
+
+  function startServiceTask(): void {
+    serviceTask = new Promise((resolve) => {
+      resolveServiceTask = resolve;
+    });
+  }
+
+  function finishServiceTask(): void {
+    resolveServiceTask?.();
+    resolveServiceTask = undefined;
+  }
+
+  async function stopService(): Promise<void> {
+    if (!resolveServiceTask) return;
+    await notifee.stopForegroundService();
+    finishServiceTask();
+  }
+
+  /** Android can stop the service without an event, so any update may start it again. */
+  async function displayServiceContent(content: SessionNotificationContent): Promise<void> {
+    if (!resolveServiceTask) startServiceTask();
+    try {
+      await displayContent(SERVICE_NOTIFICATION_ID, content);
+    } catch (error) {
+      // Android can refuse a service to an app in the background. The countdown must still show.
+      finishServiceTask();
+      await displayPlainContent(content);
+      throw error;
+    }
+    await notifee.cancelDisplayedNotification(PLAIN_NOTIFICATION_ID);
+  }
+
+  async function setContent(content: SessionNotificationContent | undefined): Promise<void> {
+    // On iOS the Live Activity shows the session.
+    if (os !== 'android') return;
+    if (!content?.isUsingAudio) await stopService();
+
+    if (!content) await notifee.cancelDisplayedNotification(PLAIN_NOTIFICATION_ID);
+    else if (!content.isUsingAudio) await displayPlainContent(content);
+    else await displayServiceContent(content);
+  }
+
+  async function handleEvent(
+    { type, detail }: NotifyKit.Event,
+    listener: NotificationEventListener,
+  ): Promise<void> {
+    const action = NOTIFICATION_ACTIONS.find((name) => name === detail.pressAction?.id);
+    // Each update of the session notification is reported as a delivery too.
+    const isPhaseEnd = detail.notification?.android?.channelId !== CHANNEL_ID;
+    if (type === enums.EventType.ACTION_PRESS && action) await listener(action);
+    if (type === enums.EventType.DELIVERED && isPhaseEnd) await listener();
+  }
+
+  return {
+    setContent,
+    setEventListener: (listener) => {
+      notifee.onBackgroundEvent((event) => handleEvent(event, listener));
+      notifee.onForegroundEvent((event) => void handleEvent(event, listener));
+    },
+  };
+}

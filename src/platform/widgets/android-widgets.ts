@@ -1,0 +1,39 @@
+import type { AppRegistry } from 'react-native';
+
+import type { AndroidWidgetsModule } from '../../../modules/timer-surfaces/timer-surfaces-module';
+import { listWidgetEntries } from '../../domain/widgets/widget-entry';
+import type { Clock } from '../../services/clock';
+import type { CommandQueue } from '../../services/command-queue';
+import type { Device } from '../../services/device';
+import type { Widgets } from '../../services/widgets';
+import { createCommandQueue } from './command-queue';
+
+// RefreshTask.kt starts this task after a command, a phase end or a reboot.
+const HEADLESS_TASK_NAME = 'RefreshSession';
+
+interface AndroidWidgetsDependencies {
+  nativeModule: AndroidWidgetsModule;
+  appRegistry: Pick<typeof AppRegistry, 'registerHeadlessTask'>;
+  clock: Clock;
+  device: Device;
+}
+
+export function createAndroidWidgets({
+  nativeModule,
+  appRegistry,
+  clock,
+  device,
+}: AndroidWidgetsDependencies): { commandQueue: CommandQueue; widgets: Widgets } {
+  return {
+    commandQueue: createCommandQueue(nativeModule, device.logError, (listener) =>
+      appRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => listener),
+    ),
+    widgets: {
+      publishSnapshot: (snapshot) => {
+        const nowMs = clock.getNowMs();
+        const entries = listWidgetEntries(snapshot, nowMs, clock.getUtcOffsetMin(nowMs));
+        return nativeModule.publishEntries(JSON.stringify(entries));
+      },
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import type { CommandStoreModule } from '../../../modules/timer-surfaces/timer-surfaces-module';
+import { queuedCommandSchema, type QueuedCommand } from '../../domain/session/queued-command';
+import type { CommandQueue } from '../../services/command-queue';
+import type { Device } from '../../services/device';
+
+const storedCommandsSchema = z.array(z.looseObject({ id: z.string() }));
+
+export function createCommandQueue(
+  nativeModule: CommandStoreModule,
+  logError: Device['logError'],
+  setCommandListener: CommandQueue['setCommandListener'],
+): CommandQueue {
+  /** Removes an invalid command, so that it does not block the later commands. */
+  async function readCommands(): Promise<QueuedCommand[]> {
+    const commandsJson = await nativeModule.readCommands();
+    const commands: QueuedCommand[] = [];
+    for (const storedCommand of storedCommandsSchema.parse(JSON.parse(commandsJson))) {
+      const result = queuedCommandSchema.safeParse(storedCommand);
+      if (result.success) {
+        commands.push(result.data);
+      } else {
+        logError('command-queue', result.error);
+        await nativeModule.removeCommands([storedCommand.id]);
+      }
+    }
+    return commands;
+  }
+
+  return {
+    readCommands,
+    removeCommands: (commandIds) => nativeModule.removeCommands(commandIds),
+    setCommandListener,
+  };
+}

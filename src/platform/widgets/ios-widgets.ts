@@ -1,0 +1,23 @@
+import type { IosWidgetsModule } from '../../../modules/timer-surfaces/timer-surfaces-module';
+import type { CommandQueue } from '../../services/command-queue';
+import type { Device } from '../../services/device';
+import type { Widgets } from '../../services/widgets';
+import { createCommandQueue } from './command-queue';
+
+export function createIosWidgets(
+  nativeModule: IosWidgetsModule,
+  device: Device,
+): { commandQueue: CommandQueue; widgets: Widgets } {
+  return {
+    commandQueue: createCommandQueue(nativeModule, device.logError, (listener) => {
+      nativeModule.addListener('onReplayRequest', ({ requestId }) => {
+        listener()
+          .finally(() => nativeModule.finishReplay(requestId))
+          .catch((error: unknown) => device.logError('command-queue', error));
+      });
+    }),
+    widgets: {
+      publishSnapshot: (snapshot) => nativeModule.publishSnapshot(JSON.stringify(snapshot)),
+    },
+  };
+}

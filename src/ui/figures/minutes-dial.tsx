@@ -1,0 +1,132 @@
+import { scaleLinear } from 'd3-scale';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { getAdjustableProps } from '../inputs/adjustable-props';
+import { usePendingValue } from '../inputs/use-pending-value';
+import { clampValue, stepValue, type ValueRange } from '../inputs/value-range';
+import { Text } from '../theme/text';
+import { useTheme } from '../theme/theme';
+import { RADIUS } from '../theme/tokens';
+import { Dial } from './dial';
+import {
+  getDialFontSize,
+  getLastTurnFraction,
+  getTurnsBetween,
+  isOnRing,
+  RING_INSET,
+} from './dial-geometry';
+
+const MINUTES_PER_TURN = 60;
+const KNOB_SIZE = 26;
+const FONT_TO_RING_RATIO = 0.37;
+
+const turnScale = scaleLinear([0, MINUTES_PER_TURN], [0, 1]);
+
+interface MinutesDialProps {
+  label: string;
+  size: number;
+  value: number;
+  range: ValueRange;
+  /** Called when a drag ends. */
+  onChange: (minutes: number) => unknown;
+}
+
+/** A dial whose ring is dragged to set whole minutes, one hour per turn. */
+export function MinutesDial({
+  label,
+  size,
+  value,
+  range,
+  onChange,
+}: MinutesDialProps): ReactElement {
+  const theme = useTheme();
+  const [pendingMinutes, changeMinutes] = usePendingValue(value, onChange);
+  const [dragMinutes, setDragMinutes] = useState<number>();
+  const minutes = dragMinutes ?? pendingMinutes;
+  const unit = minutes === 1 ? 'minute' : 'minutes';
+  const turnRange = { min: turnScale(range.min), max: turnScale(range.max) };
+
+  const turns = useSharedValue(turnScale(minutes));
+  const progress = useDerivedValue(() => getLastTurnFraction(turns.get()));
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${360 * turns.get()}deg` }],
+  }));
+
+  useEffect(() => {
+    if (dragMinutes === undefined) turns.set(withTiming(turnScale(pendingMinutes)));
+  }, [dragMinutes, pendingMinutes, turns]);
+
+  function updateDrag(dragTurns: number): void {
+    setDragMinutes(Math.round(turnScale.invert(dragTurns)));
+  }
+
+  function finishDrag(dragTurns: number): void {
+    setDragMinutes(undefined);
+    changeMinutes(Math.round(turnScale.invert(dragTurns)));
+  }
+
+  const startTurns = turnScale(pendingMinutes);
+  const drag = Gesture.Pan()
+    .withTestId(label)
+    .manualActivation(true)
+    // The scroll view handles a touch outside the ring.
+    .onTouchesDown(({ allTouches }, stateManager) => {
+      if (allTouches.some((touch) => isOnRing(touch, size))) stateManager.activate();
+      else stateManager.fail();
+    })
+    // Cancels an unfinished animation of `turns`.
+    .onStart(() => turns.set(startTurns))
+    .onChange(({ x, y, changeX, changeY }) => {
+      const addedTurns = getTurnsBetween({ x: x - changeX, y: y - changeY }, { x, y }, size);
+      turns.set(clampValue(turns.get() + addedTurns, turnRange));
+      scheduleOnRN(updateDrag, turns.get());
+    })
+    .onEnd(() => scheduleOnRN(finishDrag, turns.get()));
+
+  const adjustableProps = getAdjustableProps(label, `${minutes} ${unit}`, (direction) =>
+    changeMinutes(stepValue(minutes, direction, range)),
+  );
+
+  return (
+    <GestureDetector gesture={drag}>
+      <View {...adjustableProps}>
+        <Dial size={size} progress={progress} hasFullTurn={minutes > MINUTES_PER_TURN}>
+          <Text variant="timer" style={{ fontSize: getDialFontSize(size, FONT_TO_RING_RATIO) }}>
+            {minutes}
+          </Text>
+          <Text variant="secondary" style={styles.unit}>
+            {unit}
+          </Text>
+        </Dial>
+        <Animated.View
+          style={[styles.knobContainer, { left: (size - KNOB_SIZE) / 2 }, rotationStyle]}
+        >
+          <View
+            style={[styles.knob, { backgroundColor: theme.accent, borderColor: theme.background }]}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { marginTop: -6, marginBottom: 6 },
+  knobContainer: { position: 'absolute', top: 0, bottom: 0 },
+  knob: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    marginTop: RING_INSET - KNOB_SIZE / 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+  },
+});

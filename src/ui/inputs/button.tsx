@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '../theme/icon';
+import type { IconName } from '../theme/icon-paths';
+import { Text, type Tone } from '../theme/text';
+import { useTheme } from '../theme/theme';
+import { SIZES, SPACING } from '../theme/tokens';
+import { Touchable } from './touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const TONES: Record<ButtonVariant, Tone> = {
+  primary: 'onAccent',
+  secondary: 'text',
+  plain: 'accent',
+  destructive: 'danger',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactElement {
+  const theme = useTheme();
+  const tone = TONES[variant];
+  const backgroundColor = {
+    primary: theme.accent,
+    secondary: theme.fill,
+    plain: 'transparent',
+    destructive: theme.fill,
+  }[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      isDisabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[
+        BUTTON_STYLES.button,
+        variant === 'primary' && BUTTON_STYLES.primary,
+        { backgroundColor },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={theme[tone]} />}
+      {icon && !isBusy && <Icon name={icon} size={20} tone={tone} />}
+      <Text variant="label" tone={tone} isCentered style={BUTTON_STYLES.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export const BUTTON_STYLES = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: SIZES.mainButton / 2,
+  },
+  primary: { minHeight: SIZES.mainButton, paddingHorizontal: SPACING.xl },
+  label: { flexShrink: 1 },
+});

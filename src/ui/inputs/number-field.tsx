@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row, type RowProps } from '../layout/row';
+import { useFontScale } from '../theme/text';
+import { SPACING } from '../theme/tokens';
+import { Input } from './input';
+import { parseDecimal } from './parse-decimal';
+import { StepButtons } from './step-buttons';
+import type { ValueRange } from './value-range';
+
+const INPUT_WIDTH = 56;
+
+interface NumberFieldProps extends RowProps {
+  value: number;
+  /** Limits the step buttons only. */
+  range: ValueRange;
+  /** Receives what was typed, even out of range, and NaN for text that is not a number. */
+  onChange: (value: number) => unknown;
+}
+
+/** A row of a `Section` with a number that can be typed or stepped. */
+export function NumberField({
+  value,
+  range,
+  onChange,
+  ...rowProps
+}: NumberFieldProps): ReactElement {
+  const fontScale = useFontScale();
+  const [typedText, setTypedText] = useState('');
+  // Unfinished text such as "5." is kept while it parses to `value`.
+  const text = Object.is(parseDecimal(typedText), value) ? typedText : String(value);
+
+  function changeText(nextText: string): void {
+    setTypedText(nextText);
+    onChange(parseDecimal(nextText));
+  }
+
+  return (
+    <Row {...rowProps}>
+      <StepButtons label={rowProps.label} value={value} range={range} onChange={onChange}>
+        <Input
+          label={rowProps.label}
+          error={rowProps.error}
+          value={text}
+          onChangeText={changeText}
+          inputMode={Number.isInteger(range.step) ? 'numeric' : 'decimal'}
+          returnKeyType="done"
+          selectTextOnFocus
+          style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+        />
+      </StepButtons>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { margin: SPACING.xs, paddingHorizontal: SPACING.xs, textAlign: 'center' },
+});

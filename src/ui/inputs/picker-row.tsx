@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+
+import { LinkRow, type RowProps } from '../layout/row';
+import { Sheet } from '../overlays/sheet';
+import { Button } from './button';
+import type { ChoiceProps } from './option';
+import { OptionList } from './option-list';
+
+interface PickerRowProps<Value> extends RowProps, ChoiceProps<Value> {
+  /** Keeps the sheet open until Done, so that the user can try several options. */
+  staysOpen?: boolean;
+}
+
+export function PickerRow<Value>({
+  options,
+  value,
+  onChange,
+  staysOpen = false,
+  ...rowProps
+}: PickerRowProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+
+  function selectValue(nextValue: Value): void {
+    if (!staysOpen) closeSheet();
+    onChange(nextValue);
+  }
+
+  return (
+    <>
+      <LinkRow
+        {...rowProps}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        title={rowProps.label}
+        onClose={closeSheet}
+        footer={staysOpen && <Button label="Done" onPress={closeSheet} />}
+      >
+        <OptionList label={rowProps.label} options={options} value={value} onChange={selectValue} />
+      </Sheet>
+    </>
+  );
+}

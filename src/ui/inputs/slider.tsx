@@ -1,0 +1,98 @@
+import NativeSlider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../theme/text';
+import { useTheme } from '../theme/theme';
+import { SIZES, SPACING } from '../theme/tokens';
+import { getAdjustableProps } from './adjustable-props';
+import { usePressGuardStyle } from './press-guard';
+import { usePendingValue } from './use-pending-value';
+import { stepValue, type StepDirection, type ValueRange } from './value-range';
+
+// A screen reader crosses the whole range in at most this many swipes.
+const MAX_SWIPE_COUNT = 20;
+
+interface SliderProps {
+  label: string;
+  value: number;
+  range: ValueRange;
+  /** Called on every move. */
+  onChange?: (value: number) => unknown;
+  /** Called on release. */
+  onCommit?: (value: number) => unknown;
+  onSlidingStart?: () => void;
+  formatValue?: (value: number) => string;
+  /** False hides the label and the value above the track. */
+  hasHeading?: boolean;
+}
+
+export function Slider({
+  label,
+  value,
+  range,
+  onChange,
+  onCommit,
+  onSlidingStart,
+  formatValue = String,
+  hasHeading = true,
+}: SliderProps): ReactElement {
+  const theme = useTheme();
+  const guardStyle = usePressGuardStyle(label);
+  const [dragValue, setDragValue] = useState<number>();
+  const [pendingValue, commitValue] = usePendingValue(value, (nextValue) => onCommit?.(nextValue));
+  const valueText = formatValue(dragValue ?? pendingValue);
+
+  function applyStep(direction: StepDirection): void {
+    const step = Math.ceil((range.max - range.min) / MAX_SWIPE_COUNT / range.step) * range.step;
+    const nextValue = stepValue(pendingValue, direction, { ...range, step });
+    onChange?.(nextValue);
+    commitValue(nextValue);
+  }
+
+  return (
+    <View {...getAdjustableProps(label, valueText, applyStep)}>
+      {hasHeading && (
+        <View style={styles.heading}>
+          <Text style={styles.label}>{label}</Text>
+          <Text tone="secondaryText" isTabular>
+            {valueText}
+          </Text>
+        </View>
+      )}
+      {/* The native slider would be read as a percentage, whatever its range. */}
+      <View aria-hidden collapsable={false} style={guardStyle}>
+        <NativeSlider
+          testID={`${label} slider`}
+          value={pendingValue}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={range.step}
+          tapToSeek
+          minimumTrackTintColor={theme.accent}
+          maximumTrackTintColor={theme.outline}
+          thumbTintColor={theme.accent}
+          onSlidingStart={(startValue) => {
+            setDragValue(startValue);
+            onSlidingStart?.();
+          }}
+          onValueChange={(nextValue) => {
+            setDragValue((current) => (current === undefined ? undefined : nextValue));
+            onChange?.(nextValue);
+          }}
+          onSlidingComplete={(nextValue) => {
+            setDragValue(undefined);
+            commitValue(nextValue);
+          }}
+          style={styles.track}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: SPACING.sm },
+  label: { flex: 1 },
+  track: { height: SIZES.touchTarget },
+});

@@ -1,0 +1,58 @@
+import { useRef, type ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { OPACITY } from '../theme/tokens';
+import { usePressGuardStyle } from './press-guard';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'disabled'> {
+  /** Names the action. A change cancels a press, so a ticking value belongs in `aria-valuetext`. */
+  label: string;
+  onPress: () => unknown;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * The base of every tappable control: a labelled button that dims while pressed or disabled. It
+ * ignores a touch that was aimed at whatever was in its position before.
+ */
+export function Touchable({
+  label,
+  onPress,
+  onPressIn,
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const guardStyle = usePressGuardStyle(label);
+  const labelAtPressInRef = useRef<string>(undefined);
+
+  function handlePress(): void {
+    // TalkBack presses without a press-in.
+    const labelAtPressIn = labelAtPressInRef.current ?? label;
+    labelAtPressInRef.current = undefined;
+    if (labelAtPressIn === label) void onPress();
+  }
+
+  return (
+    <Pressable
+      accessibilityRole="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPressIn={(event) => {
+        labelAtPressInRef.current = label;
+        onPressIn?.(event);
+      }}
+      onPress={handlePress}
+      // Without this handler VoiceOver simulates a touch, which the guard would block.
+      onAccessibilityTap={isDisabled ? undefined : () => void onPress()}
+      style={({ pressed }) => [
+        style,
+        guardStyle,
+        pressed && { opacity: OPACITY.pressed },
+        isDisabled && { opacity: OPACITY.disabled },
+      ]}
+      {...pressableProps}
+    />
+  );
+}

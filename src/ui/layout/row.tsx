@@ -1,0 +1,136 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FieldError } from '../inputs/field-error';
+import { Touchable } from '../inputs/touchable';
+import { Icon } from '../theme/icon';
+import type { IconName } from '../theme/icon-paths';
+import { Text, useFontScale, type Tone } from '../theme/text';
+import { SIZES, SPACING } from '../theme/tokens';
+import { Divider } from './section';
+
+// The control moves under the label when the label would be narrower than this.
+const MIN_LABEL_WIDTH = 96;
+// The largest part of the form's width that a value takes before it wraps.
+const MAX_VALUE_WIDTH_RATIO = 0.41;
+
+export interface RowProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  error?: string;
+}
+
+/** A row of a `Section`. `children` is the control at its end. */
+export function Row({
+  label,
+  detail,
+  icon,
+  tone,
+  error,
+  children,
+}: RowProps & { children?: ReactNode }): ReactElement {
+  const fontScale = useFontScale();
+  return (
+    <View>
+      <Divider />
+      <View style={styles.row}>
+        <View style={[styles.heading, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+          {icon && <Icon name={icon} tone={tone ?? 'secondaryText'} />}
+          <View style={styles.labels}>
+            <Text tone={tone}>{label}</Text>
+            {detail !== undefined && <Text variant="caption">{detail}</Text>}
+          </View>
+        </View>
+        {Boolean(children) && <View style={styles.control}>{children}</View>}
+      </View>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function RowValue({ value }: { value: string }): ReactElement {
+  const formWidth = Math.min(useWindowDimensions().width, SIZES.maxFormWidth);
+  const maxWidth = formWidth * MAX_VALUE_WIDTH_RATIO * useFontScale();
+  return (
+    <Text tone="secondaryText" style={[styles.value, { maxWidth }]}>
+      {value}
+    </Text>
+  );
+}
+
+export function ValueRow({ value, ...rowProps }: RowProps & { value: string }): ReactElement {
+  return (
+    <View accessible>
+      <Row {...rowProps}>
+        <RowValue value={value} />
+      </Row>
+    </View>
+  );
+}
+
+interface LinkRowProps extends RowProps {
+  value?: string;
+  onPress: () => unknown;
+  /** False for a row that acts in place and opens nothing. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+}
+
+export function LinkRow({
+  value,
+  onPress,
+  hasChevron = true,
+  isDisabled,
+  ...rowProps
+}: LinkRowProps): ReactElement {
+  return (
+    <Touchable
+      label={rowProps.label}
+      aria-valuetext={value}
+      accessibilityHint={rowProps.error ?? rowProps.detail}
+      isDisabled={isDisabled}
+      onPress={onPress}
+    >
+      <Row {...rowProps}>
+        {value !== undefined && <RowValue value={value} />}
+        {hasChevron && <Icon name="chevronRight" size={16} tone="secondaryText" />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs / 2,
+  },
+  heading: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.sm,
+  },
+  labels: { flex: 1 },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+  },
+  value: { flexShrink: 1, paddingVertical: SPACING.sm, textAlign: 'right' },
+  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,136 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../theme/theme';
+import { SIZES, SPACING } from '../theme/tokens';
+import { Banner } from './banner';
+import { ScreenHeader } from './screen-header';
+import { ScrollArea } from './scroll-area';
+import { useKeyboardVisible } from './use-keyboard-visible';
+import { useLayout } from './use-layout';
+
+// The form beside a figure has a fixed height, so that adding a row does not shift it.
+const MAX_FORM_PANE_HEIGHT = 780;
+
+export interface ScreenProps {
+  /** Without a title the screen has no header. */
+  title?: string;
+  onBack?: () => void;
+  headerAction?: ReactNode;
+  /** Comes first in the content, above the figure. */
+  banner?: ReactNode;
+  /** Sits above `children`, or in a left pane of its own in a wide or low window. */
+  figure?: ReactNode;
+  children?: ReactNode;
+  /** Pinned above the footer, so that it is seen at any scroll position. */
+  errorMessage?: string;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** When false, `children` fill the screen without padding. For a list that scrolls by itself. */
+  isScrollable?: boolean;
+  /** Removes the width limit of a form. */
+  isWide?: boolean;
+}
+
+export function Screen({
+  title,
+  onBack,
+  headerAction,
+  banner,
+  figure,
+  children,
+  errorMessage,
+  footer,
+  isScrollable = true,
+  isWide = false,
+}: ScreenProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const { hasTwoPanes, isLandscapePhone } = useLayout();
+  const hasFigurePane = (hasTwoPanes || isLandscapePhone) && figure !== undefined;
+  const columnStyle = !isWide && styles.formColumn;
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const content = (
+    <>
+      {banner}
+      {figure !== undefined && !hasFigurePane && <View style={styles.figure}>{figure}</View>}
+      {children}
+    </>
+  );
+
+  return (
+    // Edge-to-edge Android does not resize the window, so both platforms need the padding.
+    // The keyboard covers the bottom inset, so `keyboardVerticalOffset` subtracts it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: theme.background }]}
+    >
+      <View style={[styles.panes, safeAreaStyle]}>
+        {hasFigurePane && <View style={[styles.figure, styles.figurePane]}>{figure}</View>}
+        <View style={hasFigurePane ? styles.formPane : styles.fill}>
+          {title !== undefined && (
+            <View style={columnStyle}>
+              <ScreenHeader title={title} onBack={onBack} action={headerAction} />
+            </View>
+          )}
+          {isScrollable ? (
+            <ScrollArea contentStyle={[styles.content, columnStyle]}>{content}</ScrollArea>
+          ) : (
+            <View style={[styles.fill, columnStyle]}>{content}</View>
+          )}
+          {(Boolean(footer) || errorMessage !== undefined) && (
+            <Footer>
+              {/* A long error in large text scrolls, so that the buttons stay on screen. */}
+              {errorMessage !== undefined && (
+                <ScrollArea fitsContent>
+                  <Banner tone="error" message={errorMessage} />
+                </ScrollArea>
+              )}
+              {footer}
+            </Footer>
+          )}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const { isLandscapePhone } = useLayout();
+  // A phone in landscape has no room for a field between the header, the footer and the keyboard.
+  const isHidden = useKeyboardVisible() && isLandscapePhone;
+  return (
+    <View style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  figurePane: { flex: 1, maxWidth: SIZES.maxFormWidth },
+  formPane: {
+    alignSelf: 'center',
+    width: '50%',
+    minWidth: SIZES.minFormWidth,
+    maxWidth: SIZES.maxFormWidth,
+    height: '100%',
+    maxHeight: MAX_FORM_PANE_HEIGHT,
+  },
+  formColumn: { width: '100%', maxWidth: SIZES.maxFormWidth, alignSelf: 'center' },
+  figure: { alignItems: 'center', justifyContent: 'center' },
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  hidden: { display: 'none' },
+  footer: {
+    flexShrink: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../inputs/icon-button';
+import { ScreenHeader } from '../layout/screen-header';
+import { ScrollArea } from '../layout/scroll-area';
+import { useLayout } from '../layout/use-layout';
+import { useTheme } from '../theme/theme';
+import { RADIUS, SIZES, SPACING } from '../theme/tokens';
+import { Overlay } from './overlay';
+
+interface SheetPanelProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A scrolling panel at the bottom of a phone, or in the center of a wider window. */
+export function Sheet({
+  isOpen,
+  ...panelProps
+}: SheetPanelProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Overlay isOpen={isOpen} onClose={panelProps.onClose}>
+      <SheetPanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const { hasSideRail, isLandscapePhone } = useLayout();
+  const isCentered = hasSideRail && !isLandscapePhone;
+  const safeAreaStyle = {
+    paddingTop: insets.top + SPACING.xl,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const positionStyle = isCentered
+    ? { marginBottom: insets.bottom + SPACING.xl }
+    : [styles.bottomPanel, { paddingBottom: insets.bottom }];
+  return (
+    <View style={[styles.frame, isCentered && styles.centered, safeAreaStyle]}>
+      <View
+        style={[
+          styles.panel,
+          positionStyle,
+          { backgroundColor: theme.background, borderColor: theme.border },
+        ]}
+      >
+        <ScreenHeader
+          title={title}
+          action={<IconButton icon="close" label="Close" onPress={onClose} />}
+        />
+        <ScrollArea fitsContent contentStyle={styles.content}>
+          {children}
+        </ScrollArea>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centered: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.maxFormWidth,
+    paddingTop: SPACING.sm,
+    borderRadius: RADIUS.overlay,
+    borderWidth: 1,
+  },
+  bottomPanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,284 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Button } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { updateSettings } from '../../../src/application/settings/update-settings';
+import { HOUR_MS } from '../../../src/domain/time/units';
+import type { DateTimePickerProps } from '../../../src/services/date-time-picker';
+import { buildSessionAt } from '../../builders/history';
+import { buildUuid } from '../../builders/records';
+import { createFakeServices } from '../../harness/fake-services';
+import { pressControl, typeText } from '../../harness/operate-controls';
+import { pressButton, runAndFlush, suspendApp } from '../../harness/render-app';
+import { renderWithSessions } from '../../harness/render-with-sessions';
+
+const SESSION = buildSessionAt('2026-06-15T07:00-04:00', { preClarity: 1 });
+const ROW_LABEL = 'Focus, 25 min, 7:00 AM';
+
+async function openSession() {
+  const rendered = await renderWithSessions([SESSION], '/history');
+  await pressButton(ROW_LABEL);
+  return rendered;
+}
+
+describe('the session detail', () => {
+  test('saves a note, which the list then shows', async () => {
+    await openSession();
+
+    await typeText('Note', 'Quiet morning');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: ROW_LABEL })).toHaveTextContent(/Quiet morning/);
+  });
+
+  test('removes a check-in that is stepped below 1', async () => {
+    const { application } = await openSession();
+
+    await pressButton('Decrease before');
+    await pressButton('Save');
+
+    expect(application.storage.getRecord('sessions', SESSION.id)!.preClarity).toBeUndefined();
+  });
+
+  test('adds a missing check-in', async () => {
+    const { application } = await openSession();
+
+    await pressButton('Increase after');
+    await pressButton('Save');
+
+    expect(application.storage.getRecord('sessions', SESSION.id)!.postClarity).toBe(1);
+  });
+
+  test('says why a note of 501 characters cannot be saved', async () => {
+    await openSession();
+
+    await typeText('Note', 'a'.repeat(501));
+
+    expect(screen.getByText('Use at most 500 characters')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('keeps the typed note when the write fails', async () => {
+    const { services } = await openSession();
+    await typeText('Note', 'Quiet morning');
+    services.database.failsWrites = true;
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Quiet morning');
+  });
+
+  test('asks before it discards a typed note', async () => {
+    await openSession();
+    await typeText('Note', 'Quiet morning');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('says so when the session does not exist', async () => {
+    await renderWithSessions([], `/sessions/${buildUuid()}`);
+
+    expect(screen.getByText('Session not found')).toBeOnTheScreen();
+  });
+});
+
+describe('a deletion', () => {
+  test('on the detail screen returns to History without the session', async () => {
+    await openSession();
+
+    await pressButton('Delete session');
+
+    expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+  });
+
+  test('on the detail screen can be undone in History', async () => {
+    await openSession();
+    await pressButton('Delete session');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: ROW_LABEL })).toBeOnTheScreen();
+  });
+
+  test('is named beside Undo', async () => {
+    await openSession();
+
+    await pressButton('Delete session');
+
+    expect(screen.getByText('Deleted Focus, 25 min')).toBeOnTheScreen();
+    expect(screen.getByText('Today, 7:00 AM')).toBeOnTheScreen();
+  });
+
+  test('can be undone after opening another session', async () => {
+    await renderWithSessions([SESSION, buildSessionAt('2026-06-15T08:00-04:00')], '/history');
+    await pressButton(ROW_LABEL);
+    await pressButton('Delete session');
+    await pressButton('Focus, 25 min, 8:00 AM');
+    await pressButton('Back');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: ROW_LABEL })).toBeOnTheScreen();
+  });
+
+  test('is final once the user leaves History', async () => {
+    await openSession();
+    await pressButton('Delete session');
+
+    await pressControl('tab', 'Settings');
+    await pressControl('tab', 'History');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('is offered to a screen reader as an action of the row', async () => {
+    const { application } = await renderWithSessions([SESSION], '/history');
+
+    await runAndFlush(() =>
+      fireEvent(screen.getByLabelText(ROW_LABEL), 'accessibilityAction', {
+        nativeEvent: { actionName: 'delete' },
+      }),
+    );
+
+    expect(application.storage.getRecords('sessions')).toEqual([]);
+  });
+});
+
+describe('a swipe', () => {
+  function swipeRow(translationX: number, finalState: State = State.END) {
+    return runAndFlush(() => {
+      fireGestureHandler(getByGestureTestId(`swipe ${SESSION.id}`), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE },
+        { state: finalState, translationX },
+      ]);
+      // A worklet calls back through a microtask, and the route renderer fakes those.
+      jest.runAllTicks();
+    });
+  }
+
+  test.each([
+    [-120, 0],
+    [-119, 1],
+  ])('of %i dp leaves %i sessions', async (translationX, expected) => {
+    const { application } = await renderWithSessions([SESSION], '/history');
+
+    await swipeRow(translationX);
+
+    expect(application.storage.getRecords('sessions')).toHaveLength(expected);
+  });
+
+  test('that the system cancels deletes nothing', async () => {
+    const { application } = await renderWithSessions([SESSION], '/history');
+
+    await swipeRow(-200, State.CANCELLED);
+
+    expect(application.storage.getRecords('sessions')).toEqual([SESSION]);
+  });
+
+  test('whose deletion fails says so', async () => {
+    const { services } = await renderWithSessions([SESSION], '/history');
+    services.database.failsWrites = true;
+
+    await swipeRow(-200);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  });
+});
+
+describe('adding a session manually', () => {
+  test('lists it under its date', async () => {
+    await renderWithSessions([], '/history');
+    await pressButton('Add a session');
+
+    await pressControl('radio', 'Meditate');
+    await typeText('Date', '2026-06-10');
+    await typeText('Start time', '23:30');
+    await typeText('Minutes', '45');
+    await pressButton('Save');
+
+    expect(screen.getByText('Wed, Jun 10')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Meditate, 45 min, 11:30 PM')).toBeOnTheScreen();
+  });
+
+  test('confirms it under a filter that hides its row', async () => {
+    await renderWithSessions([SESSION], '/history');
+    await pressControl('radio', 'Breathe');
+    await pressButton('Add a session');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Added Focus, 20 min')).toBeOnTheScreen();
+  });
+
+  test('names the session that it overlaps', async () => {
+    await renderWithSessions([], '/history');
+    await pressButton('Add a session');
+    await pressButton('Save');
+
+    await pressButton('Add a session');
+
+    expect(screen.getByText(/^This overlaps Focus, 20 min \(Today, 8:40 AM\)/)).toBeOnTheScreen();
+  });
+
+  test('saves an overlapping session on request', async () => {
+    const { application } = await renderWithSessions([SESSION], '/sessions/new');
+    await typeText('Start time', '07:10');
+
+    await pressButton('Save anyway');
+
+    expect(application.storage.getRecords('sessions')).toHaveLength(2);
+  });
+
+  test('a longer duration moves the suggested start back', async () => {
+    await renderWithSessions([], '/sessions/new');
+
+    await typeText('Minutes', '45');
+
+    expect(screen.getByLabelText('Start time')).toHaveDisplayValue('08:15');
+  });
+
+  test('says so when the system picker fails to open', async () => {
+    function FailingPicker({ label, onError }: DateTimePickerProps) {
+      return (
+        <Button
+          title={label}
+          accessibilityLabel={label}
+          onPress={() => onError(new Error('no activity'))}
+        />
+      );
+    }
+    await renderWithSessions([], '/sessions/new', {
+      ...createFakeServices(),
+      DateTimePicker: FailingPicker,
+    });
+
+    await pressButton('Date');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be opened/);
+  });
+
+  test('says why a session that ends in the future cannot be saved', async () => {
+    await renderWithSessions([], '/sessions/new');
+
+    await typeText('Start time', '08:50');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/would end in the future/);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+});
+
+test('the summary shows the badges that the session earned', async () => {
+  const { application, services } = await renderWithSessions([], '/meditate');
+  await runAndFlush(() => updateSettings(application, { checkinsOn: false }));
+
+  await pressButton('Start');
+  await suspendApp(services, HOUR_MS);
+
+  expect(screen.getByText('Pebble')).toBeOnTheScreen();
+  expect(screen.getByText('Complete your first meditation.')).toBeOnTheScreen();
+});

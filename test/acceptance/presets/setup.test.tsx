@@ -1,0 +1,186 @@
+import { screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createFakeServices } from '../../harness/fake-services';
+import { adjustControl, getAdjustable, pressControl } from '../../harness/operate-controls';
+import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
+
+async function selectOption(pickerName: string, optionName: string) {
+  await pressButton(pickerName);
+  await pressControl('radio', optionName);
+}
+
+// fireGestureHandler always ends its gesture, so it cannot hold a button.
+function setLongPressState(buttonName: string, oldState: State, state: State) {
+  const { handlerTag } = getByGestureTestId(buttonName);
+  return runAndFlush(() =>
+    DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, oldState, state }),
+  );
+}
+
+function advanceRepeatInterval() {
+  return runAndFlush(() => jest.advanceTimersByTime(90));
+}
+
+describe('Focus', () => {
+  test('shows the values of the selected preset', async () => {
+    await renderApp(createFakeServices());
+
+    await selectOption('Preset', 'Deep Work');
+
+    expect(getAdjustable('Work dial')).toHaveAccessibilityValue({ text: '90 minutes' });
+  });
+
+  test('names a changed preset "Custom"', async () => {
+    await renderApp(createFakeServices());
+
+    await pressButton('Increase cycles');
+
+    expect(screen.getByRole('button', { name: 'Preset' })).toHaveAccessibilityValue({
+      text: 'Custom',
+    });
+  });
+
+  test('keeps a change after a relaunch', async () => {
+    const services = createFakeServices();
+    await renderApp(services);
+    await pressButton('Decrease break');
+
+    screen.unmount();
+    await renderApp(services);
+
+    expect(getAdjustable('Break')).toHaveAccessibilityValue({ text: '4 min' });
+  });
+
+  test('adds 15 minutes for a quarter turn of the dial', async () => {
+    await renderApp(createFakeServices());
+
+    // The dial is 300 dp wide in the test window.
+    await runAndFlush(() => {
+      fireGestureHandler(getByGestureTestId('Work dial'), [
+        { state: State.BEGAN, x: 150, y: 20 },
+        { state: State.ACTIVE, x: 150, y: 20, translationX: 0, translationY: 0 },
+        { state: State.ACTIVE, x: 280, y: 150, translationX: 130, translationY: 130 },
+      ]);
+      jest.runAllTicks();
+    });
+
+    expect(getAdjustable('Work')).toHaveAccessibilityValue({ text: '40 min' });
+  });
+
+  test('lets a screen reader turn the dial', async () => {
+    await renderApp(createFakeServices());
+
+    await adjustControl('Work dial', 'increment');
+
+    expect(getAdjustable('Work')).toHaveAccessibilityValue({ text: '26 min' });
+  });
+
+  test('repeats a step from a long press until the release', async () => {
+    await renderApp(createFakeServices());
+
+    await setLongPressState('Increase work', State.BEGAN, State.ACTIVE);
+    await advanceRepeatInterval();
+    await advanceRepeatInterval();
+    await setLongPressState('Increase work', State.ACTIVE, State.END);
+    await advanceRepeatInterval();
+
+    expect(getAdjustable('Work')).toHaveAccessibilityValue({ text: '28 min' });
+  });
+
+  test('offers a long break of three times the break', async () => {
+    await renderApp(createFakeServices());
+
+    await pressControl('switch', 'Longer fourth break');
+
+    expect(getAdjustable('Long break')).toHaveAccessibilityValue({ text: '15 min' });
+  });
+
+  test('shows a failed write beside the stored value', async () => {
+    const services = createFakeServices();
+    await renderApp(services);
+    services.database.failsWrites = true;
+
+    await pressButton('Increase work');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+    expect(getAdjustable('Work')).toHaveAccessibilityValue({ text: '25 min' });
+  });
+});
+
+describe('Meditate', () => {
+  test('has no length for an open-ended sit', async () => {
+    await renderApp(createFakeServices(), '/meditate');
+
+    await pressControl('radio', 'Open-ended');
+
+    expect(screen.queryByRole('adjustable', { name: /Length/ })).toBeNull();
+  });
+
+  test('gives an open-ended preset 10 minutes when it becomes a countdown', async () => {
+    await renderApp(createFakeServices(), '/meditate');
+    await selectOption('Preset', 'Open Sit');
+
+    await pressControl('radio', 'Countdown');
+
+    expect(getAdjustable('Length')).toHaveAccessibilityValue({ text: '10 min' });
+  });
+
+  test('shows the interval once an interval bell is chosen', async () => {
+    await renderApp(createFakeServices(), '/meditate');
+
+    await selectOption('Interval bell', 'Woodblock');
+    await pressButton('Done');
+
+    expect(getAdjustable('Interval')).toHaveAccessibilityValue({ text: '5 min' });
+  });
+
+  test('hides the interval when the interval bell is None', async () => {
+    await renderApp(createFakeServices(), '/meditate');
+    await selectOption('Preset', 'Interval Sit');
+
+    await selectOption('Interval bell', 'None');
+    await pressButton('Done');
+
+    expect(screen.queryByRole('adjustable', { name: 'Interval' })).toBeNull();
+  });
+});
+
+describe('Breathe', () => {
+  test('shows a caution for cyclic alertness', async () => {
+    await renderApp(createFakeServices(), '/breathe');
+
+    await selectOption('Pattern', 'Cyclic Alertness');
+
+    expect(screen.getByText(/stop if you feel dizzy/)).toBeOnTheScreen();
+  });
+
+  test('says that three breaths of 19 seconds will not be logged', async () => {
+    await renderApp(createFakeServices(), '/breathe');
+    await selectOption('Pattern', '4-7-8 Relax');
+
+    await pressButton('Decrease cycles');
+
+    expect(screen.getByText(/will not be logged/)).toBeOnTheScreen();
+  });
+
+  test('steps a phase by half a second', async () => {
+    await renderApp(createFakeServices(), '/breathe');
+
+    await pressButton('Increase exhale');
+
+    expect(screen.getByLabelText('Exhale 4.5 seconds')).toBeOnTheScreen();
+  });
+
+  test('says that haptics are off when haptic guidance is chosen', async () => {
+    await renderApp(createFakeServices(), '/settings');
+    await pressControl('radio', 'Off');
+    await pressControl('tab', 'Breathe');
+
+    await pressControl('radio', 'Haptic');
+
+    expect(screen.getByText(/Haptics are off/)).toBeOnTheScreen();
+  });
+});

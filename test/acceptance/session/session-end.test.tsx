@@ -1,0 +1,93 @@
+import { screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, Modal } from 'react-native';
+
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
+import { buildFocusPreset, buildMeditatePreset } from '../../builders/records';
+import { pressStart, typeText } from '../../harness/operate-controls';
+import { advanceTime, pressButton, suspendApp } from '../../harness/render-app';
+
+const ONE_ROUND = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
+const FOUR_ROUNDS = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 });
+
+function listOpenModals() {
+  return screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible);
+}
+
+describe('End', () => {
+  test.each([
+    [0.5, /nothing will be logged/],
+    [10, /10 min as an abandoned session/],
+    [23, /23 min as a completed session/],
+  ])('after %d of 25 minutes says %s', async (minuteCount, expectedMessage) => {
+    const { services } = await pressStart(ONE_ROUND);
+    await advanceTime(services, minuteCount * MINUTE_MS);
+
+    await pressButton('End');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('can keep the finished rounds', async () => {
+    const { services, storage } = await pressStart(FOUR_ROUNDS);
+    await suspendApp(services, 95 * MINUTE_MS);
+
+    await pressButton('End');
+    await pressButton('Keep 3 finished rounds');
+
+    expect(storage.getRecords('sessions')).toMatchObject([
+      { status: 'completed', actualSec: 4500 },
+    ]);
+  });
+
+  test('keeps its native modal when a sit passes 240 minutes behind it', async () => {
+    const { services } = await pressStart(buildMeditatePreset({ kind: 'open' }));
+    await pressButton('End');
+    const [modal] = listOpenModals();
+
+    await suspendApp(services, 9 * HOUR_MS);
+
+    expect(listOpenModals().map((openModal) => openModal === modal)).toEqual([true]);
+  });
+
+  test('logs the stated length of a forgotten sit', async () => {
+    const { services, storage } = await pressStart(buildMeditatePreset({ kind: 'open' }));
+    await suspendApp(services, 9 * HOUR_MS);
+
+    await pressButton('End');
+    await typeText('Minutes', '35');
+    await pressButton('End session');
+
+    expect(storage.getRecords('sessions')).toMatchObject([
+      { status: 'completed', actualSec: 2100 },
+    ]);
+  });
+});
+
+describe('the summary', () => {
+  test('offers the final break as a countdown', async () => {
+    const { services } = await pressStart(ONE_ROUND);
+    await advanceTime(services, 25 * MINUTE_MS);
+
+    await pressButton('Take a break (5 min)');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('05:00');
+  });
+
+  test('is not spoken after a drift-off sit', async () => {
+    const { services } = await pressStart(buildMeditatePreset({ durationMin: 10, fadeSec: 60 }));
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await advanceTime(services, 10 * MINUTE_MS);
+
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  test("leads back to the mode's screen", async () => {
+    const { services } = await pressStart(ONE_ROUND);
+    await advanceTime(services, 25 * MINUTE_MS);
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Focus');
+  });
+});

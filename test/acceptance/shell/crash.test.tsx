@@ -1,0 +1,83 @@
+import { screen } from 'expo-router/testing-library';
+
+import { startSetup } from '../../../src/application/session/start-session';
+import { MINUTE_MS } from '../../../src/domain/time/units';
+import { buildBreathePreset } from '../../builders/records';
+import { createFakeServices } from '../../harness/fake-services';
+import { seedDatabase } from '../../harness/launch-application';
+import { pressControl } from '../../harness/operate-controls';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../../harness/render-app';
+
+// React logs each error that a boundary catches.
+jest.spyOn(console, 'error').mockImplementation();
+
+describe('a screen that crashes', () => {
+  /** A pattern without steps makes the Breathe screen throw. */
+  async function crashBreatheDuringFocus() {
+    const services = createFakeServices();
+    const preset = buildBreathePreset({ inhale: 0, hold1: 0, exhale: 0, hold2: 0 });
+    await seedDatabase(services, (transaction) =>
+      transaction.putRecords('setups', [{ id: 'breathe', preset }]),
+    );
+    const application = await renderApp(services);
+    await runAndFlush(() => startSetup(application, 'focus'));
+    await pressControl('tab', 'Breathe');
+    return services;
+  }
+
+  test('is reported', async () => {
+    const services = await crashBreatheDuringFocus();
+
+    expect(services.device.loggedErrors.map(({ source }) => source)).toContain('screen');
+  });
+
+  test('shows a way back', async () => {
+    await crashBreatheDuringFocus();
+
+    await pressButton('Go back');
+
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Focus');
+  });
+
+  test('leaves the timer running', async () => {
+    const services = await crashBreatheDuringFocus();
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(screen.getByText('24:00')).toBeOnTheScreen();
+  });
+});
+
+describe('a crash of the root layout', () => {
+  /** The root layout renders the ad outside every route. */
+  async function openCrashingAd() {
+    const services = createFakeServices();
+    services.ads.show = () => ({
+      Video: () => {
+        throw new Error('the video view failed to render');
+      },
+      setMuted: jest.fn(),
+      setPaused: jest.fn(),
+      close: jest.fn(),
+    });
+    await renderApp(services);
+    await pressControl('tab', 'Settings');
+    await pressButton('Store');
+    await pressButton(/^Watch video/);
+    return services;
+  }
+
+  test('is reported', async () => {
+    const services = await openCrashingAd();
+
+    expect(services.device.loggedErrors.map(({ source }) => source)).toEqual(['screen']);
+  });
+
+  test('returns to the tabs after Try again', async () => {
+    await openCrashingAd();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Focus');
+  });
+});

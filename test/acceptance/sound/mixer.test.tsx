@@ -1,0 +1,249 @@
+import { screen } from 'expo-router/testing-library';
+
+import { startSession } from '../../../src/application/session/start-session';
+import { updateSettings } from '../../../src/application/settings/update-settings';
+import { buildFocusPreset, buildMix } from '../../builders/records';
+import { createFakeServices } from '../../harness/fake-services';
+import { seedDatabase } from '../../harness/launch-application';
+import { moveSlider, pressControl, submitName, typeText } from '../../harness/operate-controls';
+import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
+
+const DRIZZLE = buildMix({ name: 'Drizzle', ambience: { kind: 'rain', vol: 30 } });
+
+async function openMixerWithDrizzle(services = createFakeServices()) {
+  await seedDatabase(services, (transaction) => {
+    transaction.putRecords('mixes', [DRIZZLE]);
+    transaction.putRecords('setups', [{ id: 'focus', preset: buildFocusPreset(), mix: DRIZZLE }]);
+  });
+  return { services, application: await renderApp(services, '/mixer?mode=focus') };
+}
+
+async function openMixerInSession(services = createFakeServices()) {
+  const { application } = await openMixerWithDrizzle(services);
+  await runAndFlush(() => startSession(application, { preset: buildFocusPreset(), mix: DRIZZLE }));
+  return services;
+}
+
+test('a saved mix appears and plays with the same volumes after the app is reopened', async () => {
+  const services = createFakeServices();
+  await renderApp(services, '/mixer?mode=focus');
+  await pressControl('switch', 'Ambience');
+  await moveSlider('Ambience volume', 'slidingComplete', 72);
+  await pressControl('switch', 'Beat');
+  await pressButton('Band');
+  await pressControl('radio', 'Theta 6 Hz');
+  await pressButton('Done');
+  await moveSlider('Beat volume', 'slidingComplete', 18);
+  await pressButton('Save mix');
+  await submitName('Rain Theta');
+  screen.unmount();
+
+  const application = await renderApp(services, '/meditate');
+  await runAndFlush(() => updateSettings(application, { checkinsOn: false }));
+  await pressButton(/^Mixer/);
+  await pressButton('Mix');
+  await pressControl('radio', 'Rain Theta');
+  await pressButton('Done');
+  await pressButton('Back');
+  await pressButton('Start');
+
+  expect(services.audio.audibleMix).toMatchObject({
+    ambience: { kind: 'rain', vol: 72 },
+    beat: { kind: 'binaural', band: 'theta', vol: 18 },
+    accent: { kind: 'off' },
+  });
+});
+
+describe('the preview', () => {
+  test('follows a slider while it moves', async () => {
+    const { services } = await openMixerWithDrizzle();
+
+    await moveSlider('Ambience volume', 'valueChange', 55);
+
+    expect(services.audio.audibleMix?.ambience.vol).toBe(55);
+  });
+
+  test('stays off through changes once the user has stopped it', async () => {
+    const { services } = await openMixerWithDrizzle();
+    await pressButton('Play preview');
+    await pressButton('Stop preview');
+
+    await pressControl('switch', 'Accent');
+
+    expect(services.audio.audibleMix).toBeUndefined();
+  });
+
+  test('stops when the user leaves the mixer', async () => {
+    const { services } = await openMixerWithDrizzle();
+    await pressButton('Play preview');
+
+    await pressButton('Back');
+
+    expect(services.audio.audibleMix).toBeUndefined();
+  });
+
+  test('returns to the stored mix when a change cannot be saved', async () => {
+    const { services } = await openMixerWithDrizzle();
+    services.database.failsWrites = true;
+
+    await moveSlider('Ambience volume', 'slidingComplete', 90);
+
+    expect(services.audio.audibleMix?.ambience.vol).toBe(30);
+  });
+});
+
+test.each([
+  ['Binaural', 1],
+  ['Solfeggio', 0],
+])('%s shows %i headphone hints', async (beatType, expectedCount) => {
+  await openMixerWithDrizzle();
+  await pressControl('switch', 'Beat');
+
+  await pressControl('radio', beatType);
+
+  expect(screen.queryAllByText(/Use headphones/)).toHaveLength(expectedCount);
+});
+
+describe('recipes', () => {
+  test('an empty name blocks saving', async () => {
+    await openMixerWithDrizzle();
+    await pressButton('Save mix');
+
+    await submitName(' ');
+
+    expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  });
+
+  test('a failed save keeps the typed name', async () => {
+    const { services } = await openMixerWithDrizzle();
+    services.database.failsWrites = true;
+    await pressButton('Save mix');
+
+    await submitName('Evening');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Evening');
+  });
+
+  test('Save mix reopens without a cancelled name', async () => {
+    await openMixerWithDrizzle();
+    await pressButton('Save mix');
+    await typeText('Name', 'Evening');
+    await pressButton('Cancel');
+
+    await pressButton('Save mix');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drizzle');
+  });
+
+  test('Rename reopens without a cancelled name', async () => {
+    await openMixerWithDrizzle();
+    await pressButton('Mix');
+    await pressButton('Rename Drizzle');
+    await typeText('Name', 'Evening');
+    await pressButton('Cancel');
+
+    await pressButton('Rename Drizzle');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drizzle');
+  });
+
+  test('a recipe can be renamed', async () => {
+    await openMixerWithDrizzle();
+    await pressButton('Mix');
+    await pressButton('Rename Drizzle');
+
+    await submitName('Mist');
+
+    expect(screen.getByRole('radio', { name: 'Mist' })).toBeChecked();
+  });
+
+  test('a recipe can be deleted', async () => {
+    await openMixerWithDrizzle();
+    await pressButton('Mix');
+    await pressButton('Delete Drizzle');
+
+    await pressButton('Delete');
+
+    expect(screen.queryByRole('radio', { name: 'Drizzle' })).toBeNull();
+  });
+
+  test('unsaved changes can be selected again after trying a recipe', async () => {
+    const { services } = await openMixerWithDrizzle();
+    await moveSlider('Ambience volume', 'slidingComplete', 90);
+    await pressButton('Mix');
+    await pressControl('radio', 'Low Tide');
+
+    await pressControl('radio', 'Drizzle (edited)');
+
+    expect(services.audio.audibleMix?.ambience).toEqual({ kind: 'rain', vol: 90 });
+  });
+});
+
+describe('during a session', () => {
+  test('a change keeps playing after the mixer closes', async () => {
+    const services = await openMixerInSession();
+    await pressControl('switch', 'Accent');
+
+    await pressButton('Back');
+
+    expect(services.audio.audibleMix?.accent.kind).toBe('bowl');
+  });
+
+  test('Unmute restores the soundscape after headphones disconnect', async () => {
+    const services = await openMixerInSession();
+    await runAndFlush(() => services.audio.disconnectHeadphones());
+
+    await pressButton('Unmute');
+
+    expect(services.audio.audibleMix?.ambience.kind).toBe('rain');
+  });
+
+  test('the screen says that audio failed to start', async () => {
+    const services = createFakeServices();
+    services.audio.failsToStart = true;
+
+    await openMixerInSession(services);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Sound could not start. The timer is running, and notifications alert you instead.',
+    );
+  });
+});
+
+describe('Settings', () => {
+  test('rings a bell when it is selected', async () => {
+    const services = createFakeServices();
+    await renderApp(services, '/settings');
+    await pressButton('Phase bell');
+
+    await pressControl('radio', 'Temple gong');
+
+    expect(services.audio.playedBells).toEqual([{ bell: 'gong', bellVolume: 80 }]);
+  });
+
+  test('rings the bell at a new volume', async () => {
+    const services = createFakeServices();
+    await renderApp(services, '/settings');
+
+    await moveSlider('Bell volume', 'slidingComplete', 35);
+
+    expect(services.audio.playedBells).toEqual([{ bell: 'bowl', bellVolume: 35 }]);
+  });
+
+  test('"Ring when silenced" is off until it is pressed', async () => {
+    const { storage } = await renderApp(createFakeServices(), '/settings');
+
+    await pressControl('switch', 'Ring when silenced');
+
+    expect(storage.getValue('settings').ringsWhenSilenced).toBe(true);
+  });
+
+  test('breath tones have their own volume', async () => {
+    const { storage } = await renderApp(createFakeServices(), '/settings');
+    await pressControl('switch', 'Breath tones');
+
+    await moveSlider('Tone volume', 'slidingComplete', 35);
+
+    expect(storage.getValue('settings')).toMatchObject({ breathToneVolume: 35, bellVolume: 80 });
+  });
+});

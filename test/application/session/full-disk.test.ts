@@ -1,0 +1,112 @@
+import { startSession } from '../../../src/application/session/start-session';
+import type { SessionAction } from '../../../src/domain/session/command';
+import { BUILT_IN_MIXES } from '../../../src/domain/sound/built-in-mixes';
+import { isMixSilent } from '../../../src/domain/sound/stems';
+import { MINUTE_MS } from '../../../src/domain/time/units';
+import { buildFocusPreset, buildQueuedCommand } from '../../builders/records';
+import { flushPromises } from '../../fakes/flush-promises';
+import { createFakeServices } from '../../harness/fake-services';
+import { launchApplication } from '../../harness/launch-application';
+
+const AUDIBLE_MIX = BUILT_IN_MIXES.find((mix) => !isMixSilent(mix));
+
+/** The disk fills up two minutes into a session with a soundscape. */
+async function launchWithFullDisk() {
+  const services = createFakeServices();
+  const application = await launchApplication(services);
+  await startSession(application, { preset: buildFocusPreset({ workMin: 25 }), mix: AUDIBLE_MIX });
+  await services.clock.advanceTime(2 * MINUTE_MS);
+  services.database.failsWrites = true;
+  return {
+    ...services,
+    storage: application.storage,
+    tryAction: async (action: SessionAction) => {
+      void Promise.allSettled([application.sessionController.dispatchAction(action)]);
+      await flushPromises();
+    },
+  };
+}
+
+test.each(['pause', 'end'] as const)('a failed %s stops the soundscape', async (type) => {
+  const { audio, tryAction } = await launchWithFullDisk();
+
+  await tryAction({ type });
+
+  expect(audio.audibleMix).toBeUndefined();
+});
+
+test('a failed pause leaves the stored session running', async () => {
+  const { storage, tryAction } = await launchWithFullDisk();
+
+  await tryAction({ type: 'pause' });
+
+  expect(storage.getValue('activeSession')?.status).toBe('running');
+});
+
+test('a failed extension leaves the soundscape playing', async () => {
+  const { audio, tryAction } = await launchWithFullDisk();
+
+  await tryAction({ type: 'extend' });
+
+  expect(audio.audibleMix).toBeDefined();
+});
+
+test('a pause stops the soundscape before its write settles', async () => {
+  const { audio, database, tryAction } = await launchWithFullDisk();
+  jest.spyOn(database, 'writeChanges').mockReturnValue(new Promise(() => undefined));
+
+  await tryAction({ type: 'pause' });
+
+  expect(audio.audibleMix).toBeUndefined();
+});
+
+test("a widget's pause stops the soundscape", async () => {
+  const { audio, clock, commandQueue, storage } = await launchWithFullDisk();
+  const sessionId = storage.getValue('activeSession')!.id;
+
+  await commandQueue.sendCommand(buildQueuedCommand('pause', clock.getNowMs(), sessionId));
+
+  expect(audio.audibleMix).toBeUndefined();
+});
+
+test('disconnected headphones stop the soundscape', async () => {
+  const { audio } = await launchWithFullDisk();
+
+  audio.disconnectHeadphones();
+  await flushPromises();
+
+  expect(audio.audibleMix).toBeUndefined();
+});
+
+test('an unrelated stored action does not restart the soundscape on the speaker', async () => {
+  const { audio, database, tryAction } = await launchWithFullDisk();
+  audio.disconnectHeadphones();
+  await flushPromises();
+  database.failsWrites = false;
+
+  await tryAction({ type: 'extend' });
+
+  expect(audio.audibleMix).toBeUndefined();
+});
+
+test('reopening the app does not restart the soundscape', async () => {
+  const { appState, audio, tryAction } = await launchWithFullDisk();
+  await tryAction({ type: 'pause' });
+
+  appState.setForeground(false);
+  appState.setForeground(true);
+  await flushPromises();
+
+  expect(audio.audibleMix).toBeUndefined();
+});
+
+test('a stored pause and resume restart the soundscape', async () => {
+  const { audio, database, tryAction } = await launchWithFullDisk();
+  await tryAction({ type: 'end' });
+  database.failsWrites = false;
+
+  await tryAction({ type: 'pause' });
+  await tryAction({ type: 'resume' });
+
+  expect(audio.audibleMix).toBeDefined();
+});

@@ -1,0 +1,128 @@
+import type { QueuedCommand } from '../../../src/domain/session/queued-command';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
+import { buildFocusPreset, buildQueuedCommand, buildUuid } from '../../builders/records';
+import { START_MS } from '../../fakes/fake-clock';
+import { createFakeServices } from '../../harness/fake-services';
+import { launchApplication, seedDatabase } from '../../harness/launch-application';
+
+const FIRST_ID = buildUuid();
+const SECOND_ID = buildUuid();
+
+function buildCommandAt(type: QueuedCommand['type'], sessionId: string, minute: number) {
+  return buildQueuedCommand(type, START_MS + minute * MINUTE_MS, sessionId);
+}
+
+const FIRST_SESSION_COMMANDS = [
+  buildCommandAt('start', FIRST_ID, 0),
+  buildCommandAt('pause', FIRST_ID, 10),
+  buildCommandAt('resume', FIRST_ID, 17),
+];
+
+/** A phone in the background, whose last preset is one 25-minute block. */
+async function createPhone(commands: QueuedCommand[], elapsedMs: number) {
+  const services = createFakeServices();
+  await seedDatabase(services, (transaction) => {
+    transaction.setValue('lastPreset', buildFocusPreset({ workMin: 25, cycles: 1 }));
+    transaction.setValue('hasRequestedNotifications', true);
+  });
+  services.notifications.access = 'granted';
+  services.appState.setForeground(false);
+  services.commandQueue.commands.push(...commands);
+  services.clock.jumpTime(elapsedMs);
+  return services;
+}
+
+describe('commands that were queued without JavaScript', () => {
+  test('log a started, paused and resumed session without its pause', async () => {
+    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+
+    const { storage } = await launchApplication(services);
+
+    expect(storage.getRecords('sessions')).toMatchObject([
+      { id: FIRST_ID, status: 'completed', actualSec: 1500, endedAt: '2026-06-15T13:32:00.000Z' },
+    ]);
+  });
+
+  test('log two sessions in a row', async () => {
+    const commands = [
+      ...FIRST_SESSION_COMMANDS,
+      buildCommandAt('start', SECOND_ID, 40),
+      buildCommandAt('pause', SECOND_ID, 41),
+      buildCommandAt('resume', SECOND_ID, 44),
+    ];
+
+    const { storage } = await launchApplication(await createPhone(commands, 3 * HOUR_MS));
+
+    expect(storage.getRecords('sessions')).toMatchObject([
+      { id: FIRST_ID, actualSec: 1500, endedAt: '2026-06-15T13:32:00.000Z' },
+      { id: SECOND_ID, actualSec: 1500, endedAt: '2026-06-15T14:08:00.000Z' },
+    ]);
+  });
+
+  test('leave the queue once they are stored', async () => {
+    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+
+    await launchApplication(services);
+
+    expect(services.commandQueue.commands).toEqual([]);
+  });
+
+  test('stay in the queue while they cannot be stored', async () => {
+    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+    services.database.failsWrites = true;
+
+    await launchApplication(services);
+
+    expect(services.commandQueue.commands).toEqual(FIRST_SESSION_COMMANDS);
+  });
+
+  test('do not restore a deleted session when they are delivered again', async () => {
+    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+    await launchApplication(services);
+    await seedDatabase(services, (transaction) =>
+      transaction.deleteRecords('sessions', [FIRST_ID]),
+    );
+    services.commandQueue.commands.push(...FIRST_SESSION_COMMANDS);
+
+    const { storage } = await launchApplication(services);
+
+    expect(storage.getRecords('sessions')).toEqual([]);
+  });
+});
+
+test.each([
+  ['is older than the last command', buildCommandAt('pause', FIRST_ID, 16)],
+  ['is for another session', buildCommandAt('pause', SECOND_ID, 20)],
+  ['starts a second session', buildCommandAt('start', SECOND_ID, 20)],
+  ['resumes a running session', buildCommandAt('resume', FIRST_ID, 20)],
+])('a command that %s changes nothing', async (_description, command) => {
+  const services = await createPhone(FIRST_SESSION_COMMANDS, 20 * MINUTE_MS);
+  const { storage } = await launchApplication(services);
+  const session = storage.getValue('activeSession');
+
+  await services.commandQueue.sendCommand(command);
+
+  expect(storage.getValue('activeSession')).toBe(session);
+});
+
+describe('the background task of a command', () => {
+  test('has scheduled the alert of a start when it finishes', async () => {
+    const services = await createPhone([], 0);
+    await launchApplication(services);
+
+    await services.commandQueue.sendCommand(buildCommandAt('start', FIRST_ID, 0));
+
+    expect(services.notifications.pending).toMatchObject([
+      { timestampMs: START_MS + 25 * MINUTE_MS },
+    ]);
+  });
+
+  test('has cancelled the alert for a pause when it finishes', async () => {
+    const services = await createPhone([buildCommandAt('start', FIRST_ID, 0)], 10 * MINUTE_MS);
+    await launchApplication(services);
+
+    await services.commandQueue.sendCommand(buildCommandAt('pause', FIRST_ID, 10));
+
+    expect(services.notifications.pending).toEqual([]);
+  });
+});
