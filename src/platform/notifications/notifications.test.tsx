@@ -166,7 +166,7 @@ describe('an Android alert', () => {
   test('opens the session from a tap', async () => {
     const { android } = await scheduleAlert('gong');
 
-    expect(android?.pressAction?.launchActivity).toBe('focustimer.widgets.OpenSessionActivity');
+    expect(android?.pressAction?.launchActivity).toBe('focustimer.surfaces.OpenSessionActivity');
   });
 });
 

@@ -117,7 +117,7 @@ export class Simulation {
   checkInvariants() {
     const { nowMs } = this;
     const { audio } = this.services;
-    const store = this.application?.store;
+    const storage = this.application?.storage;
     const canWrite = !this.services.database.failsWrites;
     if (this.hasStorageFault) this.mayLackAudio = true;
     else if (audio.isDeviceHeld()) this.mayLackAudio = false;
