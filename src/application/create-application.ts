@@ -10,8 +10,7 @@ import { createInterstitials, type Interstitials } from './ads/interstitials';
 import { createBreadcrumbs, type Breadcrumbs } from './analytics/breadcrumbs';
 import { refreshFlagsAtLaunch } from './analytics/flags';
 import { startAnalytics } from './analytics/start-analytics';
-import { addDisplayOutput } from './breath/display-output';
-import { addHapticsOutput } from './breath/haptics-output';
+import { addDisplayOutput, addHapticsOutput } from './breath/guidance-outputs';
 import { createCore, loadCore, type Core } from './core';
 import { createSessionDeletion, type SessionDeletion } from './history/session-deletion';
 import {

@@ -1,6 +1,10 @@
 import type { Bell } from '../../src/domain/sound/bell';
-import { isPlanSilent, isInAudibleSpan } from '../../src/domain/sound/plan-operations';
-import { SILENT_PLAN, type SoundPlan } from '../../src/domain/sound/sound-plan';
+import {
+  isInAudibleSpan,
+  isPlanSilent,
+  SILENT_PLAN,
+  type SoundPlan,
+} from '../../src/domain/sound/sound-plan';
 import { isMixSilent } from '../../src/domain/sound/stems';
 import type { Audio, AudioEvent } from '../../src/services/audio';
 import type { Clock } from '../../src/services/clock';

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { BELLS } from '../../src/domain/sound/bell';
-import { getAndroidOptions } from '../../src/platform/notifications/android-notification-options';
+import { getAndroidOptions } from '../../src/platform/notifications/notification-options';
 import { listLibraryManifestPaths } from './android-libraries';
 import { setUpPrebuild } from './prebuild';
 import { PROJECT_DIRECTORY } from './run-command';

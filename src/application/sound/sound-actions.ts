@@ -1,11 +1,11 @@
 import type { SessionResult } from '../../domain/session/session-result';
 import type { BellChoice } from '../../domain/sound/bell';
-import { isPlanSilent } from '../../domain/sound/plan-operations';
 import {
   getManualEndBell,
   hasContinuousSound,
   planSessionSound,
 } from '../../domain/sound/session-sound';
+import { isPlanSilent } from '../../domain/sound/sound-plan';
 import type { Core } from '../core';
 import { MAX_COMMAND_AGE_MS } from './sound-planner';
 

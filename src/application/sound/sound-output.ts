@@ -1,5 +1,4 @@
-import { applyMixPreview } from '../../domain/sound/plan-operations';
-import type { Mix, SoundPlan } from '../../domain/sound/sound-plan';
+import { applyMixPreview, type Mix, type SoundPlan } from '../../domain/sound/sound-plan';
 import { SECOND_MS } from '../../domain/time/units';
 import {
   createObservable,

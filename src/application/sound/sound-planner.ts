@@ -1,8 +1,12 @@
 import { getTimestampMs, type ActiveSession } from '../../domain/session/active-session';
 import { getProgress } from '../../domain/session/progress';
-import { delayBell, isPlanSilent } from '../../domain/sound/plan-operations';
 import { planPhaseBell, planSessionSound } from '../../domain/sound/session-sound';
-import { SILENT_PLAN, type SoundPlan } from '../../domain/sound/sound-plan';
+import {
+  delayBell,
+  isPlanSilent,
+  SILENT_PLAN,
+  type SoundPlan,
+} from '../../domain/sound/sound-plan';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Core } from '../core';
 

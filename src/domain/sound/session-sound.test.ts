@@ -13,9 +13,8 @@ import type { ActiveSession } from '../session/active-session';
 import { applyCommand } from '../session/apply-command';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { MINUTE_MS } from '../time/units';
-import { isPlanSilent } from './plan-operations';
 import { planSessionSound } from './session-sound';
-import type { Cue } from './sound-plan';
+import { isPlanSilent, type Cue } from './sound-plan';
 
 type CommandType = 'pause' | 'resume' | 'skipBreak' | 'extend';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasHapticGuidance } from '../../domain/breath/has-haptic-guidance';
+import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { canExtendPhase, EXTENSION_MIN } from '../../domain/session/apply-command';
 import type { SessionAction } from '../../domain/session/command';

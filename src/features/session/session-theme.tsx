@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 
-import { hasHapticGuidance } from '../../domain/breath/has-haptic-guidance';
+import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
 import type { Preset } from '../../domain/presets/preset';
 import { AccentProvider, ThemeProvider } from '../../ui/theme/theme';
 

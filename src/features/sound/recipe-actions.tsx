@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { useRecords } from '../../application/react/storage-hooks';
-import { deleteMix, renameMix } from '../../application/sound/mix-recipes';
+import { deleteMix, renameMix } from '../../application/sound/mixes';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Dialog } from '../../ui/overlays/dialog';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { canSaveMix } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/application-context';
 import { useRecords } from '../../application/react/storage-hooks';
-import { saveMix } from '../../application/sound/mix-recipes';
+import { saveMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/mode';
 import { findReplacedMix } from '../../domain/sound/mix-list';
 import { MixNameDialog } from './mix-name-dialog';

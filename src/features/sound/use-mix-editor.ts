@@ -3,7 +3,7 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/storage-hooks';
-import { getModeMix, isModeMixLive, setModeMix } from '../../application/sound/mode-mix';
+import { getModeMix, isModeMixLive, setModeMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/mode';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { isMixSilent } from '../../domain/sound/stems';

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { getModeMix } from '../../application/sound/mode-mix';
+import { getModeMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/mode';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 

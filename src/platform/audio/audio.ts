@@ -1,6 +1,6 @@
 import { createSoundPlayer, type SoundPlayer } from '../../audio/sound-player';
 import type { SynthesisContext } from '../../audio/synthesis-context';
-import { isPlanSilent } from '../../domain/sound/plan-operations';
+import { isPlanSilent } from '../../domain/sound/sound-plan';
 import { createTaskQueue } from '../../primitives/task-queue';
 import type { Audio, AudioEvent } from '../../services/audio';
 import type { Clock } from '../../services/clock';

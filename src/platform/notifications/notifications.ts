@@ -3,7 +3,12 @@ import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { PhaseNotification } from '../../domain/notifications/phase-notifications';
 import type { Notice, NotificationAccess, Notifications } from '../../services/notifications';
-import { buildAlert, buildChannel, isAlertChannelMuted, type AlertEnums } from './alert-options';
+import {
+  buildAlert,
+  buildChannel,
+  isAlertChannelMuted,
+  type AlertEnums,
+} from './notification-options';
 
 type NotifyKitFunction =
   | 'cancelDisplayedNotification'

@@ -11,7 +11,7 @@ import type {
   NotificationEventListener,
   SessionNotification,
 } from '../../services/session-notification';
-import { getAndroidOptions } from './android-notification-options';
+import { getAndroidOptions } from './notification-options';
 
 const CHANNEL_ID = 'session';
 

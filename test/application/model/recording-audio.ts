@@ -1,7 +1,6 @@
 import { listOccurrences } from '../../../src/audio/player/cue-scheduler';
 import type { Bell } from '../../../src/domain/sound/bell';
-import { isPlanSilent } from '../../../src/domain/sound/plan-operations';
-import type { SoundPlan } from '../../../src/domain/sound/sound-plan';
+import { isPlanSilent, type SoundPlan } from '../../../src/domain/sound/sound-plan';
 import type { Clock } from '../../../src/services/clock';
 import { FakeAudio } from '../../fakes/fake-audio';
 

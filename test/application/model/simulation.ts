@@ -121,9 +121,9 @@ export class Simulation {
     const canWrite = !this.services.database.failsWrites;
     if (this.hasStorageFault) this.mayLackAudio = true;
     else if (audio.isDeviceHeld()) this.mayLackAudio = false;
-    if (store && !this.hasStorageFault) expect(storage.historyStatus.get()).toBe('loaded');
+    if (storage && !this.hasStorageFault) expect(storage.historyStatus.get()).toBe('loaded');
 
-    if (store?.loadStatus.get() === 'loaded') {
+    if (storage?.loadStatus.get() === 'loaded') {
       this.settings = storage.getValue('settings');
       if (canWrite) {
         this.applyChange((model) => updateTimer(model, nowMs));
@@ -133,7 +133,7 @@ export class Simulation {
         getExpectedTimerView(model, nowMs),
       );
     }
-    if (store?.historyStatus.get() === 'loaded') {
+    if (storage?.historyStatus.get() === 'loaded') {
       expect(storage.invalidRowKeys.get()).toEqual([]);
       if (canWrite) this.applyChange(receiveWatchInbox);
       this.keepMatchingModels(readHistoryView(storage), getExpectedHistoryView);

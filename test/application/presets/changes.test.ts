@@ -7,7 +7,7 @@ import {
 } from '../../../src/application/presets/presets';
 import { adjustSetup, getSetup, selectPreset } from '../../../src/application/presets/setups';
 import { startSetup } from '../../../src/application/session/start-session';
-import { getModeMix, setModeMix } from '../../../src/application/sound/mode-mix';
+import { getModeMix, setModeMix } from '../../../src/application/sound/mixes';
 import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import { listPresets } from '../../../src/domain/presets/preset-order';
 import { BUILT_IN_MIXES } from '../../../src/domain/sound/built-in-mixes';

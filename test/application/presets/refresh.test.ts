@@ -1,7 +1,6 @@
 import { adjustSetup, getSetup, selectPreset } from '../../../src/application/presets/setups';
 import { startSetup } from '../../../src/application/session/start-session';
-import { saveMix } from '../../../src/application/sound/mix-recipes';
-import { getModeMix, setModeMix } from '../../../src/application/sound/mode-mix';
+import { getModeMix, saveMix, setModeMix } from '../../../src/application/sound/mixes';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
 import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';

@@ -1,5 +1,5 @@
 import { savePreset } from '../../../src/application/presets/presets';
-import { saveMix } from '../../../src/application/sound/mix-recipes';
+import { saveMix } from '../../../src/application/sound/mixes';
 import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
 import { HOUR_MS } from '../../../src/domain/time/units';
 import { buildBreathePreset, buildFocusPreset, buildMix } from '../../builders/records';

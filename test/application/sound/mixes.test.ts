@@ -1,8 +1,13 @@
 import type { Application } from '../../../src/application/create-application';
 import { startSession } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import { deleteMix, renameMix, saveMix } from '../../../src/application/sound/mix-recipes';
-import { getModeMix, setModeMix } from '../../../src/application/sound/mode-mix';
+import {
+  deleteMix,
+  getModeMix,
+  renameMix,
+  saveMix,
+  setModeMix,
+} from '../../../src/application/sound/mixes';
 import { unmuteSoundscape } from '../../../src/application/sound/sound-actions';
 import { BUILT_IN_MIXES, SILENT_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { buildFocusPreset, buildMix } from '../../builders/records';

@@ -2,7 +2,7 @@ import { editSession } from '../../../src/application/history/session-editing';
 import { movePreset, savePreset } from '../../../src/application/presets/presets';
 import { savePostClarity } from '../../../src/application/session/session-summary';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import { renameMix, saveMix } from '../../../src/application/sound/mix-recipes';
+import { renameMix, saveMix } from '../../../src/application/sound/mixes';
 import { getUserData } from '../../../src/application/transfer/backup/user-data';
 import { DAY_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildMix, buildSession } from '../../builders/records';

@@ -2,8 +2,7 @@ import { deletePreset, savePreset } from '../../../src/application/presets/prese
 import { selectPreset } from '../../../src/application/presets/setups';
 import { startSetup } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import { deleteMix } from '../../../src/application/sound/mix-recipes';
-import { setModeMix } from '../../../src/application/sound/mode-mix';
+import { deleteMix, setModeMix } from '../../../src/application/sound/mixes';
 import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import { SILENT_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { buildFocusPreset, buildMix, buildQueuedCommand } from '../../builders/records';

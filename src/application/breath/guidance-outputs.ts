@@ -1,7 +1,8 @@
+import { getRunningBreathePreset } from '../../domain/breath/breath-guidance';
 import { buildBreathLoop } from '../../domain/breath/breath-steps';
 import { getNextPulse } from '../../domain/breath/haptic-pulses';
-import { getRunningBreathePreset } from '../../domain/breath/running-breathe-preset';
 import { getProgress } from '../../domain/session/progress';
+import { createObservable, type WritableObservable } from '../../primitives/observable';
 import type { Core } from '../core';
 
 // The first pulse is due while the start is still being stored.
@@ -34,4 +35,29 @@ export function addHapticsOutput({ services, storage, outputs, isForeground }: C
     requestRun();
     await haptics.playPulse(pulse.intensity, strength);
   });
+}
+
+/**
+ * Keeps the screen awake during breathwork, because a locked phone plays no haptics. Returns
+ * `isSessionScreenFocused`, which that screen sets: haptic guidance dims no other screen.
+ */
+export function addDisplayOutput(core: Core): WritableObservable<boolean> {
+  const { services, storage, outputs, isForeground } = core;
+  const { appState, clock, display } = services;
+  const isSessionScreenFocused = createObservable(false);
+
+  const requestRun = outputs.addOutput('display', async () => {
+    const preset = isForeground.get()
+      ? getRunningBreathePreset(storage.getValue('activeSession'), clock.getNowMs())
+      : undefined;
+    // iOS ignores a brightness change from the background, so it is restored while inactive.
+    const canDim = isSessionScreenFocused.get() && !appState.isInactive();
+    await Promise.all([
+      display.setDimmed(canDim && preset?.guidance === 'haptic'),
+      display.setKeepAwake(preset !== undefined),
+    ]);
+  });
+
+  isSessionScreenFocused.subscribe(requestRun);
+  return isSessionScreenFocused;
 }

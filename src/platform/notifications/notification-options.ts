@@ -3,7 +3,16 @@ import type * as NotifyKit from 'react-native-notify-kit';
 import type { AlertSound } from '../../domain/notifications/phase-notifications';
 import { BELL_LABELS } from '../../domain/sound/bell';
 import type { Notice } from '../../services/notifications';
-import { getAndroidOptions } from './android-notification-options';
+
+/** What every Android notification has: the app's icon, and a tap that opens the session. */
+export function getAndroidOptions(notificationId: string): NotifyKit.NotificationAndroid {
+  return {
+    smallIcon: 'notification_icon',
+    pressAction: { id: 'open-session', launchActivity: 'focustimer.surfaces.OpenSessionActivity' },
+    // Android 16 groups the notifications that have no group, and can silence the later ones.
+    groupId: notificationId,
+  };
+}
 
 // Android fixes a channel's sound when the channel is created, so each sound has its own.
 const CHANNEL_ID_PREFIX = 'phase-end';
