@@ -79,7 +79,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_SETTINGS',
     ],
   },
-  experiments: { inlineModules: { watchedDirectories: ['modules/timer-surfaces/ios'] } },
+  experiments: { inlineModules: { watchedDirectories: ['modules/timer-widgets/ios'] } },
   plugins: [
     // The sitemap is a development screen that a link could open in a release.
     ['expo-router', { sitemap: false }],
@@ -109,7 +109,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['./plugins/with-shared-swift', { appGroupId }],
     './plugins/with-srgb-colors',
-    './plugins/with-android-surfaces',
+    './plugins/with-android-widgets',
     './plugins/with-alert-sounds',
     'react-native-quick-crypto',
     './plugins/with-exact-alarm-permission',

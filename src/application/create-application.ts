@@ -21,7 +21,7 @@ import { addSessionNotificationOutput } from './notifications/session-notificati
 import { createPurchases, type Purchases } from './purchases/purchases';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { deleteExpiredFiles } from './transfer/files';
-import { addWatchOutput } from './watch/watch-output';
+import { addWatchOutput } from './watch/watch-sync';
 import { addWidgetsOutput } from './widgets/widgets-output';
 
 export interface Application extends Core {

@@ -10,7 +10,7 @@ import { PROJECT_DIRECTORY } from './run-command';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
-const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-surfaces/android/src/main');
+const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-widgets/android/src/main');
 
 const appDirectory = path.join(setUpPrebuild('android'), 'android/app/src/main');
 const manifestPath = path.join(appDirectory, 'AndroidManifest.xml');

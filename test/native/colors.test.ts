@@ -8,7 +8,7 @@ import { PROJECT_DIRECTORY } from './run-command';
 
 const RESOURCE_DIRECTORY = path.join(
   PROJECT_DIRECTORY,
-  'modules/timer-surfaces/android/src/main/res',
+  'modules/timer-widgets/android/src/main/res',
 );
 
 describe.each([

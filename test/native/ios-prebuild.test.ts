@@ -78,10 +78,10 @@ describe('the app', () => {
 
   test('compiles the bridge module, the rules and the intents', () => {
     expect(listSwiftDirectories('FocusTimer')).toEqual([
-      'modules/timer-surfaces/ios',
+      'modules/timer-widgets/ios',
       'targets/rules/Sources/Common',
-      'targets/rules/Sources/Surfaces',
       'targets/rules/Sources/Watch',
+      'targets/rules/Sources/Widgets',
       'targets/widgets/_shared',
     ]);
   });
@@ -105,8 +105,8 @@ describe('the widgets', () => {
   test('compile the rules, the views and the intents', () => {
     expect(listSwiftDirectories('FocusTimerWidgets')).toEqual([
       'targets/rules/Sources/Common',
-      'targets/rules/Sources/Surfaces',
       'targets/rules/Sources/Watch',
+      'targets/rules/Sources/Widgets',
       'targets/widgets',
       'targets/widgets/_shared',
     ]);

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import commandVectors from '../vectors/surface-commands.json';
+import commandVectors from '../vectors/widget-commands.json';
 import { listFiles } from './list-files';
 import { PROJECT_DIRECTORY, runCommand } from './run-command';
 
-const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-surfaces/android/src/main');
+const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-widgets/android/src/main');
 
 /** Returns each match's groups, joined with dots, from the files whose names end in `suffix`. */
 function findNames(suffix: string, pattern: RegExp) {
@@ -28,13 +28,13 @@ test('every Kotlin file passes ktlint', () => {
 test('the widget reads the fields of the entry vectors', () => {
   const entries = commandVectors.flatMap<object>(({ expectedEntries }) => expectedEntries);
 
-  expect(findNames('SurfaceEntry.kt', /json\.get\w+\("(\w+)"\)/g)).toEqual(getFieldNames(entries));
+  expect(findNames('WidgetEntry.kt', /json\.get\w+\("(\w+)"\)/g)).toEqual(getFieldNames(entries));
 });
 
 test('the widget writes the fields of the command vectors', () => {
   const commands = commandVectors.flatMap((vector) => vector.commands);
 
-  expect(findNames('SurfaceStore.kt', /\.put\("(\w+)"/g)).toEqual(getFieldNames(commands));
+  expect(findNames('WidgetStorage.kt', /\.put\("(\w+)"/g)).toEqual(getFieldNames(commands));
 });
 
 test('every resource that the widget refers to exists', () => {

@@ -4,8 +4,8 @@ import {
   buildFocusPreset,
   buildMeditatePreset,
 } from '../../../test/builders/records';
-import commandVectors from '../../../test/vectors/surface-commands.json';
-import snapshotVectors from '../../../test/vectors/surface-snapshots.json';
+import commandVectors from '../../../test/vectors/widget-commands.json';
+import snapshotVectors from '../../../test/vectors/widget-snapshots.json';
 import { planNotifications } from '../notifications/phase-notifications';
 import { queuedCommandSchema } from '../session/queued-command';
 import { replayQueuedCommand, type SessionState } from '../session/session-state';

@@ -1,6 +1,6 @@
 import * as NotifyKit from 'react-native-notify-kit';
 
-import soundFileNames from '../../../test/vectors/surface-sounds.json';
+import soundFileNames from '../../../test/vectors/widget-sounds.json';
 import type { AlertSound } from '../../domain/notifications/phase-notifications';
 import { BELLS } from '../../domain/sound/bell';
 import { createNotifications } from './notifications';

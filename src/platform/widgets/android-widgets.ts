@@ -1,6 +1,6 @@
 import type { AppRegistry } from 'react-native';
 
-import type { AndroidWidgetsModule } from '../../../modules/timer-surfaces/timer-surfaces-module';
+import type { AndroidWidgetsModule } from '../../../modules/timer-widgets/timer-widgets-module';
 import { listWidgetEntries } from '../../domain/widgets/widget-entry';
 import type { Clock } from '../../services/clock';
 import type { CommandQueue } from '../../services/command-queue';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CommandStoreModule } from '../../../modules/timer-surfaces/timer-surfaces-module';
+import type { CommandQueueModule } from '../../../modules/timer-widgets/timer-widgets-module';
 import { queuedCommandSchema, type QueuedCommand } from '../../domain/session/queued-command';
 import type { CommandQueue } from '../../services/command-queue';
 import type { Device } from '../../services/device';
@@ -8,7 +8,7 @@ import type { Device } from '../../services/device';
 const storedCommandsSchema = z.array(z.looseObject({ id: z.string() }));
 
 export function createCommandQueue(
-  nativeModule: CommandStoreModule,
+  nativeModule: CommandQueueModule,
   logError: Device['logError'],
   setCommandListener: CommandQueue['setCommandListener'],
 ): CommandQueue {

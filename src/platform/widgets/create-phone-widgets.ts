@@ -3,10 +3,10 @@ import { AppRegistry, Linking, Platform } from 'react-native';
 import notifee, * as NotifyKit from 'react-native-notify-kit';
 
 import {
-  TIMER_SURFACES_MODULE_NAME,
+  TIMER_WIDGETS_MODULE_NAME,
   type AndroidWidgetsModule,
   type IosWidgetsModule,
-} from '../../../modules/timer-surfaces/timer-surfaces-module';
+} from '../../../modules/timer-widgets/timer-widgets-module';
 import type { Services } from '../../services/services';
 import { createNotifications } from '../notifications/notifications';
 import { createSessionNotification } from '../notifications/session-notification';
@@ -26,7 +26,7 @@ export function createPhoneWidgets({
   const libraries = { os, notifee, enums: NotifyKit, linking: Linking };
   const sessionNotification = createSessionNotification(libraries);
   if (os === 'ios') {
-    const nativeModule = requireNativeModule<IosWidgetsModule>(TIMER_SURFACES_MODULE_NAME);
+    const nativeModule = requireNativeModule<IosWidgetsModule>(TIMER_WIDGETS_MODULE_NAME);
     return {
       notifications: createNotifications({
         ...libraries,
@@ -37,7 +37,7 @@ export function createPhoneWidgets({
       ...createIosWidgets(nativeModule, device),
     };
   }
-  const nativeModule = requireNativeModule<AndroidWidgetsModule>(TIMER_SURFACES_MODULE_NAME);
+  const nativeModule = requireNativeModule<AndroidWidgetsModule>(TIMER_WIDGETS_MODULE_NAME);
   return {
     notifications: createNotifications({
       ...libraries,

@@ -1,4 +1,4 @@
-import type { IosWidgetsModule } from '../../../modules/timer-surfaces/timer-surfaces-module';
+import type { IosWidgetsModule } from '../../../modules/timer-widgets/timer-widgets-module';
 import type { CommandQueue } from '../../services/command-queue';
 import type { Device } from '../../services/device';
 import type { Widgets } from '../../services/widgets';
