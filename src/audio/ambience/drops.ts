@@ -1,4 +1,4 @@
-import { createSampleBuffer, type Samples } from '../graph/sample-buffer';
+import { createSampleBuffer, type Samples, type StereoSamples } from '../graph/sample-buffer';
 import { interpolateExponential, interpolateLinear, type Range } from '../interpolation';
 import type { Random } from '../random';
 import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
@@ -9,8 +9,6 @@ const MAX_INTERAURAL_DELAY_SEC = 0.0005;
 const FAR_EAR_GAIN_RANGE: Range = [1, 0.25];
 
 export interface DropOptions {
-  /** A whole number. */
-  loopSec: number;
   dropsPerSec: number;
   /** The number of different drops that are synthesized. */
   variantCount: number;
@@ -71,26 +69,55 @@ function synthesizeDrop(sampleRate: number, options: DropOptions, random: Random
   return { nearEar, farEar, delayFrameCount };
 }
 
-/** Returns a stereo loop of drops at random times and from random directions. */
-export function createDropLoop(
-  audioContext: SynthesisContext,
+/** Calls `writeDrop` for each ear of each drop, at random times and from random directions. */
+function scatterDrops(
+  [left, right]: StereoSamples,
+  sampleRate: number,
   options: DropOptions,
   random: Random,
-): SynthesisBuffer {
-  const { sampleRate } = audioContext;
-  const { loopSec, dropsPerSec, variantCount } = options;
-  const left = new Float32Array(loopSec * sampleRate);
-  const right = new Float32Array(left.length);
-  const copyCount = Math.round((loopSec * dropsPerSec) / variantCount);
+  writeDrop: (channel: Samples, drop: Samples, offset: number) => void,
+): void {
+  const { dropsPerSec, variantCount } = options;
+  const copyCount = Math.round(((left.length / sampleRate) * dropsPerSec) / variantCount);
   for (let variantIndex = 0; variantIndex < variantCount; variantIndex++) {
     const { nearEar, farEar, delayFrameCount } = synthesizeDrop(sampleRate, options, random);
     for (let copyIndex = 0; copyIndex < copyCount; copyIndex++) {
       const offset = Math.floor(random() * (left.length - nearEar.length - delayFrameCount));
       const isOnLeft = random() < 0.5;
-      // A copy overwrites any drop under it. That is inaudible, and much faster than adding.
-      (isOnLeft ? left : right).set(nearEar, offset);
-      (isOnLeft ? right : left).set(farEar, offset + delayFrameCount);
+      writeDrop(isOnLeft ? left : right, nearEar, offset);
+      writeDrop(isOnLeft ? right : left, farEar, offset + delayFrameCount);
     }
   }
+}
+
+/** Mixes drops into `samples`, in place. */
+export function addDrops(
+  samples: StereoSamples,
+  sampleRate: number,
+  options: DropOptions,
+  random: Random,
+): void {
+  scatterDrops(samples, sampleRate, options, random, (channel, drop, offset) => {
+    const frameCount = drop.length;
+    for (let index = 0; index < frameCount; index++) {
+      channel[offset + index] = (channel[offset + index] ?? 0) + (drop[index] ?? 0);
+    }
+  });
+}
+
+/** Returns a stereo loop of drops alone. `loopSec` is a whole number. */
+export function createDropLoop(
+  audioContext: SynthesisContext,
+  loopSec: number,
+  options: DropOptions,
+  random: Random,
+): SynthesisBuffer {
+  const { sampleRate } = audioContext;
+  const left = new Float32Array(loopSec * sampleRate);
+  const right = new Float32Array(left.length);
+  // A copy overwrites any drop under it. That is inaudible, and much faster than adding.
+  scatterDrops([left, right], sampleRate, options, random, (channel, drop, offset) =>
+    channel.set(drop, offset),
+  );
   return createSampleBuffer(audioContext, left, right);
 }

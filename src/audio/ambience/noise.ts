@@ -1,8 +1,9 @@
 import { createFilter, type FilterOptions, FLAT_Q_DB } from '../graph/filter';
-import { createSampleBuffer, isExactLoopLength, type Samples } from '../graph/sample-buffer';
+import { createSampleBuffer, isExactLoopLength, type StereoSamples } from '../graph/sample-buffer';
 import type { Voice } from '../graph/voice';
 import { type Random, shuffleItems } from '../random';
 import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
+import { addDrops, type DropOptions } from './drops';
 import { NOISE_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 
 const GENERATED_SEC = 3;
@@ -17,9 +18,9 @@ export interface NoiseOptions {
   cutoffHz: number;
   /** Between the left and the right channel, from 0 to 1. */
   correlation: number;
+  /** Dense drops that are mixed into the noise, so that they need no source of their own. */
+  drops?: DropOptions;
 }
-
-type StereoSamples = [left: Samples, right: Samples];
 
 /** White noise with an RMS of `inputRms` through a one-pole lowpass filter. */
 function generateNoise(
@@ -70,13 +71,14 @@ function splitGrains(
  */
 export function createNoiseLoop(
   audioContext: SynthesisContext,
-  { loopSec, rms, cutoffHz, correlation }: NoiseOptions,
+  { loopSec, rms, cutoffHz, correlation, drops }: NoiseOptions,
   random: Random,
 ): SynthesisBuffer {
   const { sampleRate } = audioContext;
   const pole = Math.exp((-2 * Math.PI * cutoffHz) / sampleRate);
   const inputRms = rms * Math.sqrt(1 - pole ** 2);
   const noise = generateNoise(GENERATED_SEC * sampleRate, { pole, inputRms, correlation }, random);
+  if (drops) addDrops(noise, sampleRate, drops, random);
   const grains = splitGrains(noise, Math.round(MIN_GRAIN_SEC * sampleRate), inputRms / 2);
 
   let frameCount = 0;

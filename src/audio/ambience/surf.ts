@@ -3,21 +3,23 @@ import { createEventSequence, modulateParam } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
 import { interpolateContour, interpolateLinear, type Range } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
-import { createDropLoop, type DropOptions } from './drops';
 import { playJitteredLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
-/** What is heard between two waves. */
-const SURF_NOISE: NoiseOptions = { loopSec: 23, rms: 0.0122, cutoffHz: 1150, correlation: 0.68 };
-
-const FOAM_BUBBLES: DropOptions = {
-  loopSec: 11,
-  dropsPerSec: 220,
-  variantCount: 60,
-  frequencyHz: [2500, 7500],
-  q: [2, 8],
-  timeConstantSec: [0.0002, 0.0006],
-  peakAmplitude: [0.006, 0.032],
+/** What is heard between two waves. The drops are bubbles of foam. */
+const SURF_NOISE: NoiseOptions = {
+  loopSec: 13,
+  rms: 0.0122,
+  cutoffHz: 1150,
+  correlation: 0.68,
+  drops: {
+    dropsPerSec: 180,
+    variantCount: 60,
+    frequencyHz: [2500, 7500],
+    q: [2, 8],
+    timeConstantSec: [0.0002, 0.0006],
+    peakAmplitude: [0.006, 0.032],
+  },
 };
 
 const WAVE_PERIOD_SEC: Range = [6.5, 9.5];
@@ -39,7 +41,6 @@ export function playSurf(voice: Voice, random: Random): void {
   const { audioContext, output } = voice;
   const waveFilter = createFilter(audioContext, output, { type: 'peaking', q: WAVE_Q });
   playJitteredLoop(voice, createNoiseLoop(audioContext, SURF_NOISE, random), waveFilter, random);
-  voice.playLoop(createDropLoop(audioContext, FOAM_BUBBLES, random), waveFilter);
 
   const waves = createEventSequence(() => ({
     durationSec: interpolateLinear(WAVE_PERIOD_SEC, random()),

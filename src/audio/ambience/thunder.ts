@@ -8,11 +8,11 @@ import {
   type Range,
 } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
-import { createDropLoop, type DropOptions } from './drops';
-import { DROP_RATE_RANGE, playJitteredLoop, playRateModulatedLoop } from './loop-playback';
+import { DROP_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
-const RUMBLE_NOISE: NoiseOptions = { loopSec: 11, rms: 0.2, cutoffHz: 280, correlation: 0.8 };
+/** The loop is as long as the longest rumble, so it can play at a fixed rate. */
+const RUMBLE_NOISE: NoiseOptions = { loopSec: 19, rms: 0.2, cutoffHz: 280, correlation: 0.8 };
 
 const RUMBLE_INTERVAL_SEC: Range = [22, 88];
 const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
@@ -28,28 +28,27 @@ const CUTOFF_POINTS_PER_SEC = 2;
 /** Only rain until the first rumble, which comes soon enough for the mixer's preview. */
 const INITIAL_SILENCE = { durationSec: 5, gain: 0, attackSec: 1, decaySec: 1, startCutoffHz: 600 };
 
-const RAIN_NOISE: NoiseOptions = { loopSec: 17, rms: 0.009, cutoffHz: 900, correlation: 0.6 };
 const RAIN_FILTER: FilterOptions = { type: 'bandpass', frequencyHz: 1300, q: 0.7 };
-const RAIN_DROPS: DropOptions = {
-  loopSec: 13,
-  dropsPerSec: 110,
-  variantCount: 70,
-  frequencyHz: [700, 3200],
-  q: [2, 9],
-  timeConstantSec: [0.0004, 0.0015],
-  peakAmplitude: [0.008, 0.065],
+const FAINT_RAIN: NoiseOptions = {
+  loopSec: 17,
+  rms: 0.009,
+  cutoffHz: 900,
+  correlation: 0.6,
+  drops: {
+    dropsPerSec: 90,
+    variantCount: 70,
+    frequencyHz: [700, 3200],
+    q: [2, 9],
+    timeConstantSec: [0.0004, 0.0015],
+    peakAmplitude: [0.008, 0.065],
+  },
 };
 
 function playRumbles(voice: Voice, random: Random): void {
   const level = voice.audioContext.createGain();
   level.connect(voice.output);
   const lowpass = createFilter(voice.audioContext, level, { type: 'lowpass', q: FLAT_Q_DB });
-  playJitteredLoop(
-    voice,
-    createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random),
-    lowpass,
-    random,
-  );
+  voice.playLoop(createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random), lowpass);
 
   const rumbles = createEventSequence((index) => {
     if (index === 0) return INITIAL_SILENCE;
@@ -81,9 +80,8 @@ function playRumbles(voice: Voice, random: Random): void {
 function playFaintRain(voice: Voice, random: Random): void {
   const { audioContext, output } = voice;
   const bandpass = createFilter(audioContext, output, RAIN_FILTER);
-  playJitteredLoop(voice, createNoiseLoop(audioContext, RAIN_NOISE, random), bandpass, random);
-  const dropLoop = createDropLoop(audioContext, RAIN_DROPS, random);
-  playRateModulatedLoop(voice, dropLoop, bandpass, DROP_RATE_RANGE, random);
+  const loop = createNoiseLoop(audioContext, FAINT_RAIN, random);
+  playRateModulatedLoop(voice, loop, bandpass, DROP_RATE_RANGE, random);
 }
 
 export function playThunder(voice: Voice, random: Random): void {

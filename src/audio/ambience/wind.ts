@@ -9,7 +9,7 @@ import {
 } from '../interpolation';
 import { createSmoothNoise, type Random } from '../random';
 import type { SynthesisNode } from '../synthesis-context';
-import { NOISE_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
+import { playJitteredLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
 const WIND_NOISE: NoiseOptions = { loopSec: 23, rms: 0.125, cutoffHz: 210, correlation: 0.7 };
@@ -79,5 +79,5 @@ export function playWind(voice: Voice, random: Random): void {
     destination = filter;
   }
   const loop = createNoiseLoop(audioContext, WIND_NOISE, random);
-  playRateModulatedLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
+  playJitteredLoop(voice, loop, destination, random);
 }

@@ -1,6 +1,7 @@
 import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
 
 export type Samples = Float32Array<ArrayBuffer>;
+export type StereoSamples = [left: Samples, right: Samples];
 
 /** Neither channel may be a `subarray`: the phone's engine would copy its whole backing buffer. */
 export function createSampleBuffer(

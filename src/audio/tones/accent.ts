@@ -6,6 +6,7 @@ import { interpolateLinear, type Range } from '../interpolation';
 import { type Random, shuffleItems } from '../random';
 import { createResonator, type Resonator } from './resonator';
 import type { Timbre } from './timbres';
+import type { SineComponent } from './tone-loop';
 
 type Accent = Mix['accent'];
 
@@ -19,22 +20,23 @@ const BOWL_TIMBRE: Timbre = {
   amplitude: 0.15,
   attackSec: 0.03,
   partials: [
-    { ratio: 1, levelDb: -2, t60Sec: 30, beatHz: 1.1 },
-    { ratio: 2.81, levelDb: 0, t60Sec: 22, beatHz: 2.9 },
-    { ratio: 5.17, levelDb: -7, t60Sec: 14 },
-    { ratio: 8.08, levelDb: -14, t60Sec: 7, beatHz: 4.3 },
+    { ratio: 1, levelDb: -2, t60Sec: 25, beatHz: 1.1 },
+    { ratio: 2.81, levelDb: 0, t60Sec: 25, beatHz: 2.9 },
+    { ratio: 5.17, levelDb: -7, t60Sec: 11 },
+    { ratio: 8.08, levelDb: -14, t60Sec: 11, beatHz: 4.3 },
   ],
 };
 
-/** A tube that hangs freely. */
+/** The modes of a tube that hangs freely. */
+const CHIME_WAVEFORM: SineComponent[] = [
+  { ratio: 1, levelDb: 0 },
+  { ratio: 2.75, levelDb: -11 },
+  { ratio: 5.375, levelDb: -22 },
+];
 const CHIME_TIMBRE: Omit<Timbre, 'baseHz'> = {
-  amplitude: 0.1,
+  amplitude: 0.073,
   attackSec: 0.01,
-  partials: [
-    { ratio: 1, levelDb: 0, t60Sec: 8 },
-    { ratio: 2.76, levelDb: -11, t60Sec: 8 },
-    { ratio: 5.4, levelDb: -22, t60Sec: 8 },
-  ],
+  partials: [{ ratio: 1, levelDb: 0, t60Sec: 8, waveform: CHIME_WAVEFORM }],
 };
 /** The C major pentatonic scale. */
 const CHIME_NOTES = [

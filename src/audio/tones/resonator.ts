@@ -33,6 +33,7 @@ function listTones(timbre: Timbre, partial: TimbrePartial): Tone[] {
     frequencyHz: timbre.baseHz * partial.ratio + detuneHz,
     leftAmplitude: amplitude * share * Math.min(1, 1 - pan),
     rightAmplitude: amplitude * share * Math.min(1, 1 + pan),
+    waveform: partial.waveform,
   });
   if (partial.beatHz === undefined) return [createTone(0, 1)];
   // The phase shift makes the pulse reach the ears at different times, which widens the sound.

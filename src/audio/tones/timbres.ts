@@ -2,6 +2,7 @@ import type { BreathStepKind } from '../../domain/breath/breath-steps';
 import type { Bell } from '../../domain/sound/bell';
 import type { BreathToneCue } from '../../domain/sound/sound-plan';
 import { SECOND_MS } from '../../domain/time/units';
+import type { SineComponent } from './tone-loop';
 
 export interface TimbrePartial {
   /** The frequency as a multiple of `baseHz`. */
@@ -12,11 +13,13 @@ export interface TimbrePartial {
   t60Sec: number;
   /** The rate at which the level pulses, as it does in an instrument that is not symmetric. */
   beatHz?: number;
+  /** Sine waves that decay together and share one source. One sine wave by default. */
+  waveform?: SineComponent[];
 }
 
 export interface Timbre {
   baseHz: number;
-  /** The sum of the partials' amplitudes, which the peak never exceeds. */
+  /** The sum of the partials' amplitudes. */
   amplitude: number;
   attackSec: number;
   /** From -1 (left) to 1 (right). */
