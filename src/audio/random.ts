@@ -3,6 +3,18 @@ import { getSmoothStep, interpolateLinear, type Range } from './interpolation';
 /** Returns a uniform number in [0, 1), like `Math.random`. */
 export type Random = () => number;
 
+const MODULUS = 2 ** 31 - 1;
+const MULTIPLIER = 48271;
+
+/** A Lehmer generator. `seed` is a positive whole number. */
+export function createSeededRandom(seed: number): Random {
+  let state = (seed * MULTIPLIER ** 2) % MODULUS;
+  return () => {
+    state = (state * MULTIPLIER) % MODULUS;
+    return state / MODULUS;
+  };
+}
+
 export function shuffleItems<Item>(items: Item[], random: Random): Item[] {
   return items
     .map((item) => ({ item, sortKey: random() }))

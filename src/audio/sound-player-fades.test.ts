@@ -93,6 +93,53 @@ test('a resume fades the mix in', async () => {
   expect(listBeatPercents(left, [3.5, 4.55, 5.5])).toEqual([0, 50, 100]);
 });
 
+describe('a new plan with the same mix, whose span starts now', () => {
+  const nextPlan = buildBeatPlan({ audibleSpans: [{ startMs: 4000, endMs: 60_000 }] });
+
+  test('keeps the level', async () => {
+    const { left } = await renderPlans(
+      [
+        [0, buildBeatPlan()],
+        [4, nextPlan],
+      ],
+      6,
+    );
+
+    expect(listBeatPercents(left, [4, 4.1, 4.3, 4.6, 5])).toEqual([100, 100, 100, 100, 100]);
+  });
+
+  test('fades in from the level that a drift-off has reached', async () => {
+    const driftOff = { startMs: 2000, endMs: 6100 };
+
+    const { left } = await renderPlans(
+      [
+        [0, buildBeatPlan({ driftOff })],
+        [4, nextPlan],
+      ],
+      6,
+    );
+
+    expect(listBeatPercents(left, [4.05, 4.3, 4.55, 4.8])).toEqual([25, 50, 75, 100]);
+  });
+
+  test('fades in from silence after a break', async () => {
+    const audibleSpans = [
+      { startMs: 0, endMs: 2000 },
+      { startMs: 30_000, endMs: 60_000 },
+    ];
+
+    const { left } = await renderPlans(
+      [
+        [0, buildBeatPlan({ audibleSpans })],
+        [4, nextPlan],
+      ],
+      6,
+    );
+
+    expect(listBeatPercents(left, [4, 4.55, 5.05])).toEqual([0, 50, 100]);
+  });
+});
+
 test('removing the mix from a running plan mutes it within a tenth of a second', async () => {
   const { left } = await renderPlans(
     [

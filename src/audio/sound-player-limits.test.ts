@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
 import { buildStems, startSoundscape } from '../../test/audio/playback';
-import { createSeededRandom } from '../../test/audio/seeded-random';
 import { listIntervals } from '../../test/audio/signal-analysis';
 import { createSimulatedContext } from '../../test/audio/simulated-context';
 import { buildPlan, createSimulatedPlayer } from '../../test/audio/simulated-player';
 import { BELLS } from '../domain/sound/bell';
 import { AMBIENCE_KINDS } from '../domain/sound/mix-recipe';
 import { SILENT_PLAN } from '../domain/sound/sound-plan';
-import { MINUTE_MS } from '../domain/time/units';
+import { HOUR_MS, MINUTE_MS } from '../domain/time/units';
+import { createSeededRandom } from './random';
 
 // The simulated context throws when a graph breaks a rule of the phone's engine.
 
@@ -28,6 +28,38 @@ describe.each([44100, 48000])('at %d Hz', (sampleRate) => {
 
     expect(audioContext.countLiveNodes()).toBe(0);
   });
+});
+
+describe.each([
+  { ending: 'no end', fields: {} },
+  {
+    ending: 'an end and a fade',
+    fields: {
+      audibleSpans: [{ startMs: 0, endMs: 10 * HOUR_MS }],
+      driftOff: { startMs: 10 * HOUR_MS - 5 * MINUTE_MS, endMs: 10 * HOUR_MS },
+    },
+  },
+])('ten hours with $ending', ({ fields }) => {
+  test.each([
+    { ambience: 'thunder', accent: 'chime' },
+    { ambience: 'surf', accent: 'bowl' },
+  ] as const)(
+    'of $ambience and a $accent hold no more nodes, buffers or listeners than one hour',
+    ({ ambience, accent }) => {
+      const { audioContext, player } = createSimulatedPlayer({ driftPpm: 120 });
+      const mix = buildStems({
+        beat: { kind: 'solfeggio' },
+        ambience: { kind: ambience },
+        accent: { kind: accent },
+      });
+      player.setPlan(buildPlan({ mix, ...fields }));
+
+      const firstHourUsage = audioContext.measurePeakUsage(60);
+      const laterUsage = audioContext.measurePeakUsage(9 * 60);
+
+      expect(laterUsage).toEqual(firstHourUsage);
+    },
+  );
 });
 
 test.each([

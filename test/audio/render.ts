@@ -1,11 +1,11 @@
 import { OfflineAudioContext } from 'node-web-audio-api';
 
+import { createSeededRandom } from '../../src/audio/random';
 import { createSoundPlayer } from '../../src/audio/sound-player';
 import type { Bell } from '../../src/domain/sound/bell';
 import type { Mix, SoundPlan } from '../../src/domain/sound/sound-plan';
 import { SECOND_MS } from '../../src/domain/time/units';
 import { buildStems, scheduleBell, startSoundscape } from './playback';
-import { createSeededRandom } from './seeded-random';
 
 // Jest's sandbox takes `ArrayBuffer` and `Float32Array` from different realms, which makes
 // node-web-audio-api reject every value curve.

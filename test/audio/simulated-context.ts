@@ -90,6 +90,18 @@ class SimulatedContext implements SynthesisContext {
     return sources.reduce((sum, { buffer }) => sum + 2 * (buffer?.byteCount ?? 0), 0);
   }
 
+  /** Advances the audio clock, and returns the highest counts of one reading per minute. */
+  measurePeakUsage(durationMin: number) {
+    const peak = { nodeCount: 0, bufferBytes: 0, listenerCount: 0 };
+    for (let elapsedMin = 0; elapsedMin < durationMin; elapsedMin++) {
+      this.advanceTime(60);
+      peak.nodeCount = Math.max(peak.nodeCount, this.countLiveNodes());
+      peak.bufferBytes = Math.max(peak.bufferBytes, this.countBufferBytes());
+      peak.listenerCount = Math.max(peak.listenerCount, this.countEndedListeners());
+    }
+    return peak;
+  }
+
   /** Returns the audio time of each bell, breath tone and accent note that has sounded so far. */
   listStrikeTimesSec() {
     const timesByOutput = new Map<SimulatedNode | undefined, Set<number>>();
@@ -97,10 +109,9 @@ class SimulatedContext implements SynthesisContext {
       const endSec = Math.min(this.currentTime, node.listSources()[0]?.endSec ?? 0);
       const timesSec = timesByOutput.get(node.output) ?? new Set();
       timesByOutput.set(node.output, timesSec);
-      // A strike is a value, a ramp and a decay toward a target.
-      node.gain.events.forEach(({ timeSec }, index, events) => {
-        if (events[index + 2]?.type === 'target' && timeSec < endSec) timesSec.add(timeSec);
-      });
+      for (const timeSec of node.gain.listStrikeTimesSec()) {
+        if (timeSec < endSec) timesSec.add(timeSec);
+      }
     }
     const allTimesSec = [...timesByOutput.values()].flatMap((timesSec) => [...timesSec]);
     return allTimesSec.sort((left, right) => left - right);

@@ -9,7 +9,7 @@ interface ParamEvent {
   type: 'value' | 'ramp' | 'target' | 'curve';
   timeSec: number;
   endSec: number;
-  values: ArrayLike<number>;
+  values: number[] | Float32Array;
 }
 
 export interface ParamContext {
@@ -22,10 +22,15 @@ export function assertWholeArray(samples: Float32Array): void {
   assert.equal(samples.byteLength, samples.buffer.byteLength, 'samples must not be a subarray');
 }
 
+function isStrikeCurve({ values }: ParamEvent) {
+  const [startLevel, peakLevel = 0] = values;
+  return startLevel === 0 && peakLevel > 0 && values.every((level) => level <= peakLevel);
+}
+
 /** Records automation, and throws on a call that the phone's engine would get wrong. */
 export class SimulatedParam implements SynthesisParam {
-  /** Every event that was not cancelled, in the order of the calls. */
-  events: ParamEvent[] = [];
+  private readonly endedEvents: ParamEvent[] = [];
+  private events: ParamEvent[] = [];
   private holdSec: number | undefined;
   private assignedValue = 0;
 
@@ -74,13 +79,29 @@ export class SimulatedParam implements SynthesisParam {
     this.events = this.events.filter((event) => event.timeSec < timeSec);
   }
 
+  /** A note is a value, a ramp and a decay toward a target. An accent's strike is one curve. */
+  listStrikeTimesSec() {
+    return [...this.endedEvents, ...this.events]
+      .filter(
+        (event, index, events) => events[index + 2]?.type === 'target' || isStrikeCurve(event),
+      )
+      .map(({ timeSec }) => timeSec);
+  }
+
   private addEvent(event: ParamEvent) {
     const { timeSec, values } = event;
     assert.ok(Number.isFinite(timeSec) && timeSec >= 0, `invalid event time ${timeSec}`);
-    assert.ok(Array.from(values).every(Number.isFinite), 'values must be finite');
-    const queued = this.events.filter(({ endSec }) => endSec >= this.context.currentTime);
-    assert.ok(queued.length < MAX_EVENT_COUNT, `a parameter keeps only ${MAX_EVENT_COUNT} events`);
-    const overlapsCurve = queued.some(({ type, endSec }) => type === 'curve' && endSec > timeSec);
+    assert.ok(values.every(Number.isFinite), 'values must be finite');
+    const { currentTime } = this.context;
+    this.endedEvents.push(...this.events.filter(({ endSec }) => endSec < currentTime));
+    this.events = this.events.filter(({ endSec }) => endSec >= currentTime);
+    assert.ok(
+      this.events.length < MAX_EVENT_COUNT,
+      `a parameter keeps only ${MAX_EVENT_COUNT} events`,
+    );
+    const overlapsCurve = this.events.some(
+      ({ type, endSec }) => type === 'curve' && endSec > timeSec,
+    );
     assert.ok(!overlapsCurve, `the event at ${timeSec} overlaps a curve`);
     this.context.countCommands(1);
     this.events.push(event);

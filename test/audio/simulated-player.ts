@@ -1,7 +1,7 @@
+import { createSeededRandom } from '../../src/audio/random';
 import { createSoundPlayer } from '../../src/audio/sound-player';
 import { SILENT_PLAN, type SoundPlan } from '../../src/domain/sound/sound-plan';
 import { SECOND_MS } from '../../src/domain/time/units';
-import { createSeededRandom } from './seeded-random';
 import { createSimulatedContext } from './simulated-context';
 
 /** A plan that is audible from time 0 without an end, with cues at full volume. */

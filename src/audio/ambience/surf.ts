@@ -8,7 +8,7 @@ import { createNoiseLoop, type NoiseOptions } from './noise';
 
 /** What is heard between two waves. The drops are bubbles of foam. */
 const SURF_NOISE: NoiseOptions = {
-  loopSec: 13,
+  loopSec: 23,
   rms: 0.0122,
   cutoffHz: 1150,
   correlation: 0.68,
@@ -37,16 +37,26 @@ const TURBULENCE_STEP_SEC = 0.35;
 const LEVEL_POINTS_PER_SEC = 6;
 const CENTER_POINTS_PER_SEC = 2;
 
+interface Wave {
+  durationSec: number;
+  heightDb: number;
+  brightness: number;
+}
+
+function createWave(random: Random): Wave {
+  return {
+    durationSec: interpolateLinear(WAVE_PERIOD_SEC, random()),
+    heightDb: interpolateLinear(WAVE_HEIGHT_DB, random()),
+    brightness: interpolateLinear(WAVE_BRIGHTNESS, random()),
+  };
+}
+
 export function playSurf(voice: Voice, random: Random): void {
   const { audioContext, output } = voice;
   const waveFilter = createFilter(audioContext, output, { type: 'peaking', q: WAVE_Q });
   playJitteredLoop(voice, createNoiseLoop(audioContext, SURF_NOISE, random), waveFilter, random);
 
-  const waves = createEventSequence(() => ({
-    durationSec: interpolateLinear(WAVE_PERIOD_SEC, random()),
-    heightDb: interpolateLinear(WAVE_HEIGHT_DB, random()),
-    brightness: interpolateLinear(WAVE_BRIGHTNESS, random()),
-  }));
+  const waves = createEventSequence(createWave, random);
   const getTurbulence = createSmoothNoise(TURBULENCE_RANGE, TURBULENCE_STEP_SEC, random);
   const getLevelDb = waves.createSignal(
     (wave, waveSec) => wave.heightDb * interpolateContour(WAVE_LEVELS, waveSec / wave.durationSec),

@@ -19,7 +19,7 @@ const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
 const RUMBLE_DECAY_SEC: Range = [13, 19];
 const RUMBLE_GAIN: Range = [0.65, 1];
 /** A nearer strike is louder, brighter and more sudden. */
-const RUMBLE_START_CUTOFF_HZ: Range = [800, 2000];
+const RUMBLE_START_CUTOFF_HZ: Range = [1100, 3000];
 const RUMBLE_END_CUTOFF_HZ = 110;
 const ROLL_RANGE: Range = [0.3, 1];
 const ROLL_STEP_SEC = 0.3;
@@ -44,23 +44,33 @@ const FAINT_RAIN: NoiseOptions = {
   },
 };
 
+interface Rumble {
+  durationSec: number;
+  gain: number;
+  attackSec: number;
+  decaySec: number;
+  startCutoffHz: number;
+}
+
+function createRumble(random: Random, previousRumble?: Rumble): Rumble {
+  if (!previousRumble) return INITIAL_SILENCE;
+  const proximity = random();
+  return {
+    durationSec: interpolateLinear(RUMBLE_INTERVAL_SEC, random()),
+    gain: interpolateLinear(RUMBLE_GAIN, proximity),
+    attackSec: interpolateLinear(RUMBLE_ATTACK_SEC, 1 - proximity),
+    decaySec: interpolateLinear(RUMBLE_DECAY_SEC, random()),
+    startCutoffHz: interpolateLinear(RUMBLE_START_CUTOFF_HZ, proximity),
+  };
+}
+
 function playRumbles(voice: Voice, random: Random): void {
   const level = voice.audioContext.createGain();
   level.connect(voice.output);
   const lowpass = createFilter(voice.audioContext, level, { type: 'lowpass', q: FLAT_Q_DB });
   voice.playLoop(createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random), lowpass);
 
-  const rumbles = createEventSequence((index) => {
-    if (index === 0) return INITIAL_SILENCE;
-    const proximity = random();
-    return {
-      durationSec: interpolateLinear(RUMBLE_INTERVAL_SEC, random()),
-      gain: interpolateLinear(RUMBLE_GAIN, proximity),
-      attackSec: interpolateLinear(RUMBLE_ATTACK_SEC, 1 - proximity),
-      decaySec: interpolateLinear(RUMBLE_DECAY_SEC, random()),
-      startCutoffHz: interpolateLinear(RUMBLE_START_CUTOFF_HZ, proximity),
-    };
-  });
+  const rumbles = createEventSequence(createRumble, random);
   const getRoll = createSmoothNoise(ROLL_RANGE, ROLL_STEP_SEC, random);
   const getGain = rumbles.createSignal(({ gain, attackSec, decaySec }, rumbleSec) => {
     if (rumbleSec >= decaySec) return 0;

@@ -20,7 +20,7 @@ const FILTERS = [
   { type: 'peaking', q: 7, gainDb: 10, rangeHz: [170, 340] },
   { type: 'peaking', q: 12, gainDb: 9, rangeHz: [430, 900] },
   // The shelf restores the high frequencies that the bandpass filter attenuates.
-  { type: 'highshelf', gainDb: 11, rangeHz: [2700, 1700] },
+  { type: 'highshelf', gainDb: 9.5, rangeHz: [2700, 1700] },
   { type: 'bandpass', q: 0.45, rangeHz: [60, 160] },
 ] as const;
 
@@ -34,19 +34,26 @@ const BUFFETING_STEP_SEC = 0.7;
 const GAIN_POINTS_PER_SEC = 3;
 const FILTER_POINTS_PER_SEC = 1;
 
+interface Gust {
+  durationSec: number;
+  peakSec: number;
+  /** Wind speeds, from 0 to 1. */
+  rise: Range;
+  fall: Range;
+}
+
+function createGust(random: Random, previousGust?: Gust): Gust {
+  const startSpeed = previousGust?.fall[1] ?? interpolateLinear(LULL_SPEED, random());
+  const peakSpeed = interpolateLinear(PEAK_SPEED, random());
+  const endSpeed = interpolateLinear(LULL_SPEED, random());
+  const durationSec = interpolateLinear(GUST_DURATION_SEC, random());
+  const peakSec = durationSec * interpolateLinear(GUST_PEAK_FRACTION, random());
+  return { durationSec, peakSec, rise: [startSpeed, peakSpeed], fall: [peakSpeed, endSpeed] };
+}
+
 /** Returns a function that maps the wind speed, from calm to the strongest gust, onto a range. */
 function createWindSpeed(random: Random): (range: Range) => Signal {
-  let endSpeed = interpolateLinear(LULL_SPEED, random());
-  const gusts = createEventSequence(() => {
-    const startSpeed = endSpeed;
-    endSpeed = interpolateLinear(LULL_SPEED, random());
-    const durationSec = interpolateLinear(GUST_DURATION_SEC, random());
-    const peakSec = durationSec * interpolateLinear(GUST_PEAK_FRACTION, random());
-    const peakSpeed = interpolateLinear(PEAK_SPEED, random());
-    const rise: Range = [startSpeed, peakSpeed];
-    const fall: Range = [peakSpeed, endSpeed];
-    return { durationSec, peakSec, rise, fall };
-  });
+  const gusts = createEventSequence(createGust, random);
   return (range) =>
     gusts.createSignal(({ durationSec, peakSec, rise, fall }, gustSec) => {
       const speed =

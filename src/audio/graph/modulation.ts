@@ -1,3 +1,4 @@
+import { createSeededRandom, type Random } from '../random';
 import type { SynthesisParam } from '../synthesis-context';
 import { getEarliestStartSec } from './audio-clock';
 import type { Voice } from './voice';
@@ -5,6 +6,7 @@ import type { Voice } from './voice';
 const CURVE_DURATION_SEC = 40;
 // Engines reject curves that overlap, even by a rounding error.
 const CURVE_GAP_SEC = 0.001;
+const SEED_COUNT = 1_000_000;
 
 /** Returns a parameter's value. It is called with increasing times, starting at 0. */
 export type Signal = (elapsedSec: number) => number;
@@ -50,22 +52,25 @@ interface EventSequence<Event> {
   createSignal(getValue: (event: Event, eventSec: number) => number): Signal;
 }
 
-/** An endless series of consecutive events, such as waves, that several signals can follow. */
+/**
+ * An endless series of consecutive events, such as waves, that several signals can follow. Each
+ * signal generates the same series from one seed, so no event is stored. `createEvent` must depend
+ * only on its arguments.
+ */
 export function createEventSequence<Event extends { durationSec: number }>(
-  createEvent: (index: number) => Event,
+  createEvent: (random: Random, previousEvent?: Event) => Event,
+  random: Random,
 ): EventSequence<Event> {
-  const events: Event[] = [];
-  const getEvent = (index: number): Event => (events[index] ??= createEvent(index));
+  const seed = 1 + Math.floor(random() * SEED_COUNT);
   return {
     createSignal(getValue) {
-      let index = 0;
-      let event = getEvent(index);
+      const eventRandom = createSeededRandom(seed);
+      let event = createEvent(eventRandom);
       let startSec = 0;
       return (elapsedSec) => {
         while (elapsedSec >= startSec + event.durationSec) {
           startSec += event.durationSec;
-          index += 1;
-          event = getEvent(index);
+          event = createEvent(eventRandom, event);
         }
         return getValue(event, elapsedSec - startSec);
       };

@@ -5,9 +5,9 @@ import {
   renderMix,
   renderMixAfterFadeIn,
 } from '../../../test/audio/render';
-import { createSeededRandom } from '../../../test/audio/seeded-random';
 import { measurePeak, measureRmsDb } from '../../../test/audio/signal-analysis';
 import { AMBIENCE_KINDS } from '../../domain/sound/mix-recipe';
+import { createSeededRandom } from '../random';
 
 test('the steady ambiences are within 6 dB of each other', async () => {
   const kinds = AMBIENCE_KINDS.filter((kind) => kind !== 'thunder');

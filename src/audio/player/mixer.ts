@@ -5,7 +5,7 @@ import { playSurf } from '../ambience/surf';
 import { playThunder } from '../ambience/thunder';
 import { playWind } from '../ambience/wind';
 import { getEarliestStartSec } from '../graph/audio-clock';
-import { applyVolume, type Envelope, multiplyEnvelopes } from '../graph/envelope';
+import { applyVolume, type Envelope, getEnvelopeLevel, multiplyEnvelopes } from '../graph/envelope';
 import type { Voice, VoiceFactory } from '../graph/voice';
 import type { Random } from '../random';
 import type { SynthesisContext } from '../synthesis-context';
@@ -57,6 +57,17 @@ function listStems({ beat, ambience, accent }: Mix, random: Random): Stem[] {
   return stems;
 }
 
+/** Returns `envelope` with a fade-in from the level that `previousEnvelope` has at `startSec`. */
+function applyFadeIn(envelope: Envelope, previousEnvelope: Envelope, startSec: number): Envelope {
+  const startLevel = getEnvelopeLevel(previousEnvelope, startSec);
+  const targetLevel = getEnvelopeLevel(envelope, startSec);
+  if (startLevel >= targetLevel) return envelope;
+  return multiplyEnvelopes(envelope, [
+    { timeSec: startSec, level: startLevel / targetLevel },
+    { timeSec: startSec + MIX_FADE_SEC * (targetLevel - startLevel), level: 1 },
+  ]);
+}
+
 interface Mixer {
   /** Starts, replaces or stops only the stems that differ from those that are playing. */
   playMix(mix: Mix, envelope: Envelope): void;
@@ -69,7 +80,7 @@ export function createMixer(
   random: Random,
 ): Mixer {
   const voicesByKey = new Map<string, Voice>();
-  let fadeInStartSec: number | undefined;
+  let mixEnvelope: Envelope = [];
 
   function startStem({ key, play }: Stem): Voice {
     const voice = addVoice(0);
@@ -95,20 +106,15 @@ export function createMixer(
       }));
       stopOtherStems(stems, STEM_FADE_OUT_SEC);
 
-      // The mix fades in also when it starts in the middle of a span, as it does on resume.
-      fadeInStartSec ??= getEarliestStartSec(audioContext);
-      const fadedEnvelope = multiplyEnvelopes(envelope, [
-        { timeSec: fadeInStartSec, level: 0 },
-        { timeSec: fadeInStartSec + MIX_FADE_SEC, level: 1 },
-      ]);
+      mixEnvelope = applyFadeIn(envelope, mixEnvelope, getEarliestStartSec(audioContext));
       for (const { voice, volume } of channels) {
-        voice.setEnvelope(applyVolume(fadedEnvelope, volume));
+        voice.setEnvelope(applyVolume(mixEnvelope, volume));
         voice.extendSchedule();
       }
     },
     stopMix(fadeSec) {
       stopOtherStems([], fadeSec);
-      fadeInStartSec = undefined;
+      mixEnvelope = [];
     },
   };
 }

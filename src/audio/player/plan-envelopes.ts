@@ -28,8 +28,10 @@ function getSpanEnvelope(span: TimeSpan, nextStartMs: number, clock: ClockReadin
   // When the next span follows closely, the fade starts early enough to end before it.
   const silentSec = Math.min(endSec + MIX_FADE_SEC, nextStartSec);
   const fadeSec = Math.min(MIX_FADE_SEC, (silentSec - startSec) / 2);
+  // The mixer fades in a span that has started, from the level that is playing.
+  const startLevel = span.startMs <= clock.nowMs ? 1 : 0;
   return [
-    { timeSec: startSec, level: 0 },
+    { timeSec: startSec, level: startLevel },
     { timeSec: startSec + fadeSec, level: 1 },
     { timeSec: silentSec - fadeSec, level: 1 },
     { timeSec: silentSec, level: 0 },

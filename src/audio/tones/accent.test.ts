@@ -2,7 +2,7 @@ import { buildStems } from '../../../test/audio/playback';
 import { renderMix, renderMixAfterFadeIn } from '../../../test/audio/render';
 import { measureClickDb, measureToneDb } from '../../../test/audio/signal-analysis';
 
-test('strikes a ringing bowl again without a click', async () => {
+test('the bowl starts, decays and starts again without a click', async () => {
   const { left } = await renderMix(buildStems({ accent: { kind: 'bowl' } }), 50);
 
   expect(measureClickDb(left)).toBeLessThan(-70);

@@ -20,8 +20,8 @@ const BOWL_TIMBRE: Timbre = {
   amplitude: 0.15,
   attackSec: 0.03,
   partials: [
-    { ratio: 1, levelDb: -2, t60Sec: 25, beatHz: 1.1 },
-    { ratio: 2.81, levelDb: 0, t60Sec: 25, beatHz: 2.9 },
+    { ratio: 1, levelDb: -2, t60Sec: 22, beatHz: 1.1 },
+    { ratio: 2.81, levelDb: 0, t60Sec: 22, beatHz: 2.9 },
     { ratio: 5.17, levelDb: -7, t60Sec: 11 },
     { ratio: 8.08, levelDb: -14, t60Sec: 11, beatHz: 4.3 },
   ],
@@ -30,8 +30,8 @@ const BOWL_TIMBRE: Timbre = {
 /** The modes of a tube that hangs freely. */
 const CHIME_WAVEFORM: SineComponent[] = [
   { ratio: 1, levelDb: 0 },
-  { ratio: 2.75, levelDb: -11 },
-  { ratio: 5.375, levelDb: -22 },
+  { ratio: 2.8, levelDb: -11 },
+  { ratio: 5.4, levelDb: -22 },
 ];
 const CHIME_TIMBRE: Omit<Timbre, 'baseHz'> = {
   amplitude: 0.073,
@@ -55,14 +55,13 @@ const DAMPING_DURATION_SEC = 5;
 const DAMPING_LEAD_SEC = 0.02;
 
 interface Instrument {
+  /** Each is longer than a strike stays audible. */
   intervalsSec: Record<Accent['rate'], Range>;
   scheduleAccent(timeSec: number): void;
 }
 
 function strikeResonator(resonator: Resonator, timeSec: number, random: Random): void {
-  if (resonator.canScheduleStrike()) {
-    resonator.scheduleStrike(timeSec, interpolateLinear(VELOCITY_RANGE, random()));
-  }
+  resonator.scheduleStrike(timeSec, interpolateLinear(VELOCITY_RANGE, random()));
 }
 
 function createBowl(voice: Voice, random: Random): Instrument {

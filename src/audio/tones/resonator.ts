@@ -2,6 +2,7 @@ import { getEarliestStartSec } from '../graph/audio-clock';
 import { startAudioTimer } from '../graph/ended-event';
 import { type Envelope, getEnvelopeLevel } from '../graph/envelope';
 import type { Voice, VoiceFactory } from '../graph/voice';
+import type { SynthesisParam } from '../synthesis-context';
 import type { Timbre, TimbrePartial } from './timbres';
 import { createToneLoop, type Tone } from './tone-loop';
 
@@ -10,12 +11,15 @@ const DETUNED_SHARE = 0.25;
 const TIME_CONSTANTS_PER_T60 = Math.log(1000);
 /** After this many T60 a strike is 72 dB down, and its sources can stop without a click. */
 const AUDIBLE_T60_COUNT = 1.2;
-// A strike takes three of the 64 events that the phone's engine keeps per parameter.
-const MAX_PENDING_STRIKE_COUNT = 20;
+
+/** The gain of the partials that decay at one rate. */
+interface Decay {
+  gain: SynthesisParam;
+  t60Sec: number;
+}
 
 export interface Resonator {
-  canScheduleStrike(): boolean;
-  /** `velocity` is from 0 to 1. Strikes are scheduled in the order of their times. */
+  /** `velocity` is from 0 to 1. Throws unless the previous strike is inaudible by `timeSec`. */
   scheduleStrike(timeSec: number, velocity: number): void;
 }
 
@@ -52,12 +56,12 @@ function getLoopStartSec(earliestSec: number, loopSec: number, zeroPhaseSec?: nu
 }
 
 /** Additive synthesis: steady partials behind gains that rise at a strike and then decay. */
-export function createResonator(voice: Voice, timbre: Timbre, zeroPhaseSec?: number): Resonator {
+function playPartials(voice: Voice, timbre: Timbre, zeroPhaseSec?: number): Decay[] {
   const { audioContext } = voice;
   const nyquistHz = audioContext.sampleRate / 2;
   const partials = timbre.partials.filter(({ ratio }) => timbre.baseHz * ratio < nyquistHz);
   // Partials that decay at one rate share a gain, which is the most expensive node.
-  const decays = [...new Set(partials.map(({ t60Sec }) => t60Sec))].map((t60Sec) => {
+  return [...new Set(partials.map(({ t60Sec }) => t60Sec))].map((t60Sec) => {
     const node = audioContext.createGain();
     node.gain.value = 0;
     node.connect(voice.output);
@@ -69,35 +73,49 @@ export function createResonator(voice: Voice, timbre: Timbre, zeroPhaseSec?: num
       const earliestSec = getEarliestStartSec(audioContext);
       voice.playLoop(loop, node, getLoopStartSec(earliestSec, loop.duration, zeroPhaseSec));
     }
-    return { gain: node.gain, timeConstantSec: t60Sec / TIME_CONSTANTS_PER_T60 };
+    return { gain: node.gain, t60Sec };
   });
-  let lastPeak = { timeSec: 0, level: 0 };
-  let peakTimesSec: number[] = [];
+}
 
+/** The points are `attackSec` apart. The last is 0, so the gain is constant between strikes. */
+function createStrikeCurve(velocity: number, attackSec: number, t60Sec: number): Float32Array {
+  const lastIndex = Math.ceil((AUDIBLE_T60_COUNT * t60Sec) / attackSec);
+  const decayPerPoint = Math.exp((-TIME_CONSTANTS_PER_T60 * attackSec) / t60Sec);
+  const curve = new Float32Array(lastIndex + 1);
+  let level = velocity;
+  for (let index = 1; index < lastIndex; index++) {
+    curve[index] = level;
+    level *= decayPerPoint;
+  }
+  return curve;
+}
+
+/** Plays every strike of `timbre` on the same nodes. */
+export function createResonator(voice: Voice, timbre: Timbre): Resonator {
+  const decays = playPartials(voice, timbre);
   return {
-    canScheduleStrike() {
-      peakTimesSec = peakTimesSec.filter((timeSec) => timeSec >= audioContext.currentTime);
-      return peakTimesSec.length < MAX_PENDING_STRIKE_COUNT;
-    },
     scheduleStrike(timeSec, velocity) {
-      const peakSec = timeSec + timbre.attackSec;
-      for (const { gain, timeConstantSec } of decays) {
-        const decayRatio = Math.exp((lastPeak.timeSec - timeSec) / timeConstantSec);
-        gain.setValueAtTime(lastPeak.level * decayRatio, timeSec);
-        gain.linearRampToValueAtTime(velocity, peakSec);
-        gain.setTargetAtTime(0, peakSec, timeConstantSec);
+      for (const { gain, t60Sec } of decays) {
+        const curve = createStrikeCurve(velocity, timbre.attackSec, t60Sec);
+        // Without this event, node-web-audio-api applies the curve before its start time.
+        gain.setValueAtTime(0, timeSec);
+        gain.setValueCurveAtTime(curve, timeSec, (curve.length - 1) * timbre.attackSec);
       }
-      lastPeak = { timeSec: peakSec, level: velocity };
-      peakTimesSec.push(peakSec);
     },
   };
 }
 
 /** Strikes `timbre` once, and returns the time at which it has become inaudible. */
 export function scheduleNote(voice: Voice, timbre: Timbre, startSec: number): number {
-  createResonator(voice, timbre, startSec).scheduleStrike(startSec, 1);
+  const peakSec = startSec + timbre.attackSec;
+  for (const { gain, t60Sec } of playPartials(voice, timbre, startSec)) {
+    // Unlike a value curve, these events cannot throw if `startSec` has just passed.
+    gain.setValueAtTime(0, startSec);
+    gain.linearRampToValueAtTime(1, peakSec);
+    gain.setTargetAtTime(0, peakSec, t60Sec / TIME_CONSTANTS_PER_T60);
+  }
   const longestT60Sec = Math.max(...timbre.partials.map(({ t60Sec }) => t60Sec));
-  return startSec + timbre.attackSec + AUDIBLE_T60_COUNT * longestT60Sec;
+  return peakSec + AUDIBLE_T60_COUNT * longestT60Sec;
 }
 
 /** Schedules a note that stops by itself, and that `voice.fadeOut` can stop sooner. */
