@@ -19,7 +19,7 @@ const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
 const RUMBLE_DECAY_SEC: Range = [13, 19];
 const RUMBLE_GAIN: Range = [0.65, 1];
 /** A nearer strike is louder, brighter and more sudden. */
-const RUMBLE_START_CUTOFF_HZ: Range = [1100, 3000];
+const RUMBLE_START_CUTOFF_HZ: Range = [1000, 2600];
 const RUMBLE_END_CUTOFF_HZ = 110;
 const ROLL_RANGE: Range = [0.3, 1];
 const ROLL_STEP_SEC = 0.3;
