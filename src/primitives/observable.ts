@@ -1,5 +1,13 @@
 export type Unsubscribe = () => void;
 
+export function subscribeToAll(
+  subscribeFunctions: ((listener: () => void) => Unsubscribe)[],
+  listener: () => void,
+): Unsubscribe {
+  const subscriptions = subscribeFunctions.map((subscribe) => subscribe(listener));
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
 export interface Emitter<Event> {
   subscribe: (listener: (event: Event) => void) => Unsubscribe;
   emit: (event: Event) => void;

@@ -1,7 +1,9 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import isEqual from 'fast-deep-equal/es6';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 
 import type { Session } from '../../domain/session/session';
-import type { Observable } from '../../primitives/observable';
+import { subscribeToAll, type Observable } from '../../primitives/observable';
+import type { Application } from '../create-application';
 import type { TableName, Tables, ValueName, Values } from '../storage/storage-schema';
 import { useApplication } from './application-context';
 
@@ -9,36 +11,47 @@ export function useObservable<Value>(observable: Observable<Value>): Value {
   return useSyncExternalStore(observable.subscribe, observable.get);
 }
 
-export function useValue<Name extends ValueName>(valueName: Name): Values[Name] {
-  const { storage } = useApplication();
+/**
+ * Calls `selectValue` after every storage change, session update and app state change, and renders
+ * the caller only when the result is not deeply equal to the previous one. React calls it several
+ * times in one render, so the result must not change with every millisecond of `nowMs`.
+ */
+export function useSelector<Value>(
+  selectValue: (application: Application, nowMs: number) => Value,
+): Value {
+  const application = useApplication();
+  const { storage, sessionController, isForeground, services } = application;
+  const selection = useRef<{ value: Value }>(undefined);
   const subscribe = useCallback(
-    (listener: () => void) => storage.subscribeToValue(valueName, listener),
-    [storage, valueName],
+    (listener: () => void) =>
+      subscribeToAll(
+        [storage.subscribe, sessionController.subscribeToUpdates, isForeground.subscribe],
+        listener,
+      ),
+    [storage, sessionController, isForeground],
   );
-  return useSyncExternalStore(subscribe, () => storage.getValue(valueName));
+  return useSyncExternalStore(subscribe, () => {
+    const value = selectValue(application, services.clock.getNowMs());
+    if (!selection.current || !isEqual(selection.current.value, value)) {
+      selection.current = { value };
+    }
+    return selection.current.value;
+  });
 }
 
-function useTableSnapshot<Snapshot>(tableName: TableName, getSnapshot: () => Snapshot): Snapshot {
-  const { storage } = useApplication();
-  const subscribe = useCallback(
-    (listener: () => void) => storage.subscribeToTable(tableName, listener),
-    [storage, tableName],
-  );
-  return useSyncExternalStore(subscribe, getSnapshot);
+export function useValue<Name extends ValueName>(valueName: Name): Values[Name] {
+  return useSelector(({ storage }) => storage.getValue(valueName));
 }
 
 export function useRecords<Name extends Exclude<TableName, 'sessions'>>(
   tableName: Name,
 ): readonly Tables[Name][] {
-  const { storage } = useApplication();
-  return useTableSnapshot(tableName, () => storage.getRecords(tableName));
+  return useSelector(({ storage }) => storage.getRecords(tableName));
 }
 
 /** Returns undefined until the whole history has loaded. */
 export function useSessions(): readonly Session[] | undefined {
-  const { storage } = useApplication();
-  const isLoaded = useObservable(storage.historyStatus) === 'loaded';
-  return useTableSnapshot('sessions', () =>
-    isLoaded ? storage.getRecords('sessions') : undefined,
+  return useSelector(({ storage }) =>
+    storage.historyStatus.get() === 'loaded' ? storage.getRecords('sessions') : undefined,
   );
 }

@@ -110,7 +110,7 @@ export function createSessionController(
   function updateSession(action?: SessionAction): Promise<void> {
     return enqueueTask(async () => {
       // The write retries a failed load and rejects, but a setback must be measured before that.
-      await Promise.allSettled([storage.loadEssentials()]);
+      await Promise.allSettled([storage.loadLaunchData()]);
       const queuedCommands = await commandReader.readCommands(!action || isSessionOver());
       const newEvents = await writeUpdate(queuedCommands, action);
       await removeQueuedCommands(queuedCommands);

@@ -22,6 +22,7 @@ export interface ReactiveTables {
   listPutChanges: () => TableChange[];
   /** Listeners run once, after the last change. */
   applyChanges: (changes: TableChange[]) => void;
+  subscribe: (listener: () => void) => Unsubscribe;
   subscribeToTable: (tableName: string, listener: () => void) => Unsubscribe;
   subscribeToRecord: (tableName: string, id: string, listener: () => void) => Unsubscribe;
   subscribeToChanges: (
@@ -92,6 +93,10 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
         rows: Object.entries(table).map(([id, row]) => ({ id, json: row[JSON_CELL_ID] as string })),
       })),
     applyChanges: (changes) => tinybase.transaction(() => changes.forEach(applyChange)),
+    subscribe: (listener) => {
+      const listenerId = tinybase.addTablesListener(() => callListener(listener));
+      return () => tinybase.delListener(listenerId);
+    },
     subscribeToTable: (tableName, listener) => {
       const listenerId = tinybase.addTableListener(tableName, () => callListener(listener));
       return () => tinybase.delListener(listenerId);

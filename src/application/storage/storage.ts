@@ -1,6 +1,11 @@
 import { getStorageFault } from '../../domain/storage/storage-fault';
 import { createLoader, type LoadStatus } from '../../primitives/loader';
-import { createObservable, type Observable, type Unsubscribe } from '../../primitives/observable';
+import {
+  createObservable,
+  subscribeToAll,
+  type Observable,
+  type Unsubscribe,
+} from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
 import type { Database, DatabaseFile, TableChange } from '../../services/database';
 import { createInvalidRows } from './invalid-rows';
@@ -30,7 +35,7 @@ export interface Storage {
   /** True from when SQLite cannot read a page until `rebuildDatabase`. Writes may fail meanwhile. */
   isCorrupt: Observable<boolean>;
   /** Resolves when everything but the sessions is loaded. It retries a failed load. */
-  loadEssentials: () => Promise<void>;
+  loadLaunchData: () => Promise<void>;
   /** Resolves when the sessions are loaded too. It retries a failed load. */
   loadHistory: () => Promise<void>;
   /** Returns the records in no particular order, as the same array until the table changes. */
@@ -46,6 +51,8 @@ export interface Storage {
   readDatabaseFile: (databaseFile: DatabaseFile) => Promise<Uint8Array>;
   /** Replaces the database with a new one that has every readable row, valid or not. */
   rebuildDatabase: (databaseFile: DatabaseFile) => Promise<void>;
+  /** The listener runs after any record, value or load status has changed. */
+  subscribe: (listener: () => void) => Unsubscribe;
   subscribeToTable: (tableName: TableName, listener: () => void) => Unsubscribe;
   subscribeToValue: (valueName: ValueName, listener: () => void) => Unsubscribe;
   /** The listener runs for each session that is loaded or changed, before any table listener. */
@@ -75,7 +82,7 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     }
   }
 
-  const essentials = createLoader(async () => {
+  const launchData = createLoader(async () => {
     await loadTable(loadContext, VALUES_TABLE_NAME);
     for (const tableName of TABLE_NAMES) {
       if (tableName !== 'sessions') await loadTable(loadContext, tableName);
@@ -83,12 +90,12 @@ export function createStorage(database: Database, reportError: (error: unknown) 
   });
 
   const history = createLoader(async () => {
-    await essentials.load();
+    await launchData.load();
     await loadTable(loadContext, 'sessions');
   });
 
   function isLoaded(tableName: string): boolean {
-    return (tableName === 'sessions' ? history : essentials).status.get() === 'loaded';
+    return (tableName === 'sessions' ? history : launchData).status.get() === 'loaded';
   }
 
   function assertLoaded(tableName: string): void {
@@ -96,12 +103,12 @@ export function createStorage(database: Database, reportError: (error: unknown) 
   }
 
   return {
-    loadStatus: essentials.status,
+    loadStatus: launchData.status,
     historyStatus: history.status,
-    getLoadError: essentials.getError,
+    getLoadError: launchData.getError,
     invalidRowKeys: invalidRows.keys,
     isCorrupt,
-    loadEssentials: essentials.load,
+    loadLaunchData: launchData.load,
     loadHistory: history.load,
     getRecords: <Name extends TableName>(tableName: Name) => {
       assertLoaded(tableName);
@@ -117,7 +124,7 @@ export function createStorage(database: Database, reportError: (error: unknown) 
       return storedValue ?? DEFAULT_VALUES[valueName];
     },
     runTransaction: async (collectChanges) => {
-      await essentials.load();
+      await launchData.load();
       return enqueueTask(async () => {
         const changes: TableChange[] = [];
         const result = collectChanges(createTransaction(changes));
@@ -138,6 +145,11 @@ export function createStorage(database: Database, reportError: (error: unknown) 
         isCorrupt.set(false);
       });
     },
+    subscribe: (listener) =>
+      subscribeToAll(
+        [tables.subscribe, launchData.status.subscribe, history.status.subscribe],
+        listener,
+      ),
     subscribeToTable: (tableName, listener) =>
       tables.subscribeToTable(tableName, () => {
         if (isLoaded(tableName)) listener();

@@ -24,7 +24,7 @@ test.each([0, 500, 1001])('loads all of %i sessions', async (sessionCount) => {
 test('refuses to return sessions before all of them have loaded', async () => {
   const { storage } = await createStorageWithSessions([buildSession()]);
 
-  await storage.loadEssentials();
+  await storage.loadLaunchData();
 
   expect(() => storage.getRecords('sessions')).toThrow(
     'table "sessions" was read before it loaded',
