@@ -1,2 +1,2 @@
-export { RootCrashScreen as ErrorBoundary } from '../features/shell/root-crash-screen';
+export { RootCrashScreen as ErrorBoundary } from '../features/shell/error-boundaries';
 export { RootLayout as default } from '../features/shell/root-layout';

@@ -8,7 +8,7 @@ import { buildHeatmap, get52WeekRange, splitRange } from '../../domain/history/h
 import { describeCells, describeMonths } from '../../domain/history/heatmap-description';
 import type { DayIndex } from '../../domain/history/local-day';
 import { formatCount } from '../../domain/text/format-count';
-import { getAdjustableProps } from '../../ui/inputs/adjustable-props';
+import { getAdjustableProps } from '../../ui/inputs/adjustable-value';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { stepValue } from '../../ui/inputs/value-range';
 import { SPACING } from '../../ui/theme/tokens';

@@ -13,8 +13,7 @@ import { MIN_LOGGED_SEC } from '../../domain/session/outcome';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Option } from '../../ui/inputs/option';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
-import { Row } from '../../ui/layout/row';
-import { RowNote } from '../../ui/layout/row-note';
+import { Row, RowNote } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import type { FieldsProps } from './fields-props';
 

@@ -1,8 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../ui/layout/use-layout';
+import { SPACING } from '../../ui/theme/tokens';
 import { StackScreen } from '../navigation/stack-screen';
-import { CenteredColumn } from './centered-column';
 
 /**
  * Centers `figure` above `children`, or beside them on a phone in landscape. `banner` comes last,
@@ -25,3 +26,12 @@ export function CenteredScreen({
     </StackScreen>
   );
 }
+
+/** Centers its children in the space that a screen has left. */
+export function CenteredColumn({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.column}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+});

@@ -1,17 +1,46 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
+import { useObservable } from '../../application/react/storage-hooks';
 import { CLARITY_RANGE } from '../../domain/session/session';
+import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { Slider } from '../../ui/inputs/slider';
 import { Text } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { CenteredScreen } from './centered-screen';
-import { AUTO_SKIP_SEC, useAutoSkip } from './use-auto-skip';
+
+export const AUTO_SKIP_SEC = 10;
+
+/** Calls `onSkip` unless there is input or a screen reader is on. Returns whether it is waiting. */
+export function useAutoSkip(hasInput: boolean, onSkip: () => void): boolean {
+  const application = useApplication();
+  const { clock, device } = application.services;
+  const { reportError } = application.errorReporter;
+  const isForeground = useObservable(application.isForeground);
+  // A session can end behind the mixer.
+  const isFocused = useIsFocused();
+  const [hasScreenReader, setHasScreenReader] = useState<boolean>();
+  const skipCheckIn = useEffectEvent(onSkip);
+  const isWaiting = isForeground && isFocused && !hasInput && hasScreenReader === false;
+
+  useEffect(() => {
+    device
+      .isScreenReaderEnabled()
+      .then(setHasScreenReader, (error: unknown) => reportError('session', error));
+  }, [device, isForeground, reportError]);
+
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    return clock.startTimer(AUTO_SKIP_SEC * SECOND_MS, () => skipCheckIn());
+  }, [clock, isWaiting]);
+
+  return isWaiting;
+}
 
 const INITIAL_SLIDER_VALUE = 5;
 

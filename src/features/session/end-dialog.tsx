@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
@@ -6,10 +6,11 @@ import { getEndOptions } from '../../domain/session/end-options';
 import type { Outcome } from '../../domain/session/outcome';
 import { formatCount } from '../../domain/text/format-count';
 import { formatDuration } from '../../domain/time/format-duration';
+import { createRangeSchema } from '../../domain/validation/field-schemas';
 import type { ButtonProps } from '../../ui/inputs/button';
+import { TextField } from '../../ui/inputs/text-field';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
-import { RealLengthPanel } from './real-length-panel';
 import { getMsUntilNextSecond, useProgress } from './use-progress';
 
 function describeOutcome(outcome: Outcome, actualSec: number): string {
@@ -71,5 +72,46 @@ function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement
       }
       onClose={onClose}
     />
+  );
+}
+
+interface RealLengthPanelProps {
+  timerSec: number;
+  onConfirm: (actualSec: number) => void;
+  onClose: () => void;
+}
+
+/** Asks for the length of an open-ended sit whose timer was probably left running. */
+export function RealLengthPanel({
+  timerSec,
+  onConfirm,
+  onClose,
+}: RealLengthPanelProps): ReactElement {
+  const timerMin = Math.floor(timerSec / 60);
+  const [text, setText] = useState(String(timerMin));
+  const minutes = Number(text);
+  const { error } = createRangeSchema({ min: 1, max: timerMin, step: 1 }).safeParse(minutes);
+  return (
+    <DialogPanel
+      title="How long did you sit?"
+      message={`The timer shows ${formatDuration(timerSec)}. If it was left running, enter the real length of your sit.`}
+      actions={[
+        {
+          label: 'End session',
+          isDisabled: error !== undefined,
+          onPress: () => onConfirm(minutes * 60),
+        },
+      ]}
+      onClose={onClose}
+    >
+      <TextField
+        label="Minutes"
+        value={text}
+        onChangeText={setText}
+        inputMode="numeric"
+        selectTextOnFocus
+        error={error?.issues[0]?.message}
+      />
+    </DialogPanel>
   );
 }

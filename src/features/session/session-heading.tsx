@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   BREATH_STEP_LABELS,
@@ -10,8 +11,9 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import { describeRound, isBreak, PHASE_LABELS, type Phase } from '../../domain/session/timeline';
 import { formatDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Text } from '../../ui/theme/text';
-import { PhaseHeading } from './phase-heading';
+import { SPACING } from '../../ui/theme/tokens';
 import { SessionTime } from './session-time';
 import { useProgress } from './use-progress';
 
@@ -60,3 +62,28 @@ function BreathHeading({ session, pattern }: BreathHeadingProps): ReactElement {
     </PhaseHeading>
   );
 }
+
+interface PhaseHeadingProps {
+  label: string;
+  isPaused: boolean;
+  /** A line of detail under the label. */
+  children: ReactNode;
+}
+
+/** The phase word, which a screen reader speaks whenever it changes. */
+export function PhaseHeading({ label, isPaused, children }: PhaseHeadingProps): ReactElement {
+  const shownLabel = isPaused ? 'Paused' : label;
+  useAnnouncement(shownLabel);
+  return (
+    <View style={styles.heading}>
+      <Text variant="display" accessibilityRole="header" isCentered>
+        {shownLabel}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,16 +1,19 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable, useValue } from '../../application/react/storage-hooks';
 import { hasSessionOrSummary, savePostClarity } from '../../application/session/session-summary';
+import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
+import type { Preset } from '../../domain/presets/preset';
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
 import { Screen } from '../../ui/layout/screen';
+import { AccentProvider, ThemeProvider } from '../../ui/theme/theme';
 import { goBack } from '../navigation/go-back';
 import { useSingleInstanceRoute } from '../navigation/use-single-instance-route';
 import { CheckIn } from './check-in';
 import { RunningSessionScreen } from './running-session-screen';
-import { SessionTheme } from './session-theme';
 import { SummaryScreen } from './summary-screen';
 
 /** Follows the stored session: running, then the post check-in, then the summary. */
@@ -71,4 +74,23 @@ function ClosedSession(): ReactElement {
     }, [application]),
   );
   return <Screen />;
+}
+
+interface SessionThemeProps {
+  preset: Preset;
+  children: ReactNode;
+}
+
+/** Applies the mode's accent. Haptic guidance is for closed eyes, so its screens are black. */
+export function SessionTheme({ preset, children }: SessionThemeProps): ReactElement {
+  // The mixer opens above the session in the app's theme, and needs that theme's status bar.
+  const isFocused = useIsFocused();
+  const content = <AccentProvider name={preset.mode}>{children}</AccentProvider>;
+  if (!hasHapticGuidance(preset)) return content;
+  return (
+    <ThemeProvider name="black">
+      {isFocused && <StatusBar style="light" />}
+      {content}
+    </ThemeProvider>
+  );
 }

@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
+import { useSessions } from '../../application/react/storage-hooks';
 import { closeSummary } from '../../application/session/session-summary';
 import { startSession } from '../../application/session/start-session';
+import { formatClarityShift } from '../../domain/history/format-clarity-shift';
 import { isDriftOff } from '../../domain/presets/preset';
 import type { Outcome } from '../../domain/session/outcome';
+import { getClarityShift } from '../../domain/session/session';
 import type { SessionResult } from '../../domain/session/session-result';
 import { planBreak } from '../../domain/session/timeline';
 import { formatDuration, formatTimer } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
+import { ValueRow } from '../../ui/layout/row';
 import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Icon } from '../../ui/theme/icon';
@@ -20,8 +25,7 @@ import { SPACING } from '../../ui/theme/tokens';
 import { NewBadges } from '../badges/new-badges';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { goBack } from '../navigation/go-back';
-import { CenteredColumn } from './centered-column';
-import { ClarityShift } from './clarity-shift';
+import { CenteredColumn } from './centered-screen';
 
 const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
   completed: { title: 'Session complete', detail: 'Saved to your history' },
@@ -86,6 +90,21 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
         </View>
       </CenteredColumn>
     </Screen>
+  );
+}
+
+export function ClarityShift({ sessionId }: { sessionId: string }): ReactElement | null {
+  const session = useSessions()?.find(({ id }) => id === sessionId);
+  const shift = session && getClarityShift(session);
+  if (!session || shift === undefined) return null;
+  return (
+    <Section>
+      <ValueRow
+        label="Clarity shift"
+        detail={`From ${session.preClarity} to ${session.postClarity}`}
+        value={formatClarityShift(shift)}
+      />
+    </Section>
   );
 }
 

@@ -7,7 +7,7 @@ import { getModeMix, isModeMixLive, setModeMix } from '../../application/sound/m
 import type { Mode } from '../../domain/session/mode';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { isMixSilent } from '../../domain/sound/stems';
-import { usePendingValue } from '../../ui/inputs/use-pending-value';
+import { usePendingValue } from '../../ui/inputs/adjustable-value';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { useModeMix } from './use-mode-mix';
 

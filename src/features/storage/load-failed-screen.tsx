@@ -6,7 +6,7 @@ import { getStorageFault } from '../../domain/storage/storage-fault';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { Screen } from '../../ui/layout/screen';
-import { describeFailure } from '../feedback/describe-failure';
+import { describeFailure } from '../feedback/use-async-action';
 
 const UNCHANGED_MESSAGE = 'Nothing was changed or deleted.';
 

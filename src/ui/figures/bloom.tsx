@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -8,7 +8,17 @@ import Animated, {
 import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../theme/theme';
-import { useReducedMotion } from '../theme/use-reduced-motion';
+
+/** Follows the system setting while the app runs. Reanimated's hook reads it only at launch. */
+export function useReducedMotion(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
 
 const PETAL_ANGLES_DEG = [0, 60, 120, 180, 240, 300];
 const OPENING_ROTATION_DEG = 60;

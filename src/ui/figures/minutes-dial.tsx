@@ -10,8 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getAdjustableProps } from '../inputs/adjustable-props';
-import { usePendingValue } from '../inputs/use-pending-value';
+import { getAdjustableProps, usePendingValue } from '../inputs/adjustable-value';
 import { clampValue, stepValue, type ValueRange } from '../inputs/value-range';
 import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';

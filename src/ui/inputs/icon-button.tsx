@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../theme/icon';
-import type { IconName } from '../theme/icon-paths';
+import { Icon, type IconName } from '../theme/icon';
 import type { Tone } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SIZES } from '../theme/tokens';

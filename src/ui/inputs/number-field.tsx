@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Row, type RowProps } from '../layout/row';
 import { useFontScale } from '../theme/text';
 import { SPACING } from '../theme/tokens';
-import { Input } from './input';
 import { parseDecimal } from './parse-decimal';
-import { StepButtons } from './step-buttons';
+import { StepButtons } from './stepper';
+import { Input } from './text-field';
 import type { ValueRange } from './value-range';
 
 const INPUT_WIDTH = 56;

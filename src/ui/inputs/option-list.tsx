@@ -1,11 +1,39 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Row } from '../layout/row';
 import { Section } from '../layout/section';
 import { Icon } from '../theme/icon';
-import type { ChoiceProps } from './option';
-import { RadioOptions } from './radio-options';
+import type { ChoiceProps, Option } from './option';
+import { Touchable } from './touchable';
+
+interface RadioOptionsProps<Value> extends Omit<ChoiceProps<Value>, 'label'> {
+  optionStyle?: StyleProp<ViewStyle>;
+  renderOption: (option: Option<Value>, isSelected: boolean) => ReactNode;
+}
+
+/** One radio button per option. The caller supplies the group around them. */
+export function RadioOptions<Value>({
+  options,
+  value,
+  onChange,
+  optionStyle,
+  renderOption,
+}: RadioOptionsProps<Value>): ReactElement[] {
+  return options.map((option) => (
+    <Touchable
+      key={String(option.value)}
+      label={option.label}
+      accessibilityRole="radio"
+      accessibilityHint={option.detail}
+      aria-checked={option.value === value}
+      onPress={() => onChange(option.value)}
+      style={optionStyle}
+    >
+      {renderOption(option, option.value === value)}
+    </Touchable>
+  ));
+}
 
 export function OptionList<Value>({ label, ...choiceProps }: ChoiceProps<Value>): ReactElement {
   return (

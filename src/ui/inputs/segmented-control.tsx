@@ -5,7 +5,7 @@ import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SIZES, SPACING } from '../theme/tokens';
 import type { ChoiceProps } from './option';
-import { RadioOptions } from './radio-options';
+import { RadioOptions } from './option-list';
 
 // The track and the selected segment are drawn smaller than the touch target.
 const TRACK_INSET = 5;

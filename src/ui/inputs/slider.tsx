@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
-import { getAdjustableProps } from './adjustable-props';
+import { getAdjustableProps, usePendingValue } from './adjustable-value';
 import { usePressGuardStyle } from './press-guard';
-import { usePendingValue } from './use-pending-value';
 import { stepValue, type StepDirection, type ValueRange } from './value-range';
 
 // A screen reader crosses the whole range in at most this many swipes.

@@ -5,8 +5,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Row, type RowProps } from '../layout/row';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { usePendingValue } from './adjustable-value';
 import { Touchable } from './touchable';
-import { usePendingValue } from './use-pending-value';
 
 const THUMB_SIZE = 20;
 const SLIDE_DURATION_MS = 150;

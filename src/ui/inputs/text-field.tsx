@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ComponentPropsWithRef, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Text } from '../theme/text';
-import { SPACING } from '../theme/tokens';
+import { MAX_FONT_SCALE, Text } from '../theme/text';
+import { useTheme } from '../theme/theme';
+import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { FieldError } from './field-error';
-import { Input, type InputProps } from './input';
 
 interface TextFieldProps extends InputProps {
   /** Shown under the field while it has no error. */
@@ -33,9 +33,51 @@ export function TextField({ hint, ...inputProps }: TextFieldProps): ReactElement
   );
 }
 
+export interface InputProps extends Omit<
+  ComponentPropsWithRef<typeof TextInput>,
+  'onFocus' | 'onBlur'
+> {
+  label: string;
+  error?: string;
+}
+
+/** The text box of a field. `label` and `error` are spoken here, and drawn by the field. */
+export function Input({ label, error, style, ...inputProps }: InputProps): ReactElement {
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? theme.accent : theme.outline;
+  const borderColor = error === undefined ? validBorderColor : theme.danger;
+  return (
+    <TextInput
+      aria-label={label}
+      accessibilityHint={error}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      cursorColor={theme.accent}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        { color: theme.text, backgroundColor: theme.surface, borderColor },
+        style,
+      ]}
+      {...inputProps}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   // Lines up with the typed text, and with the title and footnote of a `Section`.
   inset: { paddingHorizontal: SPACING.lg },
   label: { fontWeight: '600' },
+  input: {
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+    fontSize: TYPOGRAPHY.body.fontSize,
+  },
+  multiline: { minHeight: 96, maxHeight: 160, paddingTop: SPACING.md, textAlignVertical: 'top' },
 });

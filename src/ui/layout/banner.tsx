@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../inputs/button';
-import { Icon } from '../theme/icon';
-import type { IconName } from '../theme/icon-paths';
+import { Icon, type IconName } from '../theme/icon';
 import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';

@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '../inputs/field-error';
 import { Touchable } from '../inputs/touchable';
-import { Icon } from '../theme/icon';
-import type { IconName } from '../theme/icon-paths';
+import { Icon, type IconName } from '../theme/icon';
 import { Text, useFontScale, type Tone } from '../theme/text';
 import { SIZES, SPACING } from '../theme/tokens';
 import { Divider } from './section';
@@ -105,6 +104,18 @@ export function LinkRow({
   );
 }
 
+/** A note about the row above it in a `Section`. */
+export function RowNote({ message }: { message: string }): ReactElement {
+  return (
+    <View style={styles.note}>
+      <Icon name="info" size={18} tone="secondaryText" />
+      <Text variant="caption" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -133,4 +144,12 @@ const styles = StyleSheet.create({
   },
   value: { flexShrink: 1, paddingVertical: SPACING.sm, textAlign: 'right' },
   error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  note: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  message: { flex: 1 },
 });

@@ -7,8 +7,7 @@ import { SIZES, SPACING } from '../theme/tokens';
 import { Banner } from './banner';
 import { ScreenHeader } from './screen-header';
 import { ScrollArea } from './scroll-area';
-import { useKeyboardVisible } from './use-keyboard-visible';
-import { useLayout } from './use-layout';
+import { useKeyboardVisible, useLayout } from './use-layout';
 
 // The form beside a figure has a fixed height, so that adding a row does not shift it.
 const MAX_FORM_PANE_HEIGHT = 780;

@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 const MIN_LANDSCAPE_PHONE_WIDTH = 560;
 const MIN_SIDE_RAIL_WIDTH = 600;
@@ -21,4 +22,16 @@ export function useLayout(): Layout {
     hasTwoPanes: width >= MIN_TWO_PANE_WIDTH,
     isLandscapePhone,
   };
+}
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function useKeyboardVisible(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import type { ViewProps } from 'react-native';
 
 import type { StepDirection } from './value-range';
@@ -17,4 +18,24 @@ export function getAdjustableProps(
     onAccessibilityAction: ({ nativeEvent }) =>
       onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
   };
+}
+
+/**
+ * Shows a changed value at once, until the promise of `onChange` settles. A control then does not
+ * jump back during a write, and returns to `value` if the write fails.
+ */
+export function usePendingValue<Value>(
+  value: Value,
+  onChange: (value: Value) => unknown,
+): [Value, (value: Value) => void] {
+  const [pendingValue, setPendingValue] = useOptimistic(value);
+
+  function changeValue(nextValue: Value): void {
+    startTransition(async () => {
+      setPendingValue(nextValue);
+      await onChange(nextValue);
+    });
+  }
+
+  return [pendingValue, changeValue];
 }

@@ -1,9 +1,24 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { Component, useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { Button } from '../../ui/inputs/button';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { Screen } from '../../ui/layout/screen';
 import { goBack } from '../navigation/go-back';
-import { CrashScreen } from './crash-screen';
+import { AppTheme } from './app-theme';
+
+export function CrashScreen({ footer }: { footer: ReactNode }): ReactElement {
+  return (
+    <Screen footer={footer}>
+      <EmptyState
+        icon="alert"
+        title="This screen stopped working"
+        message="Your history is safe, and a running timer goes on."
+      />
+    </Screen>
+  );
+}
 
 interface BoundaryProps {
   onError: (error: unknown) => void;
@@ -51,5 +66,24 @@ export function ScreenErrorBoundary({ children }: { children: ReactNode }): Reac
     <ErrorBoundary onError={(error) => errorReporter.reportError('screen', error)}>
       {children}
     </ErrorBoundary>
+  );
+}
+
+/** Replaces a root layout that threw outside a route. No navigator is mounted until `retry`. */
+export function RootCrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { adPlayer, errorReporter } = useApplication();
+
+  useEffect(() => errorReporter.reportError('screen', error), [errorReporter, error]);
+
+  function remountLayout(): Promise<void> {
+    // The root layout renders the ad, which would throw again if it was the cause.
+    adPlayer.visibleAd.get()?.closeAd();
+    return retry();
+  }
+
+  return (
+    <AppTheme setting="system">
+      <CrashScreen footer={<Button label="Try again" onPress={remountLayout} />} />
+    </AppTheme>
   );
 }
