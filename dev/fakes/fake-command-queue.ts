@@ -1,4 +1,4 @@
-import type { QueuedCommand } from '../../src/domain/session/queued-command';
+import type { QueuedCommand } from '../../src/domain/session/command';
 import type { CommandQueue } from '../../src/services/command-queue';
 
 export class FakeCommandQueue implements CommandQueue {

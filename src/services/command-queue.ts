@@ -1,4 +1,4 @@
-import type { QueuedCommand } from '../domain/session/queued-command';
+import type { QueuedCommand } from '../domain/session/command';
 
 /** The commands that widgets and controls recorded, with or without JavaScript running. */
 export interface CommandQueue {

@@ -6,7 +6,7 @@ import { getStorageFault } from '../../domain/storage/storage-fault';
 import type { Observable } from '../../primitives/observable';
 import type { Notice } from '../../services/notifications';
 import { refreshOutputs, type Core } from '../core';
-import { addValueOutput } from '../session/value-output';
+import { addValueOutput } from '../session/output-registry';
 
 const FAILURE_NOTICE_ID = 'action-failed';
 

@@ -1,4 +1,4 @@
-import type { QueuedCommand } from '../../domain/session/queued-command';
+import type { QueuedCommand } from '../../domain/session/command';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Services } from '../../services/services';
 import type { ErrorReporter } from '../error-reporter';

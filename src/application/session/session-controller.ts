@@ -1,7 +1,6 @@
 import type { ActiveSession } from '../../domain/session/active-session';
-import type { SessionAction } from '../../domain/session/command';
+import type { QueuedCommand, SessionAction } from '../../domain/session/command';
 import { getProgress } from '../../domain/session/progress';
-import type { QueuedCommand } from '../../domain/session/queued-command';
 import type { SessionEvent } from '../../domain/session/session-state';
 import { getStorageFault, type StorageFault } from '../../domain/storage/storage-fault';
 import {

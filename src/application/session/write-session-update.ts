@@ -1,6 +1,5 @@
 import { applyClockSetback } from '../../domain/session/active-session';
-import type { SessionAction } from '../../domain/session/command';
-import type { QueuedCommand } from '../../domain/session/queued-command';
+import type { QueuedCommand, SessionAction } from '../../domain/session/command';
 import { buildLoggedSession } from '../../domain/session/session-result';
 import {
   advanceState,

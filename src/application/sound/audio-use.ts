@@ -1,4 +1,4 @@
-import { getAutoResumeRemainingMs } from '../../domain/session/interruption';
+import { getAutoResumeRemainingMs } from '../../domain/session/active-session';
 import { createObservable, type Observable } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
 import type { Core } from '../core';

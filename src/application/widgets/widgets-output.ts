@@ -3,7 +3,7 @@ import { buildWidgetSnapshot, type WidgetSnapshot } from '../../domain/widgets/w
 import type { Observable } from '../../primitives/observable';
 import type { Core } from '../core';
 import type { NotificationStatus } from '../notifications/notification-output';
-import { addValueOutput } from '../session/value-output';
+import { addValueOutput } from '../session/output-registry';
 
 function getSnapshot(
   { storage, getDailySeconds }: Core,

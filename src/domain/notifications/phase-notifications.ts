@@ -1,6 +1,10 @@
 import { isDriftOff } from '../presets/preset';
-import { getTimeline, getTimestampMs, type ActiveSession } from '../session/active-session';
-import { AUTO_RESUME_WINDOW_MS } from '../session/interruption';
+import {
+  AUTO_RESUME_WINDOW_MS,
+  getTimeline,
+  getTimestampMs,
+  type ActiveSession,
+} from '../session/active-session';
 import type { Mode } from '../session/mode';
 import { describeRound, isBreak, isPractice, type Phase } from '../session/timeline';
 import type { Settings } from '../settings/settings';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { presetSchema } from '../presets/preset';
 import { mixRecipeSchema } from '../sound/mix-recipe';
+import { MINUTE_MS } from '../time/units';
 import { timestampMsSchema } from '../validation/field-schemas';
 import { sessionSchema } from './session';
 import { buildFinalBreakTimeline, buildTimeline, type Phase } from './timeline';
@@ -51,4 +52,16 @@ export function applyClockSetback(session: ActiveSession, setbackMs: number): Ac
 /** Returns the wall-clock time at which a running session reaches `elapsedMs` on its timeline. */
 export function getTimestampMs(session: ActiveSession, elapsedMs: number): number {
   return session.anchorAtMs + elapsedMs - session.anchorElapsedMs;
+}
+
+/** After a longer interruption the user has probably left the session, so it stays paused. */
+export const AUTO_RESUME_WINDOW_MS = 2 * MINUTE_MS;
+
+/** Returns how much longer the end of an interruption would resume `session`, or 0. */
+export function getAutoResumeRemainingMs(
+  session: ActiveSession | undefined,
+  nowMs: number,
+): number {
+  if (session?.interruptedAtMs === undefined) return 0;
+  return Math.max(0, session.interruptedAtMs + AUTO_RESUME_WINDOW_MS - nowMs);
 }

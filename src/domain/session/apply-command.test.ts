@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../time/units';
 import type { ActiveSession } from './active-session';
 import { applyCommand } from './apply-command';
 import type { SessionAction } from './command';
-import { getEndOptions } from './end-options';
+import { getEndOptions } from './outcome';
 import { getProgress } from './progress';
 import { getSessionResult } from './session-result';
 

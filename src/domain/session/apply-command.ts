@@ -1,7 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../time/units';
-import type { ActiveSession } from './active-session';
+import { getAutoResumeRemainingMs, type ActiveSession } from './active-session';
 import type { Command, StartAction } from './command';
-import { getAutoResumeRemainingMs } from './interruption';
 import { getProgress, type Progress } from './progress';
 import { isBreak, type Phase } from './timeline';
 

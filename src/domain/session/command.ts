@@ -1,5 +1,8 @@
+import { z } from 'zod';
+
 import type { Preset } from '../presets/preset';
 import type { MixRecipe } from '../sound/mix-recipe';
+import { idSchema } from '../validation/field-schemas';
 import type { DeviceKind } from './session';
 
 export interface StartAction {
@@ -32,3 +35,14 @@ export type SessionAction =
   | { type: 'endWithLength'; actualSec: number };
 
 export type Command = SessionAction & { timestampMs: number };
+
+export const queuedCommandSchema = z.object({
+  id: z.string().min(1),
+  /** `start` runs the last preset as a new session with the id `sessionId`. */
+  type: z.enum(['start', 'pause', 'resume']),
+  sessionId: idSchema,
+  timestampMs: z.int(),
+});
+
+/** A command from a widget or a control. Native code queues it, and the controller replays it. */
+export type QueuedCommand = z.infer<typeof queuedCommandSchema>;

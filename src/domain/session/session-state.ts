@@ -1,8 +1,7 @@
 import { applyClockSetback, type ActiveSession } from './active-session';
 import { applyCommand } from './apply-command';
-import type { Command, StartAction } from './command';
+import type { Command, QueuedCommand, StartAction } from './command';
 import { getProgress } from './progress';
-import type { QueuedCommand } from './queued-command';
 import { getSessionResult, type SessionResult } from './session-result';
 
 export type SessionEvent =

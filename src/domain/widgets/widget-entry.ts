@@ -1,6 +1,6 @@
 import { getDayIndex, type DayIndex, type DayRange } from '../history/local-day';
+import type { QueuedCommand } from '../session/command';
 import type { Mode } from '../session/mode';
-import type { QueuedCommand } from '../session/queued-command';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import type { WidgetPhase, WidgetSession, WidgetSnapshot } from './widget-snapshot';
 

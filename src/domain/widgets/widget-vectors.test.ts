@@ -7,7 +7,7 @@ import {
 import commandVectors from '../../../test/vectors/widget-commands.json';
 import snapshotVectors from '../../../test/vectors/widget-snapshots.json';
 import { planNotifications } from '../notifications/phase-notifications';
-import { queuedCommandSchema } from '../session/queued-command';
+import { queuedCommandSchema } from '../session/command';
 import { replayQueuedCommand, type SessionState } from '../session/session-state';
 import { listWidgetEntries } from './widget-entry';
 import { buildWidgetSnapshot } from './widget-snapshot';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { CommandQueueModule } from '../../../modules/timer-widgets/timer-widgets-module';
-import { queuedCommandSchema, type QueuedCommand } from '../../domain/session/queued-command';
+import { queuedCommandSchema, type QueuedCommand } from '../../domain/session/command';
 import type { CommandQueue } from '../../services/command-queue';
 import type { Device } from '../../services/device';
 

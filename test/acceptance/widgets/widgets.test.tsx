@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
-import type { QueuedCommand } from '../../../src/domain/session/queued-command';
+import type { QueuedCommand } from '../../../src/domain/session/command';
 import { MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildUuid } from '../../builders/records';
 import { START_MS } from '../../fakes/fake-clock';

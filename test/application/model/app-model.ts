@@ -1,4 +1,4 @@
-import type { QueuedCommand } from '../../../src/domain/session/queued-command';
+import type { QueuedCommand } from '../../../src/domain/session/command';
 import { putSessions, type HistoryModel, type SessionModel } from './history-model';
 import type { PlanName } from './plans';
 import {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { QueuedCommand } from '../../../src/domain/session/queued-command';
+import type { QueuedCommand } from '../../../src/domain/session/command';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { flushPromises } from '../../fakes/flush-promises';
 import { createFakeServices } from '../../harness/fake-services';

@@ -1,4 +1,4 @@
-import type { QueuedCommand } from '../../../src/domain/session/queued-command';
+import type { QueuedCommand } from '../../../src/domain/session/command';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildQueuedCommand, buildUuid } from '../../builders/records';
 import { START_MS } from '../../fakes/fake-clock';
