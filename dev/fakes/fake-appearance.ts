@@ -1,4 +1,4 @@
-import type { Appearance, ColorScheme } from '../../src/services/appearance';
+import type { Appearance, ColorScheme } from '../../src/services/device';
 
 export class FakeAppearance implements Appearance {
   theme?: { colorScheme: ColorScheme; backgroundColor: string };

@@ -1,5 +1,5 @@
-import type { PurchaseResult, Verification } from '../../src/domain/purchases/purchase-result';
-import type { Billing } from '../../src/services/billing';
+import type { PurchaseResult, Verification } from '../../src/domain/purchases/entitlement';
+import type { Billing } from '../../src/services/purchases';
 
 /** Grants the purchase locally. */
 export class FakeBilling implements Billing {

@@ -1,5 +1,5 @@
 import type { QueuedCommand } from '../../src/domain/session/command';
-import type { CommandQueue } from '../../src/services/command-queue';
+import type { CommandQueue } from '../../src/services/widgets';
 
 export class FakeCommandQueue implements CommandQueue {
   /** Push to this array to queue a command while JavaScript is not running. */

@@ -1,4 +1,4 @@
-import type { CrashHandler, CrashListener } from '../../src/services/crash-handler';
+import type { CrashHandler, CrashListener } from '../../src/services/device';
 
 export class FakeCrashHandler implements CrashHandler {
   private listener?: CrashListener;

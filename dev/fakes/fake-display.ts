@@ -1,4 +1,4 @@
-import type { Display } from '../../src/services/display';
+import type { Display } from '../../src/services/device';
 
 export class FakeDisplay implements Display {
   isKeptAwake = false;

@@ -1,4 +1,4 @@
-import { DEFAULT_FLAGS, type FeatureFlags, type Flags } from '../../src/services/feature-flags';
+import { DEFAULT_FLAGS, type FeatureFlags, type Flags } from '../../src/services/analytics';
 
 export class FakeFeatureFlags implements FeatureFlags {
   flags = DEFAULT_FLAGS;

@@ -1,5 +1,5 @@
 import type { PulseIntensity } from '../../src/domain/breath/haptic-pulses';
-import type { Haptics } from '../../src/services/haptics';
+import type { Haptics } from '../../src/services/device';
 
 export class FakeHaptics implements Haptics {
   readonly pulses: { intensity: PulseIntensity; strength: number }[] = [];

@@ -9,7 +9,7 @@ const MAX_PENDING_COUNT = 64;
 export class FakeNotifications implements Notifications {
   access: NotificationAccess = 'unrequested';
   /** What the user answers to the permission prompt. */
-  promptAnswer: NotificationAccess = 'granted';
+  promptResponse: NotificationAccess = 'granted';
   promptCount = 0;
   settingsOpenCount = 0;
   /** The notices that the system displays. */
@@ -38,7 +38,7 @@ export class FakeNotifications implements Notifications {
   async requestAccess(): Promise<void> {
     if (this.access !== 'unrequested') return;
     this.promptCount += 1;
-    this.access = this.promptAnswer;
+    this.access = this.promptResponse;
   }
 
   async openSettings(): Promise<void> {

@@ -5,7 +5,7 @@ import type {
 import type {
   NotificationEventListener,
   SessionNotification,
-} from '../../src/services/session-notification';
+} from '../../src/services/notifications';
 
 export class FakeSessionNotification implements SessionNotification {
   content?: SessionNotificationContent;

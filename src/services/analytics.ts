@@ -1,4 +1,4 @@
-import type { AnalyticsEvent } from '@focus-timer/contracts';
+import type { AnalyticsEvent, Flags } from '@focus-timer/contracts';
 import { z } from 'zod';
 
 export {
@@ -27,4 +27,10 @@ export type EventBatch = z.infer<typeof eventQueueSchema>;
 export interface Analytics {
   /** Takes at most `MAX_BATCH_EVENT_COUNT` events. It rejects when they should be sent again. */
   sendEvents: (batch: EventBatch) => Promise<void>;
+}
+
+export { DEFAULT_FLAGS, flagsSchema, type Flags } from '@focus-timer/contracts';
+
+export interface FeatureFlags {
+  fetchFlags: () => Promise<Flags>;
 }

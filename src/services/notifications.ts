@@ -1,4 +1,8 @@
 import type { PhaseNotification } from '../domain/notifications/phase-notifications';
+import type {
+  NotificationAction,
+  SessionNotificationContent,
+} from '../domain/notifications/session-notification-content';
 
 /** `granted`, or the reason why an alert can be missed. */
 export type NotificationAccess =
@@ -37,4 +41,15 @@ export interface Notifications {
   listDisplayedIds: () => Promise<string[]>;
   /** Removes a displayed alert or notice. An unknown `id` is ignored. */
   dismissNotification: (id: string) => Promise<void>;
+}
+
+/** `action` is undefined when a phase-end notification was delivered. */
+export type NotificationEventListener = (action?: NotificationAction) => Promise<void>;
+
+/** Android's one ongoing notification. It is also the foreground service while audio plays. */
+export interface SessionNotification {
+  /** Undefined removes the notification. */
+  setContent: (content: SessionNotificationContent | undefined) => Promise<void>;
+  /** An app in the background is kept running until the listener's promise resolves. */
+  setEventListener: (listener: NotificationEventListener) => void;
 }

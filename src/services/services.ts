@@ -1,24 +1,16 @@
 import type { Ads } from './ads';
-import type { Analytics } from './analytics';
-import type { AppState } from './app-state';
-import type { Appearance } from './appearance';
+import type { Analytics, FeatureFlags } from './analytics';
 import type { Audio } from './audio';
-import type { Billing } from './billing';
 import type { Cipher } from './cipher';
 import type { Clock } from './clock';
-import type { CommandQueue } from './command-queue';
-import type { CrashHandler } from './crash-handler';
 import type { Database, DatabaseFile } from './database';
 import type { DateTimePicker } from './date-time-picker';
-import type { Device } from './device';
-import type { Display } from './display';
-import type { FeatureFlags } from './feature-flags';
+import type { Appearance, AppState, CrashHandler, Device, Display, Haptics } from './device';
 import type { Files } from './files';
-import type { Haptics } from './haptics';
-import type { Notifications } from './notifications';
-import type { SessionNotification } from './session-notification';
+import type { Notifications, SessionNotification } from './notifications';
+import type { Billing } from './purchases';
 import type { WatchLink } from './watch-link';
-import type { Widgets } from './widgets';
+import type { CommandQueue, Widgets } from './widgets';
 
 /** Everything outside the app. Each entry point passes in its own implementations. */
 export interface Services {

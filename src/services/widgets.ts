@@ -1,6 +1,16 @@
+import type { QueuedCommand } from '../domain/session/command';
 import type { WidgetSnapshot } from '../domain/widgets/widget-snapshot';
 
 /** The widgets, with the Live Activity and the controls on iOS, and the tile on Android. */
 export interface Widgets {
   publishSnapshot: (snapshot: WidgetSnapshot) => Promise<void>;
+}
+
+/** The commands that widgets and controls recorded, with or without JavaScript running. */
+export interface CommandQueue {
+  /** Returns the commands in the order that they were queued, and leaves them in the queue. */
+  readCommands: () => Promise<QueuedCommand[]>;
+  removeCommands: (commandIds: string[]) => Promise<void>;
+  /** An app in the background is kept running until the listener's promise resolves. */
+  setCommandListener: (listener: () => Promise<void>) => void;
 }

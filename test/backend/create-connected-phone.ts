@@ -1,10 +1,9 @@
 import type { VerificationRequest } from '@focus-timer/contracts';
 
 import { createAds } from '../../src/platform/backend/ads';
-import { createAnalytics } from '../../src/platform/backend/analytics';
+import { createAnalytics, createFeatureFlags } from '../../src/platform/backend/analytics';
 import { createBackendClient } from '../../src/platform/backend/backend-client';
-import { createBilling } from '../../src/platform/backend/billing';
-import { createFeatureFlags } from '../../src/platform/backend/feature-flags';
+import { createBilling } from '../../src/platform/backend/purchases';
 import { FakeIap } from '../fakes/fake-iap';
 import { FakeVideoPlayer } from '../fakes/fake-video-player';
 import { createFakeServices } from '../harness/fake-services';

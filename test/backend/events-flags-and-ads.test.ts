@@ -1,10 +1,10 @@
 import { startTestServer, type TestServer } from '../../server/test/test-server';
 import { waitUntil } from '../../server/test/wait-until';
-import { watchRewardedAd } from '../../src/application/ads/watch-rewarded-ad';
+import { watchRewardedAd } from '../../src/application/ads/ad-player';
 import { trackEvent } from '../../src/application/analytics/track-event';
 import type { Application } from '../../src/application/create-application';
 import { exportSessions } from '../../src/application/transfer/export/export-sessions';
-import { completeSession } from '../harness/complete-session';
+import { completeSession } from '../harness/launch-with-session';
 import { createConnectedPhone } from './create-connected-phone';
 
 const TEA_AD = {
@@ -70,9 +70,9 @@ describe('events', () => {
     const { services, launchApp, hasLoggedError } = createConnectedPhone();
     await trackEvent(await launchApp(server.url), PURCHASE_EVENT);
     // The acknowledged event cannot be removed from the queue.
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
     await waitUntil(() => hasLoggedError('analytics'));
-    services.database.failsWrites = false;
+    services.database.isDiskFull = false;
 
     await waitForEmptyQueue(await launchApp(server.url));
 

@@ -1,11 +1,10 @@
 import { startMockServer, type MockResponse } from '../../server/test/mock-server';
 import { waitUntil } from '../../server/test/wait-until';
-import { loadAd } from '../../src/application/ads/ad-player';
-import { watchRewardedAd } from '../../src/application/ads/watch-rewarded-ad';
+import { loadAd, watchRewardedAd } from '../../src/application/ads/ad-player';
 import { trackEvent } from '../../src/application/analytics/track-event';
 import { buildPurchase } from '../fakes/fake-iap';
-import { completeSession } from '../harness/complete-session';
 import { seedDatabase } from '../harness/launch-application';
+import { completeSession } from '../harness/launch-with-session';
 import { createConnectedPhone } from './create-connected-phone';
 
 const REQUEST_TIMEOUT_MS = 15_000;

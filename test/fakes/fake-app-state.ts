@@ -1,4 +1,4 @@
-import type { AppState } from '../../src/services/app-state';
+import type { AppState } from '../../src/services/device';
 
 export class FakeAppState implements AppState {
   private state: 'active' | 'inactive' | 'background' = 'active';

@@ -13,7 +13,7 @@ export class FakeAudio implements Audio {
   plan = SILENT_PLAN;
   /** The bells that were rung outside a plan. */
   playedBells: { bell: Bell; bellVolume: number }[] = [];
-  failsToStart = false;
+  shouldFailToStart = false;
   private isHeld = false;
   private listener?: (event: AudioEvent) => void;
 
@@ -71,7 +71,7 @@ export class FakeAudio implements Audio {
   }
 
   private holdDevice() {
-    if (this.failsToStart) {
+    if (this.shouldFailToStart) {
       this.releaseDevice();
       throw new Error('Failed to resume audio context.');
     }

@@ -3,7 +3,7 @@ import type { Database, DatabaseFile, TableChange } from '../../src/services/dat
 
 export class FakeDatabase implements Database, DatabaseFile {
   tables: MemoryTables = new Map();
-  failsWrites = false;
+  isDiskFull = false;
   /** Until the file is replaced, only `salvageRows` returns rows, and writes reject. */
   isCorrupt = false;
   /** Reading this table rejects. */
@@ -27,7 +27,7 @@ export class FakeDatabase implements Database, DatabaseFile {
   }
 
   async writeChanges(changes: TableChange[]) {
-    if (this.failsWrites) throw new Error('database or disk is full');
+    if (this.isDiskFull) throw new Error('database or disk is full');
     this.assertNotCorrupt();
     return this.memory.writeChanges(changes);
   }
@@ -37,7 +37,7 @@ export class FakeDatabase implements Database, DatabaseFile {
   }
 
   async replaceFile(changes: TableChange[]) {
-    if (this.failsWrites) throw new Error('database or disk is full');
+    if (this.isDiskFull) throw new Error('database or disk is full');
     await this.memory.replaceFile(changes);
     this.isCorrupt = false;
   }

@@ -9,7 +9,7 @@ export class FakeFiles implements Files {
   sharedPdfs: HtmlDocument[] = [];
   savedFiles: (NamedFile & { mimeType: string })[] = [];
   savedPdfs: HtmlDocument[] = [];
-  cancelsSaveDialog = false;
+  shouldCancelSaveDialog = false;
   isDiskFull = false;
   private sharedAtMs?: number;
   private readonly clock: Clock;
@@ -71,7 +71,7 @@ export class FakeFiles implements Files {
 
   private recordSave<Item>(items: Item[], item: Item) {
     this.assertFreeSpace();
-    if (this.cancelsSaveDialog) return 'cancelled';
+    if (this.shouldCancelSaveDialog) return 'cancelled';
     items.push(item);
     return 'saved';
   }

@@ -1,7 +1,7 @@
 import { LIFETIME_PRODUCT_ID } from '@focus-timer/contracts';
 import type { ErrorCode, Product, Purchase } from 'expo-iap';
 
-import type { IapLibrary } from '../../src/platform/backend/billing';
+import type { IapLibrary } from '../../src/platform/backend/purchases';
 
 const LIFETIME_PRODUCT: Product = {
   id: LIFETIME_PRODUCT_ID,

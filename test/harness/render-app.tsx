@@ -2,9 +2,10 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import type { ReactNode } from 'react';
 
 import { ApplicationContext } from '../../src/application/react/application-context';
+import type { Session } from '../../src/domain/session/session';
 import { flushPromises } from '../fakes/flush-promises';
-import type { FakeServices } from './fake-services';
-import { launchApplication } from './launch-application';
+import { createFakeServices, type FakeServices } from './fake-services';
+import { launchApplication, seedDatabase } from './launch-application';
 
 /** Runs `task`, then lets the writes and renders that it caused finish. */
 export async function runAndFlush(task: () => unknown = () => undefined) {
@@ -42,4 +43,13 @@ export async function suspendApp({ appState, clock }: FakeServices, durationMs: 
   await runAndFlush(() => appState.setForeground(false));
   clock.jumpTime(durationMs);
   await runAndFlush(() => appState.setForeground(true));
+}
+
+export async function renderWithSessions(
+  sessions: Session[],
+  initialUrl: string,
+  services = createFakeServices(),
+) {
+  await seedDatabase(services, (transaction) => transaction.putRecords('sessions', sessions));
+  return { services, application: await renderApp(services, initialUrl) };
 }

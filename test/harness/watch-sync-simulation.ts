@@ -54,7 +54,7 @@ export class WatchSyncSimulation {
 
   /** Ends the faults, opens the phone app once, and delivers all that is in transit. */
   async deliverAllMessages() {
-    this.services.database.failsWrites = false;
+    this.services.database.isDiskFull = false;
     await this.restartPhone();
     while (this.sessionsInTransit.length + this.contextsInTransit.length > 0) {
       const type = this.sessionsInTransit.length > 0 ? 'deliverSession' : 'deliverContext';
@@ -67,7 +67,7 @@ export class WatchSyncSimulation {
     if (type === 'finishSession') this.finishSession();
     if (type === 'restartWatch') this.sessionsInTransit.push(...this.outbox);
     if (type === 'schedulePhoneKill') this.limitPhoneWrites(index);
-    if (type === 'toggleWriteFailure') database.failsWrites = !database.failsWrites;
+    if (type === 'toggleWriteFailure') database.isDiskFull = !database.isDiskFull;
     if (type === 'deliverSession') this.deliverSession(index);
     if (type === 'dropSession') removeMessage(this.sessionsInTransit, index);
     if (type === 'repeatSession') repeatMessage(this.sessionsInTransit, index);

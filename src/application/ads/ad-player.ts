@@ -1,6 +1,8 @@
+import { grantAdFreePass } from '../../domain/purchases/entitlement';
 import { createObservable, type Observable } from '../../primitives/observable';
 import type { Ad, AdPlayback } from '../../services/ads';
 import type { Core } from '../core';
+import type { Application } from '../create-application';
 
 /** Resolves to undefined when the backend has no ad or cannot be reached. */
 export async function loadAd({ services }: Core): Promise<Ad | undefined> {
@@ -74,4 +76,27 @@ export function createAdPlayer({ storage, services }: Core): AdPlayer {
   storage.subscribeToValue('entitlement', closeBlockedAd);
 
   return { visibleAd, showAd };
+}
+
+/** `isCancelled` is read after the load, so that a slow ad cannot open over another screen. */
+export async function watchRewardedAd(
+  application: Application,
+  isCancelled: () => boolean,
+): Promise<AdOutcome> {
+  const { storage, services, adPlayer } = application;
+  const ad = await loadAd(application);
+  if (isCancelled()) return 'closed';
+  if (!ad) return 'unavailable';
+
+  const outcome = await adPlayer.showAd(ad, 'rewarded');
+  if (outcome === 'rewarded') {
+    await storage.runTransaction((transaction) => {
+      const entitlement = grantAdFreePass(
+        storage.getValue('entitlement'),
+        services.clock.getNowMs(),
+      );
+      transaction.setValue('entitlement', entitlement);
+    });
+  }
+  return outcome;
 }

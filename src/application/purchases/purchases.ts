@@ -1,9 +1,10 @@
-import { applyPurchaseResult, isRecentlyVerified } from '../../domain/purchases/entitlement';
 import {
+  applyPurchaseResult,
   isAbortedPurchase,
+  isRecentlyVerified,
   type PurchaseResult,
   type PurchaseStatus,
-} from '../../domain/purchases/purchase-result';
+} from '../../domain/purchases/entitlement';
 import { createObservable, type Observable } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
 import { trackEvent } from '../analytics/track-event';

@@ -11,8 +11,7 @@ import { sessionResultSchema } from '../../domain/session/session-result';
 import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/settings/settings';
 import { BUILT_IN_MIXES } from '../../domain/sound/built-in-mixes';
 import { mixRecipeSchema } from '../../domain/sound/mix-recipe';
-import { eventQueueSchema } from '../../services/analytics';
-import { DEFAULT_FLAGS, flagsSchema } from '../../services/feature-flags';
+import { DEFAULT_FLAGS, eventQueueSchema, flagsSchema } from '../../services/analytics';
 
 // These names and schemas are the device database's format. Each row is parsed at load, so a new
 // optional or defaulted field needs no migration. A stricter schema would hide stored rows.

@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 
 import { DAY_MS, HOUR_MS } from '../time/units';
-import { applyPurchaseResult, FREE_ENTITLEMENT, grantAdFreePass, isAdFree } from './entitlement';
-import { combineVerifications, type Verification } from './purchase-result';
+import {
+  applyPurchaseResult,
+  combineVerifications,
+  FREE_ENTITLEMENT,
+  grantAdFreePass,
+  isAdFree,
+  type Verification,
+} from './entitlement';
 
 const LIFETIME = { lifetime: true, purchaseToken: 'stored' };
 const PROPERTY_OPTIONS = { seed: 6 };

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { watchRewardedAd } from '../../application/ads/watch-rewarded-ad';
+import { watchRewardedAd } from '../../application/ads/ad-player';
 import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/storage-hooks';
 import { Button } from '../../ui/inputs/button';

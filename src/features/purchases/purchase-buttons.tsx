@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
-import type { PurchaseStatus } from '../../domain/purchases/purchase-result';
+import type { PurchaseStatus } from '../../domain/purchases/entitlement';
 import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
 import { useAnnouncement } from '../../ui/layout/use-announcement';

@@ -1,6 +1,6 @@
-import { eventBatchResponseSchema, ROUTES } from '@focus-timer/contracts';
+import { eventBatchResponseSchema, flagsSchema, ROUTES } from '@focus-timer/contracts';
 
-import type { Analytics } from '../../services/analytics';
+import type { Analytics, FeatureFlags } from '../../services/analytics';
 import type { Device } from '../../services/device';
 import { HttpStatusError, type BackendClient } from './backend-client';
 
@@ -21,4 +21,8 @@ export function createAnalytics(backend: BackendClient, device: Device): Analyti
       }
     },
   };
+}
+
+export function createFeatureFlags(backend: BackendClient): FeatureFlags {
+  return { fetchFlags: async () => flagsSchema.parse(await backend.getJson(ROUTES.flags)) };
 }

@@ -5,10 +5,9 @@ import { Linking, Platform } from 'react-native';
 import release from '../../../release.json';
 import type { Services } from '../../services/services';
 import { createAds } from './ads';
-import { createAnalytics } from './analytics';
+import { createAnalytics, createFeatureFlags } from './analytics';
 import { createBackendClient } from './backend-client';
-import { createBilling } from './billing';
-import { createFeatureFlags } from './feature-flags';
+import { createBilling } from './purchases';
 
 type BackendServices = Pick<Services, 'ads' | 'analytics' | 'billing' | 'featureFlags'>;
 

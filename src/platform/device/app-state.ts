@@ -1,6 +1,6 @@
 import type { AppStateStatus } from 'react-native';
 
-import type { AppState } from '../../services/app-state';
+import type { AppState } from '../../services/device';
 
 interface AppStateLibrary {
   currentState: AppStateStatus;

@@ -1,7 +1,7 @@
 import type * as SystemUi from 'expo-system-ui';
 import type { Appearance as NativeAppearance } from 'react-native';
 
-import type { Appearance } from '../../services/appearance';
+import type { Appearance } from '../../services/device';
 
 interface AppearanceLibraries {
   appearance: Pick<typeof NativeAppearance, 'setColorScheme'>;

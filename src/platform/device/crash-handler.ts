@@ -1,7 +1,7 @@
 import type { ErrorUtils } from 'react-native';
 
 import type { Clock } from '../../services/clock';
-import type { CrashHandler } from '../../services/crash-handler';
+import type { CrashHandler } from '../../services/device';
 
 const LISTENER_TIMEOUT_MS = 1000;
 

@@ -2,7 +2,7 @@ import type * as Brightness from 'expo-brightness';
 import type * as KeepAwake from 'expo-keep-awake';
 import type { PlatformOSType } from 'react-native';
 
-import type { Display } from '../../services/display';
+import type { Display } from '../../services/device';
 
 const IOS_DIMMED_BRIGHTNESS = 0.05;
 // Android's scale is linear. On it, 0.05 would brighten the screen in a dark room.

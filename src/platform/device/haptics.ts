@@ -1,6 +1,6 @@
 import type * as ExpoHaptics from 'expo-haptics';
 
-import type { Haptics } from '../../services/haptics';
+import type { Haptics } from '../../services/device';
 
 export function createHaptics(
   library: Pick<typeof ExpoHaptics, 'impactAsync' | 'ImpactFeedbackStyle'>,

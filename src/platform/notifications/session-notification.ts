@@ -7,10 +7,7 @@ import {
   type SessionNotificationContent,
 } from '../../domain/notifications/session-notification-content';
 import { escapeHtml } from '../../domain/text/escape-html';
-import type {
-  NotificationEventListener,
-  SessionNotification,
-} from '../../services/session-notification';
+import type { NotificationEventListener, SessionNotification } from '../../services/notifications';
 import { getAndroidOptions } from './notification-options';
 
 const CHANNEL_ID = 'session';

@@ -3,9 +3,8 @@ import type { AppRegistry } from 'react-native';
 import type { AndroidWidgetsModule } from '../../../modules/timer-widgets/timer-widgets-module';
 import { listWidgetEntries } from '../../domain/widgets/widget-entry';
 import type { Clock } from '../../services/clock';
-import type { CommandQueue } from '../../services/command-queue';
 import type { Device } from '../../services/device';
-import type { Widgets } from '../../services/widgets';
+import type { CommandQueue, Widgets } from '../../services/widgets';
 import { createCommandQueue } from './command-queue';
 
 // RefreshTask.kt starts this task after a command, a phase end or a reboot.

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { CommandQueueModule } from '../../../modules/timer-widgets/timer-widgets-module';
 import { queuedCommandSchema, type QueuedCommand } from '../../domain/session/command';
-import type { CommandQueue } from '../../services/command-queue';
 import type { Device } from '../../services/device';
+import type { CommandQueue } from '../../services/widgets';
 
 const storedCommandsSchema = z.array(z.looseObject({ id: z.string() }));
 

@@ -1,7 +1,6 @@
 import type { IosWidgetsModule } from '../../../modules/timer-widgets/timer-widgets-module';
-import type { CommandQueue } from '../../services/command-queue';
 import type { Device } from '../../services/device';
-import type { Widgets } from '../../services/widgets';
+import type { CommandQueue, Widgets } from '../../services/widgets';
 import { createCommandQueue } from './command-queue';
 
 export function createIosWidgets(

@@ -2,9 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units';
-import { ONE_MINUTE_PRESET } from '../../harness/complete-session';
 import { createFakeServices, type FakeServices } from '../../harness/fake-services';
 import { seedDatabase } from '../../harness/launch-application';
+import { ONE_MINUTE_PRESET } from '../../harness/launch-with-session';
 import { pressControl } from '../../harness/operate-controls';
 import { advanceTime, pressButton, renderApp, runAndFlush } from '../../harness/render-app';
 

@@ -10,8 +10,7 @@ import { buildSessionAt } from '../../builders/history';
 import { buildUuid } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
 import { pressControl, typeText } from '../../harness/operate-controls';
-import { pressButton, runAndFlush, suspendApp } from '../../harness/render-app';
-import { renderWithSessions } from '../../harness/render-with-sessions';
+import { pressButton, renderWithSessions, runAndFlush, suspendApp } from '../../harness/render-app';
 
 const SESSION = buildSessionAt('2026-06-15T07:00-04:00', { preClarity: 1 });
 const ROW_LABEL = 'Focus, 25 min, 7:00 AM';
@@ -62,7 +61,7 @@ describe('the session detail', () => {
   test('keeps the typed note when the write fails', async () => {
     const { services } = await openSession();
     await typeText('Note', 'Quiet morning');
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await pressButton('Save');
 
@@ -182,7 +181,7 @@ describe('a swipe', () => {
 
   test('whose deletion fails says so', async () => {
     const { services } = await renderWithSessions([SESSION], '/history');
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await swipeRow(-200);
 

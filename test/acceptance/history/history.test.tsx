@@ -13,10 +13,10 @@ import {
   advanceTime,
   pressButton,
   renderApp,
+  renderWithSessions,
   runAndFlush,
   suspendApp,
 } from '../../harness/render-app';
-import { renderWithSessions } from '../../harness/render-with-sessions';
 
 // The clock shows 09:00 on Monday 2026-06-15.
 const SESSIONS = [

@@ -152,7 +152,7 @@ describe('an unsaved name', () => {
 
   test('stays in the editor after a failed write', async () => {
     const services = await renameWriting();
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await pressButton('Save');
 

@@ -101,7 +101,7 @@ describe('Focus', () => {
   test('shows a failed write beside the stored value', async () => {
     const services = createFakeServices();
     await renderApp(services);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await pressButton('Increase work');
 

@@ -168,7 +168,7 @@ describe('the post check-in', () => {
     async function rateOnFullDisk() {
       const { services } = await finishRound();
       await moveSlider('Clarity', 'valueChange', 8);
-      services.database.failsWrites = true;
+      services.database.isDiskFull = true;
     }
 
     test('shows the failure on Back', async () => {
@@ -222,7 +222,7 @@ describe('the post check-in', () => {
 
   test('can be skipped when writes fail', async () => {
     const { services } = await finishRound();
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await pressButton('Skip');
 

@@ -178,7 +178,7 @@ describe('the running session', () => {
 
   test('warns when notifications are denied', async () => {
     const services = createFakeServices();
-    services.notifications.promptAnswer = 'denied';
+    services.notifications.promptResponse = 'denied';
 
     await pressStart(ONE_ROUND, { services });
 
@@ -199,7 +199,7 @@ describe('the running session', () => {
 
   test('says that a pause could not be saved', async () => {
     const { services } = await pressStart(ONE_ROUND);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await pressButton('Pause');
 
@@ -208,7 +208,7 @@ describe('the running session', () => {
 
   test('says that a finished session is not saved yet', async () => {
     const { services } = await pressStart(ONE_ROUND);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await advanceTime(services, 25 * MINUTE_MS);
 

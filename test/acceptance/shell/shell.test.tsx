@@ -90,7 +90,7 @@ describe('Settings', () => {
   test('shows a failed write beside the stored value', async () => {
     const services = createFakeServices();
     await renderApp(services, '/settings');
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await pressControl('switch', 'Check-ins');
 
@@ -128,7 +128,7 @@ describe('Settings', () => {
 
   test('opens the system settings for denied notifications', async () => {
     const services = createFakeServices();
-    services.notifications.promptAnswer = 'denied';
+    services.notifications.promptResponse = 'denied';
     await renderApp(services, '/settings');
     await pressButton('Notifications');
 

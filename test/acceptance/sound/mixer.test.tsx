@@ -84,7 +84,7 @@ describe('the preview', () => {
 
   test('returns to the stored mix when a change cannot be saved', async () => {
     const { services } = await openMixerWithDrizzle();
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await moveSlider('Ambience volume', 'slidingComplete', 90);
 
@@ -116,7 +116,7 @@ describe('recipes', () => {
 
   test('a failed save keeps the typed name', async () => {
     const { services } = await openMixerWithDrizzle();
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
     await pressButton('Save mix');
 
     await submitName('Evening');
@@ -200,7 +200,7 @@ describe('during a session', () => {
 
   test('the screen says that audio failed to start', async () => {
     const services = createFakeServices();
-    services.audio.failsToStart = true;
+    services.audio.shouldFailToStart = true;
 
     await openMixerInSession(services);
 

@@ -4,8 +4,7 @@ import { buildSession } from '../../builders/records';
 import type { FakeDatabase } from '../../fakes/fake-database';
 import { createSeededServices } from '../../harness/launch-with-data';
 import { advanceUiTimers, holdButton } from '../../harness/operate-controls';
-import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
-import { renderWithSessions } from '../../harness/render-with-sessions';
+import { pressButton, renderApp, renderWithSessions, runAndFlush } from '../../harness/render-app';
 
 async function openDialogWithTwoSessions() {
   const { application } = await renderWithSessions([buildSession(), buildSession()], '/settings');

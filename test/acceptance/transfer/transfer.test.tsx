@@ -153,9 +153,9 @@ describe('Backup', () => {
   test.each([
     [false, 'Backup saved.'],
     [true, 'The backup was not saved.'],
-  ])('with cancelsSaveDialog %s, says "%s"', async (cancelsSaveDialog, message) => {
+  ])('with shouldCancelSaveDialog %s, says "%s"', async (shouldCancelSaveDialog, message) => {
     await openScreen('/backup');
-    services.files.cancelsSaveDialog = cancelsSaveDialog;
+    services.files.shouldCancelSaveDialog = shouldCancelSaveDialog;
 
     await submitBackupForm(PASSWORD, PASSWORD, 'Save to device');
 

@@ -1,13 +1,13 @@
-import { watchRewardedAd } from '../../../src/application/ads/watch-rewarded-ad';
+import { watchRewardedAd } from '../../../src/application/ads/ad-player';
 import type { Application } from '../../../src/application/create-application';
 import { closeSummary } from '../../../src/application/session/session-summary';
 import { startSession } from '../../../src/application/session/start-session';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildMeditatePreset, buildQueuedCommand } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
-import { completeSession, ONE_MINUTE_PRESET } from '../../harness/complete-session';
 import { createFakeServices, type FakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
+import { completeSession, ONE_MINUTE_PRESET } from '../../harness/launch-with-session';
 
 async function launchWithAdFrequency(adFrequency: number) {
   const services = createFakeServices();

@@ -7,10 +7,10 @@ import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildSession } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
 import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
-import { completeSession, ONE_MINUTE_PRESET } from '../../harness/complete-session';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
 import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';
+import { completeSession, ONE_MINUTE_PRESET } from '../../harness/launch-with-session';
 
 const EXPORT_EVENT = { name: 'export_done', properties: { format: 'csv' } } as const;
 

@@ -7,9 +7,9 @@ import { updateSettings } from '../../../src/application/settings/update-setting
 import type { SessionDraft } from '../../../src/domain/history/manual-session';
 import { buildSessionAt, parseDay } from '../../builders/history';
 import { buildSession } from '../../builders/records';
-import { completeSession } from '../../harness/complete-session';
 import { launchApplication } from '../../harness/launch-application';
 import { createSeededServices, launchWithData } from '../../harness/launch-with-data';
+import { completeSession } from '../../harness/launch-with-session';
 
 const DRAFT: SessionDraft = {
   mode: 'meditate',
@@ -174,7 +174,7 @@ describe('deleting a session', () => {
   test('can still be undone after a failed undo', async () => {
     const application = await launchWithData({ sessions: [session] });
     await application.sessionDeletion.deleteSession(session.id);
-    application.services.database.failsWrites = true;
+    application.services.database.isDiskFull = true;
 
     await expect(application.sessionDeletion.undoDeletion()).rejects.toThrow('disk is full');
 
@@ -183,7 +183,7 @@ describe('deleting a session', () => {
 
   test('offers no undo when the deletion fails', async () => {
     const application = await launchWithData({ sessions: [session] });
-    application.services.database.failsWrites = true;
+    application.services.database.isDiskFull = true;
 
     await expect(application.sessionDeletion.deleteSession(session.id)).rejects.toThrow(
       'disk is full',

@@ -36,7 +36,7 @@ export function returnToForeground({ services }: Simulation) {
 
 export async function repairStorage(simulation: Simulation, { trigger }: StepOf<'repairStorage'>) {
   const { application, services, hasStorageFault } = simulation;
-  services.database.failsWrites = false;
+  services.database.isDiskFull = false;
   services.database.unreadableTableName = undefined;
   if (!application || !hasStorageFault) return;
   if (trigger === 'foreground' || application.storage.loadStatus.get() === 'loaded') {

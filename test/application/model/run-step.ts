@@ -49,7 +49,7 @@ async function performStep(simulation: Simulation, step: Step) {
     case 'killApp':
       return simulation.process?.kill();
     case 'failWrites':
-      services.database.failsWrites = true;
+      services.database.isDiskFull = true;
       return;
     case 'failLoad':
       services.database.unreadableTableName = step.tableName;

@@ -62,14 +62,14 @@ export class Simulation {
   }
 
   get hasStorageFault() {
-    const { failsWrites, unreadableTableName } = this.services.database;
-    return failsWrites || unreadableTableName !== undefined;
+    const { isDiskFull, unreadableTableName } = this.services.database;
+    return isDiskFull || unreadableTableName !== undefined;
   }
 
   launchApp(callCountBeforeKill: number) {
     this.applyChange((model) => ({ ...model, memory: INITIAL_MODEL.memory }));
     this.services.appState.setForeground(true);
-    this.mayLackAudio = this.services.audio.failsToStart;
+    this.mayLackAudio = this.services.audio.shouldFailToStart;
     this.process = new AppProcess(this.services, callCountBeforeKill, () => this.stopAudio());
   }
 
@@ -118,7 +118,7 @@ export class Simulation {
     const { nowMs } = this;
     const { audio } = this.services;
     const storage = this.application?.storage;
-    const canWrite = !this.services.database.failsWrites;
+    const canWrite = !this.services.database.isDiskFull;
     if (this.hasStorageFault) this.mayLackAudio = true;
     else if (audio.isDeviceHeld()) this.mayLackAudio = false;
     if (storage && !this.hasStorageFault) expect(storage.historyStatus.get()).toBe('loaded');

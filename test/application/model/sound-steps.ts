@@ -12,7 +12,7 @@ const VOLUME_POLL_INTERVAL_MS = 1000;
 export function beginInterruption(simulation: Simulation, step: StepOf<'beginInterruption'>) {
   const { nowMs, services } = simulation;
   simulation.mayLackAudio = true;
-  services.audio.failsToStart = step.blocksAudio;
+  services.audio.shouldFailToStart = step.blocksAudio;
   if (!services.audio.isDeviceHeld()) return;
   services.audio.receiveCall();
   simulation.allowChange((model) =>
@@ -23,7 +23,7 @@ export function beginInterruption(simulation: Simulation, step: StepOf<'beginInt
 /** To the app, an interruption whose end is not reported never ends. */
 export async function endInterruption(simulation: Simulation, step: StepOf<'endInterruption'>) {
   const { nowMs, services } = simulation;
-  services.audio.failsToStart = false;
+  services.audio.shouldFailToStart = false;
   if (!step.isReported || !simulation.application) return;
   services.audio.endCall();
   await flushPromises();

@@ -186,7 +186,7 @@ describe('permission', () => {
 
   test('schedules the notifications when it is granted during a session', async () => {
     const services = createFakeServices();
-    services.notifications.promptAnswer = 'denied';
+    services.notifications.promptResponse = 'denied';
     await launchWithSession(TWO_ROUNDS, services);
     services.appState.setForeground(false);
     await flushPromises();

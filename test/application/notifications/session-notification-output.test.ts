@@ -38,7 +38,7 @@ describe('after the app was killed', () => {
 
   test('a pause that cannot be stored leaves the countdown running', async () => {
     const services = await relaunchInBackground(10 * MINUTE_MS);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await services.sessionNotification.pressAction('pause');
 
@@ -47,7 +47,7 @@ describe('after the app was killed', () => {
 
   test('a pause that cannot be stored tells the user', async () => {
     const services = await relaunchInBackground(10 * MINUTE_MS);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await services.sessionNotification.pressAction('pause');
 
@@ -61,9 +61,9 @@ describe('after the app was killed', () => {
 
   test('a stored pause removes the notice of a failed one', async () => {
     const services = await relaunchInBackground(10 * MINUTE_MS);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
     await services.sessionNotification.pressAction('pause');
-    services.database.failsWrites = false;
+    services.database.isDiskFull = false;
 
     await services.sessionNotification.pressAction('pause');
 

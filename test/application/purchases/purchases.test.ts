@@ -136,10 +136,10 @@ describe('a purchase that awaits approval', () => {
 
 test('a purchase that a full disk could not store is granted at the next launch', async () => {
   const { services, purchases } = await launchWithData();
-  services.database.failsWrites = true;
+  services.database.isDiskFull = true;
   await expect(purchases.purchaseLifetime()).rejects.toThrow('disk is full');
   await flushPromises();
-  services.database.failsWrites = false;
+  services.database.isDiskFull = false;
 
   const { storage } = await launchApplication(services);
 

@@ -75,11 +75,11 @@ describe('after the wall clock is set back while the app runs', () => {
 
   test('a failed write does not lose the correction', async () => {
     const { services, application } = await launchAtTenMinutes();
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
     services.clock.jumpTime(-HOUR_MS);
     await application.sessionController.refreshSession();
 
-    services.database.failsWrites = false;
+    services.database.isDiskFull = false;
     await services.clock.advanceTime(MINUTE_MS);
 
     expect(getRemainingMin(application)).toBe(14);
@@ -97,11 +97,11 @@ describe('a pause that was queued before the wall clock was set back keeps its t
 
   test('once it can be stored', async () => {
     const { services, application } = await launchAtTenMinutes();
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
     await services.commandQueue.sendCommand(buildPauseCommand(application));
     services.clock.jumpTime(-HOUR_MS);
 
-    services.database.failsWrites = false;
+    services.database.isDiskFull = false;
     await services.clock.advanceTime(MINUTE_MS);
 
     expect(getRemainingMin(application)).toBe(15);

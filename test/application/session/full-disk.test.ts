@@ -16,7 +16,7 @@ async function launchWithFullDisk() {
   const application = await launchApplication(services);
   await startSession(application, { preset: buildFocusPreset({ workMin: 25 }), mix: AUDIBLE_MIX });
   await services.clock.advanceTime(2 * MINUTE_MS);
-  services.database.failsWrites = true;
+  services.database.isDiskFull = true;
   return {
     ...services,
     storage: application.storage,
@@ -82,7 +82,7 @@ test('an unrelated stored action does not restart the soundscape on the speaker'
   const { audio, database, tryAction } = await launchWithFullDisk();
   audio.disconnectHeadphones();
   await flushPromises();
-  database.failsWrites = false;
+  database.isDiskFull = false;
 
   await tryAction({ type: 'extend' });
 
@@ -103,7 +103,7 @@ test('reopening the app does not restart the soundscape', async () => {
 test('a stored pause and resume restart the soundscape', async () => {
   const { audio, database, tryAction } = await launchWithFullDisk();
   await tryAction({ type: 'end' });
-  database.failsWrites = false;
+  database.isDiskFull = false;
 
   await tryAction({ type: 'pause' });
   await tryAction({ type: 'resume' });

@@ -62,7 +62,7 @@ test('does not log the final break', async () => {
 
 test('keeps running when a pause cannot be stored', async () => {
   const { services, application } = await launchWithSession(SINGLE_BLOCK);
-  services.database.failsWrites = true;
+  services.database.isDiskFull = true;
 
   await expect(application.sessionController.dispatchAction({ type: 'pause' })).rejects.toThrow(
     'disk is full',
@@ -73,10 +73,10 @@ test('keeps running when a pause cannot be stored', async () => {
 
 test('logs a session that ended on a full disk once a write succeeds', async () => {
   const { services, application } = await launchWithSession(SINGLE_BLOCK);
-  services.database.failsWrites = true;
+  services.database.isDiskFull = true;
   await services.clock.advanceTime(26 * MINUTE_MS);
 
-  services.database.failsWrites = false;
+  services.database.isDiskFull = false;
   await services.clock.advanceTime(5000);
 
   expect(application.storage.getRecords('sessions')).toMatchObject([

@@ -29,7 +29,7 @@ test("keeps the notification of a widget's session that cannot be stored yet", a
     sound: 'bowl' as const,
   };
   await services.notifications.scheduleNotification(notification);
-  services.database.failsWrites = true;
+  services.database.isDiskFull = true;
 
   await services.commandQueue.sendCommand(buildQueuedCommand('start', START_MS));
 

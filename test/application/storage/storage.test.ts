@@ -57,7 +57,7 @@ test.each(['\uFFFD starts with a replacement character', '\uFFFC'])(
 
 test('shows nothing of a write that failed', async () => {
   const { database, storage } = await createStorageWithSessions([]);
-  database.failsWrites = true;
+  database.isDiskFull = true;
 
   const write = storage.runTransaction((transaction) =>
     transaction.setValue('lastMode', 'breathe'),

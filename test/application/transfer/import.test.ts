@@ -85,7 +85,7 @@ test('merging a phone that imported the same file repeats no session', async () 
 
 test('an import on a full disk adds nothing', async () => {
   const application = await launchWithData();
-  application.services.database.failsWrites = true;
+  application.services.database.isDiskFull = true;
 
   await expect(importText(application, TWO_ROW_CSV)).rejects.toThrow('disk is full');
 

@@ -143,7 +143,7 @@ test.each(RESTORE_MODES)('%s on a full disk changes nothing', async (mode) => {
     sessions: buildSessions(2),
     settings: { theme: 'dark' },
   });
-  application.services.database.failsWrites = true;
+  application.services.database.isDiskFull = true;
 
   await expect(restoreBytes(application, bytes, mode)).rejects.toThrow('disk is full');
 

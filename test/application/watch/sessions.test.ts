@@ -154,7 +154,7 @@ describe('an invalid payload', () => {
 describe('a session that cannot be written', () => {
   beforeEach(async () => {
     await launchApplication(services);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
     await deliverMessages(message);
   });
 
@@ -163,7 +163,7 @@ describe('a session that cannot be written', () => {
   });
 
   test('is stored at the next launch', async () => {
-    services.database.failsWrites = false;
+    services.database.isDiskFull = false;
 
     const { storage } = await launchApplication(services);
 

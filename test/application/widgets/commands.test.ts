@@ -69,7 +69,7 @@ describe('commands that were queued without JavaScript', () => {
 
   test('stay in the queue while they cannot be stored', async () => {
     const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
-    services.database.failsWrites = true;
+    services.database.isDiskFull = true;
 
     await launchApplication(services);
 

@@ -1,6 +1,6 @@
 import { FakeDevice } from '../../../test/fakes/fake-device';
 import { buildPurchase, FakeIap } from '../../../test/fakes/fake-iap';
-import { createBilling } from './billing';
+import { createBilling } from './purchases';
 
 function createStoreBilling(result = 'verified') {
   const iap = new FakeIap();

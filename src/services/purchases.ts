@@ -1,4 +1,4 @@
-import type { PurchaseResult } from '../domain/purchases/purchase-result';
+import type { PurchaseResult } from '../domain/purchases/entitlement';
 
 /** A method rejects when the phone's store fails. A backend failure is the status `unavailable`. */
 export interface Billing {

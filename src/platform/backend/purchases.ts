@@ -11,9 +11,9 @@ import {
   combineVerifications,
   type PurchaseResult,
   type Verification,
-} from '../../domain/purchases/purchase-result';
-import type { Billing } from '../../services/billing';
+} from '../../domain/purchases/entitlement';
 import type { Device } from '../../services/device';
+import type { Billing } from '../../services/purchases';
 import type { BackendClient } from './backend-client';
 
 export type IapLibrary = Pick<
