@@ -6,8 +6,8 @@ import { isBreak, type Phase } from './timeline';
 
 export const EXTENSION_MIN = 5;
 
-export function canExtendPhase({ kind, durationMs }: Phase): boolean {
-  return kind === 'work' || (kind === 'meditate' && durationMs !== Infinity);
+export function canExtendPhase({ kind, end }: Phase): boolean {
+  return end === 'timed' && (kind === 'work' || kind === 'meditate');
 }
 
 export function createActiveSession(action: StartAction, timestampMs: number): ActiveSession {

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../time/units';
-import { getTimeline, type ActiveSession } from './active-session';
+import { getElapsedMs, getTimeline, type ActiveSession } from './active-session';
 import { isPractice, type Phase } from './timeline';
 
 export interface Progress {
@@ -7,11 +7,11 @@ export interface Progress {
   phase: Phase;
   /** The offset on the timeline. */
   elapsedMs: number;
-  /** The time left in the phase. `Infinity` in an open-ended sit. */
+  /** The time left in the phase. `Infinity` in an `open` phase. */
   remainingMs: number;
   /** Practice so far, without pauses, breaks and settle-in. */
   actualSec: number;
-  /** Undefined for an open-ended sit. */
+  /** Undefined when the last phase is `open`. */
   plannedSec: number | undefined;
   finishedRoundCount: number;
   isOver: boolean;
@@ -29,11 +29,9 @@ export function getProgress(session: ActiveSession, nowMs: number): Progress {
   const lastPhase = timeline.at(-1);
   if (!lastPhase) throw new RangeError(`the timeline of session ${session.id} has no phase`);
 
-  // A wall clock that was set back never moves the session before its anchor.
-  const runningMs = session.status === 'running' ? Math.max(0, nowMs - session.anchorAtMs) : 0;
-  const elapsedMs = Math.min(session.anchorElapsedMs + runningMs, lastPhase.endMs);
+  const isRunning = session.status === 'running';
+  const elapsedMs = Math.min(getElapsedMs(session, isRunning, nowMs), lastPhase.endMs);
   const phase = timeline.find(({ endMs }) => endMs > elapsedMs) ?? lastPhase;
-  const isOpenEnded = lastPhase.endMs === Infinity;
   const finishedRounds = timeline.filter(
     ({ kind, endMs }) => kind === 'work' && endMs <= elapsedMs,
   );
@@ -43,7 +41,7 @@ export function getProgress(session: ActiveSession, nowMs: number): Progress {
     elapsedMs,
     remainingMs: phase.endMs - elapsedMs,
     actualSec: sumPracticeSec(timeline, elapsedMs),
-    plannedSec: isOpenEnded ? undefined : sumPracticeSec(timeline, lastPhase.endMs),
+    plannedSec: lastPhase.end === 'open' ? undefined : sumPracticeSec(timeline, lastPhase.endMs),
     finishedRoundCount: finishedRounds.length,
     isOver: session.status === 'ended' || elapsedMs === lastPhase.endMs,
   };

@@ -6,11 +6,15 @@ const ROUNDS_PER_LONG_BREAK = 4;
 
 export type PhaseKind = 'work' | 'break' | 'longBreak' | 'settle' | 'meditate' | 'breathe';
 
+/** After a `timed` phase the next one starts by itself. An `open` one counts up until a command. */
+type PhaseEnd = 'timed' | 'open';
+
 interface PlannedPhase {
   kind: PhaseKind;
+  end: PhaseEnd;
   /** The one-based focus round. A break has the round of the work block before it. */
   round?: number;
-  /** `Infinity` for an open-ended sit. */
+  /** `Infinity` when `end` is `open`. */
   durationMs: number;
 }
 
@@ -46,28 +50,37 @@ export function isPractice({ kind }: Phase): boolean {
   return kind === 'work' || kind === 'meditate' || kind === 'breathe';
 }
 
+function planTimedPhase(kind: PhaseKind, durationMs: number, round?: number): PlannedPhase {
+  return { kind, end: 'timed', round, durationMs };
+}
+
+function planOpenPhase(kind: PhaseKind): PlannedPhase {
+  return { kind, end: 'open', durationMs: Infinity };
+}
+
 export function planBreak({ breakMin, longBreakMin }: FocusPreset, round: number): PlannedPhase {
   if (longBreakMin !== undefined && round % ROUNDS_PER_LONG_BREAK === 0) {
-    return { kind: 'longBreak', round, durationMs: longBreakMin * MINUTE_MS };
+    return planTimedPhase('longBreak', longBreakMin * MINUTE_MS, round);
   }
-  return { kind: 'break', round, durationMs: breakMin * MINUTE_MS };
+  return planTimedPhase('break', breakMin * MINUTE_MS, round);
 }
 
 function planFocusPhases(preset: FocusPreset): PlannedPhase[] {
   const phases: PlannedPhase[] = [];
   for (let round = 1; round <= preset.cycles; round++) {
-    phases.push({ kind: 'work', round, durationMs: preset.workMin * MINUTE_MS });
+    phases.push(planTimedPhase('work', preset.workMin * MINUTE_MS, round));
     if (round < preset.cycles) phases.push(planBreak(preset, round));
   }
   return phases;
 }
 
 function planMeditatePhases({ kind, durationMin = 0, settleSec }: MeditatePreset): PlannedPhase[] {
-  const sit: PlannedPhase = {
-    kind: 'meditate',
-    durationMs: kind === 'open' ? Infinity : durationMin * MINUTE_MS,
-  };
-  return settleSec > 0 ? [{ kind: 'settle', durationMs: settleSec * SECOND_MS }, sit] : [sit];
+  const meditation =
+    kind === 'open'
+      ? planOpenPhase('meditate')
+      : planTimedPhase('meditate', durationMin * MINUTE_MS);
+  if (settleSec === 0) return [meditation];
+  return [planTimedPhase('settle', settleSec * SECOND_MS), meditation];
 }
 
 function planPhases(preset: Preset): PlannedPhase[] {
@@ -77,7 +90,7 @@ function planPhases(preset: Preset): PlannedPhase[] {
     case 'meditate':
       return planMeditatePhases(preset);
     case 'breathe':
-      return [{ kind: 'breathe', durationMs: getBreatheDurationMs(preset) }];
+      return [planTimedPhase('breathe', getBreatheDurationMs(preset))];
   }
 }
 
