@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { SYNC_EVENT_TYPES, WatchSyncSimulation } from '../../harness/watch-sync-simulation';
+import { SYNC_EVENT_TYPES, WatchSyncSimulation } from './sync-simulation';
 
 const RUN_PARAMETERS = { seed: 8, numRuns: 60 };
 

@@ -1,10 +1,10 @@
-import type { Application } from '../../src/application/create-application';
-import type { Services } from '../../src/services/services';
-import type { WatchMessage } from '../../src/services/watch-link';
-import { buildWatchMessage } from '../builders/watch';
-import { flushPromises } from '../fakes/flush-promises';
-import { createFakeServices } from './fake-services';
-import { launchApplication } from './launch-application';
+import type { Application } from '../../../src/application/create-application';
+import type { Services } from '../../../src/services/services';
+import type { WatchMessage } from '../../../src/services/watch-link';
+import { buildWatchMessage } from '../../builders/watch';
+import { flushPromises } from '../../fakes/flush-promises';
+import { createFakeServices } from '../../harness/fake-services';
+import { launchApplication } from '../../harness/launch-application';
 
 export const SYNC_EVENT_TYPES = [
   'finishSession',
