@@ -1,4 +1,4 @@
-import { getPaperSize } from '../../src/domain/transfer/export/paper-size';
+import { getPaperSize } from '../../src/domain/transfer/export/report';
 import type { Files, HtmlDocument, NamedFile } from '../../src/services/files';
 
 async function downloadFile({ name, bytes }: NamedFile, type: string): Promise<void> {

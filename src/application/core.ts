@@ -2,7 +2,7 @@ import type { DailySeconds } from '../domain/history/daily-totals';
 import { createObservable, type Observable } from '../primitives/observable';
 import type { Services } from '../services/services';
 import { createErrorReporter, type ErrorReporter } from './error-reporter';
-import { trackDailySeconds } from './history/daily-seconds-tracker';
+import { trackDailySeconds } from './history/history-stats';
 import { createOutputRegistry, type OutputRegistry } from './session/output-registry';
 import { createSessionController, type SessionController } from './session/session-controller';
 import { createStorage, type Storage } from './storage/storage';

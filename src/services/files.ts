@@ -1,5 +1,5 @@
 import type { SaveResult } from '../domain/transfer/delivery';
-import type { PaperSize } from '../domain/transfer/export/paper-size';
+import type { PaperSize } from '../domain/transfer/export/report';
 
 export interface NamedFile {
   name: string;

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getPaperSize } from '../../src/domain/transfer/export/paper-size';
 import { renderReportHtml } from '../../src/domain/transfer/export/render-report-html';
+import { getPaperSize } from '../../src/domain/transfer/export/report';
 import { getCoveredRange } from '../../src/domain/transfer/export/select-sessions';
 import { buildSession } from '../builders/records';
 import { expect, test } from './fixtures';

@@ -2,7 +2,7 @@ import {
   createSessionParser,
   type ParsedCsv,
   type ParseOptions,
-} from '../../src/domain/transfer/import/parse-session-csv';
+} from '../../src/domain/transfer/import/session-parser';
 import { createSystemClock } from '../../src/platform/device/system-clock';
 
 const { getUtcOffsetMin } = createSystemClock();

@@ -1,7 +1,6 @@
 import { formatMinuteOfDay } from '../history/format-day';
-import { formatCount } from '../text/format-count';
-import type { BadgeMetric } from './badge-tables';
-import { DAY_PERIODS, type DayPeriod } from './day-period';
+import { formatCount } from '../text/format-text';
+import { DAY_PERIODS, type BadgeMetric, type DayPeriod } from './badge-definitions';
 import type { Badge } from './evaluate-badges';
 
 type BadgeCopyVariant = 'plain' | 'encouraging';

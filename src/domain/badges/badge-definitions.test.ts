@@ -1,5 +1,4 @@
-import { BADGE_DEFINITIONS } from './badge-definitions';
-import { BADGE_TABLES } from './badge-tables';
+import { BADGE_DEFINITIONS, BADGE_TABLES } from './badge-definitions';
 
 test('the ids run from 1 to 108', () => {
   expect(BADGE_DEFINITIONS.map(({ id }) => id)).toEqual(

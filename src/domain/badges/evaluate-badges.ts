@@ -1,10 +1,74 @@
-import { getDayIndex, type DayIndex } from '../history/local-day';
+import { getDayIndex, getMinuteOfDay, type DayIndex } from '../history/local-day';
+import type { Mode } from '../session/mode';
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import type { Session } from '../session/session';
-import { BADGE_DEFINITIONS, type BadgeDefinition } from './badge-definitions';
-import { BADGE_TABLES, type BadgeMetric } from './badge-tables';
-import { listCompletions } from './completions';
-import { createStreakTracker } from './streak-tracker';
+import {
+  BADGE_DEFINITIONS,
+  BADGE_TABLES,
+  getDayPeriod,
+  type BadgeDefinition,
+  type BadgeMetric,
+  type DayPeriod,
+} from './badge-definitions';
+
+/** A completed session with the values that badges count. */
+interface Completion {
+  session: Session;
+  mode: Mode;
+  actualSec: number;
+  day: DayIndex;
+  dayPeriod: DayPeriod;
+  endedAtMs: number;
+}
+
+// The offset breaks a tie, so that the input order cannot change the local date of a badge.
+function compareCompletions(left: Completion, right: Completion): number {
+  return left.endedAtMs - right.endedAtMs || left.session.utcOffsetMin - right.session.utcOffsetMin;
+}
+
+/** Returns the completed sessions in the order in which they ended. */
+export function listCompletions(sessions: readonly Session[], dayStartHour: number): Completion[] {
+  const completions: Completion[] = [];
+  // Each session is read before the sort, because reads in sorted order miss the CPU cache.
+  for (const session of sessions) {
+    if (session.status !== 'completed') continue;
+    const startedAtMs = Date.parse(session.startedAt);
+    completions.push({
+      session,
+      mode: session.mode,
+      actualSec: session.actualSec,
+      day: getDayIndex(startedAtMs, session.utcOffsetMin, dayStartHour),
+      dayPeriod: getDayPeriod(getMinuteOfDay(startedAtMs, session.utcOffsetMin)),
+      endedAtMs: Date.parse(session.endedAt),
+    });
+  }
+  return completions.sort(compareCompletions);
+}
+
+interface StreakTracker {
+  /** Returns the longest streak among the days added so far. Days may arrive in any order. */
+  addDay: (day: DayIndex) => number;
+}
+
+export function createStreakTracker(): StreakTracker {
+  // A length is kept current only on the first and the last day of its streak.
+  const streakLengths = new Map<DayIndex, number>();
+  let longestStreak = 0;
+
+  function addDay(day: DayIndex): number {
+    if (streakLengths.has(day)) return longestStreak;
+    const daysBefore = streakLengths.get(day - 1) ?? 0;
+    const daysAfter = streakLengths.get(day + 1) ?? 0;
+    const length = daysBefore + 1 + daysAfter;
+    streakLengths.set(day, length);
+    streakLengths.set(day - daysBefore, length);
+    streakLengths.set(day + daysAfter, length);
+    longestStreak = Math.max(longestStreak, length);
+    return longestStreak;
+  }
+
+  return { addDay };
+}
 
 export interface Badge extends BadgeDefinition {
   /** The `endedAt` of the session that earned the badge. Undefined while it is locked. */
@@ -63,4 +127,16 @@ export function evaluateBadges(sessions: readonly Session[], dayStartHour: numbe
       progress: Math.min(value, definition.threshold),
     };
   });
+}
+
+/** Returns the badges that `session` unlocked. A hidden streak is not announced by its badges. */
+export function getEarnedBadges(
+  badges: readonly Badge[],
+  session: Session,
+  streakHidden: boolean,
+): Badge[] {
+  return badges.filter(
+    ({ unlockedAt, metric }) =>
+      unlockedAt === session.endedAt && !(streakHidden && metric === 'streak'),
+  );
 }

@@ -1,9 +1,17 @@
 import { buildSessionAt, parseDay } from '../../../test/builders/history';
-import { getCalendarYearRange } from './calendar-years';
 import { sumDailySeconds } from './daily-totals';
-import { buildHeatmap, get30DayRange, get52WeekRange, splitRange } from './heatmap';
-import { describeCells, describeMonths } from './heatmap-description';
-import { getMonthLabels, getWeekdayLabels } from './heatmap-labels';
+import {
+  buildHeatmap,
+  describeCells,
+  describeMonths,
+  get30DayRange,
+  get52WeekRange,
+  getCalendarYearRange,
+  getEarlierYears,
+  getMonthLabels,
+  getWeekdayLabels,
+  splitRange,
+} from './heatmap';
 
 const MONDAY = parseDay('2026-06-15');
 
@@ -126,4 +134,11 @@ test("a heatmap's total keeps the seconds that its cells round away", () => {
   const { cells } = buildHeatmap(dailySeconds, get30DayRange(MONDAY), 1);
 
   expect(describeCells(cells)).toBe('2 of 30 days, 3 min');
+});
+
+test('lists the years with a session before a day, latest first', () => {
+  const isoDates = ['2019-12-31', '2025-01-01', '2025-02-01', '2026-06-15'];
+  const dailySeconds = new Map(isoDates.map((isoDate) => [parseDay(isoDate), 60]));
+
+  expect(getEarlierYears(dailySeconds, parseDay('2026-06-15'))).toEqual([2025, 2019]);
 });

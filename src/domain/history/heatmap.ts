@@ -1,7 +1,17 @@
 import { scaleThreshold } from 'd3-scale';
 
+import { formatCount } from '../text/format-text';
+import { formatTotalDuration } from '../time/format-duration';
+import { DAY_MS } from '../time/units';
 import type { DailySeconds } from './daily-totals';
-import { DAYS_PER_WEEK, getWeekStart, type DayIndex, type DayRange } from './local-day';
+import { formatDay } from './format-day';
+import {
+  DAYS_PER_WEEK,
+  getWeekStart,
+  isFirstDayOfMonth,
+  type DayIndex,
+  type DayRange,
+} from './local-day';
 
 /** The minutes of each bin, by bin index. */
 export const HEATMAP_BIN_LABELS = ['0', '1–10', '11–30', '31–60', 'over 60'];
@@ -71,4 +81,64 @@ export function splitRange(
     { firstDay, lastDay: splitDay - 1 },
     { firstDay: splitDay, lastDay },
   ];
+}
+
+/** Returns each calendar year that has a completed session before `day`, latest first. */
+export function getEarlierYears(dailySeconds: DailySeconds, day: DayIndex): number[] {
+  const years = [...dailySeconds.keys()]
+    .filter((activeDay) => activeDay < day)
+    .map((activeDay) => new Date(activeDay * DAY_MS).getUTCFullYear());
+  return [...new Set(years)].sort((left, right) => right - left);
+}
+
+export function getCalendarYearRange(year: number): DayRange {
+  return { firstDay: Date.UTC(year, 0, 1) / DAY_MS, lastDay: Date.UTC(year, 11, 31) / DAY_MS };
+}
+
+// The week columns that a month label needs in order not to touch the next one.
+const MONTH_LABEL_WEEK_COUNT = 3;
+
+interface MonthLabel {
+  weekIndex: number;
+  text: string;
+}
+
+/** Returns "Mon" to "Sun" or the locale's equivalent order, by weekday index. */
+export function getWeekdayLabels({ firstWeekStart }: Heatmap): string[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) =>
+    formatDay(firstWeekStart + weekdayIndex, 'weekday'),
+  );
+}
+
+/** Labels each week in which a month begins, and the first week if there is room. */
+export function getMonthLabels({ cells }: Heatmap): MonthLabel[] {
+  const labels = cells
+    .filter(({ day }, cellIndex) => cellIndex === 0 || isFirstDayOfMonth(day))
+    .map(({ day, weekIndex }) => ({ weekIndex, text: formatDay(day, 'month') }));
+  const secondWeekIndex = labels[1]?.weekIndex ?? Infinity;
+  return secondWeekIndex < MONTH_LABEL_WEEK_COUNT ? labels.slice(1) : labels;
+}
+
+/** Returns "12 of 30 days, 6 h 40 min". */
+export function describeCells(cells: readonly HeatmapCell[]): string {
+  const activeCells = cells.filter(({ minutes }) => minutes > 0);
+  const totalSec = cells.reduce((sum, { completedSec }) => sum + completedSec, 0);
+  return `${activeCells.length} of ${formatCount(cells.length, 'day')}, ${formatTotalDuration(totalSec)}`;
+}
+
+/** Returns "Mon, Jun 15, 2026: 25 minutes". */
+export function describeCell({ day, minutes }: HeatmapCell): string {
+  return `${formatDay(day, 'full')}: ${formatCount(minutes, 'minute')}`;
+}
+
+/** Returns one line for each month of `cells`, such as "June 2026: 12 of 30 days, 6 h 40 min". */
+export function describeMonths(cells: readonly HeatmapCell[]): string[] {
+  const months: { name: string; cells: HeatmapCell[] }[] = [];
+  for (const cell of cells) {
+    if (months.length === 0 || isFirstDayOfMonth(cell.day)) {
+      months.push({ name: formatDay(cell.day, 'monthAndYear'), cells: [] });
+    }
+    months.at(-1)?.cells.push(cell);
+  }
+  return months.map((month) => `${month.name}: ${describeCells(month.cells)}`);
 }

@@ -1,6 +1,6 @@
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import type { DailySeconds } from './daily-totals';
-import type { DayIndex } from './local-day';
+import type { DayIndex, DayRange } from './local-day';
 
 export function isStreakDay(dailySeconds: DailySeconds, day: DayIndex): boolean {
   return (dailySeconds.get(day) ?? 0) >= MIN_LOGGED_SEC;
@@ -29,4 +29,18 @@ export function getLongestStreak(dailySeconds: DailySeconds): number {
     longestStreak = Math.max(longestStreak, countDaysEndingOn(dailySeconds, day));
   }
   return longestStreak;
+}
+
+/** Returns every streak, oldest first. */
+export function listStreaks(dailySeconds: DailySeconds): DayRange[] {
+  const days = [...dailySeconds.keys()]
+    .filter((day) => isStreakDay(dailySeconds, day))
+    .sort((left, right) => left - right);
+  const streaks: DayRange[] = [];
+  for (const day of days) {
+    const lastStreak = streaks.at(-1);
+    if (lastStreak?.lastDay === day - 1) lastStreak.lastDay = day;
+    else streaks.push({ firstDay: day, lastDay: day });
+  }
+  return streaks;
 }

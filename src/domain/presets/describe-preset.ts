@@ -1,4 +1,4 @@
-import { formatCount } from '../text/format-count';
+import { formatCount } from '../text/format-text';
 import { isDriftOff, type BreathePreset, type MeditatePreset, type Preset } from './preset';
 
 function listMeditateParts(preset: MeditatePreset): string[] {

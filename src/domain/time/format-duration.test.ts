@@ -1,4 +1,4 @@
-import { formatDuration, formatTimer } from './format-duration';
+import { formatDuration, formatTimer, formatTotalDuration } from './format-duration';
 
 test.each([
   [0, '00:00'],
@@ -18,4 +18,13 @@ test.each([
   [3903, '1 h 5 min'],
 ])('formats a duration of %i s as %s', (totalSec, expectedText) => {
   expect(formatDuration(totalSec)).toBe(expectedText);
+});
+
+test.each([
+  [0, '0 min'],
+  [119, '1 min'],
+  [359_999, '99 h 59 min'],
+  [3_603_540, '1,000 h'],
+])('%i seconds read "%s"', (totalSec, expected) => {
+  expect(formatTotalDuration(totalSec)).toBe(expected);
 });

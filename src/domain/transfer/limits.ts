@@ -1,4 +1,4 @@
-import { formatCount } from '../text/format-count';
+import { formatCount } from '../text/format-text';
 import { TransferError } from './transfer-error';
 
 const MEBIBYTE = 1024 * 1024;

@@ -1,10 +1,10 @@
 import type { DailySeconds } from '../history/daily-totals';
 import type { DayRange } from '../history/local-day';
-import { listStreaks } from '../history/streak-ranges';
+import { listStreaks } from '../history/streak';
 import type { BreathePreset, BreathPattern, Preset } from '../presets/preset';
 import { listPresets } from '../presets/preset-order';
 import type { Settings } from '../settings/settings';
-import { replaceUnpairedSurrogates } from '../text/replace-unpaired-surrogates';
+import { replaceUnpairedSurrogates } from '../text/format-text';
 
 // These limits keep the context under 64 KiB. WatchConnectivity refuses large payloads.
 const MAX_ACKNOWLEDGED_ID_COUNT = 200;

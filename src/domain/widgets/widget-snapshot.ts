@@ -1,6 +1,6 @@
 import type { DailySeconds } from '../history/daily-totals';
 import type { DayRange } from '../history/local-day';
-import { listStreaks } from '../history/streak-ranges';
+import { listStreaks } from '../history/streak';
 import {
   getPhaseAlert,
   type BellSettings,
@@ -14,7 +14,7 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import { getProgress } from '../session/progress';
 import { describeRound, isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
-import { replaceUnpairedSurrogates } from '../text/replace-unpaired-surrogates';
+import { replaceUnpairedSurrogates } from '../text/format-text';
 import { SECOND_MS } from '../time/units';
 
 // A session that finishes without JavaScript can close the gap between the last two streaks.

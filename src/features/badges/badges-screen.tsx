@@ -4,16 +4,36 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
+import type { BadgeMetric } from '../../domain/badges/badge-definitions';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text, useFontScale } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
+import { useHistoryStats } from '../history/history-hooks';
 import { HistoryLoadStatus } from '../history/history-load-status';
-import { useHistoryStats } from '../history/use-history-stats';
 import { StackScreen } from '../navigation/stack-screen';
 import { BadgeDetail } from './badge-detail';
-import { buildBadgeList } from './badge-list';
 import { BadgeTile } from './badge-tile';
+
+const SECTIONS: { title: string; metrics: BadgeMetric[] }[] = [
+  { title: 'Total hours', metrics: ['hours'] },
+  { title: 'Days in a row', metrics: ['streak'] },
+  { title: 'Focus sessions', metrics: ['focus'] },
+  { title: 'Meditations', metrics: ['meditate'] },
+  { title: 'Breathing sessions', metrics: ['breathe'] },
+  { title: 'Time of day', metrics: ['dawn', 'morning', 'midday', 'afternoon', 'evening', 'night'] },
+];
+
+type BadgeListItem =
+  { type: 'heading'; title: string; badges: Badge[] } | { type: 'badge'; badge: Badge };
+
+export function buildBadgeList(allBadges: readonly Badge[]): BadgeListItem[] {
+  return SECTIONS.flatMap(({ title, metrics }): BadgeListItem[] => {
+    const badges = allBadges.filter(({ metric }) => metrics.includes(metric));
+    const tiles = badges.map((badge): BadgeListItem => ({ type: 'badge', badge }));
+    return [{ type: 'heading', title, badges }, ...tiles];
+  });
+}
 
 const MIN_TILE_WIDTH = 104;
 // Each count divides every section into full rows.

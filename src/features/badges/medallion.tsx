@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import type { BadgeMetric } from '../../domain/badges/badge-tables';
+import type { BadgeMetric } from '../../domain/badges/badge-definitions';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { useTheme } from '../../ui/theme/theme';
 import type { AccentName } from '../../ui/theme/tokens';

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useValue } from '../../application/react/storage-hooks';
-import { getEarnedBadges } from '../../domain/badges/earned-badges';
-import type { Badge } from '../../domain/badges/evaluate-badges';
+import { getEarnedBadges, type Badge } from '../../domain/badges/evaluate-badges';
 import { Section, SectionItem } from '../../ui/layout/section';
 import { Text } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
-import { useHistoryStats } from '../history/use-history-stats';
+import { useHistoryStats } from '../history/history-hooks';
 import { Medallion } from './medallion';
 import { useBadgeCopy } from './use-badge-copy';
 

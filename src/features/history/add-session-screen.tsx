@@ -27,8 +27,8 @@ import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
 import { DateField, TimeField } from './date-field';
+import { useSessionName } from './history-hooks';
 import { SessionEditFields } from './session-edit-fields';
-import { useSessionName } from './use-session-name';
 
 export function AddSessionScreen(): ReactElement {
   const application = useApplication();

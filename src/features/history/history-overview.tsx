@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
 import { useApplication } from '../../application/react/application-context';
-import { formatClarityShift } from '../../domain/history/format-clarity-shift';
 import { buildHeatmap, get30DayRange } from '../../domain/history/heatmap';
 import type { DayIndex } from '../../domain/history/local-day';
+import { formatClarityShift } from '../../domain/history/session-totals';
 import { MODE_LABELS, MODES } from '../../domain/session/mode';
 import { Section } from '../../ui/layout/section';
 import { SPACING } from '../../ui/theme/tokens';

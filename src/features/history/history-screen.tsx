@@ -12,13 +12,12 @@ import { Screen } from '../../ui/layout/screen';
 import { ScrollArea } from '../../ui/layout/scroll-area';
 import { useLayout } from '../../ui/layout/use-layout';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { NoSessions } from './empty-states';
+import { useHistoryStats, useToday } from './history-hooks';
 import { HistoryLoadStatus } from './history-load-status';
 import { HistoryOverview } from './history-overview';
-import { NoSessions } from './no-sessions';
 import { SessionChangeBar } from './session-change-bar';
 import { SessionList, type SessionListHandle } from './session-list';
-import { useHistoryStats } from './use-history-stats';
-import { useToday } from './use-today';
 
 export function HistoryScreen(): ReactElement {
   const { sessionDeletion, lastAddedSession } = useApplication();

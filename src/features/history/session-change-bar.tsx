@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Text } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
-import { useSessionName } from './use-session-name';
+import { useSessionName } from './history-hooks';
 
 interface SessionChangeBarProps {
   change: 'Added' | 'Deleted';

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
 import { formatRelativeDay } from '../../domain/history/format-day';
-import { formatTotalDuration } from '../../domain/history/format-total-duration';
 import type { DayIndex } from '../../domain/history/local-day';
 import {
   buildSessionList,
@@ -13,11 +12,12 @@ import {
   type SessionFilter,
   type SessionListItem,
 } from '../../domain/history/session-list';
+import { formatTotalDuration } from '../../domain/time/format-duration';
 import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
+import { NoMatchingSessions } from './empty-states';
 import { ListCell } from './list-cell';
-import { NoMatchingSessions } from './no-matching-sessions';
 import { SessionFilters } from './session-filters';
 import { SessionRow } from './session-row';
 

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useApplication } from '../../application/react/application-context';
 import { formatSessionTime } from '../../domain/history/describe-session';
-import { formatClarityShift } from '../../domain/history/format-clarity-shift';
+import { formatClarityShift } from '../../domain/history/session-totals';
 import { MODE_LABELS } from '../../domain/session/mode';
 import { getClarityShift, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';

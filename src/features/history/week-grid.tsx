@@ -3,8 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { Heatmap, HeatmapCell } from '../../domain/history/heatmap';
-import { getMonthLabels, getWeekdayLabels } from '../../domain/history/heatmap-labels';
+import {
+  getMonthLabels,
+  getWeekdayLabels,
+  type Heatmap,
+  type HeatmapCell,
+} from '../../domain/history/heatmap';
 import { DAYS_PER_WEEK, type DayIndex } from '../../domain/history/local-day';
 import { Text } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';

@@ -1,13 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getCalendarYearRange, getEarlierYears } from '../../domain/history/calendar-years';
 import type { DailySeconds } from '../../domain/history/daily-totals';
 import { formatDay } from '../../domain/history/format-day';
-import { buildHeatmap, get52WeekRange, splitRange } from '../../domain/history/heatmap';
-import { describeCells, describeMonths } from '../../domain/history/heatmap-description';
+import {
+  buildHeatmap,
+  describeCells,
+  describeMonths,
+  get52WeekRange,
+  getCalendarYearRange,
+  getEarlierYears,
+  splitRange,
+} from '../../domain/history/heatmap';
 import type { DayIndex } from '../../domain/history/local-day';
-import { formatCount } from '../../domain/text/format-count';
+import { formatCount } from '../../domain/text/format-text';
 import { getAdjustableProps } from '../../ui/inputs/adjustable-value';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { stepValue } from '../../ui/inputs/value-range';

@@ -5,7 +5,7 @@ import { useApplication } from '../../application/react/application-context';
 import { useSessions } from '../../application/react/storage-hooks';
 import { closeSummary } from '../../application/session/session-summary';
 import { startSession } from '../../application/session/start-session';
-import { formatClarityShift } from '../../domain/history/format-clarity-shift';
+import { formatClarityShift } from '../../domain/history/session-totals';
 import { isDriftOff } from '../../domain/presets/preset';
 import type { Outcome } from '../../domain/session/outcome';
 import { getClarityShift } from '../../domain/session/session';

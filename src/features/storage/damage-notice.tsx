@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable, useValue } from '../../application/react/storage-hooks';
 import { dismissInvalidRows } from '../../application/storage/repair-database';
-import { formatCount } from '../../domain/text/format-count';
+import { formatCount } from '../../domain/text/format-text';
 import { Banner } from '../../ui/layout/banner';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';

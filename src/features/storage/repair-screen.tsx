@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable, useSessions } from '../../application/react/storage-hooks';
 import { repairDatabase, saveDatabaseCopy } from '../../application/storage/repair-database';
-import { formatCount } from '../../domain/text/format-count';
+import { formatCount } from '../../domain/text/format-text';
 import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
 import { EmptyState } from '../../ui/layout/empty-state';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
-import { formatCount } from '../../domain/text/format-count';
+import { formatCount } from '../../domain/text/format-text';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
 

@@ -6,7 +6,7 @@ import {
   NOTIFICATION_ACTIONS,
   type SessionNotificationContent,
 } from '../../domain/notifications/session-notification-content';
-import { escapeHtml } from '../../domain/text/escape-html';
+import { escapeHtml } from '../../domain/text/format-text';
 import type { NotificationEventListener, SessionNotification } from '../../services/notifications';
 import { getAndroidOptions } from './notification-options';
 

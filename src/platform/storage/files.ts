@@ -4,7 +4,7 @@ import type * as Print from 'expo-print';
 import type * as Sharing from 'expo-sharing';
 
 import type { SaveResult } from '../../domain/transfer/delivery';
-import { getPaperSize, type PaperSize } from '../../domain/transfer/export/paper-size';
+import { getPaperSize, type PaperSize } from '../../domain/transfer/export/report';
 import type { Files, HtmlDocument, NamedFile } from '../../services/files';
 import { readInChunks, writeInChunks } from './chunked-files';
 import {

@@ -2,11 +2,11 @@ import type { Session } from '../../../domain/session/session';
 import { isBackupFile } from '../../../domain/transfer/backup/backup-file';
 import { createDuplicateIndex, deriveSessionId } from '../../../domain/transfer/import/duplicates';
 import type { ImportedSession } from '../../../domain/transfer/import/imported-session';
-import type { DateOrder } from '../../../domain/transfer/import/parse-date';
+import type { DateOrder } from '../../../domain/transfer/import/parse-date-time';
 import {
   createSessionParser,
   type ParsedCsv,
-} from '../../../domain/transfer/import/parse-session-csv';
+} from '../../../domain/transfer/import/session-parser';
 import { assertImportFits, MAX_CSV_BYTE_COUNT } from '../../../domain/transfer/limits';
 import { TransferError } from '../../../domain/transfer/transfer-error';
 import type { Core } from '../../core';

@@ -1,5 +1,5 @@
 import type { MixRecipe } from '../../sound/mix-recipe';
-import { shortenText } from '../../text/shorten-text';
+import { shortenText } from '../../text/format-text';
 import { MAX_NAME_LENGTH } from '../../validation/field-schemas';
 
 export interface MixRename {

@@ -4,11 +4,12 @@ import {
   buildHeatmap,
   get30DayRange,
   get52WeekRange,
+  getMonthLabels,
+  getWeekdayLabels,
   HEATMAP_BIN_LABELS,
   type Heatmap,
   type HeatmapCell,
 } from '../../history/heatmap';
-import { getMonthLabels, getWeekdayLabels } from '../../history/heatmap-labels';
 import { DAYS_PER_WEEK, type DayIndex } from '../../history/local-day';
 import type { Report } from './report';
 

@@ -1,4 +1,4 @@
-import type { PaperSize } from './paper-size';
+import type { PaperSize } from './report';
 
 // Android's WebView prints 4/3 CSS pixels to a point, and WebKit as few as 1.25. A page of the
 // smaller height fits on both, and what is left over is its bottom margin.

@@ -1,11 +1,15 @@
 import type { DailySeconds } from '../../history/daily-totals';
-import { formatClarityShift } from '../../history/format-clarity-shift';
 import { formatDay, formatDayRange } from '../../history/format-day';
-import { formatTotalDuration } from '../../history/format-total-duration';
-import { sumSessions, sumSessionsByMode, type SessionTotals } from '../../history/session-totals';
+import {
+  formatClarityShift,
+  sumSessions,
+  sumSessionsByMode,
+  type SessionTotals,
+} from '../../history/session-totals';
 import { getLongestStreak } from '../../history/streak';
 import { MODE_LABELS, MODES, type Mode } from '../../session/mode';
-import { formatCount } from '../../text/format-count';
+import { formatCount } from '../../text/format-text';
+import { formatTotalDuration } from '../../time/format-duration';
 import type { Report } from './report';
 
 function formatAverageShift({ averageClarityShift }: SessionTotals): string {

@@ -1,6 +1,19 @@
 import type { DayIndex, DayRange } from '../../history/local-day';
 import type { Session } from '../../session/session';
-import type { PaperSize } from './paper-size';
+
+export interface PaperSize {
+  widthPt: number;
+  heightPt: number;
+}
+
+const LETTER: PaperSize = { widthPt: 612, heightPt: 792 };
+const A4: PaperSize = { widthPt: 595, heightPt: 842 };
+const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+/** `regionCode` is an ISO 3166 code, such as "US". */
+export function getPaperSize(regionCode: string | undefined): PaperSize {
+  return LETTER_REGION_CODES.includes(regionCode ?? '') ? LETTER : A4;
+}
 
 export const ROWS_PER_PAGE = 35;
 /** The summary and the heatmaps. */

@@ -1,9 +1,70 @@
-import { SECOND_MS } from '../../time/units';
-import { normalizeKeyword, parseBoolean, parseDurationSec, parseNumber } from './parse-cell';
+import { MODES } from '../../session/mode';
+import { CLARITY_RANGE, sessionSchema } from '../../session/session';
+import { DAY_MS, SECOND_MS } from '../../time/units';
+import type { ZonedTime } from '../../time/utc-offset';
+import { idSchema } from '../../validation/field-schemas';
+import { unescapeFormula } from '../formula-escape';
+import type { ImportedSession } from './imported-session';
+import {
+  normalizeKeyword,
+  parseBoolean,
+  parseDurationSec,
+  parseKeyword,
+  parseNumber,
+} from './parse-cell';
 import { quoteGoodtimeFields } from './quote-goodtime-fields';
-import { readOwnRow } from './read-own-row';
 import { RowError, type RowReader } from './row-reader';
-import { assertPlausibleDuration, type SessionFields } from './session-fields';
+
+/** A longer row of another app is a forgotten timer. */
+const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;
+
+/** What a format reads from one row. */
+export interface SessionFields extends Pick<
+  ImportedSession,
+  'id' | 'mode' | 'actualSec' | 'status' | 'preClarity' | 'postClarity' | 'note'
+> {
+  start: ZonedTime;
+  /** Undefined when the session ended `actualSec` after its start. */
+  endedAtMs?: number;
+}
+
+export function assertPlausibleDuration(actualSec: number): void {
+  if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
+}
+
+const STATUSES = sessionSchema.shape.status.options;
+const CLARITY_EXPECTATION = `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`;
+
+function parseClarity(text: string): number | undefined {
+  const clarity = parseNumber(text) ?? NaN;
+  const isInRange = clarity >= CLARITY_RANGE.min && clarity <= CLARITY_RANGE.max;
+  return isInRange && Number.isInteger(clarity) ? clarity : undefined;
+}
+
+function readClarity(row: RowReader, columnName: string): number | undefined {
+  if (!row.hasValue(columnName)) return undefined;
+  return row.readValue(columnName, parseClarity, CLARITY_EXPECTATION);
+}
+
+/** Reads a row of this app's own CSV. An id that is not a uuid counts as missing. */
+export function readOwnRow(row: RowReader): SessionFields {
+  const start = row.readTime('startedAt');
+  const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
+  const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'a number'));
+  if (endedAtMs === undefined) assertPlausibleDuration(actualSec);
+  return {
+    // This app's ids are lowercase, and Merge compares them exactly.
+    id: idSchema.safeParse(row.getText('id').trim().toLowerCase()).data,
+    mode: row.readValue('mode', (text) => parseKeyword(text, MODES), 'focus, meditate or breathe'),
+    start,
+    endedAtMs,
+    actualSec,
+    status: row.readValue('status', (text) => parseKeyword(text, STATUSES), STATUSES.join(' or ')),
+    preClarity: readClarity(row, 'preClarity'),
+    postClarity: readClarity(row, 'postClarity'),
+    note: unescapeFormula(row.getText('note')),
+  };
+}
 
 export interface CsvFormat {
   appName: string;

@@ -1,6 +1,5 @@
 import { TransferError } from '../transfer-error';
-import type { DateOrder } from './parse-date';
-import { parseDateTime } from './parse-date-time';
+import { parseDateTime, type DateOrder } from './parse-date-time';
 
 interface DateCell {
   line: number;

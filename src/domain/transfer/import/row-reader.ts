@@ -1,6 +1,5 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
-import type { DateOrder } from './parse-date';
-import { parseDateTime, type WrittenTime } from './parse-date-time';
+import { parseDateTime, type DateOrder, type WrittenTime } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
 import { resolveTime } from './resolve-time';
 

@@ -1,5 +1,4 @@
-import type { BadgeDefinition } from '../../../domain/badges/badge-definitions';
-import type { BadgeMetric } from '../../../domain/badges/badge-tables';
+import type { BadgeDefinition, BadgeMetric } from '../../../domain/badges/badge-definitions';
 import type { Drawing } from './geometry';
 import {
   drawAperture,

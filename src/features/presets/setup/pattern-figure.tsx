@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { BREATH_STEP_LABELS, buildBreathLoop } from '../../../domain/breath/breath-steps';
 import type { BreathePreset } from '../../../domain/presets/preset';
-import { formatCount } from '../../../domain/text/format-count';
+import { formatCount } from '../../../domain/text/format-text';
 import { SECOND_MS } from '../../../domain/time/units';
 import { Bloom } from '../../../ui/figures/bloom';
 import { Text } from '../../../ui/theme/text';

@@ -1,6 +1,6 @@
 import { formatDay } from '../../../domain/history/format-day';
 import { getLocalDay } from '../../../domain/history/local-day';
-import { formatCount } from '../../../domain/text/format-count';
+import { formatCount } from '../../../domain/text/format-text';
 import type { TimeZone } from '../../../domain/time/utc-offset';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import type { RestorePlan, TablePlan } from '../../../domain/transfer/backup/plan-restore';

@@ -9,7 +9,7 @@ import {
   useValue,
 } from '../../../application/react/storage-hooks';
 import { restoreBackup } from '../../../application/transfer/backup/restore-backup';
-import { formatCount } from '../../../domain/text/format-count';
+import { formatCount } from '../../../domain/text/format-text';
 import type { Backup, UserData } from '../../../domain/transfer/backup/backup-payload';
 import {
   planRestore,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useApplication } from '../../../application/react/application-context';
 import { MODE_LABELS } from '../../../domain/session/mode';
 import type { Session } from '../../../domain/session/session';
-import { formatCount } from '../../../domain/text/format-count';
+import { formatCount } from '../../../domain/text/format-text';
 import type { ChangedRecord } from '../../../domain/transfer/backup/plan-restore';
 import {
   formatSessionInstant,

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { get30DayRange } from '../../../domain/history/heatmap';
 import type { DayRange } from '../../../domain/history/local-day';
-import { formatCount } from '../../../domain/text/format-count';
+import { formatCount } from '../../../domain/text/format-text';
 import type { Option } from '../../../ui/inputs/option';
 import { SegmentedControl } from '../../../ui/inputs/segmented-control';
 import { Section, SectionItem } from '../../../ui/layout/section';
 import { DateField } from '../../history/date-field';
-import { useToday } from '../../history/use-today';
+import { useToday } from '../../history/history-hooks';
 
 type RangeKind = 'all' | '30-days' | 'custom';
 

@@ -8,8 +8,8 @@ import {
   type CsvFile,
   type ImportPreview,
 } from '../../../application/transfer/import/import-sessions';
-import { formatCount } from '../../../domain/text/format-count';
-import type { DateOrder } from '../../../domain/transfer/import/parse-date';
+import { formatCount } from '../../../domain/text/format-text';
+import type { DateOrder } from '../../../domain/transfer/import/parse-date-time';
 import { TransferError } from '../../../domain/transfer/transfer-error';
 import { Button } from '../../../ui/inputs/button';
 import { EmptyState } from '../../../ui/layout/empty-state';

@@ -1,28 +1,28 @@
 import fc from 'fast-check';
 import initSqlJs from 'sql.js';
 
-import { createApplication } from '../../../src/application/create-application';
-import { loadHistoryStats } from '../../../src/application/history/history-stats';
-import { getSetup, updateSetup } from '../../../src/application/presets/setups';
-import { startSession } from '../../../src/application/session/start-session';
-import { createBackup } from '../../../src/application/transfer/backup/create-backup';
-import { restoreBackup } from '../../../src/application/transfer/backup/restore-backup';
-import { getUserData } from '../../../src/application/transfer/backup/user-data';
+import { createApplication } from '../../../../src/application/create-application';
+import { loadHistoryStats } from '../../../../src/application/history/history-stats';
+import { getSetup, updateSetup } from '../../../../src/application/presets/setups';
+import { startSession } from '../../../../src/application/session/start-session';
+import { createBackup } from '../../../../src/application/transfer/backup/create-backup';
+import { restoreBackup } from '../../../../src/application/transfer/backup/restore-backup';
+import { getUserData } from '../../../../src/application/transfer/backup/user-data';
 import {
   importSessions,
   previewImport,
-} from '../../../src/application/transfer/import/import-sessions';
-import { MINUTE_MS } from '../../../src/domain/time/units';
-import { planRestore } from '../../../src/domain/transfer/backup/plan-restore';
-import { formatSessionCsv } from '../../../src/domain/transfer/export/format-session-csv';
-import { createSqliteDatabase } from '../../../src/platform/storage/sqlite-database';
-import { buildFocusPreset, buildMix, buildSession, buildUuid } from '../../builders/records';
-import { noteArbitrary } from '../../builders/transfer';
-import { createSqlJsConnection } from '../../fakes/sql-js-connection';
-import { createBackupBytes, PASSWORD, restoreBytes } from '../../harness/backup-bytes';
-import { createFakeServices } from '../../harness/fake-services';
-import { launchApplication, seedDatabase } from '../../harness/launch-application';
-import { createSeededServices, launchWithData } from '../../harness/launch-with-data';
+} from '../../../../src/application/transfer/import/import-sessions';
+import { MINUTE_MS } from '../../../../src/domain/time/units';
+import { planRestore } from '../../../../src/domain/transfer/backup/plan-restore';
+import { formatSessionCsv } from '../../../../src/domain/transfer/export/format-session-csv';
+import { createSqliteDatabase } from '../../../../src/platform/storage/sqlite-database';
+import { buildFocusPreset, buildMix, buildSession, buildUuid } from '../../../builders/records';
+import { noteArbitrary } from '../../../builders/transfer';
+import { createSqlJsConnection } from '../../../fakes/sql-js-connection';
+import { createBackupBytes, PASSWORD, restoreBytes } from '../../../harness/backup-bytes';
+import { createFakeServices } from '../../../harness/fake-services';
+import { launchApplication, seedDatabase } from '../../../harness/launch-application';
+import { createSeededServices, launchWithData } from '../../../harness/launch-with-data';
 
 const RESTORE_MODES = ['merge', 'replace'] as const;
 

@@ -1,16 +1,16 @@
 import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../../session/session';
-import { shortenText } from '../../text/shorten-text';
+import { shortenText } from '../../text/format-text';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { GetUtcOffsetMin } from '../../time/utc-offset';
 import { getSessionTimesError } from '../../validation/incoming-session';
+import type { SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
 import { createDuplicateIndex } from './duplicates';
 import type { ImportedSession, SkippedRow } from './imported-session';
-import type { DateOrder } from './parse-date';
+import type { DateOrder } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
 import { readCsvTable, type CsvTable } from './read-csv-table';
 import { RowError, RowReader, type RowContext } from './row-reader';
-import type { SessionFields } from './session-fields';
 
 export interface ParseOptions {
   /** The user's answer to an `ambiguous-date-order` error. */

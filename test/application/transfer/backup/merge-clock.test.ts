@@ -1,13 +1,13 @@
-import { editSession } from '../../../src/application/history/session-editing';
-import { movePreset, savePreset } from '../../../src/application/presets/presets';
-import { savePostClarity } from '../../../src/application/session/session-summary';
-import { updateSettings } from '../../../src/application/settings/update-settings';
-import { renameMix, saveMix } from '../../../src/application/sound/mixes';
-import { getUserData } from '../../../src/application/transfer/backup/user-data';
-import { DAY_MS } from '../../../src/domain/time/units';
-import { buildFocusPreset, buildMix, buildSession } from '../../builders/records';
-import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
-import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';
+import { editSession } from '../../../../src/application/history/session-editing';
+import { movePreset, savePreset } from '../../../../src/application/presets/presets';
+import { savePostClarity } from '../../../../src/application/session/session-summary';
+import { updateSettings } from '../../../../src/application/settings/update-settings';
+import { renameMix, saveMix } from '../../../../src/application/sound/mixes';
+import { getUserData } from '../../../../src/application/transfer/backup/user-data';
+import { DAY_MS } from '../../../../src/domain/time/units';
+import { buildFocusPreset, buildMix, buildSession } from '../../../builders/records';
+import { createBackupBytes, restoreBytes } from '../../../harness/backup-bytes';
+import { launchWithData, type FakeApplication } from '../../../harness/launch-with-data';
 
 const SESSION = buildSession();
 const PRESET = buildFocusPreset();

@@ -1,15 +1,15 @@
-import { createApplication } from '../../../src/application/create-application';
-import { exportSessions } from '../../../src/application/transfer/export/export-sessions';
-import type { DayRange } from '../../../src/domain/history/local-day';
-import { HOUR_MS } from '../../../src/domain/time/units';
-import { buildSessionAt, parseDay } from '../../builders/history';
-import { buildSession } from '../../builders/records';
-import { launchApplication } from '../../harness/launch-application';
+import { createApplication } from '../../../../src/application/create-application';
+import { exportSessions } from '../../../../src/application/transfer/export/export-sessions';
+import type { DayRange } from '../../../../src/domain/history/local-day';
+import { HOUR_MS } from '../../../../src/domain/time/units';
+import { buildSessionAt, parseDay } from '../../../builders/history';
+import { buildSession } from '../../../builders/records';
+import { launchApplication } from '../../../harness/launch-application';
 import {
   createSeededServices,
   launchWithData,
   type StoredData,
-} from '../../harness/launch-with-data';
+} from '../../../harness/launch-with-data';
 
 const RANGE = { firstDay: parseDay('2026-06-13'), lastDay: parseDay('2026-06-14') };
 const SESSIONS = [

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 
-import type { Core } from '../../../src/application/core';
-import { createApplication } from '../../../src/application/create-application';
+import type { Core } from '../../../../src/application/core';
+import { createApplication } from '../../../../src/application/create-application';
 import {
   importSessions,
   pickCsvFile,
   previewImport,
-} from '../../../src/application/transfer/import/import-sessions';
-import { formatSessionCsv } from '../../../src/domain/transfer/export/format-session-csv';
-import { historyArbitrary } from '../../builders/history';
-import { buildSession } from '../../builders/records';
-import { GOODTIME_HEADER } from '../../builders/transfer';
-import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
-import { createSeededServices, launchWithData } from '../../harness/launch-with-data';
+} from '../../../../src/application/transfer/import/import-sessions';
+import { formatSessionCsv } from '../../../../src/domain/transfer/export/format-session-csv';
+import { historyArbitrary } from '../../../builders/history';
+import { buildSession } from '../../../builders/records';
+import { GOODTIME_HEADER } from '../../../builders/transfer';
+import { createBackupBytes, restoreBytes } from '../../../harness/backup-bytes';
+import { createSeededServices, launchWithData } from '../../../harness/launch-with-data';
 
 const ONE_ROW_CSV = `${GOODTIME_HEADER}\n2025-04-20T08:25,25,0,Café,,false,false`;
 const TWO_ROW_CSV = `${ONE_ROW_CSV}\n2025-04-21T08:50,50,0,,,false,false`;

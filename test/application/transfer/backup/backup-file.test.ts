@@ -1,9 +1,9 @@
-import { createBackup } from '../../../src/application/transfer/backup/create-backup';
-import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
-import { buildSession } from '../../builders/records';
-import { createNodeCipher } from '../../fakes/node-cipher';
-import { createBackupBytes, PASSWORD, restoreBytes } from '../../harness/backup-bytes';
-import { launchWithData } from '../../harness/launch-with-data';
+import { createBackup } from '../../../../src/application/transfer/backup/create-backup';
+import { DEFAULT_SETTINGS } from '../../../../src/domain/settings/settings';
+import { buildSession } from '../../../builders/records';
+import { createNodeCipher } from '../../../fakes/node-cipher';
+import { createBackupBytes, PASSWORD, restoreBytes } from '../../../harness/backup-bytes';
+import { launchWithData } from '../../../harness/launch-with-data';
 
 const DAMAGED_MESSAGE = 'Wrong password or damaged file';
 const SESSION = buildSession({ note: 'Séance 🙂' });

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 
-import { editSession } from '../../../src/application/history/session-editing';
-import { getUserData } from '../../../src/application/transfer/backup/user-data';
-import { MODES } from '../../../src/domain/session/mode';
-import type { Session } from '../../../src/domain/session/session';
-import { clampSessionTimes } from '../../../src/domain/validation/incoming-session';
-import { presetArbitrary } from '../../builders/arbitraries';
-import { buildMix, buildSession } from '../../builders/records';
-import { noteArbitrary } from '../../builders/transfer';
-import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
-import { launchWithData, type StoredData } from '../../harness/launch-with-data';
+import { editSession } from '../../../../src/application/history/session-editing';
+import { getUserData } from '../../../../src/application/transfer/backup/user-data';
+import { MODES } from '../../../../src/domain/session/mode';
+import type { Session } from '../../../../src/domain/session/session';
+import { clampSessionTimes } from '../../../../src/domain/validation/incoming-session';
+import { presetArbitrary } from '../../../builders/arbitraries';
+import { buildMix, buildSession } from '../../../builders/records';
+import { noteArbitrary } from '../../../builders/transfer';
+import { createBackupBytes, restoreBytes } from '../../../harness/backup-bytes';
+import { launchWithData, type StoredData } from '../../../harness/launch-with-data';
 
 const FIRST_INSTANT = '0001-01-01T00:00:00.000Z';
 const LAST_INSTANT = '9999-12-31T23:59:59.999Z';

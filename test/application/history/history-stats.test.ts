@@ -1,4 +1,4 @@
-import { trackDailySeconds } from '../../../src/application/history/daily-seconds-tracker';
+import { trackDailySeconds } from '../../../src/application/history/history-stats';
 import type { Transaction } from '../../../src/application/storage/transaction';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { buildSession } from '../../builders/records';

@@ -1,12 +1,31 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { getHistoryStats, type HistoryStats } from '../../application/history/history-stats';
+import { getToday, subscribeToToday } from '../../application/history/today';
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/storage-hooks';
+import { useSessions, useValue } from '../../application/react/storage-hooks';
 import { formatSessionTime } from '../../domain/history/describe-session';
 import { formatRelativeDay } from '../../domain/history/format-day';
-import { getSessionDay } from '../../domain/history/local-day';
+import { getSessionDay, type DayIndex } from '../../domain/history/local-day';
 import { MODE_LABELS } from '../../domain/session/mode';
 import type { Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
-import { useToday } from './use-today';
+
+/** Returns undefined until the whole history has loaded. */
+export function useHistoryStats(): HistoryStats | undefined {
+  const sessions = useSessions();
+  const { dayStartHour } = useValue('settings');
+  return sessions && getHistoryStats(sessions, dayStartHour);
+}
+
+export function useToday(): DayIndex {
+  const application = useApplication();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToToday(application, listener),
+    [application],
+  );
+  return useSyncExternalStore(subscribe, () => getToday(application));
+}
 
 /** Identifies a session outside the list: "Focus, 25 min" and "Today, 7:00 AM". */
 export function useSessionName(session: Session): { name: string; startText: string } {
