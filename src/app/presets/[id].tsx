@@ -1,1 +1,1 @@
-export { EditPresetScreen as default } from '../../features/presets/edit-preset-screen';
+export { EditPresetScreen as default } from '../../features/presets/preset-editor';

@@ -1,1 +1,1 @@
-export { NewPresetScreen as default } from '../../features/presets/new-preset-screen';
+export { NewPresetScreen as default } from '../../features/presets/preset-editor';

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { savePreset } from '../../application/presets/presets';
+import { createPresetDraft, savePreset } from '../../application/presets/presets';
 import { canSavePreset } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/application-context';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
@@ -14,11 +15,13 @@ import { Section } from '../../ui/layout/section';
 import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
+import { NotFoundScreen } from '../navigation/not-found-screen';
 import { StackScreen } from '../navigation/stack-screen';
+import { useModeParam } from '../navigation/use-mode-param';
 import { PurchaseSheet } from '../purchases/purchase-sheet';
-import { MixPickerRow } from '../sound/mix-picker-row';
-import { DeletePresetButton } from './delete-preset-button';
+import { MixPickerRow } from '../sound/picker-rows';
 import type { NumberRowProps } from './fields-props';
+import { DeletePresetButton } from './preset-buttons';
 import { PresetFields } from './preset-fields';
 
 const UNIT_LABELS = { min: 'Minutes', s: 'Seconds' };
@@ -114,5 +117,28 @@ export function PresetEditor({
       <PurchaseSheet limit="presets" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
       <DiscardGuard hasChanges={!arePresetsEqual(draft, initialPreset)} isFinished={isFinished} />
     </AccentProvider>
+  );
+}
+
+export function NewPresetScreen(): ReactElement {
+  const application = useApplication();
+  const mode = useModeParam();
+  const preset = useMemo(() => createPresetDraft(application, mode), [application, mode]);
+  return <PresetEditor key={preset.id} title={`New ${mode} preset`} initialPreset={preset} />;
+}
+
+export function EditPresetScreen(): ReactElement {
+  const { storage } = useApplication();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // Not a subscription, because the editor stays on screen while it closes after a deletion.
+  const preset = useMemo(() => storage.getRecord('presets', id), [storage, id]);
+  if (!preset) return <NotFoundScreen />;
+  return (
+    <PresetEditor
+      key={id}
+      title="Edit preset"
+      initialPreset={preset}
+      isDeletable={!preset.builtIn}
+    />
   );
 }

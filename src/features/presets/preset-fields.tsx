@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Preset } from '../../domain/presets/preset';
-import { BreathPatternFields } from './breath-pattern-fields';
-import { BreatheFields } from './breathe-fields';
+import { BreatheFields, BreathPatternFields } from './breathe-fields';
 import type { FieldsProps } from './fields-props';
 import { FocusFields } from './focus-fields';
 import { MeditateFields } from './meditate-fields';

@@ -16,7 +16,7 @@ import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { StackScreen } from '../navigation/stack-screen';
 import { useModeParam } from '../navigation/use-mode-param';
-import { NewPresetButton } from './new-preset-button';
+import { NewPresetButton } from './preset-buttons';
 
 export function PresetsScreen(): ReactElement {
   const application = useApplication();

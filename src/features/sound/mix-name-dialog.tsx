@@ -1,12 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
-import { getMixNameError } from '../../domain/sound/mix-list';
+import { canSaveMix } from '../../application/purchases/free-limits';
+import { useApplication } from '../../application/react/application-context';
+import { useRecords } from '../../application/react/storage-hooks';
+import { saveMix } from '../../application/sound/mixes';
+import type { Mode } from '../../domain/session/mode';
+import { findReplacedMix, getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { TextField } from '../../ui/inputs/text-field';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { PurchaseSheet } from '../purchases/purchase-sheet';
+import { useModeMix } from './use-mode-mix';
 
 interface MixNamePanelProps {
   title: string;
@@ -84,5 +90,29 @@ function MixNamePanel({
       />
       <PurchaseSheet limit="mixes" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </DialogPanel>
+  );
+}
+
+interface SaveMixDialogProps {
+  mode: Mode;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function SaveMixDialog({ mode, isOpen, onClose }: SaveMixDialogProps): ReactElement {
+  const application = useApplication();
+  const mix = useModeMix(mode);
+  const recipes = useRecords('mixes');
+  return (
+    <MixNameDialog
+      title="Name this mix"
+      isOpen={isOpen}
+      initialName={recipes.find(({ id, builtIn }) => id === mix.id && !builtIn)?.name ?? ''}
+      reservedRecipes={recipes}
+      findReplacedRecipe={(name) => findReplacedMix(recipes, mix.id, name)}
+      exceedsFreeLimit={(name) => !canSaveMix(application, name)}
+      onSubmit={(name) => saveMix(application, mode, name)}
+      onClose={onClose}
+    />
   );
 }

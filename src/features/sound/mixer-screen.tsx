@@ -9,12 +9,10 @@ import { AccentProvider } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
 import { StackScreen } from '../navigation/stack-screen';
 import { useModeParam } from '../navigation/use-mode-param';
-import { AccentSection } from './accent-section';
-import { AmbienceSection } from './ambience-section';
-import { BeatSection } from './beat-section';
+import { SaveMixDialog } from './mix-name-dialog';
 import { RecipePicker } from './recipe-picker';
-import { SaveMixDialog } from './save-mix-dialog';
 import { SoundNotice } from './sound-notice';
+import { AccentSection, AmbienceSection, BeatSection } from './stem-sections';
 import { useMixEditor } from './use-mix-editor';
 
 export function MixerScreen(): ReactElement {

@@ -15,8 +15,7 @@ import { Button } from '../../ui/inputs/button';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import { Sheet } from '../../ui/overlays/sheet';
-import { RecipeActions } from './recipe-actions';
-import { RecipeRow } from './recipe-row';
+import { RecipeActions, RecipeRow } from './recipe-row';
 import { describeMix } from './stem-options';
 import type { MixEditor } from './use-mix-editor';
 

@@ -9,9 +9,7 @@ import { FieldError } from '../../ui/inputs/field-error';
 import { Slider } from '../../ui/inputs/slider';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { Section, SectionItem } from '../../ui/layout/section';
-import { BellPickerRow } from './bell-picker-row';
-import { MixPickerRow } from './mix-picker-row';
-import { useBellPreview } from './use-bell-preview';
+import { BellPickerRow, MixPickerRow, useBellPreview } from './picker-rows';
 
 interface SoundSettingsProps {
   onChange: (changes: Partial<Settings>) => unknown;

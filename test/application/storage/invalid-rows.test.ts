@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseRow } from '../../../src/application/storage/parse-row';
+import { parseRow } from '../../../src/application/storage/load-table';
 import {
   DEFAULT_RECORDS,
   DEFAULT_VALUES,

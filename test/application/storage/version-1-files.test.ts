@@ -3,7 +3,7 @@ import path from 'node:path';
 import initSqlJs from 'sql.js';
 import { z } from 'zod';
 
-import { parseRow } from '../../../src/application/storage/parse-row';
+import { parseRow } from '../../../src/application/storage/load-table';
 import type { Storage } from '../../../src/application/storage/storage';
 import {
   DEFAULT_VALUES,

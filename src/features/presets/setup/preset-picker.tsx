@@ -15,7 +15,7 @@ import { Icon } from '../../../ui/theme/icon';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
-import { NewPresetButton } from '../new-preset-button';
+import { NewPresetButton } from '../preset-buttons';
 
 interface PresetPickerProps {
   /** The preset of the setup, with the changes made on the screen. */

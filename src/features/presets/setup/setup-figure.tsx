@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   FOCUS_MINUTES_RANGE,
@@ -11,10 +12,26 @@ import type { PresetChanges } from '../../../domain/presets/preset-changes';
 import { Dial } from '../../../ui/figures/dial';
 import { MinutesDial } from '../../../ui/figures/minutes-dial';
 import { clampValue } from '../../../ui/inputs/value-range';
+import { useLayout } from '../../../ui/layout/use-layout';
 import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../../../ui/theme/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { PatternFigure } from './pattern-figure';
-import { useFigureSize } from './use-figure-size';
+
+// The header, three and a half rows, the footer and the tabs. The half row shows that more follows.
+const CONTROLS_HEIGHT = 420;
+const ONE_PANE_RANGE = { min: 196, max: 300 };
+const MAX_TWO_PANE_SIZE = 400;
+
+export function useFigureSize(): number {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { hasTwoPanes, isLandscapePhone } = useLayout();
+  if (hasTwoPanes || isLandscapePhone) {
+    return Math.min(width * 0.36, height * 0.6, MAX_TWO_PANE_SIZE);
+  }
+  // The tabs hide the bottom inset from their screens. It is about as high as the top inset.
+  return clampValue(height - 2 * insets.top - CONTROLS_HEIGHT, ONE_PANE_RANGE);
+}
 
 const MIN_SIZE = 136;
 const OPEN_RING_PROGRESS = 11 / 12;

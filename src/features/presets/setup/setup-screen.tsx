@@ -14,7 +14,7 @@ import { NotificationBanner } from '../../notifications/notification-banner';
 import { StartButton } from '../../session/start-button';
 import { MixerButton } from '../../sound/mixer-button';
 import type { NumberRowProps } from '../fields-props';
-import { NewPresetButton } from '../new-preset-button';
+import { NewPresetButton } from '../preset-buttons';
 import { PresetFields } from '../preset-fields';
 import { PresetPicker } from './preset-picker';
 import { SetupFigure } from './setup-figure';

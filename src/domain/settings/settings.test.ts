@@ -1,5 +1,4 @@
-import { recoverSettings } from './recover-settings';
-import { DEFAULT_SETTINGS } from './settings';
+import { DEFAULT_SETTINGS, recoverSettings } from './settings';
 
 test('resets only the invalid setting', () => {
   const settings = recoverSettings({ ...DEFAULT_SETTINGS, theme: 'dbrk', bellVolume: 35 });

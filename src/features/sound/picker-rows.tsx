@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { useApplication } from '../../application/react/application-context';
+import { useRecords } from '../../application/react/storage-hooks';
+import { ringBell } from '../../application/sound/sound-actions';
+import { BELL_LABELS, bellChoiceSchema, type BellChoice } from '../../domain/sound/bell';
+import { sortMixes } from '../../domain/sound/mix-list';
+import type { ChoiceProps } from '../../ui/inputs/option';
+import { PickerRow } from '../../ui/inputs/picker-row';
+import type { RowProps } from '../../ui/layout/row';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { describeMix } from './stem-options';
+
+interface BellPreview {
+  /** `bellVolume` defaults to the setting. */
+  previewBell: (bell: BellChoice, bellVolume?: number) => void;
+  errorMessage: string | undefined;
+}
+
+export function useBellPreview(): BellPreview {
+  const application = useApplication();
+  const { runAction, errorMessage } = useAsyncAction(
+    'sound',
+    'The bell could not be played.',
+    'If you are on a call, try again after it.',
+  );
+  return {
+    previewBell: (bell, bellVolume) =>
+      void runAction(() => ringBell(application, bell, bellVolume)),
+    errorMessage,
+  };
+}
+
+const BELL_OPTIONS = bellChoiceSchema.options.map((value) => ({
+  value,
+  label: BELL_LABELS[value],
+}));
+
+type BellPickerRowProps = Omit<ChoiceProps<BellChoice>, 'options'> & Pick<RowProps, 'detail'>;
+
+/** Rings each bell as it is selected. */
+export function BellPickerRow({ onChange, ...rowProps }: BellPickerRowProps): ReactElement {
+  const { previewBell, errorMessage } = useBellPreview();
+
+  function selectBell(bell: BellChoice): void {
+    previewBell(bell);
+    onChange(bell);
+  }
+
+  return (
+    <PickerRow
+      {...rowProps}
+      options={BELL_OPTIONS}
+      error={errorMessage}
+      onChange={selectBell}
+      staysOpen
+    />
+  );
+}
+
+interface MixPickerRowProps extends Omit<ChoiceProps<string | undefined>, 'options'> {
+  /** Names the choice of no mix. The id of a deleted mix is shown as that choice. */
+  emptyLabel: string;
+}
+
+export function MixPickerRow({ emptyLabel, value, ...rowProps }: MixPickerRowProps): ReactElement {
+  const mixes = sortMixes(useRecords('mixes'));
+  const options = [
+    { value: undefined, label: emptyLabel },
+    ...mixes.map((mix) => ({ value: mix.id, label: mix.name, detail: describeMix(mix) })),
+  ];
+  return (
+    <PickerRow {...rowProps} options={options} value={mixes.find(({ id }) => id === value)?.id} />
+  );
+}
