@@ -31,7 +31,7 @@ export function savePreset(core: Core, draft: Preset): Promise<void> {
 
     const setup = getSetup(core, preset.mode);
     if (storedPreset && setup.preset.id !== preset.id) return;
-    // A mix left in the mixer would override the mix that the preset now names.
+    // `setup.mix` would override the preset's new `mixId`.
     const mix = preset.mixId === storedPreset?.mixId ? setup.mix : undefined;
     transaction.putRecords('setups', [{ ...setup, preset, mix }]);
   });
@@ -50,7 +50,7 @@ export function movePreset(
     const movedPresets = reorderPresets(storage.getRecords('presets'), preset, offset);
     transaction.putRecords(
       'presets',
-      movedPresets.map((moved) => ({ ...moved, updatedAt: getNextUpdatedAt(moved, nowMs) })),
+      movedPresets.map((record) => ({ ...record, updatedAt: getNextUpdatedAt(record, nowMs) })),
     );
   });
 }

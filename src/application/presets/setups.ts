@@ -22,7 +22,7 @@ export function getSetup({ storage }: Pick<Core, 'storage'>, mode: Mode): Setup 
   return storage.getRecord('setups', mode) ?? { id: mode, preset };
 }
 
-/** Returns what Start runs. A session does not take the name of a preset that it differs from. */
+/** Returns the preset that Start runs, renamed if it differs from the stored preset. */
 export function getStartPreset({ storage }: Core, { preset }: Setup): Preset {
   const storedPreset = storage.getRecord('presets', preset.id) ?? preset;
   return matchesStoredPreset(preset, storedPreset)
@@ -30,7 +30,7 @@ export function getStartPreset({ storage }: Core, { preset }: Setup): Preset {
     : { ...preset, name: CUSTOM_PRESET_NAME };
 }
 
-/** Returns the mix left in the mixer, else the preset's mix, else the default mix. */
+/** Returns `setup.mix`, else the preset's mix, else the default mix. */
 export function getSetupMix(
   { storage }: Pick<Core, 'storage'>,
   setup: Setup,
@@ -61,7 +61,7 @@ export function adjustSetup(core: Core, mode: Mode, changes: PresetChanges): Pro
   }));
 }
 
-/** A preset that names no mix keeps the mix that was left in the mixer. */
+/** Keeps `setup.mix` unless `preset` has a `mixId`. */
 export function replaceSetupPreset(setup: Setup, preset: Preset): Setup {
   return { ...setup, preset, mix: preset.mixId === undefined ? setup.mix : undefined };
 }
@@ -105,10 +105,10 @@ export function refreshSetups(
     return mixes.find(({ id }) => id === copy.id) ?? copy;
   }
 
-  const setups = storage.getRecords('setups').map(({ id, preset, mix }) => ({
-    id,
-    preset: refreshPreset(preset),
-    mix: mix && refreshMix(mix),
+  const setups = storage.getRecords('setups').map((setup) => ({
+    ...setup,
+    preset: refreshPreset(setup.preset),
+    mix: setup.mix && refreshMix(setup.mix),
   }));
   transaction.putRecords('setups', setups);
   transaction.setValue('lastPreset', refreshPreset(storage.getValue('lastPreset')));

@@ -13,3 +13,10 @@ export function updateSettings(
     transaction.setValue('settings', settingsSchema.parse(settings));
   });
 }
+
+/** Plays one pulse at `strength`, a value of the setting `haptics`. */
+export function previewHaptics({ services, errorReporter }: Core, strength: number): void {
+  services.haptics
+    .playPulse('strong', strength)
+    .catch((error: unknown) => errorReporter.reportError('haptics', error));
+}

@@ -8,19 +8,15 @@ import type { InvalidRows } from './invalid-rows';
 import type { ReactiveTables } from './reactive-tables';
 import { TABLE_SCHEMAS, VALUE_SCHEMAS, VALUES_TABLE_NAME, type TableName } from './storage-schema';
 
-export type StoredTableName = TableName | typeof VALUES_TABLE_NAME;
+type StoredTableName = TableName | typeof VALUES_TABLE_NAME;
 
-export interface ParsedRow extends StoredRow {
+interface ParsedRow extends StoredRow {
   isValid: boolean;
-  /** What the app uses of the row. Of the invalid rows, only the settings have one. */
+  /** Undefined for an invalid row, except the settings, whose valid fields are recovered. */
   record: unknown;
 }
 
 const valueSchemas = new Map<string, z.ZodType>(Object.entries(VALUE_SCHEMAS));
-
-export function isValueName(id: string): boolean {
-  return valueSchemas.has(id);
-}
 
 /** Returns null, which no schema accepts, for text that is not JSON. */
 function parseJson(json: string): unknown {
@@ -71,7 +67,7 @@ export async function loadTable(
     const failedRows = parsedRows.filter(({ isValid }) => !isValid);
     tables.loadRows(tableName, usableRows);
     invalidRows.addRows(tableName, failedRows);
-    mayHaveLostValue ||= isValuesTable && failedRows.some(({ id }) => !isValueName(id));
+    mayHaveLostValue ||= isValuesTable && failedRows.some(({ id }) => !valueSchemas.has(id));
     return parsedRows;
   }
 

@@ -12,7 +12,7 @@ export async function saveDatabaseCopy(core: Core): Promise<'saved' | 'cancelled
   return files.saveFile({ name, bytes }, 'application/octet-stream');
 }
 
-/** Starts a new database with every readable row, and saves a session that waited for it. */
+/** Rebuilds the database from its readable rows, then retries a pending session write. */
 export async function repairDatabase({
   storage,
   services,
@@ -22,7 +22,10 @@ export async function repairDatabase({
   await sessionController.refreshSession();
 }
 
-/** It keeps no copy of a corrupt file, so it is only for a user who chose to discard the data. */
+/**
+ * Runs the transaction, and retries it on a rebuilt database if the file is corrupt. No copy of that
+ * file is kept, so call it only when the user has chosen to discard the data.
+ */
 export async function runWithRepair<Result>(
   { storage, services }: Core,
   collectChanges: (transaction: Transaction) => Result,

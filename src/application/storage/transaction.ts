@@ -8,7 +8,7 @@ import {
   type Values,
 } from './storage-schema';
 
-/** Collects changes. The store's getters do not see them until the transaction has committed. */
+/** Collects changes. The getters of `Storage` do not see them until the transaction has committed. */
 export interface Transaction {
   putRecords: <Name extends TableName>(tableName: Name, records: readonly Tables[Name][]) => void;
   deleteRecords: (tableName: TableName, ids: readonly string[]) => void;

@@ -3,10 +3,10 @@ import type { BreathePreset, FocusPreset, MeditatePreset, Preset } from './prese
 
 // The ids are stored in users' databases and backups, and must never change.
 
-const BUILT_IN = { builtIn: true, updatedAt: EPOCH_ISO };
-const FOCUS = { ...BUILT_IN, mode: 'focus' } as const;
-const MEDITATE = {
-  ...BUILT_IN,
+const COMMON_FIELDS = { builtIn: true, updatedAt: EPOCH_ISO };
+const FOCUS_FIELDS = { ...COMMON_FIELDS, mode: 'focus' } as const;
+const MEDITATE_FIELDS = {
+  ...COMMON_FIELDS,
   mode: 'meditate',
   kind: 'countdown',
   settleSec: 10,
@@ -15,10 +15,16 @@ const MEDITATE = {
   intervalBell: 'tingsha',
   fadeSec: 0,
 } as const;
-const BREATHE = { ...BUILT_IN, mode: 'breathe', hold1: 0, hold2: 0, guidance: 'visual' } as const;
+const BREATHE_FIELDS = {
+  ...COMMON_FIELDS,
+  mode: 'breathe',
+  hold1: 0,
+  hold2: 0,
+  guidance: 'visual',
+} as const;
 
 const POMODORO: FocusPreset = {
-  ...FOCUS,
+  ...FOCUS_FIELDS,
   id: '2edf19cd-5dd5-4b0a-85a6-1d22e5699bd9',
   name: 'Pomodoro',
   order: 0,
@@ -27,16 +33,16 @@ const POMODORO: FocusPreset = {
   cycles: 4,
 };
 
-const SHORT_SIT: MeditatePreset = {
-  ...MEDITATE,
+const SHORT_MEDITATION: MeditatePreset = {
+  ...MEDITATE_FIELDS,
   id: '75a25be0-4e80-42be-85db-f7687b07d200',
   name: 'Short Sit',
   order: 0,
   durationMin: 10,
 };
 
-const BOX: BreathePreset = {
-  ...BREATHE,
+const BOX_PATTERN: BreathePreset = {
+  ...BREATHE_FIELDS,
   id: 'ad77721e-03ea-4995-a464-7521c9d1997d',
   name: 'Box',
   order: 0,
@@ -48,12 +54,16 @@ const BOX: BreathePreset = {
 };
 
 /** The preset that each mode shows at the first launch. */
-export const DEFAULT_PRESETS = { focus: POMODORO, meditate: SHORT_SIT, breathe: BOX };
+export const DEFAULT_PRESETS = {
+  focus: POMODORO,
+  meditate: SHORT_MEDITATION,
+  breathe: BOX_PATTERN,
+};
 
 export const BUILT_IN_PRESETS: Preset[] = [
   POMODORO,
   {
-    ...FOCUS,
+    ...FOCUS_FIELDS,
     id: '6094f01a-daca-47b8-99b6-3d208391b844',
     name: 'Long Focus',
     order: 1,
@@ -62,7 +72,7 @@ export const BUILT_IN_PRESETS: Preset[] = [
     cycles: 2,
   },
   {
-    ...FOCUS,
+    ...FOCUS_FIELDS,
     id: '5a154041-a522-4472-87c6-da02aa87a3d8',
     name: 'Deep Work',
     order: 2,
@@ -70,9 +80,9 @@ export const BUILT_IN_PRESETS: Preset[] = [
     breakMin: 20,
     cycles: 2,
   },
-  SHORT_SIT,
+  SHORT_MEDITATION,
   {
-    ...MEDITATE,
+    ...MEDITATE_FIELDS,
     id: 'b9d4f37c-902e-4d12-b211-777d824edb60',
     name: 'Interval Sit',
     order: 1,
@@ -80,23 +90,23 @@ export const BUILT_IN_PRESETS: Preset[] = [
     intervalMin: 5,
   },
   {
-    ...MEDITATE,
+    ...MEDITATE_FIELDS,
     id: '956949c1-f1d9-48bb-b603-bc687d5d9604',
     name: 'Open Sit',
     order: 2,
     kind: 'open',
   },
   {
-    ...MEDITATE,
+    ...MEDITATE_FIELDS,
     id: 'e8c92418-43f9-420c-887e-ced99b22e09c',
     name: 'Drift Off',
     order: 3,
     durationMin: 30,
     fadeSec: 300,
   },
-  BOX,
+  BOX_PATTERN,
   {
-    ...BREATHE,
+    ...BREATHE_FIELDS,
     id: 'fc66e555-68fb-43e3-9ffd-98c1bae76bcf',
     name: '4-7-8 Relax',
     order: 1,
@@ -106,7 +116,7 @@ export const BUILT_IN_PRESETS: Preset[] = [
     cycles: 4,
   },
   {
-    ...BREATHE,
+    ...BREATHE_FIELDS,
     id: '1ca818eb-6d51-46e3-a714-6ce2ea2aacdf',
     name: 'Physiological Sigh',
     order: 2,
@@ -116,7 +126,7 @@ export const BUILT_IN_PRESETS: Preset[] = [
     durationMin: 3,
   },
   {
-    ...BREATHE,
+    ...BREATHE_FIELDS,
     id: 'f593bf95-d3f0-48d8-91cc-cf0a7880437a',
     name: 'Coherent Resonance',
     order: 3,
@@ -125,7 +135,7 @@ export const BUILT_IN_PRESETS: Preset[] = [
     durationMin: 5,
   },
   {
-    ...BREATHE,
+    ...BREATHE_FIELDS,
     id: 'c7582717-7f8a-4bc0-a943-c9d7857692d5',
     name: 'Cyclic Alertness',
     order: 4,

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { countBreaths, getBreatheDurationMs } from '../breath/breath-steps';
 import { MINUTE_MS } from '../time/units';
 import {
@@ -38,16 +40,16 @@ export function convertBreatheLength(preset: BreathePreset, unit: LengthUnit): P
 
 /** Compares all fields but `order` and `updatedAt`. A missing field equals an undefined one. */
 export function arePresetsEqual(left: Preset, right: Preset): boolean {
-  const fieldNames = Object.keys({ ...left, ...right }).filter(
-    (fieldName) => fieldName !== 'order' && fieldName !== 'updatedAt',
-  );
-  return JSON.stringify(left, fieldNames) === JSON.stringify(right, fieldNames);
+  const fieldNames = Object.keys({ ...left, ...right }) as (keyof Preset)[];
+  return fieldNames
+    .filter((fieldName) => fieldName !== 'order' && fieldName !== 'updatedAt')
+    .every((fieldName) => isEqual(left[fieldName], right[fieldName]));
 }
 
 /** The name of a setup that differs from its stored preset. */
 export const CUSTOM_PRESET_NAME = 'Custom';
 
-/** A breathing pattern is still the stored one at another length or with other guidance. */
+/** Like `arePresetsEqual`, but ignores the length and the guidance of a breathe preset. */
 export function matchesStoredPreset(preset: Preset, storedPreset: Preset): boolean {
   if (preset.mode !== 'breathe' || storedPreset.mode !== 'breathe')
     return arePresetsEqual(preset, storedPreset);

@@ -18,9 +18,11 @@ export function reorderPresets(
   preset: Preset,
   offset: number,
 ): Preset[] {
-  const list = listPresets(presets, preset.mode);
-  const index = list.findIndex(({ id }) => id === preset.id);
-  list.splice(index, 1);
-  list.splice(Math.max(0, index + offset), 0, preset);
-  return list.flatMap((listed, order) => (listed.order === order ? [] : [{ ...listed, order }]));
+  const modePresets = listPresets(presets, preset.mode);
+  const index = modePresets.findIndex(({ id }) => id === preset.id);
+  modePresets.splice(index, 1);
+  modePresets.splice(Math.max(0, index + offset), 0, preset);
+  return modePresets.flatMap((modePreset, order) =>
+    modePreset.order === order ? [] : [{ ...modePreset, order }],
+  );
 }

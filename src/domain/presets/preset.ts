@@ -42,7 +42,7 @@ const meditatePresetSchema = z
     ...commonFields,
     mode: z.literal('meditate'),
     kind: z.enum(['countdown', 'open']),
-    /** An open-ended sit ignores `durationMin` and `fadeSec`. */
+    /** An open-ended meditation ignores `durationMin` and `fadeSec`. */
     durationMin: createRangeSchema(MEDITATE_MINUTES_RANGE).optional(),
     settleSec: createRangeSchema(SETTLE_SEC_RANGE),
     startBell: bellChoiceSchema,
@@ -64,7 +64,7 @@ const meditatePresetSchema = z
 /** Each duration is in seconds. */
 const breathPatternSchema = z.object({
   inhale: createRangeSchema(BREATH_SEC_RANGE),
-  /** The short top-up inhale of the physiological sigh. */
+  /** The short second inhale of the physiological sigh. */
   secondInhale: createRangeSchema(BREATH_SEC_RANGE).optional(),
   hold1: createRangeSchema(HOLD_SEC_RANGE),
   exhale: createRangeSchema(BREATH_SEC_RANGE),
@@ -99,7 +99,7 @@ export type BreathPattern = z.infer<typeof breathPatternSchema>;
 export type BreathePreset = z.infer<typeof breathePresetSchema>;
 export type Preset = z.infer<typeof presetSchema>;
 
-/** A drift-off sit fades out, and nothing marks its end. */
+/** A drift-off meditation fades out, and ends without a bell or a notification. */
 export function isDriftOff(preset: Preset): boolean {
   return preset.mode === 'meditate' && preset.kind === 'countdown' && preset.fadeSec > 0;
 }

@@ -21,7 +21,7 @@ export const settingsSchema = z.object({
   /** The bell at each focus phase end and at the end of breathwork. */
   phaseBell: bellChoiceSchema,
   bellVolume: createRangeSchema(VOLUME_RANGE),
-  /** Every session holds the audio device, whose bell the silent switch does not mute. */
+  /** Plays every bell through the audio engine, which the silent switch does not mute. */
   ringsWhenSilenced: z.boolean().optional(),
   breathTonesOn: z.boolean(),
   /** Undefined until the user sets it. Read it with `getBreathToneVolume`. */
@@ -46,7 +46,7 @@ export const DEFAULT_SETTINGS: Settings = {
   updatedAt: EPOCH_ISO,
 };
 
-/** What stands in for unreadable settings. The lost value may have been an opt-out. */
+/** Replaces unreadable settings. `analyticsOn` is false, because the user may have opted out. */
 export const FALLBACK_SETTINGS: Settings = { ...DEFAULT_SETTINGS, analyticsOn: false };
 
 const fieldsSchema = z.record(z.string(), z.unknown()).catch({});

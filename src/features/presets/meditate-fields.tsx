@@ -32,7 +32,7 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
   const { durationMin = DEFAULT_DURATION_MIN } = preset;
   const isCountdown = preset.kind === 'countdown';
 
-  // An open-ended sit hides two fields, and an invalid value in a hidden field would block saving.
+  // The kind `open` hides two fields, and an invalid value in a hidden field would block saving.
   function changeKind(kind: MeditatePreset['kind']): unknown {
     return onChange({
       kind,
@@ -86,7 +86,7 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
 
 const DEFAULT_INTERVAL_MIN = 5;
 
-export function BellFields({
+function BellFields({
   preset,
   errors,
   onChange,

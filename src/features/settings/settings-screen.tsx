@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/storage-hooks';
-import { updateSettings } from '../../application/settings/update-settings';
+import { previewHaptics, updateSettings } from '../../application/settings/update-settings';
 import type { Settings } from '../../domain/settings/settings';
 import type { Option } from '../../ui/inputs/option';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
@@ -43,9 +43,7 @@ export function SettingsScreen(): ReactElement {
   }
 
   function changeHaptics(haptics: number): Promise<boolean> {
-    application.services.haptics
-      .playPulse('strong', haptics)
-      .catch((error: unknown) => application.errorReporter.reportError('haptics', error));
+    previewHaptics(application, haptics);
     return changeSettings({ haptics });
   }
 

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { canSaveMix } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/application-context';
-import { useRecords } from '../../application/react/storage-hooks';
-import { saveMix } from '../../application/sound/mixes';
+import { useRecords, useSelector } from '../../application/react/storage-hooks';
+import { getModeMix, saveMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/mode';
 import { findReplacedMix, getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
@@ -12,7 +12,6 @@ import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { PurchaseSheet } from '../purchases/purchase-sheet';
-import { useModeMix } from './use-mode-mix';
 
 interface MixNamePanelProps {
   title: string;
@@ -101,7 +100,7 @@ interface SaveMixDialogProps {
 
 export function SaveMixDialog({ mode, isOpen, onClose }: SaveMixDialogProps): ReactElement {
   const application = useApplication();
-  const mix = useModeMix(mode);
+  const mix = useSelector((core) => getModeMix(core, mode));
   const recipes = useRecords('mixes');
   return (
     <MixNameDialog

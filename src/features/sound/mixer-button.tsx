@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useRecords } from '../../application/react/storage-hooks';
+import { useRecords, useSelector } from '../../application/react/storage-hooks';
+import { getModeMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/mode';
 import { getMixLabel } from '../../domain/sound/mix-list';
 import { isMixSilent } from '../../domain/sound/stems';
 import { IconButton } from '../../ui/inputs/icon-button';
-import { useModeMix } from './use-mode-mix';
 
 /** It is tinted while the mode has a soundscape. */
 export function MixerButton({ mode }: { mode: Mode }): ReactElement {
-  const mix = useModeMix(mode);
+  const mix = useSelector((core) => getModeMix(core, mode));
   const recipes = useRecords('mixes');
   return (
     <IconButton

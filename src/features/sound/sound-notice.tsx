@@ -13,7 +13,7 @@ function getFailureMessage(isTimerRunning: boolean, hasNotifications: boolean): 
     : 'Sound could not start. The timer is still running.';
 }
 
-/** Says why a sound that should be playing is not. Otherwise it renders nothing. */
+/** Shows a banner while playback has failed or the soundscape is muted. */
 export function SoundNotice(): ReactElement | null {
   const application = useApplication();
   const { sound } = application;

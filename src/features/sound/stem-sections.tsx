@@ -28,7 +28,7 @@ interface StemSectionProps {
   children: ReactNode;
 }
 
-export function StemSection({
+function StemSection({
   editor: { mix, changeMix, previewChange },
   stemName,
   label,

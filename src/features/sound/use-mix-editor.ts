@@ -2,14 +2,13 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, useSyncExternalStore } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/storage-hooks';
+import { useSelector, useValue } from '../../application/react/storage-hooks';
 import { getModeMix, isModeMixLive, setModeMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/mode';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { isMixSilent } from '../../domain/sound/stems';
 import { usePendingValue } from '../../ui/inputs/adjustable-value';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { useModeMix } from './use-mode-mix';
 
 export interface MixEditor {
   mix: MixRecipe;
@@ -28,12 +27,12 @@ export function useMixEditor(mode: Mode): MixEditor {
   const application = useApplication();
   const { previewMix } = application.sound;
   const { runAction, errorMessage } = useAsyncAction('mixer');
-  const [mix, changeMix] = usePendingValue(useModeMix(mode), storeChange);
+  const storedMix = useSelector((core) => getModeMix(core, mode));
+  const [mix, changeMix] = usePendingValue(storedMix, storeChange);
   const [hasStoppedPreview, setHasStoppedPreview] = useState(false);
   const isMuted = useValue('activeSession')?.isSoundscapeMuted ?? false;
-  const isLive = useSyncExternalStore(application.sessionController.subscribeToUpdates, () =>
-    isModeMixLive(application, mode),
-  );
+  const isLive = useSelector((core) => isModeMixLive(core, mode));
+  // `useObservable` would render the mixer at every move of a slider.
   const isPreviewing = useSyncExternalStore(
     previewMix.subscribe,
     () => !isMixSilent(previewMix.get()),

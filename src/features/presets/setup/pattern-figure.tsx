@@ -17,7 +17,7 @@ interface PatternFigureProps {
   size: number;
 }
 
-/** The open bloom over the steps of one breath. */
+/** Shows the `Bloom` figure at full size, above the durations of one breath's steps. */
 export function PatternFigure({ preset, size }: PatternFigureProps): ReactElement {
   const fullness = useSharedValue(1);
   const steps = buildBreathLoop(preset).steps.filter(({ breathIndex }) => breathIndex === 0);

@@ -28,13 +28,13 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const theme = useTheme();
   const presets = listPresets(useRecords('presets'), mode);
   const [isOpen, setIsOpen] = useState(false);
-  const selectedPreset = presets.find((stored) => matchesStoredPreset(preset, stored));
+  const selectedPreset = presets.find((storedPreset) => matchesStoredPreset(preset, storedPreset));
   const selectedName = selectedPreset?.name ?? CUSTOM_PRESET_NAME;
   const label = mode === 'breathe' ? 'Pattern' : 'Preset';
-  const options = presets.map((stored) => ({
-    value: stored.id,
-    label: stored.name,
-    detail: describePreset(stored),
+  const options = presets.map((storedPreset) => ({
+    value: storedPreset.id,
+    label: storedPreset.name,
+    detail: describePreset(storedPreset),
   }));
 
   function selectPresetId(presetId: string | undefined): void {

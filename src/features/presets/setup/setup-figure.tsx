@@ -22,7 +22,7 @@ const CONTROLS_HEIGHT = 420;
 const ONE_PANE_RANGE = { min: 196, max: 300 };
 const MAX_TWO_PANE_SIZE = 400;
 
-export function useFigureSize(): number {
+function useFigureSize(): number {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { hasTwoPanes, isLandscapePhone } = useLayout();

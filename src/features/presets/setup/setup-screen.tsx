@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { adjustSetup, selectPreset } from '../../../application/presets/setups';
+import { adjustSetup, getSetup, selectPreset } from '../../../application/presets/setups';
 import { useApplication } from '../../../application/react/application-context';
+import { useSelector } from '../../../application/react/storage-hooks';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
 import { MODE_LABELS, type Mode } from '../../../domain/session/mode';
 import { Stepper } from '../../../ui/inputs/stepper';
@@ -18,7 +19,6 @@ import { NewPresetButton } from '../preset-buttons';
 import { PresetFields } from '../preset-fields';
 import { PresetPicker } from './preset-picker';
 import { SetupFigure } from './setup-figure';
-import { useSetupPreset } from './use-setup-preset';
 
 function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
   function formatValue(value: number): string {
@@ -31,7 +31,7 @@ function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
 /** The tab of one mode. Each change is stored at once, and Start runs what is shown. */
 export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
   const application = useApplication();
-  const preset = useSetupPreset(mode);
+  const preset = useSelector((core) => getSetup(core, mode).preset);
   const { runAction, errorMessage } = useAsyncAction('presets');
 
   function changeSetup(changes: PresetChanges): Promise<boolean> {
@@ -45,7 +45,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
         headerAction={
           <PresetPicker
             preset={preset}
-            onSelect={(selected) => runAction(() => selectPreset(application, selected))}
+            onSelect={(nextPreset) => runAction(() => selectPreset(application, nextPreset))}
           />
         }
         banner={<NotificationBanner />}
