@@ -55,7 +55,7 @@ export function createInterstitials(core: Core, adPlayer: AdPlayer): Interstitia
   sessionController.subscribeToEvents((event) => {
     // The operator may withdraw an ad before this session ends.
     if (event.type === 'started') loadedAd = undefined;
-    else if (event.result.outcome === 'completed' && !event.session.isFinalBreak) {
+    else if (event.result.outcome === 'completed' && event.session.kind === 'practice') {
       countCompletedSession().catch(reportError);
     }
   });

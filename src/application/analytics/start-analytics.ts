@@ -7,7 +7,7 @@ import { trackEvent } from './track-event';
 
 function trackSessions(core: Core): void {
   core.sessionController.subscribeToEvents((event) => {
-    if (event.session.isFinalBreak) return;
+    if (event.session.kind !== 'practice') return;
     const { mode } = event.session.preset;
     if (event.type === 'started') {
       void trackEvent(core, { name: 'session_started', properties: { mode } });

@@ -5,7 +5,10 @@ import type { Core } from '../core';
 import { requestNotificationAccess } from '../notifications/notification-access';
 import { getSetup, getSetupMix, getStartPreset } from '../presets/setups';
 
-type StartOptions = Pick<StartAction, 'preset' | 'mix' | 'preClarity' | 'isFinalBreak'>;
+interface StartOptions extends Pick<StartAction, 'preset' | 'mix' | 'preClarity'> {
+  /** Starts the break that follows the last round of `preset`. */
+  isFinalBreak?: boolean;
+}
 
 /** The prompt comes before the start, so the timer does not run while it is open. Never rejects. */
 export function requestNotificationsForStart(core: Core): Promise<void> {
@@ -15,12 +18,16 @@ export function requestNotificationsForStart(core: Core): Promise<void> {
 }
 
 /** Does nothing while another session is active. */
-export async function startSession(core: Core, options: StartOptions): Promise<void> {
+export async function startSession(
+  core: Core,
+  { isFinalBreak, ...options }: StartOptions,
+): Promise<void> {
   const { clock, device } = core.services;
   await requestNotificationsForStart(core);
   await core.sessionController.dispatchAction({
     ...options,
     type: 'start',
+    kind: isFinalBreak ? 'finalBreak' : 'practice',
     preset: presetSchema.parse(options.preset),
     sessionId: device.createUuid(),
     device: device.kind,

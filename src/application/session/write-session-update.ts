@@ -26,7 +26,7 @@ interface SessionUpdate {
 function writeEvent(transaction: Transaction, event: SessionEvent): void {
   const { session } = event;
   if (event.type === 'started') transaction.resetValue('sessionResult');
-  if (session.isFinalBreak) return;
+  if (session.kind !== 'practice') return;
 
   if (event.type === 'started') {
     transaction.setValue('lastMode', session.preset.mode);

@@ -12,7 +12,7 @@ import { canSaveMix } from '../purchases/free-limits';
 
 function getModeSession({ storage }: Core, mode: Mode): ActiveSession | undefined {
   const session = storage.getValue('activeSession');
-  return session?.preset.mode === mode && !session.isFinalBreak ? session : undefined;
+  return session?.preset.mode === mode && session.kind !== 'finalBreak' ? session : undefined;
 }
 
 /** Returns the mix of the mode's active session, or else the one that its Start button plays. */

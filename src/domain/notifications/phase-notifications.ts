@@ -55,9 +55,10 @@ export interface PhaseNotification extends PhaseAlert {
 }
 
 export function getAlertText(session: ActiveSession, phase: Phase): AlertText {
-  const { preset, isFinalBreak } = session;
+  const { preset, kind } = session;
   const nextPhase = getTimeline(session)[phase.index + 1];
-  if (isFinalBreak) return { title: 'Break over', body: 'Start again when you are ready.' };
+  if (kind === 'finalBreak')
+    return { title: 'Break over', body: 'Start again when you are ready.' };
   if (!nextPhase) return { title: COMPLETION_TITLES[preset.mode], body: 'Your session has ended.' };
   if (preset.mode !== 'focus') return { title: 'Meditation begins', body: 'Settle-in is over.' };
 

@@ -11,15 +11,15 @@ import { buildFinalBreakTimeline, buildTimeline, type Phase } from './timeline';
  * The stored record of the session in progress. It changes only when a command is applied:
  * every deadline follows from the anchor, so nothing counts ticks.
  */
-export const activeSessionSchema = z.object({
+const currentSchema = z.object({
   ...sessionSchema.pick({ id: true, utcOffsetMin: true, device: true, preClarity: true }).shape,
   startedAtMs: timestampMsSchema,
   /** Copies, so that editing or deleting the originals does not affect the session. */
   preset: presetSchema,
   mix: mixRecipeSchema.optional(),
   isSoundscapeMuted: z.boolean(),
-  /** True for the unlogged break that follows a focus session. */
-  isFinalBreak: z.boolean(),
+  /** Only `practice` is logged. `finalBreak` is the countdown that follows a focus session. */
+  kind: z.enum(['practice', 'finalBreak']),
   durationOverrides: z.partialRecord(z.int().nonnegative(), z.number().nonnegative()),
   /** An `ended` record is logged and cleared in the transaction that ends it. */
   status: z.enum(['running', 'paused', 'ended']),
@@ -30,10 +30,20 @@ export const activeSessionSchema = z.object({
   anchorElapsedMs: z.number().nonnegative(),
 });
 
-export type ActiveSession = z.infer<typeof activeSessionSchema>;
+export type ActiveSession = z.infer<typeof currentSchema>;
 
-export function getTimeline({ preset, isFinalBreak, durationOverrides }: ActiveSession): Phase[] {
-  return isFinalBreak && preset.mode === 'focus'
+const version1Schema = currentSchema
+  .omit({ kind: true })
+  .extend({ isFinalBreak: z.boolean() })
+  .transform(({ isFinalBreak, ...fields }): ActiveSession => ({
+    ...fields,
+    kind: isFinalBreak ? 'finalBreak' : 'practice',
+  }));
+
+export const activeSessionSchema = z.union([currentSchema, version1Schema]);
+
+export function getTimeline({ preset, kind, durationOverrides }: ActiveSession): Phase[] {
+  return kind === 'finalBreak' && preset.mode === 'focus'
     ? buildFinalBreakTimeline(preset, durationOverrides)
     : buildTimeline(preset, durationOverrides);
 }

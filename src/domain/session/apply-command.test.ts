@@ -125,9 +125,9 @@ describe('end', () => {
     [241, false],
     [242, true],
   ])(
-    'at minute %i of an open-ended sit with a settle-in, needsRealLength is %s',
+    'at minute %i of an open-ended sit with a settle-in, isTimerForgotten is %s',
     (minute, expected) => {
-      expect(getEndOptions(getProgress(openSit, minute * MINUTE_MS)).needsRealLength).toBe(
+      expect(getEndOptions(getProgress(openSit, minute * MINUTE_MS)).isTimerForgotten).toBe(
         expected,
       );
     },

@@ -20,7 +20,7 @@ export function createActiveSession(action: StartAction, timestampMs: number): A
     mix: action.mix,
     isSoundscapeMuted: false,
     preClarity: action.preClarity,
-    isFinalBreak: action.isFinalBreak ?? false,
+    kind: action.kind ?? 'practice',
     durationOverrides: {},
     status: 'running',
     anchorAtMs: timestampMs,

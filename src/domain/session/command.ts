@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Preset } from '../presets/preset';
 import type { MixRecipe } from '../sound/mix-recipe';
 import { idSchema } from '../validation/field-schemas';
+import type { ActiveSession } from './active-session';
 import type { DeviceKind } from './session';
 
 export interface StartAction {
@@ -11,7 +12,8 @@ export interface StartAction {
   preset: Preset;
   mix?: MixRecipe;
   preClarity?: number;
-  isFinalBreak?: boolean;
+  /** The default is `practice`. */
+  kind?: ActiveSession['kind'];
   device: DeviceKind;
   utcOffsetMin: number;
 }

@@ -20,7 +20,7 @@ interface EndOptions {
   /** The number of finished rounds that the user may keep as a completed session, or 0. */
   keepableRoundCount: number;
   /** True for an open-ended sit so long that the timer was probably forgotten. */
-  needsRealLength: boolean;
+  isTimerForgotten: boolean;
 }
 
 export function getEndOptions({ actualSec, plannedSec, finishedRoundCount }: Progress): EndOptions {
@@ -28,6 +28,6 @@ export function getEndOptions({ actualSec, plannedSec, finishedRoundCount }: Pro
   return {
     outcome,
     keepableRoundCount: outcome === 'abandoned' ? finishedRoundCount : 0,
-    needsRealLength: plannedSec === undefined && actualSec > MEDITATE_MINUTES_RANGE.max * 60,
+    isTimerForgotten: plannedSec === undefined && actualSec > MEDITATE_MINUTES_RANGE.max * 60,
   };
 }

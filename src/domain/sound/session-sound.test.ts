@@ -178,7 +178,7 @@ test.each<[string, ActiveSession]>([
   ['focus without a soundscape', buildActiveSession(TWO_ROUNDS)],
   ['focus with a muted soundscape', { ...buildRainSession(TWO_ROUNDS), isSoundscapeMuted: true }],
   ['a paused session', applyCommandAtMinute(buildRainSession(TWO_ROUNDS), 'pause', 1)],
-  ['the final break', { ...buildRainSession(TWO_ROUNDS), isFinalBreak: true }],
+  ['the final break', { ...buildRainSession(TWO_ROUNDS), kind: 'finalBreak' as const }],
   ['breathwork without tones', buildActiveSession(buildBreathePreset())],
   ['a sit without bells', buildSit({ startBell: 'none', endBell: 'none' })],
 ])('%s needs no audio', (_description, session) => {

@@ -40,8 +40,8 @@ export function getBreathToneVolume({ breathToneVolume, bellVolume }: SoundSetti
   return breathToneVolume ?? Math.max(bellVolume, BREATH_TONE_VOLUME_RANGE.min);
 }
 
-function hasSoundscape({ mix, isFinalBreak }: ActiveSession): boolean {
-  return !isFinalBreak && !isMixSilent(mix);
+function hasSoundscape({ mix, kind }: ActiveSession): boolean {
+  return kind !== 'finalBreak' && !isMixSilent(mix);
 }
 
 function hasBreathTones({ preset }: ActiveSession, { breathTonesOn }: SoundSettings): boolean {

@@ -14,7 +14,7 @@ test('names the preset instead of the round when there is one round', () => {
 });
 
 test('does not count the final break for the streak', () => {
-  const finalBreak = { ...buildActiveSession(buildFocusPreset()), isFinalBreak: true };
+  const finalBreak = { ...buildActiveSession(buildFocusPreset()), kind: 'finalBreak' as const };
 
   expect(buildWidgetSession(finalBreak).plan.countsForStreak).toBe(false);
 });

@@ -73,8 +73,8 @@ function buildPhase(
   planName: string,
   settings: BellSettings,
 ): WidgetPhase {
-  const { preset, isFinalBreak } = session;
-  const hasRounds = preset.mode === 'focus' && preset.cycles > 1 && !isFinalBreak;
+  const { preset, kind } = session;
+  const hasRounds = preset.mode === 'focus' && preset.cycles > 1 && kind !== 'finalBreak';
   return {
     label: PHASE_LABELS[phase.kind],
     detail: hasRounds ? describeRound(phase, preset) : planName,
@@ -93,7 +93,7 @@ function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
     mode: session.preset.mode,
     name,
     firstPracticeSec: firstPracticeMs === Infinity ? 0 : Math.ceil(firstPracticeMs / SECOND_MS),
-    countsForStreak: !session.isFinalBreak && plannedSec >= MIN_LOGGED_SEC,
+    countsForStreak: session.kind === 'practice' && plannedSec >= MIN_LOGGED_SEC,
     phases: timeline.map((phase) => buildPhase(session, phase, name, settings)),
   };
 }

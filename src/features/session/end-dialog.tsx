@@ -42,9 +42,9 @@ export function EndDialog(props: EndDialogProps): ReactElement {
 
 function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement {
   const progress = useProgress(session, getMsUntilNextSecond);
-  const { outcome, keepableRoundCount, needsRealLength } = getEndOptions(progress);
+  const { outcome, keepableRoundCount, isTimerForgotten } = getEndOptions(progress);
 
-  if (needsRealLength) {
+  if (isTimerForgotten) {
     return (
       <RealLengthPanel
         timerSec={progress.actualSec}

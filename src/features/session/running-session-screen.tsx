@@ -33,7 +33,7 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   }
 
   function requestEnd(): void {
-    if (session.isFinalBreak) dispatchAction({ type: 'end' });
+    if (session.kind === 'finalBreak') dispatchAction({ type: 'end' });
     else setIsEndDialogOpen(true);
   }
 

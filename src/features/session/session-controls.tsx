@@ -39,7 +39,7 @@ export function SessionControls({
             onPress={() => onAction({ type: 'extend' })}
           />
         )}
-        {isBreak(phase) && !session.isFinalBreak && (
+        {isBreak(phase) && session.kind !== 'finalBreak' && (
           <Button
             variant="secondary"
             style={phaseButtonStyle}
@@ -56,7 +56,7 @@ export function SessionControls({
           icon={isPaused ? 'play' : 'pause'}
           onPress={() => onAction({ type: isPaused ? 'resume' : 'pause' })}
         />
-        {!session.isFinalBreak && <MixerButton mode={session.preset.mode} />}
+        {session.kind !== 'finalBreak' && <MixerButton mode={session.preset.mode} />}
       </View>
     </>
   );

@@ -17,8 +17,8 @@ import { SPACING } from '../../ui/theme/tokens';
 import { SessionTime } from './session-time';
 import { useProgress } from './use-progress';
 
-function describePhase({ preset, isFinalBreak }: ActiveSession, phase: Phase): string {
-  if (isFinalBreak) return 'This break is not logged';
+function describePhase({ preset, kind }: ActiveSession, phase: Phase): string {
+  if (kind === 'finalBreak') return 'This break is not logged';
   if (preset.mode === 'focus')
     return `${describeRound(phase, preset)}${isBreak(phase) ? ' done' : ''}`;
   if (phase.kind === 'settle') return 'Get comfortable';

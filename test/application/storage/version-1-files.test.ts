@@ -49,9 +49,20 @@ function listUserRecords(storage: Storage, tableName: TableName) {
     .sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
+/** Returns `record` as the app loads it: `kind` has replaced an active session's `isFinalBreak`. */
+function upgradeRecord(record: object) {
+  if (!('isFinalBreak' in record)) return record;
+  const { isFinalBreak, ...fields } = record;
+  return { ...fields, kind: isFinalBreak ? 'finalBreak' : 'practice' };
+}
+
 // Each table and value that came after version 1 is listed here with its default.
 const EXPECTED_TABLES: Record<TableName, unknown[]> = { ...TABLES };
-const EXPECTED_VALUES: Record<ValueName, unknown> = { ...VALUES, dismissedInvalidRowKeys: [] };
+const EXPECTED_VALUES: Record<ValueName, unknown> = {
+  ...VALUES,
+  activeSession: upgradeRecord(VALUES.activeSession),
+  dismissedInvalidRowKeys: [],
+};
 
 describe('the version 1 database', () => {
   test.each(Object.keys(EXPECTED_TABLES) as TableName[])('has the table %s', async (tableName) => {
@@ -158,7 +169,7 @@ describe('an extreme version 1 row', () => {
     expect(parseRow('values', row)).toEqual({
       ...row,
       isValid: true,
-      record: JSON.parse(row.json) as object,
+      record: upgradeRecord(JSON.parse(row.json) as object),
     });
   });
 });
