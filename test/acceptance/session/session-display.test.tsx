@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
-import { buildBreathePreset } from '../../builders/records';
+import { buildBreathePreset, buildFocusPreset } from '../../builders/records';
 import { pressStart } from '../../harness/operate-controls';
 import { pressButton, runAndFlush } from '../../harness/render-app';
 
@@ -32,4 +35,47 @@ describe('haptic guidance', () => {
 
     expect(services.display.isDimmed).toBe(true);
   });
+});
+
+/** The status bar that was mounted last sets the style. */
+function getStatusBarStyle(): unknown {
+  return screen.UNSAFE_getAllByType(StatusBar).at(-1)?.props.style;
+}
+
+describe('in the light theme', () => {
+  test.each([
+    ['visual', '#1E2630'],
+    ['haptic', '#EEF0F2'],
+  ] as const)('%s guidance draws the phase word in %s', async (guidance, expectedColor) => {
+    await pressStart(buildBreathePreset({ guidance }));
+
+    expect(screen.getByRole('header', { name: 'Inhale' })).toHaveStyle({ color: expectedColor });
+  });
+
+  test('haptic guidance has a light status bar', async () => {
+    await pressStart(buildBreathePreset({ guidance: 'haptic' }));
+
+    expect(getStatusBarStyle()).toBe('light');
+  });
+
+  test('the mixer above haptic guidance has a dark status bar', async () => {
+    await pressStart(buildBreathePreset({ guidance: 'haptic' }));
+
+    await pressButton(/^Mixer/);
+
+    expect(getStatusBarStyle()).toBe('dark');
+  });
+});
+
+test.each([
+  [400, 72],
+  [140, 28],
+  [64, 52],
+])('a height of %d dp for the figure sets the time in size %d', async (height, expectedSize) => {
+  await pressStart(buildFocusPreset());
+
+  fireEvent(screen.getByRole('timer'), 'layout', { nativeEvent: { layout: { height } } });
+
+  const style = screen.getByRole('timer').props.style as StyleProp<TextStyle>;
+  expect(StyleSheet.flatten(style).fontSize).toBeCloseTo(expectedSize);
 });
