@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import type { Clock } from '../../services/clock';
 import type { DateTimePickerProps } from '../../services/date-time-picker';
+import type { Appearance } from '../../services/device';
 import { useApplication } from './application-context';
+import { useObservable } from './storage-hooks';
 
 // The only services that a screen uses without a use case.
 
@@ -20,6 +22,33 @@ interface Locale {
 export function useLocale(): Locale {
   const { device } = useApplication().services;
   return { uses24HourClock: device.uses24HourClock(), firstWeekday: device.getFirstWeekday() };
+}
+
+/** Undefined until the system has responded. It is queried again at each app state change. */
+export function useHasScreenReader(): boolean | undefined {
+  const application = useApplication();
+  const isForeground = useObservable(application.isForeground);
+  const [hasScreenReader, setHasScreenReader] = useState<boolean>();
+  useEffect(() => {
+    application.services.device
+      .isScreenReaderEnabled()
+      .then(setHasScreenReader)
+      .catch((error: unknown) => application.errorReporter.reportError('session', error));
+  }, [application, isForeground]);
+  return hasScreenReader;
+}
+
+/** Applies the theme to the views that the system draws, such as the keyboard and the pickers. */
+export function useSystemTheme(
+  colorScheme: Parameters<Appearance['applyTheme']>[0],
+  backgroundColor: string,
+): void {
+  const { services, errorReporter } = useApplication();
+  useEffect(() => {
+    services.appearance
+      .applyTheme(colorScheme, backgroundColor)
+      .catch((error: unknown) => errorReporter.reportError('appearance', error));
+  }, [services, errorReporter, colorScheme, backgroundColor]);
 }
 
 export function DateTimePicker(props: Omit<DateTimePickerProps, 'uses24HourClock'>): ReactElement {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
+import { useClock, useHasScreenReader } from '../../application/react/system';
 import { CLARITY_RANGE } from '../../domain/session/session';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
@@ -14,35 +15,26 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { CenteredScreen } from './centered-screen';
 
-export const AUTO_SKIP_SEC = 10;
+const AUTO_SKIP_SEC = 10;
+const INITIAL_SLIDER_VALUE = 5;
 
-/** Calls `onSkip` unless there is input or a screen reader is on. Returns whether it is waiting. */
-export function useAutoSkip(hasInput: boolean, onSkip: () => void): boolean {
-  const application = useApplication();
-  const { clock, device } = application.services;
-  const { reportError } = application.errorReporter;
-  const isForeground = useObservable(application.isForeground);
+/** Calls `onSkip` after `AUTO_SKIP_SEC` without input. Returns whether that timer is running. */
+function useAutoSkip(hasInput: boolean, onSkip: () => void): boolean {
+  const clock = useClock();
+  const isForeground = useObservable(useApplication().isForeground);
   // A session can end behind the mixer.
   const isFocused = useIsFocused();
-  const [hasScreenReader, setHasScreenReader] = useState<boolean>();
+  const hasScreenReader = useHasScreenReader();
   const skipCheckIn = useEffectEvent(onSkip);
-  const isWaiting = isForeground && isFocused && !hasInput && hasScreenReader === false;
+  const isTimerRunning = isForeground && isFocused && !hasInput && hasScreenReader === false;
 
   useEffect(() => {
-    device
-      .isScreenReaderEnabled()
-      .then(setHasScreenReader, (error: unknown) => reportError('session', error));
-  }, [device, isForeground, reportError]);
-
-  useEffect(() => {
-    if (!isWaiting) return undefined;
+    if (!isTimerRunning) return undefined;
     return clock.startTimer(AUTO_SKIP_SEC * SECOND_MS, () => skipCheckIn());
-  }, [clock, isWaiting]);
+  }, [clock, isTimerRunning]);
 
-  return isWaiting;
+  return isTimerRunning;
 }
-
-const INITIAL_SLIDER_VALUE = 5;
 
 interface CheckInProps {
   title: string;

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { useApplication } from '../../application/react/application-context';
+import { useSystemTheme } from '../../application/react/system';
 import type { Settings } from '../../domain/settings/settings';
 import { ThemeProvider } from '../../ui/theme/theme';
 import { PALETTES } from '../../ui/theme/tokens';
@@ -15,7 +15,6 @@ interface AppThemeProps {
 
 /** Applies the theme to the screens, the navigators and the system's own views. */
 export function AppTheme({ setting, children }: AppThemeProps): ReactElement {
-  const { services, errorReporter } = useApplication();
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = setting === 'system' ? systemThemeName : setting;
   const { isDark, background } = PALETTES[themeName];
@@ -23,12 +22,7 @@ export function AppTheme({ setting, children }: AppThemeProps): ReactElement {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
   }, [isDark, background]);
-
-  useEffect(() => {
-    services.appearance
-      .applyTheme(setting === 'black' ? 'dark' : setting, background)
-      .catch((error: unknown) => errorReporter.reportError('appearance', error));
-  }, [services, errorReporter, setting, background]);
+  useSystemTheme(setting === 'black' ? 'dark' : setting, background);
 
   return (
     <NavigationThemeProvider value={navigationTheme}>
