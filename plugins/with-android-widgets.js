@@ -1,5 +1,6 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
+// Android identifies a placed widget or tile by its class name, so the package of version 1 stays.
 const PACKAGE_NAME = 'focustimer.surfaces';
 
 function buildIntentFilter(...actionNames) {

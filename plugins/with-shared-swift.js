@@ -28,7 +28,7 @@ function addGroupToEveryTarget(project) {
 /**
  * Compiles the SDK-free Swift into every target, and gives each the build setting `APP_GROUP_ID`.
  *
- * apple-targets' own `targets/_shared` does not serve: it adds the directory to a target and also
+ * apple-targets' own `targets/_shared` is unsuitable: it adds the directory to a target and also
  * lists each file as a membership exception, which Xcode reads as an exclusion.
  */
 module.exports = function withSharedSwift(config, { appGroupId }) {

@@ -113,7 +113,7 @@ test('declares the activity that a tap on a notification opens', async () => {
   expect(await readComponent('activity', className)).toBeDefined();
 });
 
-test('holds only the permissions that it uses, those of its libraries included', async () => {
+test('declares only the permissions that it uses, those of its libraries included', async () => {
   const manifestPaths = [manifestPath, ...listLibraryManifestPaths().filter(existsSync)];
   const permissions = (await Promise.all(manifestPaths.map(readPermissions))).flat();
   const names = new Set(permissions.map(({ $ }) => $['android:name']));

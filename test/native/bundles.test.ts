@@ -20,7 +20,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-  test('holds the phone services', () => {
+  test('contains the phone services', () => {
     expect(sourcePaths).toContain('/src/platform/create-phone-services.ts');
   });
 
@@ -33,7 +33,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(550_000);
   });
 
-  test('holds no development, test or server file', () => {
+  test('contains no development, test or server file', () => {
     const pattern = /^\/(bench|dev|server|test)\/|\.test\.tsx?$/;
 
     expect(sourcePaths.filter((sourcePath) => pattern.test(sourcePath))).toEqual([]);

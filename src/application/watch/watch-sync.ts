@@ -16,8 +16,8 @@ function parseMessages({ errorReporter }: Core, messages: WatchMessage[]): Sessi
   });
 }
 
-/** One transaction holds the sessions and their ids, so a kill can neither lose nor repeat one. */
-function storeSessions({ storage }: Core, sessions: Session[]): Promise<void> {
+/** One transaction holds the sessions and their ids, so a kill neither loses nor duplicates one. */
+function saveSessions({ storage }: Core, sessions: Session[]): Promise<void> {
   return storage.runTransaction((transaction) => {
     const unseenSessions = sessions.filter(({ id }) => !storage.getRecord('receivedWatchIds', id));
     // A backup from another phone can add a session before the watch sends it.
@@ -44,7 +44,7 @@ async function receiveWatchSessions(core: Core): Promise<number> {
 
   await core.storage.loadHistory();
   const sessions = parseMessages(core, messages);
-  await storeSessions(core, sessions);
+  await saveSessions(core, sessions);
   await watchLink.removeMessages(messages.map(({ id }) => id));
   return sessions.length;
 }

@@ -4,7 +4,7 @@ import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { appendAcknowledgedIds, buildWatchContext } from './watch-context';
 
-const NEW_PHONE = {
+const DEFAULT_INPUTS = {
   acknowledgedIds: [],
   dailySeconds: new Map<number, number>(),
   presets: BUILT_IN_PRESETS,
@@ -17,7 +17,7 @@ function buildSeparateDays(dayCount: number) {
 }
 
 test('builds the context that Swift decodes for a new phone', () => {
-  expect(buildWatchContext(NEW_PHONE)).toEqual(contextVectors.newPhone);
+  expect(buildWatchContext(DEFAULT_INPUTS)).toEqual(contextVectors.newPhone);
 });
 
 test('builds the context that Swift decodes for a customized phone', () => {
@@ -42,7 +42,7 @@ test('lists the patterns in the order of the presets', () => {
     buildBreathePreset({ name: 'First', order: 0 }),
   ];
 
-  const { breathPatterns } = buildWatchContext({ ...NEW_PHONE, presets });
+  const { breathPatterns } = buildWatchContext({ ...DEFAULT_INPUTS, presets });
 
   expect(breathPatterns.map(({ name }) => name)).toEqual(['First', 'Second']);
 });
@@ -50,18 +50,21 @@ test('lists the patterns in the order of the presets', () => {
 test('replaces an unpaired surrogate in a name', () => {
   const presets = [buildBreathePreset({ name: '\u{1F30A}\uD83C' })];
 
-  const { breathPatterns } = buildWatchContext({ ...NEW_PHONE, presets });
+  const { breathPatterns } = buildWatchContext({ ...DEFAULT_INPUTS, presets });
 
   expect(breathPatterns[0]?.name).toBe('\u{1F30A}\uFFFD');
 });
 
 test('keeps the latest streak of a long history', () => {
-  const { streaks } = buildWatchContext({ ...NEW_PHONE, dailySeconds: buildSeparateDays(500) });
+  const { streaks } = buildWatchContext({
+    ...DEFAULT_INPUTS,
+    dailySeconds: buildSeparateDays(500),
+  });
 
   expect(streaks.at(-1)).toEqual({ firstDay: 20_998, lastDay: 20_998 });
 });
 
-test('stays under 64 KiB however much the phone holds', () => {
+test('stays under 64 KiB with every list at its limit', () => {
   const ids = Array.from({ length: 1000 }, () => buildUuid());
   // JSON escapes a control character with six bytes, the most that any character takes.
   const name = '\u0001'.repeat(40);

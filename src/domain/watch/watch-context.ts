@@ -6,7 +6,7 @@ import { listPresets } from '../presets/preset-order';
 import type { Settings } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/format-text';
 
-// These limits keep the context under 64 KiB. WatchConnectivity refuses large payloads.
+// These limits keep the context under 64 KiB. WatchConnectivity rejects large payloads.
 const MAX_ACKNOWLEDGED_ID_COUNT = 200;
 const MAX_STREAK_COUNT = 100;
 const MAX_PATTERN_COUNT = 100;
@@ -14,7 +14,7 @@ const MAX_PATTERN_COUNT = 100;
 type NamedBreathPattern = BreathPattern & Pick<BreathePreset, 'id' | 'name'>;
 
 /**
- * All that the phone tells the watch. The acknowledgements travel with the streaks, so a session
+ * The state that the phone sends. Acknowledgements are sent with the streaks, so a session
  * never leaves the watch's outbox before the streaks include it.
  */
 export interface WatchContext extends Pick<Settings, 'haptics' | 'dayStartHour' | 'streakHidden'> {

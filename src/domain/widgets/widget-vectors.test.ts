@@ -15,15 +15,17 @@ import { buildWidgetSnapshot } from './widget-snapshot';
 // targets/rules/Tests/Widgets/WidgetVectorTests.swift runs the same vectors.
 
 const settings = { phaseBell: 'bowl', bellVolume: 80 } as const;
-const driftOffSit = buildMeditatePreset({ name: 'Sleep', durationMin: 30, fadeSec: 300 });
+const driftOffPreset = buildMeditatePreset({ name: 'Sleep', durationMin: 30, fadeSec: 300 });
 
 const SNAPSHOT_INPUTS: Record<string, Parameters<typeof buildWidgetSnapshot>[0]> = {
   empty: {},
   focus: { lastPreset: buildFocusPreset({ name: 'Writing', workMin: 25, breakMin: 5, cycles: 2 }) },
-  openSit: { lastPreset: buildMeditatePreset({ name: 'Open sit', kind: 'open', settleSec: 30 }) },
+  openMeditation: {
+    lastPreset: buildMeditatePreset({ name: 'Open-ended', kind: 'open', settleSec: 30 }),
+  },
   pausedDriftOff: {
     activeSession: {
-      ...buildActiveSession(driftOffSit, 1_000_000),
+      ...buildActiveSession(driftOffPreset, 1_000_000),
       id: '00000000-0000-4000-8000-00000000000a',
       status: 'paused',
       anchorAtMs: 1_600_000,

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '../../domain/time/units';
 import { buildWidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import { createAndroidWidgets } from './android-widgets';
 
-function createSystem() {
+function setUpWidgets() {
   const clock = new FakeClock();
   const taskProviders = new Map<string, TaskProvider>();
   const nativeModule = {
@@ -27,7 +27,7 @@ function createSystem() {
 }
 
 test('passes the entries from the current phase on to Kotlin', async () => {
-  const { clock, nativeModule, widgets } = createSystem();
+  const { clock, nativeModule, widgets } = setUpWidgets();
   const lastPreset = buildFocusPreset({ name: 'Writing', workMin: 25, breakMin: 5, cycles: 2 });
   const activeSession = buildActiveSession(lastPreset, START_MS);
   clock.jumpTime(26 * MINUTE_MS);
@@ -42,7 +42,7 @@ test('passes the entries from the current phase on to Kotlin', async () => {
 });
 
 test('registers the listener as the headless task that Kotlin starts', () => {
-  const { taskProviders, commandQueue } = createSystem();
+  const { taskProviders, commandQueue } = setUpWidgets();
   const listener = jest.fn();
 
   commandQueue.setCommandListener(listener);

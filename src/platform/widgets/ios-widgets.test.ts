@@ -4,7 +4,7 @@ import { FakeDevice } from '../../../test/fakes/fake-device';
 import { flushPromises } from '../../../test/fakes/flush-promises';
 import { createIosWidgets } from './ios-widgets';
 
-function createSystem() {
+function setUpWidgets() {
   const nativeModule = Object.assign(new EventEmitter(), {
     publishSnapshot: jest.fn(),
     readCommands: jest.fn(),
@@ -15,7 +15,7 @@ function createSystem() {
 }
 
 test('passes the snapshot to Swift as JSON', async () => {
-  const { nativeModule, widgets } = createSystem();
+  const { nativeModule, widgets } = setUpWidgets();
 
   await widgets.publishSnapshot({ streakHistory: { streaks: [], dayStartHour: 4 } });
 
@@ -25,7 +25,7 @@ test('passes the snapshot to Swift as JSON', async () => {
 });
 
 test('finishes a replay request after the listener has run', async () => {
-  const { nativeModule, commandQueue } = createSystem();
+  const { nativeModule, commandQueue } = setUpWidgets();
   commandQueue.setCommandListener(async () => {});
 
   nativeModule.emit('onReplayRequest', { requestId: 'a' });
@@ -35,7 +35,7 @@ test('finishes a replay request after the listener has run', async () => {
 });
 
 test('keeps a replay request open while the listener is running', async () => {
-  const { nativeModule, commandQueue } = createSystem();
+  const { nativeModule, commandQueue } = setUpWidgets();
   commandQueue.setCommandListener(() => new Promise(() => {}));
 
   nativeModule.emit('onReplayRequest', { requestId: 'a' });

@@ -35,7 +35,7 @@ describe('on iOS', () => {
     expect(nativeModule.removeMessages).toHaveBeenCalledWith(['first']);
   });
 
-  test('rejects when the system refuses the context', async () => {
+  test('rejects when the native module cannot send the context', async () => {
     const { watchLink, nativeModule } = setUpIosLink();
     nativeModule.sendContext.mockRejectedValue(new Error('payload is too large'));
 
@@ -67,7 +67,7 @@ describe('on Android', () => {
     expect(await watchLink.readMessages()).toEqual([]);
   });
 
-  test('refuses to send a context', async () => {
+  test('rejects a context', async () => {
     await expect(watchLink.sendContext('{}')).rejects.toThrow('this platform has no watch app');
   });
 });

@@ -14,10 +14,10 @@ export const SYNC_EVENT_TYPES = [
   'toggleWriteFailure',
   'deliverSession',
   'dropSession',
-  'repeatSession',
+  'duplicateSession',
   'deliverContext',
   'dropContext',
-  'repeatContext',
+  'duplicateContext',
 ] as const;
 
 interface SyncEvent {
@@ -30,7 +30,7 @@ function removeMessage<Message>(messages: Message[], index: number) {
   return messages.splice(index % messages.length, 1).at(0);
 }
 
-function repeatMessage<Message>(messages: Message[], index: number) {
+function duplicateMessage<Message>(messages: Message[], index: number) {
   const message = removeMessage(messages, index);
   if (message) messages.push(message, message);
 }
@@ -39,7 +39,7 @@ function repeatMessage<Message>(messages: Message[], index: number) {
 export class WatchSyncSimulation {
   readonly services = createFakeServices();
   readonly finishedIds: string[] = [];
-  /** The id of each row that was ever written to the sessions table, with any repeats. */
+  /** The id of each row that was ever written to the sessions table, with any duplicates. */
   readonly writtenIds: string[] = [];
   outbox: WatchMessage[] = [];
   private readonly sessionsInTransit: WatchMessage[] = [];
@@ -70,10 +70,10 @@ export class WatchSyncSimulation {
     if (type === 'toggleWriteFailure') database.isDiskFull = !database.isDiskFull;
     if (type === 'deliverSession') this.deliverSession(index);
     if (type === 'dropSession') removeMessage(this.sessionsInTransit, index);
-    if (type === 'repeatSession') repeatMessage(this.sessionsInTransit, index);
+    if (type === 'duplicateSession') duplicateMessage(this.sessionsInTransit, index);
     if (type === 'deliverContext') this.deliverContext(index);
     if (type === 'dropContext') removeMessage(this.contextsInTransit, index);
-    if (type === 'repeatContext') repeatMessage(this.contextsInTransit, index);
+    if (type === 'duplicateContext') duplicateMessage(this.contextsInTransit, index);
   }
 
   private finishSession() {

@@ -43,8 +43,8 @@ test('no session leaves the outbox before the phone has stored it', async () => 
     for (const event of events) {
       await simulation.runEvent(event);
 
-      const heldIds = [...simulation.writtenIds, ...simulation.outbox.map(({ id }) => id)];
-      expect(heldIds).toEqual(expect.arrayContaining(simulation.finishedIds));
+      const storedIds = [...simulation.writtenIds, ...simulation.outbox.map(({ id }) => id)];
+      expect(storedIds).toEqual(expect.arrayContaining(simulation.finishedIds));
     }
   });
 

@@ -18,8 +18,8 @@ const FIRST_SESSION_COMMANDS = [
   buildCommandAt('resume', FIRST_ID, 17),
 ];
 
-/** A phone in the background, whose last preset is one 25-minute block. */
-async function createPhone(commands: QueuedCommand[], elapsedMs: number) {
+/** The last preset is one 25-minute block. */
+async function createBackgroundServices(commands: QueuedCommand[], elapsedMs: number) {
   const services = createFakeServices();
   await seedDatabase(services, (transaction) => {
     transaction.setValue('lastPreset', buildFocusPreset({ workMin: 25, cycles: 1 }));
@@ -34,7 +34,7 @@ async function createPhone(commands: QueuedCommand[], elapsedMs: number) {
 
 describe('commands that were queued without JavaScript', () => {
   test('log a started, paused and resumed session without its pause', async () => {
-    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+    const services = await createBackgroundServices(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
 
     const { storage } = await launchApplication(services);
 
@@ -51,7 +51,9 @@ describe('commands that were queued without JavaScript', () => {
       buildCommandAt('resume', SECOND_ID, 44),
     ];
 
-    const { storage } = await launchApplication(await createPhone(commands, 3 * HOUR_MS));
+    const { storage } = await launchApplication(
+      await createBackgroundServices(commands, 3 * HOUR_MS),
+    );
 
     expect(storage.getRecords('sessions')).toMatchObject([
       { id: FIRST_ID, actualSec: 1500, endedAt: '2026-06-15T13:32:00.000Z' },
@@ -60,7 +62,7 @@ describe('commands that were queued without JavaScript', () => {
   });
 
   test('leave the queue once they are stored', async () => {
-    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+    const services = await createBackgroundServices(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
 
     await launchApplication(services);
 
@@ -68,7 +70,7 @@ describe('commands that were queued without JavaScript', () => {
   });
 
   test('stay in the queue while they cannot be stored', async () => {
-    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+    const services = await createBackgroundServices(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
     services.database.isDiskFull = true;
 
     await launchApplication(services);
@@ -77,7 +79,7 @@ describe('commands that were queued without JavaScript', () => {
   });
 
   test('do not restore a deleted session when they are delivered again', async () => {
-    const services = await createPhone(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
+    const services = await createBackgroundServices(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
     await launchApplication(services);
     await seedDatabase(services, (transaction) =>
       transaction.deleteRecords('sessions', [FIRST_ID]),
@@ -96,7 +98,7 @@ test.each([
   ['starts a second session', buildCommandAt('start', SECOND_ID, 20)],
   ['resumes a running session', buildCommandAt('resume', FIRST_ID, 20)],
 ])('a command that %s changes nothing', async (_description, command) => {
-  const services = await createPhone(FIRST_SESSION_COMMANDS, 20 * MINUTE_MS);
+  const services = await createBackgroundServices(FIRST_SESSION_COMMANDS, 20 * MINUTE_MS);
   const { storage } = await launchApplication(services);
   const session = storage.getValue('activeSession');
 
@@ -107,7 +109,7 @@ test.each([
 
 describe('the background task of a command', () => {
   test('has scheduled the alert of a start when it finishes', async () => {
-    const services = await createPhone([], 0);
+    const services = await createBackgroundServices([], 0);
     await launchApplication(services);
 
     await services.commandQueue.sendCommand(buildCommandAt('start', FIRST_ID, 0));
@@ -118,7 +120,10 @@ describe('the background task of a command', () => {
   });
 
   test('has cancelled the alert for a pause when it finishes', async () => {
-    const services = await createPhone([buildCommandAt('start', FIRST_ID, 0)], 10 * MINUTE_MS);
+    const services = await createBackgroundServices(
+      [buildCommandAt('start', FIRST_ID, 0)],
+      10 * MINUTE_MS,
+    );
     await launchApplication(services);
 
     await services.commandQueue.sendCommand(buildCommandAt('pause', FIRST_ID, 10));
