@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import type { ReactNode } from 'react';
+import { Profiler, type ReactNode } from 'react';
 
 import { ApplicationContext } from '../../src/application/react/application-context';
 import type { Session } from '../../src/domain/session/session';
@@ -16,12 +16,14 @@ export async function runAndFlush(task: () => unknown = () => undefined) {
 }
 
 /** Renders the real routes. To relaunch, call `screen.unmount()` and pass the same `services`. */
-export async function renderApp(services: FakeServices, initialUrl = '/') {
+export async function renderApp(services: FakeServices, initialUrl = '/', onCommit = () => {}) {
   const application = await launchApplication(services);
   renderRouter('./src/app', {
     initialUrl,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <ApplicationContext value={application}>{children}</ApplicationContext>
+      <Profiler id="app" onRender={onCommit}>
+        <ApplicationContext value={application}>{children}</ApplicationContext>
+      </Profiler>
     ),
   });
   await runAndFlush();
