@@ -12,7 +12,7 @@ describe('limitInterval', () => {
     expect(limitInterval(preset)).toMatchObject({ intervalMin: 3 });
   });
 
-  test('keeps the interval of an open-ended sit', () => {
+  test('keeps the interval of an open-ended meditation', () => {
     const preset = buildMeditatePreset({ kind: 'open', durationMin: 3, intervalMin: 5 });
 
     expect(limitInterval(preset)).toMatchObject({ intervalMin: 5 });

@@ -64,7 +64,7 @@ test('saves a number typed with a decimal comma', async () => {
   expect(storage.getRecord('presets', BOX.id)).toMatchObject({ inhale: 5.5 });
 });
 
-test('saves an open-ended sit whose hidden length was invalid', async () => {
+test('saves an open-ended meditation whose hidden length was invalid', async () => {
   const { storage } = await renderApp(createFakeServices(), '/presets/new?mode=meditate');
   await typeText('Name', 'Dawn');
   await typeText('Length', '0');

@@ -111,7 +111,7 @@ describe('Focus', () => {
 });
 
 describe('Meditate', () => {
-  test('has no length for an open-ended sit', async () => {
+  test('has no length for an open-ended meditation', async () => {
     await renderApp(createFakeServices(), '/meditate');
 
     await pressControl('radio', 'Open-ended');

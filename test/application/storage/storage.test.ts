@@ -21,7 +21,7 @@ test.each([0, 500, 1001])('loads all of %i sessions', async (sessionCount) => {
   expect(storage.getRecords('sessions')).toHaveLength(sessionCount);
 });
 
-test('refuses to return sessions before all of them have loaded', async () => {
+test('throws when sessions are read before all of them have loaded', async () => {
   const { storage } = await createStorageWithSessions([buildSession()]);
 
   await storage.loadLaunchData();
@@ -55,7 +55,7 @@ test.each(['\uFFFD starts with a replacement character', '\uFFFC'])(
   },
 );
 
-test('shows nothing of a write that failed', async () => {
+test('applies no change of a failed write', async () => {
   const { database, storage } = await createStorageWithSessions([]);
   database.isDiskFull = true;
 
@@ -67,7 +67,7 @@ test('shows nothing of a write that failed', async () => {
   expect(storage.getValue('lastMode')).toBe('focus');
 });
 
-test('blocks writes while the load fails', async () => {
+test('rejects writes while the load fails', async () => {
   const { database, storage } = await createStorageWithSessions([buildSession()]);
   database.unreadableTableName = 'presets';
 
@@ -100,7 +100,7 @@ test('lets each transaction read the result of the one before it', async () => {
   expect(storage.getValue('replayedCommandIds')).toEqual(['first', 'second']);
 });
 
-test('shows a listener every change of the transaction', async () => {
+test('calls a listener once, after every change of the transaction', async () => {
   const storage = openStorage(new FakeDatabase());
   const observedModes: string[] = [];
   storage.subscribeToTable('presets', () => observedModes.push(storage.getValue('lastMode')));

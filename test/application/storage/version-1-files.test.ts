@@ -27,7 +27,7 @@ import { launchApplication, openStorage } from '../../harness/launch-application
 import { launchWithData } from '../../harness/launch-with-data';
 
 function readFixture(fileName: string) {
-  return new Uint8Array(readFileSync(path.join(__dirname, '../fixtures/version-1', fileName)));
+  return new Uint8Array(readFileSync(path.join(__dirname, '../../fixtures/version-1', fileName)));
 }
 
 async function openDatabase() {

@@ -114,7 +114,9 @@ describe('a database with unreadable pages', () => {
 
     const { storage } = await launchOnFile(intactFile.subarray(0, -PAGE_BYTE_COUNT));
 
-    expect(storage.getRecords('sessions').length).toBeGreaterThanOrEqual(400 - lostCount);
+    expect(storage.getRecords('sessions').length).toBeGreaterThanOrEqual(
+      SESSIONS.length - lostCount,
+    );
   });
 
   test('saves an exact copy of the file', async () => {
@@ -216,7 +218,7 @@ describe('a repair', () => {
     expect(storage.getRecords('sessions')).toHaveLength(readableCount);
   });
 
-  test('gives a sound file with the loaded sessions, wherever bytes were overwritten', async () => {
+  test('writes a valid file with the loaded sessions, wherever bytes were overwritten', async () => {
     const { Database } = await initSqlJs();
     // Past the file header, whose `user_version` would ask for an update instead.
     const offsetArbitrary = fc.integer({ min: 100, max: intactFile.length - 1 });
@@ -232,8 +234,10 @@ describe('a repair', () => {
 
         const { storage, disk } = await launchOnDisk(application.disk);
         const sqlite = new Database(new Uint8Array(disk.files.get(DATABASE_PATH)!));
-        const [check] = sqlite.exec('PRAGMA ignore_check_constraints = ON; PRAGMA integrity_check');
-        expect(check?.values).toEqual([['ok']]);
+        const [integrityCheck] = sqlite.exec(
+          'PRAGMA ignore_check_constraints = ON; PRAGMA integrity_check',
+        );
+        expect(integrityCheck?.values).toEqual([['ok']]);
         expect(storage.getRecords('sessions').length).toBe(
           application.storage.getRecords('sessions').length,
         );
