@@ -1,7 +1,6 @@
-import { getRunningBreathePreset } from '../../domain/breath/breath-guidance';
+import { getRunningBreathwork } from '../../domain/breath/breath-guidance';
 import { buildBreathLoop } from '../../domain/breath/breath-steps';
 import { getNextPulse } from '../../domain/breath/haptic-pulses';
-import { getProgress } from '../../domain/session/progress';
 import { createObservable, type WritableObservable } from '../../primitives/observable';
 import type { Core } from '../core';
 
@@ -17,13 +16,13 @@ export function addHapticsOutput({ services, storage, outputs, isForeground }: C
   const requestRun = outputs.addOutput('haptics', async () => {
     cancelPulseTimer?.();
     const nowMs = clock.getNowMs();
-    const session = storage.getValue('activeSession');
-    const preset = getRunningBreathePreset(session, nowMs);
+    const breathwork = getRunningBreathwork(storage.getValue('activeSession'), nowMs);
     const strength = storage.getValue('settings').haptics;
-    if (!session || preset?.guidance !== 'haptic' || strength === 0 || !isForeground.get()) return;
+    if (breathwork?.preset.guidance !== 'haptic' || strength === 0 || !isForeground.get()) return;
 
-    const { elapsedMs } = getProgress(session, nowMs);
-    const unplayedFromMs = lastPulse?.sessionId === session.id ? lastPulse.elapsedMs + 1 : 0;
+    const { sessionId, preset, startAtMs } = breathwork;
+    const elapsedMs = nowMs - startAtMs;
+    const unplayedFromMs = lastPulse?.sessionId === sessionId ? lastPulse.elapsedMs + 1 : 0;
     const earliestMs = Math.max(unplayedFromMs, elapsedMs - MAX_PULSE_LATENESS_MS);
     const pulse = getNextPulse(buildBreathLoop(preset), earliestMs);
     if (pulse.elapsedMs > elapsedMs) {
@@ -31,7 +30,7 @@ export function addHapticsOutput({ services, storage, outputs, isForeground }: C
       return;
     }
 
-    lastPulse = { sessionId: session.id, elapsedMs: pulse.elapsedMs };
+    lastPulse = { sessionId, elapsedMs: pulse.elapsedMs };
     requestRun();
     await haptics.playPulse(pulse.intensity, strength);
   });
@@ -47,14 +46,14 @@ export function addDisplayOutput(core: Core): WritableObservable<boolean> {
   const isSessionScreenFocused = createObservable(false);
 
   const requestRun = outputs.addOutput('display', async () => {
-    const preset = isForeground.get()
-      ? getRunningBreathePreset(storage.getValue('activeSession'), clock.getNowMs())
+    const breathwork = isForeground.get()
+      ? getRunningBreathwork(storage.getValue('activeSession'), clock.getNowMs())
       : undefined;
     // iOS ignores a brightness change from the background, so it is restored while inactive.
     const canDim = isSessionScreenFocused.get() && !appState.isInactive();
     await Promise.all([
-      display.setDimmed(canDim && preset?.guidance === 'haptic'),
-      display.setKeepAwake(preset !== undefined),
+      display.setDimmed(canDim && breathwork?.preset.guidance === 'haptic'),
+      display.setKeepAwake(breathwork !== undefined),
     ]);
   });
 

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/mode';
 import { getProgress } from '../../domain/session/progress';
@@ -31,8 +33,7 @@ export async function setModeMix(core: Core, mode: Mode, newMix: MixRecipe): Pro
     // Selecting the preset's or the default mix makes the mode follow that setting again.
     const inheritingSetup = { ...setup, mix: undefined };
     const inheritedMix = mixRecipeSchema.parse(getSetupMix(core, inheritingSetup) ?? SILENT_MIX);
-    const isInherited = JSON.stringify(mix) === JSON.stringify(inheritedMix);
-    return isInherited ? inheritingSetup : { ...setup, mix };
+    return isEqual(mix, inheritedMix) ? inheritingSetup : { ...setup, mix };
   });
 }
 

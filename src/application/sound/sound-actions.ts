@@ -6,8 +6,8 @@ import {
   planSessionSound,
 } from '../../domain/sound/session-sound';
 import { isPlanSilent } from '../../domain/sound/sound-plan';
+import { MAX_COMMAND_AGE_MS } from '../../domain/sound/sound-planner';
 import type { Core } from '../core';
-import { MAX_COMMAND_AGE_MS } from './sound-planner';
 
 /** `bellVolume` defaults to the setting. It rejects when audio cannot start. */
 export async function ringBell(

@@ -1,4 +1,10 @@
-import { applyMixPreview, type Mix, type SoundPlan } from '../../domain/sound/sound-plan';
+import { applyMixPreview, type Mix } from '../../domain/sound/sound-plan';
+import {
+  BELL_LEAD_MS,
+  planSound,
+  type PlannedSound,
+  type PlannerState,
+} from '../../domain/sound/sound-planner';
 import { SECOND_MS } from '../../domain/time/units';
 import {
   createObservable,
@@ -9,7 +15,6 @@ import type { AudioEvent } from '../../services/audio';
 import type { Core } from '../core';
 import { createAudioUse } from './audio-use';
 import { muteSoundscape, ringManualEndBell } from './sound-actions';
-import { BELL_LEAD_MS, createSoundPlanner } from './sound-planner';
 
 // Just before a bell, the output checks this often that the bell will still be heard.
 const BELL_CHECK_INTERVAL_MS = SECOND_MS;
@@ -27,23 +32,23 @@ export interface Sound {
 }
 
 export function addSoundOutput(core: Core): Sound {
-  const { services, outputs, errorReporter, isForeground, sessionController } = core;
+  const { services, storage, outputs, errorReporter, isForeground, sessionController } = core;
   const { audio, clock } = services;
   const imminentBellAtMs = createObservable<number | undefined>(undefined);
   const audioUse = createAudioUse(core);
   const hasFailed = createObservable(false);
   const previewMix = createObservable<Mix | undefined>(undefined);
-  const planSound = createSoundPlanner(core);
+  let plannerState: PlannerState = {};
   let cancelBellTimer: (() => void) | undefined;
 
   const reportError = (error: unknown): void => errorReporter.reportError('sound', error);
 
-  function trackPhaseEnd(plan: SoundPlan, phaseEndMs: number): void {
-    if (phaseEndMs === Infinity) return imminentBellAtMs.set(undefined);
-    const untilLeadMs = phaseEndMs - BELL_LEAD_MS - clock.getNowMs();
+  function trackPhaseEnd({ plan, phaseEndAtMs }: PlannedSound): void {
+    if (phaseEndAtMs === undefined) return imminentBellAtMs.set(undefined);
+    const untilLeadMs = phaseEndAtMs - BELL_LEAD_MS - clock.getNowMs();
     const isImminent = untilLeadMs <= 0;
-    const hasBell = plan.bellCues.some(({ startMs }) => startMs === phaseEndMs);
-    imminentBellAtMs.set(isImminent && hasBell && audio.isAudible() ? phaseEndMs : undefined);
+    const hasBell = plan.bellCues.some(({ startMs }) => startMs === phaseEndAtMs);
+    imminentBellAtMs.set(isImminent && hasBell && audio.isAudible() ? phaseEndAtMs : undefined);
     cancelBellTimer = clock.startTimer(
       isImminent ? BELL_CHECK_INTERVAL_MS : untilLeadMs,
       requestRun,
@@ -52,18 +57,26 @@ export function addSoundOutput(core: Core): Sound {
 
   const requestRun = outputs.addOutput('sound', async () => {
     cancelBellTimer?.();
-    const { plan, playsInBackground, phaseEndMs } = planSound();
+    const nowMs = clock.getNowMs();
+    const sound = planSound(plannerState, {
+      session: sessionController.audibleSession.get(),
+      settings: storage.getValue('settings'),
+      nowMs,
+      isForeground: isForeground.get(),
+      isDeviceHeld: audio.isDeviceHeld(),
+    });
+    plannerState = sound.state;
     const mix = previewMix.get();
     try {
-      await audio.setPlan(mix ? applyMixPreview(plan, mix, clock.getNowMs()) : plan);
+      await audio.setPlan(mix ? applyMixPreview(sound.plan, mix, nowMs) : sound.plan);
     } catch (error) {
       hasFailed.set(true);
       throw error;
     }
     hasFailed.set(false);
-    if (playsInBackground && audio.isDeviceHeld()) audioUse.beginUse();
+    if (sound.playsInBackground && audio.isDeviceHeld()) audioUse.beginUse();
     else audioUse.endIdleUse();
-    trackPhaseEnd(plan, phaseEndMs);
+    trackPhaseEnd(sound);
   });
 
   async function handleAudioEvent(event: AudioEvent): Promise<void> {

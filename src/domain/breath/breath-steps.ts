@@ -11,7 +11,7 @@ export interface BreathStep {
   kind: BreathStepKind;
   /** Zero-based, counted from the start of the session. */
   breathIndex: number;
-  /** Offsets on the session's timeline. */
+  /** Offsets from the first breath's start. */
   startMs: number;
   endMs: number;
   /** Lung volume from 0 to 1. */

@@ -11,7 +11,7 @@ const SPACING_CURVATURE = 0.5;
 export type PulseIntensity = 'weak' | 'medium' | 'strong';
 
 interface Pulse {
-  /** The offset on the session's timeline. */
+  /** The offset from the first breath's start. */
   elapsedMs: number;
   intensity: PulseIntensity;
 }

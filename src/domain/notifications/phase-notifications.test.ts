@@ -29,10 +29,9 @@ const anyPreset = fc.oneof(
 test('the notifications play the bells that the app itself would ring', () => {
   const property = fc.property(anyPreset, bellChoice, (preset, phaseBell) => {
     const session = buildActiveSession(preset, 0);
-    const expectedBells = listBellCues(session, phaseBell, 0).map(({ startMs, bell }) => [
-      startMs,
-      bell,
-    ]);
+    const expectedBells = listBellCues(session, { phaseBell, bellVolume: 80 }, 0).map(
+      ({ startMs, bell }) => [startMs, bell],
+    );
 
     const bells = planNotifications(session, { phaseBell, bellVolume: 80 }, 0)
       .filter(({ sound }) => sound !== 'silent' && sound !== 'vibration')

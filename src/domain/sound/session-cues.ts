@@ -1,91 +1,87 @@
 import { buildBreathLoop } from '../breath/breath-steps';
 import { isDriftOff, type MeditatePreset } from '../presets/preset';
-import { getTimeline, getTimestampMs, type ActiveSession } from '../session/active-session';
-import { isBreak, isPractice, type Phase } from '../session/timeline';
+import type { ActiveSession } from '../session/active-session';
+import { buildSchedule, type ScheduledPhase } from '../session/schedule';
+import { isPractice } from '../session/timeline';
+import type { Settings } from '../settings/settings';
 import { MINUTE_MS } from '../time/units';
 import type { BellChoice } from './bell';
 import type { BellCue, BreathToneCue, Cue } from './sound-plan';
 
-/** A sound on the session's timeline. Its times are offsets, as those of a `Phase` are. */
-interface TimelineCue {
-  name: string;
-  offsetMs: number;
-  repeat?: { periodMs: number; endMs: number };
-}
-
-interface TimelineBell extends TimelineCue {
+interface ChosenBell extends Cue {
   bell: BellChoice;
 }
 
-/** Moves a cue to the wall clock, without the occurrences before the anchor or up to `afterMs`. */
-function buildCue(
-  session: ActiveSession,
-  { name, offsetMs, repeat }: TimelineCue,
-  afterMs: number,
-): Cue | undefined {
-  const id = `${session.id}:${name}`;
-  const firstMs = getTimestampMs(session, offsetMs);
-  const earliestMs = Math.max(session.anchorAtMs, afterMs + 1);
-  if (!repeat) return firstMs >= earliestMs ? { id, startMs: firstMs } : undefined;
-
-  const { periodMs } = repeat;
-  const pastCount = Math.max(0, Math.ceil((earliestMs - firstMs) / periodMs));
-  const startMs = firstMs + pastCount * periodMs;
-  const endMs = getTimestampMs(session, repeat.endMs);
-  if (startMs >= endMs) return undefined;
-  // The player counts an id's occurrences from `startMs`, so a shortened series needs its own id.
-  return { id: `${id}:${pastCount}`, startMs, repeat: { periodMs, endMs } };
+/** Removes the occurrences up to `afterMs`, and the cues that have no later one. */
+function removePastOccurrences<CueType extends Cue>(cues: CueType[], afterMs: number): CueType[] {
+  return cues.flatMap((cue) => {
+    if (!cue.repeat) return cue.startMs > afterMs ? [cue] : [];
+    const { periodMs, endMs } = cue.repeat;
+    const pastCount = Math.max(0, Math.floor((afterMs - cue.startMs) / periodMs) + 1);
+    const startMs = cue.startMs + pastCount * periodMs;
+    // The player counts an id's occurrences from `startMs`, so a shortened series needs its own id.
+    return startMs < endMs ? [{ ...cue, id: `${cue.id}:${pastCount}`, startMs }] : [];
+  });
 }
 
-function listSitBells(preset: MeditatePreset, { startMs, endMs }: Phase): TimelineBell[] {
-  const bells: TimelineBell[] = [{ name: 'start', bell: preset.startBell, offsetMs: startMs }];
+function listMeditationBells(
+  sessionId: string,
+  preset: MeditatePreset,
+  { startAtMs, endAtMs, end }: ScheduledPhase,
+): ChosenBell[] {
+  const bells: ChosenBell[] = [
+    { id: `${sessionId}:start`, bell: preset.startBell, startMs: startAtMs },
+  ];
   if (preset.intervalMin !== undefined) {
     const periodMs = preset.intervalMin * MINUTE_MS;
     bells.push({
-      name: 'interval',
+      id: `${sessionId}:interval`,
       bell: preset.intervalBell,
-      offsetMs: startMs + periodMs,
-      repeat: { periodMs, endMs },
+      startMs: startAtMs + periodMs,
+      repeat: { periodMs, endMs: endAtMs },
     });
   }
-  if (endMs !== Infinity && !isDriftOff(preset)) {
-    bells.push({ name: 'end', bell: preset.endBell, offsetMs: endMs });
+  if (end !== 'open' && !isDriftOff(preset)) {
+    bells.push({ id: `${sessionId}:end`, bell: preset.endBell, startMs: endAtMs });
   }
   return bells;
 }
 
-function listTimelineBells(session: ActiveSession, phaseBell: BellChoice): TimelineBell[] {
-  const { preset, durationOverrides } = session;
-  const timeline = getTimeline(session);
+function listChosenBells(session: ActiveSession, bell: BellChoice): ChosenBell[] {
+  const { id, preset } = session;
+  const schedule = buildSchedule(session);
   if (preset.mode === 'meditate') {
-    return timeline.filter(isPractice).flatMap((sit) => listSitBells(preset, sit));
+    return schedule.filter(isPractice).flatMap((phase) => listMeditationBells(id, preset, phase));
   }
-  const isSkipped = (phase: Phase): boolean => isBreak(phase) && phase.index in durationOverrides;
-  return timeline
-    .filter((phase) => !isSkipped(phase))
-    .map(({ index, endMs }) => ({ name: `phase:${index}`, bell: phaseBell, offsetMs: endMs }));
+  return schedule
+    .filter(({ end }) => end !== 'open')
+    .map(({ index, endAtMs }) => ({ id: `${id}:phase:${index}`, bell, startMs: endAtMs }));
 }
 
 export function listBellCues(
   session: ActiveSession,
-  phaseBell: BellChoice,
+  { phaseBell, bellVolume }: Pick<Settings, 'phaseBell' | 'bellVolume'>,
   afterMs: number,
 ): BellCue[] {
+  const cues = listChosenBells(session, phaseBell).filter(
+    (cue): cue is BellCue => cue.bell !== 'none' && bellVolume > 0,
+  );
   // A bell at the anchor has rung before the command, unless that command was the start.
   const rungUntilMs = session.anchorElapsedMs > 0 ? Math.max(afterMs, session.anchorAtMs) : afterMs;
-  return listTimelineBells(session, phaseBell).flatMap(({ bell, ...timelineCue }) => {
-    const cue = buildCue(session, timelineCue, rungUntilMs);
-    return cue && bell !== 'none' ? [{ ...cue, bell }] : [];
-  });
+  return removePastOccurrences(cues, rungUntilMs);
 }
 
 export function listBreathToneCues(session: ActiveSession, afterMs: number): BreathToneCue[] {
-  const [phase] = getTimeline(session);
+  const phase = buildSchedule(session).find(isPractice);
   if (session.preset.mode !== 'breathe' || !phase) return [];
   const loop = buildBreathLoop(session.preset);
-  const repeat = { periodMs: loop.durationMs, endMs: phase.endMs };
-  return loop.steps.flatMap(({ kind, startMs, endMs }, index) => {
-    const cue = buildCue(session, { name: `breath:${index}`, offsetMs: startMs, repeat }, afterMs);
-    return cue ? [{ ...cue, kind, durationMs: endMs - startMs }] : [];
-  });
+  const cues = loop.steps.map(({ kind, startMs, endMs }, index) => ({
+    id: `${session.id}:breath:${index}`,
+    kind,
+    startMs: phase.startAtMs + startMs,
+    durationMs: endMs - startMs,
+    repeat: { periodMs: loop.durationMs, endMs: phase.endAtMs },
+  }));
+  // A step that starts exactly at the last command keeps its tone.
+  return removePastOccurrences(cues, Math.max(afterMs, session.anchorAtMs - 1));
 }

@@ -1,5 +1,6 @@
-import { isDriftOff } from '../presets/preset';
-import { getTimeline, getTimestampMs, type ActiveSession } from '../session/active-session';
+import { isDriftOff, type Preset } from '../presets/preset';
+import type { ActiveSession } from '../session/active-session';
+import { buildSchedule, type ScheduledPhase } from '../session/schedule';
 import type { SessionResult } from '../session/session-result';
 import { isBreak } from '../session/timeline';
 import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../settings/settings';
@@ -9,31 +10,27 @@ import { listBellCues, listBreathToneCues } from './session-cues';
 import { SILENT_PLAN, type SoundPlan, type TimeSpan } from './sound-plan';
 import { isMixSilent } from './stems';
 
-type SoundSettings = Pick<
+export type SoundSettings = Pick<
   Settings,
   'phaseBell' | 'bellVolume' | 'ringsWhenSilenced' | 'breathTonesOn' | 'breathToneVolume'
 >;
 
 /** Breaks are silent. Phases that touch share one span, so that nothing fades between them. */
-function listAudibleSpans(session: ActiveSession, afterMs: number): TimeSpan[] {
+function listAudibleSpans(schedule: ScheduledPhase[], afterMs: number): TimeSpan[] {
   const spans: TimeSpan[] = [];
-  for (const phase of getTimeline(session)) {
-    if (isBreak(phase)) continue;
-    const startMs = getTimestampMs(session, phase.startMs);
-    const endMs = getTimestampMs(session, phase.endMs);
+  for (const { startAtMs, endAtMs } of schedule.filter((phase) => !isBreak(phase))) {
     const previousSpan = spans.at(-1);
-    if (previousSpan?.endMs === startMs) previousSpan.endMs = endMs;
-    else spans.push({ startMs, endMs });
+    if (previousSpan?.endMs === startAtMs) previousSpan.endMs = endAtMs;
+    else spans.push({ startMs: startAtMs, endMs: endAtMs });
   }
-  return spans.filter(({ endMs }) => endMs > Math.max(afterMs, session.anchorAtMs));
+  return spans.filter(({ endMs }) => endMs > afterMs);
 }
 
-function getDriftOffSpan(session: ActiveSession): TimeSpan | undefined {
-  const { preset } = session;
-  const sit = getTimeline(session).at(-1);
-  if (!sit || preset.mode !== 'meditate' || !isDriftOff(preset)) return undefined;
-  const endMs = getTimestampMs(session, sit.endMs);
-  return { startMs: endMs - Math.min(preset.fadeSec * SECOND_MS, sit.durationMs), endMs };
+function getDriftOffSpan(schedule: ScheduledPhase[], preset: Preset): TimeSpan | undefined {
+  const lastPhase = schedule.at(-1);
+  if (!lastPhase || preset.mode !== 'meditate' || !isDriftOff(preset)) return undefined;
+  const { startAtMs, endAtMs } = lastPhase;
+  return { startMs: Math.max(startAtMs, endAtMs - preset.fadeSec * SECOND_MS), endMs: endAtMs };
 }
 
 export function getBreathToneVolume({ breathToneVolume, bellVolume }: SoundSettings): number {
@@ -63,9 +60,10 @@ export function planSessionSound(
   settings: SoundSettings,
   afterMs = -Infinity,
 ): SoundPlan {
-  if (session.status !== 'running') return SILENT_PLAN;
+  const schedule = buildSchedule(session);
+  if (schedule.length === 0) return SILENT_PLAN;
 
-  const { phaseBell, bellVolume, ringsWhenSilenced } = settings;
+  const { bellVolume, ringsWhenSilenced } = settings;
   const playsMix = !session.isSoundscapeMuted && hasSoundscape(session);
   const playsTones = !session.isSoundscapeMuted && hasBreathTones(session, settings);
   const holdsDevice =
@@ -73,26 +71,13 @@ export function planSessionSound(
   return {
     mix: playsMix ? session.mix : undefined,
     // Spans without a mix stop the soundscape sooner than a pause, which matters on the speaker.
-    audibleSpans: listAudibleSpans(session, afterMs),
-    driftOff: getDriftOffSpan(session),
-    bellCues: holdsDevice && bellVolume > 0 ? listBellCues(session, phaseBell, afterMs) : [],
+    audibleSpans: listAudibleSpans(schedule, afterMs),
+    driftOff: getDriftOffSpan(schedule, session.preset),
+    bellCues: holdsDevice ? listBellCues(session, settings, afterMs) : [],
     breathToneCues: playsTones ? listBreathToneCues(session, afterMs) : [],
     bellVolume,
     breathToneVolume: getBreathToneVolume(settings),
   };
-}
-
-/** Returns a plan with only the bell, if any, that marks the phase end at `phaseEndMs`. */
-export function planPhaseBell(
-  session: ActiveSession,
-  { phaseBell, bellVolume }: SoundSettings,
-  phaseEndMs: number,
-): SoundPlan {
-  if (bellVolume === 0) return SILENT_PLAN;
-  const bellCues = listBellCues(session, phaseBell, -Infinity).filter(
-    ({ startMs }) => startMs === phaseEndMs,
-  );
-  return { ...SILENT_PLAN, bellCues, bellVolume };
 }
 
 /** An open-ended sit has no scheduled end, so its end bell rings when the user ends it. */

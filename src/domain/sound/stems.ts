@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { MixRecipe } from './mix-recipe';
 import type { Mix } from './sound-plan';
 
@@ -47,5 +49,5 @@ function listAudibleValues({ beat, ambience, accent }: Mix): unknown[] {
 
 /** Ignores the fields that are not heard, such as the volume of a stem that is off. */
 export function isSameSound(left: Mix, right: Mix): boolean {
-  return JSON.stringify(listAudibleValues(left)) === JSON.stringify(listAudibleValues(right));
+  return isEqual(listAudibleValues(left), listAudibleValues(right));
 }
