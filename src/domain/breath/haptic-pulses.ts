@@ -4,7 +4,7 @@ const HOLD_TICK_INTERVAL_MS = 1000;
 const MEAN_PULSE_INTERVAL_MS = 400;
 const MIN_PULSE_COUNT = 3;
 // The pause that ends each train sets it apart from the next step's first pulse.
-const TRAIN_SHARE_OF_STEP = 0.8;
+const TRAIN_TO_STEP_RATIO = 0.8;
 // The longest interval of a train is about three times the shortest.
 const SPACING_CURVATURE = 0.5;
 
@@ -38,7 +38,7 @@ export function listPulses({ kind, startMs, endMs }: BreathStep): Pulse[] {
     const shift = SPACING_CURVATURE * fraction * (1 - fraction);
     const trainFraction = isRising ? fraction + shift : fraction - shift;
     return {
-      elapsedMs: startMs + Math.round(trainFraction * TRAIN_SHARE_OF_STEP * durationMs),
+      elapsedMs: startMs + Math.round(trainFraction * TRAIN_TO_STEP_RATIO * durationMs),
       intensity: getIntensity(isRising ? fraction : 1 - fraction),
     };
   });

@@ -11,9 +11,9 @@ import { planNotifications } from '../notifications/phase-notifications';
 import type { MeditatePreset, Preset } from '../presets/preset';
 import type { ActiveSession } from '../session/active-session';
 import { applyCommand } from '../session/apply-command';
-import { DEFAULT_SETTINGS } from '../settings/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
 import { MINUTE_MS } from '../time/units';
-import { planSessionSound } from './session-sound';
+import { getBreathToneVolume, planSessionSound } from './session-sound';
 import { isPlanSilent, type Cue } from './sound-plan';
 
 type CommandType = 'pause' | 'resume' | 'skipBreak' | 'extend';
@@ -26,7 +26,7 @@ function buildRainSession(preset: Preset): ActiveSession {
   return { ...buildActiveSession(preset), mix: RAIN };
 }
 
-function buildSit(fields: Partial<MeditatePreset>) {
+function buildMeditation(fields: Partial<MeditatePreset>) {
   const bells = { startBell: 'bowl', intervalBell: 'tingsha', endBell: 'gong' } as const;
   return buildActiveSession(buildMeditatePreset({ ...bells, durationMin: 10, ...fields }));
 }
@@ -50,38 +50,48 @@ function listBells(session: ActiveSession, afterMs?: number) {
 
 describe('meditation', () => {
   test('rings the start bell after the settle-in', () => {
-    expect(listBells(buildSit({ settleSec: 30 }))).toEqual(['bowl@0.5', 'gong@10.5']);
+    expect(listBells(buildMeditation({ settleSec: 30 }))).toEqual(['bowl@0.5', 'gong@10.5']);
   });
 
   test('replaces the interval bell that falls on the end', () => {
-    expect(listBells(buildSit({ intervalMin: 5 }))).toEqual(['bowl@0', 'tingsha@5', 'gong@10']);
+    expect(listBells(buildMeditation({ intervalMin: 5 }))).toEqual([
+      'bowl@0',
+      'tingsha@5',
+      'gong@10',
+    ]);
   });
 
   test('leaves out a bell that is set to none', () => {
-    expect(listBells(buildSit({ startBell: 'none' }))).toEqual(['gong@10']);
+    expect(listBells(buildMeditation({ startBell: 'none' }))).toEqual(['gong@10']);
   });
 
   test('moves the remaining bells by the length of a pause', () => {
-    const paused = applyCommandAtMinute(buildSit({ intervalMin: 4 }), 'pause', 5);
+    const pausedSession = applyCommandAtMinute(buildMeditation({ intervalMin: 4 }), 'pause', 5);
 
-    expect(listBells(applyCommandAtMinute(paused, 'resume', 7))).toEqual(['tingsha@10', 'gong@12']);
+    expect(listBells(applyCommandAtMinute(pausedSession, 'resume', 7))).toEqual([
+      'tingsha@10',
+      'gong@12',
+    ]);
   });
 
-  test('rings an interval bell at the former end of an extended sit', () => {
-    const extended = applyCommandAtMinute(buildSit({ intervalMin: 5 }), 'extend', 6);
+  test('rings an interval bell at the former end of an extended meditation', () => {
+    const extendedSession = applyCommandAtMinute(buildMeditation({ intervalMin: 5 }), 'extend', 6);
 
-    expect(listBells(extended)).toEqual(['tingsha@10', 'gong@15']);
+    expect(listBells(extendedSession)).toEqual(['tingsha@10', 'gong@15']);
   });
 
   test('leaves out the bells up to afterMs', () => {
-    expect(listBells(buildSit({ intervalMin: 4 }), 4 * MINUTE_MS)).toEqual([
+    expect(listBells(buildMeditation({ intervalMin: 4 }), 4 * MINUTE_MS)).toEqual([
       'tingsha@8',
       'gong@10',
     ]);
   });
 
-  test('repeats the interval bell of an open-ended sit without an end bell', () => {
-    const plan = planSessionSound(buildSit({ kind: 'open', intervalMin: 1 }), DEFAULT_SETTINGS);
+  test('repeats the interval bell of an open-ended meditation without an end bell', () => {
+    const plan = planSessionSound(
+      buildMeditation({ kind: 'open', intervalMin: 1 }),
+      DEFAULT_SETTINGS,
+    );
 
     expect(plan.bellCues).toMatchObject([
       { bell: 'bowl' },
@@ -98,7 +108,7 @@ describe('meditation', () => {
   });
 
   test('rings no end bell after a drift-off', () => {
-    expect(listBells(buildSit({ fadeSec: 60 }))).toEqual(['bowl@0']);
+    expect(listBells(buildMeditation({ fadeSec: 60 }))).toEqual(['bowl@0']);
   });
 
   test.each<[Partial<MeditatePreset>, unknown]>([
@@ -109,7 +119,9 @@ describe('meditation', () => {
     ],
     [{ fadeSec: 60, kind: 'open' }, undefined],
   ])('with %j drifts off over %j', (fields, expectedSpan) => {
-    expect(planSessionSound(buildSit(fields), DEFAULT_SETTINGS).driftOff).toEqual(expectedSpan);
+    expect(planSessionSound(buildMeditation(fields), DEFAULT_SETTINGS).driftOff).toEqual(
+      expectedSpan,
+    );
   });
 });
 
@@ -122,9 +134,9 @@ describe('focus with a soundscape', () => {
   });
 
   test('rings no bell for a skipped break', () => {
-    const skipped = applyCommandAtMinute(buildRainSession(TWO_ROUNDS), 'skipBreak', 27);
+    const skippedSession = applyCommandAtMinute(buildRainSession(TWO_ROUNDS), 'skipBreak', 27);
 
-    expect(listBells(skipped)).toEqual(['bowl@52']);
+    expect(listBells(skippedSession)).toEqual(['bowl@52']);
   });
 
   test('has a bell at the time of each notification, after any commands', () => {
@@ -151,6 +163,14 @@ describe('focus with a soundscape', () => {
 });
 
 describe('breath tones', () => {
+  test.each<[Partial<Settings>, number]>([
+    [{ bellVolume: 55 }, 55],
+    [{ bellVolume: 0 }, 20],
+    [{ bellVolume: 0, breathToneVolume: 70 }, 70],
+  ])('with %j have the volume %i', (changes, expectedVolume) => {
+    expect(getBreathToneVolume({ ...DEFAULT_SETTINGS, ...changes })).toBe(expectedVolume);
+  });
+
   test('mark each step of a physiological sigh', () => {
     const sigh = { inhale: 2, secondInhale: 1, hold1: 0, exhale: 6, hold2: 0 };
     const preset = buildBreathePreset({ ...sigh, durationMin: undefined, cycles: 2 });
@@ -180,13 +200,13 @@ test.each<[string, ActiveSession]>([
   ['a paused session', applyCommandAtMinute(buildRainSession(TWO_ROUNDS), 'pause', 1)],
   ['the final break', { ...buildRainSession(TWO_ROUNDS), kind: 'finalBreak' as const }],
   ['breathwork without tones', buildActiveSession(buildBreathePreset())],
-  ['a sit without bells', buildSit({ startBell: 'none', endBell: 'none' })],
+  ['a meditation without bells', buildMeditation({ startBell: 'none', endBell: 'none' })],
 ])('%s needs no audio', (_description, session) => {
   expect(isPlanSilent(planSessionSound(session, DEFAULT_SETTINGS))).toBe(true);
 });
 
-test('a sit at bell volume 0 needs no audio', () => {
-  const plan = planSessionSound(buildSit({}), { ...DEFAULT_SETTINGS, bellVolume: 0 });
+test('a meditation at bell volume 0 needs no audio', () => {
+  const plan = planSessionSound(buildMeditation({}), { ...DEFAULT_SETTINGS, bellVolume: 0 });
 
   expect(isPlanSilent(plan)).toBe(true);
 });

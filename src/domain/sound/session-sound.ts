@@ -80,8 +80,8 @@ export function planSessionSound(
   };
 }
 
-/** An open-ended sit has no scheduled end, so its end bell rings when the user ends it. */
+/** An open-ended meditation has no scheduled end, so its end bell rings when the user ends it. */
 export function getManualEndBell({ preset, actualSec }: SessionResult): BellChoice {
-  const isOpenSit = preset.mode === 'meditate' && preset.kind === 'open';
-  return isOpenSit && actualSec > 0 ? preset.endBell : 'none';
+  const isOpenMeditation = preset.mode === 'meditate' && preset.kind === 'open';
+  return isOpenMeditation && actualSec > 0 ? preset.endBell : 'none';
 }

@@ -21,7 +21,7 @@ export interface Cue {
   id: string;
   /** The time of the first occurrence, which can be in the past. */
   startMs: number;
-  /** Occurrences are strictly before `endMs`, which is `Infinity` in an open-ended sit. */
+  /** Occurrences are strictly before `endMs`, which is `Infinity` in an open-ended meditation. */
   repeat?: { periodMs: number; endMs: number };
 }
 

@@ -5,9 +5,9 @@ import { isMixSilent, switchStem } from './stems';
 test('a stem that is switched off, stored and switched on keeps its type', () => {
   const wind = buildMix({ ambience: { kind: 'wind', vol: 35 } });
 
-  const stored = mixRecipeSchema.parse(switchStem(wind, 'ambience', false));
+  const storedMix = mixRecipeSchema.parse(switchStem(wind, 'ambience', false));
 
-  expect(switchStem(stored, 'ambience', true).ambience).toEqual({ kind: 'wind', vol: 35 });
+  expect(switchStem(storedMix, 'ambience', true).ambience).toEqual({ kind: 'wind', vol: 35 });
 });
 
 test('a beat that was never on starts as an alpha binaural beat', () => {

@@ -37,8 +37,8 @@ interface NotificationLibraries {
   enums: AlertEnums & Pick<typeof NotifyKit, NotifyKitEnum>;
   linking: Pick<LinkingImpl, 'openSettings'>;
   isBackgroundRestricted: () => Promise<boolean>;
-  /** True after a refusal on this device, while the system would still repeat its prompt. */
-  hasRefusedPrompt: () => Promise<boolean>;
+  /** True after a denial on this device, while the system would still repeat its prompt. */
+  hasDeniedPermission: () => Promise<boolean>;
 }
 
 export function createNotifications({
@@ -47,13 +47,13 @@ export function createNotifications({
   enums,
   linking,
   isBackgroundRestricted,
-  hasRefusedPrompt,
+  hasDeniedPermission,
 }: NotificationLibraries): Notifications {
   const { AlarmType, AndroidNotificationSetting, AuthorizationStatus, IOSNotificationSetting } =
     enums;
   let hasRequestedSinceLaunch = false;
 
-  /** The library reports the other system's settings as enabled. The gravest cause comes first. */
+  /** The library reports the other system's settings as enabled. The most severe cause comes first. */
   async function getAccess(): Promise<NotificationAccess> {
     const [{ authorizationStatus, android, ios }, channels, isRestricted] = await Promise.all([
       notifee.getNotificationSettings(),
@@ -76,11 +76,11 @@ export function createNotifications({
   }
 
   /**
-   * The status `DENIED` does not prove a refusal: on Android the library infers it from a preference
+   * The status `DENIED` does not prove a denial: on Android the library infers it from a preference
    * that a device restore brings back.
    */
   async function requestAccess(): Promise<void> {
-    if (hasRequestedSinceLaunch || (await isAuthorized()) || (await hasRefusedPrompt())) return;
+    if (hasRequestedSinceLaunch || (await isAuthorized()) || (await hasDeniedPermission())) return;
     await notifee.requestPermission({ alert: true, sound: true, badge: false });
     hasRequestedSinceLaunch = true;
   }
@@ -94,7 +94,7 @@ export function createNotifications({
 
   async function scheduleNotification(notification: PhaseNotification): Promise<void> {
     const { sound, timestampMs } = notification;
-    // An alarm clock ends a scheduled Do Not Disturb, which must stay on after a drift-off sit.
+    // An alarm clock ends a scheduled Do Not Disturb, which must stay on after a drift-off meditation.
     const alarmType =
       sound === 'silent' ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_ALARM_CLOCK;
     await notifee.createChannel(buildChannel(sound, enums));

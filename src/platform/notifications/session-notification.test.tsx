@@ -19,7 +19,7 @@ const WITH_AUDIO = { ...SILENT, isUsingAudio: true };
 class FakeNotifyKit {
   displayed: NotifyKit.Notification[] = [];
   authorizationStatus = AuthorizationStatus.AUTHORIZED;
-  refusesService = false;
+  shouldRejectService = false;
   runningTaskCount = 0;
   sendBackgroundEvent = async (_event: NotifyKit.Event) => {};
   private runServiceTask = async (_notification: NotifyKit.Notification) => {};
@@ -40,7 +40,7 @@ class FakeNotifyKit {
 
   async displayNotification(notification: NotifyKit.Notification) {
     if (isService(notification) && !this.displayed.some(isService)) {
-      if (this.refusesService) throw new Error('ForegroundServiceStartNotAllowedException');
+      if (this.shouldRejectService) throw new Error('ForegroundServiceStartNotAllowedException');
       this.runningTaskCount++;
       void this.runServiceTask(notification).then(() => this.runningTaskCount--);
     }
@@ -50,11 +50,13 @@ class FakeNotifyKit {
   }
 
   async cancelDisplayedNotification(id: string) {
-    this.displayed = this.displayed.filter((shown) => shown.id !== id || isService(shown));
+    this.displayed = this.displayed.filter(
+      (notification) => notification.id !== id || isService(notification),
+    );
   }
 
   async stopForegroundService() {
-    this.displayed = this.displayed.filter((shown) => !isService(shown));
+    this.displayed = this.displayed.filter((notification) => !isService(notification));
   }
 }
 
@@ -80,7 +82,7 @@ test('counts down to the end of the phase', async () => {
   ]);
 });
 
-test('counts up from the start of an open-ended sit', async () => {
+test('counts up from the start of an open-ended meditation', async () => {
   const { notifee } = await showContents({ ...SILENT, clockEndsAtMs: undefined });
 
   expect(notifee.displayed).toMatchObject([
@@ -117,39 +119,39 @@ test('finishes the service task when audio stops', async () => {
   expect(notifee.runningTaskCount).toBe(0);
 });
 
-test('shows a plain notification when Android refuses the service', async () => {
+test('shows a plain notification when Android rejects the service', async () => {
   const { notifee, service } = await showContents();
-  notifee.refusesService = true;
+  notifee.shouldRejectService = true;
 
   await expect(service.setContent(WITH_AUDIO)).rejects.toThrow('StartNotAllowed');
 
   expect(notifee.displayed.map(isService)).toEqual([false]);
 });
 
-describe('after Android has stopped the service and refused to start it again', () => {
-  async function refuseRestart() {
+describe('after Android has stopped the service and rejected its restart', () => {
+  async function rejectRestart() {
     const system = await showContents(WITH_AUDIO);
     system.notifee.displayed = [];
-    system.notifee.refusesService = true;
+    system.notifee.shouldRejectService = true;
     await expect(system.service.setContent(WITH_AUDIO)).rejects.toThrow('StartNotAllowed');
     return system;
   }
 
   test('shows a plain notification', async () => {
-    const { notifee } = await refuseRestart();
+    const { notifee } = await rejectRestart();
 
     expect(notifee.displayed.map(isService)).toEqual([false]);
   });
 
   test('finishes the service task', async () => {
-    const { notifee } = await refuseRestart();
+    const { notifee } = await rejectRestart();
 
     expect(notifee.runningTaskCount).toBe(0);
   });
 
   test('starts the service with the next update that Android allows', async () => {
-    const { notifee, service } = await refuseRestart();
-    notifee.refusesService = false;
+    const { notifee, service } = await rejectRestart();
+    notifee.shouldRejectService = false;
 
     await service.setContent(WITH_AUDIO);
 

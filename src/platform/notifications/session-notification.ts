@@ -125,7 +125,7 @@ export function createSessionNotification({
     try {
       await displayContent(SERVICE_NOTIFICATION_ID, content);
     } catch (error) {
-      // Android can refuse a service to an app in the background. The countdown must still show.
+      // Android can reject a service start from an app in the background. The countdown must still show.
       finishServiceTask();
       await displayPlainContent(content);
       throw error;

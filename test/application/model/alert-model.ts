@@ -9,8 +9,8 @@ import { AUTO_RESUME_WINDOW_MS, listPhaseEnds, type TimerModel } from './timer-m
 
 function getChosenSound(timer: TimerModel, kind: PhaseKind, settings: BellSettings): AlertSound {
   const { preset } = PLANS[timer.planName];
-  const sitBellName = kind === 'settle' ? 'startBell' : 'endBell';
-  const bell = preset.mode === 'meditate' ? preset[sitBellName] : settings.phaseBell;
+  const meditationBellName = kind === 'settle' ? 'startBell' : 'endBell';
+  const bell = preset.mode === 'meditate' ? preset[meditationBellName] : settings.phaseBell;
   if (bell !== 'none' && settings.bellVolume > 0) return bell;
   return kind === 'settle' ? 'silent' : 'vibration';
 }

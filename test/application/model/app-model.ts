@@ -64,9 +64,10 @@ export function applyAction(model: AppModel, action: TimerAction, nowMs: number)
 
 function applyWidgetCommand(model: AppModel, { type, sessionId, timestampMs }: QueuedCommand) {
   if (model.timer && timestampMs < model.timer.countedUntilMs) return model;
-  const advanced = advanceTimer(model, timestampMs);
-  if (type === 'start') return startTimer(advanced, sessionId, model.widgetPlanName, timestampMs);
-  return sessionId === model.timer?.id ? applyAction(advanced, type, timestampMs) : model;
+  const advancedModel = advanceTimer(model, timestampMs);
+  if (type === 'start')
+    return startTimer(advancedModel, sessionId, model.widgetPlanName, timestampMs);
+  return sessionId === model.timer?.id ? applyAction(advancedModel, type, timestampMs) : model;
 }
 
 function applyClockSetback(model: AppModel): AppModel {
@@ -82,8 +83,8 @@ function applyClockSetback(model: AppModel): AppModel {
 }
 
 export function updateTimer(model: AppModel, nowMs: number): AppModel {
-  const replayed = model.queuedCommands.reduce(applyWidgetCommand, applyClockSetback(model));
-  return { ...advanceTimer(replayed, nowMs), queuedCommands: [] };
+  const replayedModel = model.queuedCommands.reduce(applyWidgetCommand, applyClockSetback(model));
+  return { ...advanceTimer(replayedModel, nowMs), queuedCommands: [] };
 }
 
 export function receiveWatchInbox(model: AppModel): AppModel {

@@ -1,4 +1,5 @@
 import type { Session } from '../../../src/domain/session/session';
+import { buildUuid } from '../../builders/records';
 
 export interface SessionModel extends Pick<
   Session,
@@ -37,4 +38,21 @@ export function mergeSessions(history: HistoryModel, sessions: SessionModel[]) {
 export function importSession(history: HistoryModel, session: SessionModel) {
   if (session.id in history) return history;
   return putSessions(history, [{ ...session, updatedAtMs: session.endedAtMs }]);
+}
+
+/** One of a few sessions that the watch and a CSV file can both bring, any number of times. */
+export function buildExternalSession(sessionIndex: number): SessionModel {
+  const startedAtMs = Date.UTC(2026, 4, 1 + sessionIndex, 12);
+  const endedAtMs = startedAtMs + 600_000;
+  return {
+    id: buildUuid(1000 + sessionIndex),
+    mode: 'focus',
+    startedAtMs,
+    endedAtMs,
+    actualSec: 600,
+    status: 'completed',
+    note: '',
+    utcOffsetMin: -240,
+    updatedAtMs: endedAtMs,
+  };
 }

@@ -2,7 +2,7 @@ import { buildUuid } from '../../builders/records';
 import { listChosenAlerts } from './alert-model';
 import { checkAlertsDuring } from './alert-rule';
 import { updateTimer } from './app-model';
-import { buildExternalSession } from './external-session';
+import { buildExternalSession } from './history-model';
 import type { Simulation } from './simulation';
 import { UTC_OFFSETS_MIN, type StepOf } from './steps';
 

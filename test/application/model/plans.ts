@@ -2,7 +2,7 @@ import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import type { Preset } from '../../../src/domain/presets/preset';
 import { buildBreathePreset, buildFocusPreset, buildMeditatePreset } from '../../builders/records';
 
-export type PhaseKind = 'work' | 'break' | 'settle' | 'sit' | 'breathe';
+export type PhaseKind = 'work' | 'break' | 'settle' | 'meditate' | 'breathe';
 
 interface Plan {
   preset: Preset;
@@ -28,14 +28,14 @@ export const PLANS = {
     phases: listFocusPhases(1, 10, 1),
   },
   finalBreak: { preset: FIVE_ROUNDS, isFinalBreak: true, phases: [['break', 60]] },
-  countdownSit: {
+  countdownMeditation: {
     preset: buildMeditatePreset({ settleSec: 30, durationMin: 5, endBell: 'gong' }),
     phases: [
       ['settle', 30],
-      ['sit', 300],
+      ['meditate', 300],
     ],
   },
-  sitWithoutBells: {
+  meditationWithoutBells: {
     preset: buildMeditatePreset({
       settleSec: 30,
       durationMin: 2,
@@ -44,10 +44,13 @@ export const PLANS = {
     }),
     phases: [
       ['settle', 30],
-      ['sit', 120],
+      ['meditate', 120],
     ],
   },
-  openSit: { preset: buildMeditatePreset({ kind: 'open' }), phases: [['sit', Infinity]] },
+  openMeditation: {
+    preset: buildMeditatePreset({ kind: 'open' }),
+    phases: [['meditate', Infinity]],
+  },
   boxBreathing: { preset: buildBreathePreset({ durationMin: 2 }), phases: [['breathe', 128]] },
   threeBreaths: {
     preset: buildBreathePreset({ durationMin: undefined, cycles: 3 }),

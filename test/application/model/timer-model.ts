@@ -65,17 +65,17 @@ export function getCurrentPhase({ phases }: TimerModel) {
 
 /** Returns a copy of `timer` that has counted up to `nowMs`, or up to its end. */
 export function countTime(timer: TimerModel, nowMs: number): TimerModel {
-  const next = { ...timer, phases: timer.phases.map((phase) => ({ ...phase })) };
+  const nextTimer = { ...timer, phases: timer.phases.map((phase) => ({ ...phase })) };
   let uncountedMs = timer.status === 'running' ? Math.max(0, nowMs - timer.countedUntilMs) : 0;
-  for (const phase of next.phases) {
+  for (const phase of nextTimer.phases) {
     const countedMs = Math.min(uncountedMs, phase.remainingMs);
     phase.spentMs += countedMs;
     phase.remainingMs -= countedMs;
     uncountedMs -= countedMs;
   }
-  next.countedUntilMs = nowMs - uncountedMs;
-  if (!getCurrentPhase(next)) next.status = 'over';
-  return next;
+  nextTimer.countedUntilMs = nowMs - uncountedMs;
+  if (!getCurrentPhase(nextTimer)) nextTimer.status = 'over';
+  return nextTimer;
 }
 
 /** Moves the instants of the timer's last commands back with the clock. */
@@ -104,33 +104,34 @@ export function applyTimerAction(
   action: TimerAction,
   nowMs: number,
 ): TimerModel {
-  const next = countTime(timer, nowMs);
-  const phase = getCurrentPhase(next)!;
+  const nextTimer = countTime(timer, nowMs);
+  const phase = getCurrentPhase(nextTimer)!;
   switch (action) {
     case 'pause':
       if (timer.status !== 'running') return { ...timer, interruptedAtMs: undefined };
-      return { ...next, status: 'paused' };
+      return { ...nextTimer, status: 'paused' };
     case 'resume':
       if (timer.status !== 'paused') return timer;
-      return { ...next, status: 'running', interruptedAtMs: undefined };
+      return { ...nextTimer, status: 'running', interruptedAtMs: undefined };
     case 'beginInterruption':
       if (timer.status !== 'running') return timer;
-      return { ...next, status: 'paused', interruptedAtMs: nowMs };
+      return { ...nextTimer, status: 'paused', interruptedAtMs: nowMs };
     case 'endInterruption':
       if (nowMs >= (timer.interruptedAtMs ?? -Infinity) + AUTO_RESUME_WINDOW_MS) return timer;
       return applyTimerAction(timer, 'resume', nowMs);
     case 'skipBreak':
       if (phase.kind !== 'break') return timer;
       phase.remainingMs = 0;
-      return next;
+      return nextTimer;
     case 'extend':
-      if (!['work', 'sit'].includes(phase.kind) || phase.remainingMs === Infinity) return timer;
+      if (!['work', 'meditate'].includes(phase.kind) || phase.remainingMs === Infinity)
+        return timer;
       phase.remainingMs += 300_000;
-      return next;
+      return nextTimer;
     case 'end':
-      return { ...next, status: 'over' };
+      return { ...nextTimer, status: 'over' };
     case 'endWithFinishedRounds':
-      return { ...keepFinishedRounds(next), status: 'over' };
+      return { ...keepFinishedRounds(nextTimer), status: 'over' };
   }
 }
 
@@ -150,7 +151,7 @@ export function buildSessionModel(timer: TimerModel): SessionModel | undefined {
   const { id, planName, startedAtMs, utcOffsetMin, countedUntilMs, phases } = timer;
   const practice = phases.filter(({ kind }) => kind !== 'break' && kind !== 'settle');
   const practicedMs = sumMs(practice, 'spentMs');
-  const missedMs = planName === 'openSit' ? 0 : sumMs(practice, 'remainingMs');
+  const missedMs = planName === 'openMeditation' ? 0 : sumMs(practice, 'remainingMs');
   if (practicedMs < 60_000) return undefined;
 
   const endedAtMs = Math.max(countedUntilMs, startedAtMs + sumMs(phases, 'spentMs'));

@@ -8,8 +8,12 @@ import {
 import { OWN_HEADER } from '../../builders/transfer';
 import { PASSWORD, restoreBytes } from '../../harness/backup-bytes';
 import { INITIAL_MODEL, setDeletedSessions, type AppModel } from './app-model';
-import { buildExternalSession } from './external-session';
-import { importSession, mergeSessions, type SessionModel } from './history-model';
+import {
+  buildExternalSession,
+  importSession,
+  mergeSessions,
+  type SessionModel,
+} from './history-model';
 import type { Simulation } from './simulation';
 import type { StepOf } from './steps';
 import { getExpectedHistoryView } from './views';
@@ -65,8 +69,8 @@ export async function restoreSavedBackup(
   if (!backup) return;
   const restore = restoreBytes({ ...application, services }, backup.bytes, mode);
   await simulation.trackUseCase(restore, (model) => {
-    const kept = setDeletedSessions(mode === 'merge' ? model : clearUserData(model), []);
-    return { ...kept, history: mergeSessions(kept.history, backup.sessions) };
+    const baseModel = setDeletedSessions(mode === 'merge' ? model : clearUserData(model), []);
+    return { ...baseModel, history: mergeSessions(baseModel.history, backup.sessions) };
   });
 }
 

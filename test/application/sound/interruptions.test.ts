@@ -3,8 +3,8 @@ import { buildMeditatePreset } from '../../builders/records';
 import { START_MS } from '../../fakes/fake-clock';
 import { launchWithSound } from '../../harness/launch-with-sound';
 
-/** Returns a locked three-minute sit that was interrupted at second 20. */
-async function interruptSit(fields: Partial<MeditatePreset> = {}) {
+/** Returns a locked three-minute meditation that was interrupted at second 20. */
+async function interruptMeditation(fields: Partial<MeditatePreset> = {}) {
   const app = await launchWithSound();
   await app.startSession(buildMeditatePreset({ durationMin: 3, endBell: 'gong', ...fields }));
   await app.setForeground(false);
@@ -21,7 +21,7 @@ async function interruptSit(fields: Partial<MeditatePreset> = {}) {
 }
 
 test('after an interruption of 5 seconds, the end bell rings 5 seconds later', async () => {
-  const app = await interruptSit();
+  const app = await interruptMeditation();
   await app.advanceToSecond(25);
 
   await app.device.emitEvent('interruptionEnded');
@@ -34,7 +34,7 @@ test.each([
   [119, 'running'],
   [120, 'paused'],
 ])('an interruption of %i seconds leaves the session %s', async (durationSec, expectedStatus) => {
-  const app = await interruptSit();
+  const app = await interruptMeditation();
   await app.advanceToSecond(20 + durationSec);
 
   await app.device.emitEvent('interruptionEnded');
@@ -53,7 +53,7 @@ test('an interruption that ends before its pause is stored leaves the session ru
 });
 
 test('an extension does not lengthen the time in which a session resumes by itself', async () => {
-  const app = await interruptSit();
+  const app = await interruptMeditation();
   await app.advanceToSecond(130);
   await app.dispatchAction({ type: 'extend' });
   await app.advanceToSecond(150);
@@ -65,7 +65,7 @@ test('an extension does not lengthen the time in which a session resumes by itse
 
 describe("the user's pause is not resumed", () => {
   test('when it was made during the interruption', async () => {
-    const app = await interruptSit();
+    const app = await interruptMeditation();
     await app.dispatchAction({ type: 'pause' });
 
     await app.device.emitEvent('interruptionEnded');
@@ -74,7 +74,7 @@ describe("the user's pause is not resumed", () => {
   });
 
   test('when native code queued it during the interruption', async () => {
-    const app = await interruptSit();
+    const app = await interruptMeditation();
     app.services.commandQueue.commands.push({
       id: 'pause',
       type: 'pause',
@@ -102,7 +102,7 @@ describe("the user's pause is not resumed", () => {
 
 describe('"Timer paused"', () => {
   test('appears silently, and rings after two minutes, also with the app suspended', async () => {
-    const app = await interruptSit();
+    const app = await interruptMeditation();
 
     app.services.clock.jumpTime(3_600_000);
 
@@ -112,8 +112,8 @@ describe('"Timer paused"', () => {
   test.each<[Partial<MeditatePreset>, string]>([
     [{ endBell: 'none' }, 'vibration@140'],
     [{ fadeSec: 60 }, 'silent@140'],
-  ])('makes no sound in a sit with %j', async (fields, expectedNotice) => {
-    const app = await interruptSit({ intervalMin: 1, ...fields });
+  ])('makes no sound in a meditation with %j', async (fields, expectedNotice) => {
+    const app = await interruptMeditation({ intervalMin: 1, ...fields });
 
     await app.advanceToSecond(150);
 
@@ -121,7 +121,7 @@ describe('"Timer paused"', () => {
   });
 
   test('disappears when the session resumes', async () => {
-    const app = await interruptSit();
+    const app = await interruptMeditation();
     await app.advanceToSecond(50);
 
     await app.device.emitEvent('interruptionEnded');
@@ -130,10 +130,10 @@ describe('"Timer paused"', () => {
   });
 
   test('outlasts a relaunch in the background', async () => {
-    const app = await interruptSit();
+    const app = await interruptMeditation();
 
-    const relaunched = await launchWithSound(app.services);
-    await relaunched.advanceToSecond(150);
+    const relaunchedApp = await launchWithSound(app.services);
+    await relaunchedApp.advanceToSecond(150);
 
     expect(app.listPauseNotices()).toEqual(['silent@25', 'gong@140']);
   });
@@ -141,7 +141,7 @@ describe('"Timer paused"', () => {
 
 describe('isSessionUsingAudio', () => {
   test('does not change from an interruption to the automatic resume', async () => {
-    const app = await interruptSit();
+    const app = await interruptMeditation();
     const { isSessionUsingAudio } = app.application.sound;
     const values = [isSessionUsingAudio.get()];
     isSessionUsingAudio.subscribe(() => values.push(isSessionUsingAudio.get()));
@@ -154,7 +154,7 @@ describe('isSessionUsingAudio', () => {
   });
 
   test('ends two minutes into an interruption', async () => {
-    const app = await interruptSit();
+    const app = await interruptMeditation();
 
     await app.advanceToSecond(140);
 

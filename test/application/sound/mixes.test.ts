@@ -112,13 +112,13 @@ describe('recipes', () => {
   test.each([
     ['two other recipes', 'Rain'],
     ['a built-in recipe', 'Low Tide'],
-  ])('saving under the name of %s is refused', async (_description, name) => {
+  ])('saving under the name of %s is rejected', async (_description, name) => {
     const application = await launchWithData({ mixes: [RAIN, { ...WIND, name: 'Rain' }] });
 
     await expect(saveMix(application, 'focus', name)).rejects.toThrow('name must be unique');
   });
 
-  test("renaming to another recipe's name is refused", async () => {
+  test("renaming to another recipe's name is rejected", async () => {
     const application = await launchWithData({ mixes: [RAIN, WIND] });
 
     await expect(renameMix(application, WIND.id, 'rain')).rejects.toThrow('name must be unique');
@@ -199,7 +199,7 @@ describe('a mix preview', () => {
   });
 
   test.each<[string, (services: FakeServices) => void]>([
-    ['the app leaves the screen', ({ appState }) => appState.setForeground(false)],
+    ['the app enters the background', ({ appState }) => appState.setForeground(false)],
     ['a call arrives', ({ audio }) => audio.receiveCall()],
     ['headphones disconnect', ({ audio }) => audio.disconnectHeadphones()],
   ])('stops when %s', async (_description, triggerEvent) => {

@@ -12,14 +12,14 @@ import { seedDatabase } from '../../harness/launch-application';
 import { launchWithSound } from '../../harness/launch-with-sound';
 
 const TWO_ROUNDS = buildFocusPreset({ workMin: 1, breakMin: 1, cycles: 2 });
-const SIT = buildMeditatePreset({ settleSec: 20, durationMin: 2, intervalMin: 1 });
-const OPEN_SIT = buildMeditatePreset({ kind: 'open', startBell: 'woodblock' });
+const MEDITATION = buildMeditatePreset({ settleSec: 20, durationMin: 2, intervalMin: 1 });
+const OPEN_MEDITATION = buildMeditatePreset({ kind: 'open', startBell: 'woodblock' });
 const DRONE = buildMix({ beat: { kind: 'binaural', band: 'alpha', carrierHz: 200, vol: 50 } });
 
 describe('one alert marks each phase end', () => {
-  test('a sit rings every bell on a locked phone', async () => {
+  test('a meditation rings every bell on a locked phone', async () => {
     const app = await launchWithSound();
-    await app.startSession(SIT);
+    await app.startSession(MEDITATION);
     await app.setForeground(false);
 
     await app.advanceToSecond(150);
@@ -107,7 +107,7 @@ describe('the notification sounds', () => {
   test('when audio fails to start', async () => {
     const app = await launchWithSound();
     app.device.phone.failsToResume = true;
-    await app.startSession(SIT);
+    await app.startSession(MEDITATION);
 
     await app.advanceToSecond(150);
 
@@ -157,9 +157,13 @@ test('nothing marks the end of a drift-off', async () => {
 });
 
 test.each([
-  ['an open-ended sit rings its end bell', OPEN_SIT, [0, 70]],
+  ['an open-ended meditation rings its end bell', OPEN_MEDITATION, [0, 70]],
   ['a countdown rings no bell', buildMeditatePreset(), [0]],
-  ['an open-ended sit in its settle-in rings no bell', { ...OPEN_SIT, settleSec: 100 }, []],
+  [
+    'an open-ended meditation in its settle-in rings no bell',
+    { ...OPEN_MEDITATION, settleSec: 100 },
+    [],
+  ],
 ])('ending %s', async (_description, preset, expectedBells) => {
   const app = await launchWithSound();
   await app.startSession(preset);
@@ -173,7 +177,7 @@ test.each([
 
 test('a bell does not ring again after a pause one second later', async () => {
   const app = await launchWithSound();
-  await app.startSession(SIT);
+  await app.startSession(MEDITATION);
   await app.advanceToSecond(81);
   await app.dispatchAction({ type: 'pause' });
   await app.advanceToSecond(181);
@@ -186,7 +190,7 @@ test('a bell does not ring again after a pause one second later', async () => {
 
 test('a bell at the instant of a pause does not ring again at the resume', async () => {
   const app = await launchWithSound();
-  await app.startSession(SIT);
+  await app.startSession(MEDITATION);
   await app.advanceToSecond(20);
   await app.dispatchAction({ type: 'pause' });
   await app.advanceToSecond(90);
@@ -199,7 +203,7 @@ test('a bell at the instant of a pause does not ring again at the resume', async
 
 test('a short start bell does not ring again at the next update', async () => {
   const app = await launchWithSound();
-  await app.startSession(OPEN_SIT);
+  await app.startSession(OPEN_MEDITATION);
   await app.advanceToSecond(1.75);
 
   await app.application.sessionController.refreshSession();
@@ -211,14 +215,21 @@ test('a short start bell does not ring again at the next update', async () => {
 test.each([
   [4000, [0]],
   [11_000, []],
-])('a launch %i ms after a sit has started rings the bells %j', async (delayMs, expectedBells) => {
-  const services = createFakeServices();
-  const startedAtMs = START_MS - delayMs;
-  const session = { ...buildActiveSession(OPEN_SIT), startedAtMs, anchorAtMs: startedAtMs };
-  await seedDatabase(services, (transaction) => transaction.setValue('activeSession', session));
+])(
+  'a launch %i ms after a meditation has started rings the bells %j',
+  async (delayMs, expectedBells) => {
+    const services = createFakeServices();
+    const startedAtMs = START_MS - delayMs;
+    const session = {
+      ...buildActiveSession(OPEN_MEDITATION),
+      startedAtMs,
+      anchorAtMs: startedAtMs,
+    };
+    await seedDatabase(services, (transaction) => transaction.setValue('activeSession', session));
 
-  const app = await launchWithSound(services);
-  await app.advanceToSecond(5);
+    const app = await launchWithSound(services);
+    await app.advanceToSecond(5);
 
-  expect(app.listAlerts().bells).toEqual(expectedBells);
-});
+    expect(app.listAlerts().bells).toEqual(expectedBells);
+  },
+);

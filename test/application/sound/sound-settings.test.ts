@@ -1,8 +1,7 @@
 import { startSession } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
 import { unmuteSoundscape } from '../../../src/application/sound/sound-actions';
-import { DEFAULT_SETTINGS, type Settings } from '../../../src/domain/settings/settings';
-import { getBreathToneVolume } from '../../../src/domain/sound/session-sound';
+import type { Settings } from '../../../src/domain/settings/settings';
 import { buildBreathePreset, buildFocusPreset } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
 import { launchWithSound } from '../../harness/launch-with-sound';
@@ -63,13 +62,5 @@ describe('breath tones', () => {
     await app.advanceToSecond(35);
 
     expect(app.device.listStrikeSeconds()).toEqual([0, 4, 8, 12, 16, 20, 24, 28]);
-  });
-
-  test.each<[Partial<Settings>, number]>([
-    [{ bellVolume: 55 }, 55],
-    [{ bellVolume: 0 }, 20],
-    [{ bellVolume: 0, breathToneVolume: 70 }, 70],
-  ])('with %j have the volume %i', (changes, expectedVolume) => {
-    expect(getBreathToneVolume({ ...DEFAULT_SETTINGS, ...changes })).toBe(expectedVolume);
   });
 });

@@ -3,7 +3,7 @@ import { flushPromises } from '../../fakes/flush-promises';
 import { launchWithSound } from '../../harness/launch-with-sound';
 
 const TWO_ROUNDS = buildFocusPreset({ workMin: 1, breakMin: 2, cycles: 2 });
-const SIT = buildMeditatePreset({ durationMin: 1 });
+const MEDITATION = buildMeditatePreset({ durationMin: 1 });
 const DRONE = buildMix({ beat: { kind: 'binaural', band: 'alpha', carrierHz: 200, vol: 50 } });
 
 describe('the audio device', () => {
@@ -38,7 +38,7 @@ describe('the audio device', () => {
     expect(app.device.phone.isSessionActive).toBe(false);
   });
 
-  test('is released in an open-ended sit whose only stem is at volume 0', async () => {
+  test('is released in an open-ended meditation whose only stem is at volume 0', async () => {
     const app = await launchWithSound();
     const preset = buildMeditatePreset({ kind: 'open', startBell: 'woodblock' });
     await app.startSession(preset, buildMix({ beat: { ...DRONE.beat, vol: 0 } }));
@@ -68,17 +68,17 @@ describe('the audio device', () => {
       await app.setForeground(isForeground);
       await app.advanceToSecond(30);
 
-      const relaunched = await launchWithSound(app.services);
+      const relaunchedApp = await launchWithSound(app.services);
 
-      expect(relaunched.device.phone.isSessionActive).toBe(isForeground);
+      expect(relaunchedApp.device.phone.isSessionActive).toBe(isForeground);
     },
   );
 });
 
 test.each([
   ['in a silent break', TWO_ROUNDS, DRONE, 150, true],
-  ['while the end bell rings out', SIT, undefined, 70, true],
-  ['after the end bell', SIT, undefined, 130, false],
+  ['while the end bell rings out', MEDITATION, undefined, 70, true],
+  ['after the end bell', MEDITATION, undefined, 130, false],
   ['for the foreground bell of silent focus', TWO_ROUNDS, undefined, 55, false],
 ])('isSessionUsingAudio %s', async (_description, preset, mix, second, expectedValue) => {
   const app = await launchWithSound();
@@ -91,7 +91,7 @@ test.each([
 
 test.each([
   ['focus with a soundscape', TWO_ROUNDS, DRONE, 'paused'],
-  ['a sit with bells', SIT, undefined, 'paused'],
+  ['a meditation with bells', MEDITATION, undefined, 'paused'],
   ['focus without a soundscape', TWO_ROUNDS, undefined, 'running'],
 ])('a call during %s', async (_description, preset, mix, expectedStatus) => {
   const app = await launchWithSound();
@@ -105,7 +105,7 @@ test.each([
 
 test('the end bell rings after a call and a resume', async () => {
   const app = await launchWithSound();
-  await app.startSession(SIT);
+  await app.startSession(MEDITATION);
   await app.advanceToSecond(20);
   await app.device.emitEvent('interrupted');
   await app.advanceToSecond(50);
@@ -119,7 +119,7 @@ test('the end bell rings after a call and a resume', async () => {
 test('a retry after a failed start rings only the bells that are still ahead', async () => {
   const app = await launchWithSound();
   app.device.phone.failsToResume = true;
-  await app.startSession(SIT);
+  await app.startSession(MEDITATION);
   await app.advanceToSecond(1);
   app.device.phone.failsToResume = false;
 
@@ -132,7 +132,7 @@ test('a retry after a failed start rings only the bells that are still ahead', a
 
 test('bells ring after headphones disconnect', async () => {
   const app = await launchWithSound();
-  await app.startSession(SIT, DRONE);
+  await app.startSession(MEDITATION, DRONE);
   await app.setForeground(false);
   await app.advanceToSecond(20);
 
@@ -156,7 +156,7 @@ test('interval bells ring on a locked phone after the stream has stopped', async
 
 test('an error while the player extends its schedule is shown as a failure', async () => {
   const app = await launchWithSound();
-  await app.startSession(SIT);
+  await app.startSession(MEDITATION);
   for (const context of app.device.contexts) {
     context.createBufferSource = () => {
       throw new Error('std::bad_alloc');
