@@ -31,7 +31,7 @@ export function createPhoneWidgets({
       notifications: createNotifications({
         ...libraries,
         isBackgroundRestricted: async () => false,
-        hasDeniedPermission: async () => false,
+        hasRefusedPrompt: async () => false,
       }),
       sessionNotification,
       ...createIosWidgets(nativeModule, device),
@@ -42,7 +42,7 @@ export function createPhoneWidgets({
     notifications: createNotifications({
       ...libraries,
       isBackgroundRestricted: () => nativeModule.isBackgroundRestricted(),
-      hasDeniedPermission: () => nativeModule.hasDeniedPermission(),
+      hasRefusedPrompt: () => nativeModule.hasRefusedPrompt(),
     }),
     sessionNotification,
     ...createAndroidWidgets({ nativeModule, appRegistry: AppRegistry, clock, device }),
