@@ -5,13 +5,12 @@ import { sumSessionsByMode, type SessionTotals } from '../../domain/history/sess
 import { getLongestStreak } from '../../domain/history/streak';
 import type { Mode } from '../../domain/session/mode';
 import type { Session } from '../../domain/session/session';
-import type { Core } from '../core';
 import type { Storage } from '../storage/storage';
 
 /**
- * Returns a getter for the outputs that show a streak, so that a save does not make them read the
- * whole history. Create it before the history loads, and call the getter only after. Its map is
- * updated in place, and keeps a day whose sessions were all deleted, with 0 seconds.
+ * The app's only cache of daily totals. A write updates it in place, so that the widgets and the
+ * watch need not read the whole history. Create it before the history loads, and call the returned
+ * getter only after.
  */
 export function trackDailySeconds(storage: Storage): () => DailySeconds {
   let dailySeconds = new Map<number, number>();
@@ -21,7 +20,9 @@ export function trackDailySeconds(storage: Storage): () => DailySeconds {
     if (session?.status !== 'completed') return;
     trackedStartHour ??= storage.getValue('settings').dayStartHour;
     const day = getSessionDay(session, trackedStartHour);
-    dailySeconds.set(day, (dailySeconds.get(day) ?? 0) + sign * session.actualSec);
+    const totalSec = (dailySeconds.get(day) ?? 0) + sign * session.actualSec;
+    if (totalSec > 0) dailySeconds.set(day, totalSec);
+    else dailySeconds.delete(day);
   }
 
   storage.subscribeToSessionChanges(({ previous, current }) => {
@@ -49,16 +50,17 @@ export interface HistoryStats {
   badges: readonly Badge[];
 }
 
-// The store returns the same array until the sessions change.
-const statsCache = new WeakMap<readonly Session[], HistoryStats>();
+interface HistorySource {
+  storage: Storage;
+  getDailySeconds: () => DailySeconds;
+}
 
-/** Returns the same object for the same `sessions` array and `dayStartHour`. */
-export function getHistoryStats(sessions: readonly Session[], dayStartHour: number): HistoryStats {
-  const cachedStats = statsCache.get(sessions);
-  if (cachedStats?.dayStartHour === dayStartHour) return cachedStats;
-
-  const dailySeconds = sumDailySeconds(sessions, dayStartHour);
-  const stats = {
+export function buildHistoryStats(
+  sessions: readonly Session[],
+  dayStartHour: number,
+  dailySeconds: DailySeconds,
+): HistoryStats {
+  return {
     sessions,
     dayStartHour,
     dailySeconds,
@@ -66,12 +68,26 @@ export function getHistoryStats(sessions: readonly Session[], dayStartHour: numb
     modeTotals: sumSessionsByMode(sessions),
     badges: evaluateBadges(sessions, dayStartHour),
   };
+}
+
+// `getRecords` returns the same array until the sessions change.
+const statsCache = new WeakMap<readonly Session[], HistoryStats>();
+
+/** Returns the same object until a session or `dayStartHour` changes. The history must be loaded. */
+export function getHistoryStats({ storage, getDailySeconds }: HistorySource): HistoryStats {
+  const sessions = storage.getRecords('sessions');
+  const { dayStartHour } = storage.getValue('settings');
+  const cachedStats = statsCache.get(sessions);
+  if (cachedStats?.dayStartHour === dayStartHour) return cachedStats;
+
+  // The copy keeps a later write from mutating this result.
+  const stats = buildHistoryStats(sessions, dayStartHour, new Map(getDailySeconds()));
   statsCache.set(sessions, stats);
   return stats;
 }
 
 /** Waits for the whole history, and rejects when it cannot be loaded. */
-export async function loadHistoryStats({ storage }: Core): Promise<HistoryStats> {
-  await storage.loadHistory();
-  return getHistoryStats(storage.getRecords('sessions'), storage.getValue('settings').dayStartHour);
+export async function loadHistoryStats(source: HistorySource): Promise<HistoryStats> {
+  await source.storage.loadHistory();
+  return getHistoryStats(source);
 }

@@ -3,7 +3,11 @@ import {
   getDraftErrors,
   type SessionDraft,
 } from '../../domain/history/manual-session';
-import { sessionEditSchema, type SessionEdit } from '../../domain/history/session-edit';
+import {
+  pickEditableFields,
+  sessionEditSchema,
+  type SessionEdit,
+} from '../../domain/history/session-edit';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 import type { Application } from '../create-application';
@@ -26,18 +30,18 @@ export async function addManualSession(
   lastAddedSession.set(session);
 }
 
-/** Replaces the note and both check-ins. A check-in that `edit` lacks is removed. */
+/** Replaces every editable field. An optional field that `edit` lacks is removed. */
 export async function editSession(
   { storage, services }: Core,
   sessionId: string,
   edit: SessionEdit,
 ): Promise<void> {
-  const { note, preClarity, postClarity } = sessionEditSchema.parse(edit);
+  const editedFields = pickEditableFields(sessionEditSchema.parse(edit));
   await storage.loadHistory();
   await storage.runTransaction((transaction) => {
     const session = storage.getRecord('sessions', sessionId);
     if (!session) throw new Error(`sessionId "${sessionId}" is not in the history`);
     const updatedAt = getNextUpdatedAt(session, services.clock.getNowMs());
-    transaction.putRecords('sessions', [{ ...session, note, preClarity, postClarity, updatedAt }]);
+    transaction.putRecords('sessions', [{ ...session, ...editedFields, updatedAt }]);
   });
 }

@@ -6,7 +6,7 @@ import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
 import { createRangeSchema } from '../validation/field-schemas';
 import { isInSupportedYears, MAX_YEAR, MIN_YEAR } from '../validation/incoming-session';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
-import { sessionEditSchema, type SessionEdit } from './session-edit';
+import { pickEditableFields, sessionEditSchema, type SessionEdit } from './session-edit';
 
 export const MANUAL_DURATION_RANGE = { min: 1, max: 720, step: 1 };
 const DEFAULT_DURATION_MIN = 20;
@@ -15,7 +15,7 @@ const draftSchema = sessionEditSchema.extend({
   durationMin: createRangeSchema(MANUAL_DURATION_RANGE),
 });
 
-/** A session that the user is adding by hand. It started on the calendar date `day`. */
+/** A session that the user is adding manually. It started on the calendar date `day`. */
 export interface SessionDraft extends SessionEdit {
   mode: Mode;
   day: DayIndex;
@@ -108,9 +108,7 @@ export function buildManualSession(
     utcOffsetMin,
     actualSec: draft.durationMin * 60,
     status: 'completed',
-    preClarity: draft.preClarity,
-    postClarity: draft.postClarity,
-    note: draft.note,
+    ...pickEditableFields(draft),
     updatedAt: new Date(nowMs).toISOString(),
   };
 }

@@ -2,39 +2,10 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import type { DailySeconds } from './daily-totals';
 import type { DayIndex, DayRange } from './local-day';
 
-export function isStreakDay(dailySeconds: DailySeconds, day: DayIndex): boolean {
-  return (dailySeconds.get(day) ?? 0) >= MIN_LOGGED_SEC;
-}
-
-function countDaysEndingOn(dailySeconds: DailySeconds, lastDay: DayIndex): number {
-  let dayCount = 0;
-  while (isStreakDay(dailySeconds, lastDay - dayCount)) dayCount++;
-  return dayCount;
-}
-
-/**
- * A streak holds until a whole day is missed, so it may end yesterday. After travel to the west,
- * the latest session can be dated tomorrow.
- */
-export function getCurrentStreak(dailySeconds: DailySeconds, today: DayIndex): number {
-  const lastDays = [today - 1, today, today + 1];
-  return Math.max(...lastDays.map((lastDay) => countDaysEndingOn(dailySeconds, lastDay)));
-}
-
-export function getLongestStreak(dailySeconds: DailySeconds): number {
-  let longestStreak = 0;
-  for (const day of dailySeconds.keys()) {
-    // Counting only from the last day of each streak keeps this linear.
-    if (isStreakDay(dailySeconds, day + 1)) continue;
-    longestStreak = Math.max(longestStreak, countDaysEndingOn(dailySeconds, day));
-  }
-  return longestStreak;
-}
-
-/** Returns every streak, oldest first. */
+/** Returns every run of consecutive days with at least `MIN_LOGGED_SEC` each, oldest first. */
 export function listStreaks(dailySeconds: DailySeconds): DayRange[] {
   const days = [...dailySeconds.keys()]
-    .filter((day) => isStreakDay(dailySeconds, day))
+    .filter((day) => (dailySeconds.get(day) ?? 0) >= MIN_LOGGED_SEC)
     .sort((left, right) => left - right);
   const streaks: DayRange[] = [];
   for (const day of days) {
@@ -43,4 +14,26 @@ export function listStreaks(dailySeconds: DailySeconds): DayRange[] {
     else streaks.push({ firstDay: day, lastDay: day });
   }
   return streaks;
+}
+
+/**
+ * A streak is current until a whole day is missed, so it may end yesterday. After travel to the
+ * west, the latest session can be dated tomorrow.
+ */
+export function countCurrentStreakDays(streaks: readonly DayRange[], today: DayIndex): number {
+  const dayCounts = streaks
+    .filter(({ lastDay }) => lastDay >= today - 1)
+    .map(({ firstDay, lastDay }) => Math.min(lastDay, today + 1) - firstDay + 1);
+  return Math.max(0, ...dayCounts);
+}
+
+export function getCurrentStreak(dailySeconds: DailySeconds, today: DayIndex): number {
+  return countCurrentStreakDays(listStreaks(dailySeconds), today);
+}
+
+export function getLongestStreak(dailySeconds: DailySeconds): number {
+  return listStreaks(dailySeconds).reduce(
+    (maxDayCount, { firstDay, lastDay }) => Math.max(maxDayCount, lastDay - firstDay + 1),
+    0,
+  );
 }

@@ -1,5 +1,5 @@
-import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/storage-hooks';
+import { useLocale } from '../../application/react/system';
 import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { formatDay } from '../../domain/history/format-day';
@@ -12,9 +12,9 @@ interface BadgeCopy {
 }
 
 export function useBadgeCopy(badge: Badge): BadgeCopy {
-  const { device } = useApplication().services;
+  const { uses24HourClock } = useLocale();
   const { badgeCopyVariant } = useValue('flags');
-  const description = describeBadge(badge, badgeCopyVariant, device.uses24HourClock());
+  const description = describeBadge(badge, badgeCopyVariant, uses24HourClock);
   if (badge.unlockedDay !== undefined) {
     const date = formatDay(badge.unlockedDay, 'date');
     return { description, shortStatus: date, status: `Unlocked ${date}` };

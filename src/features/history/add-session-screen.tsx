@@ -2,7 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { addManualSession } from '../../application/history/session-editing';
 import { useApplication } from '../../application/react/application-context';
-import { useSessions, useValue } from '../../application/react/storage-hooks';
+import { useSelector, useSessions, useValue } from '../../application/react/storage-hooks';
+import { useClock } from '../../application/react/system';
 import { getLocalDay } from '../../domain/history/local-day';
 import {
   alignDraftEnd,
@@ -16,6 +17,7 @@ import {
 } from '../../domain/history/manual-session';
 import { MODE_OPTIONS } from '../../domain/session/mode';
 import type { Session } from '../../domain/session/session';
+import { MINUTE_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
@@ -32,8 +34,9 @@ import { SessionEditFields } from './session-edit-fields';
 
 export function AddSessionScreen(): ReactElement {
   const application = useApplication();
-  const { clock } = application.services;
-  const nowMs = clock.getNowMs();
+  const clock = useClock();
+  // A draft has no seconds, so the current minute is precise enough.
+  const nowMs = useSelector((_application, clockMs) => clockMs - (clockMs % MINUTE_MS));
   const lastMode = useValue('lastMode');
   const { runAction, isBusy, errorMessage } = useAsyncAction('history');
   const [initialDraft] = useState(() => createSessionDraft(lastMode, nowMs, clock));

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useApplication } from '../../application/react/application-context';
+import { DateTimePicker, useLocale } from '../../application/react/system';
 import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getMinuteOfDay, type DayIndex } from '../../domain/history/local-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
@@ -44,13 +45,13 @@ export function DateField({ value, onChange, maxDay, ...rowProps }: DateFieldPro
 
 /** A row of a `Section` that opens the system's time picker. `value` is the minute of the day. */
 export function TimeField({ value, onChange, ...rowProps }: FieldProps<number>): ReactElement {
-  const { device } = useApplication().services;
+  const { uses24HourClock } = useLocale();
   return (
     <PickerField
       {...rowProps}
       mode="time"
       value={TIME_PICKER_DATE_MS + value * MINUTE_MS}
-      valueText={formatMinuteOfDay(value, device.uses24HourClock())}
+      valueText={formatMinuteOfDay(value, uses24HourClock)}
       onChange={(localMs) => onChange(getMinuteOfDay(localMs, 0))}
     />
   );
@@ -69,7 +70,7 @@ function PickerField({
   valueText,
   ...pickerProps
 }: PickerFieldProps): ReactElement {
-  const { services, errorReporter } = useApplication();
+  const { errorReporter } = useApplication();
   const theme = useTheme();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -85,13 +86,12 @@ function PickerField({
 
   return (
     <Row label={label} error={hasFailed ? PICKER_FAILED_MESSAGE : error}>
-      <services.DateTimePicker
+      <DateTimePicker
         {...pickerProps}
         label={label}
         valueLocalMs={value}
         colorScheme={theme.isDark ? 'dark' : 'light'}
         accentColor={theme.accent}
-        uses24HourClock={services.device.uses24HourClock()}
         onChange={handleChange}
         onError={handleError}
         renderButton={(openDialog) => (

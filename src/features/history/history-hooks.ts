@@ -3,7 +3,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { getHistoryStats, type HistoryStats } from '../../application/history/history-stats';
 import { getToday, subscribeToToday } from '../../application/history/today';
 import { useApplication } from '../../application/react/application-context';
-import { useSessions, useValue } from '../../application/react/storage-hooks';
+import { useSelector, useValue } from '../../application/react/storage-hooks';
+import { useLocale } from '../../application/react/system';
 import { formatSessionTime } from '../../domain/history/describe-session';
 import { formatRelativeDay } from '../../domain/history/format-day';
 import { getSessionDay, type DayIndex } from '../../domain/history/local-day';
@@ -13,9 +14,9 @@ import { formatDuration } from '../../domain/time/format-duration';
 
 /** Returns undefined until the whole history has loaded. */
 export function useHistoryStats(): HistoryStats | undefined {
-  const sessions = useSessions();
-  const { dayStartHour } = useValue('settings');
-  return sessions && getHistoryStats(sessions, dayStartHour);
+  return useSelector((application) =>
+    application.storage.historyStatus.get() === 'loaded' ? getHistoryStats(application) : undefined,
+  );
 }
 
 export function useToday(): DayIndex {
@@ -29,10 +30,10 @@ export function useToday(): DayIndex {
 
 /** Identifies a session outside the list: "Focus, 25 min" and "Today, 7:00 AM". */
 export function useSessionName(session: Session): { name: string; startText: string } {
-  const { device } = useApplication().services;
+  const { uses24HourClock } = useLocale();
   const { dayStartHour } = useValue('settings');
   const day = formatRelativeDay(getSessionDay(session, dayStartHour), useToday());
-  const time = formatSessionTime(session, 'startedAt', device.uses24HourClock());
+  const time = formatSessionTime(session, 'startedAt', uses24HourClock);
   return {
     name: `${MODE_LABELS[session.mode]}, ${formatDuration(session.actualSec)}`,
     startText: `${day}, ${time}`,

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
-import { useApplication } from '../../application/react/application-context';
+import { useLocale } from '../../application/react/system';
 import { buildHeatmap, get30DayRange } from '../../domain/history/heatmap';
 import type { DayIndex } from '../../domain/history/local-day';
 import { formatClarityShift } from '../../domain/history/session-totals';
@@ -26,7 +26,7 @@ export const HistoryOverview = memo(function HistoryOverview({
   today,
   onShowDay,
 }: HistoryOverviewProps): ReactElement {
-  const firstWeekday = useApplication().services.device.getFirstWeekday();
+  const { firstWeekday } = useLocale();
   const { dailySeconds, modeTotals } = stats;
   const clarityStats = MODES.flatMap((mode) => {
     const { averageClarityShift } = modeTotals[mode];

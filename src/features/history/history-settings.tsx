@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/storage-hooks';
+import { useLocale } from '../../application/react/system';
 import { formatMinuteOfDay } from '../../domain/history/format-day';
 import { DAY_START_HOUR_RANGE, type Settings } from '../../domain/settings/settings';
 import { PickerRow } from '../../ui/inputs/picker-row';
@@ -14,7 +14,7 @@ interface HistorySettingsProps {
 
 export function HistorySettings({ onChange }: HistorySettingsProps): ReactElement {
   const settings = useValue('settings');
-  const uses24HourClock = useApplication().services.device.uses24HourClock();
+  const { uses24HourClock } = useLocale();
   const hourOptions = Array.from({ length: DAY_START_HOUR_RANGE.max + 1 }, (_, hour) => ({
     value: hour,
     label: hour === 0 ? 'Midnight' : formatMinuteOfDay(hour * 60, uses24HourClock),

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { editSession } from '../../application/history/session-editing';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
+import { useLocale } from '../../application/react/system';
 import { describeSessionStatus, formatSessionTime } from '../../domain/history/describe-session';
 import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
@@ -111,7 +112,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
 }
 
 function SessionOverview({ session }: { session: Session }): ReactElement {
-  const uses24HourClock = useApplication().services.device.uses24HourClock();
+  const { uses24HourClock } = useLocale();
   const date = formatDay(getSessionDay(session, 0), 'full');
   const startTime = formatSessionTime(session, 'startedAt', uses24HourClock);
   const endTime = formatSessionTime(session, 'endedAt', uses24HourClock);

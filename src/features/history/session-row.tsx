@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useApplication } from '../../application/react/application-context';
+import { useLocale } from '../../application/react/system';
 import { formatSessionTime } from '../../domain/history/describe-session';
 import { formatClarityShift } from '../../domain/history/session-totals';
 import { MODE_LABELS } from '../../domain/session/mode';
@@ -35,11 +35,11 @@ function getDetails(session: Session, uses24HourClock: boolean): string[] {
 
 export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement {
   const theme = useTheme();
-  const { device } = useApplication().services;
+  const { uses24HourClock } = useLocale();
   const { id, mode, note } = session;
   const isCompleted = session.status === 'completed';
   const duration = formatDuration(session.actualSec);
-  const details = getDetails(session, device.uses24HourClock());
+  const details = getDetails(session, uses24HourClock);
   const { gesture, offsetX } = useSwipeToDelete(id, onDelete);
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
+import { useClock } from '../../application/react/system';
 import { TransferError } from '../../domain/transfer/transfer-error';
 import { useAsyncAction } from '../feedback/use-async-action';
 
@@ -17,7 +17,7 @@ interface TransferAction {
 
 /** A `TransferError` shows its own message. Any other error is reported, and shows `failureMessage`. */
 export function useTransferAction(source: string, failureMessage: string): TransferAction {
-  const { clock } = useApplication().services;
+  const clock = useClock();
   const action = useAsyncAction(source, failureMessage);
   const [transferErrorMessage, setTransferErrorMessage] = useState<string>();
   const [progressFraction, setProgressFraction] = useState<number>();

@@ -11,6 +11,7 @@ import { createFileSizeError, MAX_BACKUP_BYTE_COUNT } from '../../../domain/tran
 import type { Core } from '../../core';
 import { loadHistoryStats } from '../../history/history-stats';
 import { getToday } from '../../history/today';
+import { deliverFile } from '../files';
 import { getUserData } from './user-data';
 
 const MIME_TYPE = 'application/octet-stream';
@@ -42,9 +43,5 @@ export async function createBackup(
   // A larger backup could not be restored.
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) throw createFileSizeError(MAX_BACKUP_BYTE_COUNT);
   const name = `focus-timer-backup-${formatDay(getToday(core), 'iso')}.fbk`;
-  const { files } = core.services;
-  const file = { name, bytes };
-  return destination === 'share'
-    ? files.shareFile(file, MIME_TYPE)
-    : files.saveFile(file, MIME_TYPE);
+  return deliverFile(core, { name, bytes }, MIME_TYPE, destination);
 }

@@ -11,11 +11,10 @@ import {
   sortOldestFirst,
 } from '../../../domain/transfer/export/select-sessions';
 import { TransferError } from '../../../domain/transfer/transfer-error';
-import type { Files, HtmlDocument, NamedFile } from '../../../services/files';
 import { trackEvent } from '../../analytics/track-event';
 import type { Core } from '../../core';
-import { loadHistoryStats } from '../../history/history-stats';
 import { getToday } from '../../history/today';
+import { deliverFile, deliverPdf } from '../files';
 
 const CSV_MIME_TYPE = 'text/csv';
 
@@ -30,18 +29,17 @@ interface ExportOptions {
   destination?: FileDestination;
 }
 
-async function buildReport(
+function buildReport(
   core: Core,
   content: Pick<Report, 'sessions' | 'range' | 'hasSessionTable'>,
-): Promise<Report> {
+): Report {
   const { device, files } = core.services;
-  const { dailySeconds, dayStartHour } = await loadHistoryStats(core);
-  const { streakHidden } = core.storage.getValue('settings');
+  const { streakHidden, dayStartHour } = core.storage.getValue('settings');
   const today = getToday(core);
   return {
     ...content,
     today,
-    currentStreak: streakHidden ? undefined : getCurrentStreak(dailySeconds, today),
+    currentStreak: streakHidden ? undefined : getCurrentStreak(core.getDailySeconds(), today),
     dayStartHour,
     firstWeekday: device.getFirstWeekday(),
     uses24HourClock: device.uses24HourClock(),
@@ -49,27 +47,9 @@ async function buildReport(
   };
 }
 
-function deliverCsv(
-  files: Files,
-  file: NamedFile,
-  destination: FileDestination,
-): Promise<DeliveryResult> {
-  return destination === 'share'
-    ? files.shareFile(file, CSV_MIME_TYPE)
-    : files.saveFile(file, CSV_MIME_TYPE);
-}
-
-function deliverPdf(
-  files: Files,
-  document: HtmlDocument,
-  destination: FileDestination,
-): Promise<DeliveryResult> {
-  return destination === 'share' ? files.sharePdf(document) : files.savePdf(document);
-}
-
 /** Writes the file and opens the share sheet or the save dialog. */
 export async function exportSessions(core: Core, options: ExportOptions): Promise<DeliveryResult> {
-  const { storage, services } = core;
+  const { storage } = core;
   const { format, hasSessionTable = true, destination = 'share' } = options;
   await storage.loadHistory();
   const { dayStartHour } = storage.getValue('settings');
@@ -92,14 +72,10 @@ export async function exportSessions(core: Core, options: ExportOptions): Promis
   let result: DeliveryResult;
   if (format === 'csv') {
     const bytes = new TextEncoder().encode(formatSessionCsv(sessions));
-    result = await deliverCsv(services.files, { name, bytes }, destination);
+    result = await deliverFile(core, { name, bytes }, CSV_MIME_TYPE, destination);
   } else {
-    const report = await buildReport(core, { sessions, range, hasSessionTable });
-    result = await deliverPdf(
-      services.files,
-      { name, html: renderReportHtml(report) },
-      destination,
-    );
+    const html = renderReportHtml(buildReport(core, { sessions, range, hasSessionTable }));
+    result = await deliverPdf(core, { name, html }, destination);
   }
   if (result !== 'cancelled') {
     await trackEvent(core, { name: 'export_done', properties: { format } });

@@ -1,13 +1,19 @@
 import { describeSessionStatus, formatSessionTime } from '../../history/describe-session';
 import { formatDay } from '../../history/format-day';
 import { getDayIndex } from '../../history/local-day';
+import { areEditsEqual } from '../../history/session-edit';
 import { MODE_LABELS } from '../../session/mode';
 import type { Session } from '../../session/session';
 import { formatDuration } from '../../time/format-duration';
 import type { ChangedRecord } from './plan-restore';
 
 const MISSING_VALUE_TEXT = 'None';
-const USER_INPUT_FIELDS = ['note', 'preClarity', 'postClarity'] as const;
+
+/** The fields with no line of their own in the preview. Every other field needs a formatter. */
+type UnlistedFieldName =
+  'id' | 'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'device' | 'updatedAt';
+
+type FieldFormatter = [label: string, formatField: (session: Session) => string | undefined];
 
 export interface FieldDifference extends ChangedRecord<string> {
   label: string;
@@ -22,22 +28,22 @@ export function formatSessionInstant(
   return `${formatDay(day, 'date')}, ${formatSessionTime(session, field, uses24HourClock)}`;
 }
 
-/** Returns an empty list when the copies differ only in fields that have no text, such as ids. */
+/** Returns an empty list when the copies differ only in unlisted fields. */
 export function listSessionDifferences(
   { before, after }: ChangedRecord<Session>,
   uses24HourClock: boolean,
 ): FieldDifference[] {
-  const formatters: Record<string, (session: Session) => string | undefined> = {
-    Note: ({ note }) => (note === '' ? undefined : `“${note}”`),
-    Mode: ({ mode }) => MODE_LABELS[mode],
-    Start: (session) => formatSessionInstant(session, 'startedAt', uses24HourClock),
-    End: (session) => formatSessionInstant(session, 'endedAt', uses24HourClock),
-    Length: ({ actualSec }) => formatDuration(actualSec),
-    Status: describeSessionStatus,
-    'Clarity before': ({ preClarity }) => preClarity?.toString(),
-    'Clarity after': ({ postClarity }) => postClarity?.toString(),
+  const formatters: Record<Exclude<keyof Session, UnlistedFieldName>, FieldFormatter> = {
+    note: ['Note', ({ note }) => (note === '' ? undefined : `“${note}”`)],
+    mode: ['Mode', ({ mode }) => MODE_LABELS[mode]],
+    startedAt: ['Start', (session) => formatSessionInstant(session, 'startedAt', uses24HourClock)],
+    endedAt: ['End', (session) => formatSessionInstant(session, 'endedAt', uses24HourClock)],
+    actualSec: ['Length', ({ actualSec }) => formatDuration(actualSec)],
+    status: ['Status', describeSessionStatus],
+    preClarity: ['Clarity before', ({ preClarity }) => preClarity?.toString()],
+    postClarity: ['Clarity after', ({ postClarity }) => postClarity?.toString()],
   };
-  return Object.entries(formatters)
+  return Object.values(formatters)
     .map(([label, formatField]) => ({
       label,
       before: formatField(before) ?? MISSING_VALUE_TEXT,
@@ -46,12 +52,8 @@ export function listSessionDifferences(
     .filter((field) => field.before !== field.after);
 }
 
-function changesUserInput({ before, after }: ChangedRecord<Session>): boolean {
-  return USER_INPUT_FIELDS.some((field) => before[field] !== after[field]);
-}
-
 /**
- * Changed notes and ratings come first, then the newest sessions. After a CSV import nearly every
+ * Changes to editable fields come first, then the newest sessions. After a CSV import nearly every
  * session differs from its backup, in fields that a CSV file lacks.
  */
 export function sortSessionChanges(
@@ -60,7 +62,7 @@ export function sortSessionChanges(
   return changes
     .map((change) => ({
       change,
-      priority: Number(changesUserInput(change)),
+      priority: areEditsEqual(change.before, change.after) ? 0 : 1,
       startedAtMs: Date.parse(change.before.startedAt),
     }))
     .sort((left, right) => right.priority - left.priority || right.startedAtMs - left.startedAtMs)

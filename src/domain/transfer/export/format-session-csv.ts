@@ -1,19 +1,24 @@
 import { unparse } from 'papaparse';
 
 import type { Session } from '../../session/session';
+import { padTwoDigits } from '../../time/format-duration';
 import { MINUTE_MS } from '../../time/units';
 import { clampSessionTimes } from '../../validation/incoming-session';
 import { escapeFormula } from '../formula-escape';
 
 const LINE_END = '\r\n';
-const HEADER = 'id,mode,startedAt,endedAt,actualSec,status,preClarity,postClarity,note';
+
+/** The fields that a CSV file omits. Every other field needs an entry in `COLUMN_FORMATTERS`. */
+type OmittedFieldName =
+  'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'device' | 'updatedAt';
+
+export type CsvColumnName = Exclude<keyof Session, OmittedFieldName>;
 
 /** Returns "+05:30" for 330. */
 function formatUtcOffset(utcOffsetMin: number): string {
   const absoluteMin = Math.abs(utcOffsetMin);
-  const parts = [Math.floor(absoluteMin / 60), absoluteMin % 60];
   const sign = utcOffsetMin < 0 ? '-' : '+';
-  return sign + parts.map((part) => String(part).padStart(2, '0')).join(':');
+  return `${sign}${padTwoDigits(Math.floor(absoluteMin / 60))}:${padTwoDigits(absoluteMin % 60)}`;
 }
 
 function formatLocalInstant(instant: string, utcOffsetMin: number): string {
@@ -21,29 +26,32 @@ function formatLocalInstant(instant: string, utcOffsetMin: number): string {
   return localTime.toISOString().replace('Z', formatUtcOffset(utcOffsetMin));
 }
 
-function formatNote(note: string): string {
-  const text = escapeFormula(note);
+function formatUserText(userText: string): string {
+  const text = escapeFormula(userText);
   // Import trims a field unless it is quoted.
   return unparse([[text]], { quotes: text !== text.trim() });
 }
 
-// Only the note can need quotes. Passing the whole table to `unparse` would keep an array and a
-// chain of partial strings alive for every row.
-function formatRow(session: Session): string {
-  return [
-    session.id,
-    session.mode,
-    formatLocalInstant(session.startedAt, session.utcOffsetMin),
-    formatLocalInstant(session.endedAt, session.utcOffsetMin),
-    session.actualSec,
-    session.status,
-    session.preClarity ?? '',
-    session.postClarity ?? '',
-    formatNote(session.note),
-  ].join(',');
-}
+// Only the user's text can need quotes. Passing the whole table to `unparse` would retain an array
+// and a chain of partial strings for every row.
+const COLUMN_FORMATTERS: Record<CsvColumnName, (session: Session) => string | number> = {
+  id: ({ id }) => id,
+  mode: ({ mode }) => mode,
+  startedAt: ({ startedAt, utcOffsetMin }) => formatLocalInstant(startedAt, utcOffsetMin),
+  endedAt: ({ endedAt, utcOffsetMin }) => formatLocalInstant(endedAt, utcOffsetMin),
+  actualSec: ({ actualSec }) => actualSec,
+  status: ({ status }) => status,
+  preClarity: ({ preClarity }) => preClarity ?? '',
+  postClarity: ({ postClarity }) => postClarity ?? '',
+  note: ({ note }) => formatUserText(note),
+};
 
 /** Returns RFC 4180 text, with the rows in the order of `sessions`. */
 export function formatSessionCsv(sessions: readonly Session[]): string {
-  return [HEADER, ...sessions.map(clampSessionTimes).map(formatRow)].join(LINE_END) + LINE_END;
+  const header = Object.keys(COLUMN_FORMATTERS).join(',');
+  const formatters = Object.values(COLUMN_FORMATTERS);
+  const rows = sessions
+    .map(clampSessionTimes)
+    .map((session) => formatters.map((formatCell) => formatCell(session)).join(','));
+  return [header, ...rows].join(LINE_END) + LINE_END;
 }

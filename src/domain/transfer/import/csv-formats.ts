@@ -3,6 +3,7 @@ import { CLARITY_RANGE, sessionSchema } from '../../session/session';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 import { idSchema } from '../../validation/field-schemas';
+import type { CsvColumnName } from '../export/format-session-csv';
 import { unescapeFormula } from '../formula-escape';
 import type { ImportedSession } from './imported-session';
 import {
@@ -17,23 +18,23 @@ import { RowError, type RowReader } from './row-reader';
 
 /** A longer row of another app is a forgotten timer. */
 const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;
+const STATUSES = sessionSchema.shape.status.options;
+const CLARITY_EXPECTATION = `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`;
+const FOREST_EMPTY_TAG = /^Unset$/;
 
 /** What a format reads from one row. */
-export interface SessionFields extends Pick<
+export interface SessionFields extends Omit<
   ImportedSession,
-  'id' | 'mode' | 'actualSec' | 'status' | 'preClarity' | 'postClarity' | 'note'
+  'startedAt' | 'endedAt' | 'utcOffsetMin' | 'device'
 > {
   start: ZonedTime;
   /** Undefined when the session ended `actualSec` after its start. */
   endedAtMs?: number;
 }
 
-export function assertPlausibleDuration(actualSec: number): void {
+function assertPlausibleDuration(actualSec: number): void {
   if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
 }
-
-const STATUSES = sessionSchema.shape.status.options;
-const CLARITY_EXPECTATION = `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`;
 
 function parseClarity(text: string): number | undefined {
   const clarity = parseNumber(text) ?? NaN;
@@ -46,8 +47,11 @@ function readClarity(row: RowReader, columnName: string): number | undefined {
   return row.readValue(columnName, parseClarity, CLARITY_EXPECTATION);
 }
 
+/** Makes `readOwnRow` set the field of every exported column, the optional ones too. */
+type OwnRowFields = SessionFields & Record<CsvColumnName & keyof SessionFields, unknown>;
+
 /** Reads a row of this app's own CSV. An id that is not a uuid counts as missing. */
-export function readOwnRow(row: RowReader): SessionFields {
+function readOwnRow(row: RowReader): OwnRowFields {
   const start = row.readTime('startedAt');
   const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
   const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'a number'));
@@ -78,8 +82,6 @@ export interface CsvFormat {
   /** Throws a `RowError` to skip the row. */
   readRow: (row: RowReader) => SessionFields;
 }
-
-const FOREST_EMPTY_TAG = /^Unset$/;
 
 /** Returns "Thesis: Chapter 2", or the one part that is not empty. */
 function joinNote(label: string, note: string): string {

@@ -61,24 +61,18 @@ function isNoteTooLong(note: string): boolean {
   return note.length > MAX_NOTE_LENGTH && !sessionSchema.shape.note.safeParse(note).success;
 }
 
-function buildSession(fields: SessionFields): ImportedSession {
-  const { start, actualSec, endedAtMs = start.timestampMs + actualSec * SECOND_MS } = fields;
+function buildSession({ start, endedAtMs, ...fields }: SessionFields): ImportedSession {
   const { timestampMs: startedAtMs, utcOffsetMin } = start;
-  const times = { startedAtMs, endedAtMs, utcOffsetMin, actualSec };
-  const reason = getSessionTimesError(times);
+  const { actualSec } = fields;
+  endedAtMs ??= startedAtMs + actualSec * SECOND_MS;
+  const reason = getSessionTimesError({ startedAtMs, endedAtMs, utcOffsetMin, actualSec });
   if (reason !== undefined) throw new RowError(reason);
   return {
-    mode: fields.mode,
     startedAt: new Date(startedAtMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),
     utcOffsetMin,
-    actualSec,
-    status: fields.status,
-    preClarity: fields.preClarity,
-    postClarity: fields.postClarity,
-    note: fields.note,
     device: 'phone',
-    ...(fields.id !== undefined && { id: fields.id }),
+    ...fields,
   };
 }
 

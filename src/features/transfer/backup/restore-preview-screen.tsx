@@ -2,15 +2,12 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useApplication } from '../../../application/react/application-context';
-import {
-  useObservable,
-  useRecords,
-  useSessions,
-  useValue,
-} from '../../../application/react/storage-hooks';
+import { useObservable, useSelector } from '../../../application/react/storage-hooks';
+import { useClock } from '../../../application/react/system';
 import { restoreBackup } from '../../../application/transfer/backup/restore-backup';
+import { getUserData } from '../../../application/transfer/backup/user-data';
 import { formatCount } from '../../../domain/text/format-text';
-import type { Backup, UserData } from '../../../domain/transfer/backup/backup-payload';
+import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import {
   planRestore,
   type MergeChoices,
@@ -41,19 +38,6 @@ const MODE_OPTIONS: Option<RestoreMode>[] = [
   { value: 'replace', label: 'Replace', detail: 'Keep only what is in the backup.' },
 ];
 
-/** Follows the store, because a session can end while the preview is open. */
-function useUserData(): UserData {
-  const sessions = useSessions();
-  const presets = useRecords('presets');
-  const mixes = useRecords('mixes');
-  const settings = useValue('settings');
-  if (!sessions) throw new Error('useUserData was called before unlockBackup loaded the history');
-  return useMemo(
-    () => ({ sessions, presets, mixes, settings }),
-    [sessions, presets, mixes, settings],
-  );
-}
-
 interface RestorePreviewScreenProps {
   backup: Backup;
   onRestore: () => void;
@@ -64,19 +48,21 @@ export function RestorePreviewScreen({
   onRestore,
 }: RestorePreviewScreenProps): ReactElement {
   const application = useApplication();
+  const clock = useClock();
   const [mode, setMode] = useState<RestoreMode>('merge');
   const [choices, setChoices] = useState<MergeChoices>();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
-  const [nowMs] = useState(() => application.services.clock.getNowMs());
+  const [nowMs] = useState(() => clock.getNowMs());
   const needsRepair = useObservable(application.storage.isCorrupt) && mode === 'merge';
-  const stored = useUserData();
+  // A session can end while the preview is open. `unlockBackup` has loaded the history.
+  const storedData = useSelector(({ storage }) => getUserData(storage));
   const defaultPlan = useMemo(
-    () => planRestore(stored, backup, mode, nowMs),
-    [stored, backup, mode, nowMs],
+    () => planRestore(storedData, backup, mode, nowMs),
+    [storedData, backup, mode, nowMs],
   );
   const plan = useMemo(
-    () => (choices ? planRestore(stored, backup, mode, nowMs, choices) : defaultPlan),
-    [stored, backup, mode, nowMs, choices, defaultPlan],
+    () => (choices ? planRestore(storedData, backup, mode, nowMs, choices) : defaultPlan),
+    [storedData, backup, mode, nowMs, choices, defaultPlan],
   );
   // The sessions stay listed after the user chooses to keep this phone's copies.
   const sessionChanges = defaultPlan.sessions.changes;
@@ -103,7 +89,7 @@ export function RestorePreviewScreen({
 
   return (
     <StackScreen title="Restore" errorMessage={errorMessage} footer={footer}>
-      <Text variant="secondary">{describeBackup(backup, application.services.clock)}</Text>
+      <Text variant="secondary">{describeBackup(backup, clock)}</Text>
       {damageMessage !== undefined && <Banner icon="alert" message={damageMessage} />}
       <OptionList label="How to restore" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       {needsRepair && (

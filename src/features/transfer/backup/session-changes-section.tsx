@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useApplication } from '../../../application/react/application-context';
+import { useLocale } from '../../../application/react/system';
 import { MODE_LABELS } from '../../../domain/session/mode';
 import type { Session } from '../../../domain/session/session';
 import { formatCount } from '../../../domain/text/format-text';
@@ -29,7 +29,7 @@ function FieldDifferenceText({ label, before, after }: FieldDifference): ReactEl
 }
 
 function SessionChangeItem({ change }: { change: ChangedRecord<Session> }): ReactElement {
-  const uses24HourClock = useApplication().services.device.uses24HourClock();
+  const { uses24HourClock } = useLocale();
   const startText = formatSessionInstant(change.before, 'startedAt', uses24HourClock);
   const differences = listSessionDifferences(change, uses24HourClock);
   return (
