@@ -1,4 +1,4 @@
-import { getProgress } from '../../domain/session/progress';
+import { buildSchedule, findScheduledPhase } from '../../domain/session/schedule';
 import { buildWidgetSnapshot, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import type { Observable } from '../../primitives/observable';
 import type { Core } from '../core';
@@ -26,7 +26,7 @@ function getSnapshot(
 
 function getPhaseIndex({ storage, services }: Core): number | undefined {
   const session = storage.getValue('activeSession');
-  return session && getProgress(session, services.clock.getNowMs()).phase.index;
+  return session && findScheduledPhase(buildSchedule(session), services.clock.getNowMs())?.index;
 }
 
 export function addWidgetsOutput(

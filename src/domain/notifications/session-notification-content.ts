@@ -3,8 +3,7 @@ import { canExtendPhase, EXTENSION_MIN } from '../session/apply-command';
 import { getProgress } from '../session/progress';
 import { isBreak } from '../session/timeline';
 import { formatTimer } from '../time/format-duration';
-import { getSessionEntry, type WidgetEntry } from '../widgets/widget-entry';
-import { buildWidgetSession } from '../widgets/widget-snapshot';
+import { findCurrentEntry, listSessionEntries, type WidgetEntry } from '../widgets/widget-entry';
 
 export const NOTIFICATION_ACTIONS = ['pause', 'resume', 'skipBreak', 'extend'] as const;
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
@@ -38,7 +37,7 @@ export function getSessionNotificationContent(
   nowMs: number,
   isUsingAudio: boolean,
 ): SessionNotificationContent | undefined {
-  const entry = session && getSessionEntry(buildWidgetSession(session), nowMs);
+  const entry = session && findCurrentEntry(listSessionEntries(session), nowMs);
   if (!entry) {
     // The end bell rings out after the session, and needs the foreground service until it is silent.
     return isUsingAudio ? { title: 'Session ended', actions: [], isUsingAudio } : undefined;

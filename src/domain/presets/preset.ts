@@ -62,7 +62,7 @@ const meditatePresetSchema = z
   );
 
 /** Each duration is in seconds. */
-const breathPatternSchema = z.object({
+export const breathPatternSchema = z.object({
   inhale: createRangeSchema(BREATH_SEC_RANGE),
   /** The short second inhale of the physiological sigh. */
   secondInhale: createRangeSchema(BREATH_SEC_RANGE).optional(),

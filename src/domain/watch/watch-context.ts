@@ -1,7 +1,12 @@
 import type { DailySeconds } from '../history/daily-totals';
 import type { DayRange } from '../history/local-day';
 import { listStreaks } from '../history/streak';
-import type { BreathePreset, BreathPattern, Preset } from '../presets/preset';
+import {
+  breathPatternSchema,
+  type BreathePreset,
+  type BreathPattern,
+  type Preset,
+} from '../presets/preset';
 import { listPresets } from '../presets/preset-order';
 import type { Settings } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/format-text';
@@ -33,17 +38,8 @@ interface WatchContextInputs {
 }
 
 function getNamedPattern(preset: BreathePreset): NamedBreathPattern {
-  const { id, name, inhale, secondInhale, hold1, exhale, hold2, accelerates } = preset;
-  return {
-    id,
-    name: replaceUnpairedSurrogates(name),
-    inhale,
-    secondInhale,
-    hold1,
-    exhale,
-    hold2,
-    accelerates,
-  };
+  const name = replaceUnpairedSurrogates(preset.name);
+  return { id: preset.id, name, ...breathPatternSchema.parse(preset) };
 }
 
 /** Moves a repeated id to the end too, because the watch still waits for its acknowledgement. */

@@ -1,10 +1,13 @@
-import { getDayIndex, type DayIndex, type DayRange } from '../history/local-day';
+import type { ActiveSession } from '../session/active-session';
 import type { QueuedCommand } from '../session/command';
 import type { Mode } from '../session/mode';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
-import type { WidgetPhase, WidgetSession, WidgetSnapshot } from './widget-snapshot';
+import { getProgress } from '../session/progress';
+import { buildSchedule, type ScheduledPhase } from '../session/schedule';
+import { describeRound, PHASE_LABELS, type Phase } from '../session/timeline';
+import { replaceUnpairedSurrogates } from '../text/format-text';
+import { SECOND_MS } from '../time/units';
 
-/** What a widget draws. Swift derives the same entries, and Kotlin receives them ready-made. */
+/** What a widget draws. Kotlin receives these entries, and Swift derives the same ones. */
 export interface WidgetEntry {
   mode: Mode;
   title: string;
@@ -22,73 +25,47 @@ export interface WidgetEntry {
   expiresAtMs?: number;
 }
 
-function getPausedClockSec({ startMs, endMs }: WidgetPhase, elapsedMs: number): number {
-  return endMs === undefined
-    ? Math.floor((elapsedMs - startMs) / SECOND_MS)
-    : Math.ceil((endMs - elapsedMs) / SECOND_MS);
+/** Returns the round of a session that has several, and otherwise the preset's name. */
+export function getPhaseDetail({ preset, kind }: ActiveSession, phase: Phase): string {
+  const hasRounds = kind === 'practice' && preset.mode === 'focus' && preset.cycles > 1;
+  return hasRounds ? describeRound(phase, preset) : replaceUnpairedSurrogates(preset.name);
 }
 
-/** Returns undefined once the session is over. */
-export function getSessionEntry(session: WidgetSession, nowMs: number): WidgetEntry | undefined {
-  const { id, plan, isPaused, anchorAtMs, anchorElapsedMs } = session;
-  const elapsedMs = anchorElapsedMs + (isPaused ? 0 : Math.max(0, nowMs - anchorAtMs));
-  const phase = plan.phases.find(({ endMs = Infinity }) => endMs > elapsedMs);
-  if (!phase) return undefined;
-
-  const commonFields = { mode: plan.mode, detail: phase.detail, sessionId: id };
-  if (isPaused) {
-    const stoppedClockSec = getPausedClockSec(phase, elapsedMs);
-    return { ...commonFields, title: 'Paused', command: 'resume', stoppedClockSec };
-  }
-  const timelineOriginMs = anchorAtMs - anchorElapsedMs;
-  const endsAtMs = phase.endMs === undefined ? undefined : timelineOriginMs + phase.endMs;
+function buildPausedEntry(session: ActiveSession): WidgetEntry {
+  const { phase, elapsedMs, remainingMs } = getProgress(session, session.anchorAtMs);
   return {
-    ...commonFields,
-    title: phase.label,
+    mode: session.preset.mode,
+    title: 'Paused',
+    detail: getPhaseDetail(session, phase),
+    command: 'resume',
+    sessionId: session.id,
+    stoppedClockSec:
+      phase.end === 'open'
+        ? Math.floor((elapsedMs - phase.startMs) / SECOND_MS)
+        : Math.ceil(remainingMs / SECOND_MS),
+  };
+}
+
+function buildRunningEntry(session: ActiveSession, phase: ScheduledPhase): WidgetEntry {
+  const endAtMs = phase.end === 'open' ? undefined : phase.endAtMs;
+  return {
+    mode: session.preset.mode,
+    title: PHASE_LABELS[phase.kind],
+    detail: getPhaseDetail(session, phase),
     command: 'pause',
-    clockStartsAtMs: timelineOriginMs + phase.startMs,
-    clockEndsAtMs: endsAtMs,
-    expiresAtMs: endsAtMs,
+    sessionId: session.id,
+    clockStartsAtMs: phase.startAtMs,
+    clockEndsAtMs: endAtMs,
+    expiresAtMs: endAtMs,
   };
 }
 
-/** Gives the result of `getCurrentStreak` from day ranges. */
-function countStreakDays(streaks: DayRange[], today: DayIndex): number {
-  const dayCounts = streaks
-    .filter(({ lastDay }) => lastDay >= today - 1)
-    .map(({ firstDay, lastDay }) => Math.min(lastDay, today + 1) - firstDay + 1);
-  return Math.max(0, ...dayCounts);
+/** Returns the entries from the session's last command on. */
+export function listSessionEntries(session: ActiveSession): WidgetEntry[] {
+  if (session.status === 'paused') return [buildPausedEntry(session)];
+  return buildSchedule(session).map((phase) => buildRunningEntry(session, phase));
 }
 
-function getIdleEntry(
-  { lastPlan, streakHistory }: WidgetSnapshot,
-  nowMs: number,
-  utcOffsetMin: number,
-): WidgetEntry | undefined {
-  if (!lastPlan) return undefined;
-  const { streaks = [], dayStartHour = 0 } = streakHistory ?? {};
-  const today = getDayIndex(nowMs, utcOffsetMin, dayStartHour);
-  const dayCount = countStreakDays(streaks, today);
-  const nextDayAtMs = (today + 1) * DAY_MS + dayStartHour * HOUR_MS - utcOffsetMin * MINUTE_MS;
-  return {
-    mode: lastPlan.mode,
-    title: lastPlan.name,
-    detail: dayCount > 0 ? `${dayCount}-day streak` : 'Ready',
-    command: 'start',
-    stoppedClockSec: lastPlan.firstPracticeSec,
-    expiresAtMs: dayCount > 0 ? nextDayAtMs : undefined,
-  };
-}
-
-/** Returns the entry at `nowMs`, then each one that follows it without a command. */
-export function listWidgetEntries(
-  snapshot: WidgetSnapshot,
-  nowMs: number,
-  utcOffsetMin: number,
-): WidgetEntry[] {
-  const sessionEntry = snapshot.session && getSessionEntry(snapshot.session, nowMs);
-  const entry = sessionEntry ?? getIdleEntry(snapshot, nowMs, utcOffsetMin);
-  if (!entry) return [];
-  if (entry.expiresAtMs === undefined) return [entry];
-  return [entry, ...listWidgetEntries(snapshot, entry.expiresAtMs, utcOffsetMin)];
+export function findCurrentEntry(entries: WidgetEntry[], nowMs: number): WidgetEntry | undefined {
+  return entries.find(({ expiresAtMs = Infinity }) => expiresAtMs > nowMs);
 }

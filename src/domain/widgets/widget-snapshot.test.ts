@@ -5,7 +5,10 @@ import {
   buildBreathePreset,
   buildFocusPreset,
 } from '../../../test/builders/records';
-import { buildWidgetSession, buildWidgetSnapshot } from './widget-snapshot';
+import { getCurrentStreak } from '../history/streak';
+import { DAY_MS, HOUR_MS } from '../time/units';
+import { findCurrentEntry } from './widget-entry';
+import { buildWidgetSnapshot, listWidgetEntries } from './widget-snapshot';
 
 test('names the preset instead of the round when there is one round', () => {
   const lastPreset = buildFocusPreset({ name: 'Sprint', cycles: 1 });
@@ -16,7 +19,9 @@ test('names the preset instead of the round when there is one round', () => {
 test('does not count the final break for the streak', () => {
   const finalBreak = { ...buildActiveSession(buildFocusPreset()), kind: 'finalBreak' as const };
 
-  expect(buildWidgetSession(finalBreak).plan.countsForStreak).toBe(false);
+  const { session } = buildWidgetSnapshot({ activeSession: finalBreak });
+
+  expect(session?.plan.countsForStreak).toBe(false);
 });
 
 test('replaces an unpaired surrogate in a name', () => {
@@ -48,4 +53,31 @@ test('gives every breath pattern a length in whole milliseconds, which Swift dec
     }),
     { seed: 7 },
   );
+});
+
+test('shows the streak that the app shows, on any later day', () => {
+  const practiceDays = fc.subarray([3, 4, 5, 6, 7, 8, 9, 10, 11]);
+
+  fc.assert(
+    fc.property(practiceDays, fc.integer({ min: 10, max: 14 }), (days, today) => {
+      const dailySeconds = new Map(days.map((day) => [day, 60]));
+      const history = { dailySeconds, dayStartHour: 0 };
+      const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), history });
+      const entry = findCurrentEntry(listWidgetEntries(snapshot, 10 * DAY_MS, 0), today * DAY_MS);
+      const dayCount = getCurrentStreak(dailySeconds, today);
+
+      expect(entry?.detail).toBe(dayCount > 0 ? `${dayCount}-day streak` : 'Ready');
+    }),
+    { seed: 7 },
+  );
+});
+
+test('lets a streak lapse at local midnight', () => {
+  const history = { dailySeconds: new Map([[9, 60]]), dayStartHour: 0 };
+  const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), history });
+
+  expect(listWidgetEntries(snapshot, 10 * DAY_MS + 12 * HOUR_MS, -240)).toMatchObject([
+    { detail: '1-day streak', expiresAtMs: 11 * DAY_MS + 4 * HOUR_MS },
+    { detail: 'Ready' },
+  ]);
 });

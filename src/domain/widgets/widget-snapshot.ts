@@ -1,6 +1,6 @@
 import type { DailySeconds } from '../history/daily-totals';
-import type { DayRange } from '../history/local-day';
-import { listStreaks } from '../history/streak';
+import { getDayIndex, type DayRange } from '../history/local-day';
+import { countCurrentStreakDays, listStreaks } from '../history/streak';
 import {
   getPhaseAlert,
   type BellSettings,
@@ -12,15 +12,21 @@ import { createActiveSession } from '../session/apply-command';
 import type { Mode } from '../session/mode';
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import { getProgress } from '../session/progress';
-import { describeRound, isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
+import { isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/format-text';
-import { SECOND_MS } from '../time/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
+import {
+  findCurrentEntry,
+  getPhaseDetail,
+  listSessionEntries,
+  type WidgetEntry,
+} from './widget-entry';
 
 // A session that finishes without JavaScript can close the gap between the last two streaks.
 const RECENT_STREAK_COUNT = 2;
 
-/** All that native code knows of the app. It holds no current time, so it changes only on a write. */
+/** The state that native code reads. It contains no current time, so it changes only on a write. */
 export interface WidgetSnapshot {
   session?: WidgetSession;
   /** What a Start button runs. Without it, a widget only opens the app. */
@@ -29,28 +35,30 @@ export interface WidgetSnapshot {
   streakHistory?: StreakHistory;
 }
 
-export interface WidgetSession extends Pick<ActiveSession, 'anchorAtMs' | 'anchorElapsedMs'> {
+interface WidgetSession extends Pick<ActiveSession, 'anchorAtMs' | 'anchorElapsedMs'> {
   id: string;
   start: { timestampMs: number; utcOffsetMin: number };
   plan: WidgetPlan;
   isPaused: boolean;
+  /** For Android. Swift derives them from `plan`, because it applies commands without JavaScript. */
+  entries: WidgetEntry[];
 }
 
 interface WidgetPlan {
   mode: Mode;
   name: string;
-  /** What the clock shows before Start. It is 0 for an open-ended sit. */
+  /** What the clock shows before Start. It is 0 for an open-ended phase. */
   firstPracticeSec: number;
   /** Whether a session that runs to its end is logged. */
   countsForStreak: boolean;
   phases: WidgetPhase[];
 }
 
-export interface WidgetPhase {
+interface WidgetPhase {
   label: string;
   detail: string;
   startMs: number;
-  /** Absent in an open-ended sit, because JSON has no `Infinity`. */
+  /** Absent in an open-ended phase, because JSON has no `Infinity`. */
   endMs?: number;
   alert: PhaseAlert;
 }
@@ -67,34 +75,27 @@ interface SnapshotInputs {
   history?: { dailySeconds: DailySeconds; dayStartHour: number };
 }
 
-function buildPhase(
-  session: ActiveSession,
-  phase: Phase,
-  planName: string,
-  settings: BellSettings,
-): WidgetPhase {
-  const { preset, kind } = session;
-  const hasRounds = preset.mode === 'focus' && preset.cycles > 1 && kind !== 'finalBreak';
+function buildPhase(session: ActiveSession, phase: Phase, settings: BellSettings): WidgetPhase {
   return {
     label: PHASE_LABELS[phase.kind],
-    detail: hasRounds ? describeRound(phase, preset) : planName,
+    detail: getPhaseDetail(session, phase),
     startMs: phase.startMs,
-    endMs: phase.endMs === Infinity ? undefined : phase.endMs,
+    endMs: phase.end === 'open' ? undefined : phase.endMs,
     alert: getPhaseAlert(session, phase, settings),
   };
 }
 
 function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
-  const name = replaceUnpairedSurrogates(session.preset.name);
   const timeline = getTimeline(session);
-  const firstPracticeMs = timeline.find(isPractice)?.durationMs ?? 0;
+  const firstPhase = timeline.find(isPractice);
+  const firstPracticeMs = firstPhase && firstPhase.end !== 'open' ? firstPhase.durationMs : 0;
   const { plannedSec = Infinity } = getProgress(session, session.anchorAtMs);
   return {
     mode: session.preset.mode,
-    name,
-    firstPracticeSec: firstPracticeMs === Infinity ? 0 : Math.ceil(firstPracticeMs / SECOND_MS),
+    name: replaceUnpairedSurrogates(session.preset.name),
+    firstPracticeSec: Math.ceil(firstPracticeMs / SECOND_MS),
     countsForStreak: session.kind === 'practice' && plannedSec >= MIN_LOGGED_SEC,
-    phases: timeline.map((phase) => buildPhase(session, phase, name, settings)),
+    phases: timeline.map((phase) => buildPhase(session, phase, settings)),
   };
 }
 
@@ -104,10 +105,7 @@ function buildPresetPlan(preset: Preset, settings: BellSettings): WidgetPlan {
   return buildPlan(createActiveSession({ type: 'start', preset, ...sessionFields }, 0), settings);
 }
 
-export function buildWidgetSession(
-  session: ActiveSession,
-  settings: BellSettings = DEFAULT_SETTINGS,
-): WidgetSession {
+function buildWidgetSession(session: ActiveSession, settings: BellSettings): WidgetSession {
   return {
     id: session.id,
     start: { timestampMs: session.startedAtMs, utcOffsetMin: session.utcOffsetMin },
@@ -115,6 +113,7 @@ export function buildWidgetSession(
     isPaused: session.status === 'paused',
     anchorAtMs: session.anchorAtMs,
     anchorElapsedMs: session.anchorElapsedMs,
+    entries: listSessionEntries(session),
   };
 }
 
@@ -128,4 +127,37 @@ export function buildWidgetSnapshot(inputs: SnapshotInputs): WidgetSnapshot {
       dayStartHour: history.dayStartHour,
     },
   };
+}
+
+function getIdleEntry(
+  { lastPlan, streakHistory }: WidgetSnapshot,
+  nowMs: number,
+  utcOffsetMin: number,
+): WidgetEntry | undefined {
+  if (!lastPlan) return undefined;
+  const { streaks = [], dayStartHour = 0 } = streakHistory ?? {};
+  const today = getDayIndex(nowMs, utcOffsetMin, dayStartHour);
+  const dayCount = countCurrentStreakDays(streaks, today);
+  const nextDayAtMs = (today + 1) * DAY_MS + dayStartHour * HOUR_MS - utcOffsetMin * MINUTE_MS;
+  return {
+    mode: lastPlan.mode,
+    title: lastPlan.name,
+    detail: dayCount > 0 ? `${dayCount}-day streak` : 'Ready',
+    command: 'start',
+    stoppedClockSec: lastPlan.firstPracticeSec,
+    expiresAtMs: dayCount > 0 ? nextDayAtMs : undefined,
+  };
+}
+
+/** Returns the entry at `nowMs`, then each one that follows it without a command. */
+export function listWidgetEntries(
+  snapshot: WidgetSnapshot,
+  nowMs: number,
+  utcOffsetMin: number,
+): WidgetEntry[] {
+  const sessionEntry = findCurrentEntry(snapshot.session?.entries ?? [], nowMs);
+  const entry = sessionEntry ?? getIdleEntry(snapshot, nowMs, utcOffsetMin);
+  if (!entry) return [];
+  if (entry.expiresAtMs === undefined) return [entry];
+  return [entry, ...listWidgetEntries(snapshot, entry.expiresAtMs, utcOffsetMin)];
 }

@@ -9,8 +9,7 @@ import snapshotVectors from '../../../test/vectors/widget-snapshots.json';
 import { planNotifications } from '../notifications/phase-notifications';
 import { queuedCommandSchema } from '../session/command';
 import { replayQueuedCommand, type SessionState } from '../session/session-state';
-import { listWidgetEntries } from './widget-entry';
-import { buildWidgetSnapshot } from './widget-snapshot';
+import { buildWidgetSnapshot, listWidgetEntries } from './widget-snapshot';
 
 // targets/rules/Tests/Widgets/WidgetVectorTests.swift runs the same vectors.
 

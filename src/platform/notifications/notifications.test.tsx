@@ -24,7 +24,7 @@ function createSystem(
     lockScreen = IOSNotificationSetting.ENABLED,
     channel = { id: 'phase-end-gong', importance: AndroidImportance.HIGH },
     isRestricted = false,
-    hasRefusedPrompt = false,
+    hasDeniedPrompt = false,
   } = {},
   os: 'ios' | 'android' = 'android',
 ) {
@@ -63,7 +63,7 @@ function createSystem(
       linking,
       enums: NotifyKit,
       isBackgroundRestricted,
-      hasRefusedPrompt: async () => hasRefusedPrompt,
+      hasDeniedPrompt: async () => hasDeniedPrompt,
     }),
   };
 }
@@ -219,7 +219,7 @@ test.each([
 test('does not prompt a user who has denied the permission on this device', async () => {
   const { notifee, notifications } = createSystem({
     authorizationStatus: AuthorizationStatus.DENIED,
-    hasRefusedPrompt: true,
+    hasDeniedPrompt: true,
   });
 
   await notifications.requestAccess();

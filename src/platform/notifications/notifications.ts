@@ -38,7 +38,7 @@ interface NotificationLibraries {
   linking: Pick<LinkingImpl, 'openSettings'>;
   isBackgroundRestricted: () => Promise<boolean>;
   /** True after a denial on this device, while the system would still repeat its prompt. */
-  hasRefusedPrompt: () => Promise<boolean>;
+  hasDeniedPrompt: () => Promise<boolean>;
 }
 
 export function createNotifications({
@@ -47,7 +47,7 @@ export function createNotifications({
   enums,
   linking,
   isBackgroundRestricted,
-  hasRefusedPrompt,
+  hasDeniedPrompt,
 }: NotificationLibraries): Notifications {
   const { AlarmType, AndroidNotificationSetting, AuthorizationStatus, IOSNotificationSetting } =
     enums;
@@ -80,7 +80,7 @@ export function createNotifications({
    * that a device restore brings back.
    */
   async function requestAccess(): Promise<void> {
-    if (hasRequestedSinceLaunch || (await isAuthorized()) || (await hasRefusedPrompt())) return;
+    if (hasRequestedSinceLaunch || (await isAuthorized()) || (await hasDeniedPrompt())) return;
     await notifee.requestPermission({ alert: true, sound: true, badge: false });
     hasRequestedSinceLaunch = true;
   }

@@ -13,7 +13,7 @@ function setUpWidgets() {
   const nativeModule = {
     publishEntries: jest.fn(async (_entriesJson: string) => {}),
     isBackgroundRestricted: jest.fn(),
-    hasRefusedPrompt: jest.fn(),
+    hasDeniedPrompt: jest.fn(),
     readCommands: jest.fn(),
     removeCommands: jest.fn(),
   };

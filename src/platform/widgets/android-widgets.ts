@@ -1,7 +1,7 @@
 import type { AppRegistry } from 'react-native';
 
 import type { AndroidWidgetsModule } from '../../../modules/timer-widgets/timer-widgets-module';
-import { listWidgetEntries } from '../../domain/widgets/widget-entry';
+import { listWidgetEntries } from '../../domain/widgets/widget-snapshot';
 import type { Clock } from '../../services/clock';
 import type { Device } from '../../services/device';
 import type { CommandQueue, Widgets } from '../../services/widgets';

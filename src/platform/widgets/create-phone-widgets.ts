@@ -31,7 +31,7 @@ export function createPhoneWidgets({
       notifications: createNotifications({
         ...libraries,
         isBackgroundRestricted: async () => false,
-        hasRefusedPrompt: async () => false,
+        hasDeniedPrompt: async () => false,
       }),
       sessionNotification,
       ...createIosWidgets(nativeModule, device),
@@ -42,7 +42,7 @@ export function createPhoneWidgets({
     notifications: createNotifications({
       ...libraries,
       isBackgroundRestricted: () => nativeModule.isBackgroundRestricted(),
-      hasRefusedPrompt: () => nativeModule.hasRefusedPrompt(),
+      hasDeniedPrompt: () => nativeModule.hasDeniedPrompt(),
     }),
     sessionNotification,
     ...createAndroidWidgets({ nativeModule, appRegistry: AppRegistry, clock, device }),
