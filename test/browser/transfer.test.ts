@@ -22,7 +22,25 @@ async function pickFile(
   await chooser.setFiles(file);
 }
 
-test('imported sessions return after a backup, Delete all data and a restore', async ({ page }) => {
+async function downloadBackup(page: Page) {
+  await clickButton(page, 'Back up');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByLabel('Confirm password').fill(PASSWORD);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Save to device'),
+  ]);
+  await clickButton(page, 'Back');
+  return download.path();
+}
+
+async function deleteAllData(page: Page) {
+  await clickButton(page, 'Delete all data');
+  await holdButton(page, 'Hold to delete');
+  await clickButton(page, 'Done');
+}
+
+test.beforeEach('import two sessions', async ({ page }) => {
   await page.goto('/settings');
   await clickButton(page, 'Import');
   await pickFile(page, 'Choose a CSV file', {
@@ -32,28 +50,34 @@ test('imported sessions return after a backup, Delete all data and a restore', a
   });
   await clickButton(page, 'Import 2 sessions');
   await clickButton(page, 'Done');
+});
 
-  await clickButton(page, 'Back up');
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByLabel('Confirm password').fill(PASSWORD);
-  const [backup] = await Promise.all([
-    page.waitForEvent('download'),
-    clickButton(page, 'Save to device'),
-  ]);
-  await clickButton(page, 'Back');
-
-  await clickButton(page, 'Delete all data');
-  await holdButton(page, 'Hold to delete');
-  await clickButton(page, 'Done');
-
-  await clickButton(page, 'Restore a backup');
-  await pickFile(page, 'Choose a backup file', await backup.path());
-  await page.getByLabel('Backup password').fill(PASSWORD);
-  await clickButton(page, 'Unlock');
-  await expect(page.getByText('2 added')).toBeVisible();
-  await clickButton(page, 'Merge backup');
-  await expect(page.getByText('Backup restored')).toBeVisible();
-
+test('imported sessions persist across a reload', async ({ page }) => {
   await page.goto('/export');
+
   await expect(page.getByText('2 sessions')).toBeVisible();
+});
+
+test.describe('a backup that is unlocked after Delete all data', () => {
+  test.beforeEach(async ({ page }) => {
+    const backupPath = await downloadBackup(page);
+    await deleteAllData(page);
+    await clickButton(page, 'Restore a backup');
+    await pickFile(page, 'Choose a backup file', backupPath);
+    await page.getByLabel('Backup password').fill(PASSWORD);
+    await clickButton(page, 'Unlock');
+  });
+
+  test('previews its sessions as added', async ({ page }) => {
+    await expect(page.getByText('2 added')).toBeVisible();
+  });
+
+  test('restores its sessions on Merge', async ({ page }) => {
+    await clickButton(page, 'Merge backup');
+    await expect(page.getByText('Backup restored')).toBeVisible();
+
+    await page.goto('/export');
+
+    await expect(page.getByText('2 sessions')).toBeVisible();
+  });
 });

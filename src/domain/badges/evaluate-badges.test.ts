@@ -125,9 +125,13 @@ test('ten years of six sessions a day reach all 108 badges', () => {
 
 test('the order of the sessions changes no badge', () => {
   fc.assert(
-    fc.property(reorderedHistoryArbitrary, dayStartHourArbitrary, ([sessions, reordered], hour) => {
-      expect(evaluateBadges(reordered, hour)).toEqual(evaluateBadges(sessions, hour));
-    }),
+    fc.property(
+      reorderedHistoryArbitrary,
+      dayStartHourArbitrary,
+      ([sessions, reorderedSessions], hour) => {
+        expect(evaluateBadges(reorderedSessions, hour)).toEqual(evaluateBadges(sessions, hour));
+      },
+    ),
     { seed: 1 },
   );
 });
@@ -138,8 +142,8 @@ test('adding a session never locks a badge', () => {
       historyArbitrary,
       sessionArbitrary,
       dayStartHourArbitrary,
-      (sessions, added, hour) => {
-        expect(getUnlockedNames([...sessions, added], hour)).toEqual(
+      (sessions, addedSession, hour) => {
+        expect(getUnlockedNames([...sessions, addedSession], hour)).toEqual(
           expect.arrayContaining(getUnlockedNames(sessions, hour)),
         );
       },

@@ -27,7 +27,7 @@ function compareCompletions(left: Completion, right: Completion): number {
 }
 
 /** Returns the completed sessions in the order in which they ended. */
-export function listCompletions(sessions: readonly Session[], dayStartHour: number): Completion[] {
+function listCompletions(sessions: readonly Session[], dayStartHour: number): Completion[] {
   const completions: Completion[] = [];
   // Each session is read before the sort, because reads in sorted order miss the CPU cache.
   for (const session of sessions) {
@@ -45,29 +45,18 @@ export function listCompletions(sessions: readonly Session[], dayStartHour: numb
   return completions.sort(compareCompletions);
 }
 
-interface StreakTracker {
-  /** Returns the longest streak among the days added so far. Days may arrive in any order. */
-  addDay: (day: DayIndex) => number;
-}
-
-export function createStreakTracker(): StreakTracker {
-  // A length is kept current only on the first and the last day of its streak.
-  const streakLengths = new Map<DayIndex, number>();
-  let longestStreak = 0;
-
-  function addDay(day: DayIndex): number {
-    if (streakLengths.has(day)) return longestStreak;
-    const daysBefore = streakLengths.get(day - 1) ?? 0;
-    const daysAfter = streakLengths.get(day + 1) ?? 0;
-    const length = daysBefore + 1 + daysAfter;
-    streakLengths.set(day, length);
-    streakLengths.set(day - daysBefore, length);
-    streakLengths.set(day + daysAfter, length);
-    longestStreak = Math.max(longestStreak, length);
-    return longestStreak;
-  }
-
-  return { addDay };
+/**
+ * Adds `day` to `streakLengths`, and returns the length of the streak that now holds it. Days may be
+ * added in any order. A length is up to date only on the first and the last day of its streak.
+ */
+function addStreakDay(streakLengths: Map<DayIndex, number>, day: DayIndex): number {
+  const daysBefore = streakLengths.get(day - 1) ?? 0;
+  const daysAfter = streakLengths.get(day + 1) ?? 0;
+  const length = daysBefore + 1 + daysAfter;
+  streakLengths.set(day, length);
+  streakLengths.set(day - daysBefore, length);
+  streakLengths.set(day + daysAfter, length);
+  return length;
 }
 
 export interface Badge extends BadgeDefinition {
@@ -104,7 +93,7 @@ function updateCounter(counter: MetricCounter, value: number, session: Session):
 export function evaluateBadges(sessions: readonly Session[], dayStartHour: number): Badge[] {
   const completions = listCompletions(sessions, dayStartHour);
   const counters = createCounters();
-  const streakTracker = createStreakTracker();
+  const streakLengths = new Map<DayIndex, number>();
   let totalSec = 0;
 
   for (const { session, mode, actualSec, day, dayPeriod } of completions) {
@@ -112,8 +101,9 @@ export function evaluateBadges(sessions: readonly Session[], dayStartHour: numbe
     updateCounter(counters.hours, Math.floor(totalSec / 3600), session);
     updateCounter(counters[mode], counters[mode].value + 1, session);
     updateCounter(counters[dayPeriod], counters[dayPeriod].value + 1, session);
-    if (actualSec >= MIN_LOGGED_SEC) {
-      updateCounter(counters.streak, streakTracker.addDay(day), session);
+    if (actualSec >= MIN_LOGGED_SEC && !streakLengths.has(day)) {
+      const longestStreak = Math.max(counters.streak.value, addStreakDay(streakLengths, day));
+      updateCounter(counters.streak, longestStreak, session);
     }
   }
 

@@ -18,7 +18,7 @@ test('sums the sessions of one day', () => {
   expect([...sumDailySeconds(sessions, 0)]).toEqual([[parseDay('2026-06-15'), 690]]);
 });
 
-test('counts a sit across midnight on the day it started', () => {
+test('counts a meditation across midnight on the day it started', () => {
   const session = buildSessionAt('2026-06-15T23:50-04:00', { actualSec: 1800 });
 
   expect([...sumDailySeconds([session], 0)]).toEqual([[parseDay('2026-06-15'), 1800]]);
@@ -59,9 +59,13 @@ test('the daily totals sum to the completed seconds', () => {
 
 test('the order of the sessions changes no daily total', () => {
   fc.assert(
-    fc.property(reorderedHistoryArbitrary, dayStartHourArbitrary, ([sessions, reordered], hour) => {
-      expect(sumDailySeconds(reordered, hour)).toEqual(sumDailySeconds(sessions, hour));
-    }),
+    fc.property(
+      reorderedHistoryArbitrary,
+      dayStartHourArbitrary,
+      ([sessions, reorderedSessions], hour) => {
+        expect(sumDailySeconds(reorderedSessions, hour)).toEqual(sumDailySeconds(sessions, hour));
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -79,8 +79,8 @@ test.each([
 
 test.each([
   ['52 weeks', get52WeekRange(MONDAY, 0), [26, 26]],
-  ['a year that touches 53 weeks', getCalendarYearRange(2025), [27, 26]],
-  ['a year that touches 54 weeks', getCalendarYearRange(2028), [27, 27]],
+  ['a year that spans 53 weeks', getCalendarYearRange(2025), [27, 26]],
+  ['a year that spans 54 weeks', getCalendarYearRange(2028), [27, 27]],
 ])('splits %s between two weeks', (_name, range, expected) => {
   const halves = splitRange(range, 0).map((half) => buildHeatmap(new Map(), half, 0));
 
@@ -105,7 +105,7 @@ test('labels the first week and each week in which a month begins', () => {
   ]);
 });
 
-test('omits a first month label that would touch the second', () => {
+test('omits a first month label that would overlap the second', () => {
   expect(getMonthLabels(buildEmptyHeatmap('2026-05-25', '2026-06-15'))).toEqual([
     { weekIndex: 1, text: 'Jun' },
   ]);

@@ -18,6 +18,9 @@ export const HEATMAP_BIN_LABELS = ['0', '1–10', '11–30', '31–60', 'over 60
 
 const getBinIndex = scaleThreshold<number, number>([1, 11, 31, 61], [0, 1, 2, 3, 4]);
 
+// The week columns that a month label needs in order not to overlap the next one.
+const MONTH_LABEL_WEEK_COUNT = 3;
+
 export interface HeatmapCell {
   day: DayIndex;
   completedSec: number;
@@ -94,9 +97,6 @@ export function getEarlierYears(dailySeconds: DailySeconds, day: DayIndex): numb
 export function getCalendarYearRange(year: number): DayRange {
   return { firstDay: Date.UTC(year, 0, 1) / DAY_MS, lastDay: Date.UTC(year, 11, 31) / DAY_MS };
 }
-
-// The week columns that a month label needs in order not to touch the next one.
-const MONTH_LABEL_WEEK_COUNT = 3;
 
 interface MonthLabel {
   weekIndex: number;

@@ -64,7 +64,7 @@ test('accepts a session that ends now', () => {
   ).toEqual({});
 });
 
-test('refuses a session that ends in the future', () => {
+test('rejects a session that ends in the future', () => {
   expect(
     getDraftErrors(buildDraft({ minuteOfDay: 8 * 60, durationMin: 61 }), NOW_MS, timeZone),
   ).toEqual({
@@ -72,7 +72,7 @@ test('refuses a session that ends in the future', () => {
   });
 });
 
-test('refuses a session of 0 minutes', () => {
+test('rejects a session of 0 minutes', () => {
   expect(getDraftErrors(buildDraft({ durationMin: 0 }), NOW_MS, timeZone)).toEqual({
     durationMin: 'Choose a value from 1 to 720',
   });

@@ -31,8 +31,8 @@ test('has no average for a mode without check-ins', () => {
 
 test('the order of the sessions changes no total', () => {
   fc.assert(
-    fc.property(reorderedHistoryArbitrary, ([sessions, reordered]) => {
-      expect(sumSessionsByMode(reordered)).toEqual(sumSessionsByMode(sessions));
+    fc.property(reorderedHistoryArbitrary, ([sessions, reorderedSessions]) => {
+      expect(sumSessionsByMode(reorderedSessions)).toEqual(sumSessionsByMode(sessions));
     }),
     { seed: 1 },
   );

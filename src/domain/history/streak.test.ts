@@ -31,7 +31,7 @@ describe('the longest streak', () => {
     expect(getLongestStreak(dailySeconds)).toBe(2);
   });
 
-  test('holds across the start of daylight saving time', () => {
+  test('continues across the start of daylight saving time', () => {
     const dailySeconds = sumSessionsAt(
       '2026-03-07T00:15-05:00',
       '2026-03-08T00:15-05:00',
@@ -41,7 +41,7 @@ describe('the longest streak', () => {
     expect(getLongestStreak(dailySeconds)).toBe(3);
   });
 
-  test('holds across the end of daylight saving time', () => {
+  test('continues across the end of daylight saving time', () => {
     const dailySeconds = sumSessionsAt(
       '2026-10-31T00:05-04:00',
       '2026-11-01T23:45-05:00',
@@ -51,7 +51,7 @@ describe('the longest streak', () => {
     expect(getLongestStreak(dailySeconds)).toBe(3);
   });
 
-  test('holds across travel to the east', () => {
+  test('continues across travel to the east', () => {
     const dailySeconds = sumSessionsAt(
       '2026-06-14T20:00-07:00',
       '2026-06-15T23:00+02:00',
@@ -61,7 +61,7 @@ describe('the longest streak', () => {
     expect(getLongestStreak(dailySeconds)).toBe(3);
   });
 
-  test('holds across travel to the west, with 55 hours between two sessions', () => {
+  test('continues across travel to the west, with 55 hours between two sessions', () => {
     const dailySeconds = sumSessionsAt('2026-06-14T06:00+09:00', '2026-06-15T21:00-07:00');
 
     expect(getLongestStreak(dailySeconds)).toBe(2);
@@ -105,7 +105,7 @@ describe('the current streak', () => {
     expect(getCurrentStreak(dailySeconds, parseDay('2026-06-14'))).toBe(2);
   });
 
-  test("holds in the morning, before today's session", () => {
+  test("continues in the morning, before today's session", () => {
     expect(getCurrentStreak(dailySeconds, parseDay('2026-06-15'))).toBe(2);
   });
 
@@ -124,8 +124,8 @@ test('the order of the sessions changes no streak', () => {
     return [getLongestStreak(dailySeconds), getCurrentStreak(dailySeconds, parseDay('2026-01-21'))];
   }
   fc.assert(
-    fc.property(reorderedHistoryArbitrary, ([sessions, reordered]) => {
-      expect(getStreaks(reordered)).toEqual(getStreaks(sessions));
+    fc.property(reorderedHistoryArbitrary, ([sessions, reorderedSessions]) => {
+      expect(getStreaks(reorderedSessions)).toEqual(getStreaks(sessions));
     }),
     { seed: 1 },
   );

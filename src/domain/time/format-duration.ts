@@ -1,3 +1,5 @@
+const MIN_HOURS_WITHOUT_MINUTES = 100;
+
 interface DurationParts {
   hours: number;
   minutes: number;
@@ -30,8 +32,6 @@ export function formatDuration(totalSec: number): string {
   if (seconds === 0) return `${minutes} min`;
   return minutes > 0 ? `${minutes} min ${seconds} s` : `${seconds} s`;
 }
-
-const MIN_HOURS_WITHOUT_MINUTES = 100;
 
 /** Returns "25 min", "3 h 5 min" or "1,204 h". It rounds down, like a heatmap cell. */
 export function formatTotalDuration(totalSec: number): string {

@@ -1,4 +1,4 @@
-// Leading apostrophes are part of the pattern, so that the note "'=1" survives a round trip too.
+// Leading apostrophes are part of the pattern, so that the note "'=1" round-trips too.
 const FORMULA_PATTERN = /^'*(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
 /** Prefixes an apostrophe to a text that a spreadsheet would run as a formula. */

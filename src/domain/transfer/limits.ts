@@ -14,7 +14,7 @@ export function createFileSizeError(maxByteCount: number): TransferError {
   );
 }
 
-export function assertImportFits(storedCount: number, newCount: number): void {
+export function assertSessionCountLimit(storedCount: number, newCount: number): void {
   if (newCount === 0 || storedCount + newCount <= MAX_SESSION_COUNT_AFTER_IMPORT) return;
   throw new TransferError(
     'too-many-sessions',

@@ -5,7 +5,7 @@ type TransferErrorCode =
   | 'not-utf-8'
   | 'empty-file'
   | 'unknown-format'
-  | 'broken-quotes'
+  | 'malformed-quotes'
   | 'ambiguous-date-order'
   | 'ambiguous-year'
   | 'mixed-date-order'
@@ -15,7 +15,7 @@ type TransferErrorCode =
   | 'authentication-failed'
   | 'invalid-payload';
 
-/** A refusal to export, import or restore. The message is written for the user. */
+/** A rejected export, import or restore. The message is written for the user. */
 export class TransferError extends Error {
   override readonly name = 'TransferError';
   readonly code: TransferErrorCode;

@@ -2,7 +2,7 @@ import { MIN_LOGGED_SEC } from '../session/outcome';
 import { sessionSchema, type Session } from '../session/session';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 
-// A session within these limits survives CSV export and import. A new session outside them is
+// A session within these limits round-trips through CSV. A new session outside them is
 // rejected. One that version 1 stored still loads, and a restore or an export clamps it.
 
 export const MIN_YEAR = 1900;

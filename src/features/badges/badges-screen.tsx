@@ -6,14 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
 import type { BadgeMetric } from '../../domain/badges/badge-definitions';
 import type { Badge } from '../../domain/badges/evaluate-badges';
+import { Touchable } from '../../ui/inputs/touchable';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text, useFontScale } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useHistoryStats } from '../history/history-hooks';
 import { HistoryLoadStatus } from '../history/history-load-status';
 import { StackScreen } from '../navigation/stack-screen';
-import { BadgeDetail } from './badge-detail';
-import { BadgeTile } from './badge-tile';
+import { Medallion } from './medallion';
+import { useBadgeCopy } from './use-badge-copy';
 
 const SECTIONS: { title: string; metrics: BadgeMetric[] }[] = [
   { title: 'Total hours', metrics: ['hours'] },
@@ -27,17 +29,17 @@ const SECTIONS: { title: string; metrics: BadgeMetric[] }[] = [
 type BadgeListItem =
   { type: 'heading'; title: string; badges: Badge[] } | { type: 'badge'; badge: Badge };
 
-export function buildBadgeList(allBadges: readonly Badge[]): BadgeListItem[] {
+const MIN_TILE_WIDTH = 104;
+// Each count divides every section into full rows.
+const COLUMN_COUNTS = [6, 4, 3, 2];
+
+function buildBadgeList(allBadges: readonly Badge[]): BadgeListItem[] {
   return SECTIONS.flatMap(({ title, metrics }): BadgeListItem[] => {
     const badges = allBadges.filter(({ metric }) => metrics.includes(metric));
     const tiles = badges.map((badge): BadgeListItem => ({ type: 'badge', badge }));
     return [{ type: 'heading', title, badges }, ...tiles];
   });
 }
-
-const MIN_TILE_WIDTH = 104;
-// Each count divides every section into full rows.
-const COLUMN_COUNTS = [6, 4, 3, 2];
 
 export function BadgesScreen(): ReactElement {
   const stats = useHistoryStats();
@@ -110,6 +112,44 @@ function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
   );
 }
 
+function BadgeTile({ badge, onPress }: { badge: Badge; onPress: () => void }): ReactElement {
+  const { description, shortStatus, status } = useBadgeCopy(badge);
+  const { hasTwoPanes } = useLayout();
+  return (
+    <Touchable
+      label={`${badge.name}. ${description} ${status}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Medallion badge={badge} size={hasTwoPanes ? 96 : 76} />
+      <Text
+        variant="secondary"
+        tone={badge.unlockedAt ? 'text' : 'secondaryText'}
+        isCentered
+        style={styles.name}
+      >
+        {badge.name}
+      </Text>
+      <Text variant="caption" isCentered>
+        {shortStatus}
+      </Text>
+    </Touchable>
+  );
+}
+
+function BadgeDetail({ badge }: { badge: Badge }): ReactElement {
+  const { description, status } = useBadgeCopy(badge);
+  return (
+    <View style={styles.detail}>
+      <Medallion badge={badge} size={160} />
+      <Text isCentered>{description}</Text>
+      <Text variant="secondary" isCentered>
+        {status}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   total: { paddingHorizontal: SPACING.md },
   grid: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
@@ -122,4 +162,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   title: { flex: 1 },
+  tile: { alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  name: { marginTop: SPACING.xs, fontWeight: '500' },
+  detail: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 });

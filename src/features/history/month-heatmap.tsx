@@ -15,8 +15,7 @@ import { Touchable } from '../../ui/inputs/touchable';
 import { Text } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
-import { HeatmapHeading } from './heatmap-heading';
-import { ShowDayButton } from './show-day-button';
+import { HeatmapHeading, ShowDayButton } from './heatmap-parts';
 
 const CELL_SIZE = 44;
 const COLUMN_PERCENT = 100 / DAYS_PER_WEEK;

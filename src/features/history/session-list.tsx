@@ -1,7 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
 import { formatRelativeDay } from '../../domain/history/format-day';
@@ -17,7 +25,6 @@ import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
 import { NoMatchingSessions } from './empty-states';
-import { ListCell } from './list-cell';
 import { SessionFilters } from './session-filters';
 import { SessionRow } from './session-row';
 
@@ -138,3 +145,26 @@ const styles = StyleSheet.create({
   },
   dayLabel: { flex: 1, fontWeight: '600' },
 });
+
+/**
+ * The container of a FlashList item. A native layout event can arrive after the list has shrunk
+ * and unmounted the item, and FlashList then throws "index out of bounds". This drops the event.
+ */
+function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
+  const isMountedRef = useRef(false);
+  useLayoutEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return (
+    <View
+      {...viewProps}
+      onLayout={(event) => {
+        if (isMountedRef.current) onLayout?.(event);
+      }}
+    />
+  );
+}

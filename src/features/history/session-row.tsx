@@ -1,8 +1,14 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useLocale } from '../../application/react/system';
 import { formatSessionTime } from '../../domain/history/describe-session';
@@ -15,9 +21,47 @@ import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
-import { useSwipeToDelete } from './use-swipe-to-delete';
+
+const ACTIVATION_DISTANCE = 16;
+const DELETE_DISTANCE = 120;
+const TIMING = { duration: 160 };
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+interface SwipeToDelete {
+  gesture: PanGesture;
+  /** 0 at rest, and negative during a swipe. */
+  offsetX: SharedValue<number>;
+}
+
+/** `onDelete` resolves to whether the session was deleted. If not, the row slides back. */
+function useSwipeToDelete(
+  sessionId: string,
+  onDelete: (sessionId: string) => Promise<boolean>,
+): SwipeToDelete {
+  const { width } = useWindowDimensions();
+  const offsetX = useSharedValue(0);
+
+  // The list recycles a row for other sessions.
+  useLayoutEffect(() => offsetX.set(0), [offsetX, sessionId]);
+
+  async function deleteSession(): Promise<void> {
+    if (!(await onDelete(sessionId))) offsetX.set(withTiming(0, TIMING));
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId(`swipe ${sessionId}`)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => offsetX.set(Math.min(translationX, 0)))
+    .onEnd(({ translationX }, isReleased) => {
+      const shouldDelete = isReleased && translationX <= -DELETE_DISTANCE;
+      offsetX.set(withTiming(shouldDelete ? -width : 0, TIMING));
+      if (shouldDelete) scheduleOnRN(deleteSession);
+    });
+
+  return { gesture, offsetX };
+}
 
 interface SessionRowProps {
   session: Session;

@@ -18,8 +18,7 @@ import { getAdjustableProps } from '../../ui/inputs/adjustable-value';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { stepValue } from '../../ui/inputs/value-range';
 import { SPACING } from '../../ui/theme/tokens';
-import { HeatmapHeading } from './heatmap-heading';
-import { ShowDayButton } from './show-day-button';
+import { HeatmapHeading, ShowDayButton } from './heatmap-parts';
 import { WeekGrid } from './week-grid';
 
 interface YearHeatmapProps {

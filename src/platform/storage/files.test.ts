@@ -170,7 +170,7 @@ test.each([
   expect(await files.pickFile(3)).toEqual(expected);
 });
 
-test('leaves no partial file when the disk fills up', async () => {
+test('leaves no partial file when the disk is full', async () => {
   const libraries = createLibraries();
   libraries.fs.appendFile = async (path) => {
     await writeFile(path, 'a');
@@ -201,7 +201,7 @@ test('reads every chunk of a picked file at the size limit', async () => {
   expect(typeof file === 'object' && LARGE_CONTENT.equals(file.bytes)).toBe(true);
 });
 
-test('refuses a picked file past the size limit', async () => {
+test('rejects a picked file past the size limit', async () => {
   expect(await createFiles(createLibraries(SMALL_FILE.bytes)).pickFile(2)).toBe('too-large');
 });
 

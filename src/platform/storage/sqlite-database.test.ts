@@ -48,7 +48,7 @@ describe('a version 1 database', () => {
   });
 });
 
-test('refuses a database from a newer version of the app', async () => {
+test('rejects a database from a newer version of the app', async () => {
   const { sqlite, database } = await openDatabase();
   sqlite.exec('PRAGMA user_version = 3');
 

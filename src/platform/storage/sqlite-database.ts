@@ -152,7 +152,7 @@ export function createSqliteDatabase(
     },
     salvageRows: async (tableName) => {
       const connection = await getConnection();
-      // Without this, SQLite refuses to read any page of a truncated file.
+      // Without this, SQLite fails to read any page of a truncated file.
       await connection.execAsync('PRAGMA writable_schema = ON');
       return salvageTable(
         (sql, parameters) => connection.getAllAsync(sql, parameters),

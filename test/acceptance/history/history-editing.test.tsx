@@ -78,7 +78,7 @@ describe('the session detail', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  test('says so when the session does not exist', async () => {
+  test('shows an error when the session does not exist', async () => {
     await renderWithSessions([], `/sessions/${buildUuid()}`);
 
     expect(screen.getByText('Session not found')).toBeOnTheScreen();
@@ -179,7 +179,7 @@ describe('a swipe', () => {
     expect(application.storage.getRecords('sessions')).toEqual([SESSION]);
   });
 
-  test('whose deletion fails says so', async () => {
+  test('whose deletion fails shows an error', async () => {
     const { services } = await renderWithSessions([SESSION], '/history');
     services.database.isDiskFull = true;
 
@@ -241,7 +241,7 @@ describe('adding a session manually', () => {
     expect(screen.getByLabelText('Start time')).toHaveDisplayValue('08:15');
   });
 
-  test('says so when the system picker fails to open', async () => {
+  test('shows an error when the system picker fails to open', async () => {
     function FailingPicker({ label, onError }: DateTimePickerProps) {
       return (
         <Button

@@ -1,8 +1,11 @@
 import { getToday, subscribeToToday } from '../../../src/application/history/today';
+import { updateSettings } from '../../../src/application/settings/update-settings';
 import { formatDay } from '../../../src/domain/history/format-day';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units';
+import { parseDay } from '../../builders/history';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
+import { launchWithData } from '../../harness/launch-with-data';
 
 /** Subscribes at 23:50 on 2026-06-15. */
 async function recordDates() {
@@ -41,4 +44,12 @@ test('reports nothing after unsubscribing', async () => {
   await clock.advanceTime(DAY_MS);
 
   expect(dates).toEqual([]);
+});
+
+test('counts the hours before the start of a day as the day before', async () => {
+  const application = await launchWithData();
+
+  await updateSettings(application, { dayStartHour: 10 });
+
+  expect(getToday(application)).toBe(parseDay('2026-06-14'));
 });

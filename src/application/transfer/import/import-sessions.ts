@@ -1,13 +1,16 @@
 import type { Session } from '../../../domain/session/session';
 import { isBackupFile } from '../../../domain/transfer/backup/backup-file';
-import { createDuplicateIndex, deriveSessionId } from '../../../domain/transfer/import/duplicates';
-import type { ImportedSession } from '../../../domain/transfer/import/imported-session';
+import {
+  createDuplicateIndex,
+  deriveSessionId,
+  type ImportedSession,
+} from '../../../domain/transfer/import/imported-session';
 import type { DateOrder } from '../../../domain/transfer/import/parse-date-time';
 import {
   createSessionParser,
   type ParsedCsv,
 } from '../../../domain/transfer/import/session-parser';
-import { assertImportFits, MAX_CSV_BYTE_COUNT } from '../../../domain/transfer/limits';
+import { assertSessionCountLimit, MAX_CSV_BYTE_COUNT } from '../../../domain/transfer/limits';
 import { TransferError } from '../../../domain/transfer/transfer-error';
 import type { Core } from '../../core';
 import { pickFile } from '../files';
@@ -24,7 +27,7 @@ export interface ImportPreview extends ParsedCsv {
 }
 
 interface PreviewOptions {
-  /** The user's answer to an `ambiguous-date-order` error. */
+  /** The user's response to an `ambiguous-date-order` error. */
   dateOrder?: DateOrder;
   /** Awaited between two batches of rows, with the parsed fraction from 0 to 1. */
   onProgress?: (fraction: number) => Promise<void>;
@@ -73,7 +76,7 @@ export async function previewImport(
     if (rowIndex > 0) await onProgress?.(rowIndex / rows.length);
     rows.slice(rowIndex, rowIndex + BATCH_ROW_COUNT).forEach(parseRow);
   }
-  assertImportFits(storedSessions.length, result.sessions.length);
+  assertSessionCountLimit(storedSessions.length, result.sessions.length);
   return { ...result, sessions: result.sessions.map(buildStoredSession) };
 }
 
@@ -87,7 +90,7 @@ export async function importSessions(
     const storedSessions = storage.getRecords('sessions');
     const { hasDuplicate } = createDuplicateIndex(storedSessions);
     const newSessions = sessions.filter((session) => !hasDuplicate(session));
-    assertImportFits(storedSessions.length, newSessions.length);
+    assertSessionCountLimit(storedSessions.length, newSessions.length);
     transaction.putRecords('sessions', newSessions);
     return newSessions.length;
   });

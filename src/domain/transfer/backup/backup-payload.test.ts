@@ -25,7 +25,7 @@ test.each([
   expect(() => decodePayload(fields)).toThrow(message);
 });
 
-test('refuses a payload that is not JSON', () => {
+test('rejects a payload that is not JSON', () => {
   expect(() => decodeBackupPayload(new TextEncoder().encode('{'))).toThrow('not JSON');
 });
 

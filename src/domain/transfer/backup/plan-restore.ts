@@ -47,8 +47,12 @@ export interface RestorePlan extends SettingsPlan {
   mixes: TablePlan<MixRecipe> & { renames: MixRename[] };
 }
 
-function isNewer(restored: Versioned, stored: Versioned | undefined, nowMs: number): boolean {
-  return !stored || getEditTimeMs(restored, nowMs) > getEditTimeMs(stored, nowMs);
+function isNewer(
+  restoredRecord: Versioned,
+  storedRecord: Versioned | undefined,
+  nowMs: number,
+): boolean {
+  return !storedRecord || getEditTimeMs(restoredRecord, nowMs) > getEditTimeMs(storedRecord, nowMs);
 }
 
 function hasSameContent(left: Versioned, right: Versioned): boolean {
@@ -61,15 +65,15 @@ function indexById<Item extends StoredRecord>(records: readonly Item[]): Map<str
 
 /** Replace resets each of `builtInRecords` that the backup lacks. */
 function selectRecordsToWrite<Item extends StoredRecord>(
-  stored: readonly Item[],
-  restored: readonly Item[],
+  storedRecords: readonly Item[],
+  restoredRecords: readonly Item[],
   mode: RestoreMode,
   nowMs: number,
   builtInRecords: readonly Item[] = [],
 ): Item[] {
-  if (mode === 'replace') return [...indexById(builtInRecords.concat(restored)).values()];
-  const storedById = indexById(stored);
-  return restored.filter((record) => isNewer(record, storedById.get(record.id), nowMs));
+  if (mode === 'replace') return [...indexById(builtInRecords.concat(restoredRecords)).values()];
+  const storedById = indexById(storedRecords);
+  return restoredRecords.filter((record) => isNewer(record, storedById.get(record.id), nowMs));
 }
 
 function excludeRecords<Item extends StoredRecord>(
@@ -81,11 +85,11 @@ function excludeRecords<Item extends StoredRecord>(
 }
 
 function planTable<Item extends StoredRecord>(
-  stored: readonly Item[],
+  storedRecords: readonly Item[],
   records: readonly Item[],
   mode: RestoreMode,
 ): TablePlan<Item> {
-  const unmatchedById = indexById(stored);
+  const unmatchedById = indexById(storedRecords);
   const changes: ChangedRecord<Item>[] = [];
   let addedCount = 0;
   for (const after of records) {
@@ -98,62 +102,68 @@ function planTable<Item extends StoredRecord>(
 }
 
 function planMixes(
-  stored: readonly MixRecipe[],
-  restored: readonly MixRecipe[],
+  storedMixes: readonly MixRecipe[],
+  restoredMixes: readonly MixRecipe[],
   mode: RestoreMode,
   nowMs: number,
 ): RestorePlan['mixes'] {
-  const writtenMixes = selectRecordsToWrite(stored, restored, mode, nowMs, BUILT_IN_MIXES);
-  const keptMixes = mode === 'merge' ? excludeRecords(stored, writtenMixes) : [];
+  const writtenMixes = selectRecordsToWrite(
+    storedMixes,
+    restoredMixes,
+    mode,
+    nowMs,
+    BUILT_IN_MIXES,
+  );
+  const keptMixes = mode === 'merge' ? excludeRecords(storedMixes, writtenMixes) : [];
   const { mixes, renames } = assignUniqueMixNames(writtenMixes, keptMixes);
-  return { ...planTable(stored, mixes, mode), renames };
+  return { ...planTable(storedMixes, mixes, mode), renames };
 }
 
 function planSettings(
-  stored: Settings,
-  restored: Settings,
+  storedSettings: Settings,
+  restoredSettings: Settings,
   mode: RestoreMode,
   nowMs: number,
   choices: MergeChoices,
 ): SettingsPlan {
-  const backupWins = mode === 'replace' || isNewer(restored, stored, nowMs);
-  const usesBackupSettings = mode === 'replace' || (choices.usesBackupSettings ?? backupWins);
+  const prefersBackup = mode === 'replace' || isNewer(restoredSettings, storedSettings, nowMs);
+  const usesBackupSettings = mode === 'replace' || (choices.usesBackupSettings ?? prefersBackup);
   const backupSettings = {
-    ...restored,
+    ...restoredSettings,
     // A restore can turn analytics off, and never on.
-    analyticsOn: restored.analyticsOn && stored.analyticsOn,
-    updatedAt: (backupWins ? restored : stored).updatedAt,
+    analyticsOn: restoredSettings.analyticsOn && storedSettings.analyticsOn,
+    updatedAt: (prefersBackup ? restoredSettings : storedSettings).updatedAt,
   };
   return {
-    settings: usesBackupSettings ? backupSettings : stored,
-    hasDifferentSettings: !hasSameContent(stored, backupSettings),
+    settings: usesBackupSettings ? backupSettings : storedSettings,
+    hasDifferentSettings: !hasSameContent(storedSettings, backupSettings),
     usesBackupSettings,
   };
 }
 
 /** The preview shows this plan, and the restore writes it. */
 export function planRestore(
-  stored: UserData,
-  restored: UserData,
+  storedData: UserData,
+  restoredData: UserData,
   mode: RestoreMode,
   nowMs: number,
   choices: MergeChoices = {},
 ): RestorePlan {
   const sessions =
     mode === 'merge' && choices.keepsStoredSessions
-      ? excludeRecords(restored.sessions, stored.sessions)
-      : selectRecordsToWrite(stored.sessions, restored.sessions, mode, nowMs);
+      ? excludeRecords(restoredData.sessions, storedData.sessions)
+      : selectRecordsToWrite(storedData.sessions, restoredData.sessions, mode, nowMs);
   const presets = selectRecordsToWrite(
-    stored.presets,
-    restored.presets,
+    storedData.presets,
+    restoredData.presets,
     mode,
     nowMs,
     BUILT_IN_PRESETS,
   );
   return {
-    sessions: planTable(stored.sessions, sessions, mode),
-    presets: planTable(stored.presets, presets, mode),
-    mixes: planMixes(stored.mixes, restored.mixes, mode, nowMs),
-    ...planSettings(stored.settings, restored.settings, mode, nowMs, choices),
+    sessions: planTable(storedData.sessions, sessions, mode),
+    presets: planTable(storedData.presets, presets, mode),
+    mixes: planMixes(storedData.mixes, restoredData.mixes, mode, nowMs),
+    ...planSettings(storedData.settings, restoredData.settings, mode, nowMs, choices),
   };
 }

@@ -51,7 +51,7 @@ test('adds no prefix to a note that only starts with an apostrophe', () => {
   expect(formatNoteField("'tis calm")).toBe("'tis calm");
 });
 
-test('any notes survive export and import', () => {
+test('any notes round-trip through export and import', () => {
   const property = fc.property(noteArbitrary, noteArbitrary, (...notes) => {
     const sessions = notes.map((note, index) => buildSession({ note, actualSec: 60 + index }));
 
@@ -70,7 +70,7 @@ function removeUpdatedAt(session: Session) {
   return { ...session, updatedAt: undefined };
 }
 
-test('any history survives export and import, also with sessions of equal start and length', () => {
+test('any history round-trips through export and import, also with sessions of equal start and length', () => {
   const property = fc.property(historyArbitrary, (sessions) => {
     expect(exportAndImport(sessions)).toEqual(sessions.map(removeUpdatedAt));
   });
@@ -85,7 +85,7 @@ test('an exported session with an uppercase id is not imported beside itself', (
   expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
 });
 
-describe('every column survives export and import', () => {
+describe('every column round-trips through export and import', () => {
   const boundariesMs = ['0001', '1900', '1970', '2026', '2200', '9998'].map(Date.parse);
   const clarityArbitrary = fc.option(fc.integer({ min: 1, max: 10 }), { nil: undefined });
   const storedSessionArbitrary = fc

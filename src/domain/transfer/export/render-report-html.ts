@@ -1,10 +1,57 @@
 import { sumDailySeconds } from '../../history/daily-totals';
 import { formatDayRange } from '../../history/format-day';
-import type { Report } from './report';
+import type { PaperSize, Report } from './report';
 import { renderHeatmapPage } from './report-heatmaps';
-import { buildReportStyles } from './report-styles';
 import { renderSummaryPage } from './report-summary';
 import { renderTablePages } from './report-table';
+
+// Android's WebView prints 4/3 CSS pixels to a point, and WebKit as few as 1.25. A page of the
+// smaller height fits on both, and what is left over is its bottom margin.
+const MIN_PIXELS_PER_POINT = 1.25;
+const ROUNDING_MARGIN_PX = 4;
+
+/** The margins are padding, because iOS and Android read `@page` margins differently. */
+function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
+  const pageHeightPx = Math.floor(heightPt * MIN_PIXELS_PER_POINT) - ROUNDING_MARGIN_PX;
+  return `
+    @page { size: ${widthPt}pt ${heightPt}pt; margin: 0; }
+    * { box-sizing: border-box; margin: 0; }
+    html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+    body { color: #1E2630; background: #FFFFFF; font: 13px/1.4 system-ui, sans-serif; }
+    h1 { font-size: 38px; font-weight: 300; }
+    h2 { font-size: 20px; font-weight: 400; }
+    h3 { margin: 44px 0 10px; font-size: 14px; font-weight: 600; }
+    .page { position: relative; width: ${widthPt}pt; height: ${pageHeightPx}px; padding: 56px 60px 0; overflow: hidden; }
+    /* Containment cuts the memory that a WebView needs for each page. */
+    .page { contain: strict; }
+    .page + .page { page-break-before: always; }
+    footer { position: absolute; right: 60px; bottom: 0; left: 60px; }
+    header, footer { display: flex; align-items: baseline; justify-content: space-between; font-size: 11px; }
+    header p, footer, th, .secondary { color: #56606C; font-weight: 400; }
+    .subtitle { font-size: 17px; }
+    .definitions { margin-top: 40px; font-size: 11px; }
+
+    .figures { display: flex; flex-wrap: wrap; margin-top: 36px; border-bottom: 1px solid #DDD8CE; }
+    .figure { flex: 1 0 33%; padding: 20px 0; border-top: 1px solid #DDD8CE; }
+    .figure b { display: block; color: #146B68; font-size: 28px; font-weight: 300; white-space: nowrap; }
+
+    table { width: 100%; border-spacing: 0; table-layout: fixed; font-variant-numeric: tabular-nums; }
+    th, td { height: 36px; padding: 0; border-bottom: 1px solid #E9E5DD; text-align: left; white-space: nowrap; }
+    th { height: 30px; border-color: #56606C; font-size: 11px; }
+    .number { text-align: right; }
+    .bar { height: 8px; border-radius: 4px; background: currentColor; }
+    .focus { color: #A34A1C; } .meditate { color: #5F4DA8; } .breathe { color: #146B68; }
+    .sessions { margin-top: 4px; font-size: 11px; }
+    .sessions td { height: 23px; }
+    .sessions .spaced { padding-left: 16px; }
+    .note { height: 20px; line-height: 20px; overflow: hidden; text-align: left; text-overflow: ellipsis; }
+
+    svg { display: block; width: 100%; }
+    svg text { fill: currentColor; }
+    .bin-0 { fill: #E9E5DD; color: #56606C; } .bin-1 { fill: #8CC7BD; } .bin-2 { fill: #4A9E95; }
+    .bin-3 { fill: #1F706B; color: #FFFFFF; } .bin-4 { fill: #0C4241; color: #FFFFFF; }
+  `;
+}
 
 /** Returns a self-contained document with one `section` for each printed page. */
 export function renderReportHtml(report: Report): string {

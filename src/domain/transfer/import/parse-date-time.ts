@@ -10,12 +10,32 @@ const TOKEN = /\d+|[^\d\s,./-]+/g;
 // Weekdays, ordinal and year suffixes, and the words that join a date to its time.
 const IGNORED_TOKEN = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|st|nd|rd|th|г|t|at|klo?)$/;
 
+// "21.10.05" in Danish, Finnish and Indonesian, "21 h 10 min 05 s" in Canadian French, and
+// "-21-10" in older versions of Goodtime.
+const CLOCK_WITHOUT_COLONS = /[ -](\d\d?)(?:[.-]| h )(\d\d)(?:(?:\.| min )(\d\d)(?: s)?)?$/;
+
+// Chinese, Japanese, Korean and Greek.
+const AM_WORD = /凌晨|清晨|上午|午前|오전|π\.?μ\.?/;
+const PM_WORD = /中午|下午|晚上|午後|오후|μ\.?μ\.?/;
+
+const CLOCK = /(?<!\d)(\d{1,2}):([0-5]?\d)(?::([0-5]?\d(?:[.,]\d+)?))?(?!\d)/;
+const MERIDIEM = /(?: ?([ap])\.? ?m\b\.?)?/;
+const ZONE_NAME = /(?: ?(z|utc|msk|wib|wita|[a-z]{2,4}t)\b)?/;
+const OFFSET = /(?: ?([+-])(1[0-7]|0?\d)(?::?([0-5]\d))?(?!\d))?/;
+const TIME = new RegExp(CLOCK.source + MERIDIEM.source + ZONE_NAME.source + OFFSET.source);
+const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)T/;
+const ISO_DATE_TIME = new RegExp(`${ISO_DATE.source}${TIME.source}$`);
+
+// A spreadsheet's serial number counts days from this date.
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
+
 function isMonthName(token: string): boolean {
   return MONTH_PREFIXES.includes(token.slice(0, 3));
 }
 
 /** `month` is 1 for January. Returns undefined for a date that is not on the calendar. */
-export function getMidnightMs(year: number, month: number, day: number): number | undefined {
+function getMidnightMs(year: number, month: number, day: number): number | undefined {
   const isInRange = year >= MIN_YEAR && year <= MAX_YEAR && month >= 1 && month <= 12 && day >= 1;
   const midnightMs = Date.UTC(year, month - 1, day);
   // Date.UTC turns 30 February into a day of March.
@@ -34,7 +54,7 @@ function parseTokens(yearToken: string, monthToken: string, dayToken: string): n
  * Returns midnight UTC of a lowercase date without a time. `dateOrder` applies only when the date
  * neither starts with its year nor names its month.
  */
-export function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
+function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
   const tokens = (text.match(TOKEN) ?? []).filter((token) => !IGNORED_TOKEN.test(token));
   if (tokens.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = tokens;
@@ -45,16 +65,8 @@ export function parseDateMs(text: string, dateOrder: DateOrder): number | undefi
     : parseTokens(third, first, second);
 }
 
-// "21.10.05" in Danish, Finnish and Indonesian, "21 h 10 min 05 s" in Canadian French, and
-// "-21-10" in older versions of Goodtime.
-const CLOCK_WITHOUT_COLONS = /[ -](\d\d?)(?:[.-]| h )(\d\d)(?:(?:\.| min )(\d\d)(?: s)?)?$/;
-
-// Chinese, Japanese, Korean and Greek.
-const AM_WORD = /凌晨|清晨|上午|午前|오전|π\.?μ\.?/;
-const PM_WORD = /中午|下午|晚上|午後|오후|μ\.?μ\.?/;
-
 /** Rewrites the time at the end of a lowercase `cell` with colons, and with "am" or "pm". */
-export function normalizeTime(cell: string): string {
+function normalizeTime(cell: string): string {
   if (AM_WORD.test(cell)) return `${cell.replace(AM_WORD, ' ').trim()} am`;
   if (PM_WORD.test(cell)) return `${cell.replace(PM_WORD, ' ').trim()} pm`;
   const match = cell.includes(':') ? null : CLOCK_WITHOUT_COLONS.exec(cell);
@@ -63,7 +75,7 @@ export function normalizeTime(cell: string): string {
   return `${cell.slice(0, match.index)} ${hours}:${minutes}:${seconds}`;
 }
 
-export interface WrittenTime {
+export interface ParsedTime {
   /** The date and time on the wall clock, counted as if that clock were in UTC. */
   localMs: number;
   /** Undefined when the text states no offset. */
@@ -72,23 +84,11 @@ export interface WrittenTime {
   zoneName?: string;
 }
 
-const CLOCK = /(?<!\d)(\d{1,2}):([0-5]?\d)(?::([0-5]?\d(?:[.,]\d+)?))?(?!\d)/;
-const MERIDIEM = /(?: ?([ap])\.? ?m\b\.?)?/;
-const ZONE_NAME = /(?: ?(z|utc|msk|wib|wita|[a-z]{2,4}t)\b)?/;
-const OFFSET = /(?: ?([+-])(1[0-7]|0?\d)(?::?([0-5]\d))?(?!\d))?/;
-const TIME = new RegExp(CLOCK.source + MERIDIEM.source + ZONE_NAME.source + OFFSET.source);
-const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)T/;
-const ISO_DATE_TIME = new RegExp(`${ISO_DATE.source}${TIME.source}$`);
-
-// A spreadsheet's serial number counts days from this date.
-const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
-const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
-
 function parseDecimal(text: string): number {
   return Number(text.replace(',', '.'));
 }
 
-function parseSerialNumber(text: string): WrittenTime {
+function parseSerialNumber(text: string): ParsedTime {
   const elapsedSec = Math.round((parseDecimal(text) * DAY_MS) / SECOND_MS);
   return { localMs: SERIAL_EPOCH_MS + elapsedSec * SECOND_MS, utcOffsetMin: undefined };
 }
@@ -102,7 +102,7 @@ function parseOffsetMin(sign: string, hours: string | undefined, minutes = '0'):
 function addTimeOfDay(
   midnightMs: number | undefined,
   timeGroups: (string | undefined)[],
-): WrittenTime | undefined {
+): ParsedTime | undefined {
   const [hours, minutes, seconds = '0', meridiem, zoneName, sign, offsetHours, offsetMinutes] =
     timeGroups;
   const hour = convertTo24Hour(Number(hours), meridiem);
@@ -117,7 +117,7 @@ function addTimeOfDay(
 }
 
 /** Returns undefined unless `text` holds both a date and a time of day. */
-export function parseDateTime(text: string, dateOrder: DateOrder): WrittenTime | undefined {
+export function parseDateTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
   // Most exports use ISO 8601, which needs neither normalization nor a search for its parts.
   const isoMatch = ISO_DATE_TIME.exec(text);
   if (isoMatch) {

@@ -20,7 +20,7 @@ test('leaves a note that a spreadsheet quoted', () => {
   expect(parseNotes('"Read, ""Emma"""')).toEqual(['Read, "Emma"']);
 });
 
-test('a row that is cut short does not consume the next one', () => {
+test('a row that is truncated does not consume the next one', () => {
   const { sessions } = parseCsvLines(
     GOODTIME_HEADER,
     '2025-01-10T10:00,25,0,Essay',

@@ -28,14 +28,14 @@ test('reads 1,024 columns', () => {
   expect(readRows('a' + ',a'.repeat(1023))[0]?.cells).toHaveLength(1024);
 });
 
-test('refuses 1,025 columns', () => {
+test('rejects 1,025 columns', () => {
   expect(() => readRows('a' + ',a'.repeat(1024))).toThrow('The limit is 1,024 columns.');
 });
 
 test('follows an open quote for at most 100,000 characters', () => {
   const rows = readRows(`"open\n${'x'.repeat(99_999)}\nclosed"`);
 
-  expect(rows.map(({ hasBrokenQuotes }) => hasBrokenQuotes)).toEqual([true, false, false]);
+  expect(rows.map(({ hasMalformedQuotes }) => hasMalformedQuotes)).toEqual([true, false, false]);
 });
 
 test('a field of eight million quotes does not overflow the stack', () => {
@@ -49,9 +49,9 @@ test('any cells are read unchanged wherever a chunk ends', () => {
   const property = fc.property(fc.nat(80), rowsArbitrary, (remainingLength, rows) => {
     const csvText = `${'x'.repeat(100_000 - remainingLength)}\n${unparse(rows, { quotes: true })}`;
 
-    const [, ...readBack] = readRows(csvText);
+    const [, ...parsedRows] = readRows(csvText);
 
-    expect(readBack.map(({ cells }) => cells)).toEqual(rows);
+    expect(parsedRows.map(({ cells }) => cells)).toEqual(rows);
   });
   fc.assert(property, { seed: 507, numRuns: 300 });
 });

@@ -9,10 +9,14 @@ import { TransferError } from '../transfer-error';
 const MAX_ROW_COUNT = 200_000;
 // A spreadsheet may save all of its empty rows.
 const MAX_LINE_COUNT = 1_048_576;
-export const MAX_ROW_LENGTH = 100_000;
+const MAX_ROW_LENGTH = 100_000;
 const MAX_COLUMN_COUNT = 1024;
-// Each broken quote makes the parser read up to `MAX_ROW_LENGTH` characters again.
-const MAX_BROKEN_ROW_COUNT = 20;
+// Each malformed quote makes the parser read up to `MAX_ROW_LENGTH` characters again.
+const MAX_MALFORMED_ROW_COUNT = 20;
+
+// Papa Parse follows a malformed quote to the end of its input, so it gets the text in chunks.
+// A chunk is longer than any valid row with its line end.
+const CHUNK_LENGTH = MAX_ROW_LENGTH + 2;
 
 function createLengthError(subject: string, limit: number, unit: string): TransferError {
   return new TransferError(
@@ -21,25 +25,25 @@ function createLengthError(subject: string, limit: number, unit: string): Transf
   );
 }
 
-export function assertRowCount(rowCount: number): void {
+function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) throw createLengthError('This file', MAX_ROW_COUNT, 'row');
 }
 
-export function assertColumnCount(columnCount: number, line: number): void {
+function assertColumnCount(columnCount: number, line: number): void {
   if (columnCount > MAX_COLUMN_COUNT) {
     throw createLengthError(`Line ${line}`, MAX_COLUMN_COUNT, 'column');
   }
 }
 
-export function assertBrokenRowCount(brokenRowCount: number, line: number): void {
-  if (brokenRowCount <= MAX_BROKEN_ROW_COUNT) return;
+function assertMalformedRowCount(malformedRowCount: number, line: number): void {
+  if (malformedRowCount <= MAX_MALFORMED_ROW_COUNT) return;
   throw new TransferError(
-    'broken-quotes',
+    'malformed-quotes',
     `Many rows, such as line ${line}, have a misplaced quotation mark. Export the file again.`,
   );
 }
 
-export function assertLineLimits(text: string, newline: string, firstLine: number): void {
+function assertLineLimits(text: string, newline: string, firstLine: number): void {
   for (let line = firstLine, startOffset = 0; startOffset < text.length; line++) {
     const newlineOffset = text.indexOf(newline, startOffset);
     const endOffset = newlineOffset === -1 ? text.length : newlineOffset;
@@ -54,7 +58,7 @@ export function assertLineLimits(text: string, newline: string, firstLine: numbe
 export interface CsvRow {
   line: number;
   cells: string[];
-  hasBrokenQuotes: boolean;
+  hasMalformedQuotes: boolean;
 }
 
 export interface CsvDialect {
@@ -62,10 +66,6 @@ export interface CsvDialect {
   /** "\n" also covers CRLF, because the carriage return is trimmed from the last cell. */
   newline: '\n' | '\r';
 }
-
-// Papa Parse follows a broken quote to the end of its input, so it gets the text in chunks.
-// A chunk is longer than any valid row with its line end.
-const CHUNK_LENGTH = MAX_ROW_LENGTH + 2;
 
 /** Splits `text` into parts of about `CHUNK_LENGTH`, and never inside a match of `pattern`. */
 function splitBeforeMatches(text: string, pattern: RegExp): string[] {
@@ -103,9 +103,9 @@ function trimUnquotedCells(cells: string[], rowText: string, delimiter: string):
 }
 
 /**
- * Returns the rows that are not empty. After a row with a broken quote, reading resumes on the
+ * Returns the rows that are not empty. After a row with a malformed quote, reading resumes on the
  * next line, so that the quote does not consume the rows below it. A quote that stays open for
- * `MAX_ROW_LENGTH` characters counts as broken.
+ * `MAX_ROW_LENGTH` characters counts as malformed.
  */
 export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: number): CsvRow[] {
   const { delimiter, newline } = dialect;
@@ -114,23 +114,23 @@ export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: num
   const rows: CsvRow[] = [];
   let rowOffset = 0;
   let line = firstLine;
-  let brokenRowCount = 0;
+  let malformedRowCount = 0;
 
   function addRow(rawCells: string[], rowText: string): void {
     assertColumnCount(rawCells.length, line);
     if (rawCells.some((cell) => cell.trim() !== '')) {
       const cells = trimUnquotedCells(rawCells, rowText, delimiter);
-      rows.push({ line, cells, hasBrokenQuotes: false });
+      rows.push({ line, cells, hasMalformedQuotes: false });
       assertRowCount(rows.length);
     }
     rowOffset += rowText.length;
     line += rowText.split(newline).length - 1;
   }
 
-  function addBrokenRow(rowText: string): void {
-    brokenRowCount += 1;
-    assertBrokenRowCount(brokenRowCount, line);
-    rows.push({ line, cells: [], hasBrokenQuotes: true });
+  function addMalformedRow(rowText: string): void {
+    malformedRowCount += 1;
+    assertMalformedRowCount(malformedRowCount, line);
+    rows.push({ line, cells: [], hasMalformedQuotes: true });
     const [firstLineText = ''] = rowText.split(newline, 1);
     rowOffset += firstLineText.length + 1;
     line += 1;
@@ -145,7 +145,7 @@ export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: num
         if (isTruncated && rowOffset > chunkOffset) return parser.abort();
         const rowText = text.slice(rowOffset, chunkOffset + meta.cursor);
         if (!isTruncated && errors.length === 0) return addRow(data, rowText);
-        addBrokenRow(rowText);
+        addMalformedRow(rowText);
         parser.abort();
       },
     });

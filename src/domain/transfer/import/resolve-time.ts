@@ -4,7 +4,7 @@ import {
   type GetUtcOffsetMin,
   type ZonedTime,
 } from '../../time/utc-offset';
-import type { WrittenTime } from './parse-date-time';
+import type { ParsedTime } from './parse-date-time';
 
 // Java's date text, which Forest writes on Android, names some zones instead of their offset.
 // Some names have several meanings: CST is also in China, PST in Manila and BST in Bangladesh.
@@ -34,7 +34,7 @@ const OFFSET_HOURS_BY_ZONE_NAME: Partial<Record<string, number[]>> = {
 };
 
 function findNamedOffsetMin(
-  { localMs, zoneName = '' }: WrittenTime,
+  { localMs, zoneName = '' }: ParsedTime,
   getUtcOffsetMin: GetUtcOffsetMin,
 ): number | undefined {
   const offsetsMin = OFFSET_HOURS_BY_ZONE_NAME[zoneName]?.map((hours) => hours * 60);
@@ -42,7 +42,7 @@ function findNamedOffsetMin(
 }
 
 /** A time with neither an offset nor a known zone name is in the zone of `getUtcOffsetMin`. */
-export function resolveTime(time: WrittenTime, getUtcOffsetMin: GetUtcOffsetMin): ZonedTime {
+export function resolveTime(time: ParsedTime, getUtcOffsetMin: GetUtcOffsetMin): ZonedTime {
   const utcOffsetMin = time.utcOffsetMin ?? findNamedOffsetMin(time, getUtcOffsetMin);
   return utcOffsetMin === undefined
     ? findOccurrences(time.localMs, { getUtcOffsetMin }).first

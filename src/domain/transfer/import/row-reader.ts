@@ -1,5 +1,5 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
-import { parseDateTime, type DateOrder, type WrittenTime } from './parse-date-time';
+import { parseDateTime, type DateOrder, type ParsedTime } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
 import { resolveTime } from './resolve-time';
 
@@ -44,24 +44,24 @@ export class RowReader {
   }
 
   readTime(columnName: string): ZonedTime {
-    return resolveTime(this.readWrittenTime(columnName), this.context.getUtcOffsetMin);
+    return resolveTime(this.readParsedTime(columnName), this.context.getUtcOffsetMin);
   }
 
   /** Returns the time `durationMs` before the cell's. The device's offset can change in between. */
   readTimeBefore(columnName: string, durationMs: number): ZonedTime {
     const { getUtcOffsetMin } = this.context;
-    const writtenTime = this.readWrittenTime(columnName);
-    const end = resolveTime(writtenTime, getUtcOffsetMin);
+    const parsedTime = this.readParsedTime(columnName);
+    const end = resolveTime(parsedTime, getUtcOffsetMin);
     const timestampMs = end.timestampMs - durationMs;
-    const statesZone = writtenTime.utcOffsetMin !== undefined || writtenTime.zoneName !== undefined;
-    const isInDeviceZone = !statesZone && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
+    const hasZone = parsedTime.utcOffsetMin !== undefined || parsedTime.zoneName !== undefined;
+    const isInDeviceZone = !hasZone && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
     return {
       timestampMs,
       utcOffsetMin: isInDeviceZone ? getUtcOffsetMin(timestampMs) : end.utcOffsetMin,
     };
   }
 
-  private readWrittenTime(columnName: string): WrittenTime {
+  private readParsedTime(columnName: string): ParsedTime {
     const { dateOrder } = this.context;
     return this.readValue(columnName, (text) => parseDateTime(text, dateOrder), 'a date and time');
   }

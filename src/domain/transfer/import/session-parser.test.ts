@@ -13,7 +13,7 @@ import {
 import { parseSessionCsv } from '../../../../test/harness/parse-session-csv';
 import { incomingSessionSchema } from '../../validation/incoming-session';
 import { TransferError } from '../transfer-error';
-import { deriveSessionId } from './duplicates';
+import { deriveSessionId } from './imported-session';
 
 function buildRow({ id = '', start = '2025-04-20 08:00:30', actualSec = 600, note = '' } = {}) {
   return `${id},focus,${start},,${actualSec},completed,,,${note}`;
@@ -87,8 +87,8 @@ describe('duplicates', () => {
     test.each([
       ['keeps an own row beside an own session', buildUuid(), buildUuid(), 'focus', 1],
       ['skips an own row that was imported without its id', buildUuid(), DERIVED_ID, 'focus', 0],
-      ['keeps a row without an id beside an own sit', '', buildUuid(), 'meditate', 1],
-      ['skips a row without an id beside an imported sit', '', DERIVED_ID, 'meditate', 0],
+      ['keeps a row without an id beside an own meditation', '', buildUuid(), 'meditate', 1],
+      ['skips a row without an id beside an imported meditation', '', DERIVED_ID, 'meditate', 0],
     ] as const)('%s', (_case, rowId, id, mode, expectedCount) => {
       const storedSessions = [
         buildSessionAt('2025-04-20T08:00-04:00', { id, mode, actualSec: 600 }),
@@ -191,7 +191,7 @@ test.each([
   ['The limit is 1,048,576 lines.', OWN_HEADER + '\n'.repeat(1_048_577)],
   ['Line 2 is too long.', `${OWN_HEADER}\n${','.repeat(100_001)}`],
   ['misplaced quotation mark', OWN_HEADER + '\n"a"b'.repeat(30)],
-])('refuses a file with the message: %s', (message, csvText) => {
+])('rejects a file with the message: %s', (message, csvText) => {
   expect(() => parseSessionCsv(csvText)).toThrow(message);
 });
 

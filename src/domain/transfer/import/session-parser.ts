@@ -5,15 +5,15 @@ import type { GetUtcOffsetMin } from '../../time/utc-offset';
 import { getSessionTimesError } from '../../validation/incoming-session';
 import type { SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
-import { createDuplicateIndex } from './duplicates';
-import type { ImportedSession, SkippedRow } from './imported-session';
+import { createDuplicateIndex, type ImportedSession } from './imported-session';
 import type { DateOrder } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
 import { readCsvTable, type CsvTable } from './read-csv-table';
 import { RowError, RowReader, type RowContext } from './row-reader';
+import type { SkippedRow } from './skipped-rows';
 
 export interface ParseOptions {
-  /** The user's answer to an `ambiguous-date-order` error. */
+  /** The user's response to an `ambiguous-date-order` error. */
   dateOrder?: DateOrder;
   /** The zone of a time that states no offset. */
   getUtcOffsetMin: GetUtcOffsetMin;
@@ -44,8 +44,8 @@ function detectTableDateOrder({ format, rows, getCell }: CsvTable): DateOrder {
   return detectDateOrder(dateCells, format.monthFirstPattern);
 }
 
-function assertWellFormedRow({ cells, hasBrokenQuotes }: CsvRow, columnCount: number): void {
-  if (hasBrokenQuotes) throw new RowError('A quotation mark is missing or misplaced');
+function assertWellFormedRow({ cells, hasMalformedQuotes }: CsvRow, columnCount: number): void {
+  if (hasMalformedQuotes) throw new RowError('A quotation mark is missing or misplaced');
   if (cells.slice(columnCount).some((cell) => cell !== '')) {
     throw new RowError('More values than the header has columns');
   }

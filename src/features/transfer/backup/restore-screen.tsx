@@ -1,9 +1,21 @@
 import { useState, type ReactElement } from 'react';
 
+import { useApplication } from '../../../application/react/application-context';
+import {
+  pickBackupFile,
+  unlockBackup,
+  type PickedBackupFile,
+} from '../../../application/transfer/backup/restore-backup';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
+import { Button } from '../../../ui/inputs/button';
+import { EmptyState } from '../../../ui/layout/empty-state';
+import { LinkRow } from '../../../ui/layout/row';
+import { Section } from '../../../ui/layout/section';
+import { StackScreen } from '../../navigation/stack-screen';
 import { CompletionScreen } from '../completion-screen';
+import { useTransferAction } from '../use-transfer-action';
+import { PasswordField } from './password-field';
 import { RestorePreviewScreen } from './restore-preview-screen';
-import { UnlockScreen } from './unlock-screen';
 
 /** Each step replaces the one before it, which frees the encrypted file and then its content. */
 export function RestoreScreen(): ReactElement {
@@ -20,4 +32,69 @@ export function RestoreScreen(): ReactElement {
     );
   }
   return <RestorePreviewScreen backup={step.backup} onRestore={() => setStep('done')} />;
+}
+
+function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): ReactElement {
+  const application = useApplication();
+  const [file, setFile] = useState<PickedBackupFile>();
+  const [password, setPassword] = useState('');
+  const { runAction, isBusy, errorMessage } = useTransferAction(
+    'restore',
+    'The backup could not be opened.',
+  );
+
+  function chooseFile(): Promise<void> {
+    return runAction(async () => {
+      try {
+        setFile((await pickBackupFile(application)) ?? file);
+      } catch (error) {
+        // The error is about the new file, so the previous file's name must not stay beside it.
+        setFile(undefined);
+        throw error;
+      }
+    });
+  }
+
+  async function submitPassword(): Promise<void> {
+    if (!file || isBusy) return;
+    await runAction(async () => onUnlock(await unlockBackup(application, file, password)));
+  }
+
+  const footer = file ? (
+    <Button label="Unlock" icon="lock" isBusy={isBusy} onPress={submitPassword} />
+  ) : (
+    <Button label="Choose a backup file" isBusy={isBusy} onPress={chooseFile} />
+  );
+
+  return (
+    <StackScreen title="Restore" errorMessage={errorMessage} footer={footer}>
+      {file ? (
+        <>
+          <Section>
+            <LinkRow
+              icon="file"
+              label={file.name}
+              detail="Choose another file"
+              isDisabled={isBusy}
+              onPress={chooseFile}
+            />
+          </Section>
+          <PasswordField
+            label="Backup password"
+            value={password}
+            onChangeText={setPassword}
+            autoComplete="current-password"
+            returnKeyType="done"
+            onSubmitEditing={() => void submitPassword()}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon="backup"
+          title="Restore a backup"
+          message="Choose the .fbk file and enter its password. You will see what changes before anything does."
+        />
+      )}
+    </StackScreen>
+  );
 }

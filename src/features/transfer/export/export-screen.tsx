@@ -9,18 +9,26 @@ import {
 import type { DayRange } from '../../../domain/history/local-day';
 import type { Session } from '../../../domain/session/session';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
-import { canPrintSessionTable, isLongReport } from '../../../domain/transfer/export/report';
+import {
+  canPrintSessionTable,
+  countReportPages,
+  isLongReport,
+  MAX_PAGE_COUNT,
+  OVERVIEW_PAGE_COUNT,
+} from '../../../domain/transfer/export/report';
 import { selectSessions } from '../../../domain/transfer/export/select-sessions';
 import type { Option } from '../../../ui/inputs/option';
 import { OptionList } from '../../../ui/inputs/option-list';
+import { SwitchRow } from '../../../ui/inputs/switch-row';
 import { Banner } from '../../../ui/layout/banner';
 import { EmptyState } from '../../../ui/layout/empty-state';
+import { Section } from '../../../ui/layout/section';
 import { useAnnouncement } from '../../../ui/layout/use-announcement';
+import { Text } from '../../../ui/theme/text';
 import { HistoryLoadStatus } from '../../history/history-load-status';
 import { StackScreen } from '../../navigation/stack-screen';
 import { DeliveryButtons } from '../delivery-buttons';
 import { useTransferAction } from '../use-transfer-action';
-import { LongReportChoice } from './long-report-choice';
 import { RangeSection } from './range-section';
 
 const TITLE = 'Export';
@@ -103,5 +111,35 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
       <OptionList label="Format" options={FORMAT_OPTIONS} value={format} onChange={changeFormat} />
       <RangeSection range={range} sessionCount={sessionCount} onChange={changeRange} />
     </StackScreen>
+  );
+}
+
+interface LongReportChoiceProps {
+  sessionCount: number;
+  hasSessionTable: boolean;
+  onChange: (hasSessionTable: boolean) => void;
+}
+
+function LongReportChoice({
+  sessionCount,
+  hasSessionTable,
+  onChange,
+}: LongReportChoiceProps): ReactElement {
+  if (!canPrintSessionTable(sessionCount)) {
+    return (
+      <Text variant="caption" isCentered>
+        {`A report holds at most ${MAX_PAGE_COUNT} pages, so this one has only its summary and heatmaps. To list every session, choose fewer dates, or CSV.`}
+      </Text>
+    );
+  }
+  return (
+    <Section>
+      <SwitchRow
+        label="List every session"
+        detail={`${countReportPages(sessionCount)} pages instead of ${OVERVIEW_PAGE_COUNT}`}
+        value={hasSessionTable}
+        onChange={onChange}
+      />
+    </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { useValue } from '../../../application/react/storage-hooks';
 import type { ImportPreview } from '../../../application/transfer/import/import-sessions';
@@ -7,11 +7,18 @@ import { MAX_NOTE_LENGTH, type Session } from '../../../domain/session/session';
 import { formatCount } from '../../../domain/text/format-text';
 import { formatTotalDuration } from '../../../domain/time/format-duration';
 import { getCoveredRange } from '../../../domain/transfer/export/select-sessions';
-import { groupSkippedRows } from '../../../domain/transfer/import/group-skipped-rows';
+import {
+  formatLineRanges,
+  groupSkippedRows,
+  type SkippedRowGroup,
+} from '../../../domain/transfer/import/skipped-rows';
+import { Button } from '../../../ui/inputs/button';
 import { Banner } from '../../../ui/layout/banner';
-import { ValueRow } from '../../../ui/layout/row';
+import { Row, ValueRow } from '../../../ui/layout/row';
 import { Section } from '../../../ui/layout/section';
-import { SkippedRowsItem } from './skipped-rows-item';
+
+const INITIAL_RANGE_COUNT = 12;
+const ADDED_RANGE_COUNT = 200;
 
 interface ImportSummaryProps {
   fileName: string;
@@ -72,3 +79,24 @@ export const ImportSummary = memo(function ImportSummary({
     </>
   );
 });
+
+function SkippedRowsItem({ reason, rowCount, lineRanges }: SkippedRowGroup): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(INITIAL_RANGE_COUNT);
+  const hasMore = lineRanges.length > visibleCount;
+  const lines = formatLineRanges(lineRanges.slice(0, visibleCount));
+  return (
+    <>
+      <Row
+        label={reason}
+        detail={`${rowCount === 1 ? 'Line' : 'Lines'} ${lines}${hasMore ? ', …' : ''}`}
+      />
+      {hasMore && (
+        <Button
+          label="Show more lines"
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + ADDED_RANGE_COUNT)}
+        />
+      )}
+    </>
+  );
+}

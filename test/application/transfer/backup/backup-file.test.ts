@@ -91,7 +91,7 @@ test('accepts the password in another Unicode normalization form', async () => {
   expect(target.storage.getRecords('sessions')).toEqual([SESSION]);
 });
 
-test('refuses a password of seven characters', async () => {
+test('rejects a password of seven characters', async () => {
   await expect(createBackup(await launchWithData(), '🙂'.repeat(7))).rejects.toThrow('at least 8');
 });
 
@@ -111,7 +111,7 @@ test.each([
   ['IV', 21, DAMAGED_MESSAGE],
   ['ciphertext', 33, DAMAGED_MESSAGE],
   ['tag', -1, DAMAGED_MESSAGE],
-])('refuses a file with a change to its %s', async (_part, offset, message) => {
+])('rejects a file with a change to its %s', async (_part, offset, message) => {
   const bytes = await createBackupBytes();
   bytes.subarray(offset)[0]! ^= 2;
 
@@ -119,7 +119,7 @@ test.each([
 });
 
 test.each([4, 5, 20, 33, 49, 50, -16, -1])(
-  'refuses a file that is truncated at offset %i',
+  'rejects a file that is truncated at offset %i',
   async (offset) => {
     const bytes = (await createBackupBytes()).slice(0, offset);
 
@@ -129,7 +129,7 @@ test.each([4, 5, 20, 33, 49, 50, -16, -1])(
   },
 );
 
-test('refuses a file of more than 128 MiB', async () => {
+test('rejects a file of more than 128 MiB', async () => {
   const bytes = new Uint8Array(128 * 1024 * 1024 + 1);
 
   await expect(restoreBytes(await launchWithData(), bytes, 'merge')).rejects.toThrow(

@@ -23,7 +23,7 @@ const instantArbitrary = fc.oneof(
 );
 const clarityArbitrary = fc.option(fc.integer({ min: 1, max: 10 }), { nil: undefined });
 
-/** Includes the extreme values that only version 1 let in. */
+/** Includes the extreme values that only version 1 accepted. */
 const storedSessionArbitrary = fc
   .record({
     mode: fc.constantFrom(...MODES),
@@ -58,7 +58,7 @@ const storedDataArbitrary: fc.Arbitrary<StoredData> = fc.record({
 });
 
 test.each(['merge', 'replace'] as const)(
-  'any stored data survives a backup and %s on a new phone',
+  'any stored data round-trips through a backup and %s on a new phone',
   async (mode) => {
     const property = fc.asyncProperty(storedDataArbitrary, async (data) => {
       const source = await launchWithData(data);
@@ -75,7 +75,7 @@ test.each(['merge', 'replace'] as const)(
   },
 );
 
-test('an edit of a session with the last possible updatedAt survives a backup', async () => {
+test('an edit of a session with the last possible updatedAt round-trips through a backup', async () => {
   const session = buildSession({ updatedAt: LAST_INSTANT });
   const source = await launchWithData({ sessions: [session] });
   const target = await launchWithData();

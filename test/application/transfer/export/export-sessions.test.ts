@@ -78,7 +78,7 @@ test.each(['csv', 'pdf'] as const)('an empty range writes no %s file', async (fo
   expect(application.services.files.hasTemporaryFiles).toBe(false);
 });
 
-test('refuses a report of more than 300 pages', async () => {
+test('rejects a report of more than 300 pages', async () => {
   const application = await launchWithData({
     sessions: Array.from({ length: 10_431 }, () => buildSession()),
   });

@@ -120,7 +120,7 @@ test.each([
   ['in UTF-16', Buffer.from(`\ufeff${ONE_ROW_CSV}`, 'utf16le'), 'Save it as UTF-8'],
   ['that is a backup', Buffer.from('FBK1\x01\xff', 'latin1'), 'Use Restore'],
   ['of more than 32 MiB', new Uint8Array(32 * 1024 * 1024 + 1), 'The limit is 32 MB.'],
-])('refuses a file %s', async (_case, bytes, message) => {
+])('rejects a file %s', async (_case, bytes, message) => {
   const application = await launchWithData();
   application.services.files.fileToPick = { name: 'log.csv', bytes };
 

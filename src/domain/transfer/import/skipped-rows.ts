@@ -1,4 +1,9 @@
-import type { SkippedRow } from './imported-session';
+export interface SkippedRow {
+  /** The line of the file on which the row starts. The first line is 1. */
+  line: number;
+  /** Written for the user. Rows with the same cause have the same text. */
+  reason: string;
+}
 
 interface LineRange {
   firstLine: number;

@@ -1,4 +1,4 @@
-import { formatLineRanges, groupSkippedRows } from './group-skipped-rows';
+import { formatLineRanges, groupSkippedRows } from './skipped-rows';
 
 test('joins the adjacent lines of each reason into ranges', () => {
   const reasons = ['A break', 'A break', 'Too short', 'A break'];

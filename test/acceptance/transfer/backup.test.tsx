@@ -4,12 +4,12 @@ import { startSession } from '../../../src/application/session/start-session';
 import { getUserData } from '../../../src/application/transfer/backup/user-data';
 import { MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildSession } from '../../builders/records';
-import { GOODTIME_HEADER } from '../../builders/transfer';
 import { createBackupBytes, PASSWORD } from '../../harness/backup-bytes';
 import type { FakeServices } from '../../harness/fake-services';
 import { createSeededServices, type StoredData } from '../../harness/launch-with-data';
 import { holdButton, pressControl, typeText } from '../../harness/operate-controls';
 import { advanceTime, pressButton, renderApp, runAndFlush } from '../../harness/render-app';
+import { pressAndWait } from './press-and-wait';
 
 let services: FakeServices;
 
@@ -18,109 +18,21 @@ async function openScreen(url: string, data?: StoredData) {
   return renderApp(services, url);
 }
 
-/** The work starts on a timer, after its activity indicator has rendered. */
-async function pressAndWait(name: string) {
-  await pressButton(name);
-  await advanceTime(services, 0);
-}
-
 async function submitBackupForm(password: string, confirmation = password, buttonName = 'Share') {
   await typeText('Password', password);
   await typeText('Confirm password', confirmation);
-  await pressAndWait(buttonName);
+  await pressAndWait(services, buttonName);
 }
 
 async function unlockFile(bytes: Uint8Array, password = PASSWORD) {
   services.files.fileToPick = { name: 'backup.fbk', bytes };
-  await pressAndWait('Choose a backup file');
+  await pressAndWait(services, 'Choose a backup file');
   await typeText('Backup password', password);
-  await pressAndWait('Unlock');
+  await pressAndWait(services, 'Unlock');
 }
-
-async function chooseCsvFile(...lines: string[]) {
-  services.files.setTextToPick(lines.join('\n'));
-  await pressAndWait('Choose a CSV file');
-}
-
-describe('Export', () => {
-  test('quotes a note that has a comma and a quote', async () => {
-    await openScreen('/export', { sessions: [buildSession({ note: 'Calm, "very"' })] });
-
-    await pressAndWait('Share');
-
-    expect(Buffer.from(services.files.getLastSharedFile().bytes).toString()).toContain(
-      ',"Calm, ""very"""\r\n',
-    );
-  });
-
-  test('says that a range is empty', async () => {
-    await openScreen('/export', { sessions: [buildSession()] });
-    await pressControl('radio', 'Custom');
-    await typeText('To', '2026-01-31');
-
-    await pressAndWait('Share');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/There are no sessions on these dates/);
-  });
-
-  test('says that the disk is full', async () => {
-    await openScreen('/export', { sessions: [buildSession()] });
-    services.files.isDiskFull = true;
-
-    await pressAndWait('Share');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Free up some storage/);
-  });
-
-  test('says that the file was saved', async () => {
-    await openScreen('/export', { sessions: [buildSession()] });
-
-    await pressAndWait('Save to device');
-
-    expect(screen.getByText('File saved.')).toBeOnTheScreen();
-  });
-
-  async function openPdfExport(length: number) {
-    await openScreen('/export', { sessions: Array.from({ length }, () => buildSession()) });
-    await pressControl('radio', 'PDF');
-  }
-
-  function countSharedPages() {
-    return services.files.sharedPdfs[0]?.html.match(/<section/g)?.length;
-  }
-
-  test.each([
-    [3430, 100],
-    [3431, 2],
-  ])('a report of %i sessions has %i pages', async (sessionCount, pageCount) => {
-    await openPdfExport(sessionCount);
-
-    await pressAndWait('Share');
-
-    expect(countSharedPages()).toBe(pageCount);
-  });
-
-  test('a long report lists every session on request', async () => {
-    await openPdfExport(3431);
-    await pressControl('switch', 'List every session');
-
-    await pressAndWait('Share');
-
-    expect(countSharedPages()).toBe(101);
-  });
-
-  test('shows activity while a report is printed', async () => {
-    await openPdfExport(1);
-    services.files.sharePdf = () => new Promise(() => undefined);
-
-    await pressAndWait('Share');
-
-    expect(screen.getByRole('button', { name: 'Share' })).toBeBusy();
-  });
-});
 
 describe('Backup', () => {
-  test('five sessions return after a backup, Delete all data and a restore', async () => {
+  test('a restore after Delete all data recovers the five sessions of a backup', async () => {
     const sessions = Array.from({ length: 5 }, () => buildSession());
     const { storage } = await openScreen('/settings', { sessions });
     await pressButton('Back up');
@@ -133,7 +45,7 @@ describe('Backup', () => {
 
     await pressButton('Restore a backup');
     await unlockFile(services.files.getLastSharedFile().bytes);
-    await pressAndWait('Merge backup');
+    await pressAndWait(services, 'Merge backup');
 
     expect(storage.getRecords('sessions')).toEqual(sessions);
   });
@@ -141,7 +53,7 @@ describe('Backup', () => {
   test.each([
     ['1234567', '1234567', 'Use at least 8 characters'],
     ['12345678', '12345679', 'The passwords do not match'],
-  ])('refuses the passwords %s and %s', async (password, confirmation, message) => {
+  ])('rejects the passwords %s and %s', async (password, confirmation, message) => {
     await openScreen('/backup');
 
     await submitBackupForm(password, confirmation);
@@ -210,19 +122,19 @@ describe('Restore', () => {
 
   test('cancelling the Replace warning keeps the sessions', async () => {
     const { storage } = await requestReplace();
-    await pressAndWait('Replace with backup');
+    await pressAndWait(services, 'Replace with backup');
 
-    await pressAndWait('Cancel');
+    await pressAndWait(services, 'Cancel');
 
     expect(storage.getRecords('sessions')).toHaveLength(2);
   });
 
-  test('Replace goes on after Back up first', async () => {
+  test('Replace continues after Back up first', async () => {
     const { storage } = await requestReplace();
-    await pressAndWait('Replace with backup');
-    await pressAndWait('Back up first');
-    await pressAndWait('Back');
-    await pressAndWait('Replace with backup');
+    await pressAndWait(services, 'Replace with backup');
+    await pressAndWait(services, 'Back up first');
+    await pressAndWait(services, 'Back');
+    await pressAndWait(services, 'Replace with backup');
 
     await holdButton('Hold to replace');
     await advanceTime(services, 0);
@@ -249,7 +161,7 @@ describe('Restore', () => {
     const { storage } = await previewChangedNote();
     await pressControl('switch', 'Keep this phone’s copies');
 
-    await pressAndWait('Merge backup');
+    await pressAndWait(services, 'Merge backup');
 
     expect(storage.getRecords('sessions')).toMatchObject([{ note: 'Rewritten' }]);
   });
@@ -260,7 +172,7 @@ describe('Restore', () => {
     await unlockFile(await createBackupBytes({ settings: { dayStartHour: 4 } }));
     await pressControl('switch', 'Use the backup’s settings');
 
-    await pressAndWait('Merge backup');
+    await pressAndWait(services, 'Merge backup');
 
     expect(storage.getValue('settings').dayStartHour).toBe(4);
   });
@@ -278,63 +190,13 @@ describe('Restore', () => {
   test('names only the photo that is picked after a backup', async () => {
     await openScreen('/restore');
     services.files.fileToPick = { name: 'backup.fbk', bytes: await createBackupBytes() };
-    await pressAndWait('Choose a backup file');
+    await pressAndWait(services, 'Choose a backup file');
     services.files.fileToPick = { name: 'photo.jpg', bytes: new Uint8Array([0xff, 0xd8]) };
 
-    await pressAndWait('backup.fbk');
+    await pressAndWait(services, 'backup.fbk');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/“photo.jpg” is not a Focus Timer backup/);
     expect(screen.queryByText('backup.fbk')).toBeNull();
-  });
-});
-
-describe('Import', () => {
-  const ROWS = [
-    '2025-04-20T08:25,25,0,,,false',
-    '2025-04-20T08:30,5,0,,,true',
-    '2025-05-02T09:00,50,0,,,false',
-  ];
-
-  test('previews the format, dates, hours and skipped rows', async () => {
-    await openScreen('/import');
-
-    await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
-
-    for (const text of [
-      'Goodtime',
-      'Apr 20, 2025 – May 2, 2025',
-      '1 h 15 min',
-      'A break',
-      'Line 3',
-    ]) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    }
-  });
-
-  test('stores the sessions once the user confirms', async () => {
-    const { storage } = await openScreen('/import');
-    await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
-
-    await pressAndWait('Import 2 sessions');
-
-    expect(storage.getRecords('sessions')).toHaveLength(2);
-  });
-
-  test('asks for the order of ambiguous dates', async () => {
-    await openScreen('/import');
-    await chooseCsvFile(GOODTIME_HEADER, '3/4/2025 08:25,25,0,,,false');
-
-    await pressAndWait('Day first (31/12)');
-
-    expect(screen.getByText('Apr 3, 2025')).toBeOnTheScreen();
-  });
-
-  test('says that a format is unknown', async () => {
-    await openScreen('/import');
-
-    await chooseCsvFile('date,steps');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/unknown format/);
   });
 });
 
@@ -350,7 +212,7 @@ test('Merge into a corrupt database waits for the repair, and keeps the backup u
   await pressButton('Save a copy');
   await pressButton('Repair now');
   await pressButton('Done');
-  await pressAndWait('Merge backup');
+  await pressAndWait(services, 'Merge backup');
 
   expect(storage.getRecords('sessions')).toHaveLength(1);
 });

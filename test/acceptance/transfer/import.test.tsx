@@ -1,0 +1,95 @@
+import { screen } from 'expo-router/testing-library';
+
+import { FOREST_HEADER, GOODTIME_HEADER } from '../../builders/transfer';
+import type { FakeServices } from '../../harness/fake-services';
+import { createSeededServices, type StoredData } from '../../harness/launch-with-data';
+import { renderApp } from '../../harness/render-app';
+import { pressAndWait } from './press-and-wait';
+
+let services: FakeServices;
+
+async function openScreen(url: string, data?: StoredData) {
+  services = await createSeededServices(data);
+  return renderApp(services, url);
+}
+
+async function chooseCsvFile(...lines: string[]) {
+  services.files.setTextToPick(lines.join('\n'));
+  await pressAndWait(services, 'Choose a CSV file');
+}
+
+const ROWS = [
+  '2025-04-20T08:25,25,0,,,false',
+  '2025-04-20T08:30,5,0,,,true',
+  '2025-05-02T09:00,50,0,,,false',
+];
+
+test('previews the format, dates, hours and skipped rows', async () => {
+  await openScreen('/import');
+
+  await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
+
+  for (const text of [
+    'Goodtime',
+    'Apr 20, 2025 – May 2, 2025',
+    '1 h 15 min',
+    'A break',
+    'Line 3',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('stores the sessions once the user confirms', async () => {
+  const { storage } = await openScreen('/import');
+  await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
+
+  await pressAndWait(services, 'Import 2 sessions');
+
+  expect(storage.getRecords('sessions')).toHaveLength(2);
+});
+
+test('asks for the order of ambiguous dates', async () => {
+  await openScreen('/import');
+  await chooseCsvFile(GOODTIME_HEADER, '3/4/2025 08:25,25,0,,,false');
+
+  await pressAndWait(services, 'Day first (31/12)');
+
+  expect(screen.getByText('Apr 3, 2025')).toBeOnTheScreen();
+});
+
+test('says that a format is unknown', async () => {
+  await openScreen('/import');
+
+  await chooseCsvFile('date,steps');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/unknown format/);
+});
+
+const FOREST_CSV = [
+  FOREST_HEADER,
+  '2025-04-20 08:00,2025-04-20 08:40,,,Cedar,True',
+  '2025-04-21 08:00,2025-04-21 08:09,,,Cedar,False',
+].join('\n');
+
+async function previewForestFile() {
+  await openScreen('/import');
+  await chooseCsvFile(FOREST_CSV);
+}
+
+test('previews completed and abandoned time separately', async () => {
+  await previewForestFile();
+
+  expect(screen.getByText('40 min')).toBeOnTheScreen();
+  expect(screen.getByText('9 min')).toBeOnTheScreen();
+});
+
+test('a picked backup replaces the preview with a pointer to Restore', async () => {
+  await previewForestFile();
+  services.files.fileToPick = { name: 'backup.fbk', bytes: Buffer.from('FBK1') };
+
+  await pressAndWait(services, 'Choose another file');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/“backup.fbk” is a backup.*Use Restore/);
+  expect(screen.queryByText('Forest')).toBeNull();
+});
