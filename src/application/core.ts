@@ -5,6 +5,7 @@ import { createErrorReporter, type ErrorReporter } from './error-reporter';
 import { trackDailySeconds } from './history/history-stats';
 import { createOutputRegistry, type OutputRegistry } from './session/output-registry';
 import { createSessionController, type SessionController } from './session/session-controller';
+import type { SessionDependencies } from './session/write-session-update';
 import { createStorage, type Storage } from './storage/storage';
 
 /** The dependencies of every use case and output. */
@@ -33,13 +34,19 @@ function subscribeToRefreshTriggers(core: Core): void {
   });
 }
 
-export function createCore(services: Services): Core {
+export function createCore(
+  services: Services,
+  getWidgetStart: SessionDependencies['getWidgetStart'],
+): Core {
   const errorReporter = createErrorReporter(services.device);
   const storage = createStorage(services.database, (error) =>
     errorReporter.reportError('storage', error),
   );
   const getDailySeconds = trackDailySeconds(storage);
-  const sessionController = createSessionController(services, storage, errorReporter);
+  const sessionController = createSessionController(
+    { services, storage, getWidgetStart },
+    errorReporter,
+  );
   const outputs = createOutputRegistry(sessionController, errorReporter);
   const isForeground = createObservable(services.appState.isForeground());
   services.appState.setChangeListener(isForeground.set);

@@ -18,6 +18,7 @@ import {
   type NotificationStatus,
 } from './notifications/notification-output';
 import { addSessionNotificationOutput } from './notifications/session-notification-output';
+import { getWidgetStart } from './presets/setups';
 import { createPurchases, type Purchases } from './purchases/purchases';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { deleteExpiredFiles } from './transfer/files';
@@ -29,7 +30,7 @@ export interface Application extends Core {
   isSessionScreenFocused: WritableObservable<boolean>;
   sound: Sound;
   sessionDeletion: SessionDeletion;
-  /** The session that was added by hand, while History confirms it. */
+  /** The session that was added manually, while History confirms it. */
   lastAddedSession: WritableObservable<Session | undefined>;
   purchases: Purchases;
   adPlayer: AdPlayer;
@@ -39,7 +40,7 @@ export interface Application extends Core {
 
 /** Runs outside React, because Android delivers actions to an app that has no screen mounted. */
 export function createApplication(services: Services): Application {
-  const core = createCore(services);
+  const core = createCore(services, getWidgetStart);
 
   const sound = addSoundOutput(core);
   const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);

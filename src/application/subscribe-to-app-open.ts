@@ -1,7 +1,7 @@
 import type { Core } from './core';
 
 /**
- * The listener runs once the store has loaded in the foreground, and at each return to it.
+ * The listener runs once the storage has loaded in the foreground, and at each return to it.
  * It does not run for a launch that only handles a notification or a widget.
  */
 export function subscribeToAppOpen({ storage, isForeground }: Core, listener: () => void): void {

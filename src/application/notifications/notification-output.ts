@@ -9,7 +9,7 @@ import { createObservable, type Observable } from '../../primitives/observable';
 import type { NotificationAccess } from '../../services/notifications';
 import type { Core } from '../core';
 
-/** `failed` means that the system refused a request. */
+/** `failed` means that the system rejected a request. */
 export type NotificationStatus = NotificationAccess | 'failed';
 
 /** `imminentBellAtMs` is the phase end, if any, at which the app is about to ring the bell itself. */
@@ -18,7 +18,7 @@ export function addNotificationOutput(
   imminentBellAtMs: Observable<number | undefined>,
 ): Observable<NotificationStatus> {
   const { clock, notifications } = services;
-  // No warning shows before the system has answered.
+  // No warning shows before the system has responded.
   const status = createObservable<NotificationStatus>('granted');
   // Android cancels the alarms of an app that is force-stopped, and they are still listed as
   // pending. Each launch therefore schedules them again.
@@ -27,24 +27,26 @@ export function addNotificationOutput(
   async function reconcileNotifications(access: NotificationAccess): Promise<void> {
     const pendingIds = await notifications.listPendingIds();
     const nowMs = clock.getNowMs();
-    const planned = planNotifications(
+    const plannedNotifications = planNotifications(
       storage.getValue('activeSession'),
       storage.getValue('settings'),
       nowMs,
       imminentBellAtMs.get(),
     );
-    const plannedIds = planned.map(({ id }) => id);
+    const plannedIds = plannedNotifications.map(({ id }) => id);
     // An unsaved session may lack a widget's command, whose notifications native code has set.
     // Only a phase end that both agree on can then change, such as its sound for the app's bell.
     const isSaved = !sessionController.isSavePending.get();
     const canChange = (id: string): boolean =>
       isSaved ||
-      [plannedIds, pendingIds].every((ids) => ids.some((other) => haveSameTimestamp(id, other)));
+      [plannedIds, pendingIds].every((ids) =>
+        ids.some((otherId) => haveSameTimestamp(id, otherId)),
+      );
     const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
     // iOS rejects every request without the permission.
     const hasPermission = access !== 'denied' && access !== 'unrequested';
-    const missing = hasPermission
-      ? planned.filter(({ id }) => !scheduledIds.includes(id) && canChange(id))
+    const unscheduledNotifications = hasPermission
+      ? plannedNotifications.filter(({ id }) => !scheduledIds.includes(id) && canChange(id))
       : [];
     const obsoleteIds = pendingIds.filter(
       (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs) && canChange(id),
@@ -52,7 +54,9 @@ export function addNotificationOutput(
 
     // All requests start at once, so that locking the phone cannot suspend the app between two.
     await Promise.all([
-      ...missing.map((notification) => notifications.scheduleNotification(notification)),
+      ...unscheduledNotifications.map((notification) =>
+        notifications.scheduleNotification(notification),
+      ),
       ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
     ]);
     if (hasPermission && isSaved) hasScheduledSinceLaunch = true;

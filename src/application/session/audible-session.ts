@@ -31,11 +31,11 @@ export function createAudibleSessionTracker(storage: Storage, clock: Clock): Aud
   return {
     audibleSession: { get: getAudibleSession, subscribe: unsavedStop.subscribe },
     applyStop: (action) => {
-      const before = getAudibleSession();
-      if (before?.status !== 'running') return;
+      const session = getAudibleSession();
+      if (session?.status !== 'running') return;
       const { id, status, isSoundscapeMuted } =
-        applyCommand(before, { ...action, timestampMs: clock.getNowMs() }) ?? before;
-      if (status !== 'running' || (isSoundscapeMuted && !before.isSoundscapeMuted)) {
+        applyCommand(session, { ...action, timestampMs: clock.getNowMs() }) ?? session;
+      if (status !== 'running' || (isSoundscapeMuted && !session.isSoundscapeMuted)) {
         unsavedStop.set({ id, status, isSoundscapeMuted });
       }
     },

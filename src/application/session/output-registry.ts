@@ -1,5 +1,7 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import type { Observable } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
-import type { Core } from '../core';
 import type { ErrorReporter } from '../error-reporter';
 import type { SessionController } from './session-controller';
 
@@ -62,26 +64,25 @@ interface ValueOutput<Value> {
  * widgets and notifications. Returns a function that requests a further run.
  */
 export function addValueOutput<Value>(
-  { outputs, isForeground }: Core,
+  { outputs, isForeground }: { outputs: OutputRegistry; isForeground: Observable<boolean> },
   { outputName, getValue, publishValue }: ValueOutput<Value>,
 ): () => void {
-  let publishedJson: string | undefined;
+  let lastPublished: { value: Value } | undefined;
 
-  // Opening the app restores a widget that the user dismissed or the system refused.
+  // Opening the app restores a value that the user dismissed or the system rejected.
   isForeground.subscribe(() => {
-    if (isForeground.get()) publishedJson = undefined;
+    if (isForeground.get()) lastPublished = undefined;
   });
 
   return outputs.addOutput(outputName, async () => {
     const value = getValue();
-    const json = JSON.stringify(value ?? null);
-    if (json === publishedJson) return;
-    publishedJson = json;
+    if (lastPublished && isDeepEqual(value, lastPublished.value)) return;
+    lastPublished = { value };
     try {
       await publishValue(value);
     } catch (error) {
       // A failed call may have been applied in part, so no value counts as published after it.
-      publishedJson = undefined;
+      lastPublished = undefined;
       throw error;
     }
   });

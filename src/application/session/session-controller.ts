@@ -1,4 +1,5 @@
 import type { ActiveSession } from '../../domain/session/active-session';
+import { createSetbackState, measureSetback } from '../../domain/session/clock-setback';
 import type { QueuedCommand, SessionAction } from '../../domain/session/command';
 import { getProgress } from '../../domain/session/progress';
 import type { SessionEvent } from '../../domain/session/session-state';
@@ -10,19 +11,16 @@ import {
   type Observable,
 } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
-import type { Services } from '../../services/services';
 import type { ErrorReporter } from '../error-reporter';
-import type { Storage } from '../storage/storage';
 import { createAudibleSessionTracker } from './audible-session';
 import { createCommandReader } from './command-reader';
-import { createSetbackTracker } from './setback-tracker';
-import { writeSessionUpdate } from './write-session-update';
+import { writeSessionUpdate, type SessionDependencies } from './write-session-update';
 
 const WRITE_RETRY_DELAY_MS = 5000;
 const READ_RETRY_DELAY_MS = 1000;
 
 export interface SessionController {
-  /** Stamps the action with the current time. It rejects, with no change, when the write fails. */
+  /** Applies `action` at the current time. It rejects, with no change, when the write fails. */
   dispatchAction: (action: SessionAction) => Promise<void>;
   /** Replays queued commands and logs a session that is over. It retries instead of rejecting. */
   refreshSession: () => Promise<void>;
@@ -30,7 +28,7 @@ export interface SessionController {
   isSavePending: Observable<boolean>;
   /** Why the last failed refresh failed, if the storage was the cause. */
   saveFault: Observable<StorageFault | undefined>;
-  /** What sound follows: the stored session, with a pause, end or mute that is not stored. */
+  /** The input of the sound output: the stored session, with any unsaved pause, end or mute. */
   audibleSession: Observable<ActiveSession | undefined>;
   /** The listener runs after every action and refresh, and so at every phase end. */
   subscribeToUpdates: Emitter<void>['subscribe'];
@@ -39,10 +37,10 @@ export interface SessionController {
 }
 
 export function createSessionController(
-  services: Services,
-  storage: Storage,
+  dependencies: SessionDependencies,
   errorReporter: ErrorReporter,
 ): SessionController {
+  const { services, storage } = dependencies;
   const { clock, commandQueue } = services;
   const { reportError } = errorReporter;
   const updates = createEmitter();
@@ -50,10 +48,14 @@ export function createSessionController(
   const isSavePending = createObservable(false);
   const saveFault = createObservable<StorageFault | undefined>(undefined);
   const enqueueTask = createTaskQueue();
-  const setbackTracker = createSetbackTracker(clock);
   const commandReader = createCommandReader(services, errorReporter);
   const { audibleSession, applyStop, releaseStop } = createAudibleSessionTracker(storage, clock);
+  let setbackState = createSetbackState(getClockOffsetMs());
   let cancelRefreshTimer: (() => void) | undefined;
+
+  function getClockOffsetMs(): number {
+    return Math.round(clock.getNowMs() - clock.getMonotonicMs());
+  }
 
   async function removeQueuedCommands(commands: QueuedCommand[]): Promise<void> {
     try {
@@ -89,11 +91,14 @@ export function createSessionController(
     queuedCommands: QueuedCommand[],
     action: SessionAction | undefined,
   ): Promise<SessionEvent[]> {
-    const setbackMs = setbackTracker.measureSetbackMs(queuedCommands.length > 0);
-    const update = { setbackMs, queuedCommands, action };
+    setbackState = measureSetback(setbackState, {
+      clockOffsetMs: getClockOffsetMs(),
+      hasUnsavedCommands: queuedCommands.length > 0,
+    });
+    const update = { setbackMs: setbackState.setbackMs, queuedCommands, action };
     try {
-      const newEvents = await writeSessionUpdate(storage, services, update);
-      setbackTracker.resetSetback();
+      const newEvents = await writeSessionUpdate(dependencies, update);
+      setbackState = createSetbackState(setbackState.clockOffsetMs);
       releaseStop(action ? [...queuedCommands, action] : queuedCommands);
       return newEvents;
     } catch (error) {

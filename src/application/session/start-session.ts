@@ -1,11 +1,14 @@
 import { presetSchema } from '../../domain/presets/preset';
+import { startFieldsSchema } from '../../domain/session/active-session';
 import type { StartAction } from '../../domain/session/command';
 import type { Mode } from '../../domain/session/mode';
 import type { Core } from '../core';
 import { requestNotificationAccess } from '../notifications/notification-access';
 import { getSetup, getSetupMix, getStartPreset } from '../presets/setups';
 
-interface StartOptions extends Pick<StartAction, 'preset' | 'mix' | 'preClarity'> {
+type DerivedField = 'type' | 'kind' | 'sessionId' | 'device' | 'utcOffsetMin';
+
+interface StartOptions extends Omit<StartAction, DerivedField> {
   /** Starts the break that follows the last round of `preset`. */
   isFinalBreak?: boolean;
 }
@@ -20,18 +23,18 @@ export function requestNotificationsForStart(core: Core): Promise<void> {
 /** Does nothing while another session is active. */
 export async function startSession(
   core: Core,
-  { isFinalBreak, ...options }: StartOptions,
+  { preset, mix, isFinalBreak, ...startFields }: StartOptions,
 ): Promise<void> {
   const { clock, device } = core.services;
   await requestNotificationsForStart(core);
+  const utcOffsetMin = clock.getUtcOffsetMin(clock.getNowMs());
   await core.sessionController.dispatchAction({
-    ...options,
+    ...startFieldsSchema.parse({ ...startFields, device: device.kind, utcOffsetMin }),
     type: 'start',
     kind: isFinalBreak ? 'finalBreak' : 'practice',
-    preset: presetSchema.parse(options.preset),
+    preset: presetSchema.parse(preset),
+    mix,
     sessionId: device.createUuid(),
-    device: device.kind,
-    utcOffsetMin: clock.getUtcOffsetMin(clock.getNowMs()),
   });
 }
 

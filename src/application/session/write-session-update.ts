@@ -1,5 +1,5 @@
-import { applyClockSetback } from '../../domain/session/active-session';
-import type { QueuedCommand, SessionAction } from '../../domain/session/command';
+import { applyClockSetback } from '../../domain/session/clock-setback';
+import type { QueuedCommand, SessionAction, StartAction } from '../../domain/session/command';
 import { buildLoggedSession } from '../../domain/session/session-result';
 import {
   advanceState,
@@ -9,12 +9,18 @@ import {
   type SessionState,
 } from '../../domain/session/session-state';
 import type { Services } from '../../services/services';
-import { getWidgetStart } from '../presets/setups';
 import type { Storage } from '../storage/storage';
 import type { Transaction } from '../storage/transaction';
 
 // The ids of earlier replays, kept in case native code delivers a command again.
 const RETAINED_COMMAND_ID_COUNT = 200;
+
+export interface SessionDependencies {
+  services: Services;
+  storage: Storage;
+  /** Returns what a queued `start` command runs. */
+  getWidgetStart: (core: { storage: Storage }) => Pick<StartAction, 'preset' | 'mix'>;
+}
 
 interface SessionUpdate {
   /** How far the wall clock was set back since the previous update. */
@@ -43,8 +49,7 @@ function writeEvent(transaction: Transaction, event: SessionEvent): void {
  * the finished ones and the replayed ids, so a kill can neither lose nor repeat any of them.
  */
 export function writeSessionUpdate(
-  storage: Storage,
-  { clock, device }: Services,
+  { services: { clock, device }, storage, getWidgetStart }: SessionDependencies,
   { setbackMs, queuedCommands, action }: SessionUpdate,
 ): Promise<SessionEvent[]> {
   return storage.runTransaction((transaction) => {

@@ -10,24 +10,24 @@ import { BELLS } from '../sound/bell';
 import { listBellCues } from '../sound/session-cues';
 import { planNotifications } from './phase-notifications';
 
-const bellChoice = fc.constantFrom(...BELLS, 'none' as const);
-const sitPreset = fc
+const bellChoiceArbitrary = fc.constantFrom(...BELLS, 'none' as const);
+const meditatePresetArbitrary = fc
   .record({
-    startBell: bellChoice,
-    endBell: bellChoice,
+    startBell: bellChoiceArbitrary,
+    endBell: bellChoiceArbitrary,
     settleSec: fc.constantFrom(0, 30),
     fadeSec: fc.constantFrom(0, 60),
     kind: fc.constantFrom('countdown' as const, 'open' as const),
   })
   .map(buildMeditatePreset);
-const anyPreset = fc.oneof(
-  sitPreset,
+const presetArbitrary = fc.oneof(
+  meditatePresetArbitrary,
   fc.integer({ min: 1, max: 6 }).map((cycles) => buildFocusPreset({ cycles })),
   fc.constant(buildBreathePreset()),
 );
 
 test('the notifications play the bells that the app itself would ring', () => {
-  const property = fc.property(anyPreset, bellChoice, (preset, phaseBell) => {
+  const property = fc.property(presetArbitrary, bellChoiceArbitrary, (preset, phaseBell) => {
     const session = buildActiveSession(preset, 0);
     const expectedBells = listBellCues(session, { phaseBell, bellVolume: 80 }, 0).map(
       ({ startMs, bell }) => [startMs, bell],

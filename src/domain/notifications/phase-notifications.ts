@@ -1,11 +1,7 @@
 import { isDriftOff } from '../presets/preset';
-import {
-  AUTO_RESUME_WINDOW_MS,
-  getTimeline,
-  getTimestampMs,
-  type ActiveSession,
-} from '../session/active-session';
+import { AUTO_RESUME_WINDOW_MS, getTimeline, type ActiveSession } from '../session/active-session';
 import type { Mode } from '../session/mode';
+import { buildSchedule } from '../session/schedule';
 import { describeRound, isBreak, isPractice, type Phase } from '../session/timeline';
 import type { Settings } from '../settings/settings';
 import type { Bell, BellChoice } from '../sound/bell';
@@ -22,7 +18,7 @@ const PAUSE_NOTICE_DELAY_MS = 5 * SECOND_MS;
 // The app can reach a phase end a moment before the system delivers its notification.
 const DELIVERY_GRACE_MS = MINUTE_MS;
 
-/** The longest sound file. Android stops the sound of a notification that is dismissed. */
+/** The length of the longest sound file. Android stops the sound of a notification that is dismissed. */
 export const MAX_ALERT_SOUND_SEC = 10;
 
 const COMPLETION_TITLES: Record<Mode, string> = {
@@ -62,11 +58,11 @@ export function getAlertText(session: ActiveSession, phase: Phase): AlertText {
   if (!nextPhase) return { title: COMPLETION_TITLES[preset.mode], body: 'Your session has ended.' };
   if (preset.mode !== 'focus') return { title: 'Meditation begins', body: 'Settle-in is over.' };
 
-  const length = formatDuration(nextPhase.durationMs / SECOND_MS);
-  const round = describeRound(nextPhase, preset);
+  const durationText = formatDuration(nextPhase.durationMs / SECOND_MS);
+  const roundText = describeRound(nextPhase, preset);
   return isBreak(nextPhase)
-    ? { title: 'Time for a break', body: `${round} is done. Rest for ${length}.` }
-    : { title: 'Back to focus', body: `${round}, ${length}.` };
+    ? { title: 'Time for a break', body: `${roundText} is done. Rest for ${durationText}.` }
+    : { title: 'Back to focus', body: `${roundText}, ${durationText}.` };
 }
 
 function getAlertSound(
@@ -74,13 +70,13 @@ function getAlertSound(
   phase: Phase,
   settings: BellSettings,
 ): AlertSound {
-  const getBellOr = (bell: BellChoice, fallback: AlertSound): AlertSound =>
+  const getBellOrFallback = (bell: BellChoice, fallback: AlertSound): AlertSound =>
     bell === 'none' || settings.bellVolume === 0 ? fallback : bell;
 
-  if (preset.mode !== 'meditate') return getBellOr(settings.phaseBell, 'vibration');
-  // The end of the settle-in asks nothing of the user, so a vibration would only disturb the sit.
-  if (!isPractice(phase)) return getBellOr(preset.startBell, 'silent');
-  return isDriftOff(preset) ? 'silent' : getBellOr(preset.endBell, 'vibration');
+  if (preset.mode !== 'meditate') return getBellOrFallback(settings.phaseBell, 'vibration');
+  // The end of the settle-in needs no action, so a vibration would only disturb the meditation.
+  if (!isPractice(phase)) return getBellOrFallback(preset.startBell, 'silent');
+  return isDriftOff(preset) ? 'silent' : getBellOrFallback(preset.endBell, 'vibration');
 }
 
 /** Returns the alert that marks the end of `phase`. */
@@ -126,19 +122,17 @@ export function planNotifications(
   bellAtMs?: number,
 ): PhaseNotification[] {
   if (!session) return [];
-  if (session.status !== 'running') {
-    return planPauseNotices(session, settings).filter(({ timestampMs }) => timestampMs > nowMs);
-  }
-  return getTimeline(session)
-    .filter(({ endMs }) => endMs !== Infinity && endMs > session.anchorElapsedMs)
-    .map((phase) => {
-      const timestampMs = getTimestampMs(session, phase.endMs);
+  const phaseEndNotifications = buildSchedule(session)
+    .filter(({ end }) => end !== 'open')
+    .map((phase): PhaseNotification => {
       const alert = getPhaseAlert(session, phase, settings);
-      const sound = timestampMs === bellAtMs ? 'silent' : alert.sound;
-      const id = [ID_PREFIX, timestampMs, session.id, phase.index, sound].join(ID_SEPARATOR);
-      return { ...alert, sound, timestampMs, id };
-    })
-    .filter(({ timestampMs }) => timestampMs > nowMs);
+      const sound = phase.endAtMs === bellAtMs ? 'silent' : alert.sound;
+      const id = [ID_PREFIX, phase.endAtMs, session.id, phase.index, sound].join(ID_SEPARATOR);
+      return { ...alert, sound, timestampMs: phase.endAtMs, id };
+    });
+  return [...phaseEndNotifications, ...planPauseNotices(session, settings)].filter(
+    ({ timestampMs }) => timestampMs > nowMs,
+  );
 }
 
 function parseTimestampMs(notificationId: string): number {
@@ -159,7 +153,7 @@ export function isPauseNotice(notificationId: string): boolean {
   return notificationId.split(ID_SEPARATOR).includes(PAUSE_ID_PART);
 }
 
-/** The system displays the latest alert alone, and only until the user opens the app. */
+/** The system displays only the latest alert, until the user opens the app. */
 export function listStaleAlertIds(
   displayedIds: string[],
   nowMs: number,

@@ -29,10 +29,12 @@ test('offers to skip a break', () => {
   expect(content?.actions).toEqual(['pause', 'skipBreak']);
 });
 
-test('offers only a pause in an open-ended sit', () => {
-  const openSit = buildActiveSession(buildMeditatePreset({ kind: 'open' }));
+test('offers only a pause in an open-ended meditation', () => {
+  const openMeditation = buildActiveSession(buildMeditatePreset({ kind: 'open' }));
 
-  expect(getSessionNotificationContent(openSit, MINUTE_MS, false)?.actions).toEqual(['pause']);
+  expect(getSessionNotificationContent(openMeditation, MINUTE_MS, false)?.actions).toEqual([
+    'pause',
+  ]);
 });
 
 test('states the time left in place of the clock while paused', () => {
@@ -46,7 +48,7 @@ test('states the time left in place of the clock while paused', () => {
   });
 });
 
-test('stays while the end bell rings out', () => {
+test('stays while the end bell decays', () => {
   expect(getSessionNotificationContent(undefined, 0, true)?.title).toBe('Session ended');
 });
 

@@ -3,16 +3,24 @@ import { z } from 'zod';
 import { presetSchema } from '../presets/preset';
 import { mixRecipeSchema } from '../sound/mix-recipe';
 import { MINUTE_MS } from '../time/units';
-import { timestampMsSchema } from '../validation/field-schemas';
+import { idSchema, timestampMsSchema } from '../validation/field-schemas';
 import { sessionSchema } from './session';
 import { buildFinalBreakTimeline, buildTimeline, type Phase } from './timeline';
+
+/** The fields that pass unchanged from the start action to the logged session. */
+export const startFieldsSchema = sessionSchema.pick({
+  utcOffsetMin: true,
+  device: true,
+  preClarity: true,
+});
 
 /**
  * The stored record of the session in progress. It changes only when a command is applied:
  * every deadline follows from the anchor, so nothing counts ticks.
  */
 const currentSchema = z.object({
-  ...sessionSchema.pick({ id: true, utcOffsetMin: true, device: true, preClarity: true }).shape,
+  ...startFieldsSchema.shape,
+  id: idSchema,
   startedAtMs: timestampMsSchema,
   /** Copies, so that editing or deleting the originals does not affect the session. */
   preset: presetSchema,
@@ -46,17 +54,6 @@ export function getTimeline({ preset, kind, durationOverrides }: ActiveSession):
   return kind === 'finalBreak' && preset.mode === 'focus'
     ? buildFinalBreakTimeline(preset, durationOverrides)
     : buildTimeline(preset, durationOverrides);
-}
-
-/** Moves the session's instants back with the wall clock, so that its progress stays the same. */
-export function applyClockSetback(session: ActiveSession, setbackMs: number): ActiveSession {
-  if (setbackMs === 0) return session;
-  return {
-    ...session,
-    startedAtMs: session.startedAtMs - setbackMs,
-    anchorAtMs: session.anchorAtMs - setbackMs,
-    interruptedAtMs: session.interruptedAtMs && session.interruptedAtMs - setbackMs,
-  };
 }
 
 /** Returns the timeline offset at `nowMs`. A clock setback never moves it before the anchor. */

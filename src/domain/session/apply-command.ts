@@ -10,17 +10,16 @@ export function canExtendPhase({ kind, end }: Phase): boolean {
   return end === 'timed' && (kind === 'work' || kind === 'meditate');
 }
 
-export function createActiveSession(action: StartAction, timestampMs: number): ActiveSession {
+export function createActiveSession(
+  { type, sessionId, kind = 'practice', ...fields }: StartAction,
+  timestampMs: number,
+): ActiveSession {
   return {
-    id: action.sessionId,
+    ...fields,
+    id: sessionId,
+    kind,
     startedAtMs: timestampMs,
-    utcOffsetMin: action.utcOffsetMin,
-    device: action.device,
-    preset: action.preset,
-    mix: action.mix,
     isSoundscapeMuted: false,
-    preClarity: action.preClarity,
-    kind: action.kind ?? 'practice',
     durationOverrides: {},
     status: 'running',
     anchorAtMs: timestampMs,
@@ -64,45 +63,45 @@ function endWithLength(
 /** Returns `session` itself when the command does not apply to it. */
 export function applyCommand(
   session: ActiveSession | undefined,
-  command: Command,
+  { timestampMs, ...action }: Command,
 ): ActiveSession | undefined {
-  if (command.type === 'start') return session ?? createActiveSession(command, command.timestampMs);
+  if (action.type === 'start') return session ?? createActiveSession(action, timestampMs);
   if (!session) return undefined;
 
-  const progress = getProgress(session, command.timestampMs);
+  const progress = getProgress(session, timestampMs);
   if (progress.isOver) return session;
 
   const { phase, elapsedMs } = progress;
-  const anchored = { ...session, anchorAtMs: command.timestampMs, anchorElapsedMs: elapsedMs };
+  const anchoredSession = { ...session, anchorAtMs: timestampMs, anchorElapsedMs: elapsedMs };
 
-  switch (command.type) {
+  switch (action.type) {
     case 'pause':
       // The user's pause replaces that of an interruption, and so is never resumed automatically.
       if (session.interruptedAtMs !== undefined) return { ...session, interruptedAtMs: undefined };
-      return session.status === 'running' ? { ...anchored, status: 'paused' } : session;
+      return session.status === 'running' ? { ...anchoredSession, status: 'paused' } : session;
     case 'resume':
-      return session.status === 'paused' ? resumeSession(anchored) : session;
+      return session.status === 'paused' ? resumeSession(anchoredSession) : session;
     case 'beginInterruption':
       if (session.status !== 'running') return session;
-      return { ...anchored, status: 'paused', interruptedAtMs: command.timestampMs };
+      return { ...anchoredSession, status: 'paused', interruptedAtMs: timestampMs };
     case 'endInterruption':
-      if (getAutoResumeRemainingMs(session, command.timestampMs) === 0) return session;
-      return resumeSession(anchored);
+      if (getAutoResumeRemainingMs(session, timestampMs) === 0) return session;
+      return resumeSession(anchoredSession);
     case 'skipBreak':
       if (!isBreak(phase)) return session;
-      return setPhaseDuration(anchored, phase, elapsedMs - phase.startMs);
+      return setPhaseDuration(anchoredSession, phase, elapsedMs - phase.startMs);
     case 'extend':
       if (!canExtendPhase(phase)) return session;
-      return setPhaseDuration(anchored, phase, phase.durationMs + EXTENSION_MIN * MINUTE_MS);
+      return setPhaseDuration(anchoredSession, phase, phase.durationMs + EXTENSION_MIN * MINUTE_MS);
     case 'setMix':
-      return { ...session, mix: command.mix };
+      return { ...session, mix: action.mix };
     case 'setSoundscapeMuted':
-      return { ...session, isSoundscapeMuted: command.isMuted };
+      return { ...session, isSoundscapeMuted: action.isMuted };
     case 'end':
-      return { ...anchored, status: 'ended' };
+      return { ...anchoredSession, status: 'ended' };
     case 'endWithFinishedRounds':
-      return endWithFinishedRounds(anchored, progress);
+      return endWithFinishedRounds(anchoredSession, progress);
     case 'endWithLength':
-      return endWithLength(anchored, progress, command.actualSec);
+      return endWithLength(anchoredSession, progress, action.actualSec);
   }
 }

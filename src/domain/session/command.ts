@@ -3,19 +3,15 @@ import { z } from 'zod';
 import type { Preset } from '../presets/preset';
 import type { MixRecipe } from '../sound/mix-recipe';
 import { idSchema } from '../validation/field-schemas';
-import type { ActiveSession } from './active-session';
-import type { DeviceKind } from './session';
+import type { ActiveSession, startFieldsSchema } from './active-session';
 
-export interface StartAction {
+export interface StartAction extends z.infer<typeof startFieldsSchema> {
   type: 'start';
   sessionId: string;
   preset: Preset;
   mix?: MixRecipe;
-  preClarity?: number;
   /** The default is `practice`. */
   kind?: ActiveSession['kind'];
-  device: DeviceKind;
-  utcOffsetMin: number;
 }
 
 export type SessionAction =
@@ -31,9 +27,9 @@ export type SessionAction =
   | { type: 'setMix'; mix: MixRecipe }
   | { type: 'setSoundscapeMuted'; isMuted: boolean }
   | { type: 'end' }
-  /** Ends a focus session with its plan cut down to the finished work blocks. */
+  /** Ends a focus session with its plan shortened to the finished work blocks. */
   | { type: 'endWithFinishedRounds' }
-  /** Ends an open-ended sit that was left running, with the length that the user states. */
+  /** Ends the session in an `open` phase, whose length the user states as `actualSec`. */
   | { type: 'endWithLength'; actualSec: number };
 
 export type Command = SessionAction & { timestampMs: number };

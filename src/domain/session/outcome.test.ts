@@ -1,4 +1,14 @@
-import { getOutcome } from './outcome';
+import {
+  buildActiveSession,
+  buildFocusPreset,
+  buildMeditatePreset,
+} from '../../../test/builders/records';
+import { MINUTE_MS } from '../time/units';
+import { getEndOptions, getOutcome } from './outcome';
+import { getProgress } from './progress';
+
+const pomodoro = buildActiveSession(buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 }));
+const openMeditation = buildActiveSession(buildMeditatePreset({ kind: 'open', settleSec: 60 }));
 
 test.each([
   [59, 60, 'discarded'],
@@ -11,3 +21,26 @@ test.each([
 ])('%i s of a plan of %s s is %s', (actualSec, plannedSec, expectedOutcome) => {
   expect(getOutcome(actualSec, plannedSec)).toBe(expectedOutcome);
 });
+
+test('offers to keep the finished rounds of a session that would be abandoned', () => {
+  expect(getEndOptions(getProgress(pomodoro, 95 * MINUTE_MS))).toMatchObject({
+    outcome: 'abandoned',
+    keepableRoundCount: 3,
+  });
+});
+
+test('does not offer to keep rounds of a session that would be completed', () => {
+  expect(getEndOptions(getProgress(pomodoro, 110 * MINUTE_MS)).keepableRoundCount).toBe(0);
+});
+
+test.each([
+  [241, false],
+  [242, true],
+])(
+  'at minute %i of an open-ended meditation with a settle-in, isTimerForgotten is %s',
+  (minute, expected) => {
+    const { isTimerForgotten } = getEndOptions(getProgress(openMeditation, minute * MINUTE_MS));
+
+    expect(isTimerForgotten).toBe(expected);
+  },
+);

@@ -1,8 +1,9 @@
-import { MEDITATE_MINUTES_RANGE } from '../presets/preset';
+import { SECOND_MS } from '../time/units';
 import type { Progress } from './progress';
 
 export const MIN_LOGGED_SEC = 60;
 const COMPLETION_PERCENT = 90;
+const FORGOTTEN_TIMER_THRESHOLD_SEC = 4 * 60 * 60;
 
 export const OUTCOMES = ['discarded', 'abandoned', 'completed'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
@@ -19,15 +20,17 @@ interface EndOptions {
   outcome: Outcome;
   /** The number of finished rounds that the user may keep as a completed session, or 0. */
   keepableRoundCount: number;
-  /** True for an open-ended sit so long that the timer was probably forgotten. */
+  /** True when an `open` phase has run for so long that the dialog asks for its actual length. */
   isTimerForgotten: boolean;
 }
 
-export function getEndOptions({ actualSec, plannedSec, finishedRoundCount }: Progress): EndOptions {
+export function getEndOptions(progress: Progress): EndOptions {
+  const { phase, elapsedMs, actualSec, plannedSec, finishedRoundCount } = progress;
   const outcome = getOutcome(actualSec, plannedSec);
+  const phaseElapsedSec = Math.floor((elapsedMs - phase.startMs) / SECOND_MS);
   return {
     outcome,
     keepableRoundCount: outcome === 'abandoned' ? finishedRoundCount : 0,
-    isTimerForgotten: plannedSec === undefined && actualSec > MEDITATE_MINUTES_RANGE.max * 60,
+    isTimerForgotten: phase.end === 'open' && phaseElapsedSec > FORGOTTEN_TIMER_THRESHOLD_SEC,
   };
 }

@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { isDriftOff, presetSchema } from '../presets/preset';
 import { HOUR_MS } from '../time/units';
 import { idSchema, timestampMsSchema } from '../validation/field-schemas';
-import { getTimestampMs, type ActiveSession } from './active-session';
+import { getTimestampMs, startFieldsSchema, type ActiveSession } from './active-session';
 import { getOutcome, OUTCOMES } from './outcome';
 import { getProgress } from './progress';
 import { sessionSchema, type Session } from './session';
 
-// A later answer would no longer describe the effect of the session.
+// A later rating would no longer describe the effect of the session.
 const MAX_CHECK_IN_DELAY_MS = HOUR_MS;
 
 /** How a session ended. It is stored until the user closes the summary. */
@@ -47,19 +47,17 @@ export function buildLoggedSession(
   if (result.outcome === 'discarded') return undefined;
   const endedAt = new Date(result.endedAtMs).toISOString();
   return {
+    ...startFieldsSchema.parse(session),
     id: session.id,
     mode: session.preset.mode,
     presetId: session.preset.id,
     mixId: session.mix?.id,
     startedAt: new Date(session.startedAtMs).toISOString(),
     endedAt,
-    utcOffsetMin: session.utcOffsetMin,
     plannedSec: result.plannedSec,
     actualSec: result.actualSec,
     status: result.outcome,
-    preClarity: session.preClarity,
     note: '',
-    device: session.device,
     updatedAt: endedAt,
   };
 }

@@ -30,7 +30,7 @@ test('keeps actualSec between 0 and plannedSec however the wall clock moves', ()
   );
 });
 
-test('leaves room for actualSec between the start and the end however the wall clock moves', () => {
+test('ends at least actualSec after the start however the wall clock moves', () => {
   fc.assert(
     fc.property(resultUnderClockJumpsArbitrary, ({ actualSec, endedAtMs }) => {
       expect(endedAtMs).toBeGreaterThanOrEqual(actualSec * 1000);

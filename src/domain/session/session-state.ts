@@ -1,5 +1,6 @@
-import { applyClockSetback, type ActiveSession } from './active-session';
+import type { ActiveSession } from './active-session';
 import { applyCommand } from './apply-command';
+import { applyClockSetback } from './clock-setback';
 import type { Command, QueuedCommand, StartAction } from './command';
 import { getProgress } from './progress';
 import { getSessionResult, type SessionResult } from './session-result';
@@ -22,19 +23,19 @@ export function advanceState(state: SessionState, nowMs: number): SessionState {
     const result = getSessionResult(session, nowMs);
     return { activeSession: undefined, events: [...events, { type: 'finished', session, result }] };
   }
-  // After a setback that no process measured, the timer would stall until the clock caught up.
+  // After a setback that no process measured, the timer would stop until `anchorAtMs`.
   if (nowMs < session.anchorAtMs) {
-    const moved = applyClockSetback(session, session.anchorAtMs - nowMs);
-    return { activeSession: { ...moved, startedAtMs: session.startedAtMs }, events };
+    const movedSession = applyClockSetback(session, session.anchorAtMs - nowMs);
+    return { activeSession: { ...movedSession, startedAtMs: session.startedAtMs }, events };
   }
   return state;
 }
 
 export function runCommand(state: SessionState, command: Command): SessionState {
-  const before = advanceState(state, command.timestampMs);
-  const activeSession = applyCommand(before.activeSession, command);
-  const events = [...before.events];
-  if (activeSession && !before.activeSession)
+  const previousState = advanceState(state, command.timestampMs);
+  const activeSession = applyCommand(previousState.activeSession, command);
+  const events = [...previousState.events];
+  if (activeSession && !previousState.activeSession)
     events.push({ type: 'started', session: activeSession });
   return advanceState({ activeSession, events }, command.timestampMs);
 }
@@ -43,7 +44,7 @@ export function runCommand(state: SessionState, command: Command): SessionState 
 export function replayQueuedCommand(
   state: SessionState,
   { type, sessionId, timestampMs }: QueuedCommand,
-  startFields: Omit<StartAction, 'type' | 'sessionId'>,
+  startOptions: Omit<StartAction, 'type' | 'sessionId'>,
 ): SessionState {
   const { activeSession } = state;
   if (activeSession && timestampMs < activeSession.anchorAtMs) return state;
@@ -52,7 +53,7 @@ export function replayQueuedCommand(
   if (type === 'start') {
     return isForActiveSession
       ? state
-      : runCommand(state, { ...startFields, type, sessionId, timestampMs });
+      : runCommand(state, { ...startOptions, type, sessionId, timestampMs });
   }
   return isForActiveSession ? runCommand(state, { type, timestampMs }) : state;
 }

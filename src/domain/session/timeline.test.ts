@@ -27,7 +27,7 @@ test('makes the final break long after a fourth round', () => {
   expect(timeline).toMatchObject([{ kind: 'longBreak', endMs: 20 * MINUTE_MS }]);
 });
 
-test('puts the settle-in before the sit', () => {
+test('puts the settle-in before the meditation', () => {
   const timeline = buildTimeline(buildMeditatePreset({ settleSec: 30, durationMin: 10 }));
 
   expect(timeline).toMatchObject([
@@ -36,6 +36,6 @@ test('puts the settle-in before the sit', () => {
   ]);
 });
 
-test('gives an open-ended sit no end', () => {
+test('gives an open-ended meditation no end', () => {
   expect(buildTimeline(buildMeditatePreset({ kind: 'open' }))).toMatchObject([{ endMs: Infinity }]);
 });

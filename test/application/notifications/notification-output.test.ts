@@ -95,7 +95,7 @@ test.each([
   expect(listPendingMinutes(services)).toEqual([4]);
 });
 
-test('ends a drift-off sit with a silent notification', async () => {
+test('ends a drift-off meditation with a silent notification', async () => {
   const { services } = await launchWithSession(buildMeditatePreset({ fadeSec: 60 }));
 
   expect(services.notifications.pending).toMatchObject([{ sound: 'silent' }]);

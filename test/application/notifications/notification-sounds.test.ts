@@ -14,7 +14,7 @@ import { launchWithSession } from '../../harness/launch-with-session';
 import { launchWithSound } from '../../harness/launch-with-sound';
 
 const ONE_ROUND = buildFocusPreset({ workMin: 25, cycles: 1 });
-const SIT = buildMeditatePreset({ settleSec: 30, startBell: 'tingsha', endBell: 'gong' });
+const MEDITATION = buildMeditatePreset({ settleSec: 30, startBell: 'tingsha', endBell: 'gong' });
 
 async function launchWithSettings(preset: Preset, settings: Partial<BellSettings>) {
   const { services, application } = await launchWithSession(preset);
@@ -26,11 +26,16 @@ async function launchWithSettings(preset: Preset, settings: Partial<BellSettings
 test.each<[string, Preset, Partial<BellSettings>, string[]]>([
   ['focus plays the phase bell', ONE_ROUND, { phaseBell: 'woodblock' }, ['woodblock']],
   ['breathwork plays the phase bell', buildBreathePreset(), { phaseBell: 'gong' }, ['gong']],
-  ['a sit plays its own bells', SIT, { phaseBell: 'none' }, ['tingsha', 'gong']],
+  ['a meditation plays its own bells', MEDITATION, { phaseBell: 'none' }, ['tingsha', 'gong']],
   ['a phase bell of None only vibrates', ONE_ROUND, { phaseBell: 'none' }, ['vibration']],
-  ['an end bell of None only vibrates', { ...SIT, endBell: 'none' }, {}, ['tingsha', 'vibration']],
-  ['a start bell of None is silent', { ...SIT, startBell: 'none' }, {}, ['silent', 'gong']],
-  ['a bell volume of 0 counts as None', SIT, { bellVolume: 0 }, ['silent', 'vibration']],
+  [
+    'an end bell of None only vibrates',
+    { ...MEDITATION, endBell: 'none' },
+    {},
+    ['tingsha', 'vibration'],
+  ],
+  ['a start bell of None is silent', { ...MEDITATION, startBell: 'none' }, {}, ['silent', 'gong']],
+  ['a bell volume of 0 counts as None', MEDITATION, { bellVolume: 0 }, ['silent', 'vibration']],
 ])('%s', async (_description, preset, settings, expectedSounds) => {
   const { notifications } = await launchWithSettings(preset, settings);
 

@@ -6,7 +6,7 @@ import { launchApplication } from '../../harness/launch-application';
 import { launchWithSession } from '../../harness/launch-with-session';
 
 const TWO_ROUNDS = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 2 });
-const SIT_WITH_BELLS = buildMeditatePreset({ durationMin: 10, intervalMin: 5 });
+const MEDITATION_WITH_BELLS = buildMeditatePreset({ durationMin: 10, intervalMin: 5 });
 
 async function relaunchInBackground(elapsedMs: number) {
   const { services } = await launchWithSession(TWO_ROUNDS);
@@ -97,13 +97,13 @@ describe('the foreground service', () => {
   });
 
   test('runs for a session with audio', async () => {
-    const { services } = await launchWithSession(SIT_WITH_BELLS);
+    const { services } = await launchWithSession(MEDITATION_WITH_BELLS);
 
     expect(services.sessionNotification.content?.isUsingAudio).toBe(true);
   });
 
-  test('continues while the end bell rings out', async () => {
-    const { services } = await launchWithSession(SIT_WITH_BELLS);
+  test('continues while the end bell decays', async () => {
+    const { services } = await launchWithSession(MEDITATION_WITH_BELLS);
 
     await services.clock.advanceTime(10 * MINUTE_MS);
 
@@ -114,7 +114,7 @@ describe('the foreground service', () => {
   });
 
   test('stops when the audio device is released', async () => {
-    const { services } = await launchWithSession(SIT_WITH_BELLS);
+    const { services } = await launchWithSession(MEDITATION_WITH_BELLS);
     await services.clock.advanceTime(10 * MINUTE_MS);
 
     services.audio.releaseDevice();

@@ -60,33 +60,9 @@ test('does not log the final break', async () => {
   expect(application.storage.getRecords('sessions')).toHaveLength(1);
 });
 
-test('keeps running when a pause cannot be stored', async () => {
-  const { services, application } = await launchWithSession(SINGLE_BLOCK);
-  services.database.isDiskFull = true;
-
-  await expect(application.sessionController.dispatchAction({ type: 'pause' })).rejects.toThrow(
-    'disk is full',
-  );
-
-  expect(application.storage.getValue('activeSession')?.status).toBe('running');
-});
-
-test('logs a session that ended on a full disk once a write succeeds', async () => {
-  const { services, application } = await launchWithSession(SINGLE_BLOCK);
-  services.database.isDiskFull = true;
-  await services.clock.advanceTime(26 * MINUTE_MS);
-
-  services.database.isDiskFull = false;
-  await services.clock.advanceTime(5000);
-
-  expect(application.storage.getRecords('sessions')).toMatchObject([
-    { endedAt: '2026-06-15T13:25:00.000Z' },
-  ]);
-});
-
 test('logs the session although an output throws', async () => {
   const { services, application } = await launchWithSession(SINGLE_BLOCK);
-  application.outputs.addOutput('broken', () => Promise.reject(new Error('output failed')));
+  application.outputs.addOutput('failing', () => Promise.reject(new Error('output failed')));
   services.appState.setForeground(false);
 
   await services.clock.advanceTime(25 * MINUTE_MS);

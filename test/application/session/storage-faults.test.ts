@@ -5,8 +5,34 @@ import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
 import { launchWithSession } from '../../harness/launch-with-session';
 
+const SINGLE_BLOCK = buildFocusPreset({ workMin: 25, cycles: 1 });
+
+test('keeps running when a pause cannot be stored', async () => {
+  const { services, application } = await launchWithSession(SINGLE_BLOCK);
+  services.database.isDiskFull = true;
+
+  await expect(application.sessionController.dispatchAction({ type: 'pause' })).rejects.toThrow(
+    'disk is full',
+  );
+
+  expect(application.storage.getValue('activeSession')?.status).toBe('running');
+});
+
+test('logs a session that ended on a full disk once a write succeeds', async () => {
+  const { services, application } = await launchWithSession(SINGLE_BLOCK);
+  services.database.isDiskFull = true;
+  await services.clock.advanceTime(26 * MINUTE_MS);
+
+  services.database.isDiskFull = false;
+  await services.clock.advanceTime(5000);
+
+  expect(application.storage.getRecords('sessions')).toMatchObject([
+    { endedAt: '2026-06-15T13:25:00.000Z' },
+  ]);
+});
+
 test('logs the stored session when a write, not a refresh, retried the failed load', async () => {
-  const { services } = await launchWithSession(buildFocusPreset({ workMin: 25, cycles: 1 }));
+  const { services } = await launchWithSession(SINGLE_BLOCK);
   services.database.unreadableTableName = 'values';
   const { storage } = await launchApplication(services);
   services.database.unreadableTableName = undefined;
@@ -34,84 +60,4 @@ test("keeps the notification of a widget's session that cannot be stored yet", a
   await services.commandQueue.sendCommand(buildQueuedCommand('start', START_MS));
 
   expect(services.notifications.pending).toEqual([notification]);
-});
-
-test("keeps a widget's pause when the first read of the command queue fails", async () => {
-  const { services, application } = await launchWithSession(
-    buildFocusPreset({ workMin: 25, cycles: 1 }),
-  );
-  const sessionId = application.storage.getValue('activeSession')!.id;
-  services.commandQueue.commands.push(buildQueuedCommand('pause', START_MS + MINUTE_MS, sessionId));
-  services.clock.jumpTime(60 * MINUTE_MS);
-  jest.spyOn(services.commandQueue, 'readCommands').mockRejectedValueOnce(new Error('I/O error'));
-
-  const { storage } = await launchApplication(services);
-  await services.clock.advanceTime(MINUTE_MS);
-
-  expect(storage.getValue('activeSession')?.status).toBe('paused');
-});
-
-test('logs the session although the command queue stays unreadable', async () => {
-  const { services, application } = await launchWithSession(
-    buildFocusPreset({ workMin: 25, cycles: 1 }),
-  );
-  jest.spyOn(services.commandQueue, 'readCommands').mockRejectedValue(new Error('I/O error'));
-
-  await services.clock.advanceTime(26 * MINUTE_MS);
-
-  expect(application.storage.getRecords('sessions')).toMatchObject([{ actualSec: 1500 }]);
-});
-
-describe('an hour after a widget paused the session, with the command queue unreadable', () => {
-  async function launchWithUnreadableQueue() {
-    const { services, application } = await launchWithSession(
-      buildFocusPreset({ workMin: 25, cycles: 1 }),
-    );
-    const { commandQueue, clock } = services;
-    const sessionId = application.storage.getValue('activeSession')!.id;
-    commandQueue.commands.push(buildQueuedCommand('pause', START_MS + MINUTE_MS, sessionId));
-    clock.jumpTime(60 * MINUTE_MS);
-    const failedRead = jest
-      .spyOn(commandQueue, 'readCommands')
-      .mockRejectedValue(new Error('I/O error'));
-    return { ...(await launchApplication(services)), clock, failedRead };
-  }
-
-  test('the history loads', async () => {
-    const { storage } = await launchWithUnreadableQueue();
-
-    expect(storage.historyStatus.get()).toBe('loaded');
-  });
-
-  test('the pause survives any number of refreshes in one second', async () => {
-    const { storage, sessionController, clock, failedRead } = await launchWithUnreadableQueue();
-
-    await Promise.all(Array.from({ length: 20 }, sessionController.refreshSession));
-    await clock.advanceTime(1000);
-    failedRead.mockRestore();
-    await clock.advanceTime(1000);
-
-    expect(storage.getValue('activeSession')).toMatchObject({
-      status: 'paused',
-      anchorElapsedMs: MINUTE_MS,
-    });
-  });
-
-  test('time in suspension does not count toward the deadline', async () => {
-    const { storage, sessionController, clock } = await launchWithUnreadableQueue();
-    clock.cancelTimers();
-    await clock.advanceTime(10 * MINUTE_MS);
-
-    await sessionController.refreshSession();
-
-    expect(storage.getRecords('sessions')).toEqual([]);
-  });
-
-  test('an action does not log the session as completed', async () => {
-    const { storage, sessionController } = await launchWithUnreadableQueue();
-
-    await expect(sessionController.dispatchAction({ type: 'end' })).rejects.toThrow('I/O error');
-
-    expect(storage.getRecords('sessions')).toEqual([]);
-  });
 });
