@@ -39,8 +39,12 @@ export async function startSession(
 }
 
 /** Starts what the screen of `mode` shows. */
-export function startSetup(core: Core, mode: Mode, preClarity?: number): Promise<void> {
+export function startSetup(
+  core: Core,
+  mode: Mode,
+  startFields: Omit<StartOptions, 'preset' | 'mix' | 'isFinalBreak'> = {},
+): Promise<void> {
   const setup = getSetup(core, mode);
   const preset = getStartPreset(core, setup);
-  return startSession(core, { preset, mix: getSetupMix(core, setup), preClarity });
+  return startSession(core, { ...startFields, preset, mix: getSetupMix(core, setup) });
 }

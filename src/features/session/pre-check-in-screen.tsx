@@ -20,7 +20,7 @@ export function PreCheckInScreen(): ReactElement {
         title="Before you begin"
         // Someone who presses Start and locks the phone at once expects the timer to be running.
         skipsInBackground
-        onSubmit={(clarity) => startSetup(application, mode, clarity)}
+        onSubmit={(preClarity) => startSetup(application, mode, { preClarity })}
       />
     </AccentProvider>
   );
