@@ -43,7 +43,7 @@ export function createApplication(services: Services): Application {
   const core = createCore(services, getWidgetStart);
 
   const sound = addSoundOutput(core);
-  const notificationStatus = addNotificationOutput(core, sound.imminentBellAtMs);
+  const notificationStatus = addNotificationOutput(core, sound);
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);
   addWidgetsOutput(core, notificationStatus);
   addHapticsOutput(core);

@@ -21,6 +21,11 @@ export interface Audio {
   setPlan: (plan: SoundPlan) => Promise<void>;
   /** Rings a bell now, beside the plan. It rejects when audio cannot start. */
   playBell: (bell: Bell, bellVolume: number) => Promise<void>;
+  /**
+   * Calls `onTimeout` once the device has rendered for `delayMs`, and never if it stops sooner. It
+   * also fires while JavaScript timers are suspended.
+   */
+  startPlaybackTimer: (delayMs: number, onTimeout: () => void) => void;
   isDeviceHeld: () => boolean;
   /** True while the device is rendering and the phone's media volume is above zero. */
   isAudible: () => boolean;

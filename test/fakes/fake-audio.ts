@@ -15,6 +15,7 @@ export class FakeAudio implements Audio {
   playedBells: { bell: Bell; bellVolume: number }[] = [];
   shouldFailToStart = false;
   private isHeld = false;
+  private releaseCount = 0;
   private listener?: (event: AudioEvent) => void;
 
   constructor(protected readonly clock: Clock) {}
@@ -32,6 +33,13 @@ export class FakeAudio implements Audio {
   async playBell(bell: Bell, bellVolume: number) {
     this.holdDevice();
     this.playedBells.push({ bell, bellVolume });
+  }
+
+  startPlaybackTimer(delayMs: number, onTimeout: () => void) {
+    const { releaseCount } = this;
+    this.clock.startTimer(delayMs, () => {
+      if (this.releaseCount === releaseCount) onTimeout();
+    });
   }
 
   isDeviceHeld() {
@@ -53,6 +61,7 @@ export class FakeAudio implements Audio {
   releaseDevice() {
     this.plan = SILENT_PLAN;
     this.isHeld = false;
+    this.releaseCount += 1;
     this.listener?.({ type: 'released' });
   }
 

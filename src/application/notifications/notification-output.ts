@@ -1,6 +1,8 @@
 import {
+  findCommittedBellAtMs,
   haveSameTimestamp,
   isAwaitingDelivery,
+  isFallbackFor,
   isPauseNotice,
   listStaleAlertIds,
   planNotifications,
@@ -8,14 +10,14 @@ import {
 import { createObservable, type Observable } from '../../primitives/observable';
 import type { NotificationAccess } from '../../services/notifications';
 import type { Core } from '../core';
+import type { Sound } from '../sound/sound-output';
 
 /** `failed` means that the system rejected a request. */
 export type NotificationStatus = NotificationAccess | 'failed';
 
-/** `imminentBellAtMs` is the phase end, if any, at which the app is about to ring the bell itself. */
 export function addNotificationOutput(
   { services, storage, outputs, isForeground, sessionController }: Core,
-  imminentBellAtMs: Observable<number | undefined>,
+  { imminentBellAtMs, rungBellAtMs }: Sound,
 ): Observable<NotificationStatus> {
   const { clock, notifications } = services;
   // No warning shows before the system has responded.
@@ -31,7 +33,7 @@ export function addNotificationOutput(
       storage.getValue('activeSession'),
       storage.getValue('settings'),
       nowMs,
-      imminentBellAtMs.get(),
+      imminentBellAtMs.get() ?? findCommittedBellAtMs(pendingIds, nowMs),
     );
     const plannedIds = plannedNotifications.map(({ id }) => id);
     // An unsaved session may lack a widget's command, whose notifications native code has set.
@@ -48,9 +50,11 @@ export function addNotificationOutput(
     const unscheduledNotifications = hasPermission
       ? plannedNotifications.filter(({ id }) => !scheduledIds.includes(id) && canChange(id))
       : [];
-    const obsoleteIds = pendingIds.filter(
-      (id) => !plannedIds.includes(id) && !isAwaitingDelivery(id, nowMs) && canChange(id),
-    );
+    const obsoleteIds = pendingIds
+      .filter((id) => !plannedIds.includes(id))
+      .filter((id) =>
+        isAwaitingDelivery(id, nowMs) ? isFallbackFor(id, rungBellAtMs.get()) : canChange(id),
+      );
 
     // All requests start at once, so that locking the phone cannot suspend the app between two.
     await Promise.all([
@@ -73,6 +77,7 @@ export function addNotificationOutput(
     }
   });
   imminentBellAtMs.subscribe(requestRun);
+  rungBellAtMs.subscribe(requestRun);
 
   // Android drops the new notifications of an app that has about 50 on display.
   outputs.addOutput('stale-alerts', async () => {

@@ -19,9 +19,14 @@ import { muteSoundscape, ringManualEndBell } from './sound-actions';
 // Just before a bell, the output checks this often that the bell will still be heard.
 const BELL_CHECK_INTERVAL_MS = SECOND_MS;
 
+// A bell has rung once it has played for this long. The shortest bell lasts about 600 ms.
+const MIN_RING_MS = 200;
+
 export interface Sound {
   /** The phase end, if any, at which the app is about to ring an audible bell. */
   imminentBellAtMs: Observable<number | undefined>;
+  /** The latest phase end whose bell the app has rung audibly. */
+  rungBellAtMs: Observable<number | undefined>;
   /** True from a session's first background sound until its last one has ended. */
   isSessionUsingAudio: Observable<boolean>;
   /** True while there is something to play and the audio device could not be started. */
@@ -35,6 +40,7 @@ export function addSoundOutput(core: Core): Sound {
   const { services, storage, outputs, errorReporter, isForeground, sessionController } = core;
   const { audio, clock } = services;
   const imminentBellAtMs = createObservable<number | undefined>(undefined);
+  const rungBellAtMs = createObservable<number | undefined>(undefined);
   const audioUse = createAudioUse(core);
   const hasFailed = createObservable(false);
   const previewMix = createObservable<Mix | undefined>(undefined);
@@ -43,12 +49,20 @@ export function addSoundOutput(core: Core): Sound {
 
   const reportError = (error: unknown): void => errorReporter.reportError('sound', error);
 
+  function scheduleBellConfirmation(bellAtMs: number): void {
+    audio.startPlaybackTimer(Math.max(0, bellAtMs - clock.getNowMs()) + MIN_RING_MS, () => {
+      if (audio.isAudible()) rungBellAtMs.set(bellAtMs);
+    });
+  }
+
   function trackPhaseEnd({ plan, phaseEndAtMs }: PlannedSound): void {
     if (phaseEndAtMs === undefined) return imminentBellAtMs.set(undefined);
     const untilLeadMs = phaseEndAtMs - BELL_LEAD_MS - clock.getNowMs();
     const isImminent = untilLeadMs <= 0;
     const hasBell = plan.bellCues.some(({ startMs }) => startMs === phaseEndAtMs);
-    imminentBellAtMs.set(isImminent && hasBell && audio.isAudible() ? phaseEndAtMs : undefined);
+    const ringsBell = isImminent && hasBell && audio.isAudible();
+    imminentBellAtMs.set(ringsBell ? phaseEndAtMs : undefined);
+    if (ringsBell) scheduleBellConfirmation(phaseEndAtMs);
     cancelBellTimer = clock.startTimer(
       isImminent ? BELL_CHECK_INTERVAL_MS : untilLeadMs,
       requestRun,
@@ -115,6 +129,7 @@ export function addSoundOutput(core: Core): Sound {
 
   return {
     imminentBellAtMs,
+    rungBellAtMs,
     isSessionUsingAudio: audioUse.isInUse,
     hasFailed,
     previewMix,

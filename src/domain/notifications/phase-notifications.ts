@@ -11,9 +11,16 @@ import { MINUTE_MS, SECOND_MS } from '../time/units';
 const ID_PREFIX = 'phase-end';
 const ID_SEPARATOR = '_';
 const PAUSE_ID_PART = 'paused';
+const FALLBACK_ID_SUFFIX = '_fallback';
 
 // An Android alarm needs this much lead time.
 const PAUSE_NOTICE_DELAY_MS = 5 * SECOND_MS;
+
+// The app has this long to confirm its own bell and cancel the fallback.
+const FALLBACK_DELAY_MS = 5 * SECOND_MS;
+
+// The system rejects a notification whose time passes while it is being scheduled.
+const MIN_SCHEDULING_LEAD_MS = SECOND_MS;
 
 // The app can reach a phase end a moment before the system delivers its notification.
 const DELIVERY_GRACE_MS = MINUTE_MS;
@@ -45,7 +52,10 @@ export interface PhaseAlert extends AlertText {
 }
 
 export interface PhaseNotification extends PhaseAlert {
-  /** Starts with `phase-end_<timestampMs>_`. Two notifications with one id are identical. */
+  /**
+   * Starts with `phase-end_<timestampMs>_`, where a fallback has the time of its phase end. Two
+   * notifications with one id are identical.
+   */
   id: string;
   timestampMs: number;
 }
@@ -114,7 +124,19 @@ function planPauseNotices(session: ActiveSession, settings: BellSettings): Phase
   ];
 }
 
-/** `bellAtMs` is a phase end at which the app rings the bell itself. Its notification is silent. */
+function buildFallback(notification: PhaseNotification): PhaseNotification {
+  const { id, timestampMs } = notification;
+  return {
+    ...notification,
+    id: id + FALLBACK_ID_SUFFIX,
+    timestampMs: timestampMs + FALLBACK_DELAY_MS,
+  };
+}
+
+/**
+ * `bellAtMs` is a phase end at which the app rings the bell itself. Its notification is silent, and
+ * a fallback sounds a few seconds later unless the app cancels it once the bell has rung.
+ */
 export function planNotifications(
   session: ActiveSession | undefined,
   settings: BellSettings,
@@ -123,16 +145,22 @@ export function planNotifications(
 ): PhaseNotification[] {
   if (!session) return [];
   const phaseEndNotifications = buildSchedule(session)
-    .filter(({ end }) => end !== 'open')
-    .map((phase): PhaseNotification => {
+    .filter(({ end, endAtMs }) => end !== 'open' && endAtMs > nowMs)
+    .flatMap((phase): PhaseNotification[] => {
+      const { endAtMs, index } = phase;
       const alert = getPhaseAlert(session, phase, settings);
-      const sound = phase.endAtMs === bellAtMs ? 'silent' : alert.sound;
-      const id = [ID_PREFIX, phase.endAtMs, session.id, phase.index, sound].join(ID_SEPARATOR);
-      return { ...alert, sound, timestampMs: phase.endAtMs, id };
+      const buildNotification = (sound: AlertSound): PhaseNotification => {
+        const id = [ID_PREFIX, endAtMs, session.id, index, sound].join(ID_SEPARATOR);
+        return { ...alert, sound, timestampMs: endAtMs, id };
+      };
+      const notification = buildNotification(alert.sound);
+      if (endAtMs !== bellAtMs) return [notification];
+      return [buildFallback(notification), buildNotification('silent')];
     });
-  return [...phaseEndNotifications, ...planPauseNotices(session, settings)].filter(
+  const pauseNotices = planPauseNotices(session, settings).filter(
     ({ timestampMs }) => timestampMs > nowMs,
   );
+  return [...phaseEndNotifications, ...pauseNotices];
 }
 
 function parseTimestampMs(notificationId: string): number {
@@ -143,7 +171,21 @@ export function haveSameTimestamp(leftId: string, rightId: string): boolean {
   return parseTimestampMs(leftId) === parseTimestampMs(rightId);
 }
 
-/** Cancelling a notification that has only just become due would lose its alert. */
+export function isFallbackFor(notificationId: string, bellAtMs: number | undefined): boolean {
+  return (
+    notificationId.endsWith(FALLBACK_ID_SUFFIX) && parseTimestampMs(notificationId) === bellAtMs
+  );
+}
+
+/** Returns the phase end, if any, that has a fallback and is too near to get its sound back. */
+export function findCommittedBellAtMs(pendingIds: string[], nowMs: number): number | undefined {
+  return pendingIds
+    .filter((id) => id.endsWith(FALLBACK_ID_SUFFIX))
+    .map(parseTimestampMs)
+    .find((bellAtMs) => nowMs < bellAtMs && bellAtMs < nowMs + MIN_SCHEDULING_LEAD_MS);
+}
+
+/** Cancelling a notification whose phase has only just ended would lose its alert. */
 export function isAwaitingDelivery(notificationId: string, nowMs: number): boolean {
   const overdueMs = nowMs - parseTimestampMs(notificationId);
   return overdueMs >= 0 && overdueMs < DELIVERY_GRACE_MS;

@@ -1,6 +1,8 @@
+import { startAudioTimer } from '../../audio/graph/ended-event';
 import { createSoundPlayer, type SoundPlayer } from '../../audio/sound-player';
 import type { SynthesisContext } from '../../audio/synthesis-context';
 import { isPlanSilent } from '../../domain/sound/sound-plan';
+import { SECOND_MS } from '../../domain/time/units';
 import { createTaskQueue } from '../../primitives/task-queue';
 import type { Audio, AudioEvent } from '../../services/audio';
 import type { Clock } from '../../services/clock';
@@ -102,6 +104,10 @@ export function createAudio({ createContext, audioSession, clock }: AudioDepende
       }),
     playBell: (bell, bellVolume) =>
       enqueueTask(() => playSound((soundPlayer) => soundPlayer.previewBell(bell, bellVolume))),
+    startPlaybackTimer: (delayMs, onTimeout) => {
+      if (!audioContext) return;
+      startAudioTimer(audioContext, audioContext.currentTime + delayMs / SECOND_MS, onTimeout);
+    },
     isDeviceHeld: () => player !== undefined,
     isAudible: () => audioContext?.state === 'running' && !audioSession.isMediaMuted(),
     setEventListener: (newListener) => {

@@ -7,6 +7,9 @@ import { AUTO_RESUME_WINDOW_MS, listPhaseEnds, type TimerModel } from './timer-m
 
 // The alert rules, stated a second time without the app's code.
 
+/** A notification sounds this long after a phase end whose bell the app could not ring. */
+export const FALLBACK_DELAY_MS = 5000;
+
 function getChosenSound(timer: TimerModel, kind: PhaseKind, settings: BellSettings): AlertSound {
   const { preset } = PLANS[timer.planName];
   const meditationBellName = kind === 'settle' ? 'startBell' : 'endBell';

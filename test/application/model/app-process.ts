@@ -10,7 +10,7 @@ export class AppProcess {
   constructor(
     services: FakeServices,
     public remainingCallCount: number,
-    private readonly onKill: () => void,
+    private readonly onKill: (isInUpdate: boolean) => void,
   ) {
     services.clock.cancelTimers();
     this.application = createApplication({
@@ -22,9 +22,9 @@ export class AppProcess {
     });
   }
 
-  kill() {
+  kill({ isInUpdate = false } = {}) {
     this.isAlive = false;
-    this.onKill();
+    this.onKill(isInUpdate);
   }
 
   private interceptCalls<Service extends object>(service: Service): Service {
@@ -32,7 +32,7 @@ export class AppProcess {
       get:
         (_, methodName) =>
         (...parameters: unknown[]): unknown => {
-          if (this.remainingCallCount-- === 0) this.kill();
+          if (this.remainingCallCount-- === 0) this.kill({ isInUpdate: true });
           if (!this.isAlive) return new Promise(() => {});
           return Reflect.apply(
             Reflect.get(service, methodName) as () => unknown,

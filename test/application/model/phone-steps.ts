@@ -1,6 +1,6 @@
 import { buildUuid } from '../../builders/records';
 import { listChosenAlerts } from './alert-model';
-import { checkAlertsDuring } from './alert-rule';
+import { checkAlertsDuring, resetAlertChecks } from './alert-rule';
 import { updateTimer } from './app-model';
 import { buildExternalSession } from './history-model';
 import type { Simulation } from './simulation';
@@ -14,8 +14,9 @@ export async function jumpClock(simulation: Simulation, jumpMs: number) {
   const isSleep = jumpMs > 0 && !audio.isDeviceHeld();
   if (isSleep) return checkAlertsDuring(simulation, () => clock.jumpTime(jumpMs));
   clock.jumpTime(jumpMs);
+  resetAlertChecks(simulation);
   if (jumpMs >= 0) return;
-  simulation.mayHaveStaleNotifications = true;
+  simulation.mayLackNotifications = true;
   // The app measures a setback only while it runs and no command is waiting to be stored.
   if (!simulation.application || commandQueue.commands.length > 0) return;
   simulation.applyChange(({ memory, ...model }) => ({
@@ -55,7 +56,7 @@ function getWidgetTimer({ models, nowMs }: Simulation) {
 async function scheduleNativeNotifications(simulation: Simulation) {
   const { notifications } = simulation.services;
   // The notifications follow the first model, which may not be the true one.
-  if (simulation.models.length > 1) simulation.mayHaveStaleNotifications = true;
+  if (simulation.models.length > 1) simulation.mayLackNotifications = true;
   // A command that leaves the timer interrupted did not apply, and changes no notification.
   if (getWidgetTimer(simulation)?.interruptedAtMs !== undefined) return;
   for (const { id } of notifications.pending) await notifications.cancelNotification(id);

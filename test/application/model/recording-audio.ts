@@ -1,16 +1,17 @@
-import { listOccurrences } from '../../../src/audio/player/cue-scheduler';
-import type { Bell } from '../../../src/domain/sound/bell';
-import { isPlanSilent, type SoundPlan } from '../../../src/domain/sound/sound-plan';
+import { isPlanSilent, type BellCue, type SoundPlan } from '../../../src/domain/sound/sound-plan';
 import type { Clock } from '../../../src/services/clock';
 import { FakeAudio } from '../../fakes/fake-audio';
 
-// More than the interval bells of the longest step.
-const MAX_OCCURRENCE_COUNT = 200;
+/** A bell counts as heard when it is audible this long after its start. */
+export const STRIKE_MS = 200;
+/** The length of the shortest bell. */
+const RING_MS = 600;
 
-/** An audio device that records which of its planned bells are heard as time passes. */
+/** An audio device that records which of its phase-end bells are heard as time passes. */
 export class RecordingAudio extends FakeAudio {
   isMediaMuted = false;
-  private heardBells: { bell: Bell; timestampMs: number }[] = [];
+  heardBells: BellCue[] = [];
+  private startedBells: BellCue[] = [];
   private recordedUntilMs = Infinity;
 
   constructor(
@@ -24,11 +25,13 @@ export class RecordingAudio extends FakeAudio {
     if (!this.isAppRunning()) return;
     this.recordDueBells();
     await super.setPlan(plan);
-    if (isPlanSilent(plan) && this.isDeviceHeld()) this.releaseDevice();
+    if (this.startedBells.length === 0) this.releaseIdleDevice();
+    else this.clock.startTimer(RING_MS, () => this.releaseIdleDevice());
   }
 
   override releaseDevice() {
     this.recordDueBells();
+    this.startedBells = [];
     super.releaseDevice();
   }
 
@@ -36,24 +39,33 @@ export class RecordingAudio extends FakeAudio {
     return this.isDeviceHeld() && !this.isMediaMuted;
   }
 
-  /** Returns the bells that were heard while `passTime` ran. */
+  /** Adds to `heardBells` while `passTime` runs. */
   async recordBells(passTime: () => unknown) {
-    this.heardBells = [];
     this.recordedUntilMs = this.clock.getNowMs();
     await passTime();
     this.recordDueBells();
     this.recordedUntilMs = Infinity;
-    return this.heardBells;
+  }
+
+  clearRecording() {
+    this.heardBells = [];
+    this.startedBells = [];
+  }
+
+  private releaseIdleDevice() {
+    if (isPlanSilent(this.plan) && this.isDeviceHeld()) this.releaseDevice();
   }
 
   private recordDueBells() {
     const nowMs = this.clock.getNowMs();
     if (nowMs <= this.recordedUntilMs) return;
-    const dueBells = this.plan.bellCues
-      .flatMap((cue) => listOccurrences(cue, this.recordedUntilMs + 1, MAX_OCCURRENCE_COUNT))
-      .filter(({ timeMs }) => timeMs <= nowMs)
-      .map(({ cue, timeMs }) => ({ bell: cue.bell, timestampMs: timeMs }));
-    if (this.isAudible()) this.heardBells.push(...dueBells);
+    const dueBells = this.plan.bellCues.filter(
+      ({ startMs, repeat }) => !repeat && this.recordedUntilMs < startMs && startMs <= nowMs,
+    );
+    const bells = [...this.startedBells, ...dueBells];
+    const isStrikeOver = ({ startMs }: BellCue) => startMs + STRIKE_MS <= nowMs;
+    if (this.isAudible()) this.heardBells.push(...bells.filter(isStrikeOver));
+    this.startedBells = bells.filter((bell) => !isStrikeOver(bell));
     this.recordedUntilMs = nowMs;
   }
 }

@@ -21,6 +21,17 @@ import type { Step } from './steps';
 import { pressControl, pressStart } from './timer-steps';
 import { importCsv, pressDeleteAllData, restoreSavedBackup, saveBackup } from './transfer-steps';
 
+/** A kill in one of these steps can come between a write and the notifications that follow it. */
+const ALERT_CHANGING_STEP_TYPES: Step['type'][] = [
+  'start',
+  'pressControl',
+  'changeSoundSettings',
+  'beginInterruption',
+  'endInterruption',
+  'restoreBackup',
+  'deleteAllData',
+];
+
 async function performStep(simulation: Simulation, step: Step) {
   const { application, services } = simulation;
   switch (step.type) {
@@ -98,7 +109,10 @@ export async function runStep(simulation: Simulation, step: Step) {
   await flushPromises();
 
   const hasAppRun = liveProcess !== undefined || simulation.process !== previousProcess;
-  const isInterrupted = hasAppRun && !simulation.application && step.type !== 'killApp';
-  if (isInterrupted) simulation.allowInterruptedWrites();
+  const isKilledInUpdate = hasAppRun && !simulation.application && step.type !== 'killApp';
+  if (isKilledInUpdate) simulation.allowInterruptedWrites();
+  if (isKilledInUpdate && ALERT_CHANGING_STEP_TYPES.includes(step.type)) {
+    simulation.mayLackNotifications = true;
+  }
   simulation.checkInvariants();
 }

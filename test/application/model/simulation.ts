@@ -4,6 +4,7 @@ import type { QueuedCommand } from '../../../src/domain/session/command';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { flushPromises } from '../../fakes/flush-promises';
 import { createFakeServices } from '../../harness/fake-services';
+import type { AlertFault, ExpectedAlert } from './alert-rule';
 import { INITIAL_MODEL, receiveWatchInbox, updateTimer, type AppModel } from './app-model';
 import { AppProcess } from './app-process';
 import type { SessionModel } from './history-model';
@@ -21,9 +22,6 @@ import {
 
 type ModelChange = (model: AppModel) => AppModel;
 
-// This long before its own bell, the app makes the notification silent. A kill then loses both.
-const BELL_LEAD_MS = 12_000;
-
 function createServices(isAppRunning: () => boolean) {
   const services = createFakeServices();
   return { ...services, audio: new RecordingAudio(services.clock, isAppRunning) };
@@ -37,12 +35,14 @@ export class Simulation {
   readonly sentCommands: QueuedCommand[] = [];
   process?: AppProcess;
   backup?: { bytes: Uint8Array; sessions: SessionModel[] };
-  /** True from a kill in an update, or a clock setback, until the app can next store an update. */
+  /** True from a kill in an update until the app can next store an update. */
   mayHaveStaleNotifications = false;
+  /** The same for a clock setback, or a kill in an update that changes the session's alerts. */
+  mayLackNotifications = false;
   /** True from a kill, an interruption or a failed write, until the app can next open the device. */
   mayLackAudio = false;
-  /** The one-alert rule does not apply to a phase end up to this instant. */
-  uncheckedUntilMs = -Infinity;
+  readonly alertFaults: { type: AlertFault; atMs: number }[] = [];
+  uncheckedAlerts: ExpectedAlert[] = [];
   isSilenced = false;
   /** The settings that the app last showed. */
   settings = DEFAULT_SETTINGS;
@@ -70,19 +70,19 @@ export class Simulation {
     this.applyChange((model) => ({ ...model, memory: INITIAL_MODEL.memory }));
     this.services.appState.setForeground(true);
     this.mayLackAudio = this.services.audio.shouldFailToStart;
-    this.process = new AppProcess(this.services, callCountBeforeKill, () => this.stopAudio());
+    this.process = new AppProcess(this.services, callCountBeforeKill, (isInUpdate) =>
+      this.handleKill(isInUpdate),
+    );
   }
 
-  private stopAudio() {
+  private handleKill(isInUpdate: boolean) {
     this.mayLackAudio = true;
-    this.skipAlertChecks(BELL_LEAD_MS);
+    this.recordAlertFault(isInUpdate ? 'killInUpdate' : 'kill');
     this.services.audio.releaseDevice();
   }
 
-  /** Only a bell that the app is about to ring itself is at risk, so the device must be held. */
-  skipAlertChecks(durationMs: number) {
-    if (!this.services.audio.isDeviceHeld()) return;
-    this.uncheckedUntilMs = Math.max(this.uncheckedUntilMs, this.nowMs + durationMs);
+  recordAlertFault(type: AlertFault) {
+    this.alertFaults.push({ type, atMs: this.nowMs });
   }
 
   applyChange(change: ModelChange) {
@@ -128,6 +128,7 @@ export class Simulation {
       if (canWrite) {
         this.applyChange((model) => updateTimer(model, nowMs));
         this.mayHaveStaleNotifications = false;
+        this.mayLackNotifications = false;
       }
       this.keepMatchingModels(readTimerView(storage, nowMs), (model) =>
         getExpectedTimerView(model, nowMs),
@@ -139,7 +140,7 @@ export class Simulation {
       this.keepMatchingModels(readHistoryView(storage), getExpectedHistoryView);
       this.keepMatchingModels(readWatchStreakDays(this.services), getExpectedStreakDays);
     }
-    if (!this.mayHaveStaleNotifications) {
+    if (!this.mayHaveStaleNotifications && !this.mayLackNotifications) {
       this.keepMatchingModels(readNotificationView(this.services), (model) =>
         getExpectedNotificationView(model, nowMs),
       );

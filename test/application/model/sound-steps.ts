@@ -5,15 +5,13 @@ import { applyAction, updateTimer, type AppModel } from './app-model';
 import type { Simulation } from './simulation';
 import type { StepOf } from './steps';
 
-// The app reads the media volume once a second.
-const VOLUME_POLL_INTERVAL_MS = 1000;
-
 /** A timer that keeps running must still alert, and one that pauses must say so. */
 export function beginInterruption(simulation: Simulation, step: StepOf<'beginInterruption'>) {
   const { nowMs, services } = simulation;
   simulation.mayLackAudio = true;
   services.audio.shouldFailToStart = step.blocksAudio;
   if (!services.audio.isDeviceHeld()) return;
+  simulation.recordAlertFault('interruption');
   services.audio.receiveCall();
   simulation.allowChange((model) =>
     applyAction(updateTimer(model, nowMs), 'beginInterruption', nowMs),
@@ -35,9 +33,11 @@ export async function endInterruption(simulation: Simulation, step: StepOf<'endI
 }
 
 export function setPhoneVolume(simulation: Simulation, step: StepOf<'setPhoneVolume'>) {
+  const { audio } = simulation.services;
   simulation.isSilenced = step.isSilenced;
-  simulation.services.audio.isMediaMuted = step.isMediaMuted;
-  simulation.skipAlertChecks(VOLUME_POLL_INTERVAL_MS);
+  if (audio.isMediaMuted === step.isMediaMuted) return;
+  audio.isMediaMuted = step.isMediaMuted;
+  simulation.recordAlertFault(step.isMediaMuted ? 'mute' : 'unmute');
 }
 
 export function changeSoundSettings(

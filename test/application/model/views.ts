@@ -2,7 +2,7 @@ import type { Storage } from '../../../src/application/storage/storage';
 import { getProgress } from '../../../src/domain/session/progress';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import type { FakeServices } from '../../harness/fake-services';
-import { listPauseNoticeTimesMs } from './alert-model';
+import { FALLBACK_DELAY_MS, listPauseNoticeTimesMs } from './alert-model';
 import { updateTimer, type AppModel } from './app-model';
 import type { SessionModel } from './history-model';
 import { countTime, getCurrentPhase, listPhaseEnds } from './timer-model';
@@ -22,11 +22,17 @@ export function getExpectedTimerView({ timer }: AppModel, nowMs: number) {
   return { id: timer.id, status: timer.status, remainingMs };
 }
 
-export function readNotificationView({ notifications }: FakeServices) {
-  return notifications.pending.map(({ timestampMs, title }) => ({
-    timestampMs,
-    isPauseNotice: title === 'Timer paused',
-  }));
+/** Leaves out the fallback of a past or silent phase end, which the alert rule checks. */
+export function readNotificationView({ notifications: { pending }, clock }: FakeServices) {
+  const mayHaveFallback = (endAtMs: number) =>
+    endAtMs <= clock.getNowMs() ||
+    pending.some(({ timestampMs, sound }) => timestampMs === endAtMs && sound === 'silent');
+  return pending
+    .filter(
+      ({ id, timestampMs }) =>
+        !id.endsWith('_fallback') || !mayHaveFallback(timestampMs - FALLBACK_DELAY_MS),
+    )
+    .map(({ timestampMs, title }) => ({ timestampMs, isPauseNotice: title === 'Timer paused' }));
 }
 
 export function getExpectedNotificationView(model: AppModel, nowMs: number) {
