@@ -45,7 +45,7 @@ interface CueScheduler<CueType extends Cue> {
 }
 
 /** Returns the first `maxCount` occurrences of `cue` at or after `fromMs`. */
-export function listOccurrences<CueType extends Cue>(
+function listOccurrences<CueType extends Cue>(
   cue: CueType,
   fromMs: number,
   maxCount: number,
