@@ -2,9 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { startSetup } from '../../../src/application/session/start-session';
 import { MINUTE_MS } from '../../../src/domain/time/units';
-import { buildBreathePreset } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
-import { seedDatabase } from '../../harness/launch-application';
 import { pressControl } from '../../harness/operate-controls';
 import { advanceTime, pressButton, renderApp, runAndFlush } from '../../harness/render-app';
 
@@ -12,27 +10,26 @@ import { advanceTime, pressButton, renderApp, runAndFlush } from '../../harness/
 jest.spyOn(console, 'error').mockImplementation();
 
 describe('a screen that crashes', () => {
-  /** A pattern without steps makes the Breathe screen throw. */
-  async function crashBreatheDuringFocus() {
+  /** The History screen reads the first weekday while it renders. */
+  async function crashHistoryDuringFocus() {
     const services = createFakeServices();
-    const preset = buildBreathePreset({ inhale: 0, hold1: 0, exhale: 0, hold2: 0 });
-    await seedDatabase(services, (transaction) =>
-      transaction.putRecords('setups', [{ id: 'breathe', preset }]),
-    );
     const application = await renderApp(services);
     await runAndFlush(() => startSetup(application, 'focus'));
-    await pressControl('tab', 'Breathe');
+    services.device.getFirstWeekday = () => {
+      throw new Error('the locale has no calendar');
+    };
+    await pressControl('tab', 'History');
     return services;
   }
 
   test('is reported', async () => {
-    const services = await crashBreatheDuringFocus();
+    const services = await crashHistoryDuringFocus();
 
     expect(services.device.loggedErrors.map(({ source }) => source)).toContain('screen');
   });
 
-  test('shows a way back', async () => {
-    await crashBreatheDuringFocus();
+  test('returns to the previous tab on Go back', async () => {
+    await crashHistoryDuringFocus();
 
     await pressButton('Go back');
 
@@ -40,7 +37,7 @@ describe('a screen that crashes', () => {
   });
 
   test('leaves the timer running', async () => {
-    const services = await crashBreatheDuringFocus();
+    const services = await crashHistoryDuringFocus();
 
     await advanceTime(services, MINUTE_MS);
 
