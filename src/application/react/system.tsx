@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import type { Clock } from '../../services/clock';
 import type { DateTimePickerProps } from '../../services/date-time-picker';
-import type { Appearance } from '../../services/device';
+import type { ColorScheme } from '../../services/device';
 import { useApplication } from './application-context';
 import { useObservable } from './storage-hooks';
 
@@ -39,10 +39,7 @@ export function useHasScreenReader(): boolean | undefined {
 }
 
 /** Applies the theme to the views that the system draws, such as the keyboard and the pickers. */
-export function useSystemTheme(
-  colorScheme: Parameters<Appearance['applyTheme']>[0],
-  backgroundColor: string,
-): void {
+export function useSystemTheme(colorScheme: ColorScheme, backgroundColor: string): void {
   const { services, errorReporter } = useApplication();
   useEffect(() => {
     services.appearance

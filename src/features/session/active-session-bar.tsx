@@ -12,7 +12,7 @@ import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { SessionTime } from './session-time';
-import { getMsUntilPhaseEnd, useProgress } from './use-progress';
+import { usePhase } from './use-progress';
 
 /** Navigates from the tabs to the running session, or to its summary. */
 export function ActiveSessionBar(): ReactElement | null {
@@ -29,7 +29,7 @@ export function ActiveSessionBar(): ReactElement | null {
 
 function RunningBar({ session }: { session: ActiveSession }): ReactElement {
   const isFocused = useIsFocused();
-  const { phase } = useProgress(session, getMsUntilPhaseEnd);
+  const phase = usePhase(session);
   const text = session.status === 'paused' ? 'Paused' : PHASE_LABELS[phase.kind];
   return (
     <Bar mode={session.preset.mode} label="Open the running session" text={text}>

@@ -10,11 +10,10 @@ import type { ButtonProps } from '../../ui/inputs/button';
 import { TextField } from '../../ui/inputs/text-field';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
-import { getMsUntilNextSecond, useProgress } from './use-progress';
+import { useProgress } from './use-progress';
 
-function describeOutcome(outcome: Outcome, actualSec: number): string {
-  // Rounded down to whole minutes, so that the message does not change every second.
-  const length = formatDuration(actualSec - (actualSec % 60));
+function describeOutcome(outcome: Outcome, actualMin: number): string {
+  const length = formatDuration(actualMin * 60);
   switch (outcome) {
     case 'discarded':
       return 'It is under a minute long, so nothing will be logged.';
@@ -41,13 +40,16 @@ export function EndDialog(props: EndDialogProps): ReactElement {
 }
 
 function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement {
-  const progress = useProgress(session, getMsUntilNextSecond);
-  const { outcome, keepableRoundCount, isTimerForgotten } = getEndOptions(progress);
+  const { outcome, keepableRoundCount, isTimerForgotten, actualMin } = useProgress(
+    session,
+    // Whole minutes, so that the message does not change every second.
+    (progress) => ({ ...getEndOptions(progress), actualMin: Math.floor(progress.actualSec / 60) }),
+  );
 
   if (isTimerForgotten) {
     return (
-      <RealLengthPanel
-        timerSec={progress.actualSec}
+      <ForgottenTimerPanel
+        timerMin={actualMin}
         onConfirm={(actualSec) => onConfirm({ type: 'endWithLength', actualSec })}
         onClose={onClose}
       />
@@ -65,7 +67,7 @@ function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement
   return (
     <DialogPanel
       title="End this session?"
-      message={describeOutcome(outcome, progress.actualSec)}
+      message={describeOutcome(outcome, actualMin)}
       actions={
         keepableRoundCount > 0 ? [keepAction, { ...endAction, variant: 'secondary' }] : [endAction]
       }
@@ -74,26 +76,25 @@ function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement
   );
 }
 
-interface RealLengthPanelProps {
-  timerSec: number;
+interface ForgottenTimerPanelProps {
+  timerMin: number;
   onConfirm: (actualSec: number) => void;
   onClose: () => void;
 }
 
-/** Asks for the length of an open-ended sit whose timer was probably left running. */
-export function RealLengthPanel({
-  timerSec,
+/** Asks for the length of an open-ended session whose timer was probably left running. */
+function ForgottenTimerPanel({
+  timerMin,
   onConfirm,
   onClose,
-}: RealLengthPanelProps): ReactElement {
-  const timerMin = Math.floor(timerSec / 60);
+}: ForgottenTimerPanelProps): ReactElement {
   const [text, setText] = useState(String(timerMin));
   const minutes = Number(text);
   const { error } = createRangeSchema({ min: 1, max: timerMin, step: 1 }).safeParse(minutes);
   return (
     <DialogPanel
       title="How long did you sit?"
-      message={`The timer shows ${formatDuration(timerSec)}. If it was left running, enter the real length of your sit.`}
+      message={`The timer shows ${formatDuration(timerMin * 60)}. If it was left running, enter the real length of your sit.`}
       actions={[
         {
           label: 'End session',

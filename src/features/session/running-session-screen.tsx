@@ -12,7 +12,7 @@ import { EndDialog } from './end-dialog';
 import { SessionControls } from './session-controls';
 import { SessionFigure } from './session-figure';
 import { SessionHeading } from './session-heading';
-import { getMsUntilPhaseEnd, useProgress } from './use-progress';
+import { usePhase } from './use-progress';
 
 const SAVE_PENDING_MESSAGE = 'This session is not saved yet. The app will keep trying.';
 const DISK_FULL_MESSAGE =
@@ -25,7 +25,7 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   const savePendingMessage = isDiskFull ? DISK_FULL_MESSAGE : SAVE_PENDING_MESSAGE;
   const { runAction, errorMessage } = useAsyncAction('session');
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
-  const { phase } = useProgress(session, getMsUntilPhaseEnd);
+  const phase = usePhase(session);
 
   function dispatchAction(action: SessionAction): void {
     setIsEndDialogOpen(false);

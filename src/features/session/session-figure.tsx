@@ -15,8 +15,8 @@ import { getBloomFullness } from './bloom-fullness';
 import { SessionTime } from './session-time';
 import { useAnimatedElapsedMs } from './use-progress';
 
-const MIN_SIZE = 64;
-const MAX_SIZE = 480;
+const MIN_FIGURE_SIZE = 64;
+const MAX_FIGURE_SIZE = 480;
 
 // The figure's maximum size, as fractions of the window's width and height.
 const ONE_PANE_RATIOS = { width: 0.86, height: 0.45 };
@@ -32,12 +32,12 @@ export function SessionFigure({ session, phase }: SessionFigureProps): ReactElem
   const { preset } = session;
   const { width, height } = useWindowDimensions();
   const ratios = useLayout().isLandscapePhone ? TWO_PANE_RATIOS : ONE_PANE_RATIOS;
-  const maxSize = Math.min(width * ratios.width, height * ratios.height, MAX_SIZE);
+  const maxSize = Math.min(width * ratios.width, height * ratios.height, MAX_FIGURE_SIZE);
   const [size, setSize] = useState(maxSize);
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setSize(Math.max(nativeEvent.layout.height, MIN_SIZE))}
+      onLayout={({ nativeEvent }) => setSize(Math.max(nativeEvent.layout.height, MIN_FIGURE_SIZE))}
       style={[styles.frame, { width: maxSize, maxHeight: maxSize }]}
     >
       {/* The absolute position keeps the figure's size out of the layout that measures it. */}
@@ -59,22 +59,18 @@ const FONT_TO_RING_RATIO = { withHours: 0.2, withoutHours: 0.28 };
 const MIN_DIAL_SIZE = 136;
 const RINGLESS_FONT_SIZE = 52;
 
-interface SessionDialProps {
-  session: ActiveSession;
-  phase: Phase;
+interface SessionDialProps extends SessionFigureProps {
   size: number;
 }
 
-/** The ring empties over a countdown, and fills once an hour in an open-ended sit. */
-export function SessionDial({ session, phase, size }: SessionDialProps): ReactElement {
-  const { startMs, durationMs } = phase;
+/** The ring empties over a countdown, and fills once an hour in an `open` phase. */
+function SessionDial({ session, phase, size }: SessionDialProps): ReactElement {
+  const { startMs, durationMs, end } = phase;
   const elapsedMs = useAnimatedElapsedMs(session);
   const arcFraction = useDerivedValue(() => {
     const phaseElapsedMs = Math.min(Math.max(elapsedMs.get() - startMs, 0), durationMs);
     const fraction =
-      durationMs === Infinity
-        ? (phaseElapsedMs % HOUR_MS) / HOUR_MS
-        : 1 - phaseElapsedMs / durationMs;
+      end === 'open' ? (phaseElapsedMs % HOUR_MS) / HOUR_MS : 1 - phaseElapsedMs / durationMs;
     return Math.round(fraction * ARC_STEP_COUNT) / ARC_STEP_COUNT;
   });
   const fontRatio = FONT_TO_RING_RATIO[durationMs >= HOUR_MS ? 'withHours' : 'withoutHours'];
@@ -98,7 +94,7 @@ interface SessionBloomProps {
   size: number;
 }
 
-export function SessionBloom({ session, pattern, size }: SessionBloomProps): ReactElement {
+function SessionBloom({ session, pattern, size }: SessionBloomProps): ReactElement {
   const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
   const elapsedMs = useAnimatedElapsedMs(session);
   const fullness = useDerivedValue(() => getBloomFullness(loop, elapsedMs.get()));
@@ -106,6 +102,6 @@ export function SessionBloom({ session, pattern, size }: SessionBloomProps): Rea
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, height: MIN_SIZE },
+  frame: { flexGrow: 1, height: MIN_FIGURE_SIZE },
   figure: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -22,9 +22,7 @@ function describePhase({ preset, kind }: ActiveSession, phase: Phase): string {
   if (preset.mode === 'focus')
     return `${describeRound(phase, preset)}${isBreak(phase) ? ' done' : ''}`;
   if (phase.kind === 'settle') return 'Get comfortable';
-  return phase.durationMs === Infinity
-    ? 'Open-ended'
-    : formatDuration(phase.durationMs / SECOND_MS);
+  return phase.end === 'open' ? 'Open-ended' : formatDuration(phase.durationMs / SECOND_MS);
 }
 
 interface SessionHeadingProps {
@@ -51,11 +49,11 @@ interface BreathHeadingProps {
 
 function BreathHeading({ session, pattern }: BreathHeadingProps): ReactElement {
   const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
-  const progress = useProgress(
+  const kind = useProgress(
     session,
+    ({ elapsedMs }) => getBreathStep(loop, elapsedMs).kind,
     ({ elapsedMs }) => getBreathStep(loop, elapsedMs).endMs - elapsedMs,
   );
-  const { kind } = getBreathStep(loop, progress.elapsedMs);
   return (
     <PhaseHeading label={BREATH_STEP_LABELS[kind]} isPaused={session.status === 'paused'}>
       <SessionTime session={session} tone="secondaryText" />
@@ -71,13 +69,13 @@ interface PhaseHeadingProps {
 }
 
 /** The phase word, which a screen reader speaks whenever it changes. */
-export function PhaseHeading({ label, isPaused, children }: PhaseHeadingProps): ReactElement {
-  const shownLabel = isPaused ? 'Paused' : label;
-  useAnnouncement(shownLabel);
+function PhaseHeading({ label, isPaused, children }: PhaseHeadingProps): ReactElement {
+  const displayedLabel = isPaused ? 'Paused' : label;
+  useAnnouncement(displayedLabel);
   return (
     <View style={styles.heading}>
       <Text variant="display" accessibilityRole="header" isCentered>
-        {shownLabel}
+        {displayedLabel}
       </Text>
       {children}
     </View>

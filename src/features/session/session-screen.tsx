@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useApplication } from '../../application/react/application-context';
-import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { useSelector, useValue } from '../../application/react/storage-hooks';
 import { hasSessionOrSummary, savePostClarity } from '../../application/session/session-summary';
 import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
 import type { Preset } from '../../domain/presets/preset';
@@ -42,10 +42,8 @@ function FinishedSession({ result }: { result: SessionResult }): ReactElement {
   const application = useApplication();
   const { checkinsOn } = useValue('settings');
   const [isSkipped, setIsSkipped] = useState(false);
-  // The check-in can expire while the app is in the background.
-  useObservable(application.isForeground);
-  const isCheckInOpen =
-    checkinsOn && !isSkipped && needsPostCheckIn(result, application.services.clock.getNowMs());
+  const isCheckInDue = useSelector((_application, nowMs) => needsPostCheckIn(result, nowMs));
+  const isCheckInOpen = checkinsOn && isCheckInDue && !isSkipped;
 
   function submitCheckIn(clarity: number | undefined): Promise<void> {
     // Skip opens the summary even when its write fails.
@@ -82,7 +80,7 @@ interface SessionThemeProps {
 }
 
 /** Applies the mode's accent. Haptic guidance is for closed eyes, so its screens are black. */
-export function SessionTheme({ preset, children }: SessionThemeProps): ReactElement {
+function SessionTheme({ preset, children }: SessionThemeProps): ReactElement {
   // The mixer opens above the session in the app's theme, and needs that theme's status bar.
   const isFocused = useIsFocused();
   const content = <AccentProvider name={preset.mode}>{children}</AccentProvider>;

@@ -4,23 +4,25 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import { formatDuration, formatTimer } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { Text } from '../../ui/theme/text';
-import { getMsUntilNextSecond, useProgress } from './use-progress';
+import { useProgress } from './use-progress';
 
 type SessionTimeProps = ComponentProps<typeof Text> & { session: ActiveSession };
 
-/** The time left in the phase, or the elapsed time of an open-ended sit. */
+/** The time left in the phase, or the time practiced when the phase is `open`. */
 export function SessionTime({ session, ...textProps }: SessionTimeProps): ReactElement {
-  const { remainingMs, actualSec } = useProgress(session, getMsUntilNextSecond);
-  const isOpenEnded = remainingMs === Infinity;
-  const shownSec = isOpenEnded ? actualSec : Math.ceil(remainingMs / SECOND_MS);
+  const { isCountUp, displayedSec } = useProgress(session, ({ phase, remainingMs, actualSec }) =>
+    phase.end === 'open'
+      ? { isCountUp: true, displayedSec: actualSec }
+      : { isCountUp: false, displayedSec: Math.ceil(remainingMs / SECOND_MS) },
+  );
   return (
     <Text
       accessibilityRole="timer"
-      aria-label={`${formatDuration(shownSec)} ${isOpenEnded ? 'elapsed' : 'left'}`}
+      aria-label={`${formatDuration(displayedSec)} ${isCountUp ? 'elapsed' : 'left'}`}
       isTabular
       {...textProps}
     >
-      {formatTimer(shownSec)}
+      {formatTimer(displayedSec)}
     </Text>
   );
 }

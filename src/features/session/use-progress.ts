@@ -1,4 +1,5 @@
-import { useEffect, useReducer } from 'react';
+import isEqual from 'fast-deep-equal/es6';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -9,66 +10,100 @@ import {
 
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
+import { useClock } from '../../application/react/system';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { getProgress, type Progress } from '../../domain/session/progress';
+import type { Phase } from '../../domain/session/timeline';
 import { DAY_MS, SECOND_MS } from '../../domain/time/units';
+import { createObservable } from '../../primitives/observable';
 
-/**
- * Returns the current progress, and renders the caller again after `getRefreshDelayMs`.
- * No timer runs while the session is paused or the app is in the background.
- */
-export function useProgress(
-  session: ActiveSession,
-  getRefreshDelayMs: (progress: Progress) => number,
-): Progress {
-  const application = useApplication();
-  const { clock } = application.services;
-  const isForeground = useObservable(application.isForeground);
-  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const nowMs = clock.getNowMs();
-  const progress = getProgress(session, nowMs);
-  const isAdvancing = isForeground && session.status === 'running' && !progress.isOver;
-  const refreshAtMs = isAdvancing ? nowMs + getRefreshDelayMs(progress) : Infinity;
+/** Returns the time from one sample of the progress to the next, or `Infinity` for none. */
+type GetDelayMs = (progress: Progress) => number;
 
-  useEffect(() => {
-    if (refreshAtMs === Infinity) return undefined;
-    return clock.startTimer(refreshAtMs - clock.getNowMs(), requestRender);
-  });
+// The duration is longer than any session's timeline.
+const TIMING_CONFIG = {
+  duration: 7 * DAY_MS,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
 
-  return progress;
-}
-
-export function getMsUntilPhaseEnd({ remainingMs }: Progress): number {
+function getMsUntilPhaseEnd({ remainingMs }: Progress): number {
   return remainingMs;
 }
 
-export function getMsUntilNextSecond({ elapsedMs, remainingMs }: Progress): number {
-  if (remainingMs === Infinity) return SECOND_MS - (elapsedMs % SECOND_MS);
+function getMsUntilNextSecond({ phase, elapsedMs, remainingMs }: Progress): number {
+  if (phase.end === 'open') return SECOND_MS - (elapsedMs % SECOND_MS);
   return remainingMs % SECOND_MS || SECOND_MS;
 }
 
-// Longer than any session's timeline.
-const ANIMATION = { duration: 7 * DAY_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+/**
+ * Calls `onSample` at the mount, after each session update and after each `getDelayMs`.
+ * No timer runs while the session is paused or the app is in the background.
+ */
+function useProgressSamples(
+  session: ActiveSession,
+  getDelayMs: GetDelayMs,
+  onSample: (progress: Progress, isAdvancing: boolean) => void,
+): void {
+  const application = useApplication();
+  const clock = useClock();
+  const isForeground = useObservable(application.isForeground);
+  const emitSample = useEffectEvent(onSample);
+  const getNextDelayMs = useEffectEvent(getDelayMs);
+
+  // A layout effect, so that no frame shows a changed session with its previous progress.
+  useLayoutEffect(() => {
+    let cancelTimer: (() => void) | undefined;
+
+    function sampleProgress(): void {
+      const progress = getProgress(session, clock.getNowMs());
+      const isAdvancing = isForeground && session.status === 'running' && !progress.isOver;
+      const delayMs = isAdvancing ? getNextDelayMs(progress) : Infinity;
+      cancelTimer?.();
+      if (delayMs !== Infinity) cancelTimer = clock.startTimer(delayMs, sampleProgress);
+      emitSample(progress, isAdvancing);
+    }
+
+    sampleProgress();
+    // Timers and animations are monotonic, and do not follow a change of the wall clock.
+    const unsubscribe = application.sessionController.subscribeToUpdates(sampleProgress);
+    return () => {
+      unsubscribe();
+      cancelTimer?.();
+    };
+  }, [application, clock, isForeground, session]);
+}
+
+/** Returns a value of the current progress, and renders the caller only when that value changes. */
+export function useProgress<Value>(
+  session: ActiveSession,
+  selectValue: (progress: Progress) => Value,
+  getDelayMs: GetDelayMs = getMsUntilNextSecond,
+): Value {
+  const clock = useClock();
+  const [selection] = useState(() =>
+    createObservable(selectValue(getProgress(session, clock.getNowMs()))),
+  );
+  useProgressSamples(session, getDelayMs, (progress) => {
+    const value = selectValue(progress);
+    if (!isEqual(value, selection.get())) selection.set(value);
+  });
+  return useObservable(selection);
+}
+
+export function usePhase(session: ActiveSession): Phase {
+  return useProgress(session, ({ phase }) => phase, getMsUntilPhaseEnd);
+}
 
 /** The session's offset on its timeline. It advances on the UI thread, without rendering. */
 export function useAnimatedElapsedMs(session: ActiveSession): SharedValue<number> {
-  const application = useApplication();
-  const { clock } = application.services;
-  const isForeground = useObservable(application.isForeground);
-  const animatedElapsedMs = useSharedValue(getProgress(session, clock.getNowMs()).elapsedMs);
-
-  useEffect(() => {
-    function restartAnimation(): void {
-      const { elapsedMs } = getProgress(session, clock.getNowMs());
-      animatedElapsedMs.set(elapsedMs);
-      if (isForeground && session.status === 'running') {
-        animatedElapsedMs.set(withTiming(elapsedMs + ANIMATION.duration, ANIMATION));
-      }
+  const clock = useClock();
+  const animatedElapsedMs = useSharedValue(() => getProgress(session, clock.getNowMs()).elapsedMs);
+  useProgressSamples(session, getMsUntilPhaseEnd, ({ elapsedMs }, isAdvancing) => {
+    animatedElapsedMs.set(elapsedMs);
+    if (isAdvancing) {
+      animatedElapsedMs.set(withTiming(elapsedMs + TIMING_CONFIG.duration, TIMING_CONFIG));
     }
-    restartAnimation();
-    // The animation's clock is monotonic, and does not follow a change of the wall clock.
-    return application.sessionController.subscribeToUpdates(restartAnimation);
-  }, [animatedElapsedMs, application, clock, isForeground, session]);
-
+  });
   return animatedElapsedMs;
 }

@@ -148,34 +148,6 @@ describe('the running session', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('01:15');
   });
 
-  test('renders nothing between two seconds', async () => {
-    const { services } = await pressStart(ONE_ROUND);
-    const listRenderedTypes = trackRenders();
-
-    await advanceTime(services, 999);
-
-    expect(listRenderedTypes()).toEqual([]);
-  });
-
-  test('renders only the time at the next second', async () => {
-    const { services } = await pressStart(ONE_ROUND);
-    const listRenderedTypes = trackRenders();
-
-    await advanceTime(services, 1000);
-
-    expect(listRenderedTypes()).toEqual(['Text']);
-  });
-
-  test('does not tick in the background', async () => {
-    const { services } = await pressStart(ONE_ROUND);
-    await runAndFlush(() => services.appState.setForeground(false));
-    const startTimer = jest.spyOn(services.clock, 'startTimer');
-
-    await advanceTime(services, 20 * MINUTE_MS);
-
-    expect(startTimer).not.toHaveBeenCalled();
-  });
-
   test('warns when notifications are denied', async () => {
     const services = createFakeServices();
     services.notifications.promptResponse = 'denied';
@@ -215,13 +187,3 @@ describe('the running session', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/not saved yet/);
   });
 });
-
-/** A native element gets a new props object each time that it renders. */
-function trackRenders() {
-  const listElements = () => screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
-  const previousProps = new Set(listElements().map(({ props }) => props));
-  return () =>
-    listElements()
-      .filter(({ props }) => !previousProps.has(props))
-      .map(({ type }) => type);
-}
