@@ -9,6 +9,7 @@ import { useClock, useHasScreenReader } from '../../application/react/system';
 import { CLARITY_RANGE } from '../../domain/session/session';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
+import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Slider } from '../../ui/inputs/slider';
 import { Text } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
@@ -109,7 +110,7 @@ export function CheckIn({
         </>
       }
     >
-      <View style={styles.scale}>
+      <PressGuardView style={styles.scale}>
         <Slider
           label="Clarity"
           hasHeading={false}
@@ -125,7 +126,7 @@ export function CheckIn({
           <Text variant="secondary">Foggy</Text>
           <Text variant="secondary">Clear</Text>
         </View>
-      </View>
+      </PressGuardView>
       <Text variant="caption" isCentered aria-hidden style={!willAutoSkip && styles.hidden}>
         Skips by itself after {AUTO_SKIP_SEC} seconds
       </Text>

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Row } from '../layout/row';
 import { Section } from '../layout/section';
 import { Icon } from '../theme/icon';
 import type { ChoiceProps, Option } from './option';
+import { PressGuardView } from './press-guard';
 import { Touchable } from './touchable';
 
 interface RadioOptionsProps<Value> extends Omit<ChoiceProps<Value>, 'label'> {
@@ -37,7 +38,7 @@ export function RadioOptions<Value>({
 
 export function OptionList<Value>({ label, ...choiceProps }: ChoiceProps<Value>): ReactElement {
   return (
-    <View accessibilityRole="radiogroup" aria-label={label}>
+    <PressGuardView accessibilityRole="radiogroup" aria-label={label}>
       <Section>
         <RadioOptions
           {...choiceProps}
@@ -48,6 +49,6 @@ export function OptionList<Value>({ label, ...choiceProps }: ChoiceProps<Value>)
           )}
         />
       </Section>
-    </View>
+    </PressGuardView>
   );
 }

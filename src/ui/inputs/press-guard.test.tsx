@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
+import { Section } from '../layout/section';
 import { Overlay } from '../overlays/overlay';
 import { Button } from './button';
 import { PressGuardRoot, PressGuardScope } from './press-guard';
@@ -15,6 +16,11 @@ function sendEvent(eventName: 'pressIn' | 'press' | 'accessibilityTap') {
 /** Unlike `fireEvent.press`, this respects the `pointerEvents` of the native view. */
 function tapButton() {
   return userEvent.press(screen.getByRole('button'));
+}
+
+/** The event goes to the nearest view with a layout listener, at or above the element of `role`. */
+function sendLayout(role: 'button' | 'header', layout: { y: number; height: number }) {
+  fireEvent(screen.getByRole(role), 'layout', { nativeEvent: { layout } });
 }
 
 const onPress = jest.fn();
@@ -42,6 +48,25 @@ describe.each([
     advanceTimers(1000);
 
     screen.rerender(<Button label="Resume" onPress={onPress} />);
+    advanceTimers(delayMs);
+    await tapButton();
+
+    expect(onPress).toHaveBeenCalledTimes(callCount);
+  });
+
+  test.each([
+    ['the button', 'button'],
+    ['its section', 'header'],
+  ] as const)('when %s has moved', async (_viewName, role) => {
+    render(
+      <Section title="Sound">
+        <Button label="Save" onPress={onPress} />
+      </Section>,
+    );
+    sendLayout(role, { y: 0, height: 48 });
+    advanceTimers(1000);
+
+    sendLayout(role, { y: 64, height: 48 });
     advanceTimers(delayMs);
     await tapButton();
 
@@ -118,6 +143,17 @@ test('accepts rapid presses of a button that keeps its label', async () => {
   await tapButton();
 
   expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('accepts a press of a button that has grown without moving', async () => {
+  render(<Button label="Save" onPress={onPress} />);
+  advanceTimers(1000);
+  sendLayout('button', { y: 64, height: 48 });
+
+  sendLayout('button', { y: 64, height: 72 });
+  await tapButton();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 test('accepts an activation by VoiceOver at once', () => {

@@ -4,11 +4,18 @@ import {
   useEffect,
   useLayoutEffect,
   useReducer,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 /** Longer than the interval of a double tap, and than the time to react to a change. */
 const PRESS_GUARD_MS = 400;
@@ -30,12 +37,34 @@ function useIsGuarded(resetKey: unknown): boolean {
   return isScopeGuarded || !guard.isExpired;
 }
 
-/**
- * Returns a style that keeps touches from a control that has just appeared or changed its `label`.
- * Unlike `disabled`, it changes neither how the control looks nor its accessibility state.
- */
-export function usePressGuardStyle(label?: string): ViewStyle | undefined {
-  return useIsGuarded(label) ? styles.guarded : undefined;
+type LayoutListener = (event: LayoutChangeEvent) => void;
+
+/** Counts the vertical moves of a view within its parent. A scroll is not a move. */
+function useMoveCount(): { moveCount: number; onLayout: LayoutListener } {
+  const [moveCount, setMoveCount] = useState(0);
+  const topRef = useRef<number>(undefined);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hasMoved = topRef.current !== undefined && topRef.current !== layout.y;
+    topRef.current = layout.y;
+    if (hasMoved) setMoveCount((count) => count + 1);
+  }
+
+  return { moveCount, onLayout: handleLayout };
+}
+
+interface PressGuard {
+  /** Unlike `disabled`, it changes neither how the control looks nor its accessibility state. */
+  guardStyle: ViewStyle | undefined;
+  /** For the control's outermost view. */
+  onLayout: LayoutListener;
+}
+
+/** Blocks the touches on a control that has just appeared, moved or changed its `label`. */
+export function usePressGuard(label = ''): PressGuard {
+  const { moveCount, onLayout } = useMoveCount();
+  const isGuarded = useIsGuarded(`${moveCount} ${label}`);
+  return { guardStyle: isGuarded ? styles.guarded : undefined, onLayout };
 }
 
 interface PressGuardScopeProps {
@@ -47,6 +76,22 @@ interface PressGuardScopeProps {
 /** Guards every control inside after each change of `resetKey`. */
 export function PressGuardScope({ resetKey, children }: PressGuardScopeProps): ReactElement {
   return <IsScopeGuardedContext value={useIsGuarded(resetKey)}>{children}</IsScopeGuardedContext>;
+}
+
+/**
+ * A `View` for a container of controls that other content can displace. It guards them after it has
+ * moved, because a view gets no layout event when only an ancestor moves.
+ */
+export function PressGuardView({
+  children,
+  ...viewProps
+}: Omit<ViewProps, 'onLayout'>): ReactElement {
+  const { moveCount, onLayout } = useMoveCount();
+  return (
+    <View {...viewProps} onLayout={onLayout}>
+      <PressGuardScope resetKey={moveCount}>{children}</PressGuardScope>
+    </View>
+  );
 }
 
 /** Guards every control of the app after an overlay closes, because any of them can be under it. */

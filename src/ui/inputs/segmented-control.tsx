@@ -6,6 +6,7 @@ import { useTheme } from '../theme/theme';
 import { RADIUS, SIZES, SPACING } from '../theme/tokens';
 import type { ChoiceProps } from './option';
 import { RadioOptions } from './option-list';
+import { PressGuardView } from './press-guard';
 
 // The track and the selected segment are drawn smaller than the touch target.
 const TRACK_INSET = 5;
@@ -28,7 +29,7 @@ export function SegmentedControl<Value>({
   const fontScale = useFontScale();
   const selectedStyle = { backgroundColor: theme.isDark ? theme.accentTint : theme.surface };
   return (
-    <View
+    <PressGuardView
       accessibilityRole="radiogroup"
       aria-label={label}
       style={[styles.group, isCompact && { width: COMPACT_WIDTH * fontScale, flexShrink: 1 }]}
@@ -50,7 +51,7 @@ export function SegmentedControl<Value>({
           </View>
         )}
       />
-    </View>
+    </PressGuardView>
   );
 }
 

@@ -6,7 +6,7 @@ import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
 import { getAdjustableProps, usePendingValue } from './adjustable-value';
-import { usePressGuardStyle } from './press-guard';
+import { usePressGuard } from './press-guard';
 import { stepValue, type StepDirection, type ValueRange } from './value-range';
 
 // A screen reader crosses the whole range in at most this many swipes.
@@ -37,7 +37,7 @@ export function Slider({
   hasHeading = true,
 }: SliderProps): ReactElement {
   const theme = useTheme();
-  const guardStyle = usePressGuardStyle(label);
+  const { guardStyle, onLayout } = usePressGuard(label);
   const [dragValue, setDragValue] = useState<number>();
   const [pendingValue, commitValue] = usePendingValue(value, (nextValue) => onCommit?.(nextValue));
   const valueText = formatValue(dragValue ?? pendingValue);
@@ -50,7 +50,7 @@ export function Slider({
   }
 
   return (
-    <View {...getAdjustableProps(label, valueText, applyStep)}>
+    <View {...getAdjustableProps(label, valueText, applyStep)} onLayout={onLayout}>
       {hasHeading && (
         <View style={styles.heading}>
           <Text style={styles.label}>{label}</Text>

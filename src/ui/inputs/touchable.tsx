@@ -2,9 +2,12 @@ import { useRef, type ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { OPACITY } from '../theme/tokens';
-import { usePressGuardStyle } from './press-guard';
+import { usePressGuard } from './press-guard';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'disabled'> {
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress' | 'onLayout' | 'disabled'
+> {
   /** Names the action. A change cancels a press, so a ticking value belongs in `aria-valuetext`. */
   label: string;
   onPress: () => unknown;
@@ -24,7 +27,7 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
-  const guardStyle = usePressGuardStyle(label);
+  const { guardStyle, onLayout } = usePressGuard(label);
   const labelAtPressInRef = useRef<string>(undefined);
 
   function handlePress(): void {
@@ -44,6 +47,7 @@ export function Touchable({
         onPressIn?.(event);
       }}
       onPress={handlePress}
+      onLayout={onLayout}
       // Without this handler VoiceOver simulates a touch, which the guard would block.
       onAccessibilityTap={isDisabled ? undefined : () => void onPress()}
       style={({ pressed }) => [

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../inputs/button';
+import { PressGuardView } from '../inputs/press-guard';
 import { Icon, type IconName } from '../theme/icon';
 import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
@@ -25,7 +26,7 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
   return (
-    <View style={[styles.banner, { backgroundColor: theme.fill }]}>
+    <PressGuardView style={[styles.banner, { backgroundColor: theme.fill }]}>
       <View
         style={[
           styles.body,
@@ -48,7 +49,7 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
         </Text>
       </View>
       {action && <Button variant="plain" {...action} style={styles.action} />}
-    </View>
+    </PressGuardView>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PressGuardView } from '../inputs/press-guard';
 import { Icon, type IconName } from '../theme/icon';
 import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
@@ -20,7 +21,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   const theme = useTheme();
   const maxWidth = MAX_MESSAGE_WIDTH * useFontScale();
   return (
-    <View style={styles.container}>
+    <PressGuardView style={styles.container}>
       <View style={[styles.iconCircle, { backgroundColor: theme.accentTint }]}>
         <Icon name={icon} size={32} tone="accent" />
       </View>
@@ -31,7 +32,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         {message}
       </Text>
       {children}
-    </View>
+    </PressGuardView>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '../inputs/field-error';
+import { PressGuardView } from '../inputs/press-guard';
 import { Touchable } from '../inputs/touchable';
 import { Icon, type IconName } from '../theme/icon';
 import { Text, useFontScale, type Tone } from '../theme/text';
@@ -32,7 +33,7 @@ export function Row({
 }: RowProps & { children?: ReactNode }): ReactElement {
   const fontScale = useFontScale();
   return (
-    <View>
+    <PressGuardView>
       <Divider />
       <View style={styles.row}>
         <View style={[styles.heading, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
@@ -49,7 +50,7 @@ export function Row({
           <FieldError message={error} />
         </View>
       )}
-    </View>
+    </PressGuardView>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PressGuardView } from '../inputs/press-guard';
 import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
 import { Banner } from './banner';
@@ -106,7 +107,9 @@ function Footer({ children }: { children: ReactNode }): ReactElement {
   // A phone in landscape has no room for a field between the header, the footer and the keyboard.
   const isHidden = useKeyboardVisible() && isLandscapePhone;
   return (
-    <View style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>{children}</View>
+    <PressGuardView style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>
+      {children}
+    </PressGuardView>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PressGuardView } from '../inputs/press-guard';
 import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -15,7 +16,7 @@ interface SectionProps {
 export function Section({ title, footnote, children }: SectionProps): ReactElement {
   const theme = useTheme();
   return (
-    <View style={styles.section}>
+    <PressGuardView style={styles.section}>
       {title !== undefined && (
         <Text variant="caption" accessibilityRole="header" style={styles.title}>
           {title}
@@ -29,7 +30,7 @@ export function Section({ title, footnote, children }: SectionProps): ReactEleme
           {footnote}
         </Text>
       )}
-    </View>
+    </PressGuardView>
   );
 }
 
@@ -41,10 +42,10 @@ export function Divider(): ReactElement {
 
 export function SectionItem({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View>
+    <PressGuardView>
       <Divider />
       <View style={styles.item}>{children}</View>
-    </View>
+    </PressGuardView>
   );
 }
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from '../inputs/button';
 import { HoldButton, type HoldButtonProps } from '../inputs/hold-button';
+import { PressGuardView } from '../inputs/press-guard';
 import { Banner } from '../layout/banner';
 import { ScrollArea } from '../layout/scroll-area';
 import { useKeyboardVisible, useLayout } from '../layout/use-layout';
@@ -59,7 +60,7 @@ export function DialogPanel({
   };
   return (
     <View style={[styles.frame, safeAreaStyle]}>
-      <View
+      <PressGuardView
         style={[
           styles.panel,
           {
@@ -84,7 +85,7 @@ export function DialogPanel({
           </ScrollArea>
         )}
         <DialogButtons {...buttonProps} />
-      </View>
+      </PressGuardView>
     </View>
   );
 }

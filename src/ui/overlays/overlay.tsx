@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { usePressGuardOnClose, usePressGuardStyle } from '../inputs/press-guard';
+import { usePressGuardOnClose, usePressGuard } from '../inputs/press-guard';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '../theme/text';
 import { useTheme } from '../theme/theme';
 
@@ -44,7 +44,7 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
 
 function Scrim({ onPress }: { onPress: () => void }): ReactElement {
   const theme = useTheme();
-  const guardStyle = usePressGuardStyle();
+  const { guardStyle } = usePressGuard();
   return (
     <Pressable
       aria-hidden

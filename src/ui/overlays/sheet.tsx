@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../inputs/icon-button';
+import { PressGuardView } from '../inputs/press-guard';
 import { ScreenHeader } from '../layout/screen-header';
 import { ScrollArea } from '../layout/scroll-area';
 import { useLayout } from '../layout/use-layout';
@@ -44,7 +45,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
     : [styles.bottomPanel, { paddingBottom: insets.bottom }];
   return (
     <View style={[styles.frame, isCentered && styles.centered, safeAreaStyle]}>
-      <View
+      <PressGuardView
         style={[
           styles.panel,
           positionStyle,
@@ -59,7 +60,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
           {children}
         </ScrollArea>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </PressGuardView>
     </View>
   );
 }
