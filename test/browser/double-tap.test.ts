@@ -46,7 +46,7 @@ async function pauseSession(page: Page) {
   await getButton(page, 'Resume').waitFor();
 }
 
-test('a double tap on "Delete all data" leaves the question open', async ({ page }) => {
+test('a double tap on "Delete all data" leaves its dialog open', async ({ page }) => {
   await page.goto('/settings');
 
   await doubleTapButton(page, 'Delete all data', 'Hold to delete');
@@ -88,7 +88,7 @@ test('a tap on "+5 min" as the block ends does not skip the break', async ({ pag
   await expect(getButton(page, 'Skip break')).toBeVisible();
 });
 
-test('a double tap on the closing check-in leaves the summary open', async ({ page }) => {
+test('a double tap on the post check-in leaves the summary open', async ({ page }) => {
   await startFocusSession(page);
   await page.clock.fastForward('01:55:00');
   await page.getByRole('slider', { name: 'Clarity' }).click();

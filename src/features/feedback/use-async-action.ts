@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useApplication } from '../../application/react/application-context';
 import { getStorageFault, type StorageFault } from '../../domain/storage/storage-fault';
 
-const ADVICE: Record<StorageFault, string> = {
+const STORAGE_FAULT_ADVICE: Record<StorageFault, string> = {
   'disk-full': 'Free up some storage and try again.',
   corrupt: 'Your data needs a repair first.',
   'newer-version': 'Update the app and try again.',
@@ -12,7 +12,7 @@ const ADVICE: Record<StorageFault, string> = {
 /** `summary` says what failed. `advice` says what to do, unless `error` is a storage fault. */
 export function describeFailure(summary: string, error: unknown, advice = 'Try again.'): string {
   const fault = getStorageFault(error);
-  return `${summary} ${fault ? ADVICE[fault] : advice}`;
+  return `${summary} ${fault ? STORAGE_FAULT_ADVICE[fault] : advice}`;
 }
 
 const SAVE_FAILED_SUMMARY = 'That could not be saved.';

@@ -7,7 +7,7 @@ import { Banner } from '../../ui/layout/banner';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 const OFF_MESSAGE = 'Notifications are off, so timer ends may be missed in the background.';
-const MESSAGES = {
+const STATUS_MESSAGES = {
   unrequested: OFF_MESSAGE,
   denied: OFF_MESSAGE,
   soundOff: 'Notification sounds are off, so timer ends may be silent in the background.',
@@ -37,5 +37,5 @@ export function NotificationBanner(): ReactElement | null {
           label: status === 'batteryRestricted' ? 'Change' : 'Turn on',
           onPress: () => runAction(() => changeNotificationAccess(application, status)),
         };
-  return <Banner icon="bell" message={errorMessage ?? MESSAGES[status]} action={action} />;
+  return <Banner icon="bell" message={errorMessage ?? STATUS_MESSAGES[status]} action={action} />;
 }

@@ -18,34 +18,34 @@ import { usePhase } from './use-progress';
 export function ActiveSessionBar(): ReactElement | null {
   const session = useValue('activeSession');
   const result = useValue('sessionResult');
-  if (session) return <RunningBar session={session} />;
+  if (session) return <RunningSessionBar session={session} />;
   if (!result) return null;
   return (
-    <Bar mode={result.preset.mode} label="Open the summary" text="Session ended">
+    <SessionBar mode={result.preset.mode} label="Open the summary" text="Session ended">
       <Text tone="secondaryText">Summary</Text>
-    </Bar>
+    </SessionBar>
   );
 }
 
-function RunningBar({ session }: { session: ActiveSession }): ReactElement {
+function RunningSessionBar({ session }: { session: ActiveSession }): ReactElement {
   const isFocused = useIsFocused();
   const phase = usePhase(session);
   const text = session.status === 'paused' ? 'Paused' : PHASE_LABELS[phase.kind];
   return (
-    <Bar mode={session.preset.mode} label="Open the running session" text={text}>
+    <SessionBar mode={session.preset.mode} label="Open the running session" text={text}>
       {isFocused && <SessionTime session={session} />}
-    </Bar>
+    </SessionBar>
   );
 }
 
-interface BarProps {
+interface SessionBarProps {
   mode: Mode;
   label: string;
   text: string;
   children: ReactNode;
 }
 
-function Bar({ mode, label, text, children }: BarProps): ReactElement {
+function SessionBar({ mode, label, text, children }: SessionBarProps): ReactElement {
   const theme = useTheme();
   return (
     <Touchable

@@ -27,7 +27,7 @@ export function CenteredScreen({
   );
 }
 
-/** Centers its children in the space that a screen has left. */
+/** Centers its children in the remaining height of a screen. */
 export function CenteredColumn({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.column}>{children}</View>;
 }

@@ -39,18 +39,18 @@ function useAutoSkip(hasInput: boolean, onSkip: () => void): boolean {
 
 interface CheckInProps {
   title: string;
-  /** Leaving the app submits an answer. With this set, it also skips an unanswered check-in. */
-  skipsInBackground?: boolean;
-  /** Submits an answer when the screen closes. Back waits for that write, to show its failure. */
-  submitsOnClose?: boolean;
+  /** Leaving the app submits a rating. With this set, it also skips an unrated check-in. */
+  shouldSkipInBackground?: boolean;
+  /** Submits a rating when the screen closes. Back waits for that write, to show its failure. */
+  shouldSubmitOnClose?: boolean;
   /** `clarity` is undefined when the check-in was skipped or the slider was not touched. */
   onSubmit: (clarity: number | undefined) => Promise<void>;
 }
 
 export function CheckIn({
   title,
-  skipsInBackground = false,
-  submitsOnClose = false,
+  shouldSkipInBackground = false,
+  shouldSubmitOnClose = false,
   onSubmit,
 }: CheckInProps): ReactElement {
   const { isForeground } = useApplication();
@@ -69,19 +69,19 @@ export function CheckIn({
   const willAutoSkip = useAutoSkip(clarity !== undefined, () => void submitClarity());
 
   const submitInBackground = useEffectEvent(() => {
-    if (!isForeground.get() && (skipsInBackground || clarity !== undefined))
+    if (!isForeground.get() && (shouldSkipInBackground || clarity !== undefined))
       void submitClarity(clarity);
   });
   useEffect(() => isForeground.subscribe(() => submitInBackground()), [isForeground]);
 
-  const hasAnswerToSubmit = submitsOnClose && clarity !== undefined;
-  // Once a failure is on display, Back leaves.
-  usePreventRemove(hasAnswerToSubmit && errorMessage === undefined, ({ data }) => {
+  const hasRatingToSubmit = shouldSubmitOnClose && clarity !== undefined;
+  // Once `errorMessage` is displayed, Back closes the screen without saving.
+  usePreventRemove(hasRatingToSubmit && errorMessage === undefined, ({ data }) => {
     void submitClarity(clarity).then((isSaved) => isSaved && navigation.dispatch(data.action));
   });
 
   const submitOnUnmount = useEffectEvent(() => {
-    if (hasAnswerToSubmit && !isSubmittedRef.current) void submitClarity(clarity);
+    if (hasRatingToSubmit && !isSubmittedRef.current) void submitClarity(clarity);
   });
   useEffect(() => () => submitOnUnmount(), []);
 

@@ -19,7 +19,7 @@ export function PreCheckInScreen(): ReactElement {
       <CheckIn
         title="Before you begin"
         // Someone who presses Start and locks the phone at once expects the timer to be running.
-        skipsInBackground
+        shouldSkipInBackground
         onSubmit={(preClarity) => startSetup(application, mode, { preClarity })}
       />
     </AccentProvider>

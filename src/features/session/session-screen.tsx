@@ -52,7 +52,7 @@ function FinishedSession({ result }: { result: SessionResult }): ReactElement {
   }
 
   return isCheckInOpen ? (
-    <CheckIn title="After your session" submitsOnClose onSubmit={submitCheckIn} />
+    <CheckIn title="After your session" shouldSubmitOnClose onSubmit={submitCheckIn} />
   ) : (
     <SummaryScreen result={result} />
   );

@@ -18,7 +18,7 @@ export function StartButton({
   const { checkinsOn } = useValue('settings');
   const { runAction, isBusy, errorMessage, clearError } = useAsyncAction('session');
 
-  async function beginSession(): Promise<void> {
+  async function openCheckInOrSession(): Promise<void> {
     if (checkinsOn) {
       await requestNotificationsForStart(application);
       router.navigate({ pathname: '/check-in', params: { mode } });
@@ -30,7 +30,7 @@ export function StartButton({
 
   function handlePress(): void {
     // Android cancels a second permission request, and the session would start behind the first.
-    if (!isBusy) void runAction(beginSession);
+    if (!isBusy) void runAction(openCheckInOrSession);
   }
 
   if (activeSession)

@@ -39,7 +39,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   const { isLandscapePhone } = useLayout();
   const { preset, actualSec, outcome, sessionId } = result;
   const { title, detail } = OUTCOME_TEXTS[outcome];
-  // A drift-off sit must end silently, also with a screen reader.
+  // A drift-off meditation must end silently, also with a screen reader.
   useAnnouncement(isDriftOff(preset) ? undefined : title);
 
   async function leaveSummary(): Promise<void> {
@@ -93,7 +93,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   );
 }
 
-export function ClarityShift({ sessionId }: { sessionId: string }): ReactElement | null {
+function ClarityShift({ sessionId }: { sessionId: string }): ReactElement | null {
   const session = useSessions()?.find(({ id }) => id === sessionId);
   const shift = session && getClarityShift(session);
   if (!session || shift === undefined) return null;

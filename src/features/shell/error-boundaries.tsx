@@ -8,7 +8,7 @@ import { Screen } from '../../ui/layout/screen';
 import { goBack } from '../navigation/go-back';
 import { AppTheme } from './app-theme';
 
-export function CrashScreen({ footer }: { footer: ReactNode }): ReactElement {
+function CrashScreen({ footer }: { footer: ReactNode }): ReactElement {
   return (
     <Screen footer={footer}>
       <EmptyState

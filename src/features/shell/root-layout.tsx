@@ -15,7 +15,7 @@ import { RouteLayout } from './route-layout';
 // The splash screen stays until the stored theme and tab are known.
 void SplashScreen.preventAutoHideAsync();
 
-/** No route is mounted before the store has loaded everything but the history. */
+/** No route is mounted before the storage has loaded everything but the history. */
 export function RootLayout(): ReactElement {
   const loadStatus = useObservable(useApplication().storage.loadStatus);
 

@@ -24,7 +24,7 @@ export function TabsLayout(): ReactElement {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
-      // `layout` draws the tabs, so that a bar can sit under the screens and beside the rail.
+      // `layout` draws the tabs, so that a bar can be placed under the screens and beside the rail.
       tabBar={() => null}
       layout={({ state, navigation, children }) => (
         <View style={[styles.fill, hasSideRail && styles.railLayout]}>

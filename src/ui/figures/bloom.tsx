@@ -10,7 +10,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../theme/theme';
 
 /** Follows the system setting while the app runs. Reanimated's hook reads it only at launch. */
-export function useReducedMotion(): boolean {
+function useIsMotionReduced(): boolean {
   const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
@@ -40,7 +40,7 @@ function interpolateFrom(start: number, fraction: number): number {
 
 /** Six petals that follow `fullness` on the UI thread. With reduced motion they fade instead. */
 export function Bloom({ size, fullness }: BloomProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const petalFullness = useDerivedValue(() => (isMotionReduced ? 1 : fullness.get()));
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: isMotionReduced ? interpolateFrom(FADED_OPACITY, fullness.get()) : 1,

@@ -14,7 +14,7 @@ const TICKS_PER_MAJOR_TICK = 5;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-function drawTicks(radius: number, tickCount: number, length: number): string {
+function buildTicksPath(radius: number, tickCount: number, length: number): string {
   const getAngle = scaleLinear([0, tickCount], [0, 2 * Math.PI]);
   return Array.from({ length: tickCount }, (_, tickIndex) => {
     const sine = Math.sin(getAngle(tickIndex));
@@ -55,8 +55,11 @@ export function Dial({ size, progress, hasFullTurn = false, children }: DialProp
     <View style={{ width: size, height: size }}>
       <Svg width={size} height={size}>
         <G stroke={theme.outline} strokeLinecap="round">
-          <Path d={drawTicks(center, TICK_COUNT, 4)} strokeWidth={1} strokeOpacity={0.6} />
-          <Path d={drawTicks(center, TICK_COUNT / TICKS_PER_MAJOR_TICK, 7)} strokeWidth={1.5} />
+          <Path d={buildTicksPath(center, TICK_COUNT, 4)} strokeWidth={1} strokeOpacity={0.6} />
+          <Path
+            d={buildTicksPath(center, TICK_COUNT / TICKS_PER_MAJOR_TICK, 7)}
+            strokeWidth={1.5}
+          />
         </G>
         <Circle
           {...ringProps}

@@ -74,7 +74,7 @@ export function MinutesDial({
   }
 
   const startTurns = turnScale(pendingMinutes);
-  const drag = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .withTestId(label)
     .manualActivation(true)
     // The scroll view handles a touch outside the ring.
@@ -96,7 +96,7 @@ export function MinutesDial({
   );
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={dragGesture}>
       <View {...adjustableProps}>
         <Dial size={size} progress={progress} hasFullTurn={minutes > MINUTES_PER_TURN}>
           <Text variant="timer" style={{ fontSize: getDialFontSize(size, FONT_TO_RING_RATIO) }}>

@@ -20,7 +20,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const TONES: Record<ButtonVariant, Tone> = {
+const VARIANT_TONES: Record<ButtonVariant, Tone> = {
   primary: 'onAccent',
   secondary: 'text',
   plain: 'accent',
@@ -37,7 +37,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const tone = TONES[variant];
+  const tone = VARIANT_TONES[variant];
   const backgroundColor = {
     primary: theme.accent,
     secondary: theme.fill,

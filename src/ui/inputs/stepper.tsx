@@ -85,7 +85,7 @@ function StepButton({
   }, [isHeld, isAtLimit]);
 
   const buttonLabel = `${direction > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`;
-  const longPress = Gesture.LongPress()
+  const longPressGesture = Gesture.LongPress()
     .withTestId(buttonLabel)
     .minDuration(LONG_PRESS_MS)
     .maxDistance(SPACING.xl)
@@ -97,7 +97,7 @@ function StepButton({
     .onFinalize(() => setIsHeld(false));
 
   return (
-    <GestureDetector gesture={longPress}>
+    <GestureDetector gesture={longPressGesture}>
       <View collapsable={false}>
         <IconButton
           icon={direction > 0 ? 'plus' : 'minus'}

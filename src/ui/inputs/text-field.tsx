@@ -33,10 +33,7 @@ export function TextField({ hint, ...inputProps }: TextFieldProps): ReactElement
   );
 }
 
-export interface InputProps extends Omit<
-  ComponentPropsWithRef<typeof TextInput>,
-  'onFocus' | 'onBlur'
-> {
+interface InputProps extends Omit<ComponentPropsWithRef<typeof TextInput>, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
 }

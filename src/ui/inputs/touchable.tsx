@@ -16,8 +16,8 @@ interface TouchableProps extends Omit<
 }
 
 /**
- * The base of every tappable control: a labelled button that dims while pressed or disabled. It
- * ignores a touch that was aimed at whatever was in its position before.
+ * The base of every tappable control: a labelled button that dims while pressed or disabled. The
+ * press guard blocks a touch that was aimed at the previous content of its position.
  */
 export function Touchable({
   label,

@@ -8,7 +8,7 @@ import { SIZES, SPACING } from '../theme/tokens';
 import { Banner } from './banner';
 import { ScreenHeader } from './screen-header';
 import { ScrollArea } from './scroll-area';
-import { useKeyboardVisible, useLayout } from './use-layout';
+import { useIsKeyboardVisible, useLayout } from './use-layout';
 
 // The form beside a figure has a fixed height, so that adding a row does not shift it.
 const MAX_FORM_PANE_HEIGHT = 780;
@@ -20,7 +20,7 @@ export interface ScreenProps {
   headerAction?: ReactNode;
   /** Comes first in the content, above the figure. */
   banner?: ReactNode;
-  /** Sits above `children`, or in a left pane of its own in a wide or low window. */
+  /** Placed above `children`, or in a left pane of its own in a wide or low window. */
   figure?: ReactNode;
   children?: ReactNode;
   /** Pinned above the footer, so that it is seen at any scroll position. */
@@ -89,7 +89,7 @@ export function Screen({
             <Footer>
               {/* A long error in large text scrolls, so that the buttons stay on screen. */}
               {errorMessage !== undefined && (
-                <ScrollArea fitsContent>
+                <ScrollArea shouldFitContent>
                   <Banner tone="error" message={errorMessage} />
                 </ScrollArea>
               )}
@@ -105,7 +105,7 @@ export function Screen({
 function Footer({ children }: { children: ReactNode }): ReactElement {
   const { isLandscapePhone } = useLayout();
   // A phone in landscape has no room for a field between the header, the footer and the keyboard.
-  const isHidden = useKeyboardVisible() && isLandscapePhone;
+  const isHidden = useIsKeyboardVisible() && isLandscapePhone;
   return (
     <PressGuardView style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>
       {children}

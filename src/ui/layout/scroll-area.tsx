@@ -18,14 +18,14 @@ interface ScrollAreaProps {
   children: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   /** Takes the height of the content, where a scroll view would take all that is available. */
-  fitsContent?: boolean;
+  shouldFitContent?: boolean;
 }
 
 /** A vertical scroll view that keeps its focused field in view when the keyboard shrinks it. */
 export function ScrollArea({
   children,
   contentStyle,
-  fitsContent = false,
+  shouldFitContent = false,
 }: ScrollAreaProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -51,7 +51,7 @@ export function ScrollArea({
   return (
     <ScrollView
       ref={scrollViewRef}
-      style={fitsContent ? styles.fit : styles.fill}
+      style={shouldFitContent ? styles.fit : styles.fill}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}

@@ -32,6 +32,6 @@ function subscribeToKeyboard(listener: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export function useKeyboardVisible(): boolean {
+export function useIsKeyboardVisible(): boolean {
   return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }

@@ -7,7 +7,7 @@ import { HoldButton, type HoldButtonProps } from '../inputs/hold-button';
 import { PressGuardView } from '../inputs/press-guard';
 import { Banner } from '../layout/banner';
 import { ScrollArea } from '../layout/scroll-area';
-import { useKeyboardVisible, useLayout } from '../layout/use-layout';
+import { useIsKeyboardVisible, useLayout } from '../layout/use-layout';
 import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -70,7 +70,7 @@ export function DialogPanel({
           },
         ]}
       >
-        <ScrollArea fitsContent contentStyle={styles.content}>
+        <ScrollArea shouldFitContent contentStyle={styles.content}>
           <View style={styles.group}>
             <Text variant="title" accessibilityRole="header">
               {title}
@@ -80,7 +80,7 @@ export function DialogPanel({
           {children}
         </ScrollArea>
         {errorMessage !== undefined && (
-          <ScrollArea fitsContent contentStyle={styles.error}>
+          <ScrollArea shouldFitContent contentStyle={styles.error}>
             <Banner tone="error" message={errorMessage} />
           </ScrollArea>
         )}
@@ -99,7 +99,7 @@ function DialogButtons({
 }: Pick<DialogPanelProps, 'actions' | 'holdAction' | 'closeLabel' | 'onClose'>): ReactElement {
   const { isLandscapePhone } = useLayout();
   // A phone in landscape has no room for a field between the buttons and the keyboard.
-  const isHidden = useKeyboardVisible() && isLandscapePhone;
+  const isHidden = useIsKeyboardVisible() && isLandscapePhone;
   const buttonStyle = isLandscapePhone && styles.rowButton;
   return (
     <View style={[styles.buttons, isLandscapePhone && styles.buttonRow, isHidden && styles.hidden]}>

@@ -56,7 +56,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
           title={title}
           action={<IconButton icon="close" label="Close" onPress={onClose} />}
         />
-        <ScrollArea fitsContent contentStyle={styles.content}>
+        <ScrollArea shouldFitContent contentStyle={styles.content}>
           {children}
         </ScrollArea>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}

@@ -5,22 +5,22 @@ import Svg, { Path } from 'react-native-svg';
 import type { Tone } from './text';
 import { useTheme } from './theme';
 
-function drawCircle(centerX: number, centerY: number, radius: number): string {
+function buildCirclePath(centerX: number, centerY: number, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `M${centerX - radius} ${centerY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
 }
 
-const RING = drawCircle(12, 12, 9);
-const TRAY = 'M4 15v3a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2v-3';
-const SPEAKER = 'M3.5 9.5v5H7l5 4v-13l-5 4z';
+const RING_PATH = buildCirclePath(12, 12, 9);
+const TRAY_PATH = 'M4 15v3a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2v-3';
+const SPEAKER_PATH = 'M3.5 9.5v5H7l5 4v-13l-5 4z';
 
 /** SVG path data on a 24 × 24 grid, to be stroked and not filled. */
-export const ICON_PATHS = {
-  focus: `${drawCircle(12, 13, 8)}M12 9v4l2.5 1.5M10 2h4`,
+const ICON_PATHS = {
+  focus: `${buildCirclePath(12, 13, 8)}M12 9v4l2.5 1.5M10 2h4`,
   meditate: 'M3 12h18a7.5 7.5 0 0 1-7.5 8h-3A7.5 7.5 0 0 1 3 12zM12.5 8.5l5-5',
-  breathe: `${drawCircle(12, 8.5, 5.5)}${drawCircle(8, 15.3, 5.5)}${drawCircle(16, 15.3, 5.5)}`,
+  breathe: `${buildCirclePath(12, 8.5, 5.5)}${buildCirclePath(8, 15.3, 5.5)}${buildCirclePath(16, 15.3, 5.5)}`,
   history: 'M5 20v-6M9.7 20V8M14.3 20v-9M19 20V4',
-  settings: `M3.5 7.5H6M11 7.5h9.5M3.5 16.5H13M18 16.5h2.5${drawCircle(8.5, 7.5, 2.5)}${drawCircle(15.5, 16.5, 2.5)}`,
+  settings: `M3.5 7.5H6M11 7.5h9.5M3.5 16.5H13M18 16.5h2.5${buildCirclePath(8.5, 7.5, 2.5)}${buildCirclePath(15.5, 16.5, 2.5)}`,
   chevronLeft: 'M15 5l-7 7 7 7',
   chevronRight: 'M9 5l7 7-7 7',
   chevronUp: 'M5 15l7-7 7 7',
@@ -38,19 +38,19 @@ export const ICON_PATHS = {
   list: 'M9 6h11M9 12h11M9 18h11M4 6h.5M4 12h.5M4 18h.5',
   mixer: 'M4 10.5v3M8 7v10M12 4v16M16 8v8M20 10.5v3',
   bell: 'M4.5 17c1-1.5 1.5-3 1.5-7a6 6 0 0 1 12 0c0 4 .5 5.5 1.5 7zM10 20.5h4',
-  volume: `${SPEAKER}M15.5 9.5a4 4 0 0 1 0 5M18.5 7a8 8 0 0 1 0 10`,
-  mute: `${SPEAKER}M16 9.5l5 5M21 9.5l-5 5`,
+  volume: `${SPEAKER_PATH}M15.5 9.5a4 4 0 0 1 0 5M18.5 7a8 8 0 0 1 0 10`,
+  mute: `${SPEAKER_PATH}M16 9.5l5 5M21 9.5l-5 5`,
   headphones: 'M4 14v-2a8 8 0 0 1 16 0v2M4 14h4v6H6a2 2 0 0 1-2-2zM20 14h-4v6h2a2 2 0 0 0 2-2z',
   calendar:
     'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 10h16M8 3v4M16 3v4',
-  badge: `${drawCircle(12, 9, 6)}M8.5 14L7.5 21l4.5-2.5 4.5 2.5-1-7`,
-  export: `${TRAY}M12 15V4M8 8l4-4 4 4`,
-  import: `${TRAY}M12 4v11M8 11l4 4 4-4`,
+  badge: `${buildCirclePath(12, 9, 6)}M8.5 14L7.5 21l4.5-2.5 4.5 2.5-1-7`,
+  export: `${TRAY_PATH}M12 15V4M8 8l4-4 4 4`,
+  import: `${TRAY_PATH}M12 4v11M8 11l4 4 4-4`,
   file: 'M14 3H7a2 2 0 0 0-2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V8zM14 3v5h5M9 13h6M9 17h4',
   backup: 'M12 3l7.5 3v5.5c0 4.5-3 8-7.5 9.5-4.5-1.5-7.5-5-7.5-9.5V6zM9 12l2 2 4-4',
   lock: 'M7 11h10a2 2 0 0 1 2 2v5a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2v-5a2 2 0 0 1 2-2zM8 11V8a4 4 0 0 1 8 0v3',
-  info: `${RING}M12 11v5.5M12 7.7v.1`,
-  alert: `${RING}M12 7.5V13M12 16.2v.1`,
+  info: `${RING_PATH}M12 11v5.5M12 7.7v.1`,
+  alert: `${RING_PATH}M12 7.5V13M12 16.2v.1`,
 };
 
 export type IconName = keyof typeof ICON_PATHS;

@@ -43,7 +43,7 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-// The timer sits inside a figure of fixed size.
+// The timer is inside a figure of fixed size.
 const TIMER_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 export function Text({

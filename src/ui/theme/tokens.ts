@@ -23,7 +23,7 @@ export interface Palette {
   onHeatmapBins: readonly [string, string, string, string, string];
 }
 
-const LIGHT: Palette = {
+const LIGHT_PALETTE: Palette = {
   isDark: false,
   background: '#FAF7F2',
   surface: '#FFFFFF',
@@ -40,7 +40,7 @@ const LIGHT: Palette = {
   onHeatmapBins: ['#56606C', '#1E2630', '#11171F', '#FFFFFF', '#FFFFFF'],
 };
 
-const DARK: Palette = {
+const DARK_PALETTE: Palette = {
   isDark: true,
   background: '#11171F',
   surface: '#1B232E',
@@ -58,9 +58,15 @@ const DARK: Palette = {
 };
 
 export const PALETTES: Record<ThemeName, Palette> = {
-  light: LIGHT,
-  dark: DARK,
-  black: { ...DARK, background: '#000000', surface: '#111418', fill: '#1F242B', border: '#2A3038' },
+  light: LIGHT_PALETTE,
+  dark: DARK_PALETTE,
+  black: {
+    ...DARK_PALETTE,
+    background: '#000000',
+    surface: '#111418',
+    fill: '#1F242B',
+    border: '#2A3038',
+  },
 };
 
 /** The alpha of an accent's tint, as the last two digits of a hexadecimal color. */

@@ -15,7 +15,7 @@ import {
 const ONE_ROUND = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
 
 describe('check-ins', () => {
-  test('give the clarity shift on the summary', async () => {
+  test('show the clarity shift on the summary', async () => {
     const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
     await moveSlider('Clarity', 'valueChange', 4);
     await pressButton('Continue');
@@ -81,7 +81,7 @@ describe('check-ins', () => {
     expect(screen.getByRole('header', { name: 'Before you begin' })).toBeOnTheScreen();
   });
 
-  test('start no session when the user answers and goes back', async () => {
+  test('start no session when the user sets a rating and goes back', async () => {
     const { storage } = await pressStart(ONE_ROUND, { checkinsOn: true });
     await moveSlider('Clarity', 'valueChange', 4);
 
@@ -100,7 +100,7 @@ describe('check-ins', () => {
     expect(storage.getRecords('sessions')).toHaveLength(1);
   });
 
-  test('do not follow a drift-off sit', async () => {
+  test('do not follow a drift-off meditation', async () => {
     const { services } = await pressStart(buildMeditatePreset({ durationMin: 10, fadeSec: 60 }), {
       checkinsOn: true,
     });
@@ -125,7 +125,7 @@ describe('the post check-in', () => {
     return launch;
   }
 
-  test('stays when the phone is locked before an answer', async () => {
+  test('stays when the phone is locked before a rating', async () => {
     const { services } = await finishRound();
 
     await suspendApp(services, MINUTE_MS);
@@ -133,7 +133,7 @@ describe('the post check-in', () => {
     expect(screen.getByText('After your session')).toBeOnTheScreen();
   });
 
-  test('stores an answer when the phone is locked on it', async () => {
+  test('stores a rating when the phone is locked on it', async () => {
     const { services, storage } = await finishRound();
     await moveSlider('Clarity', 'valueChange', 8);
 

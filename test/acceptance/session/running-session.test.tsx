@@ -8,13 +8,7 @@ import { START_MS } from '../../fakes/fake-clock';
 import { createFakeServices } from '../../harness/fake-services';
 import { seedDatabase } from '../../harness/launch-application';
 import { pressStart } from '../../harness/operate-controls';
-import {
-  advanceTime,
-  pressButton,
-  renderApp,
-  runAndFlush,
-  suspendApp,
-} from '../../harness/render-app';
+import { advanceTime, pressButton, renderApp, suspendApp } from '../../harness/render-app';
 
 const ONE_ROUND = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
 const FOUR_ROUNDS = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 });
@@ -93,7 +87,7 @@ test('ignores a second Start while the permission prompt is open', async () => {
 });
 
 describe('the running session', () => {
-  test('opens with the right time after a kill', async () => {
+  test('opens with the remaining time after a kill', async () => {
     const { services } = await pressStart(ONE_ROUND);
     screen.unmount();
     services.clock.jumpTime(15 * MINUTE_MS);
@@ -114,7 +108,7 @@ describe('the running session', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('24:00');
   });
 
-  test('gains five minutes from "+5 min"', async () => {
+  test('is extended by five minutes on "+5 min"', async () => {
     await pressStart(ONE_ROUND);
 
     await pressButton('+5 min');
@@ -133,14 +127,14 @@ describe('the running session', () => {
 
   test('announces a phase change', async () => {
     const { services } = await pressStart(FOUR_ROUNDS);
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
 
     await advanceTime(services, 25 * MINUTE_MS);
 
-    expect(announce).toHaveBeenLastCalledWith('Break');
+    expect(announceSpy).toHaveBeenLastCalledWith('Break');
   });
 
-  test('counts up in an open-ended sit', async () => {
+  test('counts up in an open-ended meditation', async () => {
     const { services } = await pressStart(buildMeditatePreset({ kind: 'open' }));
 
     await advanceTime(services, 75_000);

@@ -39,7 +39,7 @@ describe('End', () => {
     ]);
   });
 
-  test('keeps its native modal when a sit passes 240 minutes behind it', async () => {
+  test('keeps its native modal when a meditation passes 240 minutes behind it', async () => {
     const { services } = await pressStart(buildMeditatePreset({ kind: 'open' }));
     await pressButton('End');
     const [modal] = listOpenModals();
@@ -49,7 +49,7 @@ describe('End', () => {
     expect(listOpenModals().map((openModal) => openModal === modal)).toEqual([true]);
   });
 
-  test('logs the stated length of a forgotten sit', async () => {
+  test('logs the entered length of a meditation whose timer was left running', async () => {
     const { services, storage } = await pressStart(buildMeditatePreset({ kind: 'open' }));
     await suspendApp(services, 9 * HOUR_MS);
 
@@ -73,16 +73,16 @@ describe('the summary', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('05:00');
   });
 
-  test('is not spoken after a drift-off sit', async () => {
+  test('is not announced after a drift-off meditation', async () => {
     const { services } = await pressStart(buildMeditatePreset({ durationMin: 10, fadeSec: 60 }));
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
 
     await advanceTime(services, 10 * MINUTE_MS);
 
-    expect(announce).not.toHaveBeenCalled();
+    expect(announceSpy).not.toHaveBeenCalled();
   });
 
-  test("leads back to the mode's screen", async () => {
+  test("returns to the mode's screen", async () => {
     const { services } = await pressStart(ONE_ROUND);
     await advanceTime(services, 25 * MINUTE_MS);
 

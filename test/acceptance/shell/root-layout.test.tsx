@@ -35,14 +35,14 @@ test('limits the iOS back gesture to the edge of the screen', async () => {
   );
 });
 
-test("gives the tab bar the role that the system's screen reader knows", async () => {
+test("gives the tab bar the role that the system's screen reader supports", async () => {
   await renderApp(createFakeServices());
 
   const accessibilityRole = Platform.select({ ios: 'tabbar', android: 'tablist' });
   expect(screen.UNSAFE_queryAllByProps({ accessibilityRole })).not.toHaveLength(0);
 });
 
-test('leads from an unknown link to the tabs', async () => {
+test('navigates from an unknown link to the tabs', async () => {
   await renderApp(createFakeServices(), '/unknown');
 
   await pressButton('Go back');
