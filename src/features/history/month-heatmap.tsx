@@ -11,6 +11,7 @@ import {
   type HeatmapCell,
 } from '../../domain/history/heatmap';
 import { DAYS_PER_WEEK, type DayIndex } from '../../domain/history/local-day';
+import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Text } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
@@ -34,7 +35,7 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
   const monthNames = new Set(heatmap.cells.map(({ day }) => formatDay(day, 'month')));
 
   return (
-    <View style={styles.heatmap}>
+    <PressGuardView style={styles.heatmap}>
       <HeatmapHeading
         title="Last 30 days"
         description={selectedCell ? describeCell(selectedCell) : describeCells(heatmap.cells)}
@@ -70,7 +71,7 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
           />
         ))}
       </View>
-    </View>
+    </PressGuardView>
   );
 }
 

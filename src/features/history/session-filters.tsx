@@ -6,6 +6,7 @@ import type { SessionFilter } from '../../domain/history/session-list';
 import { MODE_OPTIONS } from '../../domain/session/mode';
 import { Button } from '../../ui/inputs/button';
 import type { Option } from '../../ui/inputs/option';
+import { PressGuardView } from '../../ui/inputs/press-guard';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { Section } from '../../ui/layout/section';
 import { Text } from '../../ui/theme/text';
@@ -31,7 +32,7 @@ export function SessionFilters({
   onChangeLastDay,
 }: SessionFiltersProps): ReactElement {
   return (
-    <View style={styles.filters}>
+    <PressGuardView style={styles.filters}>
       <View style={styles.heading}>
         <Text variant="label" accessibilityRole="header">
           Sessions
@@ -54,7 +55,7 @@ export function SessionFilters({
           onChange={onChangeLastDay}
         />
       </Section>
-    </View>
+    </PressGuardView>
   );
 }
 

@@ -16,6 +16,7 @@ import type { DayIndex } from '../../domain/history/local-day';
 import { formatCount } from '../../domain/text/format-text';
 import { getAdjustableProps } from '../../ui/inputs/adjustable-value';
 import { IconButton } from '../../ui/inputs/icon-button';
+import { PressGuardView } from '../../ui/inputs/press-guard';
 import { stepValue } from '../../ui/inputs/value-range';
 import { SPACING } from '../../ui/theme/tokens';
 import { HeatmapHeading, ShowDayButton } from './heatmap-parts';
@@ -70,7 +71,7 @@ export function YearHeatmap({
   }
 
   return (
-    <View>
+    <PressGuardView>
       <HeatmapHeading title={title} description={describeCells(cells)}>
         {(years.length > 0 || year !== undefined) && (
           <>
@@ -123,7 +124,7 @@ export function YearHeatmap({
           <ShowDayButton onPress={() => onShowDay(selectedCell.day)} />
         </HeatmapHeading>
       )}
-    </View>
+    </PressGuardView>
   );
 }
 

@@ -6,6 +6,7 @@ import { useRecords } from '../../application/react/storage-hooks';
 import { deleteMix, renameMix } from '../../application/sound/mixes';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { IconButton } from '../../ui/inputs/icon-button';
+import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Divider } from '../../ui/layout/section';
 import { Dialog } from '../../ui/overlays/dialog';
@@ -34,7 +35,7 @@ export function RecipeRow({
   children,
 }: RecipeRowProps): ReactElement {
   return (
-    <View>
+    <PressGuardView>
       <Divider />
       <View style={styles.row}>
         <Touchable
@@ -55,7 +56,7 @@ export function RecipeRow({
         </Touchable>
         {children}
       </View>
-    </View>
+    </PressGuardView>
   );
 }
 
