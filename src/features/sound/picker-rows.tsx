@@ -53,7 +53,7 @@ export function BellPickerRow({ onChange, ...rowProps }: BellPickerRowProps): Re
       options={BELL_OPTIONS}
       error={errorMessage}
       onChange={selectBell}
-      staysOpen
+      shouldStayOpen
     />
   );
 }

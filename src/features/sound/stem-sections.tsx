@@ -76,7 +76,7 @@ export function AmbienceSection({ editor }: { editor: MixEditor }): ReactElement
         options={AMBIENCE_OPTIONS}
         value={mix.ambience.kind}
         onChange={(kind) => changeMix(updateStem(mix, 'ambience', { kind }))}
-        staysOpen
+        shouldStayOpen
       />
     </StemSection>
   );
@@ -109,7 +109,7 @@ export function BeatSection({ editor }: { editor: MixEditor }): ReactElement {
             options={BAND_OPTIONS}
             value={beat.band}
             onChange={(band) => changeBeat({ band })}
-            staysOpen
+            shouldStayOpen
           />
           <SectionItem>
             <Slider
@@ -127,7 +127,7 @@ export function BeatSection({ editor }: { editor: MixEditor }): ReactElement {
           options={SOLFEGGIO_OPTIONS}
           value={beat.solfeggioHz}
           onChange={(solfeggioHz) => changeBeat({ solfeggioHz })}
-          staysOpen
+          shouldStayOpen
         />
       )}
     </StemSection>

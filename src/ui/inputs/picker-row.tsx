@@ -8,21 +8,21 @@ import { OptionList } from './option-list';
 
 interface PickerRowProps<Value> extends RowProps, ChoiceProps<Value> {
   /** Keeps the sheet open until Done, so that the user can try several options. */
-  staysOpen?: boolean;
+  shouldStayOpen?: boolean;
 }
 
 export function PickerRow<Value>({
   options,
   value,
   onChange,
-  staysOpen = false,
+  shouldStayOpen = false,
   ...rowProps
 }: PickerRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
 
   function selectValue(nextValue: Value): void {
-    if (!staysOpen) closeSheet();
+    if (!shouldStayOpen) closeSheet();
     onChange(nextValue);
   }
 
@@ -37,7 +37,7 @@ export function PickerRow<Value>({
         isOpen={isOpen}
         title={rowProps.label}
         onClose={closeSheet}
-        footer={staysOpen && <Button label="Done" onPress={closeSheet} />}
+        footer={shouldStayOpen && <Button label="Done" onPress={closeSheet} />}
       >
         <OptionList label={rowProps.label} options={options} value={value} onChange={selectValue} />
       </Sheet>
