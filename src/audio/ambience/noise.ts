@@ -6,7 +6,7 @@ import type { SynthesisBuffer, SynthesisContext } from '../synthesis-context';
 import { addDrops, type DropOptions } from './drops';
 import { NOISE_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 
-const GENERATED_SEC = 3;
+const GENERATED_SEC = 2.5;
 /** Too short for a listener to recognize a grain when it returns. */
 const MIN_GRAIN_SEC = 0.03;
 const INT32_RMS = 2 ** 31 / Math.sqrt(3);

@@ -17,9 +17,9 @@ const RUMBLE_NOISE: NoiseOptions = { loopSec: 19, rms: 0.2, cutoffHz: 280, corre
 const RUMBLE_INTERVAL_SEC: Range = [22, 88];
 const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
 const RUMBLE_DECAY_SEC: Range = [13, 19];
-const RUMBLE_GAIN: Range = [0.65, 1];
+const RUMBLE_GAIN: Range = [0.72, 0.9];
 /** A nearer strike is louder, brighter and more sudden. */
-const RUMBLE_START_CUTOFF_HZ: Range = [1000, 2600];
+const RUMBLE_START_CUTOFF_HZ: Range = [800, 2600];
 const RUMBLE_END_CUTOFF_HZ = 110;
 const ROLL_RANGE: Range = [0.3, 1];
 const ROLL_STEP_SEC = 0.3;
@@ -30,17 +30,17 @@ const INITIAL_SILENCE = { durationSec: 5, gain: 0, attackSec: 1, decaySec: 1, st
 
 const RAIN_FILTER: FilterOptions = { type: 'bandpass', frequencyHz: 1300, q: 0.7 };
 const FAINT_RAIN: NoiseOptions = {
-  loopSec: 17,
-  rms: 0.009,
+  loopSec: 13,
+  rms: 0.008,
   cutoffHz: 900,
   correlation: 0.6,
   drops: {
     dropsPerSec: 90,
     variantCount: 70,
-    frequencyHz: [700, 3200],
-    q: [2, 9],
-    timeConstantSec: [0.0004, 0.0015],
-    peakAmplitude: [0.008, 0.065],
+    frequencyHz: [1800, 4400],
+    q: [4.5, 9],
+    timeConstantSec: [0.0005, 0.002],
+    peakAmplitude: [0.009, 0.065],
   },
 };
 

@@ -1,5 +1,9 @@
 import { renderMixAfterFadeIn } from '../../../test/audio/render';
-import { measureFrequencyHz, measureToneDb } from '../../../test/audio/signal-analysis';
+import {
+  measureClickDb,
+  measureFrequencyHz,
+  measureToneDb,
+} from '../../../test/audio/signal-analysis';
 
 test.each([
   { band: 'delta', carrierHz: 100, rightHz: 102 },
@@ -30,3 +34,12 @@ test.each([174, 528, 963] as const)('the drone sounds at %d Hz', async (solfeggi
 
   expect(measureFrequencyHz(left)).toBeCloseTo(solfeggioHz, 1);
 });
+
+test.each([174, 528, 963] as const)(
+  'the drone at %d Hz loops without a click',
+  async (solfeggioHz) => {
+    const { left } = await renderMixAfterFadeIn({ beat: { kind: 'solfeggio', solfeggioHz } }, 2);
+
+    expect(measureClickDb(left)).toBeLessThan(-70);
+  },
+);
