@@ -8,7 +8,8 @@ import {
   sliceSeconds,
 } from '../../test/audio/signal-analysis';
 import { buildPlan } from '../../test/audio/simulated-player';
-import { type BellCue, type Mix, SILENT_PLAN, type SoundPlan } from '../domain/sound/sound-plan';
+import type { Mix } from '../domain/sound/mix-recipe';
+import { type BellCue, SILENT_PLAN, type SoundPlan } from '../domain/sound/sound-plan';
 
 const BEAT_AMPLITUDE = 0.08;
 const GONG: BellCue = { id: 'end', bell: 'gong', startMs: 3000 };

@@ -5,7 +5,8 @@ import type { SynthesisContext, SynthesisNode } from '../../src/audio/synthesis-
 import { scheduleNote } from '../../src/audio/tones/resonator';
 import { BELL_TIMBRES } from '../../src/audio/tones/timbres';
 import type { Bell } from '../../src/domain/sound/bell';
-import { type Mix, SILENT_PLAN } from '../../src/domain/sound/sound-plan';
+import type { Mix } from '../../src/domain/sound/mix-recipe';
+import { SILENT_PLAN } from '../../src/domain/sound/sound-plan';
 import { SECOND_MS } from '../../src/domain/time/units';
 
 /** Every stem is off unless `stems` gives its kind, and at volume 100 unless it gives a volume. */

@@ -3,7 +3,8 @@ import { OfflineAudioContext } from 'node-web-audio-api';
 import { createSeededRandom } from '../../src/audio/random';
 import { createSoundPlayer } from '../../src/audio/sound-player';
 import type { Bell } from '../../src/domain/sound/bell';
-import type { Mix, SoundPlan } from '../../src/domain/sound/sound-plan';
+import type { Mix } from '../../src/domain/sound/mix-recipe';
+import type { SoundPlan } from '../../src/domain/sound/sound-plan';
 import { SECOND_MS } from '../../src/domain/time/units';
 import { buildStems, scheduleBell, startSoundscape } from './playback';
 

@@ -1,4 +1,5 @@
-import { applyMixPreview, type Mix } from '../../domain/sound/sound-plan';
+import type { Mix } from '../../domain/sound/mix-recipe';
+import { applyMixPreview } from '../../domain/sound/sound-plan';
 import {
   BELL_LEAD_MS,
   planSound,

@@ -1,4 +1,4 @@
-import type { Mix } from '../../domain/sound/sound-plan';
+import type { Mix } from '../../domain/sound/mix-recipe';
 import { playNoiseColor } from '../ambience/noise';
 import { playRain } from '../ambience/rain';
 import { playSurf } from '../ambience/surf';

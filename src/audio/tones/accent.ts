@@ -1,4 +1,4 @@
-import type { Mix } from '../../domain/sound/sound-plan';
+import type { Mix } from '../../domain/sound/mix-recipe';
 import { getEarliestStartSec } from '../graph/audio-clock';
 import { createFilter, FLAT_Q_DB } from '../graph/filter';
 import type { Voice } from '../graph/voice';

@@ -1,4 +1,4 @@
-import type { Mix } from '../../domain/sound/sound-plan';
+import type { Mix } from '../../domain/sound/mix-recipe';
 import { STEM_DEFAULTS } from '../../domain/sound/stems';
 import { createSampleBuffer } from '../graph/sample-buffer';
 import type { Voice } from '../graph/voice';

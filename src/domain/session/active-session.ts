@@ -56,15 +56,6 @@ export function getTimeline({ preset, kind, durationOverrides }: ActiveSession):
     : buildTimeline(preset, durationOverrides);
 }
 
-/** Returns the timeline offset at `nowMs`. A clock setback never moves it before the anchor. */
-export function getElapsedMs(
-  { anchorAtMs, anchorElapsedMs }: Pick<ActiveSession, 'anchorAtMs' | 'anchorElapsedMs'>,
-  isRunning: boolean,
-  nowMs: number,
-): number {
-  return anchorElapsedMs + (isRunning ? Math.max(0, nowMs - anchorAtMs) : 0);
-}
-
 /** Returns the wall-clock time at which a running session reaches `elapsedMs` on its timeline. */
 export function getTimestampMs(session: ActiveSession, elapsedMs: number): number {
   return session.anchorAtMs + elapsedMs - session.anchorElapsedMs;

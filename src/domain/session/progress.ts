@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../time/units';
-import { getElapsedMs, getTimeline, type ActiveSession } from './active-session';
+import { getTimeline, type ActiveSession } from './active-session';
 import { isPractice, type Phase } from './timeline';
 
 export interface Progress {
@@ -29,8 +29,9 @@ export function getProgress(session: ActiveSession, nowMs: number): Progress {
   const lastPhase = timeline.at(-1);
   if (!lastPhase) throw new RangeError(`the timeline of session ${session.id} has no phase`);
 
-  const isRunning = session.status === 'running';
-  const elapsedMs = Math.min(getElapsedMs(session, isRunning, nowMs), lastPhase.endMs);
+  // A wall clock that was set back never moves the session before its anchor.
+  const runningMs = session.status === 'running' ? Math.max(0, nowMs - session.anchorAtMs) : 0;
+  const elapsedMs = Math.min(session.anchorElapsedMs + runningMs, lastPhase.endMs);
   const phase = timeline.find(({ endMs }) => endMs > elapsedMs) ?? lastPhase;
   const finishedRounds = timeline.filter(
     ({ kind, endMs }) => kind === 'work' && endMs <= elapsedMs,

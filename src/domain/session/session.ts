@@ -28,7 +28,6 @@ export const sessionSchema = z.object({
 
 /** A logged session. One that is running or paused is an `ActiveSession`. */
 export type Session = z.infer<typeof sessionSchema>;
-export type DeviceKind = Session['device'];
 
 export function getClarityShift({ preClarity, postClarity }: Session): number | undefined {
   if (preClarity === undefined || postClarity === undefined) return undefined;

@@ -53,3 +53,6 @@ export const mixRecipeSchema = z.object({
 });
 
 export type MixRecipe = z.infer<typeof mixRecipeSchema>;
+
+/** The part of a recipe that is heard. */
+export type Mix = Pick<MixRecipe, 'beat' | 'ambience' | 'accent'>;

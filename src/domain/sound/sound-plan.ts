@@ -1,10 +1,7 @@
 import type { BreathStepKind } from '../breath/breath-steps';
 import type { Bell } from './bell';
-import type { MixRecipe } from './mix-recipe';
+import type { Mix } from './mix-recipe';
 import { isMixSilent } from './stems';
-
-/** The part of a recipe that is heard. */
-export type Mix = Pick<MixRecipe, 'beat' | 'ambience' | 'accent'>;
 
 export interface TimeSpan {
   startMs: number;

@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import type { MixRecipe } from './mix-recipe';
-import type { Mix } from './sound-plan';
+import type { MixRecipe, Mix } from './mix-recipe';
 
 const STEM_NAMES = ['beat', 'ambience', 'accent'] as const;
 export type StemName = (typeof STEM_NAMES)[number];

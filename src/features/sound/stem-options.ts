@@ -1,5 +1,4 @@
-import { SOLFEGGIO_FREQUENCIES_HZ } from '../../domain/sound/mix-recipe';
-import type { Mix } from '../../domain/sound/sound-plan';
+import { SOLFEGGIO_FREQUENCIES_HZ, type Mix } from '../../domain/sound/mix-recipe';
 import { STEM_DEFAULTS } from '../../domain/sound/stems';
 import type { Option } from '../../ui/inputs/option';
 

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { CARRIER_HZ_RANGE, VOLUME_RANGE } from '../../domain/sound/mix-recipe';
-import type { Mix } from '../../domain/sound/sound-plan';
+import { CARRIER_HZ_RANGE, VOLUME_RANGE, type Mix } from '../../domain/sound/mix-recipe';
 import { STEM_DEFAULTS, switchStem, updateStem, type StemName } from '../../domain/sound/stems';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
