@@ -42,7 +42,7 @@ interface PresetEditorProps {
   isDeletable?: boolean;
 }
 
-export function PresetEditor({
+function PresetEditor({
   title,
   initialPreset,
   isDeletable = false,
