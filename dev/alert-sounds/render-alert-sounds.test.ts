@@ -20,13 +20,15 @@ function decodeSamples(wav: Buffer) {
 }
 
 test.each(FILE_SOUNDS)('the %s file matches what `npm run render:alerts` writes', async (sound) => {
-  const stored = readFileSync(getSoundPath(sound));
+  const storedWav = readFileSync(getSoundPath(sound));
 
-  const rendered = await renderAlertSound(sound);
+  const renderedWav = await renderAlertSound(sound);
 
-  const renderedSamples = decodeSamples(rendered);
-  const errors = decodeSamples(stored).map((sample, index) => sample - renderedSamples[index]!);
-  expect(stored.subarray(0, WAV_HEADER_BYTES)).toEqual(rendered.subarray(0, WAV_HEADER_BYTES));
+  const renderedSamples = decodeSamples(renderedWav);
+  const errors = decodeSamples(storedWav).map((sample, index) => sample - renderedSamples[index]!);
+  expect(storedWav.subarray(0, WAV_HEADER_BYTES)).toEqual(
+    renderedWav.subarray(0, WAV_HEADER_BYTES),
+  );
   // Processors round differently.
   expect(measurePeak(errors)).toBeLessThan(0.001);
 });

@@ -5,7 +5,7 @@ import type { Billing } from '../../src/services/purchases';
 export class FakeBilling implements Billing {
   /** How the store's payment dialog ends. */
   dialogResult: 'paid' | 'cancelled' | 'deferred' = 'paid';
-  /** The backend's answer for any purchase. */
+  /** The backend's response for any purchase. */
   verificationStatus: Verification['status'] = 'verified';
   isOwned = false;
   isStoreReachable = true;

@@ -8,7 +8,7 @@ const MAX_PENDING_COUNT = 64;
 /** Like the system, it delivers by the clock, whether or not the app is running. */
 export class FakeNotifications implements Notifications {
   access: NotificationAccess = 'unrequested';
-  /** What the user answers to the permission prompt. */
+  /** The user's response to the permission prompt. */
   promptResponse: NotificationAccess = 'granted';
   promptCount = 0;
   settingsOpenCount = 0;

@@ -66,7 +66,7 @@ export async function startAppleMock() {
       if (!transaction) throw new Error(`Unknown purchaseToken ${purchaseToken}`);
       transaction.revocationDate = Date.now();
     },
-    /** Gives `response` to every request, or to those of one environment. undefined ends it. */
+    /** Overrides the response to every request, or to those of one environment. undefined resets it. */
     setFailure(response: MockResponse | undefined, environment = '') {
       failure = { response, pathPrefix: `/${environment}` };
     },

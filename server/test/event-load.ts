@@ -8,10 +8,10 @@ const BATCH_EVENT_COUNT = 10;
 const EVENT_COUNT_PER_STAGE = 500;
 
 /**
- * Posts batches before, during and after `disrupt`. As in the app, a batch is sent again until it
+ * Posts batches before, during and after `injectFault`. As in the app, a batch is sent again until it
  * is acknowledged, and never after that. Resolves to the sorted ids of the acknowledged events.
  */
-export async function runEventLoad(serverUrl: string, disrupt: () => Promise<unknown>) {
+export async function runEventLoad(serverUrl: string, injectFault: () => Promise<unknown>) {
   const acknowledgedIds: string[] = [];
   let isRunning = true;
 
@@ -36,17 +36,17 @@ export async function runEventLoad(serverUrl: string, disrupt: () => Promise<unk
     return waitUntil(() => acknowledgedIds.length >= expectedCount);
   }
 
-  async function runDisruption() {
+  async function injectFaultUnderLoad() {
     try {
       await waitForMoreEvents();
-      await disrupt();
+      await injectFault();
       await waitForMoreEvents();
     } finally {
       isRunning = false;
     }
   }
 
-  await Promise.all([runDisruption(), ...Array.from({ length: CLIENT_COUNT }, runClient)]);
+  await Promise.all([injectFaultUnderLoad(), ...Array.from({ length: CLIENT_COUNT }, runClient)]);
   return acknowledgedIds.sort();
 }
 

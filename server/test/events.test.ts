@@ -105,14 +105,14 @@ test.each([
   [0, 200],
   [50, 200],
   [51, 400],
-])('answers a batch of %i events with %i', async (eventCount, expectedStatus) => {
+])('responds to a batch of %i events with %i', async (eventCount, expectedStatus) => {
   expect((await server.post('/v1/events', buildBatch(eventCount))).status).toBe(expectedStatus);
 });
 
 test.each([
   [65_536, 200],
   [65_537, 413],
-])('answers a body of %i bytes with %i', async (byteCount, expectedStatus) => {
+])('responds to a body of %i bytes with %i', async (byteCount, expectedStatus) => {
   const batch = { ...buildBatch(1), padding: '' };
   batch.padding = ' '.repeat(byteCount - JSON.stringify(batch).length);
 

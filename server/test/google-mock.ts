@@ -87,7 +87,7 @@ export async function startGoogleMock() {
       if (revoke) purchase.purchaseState = 'CANCELLED';
     },
     getAcknowledgementCount: (token: string) => getPurchase(token).acknowledgementCount,
-    /** Gives `response` to every request whose path ends with `pathSuffix`. undefined ends it. */
+    /** Overrides the response for each path that ends with `pathSuffix`. undefined resets it. */
     setFailure(response: MockResponse | undefined, pathSuffix = '') {
       failure = { response, pathSuffix };
     },

@@ -90,7 +90,7 @@ test.each(['SIGTERM', 'SIGKILL'] as const)(
   },
 );
 
-test('does not answer a batch before its commit', async () => {
+test('does not respond to a batch before its commit', async () => {
   const instance = await startInstance();
   const { responsePromise, releaseLock } = await postBlockedBatch(instance);
 

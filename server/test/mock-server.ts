@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo, Server } from 'node:net';
 
-/** `'timeout'` leaves the request unanswered. */
+/** `'timeout'` sends no response. */
 export type MockResponse = { status: number; body?: unknown } | 'timeout';
 
 export async function startMockServer(handleRequest: (request: IncomingMessage) => MockResponse) {

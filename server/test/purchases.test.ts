@@ -120,7 +120,7 @@ describe('App Store', () => {
     expect(await verifyPurchase('apple', `${header}.${payload}.${signature}`)).toBe('invalid');
   });
 
-  test('a Sandbox purchase is verified while the Production API answers 401', async () => {
+  test('a Sandbox purchase is verified while the Production API responds with 401', async () => {
     backend.apple.setFailure({ status: 401 }, 'Production');
     const token = backend.apple.createPurchase({ environment: 'Sandbox' });
 

@@ -23,7 +23,7 @@ afterAll(() => server.close());
 
 const connectToServer = ({ url } = server) => connect(Number(new URL(url).port), '127.0.0.1');
 
-/** Sends a request that fetch would refuse or correct. Resolves to the status code. */
+/** Sends a request that fetch would reject or correct. Resolves to the status code. */
 async function sendRawRequest(requestLine: string, header: string, body = '') {
   const socket = connectToServer();
   const headers = [
@@ -130,7 +130,7 @@ test.each([
   [VIDEO_REQUEST, 'Range: pages', 200],
   [VIDEO_REQUEST, 'If-Match: "other"', 412],
   [VIDEO_REQUEST, 'If-Modified-Since: never', 200],
-])('answers %s with the header "%s" with %i', async (requestLine, header, expectedStatus) => {
+])('responds to %s with the header "%s" with %i', async (requestLine, header, expectedStatus) => {
   expect(await sendRawRequest(requestLine, header)).toBe(expectedStatus);
 });
 

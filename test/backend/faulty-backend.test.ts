@@ -127,7 +127,7 @@ describe.each<[string, MockResponse | 'closed']>([
   });
 });
 
-test('a batch that is refused with HTTP 400 is dropped, so that it cannot block the queue', async () => {
+test('a batch that is rejected with HTTP 400 is dropped, so that it cannot block the queue', async () => {
   const { launchApp, hasLoggedError } = createConnectedPhone();
   const application = await launchApp((await startBackend({ status: 400 })).url);
 

@@ -31,7 +31,7 @@ function createStoreError(code: `${ErrorCode}`) {
   return Object.assign(new Error(code), { code });
 }
 
-/** expo-iap with one store account. Like Google Play, it refuses calls before a connection. */
+/** expo-iap with one store account. Like Google Play, it rejects calls before a connection. */
 export class FakeIap implements IapLibrary {
   products = [LIFETIME_PRODUCT];
   listedPurchases: Purchase[] = [];

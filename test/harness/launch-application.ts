@@ -13,7 +13,7 @@ export async function launchApplication(services: Services & { clock: FakeClock 
   return application;
 }
 
-/** A store without an application. An error that it would report fails the test. */
+/** Opens the storage without an application. An error that it would report fails the test. */
 export function openStorage(database: Services['database']) {
   return createStorage(database, (error) => {
     throw error;

@@ -36,7 +36,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: '1 minute',
     cache: MAX_RATE_LIMITED_CLIENT_COUNT,
-    // Only a refusal carries the limit headers.
+    // Only a 429 response carries the limit headers.
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,
       'x-ratelimit-remaining': false,

@@ -19,7 +19,7 @@ export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Inp
   return result.data;
 }
 
-/** Answers 503 when `operation` fails, which tells the client to retry later. */
+/** Responds with 503 when `operation` fails, which tells the client to retry later. */
 export async function requireAvailable<Value>(
   resourceName: string,
   operation: Promise<Value>,

@@ -58,7 +58,7 @@ export function createAppleVerifier(
   async function fetchTokenResult(purchaseToken: string): Promise<StoreResult> {
     for (const clients of environmentClients) {
       const transaction = await decodeToken(clients.tokenVerifier, purchaseToken);
-      // A signed transaction still verifies after a refund, so Apple is asked every time.
+      // A signed transaction still verifies after a refund, so every call queries Apple.
       if (transaction?.transactionId) return fetchResult(clients, transaction.transactionId);
     }
     return 'invalid';

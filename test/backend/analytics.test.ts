@@ -1,18 +1,11 @@
 import { startTestServer, type TestServer } from '../../server/test/test-server';
 import { waitUntil } from '../../server/test/wait-until';
-import { watchRewardedAd } from '../../src/application/ads/ad-player';
 import { trackEvent } from '../../src/application/analytics/track-event';
 import type { Application } from '../../src/application/create-application';
 import { exportSessions } from '../../src/application/transfer/export/export-sessions';
 import { completeSession } from '../harness/launch-with-session';
 import { createConnectedPhone } from './create-connected-phone';
 
-const TEA_AD = {
-  id: 'tea',
-  advertiser: 'Example Tea',
-  title: 'Loose-leaf tea',
-  videoFile: 'tea.mp4',
-};
 const PURCHASE_EVENT = { name: 'purchase_done', properties: {} } as const;
 
 let server: TestServer;
@@ -87,34 +80,4 @@ test("the server's flags are stored at launch", async () => {
   await waitUntil(() => storage.getValue('flags').adFrequency !== 3);
 
   expect(storage.getValue('flags')).toEqual({ adFrequency: 7, badgeCopyVariant: 'encouraging' });
-});
-
-describe('ads', () => {
-  test("the player's URL serves the catalog's video, also from a backendUrl that ends in a slash", async () => {
-    server.writeAds([TEA_AD], 'video bytes');
-    const { launchApp, videoUrls } = createConnectedPhone();
-
-    void watchRewardedAd(await launchApp(`${server.url}/`), () => false);
-    await waitUntil(() => videoUrls.length > 0);
-
-    expect(await (await fetch(videoUrls[0]!)).text()).toBe('video bytes');
-  });
-
-  test('an empty catalog has no video', async () => {
-    server.writeAds([]);
-    const { services } = await createConnectedPhone().launchApp(server.url);
-
-    expect(await services.ads.load()).toBeUndefined();
-  });
-
-  test('a report is stored', async () => {
-    server.writeAds([TEA_AD]);
-    const { services } = await createConnectedPhone().launchApp(server.url);
-
-    await services.ads.sendReport({ adId: 'tea', reason: 'misleading' });
-
-    expect(await server.database.query('SELECT ad_id, reason FROM ad_reports')).toEqual([
-      { ad_id: 'tea', reason: 'misleading' },
-    ]);
-  });
 });

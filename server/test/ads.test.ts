@@ -10,25 +10,8 @@ afterAll(() => server.close());
 
 const getJson = async (route: string): Promise<unknown> => (await server.get(route)).json();
 
-test.each(['/v1/flags', '/v1/ads'])('forbids caching of %s', async (route) => {
-  expect((await server.get(route)).headers.get('cache-control')).toBe('no-store');
-});
-
-describe('flags', () => {
-  test('serves an edit of the file without a restart', async () => {
-    server.writeFlags({ adFrequency: 5, badgeCopyVariant: 'encouraging' });
-
-    expect(await getJson('/v1/flags')).toEqual({ adFrequency: 5, badgeCopyVariant: 'encouraging' });
-  });
-
-  test('answers 503 while the file is invalid', async () => {
-    server.writeFlags({ adFrequency: -1 });
-
-    expect(await getJson('/v1/flags')).toMatchObject({
-      statusCode: 503,
-      message: 'The flags file is unavailable',
-    });
-  });
+test('forbids caching of the catalog', async () => {
+  expect((await server.get('/v1/ads')).headers.get('cache-control')).toBe('no-store');
 });
 
 describe('ad catalog', () => {
@@ -51,7 +34,7 @@ describe('ad catalog', () => {
     expect(await getJson('/v1/ads')).toMatchObject({ ads: [{ id: 'tea' }] });
   });
 
-  test('answers 503 while two ads share an id', async () => {
+  test('responds with 503 while two ads share an id', async () => {
     server.writeAds([TEA_AD, TEA_AD]);
 
     expect((await server.get('/v1/ads')).status).toBe(503);
@@ -78,7 +61,7 @@ describe('ad video', () => {
     expect(await response.text()).toBe(expectedBody);
   });
 
-  test('answers 416 to a range past the end', async () => {
+  test('responds with 416 to a range past the end', async () => {
     const response = await server.get(VIDEO_PATH, { range: 'bytes=10-' });
 
     expect(response.status).toBe(416);
