@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
 
 import { ApplicationContext } from '../../src/application/react/application-context';
@@ -6,6 +6,12 @@ import type { Session } from '../../src/domain/session/session';
 import { flushPromises } from '../fakes/flush-promises';
 import { createFakeServices, type FakeServices } from './fake-services';
 import { launchApplication, seedDatabase } from './launch-application';
+
+const ROUTES_DIRECTORY = './src/app';
+
+// With a cold cache, loading the routes compiles the whole app. No test's timeout covers an import.
+const loadRoute = getMockContext(ROUTES_DIRECTORY);
+for (const routePath of loadRoute.keys()) loadRoute(routePath);
 
 /** Runs `task`, then lets the writes and renders that it caused finish. */
 export async function runAndFlush(task: () => unknown = () => undefined) {
@@ -18,7 +24,7 @@ export async function runAndFlush(task: () => unknown = () => undefined) {
 /** Renders the real routes. To relaunch, call `screen.unmount()` and pass the same `services`. */
 export async function renderApp(services: FakeServices, initialUrl = '/', onCommit = () => {}) {
   const application = await launchApplication(services);
-  renderRouter('./src/app', {
+  renderRouter(ROUTES_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }: { children: ReactNode }) => (
       <Profiler id="app" onRender={onCommit}>
