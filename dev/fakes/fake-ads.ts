@@ -18,7 +18,7 @@ export const SAMPLE_AD: Ad = {
 export class FakeAds implements Ads {
   availableAd: Ad | undefined = SAMPLE_AD;
   isBackendReachable = true;
-  failsToPlay = false;
+  shouldFailToPlay = false;
   isMuted = true;
   loadCount = 0;
   loadDurationMs = 0;
@@ -46,7 +46,7 @@ export class FakeAds implements Ads {
     let isPaused = false;
 
     const advanceVideo = (): void => {
-      if (this.failsToPlay) return onFail(new Error('the video could not be decoded'));
+      if (this.shouldFailToPlay) return onFail(new Error('the video could not be decoded'));
       if (!isPaused) playedMs += PROGRESS_INTERVAL_MS;
       onProgress(playedMs / VIDEO_DURATION_MS);
       if (playedMs === VIDEO_DURATION_MS) return onReward();

@@ -1,6 +1,6 @@
 import type { PurchaseResult } from '../domain/purchases/entitlement';
 
-/** A method rejects when the phone's store fails. A backend failure is the status `unavailable`. */
+/** A method rejects when the app store fails. A backend failure is the status `unavailable`. */
 export interface Billing {
   /** The lifetime product's price, formatted by the store for the user's storefront. */
   getLocalizedPrice: () => Promise<string>;
@@ -8,7 +8,7 @@ export interface Billing {
   purchaseLifetime: () => Promise<PurchaseResult>;
   /** Synchronizes with the store account, which can ask for a sign-in, then verifies. */
   restore: () => Promise<PurchaseResult>;
-  /** Verifies the store account's purchases, and `storedToken` even when the phone's store fails. */
+  /** Verifies the store account's purchases, and `storedToken` even when the app store fails. */
   verify: (storedToken?: string) => Promise<PurchaseResult>;
   /** The listener runs when the store delivers a purchase, such as a pending one that was paid. */
   setPurchaseListener: (listener: () => void) => void;

@@ -10,7 +10,7 @@ import { createFakeServices } from '../harness/fake-services';
 import { launchApplication } from '../harness/launch-application';
 
 /** A simulated phone whose billing, ads, analytics and flags are the real HTTP clients. */
-export function createConnectedPhone(store: VerificationRequest['store'] = 'google') {
+export function createConnectedPhone(appStore: VerificationRequest['store'] = 'google') {
   const services = createFakeServices();
   const { clock, device } = services;
   const iap = new FakeIap();
@@ -29,7 +29,7 @@ export function createConnectedPhone(store: VerificationRequest['store'] = 'goog
       ...services,
       ads: createAds({ video, linking: { openURL: jest.fn() }, backend, clock }),
       analytics: createAnalytics(backend, device),
-      billing: createBilling({ store, iap, backend, device }),
+      billing: createBilling({ appStore, iap, backend, device }),
       featureFlags: createFeatureFlags(backend),
     });
   }

@@ -73,7 +73,7 @@ describe.each<[string, MockResponse | 'closed']>([
     );
 
     const { storage } = await phone.launchApp(backendUrl);
-    await waitForFailure('billing');
+    await waitForFailure('purchases');
 
     expect(storage.getValue('entitlement')).toEqual(LIFETIME);
   });
@@ -81,7 +81,7 @@ describe.each<[string, MockResponse | 'closed']>([
   test('prevents a payment', async () => {
     const { purchases } = await phone.launchApp(backendUrl);
 
-    await Promise.all([purchases.purchaseLifetime(), waitForFailure('billing')]);
+    await Promise.all([purchases.purchaseLifetime(), waitForFailure('purchases')]);
 
     expect(phone.iap.listedPurchases).toEqual([]);
   });
@@ -90,7 +90,7 @@ describe.each<[string, MockResponse | 'closed']>([
     phone.iap.listedPurchases = [buildPurchase('token')];
 
     const { storage } = await phone.launchApp(backendUrl);
-    await waitForFailure('billing');
+    await waitForFailure('purchases');
 
     expect(storage.getValue('entitlement')).toEqual({ lifetime: false });
   });

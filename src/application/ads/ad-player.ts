@@ -1,8 +1,7 @@
 import { grantAdFreePass } from '../../domain/purchases/entitlement';
 import { createObservable, type Observable } from '../../primitives/observable';
-import type { Ad, AdPlayback } from '../../services/ads';
+import type { Ad, AdPlayback, AdReport } from '../../services/ads';
 import type { Core } from '../core';
-import type { Application } from '../create-application';
 
 /** Resolves to undefined when the backend has no ad or cannot be reached. */
 export async function loadAd({ services }: Core): Promise<Ad | undefined> {
@@ -12,6 +11,14 @@ export async function loadAd({ services }: Core): Promise<Ad | undefined> {
     services.device.logError('ads', error);
     return undefined;
   }
+}
+
+export function sendAdReport({ services }: Core, report: AdReport): Promise<void> {
+  return services.ads.sendReport(report);
+}
+
+export function openAdLink({ services }: Core, linkUrl: string): Promise<void> {
+  return services.ads.openLink(linkUrl);
 }
 
 type AdPlacement = 'interstitial' | 'rewarded';
@@ -80,7 +87,7 @@ export function createAdPlayer({ storage, services }: Core): AdPlayer {
 
 /** `isCancelled` is read after the load, so that a slow ad cannot open over another screen. */
 export async function watchRewardedAd(
-  application: Application,
+  application: Core & { adPlayer: AdPlayer },
   isCancelled: () => boolean,
 ): Promise<AdOutcome> {
   const { storage, services, adPlayer } = application;

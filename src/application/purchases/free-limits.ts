@@ -1,6 +1,6 @@
 import type { Preset } from '../../domain/presets/preset';
 import { listPresets } from '../../domain/presets/preset-order';
-import { canAddCustomRecord } from '../../domain/purchases/free-limit';
+import { canAddCustomRecord } from '../../domain/purchases/entitlement';
 import type { Mode } from '../../domain/session/mode';
 import { findMixByName } from '../../domain/sound/mix-list';
 import type { Core } from '../core';

@@ -12,8 +12,18 @@ import type { Core } from '../core';
 import { createRetryTimer } from '../retry-timer';
 import { subscribeToAppOpen } from '../subscribe-to-app-open';
 
+/** Resolves to undefined when the app store does not return the lifetime product's price. */
+export async function loadPrice({ services }: Core): Promise<string | undefined> {
+  try {
+    return await services.billing.getLocalizedPrice();
+  } catch (error) {
+    services.device.logError('purchases', error);
+    return undefined;
+  }
+}
+
 /** Tracks `purchase_done` at the first verification of a purchase that was made on this device. */
-export async function savePurchaseResult(core: Core, result: PurchaseResult): Promise<void> {
+async function savePurchaseResult(core: Core, result: PurchaseResult): Promise<void> {
   const { storage, services } = core;
   const isNewPurchase = await storage.runTransaction((transaction) => {
     const storedEntitlement = storage.getValue('entitlement');
@@ -26,7 +36,7 @@ export async function savePurchaseResult(core: Core, result: PurchaseResult): Pr
   if (isNewPurchase) await trackEvent(core, { name: 'purchase_done', properties: {} });
 }
 
-/** Each action rejects, with the entitlement unchanged, when the phone's store or a write fails. */
+/** Each action rejects, with the entitlement unchanged, when the app store or a write fails. */
 export interface Purchases {
   /** The latest result of this launch. What is unlocked follows the stored entitlement instead. */
   status: Observable<PurchaseStatus>;
@@ -80,7 +90,7 @@ export function createPurchases(core: Core): Purchases {
   function verifyInBackground(): void {
     // A purchase that is delivered before the load is verified when the app opens.
     if (storage.loadStatus.get() !== 'loaded') return;
-    verifyPurchases().catch((error: unknown) => device.logError('billing', error));
+    verifyPurchases().catch((error: unknown) => device.logError('purchases', error));
   }
 
   billing.setPurchaseListener(verifyInBackground);

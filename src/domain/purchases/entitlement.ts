@@ -7,7 +7,7 @@ import { instantSchema } from '../validation/field-schemas';
 // takes precedence over a refund.
 const STATUS_PRECEDENCE = ['verified', 'unavailable', 'revoked', 'pending', 'invalid'] as const;
 
-/** The backend's answer for one purchase. `unavailable` also stands for no answer. */
+/** The backend's response for one purchase. `unavailable` also stands for no response. */
 export interface Verification {
   status: (typeof STATUS_PRECEDENCE)[number];
   purchaseToken: string;
@@ -90,4 +90,15 @@ export function getPassExpiryMs({ adFreeUntil }: Entitlement, nowMs: number): nu
 
 export function isAdFree(entitlement: Entitlement, nowMs: number): boolean {
   return entitlement.lifetime || getPassExpiryMs(entitlement, nowMs) !== undefined;
+}
+
+/** The number of custom presets per mode, and of saved mixes, without the lifetime purchase. */
+export const FREE_LIMIT = 3;
+
+/** `records` are the presets of one mode, or the mixes. */
+export function canAddCustomRecord(
+  { lifetime }: Entitlement,
+  records: readonly { builtIn: boolean }[],
+): boolean {
+  return lifetime || records.filter(({ builtIn }) => !builtIn).length < FREE_LIMIT;
 }

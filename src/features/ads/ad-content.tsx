@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { VisibleAd } from '../../application/ads/ad-player';
+import { openAdLink, type VisibleAd } from '../../application/ads/ad-player';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
 import { Button } from '../../ui/inputs/button';
@@ -21,7 +21,7 @@ const PROGRESS_LABELS = {
 export function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   const { ad, placement, playback } = visibleAd;
   const { linkUrl } = ad;
-  const { ads } = useApplication().services;
+  const application = useApplication();
   const progress = useObservable(visibleAd.progress);
   const { height } = useWindowDimensions();
   const { runAction, errorMessage } = useAsyncAction('ads', 'The link could not be opened.');
@@ -48,7 +48,7 @@ export function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement
         <Button
           variant="plain"
           label="Learn more"
-          onPress={() => runAction(() => ads.openLink(linkUrl))}
+          onPress={() => runAction(() => openAdLink(application, linkUrl))}
         />
       )}
       {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { VisibleAd } from '../../application/ads/ad-player';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
+import { useClock } from '../../application/react/system';
+import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -14,7 +16,32 @@ import { Text } from '../../ui/theme/text';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { AdContent } from './ad-content';
 import { AdReportForm } from './ad-report-form';
-import { useCloseCountdown } from './use-close-countdown';
+
+const CLOSE_DELAY_SEC = { interstitial: 5, rewarded: 0 };
+
+/** Returns the seconds until the ad can be closed. A video that is slow to start ends the wait. */
+function useCloseCountdown({ placement, progress }: VisibleAd): number {
+  const clock = useClock();
+  const [remainingSec, setRemainingSec] = useState(CLOSE_DELAY_SEC[placement]);
+
+  useEffect(() => {
+    let cancelTimer: (() => void) | undefined;
+
+    function scheduleTick(currentSec: number): void {
+      if (currentSec === 0) return;
+      cancelTimer = clock.startTimer(SECOND_MS, () => {
+        const nextSec = progress.get() > 0 ? currentSec - 1 : 0;
+        setRemainingSec(nextSec);
+        scheduleTick(nextSec);
+      });
+    }
+
+    scheduleTick(CLOSE_DELAY_SEC[placement]);
+    return () => cancelTimer?.();
+  }, [clock, placement, progress]);
+
+  return remainingSec;
+}
 
 /** For the root layout. It is not a route, so that no link or back button can open an ad. */
 export function AdOverlay(): ReactElement | undefined {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { sendAdReport } from '../../application/ads/ad-player';
 import { useApplication } from '../../application/react/application-context';
 import { Banner } from '../../ui/layout/banner';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';
@@ -22,7 +23,7 @@ interface AdReportFormProps {
 }
 
 export function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement {
-  const { ads } = useApplication().services;
+  const application = useApplication();
   const { runAction, isBusy, errorMessage } = useAsyncAction(
     'ads',
     'The report was not sent.',
@@ -41,7 +42,9 @@ export function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement 
             tone="accent"
             hasChevron={false}
             isDisabled={isBusy}
-            onPress={() => runAction(() => ads.sendReport({ adId, reason }).then(onSent))}
+            onPress={() =>
+              runAction(() => sendAdReport(application, { adId, reason }).then(onSent))
+            }
           />
         ))}
       </Section>

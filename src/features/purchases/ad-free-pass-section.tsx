@@ -1,16 +1,19 @@
 import { useNavigation } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { watchRewardedAd } from '../../application/ads/ad-player';
 import { useApplication } from '../../application/react/application-context';
 import { useValue } from '../../application/react/storage-hooks';
+import { useClock, useLocale } from '../../application/react/system';
+import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
+import { getDayIndex, getMinuteOfDay } from '../../domain/history/local-day';
+import { getPassExpiryMs } from '../../domain/purchases/entitlement';
 import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
 import { Row } from '../../ui/layout/row';
 import { Section, SectionItem } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { usePassExpiry } from './use-pass-expiry';
 
 const UNAVAILABLE_MESSAGE = 'No video available right now';
 
@@ -51,4 +54,35 @@ export function AdFreePassSection(): ReactElement {
       </SectionItem>
     </Section>
   );
+}
+
+/** Returns "Tue, Jun 16, 9:00 AM" while a pass is active, and undefined once it has expired. */
+function usePassExpiry(): string | undefined {
+  const { isForeground } = useApplication();
+  const clock = useClock();
+  const { uses24HourClock } = useLocale();
+  const entitlement = useValue('entitlement');
+
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const nowMs = clock.getNowMs();
+      const remainingMs = (getPassExpiryMs(entitlement, nowMs) ?? nowMs) - nowMs;
+      const cancelTimer = clock.startTimer(remainingMs, listener);
+      const unsubscribe = isForeground.subscribe(listener);
+      return () => {
+        cancelTimer();
+        unsubscribe();
+      };
+    },
+    [clock, entitlement, isForeground],
+  );
+  const expiryMs = useSyncExternalStore(subscribe, () =>
+    getPassExpiryMs(entitlement, clock.getNowMs()),
+  );
+  if (expiryMs === undefined) return undefined;
+
+  const utcOffsetMin = clock.getUtcOffsetMin(expiryMs);
+  const date = formatDay(getDayIndex(expiryMs, utcOffsetMin, 0), 'withoutYear');
+  const time = formatMinuteOfDay(getMinuteOfDay(expiryMs, utcOffsetMin), uses24HourClock);
+  return `${date}, ${time}`;
 }

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { loadPrice } from '../../application/purchases/purchases';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
 import type { PurchaseStatus } from '../../domain/purchases/entitlement';
@@ -9,7 +10,6 @@ import { Banner } from '../../ui/layout/banner';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { useLocalizedPrice } from './use-localized-price';
 
 const STATUS_MESSAGES: Partial<Record<PurchaseStatus, string>> = {
   pending: 'Your purchase is pending. Lifetime unlocks when the payment goes through.',
@@ -44,7 +44,7 @@ export function PurchaseButtons(): ReactElement {
   const status = useObservable(purchases.status);
   const { price, hasFailed: hasNoPrice } = useLocalizedPrice();
   const { runAction, isBusy, errorMessage } = useAsyncAction(
-    'billing',
+    'purchases',
     'That did not go through.',
     FAILURE_ADVICE,
   );
@@ -90,3 +90,26 @@ export function PurchaseButtons(): ReactElement {
 const styles = StyleSheet.create({
   buttons: { gap: SPACING.sm },
 });
+
+interface LocalizedPrice {
+  price: string | undefined;
+  hasFailed: boolean;
+}
+
+/** Loads again at each return to the app, since the user may have left to connect or to sign in. */
+function useLocalizedPrice(): LocalizedPrice {
+  const application = useApplication();
+  const isForeground = useObservable(application.isForeground);
+  const [price, setPrice] = useState<string>();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (!isForeground) return;
+    void loadPrice(application).then((loadedPrice) => {
+      if (loadedPrice === undefined) setHasFailed(true);
+      else setPrice(loadedPrice);
+    });
+  }, [application, isForeground]);
+
+  return { price, hasFailed: hasFailed && price === undefined };
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/storage-hooks';
-import { FREE_LIMIT } from '../../domain/purchases/free-limit';
+import { FREE_LIMIT } from '../../domain/purchases/entitlement';
 import { Button } from '../../ui/inputs/button';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text } from '../../ui/theme/text';

@@ -4,7 +4,7 @@ import type { Analytics, FeatureFlags } from '../../services/analytics';
 import type { Device } from '../../services/device';
 import { HttpStatusError, type BackendClient } from './backend-client';
 
-// The backend would refuse the same batch again, and it would block the later events.
+// The backend would reject the same batch again, and it would block the later events.
 const PERMANENT_FAILURE_STATUSES = [400, 413, 415];
 
 export function createAnalytics(backend: BackendClient, device: Device): Analytics {

@@ -16,11 +16,11 @@ export function createPhoneBackendServices({
   device,
 }: Pick<Services, 'clock' | 'device'>): BackendServices {
   const backend = createBackendClient(release.backendUrl, clock);
-  const store = Platform.OS === 'ios' ? 'apple' : 'google';
+  const appStore = Platform.OS === 'ios' ? 'apple' : 'google';
   return {
     ads: createAds({ video: ExpoVideo, linking: Linking, backend, clock }),
     analytics: createAnalytics(backend, device),
-    billing: createBilling({ store, iap: ExpoIap, backend, device }),
+    billing: createBilling({ appStore, iap: ExpoIap, backend, device }),
     featureFlags: createFeatureFlags(backend),
   };
 }

@@ -6,7 +6,7 @@ function createStoreBilling(result = 'verified') {
   const iap = new FakeIap();
   const postJson = jest.fn(async () => ({ result }));
   const billing = createBilling({
-    store: 'google',
+    appStore: 'google',
     iap,
     backend: { getUrl: jest.fn(), getJson: async () => ({ isAvailable: true }), postJson },
     device: new FakeDevice(),
@@ -67,7 +67,7 @@ describe('while the store cannot list purchases', () => {
   });
 });
 
-test('finds the refund of a stored token while the store refuses the connection', async () => {
+test('finds the refund of a stored token while the store rejects the connection', async () => {
   const { iap, billing } = createStoreBilling('revoked');
   iap.initConnection = async () => false;
 

@@ -28,7 +28,7 @@ export type IapLibrary = Pick<
 >;
 
 interface BillingDependencies {
-  store: VerificationRequest['store'];
+  appStore: VerificationRequest['store'];
   iap: IapLibrary;
   backend: BackendClient;
   device: Device;
@@ -50,7 +50,7 @@ function addLifetimePurchases(
   }
 }
 
-export function createBilling({ store, iap, backend, device }: BillingDependencies): Billing {
+export function createBilling({ appStore, iap, backend, device }: BillingDependencies): Billing {
   // The payment dialog and the listener can deliver a purchase before the store lists it.
   const deliveredPurchases = new Map<string, ExpoIap.Purchase>();
   let connection: Promise<boolean> | undefined;
@@ -59,7 +59,7 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
   async function runWithConnection<Result>(operation: () => Promise<Result>): Promise<Result> {
     try {
       connection ??= iap.initConnection();
-      if (!(await connection)) throw new Error(`store "${store}" refused the connection`);
+      if (!(await connection)) throw new Error(`appStore "${appStore}" rejected the connection`);
       return await operation();
     } catch (error) {
       connection = undefined;
@@ -74,20 +74,23 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
 
   async function canVerifyPurchases(): Promise<boolean> {
     try {
-      const response = await backend.getJson(`${ROUTES.purchaseAvailability}?store=${store}`);
+      const response = await backend.getJson(`${ROUTES.purchaseAvailability}?store=${appStore}`);
       return availabilityResponseSchema.parse(response).isAvailable;
     } catch (error) {
-      device.logError('billing', error);
+      device.logError('purchases', error);
       return false;
     }
   }
 
   async function verifyToken(purchaseToken: string): Promise<Verification> {
     try {
-      const response = await backend.postJson(ROUTES.verifyPurchase, { store, purchaseToken });
+      const response = await backend.postJson(ROUTES.verifyPurchase, {
+        store: appStore,
+        purchaseToken,
+      });
       return { status: verificationResponseSchema.parse(response).result, purchaseToken };
     } catch (error) {
-      device.logError('billing', error);
+      device.logError('purchases', error);
       return { status: 'unavailable', purchaseToken };
     }
   }
@@ -97,7 +100,7 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
       await runWithConnection(() => iap.finishTransaction({ purchase, isConsumable: false }));
     } catch (error) {
       // The purchase is valid regardless, and the next verification finishes it.
-      device.logError('billing', error);
+      device.logError('purchases', error);
     }
   }
 
@@ -107,8 +110,8 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
       addLifetimePurchases(purchasesByToken, await runQuery(() => iap.getAvailablePurchases()));
     } catch (error) {
       if (storedToken === undefined && purchasesByToken.size === 0) throw error;
-      // The backend can verify the tokens that are already known without the phone's store.
-      device.logError('billing', error);
+      // The backend can verify the tokens that are already known without the app store.
+      device.logError('purchases', error);
     }
     const tokens = [...new Set([storedToken, ...purchasesByToken.keys()])];
     const verifications = await Promise.all(
@@ -156,7 +159,7 @@ export function createBilling({ store, iap, backend, device }: BillingDependenci
       iap.fetchProducts({ skus: [LIFETIME_PRODUCT_ID], type: 'in-app' }),
     );
     const product = products?.[0];
-    if (!product) throw new Error(`store "${store}" has no product "${LIFETIME_PRODUCT_ID}"`);
+    if (!product) throw new Error(`appStore "${appStore}" has no product "${LIFETIME_PRODUCT_ID}"`);
     return product.displayPrice;
   }
 

@@ -42,7 +42,7 @@ function readUtcOffsetMin(formatter: ZoneFormatter, timestampMs: number): number
   return isSameDate ? differenceMin : differenceMin - Math.sign(differenceMin) * MINUTES_PER_DAY;
 }
 
-/** Caches sampled offsets, because formatting is slow and an import asks several times a row. */
+/** Caches sampled offsets, because formatting is slow and an import reads several per row. */
 export function createUtcOffsetReader(formatter: ZoneFormatter): GetUtcOffsetMin {
   const sampledOffsetsMin = new Map<number, number>();
   let lastSpan = { startMs: 0, endMs: 0, offsetMin: 0 };

@@ -41,7 +41,7 @@ async function pressWatchVideo(services?: FakeServices) {
   return renderedServices;
 }
 
-describe('acceptance check 8: after the reward callback at 9:00 on Monday', () => {
+describe('after the reward callback at 9:00 on Monday', () => {
   async function earnPass() {
     const services = await pressWatchVideo();
     await advanceTime(services, 2000);
@@ -186,7 +186,7 @@ describe("the ad after the summary's Done", () => {
   });
 });
 
-test('a backend that never answers blocks no screen', async () => {
+test('a backend that never responds blocks no screen', async () => {
   const services = createFakeServices();
   const neverResolve = () => new Promise<never>(() => undefined);
   services.ads.load = neverResolve;

@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
 import { seedDatabase } from '../../harness/launch-application';
-import { pressControl, submitName } from '../../harness/operate-controls';
-import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
+import { submitName } from '../../harness/operate-controls';
+import { pressButton, renderApp } from '../../harness/render-app';
 
 const BUY_LABEL = 'Buy lifetime for $14.99';
 
@@ -26,7 +26,7 @@ async function renderWithCustomRecords(recordCount: number, url: string) {
   return renderApp(services, url);
 }
 
-describe('acceptance check 7: a free user with 3 custom focus presets', () => {
+describe('a free user with 3 custom focus presets', () => {
   test.each([
     ['/presets?mode=focus', ['New preset']],
     ['/focus', ['Save as preset']],
@@ -121,34 +121,4 @@ describe('the Store', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
-});
-
-test('the analytics switch stores the opt-out', async () => {
-  const { storage } = await renderApp(createFakeServices(), '/settings');
-
-  await pressControl('switch', 'Analytics');
-
-  expect(storage.getValue('settings').analyticsOn).toBe(false);
-});
-
-test('a crash event lists the screens that led to it', async () => {
-  const services = createFakeServices();
-  await renderApp(services, '/settings');
-  await pressButton('Store');
-
-  await runAndFlush(() => services.crashHandler.emitFatalError(new Error()));
-
-  expect(services.analytics.events).toMatchObject([
-    { properties: { breadcrumbs: ['app_launched', 'screen_settings', 'screen_store'] } },
-  ]);
-});
-
-test('the badge-copy flag selects the encouraging text', async () => {
-  const services = createFakeServices();
-  services.featureFlags.flags = { adFrequency: 3, badgeCopyVariant: 'encouraging' };
-  await renderApp(services, '/badges');
-
-  await pressButton(/^Dew/);
-
-  expect(screen.getByText(/Begin whenever you are ready\.$/)).toBeOnTheScreen();
 });

@@ -90,7 +90,7 @@ describe('the ad after a summary', () => {
     expect(await leaveSummary(await launchApplication(services))).toBe(true);
   });
 
-  test('never follows a drift-off sit', async () => {
+  test('never follows a drift-off meditation', async () => {
     const { services, application } = await launchWithAdFrequency(1);
 
     await completeSession(
@@ -176,7 +176,7 @@ describe('a rewarded video', () => {
 
   test('that fails to play is unavailable', async () => {
     const { services, application } = await launchWithAdFrequency(3);
-    services.ads.failsToPlay = true;
+    services.ads.shouldFailToPlay = true;
 
     expect(await watchVideo(application, services, 2000)).toBe('unavailable');
   });
