@@ -11,6 +11,9 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+// In Jest's sandbox, each lookup of a global that is not injected is a slow native call.
+const FREQUENT_GLOBALS = ['Array', 'JSON', 'Math', 'Number', 'Object', 'Promise', 'Symbol'];
+
 // A test's directory selects its environment. docs/architecture.md has the map.
 const REACT_NATIVE_DIRECTORIES = [
   'src/features',
@@ -29,8 +32,7 @@ function createProject(displayName, directories, compiledPackages = ES_MODULE_PA
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${compiledPackages.join('|')})`],
-    // Each lookup of any other global is a slow native call in Jest's sandbox.
-    sandboxInjectedGlobals: ['Array', 'Infinity', 'JSON', 'Math', 'Number', 'Object'],
+    sandboxInjectedGlobals: FREQUENT_GLOBALS,
   };
 }
 
