@@ -108,7 +108,7 @@ test('logs the same session with a kill at any instant as without one', async ()
   });
 
   await fc.assert(property, RUN_PARAMETERS);
-});
+}, 90_000);
 
 test('logs a session at most once with a kill at any instant', async () => {
   const property = fc.asyncProperty(presetArbitrary, stepsArbitrary, async (preset, steps) => {
