@@ -82,6 +82,16 @@ module.exports = defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...LOCAL_TIME_SYNTAX] },
   },
   {
+    files: ['src/{app,features}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'services', message: 'Call a use case, or a hook of src/application/react.' },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
