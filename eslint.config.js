@@ -92,6 +92,21 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['src/{features,ui}/**/*.{ts,tsx}'],
+    ignores: ['src/features/shell/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Platform'],
+          message:
+            "Add this topic's tests to ANDROID_DIRECTORIES in jest.config.js, and exempt it.",
+        },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const TIMEOUT_MS = 60_000;
+// Below Jest's `testTimeout`, so that the error names the condition.
+const TIMEOUT_MS = 25_000;
 const POLL_INTERVAL_MS = 20;
 
 export async function waitUntil(condition: () => boolean | Promise<boolean>) {
