@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { loadPrice } from '../../application/purchases/purchases';
 import { useApplication } from '../../application/react/application-context';
 import { useObservable } from '../../application/react/storage-hooks';
 import type { PurchaseStatus } from '../../domain/purchases/entitlement';
 import { Button } from '../../ui/inputs/button';
+import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Banner } from '../../ui/layout/banner';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { SPACING } from '../../ui/theme/tokens';
@@ -64,7 +65,7 @@ export function PurchaseButtons(): ReactElement {
   }
 
   return (
-    <View style={styles.buttons}>
+    <PressGuardView style={styles.buttons}>
       {message !== undefined && <Banner message={message} />}
       {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
       {hasNoPrice && !message && !errorMessage && <Banner message={NO_PRICE_MESSAGE} />}
@@ -83,7 +84,7 @@ export function PurchaseButtons(): ReactElement {
         isDisabled={isBusy}
         onPress={() => runOperation('restorePurchases')}
       />
-    </View>
+    </PressGuardView>
   );
 }
 
