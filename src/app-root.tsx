@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Application } from './application/create-application';
-import { ApplicationContext } from './application/react/application-context';
+import { ApplicationContext } from './application/react/hooks';
 
 // Fast Refresh needs `require.context` and `registerRootComponent` in separate modules.
 const routes = require.context('./app');

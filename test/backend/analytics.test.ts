@@ -1,6 +1,6 @@
 import { startTestServer, type TestServer } from '../../server/test/test-server';
 import { waitUntil } from '../../server/test/wait-until';
-import { trackEvent } from '../../src/application/analytics/track-event';
+import { trackEvent } from '../../src/application/analytics/event-sender';
 import type { Application } from '../../src/application/create-application';
 import { exportSessions } from '../../src/application/transfer/export/export-sessions';
 import { completeSession } from '../harness/launch-with-session';

@@ -1,7 +1,7 @@
 import { startMockServer, type MockResponse } from '../../server/test/mock-server';
 import { waitUntil } from '../../server/test/wait-until';
 import { loadAd, watchRewardedAd } from '../../src/application/ads/ad-player';
-import { trackEvent } from '../../src/application/analytics/track-event';
+import { trackEvent } from '../../src/application/analytics/event-sender';
 import { buildPurchase } from '../fakes/fake-iap';
 import { seedDatabase } from '../harness/launch-application';
 import { completeSession } from '../harness/launch-with-session';

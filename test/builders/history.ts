@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
-import { MODES } from '../../src/domain/session/mode';
-import type { Session } from '../../src/domain/session/session';
+import { MODES, type Session } from '../../src/domain/session/session';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/units';
 import { buildSession } from './records';
 

@@ -1,9 +1,9 @@
-import { createBackup } from '../../src/application/transfer/backup/create-backup';
 import {
+  createBackup,
   pickBackupFile,
   restoreBackup,
   unlockBackup,
-} from '../../src/application/transfer/backup/restore-backup';
+} from '../../src/application/transfer/backup/backup';
 import type { RestoreMode } from '../../src/domain/transfer/backup/plan-restore';
 import type { FakeServices } from './fake-services';
 import { launchWithData, type FakeApplication, type StoredData } from './launch-with-data';

@@ -1,7 +1,7 @@
 import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
 
-import { ApplicationContext } from '../../src/application/react/application-context';
+import { ApplicationContext } from '../../src/application/react/hooks';
 import type { Session } from '../../src/domain/session/session';
 import { flushPromises } from '../fakes/flush-promises';
 import { createFakeServices, type FakeServices } from './fake-services';

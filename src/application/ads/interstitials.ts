@@ -1,8 +1,7 @@
 import { isAdDue, type AdSchedule } from '../../domain/ads/ad-schedule';
 import type { SessionResult } from '../../domain/session/session-result';
 import type { Ad } from '../../services/ads';
-import type { Core } from '../core';
-import { subscribeToAppOpen } from '../subscribe-to-app-open';
+import { subscribeToAppOpen, type Core } from '../core';
 import { loadAd, type AdPlayer } from './ad-player';
 
 export interface Interstitials {

@@ -1,8 +1,40 @@
-import { removeEvents } from '../../domain/analytics/event-queue';
-import { MAX_BATCH_EVENT_COUNT, type EventBatch } from '../../services/analytics';
-import type { Core } from '../core';
+import { enqueueEvent, removeEvents } from '../../domain/analytics/event-queue';
+import {
+  MAX_BATCH_EVENT_COUNT,
+  type EventBatch,
+  type EventContent,
+} from '../../services/analytics';
+import { subscribeToAppOpen, type Core } from '../core';
 import { createRetryTimer } from '../retry-timer';
-import { subscribeToAppOpen } from '../subscribe-to-app-open';
+
+/** Stores the event for sending, unless analytics is off. It never rejects. */
+export async function trackEvent(
+  { storage, services }: Core,
+  content: EventContent,
+): Promise<void> {
+  const { clock, device } = services;
+  // The opt-out is unknown, and a transaction would retry the load without the user.
+  if (storage.loadStatus.get() === 'failed') return;
+  const occurredAt = new Date(clock.getNowMs()).toISOString();
+  try {
+    await storage.runTransaction((transaction) => {
+      if (!storage.getValue('settings').analyticsOn) return;
+      const queue = storage.getValue('eventQueue') ?? {
+        installId: device.createUuid(),
+        events: [],
+      };
+      const events = enqueueEvent(queue.events, {
+        ...content,
+        id: device.createUuid(),
+        occurredAt,
+      });
+      transaction.setValue('eventQueue', { ...queue, events });
+    });
+  } catch (error) {
+    // The error reporter would track a further event.
+    device.logError('analytics', error);
+  }
+}
 
 function getNextBatch({ storage }: Core): EventBatch | undefined {
   const queue = storage.getValue('eventQueue');

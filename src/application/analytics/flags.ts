@@ -1,5 +1,4 @@
-import type { Core } from '../core';
-import { subscribeToAppOpen } from '../subscribe-to-app-open';
+import { subscribeToAppOpen, type Core } from '../core';
 
 /** A failure keeps the stored flags, and the request is repeated when the app is next opened. */
 export function refreshFlagsAtLaunch(core: Core): void {

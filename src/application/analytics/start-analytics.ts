@@ -1,9 +1,7 @@
 import { errorTypeSchema } from '../../services/analytics';
-import type { Core } from '../core';
-import { subscribeToAppOpen } from '../subscribe-to-app-open';
+import { subscribeToAppOpen, type Core } from '../core';
 import type { Breadcrumbs } from './breadcrumbs';
-import { startEventSender } from './event-sender';
-import { trackEvent } from './track-event';
+import { startEventSender, trackEvent } from './event-sender';
 
 function trackSessions(core: Core): void {
   core.sessionController.subscribeToEvents((event) => {

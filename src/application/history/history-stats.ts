@@ -3,8 +3,7 @@ import { sumDailySeconds, type DailySeconds } from '../../domain/history/daily-t
 import { getSessionDay } from '../../domain/history/local-day';
 import { sumSessionsByMode, type SessionTotals } from '../../domain/history/session-totals';
 import { getLongestStreak } from '../../domain/history/streak';
-import type { Mode } from '../../domain/session/mode';
-import type { Session } from '../../domain/session/session';
+import type { Mode, Session } from '../../domain/session/session';
 import type { Storage } from '../storage/storage';
 
 /**

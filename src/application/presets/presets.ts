@@ -1,6 +1,6 @@
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { getNextOrder, listPresets, reorderPresets } from '../../domain/presets/preset-order';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import { findUneditedRecipe } from '../../domain/sound/mix-list';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';

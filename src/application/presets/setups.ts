@@ -1,5 +1,5 @@
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import { presetSchema, type Preset } from '../../domain/presets/preset';
+import { presetSchema, type Preset, type Setup } from '../../domain/presets/preset';
 import {
   arePresetsEqual,
   CUSTOM_PRESET_NAME,
@@ -7,9 +7,8 @@ import {
   matchesStoredPreset,
   type PresetChanges,
 } from '../../domain/presets/preset-changes';
-import type { Setup } from '../../domain/presets/setup';
 import type { ActiveSession } from '../../domain/session/active-session';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import { findUneditedRecipe } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import type { Core } from '../core';

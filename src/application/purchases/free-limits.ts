@@ -1,7 +1,7 @@
 import type { Preset } from '../../domain/presets/preset';
 import { listPresets } from '../../domain/presets/preset-order';
 import { canAddCustomRecord } from '../../domain/purchases/entitlement';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import { findMixByName } from '../../domain/sound/mix-list';
 import type { Core } from '../core';
 

@@ -7,10 +7,9 @@ import {
 } from '../../domain/purchases/entitlement';
 import { createObservable, type Observable } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
-import { trackEvent } from '../analytics/track-event';
-import type { Core } from '../core';
+import { trackEvent } from '../analytics/event-sender';
+import { subscribeToAppOpen, type Core } from '../core';
 import { createRetryTimer } from '../retry-timer';
-import { subscribeToAppOpen } from '../subscribe-to-app-open';
 
 /** Resolves to undefined when the app store does not return the lifetime product's price. */
 export async function loadPrice({ services }: Core): Promise<string | undefined> {

@@ -3,8 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { Clock } from '../../services/clock';
 import type { DateTimePickerProps } from '../../services/date-time-picker';
 import type { ColorScheme } from '../../services/device';
-import { useApplication } from './application-context';
-import { useObservable } from './storage-hooks';
+import { useApplication, useObservable } from './hooks';
 
 // The only services that a screen uses without a use case.
 

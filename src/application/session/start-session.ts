@@ -1,7 +1,7 @@
 import { presetSchema } from '../../domain/presets/preset';
 import { startFieldsSchema } from '../../domain/session/active-session';
 import type { StartAction } from '../../domain/session/command';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import type { Core } from '../core';
 import { requestNotificationAccess } from '../notifications/notification-access';
 import { getSetup, getSetupMix, getStartPreset } from '../presets/setups';

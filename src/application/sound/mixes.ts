@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
 import type { ActiveSession } from '../../domain/session/active-session';
-import type { Mode } from '../../domain/session/mode';
 import { getProgress } from '../../domain/session/progress';
+import type { Mode } from '../../domain/session/session';
 import { isBreak } from '../../domain/session/timeline';
 import { SILENT_MIX } from '../../domain/sound/built-in-mixes';
 import { findMixByName, findReplacedMix } from '../../domain/sound/mix-list';

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
 import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import { presetSchema } from '../../domain/presets/preset';
-import { setupSchema } from '../../domain/presets/setup';
+import { presetSchema, setupSchema } from '../../domain/presets/preset';
 import { entitlementSchema, FREE_ENTITLEMENT } from '../../domain/purchases/entitlement';
 import { activeSessionSchema } from '../../domain/session/active-session';
-import { MODES } from '../../domain/session/mode';
-import { sessionSchema } from '../../domain/session/session';
+import { MODES, sessionSchema } from '../../domain/session/session';
 import { sessionResultSchema } from '../../domain/session/session-result';
 import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/settings/settings';
 import { BUILT_IN_MIXES } from '../../domain/sound/built-in-mixes';

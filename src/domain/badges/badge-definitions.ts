@@ -1,4 +1,4 @@
-import type { Mode } from '../session/mode';
+import type { Mode } from '../session/session';
 
 /** A period runs from `startHour` up to `endHour`, on the local clock. */
 export const DAY_PERIODS = {

@@ -1,7 +1,6 @@
 import { getDayIndex, getMinuteOfDay, type DayIndex } from '../history/local-day';
-import type { Mode } from '../session/mode';
 import { MIN_LOGGED_SEC } from '../session/outcome';
-import type { Session } from '../session/session';
+import type { Mode, Session } from '../session/session';
 import {
   BADGE_DEFINITIONS,
   BADGE_TABLES,

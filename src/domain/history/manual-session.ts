@@ -1,9 +1,7 @@
-import type { Mode } from '../session/mode';
-import type { Session } from '../session/session';
+import type { Mode, Session } from '../session/session';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 import { findOccurrences, type TimeZone } from '../time/utc-offset';
-import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
-import { createRangeSchema } from '../validation/field-schemas';
+import { createRangeSchema, getFieldErrors, type FieldErrors } from '../validation/field-schemas';
 import { isInSupportedYears, MAX_YEAR, MIN_YEAR } from '../validation/incoming-session';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
 import { pickEditableFields, sessionEditSchema, type SessionEdit } from './session-edit';

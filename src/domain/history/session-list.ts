@@ -1,5 +1,4 @@
-import type { Mode } from '../session/mode';
-import type { Session } from '../session/session';
+import type { Mode, Session } from '../session/session';
 import { getDayIndex, type DayIndex } from './local-day';
 
 export interface SessionFilter {

@@ -1,5 +1,4 @@
-import type { Mode } from '../session/mode';
-import { getClarityShift, type Session } from '../session/session';
+import { getClarityShift, type Mode, type Session } from '../session/session';
 
 export interface SessionTotals {
   completedCount: number;

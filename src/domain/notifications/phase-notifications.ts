@@ -1,7 +1,7 @@
 import { isDriftOff } from '../presets/preset';
 import { AUTO_RESUME_WINDOW_MS, getTimeline, type ActiveSession } from '../session/active-session';
-import type { Mode } from '../session/mode';
 import { buildSchedule } from '../session/schedule';
+import type { Mode } from '../session/session';
 import { describeRound, isBreak, isPractice, type Phase } from '../session/timeline';
 import type { Settings } from '../settings/settings';
 import type { Bell, BellChoice } from '../sound/bell';

@@ -1,4 +1,4 @@
-import type { Mode } from '../session/mode';
+import type { Mode } from '../session/session';
 import type { Preset } from './preset';
 
 /** A merged backup can give two presets one `order`, so the id breaks ties. */

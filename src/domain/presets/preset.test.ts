@@ -3,7 +3,7 @@ import {
   buildFocusPreset,
   buildMeditatePreset,
 } from '../../../test/builders/records';
-import { getFieldErrors } from '../validation/field-errors';
+import { getFieldErrors } from '../validation/field-schemas';
 import { BUILT_IN_PRESETS } from './built-in-presets';
 import { presetSchema } from './preset';
 

@@ -1,7 +1,17 @@
 import { z } from 'zod';
 
 import { createRangeSchema, idSchema, instantSchema } from '../validation/field-schemas';
-import { MODES } from './mode';
+
+export const MODES = ['focus', 'meditate', 'breathe'] as const;
+export type Mode = (typeof MODES)[number];
+
+export const MODE_LABELS: Record<Mode, string> = {
+  focus: 'Focus',
+  meditate: 'Meditate',
+  breathe: 'Breathe',
+};
+
+export const MODE_OPTIONS = MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));
 
 export const CLARITY_RANGE = { min: 1, max: 10, step: 1 };
 export const MAX_NOTE_LENGTH = 500;

@@ -1,8 +1,8 @@
 import type { ActiveSession } from '../session/active-session';
 import type { QueuedCommand } from '../session/command';
-import type { Mode } from '../session/mode';
 import { getProgress } from '../session/progress';
 import { buildSchedule, type ScheduledPhase } from '../session/schedule';
+import type { Mode } from '../session/session';
 import { describeRound, PHASE_LABELS, type Phase } from '../session/timeline';
 import { replaceUnpairedSurrogates } from '../text/format-text';
 import { SECOND_MS } from '../time/units';

@@ -9,9 +9,9 @@ import {
 import type { Preset } from '../presets/preset';
 import { getTimeline, type ActiveSession } from '../session/active-session';
 import { createActiveSession } from '../session/apply-command';
-import type { Mode } from '../session/mode';
 import { MIN_LOGGED_SEC } from '../session/outcome';
 import { getProgress } from '../session/progress';
+import type { Mode } from '../session/session';
 import { isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/format-text';

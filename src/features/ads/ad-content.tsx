@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { openAdLink, type VisibleAd } from '../../application/ads/ad-player';
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';

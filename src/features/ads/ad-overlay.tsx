@@ -2,8 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { VisibleAd } from '../../application/ads/ad-player';
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock } from '../../application/react/system';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { sendAdReport } from '../../application/ads/ad-player';
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 import { Banner } from '../../ui/layout/banner';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';
 import { LinkRow } from '../../ui/layout/row';

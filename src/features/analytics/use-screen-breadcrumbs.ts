@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { getScreenBreadcrumb } from '../../application/analytics/breadcrumbs';
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 
 /** For the root layout. */
 export function useScreenBreadcrumbs(): void {

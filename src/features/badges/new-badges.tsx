@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { getEarnedBadges, type Badge } from '../../domain/badges/evaluate-badges';
 import { Section, SectionItem } from '../../ui/layout/section';
 import { Text } from '../../ui/theme/text';

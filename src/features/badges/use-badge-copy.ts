@@ -1,4 +1,4 @@
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
 import type { Badge } from '../../domain/badges/evaluate-badges';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 import { getStorageFault, type StorageFault } from '../../domain/storage/storage-fault';
 
 const STORAGE_FAULT_ADVICE: Record<StorageFault, string> = {

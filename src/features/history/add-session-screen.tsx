@@ -1,8 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { addManualSession } from '../../application/history/session-editing';
-import { useApplication } from '../../application/react/application-context';
-import { useSelector, useSessions, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useSelector, useSessions, useValue } from '../../application/react/hooks';
 import { useClock } from '../../application/react/system';
 import { getLocalDay } from '../../domain/history/local-day';
 import {
@@ -15,8 +14,7 @@ import {
   type DraftStart,
   type SessionDraft,
 } from '../../domain/history/manual-session';
-import { MODE_OPTIONS } from '../../domain/session/mode';
-import type { Session } from '../../domain/session/session';
+import { MODE_OPTIONS, type Session } from '../../domain/session/session';
 import { MINUTE_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';

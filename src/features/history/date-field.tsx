@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 import { DateTimePicker, useLocale } from '../../application/react/system';
 import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getMinuteOfDay, type DayIndex } from '../../domain/history/local-day';

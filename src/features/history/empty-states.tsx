@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { SessionFilter } from '../../domain/history/session-list';
-import { MODE_LABELS } from '../../domain/session/mode';
+import { MODE_LABELS } from '../../domain/session/session';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 

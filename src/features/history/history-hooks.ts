@@ -2,14 +2,12 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { getHistoryStats, type HistoryStats } from '../../application/history/history-stats';
 import { getToday, subscribeToToday } from '../../application/history/today';
-import { useApplication } from '../../application/react/application-context';
-import { useSelector, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { formatSessionTime } from '../../domain/history/describe-session';
 import { formatRelativeDay } from '../../domain/history/format-day';
 import { getSessionDay, type DayIndex } from '../../domain/history/local-day';
-import { MODE_LABELS } from '../../domain/session/mode';
-import type { Session } from '../../domain/session/session';
+import { MODE_LABELS, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
 
 /** Returns undefined until the whole history has loaded. */

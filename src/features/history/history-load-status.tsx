@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { loadCore } from '../../application/core';
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
 import { sumWeekSeconds } from '../../domain/history/daily-totals';
@@ -11,7 +11,7 @@ import { buildHeatmap, get30DayRange } from '../../domain/history/heatmap';
 import type { DayIndex } from '../../domain/history/local-day';
 import { formatClarityShift } from '../../domain/history/session-totals';
 import { getCurrentStreak } from '../../domain/history/streak';
-import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { MODE_LABELS, MODES } from '../../domain/session/session';
 import { formatCount } from '../../domain/text/format-text';
 import { formatTotalDuration } from '../../domain/time/format-duration';
 import { LinkRow } from '../../ui/layout/row';

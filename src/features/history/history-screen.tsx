@@ -4,8 +4,7 @@ import { useCallback, useEffect, useRef, type ReactElement, type RefObject } fro
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import type { DayIndex } from '../../domain/history/local-day';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Screen } from '../../ui/layout/screen';

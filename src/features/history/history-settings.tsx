@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { formatMinuteOfDay } from '../../domain/history/format-day';
 import { DAY_START_HOUR_RANGE, type Settings } from '../../domain/settings/settings';

@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { editSession } from '../../application/history/session-editing';
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { describeSessionStatus, formatSessionTime } from '../../domain/history/describe-session';
 import { formatDay } from '../../domain/history/format-day';
@@ -14,10 +13,9 @@ import {
   sessionEditSchema,
   type SessionEdit,
 } from '../../domain/history/session-edit';
-import { MODE_LABELS } from '../../domain/session/mode';
-import type { Session } from '../../domain/session/session';
+import { MODE_LABELS, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
-import { getFieldErrors } from '../../domain/validation/field-errors';
+import { getFieldErrors } from '../../domain/validation/field-schemas';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { EmptyState } from '../../ui/layout/empty-state';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { SessionEdit } from '../../domain/history/session-edit';
 import { CLARITY_RANGE, MAX_NOTE_LENGTH } from '../../domain/session/session';
-import type { FieldErrors } from '../../domain/validation/field-errors';
+import type { FieldErrors } from '../../domain/validation/field-schemas';
 import { Stepper } from '../../ui/inputs/stepper';
 import { TextField } from '../../ui/inputs/text-field';
 import { Section } from '../../ui/layout/section';

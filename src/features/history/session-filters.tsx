@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DayIndex } from '../../domain/history/local-day';
 import type { SessionFilter } from '../../domain/history/session-list';
-import { MODE_OPTIONS } from '../../domain/session/mode';
+import { MODE_OPTIONS } from '../../domain/session/session';
 import { Button } from '../../ui/inputs/button';
 import type { Option } from '../../ui/inputs/option';
 import { PressGuardView } from '../../ui/inputs/press-guard';

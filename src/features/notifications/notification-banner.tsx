@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { changeNotificationAccess } from '../../application/notifications/notification-access';
-import { useApplication } from '../../application/react/application-context';
-import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { Banner } from '../../ui/layout/banner';
 import { useAsyncAction } from '../feedback/use-async-action';
 

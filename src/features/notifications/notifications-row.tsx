@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { changeNotificationAccess } from '../../application/notifications/notification-access';
 import type { NotificationStatus } from '../../application/notifications/notification-output';
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { LinkRow } from '../../ui/layout/row';
 import { useAsyncAction } from '../feedback/use-async-action';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { getBreatheDurationMs } from '../../domain/breath/breath-steps';
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import {

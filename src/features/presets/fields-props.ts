@@ -1,8 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { PresetChanges } from '../../domain/presets/preset-changes';
-import type { FieldErrors } from '../../domain/validation/field-errors';
-import type { NumberRange } from '../../domain/validation/field-schemas';
+import type { FieldErrors, NumberRange } from '../../domain/validation/field-schemas';
 
 export interface NumberRowProps {
   label: string;

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { deletePreset } from '../../application/presets/presets';
 import { canAddPreset } from '../../application/purchases/free-limits';
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 import type { Preset } from '../../domain/presets/preset';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Dialog } from '../../ui/overlays/dialog';

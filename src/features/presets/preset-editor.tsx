@@ -3,11 +3,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { createPresetDraft, savePreset } from '../../application/presets/presets';
 import { canSavePreset } from '../../application/purchases/free-limits';
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { arePresetsEqual, type PresetChanges } from '../../domain/presets/preset-changes';
-import { getFieldErrors, type FieldErrors } from '../../domain/validation/field-errors';
+import { getFieldErrors, type FieldErrors } from '../../domain/validation/field-schemas';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
 import { TextField } from '../../ui/inputs/text-field';

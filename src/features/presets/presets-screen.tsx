@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { movePreset } from '../../application/presets/presets';
-import { useApplication } from '../../application/react/application-context';
-import { useRecords } from '../../application/react/storage-hooks';
+import { useApplication, useRecords } from '../../application/react/hooks';
 import { describePreset } from '../../domain/presets/describe-preset';
 import { listPresets } from '../../domain/presets/preset-order';
-import { MODE_OPTIONS } from '../../domain/session/mode';
+import { MODE_OPTIONS } from '../../domain/session/session';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';

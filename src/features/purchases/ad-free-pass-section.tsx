@@ -2,8 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { watchRewardedAd } from '../../application/ads/ad-player';
-import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/storage-hooks';
+import { useApplication, useValue } from '../../application/react/hooks';
 import { useClock, useLocale } from '../../application/react/system';
 import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getDayIndex, getMinuteOfDay } from '../../domain/history/local-day';

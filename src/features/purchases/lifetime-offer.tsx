@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { Bloom } from '../../ui/figures/bloom';
 import { Row } from '../../ui/layout/row';
 import { Section, SectionItem } from '../../ui/layout/section';

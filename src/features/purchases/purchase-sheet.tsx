@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { FREE_LIMIT } from '../../domain/purchases/entitlement';
 import { Button } from '../../ui/inputs/button';
 import { Sheet } from '../../ui/overlays/sheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { StackScreen } from '../navigation/stack-screen';
 import { AdFreePassSection } from './ad-free-pass-section';
 import { LifetimeOffer } from './lifetime-offer';

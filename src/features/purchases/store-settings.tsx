@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import type { Settings } from '../../domain/settings/settings';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { LinkRow } from '../../ui/layout/row';

@@ -3,8 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock, useHasScreenReader } from '../../application/react/system';
 import { CLARITY_RANGE } from '../../domain/session/session';
 import { SECOND_MS } from '../../domain/time/units';

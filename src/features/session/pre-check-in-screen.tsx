@@ -1,8 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/storage-hooks';
+import { useApplication, useValue } from '../../application/react/hooks';
 import { startSetup } from '../../application/session/start-session';
 import { AccentProvider } from '../../ui/theme/theme';
 import { useModeParam } from '../navigation/use-mode-param';

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { useAsyncAction } from '../feedback/use-async-action';

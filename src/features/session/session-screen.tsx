@@ -2,8 +2,7 @@ import { useFocusEffect, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useSelector, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { hasSessionOrSummary, savePostClarity } from '../../application/session/session-summary';
 import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
 import type { Preset } from '../../domain/presets/preset';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApplication } from '../../application/react/application-context';
-import { useSessions } from '../../application/react/storage-hooks';
+import { useApplication, useSessions } from '../../application/react/hooks';
 import { closeSummary } from '../../application/session/session-summary';
 import { startSession } from '../../application/session/start-session';
 import { formatClarityShift } from '../../domain/history/session-totals';

@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 import { hasSessionOrSummary } from '../../application/session/session-summary';
 
 /** For the root layout: opens an unfinished session when the initial route is the last-used mode. */

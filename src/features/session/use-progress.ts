@@ -8,8 +8,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock } from '../../application/react/system';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { getProgress, type Progress } from '../../domain/session/progress';

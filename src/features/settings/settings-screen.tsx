@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useValue } from '../../application/react/storage-hooks';
+import { useApplication, useValue } from '../../application/react/hooks';
 import { previewHaptics, updateSettings } from '../../application/settings/update-settings';
 import type { Settings } from '../../domain/settings/settings';
 import type { Option } from '../../ui/inputs/option';

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 
 export function LastModeRedirect(): ReactElement {
   const lastMode = useValue('lastMode');

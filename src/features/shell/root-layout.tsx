@@ -2,8 +2,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { PressGuardRoot } from '../../ui/inputs/press-guard';
 import { AdOverlay } from '../ads/ad-overlay';
 import { useScreenBreadcrumbs } from '../analytics/use-screen-breadcrumbs';

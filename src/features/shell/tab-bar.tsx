@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MODE_LABELS, MODES } from '../../domain/session/mode';
+import { MODE_LABELS, MODES } from '../../domain/session/session';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';

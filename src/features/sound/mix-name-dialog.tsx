@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { canSaveMix } from '../../application/purchases/free-limits';
-import { useApplication } from '../../application/react/application-context';
-import { useRecords, useSelector } from '../../application/react/storage-hooks';
+import { useApplication, useRecords, useSelector } from '../../application/react/hooks';
 import { getModeMix, saveMix } from '../../application/sound/mixes';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import { findReplacedMix, getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { TextField } from '../../ui/inputs/text-field';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useRecords, useSelector } from '../../application/react/storage-hooks';
+import { useRecords, useSelector } from '../../application/react/hooks';
 import { getModeMix } from '../../application/sound/mixes';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import { getMixLabel } from '../../domain/sound/mix-list';
 import { isMixSilent } from '../../domain/sound/stems';
 import { IconButton } from '../../ui/inputs/icon-button';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MODE_LABELS } from '../../domain/session/mode';
+import { MODE_LABELS } from '../../domain/session/session';
 import { isMixSilent } from '../../domain/sound/stems';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';

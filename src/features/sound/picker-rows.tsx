@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useRecords } from '../../application/react/storage-hooks';
+import { useApplication, useRecords } from '../../application/react/hooks';
 import { ringBell } from '../../application/sound/sound-actions';
 import { BELL_LABELS, bellChoiceSchema, type BellChoice } from '../../domain/sound/bell';
 import { sortMixes } from '../../domain/sound/mix-list';

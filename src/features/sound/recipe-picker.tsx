@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useRecords } from '../../application/react/storage-hooks';
+import { useRecords } from '../../application/react/hooks';
 import { SILENT_MIX } from '../../domain/sound/built-in-mixes';
 import {
   findUneditedRecipe,

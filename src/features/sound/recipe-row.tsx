@@ -1,8 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApplication } from '../../application/react/application-context';
-import { useRecords } from '../../application/react/storage-hooks';
+import { useApplication, useRecords } from '../../application/react/hooks';
 import { deleteMix, renameMix } from '../../application/sound/mixes';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { IconButton } from '../../ui/inputs/icon-button';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { unmuteSoundscape } from '../../application/sound/sound-actions';
 import { Banner } from '../../ui/layout/banner';
 import { useAsyncAction } from '../feedback/use-async-action';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/storage-hooks';
+import { useValue } from '../../application/react/hooks';
 import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../../domain/settings/settings';
 import { SILENCE_LABEL } from '../../domain/sound/mix-list';
 import { VOLUME_RANGE } from '../../domain/sound/mix-recipe';

@@ -1,10 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, useSyncExternalStore } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useSelector, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { getModeMix, isModeMixLive, setModeMix } from '../../application/sound/mixes';
-import type { Mode } from '../../domain/session/mode';
+import type { Mode } from '../../domain/session/session';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { isMixSilent } from '../../domain/sound/stems';
 import { usePendingValue } from '../../ui/inputs/adjustable-value';

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable, useValue } from '../../application/react/storage-hooks';
+import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { dismissInvalidRows } from '../../application/storage/repair-database';
 import { formatCount } from '../../domain/text/format-text';
 import { Banner } from '../../ui/layout/banner';

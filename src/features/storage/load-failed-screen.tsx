@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { loadCore } from '../../application/core';
-import { useApplication } from '../../application/react/application-context';
+import { useApplication } from '../../application/react/hooks';
 import { getStorageFault } from '../../domain/storage/storage-fault';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';

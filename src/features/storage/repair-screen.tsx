@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable, useSessions } from '../../application/react/storage-hooks';
+import { useApplication, useObservable, useSessions } from '../../application/react/hooks';
 import { repairDatabase, saveDatabaseCopy } from '../../application/storage/repair-database';
 import { formatCount } from '../../domain/text/format-text';
 import { Button } from '../../ui/inputs/button';

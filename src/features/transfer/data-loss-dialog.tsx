@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useObservable } from '../../application/react/storage-hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { formatCount } from '../../domain/text/format-text';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../application/react/application-context';
-import { useSessions, useValue } from '../../application/react/storage-hooks';
-import { deleteAllData } from '../../application/transfer/delete-all-data';
+import { useApplication, useSessions, useValue } from '../../application/react/hooks';
+import { deleteAllData } from '../../application/transfer/user-data';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { Application } from '../../../src/application/create-application';
 import { adjustSetup, getSetup } from '../../../src/application/presets/setups';
-import { ApplicationContext } from '../../../src/application/react/application-context';
-import { useSelector } from '../../../src/application/react/storage-hooks';
+import { ApplicationContext, useSelector } from '../../../src/application/react/hooks';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
 import { runAndFlush, suspendApp } from '../../harness/render-app';

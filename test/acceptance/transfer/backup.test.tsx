@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { startSession } from '../../../src/application/session/start-session';
-import { getUserData } from '../../../src/application/transfer/backup/user-data';
+import { getUserData } from '../../../src/application/transfer/user-data';
 import { MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildSession } from '../../builders/records';
 import { createBackupBytes, PASSWORD } from '../../harness/backup-bytes';

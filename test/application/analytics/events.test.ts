@@ -1,8 +1,8 @@
-import { trackEvent } from '../../../src/application/analytics/track-event';
+import { trackEvent } from '../../../src/application/analytics/event-sender';
 import { startSession } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
 import { exportSessions } from '../../../src/application/transfer/export/export-sessions';
+import { deleteAllData } from '../../../src/application/transfer/user-data';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildSession } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';

@@ -1,10 +1,10 @@
 import type { Application } from '../../../src/application/create-application';
-import { createBackup } from '../../../src/application/transfer/backup/create-backup';
-import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
+import { createBackup } from '../../../src/application/transfer/backup/backup';
 import {
   importSessions,
   previewImport,
 } from '../../../src/application/transfer/import/import-sessions';
+import { deleteAllData } from '../../../src/application/transfer/user-data';
 import { OWN_HEADER } from '../../builders/transfer';
 import { PASSWORD, restoreBytes } from '../../harness/backup-bytes';
 import { INITIAL_MODEL, setDeletedSessions, type AppModel } from './app-model';

@@ -1,6 +1,6 @@
 import { savePreset } from '../../../src/application/presets/presets';
 import { saveMix } from '../../../src/application/sound/mixes';
-import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
+import { deleteAllData } from '../../../src/application/transfer/user-data';
 import { HOUR_MS } from '../../../src/domain/time/units';
 import { buildBreathePreset, buildFocusPreset, buildMix } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';

@@ -4,7 +4,7 @@ import initSqlJs from 'sql.js';
 
 import { updateSettings } from '../../../src/application/settings/update-settings';
 import { repairDatabase, saveDatabaseCopy } from '../../../src/application/storage/repair-database';
-import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
+import { deleteAllData } from '../../../src/application/transfer/user-data';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { createSqliteStorage } from '../../../src/platform/storage/sqlite-storage';
 import { buildFocusPreset, buildSession } from '../../builders/records';

@@ -1,7 +1,7 @@
 import { updateSetup } from '../../../src/application/presets/setups';
 import { startSession } from '../../../src/application/session/start-session';
-import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
 import { exportSessions } from '../../../src/application/transfer/export/export-sessions';
+import { deleteAllData } from '../../../src/application/transfer/user-data';
 import { BUILT_IN_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { HOUR_MS } from '../../../src/domain/time/units';

@@ -1,9 +1,8 @@
 import type { Application } from '../../../src/application/create-application';
 import { loadHistoryStats } from '../../../src/application/history/history-stats';
 import { editSession } from '../../../src/application/history/session-editing';
-import { restoreBackup } from '../../../src/application/transfer/backup/restore-backup';
-import { getUserData } from '../../../src/application/transfer/backup/user-data';
-import { deleteAllData } from '../../../src/application/transfer/delete-all-data';
+import { restoreBackup } from '../../../src/application/transfer/backup/backup';
+import { deleteAllData, getUserData } from '../../../src/application/transfer/user-data';
 import type { WatchMessage } from '../../../src/services/watch-link';
 import { buildSession, buildUuid } from '../../builders/records';
 import { buildWatchMessage } from '../../builders/watch';

@@ -11,7 +11,7 @@ import {
   sortOldestFirst,
 } from '../../../domain/transfer/export/select-sessions';
 import { TransferError } from '../../../domain/transfer/transfer-error';
-import { trackEvent } from '../../analytics/track-event';
+import { trackEvent } from '../../analytics/event-sender';
 import type { Core } from '../../core';
 import { getToday } from '../../history/today';
 import { deliverFile, deliverPdf } from '../files';

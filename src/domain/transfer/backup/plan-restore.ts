@@ -6,9 +6,42 @@ import type { Session } from '../../session/session';
 import type { Settings } from '../../settings/settings';
 import { BUILT_IN_MIXES } from '../../sound/built-in-mixes';
 import type { MixRecipe } from '../../sound/mix-recipe';
+import { shortenText } from '../../text/format-text';
 import { getEditTimeMs, type Versioned } from '../../time/updated-at';
+import { MAX_NAME_LENGTH } from '../../validation/field-schemas';
 import type { UserData } from './backup-payload';
-import { assignUniqueMixNames, type MixRename } from './unique-mix-names';
+
+export interface MixRename {
+  oldName: string;
+  newName: string;
+}
+
+function appendNumber(name: string, suffixNumber: number): string {
+  const suffix = ` (${suffixNumber})`;
+  return shortenText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
+}
+
+/** Numbers each of `writtenMixes` whose name, in any letter case, a kept or earlier mix has. */
+function assignUniqueMixNames(
+  writtenMixes: readonly MixRecipe[],
+  keptMixes: readonly MixRecipe[],
+): { mixes: MixRecipe[]; renames: MixRename[] } {
+  // A map keeps the last entry of a key, so after reversing it holds the first mix of each name.
+  const idsByName = new Map(
+    [...keptMixes, ...writtenMixes].reverse().map(({ id, name }) => [name.toLowerCase(), id]),
+  );
+  const renames: MixRename[] = [];
+  const mixes = writtenMixes.map((mix) => {
+    if (idsByName.get(mix.name.toLowerCase()) === mix.id) return mix;
+    let suffixNumber = 2;
+    while (idsByName.has(appendNumber(mix.name, suffixNumber).toLowerCase())) suffixNumber += 1;
+    const name = appendNumber(mix.name, suffixNumber);
+    idsByName.set(name.toLowerCase(), mix.id);
+    renames.push({ oldName: mix.name, newName: name });
+    return { ...mix, name };
+  });
+  return { mixes, renames };
+}
 
 export type RestoreMode = 'merge' | 'replace';
 

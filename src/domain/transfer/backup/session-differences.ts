@@ -2,8 +2,7 @@ import { describeSessionStatus, formatSessionTime } from '../../history/describe
 import { formatDay } from '../../history/format-day';
 import { getDayIndex } from '../../history/local-day';
 import { areEditsEqual } from '../../history/session-edit';
-import { MODE_LABELS } from '../../session/mode';
-import type { Session } from '../../session/session';
+import { MODE_LABELS, type Session } from '../../session/session';
 import { formatDuration } from '../../time/format-duration';
 import type { ChangedRecord } from './plan-restore';
 

@@ -2,8 +2,7 @@ import { sumDailySeconds } from '../../history/daily-totals';
 import { formatDayRange } from '../../history/format-day';
 import type { PaperSize, Report } from './report';
 import { renderHeatmapPage } from './report-heatmaps';
-import { renderSummaryPage } from './report-summary';
-import { renderTablePages } from './report-table';
+import { renderSummaryPage, renderTablePages } from './report-pages';
 
 // Android's WebView prints 4/3 CSS pixels to a point, and WebKit as few as 1.25. A page of the
 // smaller height fits on both, and what is left over is its bottom margin.

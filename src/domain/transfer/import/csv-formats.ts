@@ -1,5 +1,4 @@
-import { MODES } from '../../session/mode';
-import { CLARITY_RANGE, sessionSchema } from '../../session/session';
+import { CLARITY_RANGE, MODES, sessionSchema } from '../../session/session';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 import { idSchema } from '../../validation/field-schemas';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRecords } from '../../../application/react/storage-hooks';
+import { useRecords } from '../../../application/react/hooks';
 import { describePreset } from '../../../domain/presets/describe-preset';
 import type { Preset } from '../../../domain/presets/preset';
 import { CUSTOM_PRESET_NAME, matchesStoredPreset } from '../../../domain/presets/preset-changes';

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { adjustSetup, getSetup, selectPreset } from '../../../application/presets/setups';
-import { useApplication } from '../../../application/react/application-context';
-import { useSelector } from '../../../application/react/storage-hooks';
+import { useApplication, useSelector } from '../../../application/react/hooks';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
-import { MODE_LABELS, type Mode } from '../../../domain/session/mode';
+import { MODE_LABELS, type Mode } from '../../../domain/session/session';
 import { Stepper } from '../../../ui/inputs/stepper';
 import { Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';

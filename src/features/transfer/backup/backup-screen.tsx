@@ -1,11 +1,11 @@
 import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import { useApplication } from '../../../application/react/application-context';
-import { createBackup } from '../../../application/transfer/backup/create-backup';
+import { useApplication } from '../../../application/react/hooks';
+import { createBackup } from '../../../application/transfer/backup/backup';
 import { MIN_PASSWORD_LENGTH, passwordFormSchema } from '../../../domain/transfer/backup/password';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
-import { getFieldErrors } from '../../../domain/validation/field-errors';
+import { getFieldErrors } from '../../../domain/validation/field-schemas';
 import { Banner } from '../../../ui/layout/banner';
 import { useAnnouncement } from '../../../ui/layout/use-announcement';
 import { Text } from '../../../ui/theme/text';

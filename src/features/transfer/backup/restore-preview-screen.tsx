@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../../application/react/application-context';
-import { useObservable, useSelector } from '../../../application/react/storage-hooks';
+import { useApplication, useObservable, useSelector } from '../../../application/react/hooks';
 import { useClock } from '../../../application/react/system';
-import { restoreBackup } from '../../../application/transfer/backup/restore-backup';
-import { getUserData } from '../../../application/transfer/backup/user-data';
+import { restoreBackup } from '../../../application/transfer/backup/backup';
+import { getUserData } from '../../../application/transfer/user-data';
 import { formatCount } from '../../../domain/text/format-text';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../../application/react/application-context';
+import { useApplication } from '../../../application/react/hooks';
 import {
   pickBackupFile,
   unlockBackup,
   type PickedBackupFile,
-} from '../../../application/transfer/backup/restore-backup';
+} from '../../../application/transfer/backup/backup';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import { Button } from '../../../ui/inputs/button';
 import { EmptyState } from '../../../ui/layout/empty-state';

@@ -2,8 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../../application/react/system';
-import { MODE_LABELS } from '../../../domain/session/mode';
-import type { Session } from '../../../domain/session/session';
+import { MODE_LABELS, type Session } from '../../../domain/session/session';
 import { formatCount } from '../../../domain/text/format-text';
 import type { ChangedRecord } from '../../../domain/transfer/backup/plan-restore';
 import {

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../../application/react/application-context';
-import { useSessions, useValue } from '../../../application/react/storage-hooks';
+import { useApplication, useSessions, useValue } from '../../../application/react/hooks';
 import {
   exportSessions,
   type ExportFormat,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../../application/react/application-context';
+import { useApplication } from '../../../application/react/hooks';
 import {
   importSessions,
   pickCsvFile,

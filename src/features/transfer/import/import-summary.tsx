@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 
-import { useValue } from '../../../application/react/storage-hooks';
+import { useValue } from '../../../application/react/hooks';
 import type { ImportPreview } from '../../../application/transfer/import/import-sessions';
 import { formatDayRange } from '../../../domain/history/format-day';
 import { MAX_NOTE_LENGTH, type Session } from '../../../domain/session/session';

@@ -1,4 +1,4 @@
-import { createBackup } from '../../../../src/application/transfer/backup/create-backup';
+import { createBackup } from '../../../../src/application/transfer/backup/backup';
 import { DEFAULT_SETTINGS } from '../../../../src/domain/settings/settings';
 import { buildSession } from '../../../builders/records';
 import { createNodeCipher } from '../../../fakes/node-cipher';

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 
 import { editSession } from '../../../../src/application/history/session-editing';
-import { getUserData } from '../../../../src/application/transfer/backup/user-data';
-import { MODES } from '../../../../src/domain/session/mode';
-import type { Session } from '../../../../src/domain/session/session';
+import { getUserData } from '../../../../src/application/transfer/user-data';
+import { MODES, type Session } from '../../../../src/domain/session/session';
 import { clampSessionTimes } from '../../../../src/domain/validation/incoming-session';
 import { presetArbitrary } from '../../../builders/arbitraries';
 import { buildMix, buildSession } from '../../../builders/records';

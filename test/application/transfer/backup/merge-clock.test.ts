@@ -3,7 +3,7 @@ import { movePreset, savePreset } from '../../../../src/application/presets/pres
 import { savePostClarity } from '../../../../src/application/session/session-summary';
 import { updateSettings } from '../../../../src/application/settings/update-settings';
 import { renameMix, saveMix } from '../../../../src/application/sound/mixes';
-import { getUserData } from '../../../../src/application/transfer/backup/user-data';
+import { getUserData } from '../../../../src/application/transfer/user-data';
 import { DAY_MS } from '../../../../src/domain/time/units';
 import { buildFocusPreset, buildMix, buildSession } from '../../../builders/records';
 import { createBackupBytes, restoreBytes } from '../../../harness/backup-bytes';

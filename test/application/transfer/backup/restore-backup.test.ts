@@ -5,13 +5,12 @@ import { createApplication } from '../../../../src/application/create-applicatio
 import { loadHistoryStats } from '../../../../src/application/history/history-stats';
 import { getSetup, updateSetup } from '../../../../src/application/presets/setups';
 import { startSession } from '../../../../src/application/session/start-session';
-import { createBackup } from '../../../../src/application/transfer/backup/create-backup';
-import { restoreBackup } from '../../../../src/application/transfer/backup/restore-backup';
-import { getUserData } from '../../../../src/application/transfer/backup/user-data';
+import { createBackup, restoreBackup } from '../../../../src/application/transfer/backup/backup';
 import {
   importSessions,
   previewImport,
 } from '../../../../src/application/transfer/import/import-sessions';
+import { getUserData } from '../../../../src/application/transfer/user-data';
 import { MINUTE_MS } from '../../../../src/domain/time/units';
 import { planRestore } from '../../../../src/domain/transfer/backup/plan-restore';
 import { formatSessionCsv } from '../../../../src/domain/transfer/export/format-session-csv';

@@ -1,11 +1,18 @@
 import isEqual from 'fast-deep-equal/es6';
-import { useCallback, useRef, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useRef, useSyncExternalStore } from 'react';
 
 import type { Session } from '../../domain/session/session';
 import { subscribeToAll, type Observable } from '../../primitives/observable';
 import type { Application } from '../create-application';
 import type { TableName, Tables, ValueName, Values } from '../storage/storage-schema';
-import { useApplication } from './application-context';
+
+export const ApplicationContext = createContext<Application | undefined>(undefined);
+
+export function useApplication(): Application {
+  const application = use(ApplicationContext);
+  if (!application) throw new Error('useApplication was called outside ApplicationContext');
+  return application;
+}
 
 export function useObservable<Value>(observable: Observable<Value>): Value {
   return useSyncExternalStore(observable.subscribe, observable.get);
