@@ -21,7 +21,7 @@ import { addSessionNotificationOutput } from './notifications/session-notificati
 import { getWidgetStart } from './presets/setups';
 import { createPurchases, type Purchases } from './purchases/purchases';
 import { addSoundOutput, type Sound } from './sound/sound-output';
-import { deleteExpiredFiles } from './transfer/files';
+import { deleteTemporaryFiles, SHARED_FILE_LIFETIME_MS } from './transfer/files';
 import { addWatchOutput } from './watch/watch-sync';
 import { addWidgetsOutput } from './widgets/widgets-output';
 
@@ -54,23 +54,21 @@ export function createApplication(services: Services): Application {
   startAnalytics(core, breadcrumbs);
   refreshFlagsAtLaunch(core);
 
-  const sessionDeletion = createSessionDeletion(core);
-  const purchases = createPurchases(core);
   const adPlayer = createAdPlayer(core);
-  const interstitials = createInterstitials(core, adPlayer);
-
-  void deleteExpiredFiles(core);
-  void loadCore(core);
-  return {
+  const application: Application = {
     ...core,
     notificationStatus,
     isSessionScreenFocused,
     sound,
-    sessionDeletion,
+    sessionDeletion: createSessionDeletion(core),
     lastAddedSession: createObservable<Session | undefined>(undefined),
-    purchases,
+    purchases: createPurchases(core),
     adPlayer,
-    interstitials,
+    interstitials: createInterstitials(core, adPlayer),
     breadcrumbs,
   };
+
+  void deleteTemporaryFiles(core, SHARED_FILE_LIFETIME_MS);
+  void loadCore(core);
+  return application;
 }

@@ -27,7 +27,7 @@ export interface Notice {
 
 export interface Notifications {
   getAccess: () => Promise<NotificationAccess>;
-  /** Shows the system prompt, at most once per launch, until the user answers it on this device. */
+  /** Shows the system prompt, at most once per launch, until the user responds to it on this device. */
   requestAccess: () => Promise<void>;
   /** Opens the system page on which the user can grant the missing access. */
   openSettings: () => Promise<void>;

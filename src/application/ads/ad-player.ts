@@ -98,11 +98,8 @@ export async function watchRewardedAd(
   const outcome = await adPlayer.showAd(ad, 'rewarded');
   if (outcome === 'rewarded') {
     await storage.runTransaction((transaction) => {
-      const entitlement = grantAdFreePass(
-        storage.getValue('entitlement'),
-        services.clock.getNowMs(),
-      );
-      transaction.setValue('entitlement', entitlement);
+      const entitlement = storage.getValue('entitlement');
+      transaction.setValue('entitlement', grantAdFreePass(entitlement, services.clock.getNowMs()));
     });
   }
   return outcome;

@@ -1,22 +1,17 @@
-import { getDayIndex, type DayIndex } from '../../domain/history/local-day';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
+import { getLocalDay, type DayIndex } from '../../domain/history/local-day';
+import { DAY_MS, HOUR_MS } from '../../domain/time/units';
+import { convertToLocalMs } from '../../domain/time/utc-offset';
 import type { Unsubscribe } from '../../primitives/observable';
 import type { Core } from '../core';
 
 /** Returns the day that a session started now would belong to. */
 export function getToday({ storage, services: { clock } }: Core): DayIndex {
-  const nowMs = clock.getNowMs();
-  return getDayIndex(
-    nowMs,
-    clock.getUtcOffsetMin(nowMs),
-    storage.getValue('settings').dayStartHour,
-  );
+  return getLocalDay(clock.getNowMs(), clock, storage.getValue('settings').dayStartHour);
 }
 
 function getMsUntilTomorrow(core: Core): number {
   const { clock } = core.services;
-  const nowMs = clock.getNowMs();
-  const localNowMs = nowMs + clock.getUtcOffsetMin(nowMs) * MINUTE_MS;
+  const localNowMs = convertToLocalMs(clock.getNowMs(), clock);
   const { dayStartHour } = core.storage.getValue('settings');
   return (getToday(core) + 1) * DAY_MS + dayStartHour * HOUR_MS - localNowMs;
 }

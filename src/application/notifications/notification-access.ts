@@ -5,11 +5,8 @@ import type { NotificationStatus } from './notification-output';
  * The system decides whether its prompt appears. `hasRequestedNotifications` cannot, because a
  * device restore brings it back without the permission.
  */
-export async function requestNotificationAccess({
-  storage,
-  services,
-  sessionController,
-}: Core): Promise<void> {
+export async function requestNotificationAccess(core: Core): Promise<void> {
+  const { storage, services, sessionController } = core;
   await services.notifications.requestAccess();
   await sessionController.refreshSession();
   if (storage.getValue('hasRequestedNotifications')) return;

@@ -1,3 +1,4 @@
+import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset, type Setup } from '../../domain/presets/preset';
 import {
@@ -67,21 +68,14 @@ export function replaceSetupPreset(setup: Setup, preset: Preset): Setup {
 
 /** Haptic guidance stays on from one built-in pattern to the next. */
 function keepHapticGuidance(previous: Preset, next: Preset): Preset {
-  const wasHaptic = previous.mode === 'breathe' && previous.guidance === 'haptic';
-  return wasHaptic && next.mode === 'breathe' && next.builtIn
-    ? { ...next, guidance: 'haptic' }
-    : next;
+  const staysHaptic = hasHapticGuidance(previous) && next.mode === 'breathe' && next.builtIn;
+  return staysHaptic ? { ...next, guidance: 'haptic' } : next;
 }
 
 export function selectPreset(core: Core, preset: Preset): Promise<void> {
   return updateSetup(core, preset.mode, (setup) =>
     replaceSetupPreset(setup, keepHapticGuidance(setup.preset, preset)),
   );
-}
-
-interface WrittenRecords {
-  presets?: readonly Preset[];
-  mixes: readonly MixRecipe[];
 }
 
 /**
@@ -91,7 +85,7 @@ interface WrittenRecords {
 export function refreshSetups(
   storage: Storage,
   transaction: Transaction,
-  { presets = [], mixes }: WrittenRecords,
+  { presets = [], mixes }: { presets?: readonly Preset[]; mixes: readonly MixRecipe[] },
 ): void {
   function refreshPreset(copy: Preset): Preset {
     const original = storage.getRecord('presets', copy.id);

@@ -52,7 +52,7 @@ export function createPurchases(core: Core): Purchases {
   const retryTimer = createRetryTimer(clock, verifyInBackground);
 
   function updateStatus(newStatus: PurchaseStatus): void {
-    // The store lists nothing while Ask to Buy awaits approval.
+    // The app store lists nothing while Ask to Buy awaits approval.
     const isStillDeferred = status.get() === 'deferred' && newStatus === 'none';
     if (!isAbortedPurchase(newStatus) && !isStillDeferred) status.set(newStatus);
   }
@@ -93,7 +93,7 @@ export function createPurchases(core: Core): Purchases {
   }
 
   billing.setPurchaseListener(verifyInBackground);
-  // No store event announces a refund, so every launch verifies again.
+  // No app store event announces a refund, so every launch verifies again.
   subscribeToAppOpen(core, () => {
     const isCurrent =
       status.get() === 'verified' &&

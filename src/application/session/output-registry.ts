@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 
 import type { Observable } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
@@ -76,7 +76,7 @@ export function addValueOutput<Value>(
 
   return outputs.addOutput(outputName, async () => {
     const value = getValue();
-    if (lastPublished && isDeepEqual(value, lastPublished.value)) return;
+    if (lastPublished && isEqual(value, lastPublished.value)) return;
     lastPublished = { value };
     try {
       await publishValue(value);

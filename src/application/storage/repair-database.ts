@@ -13,13 +13,9 @@ export async function saveDatabaseCopy(core: Core): Promise<'saved' | 'cancelled
 }
 
 /** Rebuilds the database from its readable rows, then retries a pending session write. */
-export async function repairDatabase({
-  storage,
-  services,
-  sessionController,
-}: Core): Promise<void> {
-  await storage.rebuildDatabase(services.databaseFile);
-  await sessionController.refreshSession();
+export async function repairDatabase(core: Core): Promise<void> {
+  await core.storage.rebuildDatabase(core.services.databaseFile);
+  await core.sessionController.refreshSession();
 }
 
 /**

@@ -65,14 +65,14 @@ export function createStorage(database: Database, reportError: (error: unknown) 
   const tables = createReactiveTables(reportError);
   const invalidRows = createInvalidRows();
   const isCorrupt = createObservable(false);
-  const taskQueue = createTaskQueue();
+  const runSerially = createTaskQueue();
   const loadContext = { database, enqueueTask, tables, invalidRows };
   tables.applyChanges(TABLE_NAMES.map((name) => buildPutChange(name, DEFAULT_RECORDS[name])));
 
   /** Every database operation runs through this, so that any of them can detect corruption. */
   async function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     try {
-      return await taskQueue(task);
+      return await runSerially(task);
     } catch (error) {
       if (getStorageFault(error) === 'corrupt' && !isCorrupt.get()) {
         isCorrupt.set(true);
@@ -82,20 +82,20 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     }
   }
 
-  const launchData = createLoader(async () => {
+  const launchLoader = createLoader(async () => {
     await loadTable(loadContext, VALUES_TABLE_NAME);
     for (const tableName of TABLE_NAMES) {
       if (tableName !== 'sessions') await loadTable(loadContext, tableName);
     }
   });
 
-  const history = createLoader(async () => {
-    await launchData.load();
+  const historyLoader = createLoader(async () => {
+    await launchLoader.load();
     await loadTable(loadContext, 'sessions');
   });
 
   function isLoaded(tableName: string): boolean {
-    return (tableName === 'sessions' ? history : launchData).status.get() === 'loaded';
+    return (tableName === 'sessions' ? historyLoader : launchLoader).status.get() === 'loaded';
   }
 
   function assertLoaded(tableName: string): void {
@@ -103,13 +103,13 @@ export function createStorage(database: Database, reportError: (error: unknown) 
   }
 
   return {
-    loadStatus: launchData.status,
-    historyStatus: history.status,
-    getLoadError: launchData.getError,
+    loadStatus: launchLoader.status,
+    historyStatus: historyLoader.status,
+    getLoadError: launchLoader.getError,
     invalidRowKeys: invalidRows.keys,
     isCorrupt,
-    loadLaunchData: launchData.load,
-    loadHistory: history.load,
+    loadLaunchData: launchLoader.load,
+    loadHistory: historyLoader.load,
     getRecords: <Name extends TableName>(tableName: Name) => {
       assertLoaded(tableName);
       return tables.getRecords(tableName) as Tables[Name][];
@@ -124,7 +124,7 @@ export function createStorage(database: Database, reportError: (error: unknown) 
       return storedValue ?? DEFAULT_VALUES[valueName];
     },
     runTransaction: async (collectChanges) => {
-      await launchData.load();
+      await launchLoader.load();
       return enqueueTask(async () => {
         const changes: TableChange[] = [];
         const result = collectChanges(createTransaction(changes));
@@ -136,7 +136,7 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     },
     readDatabaseFile: (databaseFile) => enqueueTask(() => databaseFile.readBytes()),
     rebuildDatabase: async (databaseFile) => {
-      await history.load();
+      await historyLoader.load();
       await enqueueTask(async () => {
         await databaseFile.replaceFile([
           ...tables.listPutChanges(),
@@ -147,7 +147,7 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     },
     subscribe: (listener) =>
       subscribeToAll(
-        [tables.subscribe, launchData.status.subscribe, history.status.subscribe],
+        [tables.subscribe, launchLoader.status.subscribe, historyLoader.status.subscribe],
         listener,
       ),
     subscribeToTable: (tableName, listener) =>

@@ -33,12 +33,8 @@ export function createTransaction(changes: TableChange[]): Transaction {
   }
 
   return {
-    putRecords: (tableName, records) => {
-      changes.push(buildPutChange(tableName, records));
-    },
-    deleteRecords: (tableName, ids) => {
-      changes.push({ type: 'delete', tableName, ids });
-    },
+    putRecords: (tableName, records) => changes.push(buildPutChange(tableName, records)),
+    deleteRecords: (tableName, ids) => changes.push({ type: 'delete', tableName, ids }),
     resetTable: (tableName) => {
       changes.push({ type: 'clear', tableName });
       changes.push(buildPutChange(tableName, DEFAULT_RECORDS[tableName]));

@@ -5,7 +5,7 @@ import type { HtmlDocument, NamedFile } from '../../services/files';
 import type { Core } from '../core';
 
 // The app that receives a shared file may read it hours later, as when it waits for a network.
-const SHARED_FILE_LIFETIME_MS = DAY_MS;
+export const SHARED_FILE_LIFETIME_MS = DAY_MS;
 
 /** Resolves with undefined when the user closes the picker. */
 export async function pickFile(
@@ -42,8 +42,4 @@ export function deleteTemporaryFiles(
   return services.files
     .deleteTemporaryFiles(minAgeMs)
     .catch((error: unknown) => errorReporter.reportError('temporary-files', error));
-}
-
-export function deleteExpiredFiles(core: Core): Promise<void> {
-  return deleteTemporaryFiles(core, SHARED_FILE_LIFETIME_MS);
 }

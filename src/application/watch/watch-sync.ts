@@ -51,12 +51,11 @@ async function receiveWatchSessions(core: Core): Promise<number> {
 
 async function sendWatchContext({ services, storage, getDailySeconds }: Core): Promise<void> {
   await storage.loadHistory();
-  const settings = storage.getValue('settings');
   const context = buildWatchContext({
     acknowledgedIds: storage.getValue('acknowledgedWatchIds'),
     dailySeconds: getDailySeconds(),
     presets: storage.getRecords('presets'),
-    settings,
+    settings: storage.getValue('settings'),
   });
   await services.watchLink.sendContext(JSON.stringify(context));
 }

@@ -10,7 +10,7 @@ test('every badge has its own name', () => {
   expect(new Set(BADGE_DEFINITIONS.map(({ name }) => name)).size).toBe(108);
 });
 
-test.each(BADGE_TABLES)('the $metric thresholds are strictly increasing', ({ rows }) => {
+test.each(BADGE_TABLES)('the %s thresholds are strictly increasing', (_metric, rows) => {
   const thresholds = rows.map(([, threshold]) => threshold);
 
   expect(thresholds).toEqual([...new Set(thresholds)].sort((left, right) => left - right));

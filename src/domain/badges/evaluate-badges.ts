@@ -75,7 +75,7 @@ interface MetricCounter {
 }
 
 function createCounters(): Record<BadgeMetric, MetricCounter> {
-  const entries = BADGE_TABLES.map(({ metric, rows }): [BadgeMetric, MetricCounter] => [
+  const entries = BADGE_TABLES.map(([metric, rows]): [BadgeMetric, MetricCounter] => [
     metric,
     { value: 0, thresholds: rows.map(([, threshold]) => threshold), unlockSessions: [] },
   ]);

@@ -98,11 +98,6 @@ export function getCalendarYearRange(year: number): DayRange {
   return { firstDay: Date.UTC(year, 0, 1) / DAY_MS, lastDay: Date.UTC(year, 11, 31) / DAY_MS };
 }
 
-interface MonthLabel {
-  weekIndex: number;
-  text: string;
-}
-
 /** Returns "Mon" to "Sun" or the locale's equivalent order, by weekday index. */
 export function getWeekdayLabels({ firstWeekStart }: Heatmap): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) =>
@@ -111,7 +106,7 @@ export function getWeekdayLabels({ firstWeekStart }: Heatmap): string[] {
 }
 
 /** Labels each week in which a month begins, and the first week if there is room. */
-export function getMonthLabels({ cells }: Heatmap): MonthLabel[] {
+export function getMonthLabels({ cells }: Heatmap): { weekIndex: number; text: string }[] {
   const labels = cells
     .filter(({ day }, cellIndex) => cellIndex === 0 || isFirstDayOfMonth(day))
     .map(({ day, weekIndex }) => ({ weekIndex, text: formatDay(day, 'month') }));

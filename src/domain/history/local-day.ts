@@ -27,9 +27,9 @@ export function getDayIndex(
   return Math.floor((localMin - dayStartHour * 60) / MINUTES_PER_DAY);
 }
 
-/** Returns the calendar date at `timestampMs`, whatever hour the user's day starts at. */
-export function getLocalDay(timestampMs: number, timeZone: TimeZone): DayIndex {
-  return getDayIndex(timestampMs, timeZone.getUtcOffsetMin(timestampMs), 0);
+/** Without `dayStartHour`, returns the calendar date at `timestampMs`. */
+export function getLocalDay(timestampMs: number, timeZone: TimeZone, dayStartHour = 0): DayIndex {
+  return getDayIndex(timestampMs, timeZone.getUtcOffsetMin(timestampMs), dayStartHour);
 }
 
 /** Uses the session's own offset, so neither travel nor daylight saving time moves a session. */

@@ -124,15 +124,6 @@ function planPauseNotices(session: ActiveSession, settings: BellSettings): Phase
   ];
 }
 
-function buildFallback(notification: PhaseNotification): PhaseNotification {
-  const { id, timestampMs } = notification;
-  return {
-    ...notification,
-    id: id + FALLBACK_ID_SUFFIX,
-    timestampMs: timestampMs + FALLBACK_DELAY_MS,
-  };
-}
-
 /**
  * `bellAtMs` is a phase end at which the app rings the bell itself. Its notification is silent, and
  * a fallback sounds a few seconds later unless the app cancels it once the bell has rung.
@@ -155,7 +146,13 @@ export function planNotifications(
       };
       const notification = buildNotification(alert.sound);
       if (endAtMs !== bellAtMs) return [notification];
-      return [buildFallback(notification), buildNotification('silent')];
+      const fallbackId = notification.id + FALLBACK_ID_SUFFIX;
+      const fallback = {
+        ...notification,
+        id: fallbackId,
+        timestampMs: endAtMs + FALLBACK_DELAY_MS,
+      };
+      return [fallback, buildNotification('silent')];
     });
   const pauseNotices = planPauseNotices(session, settings).filter(
     ({ timestampMs }) => timestampMs > nowMs,

@@ -15,7 +15,7 @@ export interface Verification {
 
 /**
  * Four results have no purchase to verify: `none` when the store account holds none, `cancelled`
- * when the user closed the store's dialog, `deferred` while Ask to Buy awaits approval, and
+ * when the user closed the app store's dialog, `deferred` while Ask to Buy awaits approval, and
  * `not-started` when the dialog was not opened because the backend could not verify a purchase.
  */
 export type PurchaseResult =
@@ -44,7 +44,7 @@ export const entitlementSchema = z.object({
   lifetime: z.boolean(),
   adFreeUntil: instantSchema.optional(),
   lastVerifiedAt: instantSchema.optional(),
-  /** The purchase that granted `lifetime`. After a refund the store no longer lists it. */
+  /** The purchase that granted `lifetime`. After a refund the app store no longer lists it. */
   purchaseToken: z.string().optional(),
 });
 

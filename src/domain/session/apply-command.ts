@@ -45,12 +45,8 @@ function endWithFinishedRounds(session: ActiveSession, progress: Progress): Acti
   return { ...session, status: 'ended', preset: { ...preset, cycles } };
 }
 
-function endWithLength(
-  session: ActiveSession,
-  progress: Progress,
-  actualSec: number,
-): ActiveSession {
-  const { phase, elapsedMs } = progress;
+function endWithLength(session: ActiveSession, phase: Phase, actualSec: number): ActiveSession {
+  const elapsedMs = session.anchorElapsedMs;
   const excessMs = Math.max(0, elapsedMs - phase.startMs - actualSec * SECOND_MS);
   return {
     ...session,
@@ -102,6 +98,6 @@ export function applyCommand(
     case 'endWithFinishedRounds':
       return endWithFinishedRounds(anchoredSession, progress);
     case 'endWithLength':
-      return endWithLength(anchoredSession, progress, action.actualSec);
+      return endWithLength(anchoredSession, phase, action.actualSec);
   }
 }

@@ -69,11 +69,3 @@ export function applyMixPreview(plan: SoundPlan, mix: Mix, nowMs: number): Sound
   if (isInAudibleSpan(plan, nowMs)) return { ...plan, mix };
   return { ...plan, mix, audibleSpans: [{ startMs: 0, endMs: Infinity }] };
 }
-
-/** Returns `plan` with its bell at `timeMs`, if it has one, moved by `delayMs`. */
-export function delayBell(plan: SoundPlan, timeMs: number, delayMs: number): SoundPlan {
-  const bellCues = plan.bellCues.map((cue) =>
-    cue.startMs === timeMs ? { ...cue, startMs: timeMs + delayMs } : cue,
-  );
-  return { ...plan, bellCues };
-}

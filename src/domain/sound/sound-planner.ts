@@ -2,7 +2,7 @@ import type { ActiveSession } from '../session/active-session';
 import { buildSchedule, findScheduledPhase } from '../session/schedule';
 import { SECOND_MS } from '../time/units';
 import { listBellCues, planSessionSound, type SoundSettings } from './session-sound';
-import { delayBell, isPlanSilent, SILENT_PLAN, type SoundPlan } from './sound-plan';
+import { isPlanSilent, SILENT_PLAN, type SoundPlan } from './sound-plan';
 
 /** How early a bell replaces a phase end's notification. An Android alarm needs 5 s of lead time. */
 export const BELL_LEAD_MS = 12 * SECOND_MS;
@@ -71,7 +71,10 @@ function planBackgroundSound(
   // The wall clock can have been set back.
   const plan = planSessionSound(session, settings, Math.min(skippedUntilMs, nowMs));
   // A widget's Start can wait seconds for the app to launch, and its start bell must still ring.
-  return delayBell(plan, session.startedAtMs, commandDelayMs);
+  const bellCues = plan.bellCues.map((cue) =>
+    cue.startMs === session.startedAtMs ? { ...cue, startMs: cue.startMs + commandDelayMs } : cue,
+  );
+  return { ...plan, bellCues };
 }
 
 /** Whether a session without background sound holds the device for the bell at `endAtMs`. */

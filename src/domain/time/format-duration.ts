@@ -1,12 +1,6 @@
 const MIN_HOURS_WITHOUT_MINUTES = 100;
 
-interface DurationParts {
-  hours: number;
-  minutes: number;
-  seconds: number;
-}
-
-function splitDuration(totalSec: number): DurationParts {
+function splitDuration(totalSec: number): { hours: number; minutes: number; seconds: number } {
   return {
     hours: Math.floor(totalSec / 3600),
     minutes: Math.floor(totalSec / 60) % 60,

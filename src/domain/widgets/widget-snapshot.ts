@@ -32,7 +32,7 @@ export interface WidgetSnapshot {
   /** What a Start button runs. Without it, a widget only opens the app. */
   lastPlan?: WidgetPlan;
   /** Absent while the streak is hidden or the history has not loaded. */
-  streakHistory?: StreakHistory;
+  streakHistory?: { streaks: DayRange[]; dayStartHour: number };
 }
 
 interface WidgetSession extends Pick<ActiveSession, 'anchorAtMs' | 'anchorElapsedMs'> {
@@ -63,26 +63,11 @@ interface WidgetPhase {
   alert: PhaseAlert;
 }
 
-interface StreakHistory {
-  streaks: DayRange[];
-  dayStartHour: number;
-}
-
 interface SnapshotInputs {
   settings?: BellSettings;
   activeSession?: ActiveSession;
   lastPreset?: Preset;
   history?: { dailySeconds: DailySeconds; dayStartHour: number };
-}
-
-function buildPhase(session: ActiveSession, phase: Phase, settings: BellSettings): WidgetPhase {
-  return {
-    label: PHASE_LABELS[phase.kind],
-    detail: getPhaseDetail(session, phase),
-    startMs: phase.startMs,
-    endMs: phase.end === 'open' ? undefined : phase.endMs,
-    alert: getPhaseAlert(session, phase, settings),
-  };
 }
 
 function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
@@ -95,7 +80,13 @@ function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
     name: replaceUnpairedSurrogates(session.preset.name),
     firstPracticeSec: Math.ceil(firstPracticeMs / SECOND_MS),
     countsForStreak: session.kind === 'practice' && plannedSec >= MIN_LOGGED_SEC,
-    phases: timeline.map((phase) => buildPhase(session, phase, settings)),
+    phases: timeline.map((phase) => ({
+      label: PHASE_LABELS[phase.kind],
+      detail: getPhaseDetail(session, phase),
+      startMs: phase.startMs,
+      endMs: phase.end === 'open' ? undefined : phase.endMs,
+      alert: getPhaseAlert(session, phase, settings),
+    })),
   };
 }
 

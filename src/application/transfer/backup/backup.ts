@@ -96,13 +96,8 @@ export async function restoreBackup(
   const { storage, services, sessionController, sessionDeletion } = application;
 
   function collectChanges(transaction: Transaction): void {
-    const plan = planRestore(
-      getUserData(storage),
-      backup,
-      mode,
-      services.clock.getNowMs(),
-      choices,
-    );
+    const nowMs = services.clock.getNowMs();
+    const plan = planRestore(getUserData(storage), backup, mode, nowMs, choices);
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;
     if (mode === 'replace') resetUserRecords(transaction);

@@ -53,11 +53,8 @@ export async function exportSessions(core: Core, options: ExportOptions): Promis
   const { format, hasSessionTable = true, destination = 'share' } = options;
   await storage.loadHistory();
   const { dayStartHour } = storage.getValue('settings');
-  const selectedSessions = selectSessions(
-    storage.getRecords('sessions'),
-    options.range,
-    dayStartHour,
-  );
+  const storedSessions = storage.getRecords('sessions');
+  const selectedSessions = selectSessions(storedSessions, options.range, dayStartHour);
   if (selectedSessions.length === 0) {
     throw new TransferError(
       'empty-range',

@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 
 import { BUILT_IN_PRESETS } from '../../presets/built-in-presets';
 import type { Preset } from '../../presets/preset';
@@ -11,7 +11,7 @@ import { getEditTimeMs, type Versioned } from '../../time/updated-at';
 import { MAX_NAME_LENGTH } from '../../validation/field-schemas';
 import type { UserData } from './backup-payload';
 
-export interface MixRename {
+interface MixRename {
   oldName: string;
   newName: string;
 }
@@ -89,24 +89,11 @@ function isNewer(
 }
 
 function hasSameContent(left: Versioned, right: Versioned): boolean {
-  return isDeepEqual({ ...left, updatedAt: right.updatedAt }, right);
+  return isEqual({ ...left, updatedAt: right.updatedAt }, right);
 }
 
 function indexById<Item extends StoredRecord>(records: readonly Item[]): Map<string, Item> {
   return new Map(records.map((record) => [record.id, record]));
-}
-
-/** Replace resets each of `builtInRecords` that the backup lacks. */
-function selectRecordsToWrite<Item extends StoredRecord>(
-  storedRecords: readonly Item[],
-  restoredRecords: readonly Item[],
-  mode: RestoreMode,
-  nowMs: number,
-  builtInRecords: readonly Item[] = [],
-): Item[] {
-  if (mode === 'replace') return [...indexById(builtInRecords.concat(restoredRecords)).values()];
-  const storedById = indexById(storedRecords);
-  return restoredRecords.filter((record) => isNewer(record, storedById.get(record.id), nowMs));
 }
 
 function excludeRecords<Item extends StoredRecord>(
@@ -132,24 +119,6 @@ function planTable<Item extends StoredRecord>(
     else if (!hasSameContent(before, after)) changes.push({ before, after });
   }
   return { records, addedCount, changes, removedCount: mode === 'merge' ? 0 : unmatchedById.size };
-}
-
-function planMixes(
-  storedMixes: readonly MixRecipe[],
-  restoredMixes: readonly MixRecipe[],
-  mode: RestoreMode,
-  nowMs: number,
-): RestorePlan['mixes'] {
-  const writtenMixes = selectRecordsToWrite(
-    storedMixes,
-    restoredMixes,
-    mode,
-    nowMs,
-    BUILT_IN_MIXES,
-  );
-  const keptMixes = mode === 'merge' ? excludeRecords(storedMixes, writtenMixes) : [];
-  const { mixes, renames } = assignUniqueMixNames(writtenMixes, keptMixes);
-  return { ...planTable(storedMixes, mixes, mode), renames };
 }
 
 function planSettings(
@@ -182,21 +151,29 @@ export function planRestore(
   nowMs: number,
   choices: MergeChoices = {},
 ): RestorePlan {
+  /** Replace resets each of `builtInRecords` that the backup lacks. */
+  function selectRecordsToWrite<Item extends StoredRecord>(
+    storedRecords: readonly Item[],
+    restoredRecords: readonly Item[],
+    builtInRecords: readonly Item[] = [],
+  ): Item[] {
+    if (mode === 'replace') return [...indexById(builtInRecords.concat(restoredRecords)).values()];
+    const storedById = indexById(storedRecords);
+    return restoredRecords.filter((record) => isNewer(record, storedById.get(record.id), nowMs));
+  }
+
   const sessions =
     mode === 'merge' && choices.keepsStoredSessions
       ? excludeRecords(restoredData.sessions, storedData.sessions)
-      : selectRecordsToWrite(storedData.sessions, restoredData.sessions, mode, nowMs);
-  const presets = selectRecordsToWrite(
-    storedData.presets,
-    restoredData.presets,
-    mode,
-    nowMs,
-    BUILT_IN_PRESETS,
-  );
+      : selectRecordsToWrite(storedData.sessions, restoredData.sessions);
+  const presets = selectRecordsToWrite(storedData.presets, restoredData.presets, BUILT_IN_PRESETS);
+  const writtenMixes = selectRecordsToWrite(storedData.mixes, restoredData.mixes, BUILT_IN_MIXES);
+  const keptMixes = mode === 'merge' ? excludeRecords(storedData.mixes, writtenMixes) : [];
+  const { mixes, renames } = assignUniqueMixNames(writtenMixes, keptMixes);
   return {
     sessions: planTable(storedData.sessions, sessions, mode),
     presets: planTable(storedData.presets, presets, mode),
-    mixes: planMixes(storedData.mixes, restoredData.mixes, mode, nowMs),
+    mixes: { ...planTable(storedData.mixes, mixes, mode), renames },
     ...planSettings(storedData.settings, restoredData.settings, mode, nowMs, choices),
   };
 }
