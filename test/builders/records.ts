@@ -6,8 +6,7 @@ import type {
   Preset,
 } from '../../src/domain/presets/preset';
 import type { ActiveSession } from '../../src/domain/session/active-session';
-import { createActiveSession } from '../../src/domain/session/apply-command';
-import type { QueuedCommand } from '../../src/domain/session/command';
+import { createActiveSession, type QueuedCommand } from '../../src/domain/session/command';
 import type { Session } from '../../src/domain/session/session';
 import type { MixRecipe } from '../../src/domain/sound/mix-recipe';
 

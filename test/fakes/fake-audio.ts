@@ -1,11 +1,11 @@
 import type { Bell } from '../../src/domain/sound/bell';
+import { isMixSilent } from '../../src/domain/sound/mix-recipe';
 import {
   isInAudibleSpan,
   isPlanSilent,
   SILENT_PLAN,
   type SoundPlan,
 } from '../../src/domain/sound/sound-plan';
-import { isMixSilent } from '../../src/domain/sound/stems';
 import type { Audio, AudioEvent } from '../../src/services/audio';
 import type { Clock } from '../../src/services/clock';
 

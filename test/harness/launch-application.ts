@@ -1,6 +1,5 @@
 import { createApplication } from '../../src/application/create-application';
-import { createStorage } from '../../src/application/storage/storage';
-import type { Transaction } from '../../src/application/storage/transaction';
+import { createStorage, type Transaction } from '../../src/application/storage/storage';
 import type { Services } from '../../src/services/services';
 import type { FakeClock } from '../fakes/fake-clock';
 import { flushPromises } from '../fakes/flush-promises';

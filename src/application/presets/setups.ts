@@ -13,8 +13,7 @@ import type { Mode } from '../../domain/session/session';
 import { findUneditedRecipe } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import type { Core } from '../core';
-import type { Storage } from '../storage/storage';
-import type { Transaction } from '../storage/transaction';
+import type { Storage, Transaction } from '../storage/storage';
 
 export function getSetup({ storage }: Pick<Core, 'storage'>, mode: Mode): Setup {
   const defaultPreset = DEFAULT_PRESETS[mode];

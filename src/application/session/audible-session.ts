@@ -1,6 +1,5 @@
 import type { ActiveSession } from '../../domain/session/active-session';
-import { applyCommand } from '../../domain/session/apply-command';
-import type { SessionAction } from '../../domain/session/command';
+import { applyCommand, type SessionAction } from '../../domain/session/command';
 import { createObservable, type Observable } from '../../primitives/observable';
 import type { Clock } from '../../services/clock';
 import type { Storage } from '../storage/storage';

@@ -2,7 +2,7 @@ import { formatDay } from '../../domain/history/format-day';
 import { getStorageFault } from '../../domain/storage/storage-fault';
 import type { Core } from '../core';
 import { getToday } from '../history/today';
-import type { Transaction } from './transaction';
+import type { Transaction } from './storage';
 
 /** Opens the system's save dialog for the database file as it is. */
 export async function saveDatabaseCopy(core: Core): Promise<'saved' | 'cancelled'> {

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../domain/time/units';
 import type { DeliveryResult, FileDestination } from '../../domain/transfer/delivery';
-import { createFileSizeError } from '../../domain/transfer/limits';
+import { createFileSizeError } from '../../domain/transfer/transfer-error';
 import type { HtmlDocument, NamedFile } from '../../services/files';
 import type { Core } from '../core';
 

@@ -1,5 +1,4 @@
-import type { Mix } from '../../domain/sound/mix-recipe';
-import { STEM_DEFAULTS } from '../../domain/sound/stems';
+import { STEM_DEFAULTS, type Mix } from '../../domain/sound/mix-recipe';
 import { createSampleBuffer } from '../graph/sample-buffer';
 import type { Voice } from '../graph/voice';
 import { createToneLoop, generateWave, type SineComponent } from './tone-loop';

@@ -1,5 +1,5 @@
 import { getDayIndex, getMinuteOfDay, type DayIndex } from '../history/local-day';
-import { MIN_LOGGED_SEC } from '../session/outcome';
+import { MIN_LOGGED_SEC } from '../session/progress';
 import type { Mode, Session } from '../session/session';
 import {
   BADGE_DEFINITIONS,

@@ -1,4 +1,4 @@
-import { MIN_LOGGED_SEC } from '../session/outcome';
+import { MIN_LOGGED_SEC } from '../session/progress';
 import type { DailySeconds } from './daily-totals';
 import type { DayIndex, DayRange } from './local-day';
 

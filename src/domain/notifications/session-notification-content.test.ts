@@ -3,7 +3,7 @@ import {
   buildFocusPreset,
   buildMeditatePreset,
 } from '../../../test/builders/records';
-import { applyCommand } from '../session/apply-command';
+import { applyCommand } from '../session/command';
 import { MINUTE_MS } from '../time/units';
 import { getSessionNotificationContent } from './session-notification-content';
 

@@ -1,5 +1,5 @@
 import type { ActiveSession } from '../session/active-session';
-import { canExtendPhase, EXTENSION_MIN } from '../session/apply-command';
+import { canExtendPhase, EXTENSION_MIN } from '../session/command';
 import { getProgress } from '../session/progress';
 import { isBreak } from '../session/timeline';
 import { formatTimer } from '../time/format-duration';

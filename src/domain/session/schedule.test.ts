@@ -12,7 +12,7 @@ import {
 } from '../../../test/builders/records';
 import { MINUTE_MS } from '../time/units';
 import type { ActiveSession } from './active-session';
-import { applyCommand } from './apply-command';
+import { applyCommand } from './command';
 import { getProgress } from './progress';
 import { buildSchedule, findScheduledPhase } from './schedule';
 

@@ -4,8 +4,7 @@ import { isDriftOff, presetSchema } from '../presets/preset';
 import { HOUR_MS } from '../time/units';
 import { idSchema, timestampMsSchema } from '../validation/field-schemas';
 import { getTimestampMs, startFieldsSchema, type ActiveSession } from './active-session';
-import { getOutcome, OUTCOMES } from './outcome';
-import { getProgress } from './progress';
+import { getOutcome, getProgress, OUTCOMES } from './progress';
 import { sessionSchema, type Session } from './session';
 
 // A later rating would no longer describe the effect of the session.

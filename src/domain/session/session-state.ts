@@ -1,7 +1,6 @@
 import type { ActiveSession } from './active-session';
-import { applyCommand } from './apply-command';
 import { applyClockSetback } from './clock-setback';
-import type { Command, QueuedCommand, StartAction } from './command';
+import { applyCommand, type Command, type QueuedCommand, type StartAction } from './command';
 import { getProgress } from './progress';
 import { getSessionResult, type SessionResult } from './session-result';
 

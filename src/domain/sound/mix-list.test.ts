@@ -1,8 +1,7 @@
 import { buildMix } from '../../../test/builders/records';
 import { BUILT_IN_MIXES, SILENT_MIX } from './built-in-mixes';
 import { getMixLabel, getMixNameError, sortMixes } from './mix-list';
-import { mixRecipeSchema, type MixRecipe } from './mix-recipe';
-import { switchStem } from './stems';
+import { mixRecipeSchema, switchStem, type MixRecipe } from './mix-recipe';
 
 const DRIZZLE = buildMix({ name: 'Drizzle', ambience: { kind: 'rain', vol: 30 } });
 const RECIPES = [...BUILT_IN_MIXES, DRIZZLE];

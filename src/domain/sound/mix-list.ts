@@ -1,7 +1,6 @@
 import { nameSchema } from '../validation/field-schemas';
 import { SILENT_MIX } from './built-in-mixes';
-import type { MixRecipe } from './mix-recipe';
-import { isMixSilent, isSameSound } from './stems';
+import { isMixSilent, isSameSound, type MixRecipe } from './mix-recipe';
 
 export const SILENCE_LABEL = 'No soundscape';
 

@@ -10,7 +10,7 @@ import {
 import { planNotifications } from '../notifications/phase-notifications';
 import type { MeditatePreset, Preset } from '../presets/preset';
 import type { ActiveSession } from '../session/active-session';
-import { applyCommand } from '../session/apply-command';
+import { applyCommand } from '../session/command';
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
 import { MINUTE_MS } from '../time/units';
 import { getBreathToneVolume, planSessionSound } from './session-sound';

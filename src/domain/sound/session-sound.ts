@@ -7,6 +7,7 @@ import { isBreak, isPractice } from '../session/timeline';
 import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../settings/settings';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 import type { BellChoice } from './bell';
+import { isMixSilent } from './mix-recipe';
 import {
   SILENT_PLAN,
   type BellCue,
@@ -15,7 +16,6 @@ import {
   type SoundPlan,
   type TimeSpan,
 } from './sound-plan';
-import { isMixSilent } from './stems';
 
 interface ChosenBell extends Cue {
   bell: BellChoice;

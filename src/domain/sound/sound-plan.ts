@@ -1,7 +1,6 @@
 import type { BreathStepKind } from '../breath/breath-steps';
 import type { Bell } from './bell';
-import type { Mix } from './mix-recipe';
-import { isMixSilent } from './stems';
+import { isMixSilent, type Mix } from './mix-recipe';
 
 export interface TimeSpan {
   startMs: number;

@@ -1,4 +1,4 @@
-import { MIN_LOGGED_SEC } from '../session/outcome';
+import { MIN_LOGGED_SEC } from '../session/progress';
 import { sessionSchema, type Session } from '../session/session';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 

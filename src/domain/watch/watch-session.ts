@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getOutcome } from '../session/outcome';
+import { getOutcome } from '../session/progress';
 import { sessionSchema, type Session } from '../session/session';
 import { SECOND_MS } from '../time/units';
 import { incomingSessionSchema } from '../validation/incoming-session';

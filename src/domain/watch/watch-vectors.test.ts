@@ -12,10 +12,8 @@ import { getCurrentStreak, listStreaks } from '../history/streak';
 import { getAlertText } from '../notifications/phase-notifications';
 import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import { getTimeline } from '../session/active-session';
-import { applyCommand } from '../session/apply-command';
-import type { Command } from '../session/command';
-import { getOutcome } from '../session/outcome';
-import { getProgress } from '../session/progress';
+import { applyCommand, type Command } from '../session/command';
+import { getOutcome, getProgress } from '../session/progress';
 import { getSessionResult } from '../session/session-result';
 
 describe('a timeline', () => {

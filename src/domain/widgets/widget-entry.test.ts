@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { buildActiveSession, buildFocusPreset } from '../../../test/builders/records';
-import { applyCommand } from '../session/apply-command';
+import { applyCommand } from '../session/command';
 import { getProgress } from '../session/progress';
 import { PHASE_LABELS } from '../session/timeline';
 import { HOUR_MS, MINUTE_MS } from '../time/units';

@@ -8,9 +8,8 @@ import {
 } from '../notifications/phase-notifications';
 import type { Preset } from '../presets/preset';
 import { getTimeline, type ActiveSession } from '../session/active-session';
-import { createActiveSession } from '../session/apply-command';
-import { MIN_LOGGED_SEC } from '../session/outcome';
-import { getProgress } from '../session/progress';
+import { createActiveSession } from '../session/command';
+import { getProgress, MIN_LOGGED_SEC } from '../session/progress';
 import type { Mode } from '../session/session';
 import { isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';

@@ -11,7 +11,7 @@ import {
   type BreathePreset,
 } from '../../domain/presets/preset';
 import { convertBreatheLength, type LengthUnit } from '../../domain/presets/preset-changes';
-import { MIN_LOGGED_SEC } from '../../domain/session/outcome';
+import { MIN_LOGGED_SEC } from '../../domain/session/progress';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Option } from '../../ui/inputs/option';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';

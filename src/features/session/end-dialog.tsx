@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
-import { getEndOptions, type Outcome } from '../../domain/session/outcome';
+import { getEndOptions, type Outcome } from '../../domain/session/progress';
 import { formatCount } from '../../domain/text/format-text';
 import { formatDuration } from '../../domain/time/format-duration';
 import { createRangeSchema } from '../../domain/validation/field-schemas';

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { canExtendPhase, EXTENSION_MIN } from '../../domain/session/apply-command';
-import type { SessionAction } from '../../domain/session/command';
+import { canExtendPhase, EXTENSION_MIN, type SessionAction } from '../../domain/session/command';
 import { isBreak, type Phase } from '../../domain/session/timeline';
 import { Button } from '../../ui/inputs/button';
 import { useFontScale } from '../../ui/theme/text';

@@ -6,7 +6,7 @@ import { closeSummary } from '../../application/session/session-summary';
 import { startSession } from '../../application/session/start-session';
 import { formatClarityShift } from '../../domain/history/session-totals';
 import { isDriftOff } from '../../domain/presets/preset';
-import type { Outcome } from '../../domain/session/outcome';
+import type { Outcome } from '../../domain/session/progress';
 import { getClarityShift } from '../../domain/session/session';
 import type { SessionResult } from '../../domain/session/session-result';
 import { planBreak } from '../../domain/session/timeline';

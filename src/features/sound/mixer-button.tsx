@@ -5,7 +5,7 @@ import { useRecords, useSelector } from '../../application/react/hooks';
 import { getModeMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/session';
 import { getMixLabel } from '../../domain/sound/mix-list';
-import { isMixSilent } from '../../domain/sound/stems';
+import { isMixSilent } from '../../domain/sound/mix-recipe';
 import { IconButton } from '../../ui/inputs/icon-button';
 
 /** It is tinted while the mode has a soundscape. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MODE_LABELS } from '../../domain/session/session';
-import { isMixSilent } from '../../domain/sound/stems';
+import { isMixSilent } from '../../domain/sound/mix-recipe';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { AccentProvider } from '../../ui/theme/theme';

@@ -9,8 +9,7 @@ import {
   SILENCE_LABEL,
   sortMixes,
 } from '../../domain/sound/mix-list';
-import type { MixRecipe } from '../../domain/sound/mix-recipe';
-import { isMixSilent } from '../../domain/sound/stems';
+import { isMixSilent, type MixRecipe } from '../../domain/sound/mix-recipe';
 import { Button } from '../../ui/inputs/button';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';

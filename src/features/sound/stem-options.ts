@@ -1,5 +1,4 @@
-import { SOLFEGGIO_FREQUENCIES_HZ, type Mix } from '../../domain/sound/mix-recipe';
-import { STEM_DEFAULTS } from '../../domain/sound/stems';
+import { SOLFEGGIO_FREQUENCIES_HZ, STEM_DEFAULTS, type Mix } from '../../domain/sound/mix-recipe';
 import type { Option } from '../../ui/inputs/option';
 
 export const BEAT_OPTIONS: Option<Mix['beat']['kind']>[] = [

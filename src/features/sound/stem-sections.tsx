@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { CARRIER_HZ_RANGE, VOLUME_RANGE, type Mix } from '../../domain/sound/mix-recipe';
-import { STEM_DEFAULTS, switchStem, updateStem, type StemName } from '../../domain/sound/stems';
+import {
+  CARRIER_HZ_RANGE,
+  STEM_DEFAULTS,
+  switchStem,
+  updateStem,
+  VOLUME_RANGE,
+  type Mix,
+  type StemName,
+} from '../../domain/sound/mix-recipe';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { Slider } from '../../ui/inputs/slider';

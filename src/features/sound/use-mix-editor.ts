@@ -4,8 +4,7 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { getModeMix, isModeMixLive, setModeMix } from '../../application/sound/mixes';
 import type { Mode } from '../../domain/session/session';
-import type { MixRecipe } from '../../domain/sound/mix-recipe';
-import { isMixSilent } from '../../domain/sound/stems';
+import { isMixSilent, type MixRecipe } from '../../domain/sound/mix-recipe';
 import { usePendingValue } from '../../ui/inputs/adjustable-value';
 import { useAsyncAction } from '../feedback/use-async-action';
 

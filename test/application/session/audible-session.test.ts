@@ -1,7 +1,7 @@
 import { startSession } from '../../../src/application/session/start-session';
 import type { SessionAction } from '../../../src/domain/session/command';
 import { BUILT_IN_MIXES } from '../../../src/domain/sound/built-in-mixes';
-import { isMixSilent } from '../../../src/domain/sound/stems';
+import { isMixSilent } from '../../../src/domain/sound/mix-recipe';
 import { MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildQueuedCommand } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';

@@ -3,7 +3,9 @@ import {
   createAuthenticationError,
   decodeBackupFile,
   encodeBackupFile,
+  encodePassword,
   IV_BYTE_COUNT,
+  passwordSchema,
   SALT_BYTE_COUNT,
   type BackupFile,
 } from '../../../domain/transfer/backup/backup-file';
@@ -13,21 +15,23 @@ import {
   type Backup,
   type UserData,
 } from '../../../domain/transfer/backup/backup-payload';
-import { encodePassword, passwordSchema } from '../../../domain/transfer/backup/password';
 import {
   planRestore,
   type MergeChoices,
   type RestoreMode,
 } from '../../../domain/transfer/backup/plan-restore';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
-import { createFileSizeError, MAX_BACKUP_BYTE_COUNT } from '../../../domain/transfer/limits';
+import {
+  createFileSizeError,
+  MAX_BACKUP_BYTE_COUNT,
+} from '../../../domain/transfer/transfer-error';
 import type { Core } from '../../core';
 import type { Application } from '../../create-application';
 import { loadHistoryStats } from '../../history/history-stats';
 import { getToday } from '../../history/today';
 import { refreshSetups } from '../../presets/setups';
 import { runWithRepair } from '../../storage/repair-database';
-import type { Transaction } from '../../storage/transaction';
+import type { Transaction } from '../../storage/storage';
 import { deliverFile, pickFile } from '../files';
 import { getUserData, resetUserRecords } from '../user-data';
 

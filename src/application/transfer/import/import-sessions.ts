@@ -10,8 +10,11 @@ import {
   createSessionParser,
   type ParsedCsv,
 } from '../../../domain/transfer/import/session-parser';
-import { assertSessionCountLimit, MAX_CSV_BYTE_COUNT } from '../../../domain/transfer/limits';
-import { TransferError } from '../../../domain/transfer/transfer-error';
+import {
+  assertSessionCountLimit,
+  MAX_CSV_BYTE_COUNT,
+  TransferError,
+} from '../../../domain/transfer/transfer-error';
 import type { Core } from '../../core';
 import { pickFile } from '../files';
 

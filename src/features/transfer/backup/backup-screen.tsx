@@ -3,7 +3,10 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { useApplication } from '../../../application/react/hooks';
 import { createBackup } from '../../../application/transfer/backup/backup';
-import { MIN_PASSWORD_LENGTH, passwordFormSchema } from '../../../domain/transfer/backup/password';
+import {
+  MIN_PASSWORD_LENGTH,
+  passwordFormSchema,
+} from '../../../domain/transfer/backup/backup-file';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import { getFieldErrors } from '../../../domain/validation/field-schemas';
 import { Banner } from '../../../ui/layout/banner';

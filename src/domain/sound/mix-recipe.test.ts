@@ -1,6 +1,5 @@
 import { buildMix } from '../../../test/builders/records';
-import { mixRecipeSchema } from './mix-recipe';
-import { isMixSilent, switchStem } from './stems';
+import { isMixSilent, mixRecipeSchema, switchStem } from './mix-recipe';
 
 test('a stem that is switched off, stored and switched on keeps its type', () => {
   const wind = buildMix({ ambience: { kind: 'wind', vol: 35 } });

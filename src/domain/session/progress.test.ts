@@ -4,8 +4,7 @@ import {
   buildMeditatePreset,
 } from '../../../test/builders/records';
 import { MINUTE_MS } from '../time/units';
-import { getEndOptions, getOutcome } from './outcome';
-import { getProgress } from './progress';
+import { getEndOptions, getOutcome, getProgress } from './progress';
 
 const pomodoro = buildActiveSession(buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 }));
 const openMeditation = buildActiveSession(buildMeditatePreset({ kind: 'open', settleSec: 60 }));

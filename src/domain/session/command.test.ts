@@ -6,8 +6,7 @@ import {
 } from '../../../test/builders/records';
 import { MINUTE_MS } from '../time/units';
 import type { ActiveSession } from './active-session';
-import { applyCommand } from './apply-command';
-import type { SessionAction } from './command';
+import { applyCommand, type SessionAction } from './command';
 import { getProgress } from './progress';
 import { getSessionResult } from './session-result';
 
