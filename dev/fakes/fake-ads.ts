@@ -32,7 +32,7 @@ export class FakeAds implements Ads {
     this.Video = Video;
   }
 
-  async load(): Promise<Ad | undefined> {
+  async loadAd(): Promise<Ad | undefined> {
     this.loadCount += 1;
     if (this.loadDurationMs > 0) {
       await new Promise<void>((resolve) => this.clock.startTimer(this.loadDurationMs, resolve));
@@ -41,7 +41,7 @@ export class FakeAds implements Ads {
     return this.availableAd;
   }
 
-  show(_ad: Ad, { onReward, onFail, onProgress }: AdListeners): AdPlayback {
+  showAd(_ad: Ad, { onReward, onFail, onProgress }: AdListeners): AdPlayback {
     let playedMs = 0;
     let isPaused = false;
 

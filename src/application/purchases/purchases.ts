@@ -83,7 +83,9 @@ export function createPurchases(core: Core): Purchases {
   }
 
   function verifyPurchases(): Promise<PurchaseStatus> {
-    return runOperation(() => billing.verify(storage.getValue('entitlement').purchaseToken));
+    return runOperation(() =>
+      billing.verifyPurchases(storage.getValue('entitlement').purchaseToken),
+    );
   }
 
   function verifyInBackground(): void {
@@ -104,7 +106,7 @@ export function createPurchases(core: Core): Purchases {
   return {
     status,
     purchaseLifetime: () => runOperation(requestPurchase),
-    restorePurchases: () => runOperation(() => billing.restore()),
+    restorePurchases: () => runOperation(() => billing.restorePurchases()),
     verifyPurchases,
   };
 }

@@ -38,11 +38,11 @@ export function createAds<Player extends AdVideoPlayer>({
 }: AdsDependencies<Player>): Ads {
   return {
     // It creates no player, which would change the iOS audio session while the end bell rings.
-    load: async () => {
+    loadAd: async () => {
       const { ads } = adCatalogSchema.parse(await backend.getJson(ROUTES.adCatalog));
       return ads[Math.floor(Math.random() * ads.length)];
     },
-    show: (ad, listeners) => {
+    showAd: (ad, listeners) => {
       const player = video.createVideoPlayer(backend.getUrl(ad.videoPath));
       return {
         ...startAdPlayback(player, clock, listeners),
