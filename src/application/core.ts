@@ -39,14 +39,10 @@ export function createCore(
   getWidgetStart: SessionDependencies['getWidgetStart'],
 ): Core {
   const errorReporter = createErrorReporter(services.device);
-  const storage = createStorage(services.database, (error) =>
-    errorReporter.reportError('storage', error),
-  );
+  const storage = createStorage(services.database, errorReporter.createHandler('storage'));
   const getDailySeconds = trackDailySeconds(storage);
-  const sessionController = createSessionController(
-    { services, storage, getWidgetStart },
-    errorReporter,
-  );
+  const dependencies = { services, storage, getWidgetStart };
+  const sessionController = createSessionController(dependencies, errorReporter);
   const outputs = createOutputRegistry(sessionController, errorReporter);
   const isForeground = createObservable(services.appState.isForeground());
   services.appState.setChangeListener(isForeground.set);
@@ -68,9 +64,7 @@ export function createCore(
 export async function loadCore({ storage, sessionController, errorReporter }: Core): Promise<void> {
   await sessionController.refreshSession();
   if (storage.loadStatus.get() !== 'loaded') return;
-  await storage
-    .loadHistory()
-    .catch((error: unknown) => errorReporter.reportError('history', error));
+  await storage.loadHistory().catch(errorReporter.createHandler('history'));
 }
 
 /** Resolves when every output matches the session. Android may stop a background task after it. */

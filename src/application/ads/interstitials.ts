@@ -14,11 +14,8 @@ export interface Interstitials {
 
 export function createInterstitials(core: Core, adPlayer: AdPlayer): Interstitials {
   const { storage, services, sessionController, errorReporter } = core;
+  const reportError = errorReporter.createHandler('ads');
   let loadedAd: Ad | undefined;
-
-  function reportError(error: unknown): void {
-    errorReporter.reportError('ads', error);
-  }
 
   function isDueAfter(result: SessionResult): boolean {
     const schedule: AdSchedule = {

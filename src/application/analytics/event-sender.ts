@@ -23,12 +23,8 @@ export async function trackEvent(
         installId: device.createUuid(),
         events: [],
       };
-      const events = enqueueEvent(queue.events, {
-        ...content,
-        id: device.createUuid(),
-        occurredAt,
-      });
-      transaction.setValue('eventQueue', { ...queue, events });
+      const event = { ...content, id: device.createUuid(), occurredAt };
+      transaction.setValue('eventQueue', { ...queue, events: enqueueEvent(queue.events, event) });
     });
   } catch (error) {
     // The error reporter would track a further event.

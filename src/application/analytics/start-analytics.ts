@@ -41,9 +41,7 @@ function clearQueueOnOptOut(core: Core): void {
 
   function clearQueueIfOff(): void {
     if (storage.getValue('settings').analyticsOn || !storage.getValue('eventQueue')) return;
-    storage
-      .runTransaction((transaction) => transaction.resetValue('eventQueue'))
-      .catch((error: unknown) => errorReporter.reportError('analytics', error));
+    storage.saveValue('eventQueue', undefined).catch(errorReporter.createHandler('analytics'));
   }
 
   storage.subscribeToValue('settings', clearQueueIfOff);
@@ -67,7 +65,7 @@ export function refreshFlagsAtLaunch(core: Core): void {
     needsRefresh = false;
     try {
       const flags = await services.featureFlags.fetchFlags();
-      await storage.runTransaction((transaction) => transaction.setValue('flags', flags));
+      await storage.saveValue('flags', flags);
     } catch (error) {
       services.device.logError('flags', error);
       needsRefresh = true;

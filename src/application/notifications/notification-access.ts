@@ -10,9 +10,7 @@ export async function requestNotificationAccess(core: Core): Promise<void> {
   await services.notifications.requestAccess();
   await sessionController.refreshSession();
   if (storage.getValue('hasRequestedNotifications')) return;
-  await storage.runTransaction((transaction) =>
-    transaction.setValue('hasRequestedNotifications', true),
-  );
+  await storage.saveValue('hasRequestedNotifications', true);
 }
 
 /** Shows the prompt the first time, and the system's settings page afterwards. */

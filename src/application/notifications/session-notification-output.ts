@@ -31,8 +31,7 @@ export function addSessionNotificationOutput(
 ): void {
   const { services, storage, sessionController, errorReporter } = core;
   const { clock, notifications, sessionNotification } = services;
-  const reportError = (error: unknown): void =>
-    errorReporter.reportError('session-notification', error);
+  const reportError = errorReporter.createHandler('session-notification');
 
   const requestRun = addValueOutput(core, {
     outputName: 'session-notification',

@@ -74,11 +74,7 @@ export function createPurchases(core: Core): Purchases {
 
   async function requestPurchase(): Promise<PurchaseResult> {
     const result = await billing.purchaseLifetime();
-    if (!isAbortedPurchase(result.status)) {
-      await storage.runTransaction((transaction) =>
-        transaction.setValue('hasUnverifiedPurchase', true),
-      );
-    }
+    if (!isAbortedPurchase(result.status)) await storage.saveValue('hasUnverifiedPurchase', true);
     return result;
   }
 

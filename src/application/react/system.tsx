@@ -32,7 +32,7 @@ export function useHasScreenReader(): boolean | undefined {
     application.services.device
       .isScreenReaderEnabled()
       .then(setHasScreenReader)
-      .catch((error: unknown) => application.errorReporter.reportError('session', error));
+      .catch(application.errorReporter.createHandler('session'));
   }, [application, isForeground]);
   return hasScreenReader;
 }
@@ -43,7 +43,7 @@ export function useSystemTheme(colorScheme: ColorScheme, backgroundColor: string
   useEffect(() => {
     services.appearance
       .applyTheme(colorScheme, backgroundColor)
-      .catch((error: unknown) => errorReporter.reportError('appearance', error));
+      .catch(errorReporter.createHandler('appearance'));
   }, [services, errorReporter, colorScheme, backgroundColor]);
 }
 

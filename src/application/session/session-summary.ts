@@ -30,5 +30,5 @@ export async function hasSessionOrSummary({ sessionController, storage }: Core):
 }
 
 export function closeSummary({ storage }: Core): Promise<void> {
-  return storage.runTransaction((transaction) => transaction.resetValue('sessionResult'));
+  return storage.saveValue('sessionResult', undefined);
 }

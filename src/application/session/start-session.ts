@@ -15,9 +15,7 @@ interface StartOptions extends Omit<StartAction, DerivedField> {
 
 /** The prompt comes before the start, so the timer does not run while it is open. Never rejects. */
 export function requestNotificationsForStart(core: Core): Promise<void> {
-  return requestNotificationAccess(core).catch((error: unknown) =>
-    core.errorReporter.reportError('notifications', error),
-  );
+  return requestNotificationAccess(core).catch(core.errorReporter.createHandler('notifications'));
 }
 
 /** Does nothing while another session is active. */

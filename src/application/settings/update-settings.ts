@@ -16,7 +16,5 @@ export function updateSettings(
 
 /** Plays one pulse at `strength`, a value of the setting `haptics`. */
 export function previewHaptics({ services, errorReporter }: Core, strength: number): void {
-  services.haptics
-    .playPulse('strong', strength)
-    .catch((error: unknown) => errorReporter.reportError('haptics', error));
+  services.haptics.playPulse('strong', strength).catch(errorReporter.createHandler('haptics'));
 }

@@ -48,7 +48,7 @@ export function addSoundOutput(core: Core): Sound {
   let plannerState: PlannerState = {};
   let cancelBellTimer: (() => void) | undefined;
 
-  const reportError = (error: unknown): void => errorReporter.reportError('sound', error);
+  const reportError = errorReporter.createHandler('sound');
 
   function scheduleBellConfirmation(bellAtMs: number): void {
     audio.startPlaybackTimer(Math.max(0, bellAtMs - clock.getNowMs()) + MIN_RING_MS, () => {
@@ -64,10 +64,8 @@ export function addSoundOutput(core: Core): Sound {
     const ringsBell = isImminent && hasBell && audio.isAudible();
     imminentBellAtMs.set(ringsBell ? phaseEndAtMs : undefined);
     if (ringsBell) scheduleBellConfirmation(phaseEndAtMs);
-    cancelBellTimer = clock.startTimer(
-      isImminent ? BELL_CHECK_INTERVAL_MS : untilLeadMs,
-      requestRun,
-    );
+    const delayMs = isImminent ? BELL_CHECK_INTERVAL_MS : untilLeadMs;
+    cancelBellTimer = clock.startTimer(delayMs, requestRun);
   }
 
   const requestRun = outputs.addOutput('sound', async () => {

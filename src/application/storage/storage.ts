@@ -84,6 +84,8 @@ export interface Storage {
    * A listener that throws does not make it reject.
    */
   runTransaction: <Result>(collectChanges: (transaction: Transaction) => Result) => Promise<Result>;
+  /** Runs a transaction that sets one value. */
+  saveValue: <Name extends ValueName>(valueName: Name, value: Values[Name]) => Promise<void>;
   readDatabaseFile: (databaseFile: DatabaseFile) => Promise<Uint8Array>;
   /** Replaces the database with a new one that has every readable row, valid or not. */
   rebuildDatabase: (databaseFile: DatabaseFile) => Promise<void>;
@@ -138,6 +140,18 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     if (!isLoaded(tableName)) throw new Error(`table "${tableName}" was read before it loaded`);
   }
 
+  const runTransaction: Storage['runTransaction'] = async (collectChanges) => {
+    await launchLoader.load();
+    return enqueueTask(async () => {
+      const changes: TableChange[] = [];
+      const result = collectChanges(createTransaction(changes));
+      if (changes.length > 0) await database.writeChanges(changes);
+      tables.applyChanges(changes);
+      invalidRows.removeChangedRows(changes);
+      return result;
+    });
+  };
+
   return {
     loadStatus: launchLoader.status,
     historyStatus: historyLoader.status,
@@ -159,17 +173,8 @@ export function createStorage(database: Database, reportError: (error: unknown) 
       const storedValue = tables.getRecord(VALUES_TABLE_NAME, valueName) as Values[Name];
       return storedValue ?? DEFAULT_VALUES[valueName];
     },
-    runTransaction: async (collectChanges) => {
-      await launchLoader.load();
-      return enqueueTask(async () => {
-        const changes: TableChange[] = [];
-        const result = collectChanges(createTransaction(changes));
-        if (changes.length > 0) await database.writeChanges(changes);
-        tables.applyChanges(changes);
-        invalidRows.removeChangedRows(changes);
-        return result;
-      });
-    },
+    runTransaction,
+    saveValue: (valueName, value) => runTransaction(({ setValue }) => setValue(valueName, value)),
     readDatabaseFile: (databaseFile) => enqueueTask(() => databaseFile.readBytes()),
     rebuildDatabase: async (databaseFile) => {
       await historyLoader.load();

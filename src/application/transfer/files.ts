@@ -41,5 +41,5 @@ export function deleteTemporaryFiles(
 ): Promise<void> {
   return services.files
     .deleteTemporaryFiles(minAgeMs)
-    .catch((error: unknown) => errorReporter.reportError('temporary-files', error));
+    .catch(errorReporter.createHandler('temporary-files'));
 }

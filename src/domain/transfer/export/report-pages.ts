@@ -25,11 +25,10 @@ function renderFigure(value: string, label: string): string {
 
 function renderStreaks({ currentStreak, today }: Report, dailySeconds: DailySeconds): string {
   if (currentStreak === undefined) return '';
+  const longestStreakText = formatCount(getLongestStreak(dailySeconds), 'day');
   return (
-    renderFigure(
-      formatCount(getLongestStreak(dailySeconds), 'day'),
-      'Longest streak in this period',
-    ) + renderFigure(formatCount(currentStreak, 'day'), `Streak on ${formatDay(today, 'date')}`)
+    renderFigure(longestStreakText, 'Longest streak in this period') +
+    renderFigure(formatCount(currentStreak, 'day'), `Streak on ${formatDay(today, 'date')}`)
   );
 }
 
