@@ -14,11 +14,11 @@ import { convertBreatheLength, type LengthUnit } from '../../domain/presets/pres
 import { MIN_LOGGED_SEC } from '../../domain/session/progress';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Option } from '../../ui/inputs/option';
-import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { SegmentedRow } from '../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../ui/inputs/switch-row';
-import { Row, RowNote } from '../../ui/layout/row';
+import { RowNote } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
-import type { FieldsProps } from './fields-props';
+import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
 const UNIT_OPTIONS: Option<LengthUnit>[] = [
   { value: 'minutes', label: 'Minutes' },
@@ -30,12 +30,8 @@ const GUIDANCE_OPTIONS: Option<BreathePreset['guidance']>[] = [
   { value: 'haptic', label: 'Haptic' },
 ];
 
-export function BreatheFields({
-  preset,
-  errors,
-  onChange,
-  NumberRow,
-}: FieldsProps<BreathePreset>): ReactElement {
+export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
+  const { preset, errors, onChange } = props;
   const areHapticsOn = useValue('settings').haptics > 0;
   // The duration of a draft with an invalid number is undefined.
   const hasValidTiming = Object.keys(errors).every((fieldName) => fieldName === 'name');
@@ -47,44 +43,27 @@ export function BreatheFields({
 
   return (
     <Section>
-      {preset.durationMin !== undefined && (
-        <NumberRow
-          label="Length"
-          unit="min"
-          range={BREATHE_MINUTES_RANGE}
-          value={preset.durationMin}
-          error={errors.durationMin}
-          onChange={(durationMin) => onChange({ durationMin })}
-        />
-      )}
-      {preset.cycles !== undefined && (
-        <NumberRow
-          label="Cycles"
-          range={BREATHE_CYCLES_RANGE}
-          value={preset.cycles}
-          error={errors.cycles}
-          onChange={(cycles) => onChange({ cycles })}
-        />
-      )}
+      <PresetNumberRow
+        {...props}
+        name="durationMin"
+        label="Length"
+        unit="min"
+        range={BREATHE_MINUTES_RANGE}
+      />
+      <PresetNumberRow {...props} name="cycles" label="Cycles" range={BREATHE_CYCLES_RANGE} />
       {isTooShort && <RowNote message="Under 60 seconds, so it will not be logged." />}
-      <Row label="Length in">
-        <SegmentedControl
-          isCompact
-          label="Length in"
-          options={UNIT_OPTIONS}
-          value={preset.cycles === undefined ? 'minutes' : 'cycles'}
-          onChange={changeUnit}
-        />
-      </Row>
-      <Row label="Guidance">
-        <SegmentedControl
-          isCompact
-          label="Guidance"
-          options={GUIDANCE_OPTIONS}
-          value={preset.guidance}
-          onChange={(guidance) => onChange({ guidance })}
-        />
-      </Row>
+      <SegmentedRow
+        label="Length in"
+        options={UNIT_OPTIONS}
+        value={preset.cycles === undefined ? 'minutes' : 'cycles'}
+        onChange={changeUnit}
+      />
+      <SegmentedRow
+        label="Guidance"
+        options={GUIDANCE_OPTIONS}
+        value={preset.guidance}
+        onChange={(guidance) => onChange({ guidance })}
+      />
       {preset.guidance === 'haptic' && (
         <RowNote
           message={
@@ -101,35 +80,20 @@ export function BreatheFields({
 const DEFAULT_SECOND_INHALE_SEC = 1;
 
 const STEP_FIELDS = [
-  { fieldName: 'inhale', label: 'Inhale', range: BREATH_SEC_RANGE },
-  { fieldName: 'secondInhale', label: 'Inhale again', range: BREATH_SEC_RANGE },
-  { fieldName: 'hold1', label: 'Hold full', range: HOLD_SEC_RANGE },
-  { fieldName: 'exhale', label: 'Exhale', range: BREATH_SEC_RANGE },
-  { fieldName: 'hold2', label: 'Hold empty', range: HOLD_SEC_RANGE },
+  { name: 'inhale', label: 'Inhale', range: BREATH_SEC_RANGE },
+  { name: 'secondInhale', label: 'Inhale again', range: BREATH_SEC_RANGE },
+  { name: 'hold1', label: 'Hold full', range: HOLD_SEC_RANGE },
+  { name: 'exhale', label: 'Exhale', range: BREATH_SEC_RANGE },
+  { name: 'hold2', label: 'Hold empty', range: HOLD_SEC_RANGE },
 ] as const;
 
-export function BreathPatternFields({
-  preset,
-  errors,
-  onChange,
-  NumberRow,
-}: FieldsProps<BreathePreset>): ReactElement {
+export function BreathPatternFields(props: FieldsProps<BreathePreset>): ReactElement {
+  const { preset, onChange } = props;
   return (
     <Section title="Pattern">
-      {STEP_FIELDS.map(({ fieldName, ...rowProps }) => {
-        const value = preset[fieldName];
-        if (value === undefined) return null;
-        return (
-          <NumberRow
-            key={fieldName}
-            {...rowProps}
-            unit="s"
-            value={value}
-            error={errors[fieldName]}
-            onChange={(seconds) => onChange({ [fieldName]: seconds })}
-          />
-        );
-      })}
+      {STEP_FIELDS.map((field) => (
+        <PresetNumberRow key={field.name} {...props} {...field} unit="s" />
+      ))}
       <SwitchRow
         label="Double inhale"
         detail="A short second inhale"

@@ -7,58 +7,28 @@ import {
 } from '../../domain/presets/preset';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { Section } from '../../ui/layout/section';
-import type { FieldsProps } from './fields-props';
+import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
 const DEFAULT_LONG_BREAK_RATIO = 3;
 const MINUTES_PROPS = { unit: 'min', range: FOCUS_MINUTES_RANGE } as const;
 
-export function FocusFields({
-  preset,
-  errors,
-  onChange,
-  NumberRow,
-}: FieldsProps<FocusPreset>): ReactElement {
+export function FocusFields(props: FieldsProps<FocusPreset>): ReactElement {
+  const { preset, onChange } = props;
   const defaultLongBreakMin = Math.min(
     DEFAULT_LONG_BREAK_RATIO * preset.breakMin,
     FOCUS_MINUTES_RANGE.max,
   );
   return (
     <Section>
-      <NumberRow
-        label="Work"
-        {...MINUTES_PROPS}
-        value={preset.workMin}
-        error={errors.workMin}
-        onChange={(workMin) => onChange({ workMin })}
-      />
-      <NumberRow
-        label="Break"
-        {...MINUTES_PROPS}
-        value={preset.breakMin}
-        error={errors.breakMin}
-        onChange={(breakMin) => onChange({ breakMin })}
-      />
-      <NumberRow
-        label="Cycles"
-        range={FOCUS_CYCLES_RANGE}
-        value={preset.cycles}
-        error={errors.cycles}
-        onChange={(cycles) => onChange({ cycles })}
-      />
+      <PresetNumberRow {...props} name="workMin" label="Work" {...MINUTES_PROPS} />
+      <PresetNumberRow {...props} name="breakMin" label="Break" {...MINUTES_PROPS} />
+      <PresetNumberRow {...props} name="cycles" label="Cycles" range={FOCUS_CYCLES_RANGE} />
       <SwitchRow
         label="Longer fourth break"
         value={preset.longBreakMin !== undefined}
         onChange={(isOn) => onChange({ longBreakMin: isOn ? defaultLongBreakMin : undefined })}
       />
-      {preset.longBreakMin !== undefined && (
-        <NumberRow
-          label="Long break"
-          {...MINUTES_PROPS}
-          value={preset.longBreakMin}
-          error={errors.longBreakMin}
-          onChange={(longBreakMin) => onChange({ longBreakMin })}
-        />
-      )}
+      <PresetNumberRow {...props} name="longBreakMin" label="Long break" {...MINUTES_PROPS} />
     </Section>
   );
 }

@@ -12,13 +12,13 @@ import type { Option } from '../../ui/inputs/option';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { Section } from '../../ui/layout/section';
 import { BellPickerRow } from '../sound/picker-rows';
-import type { FieldsProps } from './fields-props';
+import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
 const DEFAULT_DURATION_MIN = 10;
 
 // The buttons take larger steps than the one second that can be typed.
-const SETTLE_BUTTON_RANGE = { ...SETTLE_SEC_RANGE, step: 5 };
-const FADE_BUTTON_RANGE = { ...FADE_SEC_RANGE, step: 30 };
+const SETTLE_PROPS = { unit: 's', range: { ...SETTLE_SEC_RANGE, step: 5 } } as const;
+const FADE_PROPS = { unit: 's', range: { ...FADE_SEC_RANGE, step: 30 } } as const;
 
 const DRIFT_OFF_FOOTNOTE = 'Drift-off fades all sound away. No bell or alert wakes you at the end.';
 
@@ -28,7 +28,7 @@ const KIND_OPTIONS: Option<MeditatePreset['kind']>[] = [
 ];
 
 export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement {
-  const { preset, errors, onChange, NumberRow } = props;
+  const { preset, errors, onChange } = props;
   const { durationMin = DEFAULT_DURATION_MIN } = preset;
   const isCountdown = preset.kind === 'countdown';
 
@@ -51,32 +51,18 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
       />
       <Section footnote={isDriftOff(preset) ? DRIFT_OFF_FOOTNOTE : undefined}>
         {isCountdown && (
-          <NumberRow
+          <PresetNumberRow
+            {...props}
+            preset={{ durationMin }}
+            name="durationMin"
             label="Length"
             unit="min"
             range={MEDITATE_MINUTES_RANGE}
-            value={durationMin}
-            error={errors.durationMin}
-            onChange={(minutes) => onChange({ durationMin: minutes })}
           />
         )}
-        <NumberRow
-          label="Settle-in"
-          unit="s"
-          range={SETTLE_BUTTON_RANGE}
-          value={preset.settleSec}
-          error={errors.settleSec}
-          onChange={(settleSec) => onChange({ settleSec })}
-        />
+        <PresetNumberRow {...props} name="settleSec" label="Settle-in" {...SETTLE_PROPS} />
         {isCountdown && (
-          <NumberRow
-            label="Drift-off"
-            unit="s"
-            range={FADE_BUTTON_RANGE}
-            value={preset.fadeSec}
-            error={errors.fadeSec}
-            onChange={(fadeSec) => onChange({ fadeSec })}
-          />
+          <PresetNumberRow {...props} name="fadeSec" label="Drift-off" {...FADE_PROPS} />
         )}
       </Section>
       <BellFields {...props} />
@@ -86,12 +72,8 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
 
 const DEFAULT_INTERVAL_MIN = 5;
 
-function BellFields({
-  preset,
-  errors,
-  onChange,
-  NumberRow,
-}: FieldsProps<MeditatePreset>): ReactElement {
+function BellFields(props: FieldsProps<MeditatePreset>): ReactElement {
+  const { preset, errors, onChange } = props;
   const { kind, intervalMin, durationMin = MEDITATE_MINUTES_RANGE.max } = preset;
   const hasValidLength = kind === 'countdown' && errors.durationMin === undefined;
   const maxIntervalMin = hasValidLength ? durationMin : MEDITATE_MINUTES_RANGE.max;
@@ -122,16 +104,13 @@ function BellFields({
         value={intervalMin === undefined ? 'none' : preset.intervalBell}
         onChange={changeIntervalBell}
       />
-      {intervalMin !== undefined && (
-        <NumberRow
-          label="Interval"
-          unit="min"
-          range={{ ...MEDITATE_MINUTES_RANGE, max: maxIntervalMin }}
-          value={intervalMin}
-          error={errors.intervalMin}
-          onChange={(minutes) => onChange({ intervalMin: minutes })}
-        />
-      )}
+      <PresetNumberRow
+        {...props}
+        name="intervalMin"
+        label="Interval"
+        unit="min"
+        range={{ ...MEDITATE_MINUTES_RANGE, max: maxIntervalMin }}
+      />
     </Section>
   );
 }

@@ -20,9 +20,9 @@ import { StackScreen } from '../navigation/stack-screen';
 import { useModeParam } from '../navigation/use-mode-param';
 import { PurchaseSheet } from '../purchases/purchase-sheet';
 import { MixPickerRow } from '../sound/picker-rows';
-import type { NumberRowProps } from './fields-props';
 import { DeletePresetButton } from './preset-buttons';
 import { PresetFields } from './preset-fields';
+import type { NumberRowProps } from './preset-number-row';
 
 const UNIT_LABELS = { min: 'Minutes', s: 'Seconds' };
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Preset } from '../../domain/presets/preset';
 import { BreatheFields, BreathPatternFields } from './breathe-fields';
-import type { FieldsProps } from './fields-props';
 import { FocusFields } from './focus-fields';
 import { MeditateFields } from './meditate-fields';
+import type { FieldsProps } from './preset-number-row';
 
 export function PresetFields({ preset, ...fieldsProps }: FieldsProps<Preset>): ReactElement {
   switch (preset.mode) {

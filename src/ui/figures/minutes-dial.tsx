@@ -11,7 +11,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAdjustableProps, usePendingValue } from '../inputs/adjustable-value';
-import { clampValue, stepValue, type ValueRange } from '../inputs/value-range';
+import { clampValue, stepValue, type RangeProps } from '../inputs/value-range';
 import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
@@ -30,23 +30,14 @@ const FONT_TO_RING_RATIO = 0.37;
 
 const turnScale = scaleLinear([0, MINUTES_PER_TURN], [0, 1]);
 
-interface MinutesDialProps {
-  label: string;
-  size: number;
-  value: number;
-  range: ValueRange;
-  /** Called when a drag ends. */
-  onChange: (minutes: number) => unknown;
-}
-
-/** A dial whose ring is dragged to set whole minutes, one hour per turn. */
+/** A ring that is dragged to set whole minutes, one hour per turn. `onChange` follows the release. */
 export function MinutesDial({
   label,
   size,
   value,
   range,
   onChange,
-}: MinutesDialProps): ReactElement {
+}: RangeProps & { size: number }): ReactElement {
   const theme = useTheme();
   const [pendingMinutes, changeMinutes] = usePendingValue(value, onChange);
   const [dragMinutes, setDragMinutes] = useState<number>();

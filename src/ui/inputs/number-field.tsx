@@ -7,25 +7,20 @@ import { SPACING } from '../theme/tokens';
 import { parseDecimal } from './parse-decimal';
 import { StepButtons } from './stepper';
 import { Input } from './text-field';
-import type { ValueRange } from './value-range';
+import type { RangeProps } from './value-range';
 
 const INPUT_WIDTH = 56;
 
-interface NumberFieldProps extends RowProps {
-  value: number;
-  /** Limits the step buttons only. */
-  range: ValueRange;
-  /** Receives what was typed, even out of range, and NaN for text that is not a number. */
-  onChange: (value: number) => unknown;
-}
-
-/** A row of a `Section` with a number that can be typed or stepped. */
+/**
+ * A row of a `Section` with a number that can be typed or stepped. `range` limits the step buttons
+ * only: `onChange` receives what was typed, even out of range, and NaN for text that is no number.
+ */
 export function NumberField({
   value,
   range,
   onChange,
   ...rowProps
-}: NumberFieldProps): ReactElement {
+}: RowProps & RangeProps): ReactElement {
   const fontScale = useFontScale();
   const [typedText, setTypedText] = useState('');
   // Unfinished text such as "5." is kept while it parses to `value`.

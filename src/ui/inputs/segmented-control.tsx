@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from '../layout/row';
 import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SIZES, SPACING } from '../theme/tokens';
@@ -52,6 +53,15 @@ export function SegmentedControl<Value>({
         )}
       />
     </PressGuardView>
+  );
+}
+
+/** A row of a `Section` with two options at its end. */
+export function SegmentedRow<Value>(props: ChoiceProps<Value>): ReactElement {
+  return (
+    <Row label={props.label}>
+      <SegmentedControl isCompact {...props} />
+    </Row>
   );
 }
 

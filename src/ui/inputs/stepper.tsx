@@ -7,12 +7,9 @@ import { Text } from '../theme/text';
 import { SIZES, SPACING } from '../theme/tokens';
 import { getAdjustableProps, usePendingValue } from './adjustable-value';
 import { IconButton } from './icon-button';
-import { stepValue, type StepDirection, type ValueRange } from './value-range';
+import { stepValue, type RangeProps, type StepDirection } from './value-range';
 
-interface StepperProps extends RowProps {
-  value: number;
-  range: ValueRange;
-  onChange: (value: number) => unknown;
+interface StepperProps extends RowProps, RangeProps {
   formatValue: (value: number) => string;
 }
 
@@ -45,18 +42,11 @@ export function Stepper({
 const LONG_PRESS_MS = 350;
 const REPEAT_INTERVAL_MS = 90;
 
-interface StepProps {
-  label: string;
-  value: number;
-  range: ValueRange;
-  onChange: (value: number) => void;
-}
-
 /** A minus and a plus button around `children`. Each repeats while it is held. */
 export function StepButtons({
   children,
   ...stepProps
-}: StepProps & { children: ReactNode }): ReactElement {
+}: RangeProps & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.container}>
       <StepButton direction={-1} {...stepProps} />
@@ -72,10 +62,10 @@ function StepButton({
   value,
   range,
   onChange,
-}: StepProps & { direction: StepDirection }): ReactElement {
+}: RangeProps & { direction: StepDirection }): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
   const isAtLimit = direction > 0 ? value >= range.max : value <= range.min;
-  const applyStep = (): void => onChange(stepValue(value, direction, range));
+  const applyStep = (): unknown => onChange(stepValue(value, direction, range));
   const repeatStep = useEffectEvent(applyStep);
 
   useEffect(() => {

@@ -4,6 +4,14 @@ export interface ValueRange {
   step: number;
 }
 
+/** The props of each control that sets a number within a range. */
+export interface RangeProps {
+  label: string;
+  value: number;
+  range: ValueRange;
+  onChange: (value: number) => unknown;
+}
+
 export type StepDirection = 1 | -1;
 
 export function clampValue(value: number, { min, max }: Omit<ValueRange, 'step'>): number {

@@ -13,9 +13,9 @@ import { useAsyncAction } from '../../feedback/use-async-action';
 import { NotificationBanner } from '../../notifications/notification-banner';
 import { StartButton } from '../../session/start-button';
 import { MixerButton } from '../../sound/mixer-button';
-import type { NumberRowProps } from '../fields-props';
 import { NewPresetButton } from '../preset-buttons';
 import { PresetFields } from '../preset-fields';
+import type { NumberRowProps } from '../preset-number-row';
 import { PresetPicker } from './preset-picker';
 import { SetupFigure } from './setup-figure';
 
