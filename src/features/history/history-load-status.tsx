@@ -5,6 +5,7 @@ import { useApplication, useObservable } from '../../application/react/hooks';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';
+import { StackScreen } from '../navigation/stack-screen';
 
 /** The content of a screen that needs the history, until the history has loaded. */
 export function HistoryLoadStatus(): ReactElement {
@@ -19,5 +20,13 @@ export function HistoryLoadStatus(): ReactElement {
     >
       <Button label="Try again" onPress={() => loadCore(application)} />
     </EmptyState>
+  );
+}
+
+export function HistoryLoadScreen({ title }: { title: string }): ReactElement {
+  return (
+    <StackScreen title={title}>
+      <HistoryLoadStatus />
+    </StackScreen>
   );
 }

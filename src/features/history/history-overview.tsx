@@ -47,7 +47,7 @@ export const HistoryOverview = memo(function HistoryOverview({
 
   return (
     <View style={styles.overview}>
-      <TotalsSection stats={stats} today={today} firstWeekday={firstWeekday} />
+      <TotalsSection stats={stats} today={today} />
       <MonthHeatmap
         heatmap={buildHeatmap(dailySeconds, get30DayRange(today), firstWeekday)}
         onShowDay={onShowDay}
@@ -68,13 +68,8 @@ export const HistoryOverview = memo(function HistoryOverview({
   );
 });
 
-interface TotalsSectionProps {
-  stats: HistoryStats;
-  today: DayIndex;
-  firstWeekday: number;
-}
-
-function TotalsSection({ stats, today, firstWeekday }: TotalsSectionProps): ReactElement {
+function TotalsSection({ stats, today }: Omit<HistoryOverviewProps, 'onShowDay'>): ReactElement {
+  const { firstWeekday } = useLocale();
   const { streakHidden } = useValue('settings');
   const { dailySeconds, longestStreak, modeTotals, badges } = stats;
   const weekSec = sumWeekSeconds(dailySeconds, today, firstWeekday);

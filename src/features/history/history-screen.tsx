@@ -117,6 +117,7 @@ function LoadedHistory({ stats, listRef, onDelete }: LoadedHistoryProps): ReactE
   const isEmpty = stats.sessions.length === 0;
   const showDay = useCallback((day: DayIndex) => listRef.current?.showDay(day), [listRef]);
   const overview = <HistoryOverview stats={stats} today={today} onShowDay={showDay} />;
+  const listProps = { ref: listRef, stats, today, onDelete };
 
   if (hasTwoPanes) {
     return (
@@ -124,26 +125,16 @@ function LoadedHistory({ stats, listRef, onDelete }: LoadedHistoryProps): ReactE
         <View style={styles.pane}>
           <ScrollArea>{overview}</ScrollArea>
         </View>
-        <View style={styles.pane}>
-          {isEmpty ? (
-            <NoSessions />
-          ) : (
-            <SessionList ref={listRef} stats={stats} today={today} onDelete={onDelete} />
-          )}
-        </View>
+        <View style={styles.pane}>{isEmpty ? <NoSessions /> : <SessionList {...listProps} />}</View>
       </View>
     );
   }
-  if (isEmpty) {
-    return (
-      <ScrollArea>
-        <NoSessions />
-        {overview}
-      </ScrollArea>
-    );
-  }
+  if (!isEmpty) return <SessionList {...listProps} header={overview} />;
   return (
-    <SessionList ref={listRef} stats={stats} today={today} header={overview} onDelete={onDelete} />
+    <ScrollArea>
+      <NoSessions />
+      {overview}
+    </ScrollArea>
   );
 }
 

@@ -25,18 +25,14 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
-import { HistoryLoadStatus } from './history-load-status';
+import { HistoryLoadScreen } from './history-load-status';
 import { SessionEditFields } from './session-edit-fields';
 
 export function SessionDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isLoaded = useObservable(useApplication().storage.historyStatus) === 'loaded';
   if (isLoaded) return <LoadedSessionDetail key={id} sessionId={id} />;
-  return (
-    <StackScreen title="Session">
-      <HistoryLoadStatus />
-    </StackScreen>
-  );
+  return <HistoryLoadScreen title="Session" />;
 }
 
 function LoadedSessionDetail({ sessionId }: { sessionId: string }): ReactElement {

@@ -21,38 +21,33 @@ const MODE_FILTER_OPTIONS: Option<SessionFilter['mode']>[] = [
 interface SessionFiltersProps {
   filter: SessionFilter;
   today: DayIndex;
-  onChangeMode: (mode: SessionFilter['mode']) => void;
-  onChangeLastDay: (lastDay: DayIndex) => void;
+  onChange: (filter: SessionFilter) => void;
 }
 
-export function SessionFilters({
-  filter: { mode, lastDay },
-  today,
-  onChangeMode,
-  onChangeLastDay,
-}: SessionFiltersProps): ReactElement {
+export function SessionFilters({ filter, today, onChange }: SessionFiltersProps): ReactElement {
+  const changeLastDay = (lastDay: DayIndex): void => onChange({ ...filter, lastDay });
   return (
     <PressGuardView style={styles.filters}>
       <View style={styles.heading}>
         <Text variant="label" accessibilityRole="header">
           Sessions
         </Text>
-        {lastDay !== undefined && (
-          <Button variant="plain" label="Show latest" onPress={() => onChangeLastDay(today)} />
+        {filter.lastDay !== undefined && (
+          <Button variant="plain" label="Show latest" onPress={() => changeLastDay(today)} />
         )}
       </View>
       <SegmentedControl
         label="Filter by mode"
         options={MODE_FILTER_OPTIONS}
-        value={mode}
-        onChange={onChangeMode}
+        value={filter.mode}
+        onChange={(mode) => onChange({ ...filter, mode })}
       />
       <Section>
         <DateField
           label="Go to date"
-          value={lastDay ?? today}
+          value={filter.lastDay ?? today}
           maxDay={today}
-          onChange={onChangeLastDay}
+          onChange={changeLastDay}
         />
       </Section>
     </PressGuardView>

@@ -63,15 +63,15 @@ export function SessionList({
   const pagedItems = useMemo(() => items.slice(0, itemCount), [items, itemCount]);
   const isFocused = useIsFocused();
 
-  function changeFilter(mode: SessionFilter['mode'], lastDay = today): void {
+  function changeFilter({ lastDay = today, ...otherFields }: SessionFilter): void {
     // Today sets no limit, so that the list follows midnight and shows future-dated sessions.
-    setFilter({ mode, lastDay: lastDay < today ? lastDay : undefined });
+    setFilter({ ...otherFields, lastDay: lastDay < today ? lastDay : undefined });
     setItemCount(PAGE_ITEM_COUNT);
   }
 
   useImperativeHandle(ref, () => ({
     showDay: (day) => {
-      changeFilter('all', day);
+      changeFilter({ mode: 'all', lastDay: day });
       listRef.current?.scrollToOffset({ offset: headerHeightRef.current, animated: false });
     },
   }));
@@ -98,12 +98,7 @@ export function SessionList({
           >
             {header}
           </View>
-          <SessionFilters
-            filter={filter}
-            today={today}
-            onChangeMode={(mode) => changeFilter(mode, filter.lastDay)}
-            onChangeLastDay={(lastDay) => changeFilter(filter.mode, lastDay)}
-          />
+          <SessionFilters filter={filter} today={today} onChange={changeFilter} />
         </>
       }
       ListEmptyComponent={<NoMatchingSessions {...filter} />}

@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
-import type { ActiveSession } from '../../domain/session/active-session';
 import { canExtendPhase, EXTENSION_MIN, type SessionAction } from '../../domain/session/command';
-import { isBreak, type Phase } from '../../domain/session/timeline';
+import { isBreak } from '../../domain/session/timeline';
 import { Button } from '../../ui/inputs/button';
 import { useFontScale } from '../../ui/theme/text';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { MixerButton } from '../sound/mixer-button';
+import type { PhaseProps } from './use-progress';
 
-interface SessionControlsProps {
-  session: ActiveSession;
-  phase: Phase;
+interface SessionControlsProps extends PhaseProps {
   onAction: (action: SessionAction) => void;
   onEnd: () => void;
 }

@@ -5,7 +5,6 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { buildBreathLoop } from '../../domain/breath/breath-steps';
 import type { BreathPattern } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
-import type { Phase } from '../../domain/session/timeline';
 import { HOUR_MS } from '../../domain/time/units';
 import { Bloom } from '../../ui/figures/bloom';
 import { Dial } from '../../ui/figures/dial';
@@ -13,7 +12,7 @@ import { getDialFontSize } from '../../ui/figures/dial-geometry';
 import { useLayout } from '../../ui/layout/use-layout';
 import { getBloomFullness } from './bloom-fullness';
 import { SessionTime } from './session-time';
-import { useAnimatedElapsedMs } from './use-progress';
+import { useAnimatedElapsedMs, type PhaseProps } from './use-progress';
 
 const MIN_FIGURE_SIZE = 64;
 const MAX_FIGURE_SIZE = 480;
@@ -22,13 +21,8 @@ const MAX_FIGURE_SIZE = 480;
 const ONE_PANE_RATIOS = { width: 0.86, height: 0.45 };
 const TWO_PANE_RATIOS = { width: 0.38, height: 0.8 };
 
-interface SessionFigureProps {
-  session: ActiveSession;
-  phase: Phase;
-}
-
 /** The dial or the bloom. It shrinks to the height that banners and large text leave. */
-export function SessionFigure({ session, phase }: SessionFigureProps): ReactElement {
+export function SessionFigure({ session, phase }: PhaseProps): ReactElement {
   const { preset } = session;
   const { width, height } = useWindowDimensions();
   const ratios = useLayout().isLandscapePhone ? TWO_PANE_RATIOS : ONE_PANE_RATIOS;
@@ -59,7 +53,7 @@ const FONT_TO_RING_RATIO = { withHours: 0.2, withoutHours: 0.28 };
 const MIN_DIAL_SIZE = 136;
 const RINGLESS_FONT_SIZE = 52;
 
-interface SessionDialProps extends SessionFigureProps {
+interface SessionDialProps extends PhaseProps {
   size: number;
 }
 

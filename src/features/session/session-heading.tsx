@@ -15,7 +15,7 @@ import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Text } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { SessionTime } from './session-time';
-import { useProgress } from './use-progress';
+import { useProgress, type PhaseProps } from './use-progress';
 
 function describePhase({ preset, kind }: ActiveSession, phase: Phase): string {
   if (kind === 'finalBreak') return 'This break is not logged';
@@ -25,12 +25,7 @@ function describePhase({ preset, kind }: ActiveSession, phase: Phase): string {
   return phase.end === 'open' ? 'Open-ended' : formatDuration(phase.durationMs / SECOND_MS);
 }
 
-interface SessionHeadingProps {
-  session: ActiveSession;
-  phase: Phase;
-}
-
-export function SessionHeading({ session, phase }: SessionHeadingProps): ReactElement {
+export function SessionHeading({ session, phase }: PhaseProps): ReactElement {
   const { preset } = session;
   if (preset.mode === 'breathe') return <BreathHeading session={session} pattern={preset} />;
   return (

@@ -90,6 +90,11 @@ export function useProgress<Value>(
   return useObservable(selection);
 }
 
+export interface PhaseProps {
+  session: ActiveSession;
+  phase: Phase;
+}
+
 export function usePhase(session: ActiveSession): Phase {
   return useProgress(session, ({ phase }) => phase, getMsUntilPhaseEnd);
 }

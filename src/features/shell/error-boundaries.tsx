@@ -1,8 +1,9 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { useIsFocused, type ErrorBoundaryProps } from 'expo-router';
 import { Component, useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { useApplication } from '../../application/react/hooks';
 import { Button } from '../../ui/inputs/button';
+import { PressGuardScope } from '../../ui/inputs/press-guard';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { goBack } from '../navigation/go-back';
@@ -60,12 +61,15 @@ class ErrorBoundary extends Component<BoundaryProps, BoundaryState> {
 }
 
 /** Wraps each route, so that the navigator stays mounted after a crash and can still go back. */
-export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactElement {
+export function RouteLayout({ children }: { children: ReactNode }): ReactElement {
   const { errorReporter } = useApplication();
   return (
-    <ErrorBoundary onError={(error) => errorReporter.reportError('screen', error)}>
-      {children}
-    </ErrorBoundary>
+    // A covered route stays mounted, so its controls reappear when it gains focus.
+    <PressGuardScope resetKey={useIsFocused()}>
+      <ErrorBoundary onError={(error) => errorReporter.reportError('screen', error)}>
+        {children}
+      </ErrorBoundary>
+    </PressGuardScope>
   );
 }
 

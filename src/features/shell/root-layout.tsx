@@ -9,7 +9,7 @@ import { useScreenBreadcrumbs } from '../analytics/use-screen-breadcrumbs';
 import { useOpenSessionOnLaunch } from '../session/use-open-session-on-launch';
 import { LoadFailedScreen } from '../storage/load-failed-screen';
 import { AppTheme } from './app-theme';
-import { RouteLayout } from './route-layout';
+import { RouteLayout } from './error-boundaries';
 
 // The splash screen stays until the stored theme and tab are known.
 void SplashScreen.preventAutoHideAsync();

@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useLayout } from '../../ui/layout/use-layout';
 import { ActiveSessionBar } from '../session/active-session-bar';
 import { DamageNotice } from '../storage/damage-notice';
-import { RouteLayout } from './route-layout';
+import { RouteLayout } from './error-boundaries';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {

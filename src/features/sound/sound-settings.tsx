@@ -54,7 +54,7 @@ export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
           range={VOLUME_RANGE}
           onCommit={changeBellVolume}
         />
-        {errorMessage !== undefined && <FieldError message={errorMessage} />}
+        <FieldError message={errorMessage} />
       </SectionItem>
       <SwitchRow
         label="Breath tones"

@@ -25,22 +25,22 @@ import {
 } from './stem-options';
 import type { MixEditor } from './use-mix-editor';
 
+const STEM_TEXTS: Record<StemName, { label: string; detail: string }> = {
+  ambience: { label: 'Ambience', detail: 'Rain, surf, thunder, wind or noise' },
+  beat: { label: 'Beat', detail: 'A binaural beat or a drone' },
+  accent: { label: 'Accent', detail: 'An occasional bowl or chime' },
+};
+
 interface StemSectionProps {
   editor: MixEditor;
   stemName: StemName;
-  label: string;
-  detail: string;
   /** The stem's own rows, shown above its volume while it is on. */
   children: ReactNode;
 }
 
-function StemSection({
-  editor: { mix, changeMix, previewChange },
-  stemName,
-  label,
-  detail,
-  children,
-}: StemSectionProps): ReactElement {
+function StemSection({ editor, stemName, children }: StemSectionProps): ReactElement {
+  const { mix, changeMix, previewChange } = editor;
+  const { label, detail } = STEM_TEXTS[stemName];
   const isOn = mix[stemName].kind !== 'off';
   return (
     <Section>
@@ -71,12 +71,7 @@ function StemSection({
 export function AmbienceSection({ editor }: { editor: MixEditor }): ReactElement {
   const { mix, changeMix } = editor;
   return (
-    <StemSection
-      editor={editor}
-      stemName="ambience"
-      label="Ambience"
-      detail="Rain, surf, thunder, wind or noise"
-    >
+    <StemSection editor={editor} stemName="ambience">
       <PickerRow
         label="Sound"
         options={AMBIENCE_OPTIONS}
@@ -96,7 +91,7 @@ export function BeatSection({ editor }: { editor: MixEditor }): ReactElement {
   }
 
   return (
-    <StemSection editor={editor} stemName="beat" label="Beat" detail="A binaural beat or a drone">
+    <StemSection editor={editor} stemName="beat">
       <SectionItem>
         <SegmentedControl
           label="Beat type"
@@ -143,12 +138,7 @@ export function BeatSection({ editor }: { editor: MixEditor }): ReactElement {
 export function AccentSection({ editor }: { editor: MixEditor }): ReactElement {
   const { mix, changeMix } = editor;
   return (
-    <StemSection
-      editor={editor}
-      stemName="accent"
-      label="Accent"
-      detail="An occasional bowl or chime"
-    >
+    <StemSection editor={editor} stemName="accent">
       <SectionItem>
         <SegmentedControl
           label="Accent type"

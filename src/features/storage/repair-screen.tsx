@@ -9,7 +9,7 @@ import { Banner } from '../../ui/layout/banner';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { Text } from '../../ui/theme/text';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { HistoryLoadStatus } from '../history/history-load-status';
+import { HistoryLoadScreen } from '../history/history-load-status';
 import { goBack } from '../navigation/go-back';
 import { StackScreen } from '../navigation/stack-screen';
 
@@ -18,13 +18,7 @@ const TITLE = 'Repair';
 export function RepairScreen(): ReactElement {
   const isCorrupt = useObservable(useApplication().storage.isCorrupt);
   const sessions = useSessions();
-  if (!sessions) {
-    return (
-      <StackScreen title={TITLE}>
-        <HistoryLoadStatus />
-      </StackScreen>
-    );
-  }
+  if (!sessions) return <HistoryLoadScreen title={TITLE} />;
   return isCorrupt ? <RepairSteps sessionCount={sessions.length} /> : <RepairResult />;
 }
 

@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { DataLossPanel } from './data-loss-dialog';
+import { DataLossPanel } from './data-loss-panel';
 
 const WARNING =
   'Your badges, presets, mixes and settings will be deleted from this device. Only a ' +

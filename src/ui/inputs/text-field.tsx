@@ -19,11 +19,7 @@ export function TextField({ hint, ...inputProps }: TextFieldProps): ReactElement
         {label}
       </Text>
       <Input {...inputProps} />
-      {error !== undefined && (
-        <View style={styles.inset}>
-          <FieldError message={error} />
-        </View>
-      )}
+      <FieldError message={error} style={styles.inset} />
       {error === undefined && hint !== undefined && (
         <Text variant="caption" style={styles.inset}>
           {hint}

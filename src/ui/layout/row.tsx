@@ -45,11 +45,7 @@ export function Row({
         </View>
         {Boolean(children) && <View style={styles.control}>{children}</View>}
       </View>
-      {error !== undefined && (
-        <View style={styles.error}>
-          <FieldError message={error} />
-        </View>
-      )}
+      <FieldError message={error} style={styles.error} />
     </PressGuardView>
   );
 }

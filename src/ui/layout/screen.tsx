@@ -8,7 +8,7 @@ import { SIZES, SPACING } from '../theme/tokens';
 import { Banner } from './banner';
 import { ScreenHeader } from './screen-header';
 import { ScrollArea } from './scroll-area';
-import { useIsKeyboardVisible, useLayout } from './use-layout';
+import { useLayout, useShouldHideButtons } from './use-layout';
 
 // The form beside a figure has a fixed height, so that adding a row does not shift it.
 const MAX_FORM_PANE_HEIGHT = 780;
@@ -103,9 +103,7 @@ export function Screen({
 }
 
 function Footer({ children }: { children: ReactNode }): ReactElement {
-  const { isLandscapePhone } = useLayout();
-  // A phone in landscape has no room for a field between the header, the footer and the keyboard.
-  const isHidden = useIsKeyboardVisible() && isLandscapePhone;
+  const isHidden = useShouldHideButtons();
   return (
     <PressGuardView style={[styles.footer, styles.formColumn, isHidden && styles.hidden]}>
       {children}

@@ -32,6 +32,8 @@ function subscribeToKeyboard(listener: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+/** A phone in landscape has no room for a field between pinned buttons and the keyboard. */
+export function useShouldHideButtons(): boolean {
+  const { isLandscapePhone } = useLayout();
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible()) && isLandscapePhone;
 }

@@ -7,7 +7,7 @@ import { HoldButton, type HoldButtonProps } from '../inputs/hold-button';
 import { PressGuardView } from '../inputs/press-guard';
 import { Banner } from '../layout/banner';
 import { ScrollArea } from '../layout/scroll-area';
-import { useIsKeyboardVisible, useLayout } from '../layout/use-layout';
+import { useLayout, useShouldHideButtons } from '../layout/use-layout';
 import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -98,8 +98,7 @@ function DialogButtons({
   onClose,
 }: Pick<DialogPanelProps, 'actions' | 'holdAction' | 'closeLabel' | 'onClose'>): ReactElement {
   const { isLandscapePhone } = useLayout();
-  // A phone in landscape has no room for a field between the buttons and the keyboard.
-  const isHidden = useIsKeyboardVisible() && isLandscapePhone;
+  const isHidden = useShouldHideButtons();
   const buttonStyle = isLandscapePhone && styles.rowButton;
   return (
     <View style={[styles.buttons, isLandscapePhone && styles.buttonRow, isHidden && styles.hidden]}>

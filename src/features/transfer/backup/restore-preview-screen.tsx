@@ -19,9 +19,10 @@ import { SwitchRow } from '../../../ui/inputs/switch-row';
 import { Banner } from '../../../ui/layout/banner';
 import { RowNote, ValueRow } from '../../../ui/layout/row';
 import { Section } from '../../../ui/layout/section';
+import { Overlay } from '../../../ui/overlays/overlay';
 import { Text } from '../../../ui/theme/text';
 import { StackScreen } from '../../navigation/stack-screen';
-import { DataLossDialog } from '../data-loss-dialog';
+import { DataLossPanel } from '../data-loss-panel';
 import { useTransferAction } from '../use-transfer-action';
 import {
   describeBackup,
@@ -127,15 +128,16 @@ export function RestorePreviewScreen({
         )}
       </Section>
       {sessionChanges.length > 0 && <SessionChangesSection changes={sessionChanges} />}
-      <DataLossDialog
-        isOpen={isWarningOpen}
-        title="Replace all data?"
-        message={describeReplacement(plan)}
-        lostSessionCount={plan.sessions.removedCount}
-        confirmLabel="Hold to replace"
-        onConfirm={runRestore}
-        onClose={() => setIsWarningOpen(false)}
-      />
+      <Overlay isOpen={isWarningOpen} onClose={() => setIsWarningOpen(false)}>
+        <DataLossPanel
+          title="Replace all data?"
+          message={describeReplacement(plan)}
+          lostSessionCount={plan.sessions.removedCount}
+          confirmLabel="Hold to replace"
+          onConfirm={runRestore}
+          onClose={() => setIsWarningOpen(false)}
+        />
+      </Overlay>
     </StackScreen>
   );
 }

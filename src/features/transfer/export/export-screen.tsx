@@ -24,7 +24,7 @@ import { EmptyState } from '../../../ui/layout/empty-state';
 import { Section } from '../../../ui/layout/section';
 import { useAnnouncement } from '../../../ui/layout/use-announcement';
 import { Text } from '../../../ui/theme/text';
-import { HistoryLoadStatus } from '../../history/history-load-status';
+import { HistoryLoadScreen } from '../../history/history-load-status';
 import { StackScreen } from '../../navigation/stack-screen';
 import { DeliveryButtons } from '../delivery-buttons';
 import { useTransferAction } from '../use-transfer-action';
@@ -39,18 +39,15 @@ const FORMAT_OPTIONS: Option<ExportFormat>[] = [
 
 export function ExportScreen(): ReactElement {
   const sessions = useSessions();
-  if (sessions && sessions.length > 0) return <ExportForm sessions={sessions} />;
+  if (!sessions) return <HistoryLoadScreen title={TITLE} />;
+  if (sessions.length > 0) return <ExportForm sessions={sessions} />;
   return (
     <StackScreen title={TITLE}>
-      {sessions ? (
-        <EmptyState
-          icon="export"
-          title="No sessions yet"
-          message="Finish a session, and you can export it here."
-        />
-      ) : (
-        <HistoryLoadStatus />
-      )}
+      <EmptyState
+        icon="export"
+        title="No sessions yet"
+        message="Finish a session, and you can export it here."
+      />
     </StackScreen>
   );
 }

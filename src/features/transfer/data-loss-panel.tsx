@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { formatCount } from '../../domain/text/format-text';
 import { DialogPanel } from '../../ui/overlays/dialog';
-import { Overlay } from '../../ui/overlays/overlay';
 
 interface DataLossPanelProps {
   title: string;
@@ -29,19 +28,7 @@ function describeLoss(sessionCount: number | undefined, hasDamage: boolean): str
   return `You will lose ${losses.length > 0 ? losses.join(', and ') : 'no sessions'}.`;
 }
 
-/** Confirms an action that only a backup can undo. */
-export function DataLossDialog({
-  isOpen,
-  ...panelProps
-}: DataLossPanelProps & { isOpen: boolean }): ReactElement {
-  return (
-    <Overlay isOpen={isOpen} onClose={panelProps.onClose}>
-      <DataLossPanel {...panelProps} />
-    </Overlay>
-  );
-}
-
-/** The content of the dialog, for a caller that changes panels inside one `Overlay`. */
+/** The content of an `Overlay` that confirms an action that only a backup can undo. */
 export function DataLossPanel({
   message,
   lostSessionCount,
