@@ -38,13 +38,13 @@ async function startBackend(response: MockResponse | 'closed') {
 }
 
 describe.each<[string, MockResponse | 'closed']>([
-  ['refuses connections', 'closed'],
-  ['never answers', 'timeout'],
-  ['answers with an empty body', { status: 200 }],
-  ['answers with null', { status: 200, body: null }],
-  ['answers with invalid values', { status: 200, body: INVALID_BODY }],
-  ['answers "verified" with HTTP 500', { status: 500, body: { result: 'verified' } }],
-  ['answers "revoked" with HTTP 429', { status: 429, body: { result: 'revoked' } }],
+  ['rejects connections', 'closed'],
+  ['never responds', 'timeout'],
+  ['responds with an empty body', { status: 200 }],
+  ['responds with null', { status: 200, body: null }],
+  ['responds with invalid values', { status: 200, body: INVALID_BODY }],
+  ['responds with "verified" and HTTP 500', { status: 500, body: { result: 'verified' } }],
+  ['responds with "revoked" and HTTP 429', { status: 429, body: { result: 'revoked' } }],
 ])('a backend that %s', (_description, response) => {
   let phone: ReturnType<typeof createConnectedPhone>;
   let backendUrl: string;

@@ -108,7 +108,7 @@ describe('with 49,999 stored sessions', () => {
     await expect(importText(application, ONE_ROW_CSV)).resolves.toBe(1);
   });
 
-  test('two more are refused', async () => {
+  test('two more are rejected', async () => {
     const application = await launchBelowLimit();
 
     await expect(previewImport(application, TWO_ROW_CSV)).rejects.toThrow('50,001 sessions');
