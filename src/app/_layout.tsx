@@ -1,2 +1,2 @@
-export { RootCrashScreen as ErrorBoundary } from '../features/shell/error-boundaries';
+export { RootCrashScreen as ErrorBoundary } from '../features/shell/route-layout';
 export { RootLayout as default } from '../features/shell/root-layout';

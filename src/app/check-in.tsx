@@ -1,1 +1,1 @@
-export { PreCheckInScreen as default } from '../features/session/pre-check-in-screen';
+export { PreCheckInScreen as default } from '../features/session/check-in';

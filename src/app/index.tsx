@@ -1,1 +1,1 @@
-export { LastModeRedirect as default } from '../features/shell/last-mode-redirect';
+export { LastModeRedirect as default } from '../features/shell/root-layout';

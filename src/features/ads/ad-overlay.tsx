@@ -1,20 +1,23 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { VisibleAd } from '../../application/ads/ad-player';
+import { openAdLink, sendAdReport, type VisibleAd } from '../../application/ads/ad-player';
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock } from '../../application/react/system';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
+import { Banner } from '../../ui/layout/banner';
 import { EmptyState } from '../../ui/layout/empty-state';
+import { ProgressIndicator } from '../../ui/layout/progress-indicator';
+import { LinkRow } from '../../ui/layout/row';
 import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Overlay } from '../../ui/overlays/overlay';
 import { Text } from '../../ui/theme/text';
-import { SIZES, SPACING } from '../../ui/theme/tokens';
-import { AdContent } from './ad-content';
-import { AdReportForm } from './ad-report-form';
+import { PALETTES, RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
+import { useAsyncAction } from '../feedback/use-async-action';
 
 const CLOSE_DELAY_SEC = { interstitial: 5, rewarded: 0 };
 
@@ -111,7 +114,103 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   );
 }
 
+const VIDEO_HEIGHT_RATIO = 0.42;
+
+const PROGRESS_LABELS = {
+  interstitial: 'Ads keep this app free',
+  rewarded: 'Watch to the end for 24 hours without ads',
+};
+
+function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
+  const { ad, placement, playback } = visibleAd;
+  const { linkUrl } = ad;
+  const application = useApplication();
+  const progress = useObservable(visibleAd.progress);
+  const { height } = useWindowDimensions();
+  const { runAction, errorMessage } = useAsyncAction('ads', 'The link could not be opened.');
+  return (
+    <>
+      <View>
+        <View style={[styles.video, { height: height * VIDEO_HEIGHT_RATIO }]}>
+          <playback.Video />
+        </View>
+        <ProgressIndicator
+          label={progress > 0 ? PROGRESS_LABELS[placement] : 'Loading the video'}
+          fraction={progress}
+        />
+      </View>
+      <View>
+        <Text variant="label" isCentered>
+          {ad.advertiser}
+        </Text>
+        <Text tone="secondaryText" isCentered>
+          {ad.title}
+        </Text>
+      </View>
+      {linkUrl !== undefined && (
+        <Button
+          variant="plain"
+          label="Learn more"
+          onPress={() => runAction(() => openAdLink(application, linkUrl))}
+        />
+      )}
+      {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+    </>
+  );
+}
+
+const REASON_OPTIONS = [
+  { reason: 'inappropriate', label: 'It is inappropriate' },
+  { reason: 'misleading', label: 'It is misleading' },
+  { reason: 'broken', label: 'It does not play properly' },
+  { reason: 'other', label: 'Something else' },
+] as const;
+
+const FAILURE_ADVICE = 'Check your connection and try again.';
+
+interface AdReportFormProps {
+  adId: string;
+  onSent: () => void;
+}
+
+function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement {
+  const application = useApplication();
+  const { runAction, isBusy, errorMessage } = useAsyncAction(
+    'ads',
+    'The report was not sent.',
+    FAILURE_ADVICE,
+  );
+  return (
+    <>
+      <Section
+        title="What is wrong with this ad?"
+        footnote="Choose a reason to send an anonymous report."
+      >
+        {REASON_OPTIONS.map(({ reason, label }) => (
+          <LinkRow
+            key={reason}
+            label={label}
+            tone="accent"
+            hasChevron={false}
+            isDisabled={isBusy}
+            onPress={() =>
+              runAction(() => sendAdReport(application, { adId, reason }).then(onSent))
+            }
+          />
+        ))}
+      </Section>
+      {isBusy && <ProgressIndicator label="Sending your report" />}
+      {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   closeArea: { flex: 1, justifyContent: 'center', minHeight: SIZES.mainButton },
+  video: {
+    borderRadius: RADIUS.surface,
+    overflow: 'hidden',
+    backgroundColor: PALETTES.black.background,
+  },
 });

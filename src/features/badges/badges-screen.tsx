@@ -12,10 +12,9 @@ import { Sheet } from '../../ui/overlays/sheet';
 import { Text, useFontScale } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useHistoryStats } from '../history/history-hooks';
-import { HistoryLoadStatus } from '../history/history-load-status';
+import { HistoryLoadStatus } from '../history/history-states';
 import { StackScreen } from '../navigation/stack-screen';
-import { Medallion } from './medallion';
-import { useBadgeCopy } from './use-badge-copy';
+import { Medallion, useBadgeCopy } from './badge-parts';
 
 const SECTIONS: { title: string; metrics: BadgeMetric[] }[] = [
   { title: 'Total hours', metrics: ['hours'] },

@@ -6,16 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import type { HistoryStats } from '../../application/history/history-stats';
 import { useApplication, useObservable } from '../../application/react/hooks';
 import type { DayIndex } from '../../domain/history/local-day';
+import type { Session } from '../../domain/session/session';
+import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Screen } from '../../ui/layout/screen';
 import { ScrollArea } from '../../ui/layout/scroll-area';
+import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { useLayout } from '../../ui/layout/use-layout';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { NoSessions } from './empty-states';
-import { useHistoryStats, useToday } from './history-hooks';
-import { HistoryLoadStatus } from './history-load-status';
+import { useHistoryStats, useSessionName, useToday } from './history-hooks';
 import { HistoryOverview } from './history-overview';
-import { SessionChangeBar } from './session-change-bar';
+import { HistoryLoadStatus, NoSessions } from './history-states';
 import { SessionList, type SessionListHandle } from './session-list';
 
 export function HistoryScreen(): ReactElement {
@@ -138,7 +142,41 @@ function LoadedHistory({ stats, listRef, onDelete }: LoadedHistoryProps): ReactE
   );
 }
 
+interface SessionChangeBarProps {
+  change: 'Added' | 'Deleted';
+  session: Session;
+  onUndo?: () => unknown;
+  onDismiss: () => void;
+}
+
+/** Confirms a change to a row, which a filter or the scroll position can hide. */
+function SessionChangeBar({
+  change,
+  session,
+  onUndo,
+  onDismiss,
+}: SessionChangeBarProps): ReactElement {
+  const theme = useTheme();
+  const { name, startText } = useSessionName(session);
+  const title = `${change} ${name}`;
+  useAnnouncement(`${title}. ${startText}.${onUndo ? ' Undo is below the list.' : ''}`);
+  return (
+    <View style={[styles.bar, { backgroundColor: theme.fill }]}>
+      <View accessible style={styles.message}>
+        <Text variant="secondary" tone="text">
+          {title}
+        </Text>
+        <Text variant="caption">{startText}</Text>
+      </View>
+      {onUndo && <Button variant="plain" label="Undo" onPress={onUndo} />}
+      <IconButton icon="close" label="Dismiss" size="small" onPress={onDismiss} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.surface },
+  message: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
 });

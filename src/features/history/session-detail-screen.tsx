@@ -25,7 +25,7 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
-import { HistoryLoadScreen } from './history-load-status';
+import { HistoryLoadScreen } from './history-states';
 import { SessionEditFields } from './session-edit-fields';
 
 export function SessionDetailScreen(): ReactElement {

@@ -5,7 +5,7 @@ import type { DayIndex } from '../../domain/history/local-day';
 import type { SessionFilter } from '../../domain/history/session-list';
 import { MODE_OPTIONS } from '../../domain/session/session';
 import { Button } from '../../ui/inputs/button';
-import type { Option } from '../../ui/inputs/option';
+import type { Option } from '../../ui/inputs/option-list';
 import { PressGuardView } from '../../ui/inputs/press-guard';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { Section } from '../../ui/layout/section';

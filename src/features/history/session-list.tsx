@@ -24,7 +24,7 @@ import { formatTotalDuration } from '../../domain/time/format-duration';
 import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
-import { NoMatchingSessions } from './empty-states';
+import { NoMatchingSessions } from './history-states';
 import { SessionFilters } from './session-filters';
 import { SessionRow } from './session-row';
 

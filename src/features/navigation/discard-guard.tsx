@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { Dialog } from '../../ui/overlays/dialog';
-import { goBack } from './go-back';
+import { goBack } from './stack-screen';
 
 interface DiscardGuardProps {
   hasChanges: boolean;

@@ -13,7 +13,7 @@ import {
 import { convertBreatheLength, type LengthUnit } from '../../domain/presets/preset-changes';
 import { MIN_LOGGED_SEC } from '../../domain/session/progress';
 import { SECOND_MS } from '../../domain/time/units';
-import type { Option } from '../../ui/inputs/option';
+import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedRow } from '../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { RowNote } from '../../ui/layout/row';

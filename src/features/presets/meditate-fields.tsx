@@ -8,7 +8,7 @@ import {
   type MeditatePreset,
 } from '../../domain/presets/preset';
 import type { BellChoice } from '../../domain/sound/bell';
-import type { Option } from '../../ui/inputs/option';
+import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { Section } from '../../ui/layout/section';
 import { BellPickerRow } from '../sound/picker-rows';

@@ -10,7 +10,7 @@ import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Dialog } from '../../ui/overlays/dialog';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { PurchaseSheet } from '../purchases/purchase-sheet';
+import { PurchaseSheet } from '../purchases/lifetime-offer';
 
 interface NewPresetButtonProps extends Omit<ButtonProps, 'onPress'> {
   mode: Mode;

@@ -13,8 +13,8 @@ import { LinkRow, Row } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { useModeParam } from '../navigation/route-hooks';
 import { StackScreen } from '../navigation/stack-screen';
-import { useModeParam } from '../navigation/use-mode-param';
 import { NewPresetButton } from './preset-buttons';
 
 export function PresetsScreen(): ReactElement {

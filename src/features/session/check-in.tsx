@@ -1,18 +1,21 @@
-import { useIsFocused, useNavigation } from 'expo-router';
+import { Redirect, useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApplication, useObservable } from '../../application/react/hooks';
+import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { useClock, useHasScreenReader } from '../../application/react/system';
+import { startSetup } from '../../application/session/start-session';
 import { CLARITY_RANGE } from '../../domain/session/session';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Slider } from '../../ui/inputs/slider';
 import { Text } from '../../ui/theme/text';
+import { AccentProvider } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { useModeParam } from '../navigation/route-hooks';
 import { CenteredScreen } from './centered-screen';
 
 const AUTO_SKIP_SEC = 10;
@@ -130,6 +133,24 @@ export function CheckIn({
         Skips by itself after {AUTO_SKIP_SEC} seconds
       </Text>
     </CenteredScreen>
+  );
+}
+
+export function PreCheckInScreen(): ReactElement {
+  const application = useApplication();
+  const activeSession = useValue('activeSession');
+  const mode = useModeParam();
+
+  if (activeSession) return <Redirect href="/session" />;
+  return (
+    <AccentProvider name={mode}>
+      <CheckIn
+        title="Before you begin"
+        // Someone who presses Start and locks the phone at once expects the timer to be running.
+        shouldSkipInBackground
+        onSubmit={(preClarity) => startSetup(application, mode, { preClarity })}
+      />
+    </AccentProvider>
   );
 }
 

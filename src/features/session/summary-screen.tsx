@@ -21,9 +21,9 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
-import { NewBadges } from '../badges/new-badges';
+import { NewBadges } from '../badges/badge-parts';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/stack-screen';
 import { CenteredColumn } from './centered-screen';
 
 const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {

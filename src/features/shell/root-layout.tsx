@@ -1,15 +1,15 @@
-import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { Redirect, router, SplashScreen, Stack, usePathname } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { getScreenBreadcrumb } from '../../application/analytics/breadcrumbs';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
+import { hasSessionOrSummary } from '../../application/session/session-summary';
 import { PressGuardRoot } from '../../ui/inputs/press-guard';
 import { AdOverlay } from '../ads/ad-overlay';
-import { useScreenBreadcrumbs } from '../analytics/use-screen-breadcrumbs';
-import { useOpenSessionOnLaunch } from '../session/use-open-session-on-launch';
-import { LoadFailedScreen } from '../storage/load-failed-screen';
+import { LoadFailedScreen } from '../storage/load-errors';
 import { AppTheme } from './app-theme';
-import { RouteLayout } from './error-boundaries';
+import { RouteLayout } from './route-layout';
 
 // The splash screen stays until the stored theme and tab are known.
 void SplashScreen.preventAutoHideAsync();
@@ -50,4 +50,36 @@ function RootStack(): ReactElement {
       <AdOverlay />
     </AppTheme>
   );
+}
+
+export function LastModeRedirect(): ReactElement {
+  const lastMode = useValue('lastMode');
+  return <Redirect href={`/${lastMode}`} />;
+}
+
+/** Opens an unfinished session when the initial route is the last-used mode. */
+function useOpenSessionOnLaunch(): void {
+  const application = useApplication();
+  const pathname = usePathname();
+  const isLaunchingRef = useRef(true);
+
+  useEffect(() => {
+    // The index route has not redirected yet.
+    if (!isLaunchingRef.current || pathname === '/') return;
+    isLaunchingRef.current = false;
+    if (pathname !== `/${application.storage.getValue('lastMode')}`) return;
+    void hasSessionOrSummary(application).then((hasSession) => {
+      if (hasSession) router.navigate('/session');
+    });
+  }, [application, pathname]);
+}
+
+function useScreenBreadcrumbs(): void {
+  const { breadcrumbs } = useApplication();
+  const pathname = usePathname();
+
+  useEffect(() => {
+    // The index route only redirects.
+    if (pathname !== '/') breadcrumbs.addBreadcrumb(getScreenBreadcrumb(pathname));
+  }, [breadcrumbs, pathname]);
 }

@@ -1,13 +1,18 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MODE_LABELS, MODES } from '../../domain/session/session';
+import { Touchable } from '../../ui/inputs/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
+import { Icon } from '../../ui/theme/icon';
+import { Text } from '../../ui/theme/text';
+import { AccentProvider, useTheme } from '../../ui/theme/theme';
+import { RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
 import { ActiveSessionBar } from '../session/active-session-bar';
-import { DamageNotice } from '../storage/damage-notice';
-import { RouteLayout } from './error-boundaries';
-import { TabBar } from './tab-bar';
+import { DamageNotice } from '../storage/load-errors';
+import { RouteLayout } from './route-layout';
 
 export function TabsLayout(): ReactElement {
   const { hasSideRail } = useLayout();
@@ -44,7 +49,94 @@ export function TabsLayout(): ReactElement {
   );
 }
 
+const RAIL_WIDTH = 88;
+// Five labels share the width of a phone. iOS shows a larger one on a long press.
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+const TABS = [
+  ...MODES.map((mode) => ({ name: mode, label: MODE_LABELS[mode], accent: mode })),
+  { name: 'history', label: 'History', accent: 'breathe' },
+  { name: 'settings', label: 'Settings', accent: 'breathe' },
+] as const;
+
+interface TabBarProps {
+  isRail: boolean;
+  selectedName: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+function TabBar(props: TabBarProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      // VoiceOver names tabs only inside a native view of role `tabbar`, which Android rejects.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
+      style={[
+        props.isRail ? [styles.rail, { paddingTop: insets.top }] : styles.bar,
+        { paddingLeft: insets.left, paddingBottom: insets.bottom, borderColor: theme.border },
+      ]}
+    >
+      {TABS.map((tab) => (
+        <AccentProvider key={tab.name} name={tab.accent}>
+          <Tab tab={tab} {...props} />
+        </AccentProvider>
+      ))}
+    </View>
+  );
+}
+
+function Tab({
+  tab,
+  isRail,
+  selectedName,
+  onSelect,
+}: TabBarProps & { tab: (typeof TABS)[number] }): ReactElement {
+  const theme = useTheme();
+  const isSelected = tab.name === selectedName;
+  const tone = isSelected ? 'accent' : 'secondaryText';
+  return (
+    <Touchable
+      label={tab.label}
+      accessibilityRole="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
+      onPress={() => onSelect(tab.name)}
+      style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
+    >
+      <View style={[styles.indicator, isSelected && { backgroundColor: theme.accentTint }]}>
+        <Icon name={tab.name} size={22} tone={tone} />
+      </View>
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   railLayout: { flexDirection: 'row-reverse' },
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  rail: { justifyContent: 'center', borderRightWidth: StyleSheet.hairlineWidth },
+  tab: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: SIZES.mainButton + SPACING.xs,
+  },
+  barTab: { flex: 1 },
+  railTab: { flexShrink: 1, width: RAIL_WIDTH, height: 76 },
+  indicator: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
 });

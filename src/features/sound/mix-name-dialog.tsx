@@ -10,7 +10,7 @@ import { TextField } from '../../ui/inputs/text-field';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { PurchaseSheet } from '../purchases/purchase-sheet';
+import { PurchaseSheet } from '../purchases/lifetime-offer';
 
 interface MixNamePanelProps {
   title: string;

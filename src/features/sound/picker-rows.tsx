@@ -4,7 +4,7 @@ import { useApplication, useRecords } from '../../application/react/hooks';
 import { ringBell } from '../../application/sound/sound-actions';
 import { BELL_LABELS, bellChoiceSchema, type BellChoice } from '../../domain/sound/bell';
 import { sortMixes } from '../../domain/sound/mix-list';
-import type { ChoiceProps } from '../../ui/inputs/option';
+import type { ChoiceProps } from '../../ui/inputs/option-list';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import type { RowProps } from '../../ui/layout/row';
 import { useAsyncAction } from '../feedback/use-async-action';

@@ -5,9 +5,9 @@ import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../../domain/settings/s
 import { SILENCE_LABEL } from '../../domain/sound/mix-list';
 import { VOLUME_RANGE } from '../../domain/sound/mix-recipe';
 import { getBreathToneVolume } from '../../domain/sound/session-sound';
-import { FieldError } from '../../ui/inputs/field-error';
 import { Slider } from '../../ui/inputs/slider';
 import { SwitchRow } from '../../ui/inputs/switch-row';
+import { FieldError } from '../../ui/inputs/text-field';
 import { Section, SectionItem } from '../../ui/layout/section';
 import { BellPickerRow, MixPickerRow, useBellPreview } from './picker-rows';
 

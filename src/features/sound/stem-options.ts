@@ -1,5 +1,5 @@
 import { SOLFEGGIO_FREQUENCIES_HZ, STEM_DEFAULTS, type Mix } from '../../domain/sound/mix-recipe';
-import type { Option } from '../../ui/inputs/option';
+import type { Option } from '../../ui/inputs/option-list';
 
 export const BEAT_OPTIONS: Option<Mix['beat']['kind']>[] = [
   { value: 'binaural', label: 'Binaural' },

@@ -9,9 +9,8 @@ import { Banner } from '../../ui/layout/banner';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { Text } from '../../ui/theme/text';
 import { useAsyncAction } from '../feedback/use-async-action';
-import { HistoryLoadScreen } from '../history/history-load-status';
-import { goBack } from '../navigation/go-back';
-import { StackScreen } from '../navigation/stack-screen';
+import { HistoryLoadScreen } from '../history/history-states';
+import { goBack, StackScreen } from '../navigation/stack-screen';
 
 const TITLE = 'Repair';
 

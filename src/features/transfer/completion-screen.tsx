@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
-import { goBack } from '../navigation/go-back';
-import { StackScreen } from '../navigation/stack-screen';
+import { goBack, StackScreen } from '../navigation/stack-screen';
 
 interface CompletionScreenProps {
   title: string;

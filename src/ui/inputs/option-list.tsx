@@ -4,9 +4,23 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Row } from '../layout/row';
 import { Section } from '../layout/section';
 import { Icon } from '../theme/icon';
-import type { ChoiceProps, Option } from './option';
 import { PressGuardView } from './press-guard';
 import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** A second line, shown only in an `OptionList`. */
+  detail?: string;
+}
+
+/** The props of each control that selects one of several options. */
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
 
 interface RadioOptionsProps<Value> extends Omit<ChoiceProps<Value>, 'label'> {
   optionStyle?: StyleProp<ViewStyle>;

@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { LinkRow, type RowProps } from '../layout/row';
 import { Sheet } from '../overlays/sheet';
 import { Button } from './button';
-import type { ChoiceProps } from './option';
-import { OptionList } from './option-list';
+import { OptionList, type ChoiceProps } from './option-list';
 
 interface PickerRowProps<Value> extends RowProps, ChoiceProps<Value> {
   /** Keeps the sheet open until Done, so that the user can try several options. */

@@ -5,8 +5,7 @@ import { Row } from '../layout/row';
 import { Text, useFontScale } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SIZES, SPACING } from '../theme/tokens';
-import type { ChoiceProps } from './option';
-import { RadioOptions } from './option-list';
+import { RadioOptions, type ChoiceProps } from './option-list';
 import { PressGuardView } from './press-guard';
 
 // The track and the selected segment are drawn smaller than the touch target.

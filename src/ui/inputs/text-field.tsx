@@ -1,10 +1,15 @@
-import { useState, type ComponentPropsWithRef, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import {
+  useState,
+  type ComponentProps,
+  type ComponentPropsWithRef,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, TextInput, View, type TextStyle } from 'react-native';
 
+import { useAnnouncement } from '../layout/use-announcement';
 import { MAX_FONT_SCALE, Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../theme/tokens';
-import { FieldError } from './field-error';
 
 interface TextFieldProps extends InputProps {
   /** Shown under the field while it has no error. */
@@ -56,6 +61,25 @@ export function Input({ label, error, style, ...inputProps }: InputProps): React
       ]}
       {...inputProps}
     />
+  );
+}
+
+export function PasswordField(props: ComponentProps<typeof TextField>): ReactElement {
+  return <TextField secureTextEntry autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
+interface FieldErrorProps {
+  message: string | undefined;
+  style?: TextStyle;
+}
+
+export function FieldError({ message, style }: FieldErrorProps): ReactElement | null {
+  useAnnouncement(message);
+  if (message === undefined) return null;
+  return (
+    <Text variant="caption" tone="danger" accessibilityRole="alert" style={style}>
+      {message}
+    </Text>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FieldError } from '../inputs/field-error';
 import { PressGuardView } from '../inputs/press-guard';
+import { FieldError } from '../inputs/text-field';
 import { Touchable } from '../inputs/touchable';
 import { Icon, type IconName } from '../theme/icon';
 import { Text, useFontScale, type Tone } from '../theme/text';

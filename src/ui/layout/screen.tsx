@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '../inputs/icon-button';
 import { PressGuardView } from '../inputs/press-guard';
+import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
 import { Banner } from './banner';
-import { ScreenHeader } from './screen-header';
 import { ScrollArea } from './scroll-area';
 import { useLayout, useShouldHideButtons } from './use-layout';
 
@@ -111,6 +112,31 @@ function Footer({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+interface ScreenHeaderProps {
+  title: string;
+  onBack?: () => void;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        <Text
+          variant="title"
+          accessibilityRole="header"
+          numberOfLines={2}
+          style={[styles.title, !onBack && styles.leadingTitle]}
+        >
+          {title}
+        </Text>
+        {action}
+      </MaxFontScaleContext>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
@@ -133,4 +159,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.mainButton,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  leadingTitle: { marginLeft: SPACING.md },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../inputs/icon-button';
 import { PressGuardView } from '../inputs/press-guard';
-import { ScreenHeader } from '../layout/screen-header';
+import { ScreenHeader } from '../layout/screen';
 import { ScrollArea } from '../layout/scroll-area';
 import { useLayout } from '../layout/use-layout';
 import { useTheme } from '../theme/theme';

@@ -10,7 +10,7 @@ import { Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';
 import { SPACING } from '../../../ui/theme/tokens';
 import { useAsyncAction } from '../../feedback/use-async-action';
-import { NotificationBanner } from '../../notifications/notification-banner';
+import { NotificationBanner } from '../../notifications/notification-status';
 import { StartButton } from '../../session/start-button';
 import { MixerButton } from '../../sound/mixer-button';
 import { NewPresetButton } from '../preset-buttons';

@@ -9,13 +9,13 @@ import {
 } from '../../../domain/transfer/backup/backup-file';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import { getFieldErrors } from '../../../domain/validation/field-schemas';
+import { PasswordField } from '../../../ui/inputs/text-field';
 import { Banner } from '../../../ui/layout/banner';
 import { useAnnouncement } from '../../../ui/layout/use-announcement';
 import { Text } from '../../../ui/theme/text';
 import { StackScreen } from '../../navigation/stack-screen';
 import { DeliveryButtons } from '../delivery-buttons';
 import { useTransferAction } from '../use-transfer-action';
-import { PasswordField } from './password-field';
 
 const RESULT_BANNERS: Record<DeliveryResult, ComponentProps<typeof Banner>> = {
   saved: { icon: 'check', message: 'Backup saved.' },

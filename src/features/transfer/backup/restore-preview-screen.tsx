@@ -13,8 +13,7 @@ import {
   type RestoreMode,
 } from '../../../domain/transfer/backup/plan-restore';
 import { Button } from '../../../ui/inputs/button';
-import type { Option } from '../../../ui/inputs/option';
-import { OptionList } from '../../../ui/inputs/option-list';
+import { OptionList, type Option } from '../../../ui/inputs/option-list';
 import { SwitchRow } from '../../../ui/inputs/switch-row';
 import { Banner } from '../../../ui/layout/banner';
 import { RowNote, ValueRow } from '../../../ui/layout/row';
@@ -30,8 +29,8 @@ import {
   describeDamage,
   describeReplacement,
   describeSettings,
-} from './describe-restore';
-import { SessionChangesSection } from './session-changes-section';
+  SessionChangesSection,
+} from './restore-details';
 
 const MODE_OPTIONS: Option<RestoreMode>[] = [
   { value: 'merge', label: 'Merge', detail: 'Add to what is here. Update older copies.' },

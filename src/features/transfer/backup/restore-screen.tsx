@@ -8,13 +8,13 @@ import {
 } from '../../../application/transfer/backup/backup';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import { Button } from '../../../ui/inputs/button';
+import { PasswordField } from '../../../ui/inputs/text-field';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { LinkRow } from '../../../ui/layout/row';
 import { Section } from '../../../ui/layout/section';
 import { StackScreen } from '../../navigation/stack-screen';
 import { CompletionScreen } from '../completion-screen';
 import { useTransferAction } from '../use-transfer-action';
-import { PasswordField } from './password-field';
 import { RestorePreviewScreen } from './restore-preview-screen';
 
 /** Each step replaces the one before it, which frees the encrypted file and then its content. */

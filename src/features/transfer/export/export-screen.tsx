@@ -5,8 +5,10 @@ import {
   exportSessions,
   type ExportFormat,
 } from '../../../application/transfer/export/export-sessions';
+import { get30DayRange } from '../../../domain/history/heatmap';
 import type { DayRange } from '../../../domain/history/local-day';
 import type { Session } from '../../../domain/session/session';
+import { formatCount } from '../../../domain/text/format-text';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import {
   canPrintSessionTable,
@@ -16,19 +18,20 @@ import {
   OVERVIEW_PAGE_COUNT,
 } from '../../../domain/transfer/export/report';
 import { selectSessions } from '../../../domain/transfer/export/select-sessions';
-import type { Option } from '../../../ui/inputs/option';
-import { OptionList } from '../../../ui/inputs/option-list';
+import { OptionList, type Option } from '../../../ui/inputs/option-list';
+import { SegmentedControl } from '../../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../../ui/inputs/switch-row';
 import { Banner } from '../../../ui/layout/banner';
 import { EmptyState } from '../../../ui/layout/empty-state';
-import { Section } from '../../../ui/layout/section';
+import { Section, SectionItem } from '../../../ui/layout/section';
 import { useAnnouncement } from '../../../ui/layout/use-announcement';
 import { Text } from '../../../ui/theme/text';
-import { HistoryLoadScreen } from '../../history/history-load-status';
+import { DateField } from '../../history/date-field';
+import { useToday } from '../../history/history-hooks';
+import { HistoryLoadScreen } from '../../history/history-states';
 import { StackScreen } from '../../navigation/stack-screen';
 import { DeliveryButtons } from '../delivery-buttons';
 import { useTransferAction } from '../use-transfer-action';
-import { RangeSection } from './range-section';
 
 const TITLE = 'Export';
 const SAVED_MESSAGE = 'File saved.';
@@ -136,6 +139,71 @@ function LongReportChoice({
         value={hasSessionTable}
         onChange={onChange}
       />
+    </Section>
+  );
+}
+
+type RangeKind = 'all' | '30-days' | 'custom';
+
+const RANGE_OPTIONS: Option<RangeKind>[] = [
+  { value: 'all', label: 'All time' },
+  { value: '30-days', label: '30 days' },
+  { value: 'custom', label: 'Custom' },
+];
+
+interface RangeSectionProps {
+  /** Undefined selects the whole history. */
+  range: DayRange | undefined;
+  sessionCount: number;
+  onChange: (range: DayRange | undefined) => void;
+}
+
+/** Moving one end of a custom range past the other moves both. */
+function RangeSection({ range, sessionCount, onChange }: RangeSectionProps): ReactElement {
+  const today = useToday();
+  const [kind, setKind] = useState<RangeKind>('all');
+
+  function changeKind(newKind: RangeKind): void {
+    if (newKind === kind) return;
+    setKind(newKind);
+    onChange(newKind === 'all' ? undefined : get30DayRange(today));
+  }
+
+  return (
+    <Section
+      title="Dates"
+      footnote={
+        sessionCount === 0 ? 'No sessions on these dates' : formatCount(sessionCount, 'session')
+      }
+    >
+      <SectionItem>
+        <SegmentedControl
+          label="Dates"
+          options={RANGE_OPTIONS}
+          value={kind}
+          onChange={changeKind}
+        />
+      </SectionItem>
+      {kind === 'custom' && range && (
+        <>
+          <DateField
+            label="From"
+            value={range.firstDay}
+            maxDay={today}
+            onChange={(firstDay) =>
+              onChange({ firstDay, lastDay: Math.max(firstDay, range.lastDay) })
+            }
+          />
+          <DateField
+            label="To"
+            value={range.lastDay}
+            maxDay={today}
+            onChange={(lastDay) =>
+              onChange({ firstDay: Math.min(range.firstDay, lastDay), lastDay })
+            }
+          />
+        </>
+      )}
     </Section>
   );
 }

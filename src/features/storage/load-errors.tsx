@@ -2,12 +2,45 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { loadCore } from '../../application/core';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { dismissInvalidRows } from '../../application/storage/repair-database';
+import { getStorageFault } from '../../domain/storage/storage-fault';
 import { formatCount } from '../../domain/text/format-text';
+import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { Screen } from '../../ui/layout/screen';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
-import { useAsyncAction } from '../feedback/use-async-action';
+import { describeFailure, useAsyncAction } from '../feedback/use-async-action';
+
+const UNCHANGED_MESSAGE = 'Nothing was changed or deleted.';
+
+function describeLoadError(error: unknown): { title: string; message: string } {
+  if (getStorageFault(error) === 'newer-version') {
+    return {
+      title: 'Update the app',
+      message: `Your data was saved by a newer version. ${UNCHANGED_MESSAGE}`,
+    };
+  }
+  return {
+    title: 'Your data could not be opened',
+    message: describeFailure(
+      UNCHANGED_MESSAGE,
+      error,
+      'If this happens again, restart your device.',
+    ),
+  };
+}
+
+export function LoadFailedScreen(): ReactElement {
+  const application = useApplication();
+  return (
+    <Screen footer={<Button label="Try again" onPress={() => loadCore(application)} />}>
+      <EmptyState icon="alert" {...describeLoadError(application.storage.getLoadError())} />
+    </Screen>
+  );
+}
 
 /** The one notice of stored data that could not be loaded. */
 export function DamageNotice(): ReactElement | null {

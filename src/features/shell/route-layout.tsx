@@ -6,7 +6,7 @@ import { Button } from '../../ui/inputs/button';
 import { PressGuardScope } from '../../ui/inputs/press-guard';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { Screen } from '../../ui/layout/screen';
-import { goBack } from '../navigation/go-back';
+import { goBack } from '../navigation/stack-screen';
 import { AppTheme } from './app-theme';
 
 function CrashScreen({ footer }: { footer: ReactNode }): ReactElement {

@@ -1,6 +1,16 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useCallback } from 'react';
+
+import { useValue } from '../../application/react/hooks';
+import { MODES, type Mode } from '../../domain/session/session';
+
+/** Returns the route's `mode` parameter, or the last-used mode when it is missing or unknown. */
+export function useModeParam(): Mode {
+  const params = useLocalSearchParams();
+  const lastMode = useValue('lastMode');
+  return MODES.find((mode) => mode === params.mode) ?? lastMode;
+}
 
 /**
  * A link pushes a route even when the stack already holds it. This removes the earlier instance and

@@ -1,0 +1,132 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { useValue } from '../../application/react/hooks';
+import { useLocale } from '../../application/react/system';
+import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
+import type { BadgeMetric } from '../../domain/badges/badge-definitions';
+import { getEarnedBadges, type Badge } from '../../domain/badges/evaluate-badges';
+import { formatDay } from '../../domain/history/format-day';
+import { Section, SectionItem } from '../../ui/layout/section';
+import { Text } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { SPACING, type AccentName } from '../../ui/theme/tokens';
+import { useHistoryStats } from '../history/history-hooks';
+import { getBadgeDrawing } from './icons/badge-drawings';
+
+interface BadgeCopy {
+  description: string;
+  /** The unlock date, or the progress. */
+  shortStatus: string;
+  status: string;
+}
+
+export function useBadgeCopy(badge: Badge): BadgeCopy {
+  const { uses24HourClock } = useLocale();
+  const { badgeCopyVariant } = useValue('flags');
+  const description = describeBadge(badge, badgeCopyVariant, uses24HourClock);
+  if (badge.unlockedDay !== undefined) {
+    const date = formatDay(badge.unlockedDay, 'date');
+    return { description, shortStatus: date, status: `Unlocked ${date}` };
+  }
+  const progress = describeBadgeProgress(badge);
+  const progressLabel = badge.metric === 'streak' ? 'Best so far' : 'So far';
+  return { description, shortStatus: progress, status: `Locked. ${progressLabel}: ${progress}` };
+}
+
+const RING_RADIUS = 30;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+// The share of the line color in the fill of a shape.
+const SHAPE_TINT_RATIO = 0.22;
+
+const METRIC_ACCENTS: Record<BadgeMetric, AccentName> = {
+  hours: 'breathe',
+  streak: 'meditate',
+  focus: 'focus',
+  meditate: 'meditate',
+  breathe: 'breathe',
+  dawn: 'focus',
+  morning: 'focus',
+  midday: 'breathe',
+  afternoon: 'breathe',
+  evening: 'meditate',
+  night: 'meditate',
+};
+
+/** An unlocked badge is a filled disc. A locked one is an outline whose ring shows the progress. */
+export function Medallion({ badge, size }: { badge: Badge; size: number }): ReactElement {
+  const theme = useTheme();
+  const { lines = [], shapes = [] } = getBadgeDrawing(badge);
+  const isUnlocked = badge.unlockedAt !== undefined;
+  const accent = theme.accents[METRIC_ACCENTS[badge.metric]];
+  const lineColor = isUnlocked ? theme.onAccent : theme.outline;
+  const shapeColor = isUnlocked ? scaleLinear([accent, lineColor])(SHAPE_TINT_RATIO) : theme.fill;
+
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="-32 -32 64 64">
+        <G fill="none" strokeWidth={1.5} strokeLinecap="round" strokeLinejoin="round">
+          {isUnlocked ? (
+            <>
+              <Circle r={RING_RADIUS + 1} fill={accent} />
+              <Circle r={RING_RADIUS - 2.5} stroke={shapeColor} strokeWidth={1} />
+            </>
+          ) : (
+            <Circle r={RING_RADIUS} stroke={theme.border} />
+          )}
+          {!isUnlocked && badge.progress > 0 && (
+            <Circle
+              r={RING_RADIUS}
+              stroke={accent}
+              strokeWidth={2}
+              strokeDasharray={[(RING_LENGTH * badge.progress) / badge.threshold, RING_LENGTH]}
+              transform="rotate(-90)"
+            />
+          )}
+          <Path d={lines.join(' ')} stroke={lineColor} />
+          {shapes.map((shape, shapeIndex) => (
+            <Path key={shapeIndex} d={shape} fill={shapeColor} stroke={lineColor} />
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+/** Lists the badges that a session unlocked. It renders nothing when there are none. */
+export function NewBadges({ sessionId }: { sessionId: string }): ReactElement | null {
+  const stats = useHistoryStats();
+  const { streakHidden } = useValue('settings');
+  const session = stats?.sessions.find(({ id }) => id === sessionId);
+  const badges = stats && session ? getEarnedBadges(stats.badges, session, streakHidden) : [];
+  if (badges.length === 0) return null;
+  return (
+    <Section title={badges.length === 1 ? 'New badge' : 'New badges'}>
+      {badges.map((badge) => (
+        <BadgeRow key={badge.id} badge={badge} />
+      ))}
+    </Section>
+  );
+}
+
+function BadgeRow({ badge }: { badge: Badge }): ReactElement {
+  const { description } = useBadgeCopy(badge);
+  return (
+    <SectionItem>
+      <View accessible style={styles.row}>
+        <Medallion badge={badge} size={56} />
+        <View style={styles.texts}>
+          <Text variant="label">{badge.name}</Text>
+          <Text variant="secondary">{description}</Text>
+        </View>
+      </View>
+    </SectionItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});
