@@ -11,7 +11,7 @@ import { Banner } from '../../ui/layout/banner';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';
 import { LinkRow } from '../../ui/layout/row';
-import { Screen } from '../../ui/layout/screen';
+import { FooterRow, Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Overlay } from '../../ui/overlays/overlay';
@@ -77,7 +77,7 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   };
 
   const footer = (
-    <View style={styles.footer}>
+    <FooterRow>
       {step === 'video' && (
         <IconButton
           icon={isMuted ? 'mute' : 'volume'}
@@ -98,7 +98,7 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
           >{`You can close this in ${remainingSec}`}</Text>
         </View>
       )}
-    </View>
+    </FooterRow>
   );
 
   return (
@@ -206,7 +206,6 @@ function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   closeArea: { flex: 1, justifyContent: 'center', minHeight: SIZES.mainButton },
   video: {
     borderRadius: RADIUS.surface,

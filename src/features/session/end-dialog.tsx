@@ -47,13 +47,7 @@ function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement
   );
 
   if (isTimerForgotten) {
-    return (
-      <ForgottenTimerPanel
-        timerMin={actualMin}
-        onConfirm={(actualSec) => onConfirm({ type: 'endWithLength', actualSec })}
-        onClose={onClose}
-      />
-    );
+    return <ForgottenTimerPanel timerMin={actualMin} onConfirm={onConfirm} onClose={onClose} />;
   }
 
   const endAction: ButtonProps = {
@@ -76,18 +70,10 @@ function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement
   );
 }
 
-interface ForgottenTimerPanelProps {
-  timerMin: number;
-  onConfirm: (actualSec: number) => void;
-  onClose: () => void;
-}
+type ForgottenTimerProps = Omit<EndDialogProps, 'session'> & { timerMin: number };
 
 /** Asks for the length of an open-ended session whose timer was probably left running. */
-function ForgottenTimerPanel({
-  timerMin,
-  onConfirm,
-  onClose,
-}: ForgottenTimerPanelProps): ReactElement {
+function ForgottenTimerPanel({ timerMin, onConfirm, onClose }: ForgottenTimerProps): ReactElement {
   const [text, setText] = useState(String(timerMin));
   const minutes = Number(text);
   const { error } = createRangeSchema({ min: 1, max: timerMin, step: 1 }).safeParse(minutes);
@@ -99,7 +85,7 @@ function ForgottenTimerPanel({
         {
           label: 'End session',
           isDisabled: error !== undefined,
-          onPress: () => onConfirm(minutes * 60),
+          onPress: () => onConfirm({ type: 'endWithLength', actualSec: minutes * 60 }),
         },
       ]}
       onClose={onClose}

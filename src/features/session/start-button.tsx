@@ -4,18 +4,17 @@ import type { ReactElement } from 'react';
 import { useApplication, useValue } from '../../application/react/hooks';
 import { requestNotificationsForStart, startSetup } from '../../application/session/start-session';
 import type { Mode } from '../../domain/session/session';
-import { Button, type ButtonProps } from '../../ui/inputs/button';
+import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { Dialog } from '../../ui/overlays/dialog';
 import { useAsyncAction } from '../feedback/use-async-action';
 
-export function StartButton({
-  mode,
-  style,
-}: { mode: Mode } & Pick<ButtonProps, 'style'>): ReactElement {
+/** Fills a `FooterRow`. */
+export function StartButton({ mode }: { mode: Mode }): ReactElement {
   const application = useApplication();
   const activeSession = useValue('activeSession');
   const { checkinsOn } = useValue('settings');
   const { runAction, isBusy, errorMessage, clearError } = useAsyncAction('session');
+  const openSession = (): void => router.navigate('/session');
 
   async function openCheckInOrSession(): Promise<void> {
     if (checkinsOn) {
@@ -23,7 +22,7 @@ export function StartButton({
       router.navigate({ pathname: '/check-in', params: { mode } });
     } else {
       await startSetup(application, mode);
-      router.navigate('/session');
+      openSession();
     }
   }
 
@@ -33,12 +32,10 @@ export function StartButton({
   }
 
   if (activeSession)
-    return (
-      <Button label="Return to session" style={style} onPress={() => router.navigate('/session')} />
-    );
+    return <Button label="Return to session" style={BUTTON_STYLES.fill} onPress={openSession} />;
   return (
     <>
-      <Button label="Start" style={style} onPress={handlePress} />
+      <Button label="Start" style={BUTTON_STYLES.fill} onPress={handlePress} />
       <Dialog
         isOpen={errorMessage !== undefined}
         title="The session did not start"

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { MODE_LABELS } from '../../domain/session/session';
 import { isMixSilent } from '../../domain/sound/mix-recipe';
-import { Button } from '../../ui/inputs/button';
+import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
+import { FooterRow } from '../../ui/layout/screen';
 import { AccentProvider } from '../../ui/theme/theme';
-import { SPACING } from '../../ui/theme/tokens';
 import { useModeParam } from '../navigation/route-hooks';
 import { StackScreen } from '../navigation/stack-screen';
 import { SaveMixDialog } from './mix-name-dialog';
@@ -22,7 +21,7 @@ export function MixerScreen(): ReactElement {
   const isSilent = isMixSilent(editor.mix);
 
   const footer = (
-    <View style={styles.footer}>
+    <FooterRow>
       {!editor.isLive && (
         <IconButton
           icon={editor.isPreviewing ? 'stop' : 'play'}
@@ -37,9 +36,9 @@ export function MixerScreen(): ReactElement {
         label="Save mix"
         isDisabled={isSilent}
         onPress={() => setIsSaveDialogOpen(true)}
-        style={styles.saveButton}
+        style={BUTTON_STYLES.fill}
       />
-    </View>
+    </FooterRow>
   );
 
   return (
@@ -63,8 +62,3 @@ export function MixerScreen(): ReactElement {
     </AccentProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  saveButton: { flex: 1 },
-});

@@ -78,5 +78,6 @@ export const BUTTON_STYLES = StyleSheet.create({
     borderRadius: SIZES.mainButton / 2,
   },
   primary: { minHeight: SIZES.mainButton, paddingHorizontal: SPACING.xl },
+  fill: { flex: 1 },
   label: { flexShrink: 1 },
 });

@@ -7,15 +7,12 @@ import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
 import { getAdjustableProps, usePendingValue } from './adjustable-value';
 import { usePressGuard } from './press-guard';
-import { stepValue, type StepDirection, type ValueRange } from './value-range';
+import { stepValue, type RangeProps, type StepDirection } from './value-range';
 
 // A screen reader crosses the whole range in at most this many swipes.
 const MAX_SWIPE_COUNT = 20;
 
-interface SliderProps {
-  label: string;
-  value: number;
-  range: ValueRange;
+interface SliderProps extends Omit<RangeProps, 'onChange'> {
   /** Called on every move. */
   onChange?: (value: number) => unknown;
   /** Called on release. */

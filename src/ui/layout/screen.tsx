@@ -103,6 +103,11 @@ export function Screen({
   );
 }
 
+/** Places a footer's main button, styled `BUTTON_STYLES.fill`, beside an icon button. */
+export function FooterRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.footerRow}>{children}</View>;
+}
+
 function Footer({ children }: { children: ReactNode }): ReactElement {
   const isHidden = useShouldHideButtons();
   return (
@@ -152,6 +157,7 @@ const styles = StyleSheet.create({
   formColumn: { width: '100%', maxWidth: SIZES.maxFormWidth, alignSelf: 'center' },
   figure: { alignItems: 'center', justifyContent: 'center' },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   hidden: { display: 'none' },
   footer: {
     flexShrink: 1,

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { adjustSetup, getSetup, selectPreset } from '../../../application/presets/setups';
 import { useApplication, useSelector } from '../../../application/react/hooks';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
 import { MODE_LABELS, type Mode } from '../../../domain/session/session';
 import { Stepper } from '../../../ui/inputs/stepper';
-import { Screen } from '../../../ui/layout/screen';
+import { FooterRow, Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';
-import { SPACING } from '../../../ui/theme/tokens';
 import { useAsyncAction } from '../../feedback/use-async-action';
 import { NotificationBanner } from '../../notifications/notification-status';
 import { StartButton } from '../../session/start-button';
@@ -51,10 +49,10 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
         figure={<SetupFigure preset={preset} onChange={changeSetup} />}
         errorMessage={errorMessage}
         footer={
-          <View style={styles.actions}>
-            <StartButton mode={mode} style={styles.start} />
+          <FooterRow>
+            <StartButton mode={mode} />
             <MixerButton mode={mode} />
-          </View>
+          </FooterRow>
         }
       >
         <PresetFields preset={preset} errors={{}} onChange={changeSetup} NumberRow={StepperRow} />
@@ -63,8 +61,3 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
     </AccentProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  start: { flex: 1 },
-});
