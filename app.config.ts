@@ -18,6 +18,23 @@ const ACCESSED_API_REASONS = {
 /** The analytics events, in Apple's categories. See docs/privacy.md. */
 const COLLECTED_DATA_TYPES = ['CrashData', 'DeviceID', 'ProductInteraction', 'PurchaseHistory'];
 
+/** Matches a reserved `example` domain, also in a bundle id, and the placeholder team id. */
+const PLACEHOLDER_PATTERN = /(^|[.@/])example([./]|$)|^X+$/;
+
+export function listPlaceholderKeys(values: Record<string, string>): string[] {
+  return Object.entries(values)
+    .filter(([, value]) => value.trim() === '' || PLACEHOLDER_PATTERN.test(value))
+    .map(([key]) => key);
+}
+
+const placeholderKeys = listPlaceholderKeys(release);
+// The production profile in eas.json sets APP_VARIANT.
+if (process.env.APP_VARIANT === 'production' && placeholderKeys.length > 0) {
+  throw new Error(
+    `A production build requires real values in release.json for: ${placeholderKeys.join(', ')}`,
+  );
+}
+
 const config: ExpoConfig = {
   name: 'Focus Timer',
   slug: 'focus-interval-timer',
@@ -43,6 +60,8 @@ const config: ExpoConfig = {
       // react-native-worklets requests every frame, even when idle. This limits an iPhone to 60 Hz.
       CADisableMinimumFrameDurationOnPhone: false,
       NSSupportsLiveActivities: true,
+      // react-native-audio-api links the microphone API, which requires a purpose string.
+      NSMicrophoneUsageDescription: 'Focus Timer only plays sound. It never uses the microphone.',
       // react-native-blob-util links Photos, and App Store Connect then requires a purpose string.
       NSPhotoLibraryUsageDescription: 'Focus Timer does not read or change your photos.',
     },

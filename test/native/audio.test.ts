@@ -32,8 +32,8 @@ describe('iOS', () => {
     expect(readInfoPlist()).toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>audio</);
   });
 
-  test('asks for no microphone access', () => {
-    expect(readInfoPlist()).not.toContain('NSMicrophoneUsageDescription');
+  test('has a purpose string for the microphone API that the audio library links', () => {
+    expect(readInfoPlist()).toMatch(/NSMicrophoneUsageDescription<\/key>\s*<string>Focus Timer/);
   });
 
   test.each(['FFMPEG', 'STATIC_EXTERNAL_LIBS'])('builds without %s', (libraryName) => {
