@@ -1,9 +1,11 @@
 import '@expo/metro-runtime';
 
+import Constants from 'expo-constants';
 import * as ExpoDevice from 'expo-device';
 import * as Localization from 'expo-localization';
-import { AppState, TextInput } from 'react-native';
+import { AppState, Linking, TextInput } from 'react-native';
 
+import { createAbout } from '../../src/platform/device/about';
 import { createAppState } from '../../src/platform/device/app-state';
 import { createDevice } from '../../src/platform/device/device';
 import { createSystemClock } from '../../src/platform/device/system-clock';
@@ -32,6 +34,7 @@ const clock = createSystemClock();
 const database = createBrowserDatabase();
 
 registerApp({
+  about: createAbout({ constants: Constants, linking: Linking }),
   ads: new FakeAds(clock, SampleAdVideo),
   analytics: new FakeAnalytics(),
   appearance: new FakeAppearance(),

@@ -5,6 +5,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import * as DocumentPicker from '@react-native-documents/picker';
 import { requireNativeModule } from 'expo';
 import * as Brightness from 'expo-brightness';
+import Constants from 'expo-constants';
 import * as ExpoDevice from 'expo-device';
 import * as ExpoHaptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
@@ -13,7 +14,7 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import * as SQLite from 'expo-sqlite';
 import * as SystemUi from 'expo-system-ui';
-import { AccessibilityInfo, Appearance, AppState, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import * as QuickBase64 from 'react-native-quick-base64';
 import QuickCrypto from 'react-native-quick-crypto';
@@ -22,6 +23,7 @@ import type { WatchLinkModule } from '../../modules/watch-link/watch-link-module
 import type { Services } from '../services/services';
 import { createPhoneAudio } from './audio/create-phone-audio';
 import { createPhoneBackendServices } from './backend/create-phone-backend-services';
+import { createAbout } from './device/about';
 import { createAppState } from './device/app-state';
 import { createAppearance } from './device/appearance';
 import { createCrashHandler } from './device/crash-handler';
@@ -49,6 +51,7 @@ export function createPhoneServices(): Services {
     ...createPhoneBackendServices({ clock, device }),
     ...createPhoneWidgets({ clock, device }),
     ...createSqliteStorage({ sqlite: SQLite, fs: BlobUtil.fs, base64: QuickBase64 }),
+    about: createAbout({ constants: Constants, linking: Linking }),
     appearance: createAppearance({ appearance: Appearance, systemUi: SystemUi }),
     appState: createAppState(AppState),
     audio: createPhoneAudio({ clock }),

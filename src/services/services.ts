@@ -1,3 +1,4 @@
+import type { About } from './about';
 import type { Ads } from './ads';
 import type { Analytics, FeatureFlags } from './analytics';
 import type { Audio } from './audio';
@@ -14,6 +15,7 @@ import type { CommandQueue, Widgets } from './widgets';
 
 /** Everything outside the app. Each entry point passes in its own implementations. */
 export interface Services {
+  about: About;
   ads: Ads;
   analytics: Analytics;
   appearance: Appearance;

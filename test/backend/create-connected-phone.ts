@@ -6,6 +6,7 @@ import { createBackendClient } from '../../src/platform/backend/backend-client';
 import { createBilling } from '../../src/platform/backend/purchases';
 import { FakeIap } from '../fakes/fake-iap';
 import { FakeVideoPlayer } from '../fakes/fake-video-player';
+import { seedConsent } from '../harness/analytics-consent';
 import { createFakeServices } from '../harness/fake-services';
 import { launchApplication } from '../harness/launch-application';
 
@@ -23,7 +24,8 @@ export function createConnectedPhone(appStore: VerificationRequest['store'] = 'g
     VideoView: () => null,
   };
 
-  function launchApp(backendUrl: string) {
+  async function launchApp(backendUrl: string) {
+    await seedConsent(services);
     const backend = createBackendClient(backendUrl, clock);
     return launchApplication({
       ...services,

@@ -12,6 +12,7 @@ import { FakeNotifications } from '../../dev/fakes/fake-notifications';
 import { FakeSessionNotification } from '../../dev/fakes/fake-session-notification';
 import { FakeWatchLink } from '../../dev/fakes/fake-watch-link';
 import { FakeWidgets } from '../../dev/fakes/fake-widgets';
+import { createAbout } from '../../src/platform/device/about';
 import type { Services } from '../../src/services/services';
 import { FakeAppState } from '../fakes/fake-app-state';
 import { FakeAudio } from '../fakes/fake-audio';
@@ -26,6 +27,10 @@ export function createFakeServices() {
   const clock = new FakeClock();
   const database = new FakeDatabase();
   return {
+    about: createAbout({
+      constants: { expoConfig: { version: '1.2.3' } },
+      linking: { openURL: () => Promise.resolve() },
+    }),
     ads: new FakeAds(clock),
     analytics: new FakeAnalytics(),
     appearance: new FakeAppearance(),

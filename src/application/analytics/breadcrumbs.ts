@@ -1,5 +1,6 @@
 import { MAX_BREADCRUMB_COUNT, type Breadcrumb } from '../../services/analytics';
 import type { Core } from '../core';
+import { isAnalyticsAllowed } from './consent';
 
 /** By the first segment of the route's path. */
 const SCREEN_BREADCRUMBS = new Map<string | undefined, Breadcrumb>([
@@ -37,9 +38,8 @@ export function createBreadcrumbs({ storage, sessionController, isForeground }: 
   let wasPaused = false;
 
   function addBreadcrumb(breadcrumb: Breadcrumb): void {
-    const isOptedOut =
-      storage.loadStatus.get() === 'loaded' && !storage.getValue('settings').analyticsOn;
-    breadcrumbs = isOptedOut ? [] : [...breadcrumbs, breadcrumb].slice(-MAX_BREADCRUMB_COUNT);
+    const lacksConsent = storage.loadStatus.get() === 'loaded' && !isAnalyticsAllowed(storage);
+    breadcrumbs = lacksConsent ? [] : [...breadcrumbs, breadcrumb].slice(-MAX_BREADCRUMB_COUNT);
   }
 
   isForeground.subscribe(() =>

@@ -6,19 +6,20 @@ import {
 } from '../../services/analytics';
 import { subscribeToAppOpen, type Core } from '../core';
 import { createRetryTimer } from '../retry-timer';
+import { isAnalyticsAllowed } from './consent';
 
-/** Stores the event for sending, unless analytics is off. It never rejects. */
+/** Stores the event for sending, if the user has consented. It never rejects. */
 export async function trackEvent(
   { storage, services }: Core,
   content: EventContent,
 ): Promise<void> {
   const { clock, device } = services;
-  // The opt-out is unknown, and a transaction would retry the load without the user.
+  // The consent is unknown, and a transaction would retry the load without the user.
   if (storage.loadStatus.get() === 'failed') return;
   const occurredAt = new Date(clock.getNowMs()).toISOString();
   try {
     await storage.runTransaction((transaction) => {
-      if (!storage.getValue('settings').analyticsOn) return;
+      if (!isAnalyticsAllowed(storage)) return;
       const queue = storage.getValue('eventQueue') ?? {
         installId: device.createUuid(),
         events: [],
@@ -34,7 +35,7 @@ export async function trackEvent(
 
 function getNextBatch({ storage }: Core): EventBatch | undefined {
   const queue = storage.getValue('eventQueue');
-  if (!storage.getValue('settings').analyticsOn || !queue?.events.length) return undefined;
+  if (!isAnalyticsAllowed(storage) || !queue?.events.length) return undefined;
   return { ...queue, events: queue.events.slice(0, MAX_BATCH_EVENT_COUNT) };
 }
 

@@ -1,6 +1,7 @@
 import { errorTypeSchema } from '../../services/analytics';
 import { subscribeToAppOpen, type Core } from '../core';
 import type { Breadcrumbs } from './breadcrumbs';
+import { isAnalyticsAllowed } from './consent';
 import { startEventSender, trackEvent } from './event-sender';
 
 function trackSessions(core: Core): void {
@@ -35,12 +36,12 @@ function trackCrashes(core: Core, { listBreadcrumbs }: Breadcrumbs): void {
   });
 }
 
-/** Follows the stored setting, because a restored backup can turn analytics off too. */
-function clearQueueOnOptOut(core: Core): void {
+/** Follows storage, because a restore can opt out, and version 1 queued events without consent. */
+function clearQueueWithoutConsent(core: Core): void {
   const { storage, errorReporter } = core;
 
   function clearQueueIfOff(): void {
-    if (storage.getValue('settings').analyticsOn || !storage.getValue('eventQueue')) return;
+    if (isAnalyticsAllowed(storage) || !storage.getValue('eventQueue')) return;
     storage.saveValue('eventQueue', undefined).catch(errorReporter.createHandler('analytics'));
   }
 
@@ -51,7 +52,7 @@ function clearQueueOnOptOut(core: Core): void {
 export function startAnalytics(core: Core, breadcrumbs: Breadcrumbs): void {
   trackSessions(core);
   trackCrashes(core, breadcrumbs);
-  clearQueueOnOptOut(core);
+  clearQueueWithoutConsent(core);
   startEventSender(core);
 }
 

@@ -58,6 +58,8 @@ export const VALUE_SCHEMAS = {
   dismissedInvalidRowKeys: z.array(z.string()),
   /** The last flags that the backend served. */
   flags: flagsSchema,
+  /** Not a setting, so that no backup can grant it. */
+  hasAnalyticsConsent: z.boolean(),
   /** The unsent analytics events. Resetting it also discards the install id. */
   eventQueue: eventQueueSchema.optional(),
 };
@@ -82,5 +84,6 @@ export const DEFAULT_VALUES: Values = {
   completedCountSinceAd: 0,
   dismissedInvalidRowKeys: [],
   flags: DEFAULT_FLAGS,
+  hasAnalyticsConsent: false,
   eventQueue: undefined,
 };

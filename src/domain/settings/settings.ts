@@ -14,6 +14,7 @@ export const settingsSchema = z.object({
   checkinsOn: z.boolean(),
   /** The haptics strength. 0 is off. */
   haptics: createRangeSchema(HAPTICS_RANGE),
+  /** False is an opt-out. True is not consent: read it with `getConsentStatus`. */
   analyticsOn: z.boolean(),
   theme: z.enum(['system', 'light', 'dark', 'black']),
   /** The mix of a session whose preset names none. */

@@ -2,18 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/hooks';
-import type { Settings } from '../../domain/settings/settings';
-import { SwitchRow } from '../../ui/inputs/switch-row';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
+import { AnalyticsSwitchRow } from '../analytics/analytics-consent';
 
-interface StoreSettingsProps {
-  onChange: (changes: Partial<Settings>) => unknown;
-}
-
-export function StoreSettings({ onChange }: StoreSettingsProps): ReactElement {
+export function StoreSettings(): ReactElement {
   const { lifetime } = useValue('entitlement');
-  const settings = useValue('settings');
   return (
     <Section
       title="Store and privacy"
@@ -24,12 +18,7 @@ export function StoreSettings({ onChange }: StoreSettingsProps): ReactElement {
         detail={lifetime ? 'Lifetime unlocked' : 'Remove ads and limits'}
         onPress={() => router.navigate('/store')}
       />
-      <SwitchRow
-        label="Analytics"
-        detail="Anonymous usage and crash reports"
-        value={settings.analyticsOn}
-        onChange={(analyticsOn) => onChange({ analyticsOn })}
-      />
+      <AnalyticsSwitchRow />
     </Section>
   );
 }

@@ -21,6 +21,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
+import { AnalyticsQuestion } from '../analytics/analytics-consent';
 import { NewBadges } from '../badges/badge-parts';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { goBack } from '../navigation/stack-screen';
@@ -86,6 +87,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
         <View style={styles.sections}>
           <ClarityShift sessionId={sessionId} />
           <NewBadges sessionId={sessionId} />
+          <AnalyticsQuestion />
         </View>
       </CenteredColumn>
     </Screen>

@@ -17,6 +17,7 @@ import { NotificationsRow } from '../notifications/notification-status';
 import { StoreSettings } from '../purchases/store-settings';
 import { SoundSettings } from '../sound/sound-settings';
 import { DataSection } from '../transfer/data-section';
+import { AboutSection } from './about-section';
 
 const HAPTICS_OPTIONS: Option<number>[] = [
   { value: 0, label: 'Off' },
@@ -80,7 +81,8 @@ export function SettingsScreen(): ReactElement {
         </SectionItem>
       </Section>
       <DataSection />
-      <StoreSettings onChange={changeSettings} />
+      <StoreSettings />
+      <AboutSection />
     </Screen>
   );
 }

@@ -1,11 +1,59 @@
 import { screen } from 'expo-router/testing-library';
 
+import { seedConsent } from '../../harness/analytics-consent';
 import { createFakeServices } from '../../harness/fake-services';
+import { launchWithData } from '../../harness/launch-with-data';
+import { completeSession } from '../../harness/launch-with-session';
 import { pressControl } from '../../harness/operate-controls';
 import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
 
+const QUESTION = 'Share anonymous usage and crash reports?';
+
+async function renderSummary(settings = { analyticsOn: true }) {
+  const application = await launchWithData({ settings: { ...settings, checkinsOn: false } });
+  await completeSession(application, application.services);
+  return renderApp(application.services, '/session');
+}
+
+describe('the question on a summary', () => {
+  test.each([
+    ['Share', true],
+    ['No thanks', false],
+  ])('closes after "%s", and stores the answer', async (label, expected) => {
+    const { storage } = await renderSummary();
+
+    await pressButton(label);
+
+    expect(screen.queryByText(QUESTION)).toBeNull();
+    expect(storage.getValue('hasAnalyticsConsent')).toBe(expected);
+  });
+
+  test('needs no answer before Done', async () => {
+    await renderSummary();
+
+    await pressButton('Done');
+
+    expect(screen.queryByText('Session complete')).toBeNull();
+  });
+
+  test('is not asked after a stored opt-out', async () => {
+    await renderSummary({ analyticsOn: false });
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+});
+
+test('the analytics switch is off before an answer', async () => {
+  await renderApp(createFakeServices(), '/settings');
+
+  expect(screen.getByRole('switch', { name: 'Analytics' })).not.toBeChecked();
+});
+
 test('the analytics switch stores the opt-out', async () => {
-  const { storage } = await renderApp(createFakeServices(), '/settings');
+  const services = createFakeServices();
+  await seedConsent(services);
+  const { storage } = await renderApp(services, '/settings');
 
   await pressControl('switch', 'Analytics');
 
@@ -14,6 +62,7 @@ test('the analytics switch stores the opt-out', async () => {
 
 test('a crash event lists the screens that led to it', async () => {
   const services = createFakeServices();
+  await seedConsent(services);
   await renderApp(services, '/settings');
   await pressButton('Store');
 

@@ -1,11 +1,12 @@
+import { setAnalyticsConsent } from '../../../src/application/analytics/consent';
 import { trackEvent } from '../../../src/application/analytics/event-sender';
 import { startSession } from '../../../src/application/session/start-session';
-import { updateSettings } from '../../../src/application/settings/update-settings';
 import { exportSessions } from '../../../src/application/transfer/export/export-sessions';
 import { deleteAllData } from '../../../src/application/transfer/user-data';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildSession } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
+import { launchWithConsent } from '../../harness/analytics-consent';
 import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
@@ -20,7 +21,7 @@ async function listSentEvents({ services }: Pick<FakeApplication, 'services'>) {
 }
 
 async function launchWithUnsentEvents(eventCount = 1) {
-  const application = await launchWithData();
+  const application = await launchWithConsent();
   application.services.analytics.isBackendReachable = false;
   for (let index = 0; index < eventCount; index++) await trackEvent(application, EXPORT_EVENT);
   await flushPromises();
@@ -28,7 +29,7 @@ async function launchWithUnsentEvents(eventCount = 1) {
 }
 
 test('a completed session sends its start and its completion', async () => {
-  const application = await launchWithData();
+  const application = await launchWithConsent();
 
   await completeSession(application, application.services);
 
@@ -39,7 +40,7 @@ test('a completed session sends its start and its completion', async () => {
 });
 
 test('an abandoned session sends only its start', async () => {
-  const application = await launchWithData();
+  const application = await launchWithConsent();
   await startSession(application, { preset: buildFocusPreset({ workMin: 25 }), preClarity: 4 });
   await application.services.clock.advanceTime(5 * MINUTE_MS);
 
@@ -51,7 +52,7 @@ test('an abandoned session sends only its start', async () => {
 });
 
 test('an export sends its format', async () => {
-  const application = await launchWithData({ sessions: [buildSession({ note: 'Private' })] });
+  const application = await launchWithConsent({ sessions: [buildSession({ note: 'Private' })] });
 
   await exportSessions(application, { format: 'csv' });
 
@@ -86,7 +87,7 @@ describe('the queue', () => {
   });
 
   test('keeps its install id across launches', async () => {
-    const application = await launchWithData();
+    const application = await launchWithConsent();
     await trackEvent(application, EXPORT_EVENT);
 
     await trackEvent(await launchApplication(application.services), EXPORT_EVENT);
@@ -95,10 +96,7 @@ describe('the queue', () => {
   });
 
   test.each([
-    [
-      'the opt-out',
-      (application: FakeApplication) => updateSettings(application, { analyticsOn: false }),
-    ],
+    ['the opt-out', (application: FakeApplication) => setAnalyticsConsent(application, false)],
     ['"Delete all data"', deleteAllData],
     [
       'a restored opt-out',
@@ -136,7 +134,7 @@ describe('with analytics off', () => {
   test('no breadcrumb is kept for a crash after it is turned on again', async () => {
     const application = await launchWithData({ settings: { analyticsOn: false } });
     await completeSession(application, application.services);
-    await updateSettings(application, { analyticsOn: true });
+    await setAnalyticsConsent(application, true);
 
     await application.services.crashHandler.emitFatalError(new Error());
 
@@ -146,7 +144,7 @@ describe('with analytics off', () => {
 
 describe('a crash event', () => {
   test('holds the error type and the breadcrumbs, and no message text', async () => {
-    const application = await launchWithData();
+    const application = await launchWithConsent();
     await startSession(application, { preset: ONE_MINUTE_PRESET });
     await application.sessionController.dispatchAction({ type: 'pause' });
     await application.sessionController.dispatchAction({ type: 'resume' });
@@ -170,7 +168,7 @@ describe('a crash event', () => {
   test.each([Object.assign(new Error(), { name: 'Private' }), 'Private', undefined])(
     'has the type Other for %p',
     async (error) => {
-      const application = await launchWithData();
+      const application = await launchWithConsent();
 
       await application.services.crashHandler.emitFatalError(error);
 
@@ -181,7 +179,7 @@ describe('a crash event', () => {
   );
 
   test('holds the last 20 breadcrumbs', async () => {
-    const application = await launchWithData();
+    const application = await launchWithConsent();
     for (let index = 0; index < 25; index++) application.breadcrumbs.addBreadcrumb('screen_mixer');
 
     await application.services.crashHandler.emitFatalError(new Error());
@@ -192,7 +190,7 @@ describe('a crash event', () => {
   });
 
   test('is sent once for a handled error that repeats', async () => {
-    const application = await launchWithData();
+    const application = await launchWithConsent();
 
     application.errorReporter.reportError('sound', new RangeError('Private'));
     application.errorReporter.reportError('sound', new RangeError('Private'));

@@ -4,6 +4,7 @@ import { deleteAllData } from '../../../src/application/transfer/user-data';
 import { HOUR_MS } from '../../../src/domain/time/units';
 import { buildBreathePreset, buildFocusPreset, buildMix } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
+import { launchWithConsent } from '../../harness/analytics-consent';
 import { launchApplication } from '../../harness/launch-application';
 import { launchWithData } from '../../harness/launch-with-data';
 
@@ -148,7 +149,7 @@ test('a purchase that a full disk could not store is granted at the next launch'
 
 describe('purchase_done', () => {
   test('is sent once for a purchase that is verified at later launches', async () => {
-    const { services, purchases } = await launchWithData();
+    const { services, purchases } = await launchWithConsent();
     services.billing.verificationStatus = 'unavailable';
     await purchases.purchaseLifetime();
     await flushPromises();
@@ -161,7 +162,7 @@ describe('purchase_done', () => {
   });
 
   test('is not sent for a restored purchase', async () => {
-    const { services, purchases } = await launchWithData();
+    const { services, purchases } = await launchWithConsent();
     services.billing.isOwned = true;
 
     await purchases.restorePurchases();

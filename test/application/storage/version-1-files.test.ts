@@ -62,6 +62,7 @@ const EXPECTED_VALUES: Record<ValueName, unknown> = {
   ...VALUES,
   activeSession: upgradeRecord(VALUES.activeSession),
   dismissedInvalidRowKeys: [],
+  hasAnalyticsConsent: false,
 };
 
 describe('the version 1 database', () => {
