@@ -16,7 +16,7 @@ import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Overlay } from '../../ui/overlays/overlay';
 import { Text } from '../../ui/theme/text';
-import { PALETTES, RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
+import { PALETTES, RADIUS, SIZES } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 const CLOSE_DELAY_SEC = { interstitial: 5, rewarded: 0 };
