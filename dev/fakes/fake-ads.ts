@@ -32,7 +32,7 @@ export class FakeAds implements Ads {
     this.Video = Video;
   }
 
-  async loadAd(): Promise<Ad | undefined> {
+  async load(): Promise<Ad | undefined> {
     this.loadCount += 1;
     if (this.loadDurationMs > 0) {
       await new Promise<void>((resolve) => this.clock.startTimer(this.loadDurationMs, resolve));
@@ -41,7 +41,7 @@ export class FakeAds implements Ads {
     return this.availableAd;
   }
 
-  showAd(_ad: Ad, { onReward, onFail, onProgress }: AdListeners): AdPlayback {
+  show(_ad: Ad, { onReward, onFail, onProgress }: AdListeners): AdPlayback {
     let playedMs = 0;
     let isPaused = false;
 

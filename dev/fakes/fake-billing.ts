@@ -22,14 +22,14 @@ export class FakeBilling implements Billing {
     this.assertStoreReachable();
     if (this.dialogResult !== 'paid') return { status: this.dialogResult };
     this.deliverPurchase();
-    return this.verifyPurchases();
+    return this.verify();
   }
 
-  restorePurchases(): Promise<PurchaseResult> {
-    return this.verifyPurchases();
+  restore(): Promise<PurchaseResult> {
+    return this.verify();
   }
 
-  async verifyPurchases(storedToken?: string): Promise<PurchaseResult> {
+  async verify(storedToken?: string): Promise<PurchaseResult> {
     if (storedToken === undefined) {
       this.assertStoreReachable();
       if (!this.isOwned) return { status: 'none' };

@@ -24,9 +24,9 @@ export interface AdPlayback {
 
 export interface Ads {
   /** Resolves to undefined when the backend has no ad. */
-  loadAd: () => Promise<Ad | undefined>;
+  load: () => Promise<Ad | undefined>;
   /** Starts the video, muted. */
-  showAd: (ad: Ad, listeners: AdListeners) => AdPlayback;
+  show: (ad: Ad, listeners: AdListeners) => AdPlayback;
   sendReport: (report: AdReport) => Promise<void>;
   openLink: (linkUrl: string) => Promise<void>;
 }

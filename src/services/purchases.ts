@@ -7,9 +7,9 @@ export interface Billing {
   /** Opens the app store's payment dialog if the backend can verify a purchase, then verifies it. */
   purchaseLifetime: () => Promise<PurchaseResult>;
   /** Synchronizes with the store account, which can ask for a sign-in, then verifies. */
-  restorePurchases: () => Promise<PurchaseResult>;
+  restore: () => Promise<PurchaseResult>;
   /** Verifies the store account's purchases, and `storedToken` even when the app store fails. */
-  verifyPurchases: (storedToken?: string) => Promise<PurchaseResult>;
+  verify: (storedToken?: string) => Promise<PurchaseResult>;
   /** The listener runs when the app store delivers a purchase, such as a pending one, once paid. */
   setPurchaseListener: (listener: () => void) => void;
 }

@@ -28,7 +28,7 @@ test('an empty catalog has no video', async () => {
   server.writeAds([]);
   const { services } = await createConnectedPhone().launchApp(server.url);
 
-  expect(await services.ads.loadAd()).toBeUndefined();
+  expect(await services.ads.load()).toBeUndefined();
 });
 
 test('a report is stored', async () => {

@@ -6,7 +6,7 @@ import type { Core } from '../core';
 /** Resolves to undefined when the backend has no ad or cannot be reached. */
 export async function loadAd({ services }: Core): Promise<Ad | undefined> {
   try {
-    return await services.ads.loadAd();
+    return await services.ads.load();
   } catch (error) {
     services.device.logError('ads', error);
     return undefined;
@@ -56,7 +56,7 @@ export function createAdPlayer({ storage, services }: Core): AdPlayer {
     if (areAdsBlocked() || visibleAd.get()) return 'closed';
     return new Promise((resolve) => {
       const progress = createObservable(0);
-      const playback = services.ads.showAd(ad, {
+      const playback = services.ads.show(ad, {
         onProgress: progress.set,
         // An interstitial grants nothing, and stays on its last frame until it is closed.
         onReward: () => {

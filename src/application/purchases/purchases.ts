@@ -79,9 +79,7 @@ export function createPurchases(core: Core): Purchases {
   }
 
   function verifyPurchases(): Promise<PurchaseStatus> {
-    return runOperation(() =>
-      billing.verifyPurchases(storage.getValue('entitlement').purchaseToken),
-    );
+    return runOperation(() => billing.verify(storage.getValue('entitlement').purchaseToken));
   }
 
   function verifyInBackground(): void {
@@ -102,7 +100,7 @@ export function createPurchases(core: Core): Purchases {
   return {
     status,
     purchaseLifetime: () => runOperation(requestPurchase),
-    restorePurchases: () => runOperation(() => billing.restorePurchases()),
+    restorePurchases: () => runOperation(() => billing.restore()),
     verifyPurchases,
   };
 }

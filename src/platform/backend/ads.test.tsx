@@ -16,7 +16,7 @@ test('draws the player without the controls that could seek to the reward', () =
     backend: createBackendClient('https://backend.example', clock),
     clock,
   });
-  const { Video } = ads.showAd(SAMPLE_AD, {
+  const { Video } = ads.show(SAMPLE_AD, {
     onReward: jest.fn(),
     onFail: jest.fn(),
     onProgress: jest.fn(),

@@ -38,11 +38,11 @@ export function createAds<Player extends AdVideoPlayer>({
 }: AdsDependencies<Player>): Ads {
   return {
     // It creates no player, which would change the iOS audio session while the end bell rings.
-    loadAd: async () => {
+    load: async () => {
       const { ads } = adCatalogSchema.parse(await backend.getJson(ROUTES.adCatalog));
       return ads[Math.floor(Math.random() * ads.length)];
     },
-    showAd: (ad, listeners) => {
+    show: (ad, listeners) => {
       const player = video.createVideoPlayer(backend.getUrl(ad.videoPath));
       return {
         ...startAdPlayback(player, clock, listeners),

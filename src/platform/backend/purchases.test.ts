@@ -30,7 +30,7 @@ test('rejects a price request when the store lacks the product', async () => {
 describe('after the store has dropped the connection', () => {
   async function createDisconnectedBilling() {
     const { iap, billing } = createStoreBilling();
-    await billing.verifyPurchases();
+    await billing.verify();
     iap.isConnected = false;
     return billing;
   }
@@ -44,7 +44,7 @@ describe('after the store has dropped the connection', () => {
   test('a verification lists the purchases', async () => {
     const billing = await createDisconnectedBilling();
 
-    expect(await billing.verifyPurchases()).toEqual({ status: 'none' });
+    expect(await billing.verify()).toEqual({ status: 'none' });
   });
 });
 
@@ -63,7 +63,7 @@ describe('while the store cannot list purchases', () => {
     const { iap, billing } = createStoreBilling();
     iap.errorCodes.getAvailablePurchases = 'service-error';
 
-    await expect(billing.verifyPurchases()).rejects.toThrow('service-error');
+    await expect(billing.verify()).rejects.toThrow('service-error');
   });
 });
 
@@ -71,10 +71,7 @@ test('finds the refund of a stored token while the store rejects the connection'
   const { iap, billing } = createStoreBilling('revoked');
   iap.initConnection = async () => false;
 
-  expect(await billing.verifyPurchases('stored')).toEqual({
-    status: 'revoked',
-    purchaseToken: 'stored',
-  });
+  expect(await billing.verify('stored')).toEqual({ status: 'revoked', purchaseToken: 'stored' });
 });
 
 test.each([
@@ -148,14 +145,14 @@ test('a restore that could not synchronize rejects instead of finding no purchas
   const { iap, billing } = createStoreBilling();
   iap.errorCodes.restorePurchases = 'sync-error';
 
-  await expect(billing.restorePurchases()).rejects.toThrow('sync-error');
+  await expect(billing.restore()).rejects.toThrow('sync-error');
 });
 
 test('sends no request for an account without the lifetime product', async () => {
   const { iap, billing, postJson } = createStoreBilling();
   iap.listedPurchases = [buildPurchase('token', 'tip')];
 
-  await billing.verifyPurchases();
+  await billing.verify();
 
   expect(postJson).not.toHaveBeenCalled();
 });
@@ -163,10 +160,7 @@ test('sends no request for an account without the lifetime product', async () =>
 test('verifies a stored token that the store no longer lists', async () => {
   const { billing } = createStoreBilling('revoked');
 
-  expect(await billing.verifyPurchases('stored')).toEqual({
-    status: 'revoked',
-    purchaseToken: 'stored',
-  });
+  expect(await billing.verify('stored')).toEqual({ status: 'revoked', purchaseToken: 'stored' });
 });
 
 test('notifies the listener of a delivered purchase', () => {
@@ -182,8 +176,5 @@ test('verifies a delivered purchase that the store does not list yet', async () 
 
   iap.emitPurchase(buildPurchase('delivered'));
 
-  expect(await billing.verifyPurchases()).toEqual({
-    status: 'verified',
-    purchaseToken: 'delivered',
-  });
+  expect(await billing.verify()).toEqual({ status: 'verified', purchaseToken: 'delivered' });
 });

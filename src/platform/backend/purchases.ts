@@ -104,7 +104,7 @@ export function createBilling({ appStore, iap, backend, device }: BillingDepende
     }
   }
 
-  async function verifyPurchases(storedToken?: string): Promise<PurchaseResult> {
+  async function verify(storedToken?: string): Promise<PurchaseResult> {
     const purchasesByToken = new Map(deliveredPurchases);
     try {
       addLifetimePurchases(purchasesByToken, await runQuery(() => iap.getAvailablePurchases()));
@@ -140,7 +140,7 @@ export function createBilling({ appStore, iap, backend, device }: BillingDepende
       if (hasErrorCode(error, 'deferred-payment')) return { status: 'deferred' };
       if (!hasErrorCode(error, 'already-owned')) throw error;
     }
-    return verifyPurchases();
+    return verify();
   }
 
   async function purchaseLifetime(): Promise<PurchaseResult> {
@@ -149,9 +149,9 @@ export function createBilling({ appStore, iap, backend, device }: BillingDepende
   }
 
   /** A closed sign-in dialog rejects too, because the iOS module gives that error no code. */
-  async function restorePurchases(): Promise<PurchaseResult> {
+  async function restore(): Promise<PurchaseResult> {
     await iap.restorePurchases();
-    return verifyPurchases();
+    return verify();
   }
 
   async function getLocalizedPrice(): Promise<string> {
@@ -173,8 +173,8 @@ export function createBilling({ appStore, iap, backend, device }: BillingDepende
   return {
     getLocalizedPrice,
     purchaseLifetime,
-    restorePurchases: () => runWithConnection(restorePurchases),
-    verifyPurchases,
+    restore: () => runWithConnection(restore),
+    verify,
     setPurchaseListener,
   };
 }

@@ -146,7 +146,7 @@ describe("the ad after the summary's Done", () => {
 
   test('can be closed after 1 second when its video has not started', async () => {
     const services = createFakeServices();
-    services.ads.showAd = () => ({
+    services.ads.show = () => ({
       Video: () => null,
       setMuted: jest.fn(),
       setPaused: jest.fn(),
@@ -189,9 +189,9 @@ describe("the ad after the summary's Done", () => {
 test('a backend that never responds blocks no screen', async () => {
   const services = createFakeServices();
   const neverResolve = () => new Promise<never>(() => undefined);
-  services.ads.loadAd = neverResolve;
+  services.ads.load = neverResolve;
   services.analytics.sendEvents = neverResolve;
-  services.billing.verifyPurchases = neverResolve;
+  services.billing.verify = neverResolve;
   services.featureFlags.fetchFlags = neverResolve;
 
   await pressWatchVideo(services);

@@ -49,7 +49,7 @@ describe('a crash of the root layout', () => {
   /** The root layout renders the ad outside every route. */
   async function openCrashingAd() {
     const services = createFakeServices();
-    services.ads.showAd = () => ({
+    services.ads.show = () => ({
       Video: () => {
         throw new Error('the video view failed to render');
       },
