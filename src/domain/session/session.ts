@@ -17,7 +17,7 @@ export const CLARITY_RANGE = { min: 1, max: 10, step: 1 };
 export const MAX_NOTE_LENGTH = 500;
 const MAX_UTC_OFFSET_MIN = 18 * 60;
 
-export const sessionSchema = z.object({
+const sessionFieldsSchema = z.object({
   id: idSchema,
   mode: z.enum(MODES),
   presetId: idSchema.optional(),
@@ -34,6 +34,19 @@ export const sessionSchema = z.object({
   note: z.string().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
   device: z.enum(['phone', 'tablet', 'watch']),
   updatedAt: instantSchema,
+});
+
+/** The fields by which an import recognizes a session that has no id. */
+export const sessionIdentitySchema = sessionFieldsSchema.pick({
+  mode: true,
+  startedAt: true,
+  utcOffsetMin: true,
+  actualSec: true,
+});
+
+export const sessionSchema = sessionFieldsSchema.extend({
+  /** The values before the user first corrected one of them. */
+  original: sessionIdentitySchema.optional(),
 });
 
 /** A logged session. One that is running or paused is an `ActiveSession`. */

@@ -12,6 +12,10 @@ export const DAY_START_HOUR_RANGE = { min: 0, max: 23, step: 1 };
 
 export const settingsSchema = z.object({
   checkinsOn: z.boolean(),
+  /** Keeps the screen awake while it shows the active session. */
+  keepsScreenOn: z.boolean().optional(),
+  /** Hides the time in a meditation or breathing session. */
+  digitsHidden: z.boolean().optional(),
   /** The haptics strength. 0 is off. */
   haptics: createRangeSchema(HAPTICS_RANGE),
   /** False is an opt-out. True is not consent: read it with `getConsentStatus`. */

@@ -186,7 +186,13 @@ test.each(Object.entries(VALUES))(
   },
 );
 
-const FIELDS_AFTER_VERSION_1 = ['ringsWhenSilenced', 'breathToneVolume'];
+const FIELDS_AFTER_VERSION_1 = [
+  'keepsScreenOn',
+  'digitsHidden',
+  'original',
+  'ringsWhenSilenced',
+  'breathToneVolume',
+];
 
 type Fields = Record<string, unknown>;
 

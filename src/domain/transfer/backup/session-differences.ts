@@ -10,7 +10,7 @@ const MISSING_VALUE_TEXT = 'None';
 
 /** The fields with no line of their own in the preview. Every other field needs a formatter. */
 type UnlistedFieldName =
-  'id' | 'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'device' | 'updatedAt';
+  'id' | 'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'original' | 'device' | 'updatedAt';
 
 type FieldFormatter = [label: string, formatField: (session: Session) => string | undefined];
 

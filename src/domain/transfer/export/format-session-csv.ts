@@ -10,7 +10,7 @@ const LINE_END = '\r\n';
 
 /** The fields that a CSV file omits. Every other field needs an entry in `COLUMN_FORMATTERS`. */
 type OmittedFieldName =
-  'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'device' | 'updatedAt';
+  'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'original' | 'device' | 'updatedAt';
 
 export type CsvColumnName = Exclude<keyof Session, OmittedFieldName>;
 
