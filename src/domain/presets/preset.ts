@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MODES } from '../session/session';
-import { bellChoiceSchema } from '../sound/bell';
+import { bellChoiceSchema, BELLS } from '../sound/bell';
 import { mixRecipeSchema } from '../sound/mix-recipe';
 import {
   createRangeSchema,
@@ -15,6 +15,8 @@ export const FOCUS_CYCLES_RANGE = { min: 1, max: 12, step: 1 };
 export const MEDITATE_MINUTES_RANGE = { min: 1, max: 240, step: 1 };
 export const SETTLE_SEC_RANGE = { min: 0, max: 300, step: 1 };
 export const FADE_SEC_RANGE = { min: 0, max: 600, step: 1 };
+export const STRIKE_COUNT_RANGE = { min: 1, max: 3, step: 1 };
+export const MAX_TIMED_BELL_COUNT = 12;
 export const BREATH_SEC_RANGE = { min: 0.5, max: 20, step: 0.5 };
 export const HOLD_SEC_RANGE = { min: 0, max: 20, step: 0.5 };
 export const BREATHE_MINUTES_RANGE = { min: 1, max: 60, step: 1 };
@@ -39,6 +41,12 @@ const focusPresetSchema = z.object({
   cycles: createRangeSchema(FOCUS_CYCLES_RANGE),
 });
 
+const timedBellSchema = z.object({
+  /** Counted from the end of the settle-in. */
+  offsetMin: createRangeSchema(MEDITATE_MINUTES_RANGE),
+  bell: z.enum(BELLS),
+});
+
 const meditatePresetSchema = z
   .object({
     ...commonFields,
@@ -49,8 +57,17 @@ const meditatePresetSchema = z
     settleSec: createRangeSchema(SETTLE_SEC_RANGE),
     startBell: bellChoiceSchema,
     endBell: bellChoiceSchema,
+    /** The default of both counts is 1. */
+    startStrikeCount: createRangeSchema(STRIKE_COUNT_RANGE).optional(),
+    endStrikeCount: createRangeSchema(STRIKE_COUNT_RANGE).optional(),
     intervalMin: createRangeSchema(MEDITATE_MINUTES_RANGE).optional(),
     intervalBell: bellChoiceSchema,
+    /** The interval that the user chose, while a shorter `durationMin` limits `intervalMin`. */
+    chosenIntervalMin: createRangeSchema(MEDITATE_MINUTES_RANGE).optional(),
+    /** Rings `timedBells` instead of a bell every `intervalMin`. */
+    usesTimedBells: z.boolean().optional(),
+    timedBells: z.array(timedBellSchema).max(MAX_TIMED_BELL_COUNT).optional(),
+    vibratesWithBells: z.boolean().optional(),
     fadeSec: createRangeSchema(FADE_SEC_RANGE),
   })
   .refine(({ kind, durationMin }) => kind === 'open' || durationMin !== undefined, {
@@ -82,6 +99,8 @@ const breathePresetSchema = z
     mode: z.literal('breathe'),
     durationMin: createRangeSchema(BREATHE_MINUTES_RANGE).optional(),
     cycles: createRangeSchema(BREATHE_CYCLES_RANGE).optional(),
+    /** The breath count that `durationMin` was converted from. Converting back restores it. */
+    chosenCycles: createRangeSchema(BREATHE_CYCLES_RANGE).optional(),
     guidance: z.enum(['visual', 'haptic']),
   })
   .refine(({ durationMin, cycles }) => (durationMin === undefined) !== (cycles === undefined), {
@@ -96,6 +115,7 @@ export const presetSchema = z.discriminatedUnion('mode', [
 ]);
 
 export type FocusPreset = z.infer<typeof focusPresetSchema>;
+export type TimedBell = z.infer<typeof timedBellSchema>;
 export type MeditatePreset = z.infer<typeof meditatePresetSchema>;
 export type BreathPattern = z.infer<typeof breathPatternSchema>;
 export type BreathePreset = z.infer<typeof breathePresetSchema>;

@@ -187,6 +187,13 @@ test.each(Object.entries(VALUES))(
 );
 
 const FIELDS_AFTER_VERSION_1 = [
+  'startStrikeCount',
+  'endStrikeCount',
+  'chosenIntervalMin',
+  'usesTimedBells',
+  'timedBells',
+  'vibratesWithBells',
+  'chosenCycles',
   'keepsScreenOn',
   'digitsHidden',
   'original',
