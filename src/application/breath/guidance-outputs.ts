@@ -49,11 +49,16 @@ export function addDisplayOutput(core: Core): WritableObservable<boolean> {
     const breathwork = isForeground.get()
       ? getRunningBreathwork(storage.getValue('activeSession'), clock.getNowMs())
       : undefined;
+    const isKeptOnBySetting =
+      storage.getValue('settings').keepsScreenOn === true &&
+      storage.getValue('activeSession') !== undefined &&
+      isSessionScreenFocused.get() &&
+      isForeground.get();
     // iOS ignores a brightness change from the background, so it is restored while inactive.
     const canDim = isSessionScreenFocused.get() && !appState.isInactive();
     await Promise.all([
       display.setDimmed(canDim && breathwork?.preset.guidance === 'haptic'),
-      display.setKeepAwake(breathwork !== undefined),
+      display.setKeepAwake(isKeptOnBySetting || breathwork !== undefined),
     ]);
   });
 

@@ -1,16 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { buildBreathLoop } from '../../domain/breath/breath-steps';
-import type { BreathPattern } from '../../domain/presets/preset';
-import type { ActiveSession } from '../../domain/session/active-session';
 import { HOUR_MS } from '../../domain/time/units';
-import { Bloom } from '../../ui/figures/bloom';
 import { Dial } from '../../ui/figures/dial';
 import { getDialFontSize } from '../../ui/figures/dial-geometry';
 import { useLayout } from '../../ui/layout/use-layout';
-import { getBloomFullness } from './bloom-fullness';
+import { SessionBloom } from './breath-figure';
 import { SessionTime } from './session-time';
 import { useAnimatedElapsedMs, type PhaseProps } from './use-progress';
 
@@ -80,19 +76,6 @@ function SessionDial({ session, phase, size }: SessionDialProps): ReactElement {
       <SessionTime session={session} variant="timer" style={{ fontSize }} />
     </Dial>
   );
-}
-
-interface SessionBloomProps {
-  session: ActiveSession;
-  pattern: BreathPattern;
-  size: number;
-}
-
-function SessionBloom({ session, pattern, size }: SessionBloomProps): ReactElement {
-  const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
-  const elapsedMs = useAnimatedElapsedMs(session);
-  const fullness = useDerivedValue(() => getBloomFullness(loop, elapsedMs.get()));
-  return <Bloom size={size} fullness={fullness} />;
 }
 
 const styles = StyleSheet.create({

@@ -58,6 +58,12 @@ export function SettingsScreen(): ReactElement {
           value={settings.checkinsOn}
           onChange={(checkinsOn) => changeSettings({ checkinsOn })}
         />
+        <SwitchRow
+          label="Keep screen on"
+          detail="While a session is on screen"
+          value={settings.keepsScreenOn ?? false}
+          onChange={(keepsScreenOn) => changeSettings({ keepsScreenOn })}
+        />
         <SectionItem>
           <Text>Haptics</Text>
           <SegmentedControl
