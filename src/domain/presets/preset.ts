@@ -39,6 +39,10 @@ const focusPresetSchema = z.object({
   /** Replaces every fourth break. */
   longBreakMin: createRangeSchema(FOCUS_MINUTES_RANGE).optional(),
   cycles: createRangeSchema(FOCUS_CYCLES_RANGE),
+  /** Each break and each later round starts only when the user resumes. */
+  waitsBetweenPhases: z.literal(true).optional(),
+  /** One work block that counts up. The other focus fields are ignored. */
+  isOpenEnded: z.literal(true).optional(),
 });
 
 const timedBellSchema = z.object({

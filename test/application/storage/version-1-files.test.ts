@@ -187,6 +187,8 @@ test.each(Object.entries(VALUES))(
 );
 
 const FIELDS_AFTER_VERSION_1 = [
+  'waitsBetweenPhases',
+  'isOpenEnded',
   'startStrikeCount',
   'endStrikeCount',
   'chosenIntervalMin',
