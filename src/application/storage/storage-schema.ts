@@ -46,6 +46,8 @@ export const VALUE_SCHEMAS = {
   lastMode: z.enum(MODES),
   /** What a widget's Start button runs. */
   lastPreset: presetSchema,
+  /** The label that each mode's next session gets. */
+  selectedLabels: z.partialRecord(z.enum(MODES), sessionSchema.shape.label),
   hasRequestedNotifications: z.boolean(),
   replayedCommandIds: z.array(z.string()),
   /** The latest of `receivedWatchIds`, which each context acknowledges to the watch. */
@@ -76,6 +78,7 @@ export const DEFAULT_VALUES: Values = {
   sessionResult: undefined,
   lastMode: 'focus',
   lastPreset: DEFAULT_PRESETS.focus,
+  selectedLabels: {},
   hasRequestedNotifications: false,
   replayedCommandIds: [],
   acknowledgedWatchIds: [],

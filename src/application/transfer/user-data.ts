@@ -22,6 +22,7 @@ export function resetUserRecords(transaction: Transaction): void {
   transaction.resetTable('mixes');
   transaction.resetTable('setups');
   transaction.resetValue('lastPreset');
+  transaction.resetValue('selectedLabels');
   transaction.resetValue('sessionResult');
 }
 

@@ -5,6 +5,7 @@ import { sessionSchema } from '../session/session';
 /** The fields of a logged session that the user can change. */
 export const sessionEditSchema = sessionSchema.pick({
   note: true,
+  label: true,
   preClarity: true,
   postClarity: true,
 });

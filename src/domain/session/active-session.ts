@@ -12,6 +12,7 @@ export const startFieldsSchema = sessionSchema.pick({
   utcOffsetMin: true,
   device: true,
   preClarity: true,
+  label: true,
 });
 
 /**

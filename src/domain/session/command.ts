@@ -32,6 +32,7 @@ export type SessionAction =
   | { type: 'skipBreak' }
   | { type: 'extend' }
   | { type: 'setMix'; mix: MixRecipe }
+  | { type: 'setLabel'; label: string | undefined }
   | { type: 'setSoundscapeMuted'; isMuted: boolean }
   | { type: 'end' }
   /** Ends a focus session with its plan shortened to the finished work blocks. */
@@ -139,6 +140,8 @@ export function applyCommand(
       return setPhaseDuration(anchoredSession, phase, phase.durationMs + EXTENSION_MIN * MINUTE_MS);
     case 'setMix':
       return { ...session, mix: action.mix };
+    case 'setLabel':
+      return { ...session, label: action.label };
     case 'setSoundscapeMuted':
       return { ...session, isSoundscapeMuted: action.isMuted };
     case 'end':

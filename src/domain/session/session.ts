@@ -15,6 +15,7 @@ export const MODE_OPTIONS = MODES.map((mode) => ({ value: mode, label: MODE_LABE
 
 export const CLARITY_RANGE = { min: 1, max: 10, step: 1 };
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_LABEL_LENGTH = 40;
 const MAX_UTC_OFFSET_MIN = 18 * 60;
 
 const sessionFieldsSchema = z.object({
@@ -32,6 +33,8 @@ const sessionFieldsSchema = z.object({
   preClarity: createRangeSchema(CLARITY_RANGE).optional(),
   postClarity: createRangeSchema(CLARITY_RANGE).optional(),
   note: z.string().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
+  /** Compare labels with `areLabelsEqual`. */
+  label: z.string().trim().min(1).max(MAX_LABEL_LENGTH).optional(),
   device: z.enum(['phone', 'tablet', 'watch']),
   updatedAt: instantSchema,
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MODES } from '../session/session';
 import { bellChoiceSchema } from '../sound/bell';
 import { VOLUME_RANGE } from '../sound/mix-recipe';
 import { EPOCH_ISO } from '../time/updated-at';
@@ -9,6 +10,7 @@ const HAPTICS_RANGE = { min: 0, max: 3, step: 1 };
 /** The lowest volume is audible, because only the switch turns breath tones off. */
 export const BREATH_TONE_VOLUME_RANGE = { ...VOLUME_RANGE, min: 20 };
 export const DAY_START_HOUR_RANGE = { min: 0, max: 23, step: 1 };
+export const DAILY_GOAL_RANGE = { min: 1, max: 720, step: 1 };
 
 export const settingsSchema = z.object({
   checkinsOn: z.boolean(),
@@ -33,6 +35,10 @@ export const settingsSchema = z.object({
   breathToneVolume: createRangeSchema(BREATH_TONE_VOLUME_RANGE).optional(),
   dayStartHour: createRangeSchema(DAY_START_HOUR_RANGE),
   streakHidden: z.boolean(),
+  /** A mode without an entry has no goal. */
+  dailyGoalMin: z
+    .partialRecord(z.enum(MODES), createRangeSchema(DAILY_GOAL_RANGE).optional())
+    .optional(),
   updatedAt: instantSchema,
 });
 

@@ -44,6 +44,8 @@ const ICON_PATHS = {
   calendar:
     'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 10h16M8 3v4M16 3v4',
   badge: `${buildCirclePath(12, 9, 6)}M8.5 14L7.5 21l4.5-2.5 4.5 2.5-1-7`,
+  label:
+    'M4 5a1 1 0 0 1 1-1h6.5l8.4 8.4a1.5 1.5 0 0 1 0 2.1l-5.4 5.4a1.5 1.5 0 0 1-2.1 0L4 11.5zM8.5 8.4v.2',
   export: `${TRAY_PATH}M12 15V4M8 8l4-4 4 4`,
   import: `${TRAY_PATH}M12 4v11M8 11l4 4 4-4`,
   file: 'M14 3H7a2 2 0 0 0-2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V8zM14 3v5h5M9 13h6M9 17h4',

@@ -63,6 +63,7 @@ const EXPECTED_VALUES: Record<ValueName, unknown> = {
   activeSession: upgradeRecord(VALUES.activeSession),
   dismissedInvalidRowKeys: [],
   hasAnalyticsConsent: false,
+  selectedLabels: {},
 };
 
 describe('the version 1 database', () => {
@@ -199,6 +200,8 @@ const FIELDS_AFTER_VERSION_1 = [
   'keepsScreenOn',
   'digitsHidden',
   'original',
+  'label',
+  'dailyGoalMin',
   'ringsWhenSilenced',
   'breathToneVolume',
 ];

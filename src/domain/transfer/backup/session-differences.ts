@@ -34,6 +34,7 @@ export function listSessionDifferences(
 ): FieldDifference[] {
   const formatters: Record<Exclude<keyof Session, UnlistedFieldName>, FieldFormatter> = {
     note: ['Note', ({ note }) => (note === '' ? undefined : `“${note}”`)],
+    label: ['Label', ({ label }) => label],
     mode: ['Mode', ({ mode }) => MODE_LABELS[mode]],
     startedAt: ['Start', (session) => formatSessionInstant(session, 'startedAt', uses24HourClock)],
     endedAt: ['End', (session) => formatSessionInstant(session, 'endedAt', uses24HourClock)],

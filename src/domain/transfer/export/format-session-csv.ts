@@ -44,12 +44,20 @@ const COLUMN_FORMATTERS: Record<CsvColumnName, (session: Session) => string | nu
   preClarity: ({ preClarity }) => preClarity ?? '',
   postClarity: ({ postClarity }) => postClarity ?? '',
   note: ({ note }) => formatUserText(note),
+  label: ({ label }) => (label === undefined ? '' : formatUserText(label)),
 };
 
-/** Returns RFC 4180 text, with the rows in the order of `sessions`. */
+/**
+ * Returns RFC 4180 text, with the rows in the order of `sessions`. The column `label` is present
+ * only when one of them has a label.
+ */
 export function formatSessionCsv(sessions: readonly Session[]): string {
-  const header = Object.keys(COLUMN_FORMATTERS).join(',');
-  const formatters = Object.values(COLUMN_FORMATTERS);
+  const hasLabel = sessions.some(({ label }) => label !== undefined);
+  const columns = Object.entries(COLUMN_FORMATTERS).filter(
+    ([name]) => hasLabel || name !== 'label',
+  );
+  const header = columns.map(([name]) => name).join(',');
+  const formatters = columns.map(([, formatCell]) => formatCell);
   const rows = sessions
     .map(clampSessionTimes)
     .map((session) => formatters.map((formatCell) => formatCell(session)).join(','));

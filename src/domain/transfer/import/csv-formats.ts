@@ -1,3 +1,4 @@
+import { normalizeLabel } from '../../history/labels';
 import { CLARITY_RANGE, MODES, sessionSchema } from '../../session/session';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
@@ -66,6 +67,7 @@ function readOwnRow(row: RowReader): OwnRowFields {
     preClarity: readClarity(row, 'preClarity'),
     postClarity: readClarity(row, 'postClarity'),
     note: unescapeFormula(row.getText('note')),
+    label: normalizeLabel(unescapeFormula(row.getText('label'))),
   };
 }
 

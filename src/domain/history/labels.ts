@@ -1,0 +1,106 @@
+import { MAX_LABEL_LENGTH, type Mode, type Session } from '../session/session';
+
+/** The key of a session without a label. As a filter's `label`, it selects those sessions. */
+export const NO_LABEL = '';
+
+/**
+ * Returns `text` as a label: on one line, trimmed and cut to `MAX_LABEL_LENGTH`. Returns undefined
+ * for blank text.
+ */
+export function normalizeLabel(text: string): string | undefined {
+  const label = text
+    .replace(/\p{Cc}+/gu, ' ')
+    .trim()
+    .slice(0, MAX_LABEL_LENGTH)
+    // The cut can split a surrogate pair.
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+  return label === '' ? undefined : label;
+}
+
+/** Labels with equal keys are the same label. */
+export function getLabelKey(label: string | undefined): string {
+  // Upper case makes "ß" equal to "SS", and the two forms of sigma equal.
+  return (label ?? NO_LABEL).trim().toLowerCase().toUpperCase().normalize('NFC');
+}
+
+export function areLabelsEqual(left: string | undefined, right: string | undefined): boolean {
+  return getLabelKey(left) === getLabelKey(right);
+}
+
+/** Returns a memoized `getLabelKey`, for one pass over a history in which few labels repeat. */
+export function createLabelKeyGetter(): typeof getLabelKey {
+  const keys = new Map<string | undefined, string>();
+  return (label) => {
+    let key = keys.get(label);
+    if (key === undefined) {
+      key = getLabelKey(label);
+      keys.set(label, key);
+    }
+    return key;
+  };
+}
+
+/** Keeps the first spelling of each label. */
+export function dedupeLabels(labels: readonly string[]): string[] {
+  const labelsByKey = new Map<string, string>();
+  for (const label of labels) {
+    const key = getLabelKey(label);
+    if (!labelsByKey.has(key)) labelsByKey.set(key, label);
+  }
+  return [...labelsByKey.values()];
+}
+
+/** Returns each label once, the most recently used first, as its latest session spells it. */
+export function listLabels(sessions: readonly Session[]): string[] {
+  const latestStarts = new Map<string, string>();
+  for (const { label, startedAt } of sessions) {
+    if (label !== undefined && startedAt > (latestStarts.get(label) ?? '')) {
+      latestStarts.set(label, startedAt);
+    }
+  }
+  const entries = [...latestStarts].sort(
+    ([, left], [, right]) => Date.parse(right) - Date.parse(left),
+  );
+  return dedupeLabels(entries.map(([label]) => label));
+}
+
+export interface LabelTotal {
+  /** Undefined for the sessions without a label. */
+  label: string | undefined;
+  completedCount: number;
+  completedSec: number;
+}
+
+/** Sums the completed sessions of each label. The longest total is first, and no label is last. */
+export function sumSessionsByLabel(sessions: readonly Session[]): LabelTotal[] {
+  const getKey = createLabelKeyGetter();
+  const totals = new Map<string, LabelTotal>();
+  for (const { label, status, actualSec } of sessions) {
+    if (status !== 'completed') continue;
+    const key = getKey(label);
+    const total = totals.get(key) ?? { label, completedCount: 0, completedSec: 0 };
+    total.completedCount++;
+    total.completedSec += actualSec;
+    totals.set(key, total);
+  }
+  const getRank = ({ label, completedSec }: LabelTotal): number => (label ? completedSec : -1);
+  return [...totals.values()].sort((left, right) => getRank(right) - getRank(left));
+}
+
+export interface HistoryFilter {
+  mode: Mode | 'all';
+  /** Undefined selects every session, and `NO_LABEL` those without a label. */
+  label?: string;
+}
+
+export function createFilterPredicate({
+  mode,
+  label,
+}: HistoryFilter): (session: Pick<Session, 'mode' | 'label'>) => boolean {
+  const getKey = createLabelKeyGetter();
+  const labelKey = getKey(label);
+  return (session) =>
+    (mode === 'all' || session.mode === mode) &&
+    (label === undefined || getKey(session.label) === labelKey);
+}
