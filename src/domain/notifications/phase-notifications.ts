@@ -89,6 +89,11 @@ function getAlertSound(
   return isDriftOff(preset) ? 'silent' : getBellOrFallback(preset.endBell, 'vibration');
 }
 
+/** The end of the lead-in has neither a notification nor a bell. */
+export function hasAlert({ kind }: Phase): boolean {
+  return kind !== 'leadIn';
+}
+
 /** Returns the alert that marks the end of `phase`. */
 export function getPhaseAlert(
   session: ActiveSession,
@@ -136,6 +141,7 @@ export function planNotifications(
 ): PhaseNotification[] {
   if (!session) return [];
   const phaseEndNotifications = buildSchedule(session)
+    .filter(hasAlert)
     .filter(({ end, endAtMs }) => end !== 'open' && endAtMs > nowMs)
     .flatMap((phase): PhaseNotification[] => {
       const { endAtMs, index } = phase;

@@ -47,6 +47,8 @@ const version1Schema = currentSchema
   .transform(({ isFinalBreak, ...fields }): ActiveSession => ({
     ...fields,
     kind: isFinalBreak ? 'finalBreak' : 'practice',
+    // Version 1 had no lead-in, which is the first phase of breathwork.
+    durationOverrides: fields.preset.mode === 'breathe' ? { 0: 0 } : fields.durationOverrides,
   }));
 
 export const activeSessionSchema = z.union([currentSchema, version1Schema]);

@@ -3,8 +3,10 @@ import type { FocusPreset, MeditatePreset, Preset } from '../presets/preset';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 
 const ROUNDS_PER_LONG_BREAK = 4;
+const LEAD_IN_MS = 5 * SECOND_MS;
 
-export type PhaseKind = 'work' | 'break' | 'longBreak' | 'settle' | 'meditate' | 'breathe';
+export type PhaseKind =
+  'work' | 'break' | 'longBreak' | 'settle' | 'meditate' | 'leadIn' | 'breathe';
 
 /** After a `timed` phase the next one starts by itself. An `open` one counts up until a command. */
 type PhaseEnd = 'timed' | 'open';
@@ -34,6 +36,7 @@ export const PHASE_LABELS: Record<PhaseKind, string> = {
   longBreak: 'Long break',
   settle: 'Settle in',
   meditate: 'Meditate',
+  leadIn: 'Get ready',
   breathe: 'Breathe',
 };
 
@@ -90,7 +93,10 @@ function planPhases(preset: Preset): PlannedPhase[] {
     case 'meditate':
       return planMeditatePhases(preset);
     case 'breathe':
-      return [planTimedPhase('breathe', getBreatheDurationMs(preset))];
+      return [
+        planTimedPhase('leadIn', LEAD_IN_MS),
+        planTimedPhase('breathe', getBreatheDurationMs(preset)),
+      ];
   }
 }
 

@@ -1,4 +1,5 @@
 import { buildBreathLoop } from '../breath/breath-steps';
+import { hasAlert } from '../notifications/phase-notifications';
 import { isDriftOff, type MeditatePreset, type Preset } from '../presets/preset';
 import type { ActiveSession } from '../session/active-session';
 import { buildSchedule, type ScheduledPhase } from '../session/schedule';
@@ -63,7 +64,7 @@ function listChosenBells(session: ActiveSession, bell: BellChoice): ChosenBell[]
     return schedule.filter(isPractice).flatMap((phase) => listMeditationBells(id, preset, phase));
   }
   return schedule
-    .filter(({ end }) => end !== 'open')
+    .filter((phase) => hasAlert(phase) && phase.end !== 'open')
     .map(({ index, endAtMs }) => ({ id: `${id}:phase:${index}`, bell, startMs: endAtMs }));
 }
 

@@ -3,6 +3,7 @@ import { getDayIndex, type DayRange } from '../history/local-day';
 import { countCurrentStreakDays, listStreaks } from '../history/streak';
 import {
   getPhaseAlert,
+  hasAlert,
   type BellSettings,
   type PhaseAlert,
 } from '../notifications/phase-notifications';
@@ -59,7 +60,7 @@ interface WidgetPhase {
   startMs: number;
   /** Absent in an open-ended phase, because JSON has no `Infinity`. */
   endMs?: number;
-  alert: PhaseAlert;
+  alert?: PhaseAlert;
 }
 
 interface SnapshotInputs {
@@ -84,7 +85,7 @@ function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
       detail: getPhaseDetail(session, phase),
       startMs: phase.startMs,
       endMs: phase.end === 'open' ? undefined : phase.endMs,
-      alert: getPhaseAlert(session, phase, settings),
+      alert: hasAlert(phase) ? getPhaseAlert(session, phase, settings) : undefined,
     })),
   };
 }

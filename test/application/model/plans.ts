@@ -2,7 +2,7 @@ import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import type { Preset } from '../../../src/domain/presets/preset';
 import { buildBreathePreset, buildFocusPreset, buildMeditatePreset } from '../../builders/records';
 
-export type PhaseKind = 'work' | 'break' | 'settle' | 'meditate' | 'breathe';
+export type PhaseKind = 'work' | 'break' | 'settle' | 'meditate' | 'leadIn' | 'breathe';
 
 interface Plan {
   preset: Preset;
@@ -51,10 +51,19 @@ export const PLANS = {
     preset: buildMeditatePreset({ kind: 'open' }),
     phases: [['meditate', Infinity]],
   },
-  boxBreathing: { preset: buildBreathePreset({ durationMin: 2 }), phases: [['breathe', 128]] },
+  boxBreathing: {
+    preset: buildBreathePreset({ durationMin: 2 }),
+    phases: [
+      ['leadIn', 5],
+      ['breathe', 128],
+    ],
+  },
   threeBreaths: {
     preset: buildBreathePreset({ durationMin: undefined, cycles: 3 }),
-    phases: [['breathe', 48]],
+    phases: [
+      ['leadIn', 5],
+      ['breathe', 48],
+    ],
   },
 } satisfies Record<string, Plan>;
 

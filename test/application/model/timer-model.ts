@@ -149,7 +149,7 @@ export function listPhaseEnds(timer: TimerModel | undefined, nowMs: number) {
 /** Returns what a timer that is over adds to the history. */
 export function buildSessionModel(timer: TimerModel): SessionModel | undefined {
   const { id, planName, startedAtMs, utcOffsetMin, countedUntilMs, phases } = timer;
-  const practice = phases.filter(({ kind }) => kind !== 'break' && kind !== 'settle');
+  const practice = phases.filter(({ kind }) => !['break', 'settle', 'leadIn'].includes(kind));
   const practicedMs = sumMs(practice, 'spentMs');
   const missedMs = planName === 'openMeditation' ? 0 : sumMs(practice, 'remainingMs');
   if (practicedMs < 60_000) return undefined;
