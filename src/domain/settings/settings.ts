@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MODES } from '../session/session';
+import { reminderSchema } from '../notifications/reminder';
 import { bellChoiceSchema } from '../sound/bell';
 import { VOLUME_RANGE } from '../sound/mix-recipe';
 import { EPOCH_ISO } from '../time/updated-at';
@@ -35,6 +36,7 @@ export const settingsSchema = z.object({
   breathToneVolume: createRangeSchema(BREATH_TONE_VOLUME_RANGE).optional(),
   dayStartHour: createRangeSchema(DAY_START_HOUR_RANGE),
   streakHidden: z.boolean(),
+  reminders: z.partialRecord(z.enum(MODES), reminderSchema).optional(),
   /** A mode without an entry has no goal. */
   dailyGoalMin: z
     .partialRecord(z.enum(MODES), createRangeSchema(DAILY_GOAL_RANGE).optional())

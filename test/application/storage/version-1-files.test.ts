@@ -204,6 +204,7 @@ const FIELDS_AFTER_VERSION_1 = [
   'dailyGoalMin',
   'ringsWhenSilenced',
   'breathToneVolume',
+  'reminders',
 ];
 
 type Fields = Record<string, unknown>;

@@ -1,0 +1,31 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { LinkRow, type RowProps } from '../layout/row';
+import { Sheet } from '../overlays/sheet';
+import { Button } from './button';
+
+interface SheetRowProps extends Omit<RowProps, 'detail'> {
+  /** The values of the controls in the sheet, in a few words. */
+  summary: string;
+  /** The sections of the sheet. Their changes apply at once. */
+  children: ReactNode;
+}
+
+/** A row of a `Section` that summarizes several controls, and opens them in a sheet. */
+export function SheetRow({ summary, children, ...rowProps }: SheetRowProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <LinkRow {...rowProps} detail={summary} onPress={() => setIsOpen(true)} />
+      <Sheet
+        isOpen={isOpen}
+        title={rowProps.label}
+        onClose={closeSheet}
+        footer={<Button label="Done" onPress={closeSheet} />}
+      >
+        {children}
+      </Sheet>
+    </>
+  );
+}
