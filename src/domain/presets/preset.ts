@@ -22,12 +22,18 @@ export const HOLD_SEC_RANGE = { min: 0, max: 20, step: 0.5 };
 export const BREATHE_MINUTES_RANGE = { min: 1, max: 60, step: 1 };
 export const BREATHE_CYCLES_RANGE = { min: 1, max: 180, step: 1 };
 
+/** The `mixId` of a preset that turns the sound off. */
+export const NO_MIX_ID = 'off';
+
 const commonFields = {
   id: idSchema,
   name: nameSchema,
   builtIn: z.boolean(),
   order: z.int(),
-  mixId: idSchema.optional(),
+  /** Without it, the preset leaves the mode's sound alone. */
+  mixId: idSchema.or(z.literal(NO_MIX_ID)).optional(),
+  /** Marks the copy that a session runs, if it differs from the stored preset. */
+  isEdited: z.literal(true).optional(),
   updatedAt: instantSchema,
 };
 

@@ -24,8 +24,9 @@ export const settingsSchema = z.object({
   /** False is an opt-out. True is not consent: read it with `getConsentStatus`. */
   analyticsOn: z.boolean(),
   theme: z.enum(['system', 'light', 'dark', 'black']),
-  /** The mix of a session whose preset names none. */
+  /** The mix of each mode whose sound is `default`. */
   defaultMixId: idSchema.optional(),
+  playsInBreaks: z.boolean().optional(),
   /** The bell at each focus phase end and at the end of breathwork. */
   phaseBell: bellChoiceSchema,
   bellVolume: createRangeSchema(VOLUME_RANGE),

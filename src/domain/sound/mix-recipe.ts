@@ -31,6 +31,8 @@ export const mixRecipeSchema = z.object({
   id: idSchema,
   name: nameSchema,
   builtIn: z.boolean(),
+  /** Marks a copy that was changed in the mixer. It keeps the `id` of its original. */
+  isUnsaved: z.literal(true).optional(),
   beat: z.object({
     kind: z.enum([...BEAT_KINDS, 'off']),
     lastKind: z.enum(BEAT_KINDS).optional(),

@@ -188,6 +188,9 @@ test.each(Object.entries(VALUES))(
 );
 
 const FIELDS_AFTER_VERSION_1 = [
+  'isEdited',
+  'isUnsaved',
+  'playsInBreaks',
   'waitsBetweenPhases',
   'isOpenEnded',
   'startStrikeCount',
