@@ -3,11 +3,9 @@ import {
   getDraftErrors,
   type SessionDraft,
 } from '../../domain/history/manual-session';
-import {
-  pickEditableFields,
-  sessionEditSchema,
-  type SessionEdit,
-} from '../../domain/history/session-edit';
+import { applyCorrection, type SessionCorrection } from '../../domain/history/session-correction';
+import { pickEditableFields, type SessionEdit } from '../../domain/history/session-edit';
+import { sessionSchema, type Session } from '../../domain/session/session';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
 import type { Application } from '../create-application';
@@ -30,18 +28,42 @@ export async function addManualSession(
   lastAddedSession.set(session);
 }
 
-/** Replaces every editable field. An optional field that `edit` lacks is removed. */
-export async function editSession(
+async function updateLoggedSession(
   { storage, services }: Core,
   sessionId: string,
-  edit: SessionEdit,
+  getUpdatedSession: (session: Session, nowMs: number) => Session,
 ): Promise<void> {
-  const editedFields = pickEditableFields(sessionEditSchema.parse(edit));
   await storage.loadHistory();
   await storage.runTransaction((transaction) => {
     const session = storage.getRecord('sessions', sessionId);
     if (!session) throw new Error(`sessionId "${sessionId}" is not in the history`);
-    const updatedAt = getNextUpdatedAt(session, services.clock.getNowMs());
-    transaction.putRecords('sessions', [{ ...session, ...editedFields, updatedAt }]);
+    const nowMs = services.clock.getNowMs();
+    const updatedAt = getNextUpdatedAt(session, nowMs);
+    transaction.putRecords('sessions', [
+      sessionSchema.parse({ ...getUpdatedSession(session, nowMs), updatedAt }),
+    ]);
   });
+}
+
+/** Replaces every editable field. An optional field that `edit` lacks is removed. */
+export function editSession(
+  core: Core,
+  sessionId: string,
+  edit: SessionEdit,
+  correction: SessionCorrection = {},
+): Promise<void> {
+  return updateLoggedSession(core, sessionId, (session, nowMs) => ({
+    ...applyCorrection(session, correction, nowMs),
+    ...pickEditableFields(edit),
+  }));
+}
+
+export function correctSession(
+  core: Core,
+  sessionId: string,
+  correction: SessionCorrection,
+): Promise<void> {
+  return updateLoggedSession(core, sessionId, (session, nowMs) =>
+    applyCorrection(session, correction, nowMs),
+  );
 }

@@ -1,19 +1,31 @@
 import type { Mode, Session } from '../session/session';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 import { findOccurrences, type TimeZone } from '../time/utc-offset';
-import { createRangeSchema, getFieldErrors, type FieldErrors } from '../validation/field-schemas';
+import {
+  createRangeSchema,
+  getFieldErrors,
+  type FieldErrors,
+  type NumberRange,
+} from '../validation/field-schemas';
 import { isInSupportedYears, MAX_YEAR, MIN_YEAR } from '../validation/incoming-session';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
 import { pickEditableFields, sessionEditSchema, type SessionEdit } from './session-edit';
 
-export const MANUAL_DURATION_RANGE = { min: 1, max: 720, step: 1 };
+const MAX_DURATION_MIN = 720;
 const DEFAULT_DURATION_MIN = 20;
 
-const draftSchema = sessionEditSchema.extend({
-  durationMin: createRangeSchema(MANUAL_DURATION_RANGE),
-});
+/** The minutes that can be entered. The range includes the length of a longer `editedSession`. */
+export function getDurationRange(editedSession?: Session): NumberRange {
+  const loggedMin = Math.floor((editedSession?.actualSec ?? 0) / 60);
+  return { min: 1, max: Math.max(MAX_DURATION_MIN, loggedMin), step: 1 };
+}
 
-/** A session that the user is adding manually. It started on the calendar date `day`. */
+function getDraftFieldErrors(draft: SessionDraft, editedSession?: Session): FieldErrors {
+  const durationMin = createRangeSchema(getDurationRange(editedSession));
+  return getFieldErrors(sessionEditSchema.extend({ durationMin }), draft);
+}
+
+/** A session that the user is adding or editing. It started on the calendar date `day`. */
 export interface SessionDraft extends SessionEdit {
   mode: Mode;
   day: DayIndex;
@@ -21,7 +33,7 @@ export interface SessionDraft extends SessionEdit {
   durationMin: number;
 }
 
-export type DraftStart = Pick<SessionDraft, 'day' | 'minuteOfDay'>;
+type DraftStart = Pick<SessionDraft, 'day' | 'minuteOfDay'>;
 
 function getDraftStart(durationMin: number, endedAtMs: number, timeZone: TimeZone): DraftStart {
   const startedAtMs = endedAtMs - durationMin * MINUTE_MS;
@@ -44,7 +56,7 @@ export function alignDraftEnd(
   endedAtMs: number,
   timeZone: TimeZone,
 ): SessionDraft {
-  if (getFieldErrors(draftSchema, draft).durationMin) return draft;
+  if (getDraftFieldErrors(draft).durationMin) return draft;
   return { ...draft, ...getDraftStart(draft.durationMin, endedAtMs, timeZone) };
 }
 
@@ -67,8 +79,9 @@ export function getDraftErrors(
   draft: SessionDraft,
   nowMs: number,
   timeZone: TimeZone,
+  editedSession?: Session,
 ): FieldErrors {
-  const errors = getFieldErrors(draftSchema, draft);
+  const errors = getDraftFieldErrors(draft, editedSession);
   if (errors.durationMin) return errors;
   const { startedAtMs, endedAtMs, utcOffsetMin } = getDraftTimes(draft, nowMs, timeZone);
   if (endedAtMs > nowMs) {

@@ -1,21 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { editSession } from '../../application/history/session-editing';
 import { useApplication, useObservable } from '../../application/react/hooks';
-import { useLocale } from '../../application/react/system';
+import { useClock, useLocale } from '../../application/react/system';
 import { describeSessionStatus, formatSessionTime } from '../../domain/history/describe-session';
+import { convertToDraft, getDraftCorrection } from '../../domain/history/draft-correction';
 import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
-import {
-  areEditsEqual,
-  sessionEditSchema,
-  type SessionEdit,
-} from '../../domain/history/session-edit';
+import { applyCorrection, canKeepSession } from '../../domain/history/session-correction';
 import { MODE_LABELS, type Session } from '../../domain/session/session';
-import { formatDuration } from '../../domain/time/format-duration';
-import { getFieldErrors } from '../../domain/validation/field-schemas';
+import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -26,7 +23,11 @@ import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { StackScreen } from '../navigation/stack-screen';
 import { HistoryLoadScreen } from './history-states';
-import { SessionEditFields } from './session-edit-fields';
+import {
+  SessionDraftFields,
+  useCurrentMinuteMs,
+  useOverlappingSession,
+} from './session-draft-fields';
 
 export function SessionDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -50,23 +51,32 @@ function LoadedSessionDetail({ sessionId }: { sessionId: string }): ReactElement
       </StackScreen>
     );
   }
-  return (
-    <AccentProvider name={session.mode}>
-      <SessionForm session={session} />
-    </AccentProvider>
-  );
+  return <SessionForm session={session} />;
 }
 
 function SessionForm({ session }: { session: Session }): ReactElement {
   const application = useApplication();
+  const clock = useClock();
+  const nowMs = useCurrentMinuteMs();
   const { runAction, isBusy, errorMessage } = useAsyncAction('history');
-  const [edit, setEdit] = useState<SessionEdit>(session);
+  const [draft, setDraft] = useState(() => convertToDraft(session));
   const [isFinished, setIsFinished] = useState(false);
-  const errors = getFieldErrors(sessionEditSchema, edit);
-  const hasChanges = !areEditsEqual(edit, session);
+  const { correction, errors } = getDraftCorrection(session, draft, nowMs, clock);
+  const hasErrors = Object.keys(errors).length > 0;
+  const hasChanges = !isEqual(draft, convertToDraft(session));
+  const correctedSession = applyCorrection(session, correction, nowMs);
+  const { startedAt, endedAt, actualSec } = correctedSession;
+  const overlappingSession = useOverlappingSession(
+    Date.parse(startedAt),
+    Date.parse(endedAt),
+    session.id,
+  );
+  const hasNewTimes = startedAt !== session.startedAt || endedAt !== session.endedAt;
 
-  async function saveEdit(): Promise<void> {
-    setIsFinished(await runAction(() => editSession(application, session.id, edit)));
+  async function saveDraft({ isKept }: { isKept: boolean }): Promise<void> {
+    setIsFinished(
+      await runAction(() => editSession(application, session.id, draft, { ...correction, isKept })),
+    );
   }
 
   async function deleteSession(): Promise<void> {
@@ -74,34 +84,48 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   }
 
   return (
-    <StackScreen
-      title={MODE_LABELS[session.mode]}
-      headerAction={
-        <IconButton
-          icon="trash"
-          label="Delete session"
-          isDisabled={isBusy}
-          onPress={deleteSession}
+    <AccentProvider name={draft.mode}>
+      <StackScreen
+        title={MODE_LABELS[draft.mode]}
+        headerAction={
+          <IconButton
+            icon="trash"
+            label="Delete session"
+            isDisabled={isBusy}
+            onPress={deleteSession}
+          />
+        }
+        errorMessage={errorMessage}
+        footer={
+          <Button
+            label="Save"
+            isBusy={isBusy}
+            isDisabled={!hasChanges || hasErrors}
+            onPress={() => saveDraft({ isKept: false })}
+          />
+        }
+      >
+        <SessionOverview session={correctedSession} />
+        {canKeepSession(correctedSession) && (
+          <Button
+            variant="secondary"
+            icon="check"
+            label={`Keep ${formatTotalDuration(actualSec)}`}
+            isDisabled={isBusy || hasErrors}
+            style={styles.keepButton}
+            onPress={() => saveDraft({ isKept: true })}
+          />
+        )}
+        <SessionDraftFields
+          draft={draft}
+          errors={errors}
+          editedSession={session}
+          overlappingSession={hasNewTimes ? overlappingSession : undefined}
+          onChange={(changes) => setDraft((current) => ({ ...current, ...changes }))}
         />
-      }
-      errorMessage={errorMessage}
-      footer={
-        <Button
-          label="Save"
-          isBusy={isBusy}
-          isDisabled={!hasChanges || Object.keys(errors).length > 0}
-          onPress={saveEdit}
-        />
-      }
-    >
-      <SessionOverview session={session} />
-      <SessionEditFields
-        edit={edit}
-        errors={errors}
-        onChange={(changes) => setEdit((current) => ({ ...current, ...changes }))}
-      />
-      <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
-    </StackScreen>
+        <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
+      </StackScreen>
+    </AccentProvider>
   );
 }
 
@@ -121,4 +145,7 @@ function SessionOverview({ session }: { session: Session }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ overview: { gap: SPACING.xs, paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  keepButton: { alignSelf: 'center' },
+});
