@@ -14,6 +14,8 @@ const focusPresetArbitrary = fc
     breakMin: fc.integer({ min: 1, max: 4 }),
     longBreakMin: fc.option(fc.integer({ min: 1, max: 9 }), { nil: undefined }),
     cycles: fc.integer({ min: 1, max: 12 }),
+    waitsBetweenPhases: fc.constantFrom(undefined, true),
+    isOpenEnded: fc.constantFrom(undefined, undefined, undefined, true),
   })
   .map(buildFocusPreset);
 
@@ -48,9 +50,11 @@ export const presetArbitrary: fc.Arbitrary<Preset> = fc.oneof(
 export const actionArbitrary: fc.Arbitrary<SessionAction> = fc.oneof(
   {
     weight: 9,
-    arbitrary: fc.record({ type: fc.constantFrom('pause', 'resume', 'skipBreak', 'extend') }),
+    arbitrary: fc.record({
+      type: fc.constantFrom('pause', 'resume', 'skipBreak', 'extend', 'keepWorking', 'takeBreak'),
+    }),
   },
-  { weight: 1, arbitrary: fc.record({ type: fc.constantFrom('end', 'endWithFinishedRounds') }) },
+  { weight: 1, arbitrary: fc.record({ type: fc.constantFrom('end', 'endAndKeep', 'discard') }) },
 );
 
 /** Whole minutes land exactly on phase ends. */

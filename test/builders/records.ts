@@ -8,6 +8,7 @@ import type {
 import type { ActiveSession } from '../../src/domain/session/active-session';
 import { createActiveSession, type QueuedCommand } from '../../src/domain/session/command';
 import type { Session } from '../../src/domain/session/session';
+import type { SessionContext } from '../../src/domain/session/session-state';
 import type { MixRecipe } from '../../src/domain/sound/mix-recipe';
 
 const CUSTOM_RECORD = { name: 'Custom', builtIn: false, updatedAt: '2026-01-01T00:00:00.000Z' };
@@ -74,6 +75,11 @@ export function buildActiveSession(preset: Preset, startedAtMs = 0): ActiveSessi
     startedAtMs,
   );
 }
+
+export const SESSION_CONTEXT: SessionContext = {
+  createSessionId: buildUuid,
+  getUtcOffsetMin: () => 0,
+};
 
 export function buildQueuedCommand(
   type: QueuedCommand['type'],

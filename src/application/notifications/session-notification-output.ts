@@ -15,6 +15,7 @@ const FAILURE_TITLES: Record<NotificationAction, string> = {
   resume: 'The timer is still paused',
   skipBreak: 'The break was not skipped',
   extend: 'No time was added',
+  takeBreak: 'The break did not start',
 };
 
 function buildFailureNotice(action: NotificationAction, error: unknown): Notice {

@@ -4,7 +4,13 @@ import { createObservable, type Observable } from '../../primitives/observable';
 import type { Clock } from '../../services/clock';
 import type { Storage } from '../storage/storage';
 
-const SOUND_ACTION_TYPES: SessionAction['type'][] = ['resume', 'setMix', 'setSoundscapeMuted'];
+const SOUND_ACTION_TYPES: SessionAction['type'][] = [
+  'resume',
+  'keepWorking',
+  'takeBreak',
+  'setMix',
+  'setSoundscapeMuted',
+];
 
 type UnsavedStop = Pick<ActiveSession, 'id' | 'status' | 'isSoundscapeMuted'>;
 

@@ -70,7 +70,8 @@ export function createSessionController(
     if (isSavePending.get()) return WRITE_RETRY_DELAY_MS;
     const session = storage.getValue('activeSession');
     if (session?.status !== 'running') return Infinity;
-    return getProgress(session, clock.getNowMs()).remainingMs;
+    const { isWaiting, remainingMs } = getProgress(session, clock.getNowMs());
+    return isWaiting ? Infinity : remainingMs;
   }
 
   function publishUpdate(): void {

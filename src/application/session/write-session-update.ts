@@ -38,6 +38,7 @@ function writeEvent(transaction: Transaction, event: SessionEvent): void {
     transaction.setValue('lastPreset', session.preset);
     return;
   }
+  if (session.endChoice === 'discard') return;
   const loggedSession = buildLoggedSession(session, event.result);
   if (loggedSession) transaction.putRecords('sessions', [loggedSession]);
   transaction.setValue('sessionResult', event.result);
@@ -51,6 +52,7 @@ export function writeSessionUpdate(
   { services: { clock, device }, storage, getWidgetStart }: SessionDependencies,
   { setbackMs, queuedCommands, action }: SessionUpdate,
 ): Promise<SessionEvent[]> {
+  const context = { createSessionId: device.createUuid, getUtcOffsetMin: clock.getUtcOffsetMin };
   return storage.runTransaction((transaction) => {
     const storedSession = storage.getValue('activeSession');
     const replayedIds = storage.getValue('replayedCommandIds');
@@ -61,15 +63,12 @@ export function writeSessionUpdate(
     for (const command of queuedCommands) {
       if (commandIds.has(command.id)) continue;
       commandIds.add(command.id);
-      state = replayQueuedCommand(state, command, {
-        ...getWidgetStart({ storage }),
-        device: device.kind,
-        utcOffsetMin: clock.getUtcOffsetMin(command.timestampMs),
-      });
+      const startOptions = { ...getWidgetStart({ storage }), device: device.kind };
+      state = replayQueuedCommand(state, command, startOptions, context);
     }
     const timestampMs = clock.getNowMs();
     state = action
-      ? runCommand(state, { ...action, timestampMs })
+      ? runCommand(state, { ...action, timestampMs }, context)
       : advanceState(state, timestampMs);
 
     if (commandIds.size > replayedIds.length) {

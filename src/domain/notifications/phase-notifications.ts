@@ -70,6 +70,14 @@ export function getAlertText(session: ActiveSession, phase: Phase): AlertText {
 
   const durationText = formatDuration(nextPhase.durationMs / SECOND_MS);
   const roundText = describeRound(nextPhase, preset);
+  if (phase.end === 'hold') {
+    return isBreak(nextPhase)
+      ? {
+          title: 'Time for a break',
+          body: `${roundText} is done. Start the break when you are ready.`,
+        }
+      : { title: 'Break over', body: `Start round ${nextPhase.round} when you are ready.` };
+  }
   return isBreak(nextPhase)
     ? { title: 'Time for a break', body: `${roundText} is done. Rest for ${durationText}.` }
     : { title: 'Back to focus', body: `${roundText}, ${durationText}.` };

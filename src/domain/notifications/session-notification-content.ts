@@ -5,7 +5,13 @@ import { isBreak } from '../session/timeline';
 import { formatTimer } from '../time/format-duration';
 import { findCurrentEntry, listSessionEntries, type WidgetEntry } from '../widgets/widget-entry';
 
-export const NOTIFICATION_ACTIONS = ['pause', 'resume', 'skipBreak', 'extend'] as const;
+export const NOTIFICATION_ACTIONS = [
+  'pause',
+  'resume',
+  'skipBreak',
+  'extend',
+  'takeBreak',
+] as const;
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
 
 export const NOTIFICATION_ACTION_LABELS: Record<NotificationAction, string> = {
@@ -13,6 +19,7 @@ export const NOTIFICATION_ACTION_LABELS: Record<NotificationAction, string> = {
   resume: 'Resume',
   skipBreak: 'Skip break',
   extend: `+${EXTENSION_MIN} min`,
+  takeBreak: 'Take break',
 };
 
 type RunningClock = Pick<WidgetEntry, 'clockStartsAtMs' | 'clockEndsAtMs'>;
@@ -26,7 +33,9 @@ export interface SessionNotificationContent extends RunningClock {
 
 function listActions(session: ActiveSession, nowMs: number): NotificationAction[] {
   if (session.status === 'paused') return ['resume'];
-  const { phase } = getProgress(session, nowMs);
+  const { phase, isWaiting, canTakeBreak } = getProgress(session, nowMs);
+  if (isWaiting) return isBreak(phase) ? ['resume', 'skipBreak'] : ['resume'];
+  if (canTakeBreak) return ['pause', 'takeBreak'];
   if (isBreak(phase)) return ['pause', 'skipBreak'];
   return canExtendPhase(phase) ? ['pause', 'extend'] : ['pause'];
 }

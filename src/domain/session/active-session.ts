@@ -5,7 +5,7 @@ import { mixRecipeSchema } from '../sound/mix-recipe';
 import { MINUTE_MS } from '../time/units';
 import { idSchema, timestampMsSchema } from '../validation/field-schemas';
 import { sessionSchema } from './session';
-import { buildFinalBreakTimeline, buildTimeline, type Phase } from './timeline';
+import { buildFinalBreakTimeline, buildTimeline, openPhase, type Phase } from './timeline';
 
 /** The fields that pass unchanged from the start action to the logged session. */
 export const startFieldsSchema = sessionSchema.pick({
@@ -30,8 +30,16 @@ const currentSchema = z.object({
   /** Only `practice` is logged. `finalBreak` is the countdown that follows a focus session. */
   kind: z.enum(['practice', 'finalBreak']),
   durationOverrides: z.partialRecord(z.int().nonnegative(), z.number().nonnegative()),
+  /** The work block that counts up from `keepWorking` until `takeBreak`. */
+  openPhaseIndex: z.int().nonnegative().optional(),
+  /** While the anchor is in a break: when the work block before that break ended. */
+  workEndedAtMs: timestampMsSchema.optional(),
+  /** The offset at `startedAtMs`, if the timeline up to it was logged as a session of its own. */
+  startElapsedMs: z.number().nonnegative().optional(),
   /** An `ended` record is logged and cleared in the transaction that ends it. */
   status: z.enum(['running', 'paused', 'ended']),
+  /** Set when the user chose the outcome of an `ended` session. */
+  endChoice: z.enum(['keep', 'discard']).optional(),
   /** Set while the session is paused by an audio interruption and not by the user. */
   interruptedAtMs: timestampMsSchema.optional(),
   /** The anchor: the session was `anchorElapsedMs` into its timeline at the instant `anchorAtMs`. */
@@ -53,10 +61,18 @@ const version1Schema = currentSchema
 
 export const activeSessionSchema = z.union([currentSchema, version1Schema]);
 
-export function getTimeline({ preset, kind, durationOverrides }: ActiveSession): Phase[] {
-  return kind === 'finalBreak' && preset.mode === 'focus'
-    ? buildFinalBreakTimeline(preset, durationOverrides)
-    : buildTimeline(preset, durationOverrides);
+export function getTimeline(session: ActiveSession): Phase[] {
+  const { preset, kind, durationOverrides, openPhaseIndex } = session;
+  if (kind === 'finalBreak' && preset.mode === 'focus')
+    return buildFinalBreakTimeline(preset, durationOverrides);
+  const timeline = buildTimeline(preset, durationOverrides);
+  return openPhaseIndex === undefined ? timeline : openPhase(timeline, openPhaseIndex);
+}
+
+/** Returns the offset at which a running session next waits for a command, or `Infinity`. */
+export function getNextHoldMs(timeline: Phase[], { anchorElapsedMs }: ActiveSession): number {
+  const heldPhase = timeline.find(({ end, endMs }) => end === 'hold' && endMs > anchorElapsedMs);
+  return heldPhase?.endMs ?? Infinity;
 }
 
 /** Returns the wall-clock time at which a running session reaches `elapsedMs` on its timeline. */

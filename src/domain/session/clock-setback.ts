@@ -35,6 +35,7 @@ export function applyClockSetback(session: ActiveSession, setbackMs: number): Ac
     ...session,
     startedAtMs: session.startedAtMs - setbackMs,
     anchorAtMs: session.anchorAtMs - setbackMs,
+    workEndedAtMs: session.workEndedAtMs && session.workEndedAtMs - setbackMs,
     interruptedAtMs: session.interruptedAtMs && session.interruptedAtMs - setbackMs,
   };
 }

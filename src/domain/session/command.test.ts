@@ -67,12 +67,12 @@ describe('skip break', () => {
 });
 
 describe('extend', () => {
-  test('adds five minutes to the work block and to the plan', () => {
+  test('adds five minutes to the work block and not to the plan', () => {
     const extendedSession = applyCommandAtMinute(pomodoro, 20, { type: 'extend' });
 
     expect(getProgress(extendedSession, 20 * MINUTE_MS)).toMatchObject({
       remainingMs: 10 * MINUTE_MS,
-      plannedSec: 6300,
+      plannedSec: 6000,
     });
   });
 
@@ -98,13 +98,14 @@ describe('end', () => {
     expect(getSessionResult(endedSession, 3 * MINUTE_MS).actualSec).toBe(120);
   });
 
-  test('completes the finished rounds when they are kept', () => {
-    const endedSession = applyCommandAtMinute(pomodoro, 95, { type: 'endWithFinishedRounds' });
+  test('shortens the plan of a kept session to its practice, with the unfinished round', () => {
+    const endedSession = applyCommandAtMinute(pomodoro, 95, { type: 'endAndKeep' });
 
     expect(getSessionResult(endedSession, 95 * MINUTE_MS)).toMatchObject({
       outcome: 'completed',
-      actualSec: 4500,
-      plannedSec: 4500,
+      actualSec: 4800,
+      plannedSec: 4800,
+      endedAtMs: 95 * MINUTE_MS,
     });
   });
 

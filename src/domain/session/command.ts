@@ -6,10 +6,11 @@ import { MINUTE_MS, SECOND_MS } from '../time/units';
 import { idSchema } from '../validation/field-schemas';
 import {
   getAutoResumeRemainingMs,
+  getTimestampMs,
   type ActiveSession,
   type startFieldsSchema,
 } from './active-session';
-import { getProgress, type Progress } from './progress';
+import { getEndOptions, getProgress, getWorkEndedAtMs, type Progress } from './progress';
 import { isBreak, type Phase } from './timeline';
 
 export interface StartAction extends z.infer<typeof startFieldsSchema> {
@@ -24,6 +25,7 @@ export interface StartAction extends z.infer<typeof startFieldsSchema> {
 export type SessionAction =
   | StartAction
   | { type: 'pause' }
+  /** Ends a pause or a wait. */
   | { type: 'resume' }
   /** Pauses for a call, an alarm or a voice assistant. */
   | { type: 'beginInterruption' }
@@ -31,13 +33,18 @@ export type SessionAction =
   | { type: 'endInterruption' }
   | { type: 'skipBreak' }
   | { type: 'extend' }
+  /** Turns the time since the last work block into practice, and lets that block count up. */
+  | { type: 'keepWorking' }
+  /** Ends that count-up. A forgotten timer needs `actualSec`, the block's length. */
+  | { type: 'takeBreak'; actualSec?: number }
   | { type: 'setMix'; mix: MixRecipe }
   | { type: 'setLabel'; label: string | undefined }
   | { type: 'setSoundscapeMuted'; isMuted: boolean }
   | { type: 'end' }
-  /** Ends a focus session with its plan shortened to the finished work blocks. */
-  | { type: 'endWithFinishedRounds' }
-  /** Ends the session in an `open` phase, whose length the user states as `actualSec`. */
+  | { type: 'discard' }
+  /** Ends the session with its plan shortened to the time practiced, which completes it. */
+  | { type: 'endAndKeep' }
+  /** Keeps the session in an `open` phase, whose length the user states as `actualSec`. */
   | { type: 'endWithLength'; actualSec: number };
 
 export type Command = SessionAction & { timestampMs: number };
@@ -56,7 +63,7 @@ export type QueuedCommand = z.infer<typeof queuedCommandSchema>;
 export const EXTENSION_MIN = 5;
 
 export function canExtendPhase({ kind, end }: Phase): boolean {
-  return end === 'timed' && (kind === 'work' || kind === 'meditate');
+  return end !== 'open' && (kind === 'work' || kind === 'meditate');
 }
 
 export function createActiveSession(
@@ -87,21 +94,50 @@ function setPhaseDuration(session: ActiveSession, phase: Phase, durationMs: numb
   };
 }
 
-function endWithFinishedRounds(session: ActiveSession, progress: Progress): ActiveSession {
-  const { preset } = session;
-  const cycles = progress.finishedRoundCount;
-  if (preset.mode !== 'focus' || cycles === 0) return { ...session, status: 'ended' };
-  return { ...session, status: 'ended', preset: { ...preset, cycles } };
+function moveAnchor(
+  session: ActiveSession,
+  { phase, elapsedMs }: Progress,
+  anchorAtMs: number,
+): ActiveSession {
+  const workEndedAtMs = getWorkEndedAtMs(session, phase);
+  return { ...session, anchorAtMs, anchorElapsedMs: elapsedMs, workEndedAtMs };
+}
+
+function keepWorking(
+  session: ActiveSession,
+  breakPhase: Phase,
+  sinceBellSec: number,
+): ActiveSession {
+  return {
+    ...resumeSession(session),
+    openPhaseIndex: breakPhase.index - 1,
+    anchorElapsedMs: breakPhase.startMs + sinceBellSec * SECOND_MS,
+  };
+}
+
+/** Returns the time that the `open` phase has counted beyond the `actualSec` that the user states. */
+function getExcessMs(session: ActiveSession, phase: Phase, actualSec = Infinity): number {
+  const countUpStartMs = Math.max(phase.startMs, session.startElapsedMs ?? 0);
+  return Math.max(0, session.anchorElapsedMs - countUpStartMs - actualSec * SECOND_MS);
+}
+
+function takeBreak(session: ActiveSession, phase: Phase, actualSec?: number): ActiveSession {
+  const endMs = session.anchorElapsedMs - getExcessMs(session, phase, actualSec);
+  return {
+    ...setPhaseDuration(resumeSession(session), phase, endMs - phase.startMs),
+    openPhaseIndex: undefined,
+    anchorElapsedMs: endMs,
+    workEndedAtMs: session.anchorAtMs,
+  };
 }
 
 function endWithLength(session: ActiveSession, phase: Phase, actualSec: number): ActiveSession {
-  const elapsedMs = session.anchorElapsedMs;
-  const excessMs = Math.max(0, elapsedMs - phase.startMs - actualSec * SECOND_MS);
+  const excessMs = getExcessMs(session, phase, actualSec);
   return {
     ...session,
-    status: 'ended',
+    endChoice: 'keep',
     anchorAtMs: session.anchorAtMs - excessMs,
-    anchorElapsedMs: elapsedMs - excessMs,
+    anchorElapsedMs: session.anchorElapsedMs - excessMs,
   };
 }
 
@@ -116,28 +152,48 @@ export function applyCommand(
   const progress = getProgress(session, timestampMs);
   if (progress.isOver) return session;
 
-  const { phase, elapsedMs } = progress;
-  const anchoredSession = { ...session, anchorAtMs: timestampMs, anchorElapsedMs: elapsedMs };
+  const { phase, elapsedMs, sinceBellSec, isWaiting } = progress;
+  const isPaused = session.status === 'paused';
+  const isStopped = isPaused || isWaiting;
+  const anchoredSession = moveAnchor(session, progress, timestampMs);
+  // The anchor of a paused session stays at the start of the pause, which measures its length.
+  const editedSession = isPaused ? session : anchoredSession;
+  const endedAtMs = progress.isLongStop ? getTimestampMs(session, elapsedMs) : timestampMs;
+  const endedSession: ActiveSession = {
+    ...anchoredSession,
+    status: 'ended',
+    anchorAtMs: endedAtMs,
+  };
 
   switch (action.type) {
     case 'pause':
       // The user's pause replaces that of an interruption, and so is never resumed automatically.
       if (session.interruptedAtMs !== undefined) return { ...session, interruptedAtMs: undefined };
-      return session.status === 'running' ? { ...anchoredSession, status: 'paused' } : session;
+      return isStopped ? session : { ...anchoredSession, status: 'paused' };
     case 'resume':
-      return session.status === 'paused' ? resumeSession(anchoredSession) : session;
+      return isStopped ? resumeSession(anchoredSession) : session;
     case 'beginInterruption':
-      if (session.status !== 'running') return session;
+      if (isStopped) return session;
       return { ...anchoredSession, status: 'paused', interruptedAtMs: timestampMs };
     case 'endInterruption':
       if (getAutoResumeRemainingMs(session, timestampMs) === 0) return session;
       return resumeSession(anchoredSession);
     case 'skipBreak':
       if (!isBreak(phase)) return session;
-      return setPhaseDuration(anchoredSession, phase, elapsedMs - phase.startMs);
+      return setPhaseDuration(editedSession, phase, elapsedMs - phase.startMs);
     case 'extend':
-      if (!canExtendPhase(phase)) return session;
-      return setPhaseDuration(anchoredSession, phase, phase.durationMs + EXTENSION_MIN * MINUTE_MS);
+      if (isWaiting || !canExtendPhase(phase)) return session;
+      return setPhaseDuration(editedSession, phase, phase.durationMs + EXTENSION_MIN * MINUTE_MS);
+    case 'keepWorking':
+      return sinceBellSec === undefined
+        ? session
+        : keepWorking(anchoredSession, phase, sinceBellSec);
+    case 'takeBreak':
+      if (!progress.canTakeBreak) return session;
+      // A notification cannot ask for the length of a forgotten timer, so its button only pauses.
+      if (action.actualSec === undefined && getEndOptions(progress).isTimerForgotten)
+        return applyCommand(session, { type: 'pause', timestampMs });
+      return takeBreak(anchoredSession, phase, action.actualSec);
     case 'setMix':
       return { ...session, mix: action.mix };
     case 'setLabel':
@@ -145,10 +201,12 @@ export function applyCommand(
     case 'setSoundscapeMuted':
       return { ...session, isSoundscapeMuted: action.isMuted };
     case 'end':
-      return { ...anchoredSession, status: 'ended' };
-    case 'endWithFinishedRounds':
-      return endWithFinishedRounds(anchoredSession, progress);
+      return endedSession;
+    case 'discard':
+      return { ...endedSession, endChoice: 'discard' };
+    case 'endAndKeep':
+      return { ...endedSession, endChoice: 'keep' };
     case 'endWithLength':
-      return endWithLength(anchoredSession, phase, action.actualSec);
+      return endWithLength(endedSession, phase, action.actualSec);
   }
 }

@@ -21,17 +21,6 @@ test.each([
   expect(getOutcome(actualSec, plannedSec)).toBe(expectedOutcome);
 });
 
-test('offers to keep the finished rounds of a session that would be abandoned', () => {
-  expect(getEndOptions(getProgress(pomodoro, 95 * MINUTE_MS))).toMatchObject({
-    outcome: 'abandoned',
-    keepableRoundCount: 3,
-  });
-});
-
-test('does not offer to keep rounds of a session that would be completed', () => {
-  expect(getEndOptions(getProgress(pomodoro, 110 * MINUTE_MS)).keepableRoundCount).toBe(0);
-});
-
 test.each([
   [241, false],
   [242, true],

@@ -1,50 +1,93 @@
-import { SECOND_MS } from '../time/units';
-import { getTimeline, type ActiveSession } from './active-session';
-import { isPractice, type Phase } from './timeline';
+import { HOUR_MS, SECOND_MS } from '../time/units';
+import { getNextHoldMs, getTimeline, getTimestampMs, type ActiveSession } from './active-session';
+import { isBreak, isPractice, type Phase } from './timeline';
+
+const LONG_STOP_THRESHOLD_MS = 6 * HOUR_MS;
 
 export interface Progress {
-  /** The last phase once the session is over. */
+  /** The phase to start while the session is waiting, and the last phase once it is over. */
   phase: Phase;
   /** The offset on the timeline. */
   elapsedMs: number;
   /** The time left in the phase. `Infinity` in an `open` phase. */
   remainingMs: number;
-  /** Practice so far, without pauses, breaks and settle-in. */
+  /** Practice so far, without pauses, waits, breaks and settle-in. */
   actualSec: number;
-  /** Undefined when the last phase is `open`. */
+  /** The part of `actualSec` that is in an `open` phase. */
+  countUpSec: number;
+  /** The practice that the preset plans, without extensions. Undefined when it is open-ended. */
   plannedSec: number | undefined;
   finishedRoundCount: number;
+  /** The practice that `keepWorking` would add. Undefined when that action does not apply. */
+  sinceBellSec: number | undefined;
+  canTakeBreak: boolean;
+  /** True from the end of a `hold` phase until a command. The stored status stays `running`. */
+  isWaiting: boolean;
+  /** True once a pause or a wait has lasted for over six hours. */
+  isLongStop: boolean;
   isOver: boolean;
 }
 
-function sumPracticeSec(timeline: Phase[], elapsedMs: number): number {
-  const practiceMs = timeline
-    .filter((phase) => isPractice(phase) && phase.startMs < elapsedMs)
-    .reduce((sumMs, { startMs, endMs }) => sumMs + Math.min(endMs, elapsedMs) - startMs, 0);
+function sumPracticeSec(phases: Phase[], fromMs: number, toMs: number): number {
+  const practiceMs = phases
+    .filter(isPractice)
+    .map(({ startMs, endMs }) => Math.max(0, Math.min(endMs, toMs) - Math.max(startMs, fromMs)))
+    .reduce((sumMs, durationMs) => sumMs + durationMs, 0);
   return Math.floor(practiceMs / SECOND_MS);
 }
 
+function getPlannedSec(session: ActiveSession, timeline: Phase[]): number | undefined {
+  const plan = getTimeline({ ...session, durationOverrides: {}, openPhaseIndex: undefined });
+  const loggedSec = sumPracticeSec(timeline, 0, session.startElapsedMs ?? 0);
+  const plannedSec = sumPracticeSec(plan, 0, Infinity) - loggedSec;
+  return plannedSec > 0 && plannedSec !== Infinity ? plannedSec : undefined;
+}
+
+/** Returns when the work block before `phase` ended, or undefined unless `phase` is its break. */
+export function getWorkEndedAtMs(session: ActiveSession, phase: Phase): number | undefined {
+  if (session.kind !== 'practice' || !isBreak(phase)) return undefined;
+  const isAnchorInBreak = session.anchorElapsedMs >= phase.startMs;
+  const storedMs = isAnchorInBreak ? session.workEndedAtMs : undefined;
+  return storedMs ?? getTimestampMs(session, phase.startMs);
+}
+
+function getSinceBellSec(session: ActiveSession, phase: Phase, nowMs: number): number | undefined {
+  const bellAtMs = getWorkEndedAtMs(session, phase);
+  if (bellAtMs === undefined || nowMs - bellAtMs > LONG_STOP_THRESHOLD_MS) return undefined;
+  return Math.floor(Math.max(0, nowMs - bellAtMs) / SECOND_MS);
+}
+
 export function getProgress(session: ActiveSession, nowMs: number): Progress {
+  const { status, anchorAtMs, anchorElapsedMs, startElapsedMs = 0 } = session;
   const timeline = getTimeline(session);
   const lastPhase = timeline.at(-1);
   if (!lastPhase) throw new RangeError(`the timeline of session ${session.id} has no phase`);
 
   // A wall clock that was set back never moves the session before its anchor.
-  const runningMs = session.status === 'running' ? Math.max(0, nowMs - session.anchorAtMs) : 0;
-  const elapsedMs = Math.min(session.anchorElapsedMs + runningMs, lastPhase.endMs);
+  const runningMs = status === 'running' ? Math.max(0, nowMs - anchorAtMs) : 0;
+  const holdMs = getNextHoldMs(timeline, session);
+  const elapsedMs = Math.min(anchorElapsedMs + runningMs, holdMs, lastPhase.endMs);
   const phase = timeline.find(({ endMs }) => endMs > elapsedMs) ?? lastPhase;
   const finishedRounds = timeline.filter(
     ({ kind, endMs }) => kind === 'work' && endMs <= elapsedMs,
   );
+  const isWaiting = elapsedMs === holdMs;
+  const stoppedMs =
+    isWaiting || status === 'paused' ? nowMs - getTimestampMs(session, elapsedMs) : 0;
 
   return {
     phase,
     elapsedMs,
     remainingMs: phase.endMs - elapsedMs,
-    actualSec: sumPracticeSec(timeline, elapsedMs),
-    plannedSec: lastPhase.end === 'open' ? undefined : sumPracticeSec(timeline, lastPhase.endMs),
+    actualSec: sumPracticeSec(timeline, startElapsedMs, elapsedMs),
+    countUpSec: phase.end === 'open' ? sumPracticeSec([phase], startElapsedMs, elapsedMs) : 0,
+    plannedSec: getPlannedSec(session, timeline),
     finishedRoundCount: finishedRounds.length,
-    isOver: session.status === 'ended' || elapsedMs === lastPhase.endMs,
+    sinceBellSec: getSinceBellSec(session, phase, nowMs),
+    canTakeBreak: session.openPhaseIndex !== undefined,
+    isWaiting,
+    isLongStop: stoppedMs > LONG_STOP_THRESHOLD_MS,
+    isOver: status === 'ended' || elapsedMs === lastPhase.endMs,
   };
 }
 
@@ -63,21 +106,17 @@ export function getOutcome(actualSec: number, plannedSec?: number): Outcome {
 }
 
 /** What the End dialog says and offers. */
-interface EndOptions {
+interface EndOptions extends Pick<Progress, 'countUpSec'> {
+  /** The outcome of a plain `end`. `endAndKeep` turns `abandoned` into `completed`. */
   outcome: Outcome;
-  /** The number of finished rounds that the user may keep as a completed session, or 0. */
-  keepableRoundCount: number;
-  /** True when an `open` phase has run for so long that the dialog asks for its actual length. */
+  /** True when an `open` phase has run for so long that the user is asked for its actual length. */
   isTimerForgotten: boolean;
 }
 
-export function getEndOptions(progress: Progress): EndOptions {
-  const { phase, elapsedMs, actualSec, plannedSec, finishedRoundCount } = progress;
-  const outcome = getOutcome(actualSec, plannedSec);
-  const phaseElapsedSec = Math.floor((elapsedMs - phase.startMs) / SECOND_MS);
+export function getEndOptions({ actualSec, plannedSec, countUpSec }: Progress): EndOptions {
   return {
-    outcome,
-    keepableRoundCount: outcome === 'abandoned' ? finishedRoundCount : 0,
-    isTimerForgotten: phase.end === 'open' && phaseElapsedSec > FORGOTTEN_TIMER_THRESHOLD_SEC,
+    outcome: getOutcome(actualSec, plannedSec),
+    isTimerForgotten: countUpSec > FORGOTTEN_TIMER_THRESHOLD_SEC,
+    countUpSec,
   };
 }

@@ -84,11 +84,11 @@ const runningSessionArbitrary = fc
 test('ends the current phase when the displayed time runs out, after any commands', () => {
   const property = fc.property(runningSessionArbitrary, delayMsArbitrary, (session, delayMs) => {
     const nowMs = session.anchorAtMs + delayMs;
-    const { isOver, remainingMs } = getProgress(session, nowMs);
+    const { isOver, isWaiting, remainingMs } = getProgress(session, nowMs);
 
     const phase = findScheduledPhase(buildSchedule(session), nowMs);
 
-    expect(phase?.endAtMs).toBe(isOver ? undefined : nowMs + remainingMs);
+    expect(phase?.endAtMs).toBe(isOver || isWaiting ? undefined : nowMs + remainingMs);
   });
 
   fc.assert(property, { seed: 3, numRuns: 500 });

@@ -1,4 +1,4 @@
-import { getTimeline, getTimestampMs, type ActiveSession } from './active-session';
+import { getNextHoldMs, getTimeline, getTimestampMs, type ActiveSession } from './active-session';
 import type { Phase } from './timeline';
 
 /** A phase on the wall clock. */
@@ -11,12 +11,14 @@ export interface ScheduledPhase extends Phase {
 
 /**
  * Returns the phases that run without a further command: the one in progress at the last command,
- * and those after it. A session that is not running has none.
+ * and those after it up to the next hold. A session that is not running has none.
  */
 export function buildSchedule(session: ActiveSession): ScheduledPhase[] {
   if (session.status !== 'running') return [];
-  return getTimeline(session)
-    .filter(({ endMs }) => endMs > session.anchorElapsedMs)
+  const timeline = getTimeline(session);
+  const holdMs = getNextHoldMs(timeline, session);
+  return timeline
+    .filter(({ endMs }) => endMs > session.anchorElapsedMs && endMs <= holdMs)
     .map((phase) => ({
       ...phase,
       startAtMs: getTimestampMs(session, phase.startMs),

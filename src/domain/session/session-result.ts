@@ -18,6 +18,8 @@ export const sessionResultSchema = z.object({
   preset: presetSchema,
   outcome: z.enum(OUTCOMES),
   endedAtMs: timestampMsSchema,
+  /** True when the timeline ran out, and false when the user ended the session. */
+  hasEndedAtBell: z.boolean().optional(),
   isCheckInAnswered: z.boolean().optional(),
 });
 
@@ -27,13 +29,17 @@ export type SessionResult = z.infer<typeof sessionResultSchema>;
 export function getSessionResult(session: ActiveSession, nowMs: number): SessionResult {
   const { elapsedMs, actualSec, plannedSec } = getProgress(session, nowMs);
   // A wall clock that was set back must not put the end before the start.
-  const earliestEndMs = session.startedAtMs + elapsedMs;
+  const earliestEndMs = session.startedAtMs + elapsedMs - (session.startElapsedMs ?? 0);
+  const isShortened =
+    session.endChoice === 'keep' && getOutcome(actualSec, plannedSec) === 'abandoned';
+  const finalPlannedSec = isShortened ? actualSec : plannedSec;
   return {
     sessionId: session.id,
     preset: session.preset,
-    outcome: getOutcome(actualSec, plannedSec),
+    outcome: session.endChoice === 'discard' ? 'discarded' : getOutcome(actualSec, finalPlannedSec),
     actualSec,
-    plannedSec,
+    plannedSec: finalPlannedSec,
+    hasEndedAtBell: session.status !== 'ended',
     endedAtMs: Math.max(getTimestampMs(session, elapsedMs), earliestEndMs),
   };
 }

@@ -1,7 +1,7 @@
 import type { ActiveSession } from './active-session';
 import { applyClockSetback } from './clock-setback';
 import { applyCommand, type Command, type QueuedCommand, type StartAction } from './command';
-import { getProgress } from './progress';
+import { getEndOptions, getProgress } from './progress';
 import { getSessionResult, type SessionResult } from './session-result';
 
 export type SessionEvent =
@@ -30,29 +30,87 @@ export function advanceState(state: SessionState, nowMs: number): SessionState {
   return state;
 }
 
-export function runCommand(state: SessionState, command: Command): SessionState {
+/** Supplies the values that a new session needs and a command does not carry. */
+export interface SessionContext {
+  createSessionId: () => string;
+  getUtcOffsetMin: (timestampMs: number) => number;
+}
+
+/** A forgotten timer stays whole, because its length is unknown until the user states it. */
+function needsSplit(session: ActiveSession, nextSession: ActiveSession, nowMs: number): boolean {
+  const progress = getProgress(session, nowMs);
+  if (session.kind !== 'practice' || getEndOptions(progress).isTimerForgotten) return false;
+  const { isLongStop, isOver } = getProgress(nextSession, nowMs);
+  return progress.isLongStop && !isLongStop && !isOver;
+}
+
+/**
+ * Keeps the practice before a long stop on its own day, and starts the rest of the timeline as a
+ * new session. The new session inherits the id, which queued commands may still refer to.
+ */
+function splitSession(
+  stoppedSession: ActiveSession,
+  resumedSession: ActiveSession,
+  { createSessionId, getUtcOffsetMin }: SessionContext,
+): SessionState {
+  const { anchorAtMs: timestampMs, anchorElapsedMs } = resumedSession;
+  const keptSession = applyCommand(
+    { ...stoppedSession, id: createSessionId() },
+    { type: 'endAndKeep', timestampMs },
+  );
+  const { events } = advanceState({ activeSession: keptSession, events: [] }, timestampMs);
+  const session = {
+    ...resumedSession,
+    startedAtMs: timestampMs,
+    startElapsedMs: anchorElapsedMs,
+    utcOffsetMin: getUtcOffsetMin(timestampMs),
+    preClarity: undefined,
+  };
+  return { activeSession: session, events: [...events, { type: 'started', session }] };
+}
+
+function getNextState(
+  session: ActiveSession | undefined,
+  command: Command,
+  context: SessionContext,
+): SessionState {
+  const activeSession = applyCommand(session, command);
+  if (!activeSession) return { activeSession, events: [] };
+  if (!session) return { activeSession, events: [{ type: 'started', session: activeSession }] };
+  return needsSplit(session, activeSession, command.timestampMs)
+    ? splitSession(session, activeSession, context)
+    : { activeSession, events: [] };
+}
+
+export function runCommand(
+  state: SessionState,
+  command: Command,
+  context: SessionContext,
+): SessionState {
   const previousState = advanceState(state, command.timestampMs);
-  const activeSession = applyCommand(previousState.activeSession, command);
-  const events = [...previousState.events];
-  if (activeSession && !previousState.activeSession)
-    events.push({ type: 'started', session: activeSession });
-  return advanceState({ activeSession, events }, command.timestampMs);
+  const nextState = getNextState(previousState.activeSession, command, context);
+  const events = [...previousState.events, ...nextState.events];
+  return advanceState({ ...nextState, events }, command.timestampMs);
 }
 
 /** Ignores a command that is older than the session's last one, or is for another session. */
 export function replayQueuedCommand(
   state: SessionState,
   { type, sessionId, timestampMs }: QueuedCommand,
-  startOptions: Omit<StartAction, 'type' | 'sessionId'>,
+  startOptions: Omit<StartAction, 'type' | 'sessionId' | 'utcOffsetMin'>,
+  context: SessionContext,
 ): SessionState {
   const { activeSession } = state;
   if (activeSession && timestampMs < activeSession.anchorAtMs) return state;
 
   const isForActiveSession = sessionId === activeSession?.id;
-  if (type === 'start') {
-    return isForActiveSession
-      ? state
-      : runCommand(state, { ...startOptions, type, sessionId, timestampMs });
-  }
-  return isForActiveSession ? runCommand(state, { type, timestampMs }) : state;
+  if (type !== 'start')
+    return isForActiveSession ? runCommand(state, { type, timestampMs }, context) : state;
+  if (isForActiveSession) return state;
+  const utcOffsetMin = context.getUtcOffsetMin(timestampMs);
+  return runCommand(
+    state,
+    { ...startOptions, type, sessionId, utcOffsetMin, timestampMs },
+    context,
+  );
 }

@@ -8,8 +8,11 @@ const LEAD_IN_MS = 5 * SECOND_MS;
 export type PhaseKind =
   'work' | 'break' | 'longBreak' | 'settle' | 'meditate' | 'leadIn' | 'breathe';
 
-/** After a `timed` phase the next one starts by itself. An `open` one counts up until a command. */
-type PhaseEnd = 'timed' | 'open';
+/**
+ * After a `timed` phase the next one starts by itself, and after a `hold` it waits for a command.
+ * An `open` phase counts up until a command ends it, and is always the last of its timeline.
+ */
+type PhaseEnd = 'timed' | 'hold' | 'open';
 
 interface PlannedPhase {
   kind: PhaseKind;
@@ -40,9 +43,18 @@ export const PHASE_LABELS: Record<PhaseKind, string> = {
   breathe: 'Breathe',
 };
 
+export function getRoundCount({ isOpenEnded, cycles }: FocusPreset): number {
+  return isOpenEnded ? 1 : cycles;
+}
+
 /** Returns "Round 2 of 4". */
 export function describeRound({ round }: Phase, { cycles }: FocusPreset): string {
   return `Round ${round} of ${cycles}`;
+}
+
+/** Returns "Start break" or "Start round 2", for the phase that a session waits to start. */
+export function describeWait(phase: Phase): string {
+  return isBreak(phase) ? 'Start break' : `Start round ${phase.round}`;
 }
 
 export function isBreak({ kind }: Phase): boolean {
@@ -57,8 +69,8 @@ function planTimedPhase(kind: PhaseKind, durationMs: number, round?: number): Pl
   return { kind, end: 'timed', round, durationMs };
 }
 
-function planOpenPhase(kind: PhaseKind): PlannedPhase {
-  return { kind, end: 'open', durationMs: Infinity };
+function planOpenPhase(kind: PhaseKind, round?: number): PlannedPhase {
+  return { kind, end: 'open', round, durationMs: Infinity };
 }
 
 export function planBreak({ breakMin, longBreakMin }: FocusPreset, round: number): PlannedPhase {
@@ -69,12 +81,16 @@ export function planBreak({ breakMin, longBreakMin }: FocusPreset, round: number
 }
 
 function planFocusPhases(preset: FocusPreset): PlannedPhase[] {
+  if (preset.isOpenEnded) return [planOpenPhase('work', 1)];
+
+  const workMs = preset.workMin * MINUTE_MS;
+  const end = preset.waitsBetweenPhases ? 'hold' : 'timed';
   const phases: PlannedPhase[] = [];
-  for (let round = 1; round <= preset.cycles; round++) {
-    phases.push(planTimedPhase('work', preset.workMin * MINUTE_MS, round));
-    if (round < preset.cycles) phases.push(planBreak(preset, round));
+  for (let round = 1; round < preset.cycles; round++) {
+    phases.push({ ...planTimedPhase('work', workMs, round), end });
+    phases.push({ ...planBreak(preset, round), end });
   }
-  return phases;
+  return [...phases, planTimedPhase('work', workMs, preset.cycles)];
 }
 
 function planMeditatePhases({ kind, durationMin = 0, settleSec }: MeditatePreset): PlannedPhase[] {
@@ -113,6 +129,17 @@ function assignOffsets(phases: PlannedPhase[], overrides: DurationOverrides): Ph
 
 export function buildTimeline(preset: Preset, overrides: DurationOverrides = {}): Phase[] {
   return assignOffsets(planPhases(preset), overrides);
+}
+
+/** Makes the phase at `openIndex` count up. The phases after it have no offsets until it ends. */
+export function openPhase(timeline: Phase[], openIndex: number): Phase[] {
+  return timeline
+    .slice(0, openIndex + 1)
+    .map((phase) =>
+      phase.index === openIndex
+        ? { ...phase, end: 'open', durationMs: Infinity, endMs: Infinity }
+        : phase,
+    );
 }
 
 /** The break after the last work block, which the summary offers as a countdown of its own. */

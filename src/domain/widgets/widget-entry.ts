@@ -1,9 +1,15 @@
-import type { ActiveSession } from '../session/active-session';
+import { getTimeline, type ActiveSession } from '../session/active-session';
 import type { QueuedCommand } from '../session/command';
 import { getProgress } from '../session/progress';
 import { buildSchedule, type ScheduledPhase } from '../session/schedule';
 import type { Mode } from '../session/session';
-import { describeRound, PHASE_LABELS, type Phase } from '../session/timeline';
+import {
+  describeRound,
+  describeWait,
+  getRoundCount,
+  PHASE_LABELS,
+  type Phase,
+} from '../session/timeline';
 import { replaceUnpairedSurrogates } from '../text/format-text';
 import { SECOND_MS } from '../time/units';
 
@@ -27,7 +33,7 @@ export interface WidgetEntry {
 
 /** Returns the round of a session that has several, and otherwise the preset's name. */
 export function getPhaseDetail({ preset, kind }: ActiveSession, phase: Phase): string {
-  const hasRounds = kind === 'practice' && preset.mode === 'focus' && preset.cycles > 1;
+  const hasRounds = kind === 'practice' && preset.mode === 'focus' && getRoundCount(preset) > 1;
   return hasRounds ? describeRound(phase, preset) : replaceUnpairedSurrogates(preset.name);
 }
 
@@ -60,10 +66,25 @@ function buildRunningEntry(session: ActiveSession, phase: ScheduledPhase): Widge
   };
 }
 
+function buildWaitingEntry(session: ActiveSession, nextPhase: Phase): WidgetEntry {
+  return {
+    mode: session.preset.mode,
+    title: describeWait(nextPhase),
+    detail: getPhaseDetail(session, nextPhase),
+    command: 'resume',
+    sessionId: session.id,
+    stoppedClockSec: nextPhase.durationMs / SECOND_MS,
+  };
+}
+
 /** Returns the entries from the session's last command on. */
 export function listSessionEntries(session: ActiveSession): WidgetEntry[] {
   if (session.status === 'paused') return [buildPausedEntry(session)];
-  return buildSchedule(session).map((phase) => buildRunningEntry(session, phase));
+  return buildSchedule(session).flatMap((phase) => {
+    const entry = buildRunningEntry(session, phase);
+    const nextPhase = phase.end === 'hold' && getTimeline(session)[phase.index + 1];
+    return nextPhase ? [entry, buildWaitingEntry(session, nextPhase)] : [entry];
+  });
 }
 
 export function findCurrentEntry(entries: WidgetEntry[], nowMs: number): WidgetEntry | undefined {

@@ -12,7 +12,7 @@ import { getTimeline, type ActiveSession } from '../session/active-session';
 import { createActiveSession } from '../session/command';
 import { getProgress, MIN_LOGGED_SEC } from '../session/progress';
 import type { Mode } from '../session/session';
-import { isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
+import { describeWait, isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/format-text';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
@@ -61,6 +61,8 @@ interface WidgetPhase {
   /** Absent in an open-ended phase, because JSON has no `Infinity`. */
   endMs?: number;
   alert?: PhaseAlert;
+  /** Set when the session waits for `resume` before this phase, and shown during that wait. */
+  waitLabel?: string;
 }
 
 interface SnapshotInputs {
@@ -86,6 +88,7 @@ function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
       startMs: phase.startMs,
       endMs: phase.end === 'open' ? undefined : phase.endMs,
       alert: hasAlert(phase) ? getPhaseAlert(session, phase, settings) : undefined,
+      waitLabel: timeline[phase.index - 1]?.end === 'hold' ? describeWait(phase) : undefined,
     })),
   };
 }

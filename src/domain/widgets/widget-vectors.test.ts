@@ -3,6 +3,7 @@ import {
   buildBreathePreset,
   buildFocusPreset,
   buildMeditatePreset,
+  SESSION_CONTEXT,
 } from '../../../test/builders/records';
 import commandVectors from '../../../test/vectors/widget-commands.json';
 import snapshotVectors from '../../../test/vectors/widget-snapshots.json';
@@ -42,10 +43,15 @@ const SNAPSHOT_INPUTS: Record<string, Parameters<typeof buildWidgetSnapshot>[0]>
 
 function replayCommands(snapshotName: string, commands: unknown[]) {
   const inputs = SNAPSHOT_INPUTS[snapshotName]!;
-  const startFields = { preset: inputs.lastPreset!, device: 'phone', utcOffsetMin: 0 } as const;
+  const startFields = { preset: inputs.lastPreset!, device: 'phone' } as const;
   let state: SessionState = { activeSession: inputs.activeSession, events: [] };
   for (const command of commands) {
-    state = replayQueuedCommand(state, queuedCommandSchema.parse(command), startFields);
+    state = replayQueuedCommand(
+      state,
+      queuedCommandSchema.parse(command),
+      startFields,
+      SESSION_CONTEXT,
+    );
   }
   return { ...inputs, settings, activeSession: state.activeSession };
 }

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { getEndOptions, type Outcome } from '../../domain/session/progress';
-import { formatCount } from '../../domain/text/format-text';
 import { formatDuration } from '../../domain/time/format-duration';
 import { createRangeSchema } from '../../domain/validation/field-schemas';
 import type { ButtonProps } from '../../ui/inputs/button';
@@ -40,7 +39,7 @@ export function EndDialog(props: EndDialogProps): ReactElement {
 }
 
 function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement {
-  const { outcome, keepableRoundCount, isTimerForgotten, actualMin } = useProgress(
+  const { outcome, isTimerForgotten, actualMin } = useProgress(
     session,
     // Whole minutes, so that the message does not change every second.
     (progress) => ({ ...getEndOptions(progress), actualMin: Math.floor(progress.actualSec / 60) }),
@@ -55,15 +54,15 @@ function EndPanel({ session, onConfirm, onClose }: EndDialogProps): ReactElement
     onPress: () => onConfirm({ type: 'end' }),
   };
   const keepAction: ButtonProps = {
-    label: `Keep ${formatCount(keepableRoundCount, 'finished round')}`,
-    onPress: () => onConfirm({ type: 'endWithFinishedRounds' }),
+    label: `Keep ${formatDuration(actualMin * 60)}`,
+    onPress: () => onConfirm({ type: 'endAndKeep' }),
   };
   return (
     <DialogPanel
       title="End this session?"
       message={describeOutcome(outcome, actualMin)}
       actions={
-        keepableRoundCount > 0 ? [keepAction, { ...endAction, variant: 'secondary' }] : [endAction]
+        outcome === 'abandoned' ? [keepAction, { ...endAction, variant: 'secondary' }] : [endAction]
       }
       onClose={onClose}
     />

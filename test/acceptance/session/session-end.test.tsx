@@ -27,15 +27,15 @@ describe('End', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  test('can keep the finished rounds', async () => {
+  test('can keep the time practiced', async () => {
     const { services, storage } = await pressStart(FOUR_ROUNDS);
     await suspendApp(services, 95 * MINUTE_MS);
 
     await pressButton('End');
-    await pressButton('Keep 3 finished rounds');
+    await pressButton('Keep 1 h 20 min');
 
     expect(storage.getRecords('sessions')).toMatchObject([
-      { status: 'completed', actualSec: 4500 },
+      { status: 'completed', actualSec: 4800 },
     ]);
   });
 

@@ -9,7 +9,7 @@ export const TIMER_ACTIONS = [
   'skipBreak',
   'extend',
   'end',
-  'endWithFinishedRounds',
+  'endAndKeep',
 ] as const;
 export type TimerAction = (typeof TIMER_ACTIONS)[number] | 'beginInterruption' | 'endInterruption';
 
@@ -130,7 +130,7 @@ export function applyTimerAction(
       return nextTimer;
     case 'end':
       return { ...nextTimer, status: 'over' };
-    case 'endWithFinishedRounds':
+    case 'endAndKeep':
       return { ...keepFinishedRounds(nextTimer), status: 'over' };
   }
 }

@@ -12,7 +12,12 @@ import { buildLoggedSession } from '../../../src/domain/session/session-result';
 import { runCommand, type SessionState } from '../../../src/domain/session/session-state';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { actionArbitrary, delayMsArbitrary, presetArbitrary } from '../../builders/arbitraries';
-import { buildActiveSession, buildSession, buildUuid } from '../../builders/records';
+import {
+  buildActiveSession,
+  buildSession,
+  buildUuid,
+  SESSION_CONTEXT,
+} from '../../builders/records';
 import { FakeDatabase } from '../../fakes/fake-database';
 import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
 import { openStorage } from '../../harness/launch-application';
@@ -132,10 +137,10 @@ test('loads every state that a session can reach, unchanged', () => {
       let timestampMs = session.startedAtMs;
       for (const [action, delayMs] of steps) {
         timestampMs += delayMs;
-        state = runCommand(state, { ...action, timestampMs });
+        state = runCommand(state, { ...action, timestampMs }, SESSION_CONTEXT);
         expectRoundTrip('values', 'activeSession', state.activeSession);
       }
-      for (const event of runCommand(state, { type: 'end', timestampMs }).events) {
+      for (const event of runCommand(state, { type: 'end', timestampMs }, SESSION_CONTEXT).events) {
         if (event.type !== 'finished') continue;
         expectRoundTrip('values', 'sessionResult', event.result);
         expectRoundTrip('sessions', session.id, buildLoggedSession(event.session, event.result));
