@@ -44,5 +44,6 @@ export function startSetup(
 ): Promise<void> {
   const setup = getSetup(core, mode);
   const preset = getStartPreset(core, setup);
-  return startSession(core, { ...startFields, preset, mix: getSetupMix(core, setup) });
+  const label = core.storage.getValue('selectedLabels')[mode];
+  return startSession(core, { label, ...startFields, preset, mix: getSetupMix(core, setup) });
 }

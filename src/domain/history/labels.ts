@@ -65,6 +65,32 @@ export function listLabels(sessions: readonly Session[]): string[] {
   return dedupeLabels(entries.map(([label]) => label));
 }
 
+/** Returns `label` as `labels` spells it, or undefined for a new label. */
+export function findLabel(
+  labels: readonly string[],
+  label: string | undefined,
+): string | undefined {
+  const key = getLabelKey(label);
+  return labels.find((knownLabel) => getLabelKey(knownLabel) === key);
+}
+
+/** Returns the labels that contain `query`, with the one that equals it first. */
+export function searchLabels(labels: readonly string[], query: string): string[] {
+  const key = getLabelKey(query);
+  const matches = labels.filter((label) => getLabelKey(label).includes(key));
+  const exactMatch = findLabel(matches, query);
+  return exactMatch === undefined ? matches : dedupeLabels([exactMatch, ...matches]);
+}
+
+/** A merge keeps the spelling of the other label. A change of letter case alone takes effect. */
+export function resolveRenamedLabel(
+  labels: readonly string[],
+  oldLabel: string,
+  newLabel: string | undefined,
+): string | undefined {
+  return areLabelsEqual(oldLabel, newLabel) ? newLabel : (findLabel(labels, newLabel) ?? newLabel);
+}
+
 export interface LabelTotal {
   /** Undefined for the sessions without a label. */
   label: string | undefined;

@@ -7,6 +7,7 @@ import { DAY_START_HOUR_RANGE, type Settings } from '../../domain/settings/setti
 import { PickerRow } from '../../ui/inputs/picker-row';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { Section } from '../../ui/layout/section';
+import { DailyGoalsRow } from './daily-goal';
 
 interface HistorySettingsProps {
   onChange: (changes: Partial<Settings>) => unknown;
@@ -22,6 +23,7 @@ export function HistorySettings({ onChange }: HistorySettingsProps): ReactElemen
 
   return (
     <Section title="History" footnote="A session before this hour counts toward the day before.">
+      <DailyGoalsRow />
       <SwitchRow
         label="Show streak"
         value={!settings.streakHidden}

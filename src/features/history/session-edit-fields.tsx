@@ -6,6 +6,7 @@ import type { FieldErrors } from '../../domain/validation/field-schemas';
 import { Stepper } from '../../ui/inputs/stepper';
 import { TextField } from '../../ui/inputs/text-field';
 import { Section } from '../../ui/layout/section';
+import { LabelFieldRow } from './labels/label-controls';
 
 // One step under the lowest clarity removes the check-in.
 const NO_CHECK_IN = CLARITY_RANGE.min - 1;
@@ -28,6 +29,9 @@ export function SessionEditFields({
 }: SessionEditFieldsProps): ReactElement {
   return (
     <>
+      <Section>
+        <LabelFieldRow value={edit.label} onChange={(label) => onChange({ label })} />
+      </Section>
       <Section title={`Clarity, from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`}>
         {CHECK_INS.map(({ field, label }) => (
           <Stepper

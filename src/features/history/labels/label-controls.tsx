@@ -1,0 +1,179 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  getLoggedLabels,
+  labelCurrentSession,
+  selectLabel,
+} from '../../../application/history/labels';
+import { useApplication, useSelector, useValue } from '../../../application/react/hooks';
+import { NO_LABEL } from '../../../domain/history/labels';
+import type { ActiveSession } from '../../../domain/session/active-session';
+import type { Mode, Session } from '../../../domain/session/session';
+import { Touchable } from '../../../ui/inputs/touchable';
+import { Banner } from '../../../ui/layout/banner';
+import { LinkRow } from '../../../ui/layout/row';
+import { Sheet } from '../../../ui/overlays/sheet';
+import { Icon } from '../../../ui/theme/icon';
+import { Text } from '../../../ui/theme/text';
+import { useTheme } from '../../../ui/theme/theme';
+import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
+import { useAsyncAction } from '../../feedback/use-async-action';
+import { LabelChoices, LabelFilterChoices, type LabelChoiceProps } from './label-choices';
+
+/** The props of a control that opens a label sheet. */
+interface TriggerProps {
+  text: string;
+  isSet: boolean;
+  onPress: () => void;
+}
+
+function Chip({ text, isSet, onPress }: TriggerProps): ReactElement {
+  const theme = useTheme();
+  const tone = isSet ? 'accent' : 'secondaryText';
+  return (
+    <Touchable label="Label" aria-valuetext={text} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, { backgroundColor: isSet ? theme.accentTint : theme.fill }]}>
+        <Icon name="label" size={16} tone={tone} />
+        <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.text}>
+          {text}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function TriggerRow({ text, onPress }: TriggerProps): ReactElement {
+  return <LinkRow label="Label" value={text} onPress={onPress} />;
+}
+
+interface PickerProps extends LabelChoiceProps {
+  Trigger: (props: TriggerProps) => ReactElement;
+}
+
+/** The sheet stays open, with the error, when `onChange` rejects. It reads no label until it opens. */
+function LabelPicker({
+  Trigger,
+  value,
+  onChange,
+  onValueReplaced,
+}: PickerProps & { onValueReplaced?: LabelChoiceProps['onChange'] }): ReactElement {
+  const { runAction, errorMessage, clearError } = useAsyncAction('labels');
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(): void {
+    clearError();
+    setIsOpen(true);
+  }
+
+  async function saveLabel(label: string | undefined): Promise<void> {
+    if (await runAction(async () => await onChange(label))) setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Trigger text={value ?? 'No label'} isSet={value !== undefined} onPress={openSheet} />
+      <Sheet
+        isOpen={isOpen}
+        title="Label"
+        onClose={() => setIsOpen(false)}
+        footer={errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+      >
+        <LabelChoices value={value} onChange={saveLabel} onValueReplaced={onValueReplaced} />
+      </Sheet>
+    </>
+  );
+}
+
+/** Sets the label that the next sessions of `mode` start with. */
+export function ModeLabelChip({ mode }: { mode: Mode }): ReactElement {
+  const application = useApplication();
+  return (
+    <LabelPicker
+      Trigger={Chip}
+      value={useValue('selectedLabels')[mode]}
+      onChange={(label) => selectLabel(application, mode, label)}
+    />
+  );
+}
+
+export function ActiveLabelChip({ session }: { session: ActiveSession }): ReactElement {
+  const application = useApplication();
+  const { id, preset } = session;
+  return (
+    <LabelPicker
+      Trigger={Chip}
+      value={session.label}
+      onChange={(label) => labelCurrentSession(application, { id, mode: preset.mode }, label)}
+    />
+  );
+}
+
+/** A row of the summary. */
+export function LoggedLabelRow({ session }: { session: Session }): ReactElement {
+  const application = useApplication();
+  return (
+    <LabelPicker
+      Trigger={TriggerRow}
+      value={session.label}
+      onChange={(label) => labelCurrentSession(application, session, label)}
+    />
+  );
+}
+
+/** A row of a form, whose unsaved `value` follows a rename or a removal. */
+export function LabelFieldRow(props: LabelChoiceProps): ReactElement {
+  return <LabelPicker Trigger={TriggerRow} {...props} onValueReplaced={props.onChange} />;
+}
+
+/** Renders nothing while there is no label to filter by and no filter to clear. */
+function LabelFilter({ Trigger, value, onChange }: PickerProps): ReactElement | null {
+  const hasLabels = useSelector((core) => getLoggedLabels(core).length > 0);
+  const [isOpen, setIsOpen] = useState(false);
+  if (!hasLabels && value === undefined) return null;
+
+  function selectFilter(label: string | undefined): void {
+    setIsOpen(false);
+    onChange(label);
+  }
+
+  return (
+    <>
+      <Trigger
+        text={value === NO_LABEL ? 'No label' : (value ?? 'All labels')}
+        isSet={value !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} title="Label" onClose={() => setIsOpen(false)}>
+        <LabelFilterChoices value={value} onChange={selectFilter} />
+      </Sheet>
+    </>
+  );
+}
+
+export function LabelFilterChip(props: LabelChoiceProps): ReactElement {
+  return <LabelFilter Trigger={Chip} {...props} />;
+}
+
+export function LabelFilterRow(props: LabelChoiceProps): ReactElement {
+  return <LabelFilter Trigger={TriggerRow} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+  text: { flexShrink: 1, fontWeight: '500' },
+});
