@@ -23,6 +23,10 @@ export async function savePostClarity(
   });
 }
 
+export function markCheckInSeen({ storage }: Core): Promise<void> {
+  return storage.saveValue('hasSeenCheckIn', true);
+}
+
 /** Replays the command queue first, because a widget may have started a session. */
 export async function hasSessionOrSummary({ sessionController, storage }: Core): Promise<boolean> {
   await sessionController.refreshSession();

@@ -49,6 +49,8 @@ export const VALUE_SCHEMAS = {
   /** The label that each mode's next session gets. */
   selectedLabels: z.partialRecord(z.enum(MODES), sessionSchema.shape.label),
   hasRequestedNotifications: z.boolean(),
+  /** True once a check-in has explained its purpose. */
+  hasSeenCheckIn: z.boolean(),
   replayedCommandIds: z.array(z.string()),
   /** The latest of `receivedWatchIds`, which each context acknowledges to the watch. */
   acknowledgedWatchIds: z.array(z.string()),
@@ -80,6 +82,7 @@ export const DEFAULT_VALUES: Values = {
   lastPreset: DEFAULT_PRESETS.focus,
   selectedLabels: {},
   hasRequestedNotifications: false,
+  hasSeenCheckIn: false,
   replayedCommandIds: [],
   acknowledgedWatchIds: [],
   entitlement: FREE_ENTITLEMENT,

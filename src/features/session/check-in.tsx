@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { useClock, useHasScreenReader } from '../../application/react/system';
+import { markCheckInSeen } from '../../application/session/session-summary';
 import { startSetup } from '../../application/session/start-session';
+import { updateSettings } from '../../application/settings/update-settings';
 import { CLARITY_RANGE } from '../../domain/session/session';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
@@ -39,6 +41,17 @@ function useAutoSkip(hasInput: boolean, onSkip: () => void): boolean {
   return isTimerRunning;
 }
 
+/** True for the whole life of the first check-in that this device shows. */
+function useIsFirstCheckIn(): boolean {
+  const application = useApplication();
+  const [isFirst] = useState(() => !application.storage.getValue('hasSeenCheckIn'));
+  useEffect(() => {
+    if (isFirst)
+      markCheckInSeen(application).catch(application.errorReporter.createHandler('session'));
+  }, [application, isFirst]);
+  return isFirst;
+}
+
 interface CheckInProps {
   title: string;
   /** Leaving the app submits a rating. With this set, it also skips an unrated check-in. */
@@ -55,7 +68,9 @@ export function CheckIn({
   shouldSubmitOnClose = false,
   onSubmit,
 }: CheckInProps): ReactElement {
-  const { isForeground } = useApplication();
+  const application = useApplication();
+  const { isForeground } = application;
+  const isFirst = useIsFirstCheckIn();
   const navigation = useNavigation();
   const { runAction, errorMessage } = useAsyncAction('session');
   const [clarity, setClarity] = useState<number>();
@@ -66,6 +81,11 @@ export function CheckIn({
     isSubmittedRef.current = true;
     isSubmittedRef.current = await runAction(() => onSubmit(value));
     return isSubmittedRef.current;
+  }
+
+  async function turnOffCheckIns(): Promise<void> {
+    const isSaved = await runAction(() => updateSettings(application, { checkinsOn: false }));
+    if (isSaved) await submitClarity();
   }
 
   const willAutoSkip = useAutoSkip(clarity !== undefined, () => void submitClarity());
@@ -95,6 +115,11 @@ export function CheckIn({
           <Text variant="display" isCentered>
             How clear is your mind?
           </Text>
+          {isFirst && (
+            <Text variant="secondary" isCentered>
+              Rate it before and after to see what helps.
+            </Text>
+          )}
           <Text
             variant="timer"
             tone={clarity === undefined ? 'secondaryText' : 'accent'}
@@ -107,7 +132,12 @@ export function CheckIn({
       errorMessage={errorMessage}
       footer={
         <>
-          <Button label="Skip" variant="plain" onPress={() => submitClarity()} />
+          <View style={styles.skipButtons}>
+            {isFirst && (
+              <Button label="Turn off check-ins" variant="plain" onPress={turnOffCheckIns} />
+            )}
+            <Button label="Skip" variant="plain" onPress={() => submitClarity()} />
+          </View>
           <Button label="Continue" onPress={() => submitClarity(clarity)} />
         </>
       }
@@ -116,6 +146,7 @@ export function CheckIn({
         <Slider
           label="Clarity"
           hasHeading={false}
+          isUnset={clarity === undefined}
           range={CLARITY_RANGE}
           value={clarity ?? INITIAL_SLIDER_VALUE}
           formatValue={(value) =>
@@ -126,6 +157,11 @@ export function CheckIn({
         />
         <View style={styles.scaleLabels}>
           <Text variant="secondary">Foggy</Text>
+          {clarity === undefined && (
+            <Text variant="secondary" tone="accent" aria-hidden isCentered style={styles.hint}>
+              Tap the line to rate
+            </Text>
+          )}
           <Text variant="secondary">Clear</Text>
         </View>
       </PressGuardView>
@@ -155,8 +191,10 @@ export function PreCheckInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { alignItems: 'center', gap: SPACING.xl, paddingHorizontal: SPACING.lg },
+  figure: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg },
   scale: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg },
   scaleLabels: { flexDirection: 'row', justifyContent: 'space-between' },
+  hint: { flexShrink: 1 },
+  skipButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   hidden: { opacity: 0 },
 });

@@ -11,6 +11,8 @@ type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 
 export interface ButtonProps {
   label: string;
+  /** Follows the label. Unlike the label, it can tick without cancelling a press. */
+  value?: string;
   onPress: () => unknown;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -29,6 +31,7 @@ const VARIANT_TONES: Record<ButtonVariant, Tone> = {
 
 export function Button({
   label,
+  value,
   onPress,
   variant = 'primary',
   icon,
@@ -49,6 +52,7 @@ export function Button({
       label={label}
       onPress={onPress}
       isDisabled={isDisabled || isBusy}
+      aria-valuetext={value}
       aria-busy={isBusy}
       style={[
         BUTTON_STYLES.button,
@@ -62,6 +66,11 @@ export function Button({
       <Text variant="label" tone={tone} isCentered style={BUTTON_STYLES.label}>
         {label}
       </Text>
+      {value !== undefined && (
+        <Text tone={tone} isTabular>
+          {value}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -21,6 +21,8 @@ interface SliderProps extends Omit<RangeProps, 'onChange'> {
   formatValue?: (value: number) => string;
   /** False hides the label and the value above the track. */
   hasHeading?: boolean;
+  /** Draws the track alone, without the thumb and the fill that would show `value`. */
+  isUnset?: boolean;
 }
 
 export function Slider({
@@ -32,6 +34,7 @@ export function Slider({
   onSlidingStart,
   formatValue = String,
   hasHeading = true,
+  isUnset = false,
 }: SliderProps): ReactElement {
   const theme = useTheme();
   const { guardStyle, onLayout } = usePressGuard(label);
@@ -65,9 +68,9 @@ export function Slider({
           maximumValue={range.max}
           step={range.step}
           tapToSeek
-          minimumTrackTintColor={theme.accent}
+          minimumTrackTintColor={isUnset ? theme.outline : theme.accent}
           maximumTrackTintColor={theme.outline}
-          thumbTintColor={theme.accent}
+          thumbTintColor={isUnset ? 'transparent' : theme.accent}
           onSlidingStart={(startValue) => {
             setDragValue(startValue);
             onSlidingStart?.();

@@ -19,6 +19,8 @@ export interface ScreenProps {
   title?: string;
   onBack?: () => void;
   headerAction?: ReactNode;
+  /** Replaces the header that `title`, `onBack` and `headerAction` describe. */
+  header?: ReactNode;
   /** Comes first in the content, above the figure. */
   banner?: ReactNode;
   /** Placed above `children`, or in a left pane of its own in a wide or low window. */
@@ -38,6 +40,9 @@ export function Screen({
   title,
   onBack,
   headerAction,
+  header = title !== undefined && (
+    <ScreenHeader title={title} onBack={onBack} action={headerAction} />
+  ),
   banner,
   figure,
   children,
@@ -76,11 +81,7 @@ export function Screen({
       <View style={[styles.panes, safeAreaStyle]}>
         {hasFigurePane && <View style={[styles.figure, styles.figurePane]}>{figure}</View>}
         <View style={hasFigurePane ? styles.formPane : styles.fill}>
-          {title !== undefined && (
-            <View style={columnStyle}>
-              <ScreenHeader title={title} onBack={onBack} action={headerAction} />
-            </View>
-          )}
+          {Boolean(header) && <View style={columnStyle}>{header}</View>}
           {isScrollable ? (
             <ScrollArea contentStyle={[styles.content, columnStyle]}>{content}</ScrollArea>
           ) : (

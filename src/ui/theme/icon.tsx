@@ -12,6 +12,7 @@ function buildCirclePath(centerX: number, centerY: number, radius: number): stri
 
 const RING_PATH = buildCirclePath(12, 12, 9);
 const TRAY_PATH = 'M4 15v3a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2v-3';
+const EYE_PATH = `M2.5 12S6 5.5 12 5.5s9.5 6.5 9.5 6.5-3.5 6.5-9.5 6.5S2.5 12 2.5 12z${buildCirclePath(12, 12, 3)}`;
 const SPEAKER_PATH = 'M3.5 9.5v5H7l5 4v-13l-5 4z';
 
 /** SVG path data on a 24 × 24 grid, to be stroked and not filled. */
@@ -34,6 +35,9 @@ const ICON_PATHS = {
   stop: 'M8 6h8a2 2 0 0 1 2 2v8a2 2 0 0 1-2 2H8a2 2 0 0 1-2-2V8a2 2 0 0 1 2-2z',
   edit: 'M4 20l1-4.5L16 4.5a2.47 2.47 0 0 1 3.5 3.5L8.5 19zM14 6.5l3.5 3.5',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13M10 11v5M14 11v5',
+  eye: EYE_PATH,
+  eyeOff: `${EYE_PATH}M4 20L20 4`,
+  cup: 'M4 10h13v5a5 5 0 0 1-5 5H9a5 5 0 0 1-5-5zM17 11h1.5a2.5 2.5 0 0 1 0 5H17M8 4v3M13 4v3',
   undo: 'M8 5L4 9l4 4M4 9h10.5a5 5 0 0 1 0 10H10',
   list: 'M9 6h11M9 12h11M9 18h11M4 6h.5M4 12h.5M4 18h.5',
   mixer: 'M4 10.5v3M8 7v10M12 4v16M16 8v8M20 10.5v3',

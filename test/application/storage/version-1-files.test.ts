@@ -62,6 +62,7 @@ const EXPECTED_VALUES: Record<ValueName, unknown> = {
   ...VALUES,
   activeSession: upgradeRecord(VALUES.activeSession),
   dismissedInvalidRowKeys: [],
+  hasSeenCheckIn: false,
   hasAnalyticsConsent: false,
   selectedLabels: {},
 };

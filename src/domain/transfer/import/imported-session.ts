@@ -68,6 +68,9 @@ export function createDuplicateIndex(sessions: readonly ImportedSession[]): Dupl
     });
   }
 
-  sessions.forEach(addSession);
+  for (const session of sessions) {
+    addSession(session);
+    if (session.original) addSession({ ...session, ...session.original });
+  }
   return { addSession, hasId: (id) => ids.has(id), hasDuplicate };
 }
