@@ -10,6 +10,7 @@ import { createInterstitials, type Interstitials } from './ads/interstitials';
 import { createBreadcrumbs, type Breadcrumbs } from './analytics/breadcrumbs';
 import { refreshFlagsAtLaunch, startAnalytics } from './analytics/start-analytics';
 import { addDisplayOutput, addHapticsOutput } from './breath/guidance-outputs';
+import { addVibrationOutput } from './breath/vibration-output';
 import { createCore, loadCore, type Core } from './core';
 import { createSessionDeletion, type SessionDeletion } from './history/session-deletion';
 import {
@@ -46,6 +47,7 @@ export function createApplication(services: Services): Application {
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);
   addWidgetsOutput(core, notificationStatus);
   addHapticsOutput(core);
+  addVibrationOutput(core);
   const isSessionScreenFocused = addDisplayOutput(core);
   addWatchOutput(core);
 

@@ -10,7 +10,7 @@ import { getCueEnvelope, getMixEnvelope, isMixActive, MIX_FADE_SEC } from './pla
 import type { Random } from './random';
 import type { SynthesisContext } from './synthesis-context';
 import { playNote } from './tones/resonator';
-import { BELL_TIMBRES, getBreathTimbre } from './tones/timbres';
+import { getBellTimbre, getBreathTimbre } from './tones/timbres';
 
 /** An audio clock that is off by 500 ppm drifts 5 ms from the wall clock in this time. */
 const CUE_SYNC_INTERVAL_SEC = 10;
@@ -36,7 +36,7 @@ export interface SoundPlayer {
   /** Changes only what differs from the previous plan. A bell that is ringing or due rings out. */
   setPlan(plan: SoundPlan): void;
   /** Strikes `bell` at once, and fades out the previous preview. */
-  previewBell(bell: Bell, bellVolume: number): void;
+  previewBell(bell: Bell, bellVolume: number, strikeCount?: number): void;
   isIdle(): boolean;
   /** Call it before the context is closed. The player must not be used afterwards. */
   dispose(): void;
@@ -56,7 +56,7 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
   const bells = createCueScheduler<BellCue>({
     audioContext,
     addVoice,
-    getTimbre: ({ bell }) => BELL_TIMBRES[bell],
+    getTimbre: getBellTimbre,
     maxPendingCount: PENDING_BELL_COUNT,
   });
   const breathTones = createCueScheduler({
@@ -123,11 +123,11 @@ export function createSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
       if (!hasUpcomingCue()) clockTracker.resetOffset();
       syncGraph();
     },
-    previewBell(bell, bellVolume) {
+    previewBell(bell, bellVolume, strikeCount) {
       previewVoice?.fadeOut(PREVIEW_FADE_OUT_SEC);
       const envelope = applyVolume(createConstantEnvelope(1), bellVolume);
       const startSec = getEarliestStartSec(audioContext);
-      previewVoice = playNote(addVoice, BELL_TIMBRES[bell], startSec, envelope);
+      previewVoice = playNote(addVoice, getBellTimbre({ bell, strikeCount }), startSec, envelope);
     },
     isIdle: () => !isBusy,
     dispose: () => removeEndedListeners(audioContext),

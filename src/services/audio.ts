@@ -20,7 +20,7 @@ export interface Audio {
   /** Replaces the previous plan, whose due bells ring out. It rejects when audio cannot start. */
   setPlan: (plan: SoundPlan) => Promise<void>;
   /** Rings a bell now, beside the plan. It rejects when audio cannot start. */
-  playBell: (bell: Bell, bellVolume: number) => Promise<void>;
+  playBell: (bell: Bell, bellVolume: number, strikeCount?: number) => Promise<void>;
   /**
    * Calls `onTimeout` once the device has rendered for `delayMs`, and never if it stops sooner. It
    * also fires while JavaScript timers are suspended.

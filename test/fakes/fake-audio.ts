@@ -12,7 +12,7 @@ import type { Clock } from '../../src/services/clock';
 export class FakeAudio implements Audio {
   plan = SILENT_PLAN;
   /** The bells that were rung outside a plan. */
-  playedBells: { bell: Bell; bellVolume: number }[] = [];
+  playedBells: { bell: Bell; bellVolume: number; strikeCount?: number }[] = [];
   shouldFailToStart = false;
   private isHeld = false;
   private releaseCount = 0;
@@ -30,9 +30,9 @@ export class FakeAudio implements Audio {
     this.plan = plan;
   }
 
-  async playBell(bell: Bell, bellVolume: number) {
+  async playBell(bell: Bell, bellVolume: number, strikeCount?: number) {
     this.holdDevice();
-    this.playedBells.push({ bell, bellVolume });
+    this.playedBells.push({ bell, bellVolume, strikeCount });
   }
 
   startPlaybackTimer(delayMs: number, onTimeout: () => void) {

@@ -25,6 +25,7 @@ export function addHapticsOutput({ services, storage, outputs, isForeground }: C
     const unplayedFromMs = lastPulse?.sessionId === sessionId ? lastPulse.elapsedMs + 1 : 0;
     const earliestMs = Math.max(unplayedFromMs, elapsedMs - MAX_PULSE_LATENESS_MS);
     const pulse = getNextPulse(buildBreathLoop(preset), earliestMs);
+    if (pulse.elapsedMs >= breathwork.durationMs) return;
     if (pulse.elapsedMs > elapsedMs) {
       cancelPulseTimer = clock.startTimer(pulse.elapsedMs - elapsedMs, requestRun);
       return;

@@ -4,7 +4,7 @@ import { presetSchema, type Preset, type Setup } from '../../domain/presets/pres
 import {
   arePresetsEqual,
   CUSTOM_PRESET_NAME,
-  limitInterval,
+  applyPresetChanges,
   matchesStoredPreset,
   type PresetChanges,
 } from '../../domain/presets/preset-changes';
@@ -56,7 +56,7 @@ export function updateSetup(
 export function adjustSetup(core: Core, mode: Mode, changes: PresetChanges): Promise<void> {
   return updateSetup(core, mode, (setup) => ({
     ...setup,
-    preset: limitInterval({ ...setup.preset, ...changes }),
+    preset: applyPresetChanges(setup.preset, changes),
   }));
 }
 

@@ -1,10 +1,7 @@
 import type { SessionResult } from '../../domain/session/session-result';
-import type { BellChoice } from '../../domain/sound/bell';
-import {
-  getManualEndBell,
-  hasContinuousSound,
-  planSessionSound,
-} from '../../domain/sound/session-sound';
+import type { BellRing } from '../../domain/sound/bell';
+import { getManualEndRing } from '../../domain/sound/session-cues';
+import { hasContinuousSound, planSessionSound } from '../../domain/sound/session-sound';
 import { isPlanSilent } from '../../domain/sound/sound-plan';
 import { MAX_COMMAND_AGE_MS } from '../../domain/sound/sound-planner';
 import type { Core } from '../core';
@@ -12,15 +9,17 @@ import type { Core } from '../core';
 /** `bellVolume` defaults to the setting. It rejects when audio cannot start. */
 export async function ringBell(
   { services, storage }: Core,
-  bell: BellChoice,
+  { bell, strikeCount }: BellRing,
   bellVolume = storage.getValue('settings').bellVolume,
 ): Promise<void> {
-  if (bell !== 'none' && bellVolume > 0) await services.audio.playBell(bell, bellVolume);
+  if (bell !== 'none' && bellVolume > 0)
+    await services.audio.playBell(bell, bellVolume, strikeCount);
 }
 
 export async function ringManualEndBell(core: Core, result: SessionResult): Promise<void> {
   const commandAgeMs = core.services.clock.getNowMs() - result.endedAtMs;
-  if (commandAgeMs < MAX_COMMAND_AGE_MS) await ringBell(core, getManualEndBell(result));
+  const ring = getManualEndRing(result);
+  if (ring && commandAgeMs < MAX_COMMAND_AGE_MS) await ringBell(core, ring);
 }
 
 /** A session with no sound ahead, or with only a foreground bell, keeps running. */

@@ -105,14 +105,25 @@ export function createResonator(voice: Voice, timbre: Timbre): Resonator {
   };
 }
 
-/** Strikes `timbre` once, and returns the time at which it has become inaudible. */
+/**
+ * Strikes `timbre`, and returns the time at which it has become inaudible. A further strike raises
+ * the same partials to full level again, so it needs no more nodes and no more headroom.
+ */
 export function scheduleNote(voice: Voice, timbre: Timbre, startSec: number): number {
-  const peakSec = startSec + timbre.attackSec;
-  for (const { gain, t60Sec } of playPartials(voice, timbre, startSec)) {
-    // Unlike a value curve, these events cannot throw if `startSec` has just passed.
-    gain.setValueAtTime(0, startSec);
-    gain.linearRampToValueAtTime(1, peakSec);
-    gain.setTargetAtTime(0, peakSec, t60Sec / TIME_CONSTANTS_PER_T60);
+  const { attackSec, strikeOffsetsSec = [0] } = timbre;
+  const decays = playPartials(voice, timbre, startSec);
+  let peakSec = -Infinity;
+  for (const offsetSec of strikeOffsetsSec) {
+    const strikeSec = startSec + offsetSec;
+    const decayedSec = strikeSec - peakSec;
+    peakSec = strikeSec + attackSec;
+    for (const { gain, t60Sec } of decays) {
+      const timeConstantSec = t60Sec / TIME_CONSTANTS_PER_T60;
+      // Unlike a value curve, these events cannot throw if `startSec` has just passed.
+      gain.setValueAtTime(Math.exp(-decayedSec / timeConstantSec), strikeSec);
+      gain.linearRampToValueAtTime(1, peakSec);
+      gain.setTargetAtTime(0, peakSec, timeConstantSec);
+    }
   }
   const longestT60Sec = Math.max(...timbre.partials.map(({ t60Sec }) => t60Sec));
   return peakSec + AUDIBLE_T60_COUNT * longestT60Sec;

@@ -1,6 +1,6 @@
 import type { BreathStepKind } from '../../domain/breath/breath-steps';
-import type { Bell } from '../../domain/sound/bell';
-import type { BreathToneCue } from '../../domain/sound/sound-plan';
+import { listStrikeOffsetsMs, type Bell } from '../../domain/sound/bell';
+import type { BellCue, BreathToneCue } from '../../domain/sound/sound-plan';
 import { SECOND_MS } from '../../domain/time/units';
 import type { SineComponent } from './tone-loop';
 
@@ -25,6 +25,8 @@ export interface Timbre {
   /** From -1 (left) to 1 (right). */
   pan?: number;
   partials: TimbrePartial[];
+  /** When a note strikes the instrument, from the note's start. The default is once, at 0. */
+  strikeOffsetsSec?: number[];
 }
 
 export const BELL_TIMBRES: Record<Bell, Timbre> = {
@@ -78,6 +80,11 @@ export const BELL_TIMBRES: Record<Bell, Timbre> = {
     ],
   },
 };
+
+export function getBellTimbre(cue: Pick<BellCue, 'bell' | 'strikeCount'>): Timbre {
+  const strikeOffsetsSec = listStrikeOffsetsMs(cue).map((offsetMs) => offsetMs / SECOND_MS);
+  return { ...BELL_TIMBRES[cue.bell], strikeOffsetsSec };
+}
 
 /** The notes of a C major chord: high for breathing in, low for breathing out. */
 const BREATH_NOTES: Record<BreathStepKind, Pick<Timbre, 'baseHz' | 'amplitude'>> = {

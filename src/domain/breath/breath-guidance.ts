@@ -1,16 +1,23 @@
 import type { BreathePreset, Preset } from '../presets/preset';
 import type { ActiveSession } from '../session/active-session';
 import { buildSchedule, findScheduledPhase } from '../session/schedule';
+import { isPractice } from '../session/timeline';
 
 interface RunningBreathwork {
   sessionId: string;
   preset: BreathePreset;
   /** The wall-clock time from which the offsets of breath steps and pulses count. */
   startAtMs: number;
+  durationMs: number;
 }
 
 export function hasHapticGuidance(preset: Preset): boolean {
   return preset.mode === 'breathe' && preset.guidance === 'haptic';
+}
+
+/** A session that is followed by touch has a dim, black screen. */
+export function usesHaptics(preset: Preset): boolean {
+  return preset.mode === 'meditate' ? preset.vibratesWithBells === true : hasHapticGuidance(preset);
 }
 
 /** Returns undefined for another mode, and for a session that is paused or over. */
@@ -19,6 +26,8 @@ export function getRunningBreathwork(
   nowMs: number,
 ): RunningBreathwork | undefined {
   if (session?.preset.mode !== 'breathe') return undefined;
-  const phase = findScheduledPhase(buildSchedule(session), nowMs);
-  return phase && { sessionId: session.id, preset: session.preset, startAtMs: phase.startAtMs };
+  const phase = findScheduledPhase(buildSchedule(session).filter(isPractice), nowMs);
+  if (!phase) return undefined;
+  const { startAtMs, durationMs } = phase;
+  return { sessionId: session.id, preset: session.preset, startAtMs, durationMs };
 }

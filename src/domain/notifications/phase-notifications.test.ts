@@ -7,7 +7,7 @@ import {
   buildMeditatePreset,
 } from '../../../test/builders/records';
 import { BELLS } from '../sound/bell';
-import { listBellCues } from '../sound/session-sound';
+import { listBellCues } from '../sound/session-cues';
 import { planNotifications } from './phase-notifications';
 
 const bellChoiceArbitrary = fc.constantFrom(...BELLS, 'none' as const);

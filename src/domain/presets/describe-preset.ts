@@ -1,11 +1,12 @@
+import { describeIntervalBells } from '../sound/meditation-bells';
 import { formatCount } from '../text/format-text';
 import { isDriftOff, type BreathePreset, type MeditatePreset, type Preset } from './preset';
 
 function listMeditateParts(preset: MeditatePreset): string[] {
-  const { kind, durationMin, intervalMin, intervalBell } = preset;
+  const { kind, durationMin } = preset;
   const parts = [kind === 'open' ? 'Open-ended' : `${durationMin} min`];
-  if (intervalMin !== undefined && intervalBell !== 'none')
-    parts.push(`bell every ${intervalMin} min`);
+  const intervalText = describeIntervalBells(preset);
+  if (intervalText) parts.push(`bell ${intervalText}`);
   if (isDriftOff(preset)) parts.push('drift-off');
   return parts;
 }
@@ -18,7 +19,7 @@ function listBreatheParts(preset: BreathePreset): string[] {
     `out ${exhale}`,
     hold2 > 0 && `hold ${hold2}`,
   ];
-  const length = cycles === undefined ? `${durationMin} min` : formatCount(cycles, 'cycle');
+  const length = cycles === undefined ? `${durationMin} min` : formatCount(cycles, 'breath');
   return [steps.filter(Boolean).join(', '), length];
 }
 

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
 import { countBreaths, getBreatheDurationMs } from '../breath/breath-steps';
+import { getMeditationLengthMin } from '../sound/meditation-bells';
 import { MINUTE_MS } from '../time/units';
 import {
-  BREATHE_CYCLES_RANGE,
   BREATHE_MINUTES_RANGE,
   type BreathePreset,
   type FocusPreset,
@@ -17,25 +17,44 @@ export type PresetChanges = Partial<
 
 export type LengthUnit = 'minutes' | 'cycles';
 
-/** Shortens an interval that is longer than the countdown. */
-export function limitInterval(preset: Preset): Preset {
-  if (preset.mode !== 'meditate' || preset.kind === 'open') return preset;
-  const { intervalMin = 0, durationMin = Infinity } = preset;
-  return intervalMin > durationMin ? { ...preset, intervalMin: durationMin } : preset;
+/** The interval is at most the countdown's length, and grows back with it to the chosen one. */
+export function applyPresetChanges(previous: Preset, changes: PresetChanges): Preset {
+  const preset: Preset = { ...previous, ...changes };
+  if (preset.mode !== 'meditate') return preset;
+  const chosenMin =
+    'intervalMin' in changes
+      ? preset.intervalMin
+      : (preset.chosenIntervalMin ?? preset.intervalMin);
+  const lengthMin = getMeditationLengthMin(preset);
+  return chosenMin !== undefined && chosenMin > lengthMin
+    ? { ...preset, intervalMin: lengthMin, chosenIntervalMin: chosenMin }
+    : { ...preset, intervalMin: chosenMin, chosenIntervalMin: undefined };
 }
 
-/** Returns the changes that express about the same length in `unit`. */
+function getWholeMinutes(preset: BreathePreset): number {
+  // Rounding down undoes the rounding up to a whole breath.
+  const minutes = Math.floor(getBreatheDurationMs(preset) / MINUTE_MS);
+  return Math.min(Math.max(minutes, BREATHE_MINUTES_RANGE.min), BREATHE_MINUTES_RANGE.max);
+}
+
+/** Returns the changes that express the length in `unit`. Converting back restores the length. */
 export function convertBreatheLength(preset: BreathePreset, unit: LengthUnit): PresetChanges {
-  if (unit === 'cycles') {
+  const { durationMin, cycles, chosenCycles } = preset;
+  if (unit === 'minutes') {
     return {
-      durationMin: undefined,
-      cycles: Math.min(countBreaths(preset), BREATHE_CYCLES_RANGE.max),
+      durationMin: durationMin ?? getWholeMinutes(preset),
+      cycles: undefined,
+      chosenCycles: cycles ?? chosenCycles,
     };
   }
-  // Rounding down undoes the rounding up to a whole breath.
-  const wholeMinutes = preset.durationMin ?? Math.floor(getBreatheDurationMs(preset) / MINUTE_MS);
-  const { min, max } = BREATHE_MINUTES_RANGE;
-  return { durationMin: Math.min(Math.max(wholeMinutes, min), max), cycles: undefined };
+  const areMinutesUnchanged =
+    chosenCycles !== undefined &&
+    getWholeMinutes({ ...preset, cycles: chosenCycles }) === durationMin;
+  return {
+    durationMin: undefined,
+    cycles: areMinutesUnchanged ? chosenCycles : countBreaths(preset),
+    chosenCycles: undefined,
+  };
 }
 
 /** Compares all fields but `order` and `updatedAt`. A missing field equals an undefined one. */
@@ -53,6 +72,6 @@ export const CUSTOM_PRESET_NAME = 'Custom';
 export function matchesStoredPreset(preset: Preset, storedPreset: Preset): boolean {
   if (preset.mode !== 'breathe' || storedPreset.mode !== 'breathe')
     return arePresetsEqual(preset, storedPreset);
-  const { durationMin, cycles, guidance } = storedPreset;
-  return arePresetsEqual({ ...preset, durationMin, cycles, guidance }, storedPreset);
+  const { durationMin, cycles, chosenCycles, guidance } = storedPreset;
+  return arePresetsEqual({ ...preset, durationMin, cycles, chosenCycles, guidance }, storedPreset);
 }

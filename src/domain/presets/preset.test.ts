@@ -24,7 +24,7 @@ test.each([
   [{ inhale: 'Choose a value from 0.5 to 20' }, buildBreathePreset({ inhale: 0 })],
   [{ hold1: 'Use steps of 0.5' }, buildBreathePreset({ hold1: 1.2 })],
   [
-    { durationMin: 'Set the length in either minutes or cycles' },
+    { durationMin: 'Set the length in either minutes or breaths' },
     buildBreathePreset({ durationMin: 2, cycles: 5 }),
   ],
 ])('reports %j', (expectedErrors, preset) => {

@@ -20,7 +20,8 @@ export const MAX_TIMED_BELL_COUNT = 12;
 export const BREATH_SEC_RANGE = { min: 0.5, max: 20, step: 0.5 };
 export const HOLD_SEC_RANGE = { min: 0, max: 20, step: 0.5 };
 export const BREATHE_MINUTES_RANGE = { min: 1, max: 60, step: 1 };
-export const BREATHE_CYCLES_RANGE = { min: 1, max: 180, step: 1 };
+/** It holds the longest length in minutes at the fastest pattern, which is 4,235 breaths. */
+export const BREATHE_CYCLES_RANGE = { min: 1, max: 4500, step: 1 };
 
 /** The `mixId` of a preset that turns the sound off. */
 export const NO_MIX_ID = 'off';
@@ -115,7 +116,7 @@ const breathePresetSchema = z
   })
   .refine(({ durationMin, cycles }) => (durationMin === undefined) !== (cycles === undefined), {
     path: ['durationMin'],
-    error: 'Set the length in either minutes or cycles',
+    error: 'Set the length in either minutes or breaths',
   });
 
 export const presetSchema = z.discriminatedUnion('mode', [

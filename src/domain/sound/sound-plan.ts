@@ -23,6 +23,8 @@ export interface Cue {
 
 export interface BellCue extends Cue {
   bell: Bell;
+  /** The default is 1. Once the first strike has sounded, the others outlive the plan. */
+  strikeCount?: number;
 }
 
 export interface BreathToneCue extends Cue {

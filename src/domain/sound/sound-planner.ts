@@ -1,7 +1,8 @@
 import type { ActiveSession } from '../session/active-session';
 import { buildSchedule, findScheduledPhase } from '../session/schedule';
 import { SECOND_MS } from '../time/units';
-import { listBellCues, planSessionSound, type SoundSettings } from './session-sound';
+import { listBellCues } from './session-cues';
+import { planSessionSound, type SoundSettings } from './session-sound';
 import { isPlanSilent, SILENT_PLAN, type SoundPlan } from './sound-plan';
 
 /** How early a bell replaces a phase end's notification. An Android alarm needs 5 s of lead time. */

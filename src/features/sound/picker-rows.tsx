@@ -25,7 +25,7 @@ export function useBellPreview(): BellPreview {
   );
   return {
     previewBell: (bell, bellVolume) =>
-      void runAction(() => ringBell(application, bell, bellVolume)),
+      void runAction(() => ringBell(application, { bell }, bellVolume)),
     errorMessage,
   };
 }

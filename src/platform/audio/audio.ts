@@ -102,8 +102,10 @@ export function createAudio({ createContext, audioSession, clock }: AudioDepende
         if (player || !isPlanSilent(plan))
           await playSound((soundPlayer) => soundPlayer.setPlan(plan));
       }),
-    playBell: (bell, bellVolume) =>
-      enqueueTask(() => playSound((soundPlayer) => soundPlayer.previewBell(bell, bellVolume))),
+    playBell: (bell, bellVolume, strikeCount) =>
+      enqueueTask(() =>
+        playSound((soundPlayer) => soundPlayer.previewBell(bell, bellVolume, strikeCount)),
+      ),
     startPlaybackTimer: (delayMs, onTimeout) => {
       if (!audioContext) return;
       startAudioTimer(audioContext, audioContext.currentTime + delayMs / SECOND_MS, onTimeout);
