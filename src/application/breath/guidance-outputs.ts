@@ -1,6 +1,7 @@
-import { getRunningBreathwork } from '../../domain/breath/breath-guidance';
+import { getRunningBreathwork, usesHaptics } from '../../domain/breath/breath-guidance';
 import { buildBreathLoop } from '../../domain/breath/breath-steps';
 import { getNextPulse } from '../../domain/breath/haptic-pulses';
+import { getProgress } from '../../domain/session/progress';
 import { createObservable, type WritableObservable } from '../../primitives/observable';
 import type { Core } from '../core';
 
@@ -38,8 +39,8 @@ export function addHapticsOutput({ services, storage, outputs, isForeground }: C
 }
 
 /**
- * Keeps the screen awake during breathwork, because a locked phone plays no haptics. Returns
- * `isSessionScreenFocused`, which that screen sets: haptic guidance dims no other screen.
+ * Keeps the screen awake during breathwork and vibrating bells, because a locked phone plays no
+ * haptics. Returns `isSessionScreenFocused`, which that screen sets: no other screen is dimmed.
  */
 export function addDisplayOutput(core: Core): WritableObservable<boolean> {
   const { services, storage, outputs, isForeground } = core;
@@ -47,19 +48,20 @@ export function addDisplayOutput(core: Core): WritableObservable<boolean> {
   const isSessionScreenFocused = createObservable(false);
 
   const requestRun = outputs.addOutput('display', async () => {
-    const breathwork = isForeground.get()
-      ? getRunningBreathwork(storage.getValue('activeSession'), clock.getNowMs())
-      : undefined;
+    const session = isForeground.get() ? storage.getValue('activeSession') : undefined;
+    const isRunning =
+      session?.status === 'running' && !getProgress(session, clock.getNowMs()).isOver;
+    const isHaptic = isRunning && usesHaptics(session.preset);
+    const isBreathwork = isRunning && session.preset.mode === 'breathe';
     const isKeptOnBySetting =
       storage.getValue('settings').keepsScreenOn === true &&
-      storage.getValue('activeSession') !== undefined &&
-      isSessionScreenFocused.get() &&
-      isForeground.get();
+      session !== undefined &&
+      isSessionScreenFocused.get();
     // iOS ignores a brightness change from the background, so it is restored while inactive.
     const canDim = isSessionScreenFocused.get() && !appState.isInactive();
     await Promise.all([
-      display.setDimmed(canDim && breathwork?.preset.guidance === 'haptic'),
-      display.setKeepAwake(isKeptOnBySetting || breathwork !== undefined),
+      display.setDimmed(canDim && isHaptic),
+      display.setKeepAwake(isKeptOnBySetting || isHaptic || isBreathwork),
     ]);
   });
 

@@ -1,7 +1,9 @@
 import type { BreathePreset, Preset } from '../presets/preset';
 import type { ActiveSession } from '../session/active-session';
+import type { Progress } from '../session/progress';
 import { buildSchedule, findScheduledPhase } from '../session/schedule';
 import { isPractice } from '../session/timeline';
+import { getBreathStep, type BreathLoop, type BreathStep } from './breath-steps';
 
 interface RunningBreathwork {
   sessionId: string;
@@ -30,4 +32,13 @@ export function getRunningBreathwork(
   if (!phase) return undefined;
   const { startAtMs, durationMs } = phase;
   return { sessionId: session.id, preset: session.preset, startAtMs, durationMs };
+}
+
+/** Returns undefined during the lead-in, and the last step once the session is over. */
+export function getCurrentBreathStep(
+  loop: BreathLoop,
+  { phase, elapsedMs }: Progress,
+): BreathStep | undefined {
+  if (!isPractice(phase)) return undefined;
+  return getBreathStep(loop, Math.min(elapsedMs - phase.startMs, phase.durationMs - 1));
 }

@@ -11,16 +11,22 @@ function listMeditateParts(preset: MeditatePreset): string[] {
   return parts;
 }
 
-function listBreatheParts(preset: BreathePreset): string[] {
-  const { inhale, secondInhale, hold1, exhale, hold2, durationMin, cycles } = preset;
+/** Returns "In 4, hold 7, out 8". */
+export function describeBreathSteps(preset: BreathePreset): string {
+  const { inhale, secondInhale, hold1, exhale, hold2 } = preset;
   const steps = [
     secondInhale === undefined ? `In ${inhale}` : `In ${inhale} + ${secondInhale}`,
     hold1 > 0 && `hold ${hold1}`,
     `out ${exhale}`,
     hold2 > 0 && `hold ${hold2}`,
   ];
+  return steps.filter(Boolean).join(', ');
+}
+
+function listBreatheParts(preset: BreathePreset): string[] {
+  const { durationMin, cycles } = preset;
   const length = cycles === undefined ? `${durationMin} min` : formatCount(cycles, 'breath');
-  return [steps.filter(Boolean).join(', '), length];
+  return [describeBreathSteps(preset), length];
 }
 
 /** Returns one line for a list, such as "4 × 25 min · 5 min break". */

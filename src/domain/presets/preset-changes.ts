@@ -21,10 +21,11 @@ export type LengthUnit = 'minutes' | 'cycles';
 export function applyPresetChanges(previous: Preset, changes: PresetChanges): Preset {
   const preset: Preset = { ...previous, ...changes };
   if (preset.mode !== 'meditate') return preset;
-  const chosenMin =
-    'intervalMin' in changes
-      ? preset.intervalMin
-      : (preset.chosenIntervalMin ?? preset.intervalMin);
+  const wasLimited = previous.mode === 'meditate' && previous.intervalMin === previous.durationMin;
+  const keepsChoice = wasLimited && !('intervalMin' in changes);
+  const chosenMin = keepsChoice
+    ? (preset.chosenIntervalMin ?? preset.intervalMin)
+    : preset.intervalMin;
   const lengthMin = getMeditationLengthMin(preset);
   return chosenMin !== undefined && chosenMin > lengthMin
     ? { ...preset, intervalMin: lengthMin, chosenIntervalMin: chosenMin }

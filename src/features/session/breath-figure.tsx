@@ -1,47 +1,83 @@
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import { getCurrentBreathStep } from '../../domain/breath/breath-guidance';
 import {
   BREATH_STEP_LABELS,
   buildBreathLoop,
-  getBreathStep,
+  countBreaths,
 } from '../../domain/breath/breath-steps';
-import type { BreathPattern } from '../../domain/presets/preset';
+import type { BreathePreset } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
+import { PHASE_LABELS } from '../../domain/session/timeline';
+import { formatCount } from '../../domain/text/format-text';
 import { Bloom } from '../../ui/figures/bloom';
-import { getBloomFullness } from './bloom-fullness';
+import { StepRing } from '../../ui/figures/step-ring';
+import { Text } from '../../ui/theme/text';
+import { getBloomFullness, getStepFraction } from './bloom-fullness';
 import { PhaseHeading } from './phase-heading';
 import { SessionTime } from './session-time';
-import { useAnimatedElapsedMs, useProgress } from './use-progress';
+import { useAnimatedElapsedMs, usePhase, useProgress } from './use-progress';
+
+const BLOOM_TO_RING_RATIO = 0.9;
 
 interface SessionBloomProps {
   session: ActiveSession;
-  pattern: BreathPattern;
+  pattern: BreathePreset;
   size: number;
 }
 
 export function SessionBloom({ session, pattern, size }: SessionBloomProps): ReactElement {
   const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
   const elapsedMs = useAnimatedElapsedMs(session);
-  const fullness = useDerivedValue(() => getBloomFullness(loop, elapsedMs.get()));
-  return <Bloom size={size} fullness={fullness} />;
+  const { kind, startMs, durationMs } = usePhase(session);
+  // The animation runs on after a phase's end, and must not begin another breath there.
+  const phaseElapsedMs = useDerivedValue(() =>
+    Math.min(Math.max(elapsedMs.get() - startMs, 0), durationMs - 1),
+  );
+  const fullness = useDerivedValue(() =>
+    kind === 'leadIn' ? 0 : getBloomFullness(loop, phaseElapsedMs.get()),
+  );
+  const stepFraction = useDerivedValue(() =>
+    kind === 'leadIn'
+      ? phaseElapsedMs.get() / durationMs
+      : getStepFraction(loop, phaseElapsedMs.get()),
+  );
+  return (
+    <StepRing size={size} progress={stepFraction}>
+      <Bloom size={size * BLOOM_TO_RING_RATIO} fullness={fullness} />
+    </StepRing>
+  );
 }
 
 interface BreathHeadingProps {
   session: ActiveSession;
-  pattern: BreathPattern;
+  pattern: BreathePreset;
 }
 
 export function BreathHeading({ session, pattern }: BreathHeadingProps): ReactElement {
   const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
-  const kind = useProgress(
+  const breathCount = useMemo(() => countBreaths(pattern), [pattern]);
+  const step = useProgress(
     session,
-    ({ elapsedMs }) => getBreathStep(loop, elapsedMs).kind,
-    ({ elapsedMs }) => getBreathStep(loop, elapsedMs).endMs - elapsedMs,
+    (progress) => getCurrentBreathStep(loop, progress),
+    (progress) => {
+      const { phase, elapsedMs } = progress;
+      const stepEndMs = getCurrentBreathStep(loop, progress)?.endMs ?? phase.durationMs;
+      return phase.startMs + stepEndMs - elapsedMs;
+    },
   );
   return (
-    <PhaseHeading label={BREATH_STEP_LABELS[kind]} isPaused={session.status === 'paused'}>
-      <SessionTime session={session} tone="secondaryText" />
+    <PhaseHeading
+      label={step ? BREATH_STEP_LABELS[step.kind] : PHASE_LABELS.leadIn}
+      isPaused={session.status === 'paused'}
+    >
+      <Text tone="secondaryText" isCentered isTabular>
+        {step
+          ? `Breath ${step.breathIndex + 1} of ${breathCount}`
+          : formatCount(breathCount, 'breath')}
+      </Text>
+      <SessionTime session={session} variant="secondary" />
     </PhaseHeading>
   );
 }

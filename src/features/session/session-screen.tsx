@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 
 import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { hasSessionOrSummary, savePostClarity } from '../../application/session/session-summary';
-import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
+import { usesHaptics } from '../../domain/breath/breath-guidance';
 import type { Preset } from '../../domain/presets/preset';
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
 import { Screen } from '../../ui/layout/screen';
@@ -78,12 +78,12 @@ interface SessionThemeProps {
   children: ReactNode;
 }
 
-/** Applies the mode's accent. Haptic guidance is for closed eyes, so its screens are black. */
+/** Applies the mode's accent. Haptics are for closed eyes, so their screens are black. */
 function SessionTheme({ preset, children }: SessionThemeProps): ReactElement {
   // The mixer opens above the session in the app's theme, and needs that theme's status bar.
   const isFocused = useIsFocused();
   const content = <AccentProvider name={preset.mode}>{children}</AccentProvider>;
-  if (!hasHapticGuidance(preset)) return content;
+  if (!usesHaptics(preset)) return content;
   return (
     <ThemeProvider name="black">
       {isFocused && <StatusBar style="light" />}

@@ -35,10 +35,18 @@ const BELL_OPTIONS = bellChoiceSchema.options.map((value) => ({
   label: BELL_LABELS[value],
 }));
 
-type BellPickerRowProps = Omit<ChoiceProps<BellChoice>, 'options'> & Pick<RowProps, 'detail'>;
+interface BellPickerRowProps
+  extends Omit<ChoiceProps<BellChoice>, 'options'>, Pick<RowProps, 'detail'> {
+  /** Leaves out the choice `none`. */
+  isRequired?: boolean;
+}
 
 /** Rings each bell as it is selected. */
-export function BellPickerRow({ onChange, ...rowProps }: BellPickerRowProps): ReactElement {
+export function BellPickerRow({
+  onChange,
+  isRequired = false,
+  ...rowProps
+}: BellPickerRowProps): ReactElement {
   const { previewBell, errorMessage } = useBellPreview();
 
   function selectBell(bell: BellChoice): void {
@@ -49,7 +57,7 @@ export function BellPickerRow({ onChange, ...rowProps }: BellPickerRowProps): Re
   return (
     <PickerRow
       {...rowProps}
-      options={BELL_OPTIONS}
+      options={BELL_OPTIONS.filter(({ value }) => value !== 'none' || !isRequired)}
       error={errorMessage}
       onChange={selectBell}
       shouldStayOpen

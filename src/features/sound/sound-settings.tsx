@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/hooks';
-import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../../domain/settings/settings';
+import type { Settings } from '../../domain/settings/settings';
 import { SILENCE_LABEL } from '../../domain/sound/mix-list';
 import { VOLUME_RANGE } from '../../domain/sound/mix-recipe';
-import { getBreathToneVolume } from '../../domain/sound/session-sound';
 import { Slider } from '../../ui/inputs/slider';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { FieldError } from '../../ui/inputs/text-field';
@@ -56,22 +55,6 @@ export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
         />
         <FieldError message={errorMessage} />
       </SectionItem>
-      <SwitchRow
-        label="Breath tones"
-        detail="A soft tone marks each phase, also on a locked phone"
-        value={settings.breathTonesOn}
-        onChange={(breathTonesOn) => onChange({ breathTonesOn })}
-      />
-      {settings.breathTonesOn && (
-        <SectionItem>
-          <Slider
-            label="Tone volume"
-            value={getBreathToneVolume(settings)}
-            range={BREATH_TONE_VOLUME_RANGE}
-            onCommit={(breathToneVolume) => onChange({ breathToneVolume })}
-          />
-        </SectionItem>
-      )}
     </Section>
   );
 }

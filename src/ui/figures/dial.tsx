@@ -11,6 +11,9 @@ import { RING_INSET } from './dial-geometry';
 const RING_WIDTH = 4;
 const TICK_COUNT = 60;
 const TICKS_PER_MAJOR_TICK = 5;
+const MARK_RADIUS = 4.5;
+// More marks than ticks would overlap.
+const MAX_MARK_COUNT = TICK_COUNT;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -25,18 +28,51 @@ function buildTicksPath(radius: number, tickCount: number, length: number): stri
   }).join('');
 }
 
+function Marks({
+  center,
+  fractions,
+}: {
+  center: number;
+  fractions: number[];
+}): ReactElement | null {
+  const theme = useTheme();
+  const ringRadius = center - RING_INSET;
+  if (fractions.length > MAX_MARK_COUNT) return null;
+  return (
+    <G fill={theme.text} stroke={theme.background} strokeWidth={2}>
+      {fractions.map((fraction) => (
+        <Circle
+          key={fraction}
+          testID="dial-mark"
+          cx={center + ringRadius * Math.sin(2 * Math.PI * fraction)}
+          cy={center - ringRadius * Math.cos(2 * Math.PI * fraction)}
+          r={MARK_RADIUS}
+        />
+      ))}
+    </G>
+  );
+}
+
 interface DialProps {
   size: number;
   /** The filled part of the ring, from 0 to 1, clockwise from the top. */
   progress: DerivedValue<number>;
   /** Tints the whole ring, to show that the arc lies on top of a full turn. */
   hasFullTurn?: boolean;
+  /** Dots on the ring, each as a fraction of a turn. */
+  marks?: number[];
   /** Centered inside the ring. */
   children?: ReactNode;
 }
 
 /** A ring inside sixty ticks. It follows `progress` on the UI thread, without rendering. */
-export function Dial({ size, progress, hasFullTurn = false, children }: DialProps): ReactElement {
+export function Dial({
+  size,
+  progress,
+  hasFullTurn = false,
+  marks = [],
+  children,
+}: DialProps): ReactElement {
   const theme = useTheme();
   const center = size / 2;
   const ringProps = {
@@ -75,6 +111,7 @@ export function Dial({ size, progress, hasFullTurn = false, children }: DialProp
             animatedProps={arcProps}
           />
         </G>
+        <Marks center={center} fractions={[...new Set(marks)]} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
     </View>

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+
+import { useValue } from '../../../application/react/hooks';
+import { isDriftOff, type MeditatePreset } from '../../../domain/presets/preset';
+import { describeBells } from '../../../domain/sound/meditation-bells';
+import { SegmentedRow } from '../../../ui/inputs/segmented-control';
+import { SheetRow } from '../../../ui/inputs/sheet-row';
+import { SwitchRow } from '../../../ui/inputs/switch-row';
+import { RowNote } from '../../../ui/layout/row';
+import { Section } from '../../../ui/layout/section';
+import { BellPickerRow } from '../../sound/picker-rows';
+import type { FieldsProps } from '../preset-number-row';
+import { IntervalBellsSection } from './interval-bells-section';
+
+const STRIKE_OPTIONS = [1, 2, 3].map((value) => ({ value, label: String(value) }));
+
+/** A row that summarizes a meditation's bells, and opens them in a sheet. */
+export function BellsRow(props: FieldsProps<MeditatePreset>): ReactElement {
+  const { preset, errors, onChange } = props;
+  const areHapticsOn = useValue('settings').haptics > 0;
+  const invalidPath = Object.keys(errors).find(
+    (path) => path === 'intervalMin' || path.startsWith('timedBells'),
+  );
+
+  // A default is stored as undefined, so that undoing a change restores the stored preset.
+  return (
+    <SheetRow
+      label="Bells"
+      summary={describeBells(preset)}
+      error={invalidPath && errors[invalidPath]}
+    >
+      <Section>
+        <BellPickerRow
+          label="Start bell"
+          value={preset.startBell}
+          onChange={(startBell) => onChange({ startBell })}
+        />
+        {preset.startBell !== 'none' && (
+          <SegmentedRow
+            label="Start strikes"
+            options={STRIKE_OPTIONS}
+            value={preset.startStrikeCount ?? 1}
+            onChange={(count) => onChange({ startStrikeCount: count === 1 ? undefined : count })}
+          />
+        )}
+        <BellPickerRow
+          label="End bell"
+          detail={isDriftOff(preset) ? 'Silent with drift-off' : undefined}
+          value={preset.endBell}
+          onChange={(endBell) => onChange({ endBell })}
+        />
+        {preset.endBell !== 'none' && !isDriftOff(preset) && (
+          <SegmentedRow
+            label="End strikes"
+            options={STRIKE_OPTIONS}
+            value={preset.endStrikeCount ?? 1}
+            onChange={(count) => onChange({ endStrikeCount: count === 1 ? undefined : count })}
+          />
+        )}
+      </Section>
+      <IntervalBellsSection {...props} />
+      <Section>
+        <SwitchRow
+          label="Vibrate with bells"
+          detail="Keeps the screen on and dim"
+          value={preset.vibratesWithBells === true}
+          onChange={(isOn) => onChange({ vibratesWithBells: isOn || undefined })}
+        />
+        {preset.vibratesWithBells && (
+          <RowNote
+            message={
+              areHapticsOn
+                ? 'For a quiet room, turn the volume down. A locked phone does not vibrate.'
+                : 'Haptics are off. Turn them on in Settings to feel the bells.'
+            }
+          />
+        )}
+      </Section>
+    </SheetRow>
+  );
+}

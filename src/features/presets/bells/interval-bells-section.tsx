@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+
+import { MEDITATE_MINUTES_RANGE, type MeditatePreset } from '../../../domain/presets/preset';
+import {
+  DEFAULT_INTERVAL_MIN,
+  getIntervalBell,
+  getIntervalKind,
+  getMeditationLengthMin,
+  type IntervalKind,
+} from '../../../domain/sound/meditation-bells';
+import type { Option } from '../../../ui/inputs/option-list';
+import { SegmentedControl } from '../../../ui/inputs/segmented-control';
+import { RowNote } from '../../../ui/layout/row';
+import { Section, SectionItem } from '../../../ui/layout/section';
+import { BellPickerRow } from '../../sound/picker-rows';
+import { PresetNumberRow, type FieldsProps } from '../preset-number-row';
+import { TimedBellRows } from './timed-bell-rows';
+
+const KIND_OPTIONS: Option<IntervalKind>[] = [
+  { value: 'off', label: 'Off' },
+  { value: 'periodic', label: 'Regular' },
+  { value: 'timed', label: 'Set times' },
+];
+
+export function IntervalBellsSection(props: FieldsProps<MeditatePreset>): ReactElement {
+  const { preset, errors, onChange } = props;
+  const kind = getIntervalKind(preset);
+  const lengthMin = errors.durationMin ? Infinity : getMeditationLengthMin(preset);
+  const range = { ...MEDITATE_MINUTES_RANGE, max: Math.min(lengthMin, MEDITATE_MINUTES_RANGE.max) };
+
+  // Each kind hides the other's fields, and an invalid value in a hidden field would block saving.
+  function changeKind(nextKind: IntervalKind): unknown {
+    const keptIntervalMin = errors.intervalMin ? undefined : preset.intervalMin;
+    const intervalsMin = {
+      off: undefined,
+      periodic: keptIntervalMin ?? Math.min(DEFAULT_INTERVAL_MIN, range.max),
+      timed: keptIntervalMin,
+    };
+    return onChange({
+      intervalMin: intervalsMin[nextKind],
+      intervalBell: getIntervalBell(preset),
+      usesTimedBells: nextKind === 'timed' || undefined,
+      timedBells: preset.timedBells?.filter((_, index) => !errors[`timedBells.${index}.offsetMin`]),
+    });
+  }
+
+  return (
+    <Section title="Interval bells">
+      <SectionItem>
+        <SegmentedControl
+          label="Interval bells"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={changeKind}
+        />
+      </SectionItem>
+      {kind === 'periodic' && (
+        <>
+          <PresetNumberRow
+            {...props}
+            name="intervalMin"
+            label="Interval"
+            unit="min"
+            range={range}
+          />
+          {preset.intervalMin === lengthMin && (
+            <RowNote message="As long as the sit, so this bell will not ring." />
+          )}
+          <BellPickerRow
+            label="Interval bell"
+            value={preset.intervalBell}
+            onChange={(intervalBell) => onChange({ intervalBell })}
+            isRequired
+          />
+        </>
+      )}
+      {kind === 'timed' && <TimedBellRows {...props} range={range} />}
+    </Section>
+  );
+}

@@ -1,0 +1,135 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  MAX_TIMED_BELL_COUNT,
+  type MeditatePreset,
+  type TimedBell,
+} from '../../../domain/presets/preset';
+import { BELL_LABELS, BELLS, type Bell } from '../../../domain/sound/bell';
+import {
+  createTimedBell,
+  getMeditationLengthMin,
+  listRingingTimedBells,
+} from '../../../domain/sound/meditation-bells';
+import type { NumberRange } from '../../../domain/validation/field-schemas';
+import { Button } from '../../../ui/inputs/button';
+import { OptionList } from '../../../ui/inputs/option-list';
+import { FieldError } from '../../../ui/inputs/text-field';
+import { LinkRow, RowNote } from '../../../ui/layout/row';
+import { Section } from '../../../ui/layout/section';
+import { Sheet } from '../../../ui/overlays/sheet';
+import { useBellPreview } from '../../sound/picker-rows';
+import type { FieldsProps } from '../preset-number-row';
+
+const BELL_OPTIONS = BELLS.map((value) => ({ value, label: BELL_LABELS[value] }));
+
+/** Returns why `timedBell` will not ring, or undefined if it will. */
+function describeSilence(preset: MeditatePreset, timedBell: TimedBell): string | undefined {
+  const lengthMin = getMeditationLengthMin(preset);
+  if (timedBell.offsetMin >= lengthMin) return 'Will not ring: the sit is over by then.';
+  const isDuplicate = listRingingTimedBells(preset, lengthMin).some(
+    (other) => other !== timedBell && other.offsetMin === timedBell.offsetMin,
+  );
+  return isDuplicate ? 'Will not ring: another bell has this time.' : undefined;
+}
+
+/** One row for each timed bell, and one that adds a bell. Each opens that bell in a sheet. */
+export function TimedBellRows({
+  preset,
+  errors,
+  onChange,
+  NumberRow,
+  range,
+}: FieldsProps<MeditatePreset> & { range: NumberRange }): ReactElement {
+  const { timedBells = [] } = preset;
+  const { previewBell, errorMessage } = useBellPreview();
+  const [openIndex, setOpenIndex] = useState<number>();
+  const openBell = openIndex === undefined ? undefined : timedBells[openIndex];
+
+  function changeBells(nextBells: TimedBell[]): unknown {
+    return onChange({ timedBells: nextBells.length > 0 ? nextBells : undefined });
+  }
+
+  function addBell(): unknown {
+    setOpenIndex(timedBells.length);
+    return changeBells([...timedBells, createTimedBell(preset)]);
+  }
+
+  function changeOpenBell(changes: Partial<TimedBell>): unknown {
+    return changeBells(
+      timedBells.map((bell) => (bell === openBell ? { ...bell, ...changes } : bell)),
+    );
+  }
+
+  function selectSound(bell: Bell): unknown {
+    previewBell(bell);
+    return changeOpenBell({ bell });
+  }
+
+  /** The bells are sorted only now, because `openIndex` must not move while the sheet is open. */
+  function closeSheet(nextBells: TimedBell[]): unknown {
+    setOpenIndex(undefined);
+    return changeBells([...nextBells].sort((left, right) => left.offsetMin - right.offsetMin));
+  }
+
+  return (
+    <>
+      {timedBells.map((timedBell, index) => {
+        const error = errors[`timedBells.${index}.offsetMin`];
+        return (
+          <LinkRow
+            key={index}
+            label={error ? 'No time set' : `At ${timedBell.offsetMin} min`}
+            detail={describeSilence(preset, timedBell)}
+            value={BELL_LABELS[timedBell.bell]}
+            error={error}
+            onPress={() => setOpenIndex(index)}
+          />
+        );
+      })}
+      {timedBells.length < MAX_TIMED_BELL_COUNT ? (
+        <LinkRow
+          label="Add a bell"
+          icon="plus"
+          tone="accent"
+          hasChevron={false}
+          onPress={addBell}
+        />
+      ) : (
+        <RowNote message={`A sit has at most ${MAX_TIMED_BELL_COUNT} set times.`} />
+      )}
+      {openBell && (
+        <Sheet
+          isOpen
+          title="Interval bell"
+          onClose={() => closeSheet(timedBells)}
+          footer={<Button label="Done" onPress={() => closeSheet(timedBells)} />}
+        >
+          <Section footnote={describeSilence(preset, openBell)}>
+            <NumberRow
+              label="Time"
+              unit="min"
+              range={range}
+              value={openBell.offsetMin}
+              error={errors[`timedBells.${openIndex}.offsetMin`]}
+              onChange={(offsetMin) => changeOpenBell({ offsetMin })}
+            />
+          </Section>
+          <OptionList
+            label="Bell"
+            options={BELL_OPTIONS}
+            value={openBell.bell}
+            onChange={selectSound}
+          />
+          <FieldError message={errorMessage} />
+          <Button
+            variant="plain"
+            icon="trash"
+            label="Remove bell"
+            onPress={() => closeSheet(timedBells.filter((bell) => bell !== openBell))}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
