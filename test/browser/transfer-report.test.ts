@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { normalizeLabel } from '../../src/domain/history/labels';
 import { renderReportHtml } from '../../src/domain/transfer/export/render-report-html';
 import { getPaperSize } from '../../src/domain/transfer/export/report';
 import { getCoveredRange } from '../../src/domain/transfer/export/select-sessions';
@@ -16,7 +17,9 @@ const LONG_NOTES = [
 ];
 
 function openReport(page: Page, notes: string[], regionCode = 'US') {
-  const sessions = notes.map((note) => buildSession({ note }));
+  const sessions = notes.map((note, index) =>
+    buildSession({ note, label: normalizeLabel(`${index} ${note}`) }),
+  );
   const range = getCoveredRange(sessions, 0);
   return page.setContent(
     renderReportHtml({
@@ -75,4 +78,19 @@ test('a note that holds HTML stays text', async ({ page }) => {
   await openReport(page, [note]);
 
   await expect(page.locator('.note')).toHaveText(note);
+});
+
+test('the summary of 35 long labels stays above the footer', async ({ page }) => {
+  await openReport(page, buildLongNotes(35));
+
+  const definitions = (await page.locator('.definitions').boundingBox())!;
+  const footer = (await page.locator('footer').first().boundingBox())!;
+
+  expect(definitions.y + definitions.height).toBeLessThan(footer.y);
+});
+
+test('a label that holds HTML stays text', async ({ page }) => {
+  await openReport(page, ['<b>&amp;</b>']);
+
+  await expect(page.locator('.label')).toHaveText(['0 <b>&amp;</b>', '0 <b>&amp;</b>']);
 });

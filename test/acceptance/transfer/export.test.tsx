@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import { DAY_MS } from '../../../src/domain/time/units';
 import { buildSession } from '../../builders/records';
 import type { FakeServices } from '../../harness/fake-services';
 import { createSeededServices, type StoredData } from '../../harness/launch-with-data';
 import { pressControl, typeText } from '../../harness/operate-controls';
-import { renderApp } from '../../harness/render-app';
+import { pressButton, renderApp, suspendApp } from '../../harness/render-app';
 import { pressAndWait } from './press-and-wait';
 
 let services: FakeServices;
@@ -26,12 +27,33 @@ test('quotes a note that has a comma and a quote', async () => {
 
 test('says that a range is empty', async () => {
   await openScreen('/export', { sessions: [buildSession()] });
+  await pressButton('Dates');
   await pressControl('radio', 'Custom');
   await typeText('To', '2026-01-31');
 
   await pressAndWait(services, 'Share');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/There are no sessions on these dates/);
+});
+
+test('“30 days” ends on the day of the export', async () => {
+  await openScreen('/export', { sessions: [buildSession()] });
+  await pressButton('Dates');
+  await pressControl('radio', '30 days');
+  await suspendApp(services, 2 * DAY_MS);
+
+  await pressAndWait(services, 'Share');
+
+  expect(services.files.getLastSharedFile().name).toBe('focus-timer-2026-05-19-to-2026-06-17.csv');
+});
+
+test('counts the sessions of the selected label', async () => {
+  await openScreen('/export', { sessions: [buildSession(), buildSession({ label: 'Thesis' })] });
+
+  await pressButton('Label');
+  await pressControl('radio', 'Thesis');
+
+  expect(screen.getByText('1 session')).toBeOnTheScreen();
 });
 
 test('says that the disk is full', async () => {

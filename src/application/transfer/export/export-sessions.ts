@@ -1,5 +1,5 @@
 import { formatDay } from '../../../domain/history/format-day';
-import type { DayRange } from '../../../domain/history/local-day';
+import type { HistoryFilter } from '../../../domain/history/labels';
 import { getCurrentStreak } from '../../../domain/history/streak';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import { formatSessionCsv } from '../../../domain/transfer/export/format-session-csv';
@@ -7,8 +7,10 @@ import { renderReportHtml } from '../../../domain/transfer/export/render-report-
 import type { Report } from '../../../domain/transfer/export/report';
 import {
   getCoveredRange,
+  resolveRange,
   selectSessions,
   sortOldestFirst,
+  type ExportRange,
 } from '../../../domain/transfer/export/select-sessions';
 import { TransferError } from '../../../domain/transfer/transfer-error';
 import { trackEvent } from '../../analytics/event-sender';
@@ -22,8 +24,9 @@ export type ExportFormat = 'csv' | 'pdf';
 
 interface ExportOptions {
   format: ExportFormat;
-  /** Undefined exports the whole history. */
-  range?: DayRange;
+  /** The default is `all`. */
+  range?: ExportRange;
+  filter?: HistoryFilter;
   /** False leaves a PDF with only its summary and heatmaps. */
   hasSessionTable?: boolean;
   destination?: FileDestination;
@@ -31,7 +34,7 @@ interface ExportOptions {
 
 function buildReport(
   core: Core,
-  content: Pick<Report, 'sessions' | 'range' | 'hasSessionTable'>,
+  content: Pick<Report, 'sessions' | 'range' | 'filter' | 'hasSessionTable'>,
 ): Report {
   const { device, files } = core.services;
   const { streakHidden, dayStartHour } = core.storage.getValue('settings');
@@ -49,20 +52,29 @@ function buildReport(
 
 /** Writes the file and opens the share sheet or the save dialog. */
 export async function exportSessions(core: Core, options: ExportOptions): Promise<DeliveryResult> {
-  const { storage } = core;
-  const { format, hasSessionTable = true, destination = 'share' } = options;
+  const { storage, services } = core;
+  const {
+    format,
+    filter = { mode: 'all' },
+    hasSessionTable = true,
+    destination = 'share',
+  } = options;
   await storage.loadHistory();
   const { dayStartHour } = storage.getValue('settings');
   const storedSessions = storage.getRecords('sessions');
-  const selectedSessions = selectSessions(storedSessions, options.range, dayStartHour);
+  const firstWeekday = services.device.getFirstWeekday();
+  const selectedRange = resolveRange(options.range ?? 'all', getToday(core), firstWeekday);
+  const selectedSessions = selectSessions(storedSessions, selectedRange, filter, dayStartHour);
   if (selectedSessions.length === 0) {
     throw new TransferError(
       'empty-range',
-      'There are no sessions on these dates. Choose other dates.',
+      filter.mode === 'all' && filter.label === undefined
+        ? 'There are no sessions on these dates. Choose other dates.'
+        : 'No sessions match. Choose other dates, another mode or another label.',
     );
   }
 
-  const range = options.range ?? getCoveredRange(selectedSessions, dayStartHour);
+  const range = selectedRange ?? getCoveredRange(selectedSessions, dayStartHour);
   const sessions = sortOldestFirst(selectedSessions);
   const dates = `${formatDay(range.firstDay, 'iso')}-to-${formatDay(range.lastDay, 'iso')}`;
   const name = `focus-timer-${dates}.${format}`;
@@ -71,7 +83,7 @@ export async function exportSessions(core: Core, options: ExportOptions): Promis
     const bytes = new TextEncoder().encode(formatSessionCsv(sessions));
     result = await deliverFile(core, { name, bytes }, CSV_MIME_TYPE, destination);
   } else {
-    const html = renderReportHtml(buildReport(core, { sessions, range, hasSessionTable }));
+    const html = renderReportHtml(buildReport(core, { sessions, range, filter, hasSessionTable }));
     result = await deliverPdf(core, { name, html }, destination);
   }
   if (result !== 'cancelled') {

@@ -27,7 +27,7 @@ function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
     footer { position: absolute; right: 60px; bottom: 0; left: 60px; }
     header, footer { display: flex; align-items: baseline; justify-content: space-between; font-size: 11px; }
     header p, footer, th, .secondary { color: #56606C; font-weight: 400; }
-    .subtitle { font-size: 17px; }
+    .subtitle { overflow: hidden; font-size: 17px; text-overflow: ellipsis; white-space: nowrap; }
     .definitions { margin-top: 40px; font-size: 11px; }
 
     .figures { display: flex; flex-wrap: wrap; margin-top: 36px; border-bottom: 1px solid #DDD8CE; }
@@ -43,7 +43,11 @@ function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
     .sessions { margin-top: 4px; font-size: 11px; }
     .sessions td { height: 23px; }
     .sessions .spaced { padding-left: 16px; }
-    .note { height: 20px; line-height: 20px; overflow: hidden; text-align: left; text-overflow: ellipsis; }
+    .note, .label { height: 20px; line-height: 20px; overflow: hidden; text-align: left; text-overflow: ellipsis; }
+    .label { padding-right: 8px; }
+    .labels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 6px 40px; }
+    .labels p { display: flex; justify-content: space-between; line-height: 20px; white-space: nowrap; }
+    .labels .bar { height: 3px; color: #146B68; }
 
     svg { display: block; width: 100%; }
     svg text { fill: currentColor; }

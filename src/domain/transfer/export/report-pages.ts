@@ -1,6 +1,7 @@
 import type { DailySeconds } from '../../history/daily-totals';
 import { formatSessionTime } from '../../history/describe-session';
 import { formatDay, formatDayRange } from '../../history/format-day';
+import { NO_LABEL, sumSessionsByLabel } from '../../history/labels';
 import { getSessionDay } from '../../history/local-day';
 import {
   formatClarityShift,
@@ -43,6 +44,47 @@ function renderModeRow(mode: Mode, totals: SessionTotals, allModesSec: number): 
   </tr>`;
 }
 
+// With the time that has no label, they fill the two columns of the summary page.
+const MAX_LABEL_ENTRY_COUNT = 15;
+
+/** The smallest totals that do not fit share one entry. Empty when no completed session has a label. */
+function listLabelEntries(
+  sessions: readonly Session[],
+): { label?: string; completedSec: number }[] {
+  const totals = sumSessionsByLabel(sessions);
+  const labeledTotals = totals.filter(({ label }) => label !== undefined);
+  if (labeledTotals.length === 0) return [];
+  if (labeledTotals.length <= MAX_LABEL_ENTRY_COUNT) return totals;
+  const otherTotals = labeledTotals.slice(MAX_LABEL_ENTRY_COUNT - 1);
+  return [
+    ...labeledTotals.slice(0, MAX_LABEL_ENTRY_COUNT - 1),
+    {
+      label: formatCount(otherTotals.length, 'other label'),
+      completedSec: otherTotals.reduce((totalSec, { completedSec }) => totalSec + completedSec, 0),
+    },
+    ...totals.slice(labeledTotals.length),
+  ];
+}
+
+function renderLabelTotals(sessions: readonly Session[], totalSec: number): string {
+  const entries = listLabelEntries(sessions).map(
+    ({ label = 'No label', completedSec }) => `<div>
+      <p><span class="label" dir="auto">${escapeHtml(label)}</span><span>${formatTotalDuration(completedSec)}</span></p>
+      <div class="bar" style="width: ${((completedSec / totalSec) * 100).toFixed(1)}%"></div>
+    </div>`,
+  );
+  if (entries.length === 0) return '';
+  return `<h3>By label</h3><div class="labels">${entries.join('')}</div>`;
+}
+
+/** Returns "Jun 8, 2026 – Jun 14, 2026 · Focus · Thesis". */
+function describeSelection({ range, filter: { mode, label } = { mode: 'all' } }: Report): string {
+  const parts = [formatDayRange(range)];
+  if (mode !== 'all') parts.push(MODE_LABELS[mode]);
+  if (label !== undefined) parts.push(label === NO_LABEL ? 'No label' : label);
+  return parts.join(' · ');
+}
+
 export function renderSummaryPage(report: Report, dailySeconds: DailySeconds): string {
   const { sessions, range } = report;
   const totals = sumSessions(sessions);
@@ -50,7 +92,7 @@ export function renderSummaryPage(report: Report, dailySeconds: DailySeconds): s
   const periodLength = formatCount(range.lastDay - range.firstDay + 1, 'day');
   return `
     <h1>Practice report</h1>
-    <p class="subtitle secondary">${formatDayRange(range)}</p>
+    <p class="subtitle secondary">${escapeHtml(describeSelection(report))}</p>
     <div class="figures">
       ${renderFigure(formatTotalDuration(totals.completedSec), 'Practice time')}
       ${renderFigure(totals.completedCount.toLocaleString('en-US'), `Completed, of ${formatCount(sessions.length, 'session')}`)}
@@ -66,6 +108,7 @@ export function renderSummaryPage(report: Report, dailySeconds: DailySeconds): s
       </tr>
       ${MODES.map((mode) => renderModeRow(mode, modeTotals[mode], totals.completedSec)).join('')}
     </table>
+    ${renderLabelTotals(sessions, totals.completedSec)}
     <p class="definitions secondary">
       Totals count completed sessions, without pauses or breaks. Clarity is self-rated from 1 to 10
       before and after a session, and the shift is the difference. Both ratings exist for
@@ -76,22 +119,25 @@ export function renderSummaryPage(report: Report, dailySeconds: DailySeconds): s
 // More than the column shows. The style sheet cuts the line at the column's edge.
 const MAX_PRINTED_NOTE_LENGTH = 100;
 
-const HEADER_ROW = `<tr>
-  <th style="width: 116px">Date</th>
-  <th style="width: 58px" class="number">Start</th>
-  <th style="width: 70px" class="spaced">Mode</th>
-  <th style="width: 70px" class="number">Length</th>
-  <th style="width: 92px" class="spaced">Status</th>
-  <th style="width: 62px">Clarity</th>
-  <th>Note</th>
-</tr>`;
+function renderHeaderRow(hasLabels: boolean): string {
+  return `<tr>
+    <th style="width: 116px">Date</th>
+    <th style="width: 58px" class="number">Start</th>
+    <th style="width: 70px" class="spaced">Mode</th>
+    <th style="width: 70px" class="number">Length</th>
+    <th style="width: 92px" class="spaced">Status</th>
+    <th style="width: 62px">Clarity</th>
+    ${hasLabels ? '<th style="width: 104px">Label</th>' : ''}
+    <th>Note</th>
+  </tr>`;
+}
 
 function formatClarity({ preClarity, postClarity }: Session): string {
   if (preClarity === undefined) return postClarity === undefined ? '' : `${postClarity} after`;
   return postClarity === undefined ? `${preClarity} before` : `${preClarity} → ${postClarity}`;
 }
 
-function renderRow(session: Session, uses24HourClock: boolean): string {
+function renderRow(session: Session, hasLabels: boolean, uses24HourClock: boolean): string {
   // Beside a time of day, the date is that of the calendar, whatever hour the user's day starts.
   const calendarDay = getSessionDay(session, 0);
   const note = shortenText(session.note.replace(/\s+/g, ' '), MAX_PRINTED_NOTE_LENGTH);
@@ -102,6 +148,9 @@ function renderRow(session: Session, uses24HourClock: boolean): string {
     `<td class="number">${formatDuration(session.actualSec)}</td>`,
     `<td class="spaced">${session.status === 'completed' ? 'Completed' : 'Abandoned'}</td>`,
     `<td>${formatClarity(session)}</td>`,
+    hasLabels
+      ? `<td><div class="label" dir="auto">${escapeHtml(session.label ?? '')}</div></td>`
+      : '',
     `<td><div class="note" dir="auto">${escapeHtml(note)}</div></td>`,
   ];
   return `<tr>${cells.join('')}</tr>`;
@@ -114,17 +163,18 @@ export function renderTablePages({ sessions, uses24HourClock }: Report): string[
       `A report holds at most ${MAX_PAGE_COUNT} pages. Choose fewer dates, or CSV.`,
     );
   }
+  const hasLabels = sessions.some(({ label }) => label !== undefined);
   const pages: string[] = [];
   for (let rowIndex = 0; rowIndex < sessions.length; rowIndex += ROWS_PER_PAGE) {
     const rows = sessions
       .slice(rowIndex, rowIndex + ROWS_PER_PAGE)
-      .map((session) => renderRow(session, uses24HourClock));
+      .map((session) => renderRow(session, hasLabels, uses24HourClock));
     pages.push(`
       <header>
         <h2>Sessions</h2>
         <p>Notes are shortened to one line. The CSV export holds them whole.</p>
       </header>
-      <table class="sessions"><thead>${HEADER_ROW}</thead><tbody>${rows.join('')}</tbody></table>`);
+      <table class="sessions"><thead>${renderHeaderRow(hasLabels)}</thead><tbody>${rows.join('')}</tbody></table>`);
   }
   return pages;
 }

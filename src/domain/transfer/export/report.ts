@@ -1,3 +1,4 @@
+import type { HistoryFilter } from '../../history/labels';
 import type { DayIndex, DayRange } from '../../history/local-day';
 import type { Session } from '../../session/session';
 
@@ -24,9 +25,10 @@ export const MAX_PAGE_COUNT = 300;
 
 /** What a PDF report is made from. */
 export interface Report {
-  /** The sessions of `range`, oldest first. */
+  /** The sessions of `range` that match `filter`, oldest first. */
   sessions: readonly Session[];
   range: DayRange;
+  filter?: HistoryFilter;
   today: DayIndex;
   /** Counts the whole history. Undefined when the user hides streaks. */
   currentStreak: number | undefined;

@@ -1,14 +1,50 @@
-import { getSessionDay, type DayRange } from '../../history/local-day';
+import { get30DayRange } from '../../history/heatmap';
+import { createFilterPredicate, type HistoryFilter } from '../../history/labels';
+import {
+  DAYS_PER_WEEK,
+  getSessionDay,
+  getWeekStart,
+  type DayIndex,
+  type DayRange,
+} from '../../history/local-day';
 import type { Session } from '../../session/session';
 
-/** Returns the sessions of the days in `range`, or all of them without one. */
+export type NamedRange = 'all' | 'this-week' | 'last-week' | '30-days';
+
+/** A named range becomes dates only when it is used, so that it cannot go stale. */
+export type ExportRange = NamedRange | DayRange;
+
+/** Returns undefined for the whole history. */
+export function resolveRange(
+  range: ExportRange,
+  today: DayIndex,
+  firstWeekday: number,
+): DayRange | undefined {
+  const weekStart = getWeekStart(today, firstWeekday);
+  switch (range) {
+    case 'all':
+      return undefined;
+    case 'this-week':
+      return { firstDay: weekStart, lastDay: today };
+    case 'last-week':
+      return { firstDay: weekStart - DAYS_PER_WEEK, lastDay: weekStart - 1 };
+    case '30-days':
+      return get30DayRange(today);
+    default:
+      return range;
+  }
+}
+
+/** Returns the sessions that match `filter` on the days of `range`, or on any day without one. */
 export function selectSessions(
   sessions: readonly Session[],
   range: DayRange | undefined,
+  filter: HistoryFilter,
   dayStartHour: number,
 ): readonly Session[] {
-  if (!range) return sessions;
-  return sessions.filter((session) => {
+  const matches = sessions.filter(createFilterPredicate(filter));
+  if (!range) return matches;
+  return matches.filter((session) => {
     const day = getSessionDay(session, dayStartHour);
     return day >= range.firstDay && day <= range.lastDay;
   });

@@ -1,14 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useApplication, useSessions, useValue } from '../../../application/react/hooks';
+import { useLocale } from '../../../application/react/system';
 import {
   exportSessions,
   type ExportFormat,
 } from '../../../application/transfer/export/export-sessions';
-import { get30DayRange } from '../../../domain/history/heatmap';
-import type { DayRange } from '../../../domain/history/local-day';
 import type { Session } from '../../../domain/session/session';
-import { formatCount } from '../../../domain/text/format-text';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import {
   canPrintSessionTable,
@@ -17,21 +15,20 @@ import {
   MAX_PAGE_COUNT,
   OVERVIEW_PAGE_COUNT,
 } from '../../../domain/transfer/export/report';
-import { selectSessions } from '../../../domain/transfer/export/select-sessions';
+import { resolveRange, selectSessions } from '../../../domain/transfer/export/select-sessions';
 import { OptionList, type Option } from '../../../ui/inputs/option-list';
-import { SegmentedControl } from '../../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../../ui/inputs/switch-row';
 import { Banner } from '../../../ui/layout/banner';
 import { EmptyState } from '../../../ui/layout/empty-state';
-import { Section, SectionItem } from '../../../ui/layout/section';
+import { Section } from '../../../ui/layout/section';
 import { useAnnouncement } from '../../../ui/layout/use-announcement';
 import { Text } from '../../../ui/theme/text';
-import { DateField } from '../../history/date-field';
 import { useToday } from '../../history/history-hooks';
 import { HistoryLoadScreen } from '../../history/history-states';
 import { StackScreen } from '../../navigation/stack-screen';
 import { DeliveryButtons } from '../delivery-buttons';
 import { useTransferAction } from '../use-transfer-action';
+import { SelectionSection, type ExportSelection } from './selection-section';
 
 const TITLE = 'Export';
 const SAVED_MESSAGE = 'File saved.';
@@ -58,18 +55,23 @@ export function ExportScreen(): ReactElement {
 function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElement {
   const application = useApplication();
   const { dayStartHour } = useValue('settings');
+  const { firstWeekday } = useLocale();
+  const today = useToday();
   const [format, setFormat] = useState<ExportFormat>('csv');
-  const [range, setRange] = useState<DayRange>();
+  const [selection, setSelection] = useState<ExportSelection>({
+    range: 'all',
+    filter: { mode: 'all' },
+  });
   const [allowsLongTable, setAllowsLongTable] = useState(false);
   const [result, setResult] = useState<DeliveryResult>();
   const { runAction, isBusy, errorMessage, clearError } = useTransferAction(
     'export',
     'The file could not be created.',
   );
-  const sessionCount = useMemo(
-    () => selectSessions(sessions, range, dayStartHour).length,
-    [sessions, range, dayStartHour],
-  );
+  const sessionCount = useMemo(() => {
+    const range = resolveRange(selection.range, today, firstWeekday);
+    return selectSessions(sessions, range, selection.filter, dayStartHour).length;
+  }, [sessions, selection, today, firstWeekday, dayStartHour]);
   const isLongPdf = format === 'pdf' && isLongReport(sessionCount);
   const hasSessionTable = !isLongPdf || (allowsLongTable && canPrintSessionTable(sessionCount));
   useAnnouncement(result === 'saved' ? SAVED_MESSAGE : undefined);
@@ -79,14 +81,14 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
     setFormat(newFormat);
   }
 
-  function changeRange(newRange: DayRange | undefined): void {
+  function changeSelection(newSelection: ExportSelection): void {
     clearError();
     setResult(undefined);
-    setRange(newRange);
+    setSelection(newSelection);
   }
 
   function runExport(destination: FileDestination): Promise<void> {
-    const options = { format, range, hasSessionTable, destination };
+    const options = { ...selection, format, hasSessionTable, destination };
     setResult(undefined);
     return runAction(async () => setResult(await exportSessions(application, options)));
   }
@@ -108,7 +110,11 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
   return (
     <StackScreen title={TITLE} errorMessage={errorMessage} footer={footer}>
       <OptionList label="Format" options={FORMAT_OPTIONS} value={format} onChange={changeFormat} />
-      <RangeSection range={range} sessionCount={sessionCount} onChange={changeRange} />
+      <SelectionSection
+        selection={selection}
+        sessionCount={sessionCount}
+        onChange={changeSelection}
+      />
     </StackScreen>
   );
 }
@@ -139,71 +145,6 @@ function LongReportChoice({
         value={hasSessionTable}
         onChange={onChange}
       />
-    </Section>
-  );
-}
-
-type RangeKind = 'all' | '30-days' | 'custom';
-
-const RANGE_OPTIONS: Option<RangeKind>[] = [
-  { value: 'all', label: 'All time' },
-  { value: '30-days', label: '30 days' },
-  { value: 'custom', label: 'Custom' },
-];
-
-interface RangeSectionProps {
-  /** Undefined selects the whole history. */
-  range: DayRange | undefined;
-  sessionCount: number;
-  onChange: (range: DayRange | undefined) => void;
-}
-
-/** Moving one end of a custom range past the other moves both. */
-function RangeSection({ range, sessionCount, onChange }: RangeSectionProps): ReactElement {
-  const today = useToday();
-  const [kind, setKind] = useState<RangeKind>('all');
-
-  function changeKind(newKind: RangeKind): void {
-    if (newKind === kind) return;
-    setKind(newKind);
-    onChange(newKind === 'all' ? undefined : get30DayRange(today));
-  }
-
-  return (
-    <Section
-      title="Dates"
-      footnote={
-        sessionCount === 0 ? 'No sessions on these dates' : formatCount(sessionCount, 'session')
-      }
-    >
-      <SectionItem>
-        <SegmentedControl
-          label="Dates"
-          options={RANGE_OPTIONS}
-          value={kind}
-          onChange={changeKind}
-        />
-      </SectionItem>
-      {kind === 'custom' && range && (
-        <>
-          <DateField
-            label="From"
-            value={range.firstDay}
-            maxDay={today}
-            onChange={(firstDay) =>
-              onChange({ firstDay, lastDay: Math.max(firstDay, range.lastDay) })
-            }
-          />
-          <DateField
-            label="To"
-            value={range.lastDay}
-            maxDay={today}
-            onChange={(lastDay) =>
-              onChange({ firstDay: Math.min(range.firstDay, lastDay), lastDay })
-            }
-          />
-        </>
-      )}
     </Section>
   );
 }
