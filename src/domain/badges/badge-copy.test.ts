@@ -31,6 +31,16 @@ test('every badge has its own rule', () => {
   expect(new Set(badges.map((badge) => describeBadge(badge, 'plain', true))).size).toBe(108);
 });
 
-test('describes the progress in the unit of the rule', () => {
-  expect(describeBadgeProgress(findBadge('Lagoon'))).toBe('1 of 1,000 hours');
+test.each([
+  ['Lagoon', '1 h of 1,000 h'],
+  ['Seedling', '1 of 7 days'],
+  ['Glint', '1 of 5'],
+])('describes the progress of %s in the unit of its rule', (name, expected) => {
+  expect(describeBadgeProgress(findBadge(name))).toBe(expected);
+});
+
+test.each([3540, 3599])('%i seconds are 59 minutes of the first hour', (actualSec) => {
+  const [firstBadge] = evaluateBadges([buildSession({ actualSec })], 0);
+
+  expect(describeBadgeProgress(firstBadge!)).toBe('59 min of 1 h');
 });

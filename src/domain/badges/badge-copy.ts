@@ -1,5 +1,6 @@
 import { formatMinuteOfDay } from '../history/format-day';
 import { formatCount } from '../text/format-text';
+import { formatTotalDuration } from '../time/format-duration';
 import { DAY_PERIODS, type BadgeMetric, type DayPeriod } from './badge-definitions';
 import type { Badge } from './evaluate-badges';
 
@@ -60,12 +61,16 @@ export function describeBadge(
   return variant === 'plain' ? rule : `${rule} ${getEncouragement(badge)}`;
 }
 
-/** Returns "12 of 25 hours", "3 of 7 days" or, for a number of sessions, "12 of 25". */
+/** Returns "59 min of 1 h", "3 of 7 days" or, for a number of sessions, "12 of 25". */
 export function describeBadgeProgress({ metric, threshold, progress }: Badge): string {
-  const hasUnit = metric === 'hours' || metric === 'streak';
-  const target = hasUnit
-    ? formatCount(threshold, METRIC_NOUNS[metric])
-    : threshold.toLocaleString('en-US');
+  if (metric === 'hours') {
+    const formatHours = (hours: number): string => formatTotalDuration(Math.round(hours * 3600));
+    return `${formatHours(progress)} of ${formatHours(threshold)}`;
+  }
+  const target =
+    metric === 'streak'
+      ? formatCount(threshold, METRIC_NOUNS[metric])
+      : threshold.toLocaleString('en-US');
   return `${progress.toLocaleString('en-US')} of ${target}`;
 }
 

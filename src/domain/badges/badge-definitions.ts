@@ -23,7 +23,7 @@ export function getDayPeriod(minuteOfDay: number): DayPeriod {
   return 'night';
 }
 
-/** What a badge counts: whole hours, days in a row, or the sessions of a mode or a time of day. */
+/** What a badge counts: hours, days in a row, or the sessions of a mode or a time of day. */
 export type BadgeMetric = 'hours' | 'streak' | Mode | DayPeriod;
 
 type BadgeRow = [id: number, threshold: number, name: string];

@@ -1,23 +1,19 @@
 import type { Session } from '../session/session';
-import type { BadgeMetric } from './badge-definitions';
 import { evaluateBadges, type Badge } from './evaluate-badges';
 
-const BADGE_GROUPS = {
-  hours: ['hours'],
-  streak: ['streak'],
-  focus: ['focus'],
-  meditate: ['meditate'],
-  breathe: ['breathe'],
-  timeOfDay: ['dawn', 'morning', 'midday', 'afternoon', 'evening', 'night'],
-} satisfies Record<string, BadgeMetric[]>;
+const GROUP_NAMES = ['hours', 'streak', 'focus', 'meditate', 'breathe', 'timeOfDay'] as const;
 
-export type BadgeGroupName = keyof typeof BADGE_GROUPS;
+export type BadgeGroupName = (typeof GROUP_NAMES)[number];
+
+/** Each metric is a group, except that the six periods of the day share one. */
+export function getGroupName({ metric }: Badge): BadgeGroupName {
+  return GROUP_NAMES.find((name) => name === metric) ?? 'timeOfDay';
+}
 
 export function groupBadges(badges: readonly Badge[]): { name: BadgeGroupName; badges: Badge[] }[] {
-  const groups = Object.entries(BADGE_GROUPS) as [BadgeGroupName, BadgeMetric[]][];
-  return groups.map(([name, metrics]) => ({
+  return GROUP_NAMES.map((name) => ({
     name,
-    badges: badges.filter(({ metric }) => metrics.includes(metric)),
+    badges: badges.filter((badge) => getGroupName(badge) === name),
   }));
 }
 

@@ -63,7 +63,7 @@ export interface Badge extends BadgeDefinition {
   unlockedAt: string | undefined;
   /** The date of `unlockedAt` where that session took place. */
   unlockedDay: DayIndex | undefined;
-  /** The value of the metric, at most `threshold`. */
+  /** The value of the metric, at most `threshold`. Hours have a fraction. */
   progress: number;
 }
 
@@ -97,7 +97,7 @@ export function evaluateBadges(sessions: readonly Session[], dayStartHour: numbe
 
   for (const { session, mode, actualSec, day, dayPeriod } of completions) {
     totalSec += actualSec;
-    updateCounter(counters.hours, Math.floor(totalSec / 3600), session);
+    updateCounter(counters.hours, totalSec / 3600, session);
     updateCounter(counters[mode], counters[mode].value + 1, session);
     updateCounter(counters[dayPeriod], counters[dayPeriod].value + 1, session);
     if (actualSec >= MIN_LOGGED_SEC && !streakLengths.has(day)) {

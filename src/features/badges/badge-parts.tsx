@@ -26,14 +26,21 @@ interface BadgeCopy {
 export function useBadgeCopy(badge: Badge): BadgeCopy {
   const { uses24HourClock } = useLocale();
   const { badgeCopyVariant } = useValue('flags');
+  const { streakHidden } = useValue('settings');
   const description = describeBadge(badge, badgeCopyVariant, uses24HourClock);
   if (badge.unlockedDay !== undefined) {
     const date = formatDay(badge.unlockedDay, 'date');
     return { description, shortStatus: date, status: `Unlocked ${date}` };
   }
+  if (streakHidden && badge.metric === 'streak') {
+    return { description, shortStatus: 'Locked', status: 'Locked' };
+  }
   const progress = describeBadgeProgress(badge);
-  const progressLabel = badge.metric === 'streak' ? 'Best so far' : 'So far';
-  return { description, shortStatus: progress, status: `Locked. ${progressLabel}: ${progress}` };
+  const status =
+    badge.metric === 'streak'
+      ? `Locked. Current streak: ${progress}`
+      : `Locked. So far: ${progress}`;
+  return { description, shortStatus: progress, status };
 }
 
 const RING_RADIUS = 30;

@@ -3,41 +3,83 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { HistoryStats } from '../../application/history/history-stats';
+import { useValue } from '../../application/react/hooks';
 import { describeUnlockedCount } from '../../domain/badges/badge-copy';
-import type { BadgeMetric } from '../../domain/badges/badge-definitions';
+import {
+  applyCurrentStreak,
+  getGroupName,
+  groupBadges,
+  listLatestBadges,
+  listNextBadges,
+  omitHiddenBadges,
+  type BadgeGroupName,
+} from '../../domain/badges/badge-highlights';
 import type { Badge } from '../../domain/badges/evaluate-badges';
+import { getCurrentStreak } from '../../domain/history/streak';
 import { Touchable } from '../../ui/inputs/touchable';
+import { Divider, Section } from '../../ui/layout/section';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text, useFontScale } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
-import { useHistoryStats } from '../history/history-hooks';
+import { useHistoryStats, useToday } from '../history/history-hooks';
 import { HistoryLoadStatus } from '../history/history-states';
 import { StackScreen } from '../navigation/stack-screen';
 import { Medallion, useBadgeCopy } from './badge-parts';
 
-const SECTIONS: { title: string; metrics: BadgeMetric[] }[] = [
-  { title: 'Total hours', metrics: ['hours'] },
-  { title: 'Days in a row', metrics: ['streak'] },
-  { title: 'Focus sessions', metrics: ['focus'] },
-  { title: 'Meditations', metrics: ['meditate'] },
-  { title: 'Breathing sessions', metrics: ['breathe'] },
-  { title: 'Time of day', metrics: ['dawn', 'morning', 'midday', 'afternoon', 'evening', 'night'] },
-];
+const GROUP_TITLES: Record<BadgeGroupName, string> = {
+  hours: 'Total hours',
+  streak: 'Days in a row',
+  focus: 'Focus sessions',
+  meditate: 'Meditations',
+  breathe: 'Breathing sessions',
+  timeOfDay: 'Time of day',
+};
 
-type BadgeListItem =
-  { type: 'heading'; title: string; badges: Badge[] } | { type: 'badge'; badge: Badge };
+type BadgeListItem = { key: string } & (
+  | { type: 'heading'; title: string; countText?: string }
+  | { type: 'badge'; badge: Badge }
+  | { type: 'next'; badges: Badge[] }
+);
 
 const MIN_TILE_WIDTH = 104;
-// Each count divides every section into full rows.
+// Each count divides every group into full rows.
 const COLUMN_COUNTS = [6, 4, 3, 2];
 
-function buildBadgeList(allBadges: readonly Badge[]): BadgeListItem[] {
-  return SECTIONS.flatMap(({ title, metrics }): BadgeListItem[] => {
-    const badges = allBadges.filter(({ metric }) => metrics.includes(metric));
-    const tiles = badges.map((badge): BadgeListItem => ({ type: 'badge', badge }));
-    return [{ type: 'heading', title, badges }, ...tiles];
-  });
+function buildTileItems(title: string, badges: Badge[], countText?: string): BadgeListItem[] {
+  if (badges.length === 0) return [];
+  return [
+    { type: 'heading', key: title, title, countText },
+    ...badges.map((badge): BadgeListItem => ({
+      type: 'badge',
+      key: `${title} ${badge.id}`,
+      badge,
+    })),
+  ];
+}
+
+function buildNextItems(badges: Badge[]): BadgeListItem[] {
+  if (badges.length === 0) return [];
+  return [
+    { type: 'heading', key: 'Next', title: 'Next' },
+    { type: 'next', key: 'Next badges', badges },
+  ];
+}
+
+/** Returns one row of the latest badges, the next badge of each group, and then all groups. */
+function useBadgeList(stats: HistoryStats, columnCount: number): BadgeListItem[] {
+  const { streakHidden } = useValue('settings');
+  const currentStreak = getCurrentStreak(stats.dailySeconds, useToday());
+  const badges = applyCurrentStreak(stats.badges, streakHidden ? 0 : currentStreak);
+  const shownBadges = omitHiddenBadges(badges, streakHidden);
+  return [
+    ...buildTileItems('Latest', listLatestBadges(shownBadges).slice(0, columnCount)),
+    ...buildNextItems(listNextBadges(shownBadges)),
+    ...groupBadges(badges).flatMap((group) =>
+      buildTileItems(GROUP_TITLES[group.name], group.badges, describeUnlockedCount(group.badges)),
+    ),
+  ];
 }
 
 export function BadgesScreen(): ReactElement {
@@ -55,12 +97,12 @@ export function BadgesScreen(): ReactElement {
       isScrollable={!stats}
       isWide
     >
-      {stats ? <BadgeGrid badges={stats.badges} /> : <HistoryLoadStatus />}
+      {stats ? <BadgeGrid stats={stats} /> : <HistoryLoadStatus />}
     </StackScreen>
   );
 }
 
-function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
+function BadgeGrid({ stats }: { stats: HistoryStats }): ReactElement {
   const insets = useSafeAreaInsets();
   const width = useWindowDimensions().width - insets.left - insets.right;
   const fontScale = useFontScale();
@@ -68,35 +110,51 @@ function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const columnCount =
     COLUMN_COUNTS.find((count) => count * MIN_TILE_WIDTH * fontScale <= width) ?? 1;
+  const items = useBadgeList(stats, columnCount);
 
   function openBadge(badge: Badge): void {
     setSelectedBadge(badge);
     setIsSheetOpen(true);
   }
 
+  function renderItem({ item }: { item: BadgeListItem }): ReactElement {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <View accessible accessibilityRole="header" style={styles.heading}>
+            <Text variant="label" style={styles.title}>
+              {item.title}
+            </Text>
+            <Text variant="secondary">{item.countText}</Text>
+          </View>
+        );
+      case 'badge':
+        return <BadgeTile badge={item.badge} onPress={() => openBadge(item.badge)} />;
+      case 'next':
+        return (
+          <View style={styles.next}>
+            <Section>
+              {item.badges.map((badge) => (
+                <NextBadgeRow key={badge.id} badge={badge} onPress={() => openBadge(badge)} />
+              ))}
+            </Section>
+          </View>
+        );
+    }
+  }
+
   return (
     <>
       <FlashList
-        data={buildBadgeList(badges)}
+        data={items}
         numColumns={columnCount}
-        keyExtractor={(item) => (item.type === 'heading' ? item.title : String(item.badge.id))}
+        keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         overrideItemLayout={(layout, item) => {
-          layout.span = item.type === 'heading' ? columnCount : 1;
+          layout.span = item.type === 'badge' ? 1 : columnCount;
         }}
         contentContainerStyle={styles.grid}
-        renderItem={({ item }) =>
-          item.type === 'heading' ? (
-            <View accessible accessibilityRole="header" style={styles.heading}>
-              <Text variant="label" style={styles.title}>
-                {item.title}
-              </Text>
-              <Text variant="secondary">{describeUnlockedCount(item.badges)}</Text>
-            </View>
-          ) : (
-            <BadgeTile badge={item.badge} onPress={() => openBadge(item.badge)} />
-          )
-        }
+        renderItem={renderItem}
       />
       {selectedBadge && (
         <Sheet
@@ -111,7 +169,33 @@ function BadgeGrid({ badges }: { badges: readonly Badge[] }): ReactElement {
   );
 }
 
-function BadgeTile({ badge, onPress }: { badge: Badge; onPress: () => void }): ReactElement {
+interface BadgeButtonProps {
+  badge: Badge;
+  onPress: () => void;
+}
+
+function NextBadgeRow({ badge, onPress }: BadgeButtonProps): ReactElement {
+  const { description, shortStatus } = useBadgeCopy(badge);
+  return (
+    <Touchable label={`Next: ${badge.name}. ${description} ${shortStatus}`} onPress={onPress}>
+      <Divider />
+      <View style={styles.nextRow}>
+        <Medallion badge={badge} size={44} />
+        <View style={styles.nextTexts}>
+          <View>
+            <Text>{badge.name}</Text>
+            <Text variant="caption">{GROUP_TITLES[getGroupName(badge)]}</Text>
+          </View>
+          <Text variant="secondary" isTabular>
+            {shortStatus}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+function BadgeTile({ badge, onPress }: BadgeButtonProps): ReactElement {
   const { description, shortStatus, status } = useBadgeCopy(badge);
   const { hasTwoPanes } = useLayout();
   return (
@@ -161,6 +245,22 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   title: { flex: 1 },
+  next: { padding: SPACING.sm },
+  nextRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  nextTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   tile: { alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
   name: { marginTop: SPACING.xs, fontWeight: '500' },
   detail: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },

@@ -239,6 +239,6 @@ describe('the badge grid', () => {
     await pressButton(/^Dew/);
 
     expect(screen.getByText('Practice for 2 hours in total.')).toBeOnTheScreen();
-    expect(screen.getByText('Locked. So far: 1 of 2 hours')).toBeOnTheScreen();
+    expect(screen.getByText('Locked. So far: 1 h of 2 h')).toBeOnTheScreen();
   });
 });
