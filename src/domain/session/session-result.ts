@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isDriftOff, presetSchema } from '../presets/preset';
-import { HOUR_MS } from '../time/units';
+import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { idSchema, timestampMsSchema } from '../validation/field-schemas';
 import { getTimestampMs, startFieldsSchema, type ActiveSession } from './active-session';
 import { getOutcome, getProgress, OUTCOMES } from './progress';
@@ -9,6 +9,7 @@ import { sessionSchema, type Session } from './session';
 
 // A later rating would no longer describe the effect of the session.
 const MAX_CHECK_IN_DELAY_MS = HOUR_MS;
+const MAX_ADDABLE_MS = HOUR_MS;
 
 /** How a session ended. It is stored until the user closes the summary. */
 export const sessionResultSchema = z.object({
@@ -70,4 +71,11 @@ export function buildLoggedSession(
 export function needsPostCheckIn(result: SessionResult, nowMs: number): boolean {
   if (result.outcome === 'discarded' || result.isCheckInAnswered) return false;
   return !isDriftOff(result.preset) && nowMs - result.endedAtMs <= MAX_CHECK_IN_DELAY_MS;
+}
+
+/** Returns the whole minutes since the end bell, in seconds, or 0 when they cannot be added. */
+export function getAddableSec(result: SessionResult, nowMs: number): number {
+  const sinceBellMs = Math.max(0, nowMs - result.endedAtMs);
+  if (!result.hasEndedAtBell || isDriftOff(result.preset) || sinceBellMs > MAX_ADDABLE_MS) return 0;
+  return Math.floor(sinceBellMs / MINUTE_MS) * 60;
 }

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { useValue } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
-import { PHASE_LABELS } from '../../domain/session/timeline';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
+import { describeActivity } from './session-heading';
 import { SessionTime } from './session-time';
-import { usePhase } from './use-progress';
+import { usePhaseProps } from './use-progress';
 
 /** Navigates from the tabs to the running session, or to its summary. */
 export function ActiveSessionBar(): ReactElement | null {
@@ -29,8 +29,7 @@ export function ActiveSessionBar(): ReactElement | null {
 
 function RunningSessionBar({ session }: { session: ActiveSession }): ReactElement {
   const isFocused = useIsFocused();
-  const phase = usePhase(session);
-  const text = session.status === 'paused' ? 'Paused' : PHASE_LABELS[phase.kind];
+  const text = describeActivity(usePhaseProps(session));
   return (
     <SessionBar mode={session.preset.mode} label="Open the running session" text={text}>
       {isFocused && <SessionTime session={session} />}

@@ -17,7 +17,7 @@ import { Text } from '../../ui/theme/text';
 import { getBloomFullness, getStepFraction } from './bloom-fullness';
 import { PhaseHeading } from './phase-heading';
 import { SessionTime } from './session-time';
-import { useAnimatedElapsedMs, usePhase, useProgress } from './use-progress';
+import { useAnimatedElapsedMs, usePhaseProps, useProgress } from './use-progress';
 
 const BLOOM_TO_RING_RATIO = 0.9;
 
@@ -30,7 +30,7 @@ interface SessionBloomProps {
 export function SessionBloom({ session, pattern, size }: SessionBloomProps): ReactElement {
   const loop = useMemo(() => buildBreathLoop(pattern), [pattern]);
   const elapsedMs = useAnimatedElapsedMs(session);
-  const { kind, startMs, durationMs } = usePhase(session);
+  const { kind, startMs, durationMs } = usePhaseProps(session).phase;
   // The animation runs on after a phase's end, and must not begin another breath there.
   const phaseElapsedMs = useDerivedValue(() =>
     Math.min(Math.max(elapsedMs.get() - startMs, 0), durationMs - 1),

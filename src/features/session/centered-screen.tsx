@@ -1,9 +1,10 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Screen, type ScreenProps } from '../../ui/layout/screen';
 import { useLayout } from '../../ui/layout/use-layout';
 import { SPACING } from '../../ui/theme/tokens';
-import { StackScreen } from '../navigation/stack-screen';
+import { goBack } from '../navigation/stack-screen';
 
 /**
  * Centers `figure` above `children`, or beside them on a phone in landscape. `banner` comes last,
@@ -14,16 +15,16 @@ export function CenteredScreen({
   children,
   banner,
   ...screenProps
-}: ComponentProps<typeof StackScreen>): ReactElement {
+}: ScreenProps): ReactElement {
   const { isLandscapePhone } = useLayout();
   return (
-    <StackScreen {...screenProps} figure={isLandscapePhone ? figure : undefined}>
+    <Screen onBack={goBack} {...screenProps} figure={isLandscapePhone ? figure : undefined}>
       <CenteredColumn>
         {!isLandscapePhone && figure}
         {children}
       </CenteredColumn>
       {banner}
-    </StackScreen>
+    </Screen>
   );
 }
 

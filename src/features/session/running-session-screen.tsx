@@ -2,124 +2,162 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
-import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
+import { updateSettings } from '../../application/settings/update-settings';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { canExtendPhase, EXTENSION_MIN, type SessionAction } from '../../domain/session/command';
-import { isBreak } from '../../domain/session/timeline';
-import { Button } from '../../ui/inputs/button';
-import { useFontScale } from '../../ui/theme/text';
-import { SIZES, SPACING } from '../../ui/theme/tokens';
+import type { SessionAction } from '../../domain/session/command';
+import { getEndOptions } from '../../domain/session/progress';
+import type { ControlAction } from '../../domain/session/session-controls';
+import { IconButton } from '../../ui/inputs/icon-button';
+import { ScreenHeader } from '../../ui/layout/screen';
+import { useLayout } from '../../ui/layout/use-layout';
+import { AccentProvider } from '../../ui/theme/theme';
+import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { ActiveLabelButton } from '../history/labels/label-controls';
+import { goBack } from '../navigation/stack-screen';
 import { NotificationBanner } from '../notifications/notification-status';
-import { MixerButton } from '../sound/mixer-button';
 import { SoundNotice } from '../sound/sound-notice';
 import { CenteredScreen } from './centered-screen';
-import { EndDialog } from './end-dialog';
+import { EndDialog, TakeBreakDialog } from './end-dialog';
+import { FadingControls, useControlsFade } from './fading-controls';
+import { SessionControls } from './session-controls';
 import { SessionFigure } from './session-figure';
 import { SessionHeading } from './session-heading';
-import { usePhase, type PhaseProps } from './use-progress';
+import { useAreDigitsHidden } from './session-time';
+import { usePhaseProps, useProgress } from './use-progress';
 
 const SAVE_PENDING_MESSAGE = 'This session is not saved yet. The app will keep trying.';
 const DISK_FULL_MESSAGE =
   'This session is not saved yet. Free up some storage, and it will be saved by itself.';
 
-export function RunningSessionScreen({ session }: { session: ActiveSession }): ReactElement {
+function useSavePendingMessage(): string | undefined {
   const { sessionController } = useApplication();
   const isSavePending = useObservable(sessionController.isSavePending);
   const isDiskFull = useObservable(sessionController.saveFault) === 'disk-full';
-  const savePendingMessage = isDiskFull ? DISK_FULL_MESSAGE : SAVE_PENDING_MESSAGE;
+  if (!isSavePending) return undefined;
+  return isDiskFull ? DISK_FULL_MESSAGE : SAVE_PENDING_MESSAGE;
+}
+
+export function RunningSessionScreen({ session }: { session: ActiveSession }): ReactElement {
+  const application = useApplication();
+  const { isLandscapePhone } = useLayout();
   const { runAction, errorMessage } = useAsyncAction('session');
-  const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
-  const phase = usePhase(session);
+  const savePendingMessage = useSavePendingMessage();
+  const [openDialog, setOpenDialog] = useState<'end' | 'takeBreak'>();
+  const phaseProps = usePhaseProps(session);
+  const isTimerForgotten = useProgress(
+    session,
+    (progress) => getEndOptions(progress).isTimerForgotten,
+  );
+  const { mode } = session.preset;
+  const { isFaded, showControls } = useControlsFade(
+    mode !== 'focus' && phaseProps.activity === 'practice' && openDialog === undefined,
+  );
 
   function dispatchAction(action: SessionAction): void {
-    setIsEndDialogOpen(false);
-    void runAction(() => sessionController.dispatchAction(action));
+    setOpenDialog(undefined);
+    void runAction(() => application.sessionController.dispatchAction(action));
   }
 
-  function requestEnd(): void {
-    if (session.kind === 'finalBreak') dispatchAction({ type: 'end' });
-    else setIsEndDialogOpen(true);
+  function handleControl(type: ControlAction): void {
+    if (type === 'end' && session.kind === 'practice') setOpenDialog('end');
+    else if (type === 'endAndKeep' && isTimerForgotten) setOpenDialog('end');
+    else if (type === 'takeBreak' && isTimerForgotten) setOpenDialog('takeBreak');
+    else dispatchAction({ type });
   }
 
+  /** Returns false, which leaves the touch to the control under it. */
+  function observeTouch(): boolean {
+    showControls();
+    return false;
+  }
+
+  const dialogProps = {
+    session,
+    onConfirm: dispatchAction,
+    onClose: () => setOpenDialog(undefined),
+  };
   return (
-    <CenteredScreen
-      title={session.preset.name}
-      banner={
-        <>
-          <NotificationBanner />
-          <SoundNotice />
-        </>
-      }
-      figure={<SessionFigure session={session} phase={phase} />}
-      errorMessage={isSavePending ? savePendingMessage : errorMessage}
-      footer={
-        <SessionControls
-          session={session}
-          phase={phase}
-          onAction={dispatchAction}
-          onEnd={requestEnd}
-        />
-      }
-    >
-      <SessionHeading session={session} phase={phase} />
-      {isEndDialogOpen && (
-        <EndDialog
-          session={session}
-          onConfirm={dispatchAction}
-          onClose={() => setIsEndDialogOpen(false)}
-        />
-      )}
-    </CenteredScreen>
+    <AccentProvider name={phaseProps.activity === 'break' ? 'breathe' : mode}>
+      <View
+        testID="running session"
+        style={styles.screen}
+        onStartShouldSetResponderCapture={observeTouch}
+      >
+        <CenteredScreen
+          header={
+            <FadingControls isFaded={isFaded}>
+              <SessionHeader
+                session={session}
+                onDigitsHiddenChange={(digitsHidden) =>
+                  runAction(() => updateSettings(application, { digitsHidden }))
+                }
+              />
+            </FadingControls>
+          }
+          figure={
+            <>
+              <SessionFigure {...phaseProps} />
+              {/* In landscape, the controls leave no height for a banner in their pane. */}
+              {isLandscapePhone && (
+                <View style={styles.figureBanner}>
+                  <SoundNotice />
+                </View>
+              )}
+            </>
+          }
+          banner={
+            <>
+              {!isLandscapePhone && <SoundNotice />}
+              <NotificationBanner />
+            </>
+          }
+          errorMessage={savePendingMessage ?? errorMessage}
+          footer={
+            <FadingControls isFaded={isFaded} style={styles.controls}>
+              <SessionControls session={session} onAction={handleControl} />
+            </FadingControls>
+          }
+        >
+          <SessionHeading {...phaseProps} />
+        </CenteredScreen>
+        {openDialog === 'end' && <EndDialog {...dialogProps} />}
+        {openDialog === 'takeBreak' && <TakeBreakDialog {...dialogProps} />}
+      </View>
+    </AccentProvider>
   );
 }
 
-interface SessionControlsProps extends PhaseProps {
-  onAction: (action: SessionAction) => void;
-  onEnd: () => void;
+interface SessionHeaderProps {
+  session: ActiveSession;
+  onDigitsHiddenChange: (areDigitsHidden: boolean) => unknown;
 }
 
-function SessionControls({ session, phase, onAction, onEnd }: SessionControlsProps): ReactElement {
-  // With large text, the longer label takes width from End instead of wrapping.
-  const phaseButtonStyle = [styles.secondaryButton, { flex: useFontScale() }];
-  const isPaused = session.status === 'paused';
+function SessionHeader({ session, onDigitsHiddenChange }: SessionHeaderProps): ReactElement {
+  const areDigitsHidden = useAreDigitsHidden(session);
   return (
-    <>
-      <View style={styles.row}>
-        <Button variant="secondary" style={styles.secondaryButton} label="End" onPress={onEnd} />
-        {canExtendPhase(phase) && (
-          <Button
-            variant="secondary"
-            style={phaseButtonStyle}
-            label={`+${EXTENSION_MIN} min`}
-            onPress={() => onAction({ type: 'extend' })}
-          />
-        )}
-        {isBreak(phase) && session.kind !== 'finalBreak' && (
-          <Button
-            variant="secondary"
-            style={phaseButtonStyle}
-            label="Skip break"
-            onPress={() => onAction({ type: 'skipBreak' })}
-          />
-        )}
-      </View>
-      <View style={styles.row}>
-        <Button
-          variant={hasHapticGuidance(session.preset) ? 'secondary' : 'primary'}
-          style={styles.mainButton}
-          label={isPaused ? 'Resume' : 'Pause'}
-          icon={isPaused ? 'play' : 'pause'}
-          onPress={() => onAction({ type: isPaused ? 'resume' : 'pause' })}
-        />
-        {session.kind !== 'finalBreak' && <MixerButton mode={session.preset.mode} />}
-      </View>
-    </>
+    <ScreenHeader
+      title={session.label ?? session.preset.name}
+      onBack={goBack}
+      action={
+        <>
+          {session.kind === 'practice' && <ActiveLabelButton session={session} />}
+          {session.preset.mode !== 'focus' && (
+            <IconButton
+              icon={areDigitsHidden ? 'eye' : 'eyeOff'}
+              tone="secondaryText"
+              label={areDigitsHidden ? 'Show the time' : 'Hide the time'}
+              onPress={() => onDigitsHiddenChange(!areDigitsHidden)}
+            />
+          )}
+        </>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  secondaryButton: { flex: 1, paddingHorizontal: SPACING.xs },
-  mainButton: { flex: 1, minHeight: SIZES.mainButton },
+  screen: { flex: 1 },
+  figureBanner: { alignSelf: 'stretch', padding: SPACING.sm },
+  controls: { gap: SPACING.sm },
 });

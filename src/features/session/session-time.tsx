@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { useSelector } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { formatDuration, formatTimer } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
@@ -8,13 +9,21 @@ import { useProgress } from './use-progress';
 
 type SessionTimeProps = ComponentProps<typeof Text> & { session: ActiveSession };
 
-/** The time left in the phase, or the time practiced when the phase is `open`. */
-export function SessionTime({ session, ...textProps }: SessionTimeProps): ReactElement {
-  const { isCountUp, displayedSec } = useProgress(session, ({ phase, remainingMs, actualSec }) =>
+export function useAreDigitsHidden({ preset }: ActiveSession): boolean {
+  return useSelector(
+    ({ storage }) => preset.mode !== 'focus' && storage.getValue('settings').digitsHidden === true,
+  );
+}
+
+/** The time left in the phase, or the time counted up when the phase is `open`. */
+export function SessionTime({ session, ...textProps }: SessionTimeProps): ReactElement | null {
+  const areDigitsHidden = useAreDigitsHidden(session);
+  const { isCountUp, displayedSec } = useProgress(session, ({ phase, remainingMs, countUpSec }) =>
     phase.end === 'open'
-      ? { isCountUp: true, displayedSec: actualSec }
+      ? { isCountUp: true, displayedSec: countUpSec }
       : { isCountUp: false, displayedSec: Math.ceil(remainingMs / SECOND_MS) },
   );
+  if (areDigitsHidden) return null;
   return (
     <Text
       accessibilityRole="timer"

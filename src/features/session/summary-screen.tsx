@@ -1,31 +1,40 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApplication, useSessions } from '../../application/react/hooks';
+import { correctSession } from '../../application/history/session-editing';
+import { useApplication, useSelector } from '../../application/react/hooks';
 import { closeSummary } from '../../application/session/session-summary';
 import { startSession } from '../../application/session/start-session';
+import { sumModeDaySeconds } from '../../domain/history/daily-goal';
+import { formatDay } from '../../domain/history/format-day';
+import { getSessionDay } from '../../domain/history/local-day';
+import { canKeepSession, type SessionCorrection } from '../../domain/history/session-correction';
 import { formatClarityShift } from '../../domain/history/session-totals';
 import { isDriftOff } from '../../domain/presets/preset';
 import type { Outcome } from '../../domain/session/progress';
-import { getClarityShift } from '../../domain/session/session';
+import { getClarityShift, type Session } from '../../domain/session/session';
 import type { SessionResult } from '../../domain/session/session-result';
 import { planBreak } from '../../domain/session/timeline';
-import { formatDuration, formatTimer } from '../../domain/time/format-duration';
+import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
+import { Touchable } from '../../ui/inputs/touchable';
 import { ValueRow } from '../../ui/layout/row';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
-import { useLayout } from '../../ui/layout/use-layout';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
-import { SPACING } from '../../ui/theme/tokens';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { AnalyticsQuestion } from '../analytics/analytics-consent';
-import { NewBadges } from '../badges/badge-parts';
+import { NewBadgesRow } from '../badges/new-badges';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { useGoalText } from '../history/daily-goal';
+import { useHistoryStats, useToday } from '../history/history-hooks';
+import { LoggedLabelRow } from '../history/labels/label-controls';
 import { goBack } from '../navigation/stack-screen';
 import { CenteredColumn } from './centered-screen';
+import { LengthSheet, NoteRow, useAddableSec } from './summary-edits';
 
 const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
   completed: { title: 'Session complete', detail: 'Saved to your history' },
@@ -33,11 +42,17 @@ const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
   discarded: { title: 'Not logged', detail: 'Sessions under a minute are not saved' },
 };
 
+// "59 min 59 s" and the edit icon fit in a window of 320 dp.
+const LENGTH_FONT_SIZE = 44;
+const EDIT_ICON_SIZE = 20;
+
 export function SummaryScreen({ result }: { result: SessionResult }): ReactElement {
   const application = useApplication();
   const { runAction, errorMessage } = useAsyncAction('session');
-  const { isLandscapePhone } = useLayout();
-  const { preset, actualSec, outcome, sessionId } = result;
+  // The record follows corrections. It is undefined if it was not logged, or is still loading.
+  const session = useSelector(({ storage }) => storage.getRecord('sessions', result.sessionId));
+  const { preset } = result;
+  const outcome = session?.status ?? result.outcome;
   const { title, detail } = OUTCOME_TEXTS[outcome];
   // A drift-off meditation must end silently, also with a screen reader.
   useAnnouncement(isDriftOff(preset) ? undefined : title);
@@ -53,40 +68,46 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
     <Screen
       errorMessage={errorMessage}
       footer={
-        <>
+        <View style={styles.buttons}>
           {preset.mode === 'focus' && outcome === 'completed' && (
             <Button
               variant="secondary"
+              style={styles.button}
               label={`Take a break (${formatDuration(planBreak(preset, preset.cycles).durationMs / SECOND_MS)})`}
               onPress={() =>
                 runAction(() => startSession(application, { preset, isFinalBreak: true }))
               }
             />
           )}
-          <Button label="Done" onPress={leaveSummary} />
-        </>
+          <Button label="Done" style={styles.button} onPress={leaveSummary} />
+        </View>
       }
     >
       <CenteredColumn>
         <View style={styles.outcome}>
-          {!isLandscapePhone && (
-            <View style={styles.icon}>
-              <Icon name={preset.mode} size={48} tone="accent" />
-            </View>
-          )}
-          <Text variant="display" accessibilityRole="header" isCentered>
+          <Text variant="title" accessibilityRole="header" isCentered>
             {title}
           </Text>
-          <Text variant="timer" tone="accent" aria-label={formatDuration(actualSec)} isCentered>
-            {formatTimer(actualSec)}
-          </Text>
-          <Text tone="secondaryText" isCentered>
-            {detail}
-          </Text>
+          {session ? <EditableLength session={session} /> : <Length actualSec={result.actualSec} />}
+          {session?.status === 'completed' ? (
+            <DayTotal session={session} />
+          ) : (
+            <Text tone="secondaryText" isCentered>
+              {detail}
+            </Text>
+          )}
         </View>
+        {session && (
+          <CorrectionButton
+            session={session}
+            result={result}
+            onCorrect={(correction) =>
+              runAction(() => correctSession(application, session.id, correction))
+            }
+          />
+        )}
         <View style={styles.sections}>
-          <ClarityShift sessionId={sessionId} />
-          <NewBadges sessionId={sessionId} />
+          {session && <SessionRows session={session} />}
           <AnalyticsQuestion />
         </View>
       </CenteredColumn>
@@ -94,23 +115,109 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   );
 }
 
-function ClarityShift({ sessionId }: { sessionId: string }): ReactElement | null {
-  const session = useSessions()?.find(({ id }) => id === sessionId);
-  const shift = session && getClarityShift(session);
-  if (!session || shift === undefined) return null;
+function Length({ actualSec }: { actualSec: number }): ReactElement {
+  return (
+    <Text variant="timer" tone="accent" isTabular={false} style={styles.lengthText}>
+      {formatDuration(actualSec)}
+    </Text>
+  );
+}
+
+function EditableLength({ session }: { session: Session }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        label="Edit length"
+        aria-valuetext={formatDuration(session.actualSec)}
+        style={styles.lengthButton}
+        onPress={() => setIsOpen(true)}
+      >
+        <Length actualSec={session.actualSec} />
+        <Icon name="edit" size={EDIT_ICON_SIZE} tone="secondaryText" />
+      </Touchable>
+      {isOpen && <LengthSheet session={session} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** Today's total in the mode of `session`, or the earlier day that it counts for. */
+function DayTotal({ session }: { session: Session }): ReactElement {
+  const stats = useHistoryStats();
+  const today = useToday();
+  const goalText = useGoalText(session.mode);
+  const text = useMemo(() => {
+    if (!stats) return OUTCOME_TEXTS.completed.detail;
+    const day = getSessionDay(session, stats.dayStartHour);
+    if (day !== today) return `Counts for ${formatDay(day, 'withoutYear')}`;
+    const totalSec = sumModeDaySeconds(stats.sessions, session.mode, today, stats.dayStartHour);
+    return goalText ?? `${formatTotalDuration(totalSec)} today`;
+  }, [stats, session, today, goalText]);
+  return (
+    <Text tone="secondaryText" isCentered>
+      {text}
+    </Text>
+  );
+}
+
+interface CorrectionButtonProps {
+  session: Session;
+  result: SessionResult;
+  onCorrect: (correction: SessionCorrection) => unknown;
+}
+
+/** Keeps an abandoned session, or adds the time since the bell to one that is not yet corrected. */
+function CorrectionButton({
+  session,
+  result,
+  onCorrect,
+}: CorrectionButtonProps): ReactElement | null {
+  const addableSec = useAddableSec(result);
+  if (canKeepSession(session)) {
+    return (
+      <Button
+        variant="secondary"
+        icon="check"
+        label={`Keep ${formatTotalDuration(session.actualSec)}`}
+        onPress={() => onCorrect({ isKept: true })}
+      />
+    );
+  }
+  if (addableSec === 0 || session.original) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="plus"
+      label={`Add ${formatDuration(addableSec)} since the bell`}
+      onPress={() => onCorrect({ actualSec: result.actualSec + addableSec })}
+    />
+  );
+}
+
+function SessionRows({ session }: { session: Session }): ReactElement {
+  const sessionIds = useMemo(() => [session.id], [session.id]);
+  const shift = getClarityShift(session);
   return (
     <Section>
-      <ValueRow
-        label="Clarity shift"
-        detail={`From ${session.preClarity} to ${session.postClarity}`}
-        value={formatClarityShift(shift)}
-      />
+      {shift !== undefined && (
+        <ValueRow
+          label="Clarity shift"
+          detail={`From ${session.preClarity} to ${session.postClarity}`}
+          value={formatClarityShift(shift)}
+        />
+      )}
+      <LoggedLabelRow session={session} />
+      <NoteRow session={session} />
+      <NewBadgesRow sessionIds={sessionIds} />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  outcome: { paddingTop: SPACING.md },
-  icon: { alignItems: 'center', paddingVertical: SPACING.xl },
-  sections: { alignSelf: 'stretch', gap: SPACING.lg, paddingTop: SPACING.lg },
+  outcome: { alignItems: 'center', gap: SPACING.xs, maxWidth: '100%', paddingTop: SPACING.lg },
+  lengthButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
+  lengthText: { flexShrink: 1, fontSize: LENGTH_FONT_SIZE },
+  sections: { alignSelf: 'stretch', gap: SPACING.lg, paddingTop: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, maxWidth: '100%', minHeight: SIZES.mainButton },
 });

@@ -12,8 +12,9 @@ import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock } from '../../application/react/system';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { getProgress, type Progress } from '../../domain/session/progress';
+import { getActivity, type Activity } from '../../domain/session/session-controls';
 import type { Phase } from '../../domain/session/timeline';
-import { DAY_MS, SECOND_MS } from '../../domain/time/units';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import { createObservable } from '../../primitives/observable';
 
 /** Returns the time from one sample of the progress to the next, or `Infinity` for none. */
@@ -35,9 +36,14 @@ function getMsUntilNextSecond({ phase, elapsedMs, remainingMs }: Progress): numb
   return remainingMs % SECOND_MS || SECOND_MS;
 }
 
+/** In a pause or a wait, only `isLongStop` and the minutes since the bell change. */
+function getStoppedDelayMs({ isLongStop, sinceBellSec = 0 }: Progress): number {
+  return isLongStop ? Infinity : MINUTE_MS - ((sinceBellSec * SECOND_MS) % MINUTE_MS);
+}
+
 /**
  * Calls `onSample` at the mount, after each session update and after each `getDelayMs`.
- * No timer runs while the session is paused or the app is in the background.
+ * No timer runs while the app is in the background.
  */
 function useProgressSamples(
   session: ActiveSession,
@@ -56,10 +62,11 @@ function useProgressSamples(
 
     function sampleProgress(): void {
       const progress = getProgress(session, clock.getNowMs());
-      const isAdvancing = isForeground && session.status === 'running' && !progress.isOver;
-      const delayMs = isAdvancing ? getNextDelayMs(progress) : Infinity;
+      const isLive = isForeground && !progress.isOver;
+      const isAdvancing = isLive && session.status === 'running' && !progress.isWaiting;
+      const delayMs = isAdvancing ? getNextDelayMs(progress) : getStoppedDelayMs(progress);
       cancelTimer?.();
-      if (delayMs !== Infinity) cancelTimer = clock.startTimer(delayMs, sampleProgress);
+      if (isLive && delayMs !== Infinity) cancelTimer = clock.startTimer(delayMs, sampleProgress);
       emitSample(progress, isAdvancing);
     }
 
@@ -93,10 +100,16 @@ export function useProgress<Value>(
 export interface PhaseProps {
   session: ActiveSession;
   phase: Phase;
+  activity: Activity;
 }
 
-export function usePhase(session: ActiveSession): Phase {
-  return useProgress(session, ({ phase }) => phase, getMsUntilPhaseEnd);
+export function usePhaseProps(session: ActiveSession): PhaseProps {
+  const selection = useProgress(
+    session,
+    (progress) => ({ phase: progress.phase, activity: getActivity(session, progress) }),
+    getMsUntilPhaseEnd,
+  );
+  return { session, ...selection };
 }
 
 /** The session's offset on its timeline. It advances on the UI thread, without rendering. */

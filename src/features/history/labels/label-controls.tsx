@@ -10,6 +10,7 @@ import { useApplication, useSelector, useValue } from '../../../application/reac
 import { NO_LABEL } from '../../../domain/history/labels';
 import type { ActiveSession } from '../../../domain/session/active-session';
 import type { Mode, Session } from '../../../domain/session/session';
+import { IconButton } from '../../../ui/inputs/icon-button';
 import { Touchable } from '../../../ui/inputs/touchable';
 import { Banner } from '../../../ui/layout/banner';
 import { LinkRow } from '../../../ui/layout/row';
@@ -40,6 +41,17 @@ function Chip({ text, isSet, onPress }: TriggerProps): ReactElement {
         </Text>
       </View>
     </Touchable>
+  );
+}
+
+function TriggerIcon({ isSet, onPress }: TriggerProps): ReactElement {
+  return (
+    <IconButton
+      icon="label"
+      label="Label"
+      tone={isSet ? 'accent' : 'secondaryText'}
+      onPress={onPress}
+    />
   );
 }
 
@@ -97,12 +109,13 @@ export function ModeLabelChip({ mode }: { mode: Mode }): ReactElement {
   );
 }
 
-export function ActiveLabelChip({ session }: { session: ActiveSession }): ReactElement {
+/** For the session's header, whose title is the label. */
+export function ActiveLabelButton({ session }: { session: ActiveSession }): ReactElement {
   const application = useApplication();
   const { id, preset } = session;
   return (
     <LabelPicker
-      Trigger={Chip}
+      Trigger={TriggerIcon}
       value={session.label}
       onChange={(label) => labelCurrentSession(application, { id, mode: preset.mode }, label)}
     />

@@ -1,0 +1,138 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { correctSession, editSession } from '../../application/history/session-editing';
+import { useApplication, useObservable } from '../../application/react/hooks';
+import { useClock } from '../../application/react/system';
+import { getDurationRange } from '../../domain/history/manual-session';
+import { MAX_NOTE_LENGTH, type Session } from '../../domain/session/session';
+import { getAddableSec, type SessionResult } from '../../domain/session/session-result';
+import { MINUTE_MS } from '../../domain/time/units';
+import { createRangeSchema } from '../../domain/validation/field-schemas';
+import { Button } from '../../ui/inputs/button';
+import { NumberField } from '../../ui/inputs/number-field';
+import { TextField } from '../../ui/inputs/text-field';
+import { LinkRow } from '../../ui/layout/row';
+import { Section } from '../../ui/layout/section';
+import { Sheet } from '../../ui/overlays/sheet';
+import { useAsyncAction } from '../feedback/use-async-action';
+
+/** Returns `getAddableSec` for the current time. No timer runs in the background. */
+export function useAddableSec(result: SessionResult): number {
+  const clock = useClock();
+  const isForeground = useObservable(useApplication().isForeground);
+  const [addableSec, setAddableSec] = useState(() => getAddableSec(result, clock.getNowMs()));
+
+  useEffect(() => {
+    let cancelTimer: (() => void) | undefined;
+
+    function sampleClock(): void {
+      const nowMs = clock.getNowMs();
+      setAddableSec(getAddableSec(result, nowMs));
+      cancelTimer = clock.startTimer(
+        MINUTE_MS - ((nowMs - result.endedAtMs) % MINUTE_MS),
+        sampleClock,
+      );
+    }
+
+    if (isForeground) sampleClock();
+    return () => cancelTimer?.();
+  }, [clock, isForeground, result]);
+
+  return addableSec;
+}
+
+interface EditSheetProps {
+  session: Session;
+  onClose: () => void;
+}
+
+export function LengthSheet({ session, onClose }: EditSheetProps): ReactElement {
+  const application = useApplication();
+  const { runAction, isBusy, errorMessage } = useAsyncAction('history');
+  const loggedMin = Math.floor(session.actualSec / 60);
+  const [durationMin, setDurationMin] = useState(loggedMin);
+  const range = getDurationRange(session);
+  const rangeError = createRangeSchema(range).safeParse(durationMin).error?.issues[0]?.message;
+
+  async function saveLength(): Promise<void> {
+    const correction = { actualSec: durationMin * 60 };
+    if (await runAction(() => correctSession(application, session.id, correction))) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title="Length"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Save"
+          isBusy={isBusy}
+          isDisabled={rangeError !== undefined || durationMin === loggedMin}
+          onPress={saveLength}
+        />
+      }
+    >
+      <Section>
+        <NumberField
+          label="Minutes"
+          value={durationMin}
+          range={range}
+          error={rangeError ?? errorMessage}
+          onChange={setDurationMin}
+        />
+      </Section>
+    </Sheet>
+  );
+}
+
+export function NoteRow({ session }: { session: Session }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <LinkRow
+        label={session.note === '' ? 'Add a note' : 'Edit note'}
+        detail={session.note || undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <NoteSheet session={session} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** Closing it saves the note. Once a failure is displayed, it closes without saving. */
+function NoteSheet({ session, onClose }: EditSheetProps): ReactElement {
+  const application = useApplication();
+  const { runAction, isBusy, errorMessage } = useAsyncAction('history');
+  const [note, setNote] = useState(session.note);
+
+  async function saveNote(): Promise<void> {
+    if (await runAction(() => editSession(application, session.id, { ...session, note })))
+      onClose();
+  }
+
+  function handleClose(): void {
+    if (note === session.note || errorMessage !== undefined) onClose();
+    else void saveNote();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title="How did it go?"
+      onClose={handleClose}
+      footer={<Button label="Save" isBusy={isBusy} onPress={saveNote} />}
+    >
+      <TextField
+        label="Note"
+        multiline
+        autoFocus
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        hint={`${note.length} of ${MAX_NOTE_LENGTH} characters`}
+        error={errorMessage}
+        onChangeText={setNote}
+      />
+    </Sheet>
+  );
+}
