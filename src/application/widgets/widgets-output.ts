@@ -19,6 +19,7 @@ function getSnapshot(
   return buildWidgetSnapshot({
     settings,
     activeSession: storage.getValue('activeSession'),
+    lastLabel: storage.getValue('selectedLabels')[storage.getValue('lastPreset').mode],
     lastPreset: canStart ? storage.getValue('lastPreset') : undefined,
     history: hasStreak ? { dailySeconds: getDailySeconds(), dayStartHour } : undefined,
   });
@@ -47,5 +48,6 @@ export function addWidgetsOutput(
   storage.historyStatus.subscribe(requestRun);
   storage.subscribeToTable('sessions', requestRun);
   storage.subscribeToValue('lastPreset', requestRun);
+  storage.subscribeToValue('selectedLabels', requestRun);
   storage.subscribeToValue('hasRequestedNotifications', requestRun);
 }

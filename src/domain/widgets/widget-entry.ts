@@ -7,6 +7,7 @@ import {
   describeRound,
   describeWait,
   getRoundCount,
+  isPractice,
   PHASE_LABELS,
   type Phase,
 } from '../session/timeline';
@@ -29,6 +30,13 @@ export interface WidgetEntry {
   stoppedClockSec?: number;
   /** When the next entry replaces this one. Absent if only a command can. */
   expiresAtMs?: number;
+}
+
+/** The session's label titles its practice phases. */
+export function getPhaseTitle({ label }: ActiveSession, phase: Phase): string {
+  return label !== undefined && isPractice(phase)
+    ? replaceUnpairedSurrogates(label)
+    : PHASE_LABELS[phase.kind];
 }
 
 /** Returns the round of a session that has several, and otherwise the preset's name. */
@@ -56,7 +64,7 @@ function buildRunningEntry(session: ActiveSession, phase: ScheduledPhase): Widge
   const endAtMs = phase.end === 'open' ? undefined : phase.endAtMs;
   return {
     mode: session.preset.mode,
-    title: PHASE_LABELS[phase.kind],
+    title: getPhaseTitle(session, phase),
     detail: getPhaseDetail(session, phase),
     command: 'pause',
     sessionId: session.id,

@@ -12,13 +12,14 @@ import { getTimeline, type ActiveSession } from '../session/active-session';
 import { createActiveSession } from '../session/command';
 import { getProgress, MIN_LOGGED_SEC } from '../session/progress';
 import type { Mode } from '../session/session';
-import { describeWait, isPractice, PHASE_LABELS, type Phase } from '../session/timeline';
+import { describeWait, isPractice, type Phase } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/format-text';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import {
   findCurrentEntry,
   getPhaseDetail,
+  getPhaseTitle,
   listSessionEntries,
   type WidgetEntry,
 } from './widget-entry';
@@ -69,6 +70,8 @@ interface SnapshotInputs {
   settings?: BellSettings;
   activeSession?: ActiveSession;
   lastPreset?: Preset;
+  /** The label that a session of `lastPreset` would get. */
+  lastLabel?: string;
   history?: { dailySeconds: DailySeconds; dayStartHour: number };
 }
 
@@ -79,11 +82,11 @@ function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
   const { plannedSec = Infinity } = getProgress(session, session.anchorAtMs);
   return {
     mode: session.preset.mode,
-    name: replaceUnpairedSurrogates(session.preset.name),
+    name: replaceUnpairedSurrogates(session.label ?? session.preset.name),
     firstPracticeSec: Math.ceil(firstPracticeMs / SECOND_MS),
     countsForStreak: session.kind === 'practice' && plannedSec >= MIN_LOGGED_SEC,
     phases: timeline.map((phase) => ({
-      label: PHASE_LABELS[phase.kind],
+      label: getPhaseTitle(session, phase),
       detail: getPhaseDetail(session, phase),
       startMs: phase.startMs,
       endMs: phase.end === 'open' ? undefined : phase.endMs,
@@ -93,10 +96,17 @@ function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
   };
 }
 
-/** A plan depends on none of the fields that tell one session of a preset from another. */
-function buildPresetPlan(preset: Preset, settings: BellSettings): WidgetPlan {
+/** A plan depends on no field of a session but its preset and its label. */
+function buildPresetPlan(
+  preset: Preset,
+  label: string | undefined,
+  settings: BellSettings,
+): WidgetPlan {
   const sessionFields = { sessionId: preset.id, device: 'phone', utcOffsetMin: 0 } as const;
-  return buildPlan(createActiveSession({ type: 'start', preset, ...sessionFields }, 0), settings);
+  return buildPlan(
+    createActiveSession({ type: 'start', preset, label, ...sessionFields }, 0),
+    settings,
+  );
 }
 
 function buildWidgetSession(session: ActiveSession, settings: BellSettings): WidgetSession {
@@ -112,10 +122,10 @@ function buildWidgetSession(session: ActiveSession, settings: BellSettings): Wid
 }
 
 export function buildWidgetSnapshot(inputs: SnapshotInputs): WidgetSnapshot {
-  const { activeSession, lastPreset, history, settings = DEFAULT_SETTINGS } = inputs;
+  const { activeSession, lastPreset, lastLabel, history, settings = DEFAULT_SETTINGS } = inputs;
   return {
     session: activeSession && buildWidgetSession(activeSession, settings),
-    lastPlan: lastPreset && buildPresetPlan(lastPreset, settings),
+    lastPlan: lastPreset && buildPresetPlan(lastPreset, lastLabel, settings),
     streakHistory: history && {
       streaks: listStreaks(history.dailySeconds).slice(-RECENT_STREAK_COUNT),
       dayStartHour: history.dayStartHour,

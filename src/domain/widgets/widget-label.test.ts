@@ -1,0 +1,20 @@
+import { buildActiveSession, buildFocusPreset } from '../../../test/builders/records';
+import { listSessionEntries } from './widget-entry';
+import { buildWidgetSnapshot } from './widget-snapshot';
+
+const PRESET = buildFocusPreset({ cycles: 2 });
+
+test('a label titles the work blocks and not the break', () => {
+  const entries = listSessionEntries({ ...buildActiveSession(PRESET), label: 'Thesis' });
+
+  expect(entries.map(({ title }) => title)).toEqual(['Thesis', 'Break', 'Thesis']);
+});
+
+test('the plan that a widget starts has the last label', () => {
+  const { lastPlan } = buildWidgetSnapshot({ lastPreset: PRESET, lastLabel: 'Thesis' });
+
+  expect(lastPlan).toMatchObject({
+    name: 'Thesis',
+    phases: [{ label: 'Thesis' }, { label: 'Break' }, { label: 'Thesis' }],
+  });
+});
