@@ -8,25 +8,35 @@ import {
 import commandVectors from '../../../test/vectors/widget-commands.json';
 import snapshotVectors from '../../../test/vectors/widget-snapshots.json';
 import { planNotifications } from '../notifications/phase-notifications';
-import { queuedCommandSchema } from '../session/command';
+import { applyCommand, queuedCommandSchema } from '../session/command';
 import { replayQueuedCommand, type SessionState } from '../session/session-state';
 import { buildWidgetSnapshot, listWidgetEntries } from './widget-snapshot';
 
 // targets/rules/Tests/Widgets/WidgetVectorTests.swift runs the same vectors.
 
+const SESSION_ID = '00000000-0000-4000-8000-00000000000a';
 const settings = { phaseBell: 'bowl', bellVolume: 80 } as const;
+const focusPreset = buildFocusPreset({ name: 'Writing', workMin: 25, breakMin: 5, cycles: 2 });
 const driftOffPreset = buildMeditatePreset({ name: 'Sleep', durationMin: 30, fadeSec: 300 });
 
 const SNAPSHOT_INPUTS: Record<string, Parameters<typeof buildWidgetSnapshot>[0]> = {
   empty: {},
-  focus: { lastPreset: buildFocusPreset({ name: 'Writing', workMin: 25, breakMin: 5, cycles: 2 }) },
+  focus: { lastPreset: focusPreset },
+  waitingFocus: { lastPreset: { ...focusPreset, waitsBetweenPhases: true } },
+  openFocus: { lastPreset: { ...focusPreset, isOpenEnded: true } },
+  keepWorking: {
+    activeSession: applyCommand(
+      { ...buildActiveSession(focusPreset, 1_000_000), id: SESSION_ID },
+      { type: 'keepWorking', timestampMs: 2_620_000 },
+    ),
+  },
   openMeditation: {
     lastPreset: buildMeditatePreset({ name: 'Open-ended', kind: 'open', settleSec: 30 }),
   },
   pausedDriftOff: {
     activeSession: {
       ...buildActiveSession(driftOffPreset, 1_000_000),
-      id: '00000000-0000-4000-8000-00000000000a',
+      id: SESSION_ID,
       status: 'paused',
       anchorAtMs: 1_600_000,
       anchorElapsedMs: 600_000,
