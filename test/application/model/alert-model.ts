@@ -2,8 +2,9 @@ import type {
   AlertSound,
   BellSettings,
 } from '../../../src/domain/notifications/phase-notifications';
+import { AUTO_RESUME_WINDOW_MS } from './action-model';
 import { PLANS, type PhaseKind } from './plans';
-import { AUTO_RESUME_WINDOW_MS, listPhaseEnds, type TimerModel } from './timer-model';
+import { listPhaseEnds, type TimerModel } from './timer-model';
 
 // The alert rules, stated a second time without the app's code.
 

@@ -1,13 +1,17 @@
 import type { QueuedCommand } from '../../../src/domain/session/command';
-import { putSessions, type HistoryModel, type SessionModel } from './history-model';
+import { applyTimerAction, findLongStopMs, restartTimer, type TimerAction } from './action-model';
+import {
+  getPlaceholderId,
+  putSessions,
+  type HistoryModel,
+  type SessionModel,
+} from './history-model';
 import type { PlanName } from './plans';
 import {
-  applyTimerAction,
   buildSessionModel,
   countTime,
   createTimer,
   moveTimerBack,
-  type TimerAction,
   type TimerModel,
 } from './timer-model';
 
@@ -59,7 +63,15 @@ export function startTimer(model: AppModel, id: string, planName: PlanName, nowM
 export function applyAction(model: AppModel, action: TimerAction, nowMs: number) {
   if (!model.timer) return model;
   const timer = applyTimerAction(model.timer, action, nowMs);
-  return timer.status === 'over' ? finishTimer(model, timer) : { ...model, timer };
+  if (timer.status === 'over') return finishTimer(model, timer);
+  const endsLongStop = findLongStopMs(model.timer, nowMs) && !findLongStopMs(timer, nowMs);
+  if (!endsLongStop) return { ...model, timer };
+
+  const keptTimer = applyTimerAction(model.timer, 'endAndKeep', nowMs);
+  return {
+    ...finishTimer(model, { ...keptTimer, id: getPlaceholderId(keptTimer) }),
+    timer: restartTimer(timer, nowMs, model.utcOffsetMin),
+  };
 }
 
 function applyWidgetCommand(model: AppModel, { type, sessionId, timestampMs }: QueuedCommand) {

@@ -21,6 +21,20 @@ export function removeSession(history: HistoryModel, sessionId: string): History
   return Object.fromEntries(Object.entries(history).filter(([id]) => id !== sessionId));
 }
 
+/** The model cannot predict the id that the app gives to the practice before a long stop. */
+export function getPlaceholderId({ startedAtMs }: Pick<SessionModel, 'startedAtMs'>) {
+  return `placeholder-${startedAtMs}`;
+}
+
+export function resolvePlaceholderIds(history: HistoryModel, appSessions: SessionModel[]) {
+  const newSessions = appSessions.filter(({ id }) => !(id in history));
+  const sessions = Object.values(history).map((session) => {
+    const appSession = newSessions.find((other) => getPlaceholderId(other) === session.id);
+    return { ...session, id: appSession?.id ?? session.id };
+  });
+  return putSessions({}, sessions);
+}
+
 /** An edit is newer than the version that it replaces, whatever the clock says. */
 export function editNote(history: HistoryModel, sessionId: string, note: string, nowMs: number) {
   const session = history[sessionId]!;

@@ -27,6 +27,11 @@ export const PLANS = {
     preset: buildFocusPreset({ workMin: 1, breakMin: 10, cycles: 2 }),
     phases: listFocusPhases(1, 10, 1),
   },
+  waitingRounds: {
+    preset: buildFocusPreset({ workMin: 1, breakMin: 2, cycles: 3, waitsBetweenPhases: true }),
+    phases: listFocusPhases(1, 2, 1, 2, 1),
+  },
+  openFocus: { preset: buildFocusPreset({ isOpenEnded: true }), phases: listFocusPhases(Infinity) },
   finalBreak: { preset: FIVE_ROUNDS, isFinalBreak: true, phases: [['break', 60]] },
   countdownMeditation: {
     preset: buildMeditatePreset({ settleSec: 30, durationMin: 5, endBell: 'gong' }),

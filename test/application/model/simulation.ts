@@ -7,7 +7,7 @@ import { createFakeServices } from '../../harness/fake-services';
 import type { AlertFault, ExpectedAlert } from './alert-rule';
 import { INITIAL_MODEL, receiveWatchInbox, updateTimer, type AppModel } from './app-model';
 import { AppProcess } from './app-process';
-import type { SessionModel } from './history-model';
+import { resolvePlaceholderIds, type SessionModel } from './history-model';
 import { RecordingAudio } from './recording-audio';
 import {
   getExpectedHistoryView,
@@ -137,7 +137,12 @@ export class Simulation {
     if (storage?.historyStatus.get() === 'loaded') {
       expect(storage.invalidRowKeys.get()).toEqual([]);
       if (canWrite) this.applyChange(receiveWatchInbox);
-      this.keepMatchingModels(readHistoryView(storage), getExpectedHistoryView);
+      const sessions = readHistoryView(storage);
+      this.applyChange((model) => ({
+        ...model,
+        history: resolvePlaceholderIds(model.history, sessions),
+      }));
+      this.keepMatchingModels(sessions, getExpectedHistoryView);
       this.keepMatchingModels(readWatchStreakDays(this.services), getExpectedStreakDays);
     }
     if (!this.mayHaveStaleNotifications && !this.mayLackNotifications) {

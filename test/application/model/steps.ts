@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { TIMER_ACTIONS } from './action-model';
 import { PLANS, type PlanName } from './plans';
-import { TIMER_ACTIONS } from './timer-model';
 
 // The constants make a step land exactly on a phase end, the 60-second limit or the 90% limit.
 const durationSec = fc.oneof(
@@ -12,9 +12,11 @@ const durationSec = fc.oneof(
 
 /** The wall clock jumps by this much just before the step. A jump forward is also a sleep. */
 const clockJumpSec = fc.oneof(
-  { weight: 3, arbitrary: fc.constant(0) },
-  { weight: 3, arbitrary: durationSec },
-  { weight: 1, arbitrary: durationSec.map((sec) => -sec) },
+  { weight: 6, arbitrary: fc.constant(0) },
+  { weight: 6, arbitrary: durationSec },
+  { weight: 2, arbitrary: durationSec.map((sec) => -sec) },
+  // The limit of a long stop, and a night.
+  { weight: 1, arbitrary: fc.constantFrom(21_600, 21_601, 50_000) },
 );
 
 const planName = fc.constantFrom(...(Object.keys(PLANS) as PlanName[]));
@@ -65,7 +67,7 @@ export const firstStepsArbitrary = fc.tuple(phoneVolumeStep.arbitrary, soundSett
 
 export const stepArbitrary = fc.oneof(
   defineStep(8, 'start', { planName, hasSoundscape: fc.boolean(), clockJumpSec }),
-  defineStep(14, 'pressControl', { action: fc.constantFrom(...TIMER_ACTIONS), clockJumpSec }),
+  defineStep(20, 'pressControl', { action: fc.constantFrom(...TIMER_ACTIONS), clockJumpSec }),
   defineStep(12, 'pressWidget', {
     action: fc.constantFrom('start', 'pause', 'resume'),
     clockJumpSec,

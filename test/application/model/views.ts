@@ -12,14 +12,16 @@ import { countTime, getCurrentPhase, listPhaseEnds } from './timer-model';
 export function readTimerView(storage: Storage, nowMs: number) {
   const session = storage.getValue('activeSession');
   if (!session) return undefined;
-  const { remainingMs } = getProgress(session, nowMs);
-  return { id: session.id, status: session.status, remainingMs };
+  const { remainingMs, isWaiting } = getProgress(session, nowMs);
+  return { id: session.id, status: isWaiting ? 'waiting' : session.status, remainingMs };
 }
 
 export function getExpectedTimerView({ timer }: AppModel, nowMs: number) {
   if (!timer) return undefined;
-  const remainingMs = getCurrentPhase(countTime(timer, nowMs))?.remainingMs ?? 0;
-  return { id: timer.id, status: timer.status, remainingMs };
+  const countedTimer = countTime(timer, nowMs);
+  const remainingMs = getCurrentPhase(countedTimer)?.remainingMs ?? 0;
+  const status = countedTimer.status === 'waiting' ? 'waiting' : timer.status;
+  return { id: timer.id, status, remainingMs };
 }
 
 /** Leaves out the fallback of a past or silent phase end, which the alert rule checks. */
