@@ -5,6 +5,7 @@ import {
   advanceState,
   replayQueuedCommand,
   runCommand,
+  type SessionContext,
   type SessionEvent,
   type SessionState,
 } from '../../domain/session/session-state';
@@ -52,7 +53,10 @@ export function writeSessionUpdate(
   { services: { clock, device }, storage, getWidgetStart }: SessionDependencies,
   { setbackMs, queuedCommands, action }: SessionUpdate,
 ): Promise<SessionEvent[]> {
-  const context = { createSessionId: device.createUuid, getUtcOffsetMin: clock.getUtcOffsetMin };
+  const context: SessionContext = {
+    createSessionId: () => device.createUuid(),
+    getUtcOffsetMin: (timestampMs) => clock.getUtcOffsetMin(timestampMs),
+  };
   return storage.runTransaction((transaction) => {
     const storedSession = storage.getValue('activeSession');
     const replayedIds = storage.getValue('replayedCommandIds');

@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '../time/units';
 import { getNextHoldMs, getTimeline, getTimestampMs, type ActiveSession } from './active-session';
 import { isBreak, isPractice, type Phase } from './timeline';
 
-const LONG_STOP_THRESHOLD_MS = 6 * HOUR_MS;
+export const LONG_STOP_THRESHOLD_MS = 6 * HOUR_MS;
 
 export interface Progress {
   /** The phase to start while the session is waiting, and the last phase once it is over. */

@@ -1,7 +1,7 @@
 import type { ActiveSession } from './active-session';
 import { applyClockSetback } from './clock-setback';
 import { applyCommand, type Command, type QueuedCommand, type StartAction } from './command';
-import { getEndOptions, getProgress } from './progress';
+import { getEndOptions, getProgress, LONG_STOP_THRESHOLD_MS } from './progress';
 import { getSessionResult, type SessionResult } from './session-result';
 
 export type SessionEvent =
@@ -14,14 +14,16 @@ export interface SessionState {
   events: SessionEvent[];
 }
 
+function buildFinishEvent(session: ActiveSession, nowMs: number): SessionEvent {
+  return { type: 'finished', session, result: getSessionResult(session, nowMs) };
+}
+
 /** Finishes a session that is over at `nowMs`. */
 export function advanceState(state: SessionState, nowMs: number): SessionState {
   const { activeSession: session, events } = state;
   if (!session) return state;
-  if (getProgress(session, nowMs).isOver) {
-    const result = getSessionResult(session, nowMs);
-    return { activeSession: undefined, events: [...events, { type: 'finished', session, result }] };
-  }
+  if (getProgress(session, nowMs).isOver)
+    return { activeSession: undefined, events: [...events, buildFinishEvent(session, nowMs)] };
   // After a setback that no process measured, the timer would stop until `anchorAtMs`.
   if (nowMs < session.anchorAtMs) {
     const movedSession = applyClockSetback(session, session.anchorAtMs - nowMs);
@@ -36,37 +38,43 @@ export interface SessionContext {
   getUtcOffsetMin: (timestampMs: number) => number;
 }
 
-/** A forgotten timer stays whole, because its length is unknown until the user states it. */
-function needsSplit(session: ActiveSession, nextSession: ActiveSession, nowMs: number): boolean {
-  const progress = getProgress(session, nowMs);
-  if (session.kind !== 'practice' || getEndOptions(progress).isTimerForgotten) return false;
-  const { isLongStop, isOver } = getProgress(nextSession, nowMs);
-  return progress.isLongStop && !isLongStop && !isOver;
+/** Ends `session` where its practice stopped. That is unknown for a forgotten timer with no length. */
+function keepPractice(session: ActiveSession, command: Command): ActiveSession | undefined {
+  const { timestampMs } = command;
+  const actualSec = command.type === 'takeBreak' ? command.actualSec : undefined;
+  if (actualSec !== undefined)
+    return applyCommand(session, { type: 'endWithLength', actualSec, timestampMs });
+  const { isTimerForgotten } = getEndOptions(getProgress(session, timestampMs));
+  return isTimerForgotten ? undefined : applyCommand(session, { type: 'endAndKeep', timestampMs });
 }
 
 /**
- * Keeps the practice before a long stop on its own day, and starts the rest of the timeline as a
- * new session. The new session inherits the id, which queued commands may still refer to.
+ * After a long stop, logs the earlier practice on its own day, and continues the timeline as a new
+ * session. The new session inherits the id, which queued commands may still refer to.
  */
-function splitSession(
+function splitAtLongStop(
   stoppedSession: ActiveSession,
   resumedSession: ActiveSession,
-  { createSessionId, getUtcOffsetMin }: SessionContext,
+  command: Command,
+  context: SessionContext,
 ): SessionState {
-  const { anchorAtMs: timestampMs, anchorElapsedMs } = resumedSession;
-  const keptSession = applyCommand(
-    { ...stoppedSession, id: createSessionId() },
-    { type: 'endAndKeep', timestampMs },
+  const { timestampMs } = command;
+  const keptSession = keepPractice(stoppedSession, command);
+  if (!keptSession || timestampMs - keptSession.anchorAtMs <= LONG_STOP_THRESHOLD_MS)
+    return { activeSession: resumedSession, events: [] };
+
+  const finishEvent = buildFinishEvent(
+    { ...keptSession, id: context.createSessionId() },
+    timestampMs,
   );
-  const { events } = advanceState({ activeSession: keptSession, events: [] }, timestampMs);
   const session = {
     ...resumedSession,
     startedAtMs: timestampMs,
-    startElapsedMs: anchorElapsedMs,
-    utcOffsetMin: getUtcOffsetMin(timestampMs),
+    startElapsedMs: resumedSession.anchorElapsedMs,
+    utcOffsetMin: context.getUtcOffsetMin(timestampMs),
     preClarity: undefined,
   };
-  return { activeSession: session, events: [...events, { type: 'started', session }] };
+  return { activeSession: session, events: [finishEvent, { type: 'started', session }] };
 }
 
 function getNextState(
@@ -77,8 +85,10 @@ function getNextState(
   const activeSession = applyCommand(session, command);
   if (!activeSession) return { activeSession, events: [] };
   if (!session) return { activeSession, events: [{ type: 'started', session: activeSession }] };
-  return needsSplit(session, activeSession, command.timestampMs)
-    ? splitSession(session, activeSession, context)
+  const { kind, status, anchorAtMs } = activeSession;
+  const runsFromCommand = status === 'running' && anchorAtMs === command.timestampMs;
+  return kind === 'practice' && runsFromCommand
+    ? splitAtLongStop(session, activeSession, command, context)
     : { activeSession, events: [] };
 }
 

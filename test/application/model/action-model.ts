@@ -25,6 +25,11 @@ export function findLongStopMs(timer: TimerModel, nowMs: number) {
   return nowMs - countedUntilMs > LONG_STOP_MS ? countedUntilMs : undefined;
 }
 
+export function isTimerForgotten(timer: TimerModel) {
+  const phase = getCurrentPhase(timer)!;
+  return phase.remainingMs === Infinity && phase.spentMs > FORGOTTEN_TIMER_MS;
+}
+
 /** Returns the new session that continues `timer` after a long stop. */
 export function restartTimer(timer: TimerModel, nowMs: number, utcOffsetMin: number): TimerModel {
   return {
@@ -87,7 +92,7 @@ export function applyTimerAction(
     }
     case 'takeBreak':
       if (phase.remainingMs !== Infinity || phase === phases.at(-1)) return timer;
-      if (phase.spentMs > FORGOTTEN_TIMER_MS) return applyTimerAction(timer, 'pause', nowMs);
+      if (isTimerForgotten(countedTimer)) return applyTimerAction(timer, 'pause', nowMs);
       phase.remainingMs = 0;
       return { ...runningTimer, workEndedAtMs: nowMs };
     case 'end':

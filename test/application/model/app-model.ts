@@ -1,5 +1,11 @@
 import type { QueuedCommand } from '../../../src/domain/session/command';
-import { applyTimerAction, findLongStopMs, restartTimer, type TimerAction } from './action-model';
+import {
+  applyTimerAction,
+  findLongStopMs,
+  isTimerForgotten,
+  restartTimer,
+  type TimerAction,
+} from './action-model';
 import {
   getPlaceholderId,
   putSessions,
@@ -65,7 +71,8 @@ export function applyAction(model: AppModel, action: TimerAction, nowMs: number)
   const timer = applyTimerAction(model.timer, action, nowMs);
   if (timer.status === 'over') return finishTimer(model, timer);
   const endsLongStop = findLongStopMs(model.timer, nowMs) && !findLongStopMs(timer, nowMs);
-  if (!endsLongStop) return { ...model, timer };
+  if (!endsLongStop || isTimerForgotten(timer) || timer.planName === 'finalBreak')
+    return { ...model, timer };
 
   const keptTimer = applyTimerAction(model.timer, 'endAndKeep', nowMs);
   return {
