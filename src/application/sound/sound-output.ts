@@ -123,7 +123,8 @@ export function addSoundOutput(core: Core): Sound {
   isForeground.subscribe(() => previewMix.set(undefined));
   sessionController.subscribeToEvents((event) => {
     if (event.type === 'started') previewMix.set(undefined);
-    else ringManualEndBell(core, event.result).catch(reportError);
+    else if (event.session.endChoice !== 'discard')
+      ringManualEndBell(core, event.result).catch(reportError);
   });
 
   return {

@@ -85,6 +85,53 @@ describe('extend', () => {
   });
 });
 
+describe('a wait', () => {
+  const preset = buildFocusPreset({ workMin: 25, breakMin: 5, waitsBetweenPhases: true });
+  const breakSession = applyCommandAtMinute(buildActiveSession(preset), 30, { type: 'resume' });
+
+  test('holds before the next round', () => {
+    expect(getProgress(breakSession, 90 * MINUTE_MS)).toMatchObject({
+      isWaiting: true,
+      phase: { kind: 'work', round: 2 },
+      actualSec: 1500,
+    });
+  });
+
+  test.each(['pause', 'beginInterruption', 'extend', 'keepWorking', 'takeBreak'] as const)(
+    'for a round ignores %s',
+    (type) => {
+      expect(applyCommandAtMinute(breakSession, 90, { type })).toBe(breakSession);
+    },
+  );
+});
+
+describe('keep working', () => {
+  const countingSession = applyCommandAtMinute(pomodoro, 27, { type: 'keepWorking' });
+  const pausedBreak = applyCommandAtMinute(pomodoro, 26, { type: 'pause' });
+
+  test('adds all the time since the bell, although the break was paused', () => {
+    const session = applyCommandAtMinute(pausedBreak, 37, { type: 'keepWorking' });
+
+    expect(getProgress(session, 38 * MINUTE_MS).actualSec).toBe(38 * 60);
+  });
+
+  test('does not apply over six hours after the bell', () => {
+    expect(applyCommandAtMinute(pausedBreak, 386, { type: 'keepWorking' })).toBe(pausedBreak);
+  });
+
+  test('counts from Take break the second time', () => {
+    const breakSession = applyCommandAtMinute(countingSession, 40, { type: 'takeBreak' });
+
+    expect(getProgress(breakSession, 42 * MINUTE_MS).sinceBellSec).toBe(120);
+  });
+
+  test('only pauses a forgotten timer at a Take break without a length', () => {
+    const session = applyCommandAtMinute(countingSession, 241, { type: 'takeBreak' });
+
+    expect(session).toMatchObject({ status: 'paused', openPhaseIndex: 0 });
+  });
+});
+
 describe('end', () => {
   test('excludes breaks from actualSec', () => {
     const endedSession = applyCommandAtMinute(pomodoro, 40, { type: 'end' });

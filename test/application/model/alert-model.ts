@@ -26,12 +26,10 @@ export function listChosenAlerts(
   nowMs: number,
 ) {
   if (!timer) return [];
-  return listPhaseEnds(timer, nowMs)
-    .filter(({ kind }) => kind !== 'leadIn')
-    .map(({ kind, timestampMs }) => ({
-      timestampMs,
-      sound: getChosenSound(timer, kind, settings),
-    }));
+  return listPhaseEnds(timer, nowMs).map(({ kind, timestampMs }) => ({
+    timestampMs,
+    sound: getChosenSound(timer, kind, settings),
+  }));
 }
 
 /** Returns when the user is told that an interruption has stopped the timer. */

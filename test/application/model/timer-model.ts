@@ -95,6 +95,7 @@ export function sumPracticeMs({ phases }: TimerModel) {
   return sumMs(listPractice(phases), 'spentMs');
 }
 
+/** Returns the phase ends after `nowMs` that have an alert. */
 export function listPhaseEnds(timer: TimerModel | undefined, nowMs: number) {
   const countedTimer = timer && countTime(timer, nowMs);
   if (countedTimer?.status !== 'running') return [];
@@ -105,7 +106,7 @@ export function listPhaseEnds(timer: TimerModel | undefined, nowMs: number) {
       kind,
       timestampMs: nowMs + sumMs(phases.slice(0, index + 1), 'remainingMs'),
     }))
-    .filter(({ timestampMs }) => timestampMs !== Infinity);
+    .filter(({ kind, timestampMs }) => kind !== 'leadIn' && timestampMs !== Infinity);
 }
 
 /** Returns what a timer that is over adds to the history. */

@@ -233,3 +233,14 @@ test.each([
     expect(app.listAlerts().bells).toEqual(expectedBells);
   },
 );
+
+test('a discarded open-ended meditation rings no end bell', async () => {
+  const app = await launchWithSound();
+  await app.startSession({ ...OPEN_MEDITATION, startBell: 'none' });
+  await app.advanceToSecond(90);
+
+  await app.dispatchAction({ type: 'discard' });
+  await app.advanceToSecond(95);
+
+  expect(app.listAlerts().bells).toEqual([]);
+});
