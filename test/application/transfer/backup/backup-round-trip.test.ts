@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { editSession } from '../../../../src/application/history/session-editing';
 import { getUserData } from '../../../../src/application/transfer/user-data';
+import { normalizeLabel } from '../../../../src/domain/history/labels';
 import { MODES, type Session } from '../../../../src/domain/session/session';
 import { clampSessionTimes } from '../../../../src/domain/validation/incoming-session';
 import { presetArbitrary } from '../../../builders/arbitraries';
@@ -36,6 +37,7 @@ const storedSessionArbitrary = fc
     preClarity: clarityArbitrary,
     postClarity: clarityArbitrary,
     note: fc.oneof(noteArbitrary, fc.constant('unpaired \ud83d')),
+    label: noteArbitrary.map(normalizeLabel),
     device: fc.constantFrom('phone', 'tablet', 'watch'),
     updatedAt: instantArbitrary,
   })
@@ -52,6 +54,7 @@ const storedDataArbitrary: fc.Arbitrary<StoredData> = fc.record({
   settings: fc.record({
     dayStartHour: fc.nat(23),
     bellVolume: fc.nat(100),
+    dailyGoalMin: fc.record({ focus: fc.integer({ min: 1, max: 720 }) }),
     analyticsOn: fc.boolean(),
   }),
 });
