@@ -1,5 +1,5 @@
 import { scheduleBell } from '../../../test/audio/playback';
-import { renderBell } from '../../../test/audio/render';
+import { renderBell, renderPlans } from '../../../test/audio/render';
 import {
   measureClickDb,
   measurePeak,
@@ -7,6 +7,7 @@ import {
   sliceSeconds,
 } from '../../../test/audio/signal-analysis';
 import { createSimulatedContext } from '../../../test/audio/simulated-context';
+import { buildPlan } from '../../../test/audio/simulated-player';
 import { BELLS } from '../../domain/sound/bell';
 
 test.each([
@@ -69,4 +70,15 @@ test.each(BELLS)('the %s disconnects all its nodes when it ends', (bell) => {
   audioContext.advanceTime(45);
 
   expect(audioContext.countLiveNodes()).toBe(0);
+});
+
+test('strikes a ringing bowl again at the level of its first strike', async () => {
+  const bellCues = [{ id: 'end', bell: 'bowl', startMs: 1000, strikeCount: 2 } as const];
+
+  const { left } = await renderPlans([[0, buildPlan({ bellCues })]], 7);
+
+  expect(measureToneDb(sliceSeconds(left, 6.1, 6.9), 1644)).toBeCloseTo(
+    measureToneDb(sliceSeconds(left, 1.1, 1.9), 1644),
+    1,
+  );
 });

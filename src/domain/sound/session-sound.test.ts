@@ -178,9 +178,9 @@ describe('breath tones', () => {
     const { breathToneCues } = planSessionSound(buildActiveSession(preset), WITH_TONES);
 
     expect(breathToneCues.map((cue) => [cue.kind, listTimesMs(cue)])).toEqual([
-      ['inhale', [0, 9000]],
-      ['secondInhale', [2000, 11_000]],
-      ['exhale', [3000, 12_000]],
+      ['inhale', [5000, 14_000]],
+      ['secondInhale', [7000, 16_000]],
+      ['exhale', [8000, 17_000]],
     ]);
   });
 
@@ -190,7 +190,7 @@ describe('breath tones', () => {
 
     const { breathToneCues } = planSessionSound(buildActiveSession(preset), WITH_TONES);
 
-    expect(breathToneCues.flatMap(listTimesMs)).toEqual([0, 2000, 3000, 5000]);
+    expect(breathToneCues.flatMap(listTimesMs)).toEqual([5000, 7000, 8000, 10_000]);
   });
 });
 

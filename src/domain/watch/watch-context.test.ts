@@ -1,4 +1,9 @@
-import { buildBreathePreset, buildUuid } from '../../../test/builders/records';
+import {
+  buildBreathePreset,
+  buildFocusPreset,
+  buildMeditatePreset,
+  buildUuid,
+} from '../../../test/builders/records';
 import contextVectors from '../../../test/vectors/watch-contexts.json';
 import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
 import { DEFAULT_SETTINGS } from '../settings/settings';
@@ -34,6 +39,17 @@ test('builds the context that Swift decodes for a customized phone', () => {
   });
 
   expect(context).toEqual(contextVectors.customized);
+});
+
+test('sends no preset field that a version 1 watch lacks', () => {
+  const presets = [
+    ...BUILT_IN_PRESETS.map((preset) => ({ ...preset, chosenCycles: 4500 })),
+    buildFocusPreset({ isOpenEnded: true }),
+    buildFocusPreset({ waitsBetweenPhases: true }),
+    buildMeditatePreset({ endStrikeCount: 3, timedBells: [{ offsetMin: 1, bell: 'gong' }] }),
+  ];
+
+  expect(buildWatchContext({ ...DEFAULT_INPUTS, presets })).toEqual(contextVectors.newPhone);
 });
 
 test('lists the patterns in the order of the presets', () => {

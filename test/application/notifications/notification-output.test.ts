@@ -92,7 +92,7 @@ test.each([
 ])('posts no notification for %s', async (_description, preset) => {
   const { services } = await launchWithSession(preset);
 
-  expect(listPendingMinutes(services)).toEqual([4]);
+  expect(listPendingMinutes(services)).toEqual([245 / 60]);
 });
 
 test('ends a drift-off meditation with a silent notification', async () => {

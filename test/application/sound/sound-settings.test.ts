@@ -17,7 +17,7 @@ async function launchWithSettings(changes: Partial<Settings>) {
 
 test.each([
   ['focus', { preset: TWO_ROUNDS }, [60, 120, 180]],
-  ['breathwork', { preset: TWO_BOX_BREATHS }, [32]],
+  ['breathwork', { preset: TWO_BOX_BREATHS }, [37]],
   ['the final break', { preset: TWO_ROUNDS, isFinalBreak: true }, [60]],
 ])('with ringsWhenSilenced, locked %s rings its own bells', async (_name, options, bells) => {
   const app = await launchWithSettings({ ringsWhenSilenced: true });
@@ -38,7 +38,7 @@ describe('breath tones', () => {
     await app.device.emitEvent('headphonesDisconnected');
     await app.advanceToSecond(35);
 
-    expect(app.device.listStrikeSeconds()).toEqual([0, 4]);
+    expect(app.device.listStrikeSeconds()).toEqual([5]);
   });
 
   test('return when the user unmutes them', async () => {
@@ -52,15 +52,15 @@ describe('breath tones', () => {
     await flushPromises();
     await app.advanceToSecond(35);
 
-    expect(app.device.listStrikeSeconds()).toEqual([0, 24, 28]);
+    expect(app.device.listStrikeSeconds()).toEqual([25, 29, 33]);
   });
 
   test('play at bell volume 0, without the end bell', async () => {
     const app = await launchWithSettings({ breathTonesOn: true, bellVolume: 0 });
     await app.startSession(TWO_BOX_BREATHS);
 
-    await app.advanceToSecond(35);
+    await app.advanceToSecond(40);
 
-    expect(app.device.listStrikeSeconds()).toEqual([0, 4, 8, 12, 16, 20, 24, 28]);
+    expect(app.device.listStrikeSeconds()).toEqual([5, 9, 13, 17, 21, 25, 29, 33]);
   });
 });

@@ -1,0 +1,8 @@
+import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
+import { describePatternUse } from './pattern-uses';
+
+test('describes exactly the built-in patterns', () => {
+  expect(BUILT_IN_PRESETS.filter(describePatternUse)).toEqual(
+    BUILT_IN_PRESETS.filter(({ mode }) => mode === 'breathe'),
+  );
+});
