@@ -87,12 +87,12 @@ describe('after 12 cycles with late and missing timers', () => {
 });
 
 test.each([
-  ['interval bells', buildMeditatePreset({ durationMin: 4, intervalMin: 1 })],
-  ['breath phases', buildBreathePreset({ durationMin: 4 })],
-])('posts no notification for %s', async (_description, preset) => {
+  ['interval bells', buildMeditatePreset({ durationMin: 4, intervalMin: 1 }), 240],
+  ['the lead-in or breath steps', buildBreathePreset({ durationMin: 4 }), 245],
+])('posts no notification for %s', async (_description, preset, endSec) => {
   const { services } = await launchWithSession(preset);
 
-  expect(listPendingMinutes(services)).toEqual([245 / 60]);
+  expect(listPendingMinutes(services)).toEqual([endSec / 60]);
 });
 
 test('ends a drift-off meditation with a silent notification', async () => {
