@@ -7,4 +7,6 @@ export interface Clock {
   getUtcOffsetMin: (timestampMs: number) => number;
   /** Returns a function that cancels the timer. In a suspended app a timer fires late or never. */
   startTimer: (delayMs: number, onTimeout: () => void) => () => void;
+  /** Long work awaits this between its batches, so that the app can render and take touches. */
+  yieldThread: () => Promise<void>;
 }

@@ -42,6 +42,10 @@ export class FakeClock implements Clock {
     return () => void this.timers.delete(timer);
   }
 
+  yieldThread() {
+    return flushPromises();
+  }
+
   /** Passes time with the app running: each timer fires when it is due. */
   async advanceTime(durationMs: number) {
     const endMs = this.nowMs + durationMs;

@@ -1,5 +1,6 @@
 import { createStore as createTinybaseStore } from 'tinybase/store';
 
+import { scaleProgress, visitItems, type BatchedTask } from '../../primitives/batched-task';
 import { createEmitter, type Unsubscribe } from '../../primitives/observable';
 import type { StoredRow, TableChange } from '../../services/database';
 
@@ -12,6 +13,18 @@ export interface RecordChange<Item> {
   current: Item | undefined;
 }
 
+interface RowWrite {
+  tableName: string;
+  id: string;
+  json: string | undefined;
+}
+
+interface RecordUpdate {
+  tableName: string;
+  id: string;
+  record: unknown;
+}
+
 /** The getters return the same object until the record or the table changes. */
 export interface ReactiveTables {
   getRecord: (tableName: string, id: string) => unknown;
@@ -20,8 +33,8 @@ export interface ReactiveTables {
   loadRows: (tableName: string, rows: (StoredRow & { record: unknown })[]) => void;
   /** Returns the changes that write every row to another database. */
   listPutChanges: () => TableChange[];
-  /** Listeners run once, after the last change. */
-  applyChanges: (changes: TableChange[]) => void;
+  /** The getters change only in the last batch, after which each listener runs once. */
+  applyChanges: (changes: TableChange[]) => BatchedTask<void>;
   subscribe: (listener: () => void) => Unsubscribe;
   subscribeToTable: (tableName: string, listener: () => void) => Unsubscribe;
   subscribeToRecord: (tableName: string, id: string, listener: () => void) => Unsubscribe;
@@ -46,31 +59,59 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
     }
   }
 
-  // A tinybase cell listener could keep the caches, but it doubles the time that a load takes.
-  function writeRow(tableName: string, id: string, json?: string, record?: unknown): void {
-    if (tinybase.getCell(tableName, id, JSON_CELL_ID) === json) return;
-    const parsedTable = parsedTables.get(tableName) ?? new Map<string, unknown>();
-    const previous = parsedTable.get(id);
-    if (json === undefined) {
-      parsedTable.delete(id);
-      tinybase.delRow(tableName, id);
-    } else {
-      parsedTable.set(id, record);
-      tinybase.setCell(tableName, id, JSON_CELL_ID, json);
-    }
-    parsedTables.set(tableName, parsedTable);
-    recordLists.delete(tableName);
-    recordChanges.emit({ tableName, previous, current: parsedTable.get(id) });
+  /** Returns whether the row changed. An undefined `json` deletes it. */
+  function writeCell(tableName: string, id: string, json: string | undefined): boolean {
+    if (tinybase.getCell(tableName, id, JSON_CELL_ID) === json) return false;
+    if (json === undefined) tinybase.delRow(tableName, id);
+    else tinybase.setCell(tableName, id, JSON_CELL_ID, json);
+    return true;
   }
 
-  function applyChange(change: TableChange): void {
-    const { tableName } = change;
-    if (change.type === 'put') {
-      for (const { id, json } of change.rows) writeRow(tableName, id, json, JSON.parse(json));
-    } else {
-      const ids = change.type === 'delete' ? change.ids : tinybase.getRowIds(tableName);
-      for (const id of ids) writeRow(tableName, id);
+  // A tinybase cell listener could keep the caches, but it doubles the time that a load takes.
+  function publishRecord({ tableName, id, record }: RecordUpdate): void {
+    let parsedTable = parsedTables.get(tableName);
+    if (!parsedTable) {
+      parsedTable = new Map();
+      parsedTables.set(tableName, parsedTable);
     }
+    const previous = parsedTable.get(id);
+    if (record === undefined) parsedTable.delete(id);
+    else parsedTable.set(id, record);
+    recordLists.delete(tableName);
+    recordChanges.emit({ tableName, previous, current: record });
+  }
+
+  /** Returns the final content of each changed row, so that a cleared and rewritten one is kept. */
+  function* listRowWrites(changes: TableChange[]): BatchedTask<RowWrite[]> {
+    const tableWrites = new Map<string, Map<string, RowWrite>>();
+    for (const change of changes) {
+      const { tableName } = change;
+      const writes = tableWrites.get(tableName) ?? new Map<string, RowWrite>();
+      tableWrites.set(tableName, writes);
+      if (change.type === 'put') {
+        yield* visitItems(change.rows, ({ id, json }) => writes.set(id, { tableName, id, json }));
+      } else {
+        if (change.type === 'clear') writes.clear();
+        const ids = change.type === 'delete' ? change.ids : tinybase.getRowIds(tableName);
+        yield* visitItems(ids, (id) => writes.set(id, { tableName, id, json: undefined }));
+      }
+    }
+    return [...tableWrites.values()].flatMap((writes) => [...writes.values()]);
+  }
+
+  function* applyChanges(changes: TableChange[]): BatchedTask<void> {
+    const writes = yield* scaleProgress(0, 0.1, listRowWrites(changes));
+    const updates: RecordUpdate[] = [];
+
+    function writeRow({ tableName, id, json }: RowWrite): void {
+      if (!writeCell(tableName, id, json)) return;
+      updates.push({ tableName, id, record: json === undefined ? undefined : JSON.parse(json) });
+    }
+
+    tinybase.startTransaction();
+    yield* scaleProgress(0.1, 1, visitItems(writes, writeRow));
+    updates.forEach(publishRecord);
+    tinybase.finishTransaction();
   }
 
   return {
@@ -84,7 +125,9 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
     },
     loadRows: (tableName, rows) =>
       tinybase.transaction(() => {
-        for (const { id, json, record } of rows) writeRow(tableName, id, json, record);
+        for (const { id, json, record } of rows) {
+          if (writeCell(tableName, id, json)) publishRecord({ tableName, id, record });
+        }
       }),
     listPutChanges: () =>
       Object.entries(tinybase.getTables()).map(([tableName, table]) => ({
@@ -92,7 +135,7 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
         tableName,
         rows: Object.entries(table).map(([id, row]) => ({ id, json: row[JSON_CELL_ID] as string })),
       })),
-    applyChanges: (changes) => tinybase.transaction(() => changes.forEach(applyChange)),
+    applyChanges,
     subscribe: (listener) => {
       const listenerId = tinybase.addTablesListener(() => callListener(listener));
       return () => tinybase.delListener(listenerId);

@@ -1,4 +1,10 @@
 import { getStorageFault } from '../../domain/storage/storage-fault';
+import {
+  mapItems,
+  runSynchronously,
+  type BatchedTask,
+  type StepRunner,
+} from '../../primitives/batched-task';
 import { createLoader, type LoadStatus } from '../../primitives/loader';
 import {
   createObservable,
@@ -7,7 +13,7 @@ import {
   type Unsubscribe,
 } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
-import type { Database, DatabaseFile, TableChange } from '../../services/database';
+import type { Database, DatabaseFile, StoredRow, TableChange } from '../../services/database';
 import { createInvalidRows } from './invalid-rows';
 import { loadTable } from './load-table';
 import { createReactiveTables, type RecordChange } from './reactive-tables';
@@ -31,23 +37,43 @@ export interface Transaction {
   resetValue: (valueName: ValueName) => void;
 }
 
-function buildPutChange(tableName: TableName, records: readonly { id: string }[]): TableChange {
-  const rows = records.map((record) => ({ id: record.id, json: JSON.stringify(record) }));
-  return { type: 'put', tableName, rows };
+/** A put's records become rows only after `collectChanges`, in batches. */
+type PendingChange =
+  TableChange | { type: 'putRecords'; tableName: TableName; records: readonly { id: string }[] };
+
+function serializeRecord(record: { id: string }): StoredRow {
+  return { id: record.id, json: JSON.stringify(record) };
+}
+
+function* serializeChanges(pendingChanges: PendingChange[]): BatchedTask<TableChange[]> {
+  const changes: TableChange[] = [];
+  for (const change of pendingChanges) {
+    if (change.type === 'putRecords') {
+      const rows = yield* mapItems(change.records, serializeRecord);
+      changes.push({ type: 'put', tableName: change.tableName, rows });
+    } else {
+      changes.push(change);
+    }
+  }
+  return changes;
 }
 
 /** Returns a transaction that appends to `changes`. */
-function createTransaction(changes: TableChange[]): Transaction {
+function createTransaction(changes: PendingChange[]): Transaction {
+  function putRecords(tableName: TableName, records: readonly { id: string }[]): void {
+    changes.push({ type: 'putRecords', tableName, records });
+  }
+
   function resetValue(valueName: ValueName): void {
     changes.push({ type: 'delete', tableName: VALUES_TABLE_NAME, ids: [valueName] });
   }
 
   return {
-    putRecords: (tableName, records) => changes.push(buildPutChange(tableName, records)),
+    putRecords,
     deleteRecords: (tableName, ids) => changes.push({ type: 'delete', tableName, ids }),
     resetTable: (tableName) => {
       changes.push({ type: 'clear', tableName });
-      changes.push(buildPutChange(tableName, DEFAULT_RECORDS[tableName]));
+      putRecords(tableName, DEFAULT_RECORDS[tableName]);
     },
     setValue: (valueName, value) => {
       if (value === undefined) return resetValue(valueName);
@@ -84,6 +110,11 @@ export interface Storage {
    * A listener that throws does not make it reject.
    */
   runTransaction: <Result>(collectChanges: (transaction: Transaction) => Result) => Promise<Result>;
+  /** `runTransaction` for thousands of records. The getters still see all of its changes or none. */
+  runBulkTransaction: <Result>(
+    collectChanges: (transaction: Transaction) => BatchedTask<Result>,
+    runStep: StepRunner,
+  ) => Promise<Result>;
   /** Runs a transaction that sets one value. */
   saveValue: <Name extends ValueName>(valueName: Name, value: Values[Name]) => Promise<void>;
   readDatabaseFile: (databaseFile: DatabaseFile) => Promise<Uint8Array>;
@@ -105,7 +136,10 @@ export function createStorage(database: Database, reportError: (error: unknown) 
   const isCorrupt = createObservable(false);
   const runSerially = createTaskQueue();
   const loadContext = { database, enqueueTask, tables, invalidRows };
-  tables.applyChanges(TABLE_NAMES.map((name) => buildPutChange(name, DEFAULT_RECORDS[name])));
+  for (const tableName of TABLE_NAMES) {
+    const rows = DEFAULT_RECORDS[tableName].map(serializeRecord);
+    runSynchronously(tables.applyChanges([{ type: 'put', tableName, rows }]));
+  }
 
   /** Every database operation runs through this, so that any of them can detect corruption. */
   async function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -140,14 +174,33 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     if (!isLoaded(tableName)) throw new Error(`table "${tableName}" was read before it loaded`);
   }
 
+  async function commitChanges(
+    pendingChanges: PendingChange[],
+    runStep: StepRunner,
+  ): Promise<void> {
+    if (pendingChanges.length === 0) return;
+    const changes = await runStep(0.2, 0.5, serializeChanges(pendingChanges));
+    await database.writeChanges(changes);
+    await runStep(0.6, 1, tables.applyChanges(changes));
+    invalidRows.removeChangedRows(changes);
+  }
+
   const runTransaction: Storage['runTransaction'] = async (collectChanges) => {
     await launchLoader.load();
     return enqueueTask(async () => {
-      const changes: TableChange[] = [];
-      const result = collectChanges(createTransaction(changes));
-      if (changes.length > 0) await database.writeChanges(changes);
-      tables.applyChanges(changes);
-      invalidRows.removeChangedRows(changes);
+      const pendingChanges: PendingChange[] = [];
+      const result = collectChanges(createTransaction(pendingChanges));
+      await commitChanges(pendingChanges, async (_start, _end, task) => runSynchronously(task));
+      return result;
+    });
+  };
+
+  const runBulkTransaction: Storage['runBulkTransaction'] = async (collectChanges, runStep) => {
+    await launchLoader.load();
+    return enqueueTask(async () => {
+      const pendingChanges: PendingChange[] = [];
+      const result = await runStep(0, 0.2, collectChanges(createTransaction(pendingChanges)));
+      await commitChanges(pendingChanges, runStep);
       return result;
     });
   };
@@ -174,6 +227,7 @@ export function createStorage(database: Database, reportError: (error: unknown) 
       return storedValue ?? DEFAULT_VALUES[valueName];
     },
     runTransaction,
+    runBulkTransaction,
     saveValue: (valueName, value) => runTransaction(({ setValue }) => setValue(valueName, value)),
     readDatabaseFile: (databaseFile) => enqueueTask(() => databaseFile.readBytes()),
     rebuildDatabase: async (databaseFile) => {

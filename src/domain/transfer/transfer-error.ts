@@ -10,6 +10,8 @@ type TransferErrorCode =
   | 'malformed-quotes'
   | 'ambiguous-date-order'
   | 'ambiguous-year'
+  | 'ambiguous-length-unit'
+  | 'incomplete-mapping'
   | 'mixed-date-order'
   | 'too-many-sessions'
   | 'not-a-backup'

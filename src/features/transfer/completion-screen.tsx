@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -9,13 +9,20 @@ interface CompletionScreenProps {
   title: string;
   heading: string;
   message: string;
+  children?: ReactNode;
 }
 
-export function CompletionScreen({ title, heading, message }: CompletionScreenProps): ReactElement {
+export function CompletionScreen({
+  title,
+  heading,
+  message,
+  children,
+}: CompletionScreenProps): ReactElement {
   useAnnouncement(heading);
   return (
     <StackScreen title={title} footer={<Button label="Done" onPress={goBack} />}>
       <EmptyState icon="check" title={heading} message={message} />
+      {children}
     </StackScreen>
   );
 }

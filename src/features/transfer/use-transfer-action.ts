@@ -8,8 +8,8 @@ interface TransferAction {
   /** It never rejects. */
   runAction: (task: () => Promise<unknown>) => Promise<void>;
   isBusy: boolean;
-  /** Sets `progressFraction` until the task ends, and lets the screen render it. */
-  showProgress: (fraction: number) => Promise<void>;
+  /** Sets `progressFraction` until the task ends. */
+  showProgress: (fraction: number) => void;
   progressFraction: number | undefined;
   errorMessage: string | undefined;
   clearError: () => void;
@@ -24,11 +24,6 @@ export function useTransferAction(source: string, failureMessage: string): Trans
 
   function waitForRender(): Promise<void> {
     return new Promise((resolve) => clock.startTimer(0, resolve));
-  }
-
-  function showProgress(fraction: number): Promise<void> {
-    setProgressFraction(fraction);
-    return waitForRender();
   }
 
   function clearError(): void {
@@ -54,7 +49,7 @@ export function useTransferAction(source: string, failureMessage: string): Trans
   return {
     runAction,
     isBusy: action.isBusy,
-    showProgress,
+    showProgress: setProgressFraction,
     progressFraction,
     errorMessage: transferErrorMessage ?? action.errorMessage,
     clearError,

@@ -6,6 +6,8 @@ import type { Clock } from '../../services/clock';
 // formatter, and each new instance has the system's current zone.
 
 const ZONE_CHECK_INTERVAL_MS = SECOND_MS;
+// A timer waits for the next frame, so a yield after every short batch would mostly be idle time.
+const YIELD_INTERVAL_MS = 40;
 const MINUTES_PER_DAY = 24 * 60;
 // The day, hour and minute of "6/15/2026, 21:05".
 const LOCAL_TIME_PATTERN = /\/(\d+)\/\d+\D+(\d+):(\d+)/;
@@ -75,6 +77,7 @@ export function createSystemClock(
 ): Clock {
   let zone: { name: string; getUtcOffsetMin: GetUtcOffsetMin } | undefined;
   let zoneCheckedAtMs = 0;
+  let resumedAtMs = 0;
 
   function getUtcOffsetMin(timestampMs: number): number {
     // The monotonic clock would miss a flight during which the phone slept.
@@ -90,6 +93,12 @@ export function createSystemClock(
     return zone.getUtcOffsetMin(timestampMs);
   }
 
+  async function yieldThread(): Promise<void> {
+    if (performance.now() - resumedAtMs < YIELD_INTERVAL_MS) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    resumedAtMs = performance.now();
+  }
+
   return {
     getNowMs: () => Date.now(),
     getMonotonicMs: () => performance.now(),
@@ -98,5 +107,6 @@ export function createSystemClock(
       const timerId = setTimeout(onTimeout, delayMs);
       return () => clearTimeout(timerId);
     },
+    yieldThread,
   };
 }

@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { FOREST_HEADER, GOODTIME_HEADER } from '../../builders/transfer';
 import type { FakeServices } from '../../harness/fake-services';
 import { createSeededServices, type StoredData } from '../../harness/launch-with-data';
-import { renderApp } from '../../harness/render-app';
+import { advanceTime, renderApp, runAndFlush } from '../../harness/render-app';
 import { pressAndWait } from './press-and-wait';
 
 let services: FakeServices;
@@ -16,6 +16,11 @@ async function openScreen(url: string, data?: StoredData) {
 async function chooseCsvFile(...lines: string[]) {
   services.files.setTextToPick(lines.join('\n'));
   await pressAndWait(services, 'Choose a CSV file');
+}
+
+async function pickOption(name: string) {
+  await runAndFlush(() => fireEvent.press(screen.getByRole('radio', { name })));
+  await advanceTime(services, 0);
 }
 
 const ROWS = [
@@ -64,6 +69,39 @@ test('says that a format is unknown', async () => {
   await chooseCsvFile('date,steps');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/unknown format/);
+});
+
+test('asks for a unit that nothing settles, then imports with it', async () => {
+  const { storage } = await openScreen('/import');
+  await chooseCsvFile('day,length', '2025-04-20,90');
+
+  await pressAndWait(services, 'Minutes');
+  await pressAndWait(services, 'Import 1 session');
+
+  expect(storage.getRecords('sessions')).toMatchObject([{ actualSec: 5400 }]);
+});
+
+test('imports with the column and the mode that the user picks', async () => {
+  const { storage } = await openScreen('/import');
+  await chooseCsvFile('day,sat', '2025-04-20,0:20:00');
+
+  await pickOption('Meditate');
+  await pressAndWait(services, 'Columns');
+  await pressAndWait(services, 'Length');
+  await pickOption('sat');
+  await pressAndWait(services, 'Done');
+  await pressAndWait(services, 'Import 1 session');
+
+  expect(storage.getRecords('sessions')).toMatchObject([{ mode: 'meditate', actualSec: 1200 }]);
+});
+
+test('announces the badges that an import earns', async () => {
+  await openScreen('/import');
+  await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
+
+  await pressAndWait(services, 'Import 2 sessions');
+
+  expect(screen.getByText(/new badge/i)).toBeOnTheScreen();
 });
 
 const FOREST_CSV = [

@@ -1,13 +1,13 @@
 import type { Session } from '../../../domain/session/session';
 import { isBackupFile } from '../../../domain/transfer/backup/backup-file';
 import {
-  createDuplicateIndex,
-  deriveSessionId,
-  type ImportedSession,
+  getSessionIdentity,
+  indexStoredSessions,
 } from '../../../domain/transfer/import/imported-session';
-import type { DateOrder } from '../../../domain/transfer/import/parse-date-time';
+import { readCsvTable, type CsvTable } from '../../../domain/transfer/import/read-csv-table';
 import {
-  createSessionParser,
+  parseSessions,
+  type ImportChoices,
   type ParsedCsv,
 } from '../../../domain/transfer/import/session-parser';
 import {
@@ -15,26 +15,24 @@ import {
   MAX_CSV_BYTE_COUNT,
   TransferError,
 } from '../../../domain/transfer/transfer-error';
+import { decodeUtf8 } from '../../../domain/transfer/utf-8';
+import { filterItems, scaleProgress, type BatchedTask } from '../../../primitives/batched-task';
 import type { Core } from '../../core';
+import type { Transaction } from '../../storage/storage';
 import { pickFile } from '../files';
+import { createStepRunner, type ProgressListener } from '../progress';
 
-const BATCH_ROW_COUNT = 1000;
-
-export interface CsvFile {
+interface CsvFile {
   name: string;
   text: string;
 }
 
-export interface ImportPreview extends ParsedCsv {
-  sessions: Session[];
+interface PreviewOptions extends ImportChoices {
+  onProgress?: ProgressListener;
 }
 
-interface PreviewOptions {
-  /** The user's response to an `ambiguous-date-order` error. */
-  dateOrder?: DateOrder;
-  /** Awaited between two batches of rows, with the parsed fraction from 0 to 1. */
-  onProgress?: (fraction: number) => Promise<void>;
-}
+// The share of a preview's time that `loadCsvTable` takes.
+const TABLE_FRACTION = 0.3;
 
 /** Resolves with undefined when the user closes the picker. */
 export async function pickCsvFile(core: Core): Promise<CsvFile | undefined> {
@@ -47,7 +45,7 @@ export async function pickCsvFile(core: Core): Promise<CsvFile | undefined> {
     );
   }
   try {
-    return { name: file.name, text: new TextDecoder('utf-8', { fatal: true }).decode(file.bytes) };
+    return { name: file.name, text: await createStepRunner(core)(0, 1, decodeUtf8(file.bytes)) };
   } catch {
     throw new TransferError(
       'not-utf-8',
@@ -56,45 +54,61 @@ export async function pickCsvFile(core: Core): Promise<CsvFile | undefined> {
   }
 }
 
-function buildStoredSession(session: ImportedSession): Session {
-  // An imported session counts as never edited, so a merge replaces it with an edited copy.
-  return { ...session, id: session.id ?? deriveSessionId(session), updatedAt: session.endedAt };
+export function loadCsvTable(
+  core: Core,
+  csvText: string,
+  onProgress?: ProgressListener,
+): Promise<CsvTable> {
+  return createStepRunner(core, onProgress)(0, TABLE_FRACTION, readCsvTable(csvText));
 }
 
-/** Returns what an import would add and skip. It writes nothing. */
-export async function previewImport(
-  { storage, services }: Core,
-  csvText: string,
-  { dateOrder, onProgress }: PreviewOptions = {},
-): Promise<ImportPreview> {
+/** Previews a loaded file, so that a change of the user's choices does not split it again. */
+export async function previewTable(
+  core: Core,
+  table: CsvTable,
+  { onProgress, ...choices }: PreviewOptions,
+): Promise<ParsedCsv> {
+  const { storage, services } = core;
   await storage.loadHistory();
   const storedSessions = storage.getRecords('sessions');
-  const { rows, parseRow, result } = createSessionParser(csvText, {
-    dateOrder,
+  const task = parseSessions(table, {
+    ...choices,
     storedSessions,
     nowMs: services.clock.getNowMs(),
     getUtcOffsetMin: (timestampMs) => services.clock.getUtcOffsetMin(timestampMs),
   });
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += BATCH_ROW_COUNT) {
-    if (rowIndex > 0) await onProgress?.(rowIndex / rows.length);
-    rows.slice(rowIndex, rowIndex + BATCH_ROW_COUNT).forEach(parseRow);
-  }
-  assertSessionCountLimit(storedSessions.length, result.sessions.length);
-  return { ...result, sessions: result.sessions.map(buildStoredSession) };
+  const preview = await createStepRunner(core, onProgress)(TABLE_FRACTION, 1, task);
+  assertSessionCountLimit(storedSessions.length, preview.sessions.length);
+  return preview;
 }
 
-/** Stores the previewed sessions that are still new, and resolves with their count. */
+/** Returns what an import would add and skip. It writes nothing. */
+export async function previewImport(
+  core: Core,
+  csvText: string,
+  options: PreviewOptions = {},
+): Promise<ParsedCsv> {
+  return previewTable(core, await loadCsvTable(core, csvText, options.onProgress), options);
+}
+
+/** Stores the previewed sessions that are still new, all or none, and resolves with their count. */
 export async function importSessions(
-  { storage }: Core,
+  core: Core,
   sessions: readonly Session[],
+  onProgress?: ProgressListener,
 ): Promise<number> {
-  await storage.loadHistory();
-  return storage.runTransaction((transaction) => {
+  const { storage } = core;
+
+  function* collectChanges(transaction: Transaction): BatchedTask<number> {
     const storedSessions = storage.getRecords('sessions');
-    const { hasDuplicate } = createDuplicateIndex(storedSessions);
-    const newSessions = sessions.filter((session) => !hasDuplicate(session));
+    const { hasDuplicate } = yield* scaleProgress(0, 0.5, indexStoredSessions(storedSessions));
+    const isNew = (session: Session): boolean => !hasDuplicate(getSessionIdentity(session));
+    const newSessions = yield* scaleProgress(0.5, 1, filterItems(sessions, isNew));
     assertSessionCountLimit(storedSessions.length, newSessions.length);
     transaction.putRecords('sessions', newSessions);
     return newSessions.length;
-  });
+  }
+
+  await storage.loadHistory();
+  return storage.runBulkTransaction(collectChanges, createStepRunner(core, onProgress));
 }

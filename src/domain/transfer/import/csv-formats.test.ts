@@ -24,6 +24,7 @@ describe('Insight Timer', () => {
 
     expect(sessions).toEqual([
       {
+        id: '01ad6519-0000-8000-8000-000000000e8b',
         mode: 'meditate',
         startedAt: '2023-07-04T09:45:09.000Z',
         endedAt: '2023-07-04T10:47:12.000Z',
@@ -32,6 +33,7 @@ describe('Insight Timer', () => {
         status: 'completed',
         note: '',
         device: 'phone',
+        updatedAt: '2023-07-04T10:47:12.000Z',
       },
     ]);
   });
@@ -74,13 +76,13 @@ describe('Forest', () => {
   });
 
   test.each([
-    ['Piano,"Scales, étude"', 'Piano: Scales, étude'],
-    ['Piano,', 'Piano'],
-    [',Scales', 'Scales'],
-    ['Unset,Scales', 'Scales'],
-  ])('joins the tag and note %s', (cells, note) => {
+    ['Piano,"Scales, étude"', 'Piano', 'Scales, étude'],
+    ['Piano,', 'Piano', ''],
+    [',Scales', undefined, 'Scales'],
+    ['Unset,Scales', undefined, 'Scales'],
+  ])('reads the tag and note %s', (cells, label, note) => {
     expect(parseCsvLines(FOREST_HEADER, `${TIMES},${cells},Cedar,True`).sessions).toMatchObject([
-      { note },
+      { label, note },
     ]);
   });
 });
@@ -98,7 +100,8 @@ describe('Goodtime', () => {
         startedAt: '2025-01-10T04:30:00.000Z',
         utcOffsetMin: -300,
         actualSec: 2400,
-        note: 'Essay: Draft',
+        label: 'Essay',
+        note: 'Draft',
       },
     ]);
   });
@@ -110,7 +113,7 @@ describe('Goodtime', () => {
     );
 
     expect(sessions).toMatchObject([
-      { startedAt: '2021-01-10T14:00:00.000Z', actualSec: 1500, note: 'Essay' },
+      { startedAt: '2021-01-10T14:00:00.000Z', actualSec: 1500, label: 'Essay' },
     ]);
   });
 

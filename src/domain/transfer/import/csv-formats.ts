@@ -1,11 +1,10 @@
 import { normalizeLabel } from '../../history/labels';
-import { CLARITY_RANGE, MODES, sessionSchema } from '../../session/session';
-import { DAY_MS, SECOND_MS } from '../../time/units';
+import { CLARITY_RANGE, MODES, sessionSchema, type Session } from '../../session/session';
+import { SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 import { idSchema } from '../../validation/field-schemas';
 import type { CsvColumnName } from '../export/format-session-csv';
 import { unescapeFormula } from '../formula-escape';
-import type { ImportedSession } from './imported-session';
 import {
   normalizeKeyword,
   parseBoolean,
@@ -13,26 +12,27 @@ import {
   parseKeyword,
   parseNumber,
 } from './parse-cell';
+import { MAX_PLAUSIBLE_SEC } from './parse-length';
 import { quoteGoodtimeFields } from './quote-goodtime-fields';
 import { RowError, type RowReader } from './row-reader';
 
-/** A longer row of another app is a forgotten timer. */
-const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;
 const STATUSES = sessionSchema.shape.status.options;
 const CLARITY_EXPECTATION = `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`;
 const FOREST_EMPTY_TAG = /^Unset$/;
 
 /** What a format reads from one row. */
 export interface SessionFields extends Omit<
-  ImportedSession,
-  'startedAt' | 'endedAt' | 'utcOffsetMin' | 'device'
+  Session,
+  'id' | 'startedAt' | 'endedAt' | 'utcOffsetMin' | 'device' | 'updatedAt'
 > {
+  /** Only this app's own CSV has ids. */
+  id?: string;
   start: ZonedTime;
   /** Undefined when the session ended `actualSec` after its start. */
   endedAtMs?: number;
 }
 
-function assertPlausibleDuration(actualSec: number): void {
+export function assertPlausibleDuration(actualSec: number): void {
   if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
 }
 
@@ -73,20 +73,20 @@ function readOwnRow(row: RowReader): OwnRowFields {
 
 export interface CsvFormat {
   appName: string;
-  /** A header that holds all of these columns has this format. */
-  requiredColumns: string[];
   dateColumns: string[];
   /** Matches the app's own date format, when that format has the month first. */
   monthFirstPattern?: RegExp;
-  /** Turns the text below the header into valid CSV, for an app that does not write it so. */
-  repairBody?: (headerText: string, bodyText: string) => string;
   /** Throws a `RowError` to skip the row. */
   readRow: (row: RowReader) => SessionFields;
 }
 
-/** Returns "Thesis: Chapter 2", or the one part that is not empty. */
-function joinNote(label: string, note: string): string {
-  return [label.trim(), note.trim()].filter((part) => part !== '').join(': ');
+export interface KnownFormat extends CsvFormat {
+  /** A header that holds all of these columns has this format. */
+  requiredColumns: string[];
+  /** The other columns that the app always writes. */
+  optionalColumns: string[];
+  /** Turns the text below the header into valid CSV, for an app that does not write it so. */
+  repairBody?: (headerText: string, bodyText: string) => string;
 }
 
 function readInsightTimerRow(row: RowReader): SessionFields {
@@ -118,7 +118,8 @@ function readForestRow(row: RowReader): SessionFields {
     endedAtMs,
     actualSec,
     status: row.readValue('Is Success', parseBoolean, 'true or false') ? 'completed' : 'abandoned',
-    note: joinNote(row.getText('Tag').replace(FOREST_EMPTY_TAG, ''), row.getText('Note')),
+    label: normalizeLabel(row.getText('Tag').replace(FOREST_EMPTY_TAG, '')),
+    note: row.getText('Note').trim(),
   };
 }
 
@@ -130,7 +131,8 @@ function readGoodtimeSession(row: RowReader, endColumnName: string): SessionFiel
     start: row.readTimeBefore(endColumnName, actualSec * SECOND_MS),
     actualSec,
     status: 'completed',
-    note: joinNote(row.getText('label'), row.getText('notes')),
+    label: normalizeLabel(row.getText('label')),
+    note: row.getText('notes').trim(),
   };
 }
 
@@ -139,16 +141,18 @@ function readGoodtimeRow(row: RowReader): SessionFields {
   return readGoodtimeSession(row, 'end');
 }
 
-export const CSV_FORMATS: CsvFormat[] = [
+export const KNOWN_FORMATS: KnownFormat[] = [
   {
     appName: 'Focus Timer',
     requiredColumns: ['mode', 'startedAt', 'actualSec', 'status'],
+    optionalColumns: ['id', 'endedAt', 'preClarity', 'postClarity', 'note'],
     dateColumns: ['startedAt', 'endedAt'],
     readRow: readOwnRow,
   },
   {
     appName: 'Insight Timer',
     requiredColumns: ['Started At', 'Duration', 'Activity'],
+    optionalColumns: ['Preset'],
     dateColumns: ['Started At'],
     monthFirstPattern: /^\d\d\/\d\d\/\d{4} \d\d:\d\d:\d\d$/,
     readRow: readInsightTimerRow,
@@ -156,12 +160,14 @@ export const CSV_FORMATS: CsvFormat[] = [
   {
     appName: 'Forest',
     requiredColumns: ['Start Time', 'End Time', 'Is Success'],
+    optionalColumns: ['Tag', 'Note', 'Tree Type'],
     dateColumns: ['Start Time', 'End Time'],
     readRow: readForestRow,
   },
   {
     appName: 'Goodtime',
     requiredColumns: ['end', 'duration', 'is_break'],
+    optionalColumns: ['interruptions', 'label', 'notes', 'is_archived'],
     dateColumns: ['end'],
     repairBody: quoteGoodtimeFields,
     readRow: readGoodtimeRow,
@@ -169,6 +175,7 @@ export const CSV_FORMATS: CsvFormat[] = [
   {
     appName: 'Goodtime',
     requiredColumns: ['time-of-completion', 'duration'],
+    optionalColumns: ['label'],
     dateColumns: ['time-of-completion'],
     // Older versions export neither breaks nor notes.
     readRow: (row) => readGoodtimeSession(row, 'time-of-completion'),

@@ -1,15 +1,20 @@
+import { visitItems, type BatchedTask } from '../../../primitives/batched-task';
 import { TransferError } from '../transfer-error';
-import { parseDateTime, type DateOrder } from './parse-date-time';
+import type { CsvFormat } from './csv-formats';
+import type { DateOrder } from './parse-date-time';
+import { parseLogTime } from './parse-log-time';
+import type { CsvTable } from './read-csv-table';
 
 interface DateCell {
   line: number;
   text: string;
 }
 
-const YEAR_FIRST_DATE = /^\d{4}/;
+// Neither a date that starts with its year nor a time of day has an order to detect.
+const ORDERLESS_TEXT = /^(?:\d{4}|[\d:]*$)/;
 // No locale writes the month first with dots.
 const DOTTED_DATE = /^\d+\./;
-const SHORT_DATE = /^(\d\d?)\D+\d\d?\D+(\d\d?)\D/;
+const SHORT_DATE = /^(\d\d?)[^\d:]+\d\d?\D+(\d\d?)(?!\d)/;
 
 function describeCell({ line, text }: DateCell): string {
   return `“${text}” on line ${line}`;
@@ -32,22 +37,33 @@ function assertYearIsLast(cells: DateCell[]): void {
  * `monthFirstPattern` matches the dates of an app that writes the month first, until a spreadsheet
  * rewrites them.
  */
-export function detectDateOrder(cells: DateCell[], monthFirstPattern?: RegExp): DateOrder {
+export function* detectDateOrder(
+  { rows, getCell }: CsvTable,
+  { dateColumns, monthFirstPattern }: CsvFormat,
+): BatchedTask<DateOrder> {
+  const cells: DateCell[] = [];
   let dayFirstCell: DateCell | undefined;
   let monthFirstCell: DateCell | undefined;
   const ambiguousCells: DateCell[] = [];
 
-  for (const cell of cells) {
-    if (YEAR_FIRST_DATE.test(cell.text)) continue;
-    if (dayFirstCell && parseDateTime(cell.text, 'day-first')) continue;
-    if (monthFirstCell && parseDateTime(cell.text, 'month-first')) continue;
-    const dayFirstMs = parseDateTime(cell.text, 'day-first')?.localMs;
-    const monthFirstMs = parseDateTime(cell.text, 'month-first')?.localMs;
-    if (dayFirstMs === monthFirstMs) continue;
+  function classifyCell(cell: DateCell): void {
+    if (ORDERLESS_TEXT.test(cell.text)) return;
+    cells.push(cell);
+    if (dayFirstCell && parseLogTime(cell.text, 'day-first')) return;
+    if (monthFirstCell && parseLogTime(cell.text, 'month-first')) return;
+    const dayFirstMs = parseLogTime(cell.text, 'day-first')?.localMs;
+    const monthFirstMs = parseLogTime(cell.text, 'month-first')?.localMs;
+    if (dayFirstMs === monthFirstMs) return;
     if (monthFirstMs === undefined) dayFirstCell ??= cell;
     else if (dayFirstMs === undefined) monthFirstCell ??= cell;
     else ambiguousCells.push(cell);
   }
+
+  yield* visitItems(rows, (row) =>
+    dateColumns.forEach((name) =>
+      classifyCell({ line: row.line, text: getCell(row, name).trim() }),
+    ),
+  );
 
   if (dayFirstCell && monthFirstCell) {
     throw new TransferError(

@@ -1,13 +1,22 @@
-import type { Session } from '../../session/session';
+import { visitItems, type BatchedTask } from '../../../primitives/batched-task';
+import type { Mode, Session } from '../../session/session';
 import { MINUTE_MS } from '../../time/units';
-
-/** A session as a file states it. Only this app's own CSV has ids. */
-export type ImportedSession = Omit<Session, 'id' | 'updatedAt'> & { id?: string };
+import type { ZonedTime } from '../../time/utc-offset';
 
 const DERIVED_ID_INFIX = '-0000-8000-8000-';
+// More than the minutes from 1900 to 2199, so that a minute and a length fit in one number.
+const MINUTE_KEY_RANGE = 2 ** 28;
 
-function getUtcMinute({ startedAt }: ImportedSession): number {
-  return Math.floor(Date.parse(startedAt) / MINUTE_MS);
+/** What decides whether two sessions are duplicates. */
+export interface SessionIdentity {
+  id: string;
+  mode: Mode;
+  start: ZonedTime;
+  actualSec: number;
+}
+
+function getUtcMinute({ timestampMs }: ZonedTime): number {
+  return Math.floor(timestampMs / MINUTE_MS);
 }
 
 /**
@@ -15,62 +24,91 @@ function getUtcMinute({ startedAt }: ImportedSession): number {
  * spreadsheet nor a new time zone changes. A row therefore gets the same id on every phone, and
  * merging their backups does not repeat it.
  */
-export function deriveSessionId(session: ImportedSession): string {
-  const localMinute = getUtcMinute(session) + session.utcOffsetMin;
+export function deriveSessionId(start: ZonedTime, actualSec: number): string {
+  const localMinute = getUtcMinute(start) + start.utcOffsetMin;
   // The unsigned shift keeps a minute before 1970 within eight digits.
   const minuteDigits = (localMinute >>> 0).toString(16).padStart(8, '0');
-  return minuteDigits + DERIVED_ID_INFIX + session.actualSec.toString(16).padStart(12, '0');
+  return minuteDigits + DERIVED_ID_INFIX + actualSec.toString(16).padStart(12, '0');
 }
 
-/** True for a session that this app timed, or that the user added in it. */
-function isOwnSession({ id }: ImportedSession): boolean {
-  return id !== undefined && !id.includes(DERIVED_ID_INFIX);
+export function getSessionIdentity(session: Session): SessionIdentity {
+  const { id, mode, startedAt, utcOffsetMin, actualSec } = session;
+  const start = { timestampMs: Date.parse(startedAt), utcOffsetMin };
+  // Import lowercases a row's id, and a restored id can be in uppercase.
+  return { id: id.toLowerCase(), mode, start, actualSec };
 }
 
-/** Two sessions with the same start minute and `actualSec` share a key. */
-function getTimeKeys(session: ImportedSession): string[] {
-  // Goodtime writes every row in the zone of the day of the export, so travel changes local times.
-  return [deriveSessionId(session), `${getUtcMinute(session)} ${session.actualSec}`];
+/** False for a session that this app timed, or that the user added in it. */
+function isForeign({ id }: SessionIdentity): boolean {
+  return id.includes(DERIVED_ID_INFIX);
+}
+
+function getUtcKey({ start, actualSec }: SessionIdentity): number {
+  return actualSec * MINUTE_KEY_RANGE + getUtcMinute(start);
+}
+
+/** Whether two sessions with the same start minute and `actualSec` are duplicates. */
+function areSourcesDuplicates(left: SessionIdentity, right: SessionIdentity): boolean {
+  if (isForeign(left) === isForeign(right)) return isForeign(left);
+  return left.mode === right.mode;
+}
+
+type SessionsByTime = Map<number, SessionIdentity[]>;
+
+/** Keeps one session of each source and mode, so that a file of equal rows stays fast. */
+function addByTime(sessionsByTime: SessionsByTime, key: number, session: SessionIdentity): void {
+  const sessions = sessionsByTime.get(key);
+  if (!sessions) return void sessionsByTime.set(key, [session]);
+  const hasEquivalent = sessions.some(
+    (other) => other.mode === session.mode && isForeign(other) === isForeign(session),
+  );
+  if (!hasEquivalent) sessions.push(session);
+}
+
+function hasByTime(sessionsByTime: SessionsByTime, key: number, session: SessionIdentity): boolean {
+  return sessionsByTime.get(key)?.some((other) => areSourcesDuplicates(session, other)) ?? false;
 }
 
 interface DuplicateIndex {
-  addSession: (session: ImportedSession) => void;
+  addSession: (session: SessionIdentity) => void;
   hasId: (id: string) => boolean;
-  hasDuplicate: (session: ImportedSession) => boolean;
+  hasDuplicate: (session: SessionIdentity) => boolean;
 }
 
 /**
  * Equal ids always make two sessions duplicates. Equal times do so for two sessions of other apps,
  * and for an own session and another app's if they have the same mode.
  */
-export function createDuplicateIndex(sessions: readonly ImportedSession[]): DuplicateIndex {
+export function createDuplicateIndex(): DuplicateIndex {
   const ids = new Set<string>();
-  const foreignTimeKeys = new Set<string>();
-  const foreignModeKeys = new Set<string>();
-  const ownModeKeys = new Set<string>();
+  const byLocalTime: SessionsByTime = new Map();
+  // Goodtime writes every row in the zone of the day of the export, so travel changes local times.
+  const byUtcTime: SessionsByTime = new Map();
+  return {
+    addSession: (session) => {
+      const utcKey = getUtcKey(session);
+      ids.add(session.id);
+      addByTime(byUtcTime, utcKey, session);
+      addByTime(byLocalTime, utcKey + session.start.utcOffsetMin, session);
+    },
+    hasId: (id) => ids.has(id),
+    hasDuplicate: (session) => {
+      const utcKey = getUtcKey(session);
+      return (
+        ids.has(session.id) ||
+        hasByTime(byUtcTime, utcKey, session) ||
+        hasByTime(byLocalTime, utcKey + session.start.utcOffsetMin, session)
+      );
+    },
+  };
+}
 
-  function addSession(session: ImportedSession): void {
-    const isOwn = isOwnSession(session);
-    // Import lowercases a row's id, and a restored id can be in uppercase.
-    ids.add(session.id?.toLowerCase() ?? deriveSessionId(session));
-    for (const timeKey of getTimeKeys(session)) {
-      (isOwn ? ownModeKeys : foreignModeKeys).add(`${session.mode} ${timeKey}`);
-      if (!isOwn) foreignTimeKeys.add(timeKey);
-    }
-  }
-
-  function hasDuplicate(session: ImportedSession): boolean {
-    if (ids.has(session.id ?? deriveSessionId(session))) return true;
-    return getTimeKeys(session).some((timeKey) => {
-      const modeKey = `${session.mode} ${timeKey}`;
-      if (isOwnSession(session)) return foreignModeKeys.has(modeKey);
-      return foreignTimeKeys.has(timeKey) || ownModeKeys.has(modeKey);
-    });
-  }
-
-  for (const session of sessions) {
-    addSession(session);
-    if (session.original) addSession({ ...session, ...session.original });
-  }
-  return { addSession, hasId: (id) => ids.has(id), hasDuplicate };
+/** A corrected session also duplicates the row that it was before the correction. */
+export function* indexStoredSessions(sessions: readonly Session[]): BatchedTask<DuplicateIndex> {
+  const index = createDuplicateIndex();
+  yield* visitItems(sessions, (session) => {
+    index.addSession(getSessionIdentity(session));
+    if (session.original) index.addSession(getSessionIdentity({ ...session, ...session.original }));
+  });
+  return index;
 }

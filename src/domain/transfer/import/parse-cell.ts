@@ -29,6 +29,18 @@ export function normalizeKeyword(text: string): string {
   return LOWERCASE_WORD.test(text) ? text : normalizeCell(text).replace(/[\s_.-]/g, '');
 }
 
+/** Returns "start time" for "startTime", "START_TIME" and "starttime", and "duree" for "Durée". */
+export function splitHeaderWords(name: string): string {
+  return name
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\b(start|begin|end|stop|finish)(?=date|time)/, '$1 ')
+    .replace(/[^a-z]+/g, ' ')
+    .trim();
+}
+
 export function parseKeyword<Keyword extends string>(
   text: string,
   keywords: readonly Keyword[],
@@ -43,7 +55,11 @@ export function parseBoolean(text: string): boolean | undefined {
   return FALSE_KEYWORD.test(keyword) ? false : undefined;
 }
 
-/** Every imported number is whole and not negative, so "1.500" and "1,500" are both 1500. */
+export function parseDecimal(text: string): number {
+  return Number(text.replace(',', '.'));
+}
+
+/** For a number that is usually whole and never negative: "1.500" and "1,500" are both 1500. */
 export function parseNumber(text: string): number | undefined {
   if (DIGITS.test(text)) return Number(text);
   const cell = normalizeCell(text);

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/units';
 import { MAX_YEAR, MIN_YEAR } from '../../validation/incoming-session';
-import { convertTo24Hour, normalizeCell } from './parse-cell';
+import { convertTo24Hour, normalizeCell, parseDecimal } from './parse-cell';
 
 export type DateOrder = 'day-first' | 'month-first';
 
@@ -22,7 +22,7 @@ const CLOCK = /(?<!\d)(\d{1,2}):([0-5]?\d)(?::([0-5]?\d(?:[.,]\d+)?))?(?!\d)/;
 const MERIDIEM = /(?: ?([ap])\.? ?m\b\.?)?/;
 const ZONE_NAME = /(?: ?(z|utc|msk|wib|wita|[a-z]{2,4}t)\b)?/;
 const OFFSET = /(?: ?([+-])(1[0-7]|0?\d)(?::?([0-5]\d))?(?!\d))?/;
-const TIME = new RegExp(CLOCK.source + MERIDIEM.source + ZONE_NAME.source + OFFSET.source);
+export const TIME = new RegExp(CLOCK.source + MERIDIEM.source + ZONE_NAME.source + OFFSET.source);
 const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)T/;
 const ISO_DATE_TIME = new RegExp(`${ISO_DATE.source}${TIME.source}$`);
 
@@ -54,7 +54,7 @@ function parseTokens(yearToken: string, monthToken: string, dayToken: string): n
  * Returns midnight UTC of a lowercase date without a time. `dateOrder` applies only when the date
  * neither starts with its year nor names its month.
  */
-function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
+export function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
   const tokens = (text.match(TOKEN) ?? []).filter((token) => !IGNORED_TOKEN.test(token));
   if (tokens.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = tokens;
@@ -66,7 +66,7 @@ function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
 }
 
 /** Rewrites the time at the end of a lowercase `cell` with colons, and with "am" or "pm". */
-function normalizeTime(cell: string): string {
+export function normalizeTime(cell: string): string {
   if (AM_WORD.test(cell)) return `${cell.replace(AM_WORD, ' ').trim()} am`;
   if (PM_WORD.test(cell)) return `${cell.replace(PM_WORD, ' ').trim()} pm`;
   const match = cell.includes(':') ? null : CLOCK_WITHOUT_COLONS.exec(cell);
@@ -82,10 +82,10 @@ export interface ParsedTime {
   utcOffsetMin: number | undefined;
   /** In lowercase, such as "cet". */
   zoneName?: string;
-}
-
-function parseDecimal(text: string): number {
-  return Number(text.replace(',', '.'));
+  /** The text states no time of day, and `localMs` is its noon. */
+  isDateOnly?: boolean;
+  /** `localMs` is in UTC, which says nothing about where the user was. */
+  isUtcInstant?: boolean;
 }
 
 function parseSerialNumber(text: string): ParsedTime {
@@ -99,7 +99,7 @@ function parseOffsetMin(sign: string, hours: string | undefined, minutes = '0'):
 }
 
 /** `timeGroups` holds the capture groups of `TIME`. */
-function addTimeOfDay(
+export function addTimeOfDay(
   midnightMs: number | undefined,
   timeGroups: (string | undefined)[],
 ): ParsedTime | undefined {

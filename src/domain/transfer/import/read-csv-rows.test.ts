@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { unparse } from 'papaparse';
 
 import { noteArbitrary } from '../../../../test/builders/transfer';
+import { runSynchronously } from '../../../primitives/batched-task';
 import { readCsvRows } from './read-csv-rows';
 
 function readRows(csvText: string) {
-  return readCsvRows(csvText, { delimiter: ',', newline: '\n' }, 1);
+  return runSynchronously(readCsvRows(csvText, { delimiter: ',', newline: '\n' }, 1));
 }
 
 test('trims an unquoted cell although a quoted cell of the row has the same text', () => {

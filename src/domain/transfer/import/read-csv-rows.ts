@@ -1,5 +1,6 @@
 import { parse } from 'papaparse';
 
+import type { BatchedTask } from '../../../primitives/batched-task';
 import { formatCount } from '../../text/format-text';
 import { TransferError } from '../transfer-error';
 
@@ -107,7 +108,11 @@ function trimUnquotedCells(cells: string[], rowText: string, delimiter: string):
  * next line, so that the quote does not consume the rows below it. A quote that stays open for
  * `MAX_ROW_LENGTH` characters counts as malformed.
  */
-export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: number): CsvRow[] {
+export function* readCsvRows(
+  csvText: string,
+  dialect: CsvDialect,
+  firstLine: number,
+): BatchedTask<CsvRow[]> {
   const { delimiter, newline } = dialect;
   assertLineLimits(csvText, newline, firstLine);
   const text = removeSpacesBeforeQuotes(csvText, delimiter);
@@ -155,6 +160,7 @@ export function readCsvRows(csvText: string, dialect: CsvDialect, firstLine: num
     // Papa Parse drops a leading byte-order mark, which would shift its offsets.
     if (text[rowOffset] === '\ufeff') rowOffset += 1;
     else readChunk(rowOffset);
+    if (text.length > CHUNK_LENGTH) yield rowOffset / text.length;
   }
   return rows;
 }

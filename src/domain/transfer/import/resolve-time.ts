@@ -43,8 +43,26 @@ function findNamedOffsetMin(
 
 /** A time with neither an offset nor a known zone name is in the zone of `getUtcOffsetMin`. */
 export function resolveTime(time: ParsedTime, getUtcOffsetMin: GetUtcOffsetMin): ZonedTime {
+  const { localMs } = time;
+  if (time.isUtcInstant) return { timestampMs: localMs, utcOffsetMin: getUtcOffsetMin(localMs) };
   const utcOffsetMin = time.utcOffsetMin ?? findNamedOffsetMin(time, getUtcOffsetMin);
   return utcOffsetMin === undefined
-    ? findOccurrences(time.localMs, { getUtcOffsetMin }).first
-    : applyOffset(time.localMs, utcOffsetMin);
+    ? findOccurrences(localMs, { getUtcOffsetMin }).first
+    : applyOffset(localMs, utcOffsetMin);
+}
+
+/** Returns the time `durationMs` before `time`. The device's offset can change in between. */
+export function resolveTimeBefore(
+  time: ParsedTime,
+  durationMs: number,
+  getUtcOffsetMin: GetUtcOffsetMin,
+): ZonedTime {
+  const end = resolveTime(time, getUtcOffsetMin);
+  const timestampMs = end.timestampMs - durationMs;
+  const hasZone = time.utcOffsetMin !== undefined || time.zoneName !== undefined;
+  const isInDeviceZone = !hasZone && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
+  return {
+    timestampMs,
+    utcOffsetMin: isInDeviceZone ? getUtcOffsetMin(timestampMs) : end.utcOffsetMin,
+  };
 }

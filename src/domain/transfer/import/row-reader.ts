@@ -1,7 +1,7 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
 import { parseDateTime, type DateOrder, type ParsedTime } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
-import { resolveTime } from './resolve-time';
+import { resolveTime, resolveTimeBefore } from './resolve-time';
 
 /** Skips one row. The message is the reason that the user sees. */
 export class RowError extends Error {}
@@ -16,7 +16,7 @@ export interface RowContext {
 /** Each `read` method throws a `RowError` that names the column when its cell is invalid. */
 export class RowReader {
   private readonly row: CsvRow;
-  private readonly context: RowContext;
+  readonly context: RowContext;
 
   constructor(row: CsvRow, context: RowContext) {
     this.row = row;
@@ -47,18 +47,9 @@ export class RowReader {
     return resolveTime(this.readParsedTime(columnName), this.context.getUtcOffsetMin);
   }
 
-  /** Returns the time `durationMs` before the cell's. The device's offset can change in between. */
   readTimeBefore(columnName: string, durationMs: number): ZonedTime {
-    const { getUtcOffsetMin } = this.context;
-    const parsedTime = this.readParsedTime(columnName);
-    const end = resolveTime(parsedTime, getUtcOffsetMin);
-    const timestampMs = end.timestampMs - durationMs;
-    const hasZone = parsedTime.utcOffsetMin !== undefined || parsedTime.zoneName !== undefined;
-    const isInDeviceZone = !hasZone && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
-    return {
-      timestampMs,
-      utcOffsetMin: isInDeviceZone ? getUtcOffsetMin(timestampMs) : end.utcOffsetMin,
-    };
+    const time = this.readParsedTime(columnName);
+    return resolveTimeBefore(time, durationMs, this.context.getUtcOffsetMin);
   }
 
   private readParsedTime(columnName: string): ParsedTime {

@@ -13,7 +13,6 @@ import {
 import { parseSessionCsv } from '../../../../test/harness/parse-session-csv';
 import { incomingSessionSchema } from '../../validation/incoming-session';
 import { TransferError } from '../transfer-error';
-import { deriveSessionId } from './imported-session';
 
 function buildRow({ id = '', start = '2025-04-20 08:00:30', actualSec = 600, note = '' } = {}) {
   return `${id},focus,${start},,${actualSec},completed,,,${note}`;
@@ -38,7 +37,7 @@ describe('a file that was saved again', () => {
   ])('gives the same result with %s', (_change, csvText) => {
     expect(parseSessionCsv(csvText)).toMatchObject({
       sessions: [
-        { startedAt: '2025-04-20T12:00:00.000Z', actualSec: 1500, note: '1' },
+        { startedAt: '2025-04-20T12:00:00.000Z', actualSec: 1500, label: '1' },
         { startedAt: '2025-04-21T13:00:00.000Z', actualSec: 3000, note: '2' },
       ],
       skippedRows: [],
@@ -185,8 +184,8 @@ test('shortens a long note without splitting an emoji', () => {
 
 test.each([
   ['This file is empty.', ' \n'],
-  ['This file has an unknown format.', 'date,duration\n2025-04-20,9000'],
-  ['Forest, but its “Is Success” column is missing.', 'Start Time,End Time,Tag'],
+  ['This file has an unknown format.', '2025-04-20,9000\n2025-04-21,600'],
+  ['Forest, but its “Is Success” column is missing.', 'Start Time,End Time,Tag,Note,Tree Type'],
   ['The limit is 200,000 rows.', OWN_HEADER + '\nx,'.repeat(200_001)],
   ['The limit is 1,048,576 lines.', OWN_HEADER + '\n'.repeat(1_048_577)],
   ['Line 2 is too long.', `${OWN_HEADER}\n${','.repeat(100_001)}`],
@@ -202,6 +201,8 @@ test('arbitrary text gives valid sessions or a named error', () => {
     `${INSIGHT_TIMER_HEADER}\n04/20/2025 08:00:00,0:10:0,,Yoga`,
     `${FOREST_HEADER}\nSun Apr 20 08:00:00 GMT+02:00 2025,Sun Apr 20 09:00:00 GMT+02:00 2025,a,b,c,True`,
     `${GOODTIME_HEADER}\n45767.35,25,0,a,b,false,false`,
+    'date,project,minutes,start,end\n20250420,a,25,23:50,00:20',
+    'end,duration\n1745136000,1h 5m',
   );
   const insertionArbitrary = fc.oneof(noteArbitrary, fc.stringMatching(/^[\de:./+-]{1,4}$/));
 
@@ -224,13 +225,7 @@ test('arbitrary text gives valid sessions or a named error', () => {
         text.slice(0, offset) + insertion + text.slice(offset + removedCount),
       );
 
-      const records = sessions.map((session) => ({
-        ...session,
-        id: deriveSessionId(session),
-        updatedAt: session.endedAt,
-      }));
-
-      expect(incomingSessionSchema.array().safeParse(records).error).toBeUndefined();
+      expect(incomingSessionSchema.array().safeParse(sessions).error).toBeUndefined();
     },
   );
   fc.assert(property, { seed: 503, numRuns: 1500 });

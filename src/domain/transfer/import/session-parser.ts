@@ -1,20 +1,31 @@
+import { scaleProgress, visitItems, type BatchedTask } from '../../../primitives/batched-task';
 import { MAX_NOTE_LENGTH, sessionSchema, type Session } from '../../session/session';
 import { shortenText } from '../../text/format-text';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { GetUtcOffsetMin } from '../../time/utc-offset';
 import { getSessionTimesError } from '../../validation/incoming-session';
-import type { SessionFields } from './csv-formats';
+import type { CsvColumnName } from '../export/format-session-csv';
+import { createMappedFormat, type ColumnMapping } from './column-mapping';
+import type { CsvFormat, SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
-import { createDuplicateIndex, type ImportedSession } from './imported-session';
+import { detectLengthUnit } from './detect-length-unit';
+import { createDuplicateIndex, deriveSessionId, indexStoredSessions } from './imported-session';
 import type { DateOrder } from './parse-date-time';
+import type { LengthUnit } from './parse-length';
 import type { CsvRow } from './read-csv-rows';
-import { readCsvTable, type CsvTable } from './read-csv-table';
+import { sampleColumns, sampleRows, type CsvTable } from './read-csv-table';
 import { RowError, RowReader, type RowContext } from './row-reader';
 import type { SkippedRow } from './skipped-rows';
+import { suggestMapping } from './suggest-mapping';
 
-export interface ParseOptions {
-  /** The user's response to an `ambiguous-date-order` error. */
+/** What the user chose. An undefined choice is detected from the file, or else throws. */
+export interface ImportChoices {
   dateOrder?: DateOrder;
+  /** A file of a known format ignores it. */
+  mapping?: ColumnMapping;
+}
+
+export interface ParseOptions extends ImportChoices {
   /** The zone of a time that states no offset. */
   getUtcOffsetMin: GetUtcOffsetMin;
   /** A row that duplicates one of these is skipped. */
@@ -25,23 +36,33 @@ export interface ParseOptions {
 
 export interface ParsedCsv {
   appName: string;
-  sessions: ImportedSession[];
+  sessions: Session[];
   skippedRows: SkippedRow[];
   shortenedNoteCount: number;
+  /** The unit of a mapped length column, as chosen or detected. */
+  lengthUnit?: LengthUnit;
 }
 
-interface SessionParser {
-  rows: CsvRow[];
-  /** Adds `row` to the sessions or to the skipped rows of `result`. */
-  parseRow: (row: CsvRow) => void;
-  result: ParsedCsv;
+interface ResolvedFormat {
+  format: CsvFormat;
+  context: RowContext;
+  lengthUnit?: LengthUnit;
 }
 
-function detectTableDateOrder({ format, rows, getCell }: CsvTable): DateOrder {
-  const dateCells = rows.flatMap((row) =>
-    format.dateColumns.map((name) => ({ line: row.line, text: getCell(row, name).trim() })),
-  );
-  return detectDateOrder(dateCells, format.monthFirstPattern);
+function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<ResolvedFormat> {
+  function* buildContext(format: CsvFormat): BatchedTask<RowContext> {
+    const dateOrder = options.dateOrder ?? (yield* detectDateOrder(table, format));
+    return { getCell: table.getCell, dateOrder, getUtcOffsetMin: options.getUtcOffsetMin };
+  }
+
+  if (table.format) return { format: table.format, context: yield* buildContext(table.format) };
+
+  const mapping = options.mapping ?? suggestMapping(sampleColumns(table));
+  const context = yield* buildContext(createMappedFormat(mapping, table.columnNames));
+  const readers = sampleRows(table).map((row) => new RowReader(row, context));
+  const lengthUnit = mapping.lengthUnit ?? detectLengthUnit(readers, mapping.columns);
+  const format = createMappedFormat({ ...mapping, lengthUnit }, table.columnNames);
+  return { format, context, lengthUnit };
 }
 
 function assertWellFormedRow({ cells, hasMalformedQuotes }: CsvRow, columnCount: number): void {
@@ -61,62 +82,77 @@ function isNoteTooLong(note: string): boolean {
   return note.length > MAX_NOTE_LENGTH && !sessionSchema.shape.note.safeParse(note).success;
 }
 
-function buildSession({ start, endedAtMs, ...fields }: SessionFields): ImportedSession {
+function buildSession(fields: SessionFields): Session {
+  const { start, actualSec } = fields;
   const { timestampMs: startedAtMs, utcOffsetMin } = start;
-  const { actualSec } = fields;
-  endedAtMs ??= startedAtMs + actualSec * SECOND_MS;
+  const endedAtMs = fields.endedAtMs ?? startedAtMs + actualSec * SECOND_MS;
   const reason = getSessionTimesError({ startedAtMs, endedAtMs, utcOffsetMin, actualSec });
   if (reason !== undefined) throw new RowError(reason);
+  const endedAt = new Date(endedAtMs).toISOString();
   return {
+    id: fields.id ?? deriveSessionId(start, actualSec),
+    mode: fields.mode,
     startedAt: new Date(startedAtMs).toISOString(),
-    endedAt: new Date(endedAtMs).toISOString(),
+    endedAt,
     utcOffsetMin,
+    actualSec,
+    status: fields.status,
+    preClarity: fields.preClarity,
+    postClarity: fields.postClarity,
+    note: fields.note,
+    label: fields.label,
     device: 'phone',
-    ...fields,
-  };
+    // An imported session counts as never edited, so a merge replaces it with an edited copy.
+    updatedAt: endedAt,
+  } satisfies Session & Record<CsvColumnName, unknown>;
 }
 
-/** Lets the caller pause between rows. Throws a `TransferError` when the whole file cannot be read. */
-export function createSessionParser(csvText: string, options: ParseOptions): SessionParser {
-  const { getUtcOffsetMin, storedSessions = [], nowMs = Infinity } = options;
-  const table = readCsvTable(csvText);
-  const { format, columnCount, rows, getCell } = table;
-  const dateOrder = options.dateOrder ?? detectTableDateOrder(table);
-  const context: RowContext = { getCell, dateOrder, getUtcOffsetMin };
-  const storedIndex = createDuplicateIndex(storedSessions);
-  const fileIndex = createDuplicateIndex([]);
-  const result: ParsedCsv = {
-    appName: format.appName,
-    sessions: [],
-    skippedRows: [],
-    shortenedNoteCount: 0,
-  };
+/** Throws a `TransferError` when the whole file cannot be read, or needs a choice of the user. */
+export function* parseSessions(table: CsvTable, options: ParseOptions): BatchedTask<ParsedCsv> {
+  const { storedSessions = [], nowMs = Infinity } = options;
+  const { format, context, lengthUnit } = yield* scaleProgress(
+    0,
+    0.1,
+    resolveFormat(table, options),
+  );
+  const storedIndex = yield* scaleProgress(0.1, 0.2, indexStoredSessions(storedSessions));
+  const fileIndex = createDuplicateIndex();
+  const sessions: Session[] = [];
+  const skippedRows: SkippedRow[] = [];
+  let shortenedNoteCount = 0;
 
-  function addSession(session: ImportedSession): void {
-    if (storedIndex.hasDuplicate(session)) throw new RowError('Already in your history');
+  /** Returns the reason to skip a duplicate. Throwing one is too slow for a file full of them. */
+  function addSession(fields: SessionFields): string | undefined {
+    const session = buildSession(fields);
+    const { id, mode, actualSec } = session;
+    const identity = { id, mode, start: fields.start, actualSec };
+    if (storedIndex.hasDuplicate(identity)) return 'Already in your history';
     // Rows with different ids were different sessions in the history that they were exported from.
     const isRepeated =
-      session.id === undefined ? fileIndex.hasDuplicate(session) : fileIndex.hasId(session.id);
-    if (isRepeated) throw new RowError('Duplicate of an earlier row');
+      fields.id === undefined ? fileIndex.hasDuplicate(identity) : fileIndex.hasId(id);
+    if (isRepeated) return 'Duplicate of an earlier row';
     if (isNoteTooLong(session.note)) {
       session.note = shortenText(session.note, MAX_NOTE_LENGTH);
-      result.shortenedNoteCount += 1;
+      shortenedNoteCount += 1;
     }
-    fileIndex.addSession(session);
-    result.sessions.push(session);
+    fileIndex.addSession(identity);
+    sessions.push(session);
+    return undefined;
   }
 
   function parseRow(row: CsvRow): void {
     try {
-      assertWellFormedRow(row, columnCount);
+      assertWellFormedRow(row, table.columnNames.length);
       const fields = format.readRow(new RowReader(row, context));
       assertNotInFuture(fields, nowMs);
-      addSession(buildSession(fields));
+      const reason = addSession(fields);
+      if (reason !== undefined) skippedRows.push({ line: row.line, reason });
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
-      result.skippedRows.push({ line: row.line, reason: error.message });
+      skippedRows.push({ line: row.line, reason: error.message });
     }
   }
 
-  return { rows, parseRow, result };
+  yield* scaleProgress(0.2, 1, visitItems(table.rows, parseRow));
+  return { appName: format.appName, sessions, skippedRows, shortenedNoteCount, lengthUnit };
 }

@@ -3,101 +3,107 @@ import { useState, type ReactElement } from 'react';
 import { useApplication } from '../../../application/react/hooks';
 import {
   importSessions,
+  loadCsvTable,
   pickCsvFile,
-  previewImport,
-  type CsvFile,
-  type ImportPreview,
+  previewTable,
 } from '../../../application/transfer/import/import-sessions';
 import { formatCount } from '../../../domain/text/format-text';
-import type { DateOrder } from '../../../domain/transfer/import/parse-date-time';
+import { sampleColumns } from '../../../domain/transfer/import/read-csv-table';
+import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
+import { suggestMapping } from '../../../domain/transfer/import/suggest-mapping';
 import { TransferError } from '../../../domain/transfer/transfer-error';
 import { Button } from '../../../ui/inputs/button';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { ProgressIndicator } from '../../../ui/layout/progress-indicator';
+import { NewBadges } from '../../badges/new-badges';
 import { StackScreen } from '../../navigation/stack-screen';
 import { CompletionScreen } from '../completion-screen';
 import { useTransferAction } from '../use-transfer-action';
-import { ImportSummary } from './import-summary';
+import { ExportLocations } from './export-locations';
+import { AnswerButtons, ImportReview, type ImportDraft, type LoadedFile } from './import-review';
 
 const TITLE = 'Import';
 
-type ImportStep =
-  | { type: 'pick' }
-  | { type: 'date-order'; file: CsvFile; question: string }
-  | { type: 'preview'; fileName: string; preview: ImportPreview }
-  | { type: 'done'; importedCount: number };
+interface ImportResult {
+  importedCount: number;
+  sessionIds: string[];
+}
 
 export function ImportScreen(): ReactElement {
   const application = useApplication();
-  const [step, setStep] = useState<ImportStep>({ type: 'pick' });
+  const [draft, setDraft] = useState<ImportDraft>();
+  const [result, setResult] = useState<ImportResult>();
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'import',
     'The import failed, and your history is unchanged.',
   );
 
-  async function showPreview(file: CsvFile, dateOrder?: DateOrder): Promise<void> {
+  async function showPreview(file: LoadedFile, choices: ImportChoices): Promise<void> {
+    // The user can change a choice again before this preview is ready.
+    const completeDraft = (outcome: Pick<ImportDraft, 'preview' | 'error'>): void =>
+      setDraft((latest) => (latest?.choices === choices ? { file, choices, ...outcome } : latest));
     try {
-      const preview = await previewImport(application, file.text, {
-        dateOrder,
-        onProgress: showProgress,
-      });
-      setStep({ type: 'preview', fileName: file.name, preview });
+      const options = { ...choices, onProgress: showProgress };
+      completeDraft({ preview: await previewTable(application, file.table, options) });
     } catch (error) {
-      if (!(error instanceof TransferError) || error.code !== 'ambiguous-date-order') throw error;
-      setStep({ type: 'date-order', file, question: error.message });
+      completeDraft(error instanceof TransferError ? { error } : {});
+      if (!(error instanceof TransferError)) throw error;
     }
+  }
+
+  async function changeChoices(choices: ImportChoices): Promise<void> {
+    if (!draft) return;
+    setDraft({ ...draft, choices });
+    await runAction(() => showPreview(draft.file, choices));
   }
 
   async function chooseFile(): Promise<void> {
     try {
-      const file = await pickCsvFile(application);
-      if (file) await showPreview(file);
+      const pickedFile = await pickCsvFile(application);
+      if (!pickedFile) return;
+      const table = await loadCsvTable(application, pickedFile.text, showProgress);
+      const file = { name: pickedFile.name, table, columns: sampleColumns(table) };
+      const choices = { mapping: table.format ? undefined : suggestMapping(file.columns) };
+      setDraft({ file, choices });
+      await showPreview(file, choices);
     } catch (error) {
       // An error about this file must not appear under the preview of the previous one.
-      setStep({ type: 'pick' });
+      setDraft(undefined);
       throw error;
     }
   }
 
-  async function confirmImport({ sessions }: ImportPreview): Promise<void> {
-    setStep({ type: 'done', importedCount: await importSessions(application, sessions) });
+  async function confirmImport({ sessions }: ParsedCsv): Promise<void> {
+    const importedCount = await importSessions(application, sessions, showProgress);
+    setResult({ importedCount, sessionIds: sessions.map(({ id }) => id) });
+    setDraft(undefined);
   }
 
-  if (step.type === 'done') {
+  if (result) {
     return (
       <CompletionScreen
         title={TITLE}
-        heading={`${formatCount(step.importedCount, 'session')} imported`}
+        heading={`${formatCount(result.importedCount, 'session')} imported`}
         message="Your history, heatmaps and badges are up to date."
-      />
+      >
+        <NewBadges sessionIds={result.sessionIds} />
+      </CompletionScreen>
     );
   }
 
+  const preview = draft?.preview;
   const buttons = (
     <>
-      {step.type === 'date-order' && (
-        <>
-          <Button
-            label="Day first (31/12)"
-            variant="secondary"
-            onPress={() => runAction(() => showPreview(step.file, 'day-first'))}
-          />
-          <Button
-            label="Month first (12/31)"
-            variant="secondary"
-            onPress={() => runAction(() => showPreview(step.file, 'month-first'))}
-          />
-        </>
-      )}
-      {step.type === 'preview' && step.preview.sessions.length > 0 && (
+      {draft && <AnswerButtons draft={draft} onChange={changeChoices} />}
+      {preview && preview.sessions.length > 0 && (
         <Button
-          label={`Import ${formatCount(step.preview.sessions.length, 'session')}`}
-          onPress={() => runAction(() => confirmImport(step.preview))}
+          label={`Import ${formatCount(preview.sessions.length, 'session')}`}
+          onPress={() => runAction(() => confirmImport(preview))}
         />
       )}
       <Button
-        label={step.type === 'pick' ? 'Choose a CSV file' : 'Choose another file'}
-        variant={step.type === 'pick' ? 'primary' : 'plain'}
+        label={draft ? 'Choose another file' : 'Choose a CSV file'}
+        variant={draft ? 'plain' : 'primary'}
         onPress={() => runAction(chooseFile)}
       />
     </>
@@ -111,17 +117,18 @@ export function ImportScreen(): ReactElement {
         isBusy ? <ProgressIndicator label="One moment…" fraction={progressFraction} /> : buttons
       }
     >
-      {step.type === 'pick' && (
-        <EmptyState
-          icon="import"
-          title="Bring your history"
-          message="Choose a CSV export of Insight Timer, Forest, Goodtime or this app. You will see a preview before anything is added."
-        />
+      {draft ? (
+        <ImportReview draft={draft} onChange={changeChoices} />
+      ) : (
+        <>
+          <EmptyState
+            icon="import"
+            title="Bring your history"
+            message="Choose a CSV file from another timer, a time tracker or your own spreadsheet. You will see a preview before anything is added."
+          />
+          <ExportLocations />
+        </>
       )}
-      {step.type === 'date-order' && (
-        <EmptyState icon="calendar" title="Day or month first?" message={step.question} />
-      )}
-      {step.type === 'preview' && <ImportSummary fileName={step.fileName} preview={step.preview} />}
     </StackScreen>
   );
 }

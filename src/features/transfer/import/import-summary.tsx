@@ -1,12 +1,15 @@
 import { memo, useState, type ReactElement } from 'react';
 
 import { useValue } from '../../../application/react/hooks';
-import type { ImportPreview } from '../../../application/transfer/import/import-sessions';
-import { formatDayRange } from '../../../domain/history/format-day';
-import { MAX_NOTE_LENGTH, type Session } from '../../../domain/session/session';
-import { formatCount } from '../../../domain/text/format-text';
-import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { useLocale } from '../../../application/react/system';
+import { formatSessionTime } from '../../../domain/history/describe-session';
+import { formatDay, formatDayRange } from '../../../domain/history/format-day';
+import { getSessionDay } from '../../../domain/history/local-day';
+import { MAX_NOTE_LENGTH, MODE_LABELS, type Session } from '../../../domain/session/session';
+import { formatCount, shortenText } from '../../../domain/text/format-text';
+import { formatDuration, formatTotalDuration } from '../../../domain/time/format-duration';
 import { getCoveredRange } from '../../../domain/transfer/export/select-sessions';
+import type { ParsedCsv } from '../../../domain/transfer/import/session-parser';
 import {
   formatLineRanges,
   groupSkippedRows,
@@ -19,10 +22,11 @@ import { Section } from '../../../ui/layout/section';
 
 const INITIAL_RANGE_COUNT = 12;
 const ADDED_RANGE_COUNT = 200;
+const NOTE_PREVIEW_LENGTH = 60;
 
 interface ImportSummaryProps {
   fileName: string;
-  preview: ImportPreview;
+  preview: ParsedCsv;
 }
 
 function sumSeconds(sessions: Session[], status: Session['status']): number {
@@ -98,5 +102,38 @@ function SkippedRowsItem({ reason, rowCount, lineRanges }: SkippedRowGroup): Rea
         />
       )}
     </>
+  );
+}
+
+interface FirstSessionsProps {
+  sessions: Session[];
+  maxCount: number;
+}
+
+/** The first rows of a mapped file, as they will be stored. */
+export function FirstSessions({ sessions, maxCount }: FirstSessionsProps): ReactElement | null {
+  const { uses24HourClock } = useLocale();
+  const firstSessions = sessions.slice(0, maxCount);
+  if (firstSessions.length === 0) return null;
+
+  function describeSession(session: Session): string {
+    const date = formatDay(getSessionDay(session, 0), 'date');
+    const start = `${date} · ${formatSessionTime(session, 'startedAt', uses24HourClock)}`;
+    return session.note === ''
+      ? start
+      : `${start}\n${shortenText(session.note, NOTE_PREVIEW_LENGTH)}`;
+  }
+
+  return (
+    <Section title={firstSessions.length === 1 ? 'First session' : 'First sessions'}>
+      {firstSessions.map((session) => (
+        <ValueRow
+          key={session.id}
+          label={session.label ?? MODE_LABELS[session.mode]}
+          detail={describeSession(session)}
+          value={formatDuration(session.actualSec)}
+        />
+      ))}
+    </Section>
   );
 }

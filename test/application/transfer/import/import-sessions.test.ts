@@ -38,15 +38,40 @@ test('a preview right after launch skips the stored sessions', async () => {
   expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
 });
 
-test('a preview reports its progress between batches of rows', async () => {
-  const csvText = GOODTIME_HEADER + '\n2025-04-20T08:25,25,0,,,false,false'.repeat(4000);
-  const fractions: number[] = [];
+describe('a file of several batches', () => {
+  const rows = Array.from({ length: 2500 }, (_, index) => `${1_700_000_000 + index * 3600},25`);
+  const LONG_CSV = ['start,minutes', ...rows].join('\n');
 
-  await previewImport(await launchWithData(), csvText, {
-    onProgress: async (fraction) => void fractions.push(fraction),
+  test('reports a rising progress during its preview', async () => {
+    const percentages: number[] = [];
+
+    await previewImport(await launchWithData(), LONG_CSV, {
+      onProgress: (fraction) => void percentages.push(Math.round(fraction * 100)),
+    });
+
+    expect(percentages).toEqual([33, 36, 66, 89]);
   });
 
-  expect(fractions).toEqual([0.25, 0.5, 0.75]);
+  test('shows none of its sessions until all are stored', async () => {
+    const application = await launchWithData();
+    const { sessions } = await previewImport(application, LONG_CSV);
+    const storedCounts = new Set<number>();
+    const recordCount = () =>
+      void storedCounts.add(application.storage.getRecords('sessions').length);
+    application.storage.subscribe(recordCount);
+
+    await importSessions(application, sessions, recordCount);
+
+    expect([...storedCounts]).toEqual([0, 2500]);
+  });
+});
+
+test('reads a character that spans two chunks of a file', async () => {
+  const application = await launchWithData();
+  const text = `a${'é'.repeat(50_000)}`;
+  application.services.files.setTextToPick(text);
+
+  expect((await pickCsvFile(application))?.text).toBe(text);
 });
 
 test('a newer export adds only its new rows, also after a time zone change', async () => {

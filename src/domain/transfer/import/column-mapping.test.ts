@@ -1,0 +1,89 @@
+import { parseCsvLines } from '../../../../test/builders/transfer';
+import { parseSessionCsv } from '../../../../test/harness/parse-session-csv';
+
+const HEADER = 'date,start,end,minutes';
+
+test('a given mapping replaces the suggestion', () => {
+  const { sessions } = parseSessionCsv('a,b,c,minutes\n2025-04-20 09:00,2,Piano,30', {
+    mapping: {
+      columns: { start: 'a', length: 'b', note: 'c' },
+      lengthUnit: 'hours',
+      mode: 'breathe',
+    },
+  });
+
+  expect(sessions).toMatchObject([{ mode: 'breathe', actualSec: 7200, note: 'Piano' }]);
+});
+
+test('the second of two columns with one name can be mapped', () => {
+  const { sessions } = parseSessionCsv('date,time,time\n2025-04-20,09:00,09:10', {
+    mapping: { columns: { start: 'date', startTime: 'time', end: 'time #3' }, mode: 'focus' },
+  });
+
+  expect(sessions).toMatchObject([{ actualSec: 600 }]);
+});
+
+test('a length wins over the time from start to end', () => {
+  expect(parseCsvLines(HEADER, '2025-04-20,09:00,09:40,25').sessions).toMatchObject([
+    { actualSec: 1500, endedAt: '2025-04-20T13:40:00.000Z' },
+  ]);
+});
+
+test('a row without a length takes the time from start to end', () => {
+  const { sessions } = parseCsvLines(HEADER, '2025-04-20,09:00,09:40,', '2025-04-21,09:00,,25');
+
+  expect(sessions).toMatchObject([{ actualSec: 2400 }, { actualSec: 1500 }]);
+});
+
+test('an end time before its start time is on the next day', () => {
+  expect(parseCsvLines('date,start,end', '2025-04-20,23:30,00:20').sessions).toMatchObject([
+    { actualSec: 3000, endedAt: '2025-04-21T04:20:00.000Z' },
+  ]);
+});
+
+test('a session across a clock change has its elapsed length', () => {
+  expect(parseCsvLines('date,start,end', '2025-03-08,23:30,03:30').sessions).toMatchObject([
+    { actualSec: 10_800 },
+  ]);
+});
+
+test.each(['2025-04-20', '20250420', '20.04.2025', '4/20/25', '20 Apr 2025', '45767'])(
+  'the date %s starts at noon',
+  (date) => {
+    expect(parseCsvLines('date,minutes', `${date},25`).sessions).toMatchObject([
+      { startedAt: '2025-04-20T16:00:00.000Z' },
+    ]);
+  },
+);
+
+test.each(['1745154000', '1745154000000', '2025-04-20T13:00:00Z'])(
+  'the instant %s takes the offset of the device',
+  (start) => {
+    expect(parseCsvLines('start,minutes', `${start},25`).sessions).toMatchObject([
+      { startedAt: '2025-04-20T13:00:00.000Z', utcOffsetMin: -240 },
+    ]);
+  },
+);
+
+test('a start keeps the offset that it states', () => {
+  expect(parseCsvLines('start,minutes', '2025-04-20 15:00:00 +0200,25').sessions).toMatchObject([
+    { startedAt: '2025-04-20T13:00:00.000Z', utcOffsetMin: 120 },
+  ]);
+});
+
+test('asks for the order of an ambiguous date without a time', () => {
+  expect(() => parseCsvLines('date,minutes', '3/4/2025,25')).toThrow('could have the day first');
+});
+
+test.each([
+  ['A break', '2025-04-21,09:00,09:05,Short Break'],
+  ['“date” is not a date', 'Total,,,'],
+  ['“start” is not a time of day', '2025-04-21,morning,09:05,Work'],
+  ['No start time or no end time', '2025-04-21,09:00,,Work'],
+  ['Shorter than 1 minute', '2025-04-21,09:00,09:00,Work'],
+  ['Duplicate of an earlier row', '2025-04-20,09:00,09:25,Work'],
+])('skips a mapped row with the reason: %s', (reason, row) => {
+  const { skippedRows } = parseCsvLines('date,start,end,type', '2025-04-20,09:00,09:25,Work', row);
+
+  expect(skippedRows).toEqual([{ line: 3, reason }]);
+});

@@ -1,0 +1,43 @@
+import { parseCsvLines } from '../../../../test/builders/transfer';
+
+function parseLengths(columnName: string, ...lengths: string[]) {
+  const rows = lengths.map((length, index) => `2025-04-2${index};${length}`);
+  return parseCsvLines(`date;${columnName}`, ...rows).sessions.map(({ actualSec }) => actualSec);
+}
+
+test.each(['1.5', '90', '5400', '5400000', '1:30', '90:00'])(
+  'the time from start to end settles the unit of %s',
+  (length) => {
+    const { sessions } = parseCsvLines('date,from,to,length', `2025-04-20,9:00,11:00,${length}`);
+
+    expect(sessions).toMatchObject([{ actualSec: 5400 }]);
+  },
+);
+
+test.each([
+  ['Length (s)', '90', 90],
+  ['durationMinutes', '90', 5400],
+  ['Hours', '1,250', 4500],
+  ['Seconds', '1,250', 1250],
+  ['Duration (h:mm)', '1:30', 5400],
+  ['Duration (mm:ss)', '1:30', 90],
+])('the name %s settles the unit of %s', (columnName, length, expectedSec) => {
+  expect(parseLengths(columnName, length)).toEqual([expectedSec]);
+});
+
+test.each(['25', '1500', '1500000', '25:00'])('only one unit makes %s a session', (length) => {
+  expect(parseLengths('length', length)).toEqual([1500]);
+});
+
+test.each(['1:30:00', '1h 30m', '1 hr 30 mins', '1.5 hours', '90 min', 'PT1H30M'])(
+  '%s needs no unit',
+  (length) => {
+    expect(parseLengths('length', length)).toEqual([5400]);
+  },
+);
+
+test.each(['90', '2', '1:30'])('asks for the unit of %s', (length) => {
+  expect(() => parseLengths('length', length)).toThrow(
+    expect.objectContaining({ code: 'ambiguous-length-unit' }),
+  );
+});

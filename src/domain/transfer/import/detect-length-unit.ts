@@ -1,0 +1,87 @@
+import { MIN_LOGGED_SEC } from '../../session/progress';
+import { TransferError } from '../transfer-error';
+import { findElapsedSec, type MappedColumns } from './column-mapping';
+import { splitHeaderWords } from './parse-cell';
+import { LENGTH_UNITS, MAX_PLAUSIBLE_SEC, parseLengthSec, type LengthUnit } from './parse-length';
+import { RowError, type RowReader } from './row-reader';
+
+const UNIT_WORDS: Record<LengthUnit, RegExp> = {
+  hours: /\b(?:hh?|hrs?|hours?|stunden|heures|horas)\b/,
+  minutes: /\b(?:mm?|min(?:s|ut\w+)?)\b/,
+  seconds: /\b(?:s|secs?|seconds?|sekunden)\b/,
+  milliseconds: /\b(?:ms|milli\w+)\b/,
+};
+
+// Pauses shorten a length, and rounding can lengthen it. Two units differ by a factor of 60 or more.
+const MIN_ELAPSED_RATIO = 0.1;
+const MAX_ELAPSED_RATIO = 2;
+// Few logs have a typical session of five hours, so "5:00" and above are minutes and seconds.
+const MAX_TYPICAL_CLOCK_SEC = 5 * 3600 - 1;
+
+interface LengthCell {
+  text: string;
+  elapsedSec: number | undefined;
+}
+
+function tryFindElapsedSec(row: RowReader, columns: MappedColumns): number | undefined {
+  try {
+    return findElapsedSec(row, columns);
+  } catch (error) {
+    // The preview lists this row with its error.
+    if (error instanceof RowError) return undefined;
+    throw error;
+  }
+}
+
+function matchesElapsedTime({ text, elapsedSec = 0 }: LengthCell, unit: LengthUnit): boolean {
+  const ratio = (parseLengthSec(text, unit) ?? 0) / elapsedSec;
+  return ratio >= MIN_ELAPSED_RATIO && ratio <= MAX_ELAPSED_RATIO;
+}
+
+function isPlausibleLength({ text }: LengthCell, unit: LengthUnit): boolean {
+  const lengthSec = parseLengthSec(text, unit) ?? 0;
+  const maxSec = text.includes(':') ? MAX_TYPICAL_CLOCK_SEC : MAX_PLAUSIBLE_SEC;
+  return lengthSec >= MIN_LOGGED_SEC && lengthSec <= maxSec;
+}
+
+/** Returns the unit that suits at least half of `cells`, if no other unit does. */
+function findOnlyUnit(
+  cells: LengthCell[],
+  isMatch: (cell: LengthCell, unit: LengthUnit) => boolean,
+): LengthUnit | undefined {
+  const hasOnlyClocks = cells.every(({ text }) => text.includes(':'));
+  const candidates: readonly LengthUnit[] = hasOnlyClocks ? ['hours', 'minutes'] : LENGTH_UNITS;
+  const units = candidates.filter(
+    (unit) => cells.filter((cell) => isMatch(cell, unit)).length * 2 >= cells.length,
+  );
+  return units.length === 1 ? units[0] : undefined;
+}
+
+/**
+ * The time from start to end settles the unit, then the column's name, then the size of its values.
+ * Returns undefined when no value depends on a unit, and throws when nothing settles it.
+ */
+export function detectLengthUnit(
+  rows: RowReader[],
+  columns: MappedColumns,
+): LengthUnit | undefined {
+  const columnName = columns.length;
+  if (columnName === undefined) return undefined;
+  const cells = rows
+    .map((row) => ({ text: row.getText(columnName), elapsedSec: tryFindElapsedSec(row, columns) }))
+    .filter(({ text }) => parseLengthSec(text, 'hours') !== parseLengthSec(text, 'minutes'));
+  const words = splitHeaderWords(columnName);
+  const namedUnit = LENGTH_UNITS.find((unit) => UNIT_WORDS[unit].test(words));
+  if (!cells[0]) return namedUnit;
+
+  const timedCells = cells.filter(({ elapsedSec = 0 }) => elapsedSec > 0);
+  const unit =
+    findOnlyUnit(timedCells, matchesElapsedTime) ??
+    namedUnit ??
+    findOnlyUnit(cells, isPlausibleLength);
+  if (unit) return unit;
+  throw new TransferError(
+    'ambiguous-length-unit',
+    `Choose the unit of the lengths in “${columnName}”, such as “${cells[0].text}”.`,
+  );
+}

@@ -1,0 +1,71 @@
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../time/units';
+import { normalizeCell, parseDecimal } from './parse-cell';
+import {
+  addTimeOfDay,
+  normalizeTime,
+  parseDateMs,
+  parseDateTime,
+  TIME,
+  type DateOrder,
+  type ParsedTime,
+} from './parse-date-time';
+
+// The forms that only a file of no known format can have.
+
+const NOON_MS = 12 * HOUR_MS;
+// Both cover the years 2001 to 2286.
+const UNIX_SECONDS = /^\d{10}(?:[.,]\d+)?$/;
+const UNIX_MILLISECONDS = /^\d{13}(?:[.,]\d+)?$/;
+const WHOLE_SERIAL_NUMBER = /^\d{5}$/;
+const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:[.,]0+$|(?!\d))/;
+const COMPACT_TIME = /(?<=^\d{8})[t _-]?(\d\d)(\d\d)(\d\d)(?!\d)/;
+const UTC_ZONE_NAMES = ['z', 'utc'];
+
+const WHOLE_HOUR = /^(\d\d?)(?: ?h)?(?= ?[ap]\.?m|$)/;
+const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)h?(\d\d)$/;
+const TIME_OF_DAY = new RegExp(`^${TIME.source}$`);
+
+function buildUtcInstant(timestampMs: number): ParsedTime {
+  return { localMs: Math.round(timestampMs), utcOffsetMin: undefined, isUtcInstant: true };
+}
+
+function buildNoon(midnightMs: number | undefined): ParsedTime | undefined {
+  if (midnightMs === undefined) return undefined;
+  return { localMs: midnightMs + NOON_MS, utcOffsetMin: undefined, isDateOnly: true };
+}
+
+/** Reads what `parseDateTime` does, Unix times, "20250314T090000Z", and a date alone as its noon. */
+export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
+  if (text === '') return undefined;
+  const rawCell = normalizeCell(text);
+  if (UNIX_SECONDS.test(rawCell)) return buildUtcInstant(parseDecimal(rawCell) * SECOND_MS);
+  if (UNIX_MILLISECONDS.test(rawCell)) return buildUtcInstant(parseDecimal(rawCell));
+
+  const cell = rawCell.replace(COMPACT_TIME, ' $1:$2:$3').replace(COMPACT_DATE, '$1-$2-$3');
+  const time = parseDateTime(cell, dateOrder);
+  if (!time) return buildNoon(parseDateMs(cell, dateOrder));
+  if (WHOLE_SERIAL_NUMBER.test(cell)) return buildNoon(time.localMs);
+  const isUtc = time.utcOffsetMin === undefined && UTC_ZONE_NAMES.includes(time.zoneName ?? '');
+  return isUtc ? buildUtcInstant(time.localMs) : time;
+}
+
+/** Writes "9", "9 pm", "0930", "9h30" and "9.30" with a colon. */
+function normalizeTimeOfDay(text: string): string {
+  const cell = normalizeCell(text)
+    .replace(WHOLE_HOUR, '$1:00')
+    .replace(CLOCK_WITHOUT_SEPARATOR, '$1:$2');
+  return normalizeTime(` ${cell}`).trim();
+}
+
+/** Returns the time of day in `text` on the day of `date`, whose zone applies if it states none. */
+export function parseTimeOfDay(text: string, date: ParsedTime): ParsedTime | undefined {
+  const match = TIME_OF_DAY.exec(text) ?? TIME_OF_DAY.exec(normalizeTimeOfDay(text));
+  const midnightMs = Math.floor(date.localMs / DAY_MS) * DAY_MS;
+  const time = match && addTimeOfDay(midnightMs, match.slice(1));
+  if (!time) return undefined;
+  return {
+    localMs: time.localMs,
+    utcOffsetMin: time.utcOffsetMin ?? date.utcOffsetMin,
+    zoneName: time.zoneName ?? date.zoneName,
+  };
+}

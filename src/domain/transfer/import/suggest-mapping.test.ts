@@ -1,0 +1,89 @@
+import { parseCsvLines } from '../../../../test/builders/transfer';
+
+// Each row is 30 minutes from 09:00 on 20 April 2025 in New York.
+const SESSION = { startedAt: '2025-04-20T13:00:00.000Z', utcOffsetMin: -240, actualSec: 1800 };
+
+test.each([
+  [
+    'Toggl',
+    'User,Email,Client,Project,Task,Description,Billable,Start date,Start time,End date,End time,Duration,Tags',
+    'Kim,kim@example.com,,Piano,,Scales,No,2025-04-20,09:00:00,2025-04-20,09:30:00,00:30:00,music',
+  ],
+  [
+    'Clockify',
+    'Project,Description,Task,Start Date,Start Time,End Date,End Time,Duration (h),Duration (decimal)',
+    'Piano,Scales,Warm-up,04/20/2025,09:00:00 AM,04/20/2025,09:30:00 AM,00:30,0.50',
+  ],
+  [
+    'Simple Time Tracker',
+    'activity name,time started,time ended,comment,categories,record tags,duration,duration minutes',
+    '"Piano",2025-04-20 09:00:00,2025-04-20 09:30:00,"Scales","Hobby","",0:30:0,30',
+  ],
+  ['Timewarrior', 'Start,End,Annotation,Tags', '20250420T130000Z,20250420T133000Z,Scales,Piano'],
+  [
+    'a web timer',
+    'date,project,task,hours,startTime,endTime',
+    '20250420,Piano,Scales,0.5,09:00,09:45',
+  ],
+  [
+    'a database',
+    'id,project_id,project,started_at,duration_ms,memo',
+    '45767,7,Piano,1745154000000,1800000,Scales',
+  ],
+  ['a German spreadsheet', 'Datum;Von;Bis;Fach;Notiz', '20.04.2025;9.00;9.30;Piano;Scales'],
+  [
+    'a French spreadsheet',
+    'Date;Début;Durée;Projet;Commentaire',
+    '20/04/2025;9h00;30 min;Piano;Scales',
+  ],
+  ['a diary', 'Day,Date,Time,Minutes,Task,Notes', 'Sun,"April 20, 2025",9 am,30,Piano,Scales'],
+])('suggests every column of %s', (_source, header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([
+    { ...SESSION, mode: 'focus', label: 'Piano', note: 'Scales' },
+  ]);
+});
+
+test.each([
+  [
+    'only an end',
+    'End (ISO 8601),End Date,End Time (24 Hour),End Timestamp (Unix),End Timezone (UTC Offset Minutes),Duration (Seconds)',
+    '2025-04-20T09:30:00-04:00,2025-04-20,09:30:00,1745155800,-240,1800',
+  ],
+  ['a plan and a break', 'start,planned_minutes,break_minutes,minutes', '2025-04-20 09:00,50,5,30'],
+  ['a length that is named Time', 'Date,Time', '2025-04-20 09:00,0:30:00'],
+  [
+    'a creation date',
+    'creationDate,startDate,endDate',
+    '2025-04-21 10:00,2025-04-20 09:00,2025-04-20 09:30',
+  ],
+  ['a completion flag', 'date,start,minutes,completed', '2025-04-20,09:00,30,1'],
+  [
+    'some of the columns of Forest',
+    'Start Time,End Time,Tag',
+    '2025-04-20 09:00,2025-04-20 09:30,',
+  ],
+  ['an unnamed index column', ',timestamp,seconds', '0,1745154000,1800'],
+  [
+    'details above the header',
+    'Name,Kim\nExported,2025-05-01\n\nstart,minutes',
+    '2025-04-20 09:00,30',
+  ],
+])('finds the times of a file with %s', (_case, header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([SESSION]);
+});
+
+test.each([
+  ['meditate', 'date,minutes,type', 'HKCategoryTypeIdentifierMindfulSession'],
+  ['meditate', 'date,meditation minutes,place', 'Home'],
+  ['breathe', 'date,minutes,exercise', 'Box breathing'],
+  ['focus', 'date,minutes,place', 'Home'],
+])('suggests %s for the header %s', (mode, header, text) => {
+  expect(parseCsvLines(header, `2025-04-20,30,${text}`).sessions).toMatchObject([{ mode }]);
+});
+
+test.each([
+  ['the date', 'name,minutes', 'Kim,30'],
+  ['the length', 'date,steps', '2025-04-20,9000'],
+])('asks for the column of %s when none suits', (expectedText, header, row) => {
+  expect(() => parseCsvLines(header, row)).toThrow(`Choose the column that has ${expectedText}`);
+});

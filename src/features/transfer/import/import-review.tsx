@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+
+import type { CsvTable } from '../../../domain/transfer/import/read-csv-table';
+import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
+import type { SampledColumn } from '../../../domain/transfer/import/suggest-mapping';
+import type { TransferError } from '../../../domain/transfer/transfer-error';
+import { Button } from '../../../ui/inputs/button';
+import type { Option } from '../../../ui/inputs/option-list';
+import { Banner } from '../../../ui/layout/banner';
+import { EmptyState } from '../../../ui/layout/empty-state';
+import { FirstSessions, ImportSummary } from './import-summary';
+import { MappingSection, UNIT_OPTIONS } from './mapping-section';
+
+export interface LoadedFile {
+  name: string;
+  table: CsvTable;
+  columns: SampledColumn[];
+}
+
+/** A file, the user's choices for it, and the preview or the error that they lead to. */
+export interface ImportDraft {
+  file: LoadedFile;
+  choices: ImportChoices;
+  preview?: ParsedCsv;
+  error?: TransferError;
+}
+
+interface DraftProps {
+  draft: ImportDraft;
+  onChange: (choices: ImportChoices) => unknown;
+}
+
+export function ImportReview({ draft, onChange }: DraftProps): ReactElement {
+  const { file, choices, preview, error } = draft;
+  return (
+    <>
+      {error && <DraftError error={error} />}
+      {choices.mapping && (
+        <>
+          {preview && <FirstSessions sessions={preview.sessions} maxCount={3} />}
+          <MappingSection
+            columns={file.columns}
+            mapping={choices.mapping}
+            detectedUnit={preview?.lengthUnit}
+            onChange={(mapping) => onChange({ ...choices, mapping })}
+          >
+            {preview && <FirstSessions sessions={preview.sessions} maxCount={1} />}
+            {error && <Banner message={error.message} />}
+          </MappingSection>
+        </>
+      )}
+      {preview && <ImportSummary fileName={file.name} preview={preview} />}
+    </>
+  );
+}
+
+function DraftError({ error: { code, message } }: { error: TransferError }): ReactElement {
+  switch (code) {
+    case 'ambiguous-date-order':
+      return <EmptyState icon="calendar" title="Day or month first?" message={message} />;
+    case 'ambiguous-length-unit':
+      return <EmptyState icon="focus" title="Which unit?" message={message} />;
+    case 'incomplete-mapping':
+      return <EmptyState icon="file" title="Which column is which?" message={message} />;
+    default:
+      return <Banner tone="error" message={message} />;
+  }
+}
+
+function listAnswers({ choices, error }: ImportDraft): Option<ImportChoices>[] {
+  const { mapping } = choices;
+  if (error?.code === 'ambiguous-date-order') {
+    return [
+      { label: 'Day first (31/12)', value: { mapping, dateOrder: 'day-first' } },
+      { label: 'Month first (12/31)', value: { mapping, dateOrder: 'month-first' } },
+    ];
+  }
+  if (error?.code !== 'ambiguous-length-unit' || !mapping) return [];
+  // The size of its values settles a column of milliseconds.
+  return UNIT_OPTIONS.filter(({ value }) => value !== 'milliseconds').map(({ label, value }) => ({
+    label,
+    value: { ...choices, mapping: { ...mapping, lengthUnit: value } },
+  }));
+}
+
+/** One button for each answer, when the draft's error is a question. */
+export function AnswerButtons({ draft, onChange }: DraftProps): ReactElement[] {
+  return listAnswers(draft).map(({ label, value }) => (
+    <Button key={label} label={label} variant="secondary" onPress={() => onChange(value)} />
+  ));
+}
