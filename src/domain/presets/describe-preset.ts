@@ -1,6 +1,19 @@
 import { describeIntervalBells } from '../sound/meditation-bells';
 import { formatCount } from '../text/format-text';
-import { isDriftOff, type BreathePreset, type MeditatePreset, type Preset } from './preset';
+import {
+  isDriftOff,
+  type BreathePreset,
+  type FocusPreset,
+  type MeditatePreset,
+  type Preset,
+} from './preset';
+
+function listFocusParts(preset: FocusPreset): string[] {
+  if (preset.isOpenEnded) return ['Open-ended'];
+  const parts = [`${preset.cycles} × ${preset.workMin} min`, `${preset.breakMin} min break`];
+  if (preset.waitsBetweenPhases) parts.push('waits for you');
+  return parts;
+}
 
 function listMeditateParts(preset: MeditatePreset): string[] {
   const { kind, durationMin } = preset;
@@ -33,7 +46,7 @@ function listBreatheParts(preset: BreathePreset): string[] {
 export function describePreset(preset: Preset): string {
   switch (preset.mode) {
     case 'focus':
-      return `${preset.cycles} × ${preset.workMin} min · ${preset.breakMin} min break`;
+      return listFocusParts(preset).join(' · ');
     case 'meditate':
       return listMeditateParts(preset).join(' · ');
     case 'breathe':

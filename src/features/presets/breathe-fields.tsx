@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useValue } from '../../application/react/hooks';
 import { getBreatheDurationMs } from '../../domain/breath/breath-steps';
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
+import { describeBreathSteps } from '../../domain/presets/describe-preset';
 import {
   BREATH_SEC_RANGE,
   BREATHE_CYCLES_RANGE,
@@ -17,7 +18,7 @@ import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedRow } from '../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { RowNote } from '../../ui/layout/row';
-import { Section } from '../../ui/layout/section';
+import { PresetForm } from './preset-form';
 import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
 const UNIT_OPTIONS: Option<LengthUnit>[] = [
@@ -31,7 +32,7 @@ const GUIDANCE_OPTIONS: Option<BreathePreset['guidance']>[] = [
 ];
 
 export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
-  const { preset, errors, onChange } = props;
+  const { preset, errors, isCompact, onChange } = props;
   const areHapticsOn = useValue('settings').haptics > 0;
   // The duration of a draft with an invalid number is undefined.
   const hasValidTiming = Object.keys(errors).every((fieldName) => fieldName === 'name');
@@ -41,8 +42,14 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
     return onChange(convertBreatheLength(hasValidTiming ? preset : DEFAULT_PRESETS.breathe, unit));
   }
 
+  const options = {
+    label: 'Steps',
+    summary: describeBreathSteps(preset),
+    rows: <StepRows {...props} />,
+  };
+
   return (
-    <Section>
+    <PresetForm isCompact={isCompact} options={options}>
       <PresetNumberRow
         {...props}
         name="durationMin"
@@ -73,7 +80,7 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
           }
         />
       )}
-    </Section>
+    </PresetForm>
   );
 }
 
@@ -87,10 +94,10 @@ const STEP_FIELDS = [
   { name: 'hold2', label: 'Hold empty', range: HOLD_SEC_RANGE },
 ] as const;
 
-export function BreathPatternFields(props: FieldsProps<BreathePreset>): ReactElement {
+function StepRows(props: FieldsProps<BreathePreset>): ReactElement {
   const { preset, onChange } = props;
   return (
-    <Section title="Pattern">
+    <>
       {STEP_FIELDS.map((field) => (
         <PresetNumberRow key={field.name} {...props} {...field} unit="s" />
       ))}
@@ -108,6 +115,6 @@ export function BreathPatternFields(props: FieldsProps<BreathePreset>): ReactEle
         value={preset.accelerates === true}
         onChange={(isOn) => onChange({ accelerates: isOn ? true : undefined })}
       />
-    </Section>
+    </>
   );
 }

@@ -1,34 +1,89 @@
 import type { ReactElement } from 'react';
 
+import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
+import { describeFocusOptions } from '../../domain/presets/describe-options';
 import {
   FOCUS_CYCLES_RANGE,
   FOCUS_MINUTES_RANGE,
   type FocusPreset,
 } from '../../domain/presets/preset';
 import { SwitchRow } from '../../ui/inputs/switch-row';
-import { Section } from '../../ui/layout/section';
+import { PresetForm } from './preset-form';
 import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
 const DEFAULT_LONG_BREAK_RATIO = 3;
 const MINUTES_PROPS = { unit: 'min', range: FOCUS_MINUTES_RANGE } as const;
 
 export function FocusFields(props: FieldsProps<FocusPreset>): ReactElement {
+  const { preset, isCompact } = props;
+  const options = {
+    label: 'Options',
+    summary: describeFocusOptions(preset),
+    rows: (
+      <>
+        {!preset.isOpenEnded && <RoundOptionRows {...props} />}
+        <OpenEndedRow {...props} />
+      </>
+    ),
+  };
+  return (
+    <PresetForm isCompact={isCompact} options={options}>
+      {!preset.isOpenEnded && (
+        <>
+          <PresetNumberRow {...props} name="workMin" label="Work" {...MINUTES_PROPS} />
+          <PresetNumberRow {...props} name="breakMin" label="Break" {...MINUTES_PROPS} />
+          <PresetNumberRow {...props} name="cycles" label="Rounds" range={FOCUS_CYCLES_RANGE} />
+        </>
+      )}
+    </PresetForm>
+  );
+}
+
+function RoundOptionRows(props: FieldsProps<FocusPreset>): ReactElement {
   const { preset, onChange } = props;
   const defaultLongBreakMin = Math.min(
     DEFAULT_LONG_BREAK_RATIO * preset.breakMin,
     FOCUS_MINUTES_RANGE.max,
   );
   return (
-    <Section>
-      <PresetNumberRow {...props} name="workMin" label="Work" {...MINUTES_PROPS} />
-      <PresetNumberRow {...props} name="breakMin" label="Break" {...MINUTES_PROPS} />
-      <PresetNumberRow {...props} name="cycles" label="Cycles" range={FOCUS_CYCLES_RANGE} />
+    <>
       <SwitchRow
         label="Longer fourth break"
         value={preset.longBreakMin !== undefined}
         onChange={(isOn) => onChange({ longBreakMin: isOn ? defaultLongBreakMin : undefined })}
       />
       <PresetNumberRow {...props} name="longBreakMin" label="Long break" {...MINUTES_PROPS} />
-    </Section>
+      <SwitchRow
+        label="Wait between phases"
+        detail="You start each break and round"
+        value={preset.waitsBetweenPhases === true}
+        onChange={(isOn) => onChange({ waitsBetweenPhases: isOn || undefined })}
+      />
+    </>
+  );
+}
+
+function OpenEndedRow({ preset, errors, onChange }: FieldsProps<FocusPreset>): ReactElement {
+  // The switch hides the numbers, and an invalid value in a hidden field would block saving.
+  const getValidSource = (fieldName: keyof FocusPreset): FocusPreset =>
+    errors[fieldName] ? DEFAULT_PRESETS.focus : preset;
+
+  function changeOpenEnded(isOn: boolean): unknown {
+    return onChange({
+      isOpenEnded: isOn || undefined,
+      workMin: getValidSource('workMin').workMin,
+      breakMin: getValidSource('breakMin').breakMin,
+      longBreakMin: getValidSource('longBreakMin').longBreakMin,
+      cycles: getValidSource('cycles').cycles,
+    });
+  }
+
+  return (
+    <SwitchRow
+      label="Open-ended"
+      detail="Counts up until you end it"
+      value={preset.isOpenEnded === true}
+      onChange={changeOpenEnded}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { describeMeditateOptions } from '../../domain/presets/describe-options';
 import {
   FADE_SEC_RANGE,
   isDriftOff,
@@ -9,9 +10,9 @@ import {
 } from '../../domain/presets/preset';
 import type { BellChoice } from '../../domain/sound/bell';
 import type { Option } from '../../ui/inputs/option-list';
-import { SegmentedControl } from '../../ui/inputs/segmented-control';
-import { Section } from '../../ui/layout/section';
+import { SegmentedItem } from '../../ui/inputs/segmented-control';
 import { BellPickerRow } from '../sound/picker-rows';
+import { PresetForm } from './preset-form';
 import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
 const DEFAULT_DURATION_MIN = 10;
@@ -28,7 +29,7 @@ const KIND_OPTIONS: Option<MeditatePreset['kind']>[] = [
 ];
 
 export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement {
-  const { preset, errors, onChange } = props;
+  const { preset, errors, isCompact, onChange } = props;
   const { durationMin = DEFAULT_DURATION_MIN } = preset;
   const isCountdown = preset.kind === 'countdown';
 
@@ -41,32 +42,40 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
     });
   }
 
+  const options = {
+    label: 'Options',
+    summary: describeMeditateOptions(preset),
+    footnote: isCountdown ? DRIFT_OFF_FOOTNOTE : undefined,
+    rows: (
+      <>
+        <PresetNumberRow {...props} name="settleSec" label="Settle-in" {...SETTLE_PROPS} />
+        {isCountdown && (
+          <PresetNumberRow {...props} name="fadeSec" label="Drift-off" {...FADE_PROPS} />
+        )}
+      </>
+    ),
+  };
+
   return (
-    <>
-      <SegmentedControl
+    <PresetForm isCompact={isCompact} options={options}>
+      <SegmentedItem
         label="Kind of sit"
         options={KIND_OPTIONS}
         value={preset.kind}
         onChange={changeKind}
       />
-      <Section footnote={isDriftOff(preset) ? DRIFT_OFF_FOOTNOTE : undefined}>
-        {isCountdown && (
-          <PresetNumberRow
-            {...props}
-            preset={{ durationMin }}
-            name="durationMin"
-            label="Length"
-            unit="min"
-            range={MEDITATE_MINUTES_RANGE}
-          />
-        )}
-        <PresetNumberRow {...props} name="settleSec" label="Settle-in" {...SETTLE_PROPS} />
-        {isCountdown && (
-          <PresetNumberRow {...props} name="fadeSec" label="Drift-off" {...FADE_PROPS} />
-        )}
-      </Section>
+      {isCountdown && (
+        <PresetNumberRow
+          {...props}
+          preset={{ durationMin }}
+          name="durationMin"
+          label="Length"
+          unit="min"
+          range={MEDITATE_MINUTES_RANGE}
+        />
+      )}
       <BellFields {...props} />
-    </>
+    </PresetForm>
   );
 }
 
@@ -87,7 +96,7 @@ function BellFields(props: FieldsProps<MeditatePreset>): ReactElement {
   }
 
   return (
-    <Section title="Bells">
+    <>
       <BellPickerRow
         label="Start bell"
         value={preset.startBell}
@@ -111,6 +120,6 @@ function BellFields(props: FieldsProps<MeditatePreset>): ReactElement {
         unit="min"
         range={{ ...MEDITATE_MINUTES_RANGE, max: maxIntervalMin }}
       />
-    </Section>
+    </>
   );
 }

@@ -7,10 +7,12 @@ import { useApplication } from '../../application/react/hooks';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { arePresetsEqual, type PresetChanges } from '../../domain/presets/preset-changes';
-import { getFieldErrors, type FieldErrors } from '../../domain/validation/field-schemas';
+import { formatDuration } from '../../domain/time/format-duration';
+import { getFieldErrors } from '../../domain/validation/field-schemas';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
 import { TextField } from '../../ui/inputs/text-field';
+import { InvalidFieldsContext, useInvalidFields } from '../../ui/layout/invalid-fields';
 import { Section } from '../../ui/layout/section';
 import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
@@ -23,16 +25,14 @@ import { DeletePresetButton } from './preset-buttons';
 import { PresetFields } from './preset-fields';
 import type { NumberRowProps } from './preset-number-row';
 
-const UNIT_LABELS = { min: 'Minutes', s: 'Seconds' };
-
-function TypedNumberRow({ unit, ...fieldProps }: NumberRowProps): ReactElement {
-  return <NumberField {...fieldProps} detail={unit && UNIT_LABELS[unit]} />;
+function describeUnit({ unit, value }: NumberRowProps): string | undefined {
+  if (unit === 'min') return 'Minutes';
+  if (unit === 's') return value >= 60 ? `Seconds (${formatDuration(value)})` : 'Seconds';
+  return undefined;
 }
 
-/** The invalid field may be scrolled out of view when Save is pressed. */
-function describeErrors(errors: FieldErrors): string | undefined {
-  if (errors.name !== undefined) return 'Check the name above.';
-  return Object.keys(errors).length > 0 ? 'Check the marked number.' : undefined;
+function TypedNumberRow(props: NumberRowProps): ReactElement {
+  return <NumberField {...props} detail={props.detail ?? describeUnit(props)} />;
 }
 
 interface PresetEditorProps {
@@ -48,12 +48,13 @@ function PresetEditor({
 }: PresetEditorProps): ReactElement {
   const application = useApplication();
   const [draft, setDraft] = useState(initialPreset);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [rejectionCount, setRejectionCount] = useState(0);
   const [isFinished, setIsFinished] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { runAction, isBusy, errorMessage } = useAsyncAction('presets');
   const errors = getFieldErrors(presetSchema, draft);
-  const validationMessage = describeErrors(errors);
+  const { registerField, invalidLabel } = useInvalidFields(rejectionCount);
+  const wasRejected = rejectionCount > 0;
   const originalPreset = BUILT_IN_PRESETS.find(({ id }) => id === draft.id);
 
   function changeDraft(changes: PresetChanges): void {
@@ -61,8 +62,7 @@ function PresetEditor({
   }
 
   async function submitDraft(): Promise<void> {
-    setHasSubmitted(true);
-    if (validationMessage !== undefined) return;
+    if (Object.keys(errors).length > 0) return setRejectionCount(rejectionCount + 1);
     // A link can open the editor at the free limit.
     if (!canSavePreset(application, draft)) return setIsSheetOpen(true);
     setIsFinished(await runAction(() => savePreset(application, draft)));
@@ -77,25 +77,30 @@ function PresetEditor({
             <DeletePresetButton preset={initialPreset} onDeleted={() => setIsFinished(true)} />
           )
         }
-        errorMessage={hasSubmitted ? (validationMessage ?? errorMessage) : undefined}
+        errorMessage={
+          wasRejected && invalidLabel ? `Check the field “${invalidLabel}”.` : errorMessage
+        }
         footer={
           <Button label="Save" isBusy={isBusy} isDisabled={isFinished} onPress={submitDraft} />
         }
       >
-        <TextField
-          label="Name"
-          value={draft.name}
-          onChangeText={(name) => changeDraft({ name })}
-          error={hasSubmitted || draft.name !== '' ? errors.name : undefined}
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
-        <PresetFields
-          preset={draft}
-          errors={errors}
-          onChange={changeDraft}
-          NumberRow={TypedNumberRow}
-        />
+        <InvalidFieldsContext value={registerField}>
+          <TextField
+            label="Name"
+            value={draft.name}
+            onChangeText={(name) => changeDraft({ name })}
+            error={wasRejected || draft.name !== '' ? errors.name : undefined}
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+          <PresetFields
+            preset={draft}
+            errors={errors}
+            onChange={changeDraft}
+            isCompact={false}
+            NumberRow={TypedNumberRow}
+          />
+        </InvalidFieldsContext>
         <Section title="Sound">
           <MixPickerRow
             label="Mix"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Preset } from '../../domain/presets/preset';
-import { BreatheFields, BreathPatternFields } from './breathe-fields';
+import { BreatheFields } from './breathe-fields';
 import { FocusFields } from './focus-fields';
 import { MeditateFields } from './meditate-fields';
 import type { FieldsProps } from './preset-number-row';
@@ -13,11 +13,6 @@ export function PresetFields({ preset, ...fieldsProps }: FieldsProps<Preset>): R
     case 'meditate':
       return <MeditateFields preset={preset} {...fieldsProps} />;
     case 'breathe':
-      return (
-        <>
-          <BreatheFields preset={preset} {...fieldsProps} />
-          <BreathPatternFields preset={preset} {...fieldsProps} />
-        </>
-      );
+      return <BreatheFields preset={preset} {...fieldsProps} />;
   }
 }

@@ -5,6 +5,7 @@ import type { FieldErrors } from '../../domain/validation/field-schemas';
 import type { RangeProps } from '../../ui/inputs/value-range';
 
 export interface NumberRowProps extends RangeProps {
+  detail?: string;
   unit?: 'min' | 's';
   error: string | undefined;
 }
@@ -14,6 +15,8 @@ export interface FieldsProps<ModePreset> {
   preset: ModePreset;
   errors: FieldErrors;
   onChange: (changes: PresetChanges) => unknown;
+  /** True on a mode's screen, which folds the less used fields into one row. */
+  isCompact: boolean;
   /** A stepper on a mode's screen, and a field that can also be typed in the editor. */
   NumberRow: ComponentType<NumberRowProps>;
 }
@@ -21,7 +24,7 @@ export interface FieldsProps<ModePreset> {
 type PresetNumberRowProps<Name extends string> = FieldsProps<
   Partial<Record<NoInfer<Name>, number>>
 > &
-  Pick<NumberRowProps, 'label' | 'range' | 'unit'> & { name: Name };
+  Pick<NumberRowProps, 'label' | 'detail' | 'range' | 'unit'> & { name: Name };
 
 /** Edits the number `preset[name]`. It renders nothing while that field is not set. */
 export function PresetNumberRow<Name extends string>({
@@ -30,13 +33,19 @@ export function PresetNumberRow<Name extends string>({
   errors,
   onChange,
   NumberRow,
-  ...rowProps
+  label,
+  detail,
+  range,
+  unit,
 }: PresetNumberRowProps<Name>): ReactElement | null {
   const value = preset[name];
   if (value === undefined) return null;
   return (
     <NumberRow
-      {...rowProps}
+      label={label}
+      detail={detail}
+      range={range}
+      unit={unit}
       value={value}
       error={errors[name]}
       onChange={(nextValue) => onChange({ [name]: nextValue })}

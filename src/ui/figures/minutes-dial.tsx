@@ -12,21 +12,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAdjustableProps, usePendingValue } from '../inputs/adjustable-value';
 import { clampValue, stepValue, type RangeProps } from '../inputs/value-range';
-import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import { Dial } from './dial';
-import {
-  getDialFontSize,
-  getLastTurnFraction,
-  getTurnsBetween,
-  isOnRing,
-  RING_INSET,
-} from './dial-geometry';
+import { getLastTurnFraction, getTurnsBetween, isOnRing, RING_INSET } from './dial-geometry';
+import { DialNumber } from './dial-number';
 
 const MINUTES_PER_TURN = 60;
 const KNOB_SIZE = 26;
-const FONT_TO_RING_RATIO = 0.37;
 
 const turnScale = scaleLinear([0, MINUTES_PER_TURN], [0, 1]);
 
@@ -88,29 +81,31 @@ export function MinutesDial({
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <View {...adjustableProps}>
-        <Dial size={size} progress={progress} hasFullTurn={minutes > MINUTES_PER_TURN}>
-          <Text variant="timer" style={{ fontSize: getDialFontSize(size, FONT_TO_RING_RATIO) }}>
-            {minutes}
-          </Text>
-          <Text variant="secondary" style={styles.unit}>
-            {unit}
-          </Text>
-        </Dial>
-        <Animated.View
-          style={[styles.knobContainer, { left: (size - KNOB_SIZE) / 2 }, rotationStyle]}
-        >
-          <View
-            style={[styles.knob, { backgroundColor: theme.accent, borderColor: theme.background }]}
-          />
-        </Animated.View>
+      <View collapsable={false}>
+        <View {...adjustableProps}>
+          <Dial size={size} progress={progress} hasFullTurn={minutes > MINUTES_PER_TURN} />
+          <Animated.View
+            style={[styles.knobContainer, { left: (size - KNOB_SIZE) / 2 }, rotationStyle]}
+          >
+            <View
+              style={[
+                styles.knob,
+                { backgroundColor: theme.accent, borderColor: theme.background },
+              ]}
+            />
+          </Animated.View>
+        </View>
+        {/* A screen reader cannot reach a button inside the adjustable view. */}
+        <View style={[StyleSheet.absoluteFill, styles.center]}>
+          <DialNumber dialSize={size} value={minutes} range={range} onChange={changeMinutes} />
+        </View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  unit: { marginTop: -6, marginBottom: 6 },
+  center: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   knobContainer: { position: 'absolute', top: 0, bottom: 0 },
   knob: {
     width: KNOB_SIZE,

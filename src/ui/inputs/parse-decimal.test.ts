@@ -6,6 +6,11 @@ test.each([
   ['5.', 5],
   ['.5', 0.5],
   [' 12 ', 12],
+  ['٤٥', 45],
+  ['۴۵', 45],
+  ['４５', 45],
+  ['٥٫٥', 5.5],
+  ['５．５', 5.5],
 ])('parses "%s" as %d', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
 });

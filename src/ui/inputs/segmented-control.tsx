@@ -64,7 +64,17 @@ export function SegmentedRow<Value>(props: ChoiceProps<Value>): ReactElement {
   );
 }
 
+/** The first row of a `Section`, filled by options that need no visible label. */
+export function SegmentedItem<Value>(props: ChoiceProps<Value>): ReactElement {
+  return (
+    <View style={styles.item}>
+      <SegmentedControl {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs / 2 },
   group: { flexDirection: 'row', flexWrap: 'wrap' },
   track: {
     position: 'absolute',

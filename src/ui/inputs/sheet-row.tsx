@@ -1,6 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 
+import { Banner } from '../layout/banner';
 import { LinkRow, type RowProps } from '../layout/row';
+import { ScreenErrorContext } from '../layout/screen';
 import { Sheet } from '../overlays/sheet';
 import { Button } from './button';
 
@@ -13,6 +15,7 @@ interface SheetRowProps extends Omit<RowProps, 'detail'> {
 
 /** A row of a `Section` that summarizes several controls, and opens them in a sheet. */
 export function SheetRow({ summary, children, ...rowProps }: SheetRowProps): ReactElement {
+  const errorMessage = use(ScreenErrorContext);
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
   return (
@@ -22,7 +25,12 @@ export function SheetRow({ summary, children, ...rowProps }: SheetRowProps): Rea
         isOpen={isOpen}
         title={rowProps.label}
         onClose={closeSheet}
-        footer={<Button label="Done" onPress={closeSheet} />}
+        footer={
+          <>
+            {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+            <Button label="Done" onPress={closeSheet} />
+          </>
+        }
       >
         {children}
       </Sheet>

@@ -6,6 +6,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, View, type TextStyle } from 'react-native';
 
+import { useFieldRef } from '../layout/invalid-fields';
 import { useAnnouncement } from '../layout/use-announcement';
 import { MAX_FONT_SCALE, Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
@@ -18,8 +19,9 @@ interface TextFieldProps extends InputProps {
 
 export function TextField({ hint, ...inputProps }: TextFieldProps): ReactElement {
   const { label, error } = inputProps;
+  const fieldRef = useFieldRef(label, error);
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <Text variant="caption" aria-hidden style={[styles.inset, styles.label]}>
         {label}
       </Text>

@@ -7,6 +7,7 @@ import { Touchable } from '../inputs/touchable';
 import { Icon, type IconName } from '../theme/icon';
 import { Text, useFontScale, type Tone } from '../theme/text';
 import { SIZES, SPACING } from '../theme/tokens';
+import { useFieldRef } from './invalid-fields';
 import { Divider } from './section';
 
 // The control moves under the label when the label would be narrower than this.
@@ -32,10 +33,11 @@ export function Row({
   children,
 }: RowProps & { children?: ReactNode }): ReactElement {
   const fontScale = useFontScale();
+  const fieldRef = useFieldRef(label, error);
   return (
     <PressGuardView>
       <Divider />
-      <View style={styles.row}>
+      <View ref={fieldRef} style={styles.row}>
         <View style={[styles.heading, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           {icon && <Icon name={icon} tone={tone ?? 'secondaryText'} />}
           <View style={styles.labels}>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,9 @@ import { useLayout, useShouldHideButtons } from './use-layout';
 
 // The form beside a figure has a fixed height, so that adding a row does not shift it.
 const MAX_FORM_PANE_HEIGHT = 780;
+
+/** The screen's `errorMessage`, for a sheet that covers it. */
+export const ScreenErrorContext = createContext<string | undefined>(undefined);
 
 export interface ScreenProps {
   /** Without a title the screen has no header. */
@@ -63,11 +66,11 @@ export function Screen({
     paddingRight: insets.right,
   };
   const content = (
-    <>
+    <ScreenErrorContext value={errorMessage}>
       {banner}
       {figure !== undefined && !hasFigurePane && <View style={styles.figure}>{figure}</View>}
       {children}
-    </>
+    </ScreenErrorContext>
   );
 
   return (

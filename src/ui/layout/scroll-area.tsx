@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -13,6 +20,11 @@ import { SPACING } from '../theme/tokens';
 
 // Leaves room for the error message under a field.
 const FIELD_MARGIN = SPACING.xxxl;
+
+/** Scrolls the nearest `ScrollArea`, so that a view of its content is near the top. */
+export const ScrollToViewContext = createContext<((view: View | null) => void) | undefined>(
+  undefined,
+);
 
 interface ScrollAreaProps {
   children: ReactNode;
@@ -30,6 +42,13 @@ export function ScrollArea({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
+
+  const scrollToView = useCallback((view: View | null) => {
+    if (!contentRef.current) return;
+    view?.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FIELD_MARGIN) }),
+    );
+  }, []);
 
   const scrollToFocusedField = useCallback(() => {
     if (!Keyboard.isVisible() || !contentRef.current) return;
@@ -66,7 +85,7 @@ export function ScrollArea({
       }}
     >
       <View ref={contentRef} collapsable={false} style={[styles.grow, contentStyle]}>
-        {children}
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
     </ScrollView>
   );

@@ -36,7 +36,7 @@ describe('Focus', () => {
   test('names a changed preset "Custom"', async () => {
     await renderApp(createFakeServices());
 
-    await pressButton('Increase cycles');
+    await pressButton('Increase rounds');
 
     expect(screen.getByRole('button', { name: 'Preset' })).toHaveAccessibilityValue({
       text: 'Custom',
@@ -92,6 +92,7 @@ describe('Focus', () => {
 
   test('offers a long break of three times the break', async () => {
     await renderApp(createFakeServices());
+    await pressButton('Options');
 
     await pressControl('switch', 'Longer fourth break');
 
@@ -168,8 +169,10 @@ describe('Breathe', () => {
 
   test('steps a phase by half a second', async () => {
     await renderApp(createFakeServices(), '/breathe');
+    await pressButton('Steps');
 
     await pressButton('Increase exhale');
+    await pressButton('Done');
 
     expect(screen.getByLabelText('Exhale 4.5 seconds')).toBeOnTheScreen();
   });

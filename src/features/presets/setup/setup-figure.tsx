@@ -20,10 +20,11 @@ import { clampValue } from '../../../ui/inputs/value-range';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../../../ui/theme/text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { SetupCaption } from './setup-caption';
 
-// The header, three and a half rows, the footer and the tabs. The half row shows that more follows.
-const CONTROLS_HEIGHT = 420;
-const ONE_PANE_RANGE = { min: 196, max: 300 };
+// The header, the caption, four rows, the footer and the tabs.
+const CONTROLS_HEIGHT = 480;
+const ONE_PANE_RANGE = { min: 160, max: 300 };
 const MAX_TWO_PANE_SIZE = 400;
 
 function useFigureSize(): number {
@@ -56,6 +57,7 @@ export function SetupFigure(props: SetupFigureProps): ReactElement {
     >
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <ModeFigure {...props} size={size} />
+        <SetupCaption preset={props.preset} />
       </MaxFontScaleContext>
     </View>
   );
@@ -64,6 +66,7 @@ export function SetupFigure(props: SetupFigureProps): ReactElement {
 function ModeFigure({ preset, size, onChange }: SetupFigureProps & { size: number }): ReactElement {
   switch (preset.mode) {
     case 'focus':
+      if (preset.isOpenEnded) return <OpenRing size={size} />;
       return (
         <MinutesDial
           label="Work dial"
@@ -95,9 +98,6 @@ function OpenRing({ size }: { size: number }): ReactElement {
   return (
     <Dial size={size} progress={progress}>
       <Text variant="display">Open</Text>
-      <Text variant="secondary" isCentered>
-        End when ready
-      </Text>
     </Dial>
   );
 }

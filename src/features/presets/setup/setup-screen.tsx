@@ -4,6 +4,7 @@ import { adjustSetup, getSetup, selectPreset } from '../../../application/preset
 import { useApplication, useSelector } from '../../../application/react/hooks';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
 import { MODE_LABELS, type Mode } from '../../../domain/session/session';
+import { formatDuration } from '../../../domain/time/format-duration';
 import { Stepper } from '../../../ui/inputs/stepper';
 import { FooterRow, Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';
@@ -20,6 +21,7 @@ import { SetupFigure } from './setup-figure';
 function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
   function formatValue(value: number): string {
     if (value === 0) return 'Off';
+    if (unit === 's' && value >= 60) return formatDuration(value);
     return unit ? `${value} ${unit}` : String(value);
   }
   return <Stepper {...stepperProps} formatValue={formatValue} />;
@@ -55,7 +57,13 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
           </FooterRow>
         }
       >
-        <PresetFields preset={preset} errors={{}} onChange={changeSetup} NumberRow={StepperRow} />
+        <PresetFields
+          preset={preset}
+          errors={{}}
+          onChange={changeSetup}
+          isCompact
+          NumberRow={StepperRow}
+        />
         <NewPresetButton mode={mode} variant="plain" label="Save as preset" />
       </Screen>
     </AccentProvider>

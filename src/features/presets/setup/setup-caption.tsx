@@ -1,0 +1,61 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useReducer, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useApplication, useObservable, useSelector } from '../../../application/react/hooks';
+import { useClock, useLocale } from '../../../application/react/system';
+import { describePlan } from '../../../domain/presets/describe-plan';
+import type { Preset } from '../../../domain/presets/preset';
+import { SECOND_MS } from '../../../domain/time/units';
+import { Text } from '../../../ui/theme/text';
+import { SIZES, SPACING } from '../../../ui/theme/tokens';
+
+const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+
+/** Stands under a mode's figure, and says what Start commits to. */
+export function SetupCaption({ preset }: { preset: Preset }): ReactElement {
+  return (
+    <View style={styles.caption}>
+      <View style={styles.lines}>
+        <PlanLine preset={preset} />
+      </View>
+    </View>
+  );
+}
+
+function PlanLine({ preset }: { preset: Preset }): ReactElement {
+  const clock = useClock();
+  const { uses24HourClock } = useLocale();
+  const isFocused = useIsFocused();
+  const isVisible = useObservable(useApplication().isForeground) && isFocused;
+  const [refreshCount, refreshText] = useReducer((count: number) => count + 1, 0);
+  const text = useSelector((_, nowMs) =>
+    describePlan(preset, { nowMs, timeZone: clock, uses24HourClock }),
+  );
+
+  useEffect(
+    () => (isVisible ? clock.startTimer(REFRESH_INTERVAL_MS, refreshText) : undefined),
+    [clock, isVisible, refreshCount],
+  );
+
+  return (
+    <Text variant="secondary" isCentered isTabular>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    // The space around the text replaces most of the screen's gap.
+    marginBottom: -SPACING.md,
+  },
+  lines: { flexShrink: 1, alignItems: 'center' },
+});
