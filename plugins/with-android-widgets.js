@@ -27,9 +27,11 @@ const COMPONENTS_BY_TAG = {
     {
       $: { 'android:name': `${PACKAGE_NAME}.RefreshReceiver`, 'android:exported': 'false' },
       // A reboot and an app update both remove the session notification.
+      // A change of the time zone moves the reminders.
       'intent-filter': buildIntentFilter(
         'android.intent.action.BOOT_COMPLETED',
         'android.intent.action.MY_PACKAGE_REPLACED',
+        'android.intent.action.TIMEZONE_CHANGED',
       ),
     },
     {

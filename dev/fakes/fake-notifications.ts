@@ -1,4 +1,5 @@
 import type { PhaseNotification } from '../../src/domain/notifications/phase-notifications';
+import type { ReminderNotification } from '../../src/domain/notifications/plan-reminders';
 import type { Clock } from '../../src/services/clock';
 import type { Notice, NotificationAccess, Notifications } from '../../src/services/notifications';
 
@@ -14,6 +15,9 @@ export class FakeNotifications implements Notifications {
   settingsOpenCount = 0;
   /** The notices that the system displays. */
   notices: Notice[] = [];
+  initialNotificationId: string | undefined;
+  /** Taps the notification `id`. */
+  pressNotification: (id: string) => void = () => {};
   private scheduled: PhaseNotification[] = [];
   private readonly dismissedIds = new Set<string>();
 
@@ -58,6 +62,18 @@ export class FakeNotifications implements Notifications {
     if (this.pending.length >= MAX_PENDING_COUNT) return;
     this.scheduled = [...this.scheduled.filter(({ id }) => id !== notification.id), notification];
     this.scheduled.sort((left, right) => left.timestampMs - right.timestampMs);
+  }
+
+  scheduleReminder(reminder: ReminderNotification): Promise<void> {
+    return this.scheduleNotification({ ...reminder, sound: 'vibration' });
+  }
+
+  setPressListener(listener: (notificationId: string) => void): void {
+    this.pressNotification = listener;
+  }
+
+  async getInitialNotificationId(): Promise<string | undefined> {
+    return this.initialNotificationId;
   }
 
   async showNotice(notice: Notice): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Session } from '../domain/session/session';
+import type { Mode, Session } from '../domain/session/session';
 import {
   createObservable,
   type Observable,
@@ -17,6 +17,7 @@ import {
   addNotificationOutput,
   type NotificationStatus,
 } from './notifications/notification-output';
+import { addReminderOutput, trackPressedReminder } from './notifications/reminders';
 import { addSessionNotificationOutput } from './notifications/session-notification-output';
 import { getWidgetStart } from './presets/setups';
 import { createPurchases, type Purchases } from './purchases/purchases';
@@ -27,6 +28,7 @@ import { addWidgetsOutput } from './widgets/widgets-output';
 
 export interface Application extends Core {
   notificationStatus: Observable<NotificationStatus>;
+  pressedReminderMode: WritableObservable<Mode | undefined>;
   isSessionScreenFocused: WritableObservable<boolean>;
   sound: Sound;
   sessionDeletion: SessionDeletion;
@@ -50,6 +52,7 @@ export function createApplication(services: Services): Application {
   addVibrationOutput(core);
   const isSessionScreenFocused = addDisplayOutput(core);
   addWatchOutput(core);
+  addReminderOutput(core);
 
   const breadcrumbs = createBreadcrumbs(core);
   startAnalytics(core, breadcrumbs);
@@ -59,6 +62,7 @@ export function createApplication(services: Services): Application {
   const application: Application = {
     ...core,
     notificationStatus,
+    pressedReminderMode: trackPressedReminder(core),
     isSessionScreenFocused,
     sound,
     sessionDeletion: createSessionDeletion(core),

@@ -1,4 +1,5 @@
 import type { PhaseNotification } from '../domain/notifications/phase-notifications';
+import type { ReminderNotification } from '../domain/notifications/plan-reminders';
 import type {
   NotificationAction,
   SessionNotificationContent,
@@ -18,6 +19,11 @@ export type NotificationAccess =
   | 'channelMuted'
   | 'inexact';
 
+/** iOS rejects every request without the permission. */
+export function hasPermission(access: NotificationAccess): boolean {
+  return access !== 'denied' && access !== 'unrequested';
+}
+
 /** A message about the timer itself, such as that it has paused. */
 export interface Notice {
   id: string;
@@ -34,6 +40,8 @@ export interface Notifications {
   listPendingIds: () => Promise<string[]>;
   /** Replaces a pending notification with the same id. Rejects a `timestampMs` in the past. */
   scheduleNotification: (notification: PhaseNotification) => Promise<void>;
+  /** Like `scheduleNotification`, with the system's sound and no claim to interrupt. */
+  scheduleReminder: (reminder: ReminderNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
   /** Displays `notice` now, with the system's sound, in place of one with the same id. */
   showNotice: (notice: Notice) => Promise<void>;
@@ -41,6 +49,9 @@ export interface Notifications {
   listDisplayedIds: () => Promise<string[]>;
   /** Removes a displayed alert or notice. An unknown `id` is ignored. */
   dismissNotification: (id: string) => Promise<void>;
+  setPressListener: (listener: (notificationId: string) => void) => void;
+  /** Returns the id of the notification whose tap launched the app, at most once. */
+  getInitialNotificationId: () => Promise<string | undefined>;
 }
 
 /** `action` is undefined when a phase-end notification was delivered. */

@@ -73,10 +73,11 @@ test('accepts commands from no other app', async () => {
   expect(receiver?.$['android:exported']).toBe('false');
 });
 
-test('restores the session notification after a reboot or an app update', async () => {
+test('refreshes the notifications after a reboot, an app update or travel', async () => {
   const actions = [
     'android.intent.action.BOOT_COMPLETED',
     'android.intent.action.MY_PACKAGE_REPLACED',
+    'android.intent.action.TIMEZONE_CHANGED',
   ];
 
   expect(await readComponent('receiver', 'focustimer.surfaces.RefreshReceiver')).toMatchObject({

@@ -7,8 +7,9 @@ import {
   listStaleAlertIds,
   planNotifications,
 } from '../../domain/notifications/phase-notifications';
+import { isReminderId } from '../../domain/notifications/plan-reminders';
 import { createObservable, type Observable } from '../../primitives/observable';
-import type { NotificationAccess } from '../../services/notifications';
+import { hasPermission, type NotificationAccess } from '../../services/notifications';
 import type { Core } from '../core';
 import type { Sound } from '../sound/sound-output';
 
@@ -27,7 +28,7 @@ export function addNotificationOutput(
   let hasScheduledSinceLaunch = false;
 
   async function reconcileNotifications(access: NotificationAccess): Promise<void> {
-    const pendingIds = await notifications.listPendingIds();
+    const pendingIds = (await notifications.listPendingIds()).filter((id) => !isReminderId(id));
     const nowMs = clock.getNowMs();
     const plannedNotifications = planNotifications(
       storage.getValue('activeSession'),
@@ -45,9 +46,7 @@ export function addNotificationOutput(
         ids.some((otherId) => haveSameTimestamp(id, otherId)),
       );
     const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
-    // iOS rejects every request without the permission.
-    const hasPermission = access !== 'denied' && access !== 'unrequested';
-    const unscheduledNotifications = hasPermission
+    const unscheduledNotifications = hasPermission(access)
       ? plannedNotifications.filter(({ id }) => !scheduledIds.includes(id) && canChange(id))
       : [];
     const obsoleteIds = pendingIds
@@ -63,7 +62,7 @@ export function addNotificationOutput(
       ),
       ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
     ]);
-    if (hasPermission && isSaved) hasScheduledSinceLaunch = true;
+    if (hasPermission(access) && isSaved) hasScheduledSinceLaunch = true;
   }
 
   const requestRun = outputs.addOutput('notifications', async () => {

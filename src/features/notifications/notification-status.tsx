@@ -4,7 +4,7 @@ import { changeNotificationAccess } from '../../application/notifications/notifi
 import type { NotificationStatus } from '../../application/notifications/notification-output';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { Banner } from '../../ui/layout/banner';
-import { LinkRow } from '../../ui/layout/row';
+import { LinkRow, type RowProps } from '../../ui/layout/row';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 const OFF_MESSAGE = 'Notifications are off, so timer ends may be missed in the background.';
@@ -53,7 +53,8 @@ const STATUS_TEXTS: Record<NotificationStatus, { value: string; detail?: string 
   failed: { value: 'Not working', detail: 'Check the system settings' },
 };
 
-export function NotificationsRow(): ReactElement {
+/** `detail` replaces the advice about timer ends. */
+export function NotificationsRow(props: Pick<RowProps, 'detail'>): ReactElement {
   const application = useApplication();
   const status = useObservable(application.notificationStatus);
   const { runAction, errorMessage } = useAsyncAction(
@@ -66,6 +67,7 @@ export function NotificationsRow(): ReactElement {
     <LinkRow
       label="Notifications"
       {...STATUS_TEXTS[status]}
+      {...props}
       error={errorMessage}
       onPress={() => runAction(() => changeNotificationAccess(application, status))}
     />

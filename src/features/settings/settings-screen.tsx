@@ -14,6 +14,7 @@ import { Text } from '../../ui/theme/text';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { HistorySettings } from '../history/history-settings';
 import { NotificationsRow } from '../notifications/notification-status';
+import { RemindersRow } from '../notifications/reminders-row';
 import { StoreSettings } from '../purchases/store-settings';
 import { SoundSettings } from '../sound/sound-settings';
 import { DataSection } from '../transfer/data-section';
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement {
       <Section title="Sessions">
         <LinkRow label="Presets" onPress={() => router.navigate('/presets')} />
         <NotificationsRow />
+        <RemindersRow />
         <SwitchRow
           label="Check-ins"
           detail="Rate your clarity before and after"

@@ -39,6 +39,7 @@ export function RootLayout(): ReactElement {
 function RootStack(): ReactElement {
   const { theme } = useValue('settings');
   useOpenSessionOnLaunch();
+  useOpenPressedReminder();
   useScreenBreadcrumbs();
   return (
     <AppTheme setting={theme}>
@@ -72,6 +73,18 @@ function useOpenSessionOnLaunch(): void {
       if (hasSession) router.navigate('/session');
     });
   }, [application, pathname]);
+}
+
+function useOpenPressedReminder(): void {
+  const { pressedReminderMode } = useApplication();
+  const mode = useObservable(pressedReminderMode);
+  const hasRedirected = usePathname() !== '/';
+
+  useEffect(() => {
+    if (!mode || !hasRedirected) return;
+    pressedReminderMode.set(undefined);
+    router.navigate(`/${mode}`);
+  }, [pressedReminderMode, mode, hasRedirected]);
 }
 
 function useScreenBreadcrumbs(): void {

@@ -102,3 +102,31 @@ export function buildAlert(
     ios: getIosOptions(sound),
   };
 }
+
+export function buildReminderChannel({ AndroidImportance }: AlertEnums): NotifyKit.AndroidChannel {
+  return {
+    id: 'reminders',
+    name: 'Reminders',
+    importance: AndroidImportance.DEFAULT,
+    sound: 'default',
+  };
+}
+
+/** Unlike an alert, a reminder respects Do Not Disturb, and its tap does not open the session. */
+export function buildReminder(
+  { id, title, body }: Notice,
+  enums: AlertEnums,
+): NotifyKit.Notification {
+  return {
+    id,
+    title,
+    body,
+    android: {
+      ...getAndroidOptions(id),
+      pressAction: { id: 'default', launchActivity: 'default' },
+      channelId: buildReminderChannel(enums).id,
+      category: enums.AndroidCategory.REMINDER,
+    },
+    ios: { interruptionLevel: 'active', sound: 'default' },
+  };
+}

@@ -3,6 +3,7 @@ import * as NotifyKit from 'react-native-notify-kit';
 import soundFileNames from '../../../test/vectors/widget-sounds.json';
 import type { AlertSound } from '../../domain/notifications/phase-notifications';
 import { BELLS } from '../../domain/sound/bell';
+import { createNotificationEvents } from './notification-events';
 import { createNotifications } from './notifications';
 
 const {
@@ -47,7 +48,10 @@ function createSystem(
     getNotificationSettings: jest
       .fn()
       .mockResolvedValue({ authorizationStatus, android: { alarm }, ios: { sound, lockScreen } }),
+    getInitialNotification: jest.fn().mockResolvedValue(null),
     getTriggerNotificationIds: jest.fn(),
+    onBackgroundEvent: jest.fn((_observer: (event: NotifyKit.Event) => unknown) => {}),
+    onForegroundEvent: jest.fn((_observer: (event: NotifyKit.Event) => unknown) => () => {}),
     openAlarmPermissionSettings: jest.fn(),
     openNotificationSettings: jest.fn(),
     requestPermission: jest.fn(),
@@ -61,6 +65,7 @@ function createSystem(
       os,
       notifee,
       linking,
+      addEventListener: createNotificationEvents(notifee),
       enums: NotifyKit,
       isBackgroundRestricted,
       hasDeniedPrompt: async () => hasDeniedPrompt,
@@ -249,4 +254,57 @@ test("opens the app's settings page on iOS", async () => {
   await notifications.openSettings();
 
   expect(linking.openSettings).toHaveBeenCalled();
+});
+
+describe('a reminder', () => {
+  async function scheduleReminder() {
+    const { notifee, notifications } = createSystem();
+    await notifications.scheduleReminder({ ...NOTICE, timestampMs: 1_900_000_000_000 });
+    const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall!;
+    return { ...notification, trigger, channel: notifee.createChannel.mock.lastCall![0] };
+  }
+
+  test('is exact, but not an alarm clock', async () => {
+    expect((await scheduleReminder()).trigger).toMatchObject({
+      timestamp: 1_900_000_000_000,
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    });
+  });
+
+  test('is not time-sensitive on iOS', async () => {
+    expect((await scheduleReminder()).ios?.interruptionLevel).toBe('active');
+  });
+
+  test('has an Android channel of its own', async () => {
+    const { android, channel } = await scheduleReminder();
+
+    expect([android?.channelId, channel.id]).toEqual(['reminders', 'reminders']);
+  });
+
+  test('launches the main activity', async () => {
+    expect((await scheduleReminder()).android?.pressAction?.launchActivity).toBe('default');
+  });
+});
+
+describe.each(['onBackgroundEvent', 'onForegroundEvent'] as const)('%s', (functionName) => {
+  test.each([
+    ['PRESS', [['notice']]],
+    ['DISMISSED', []],
+  ] as const)('of type %s calls the press listener with %j', async (typeName, expectedCalls) => {
+    const { notifee, notifications } = createSystem();
+    const listener = jest.fn();
+    notifications.setPressListener(listener);
+    const [sendEvent] = notifee[functionName].mock.lastCall!;
+
+    await sendEvent({ type: NotifyKit.EventType[typeName], detail: { notification: NOTICE } });
+
+    expect(listener.mock.calls).toEqual(expectedCalls);
+  });
+});
+
+test('returns the id of the notification that launched the app', async () => {
+  const { notifee, notifications } = createSystem();
+  notifee.getInitialNotification.mockResolvedValue({ notification: NOTICE });
+
+  expect(await notifications.getInitialNotificationId()).toBe('notice');
 });

@@ -2,10 +2,14 @@ import type { LinkingImpl, PlatformOSType } from 'react-native';
 import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { PhaseNotification } from '../../domain/notifications/phase-notifications';
+import type { ReminderNotification } from '../../domain/notifications/plan-reminders';
 import type { Notice, NotificationAccess, Notifications } from '../../services/notifications';
+import type { AddEventListener } from './notification-events';
 import {
   buildAlert,
   buildChannel,
+  buildReminder,
+  buildReminderChannel,
   isAlertChannelMuted,
   type AlertEnums,
 } from './notification-options';
@@ -18,6 +22,7 @@ type NotifyKitFunction =
   | 'displayNotification'
   | 'getChannels'
   | 'getDisplayedNotifications'
+  | 'getInitialNotification'
   | 'getNotificationSettings'
   | 'getTriggerNotificationIds'
   | 'openAlarmPermissionSettings'
@@ -28,6 +33,7 @@ type NotifyKitEnum =
   | 'AlarmType'
   | 'AndroidNotificationSetting'
   | 'AuthorizationStatus'
+  | 'EventType'
   | 'IOSNotificationSetting'
   | 'TriggerType';
 
@@ -35,6 +41,7 @@ interface NotificationLibraries {
   os: PlatformOSType;
   notifee: Pick<typeof NotifyKit.default, NotifyKitFunction>;
   enums: AlertEnums & Pick<typeof NotifyKit, NotifyKitEnum>;
+  addEventListener: AddEventListener;
   linking: Pick<LinkingImpl, 'openSettings'>;
   isBackgroundRestricted: () => Promise<boolean>;
   /** True after a denial on this device, while the system would still repeat its prompt. */
@@ -45,6 +52,7 @@ export function createNotifications({
   os,
   notifee,
   enums,
+  addEventListener,
   linking,
   isBackgroundRestricted,
   hasDeniedPrompt,
@@ -105,6 +113,22 @@ export function createNotifications({
     });
   }
 
+  async function scheduleReminder(reminder: ReminderNotification): Promise<void> {
+    await notifee.createChannel(buildReminderChannel(enums));
+    await notifee.createTriggerNotification(buildReminder(reminder, enums), {
+      type: enums.TriggerType.TIMESTAMP,
+      timestamp: reminder.timestampMs,
+      // An alarm clock would show as the phone's next alarm.
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    });
+  }
+
+  function setPressListener(listener: (notificationId: string) => void): void {
+    addEventListener(({ type, detail: { notification } }) => {
+      if (type === enums.EventType.PRESS && notification?.id) listener(notification.id);
+    });
+  }
+
   async function showNotice(notice: Notice): Promise<void> {
     if (!(await isAuthorized())) return;
     await notifee.createChannel(buildChannel('default', enums));
@@ -117,10 +141,13 @@ export function createNotifications({
     openSettings,
     listPendingIds: () => notifee.getTriggerNotificationIds(),
     scheduleNotification,
+    scheduleReminder,
     cancelNotification: (id) => notifee.cancelTriggerNotification(id),
     showNotice,
     listDisplayedIds: async () =>
       (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
     dismissNotification: (id) => notifee.cancelDisplayedNotification(id),
+    setPressListener,
+    getInitialNotificationId: async () => (await notifee.getInitialNotification())?.notification.id,
   };
 }

@@ -2,6 +2,7 @@ import * as NotifyKit from 'react-native-notify-kit';
 
 import { flushPromises } from '../../../test/fakes/flush-promises';
 import type { SessionNotificationContent } from '../../domain/notifications/session-notification-content';
+import { createNotificationEvents } from './notification-events';
 import { createSessionNotification } from './session-notification';
 
 const { AuthorizationStatus, EventType } = NotifyKit;
@@ -67,7 +68,12 @@ function isService({ android }: NotifyKit.Notification) {
 async function showContents(...contents: (SessionNotificationContent | undefined)[]) {
   const notifee = new FakeNotifyKit();
   const listener = jest.fn();
-  const service = createSessionNotification({ os: 'android', notifee, enums: NotifyKit });
+  const service = createSessionNotification({
+    os: 'android',
+    notifee,
+    addEventListener: createNotificationEvents(notifee),
+    enums: NotifyKit,
+  });
   service.setEventListener(listener);
   for (const content of contents) await service.setContent(content);
   await flushPromises();
@@ -188,7 +194,12 @@ describe('without the notification permission', () => {
 test('shows nothing on iOS', async () => {
   const notifee = new FakeNotifyKit();
 
-  await createSessionNotification({ os: 'ios', notifee, enums: NotifyKit }).setContent(SILENT);
+  await createSessionNotification({
+    os: 'ios',
+    notifee,
+    addEventListener: createNotificationEvents(notifee),
+    enums: NotifyKit,
+  }).setContent(SILENT);
 
   expect(notifee.displayed).toEqual([]);
 });

@@ -8,6 +8,7 @@ import {
 } from '../../domain/notifications/session-notification-content';
 import { escapeHtml } from '../../domain/text/format-text';
 import type { NotificationEventListener, SessionNotification } from '../../services/notifications';
+import type { AddEventListener } from './notification-events';
 import { getAndroidOptions } from './notification-options';
 
 const CHANNEL_ID = 'session';
@@ -22,14 +23,13 @@ type NotifyKitFunction =
   | 'createChannel'
   | 'displayNotification'
   | 'getNotificationSettings'
-  | 'onBackgroundEvent'
-  | 'onForegroundEvent'
   | 'registerForegroundService'
   | 'stopForegroundService';
 
 interface SessionNotificationLibraries {
   os: PlatformOSType;
   notifee: Pick<typeof NotifyKit.default, NotifyKitFunction>;
+  addEventListener: AddEventListener;
   enums: Pick<
     typeof NotifyKit,
     | 'AndroidDefaults'
@@ -54,6 +54,7 @@ function getClockOptions(content: SessionNotificationContent): NotifyKit.Notific
 export function createSessionNotification({
   os,
   notifee,
+  addEventListener,
   enums,
 }: SessionNotificationLibraries): SessionNotification {
   // The service's headless task keeps JavaScript timers running until this promise resolves.
@@ -156,9 +157,6 @@ export function createSessionNotification({
 
   return {
     setContent,
-    setEventListener: (listener) => {
-      notifee.onBackgroundEvent((event) => handleEvent(event, listener));
-      notifee.onForegroundEvent((event) => void handleEvent(event, listener));
-    },
+    setEventListener: (listener) => addEventListener((event) => handleEvent(event, listener)),
   };
 }

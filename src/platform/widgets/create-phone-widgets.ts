@@ -8,6 +8,7 @@ import {
   type IosWidgetsModule,
 } from '../../../modules/timer-widgets/timer-widgets-module';
 import type { Services } from '../../services/services';
+import { createNotificationEvents } from '../notifications/notification-events';
 import { createNotifications } from '../notifications/notifications';
 import { createSessionNotification } from '../notifications/session-notification';
 import { createAndroidWidgets } from './android-widgets';
@@ -23,7 +24,8 @@ export function createPhoneWidgets({
   device,
 }: Pick<Services, 'clock' | 'device'>): WidgetServices {
   const os = Platform.OS;
-  const libraries = { os, notifee, enums: NotifyKit, linking: Linking };
+  const addEventListener = createNotificationEvents(notifee);
+  const libraries = { os, notifee, addEventListener, enums: NotifyKit, linking: Linking };
   const sessionNotification = createSessionNotification(libraries);
   if (os === 'ios') {
     const nativeModule = requireNativeModule<IosWidgetsModule>(TIMER_WIDGETS_MODULE_NAME);

@@ -1,0 +1,68 @@
+import {
+  isReminderId,
+  parseReminderMode,
+  planReminders,
+} from '../../domain/notifications/plan-reminders';
+import { MODES, type Mode } from '../../domain/session/session';
+import { createObservable, type WritableObservable } from '../../primitives/observable';
+import { hasPermission } from '../../services/notifications';
+import type { Core } from '../core';
+
+/** Keeps the pending reminders up to date. Every launch plans them again, in the current time zone. */
+export function addReminderOutput({ services, storage, outputs }: Core): void {
+  const { clock, notifications } = services;
+  // Android still lists the alarms that a force-stop has cancelled.
+  let hasScheduledSinceLaunch = false;
+
+  const isAnyReminderOn = (): boolean =>
+    MODES.some((mode) => storage.getValue('settings').reminders?.[mode]?.isOn);
+
+  const requestRun = outputs.addOutput('reminders', async () => {
+    const canRemind = isAnyReminderOn() && hasPermission(await notifications.getAccess());
+    if (canRemind) await storage.loadHistory();
+    const pendingIds = (await notifications.listPendingIds()).filter(isReminderId);
+    const displayedIds = (await notifications.listDisplayedIds()).filter(isReminderId);
+
+    const { due, upcoming } = canRemind
+      ? planReminders({
+          settings: storage.getValue('settings'),
+          sessions: storage.getRecords('sessions'),
+          activeSession: storage.getValue('activeSession'),
+          nowMs: clock.getNowMs(),
+          timeZone: clock,
+        })
+      : { due: [], upcoming: [] };
+    const plannedIds = [...due, ...upcoming].map(({ id }) => id);
+    const isObsolete = (id: string): boolean => !plannedIds.includes(id);
+    const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
+
+    await Promise.all([
+      ...pendingIds.filter(isObsolete).map((id) => notifications.cancelNotification(id)),
+      ...displayedIds.filter(isObsolete).map((id) => notifications.dismissNotification(id)),
+      ...upcoming
+        .filter(({ id }) => !scheduledIds.includes(id))
+        .map((reminder) => notifications.scheduleReminder(reminder)),
+    ]);
+    hasScheduledSinceLaunch = true;
+  });
+
+  storage.subscribeToTable('sessions', () => {
+    if (isAnyReminderOn()) requestRun();
+  });
+}
+
+/** Holds the mode of a tapped reminder until a screen has opened it. The tap may launch the app. */
+export function trackPressedReminder(core: Core): WritableObservable<Mode | undefined> {
+  const { notifications } = core.services;
+  const pressedMode = createObservable<Mode | undefined>(undefined);
+
+  function handlePress(notificationId: string | undefined): void {
+    if (notificationId !== undefined) pressedMode.set(parseReminderMode(notificationId));
+  }
+
+  notifications.setPressListener(handlePress);
+  notifications
+    .getInitialNotificationId()
+    .then(handlePress, core.errorReporter.createHandler('reminders'));
+  return pressedMode;
+}

@@ -1,0 +1,179 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { requestNotificationAccess } from '../../application/notifications/notification-access';
+import { useApplication, useObservable, useValue } from '../../application/react/hooks';
+import { useLocale } from '../../application/react/system';
+import { updateSettings } from '../../application/settings/update-settings';
+import { formatMinuteOfDay } from '../../domain/history/format-day';
+import { DAYS_PER_WEEK } from '../../domain/history/local-day';
+import {
+  getDefaultReminder,
+  toggleWeekday,
+  type Reminder,
+} from '../../domain/notifications/reminder';
+import { MODE_LABELS, MODES, type Mode } from '../../domain/session/session';
+import type { Settings } from '../../domain/settings/settings';
+import { usePendingValue } from '../../ui/inputs/adjustable-value';
+import { SheetRow } from '../../ui/inputs/sheet-row';
+import { SwitchRow } from '../../ui/inputs/switch-row';
+import { Touchable } from '../../ui/inputs/touchable';
+import { ScreenErrorContext } from '../../ui/layout/screen';
+import { Divider, Section } from '../../ui/layout/section';
+import { MAX_FIXED_FONT_SCALE, Text } from '../../ui/theme/text';
+import { AccentProvider, useTheme } from '../../ui/theme/theme';
+import { RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
+import { useAsyncAction } from '../feedback/use-async-action';
+import { TimeField } from '../history/date-field';
+import { NotificationsRow } from './notification-status';
+
+const WEEKDAY_CIRCLE_SIZE = 36;
+const WEEKDAY_TEXTS = [
+  { name: 'Sunday', abbreviation: 'Su' },
+  { name: 'Monday', abbreviation: 'Mo' },
+  { name: 'Tuesday', abbreviation: 'Tu' },
+  { name: 'Wednesday', abbreviation: 'We' },
+  { name: 'Thursday', abbreviation: 'Th' },
+  { name: 'Friday', abbreviation: 'Fr' },
+  { name: 'Saturday', abbreviation: 'Sa' },
+];
+
+export function RemindersRow(): ReactElement {
+  const application = useApplication();
+  const { uses24HourClock } = useLocale();
+  const status = useObservable(application.notificationStatus);
+  const { runAction, isBusy, errorMessage } = useAsyncAction('notifications');
+  const [reminders, changeReminders] = usePendingValue(
+    useValue('settings').reminders,
+    saveReminders,
+  );
+  const getReminder = (mode: Mode): Reminder => reminders?.[mode] ?? getDefaultReminder(mode);
+  const activeModes = MODES.filter((mode) => getReminder(mode).isOn);
+  const isBlocked =
+    activeModes.length > 0 && (status === 'denied' || (status === 'unrequested' && !isBusy));
+  const times = activeModes.map(
+    (mode) =>
+      `${MODE_LABELS[mode]} ${formatMinuteOfDay(getReminder(mode).minuteOfDay, uses24HourClock)}`,
+  );
+
+  function saveReminders(nextReminders: Settings['reminders']): Promise<boolean> {
+    return runAction(async () => {
+      await updateSettings(application, { reminders: nextReminders });
+      await requestNotificationAccess(application);
+    });
+  }
+
+  return (
+    <ScreenErrorContext value={errorMessage}>
+      <SheetRow
+        label="Reminders"
+        summary={isBlocked ? 'Turn on notifications to get them' : times.join(' · ') || 'Off'}
+      >
+        {isBlocked && (
+          <Section>
+            <NotificationsRow detail="Turn them on to get your reminders" />
+          </Section>
+        )}
+        {MODES.map((mode) => (
+          <AccentProvider key={mode} name={mode}>
+            <ReminderSection
+              mode={mode}
+              reminder={getReminder(mode)}
+              onChange={(reminder) => changeReminders({ ...reminders, [mode]: reminder })}
+            />
+          </AccentProvider>
+        ))}
+        <Text variant="caption" style={styles.footnote}>
+          A reminder does not come once you have practiced that day, or during a session. If the app
+          stays closed for 12 days or more, reminders can stop until you open it.
+        </Text>
+      </SheetRow>
+    </ScreenErrorContext>
+  );
+}
+
+interface ReminderProps {
+  reminder: Reminder;
+  onChange: (reminder: Reminder) => void;
+}
+
+function ReminderSection({
+  mode,
+  reminder,
+  onChange,
+}: ReminderProps & { mode: Mode }): ReactElement {
+  return (
+    <Section>
+      <SwitchRow
+        label={MODE_LABELS[mode]}
+        icon={mode}
+        value={reminder.isOn}
+        onChange={(isOn) => onChange({ ...reminder, isOn })}
+      />
+      {reminder.isOn && (
+        <>
+          <TimeField
+            label="Time"
+            value={reminder.minuteOfDay}
+            onChange={(minuteOfDay) => onChange({ ...reminder, minuteOfDay })}
+          />
+          <Divider />
+          <WeekdayToggles reminder={reminder} onChange={onChange} />
+        </>
+      )}
+    </Section>
+  );
+}
+
+function WeekdayToggles({ reminder, onChange }: ReminderProps): ReactElement {
+  const theme = useTheme();
+  const { firstWeekday } = useLocale();
+  const weekdays = WEEKDAY_TEXTS.map((_, index) => (firstWeekday + index) % DAYS_PER_WEEK);
+  return (
+    <View style={styles.weekdays}>
+      {weekdays.map((weekday) => {
+        const { name, abbreviation } = WEEKDAY_TEXTS[weekday]!;
+        const isChecked = reminder.weekdays.includes(weekday);
+        return (
+          <Touchable
+            key={weekday}
+            label={name}
+            accessibilityRole="checkbox"
+            aria-checked={isChecked}
+            onPress={() => onChange(toggleWeekday(reminder, weekday))}
+            style={styles.weekday}
+          >
+            <View style={[styles.circle, isChecked && { backgroundColor: theme.accent }]}>
+              <Text
+                variant="caption"
+                tone={isChecked ? 'onAccent' : 'secondaryText'}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              >
+                {abbreviation}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: SPACING.lg },
+  weekdays: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  weekday: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+  },
+  circle: {
+    width: WEEKDAY_CIRCLE_SIZE,
+    height: WEEKDAY_CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,52 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createFakeServices } from '../../harness/fake-services';
+import { pressControl } from '../../harness/operate-controls';
+import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
+
+const BREATHE_REMINDER_ID = 'reminder_2_breathe_1';
+
+async function turnOnMeditateReminder(services = createFakeServices()) {
+  await renderApp(services, '/settings');
+  await pressButton('Reminders');
+  await pressControl('switch', 'Meditate');
+  return services;
+}
+
+test('reminds on the chosen weekdays', async () => {
+  const { notifications } = await turnOnMeditateReminder();
+
+  await runAndFlush(() => fireEvent.press(screen.getByRole('checkbox', { name: 'Tuesday' })));
+
+  expect(notifications.pending[0]).toMatchObject({
+    title: 'Time to meditate',
+    timestampMs: Date.parse('2026-06-17T07:30-04:00'),
+  });
+});
+
+test('says that a reminder needs the denied permission', async () => {
+  const services = createFakeServices();
+  services.notifications.promptResponse = 'denied';
+
+  await turnOnMeditateReminder(services);
+
+  expect(screen.getByText('Turn them on to get your reminders')).toBeOnTheScreen();
+});
+
+test.each(['/history', '/badges'])('opens the mode of a reminder tapped on %s', async (url) => {
+  const services = createFakeServices();
+  await renderApp(services, url);
+
+  await runAndFlush(() => services.notifications.pressNotification(BREATHE_REMINDER_ID));
+
+  expect(screen).toHavePathname('/breathe');
+});
+
+test('opens the mode of a reminder that launches the app', async () => {
+  const services = createFakeServices();
+  services.notifications.initialNotificationId = BREATHE_REMINDER_ID;
+
+  await renderApp(services);
+
+  expect(screen).toHavePathname('/breathe');
+});
