@@ -9,16 +9,20 @@ import type { Preset } from '../../../domain/presets/preset';
 import { SECOND_MS } from '../../../domain/time/units';
 import { Text } from '../../../ui/theme/text';
 import { SIZES, SPACING } from '../../../ui/theme/tokens';
+import { GoalLine } from '../../history/daily-goal';
+import { ModeLabelChip } from '../../history/labels/label-controls';
 
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
-/** Stands under a mode's figure, and says what Start commits to. */
+/** Stands under a mode's figure, with what Start commits to, the daily goal and the label. */
 export function SetupCaption({ preset }: { preset: Preset }): ReactElement {
   return (
     <View style={styles.caption}>
       <View style={styles.lines}>
         <PlanLine preset={preset} />
+        <GoalLine mode={preset.mode} />
       </View>
+      <ModeLabelChip mode={preset.mode} />
     </View>
   );
 }
