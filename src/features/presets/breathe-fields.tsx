@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useValue } from '../../application/react/hooks';
 import { getBreatheDurationMs } from '../../domain/breath/breath-steps';
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import { describeBreathSteps } from '../../domain/presets/describe-preset';
@@ -13,30 +12,34 @@ import {
 } from '../../domain/presets/preset';
 import { convertBreatheLength, type LengthUnit } from '../../domain/presets/preset-changes';
 import { MIN_LOGGED_SEC } from '../../domain/session/progress';
-import { SECOND_MS } from '../../domain/time/units';
+import { formatDuration } from '../../domain/time/format-duration';
+import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedRow } from '../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { RowNote } from '../../ui/layout/row';
+import { GuidanceRow } from './guidance-row';
 import { PresetForm } from './preset-form';
 import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
 const UNIT_OPTIONS: Option<LengthUnit>[] = [
   { value: 'minutes', label: 'Minutes' },
-  { value: 'cycles', label: 'Cycles' },
+  { value: 'cycles', label: 'Breaths' },
 ];
 
-const GUIDANCE_OPTIONS: Option<BreathePreset['guidance']>[] = [
-  { value: 'visual', label: 'Visual' },
-  { value: 'haptic', label: 'Haptic' },
-];
+/** The last breath is always finished, so a session can run longer than its minutes. */
+function describeRunningTime(preset: BreathePreset): string | undefined {
+  const durationMs = getBreatheDurationMs(preset);
+  if (durationMs / MINUTE_MS === preset.durationMin) return undefined;
+  return `Runs ${formatDuration(Math.ceil(durationMs / SECOND_MS))}`;
+}
 
 export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
   const { preset, errors, isCompact, onChange } = props;
-  const areHapticsOn = useValue('settings').haptics > 0;
   // The duration of a draft with an invalid number is undefined.
   const hasValidTiming = Object.keys(errors).every((fieldName) => fieldName === 'name');
   const isTooShort = hasValidTiming && getBreatheDurationMs(preset) < MIN_LOGGED_SEC * SECOND_MS;
+  const detail = hasValidTiming ? describeRunningTime(preset) : undefined;
 
   function changeUnit(unit: LengthUnit): unknown {
     return onChange(convertBreatheLength(hasValidTiming ? preset : DEFAULT_PRESETS.breathe, unit));
@@ -54,10 +57,17 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
         {...props}
         name="durationMin"
         label="Length"
+        detail={detail}
         unit="min"
         range={BREATHE_MINUTES_RANGE}
       />
-      <PresetNumberRow {...props} name="cycles" label="Cycles" range={BREATHE_CYCLES_RANGE} />
+      <PresetNumberRow
+        {...props}
+        name="cycles"
+        label="Breaths"
+        detail={detail}
+        range={BREATHE_CYCLES_RANGE}
+      />
       {isTooShort && <RowNote message="Under 60 seconds, so it will not be logged." />}
       <SegmentedRow
         label="Length in"
@@ -65,21 +75,7 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
         value={preset.cycles === undefined ? 'minutes' : 'cycles'}
         onChange={changeUnit}
       />
-      <SegmentedRow
-        label="Guidance"
-        options={GUIDANCE_OPTIONS}
-        value={preset.guidance}
-        onChange={(guidance) => onChange({ guidance })}
-      />
-      {preset.guidance === 'haptic' && (
-        <RowNote
-          message={
-            areHapticsOn
-              ? 'The screen dims. Close your eyes and follow the pulses.'
-              : 'Haptics are off. Turn them on in Settings to feel the pulses.'
-          }
-        />
-      )}
+      <GuidanceRow {...props} />
     </PresetForm>
   );
 }

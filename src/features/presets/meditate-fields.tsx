@@ -8,10 +8,9 @@ import {
   SETTLE_SEC_RANGE,
   type MeditatePreset,
 } from '../../domain/presets/preset';
-import type { BellChoice } from '../../domain/sound/bell';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedItem } from '../../ui/inputs/segmented-control';
-import { BellPickerRow } from '../sound/picker-rows';
+import { BellsRow } from './bells/bells-row';
 import { PresetForm } from './preset-form';
 import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
@@ -74,52 +73,7 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
           range={MEDITATE_MINUTES_RANGE}
         />
       )}
-      <BellFields {...props} />
+      <BellsRow {...props} />
     </PresetForm>
-  );
-}
-
-const DEFAULT_INTERVAL_MIN = 5;
-
-function BellFields(props: FieldsProps<MeditatePreset>): ReactElement {
-  const { preset, errors, onChange } = props;
-  const { kind, intervalMin, durationMin = MEDITATE_MINUTES_RANGE.max } = preset;
-  const hasValidLength = kind === 'countdown' && errors.durationMin === undefined;
-  const maxIntervalMin = hasValidLength ? durationMin : MEDITATE_MINUTES_RANGE.max;
-
-  function changeIntervalBell(intervalBell: BellChoice): unknown {
-    if (intervalBell === 'none') return onChange({ intervalMin: undefined });
-    return onChange({
-      intervalBell,
-      intervalMin: intervalMin ?? Math.min(DEFAULT_INTERVAL_MIN, maxIntervalMin),
-    });
-  }
-
-  return (
-    <>
-      <BellPickerRow
-        label="Start bell"
-        value={preset.startBell}
-        onChange={(startBell) => onChange({ startBell })}
-      />
-      <BellPickerRow
-        label="End bell"
-        detail={isDriftOff(preset) ? 'Silent with drift-off' : undefined}
-        value={preset.endBell}
-        onChange={(endBell) => onChange({ endBell })}
-      />
-      <BellPickerRow
-        label="Interval bell"
-        value={intervalMin === undefined ? 'none' : preset.intervalBell}
-        onChange={changeIntervalBell}
-      />
-      <PresetNumberRow
-        {...props}
-        name="intervalMin"
-        label="Interval"
-        unit="min"
-        range={{ ...MEDITATE_MINUTES_RANGE, max: maxIntervalMin }}
-      />
-    </>
   );
 }

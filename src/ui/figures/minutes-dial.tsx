@@ -23,6 +23,12 @@ const KNOB_SIZE = 26;
 
 const turnScale = scaleLinear([0, MINUTES_PER_TURN], [0, 1]);
 
+interface MinutesDialProps extends RangeProps {
+  size: number;
+  /** Each one that is less than the displayed value has a dot on the ring. */
+  markedMinutes?: number[];
+}
+
 /** A ring that is dragged to set whole minutes, one hour per turn. `onChange` follows the release. */
 export function MinutesDial({
   label,
@@ -30,12 +36,16 @@ export function MinutesDial({
   value,
   range,
   onChange,
-}: RangeProps & { size: number }): ReactElement {
+  markedMinutes = [],
+}: MinutesDialProps): ReactElement {
   const theme = useTheme();
   const [pendingMinutes, changeMinutes] = usePendingValue(value, onChange);
   const [dragMinutes, setDragMinutes] = useState<number>();
   const minutes = dragMinutes ?? pendingMinutes;
   const unit = minutes === 1 ? 'minute' : 'minutes';
+  const marks = markedMinutes
+    .filter((minute) => minute < minutes)
+    .map((minute) => turnScale(minute % MINUTES_PER_TURN));
   const turnRange = { min: turnScale(range.min), max: turnScale(range.max) };
 
   const turns = useSharedValue(turnScale(minutes));
@@ -83,7 +93,12 @@ export function MinutesDial({
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false}>
         <View {...adjustableProps}>
-          <Dial size={size} progress={progress} hasFullTurn={minutes > MINUTES_PER_TURN} />
+          <Dial
+            size={size}
+            progress={progress}
+            hasFullTurn={minutes > MINUTES_PER_TURN}
+            marks={marks}
+          />
           <Animated.View
             style={[styles.knobContainer, { left: (size - KNOB_SIZE) / 2 }, rotationStyle]}
           >

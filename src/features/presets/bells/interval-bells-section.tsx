@@ -9,9 +9,9 @@ import {
   type IntervalKind,
 } from '../../../domain/sound/meditation-bells';
 import type { Option } from '../../../ui/inputs/option-list';
-import { SegmentedControl } from '../../../ui/inputs/segmented-control';
+import { SegmentedItem } from '../../../ui/inputs/segmented-control';
 import { RowNote } from '../../../ui/layout/row';
-import { Section, SectionItem } from '../../../ui/layout/section';
+import { Section } from '../../../ui/layout/section';
 import { BellPickerRow } from '../../sound/picker-rows';
 import { PresetNumberRow, type FieldsProps } from '../preset-number-row';
 import { TimedBellRows } from './timed-bell-rows';
@@ -46,14 +46,12 @@ export function IntervalBellsSection(props: FieldsProps<MeditatePreset>): ReactE
 
   return (
     <Section title="Interval bells">
-      <SectionItem>
-        <SegmentedControl
-          label="Interval bells"
-          options={KIND_OPTIONS}
-          value={kind}
-          onChange={changeKind}
-        />
-      </SectionItem>
+      <SegmentedItem
+        label="Interval bells"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={changeKind}
+      />
       {kind === 'periodic' && (
         <>
           <PresetNumberRow

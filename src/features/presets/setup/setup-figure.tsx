@@ -11,6 +11,7 @@ import {
   type Preset,
 } from '../../../domain/presets/preset';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
+import { listBellOffsetsMin } from '../../../domain/sound/meditation-bells';
 import { formatCount } from '../../../domain/text/format-text';
 import { SECOND_MS } from '../../../domain/time/units';
 import { Bloom } from '../../../ui/figures/bloom';
@@ -39,6 +40,8 @@ function useFigureSize(): number {
 }
 
 const MIN_SIZE = 136;
+// The open ring stands for the first hour.
+const OPEN_RING_MIN = 60;
 const OPEN_RING_PROGRESS = 11 / 12;
 
 interface SetupFigureProps {
@@ -78,13 +81,14 @@ function ModeFigure({ preset, size, onChange }: SetupFigureProps & { size: numbe
       );
     case 'meditate':
       if (preset.kind === 'open' || preset.durationMin === undefined)
-        return <OpenRing size={size} />;
+        return <OpenRing size={size} markedMinutes={listBellOffsetsMin(preset, OPEN_RING_MIN)} />;
       return (
         <MinutesDial
           label="Length dial"
           size={size}
           range={MEDITATE_MINUTES_RANGE}
           value={preset.durationMin}
+          markedMinutes={listBellOffsetsMin(preset, MEDITATE_MINUTES_RANGE.max)}
           onChange={(durationMin) => onChange({ durationMin })}
         />
       );
@@ -93,10 +97,19 @@ function ModeFigure({ preset, size, onChange }: SetupFigureProps & { size: numbe
   }
 }
 
-function OpenRing({ size }: { size: number }): ReactElement {
+interface OpenRingProps {
+  size: number;
+  markedMinutes?: number[];
+}
+
+function OpenRing({ size, markedMinutes = [] }: OpenRingProps): ReactElement {
   const progress = useSharedValue(OPEN_RING_PROGRESS);
   return (
-    <Dial size={size} progress={progress}>
+    <Dial
+      size={size}
+      progress={progress}
+      marks={markedMinutes.map((minute) => minute / OPEN_RING_MIN)}
+    >
       <Text variant="display">Open</Text>
     </Dial>
   );
