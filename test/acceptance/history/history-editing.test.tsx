@@ -31,6 +31,28 @@ describe('the session detail', () => {
     expect(screen.getByRole('button', { name: ROW_LABEL })).toHaveTextContent(/Quiet morning/);
   });
 
+  test('changes the mode, the start and the length', async () => {
+    await openSession();
+
+    await pressControl('radio', 'Meditate');
+    await typeText('Start time', '06:30');
+    await typeText('Minutes', '45');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Meditate, 45 min, 6:30 AM')).toBeOnTheScreen();
+  });
+
+  test('keeps an abandoned session', async () => {
+    const { application } = await renderWithSessions(
+      [{ ...SESSION, status: 'abandoned', plannedSec: 5400 }],
+      `/sessions/${SESSION.id}`,
+    );
+
+    await pressButton('Keep 25 min');
+
+    expect(application.storage.getRecord('sessions', SESSION.id)!.status).toBe('completed');
+  });
+
   test('removes a check-in that is stepped below 1', async () => {
     const { application } = await openSession();
 

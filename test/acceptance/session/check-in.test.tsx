@@ -112,6 +112,27 @@ describe('check-ins', () => {
   });
 });
 
+describe('the first check-in', () => {
+  test('can turn check-ins off, and then starts the session', async () => {
+    const { storage } = await pressStart(ONE_ROUND, { checkinsOn: true });
+
+    await pressButton('Turn off check-ins');
+
+    expect(storage.getValue('settings').checkinsOn).toBe(false);
+    expect(screen.getByRole('timer')).toHaveTextContent('25:00');
+  });
+
+  test('is the only one that explains itself', async () => {
+    const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
+    expect(screen.getByText(/to see what helps/)).toBeOnTheScreen();
+
+    await pressButton('Skip');
+    await suspendApp(services, 25 * MINUTE_MS);
+
+    expect(screen.queryByText(/to see what helps/)).toBeNull();
+  });
+});
+
 describe('the post check-in', () => {
   async function startRound() {
     const launch = await pressStart(ONE_ROUND, { checkinsOn: true });

@@ -3,9 +3,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
-import { buildBreathePreset, buildFocusPreset } from '../../builders/records';
-import { pressStart } from '../../harness/operate-controls';
-import { pressButton, runAndFlush } from '../../harness/render-app';
+import { buildBreathePreset, buildFocusPreset, buildMeditatePreset } from '../../builders/records';
+import { createFakeServices } from '../../harness/fake-services';
+import { advanceUiTimers, pressControl, pressStart } from '../../harness/operate-controls';
+import { advanceTime, pressButton, runAndFlush } from '../../harness/render-app';
 
 const HAPTIC_PRESET = buildBreathePreset({ guidance: 'haptic' });
 
@@ -78,4 +79,80 @@ test.each([
 
   const style = screen.getByRole('timer').props.style as StyleProp<TextStyle>;
   expect(StyleSheet.flatten(style).fontSize).toBeCloseTo(expectedSize);
+});
+
+describe('Keep screen on', () => {
+  async function openSessionWithSetting() {
+    const { services } = await pressStart(buildFocusPreset());
+    await pressButton('Back');
+    await pressControl('tab', 'Settings');
+    await pressControl('switch', 'Keep screen on');
+    await pressButton('Open the running session');
+    return services;
+  }
+
+  test('keeps the session screen awake', async () => {
+    const { display } = await openSessionWithSetting();
+
+    expect(display.isKeptAwake).toBe(true);
+  });
+
+  test('lets the summary sleep', async () => {
+    const { display } = await openSessionWithSetting();
+
+    await pressButton('End');
+    await pressButton('End session');
+
+    expect(display.isKeptAwake).toBe(false);
+  });
+});
+
+describe('the controls', () => {
+  /** Waits for the press guard first, which blocks a control that has just appeared. */
+  async function canTouchPause() {
+    await advanceUiTimers(1000);
+    const style = screen.getByRole('button', { name: 'Pause' }).props.style as StyleProp<TextStyle>;
+    return StyleSheet.flatten(style).pointerEvents !== 'none';
+  }
+
+  test.each([
+    ['a meditation', 4999, true, buildMeditatePreset()],
+    ['a meditation', 5000, false, buildMeditatePreset()],
+    ['Focus', 5000, true, buildFocusPreset()],
+  ])('of %s can be touched after %i ms: %s', async (_name, delayMs, expected, preset) => {
+    const { services } = await pressStart(preset);
+
+    await advanceTime(services, delayMs);
+
+    expect(await canTouchPause()).toBe(expected);
+  });
+
+  test('return after a tap', async () => {
+    const { services } = await pressStart(buildMeditatePreset());
+    await advanceTime(services, 5000);
+
+    await runAndFlush(() =>
+      fireEvent(screen.getByTestId('running session'), 'startShouldSetResponderCapture'),
+    );
+
+    expect(await canTouchPause()).toBe(true);
+  });
+
+  test('stay for a screen reader', async () => {
+    const services = createFakeServices();
+    services.device.hasScreenReader = true;
+    await pressStart(buildMeditatePreset(), { services });
+
+    await advanceTime(services, 5000);
+
+    expect(await canTouchPause()).toBe(true);
+  });
+});
+
+test('a meditation can hide its digits', async () => {
+  await pressStart(buildMeditatePreset());
+
+  await pressButton('Hide the time');
+
+  expect(screen.queryByRole('timer')).toBeNull();
 });
