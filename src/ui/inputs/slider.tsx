@@ -11,6 +11,7 @@ import { stepValue, type RangeProps, type StepDirection } from './value-range';
 
 // A screen reader crosses the whole range in at most this many swipes.
 const MAX_SWIPE_COUNT = 20;
+const TRACK_HEIGHT = 4;
 
 interface SliderProps extends Omit<RangeProps, 'onChange'> {
   /** Called on every move. */
@@ -61,6 +62,7 @@ export function Slider({
       )}
       {/* The native slider would be read as a percentage, whatever its range. */}
       <View aria-hidden collapsable={false} style={guardStyle}>
+        {isUnset && <View style={[styles.unsetTrack, { backgroundColor: theme.outline }]} />}
         <NativeSlider
           testID={`${label} slider`}
           value={pendingValue}
@@ -68,8 +70,8 @@ export function Slider({
           maximumValue={range.max}
           step={range.step}
           tapToSeek
-          minimumTrackTintColor={isUnset ? theme.outline : theme.accent}
-          maximumTrackTintColor={theme.outline}
+          minimumTrackTintColor={isUnset ? 'transparent' : theme.accent}
+          maximumTrackTintColor={isUnset ? 'transparent' : theme.outline}
           thumbTintColor={isUnset ? 'transparent' : theme.accent}
           onSlidingStart={(startValue) => {
             setDragValue(startValue);
@@ -93,5 +95,12 @@ export function Slider({
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: SPACING.sm },
   label: { flex: 1 },
+  unsetTrack: {
+    position: 'absolute',
+    top: (SIZES.touchTarget - TRACK_HEIGHT) / 2,
+    width: '100%',
+    height: TRACK_HEIGHT,
+    borderRadius: TRACK_HEIGHT / 2,
+  },
   track: { height: SIZES.touchTarget },
 });
