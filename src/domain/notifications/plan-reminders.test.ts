@@ -43,6 +43,12 @@ test('plans three daily reminders for twelve days', () => {
   expect(listTimes({ settings: { dayStartHour: 0, reminders } }).at(-1)).toBe('06-26T10:00');
 });
 
+test('has the id format that the Swift rules parse', () => {
+  const { upcoming } = planReminders({ ...DEFAULT_INPUTS, nowMs: DAY_MS });
+
+  expect(upcoming[0]?.id).toBe('reminder_122400000_meditate_86400000');
+});
+
 test('plans nothing for a reminder that is off', () => {
   expect(listTimes({ settings: buildSettings({ isOn: false }) })).toEqual([]);
 });
