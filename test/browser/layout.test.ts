@@ -48,3 +48,32 @@ for (const viewport of [...SMALL_PHONE_VIEWPORTS, { width: 640, height: 360 }]) 
     }
   });
 }
+
+test.describe('at 360 × 640', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  const LAST_ROW_NAMES = { focus: 'Options', meditate: 'Options', breathe: 'Steps' };
+
+  for (const [mode, name] of Object.entries(LAST_ROW_NAMES)) {
+    test(`the last row of ${mode} is in view`, async ({ page }) => {
+      await page.goto(`/${mode}`);
+
+      const summary = page.getByRole('button', { name }).getByText(/./).last();
+
+      await expect(summary).toBeInViewport({ ratio: 1 });
+    });
+  }
+
+  test('Save names an invalid field and scrolls to it', async ({ page }) => {
+    await page.goto('/presets/new?mode=breathe');
+    const field = page.getByRole('textbox', { name: 'Hold empty' });
+    await field.fill('21');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Evening');
+    await expect(field).not.toBeInViewport();
+
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+    await expect(page.getByText('Check the field “Hold empty”.')).toBeVisible();
+    await expect(field).toBeInViewport({ ratio: 1 });
+  });
+});

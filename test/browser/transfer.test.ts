@@ -34,6 +34,13 @@ async function downloadBackup(page: Page) {
   return download.path();
 }
 
+async function unlockBackup(page: Page, backupPath: string) {
+  await clickButton(page, 'Restore a backup');
+  await pickFile(page, 'Choose a backup file', backupPath);
+  await page.getByLabel('Backup password').fill(PASSWORD);
+  await clickButton(page, 'Unlock');
+}
+
 async function deleteAllData(page: Page) {
   await clickButton(page, 'Delete all data');
   await holdButton(page, 'Hold to delete');
@@ -62,10 +69,7 @@ test.describe('a backup that is unlocked after Delete all data', () => {
   test.beforeEach(async ({ page }) => {
     const backupPath = await downloadBackup(page);
     await deleteAllData(page);
-    await clickButton(page, 'Restore a backup');
-    await pickFile(page, 'Choose a backup file', backupPath);
-    await page.getByLabel('Backup password').fill(PASSWORD);
-    await clickButton(page, 'Unlock');
+    await unlockBackup(page, backupPath);
   });
 
   test('previews its sessions as added', async ({ page }) => {
@@ -80,4 +84,16 @@ test.describe('a backup that is unlocked after Delete all data', () => {
 
     await expect(page.getByText('2 sessions')).toBeVisible();
   });
+});
+
+test("the Replace dialog's buttons are in view at 640 × 360", async ({ page }) => {
+  await unlockBackup(page, await downloadBackup(page));
+  await page.setViewportSize({ width: 640, height: 360 });
+  await page.getByRole('radio', { name: 'Replace' }).click();
+
+  await clickButton(page, 'Replace with backup');
+
+  for (const name of ['Back up first', 'Hold to replace', 'Cancel']) {
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  }
 });

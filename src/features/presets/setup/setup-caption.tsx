@@ -8,13 +8,14 @@ import { describePlan } from '../../../domain/presets/describe-plan';
 import type { Preset } from '../../../domain/presets/preset';
 import { SECOND_MS } from '../../../domain/time/units';
 import { Text } from '../../../ui/theme/text';
-import { SIZES, SPACING } from '../../../ui/theme/tokens';
+import { SPACING } from '../../../ui/theme/tokens';
 import { GoalLine } from '../../history/daily-goal';
 import { ModeLabelChip } from '../../history/labels/label-controls';
 
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+const MIN_LABEL_WIDTH = 96;
 
-/** Stands under a mode's figure, with what Start commits to, the daily goal and the label. */
+/** Stands above a mode's rows, with what Start commits to, the daily goal and the label. */
 export function SetupCaption({ preset }: { preset: Preset }): ReactElement {
   return (
     <View style={styles.caption}>
@@ -22,7 +23,9 @@ export function SetupCaption({ preset }: { preset: Preset }): ReactElement {
         <PlanLine preset={preset} />
         <GoalLine mode={preset.mode} />
       </View>
-      <ModeLabelChip mode={preset.mode} />
+      <View style={styles.label}>
+        <ModeLabelChip mode={preset.mode} />
+      </View>
     </View>
   );
 }
@@ -43,7 +46,7 @@ function PlanLine({ preset }: { preset: Preset }): ReactElement {
   );
 
   return (
-    <Text variant="secondary" isCentered isTabular>
+    <Text variant="secondary" isTabular>
       {text}
     </Text>
   );
@@ -54,12 +57,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
     columnGap: SPACING.sm,
-    minHeight: SIZES.touchTarget,
-    // The space around the text replaces most of the screen's gap.
-    marginBottom: -SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    // The label's touch target is taller than its chip, and replaces most of the screen's gaps.
+    marginVertical: -SPACING.md,
   },
-  lines: { flexShrink: 1, alignItems: 'center' },
+  lines: { flexShrink: 1, alignItems: 'flex-start' },
+  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH, alignItems: 'flex-end' },
 });

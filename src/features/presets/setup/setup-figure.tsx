@@ -21,7 +21,6 @@ import { clampValue } from '../../../ui/inputs/value-range';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../../../ui/theme/text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { SetupCaption } from './setup-caption';
 
 // The header, the caption, four rows, the footer and the tabs.
 const CONTROLS_HEIGHT = 480;
@@ -60,7 +59,6 @@ export function SetupFigure(props: SetupFigureProps): ReactElement {
     >
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <ModeFigure {...props} size={size} />
-        <SetupCaption preset={props.preset} />
       </MaxFontScaleContext>
     </View>
   );

@@ -16,6 +16,7 @@ import { NewPresetButton } from '../preset-buttons';
 import { PresetFields } from '../preset-fields';
 import type { NumberRowProps } from '../preset-number-row';
 import { PresetPicker } from './preset-picker';
+import { SetupCaption } from './setup-caption';
 import { SetupFigure } from './setup-figure';
 
 function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
@@ -57,6 +58,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
           </FooterRow>
         }
       >
+        <SetupCaption preset={preset} />
         <PresetFields
           preset={preset}
           errors={{}}
