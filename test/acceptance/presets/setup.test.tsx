@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -129,23 +129,45 @@ describe('Meditate', () => {
     expect(getAdjustable('Length')).toHaveAccessibilityValue({ text: '10 min' });
   });
 
-  test('shows the interval once an interval bell is chosen', async () => {
+  test('summarizes the chosen strikes and set times in the Bells row', async () => {
     await renderApp(createFakeServices(), '/meditate');
+    await pressButton('Bells');
 
-    await selectOption('Interval bell', 'Woodblock');
-    await pressButton('Done');
+    for (const radio of screen.getAllByRole('radio', { name: '3' })) {
+      await runAndFlush(() => fireEvent.press(radio));
+    }
+    await pressControl('radio', 'Set times');
+    await pressButton('Add a bell');
+    await pressButton('Increase time');
 
-    expect(getAdjustable('Interval')).toHaveAccessibilityValue({ text: '5 min' });
+    expect(screen.getByText('Bowl × 3, at 6 min')).toBeOnTheScreen();
   });
 
-  test('hides the interval when the interval bell is None', async () => {
+  test('removes a set time', async () => {
+    await renderApp(createFakeServices(), '/meditate');
+    await selectOption('Bells', 'Set times');
+    await pressButton('Add a bell');
+
+    await pressButton('Remove bell');
+
+    expect(screen.queryByRole('button', { name: 'At 5 min' })).toBeNull();
+  });
+
+  test('shows a dot on the dial for each interval bell', async () => {
+    await renderApp(createFakeServices(), '/meditate');
+
+    await selectOption('Preset', 'Interval Sit');
+
+    expect(screen.getAllByTestId('dial-mark')).toHaveLength(3);
+  });
+
+  test('turns the interval bells off', async () => {
     await renderApp(createFakeServices(), '/meditate');
     await selectOption('Preset', 'Interval Sit');
 
-    await selectOption('Interval bell', 'None');
-    await pressButton('Done');
+    await selectOption('Bells', 'Off');
 
-    expect(screen.queryByRole('adjustable', { name: 'Interval' })).toBeNull();
+    expect(screen.queryByText(/every 5 min/)).toBeNull();
   });
 });
 
@@ -162,9 +184,17 @@ describe('Breathe', () => {
     await renderApp(createFakeServices(), '/breathe');
     await selectOption('Pattern', '4-7-8 Relax');
 
-    await pressButton('Decrease cycles');
+    await pressButton('Decrease breaths');
 
     expect(screen.getByText(/will not be logged/)).toBeOnTheScreen();
+  });
+
+  test('says that three minutes of box breathing run 3 min 12 s', async () => {
+    await renderApp(createFakeServices(), '/breathe');
+
+    await pressButton('Decrease length');
+
+    expect(screen.getByText('Runs 3 min 12 s')).toBeOnTheScreen();
   });
 
   test('steps a phase by half a second', async () => {
@@ -182,7 +212,8 @@ describe('Breathe', () => {
     await pressControl('radio', 'Off');
     await pressControl('tab', 'Breathe');
 
-    await pressControl('radio', 'Haptic');
+    await selectOption('Guidance', 'Haptic');
+    await pressButton('Done');
 
     expect(screen.getByText(/Haptics are off/)).toBeOnTheScreen();
   });

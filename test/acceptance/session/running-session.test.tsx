@@ -66,6 +66,7 @@ test('acceptance check 4: a meditation ended after 40 seconds is not logged', as
 
 test('acceptance check 5: each phase of box breathing lasts 4 seconds', async () => {
   const { services } = await pressStart(DEFAULT_PRESETS.breathe);
+  await advanceTime(services, 5000);
 
   for (const name of ['Inhale', 'Hold', 'Exhale', 'Hold', 'Inhale']) {
     expect(screen.getByRole('header', { name })).toBeOnTheScreen();
@@ -73,6 +74,20 @@ test('acceptance check 5: each phase of box breathing lasts 4 seconds', async ()
     expect(screen.getByRole('header', { name })).toBeOnTheScreen();
     await advanceTime(services, 1);
   }
+});
+
+test('counts the breaths', async () => {
+  const { services } = await pressStart(DEFAULT_PRESETS.breathe);
+
+  await advanceTime(services, 21_000);
+
+  expect(screen.getByText('Breath 2 of 15')).toBeOnTheScreen();
+});
+
+test('shows the interval bells of a meditation on its dial', async () => {
+  await pressStart({ ...DEFAULT_PRESETS.meditate, settleSec: 0, intervalMin: 2 });
+
+  expect(screen.getAllByTestId('dial-mark')).toHaveLength(4);
 });
 
 test('ignores a second Start while the permission prompt is open', async () => {

@@ -30,7 +30,8 @@ test('"Ring when silenced" is off until it is pressed', async () => {
 });
 
 test('breath tones have their own volume', async () => {
-  const { storage } = await renderApp(createFakeServices(), '/settings');
+  const { storage } = await renderApp(createFakeServices(), '/breathe');
+  await pressButton('Guidance');
   await pressControl('switch', 'Breath tones');
 
   await moveSlider('Tone volume', 'slidingComplete', 35);
