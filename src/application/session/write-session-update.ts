@@ -67,7 +67,9 @@ export function writeSessionUpdate(
     for (const command of queuedCommands) {
       if (commandIds.has(command.id)) continue;
       commandIds.add(command.id);
-      const startOptions = { ...getWidgetStart({ storage }), device: device.kind };
+      const widgetStart = getWidgetStart({ storage });
+      const label = storage.getValue('selectedLabels')[widgetStart.preset.mode];
+      const startOptions = { ...widgetStart, label, device: device.kind };
       state = replayQueuedCommand(state, command, startOptions, context);
     }
     const timestampMs = clock.getNowMs();
