@@ -1,9 +1,8 @@
 import { evaluateBadges, type Badge } from '../../domain/badges/evaluate-badges';
 import { sumDailySeconds, type DailySeconds } from '../../domain/history/daily-totals';
 import { getSessionDay } from '../../domain/history/local-day';
-import { sumSessionsByMode, type SessionTotals } from '../../domain/history/session-totals';
 import { getLongestStreak } from '../../domain/history/streak';
-import type { Mode, Session } from '../../domain/session/session';
+import type { Session } from '../../domain/session/session';
 import type { Storage } from '../storage/storage';
 
 /**
@@ -45,7 +44,6 @@ export interface HistoryStats {
   dayStartHour: number;
   dailySeconds: DailySeconds;
   longestStreak: number;
-  modeTotals: Record<Mode, SessionTotals>;
   badges: readonly Badge[];
 }
 
@@ -64,7 +62,6 @@ export function buildHistoryStats(
     dayStartHour,
     dailySeconds,
     longestStreak: getLongestStreak(dailySeconds),
-    modeTotals: sumSessionsByMode(sessions),
     badges: evaluateBadges(sessions, dayStartHour),
   };
 }

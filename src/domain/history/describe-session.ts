@@ -1,7 +1,7 @@
 import type { Session } from '../session/session';
 import { formatDuration } from '../time/format-duration';
-import { formatMinuteOfDay } from './format-day';
-import { getMinuteOfDay } from './local-day';
+import { formatDay, formatMinuteOfDay } from './format-day';
+import { getMinuteOfDay, getSessionDay } from './local-day';
 
 /** Returns the time that the clock showed where the session took place. */
 export function formatSessionTime(
@@ -19,4 +19,11 @@ export function describeSessionStatus({ status, plannedSec, device }: Session): 
   if (status === 'completed') return `Completed${deviceText}`;
   const planText = plannedSec === undefined ? '' : `, ${formatDuration(plannedSec)} planned`;
   return `Abandoned${deviceText}${planText}`;
+}
+
+/** Returns "Counts for Sun, Jun 14", or undefined when `session` counts for the date of its start. */
+export function describeCountedDay(session: Session, dayStartHour: number): string | undefined {
+  const day = getSessionDay(session, dayStartHour);
+  if (day === getSessionDay(session, 0)) return undefined;
+  return `Counts for ${formatDay(day, 'withoutYear')}`;
 }

@@ -36,6 +36,7 @@ const DAY_FORMATTERS = {
   iso: (date) => date.toISOString().slice(0, 10),
   year: (date) => String(date.getUTCFullYear()),
   month: formatMonth,
+  monthAndDay: formatMonthAndDay,
   dayOfMonth: (date) => String(date.getUTCDate()),
   weekday: formatWeekday,
 } satisfies Record<string, (date: Date) => string>;

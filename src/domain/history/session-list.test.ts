@@ -1,6 +1,6 @@
 import { buildSessionAt, parseDay } from '../../../test/builders/history';
 import { formatDay } from './format-day';
-import { buildSessionList, type SessionListItem } from './session-list';
+import { buildSessionList, dateSessions, type SessionListItem } from './session-list';
 
 function formatItems(items: SessionListItem[]) {
   return items.map((item) =>
@@ -15,21 +15,9 @@ test('lists the sessions newest first, under their days', () => {
     buildSessionAt('2026-06-15T19:00Z', { note: 'third' }),
   ];
 
-  const items = buildSessionList(sessions, { mode: 'all' }, 0);
+  const items = buildSessionList(dateSessions(sessions, 0));
 
   expect(formatItems(items)).toEqual(['2026-06-15', 'third', 'second', '2026-06-12', 'first']);
-});
-
-test('a mode filter also removes the days without that mode', () => {
-  const sessions = [
-    buildSessionAt('2026-06-15T07:00Z', { mode: 'focus' }),
-    buildSessionAt('2026-06-12T07:00Z', { mode: 'breathe', note: 'box' }),
-  ];
-
-  expect(formatItems(buildSessionList(sessions, { mode: 'breathe' }, 0))).toEqual([
-    '2026-06-12',
-    'box',
-  ]);
 });
 
 test('lists a day once when travel returns to it', () => {
@@ -39,7 +27,7 @@ test('lists a day once when travel returns to it', () => {
     buildSessionAt('2026-06-14T21:00-10:00', { note: 'Honolulu' }),
   ];
 
-  const items = buildSessionList(sessions, { mode: 'all' }, 0);
+  const items = buildSessionList(dateSessions(sessions, 0));
 
   expect(formatItems(items)).toEqual([
     '2026-06-15',
@@ -56,17 +44,18 @@ test("a day's heading sums only its completed sessions", () => {
     buildSessionAt('2026-06-15T19:00Z', { status: 'abandoned' }),
   ];
 
-  expect(buildSessionList(sessions, { mode: 'all' }, 0)[0]).toMatchObject({ completedSec: 600 });
+  expect(buildSessionList(dateSessions(sessions, 0))[0]).toMatchObject({ completedSec: 600 });
 });
 
-test('a date filter keeps its own day and the earlier ones', () => {
+test("a list that ends within a day has that day's whole total", () => {
   const sessions = [
-    buildSessionAt('2026-06-13T07:00Z', { note: 'before' }),
-    buildSessionAt('2026-06-14T23:59Z', { note: 'on' }),
-    buildSessionAt('2026-06-15T00:00Z', { note: 'after' }),
+    buildSessionAt('2026-06-14T07:00Z'),
+    buildSessionAt('2026-06-15T07:00Z', { actualSec: 600 }),
+    buildSessionAt('2026-06-15T19:00Z', { actualSec: 60 }),
   ];
 
-  const items = buildSessionList(sessions, { mode: 'all', lastDay: parseDay('2026-06-14') }, 0);
-
-  expect(formatItems(items)).toEqual(['2026-06-14', 'on', '2026-06-13', 'before']);
+  expect(buildSessionList(dateSessions(sessions, 0), 1)).toEqual([
+    { type: 'day', day: parseDay('2026-06-15'), completedSec: 660 },
+    { type: 'session', session: sessions[2] },
+  ]);
 });

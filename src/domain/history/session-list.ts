@@ -1,46 +1,72 @@
-import type { Mode, Session } from '../session/session';
-import { getDayIndex, type DayIndex } from './local-day';
+import type { Session } from '../session/session';
+import { getDayIndex, type DayIndex, type DayRange } from './local-day';
 
-export interface SessionFilter {
-  mode: Mode | 'all';
-  /** Sessions of a later day are left out. */
-  lastDay?: DayIndex;
+/** A session with its start parsed once, for the figures that each read it. */
+export interface DatedSession {
+  session: Session;
+  startedAtMs: number;
+  /** The day that the session counts for. */
+  day: DayIndex;
+}
+
+export function dateSessions(sessions: readonly Session[], dayStartHour: number): DatedSession[] {
+  return sessions.map((session) => {
+    const startedAtMs = Date.parse(session.startedAt);
+    const day = getDayIndex(startedAtMs, session.utcOffsetMin, dayStartHour);
+    return { session, startedAtMs, day };
+  });
+}
+
+export function selectDayRange(
+  datedSessions: readonly DatedSession[],
+  { firstDay, lastDay }: DayRange,
+): DatedSession[] {
+  return datedSessions.filter(({ day }) => day >= firstDay && day <= lastDay);
 }
 
 export interface DayHeading {
   type: 'day';
   day: DayIndex;
+  /** The total of the whole day, also when the list ends within it. */
   completedSec: number;
 }
 
 export type SessionListItem = DayHeading | { type: 'session'; session: Session };
 
-/** Returns the matching sessions, newest first, with a heading before each day. */
-export function buildSessionList(
-  sessions: readonly Session[],
-  { mode, lastDay = Infinity }: SessionFilter,
-  dayStartHour: number,
-): SessionListItem[] {
-  // Across time zones a later session can belong to an earlier day, so the day sorts first.
-  const entries = sessions
-    .filter((session) => mode === 'all' || session.mode === mode)
-    .map((session) => {
-      const startedAtMs = Date.parse(session.startedAt);
-      const day = getDayIndex(startedAtMs, session.utcOffsetMin, dayStartHour);
-      return { session, startedAtMs, day };
-    })
-    .filter(({ day }) => day <= lastDay)
-    .sort((left, right) => right.day - left.day || right.startedAtMs - left.startedAtMs);
+function groupByDay(datedSessions: readonly DatedSession[]): Map<DayIndex, DatedSession[]> {
+  const groups = new Map<DayIndex, DatedSession[]>();
+  for (const datedSession of datedSessions) {
+    const group = groups.get(datedSession.day);
+    if (group) group.push(datedSession);
+    else groups.set(datedSession.day, [datedSession]);
+  }
+  return groups;
+}
 
+export function sumCompletedSeconds(datedSessions: readonly DatedSession[]): number {
+  return datedSessions.reduce(
+    (totalSec, { session }) => totalSec + (session.status === 'completed' ? session.actualSec : 0),
+    0,
+  );
+}
+
+/** Returns the latest `maxSessionCount` sessions, newest first, with a heading before each day. */
+export function buildSessionList(
+  datedSessions: readonly DatedSession[],
+  maxSessionCount = Infinity,
+): SessionListItem[] {
+  const groups = groupByDay(datedSessions);
   const items: SessionListItem[] = [];
-  let heading: DayHeading | undefined;
-  for (const { session, day } of entries) {
-    if (heading?.day !== day) {
-      heading = { type: 'day', day, completedSec: 0 };
-      items.push(heading);
+  let remainingCount = maxSessionCount;
+  // Across time zones a later session can belong to an earlier day, so the day sorts first.
+  for (const day of Float64Array.from(groups.keys()).sort().reverse()) {
+    if (remainingCount <= 0) break;
+    const group = groups.get(day)!.sort((left, right) => right.startedAtMs - left.startedAtMs);
+    items.push({ type: 'day', day, completedSec: sumCompletedSeconds(group) });
+    for (const { session } of group.slice(0, remainingCount)) {
+      items.push({ type: 'session', session });
     }
-    if (session.status === 'completed') heading.completedSec += session.actualSec;
-    items.push({ type: 'session', session });
+    remainingCount -= group.length;
   }
   return items;
 }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { loadCore } from '../../application/core';
 import { useApplication, useObservable } from '../../application/react/hooks';
-import type { SessionFilter } from '../../domain/history/session-list';
-import { MODE_LABELS } from '../../domain/session/session';
+import type { SessionSearch } from '../../domain/history/search-sessions';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';
@@ -50,10 +49,11 @@ export function NoSessions(): ReactElement {
   );
 }
 
-export function NoMatchingSessions({ mode, lastDay }: SessionFilter): ReactElement {
-  if (mode !== 'all' && lastDay === undefined) {
-    const message = `Start a session from the ${MODE_LABELS[mode]} tab.`;
-    return <EmptyState icon={mode} title="None in this mode" message={message} />;
+export function NoMatchingSessions({ search }: { search: SessionSearch }): ReactElement {
+  if (search.lastDay !== undefined) {
+    return <EmptyState icon="calendar" title="None by this date" message="Choose a later date." />;
   }
-  return <EmptyState icon="calendar" title="None by this date" message="Choose a later date." />;
+  return (
+    <EmptyState icon="search" title="Nothing found" message="Try other words or another filter." />
+  );
 }

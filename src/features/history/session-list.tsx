@@ -1,117 +1,127 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import {
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import type { HistoryStats } from '../../application/history/history-stats';
 import { formatRelativeDay } from '../../domain/history/format-day';
 import type { DayIndex } from '../../domain/history/local-day';
 import {
   buildSessionList,
+  type DatedSession,
   type DayHeading,
-  type SessionFilter,
   type SessionListItem,
 } from '../../domain/history/session-list';
 import { formatTotalDuration } from '../../domain/time/format-duration';
+import { Button } from '../../ui/inputs/button';
+import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
-import { NoMatchingSessions } from './history-states';
-import { SessionFilters } from './session-filters';
 import { SessionRow } from './session-row';
 
-// FlashList keeps a layout for every item, so it receives a long history one page at a time.
-const PAGE_ITEM_COUNT = 60;
+const COLLAPSED_SESSION_COUNT = 5;
+// FlashList keeps a layout for every item, so it too receives a long history one page at a time.
+const PAGE_SESSION_COUNT = 40;
 
-export interface SessionListHandle {
-  /** Lists every mode from `day` backward, and scrolls to the list. The default is today. */
-  showDay: (day?: DayIndex) => void;
-}
-
-interface SessionListProps {
-  ref: Ref<SessionListHandle>;
-  stats: HistoryStats;
+interface ListProps {
+  datedSessions: readonly DatedSession[];
   today: DayIndex;
-  /** Scrolls with the list, above the filter. */
-  header?: ReactElement;
   onDelete: (sessionId: string) => Promise<boolean>;
 }
 
+function getItemKey(item: SessionListItem): string {
+  return item.type === 'day' ? String(item.day) : item.session.id;
+}
+
+/** For a scroll view with content below the list. It starts with all of today, and grows on request. */
+export function ShortSessionList({ datedSessions, ...itemProps }: ListProps): ReactElement {
+  const [addedCount, setAddedCount] = useState(0);
+  const todayCount = datedSessions.filter(({ day }) => day >= itemProps.today).length;
+  const sessionCount = Math.max(todayCount, COLLAPSED_SESSION_COUNT) + addedCount;
+  return (
+    <PressGuardView>
+      {datedSessions.length === 0 && (
+        <Text variant="secondary" isCentered style={styles.empty}>
+          No sessions in this period.
+        </Text>
+      )}
+      {buildSessionList(datedSessions, sessionCount).map((item) => (
+        <PressGuardView key={getItemKey(item)}>
+          <ListItem item={item} {...itemProps} />
+        </PressGuardView>
+      ))}
+      {datedSessions.length > sessionCount && (
+        <Button
+          variant="plain"
+          label="Show more"
+          onPress={() => setAddedCount(addedCount + PAGE_SESSION_COUNT)}
+        />
+      )}
+    </PressGuardView>
+  );
+}
+
+interface SessionListProps extends ListProps {
+  /** A change returns the list to the top of its first page. */
+  resetKey: unknown;
+  /** Scrolls with the list. */
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A list of any length that scrolls by itself. */
 export function SessionList({
-  ref,
-  stats: { sessions, dayStartHour },
-  today,
+  datedSessions,
+  resetKey,
   header,
-  onDelete,
+  emptyState,
+  ...itemProps
 }: SessionListProps): ReactElement {
   const listRef = useRef<FlashListRef<SessionListItem>>(null);
-  const headerHeightRef = useRef(0);
-  const [filter, setFilter] = useState<SessionFilter>({ mode: 'all' });
+  const [pages, setPages] = useState({ resetKey, pageCount: 1 });
+  const pageCount = pages.resetKey === resetKey ? pages.pageCount : 1;
   const items = useMemo(
-    () => buildSessionList(sessions, filter, dayStartHour),
-    [sessions, filter, dayStartHour],
+    () => buildSessionList(datedSessions, pageCount * PAGE_SESSION_COUNT),
+    [datedSessions, pageCount],
   );
-  const [itemCount, setItemCount] = useState(PAGE_ITEM_COUNT);
-  const pagedItems = useMemo(() => items.slice(0, itemCount), [items, itemCount]);
-  const isFocused = useIsFocused();
+  // A hidden list can measure its rows as empty, and would then ask for every page.
+  const canAddPage = useIsFocused() && datedSessions.length > pageCount * PAGE_SESSION_COUNT;
 
-  function changeFilter({ lastDay = today, ...otherFields }: SessionFilter): void {
-    // Today sets no limit, so that the list follows midnight and shows future-dated sessions.
-    setFilter({ ...otherFields, lastDay: lastDay < today ? lastDay : undefined });
-    setItemCount(PAGE_ITEM_COUNT);
-  }
-
-  useImperativeHandle(ref, () => ({
-    showDay: (day) => {
-      changeFilter({ mode: 'all', lastDay: day });
-      listRef.current?.scrollToOffset({ offset: headerHeightRef.current, animated: false });
-    },
-  }));
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [resetKey]);
 
   return (
     <FlashList
       ref={listRef}
-      data={pagedItems}
+      data={items}
       CellRendererComponent={ListCell}
-      // A hidden list can measure its rows as empty, and would then ask for every page.
-      onEndReached={isFocused ? () => setItemCount(pagedItems.length + PAGE_ITEM_COUNT) : undefined}
+      onEndReached={canAddPage ? () => setPages({ resetKey, pageCount: pageCount + 1 }) : undefined}
       onEndReachedThreshold={2}
-      keyExtractor={(item) => (item.type === 'day' ? String(item.day) : item.session.id)}
+      keyExtractor={getItemKey}
       getItemType={(item) => item.type}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       // Following a visible row would scroll the filter away when the filter changes.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          <View
-            onLayout={({ nativeEvent }) => {
-              headerHeightRef.current = nativeEvent.layout.height;
-            }}
-          >
-            {header}
-          </View>
-          <SessionFilters filter={filter} today={today} onChange={changeFilter} />
-        </>
-      }
-      ListEmptyComponent={<NoMatchingSessions {...filter} />}
-      renderItem={({ item }) =>
-        item.type === 'day' ? (
-          <DayHeadingRow heading={item} today={today} />
-        ) : (
-          <AccentProvider name={item.session.mode}>
-            <SessionRow session={item.session} onDelete={onDelete} />
-          </AccentProvider>
-        )
-      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      renderItem={({ item }) => <ListItem item={item} {...itemProps} />}
     />
+  );
+}
+
+function ListItem({
+  item,
+  today,
+  onDelete,
+}: Omit<ListProps, 'datedSessions'> & { item: SessionListItem }): ReactElement {
+  if (item.type === 'day') return <DayHeadingRow heading={item} today={today} />;
+  return (
+    <AccentProvider name={item.session.mode}>
+      <SessionRow session={item.session} onDelete={onDelete} />
+    </AccentProvider>
   );
 }
 
@@ -126,20 +136,6 @@ function DayHeadingRow({ heading, today }: { heading: DayHeading; today: DayInde
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.lg },
-  day: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    marginHorizontal: SPACING.lg + SPACING.xs,
-    marginBottom: SPACING.xs,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  dayLabel: { flex: 1, fontWeight: '600' },
-});
 
 /**
  * The container of a FlashList item. A native layout event can arrive after the list has shrunk
@@ -163,3 +159,18 @@ function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { padding: SPACING.xl, paddingBottom: SPACING.sm },
+  content: { paddingBottom: SPACING.lg },
+  day: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.lg + SPACING.xs,
+    marginBottom: SPACING.xs,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  dayLabel: { flex: 1, fontWeight: '600' },
+});

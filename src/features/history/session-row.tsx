@@ -10,8 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
-import { formatSessionTime } from '../../domain/history/describe-session';
+import { describeCountedDay, formatSessionTime } from '../../domain/history/describe-session';
 import { formatClarityShift } from '../../domain/history/session-totals';
 import { getClarityShift, MODE_LABELS, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
@@ -71,6 +72,7 @@ interface SessionRowProps {
 function getDetails(session: Session, uses24HourClock: boolean): string[] {
   const details = [formatSessionTime(session, 'startedAt', uses24HourClock)];
   const clarityShift = getClarityShift(session);
+  if (session.label !== undefined) details.push(MODE_LABELS[session.mode]);
   if (session.status === 'abandoned') details.push('Abandoned');
   if (clarityShift !== undefined) details.push(`Clarity ${formatClarityShift(clarityShift)}`);
   return details;
@@ -80,6 +82,8 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
   const theme = useTheme();
   const { uses24HourClock } = useLocale();
   const { id, mode, note } = session;
+  const title = session.label ?? MODE_LABELS[mode];
+  const countedDayText = describeCountedDay(session, useValue('settings').dayStartHour);
   const isCompleted = session.status === 'completed';
   const duration = formatDuration(session.actualSec);
   const details = getDetails(session, uses24HourClock);
@@ -96,7 +100,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
       <View collapsable={false} style={styles.frame}>
         <Animated.View style={swipeStyle}>
           <Touchable
-            label={[MODE_LABELS[mode], duration, ...details].join(', ')}
+            label={[title, duration, ...details, countedDayText].filter(Boolean).join(', ')}
             accessibilityHint={note}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => {
@@ -115,10 +119,11 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
             </View>
             <View style={styles.texts}>
               <View style={styles.heading}>
-                <Text>{MODE_LABELS[mode]}</Text>
+                <Text style={styles.title}>{title}</Text>
                 <Text tone={isCompleted ? 'text' : 'secondaryText'}>{duration}</Text>
               </View>
               <Text variant="caption">{details.join(' · ')}</Text>
+              {countedDayText !== undefined && <Text variant="caption">{countedDayText}</Text>}
               {note !== '' && (
                 <Text variant="caption" tone="text" numberOfLines={1}>
                   {note.replace(/\s+/g, ' ')}
@@ -146,12 +151,8 @@ const styles = StyleSheet.create({
   },
   icon: { padding: SPACING.sm, borderRadius: RADIUS.pill },
   texts: { flex: 1 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  heading: { flexDirection: 'row', gap: SPACING.sm },
+  title: { flex: 1 },
   deleteAction: {
     position: 'absolute',
     top: 0,

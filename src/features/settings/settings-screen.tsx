@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useApplication, useValue } from '../../application/react/hooks';
 import { previewHaptics, updateSettings } from '../../application/settings/update-settings';
@@ -38,6 +39,8 @@ export function SettingsScreen(): ReactElement {
   const application = useApplication();
   const settings = useValue('settings');
   const { runAction, errorMessage } = useAsyncAction('settings');
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   function changeSettings(changes: Partial<Settings>): Promise<boolean> {
     return runAction(() => updateSettings(application, changes));
@@ -49,7 +52,7 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Settings" errorMessage={errorMessage}>
+    <Screen title="Settings" scrollViewRef={scrollViewRef} errorMessage={errorMessage}>
       <Section title="Sessions">
         <LinkRow label="Presets" onPress={() => router.navigate('/presets')} />
         <NotificationsRow />

@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,16 @@ import { RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
 import { ActiveSessionBar } from '../session/active-session-bar';
 import { DamageNotice } from '../storage/load-errors';
 import { RouteLayout } from './route-layout';
+
+/** `tabPress` makes a screen that uses `useScrollToTop` scroll, if its tab is already selected. */
+function selectTab(
+  { state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>,
+  name: string,
+): void {
+  const target = state.routes.find((route) => route.name === name)?.key;
+  navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+  navigation.navigate(name);
+}
 
 export function TabsLayout(): ReactElement {
   const { hasSideRail } = useLayout();
@@ -41,7 +51,7 @@ export function TabsLayout(): ReactElement {
           <TabBar
             isRail={hasSideRail}
             selectedName={state.routes[state.index]?.name}
-            onSelect={(name) => navigation.navigate(name)}
+            onSelect={(name) => selectTab({ state, navigation }, name)}
           />
         </View>
       )}

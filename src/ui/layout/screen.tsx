@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../inputs/icon-button';
@@ -35,6 +35,7 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** When false, `children` fill the screen without padding. For a list that scrolls by itself. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   /** Removes the width limit of a form. */
   isWide?: boolean;
 }
@@ -52,6 +53,7 @@ export function Screen({
   errorMessage,
   footer,
   isScrollable = true,
+  scrollViewRef,
   isWide = false,
 }: ScreenProps): ReactElement {
   const theme = useTheme();
@@ -86,7 +88,9 @@ export function Screen({
         <View style={hasFigurePane ? styles.formPane : styles.fill}>
           {Boolean(header) && <View style={columnStyle}>{header}</View>}
           {isScrollable ? (
-            <ScrollArea contentStyle={[styles.content, columnStyle]}>{content}</ScrollArea>
+            <ScrollArea ref={scrollViewRef} contentStyle={[styles.content, columnStyle]}>
+              {content}
+            </ScrollArea>
           ) : (
             <View style={[styles.fill, columnStyle]}>{content}</View>
           )}

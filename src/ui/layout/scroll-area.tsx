@@ -2,9 +2,11 @@ import {
   createContext,
   useCallback,
   useEffect,
+  useImperativeHandle,
   useRef,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import {
   Keyboard,
@@ -27,6 +29,7 @@ export const ScrollToViewContext = createContext<((view: View | null) => void) |
 );
 
 interface ScrollAreaProps {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   /** Takes the height of the content, where a scroll view would take all that is available. */
@@ -35,6 +38,7 @@ interface ScrollAreaProps {
 
 /** A vertical scroll view that keeps its focused field in view when the keyboard shrinks it. */
 export function ScrollArea({
+  ref,
   children,
   contentStyle,
   shouldFitContent = false,
@@ -42,6 +46,7 @@ export function ScrollArea({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
+  useImperativeHandle(ref, () => scrollViewRef.current!, []);
 
   const scrollToView = useCallback((view: View | null) => {
     if (!contentRef.current) return;

@@ -40,6 +40,7 @@ const ICON_PATHS = {
   cup: 'M4 10h13v5a5 5 0 0 1-5 5H9a5 5 0 0 1-5-5zM17 11h1.5a2.5 2.5 0 0 1 0 5H17M8 4v3M13 4v3',
   undo: 'M8 5L4 9l4 4M4 9h10.5a5 5 0 0 1 0 10H10',
   list: 'M9 6h11M9 12h11M9 18h11M4 6h.5M4 12h.5M4 18h.5',
+  search: `${buildCirclePath(10.5, 10.5, 6.5)}M15.5 15.5L20 20`,
   mixer: 'M4 10.5v3M8 7v10M12 4v16M16 8v8M20 10.5v3',
   bell: 'M4.5 17c1-1.5 1.5-3 1.5-7a6 6 0 0 1 12 0c0 4 .5 5.5 1.5 7zM10 20.5h4',
   volume: `${SPEAKER_PATH}M15.5 9.5a4 4 0 0 1 0 5M18.5 7a8 8 0 0 1 0 10`,

@@ -221,6 +221,7 @@ describe('adding a session manually', () => {
     await typeText('Start time', '23:30');
     await typeText('Minutes', '45');
     await pressButton('Save');
+    await pressButton('Previous period');
 
     expect(screen.getByText('Wed, Jun 10')).toBeOnTheScreen();
     expect(screen.getByLabelText('Meditate, 45 min, 11:30 PM')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { updateSettings } from '../../../src/application/settings/update-settings';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/units';
 import { buildSessionAt } from '../../builders/history';
 import { createFakeServices } from '../../harness/fake-services';
@@ -61,7 +62,7 @@ test.each([
   'All time: 1 h 35 min',
   'Streak: 2 days',
   'Longest streak: 2 days',
-  'Focus: +1.5',
+  'Last week: 10 min',
 ])('shows "%s"', async (label) => {
   await renderWithSessions(SESSIONS, '/history');
 
@@ -98,7 +99,9 @@ test('tapping a cell shows its date and minutes', async () => {
 
   await pressButton(/^Sun, Jun 14, 2026/);
 
-  expect(screen.getByText('Sun, Jun 14, 2026: 10 minutes')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Close' })).toHaveTextContent(
+    '10 minutesSun, Jun 14, 2026',
+  );
 });
 
 test('browses back to the previous year that has sessions', async () => {
@@ -134,17 +137,92 @@ test('a screen reader steps through the 52 weeks by month', async () => {
   });
 });
 
-test('filters the list by mode', async () => {
-  await renderWithSessions(SESSIONS, '/history');
+describe('a week of two projects', () => {
+  const PROJECT_SESSIONS = [
+    buildSessionAt('2026-06-15T08:00-04:00', { actualSec: 600, mode: 'meditate' }),
+    buildSessionAt('2026-06-15T06:00-04:00', { actualSec: 3600, label: 'Thesis' }),
+    buildSessionAt('2026-06-14T07:00-04:00', { actualSec: 1500, label: 'Piano', note: 'Étude' }),
+    buildSessionAt('2026-06-09T07:00-04:00', { actualSec: 1200, label: 'Thesis' }),
+  ];
 
-  await pressControl('radio', 'Meditate');
+  function listRowLabels() {
+    return screen
+      .getAllByRole('button', { name: /, \d+:\d\d [AP]M/ })
+      .map(({ props }) => props.accessibilityLabel as string);
+  }
 
-  expect(screen.getByLabelText('Meditate, 10 min, 7:00 AM')).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^Focus, 25 min/)).toBeNull();
+  test('a label filter governs every figure but the streak', async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+
+    await pressButton('Label');
+    await pressControl('radio', 'Thesis');
+
+    expect(screen.getByLabelText('This week: 1 h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Mon, Jun 15: 1 h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('All time: 1 h 20 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last 30 days: 2 of 30 days, 1 h 20 min')).toBeOnTheScreen();
+    expect(listRowLabels()).toEqual(['Thesis, 1 h, 6:00 AM, Focus']);
+    expect(screen.getByLabelText('Streak: 2 days')).toBeOnTheScreen();
+  });
+
+  test('the previous period has its time per label', async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+
+    await pressButton('Previous period');
+
+    expect(screen.getByLabelText('Piano: 25 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Thesis: 20 min')).toBeOnTheScreen();
+  });
+
+  test('a tap on a bar lists its sessions', async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+    await pressControl('radio', 'Month');
+
+    await pressButton('Tue, Jun 9: 20 min');
+
+    expect(listRowLabels()).toEqual(['Thesis, 20 min, 7:00 AM, Focus']);
+  });
+
+  test("a heatmap cell leads to its day's sessions", async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+    await pressButton(/^Sun, Jun 14, 2026/);
+
+    await pressButton("Show this day's sessions");
+
+    expect(listRowLabels()).toEqual(['Piano, 25 min, 7:00 AM, Focus']);
+  });
+
+  test('All sessions keeps the mode filter', async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+    await pressControl('radio', 'Meditate');
+
+    await pressButton('All sessions');
+
+    expect(listRowLabels()).toEqual(['Meditate, 10 min, 8:00 AM']);
+  });
+
+  test('All sessions keeps the filter for sessions without a label', async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+    await pressButton('Label');
+    await pressControl('radio', 'No label');
+
+    await pressButton('All sessions');
+
+    expect(listRowLabels()).toEqual(['Meditate, 10 min, 8:00 AM']);
+  });
+
+  test('a search finds a note of another week', async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+    await pressButton('Search sessions');
+
+    await typeText('Search notes and labels', 'etude');
+
+    expect(listRowLabels()).toEqual(['Piano, 25 min, 7:00 AM, Focus']);
+  });
 });
 
 test('ignores a layout event of a row that a filter has removed', async () => {
-  await renderWithSessions(SESSIONS, '/history');
+  await renderWithSessions(SESSIONS, '/sessions');
   const lastCell = screen.root.find(
     ({ type, props }) => typeof type === 'string' && props.index === 5,
   );
@@ -159,34 +237,15 @@ describe('going to a date', () => {
   const TODAY_ROW_LABEL = /^Focus, 25 min/;
 
   test('starts the list on that day', async () => {
-    await renderWithSessions(SESSIONS, '/history');
+    await renderWithSessions(SESSIONS, '/sessions');
 
     await typeText('Go to date', '2023-03-01');
 
     expect(screen.getByLabelText(/^(Focus|Meditate), /)).toHaveTextContent(/1 h/);
   });
 
-  test('from a heatmap cell hides the later days', async () => {
-    await renderWithSessions(SESSIONS, '/history');
-    await pressButton(/^Sun, Jun 14, 2026/);
-
-    await pressButton("Show this day's sessions");
-
-    expect(screen.queryByLabelText(TODAY_ROW_LABEL)).toBeNull();
-  });
-
-  test('from a heatmap cell clears the mode filter', async () => {
-    await renderWithSessions(SESSIONS, '/history');
-    await pressControl('radio', 'Focus');
-    await pressButton(/^Sun, Jun 14, 2026/);
-
-    await pressButton("Show this day's sessions");
-
-    expect(screen.getByLabelText('Meditate, 10 min, 7:00 AM')).toBeOnTheScreen();
-  });
-
   test('before the first session says what to do', async () => {
-    await renderWithSessions(SESSIONS, '/history');
+    await renderWithSessions(SESSIONS, '/sessions');
 
     await typeText('Go to date', '2020-01-01');
 
@@ -194,7 +253,7 @@ describe('going to a date', () => {
   });
 
   test('is undone by Show latest', async () => {
-    await renderWithSessions(SESSIONS, '/history');
+    await renderWithSessions(SESSIONS, '/sessions');
     await typeText('Go to date', '2023-03-01');
 
     await pressButton('Show latest');
@@ -221,6 +280,14 @@ test('a later start of the day moves a night session to the day before', async (
   await pressControl('tab', 'History');
 
   expect(screen.getByLabelText('Sun, Jun 14, 2026: 35 minutes')).toBeOnTheScreen();
+});
+
+test('a session before the start of the day says which day it counts for', async () => {
+  const { application } = await renderWithSessions(SESSIONS, '/sessions');
+
+  await runAndFlush(() => updateSettings(application, { dayStartHour: 4 }));
+
+  expect(screen.getByText(/^Counts for/)).toHaveTextContent('Counts for Sun, Jun 14');
 });
 
 describe('the badge grid', () => {

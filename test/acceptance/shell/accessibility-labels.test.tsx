@@ -90,7 +90,7 @@ describe('each control has a role and a label', () => {
     ['the Discard dialog', '/sessions/[id]', ['Increase before', 'Back']],
     ['the End dialog', '/session', ['End']],
     ['the tabs during a session', '/session', ['Back']],
-    ['the Undo bar', '/history', [/^Focus, 25 min, 1:00/, 'Delete session']],
+    ['the Undo bar', '/sessions', [/^Focus, 25 min, 1:00/, 'Delete session']],
     ['the badge sheet', '/badges', [/^First Drop/]],
     ['the mix sheet', '/mixer', ['Mix']],
     ['the Save mix dialog', '/mixer', ['Save mix']],

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DailySeconds } from '../../domain/history/daily-totals';
-import { formatDay } from '../../domain/history/format-day';
+import type { DailySeconds } from '../../../domain/history/daily-totals';
 import {
   buildHeatmap,
   describeCells,
@@ -11,15 +10,15 @@ import {
   getCalendarYearRange,
   getEarlierYears,
   splitRange,
-} from '../../domain/history/heatmap';
-import type { DayIndex } from '../../domain/history/local-day';
-import { formatCount } from '../../domain/text/format-text';
-import { getAdjustableProps } from '../../ui/inputs/adjustable-value';
-import { IconButton } from '../../ui/inputs/icon-button';
-import { PressGuardView } from '../../ui/inputs/press-guard';
-import { stepValue } from '../../ui/inputs/value-range';
-import { SPACING } from '../../ui/theme/tokens';
-import { HeatmapHeading, ShowDayButton } from './heatmap-parts';
+  type HeatmapCell,
+} from '../../../domain/history/heatmap';
+import type { DayIndex } from '../../../domain/history/local-day';
+import { getAdjustableProps } from '../../../ui/inputs/adjustable-value';
+import { IconButton } from '../../../ui/inputs/icon-button';
+import { PressGuardView } from '../../../ui/inputs/press-guard';
+import { stepValue } from '../../../ui/inputs/value-range';
+import { SPACING } from '../../../ui/theme/tokens';
+import { DayCallout, HeatmapHeading, type GridPoint } from './heatmap-parts';
 import { WeekGrid } from './week-grid';
 
 interface YearHeatmapProps {
@@ -40,6 +39,8 @@ export function YearHeatmap({
   onShowDay,
 }: YearHeatmapProps): ReactElement {
   const [year, setYear] = useState<number>();
+  // The callout stays at the tapped day, so that its buttons do not move under the finger.
+  const [tappedDay, setTappedDay] = useState<DayIndex>();
   const [selectedDay, setSelectedDay] = useState<DayIndex>();
   const [spokenMonthIndex, setSpokenMonthIndex] = useState(0);
 
@@ -70,6 +71,38 @@ export function YearHeatmap({
     setSpokenMonthIndex(0);
   }
 
+  function selectDay(day: DayIndex | undefined): void {
+    setTappedDay(day);
+    setSelectedDay(day);
+  }
+
+  // A cell is smaller than a touch target, so buttons move the selection by one day.
+  function renderCallout(cell: HeatmapCell, anchor: GridPoint): ReactElement {
+    return (
+      <DayCallout
+        cell={cell}
+        anchor={anchor}
+        onClose={() => selectDay(undefined)}
+        onShowDay={onShowDay}
+      >
+        <IconButton
+          icon="chevronLeft"
+          label="Previous day"
+          size="small"
+          isDisabled={cell.day === range.firstDay}
+          onPress={() => setSelectedDay(cell.day - 1)}
+        />
+        <IconButton
+          icon="chevronRight"
+          label="Next day"
+          size="small"
+          isDisabled={cell.day === range.lastDay}
+          onPress={() => setSelectedDay(cell.day + 1)}
+        />
+      </DayCallout>
+    );
+  }
+
   return (
     <PressGuardView>
       <HeatmapHeading title={title} description={describeCells(cells)}>
@@ -97,33 +130,12 @@ export function YearHeatmap({
             heatmap={heatmap}
             columnCount={Math.max(...halves.map(({ weekCount }) => weekCount))}
             selectedDay={selectedDay}
-            onSelectDay={setSelectedDay}
+            onSelectDay={selectDay}
+            calloutDay={tappedDay}
+            renderCallout={(anchor) => selectedCell && renderCallout(selectedCell, anchor)}
           />
         ))}
       </View>
-      {/* A cell is smaller than a touch target, so buttons move the selection by one day. */}
-      {selectedCell && (
-        <HeatmapHeading
-          title={formatDay(selectedCell.day, 'full')}
-          description={formatCount(selectedCell.minutes, 'minute')}
-        >
-          <IconButton
-            icon="chevronLeft"
-            label="Previous day"
-            size="small"
-            isDisabled={selectedCell.day === range.firstDay}
-            onPress={() => setSelectedDay(selectedCell.day - 1)}
-          />
-          <IconButton
-            icon="chevronRight"
-            label="Next day"
-            size="small"
-            isDisabled={selectedCell.day === range.lastDay}
-            onPress={() => setSelectedDay(selectedCell.day + 1)}
-          />
-          <ShowDayButton onPress={() => onShowDay(selectedCell.day)} />
-        </HeatmapHeading>
-      )}
     </PressGuardView>
   );
 }

@@ -2,21 +2,21 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { formatDay } from '../../domain/history/format-day';
+import { formatDay } from '../../../domain/history/format-day';
 import {
   describeCell,
   describeCells,
   getWeekdayLabels,
   type Heatmap,
   type HeatmapCell,
-} from '../../domain/history/heatmap';
-import { DAYS_PER_WEEK, type DayIndex } from '../../domain/history/local-day';
-import { PressGuardView } from '../../ui/inputs/press-guard';
-import { Touchable } from '../../ui/inputs/touchable';
-import { Text } from '../../ui/theme/text';
-import { useTheme } from '../../ui/theme/theme';
-import { SIZES, SPACING } from '../../ui/theme/tokens';
-import { HeatmapHeading, ShowDayButton } from './heatmap-parts';
+} from '../../../domain/history/heatmap';
+import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+import { PressGuardView } from '../../../ui/inputs/press-guard';
+import { Touchable } from '../../../ui/inputs/touchable';
+import { Text } from '../../../ui/theme/text';
+import { useTheme } from '../../../ui/theme/theme';
+import { SIZES, SPACING } from '../../../ui/theme/tokens';
+import { DayCallout, HeatmapHeading } from './heatmap-parts';
 
 const CELL_SIZE = 44;
 const COLUMN_PERCENT = 100 / DAYS_PER_WEEK;
@@ -36,17 +36,10 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
 
   return (
     <PressGuardView style={styles.heatmap}>
-      <HeatmapHeading
-        title="Last 30 days"
-        description={selectedCell ? describeCell(selectedCell) : describeCells(heatmap.cells)}
-      >
-        {selectedCell ? (
-          <ShowDayButton onPress={() => onShowDay(selectedCell.day)} />
-        ) : (
-          <Text variant="secondary" style={styles.monthNames}>
-            {[...monthNames].join(' – ')}
-          </Text>
-        )}
+      <HeatmapHeading title="Last 30 days" description={describeCells(heatmap.cells)}>
+        <Text variant="secondary" style={styles.monthNames}>
+          {[...monthNames].join(' – ')}
+        </Text>
       </HeatmapHeading>
       <View aria-hidden style={styles.weekdays}>
         {getWeekdayLabels(heatmap).map((label) => (
@@ -70,6 +63,17 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
             onPress={() => setSelectedDay(cell === selectedCell ? undefined : cell.day)}
           />
         ))}
+        {selectedCell && (
+          <DayCallout
+            cell={selectedCell}
+            anchor={{
+              x: (selectedCell.weekdayIndex + 0.5) / DAYS_PER_WEEK,
+              y: selectedCell.weekIndex / heatmap.weekCount,
+            }}
+            onClose={() => setSelectedDay(undefined)}
+            onShowDay={onShowDay}
+          />
+        )}
       </View>
     </PressGuardView>
   );

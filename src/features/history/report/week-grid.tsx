@@ -8,11 +8,12 @@ import {
   getWeekdayLabels,
   type Heatmap,
   type HeatmapCell,
-} from '../../domain/history/heatmap';
-import { DAYS_PER_WEEK, type DayIndex } from '../../domain/history/local-day';
-import { Text } from '../../ui/theme/text';
-import { useTheme } from '../../ui/theme/theme';
-import { SPACING, TYPOGRAPHY } from '../../ui/theme/tokens';
+} from '../../../domain/history/heatmap';
+import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+import { Text } from '../../../ui/theme/text';
+import { useTheme } from '../../../ui/theme/theme';
+import { SPACING, TYPOGRAPHY } from '../../../ui/theme/tokens';
+import type { GridPoint } from './heatmap-parts';
 
 // In the units of the view box.
 const CELL_SIZE = 10;
@@ -27,6 +28,8 @@ interface WeekGridProps {
   selectedDay: DayIndex | undefined;
   /** `day` is outside the heatmap after a tap on an empty corner. */
   onSelectDay: (day: DayIndex) => void;
+  calloutDay: DayIndex | undefined;
+  renderCallout: (anchor: GridPoint) => ReactElement | undefined;
 }
 
 function getCenter({ weekIndex, weekdayIndex }: HeatmapCell): { cx: number; cy: number } {
@@ -48,10 +51,13 @@ export function WeekGrid({
   columnCount,
   selectedDay,
   onSelectDay,
+  calloutDay,
+  renderCallout,
 }: WeekGridProps): ReactElement {
   const theme = useTheme();
   const [columnWidth, setColumnWidth] = useState(CELL_SIZE);
   const selectedCell = heatmap.cells.find(({ day }) => day === selectedDay);
+  const calloutCell = heatmap.cells.find(({ day }) => day === calloutDay);
   const weekdayLabels = getWeekdayLabels(heatmap);
 
   const tap = Gesture.Tap()
@@ -115,6 +121,11 @@ export function WeekGrid({
             </Svg>
           </View>
         </GestureDetector>
+        {calloutCell &&
+          renderCallout({
+            x: (calloutCell.weekIndex + 0.5) / columnCount,
+            y: calloutCell.weekdayIndex / DAYS_PER_WEEK,
+          })}
       </View>
     </View>
   );

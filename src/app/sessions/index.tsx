@@ -1,0 +1,1 @@
+export { AllSessionsScreen as default } from '../../features/history/all-sessions-screen';

@@ -1,0 +1,96 @@
+import { MODES, type Mode } from '../session/session';
+import type { Settings } from '../settings/settings';
+import { sumSessionsByLabel, type HistoryFilter, type LabelTotal } from './labels';
+import type { DayIndex, DayRange } from './local-day';
+import { getPeriod, splitPeriod, type Period } from './period';
+import { selectDayRange, sumCompletedSeconds, type DatedSession } from './session-list';
+
+const MIN_AXIS_STEP_SEC = 10 * 60;
+const HOUR_SEC = 3600;
+
+/** A day of a week or a month, or a month of a year. */
+export interface Bar extends DayRange {
+  completedSec: number;
+  modeSeconds: Record<Mode, number>;
+}
+
+export interface PeriodReport {
+  period: Period;
+  completedSec: number;
+  previousPeriod: Period;
+  previousCompletedSec: number;
+  bars: Bar[];
+  labelTotals: LabelTotal[];
+  /** The period's sessions, abandoned ones included, in no particular order. */
+  datedSessions: DatedSession[];
+}
+
+function buildBars(periodSessions: readonly DatedSession[], period: Period): Bar[] {
+  const bars = splitPeriod(period).map((range) => ({
+    ...range,
+    completedSec: 0,
+    modeSeconds: { focus: 0, meditate: 0, breathe: 0 },
+  }));
+  const barsByDay = new Map<DayIndex, Bar>();
+  for (const bar of bars) {
+    for (let day = bar.firstDay; day <= bar.lastDay; day++) barsByDay.set(day, bar);
+  }
+  for (const { session, day } of periodSessions) {
+    if (session.status !== 'completed') continue;
+    const bar = barsByDay.get(day)!;
+    bar.completedSec += session.actualSec;
+    bar.modeSeconds[session.mode] += session.actualSec;
+  }
+  return bars;
+}
+
+export function buildPeriodReport(
+  history: readonly DatedSession[],
+  period: Period,
+  firstWeekday: number,
+): PeriodReport {
+  const previousPeriod = getPeriod(period.unit, period.firstDay - 1, firstWeekday);
+  const datedSessions = selectDayRange(history, period);
+  return {
+    period,
+    completedSec: sumCompletedSeconds(datedSessions),
+    previousPeriod,
+    previousCompletedSec: sumCompletedSeconds(selectDayRange(history, previousPeriod)),
+    bars: buildBars(datedSessions, period),
+    labelTotals: sumSessionsByLabel(datedSessions.map(({ session }) => session)),
+    datedSessions,
+  };
+}
+
+/**
+ * Returns the daily goal that `bars` can be compared with: the goal of the filter's mode, or the
+ * sum of all goals. There is none for a label, or when the bars hold a mode that has no goal.
+ */
+export function getChartGoalSec(
+  bars: readonly Bar[],
+  filter: HistoryFilter,
+  dailyGoalMin: Settings['dailyGoalMin'] = {},
+): number | undefined {
+  if (filter.label !== undefined) return undefined;
+  const modes: readonly Mode[] = filter.mode === 'all' ? MODES : [filter.mode];
+  const hasTimeWithoutGoal = modes.some(
+    (mode) => !dailyGoalMin[mode] && bars.some(({ modeSeconds }) => modeSeconds[mode] > 0),
+  );
+  const goalSec = modes.reduce((totalSec, mode) => totalSec + (dailyGoalMin[mode] ?? 0) * 60, 0);
+  return hasTimeWithoutGoal || goalSec === 0 ? undefined : goalSec;
+}
+
+/** The goal of a month's bar is that of all its days. */
+export function getBarGoalSec({ firstDay, lastDay }: DayRange, dailyGoalSec: number): number {
+  return (lastDay - firstDay + 1) * dailyGoalSec;
+}
+
+/** Returns the top of the chart: a round duration that no bar and no goal exceeds. */
+export function getAxisMaxSec(bars: readonly Bar[], dailyGoalSec = 0): number {
+  const maxSec = Math.max(
+    MIN_AXIS_STEP_SEC,
+    ...bars.map((bar) => Math.max(bar.completedSec, getBarGoalSec(bar, dailyGoalSec))),
+  );
+  const stepSec = maxSec > HOUR_SEC ? HOUR_SEC : MIN_AXIS_STEP_SEC;
+  return Math.ceil(maxSec / stepSec) * stepSec;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HistoryFilter } from '../../domain/history/labels';
+import { MODE_OPTIONS } from '../../domain/session/session';
+import type { Option } from '../../ui/inputs/option-list';
+import { SegmentedControl } from '../../ui/inputs/segmented-control';
+import { AccentProvider } from '../../ui/theme/theme';
+import { SPACING } from '../../ui/theme/tokens';
+import { LabelFilterChip } from './labels/label-controls';
+
+const MODE_FILTER_OPTIONS: Option<HistoryFilter['mode']>[] = [
+  { value: 'all', label: 'All' },
+  ...MODE_OPTIONS,
+];
+
+interface FilterProps {
+  filter: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+export function ModeFilter({ filter, onChange }: FilterProps): ReactElement {
+  return (
+    <AccentProvider name={filter.mode === 'all' ? 'breathe' : filter.mode}>
+      <SegmentedControl
+        label="Filter by mode"
+        options={MODE_FILTER_OPTIONS}
+        value={filter.mode}
+        onChange={(mode) => onChange({ ...filter, mode })}
+      />
+    </AccentProvider>
+  );
+}
+
+/** For a screen's header. */
+export function LabelFilter({ filter, onChange }: FilterProps): ReactElement {
+  return (
+    <View style={styles.label}>
+      <LabelFilterChip value={filter.label} onChange={(label) => onChange({ ...filter, label })} />
+    </View>
+  );
+}
+
+// A long label must not shrink the header's title.
+const styles = StyleSheet.create({ label: { maxWidth: '38%', marginRight: SPACING.sm } });

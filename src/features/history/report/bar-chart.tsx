@@ -1,0 +1,167 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDay } from '../../../domain/history/format-day';
+import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+import { isDayInRange, type PeriodUnit } from '../../../domain/history/period';
+import {
+  getAxisMaxSec,
+  getBarGoalSec,
+  type Bar,
+  type PeriodReport,
+} from '../../../domain/history/period-report';
+import { MODES } from '../../../domain/session/session';
+import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { Touchable } from '../../../ui/inputs/touchable';
+import { Text } from '../../../ui/theme/text';
+import { useTheme } from '../../../ui/theme/theme';
+import { OPACITY, SPACING, TYPOGRAPHY } from '../../../ui/theme/tokens';
+
+const PLOT_HEIGHT = 96;
+const MIN_BAR_HEIGHT = 2;
+const BAR_RADIUS = 5;
+// The ticks share the width of a phone.
+const MAX_TICK_FONT_SCALE = 1.2;
+
+function describeBar({ firstDay, completedSec }: Bar, unit: PeriodUnit): string {
+  const name = formatDay(firstDay, unit === 'year' ? 'monthAndYear' : 'withoutYear');
+  return `${name}: ${formatTotalDuration(completedSec)}`;
+}
+
+function formatTick({ firstDay }: Bar, barIndex: number, unit: PeriodUnit): string {
+  if (unit === 'week') return formatDay(firstDay, 'weekday');
+  if (unit === 'year') return formatDay(firstDay, 'month').charAt(0);
+  return barIndex % DAYS_PER_WEEK === 0 ? formatDay(firstDay, 'dayOfMonth') : '';
+}
+
+interface BarChartProps {
+  report: PeriodReport;
+  today: DayIndex;
+  dailyGoalSec: number | undefined;
+  selectedBar: Bar | undefined;
+  onSelectBar: (bar: Bar | undefined) => void;
+}
+
+export function BarChart({
+  report: { bars, period },
+  today,
+  dailyGoalSec,
+  selectedBar,
+  onSelectBar,
+}: BarChartProps): ReactElement {
+  const theme = useTheme();
+  const axisMaxSec = getAxisMaxSec(bars, dailyGoalSec);
+  const getHeight = (durationSec: number): number => (durationSec / axisMaxSec) * PLOT_HEIGHT;
+  const goalLineStyle = { height: 1, backgroundColor: theme.secondaryText };
+
+  return (
+    <View>
+      <View style={styles.captions}>
+        <Text aria-hidden variant="caption" tone={selectedBar ? 'text' : 'secondaryText'}>
+          {selectedBar ? describeBar(selectedBar, period.unit) : formatTotalDuration(axisMaxSec)}
+        </Text>
+        {dailyGoalSec !== undefined && (
+          <View style={styles.goalLegend}>
+            <View style={[styles.goalSample, goalLineStyle]} />
+            <Text variant="caption">{`Goal: ${formatTotalDuration(dailyGoalSec)} a day`}</Text>
+          </View>
+        )}
+      </View>
+      <View style={styles.columns}>
+        <View style={[styles.axes, { borderColor: theme.border }]} />
+        {bars.map((bar, barIndex) => (
+          <Touchable
+            key={barIndex}
+            label={describeBar(bar, period.unit)}
+            aria-selected={bar === selectedBar}
+            onPress={() => onSelectBar(bar === selectedBar ? undefined : bar)}
+            style={styles.column}
+          >
+            <View style={styles.plot}>
+              <StackedBar
+                bar={bar}
+                height={Math.max(getHeight(bar.completedSec), MIN_BAR_HEIGHT)}
+                isDimmed={selectedBar !== undefined && bar !== selectedBar}
+              />
+              {dailyGoalSec !== undefined && (
+                <View
+                  style={[
+                    styles.goal,
+                    goalLineStyle,
+                    { bottom: getHeight(getBarGoalSec(bar, dailyGoalSec)) },
+                  ]}
+                />
+              )}
+            </View>
+            <Text
+              variant="caption"
+              isCentered
+              maxFontSizeMultiplier={MAX_TICK_FONT_SCALE}
+              style={[
+                styles.tick,
+                isDayInRange(today, bar) && [styles.today, { color: theme.text }],
+              ]}
+            >
+              {formatTick(bar, barIndex, period.unit)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface StackedBarProps {
+  bar: Bar;
+  height: number;
+  isDimmed: boolean;
+}
+
+function StackedBar({ bar, height, isDimmed }: StackedBarProps): ReactElement {
+  const { accents } = useTheme();
+  return (
+    <View style={[styles.bar, { height }, isDimmed && styles.dimmed]}>
+      {MODES.filter((mode) => bar.modeSeconds[mode] > 0).map((mode) => (
+        <View key={mode} style={{ flex: bar.modeSeconds[mode], backgroundColor: accents[mode] }} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  goalLegend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  goalSample: { width: SPACING.md },
+  columns: { flexDirection: 'row' },
+  axes: {
+    position: 'absolute',
+    width: '100%',
+    height: PLOT_HEIGHT,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  column: {
+    flex: 1,
+    alignItems: 'center',
+    paddingBottom: SPACING.xs + TYPOGRAPHY.caption.lineHeight,
+  },
+  plot: { width: '100%', height: PLOT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  bar: {
+    flexDirection: 'column-reverse',
+    width: '62%',
+    maxWidth: SPACING.xl,
+    borderTopLeftRadius: BAR_RADIUS,
+    borderTopRightRadius: BAR_RADIUS,
+    overflow: 'hidden',
+  },
+  dimmed: { opacity: OPACITY.disabled },
+  goal: { position: 'absolute', width: '100%' },
+  tick: { position: 'absolute', top: PLOT_HEIGHT + SPACING.xs, width: 40, pointerEvents: 'none' },
+  today: { fontWeight: '600' },
+});

@@ -1,0 +1,162 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDay } from '../../../domain/history/format-day';
+import {
+  describeCell,
+  HEATMAP_BIN_LABELS,
+  type HeatmapCell,
+} from '../../../domain/history/heatmap';
+import type { DayIndex } from '../../../domain/history/local-day';
+import { formatCount } from '../../../domain/text/format-text';
+import { IconButton } from '../../../ui/inputs/icon-button';
+import { Touchable } from '../../../ui/inputs/touchable';
+import {
+  MAX_FIXED_FONT_SCALE,
+  MaxFontScaleContext,
+  Text,
+  useFontScale,
+} from '../../../ui/theme/text';
+import { useTheme } from '../../../ui/theme/theme';
+import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
+
+// `children` move under the labels when the labels would be narrower than this.
+const MIN_LABELS_WIDTH = 120;
+
+interface HeatmapHeadingProps {
+  title: string;
+  description: string;
+  children?: ReactNode;
+}
+
+export function HeatmapHeading({
+  title,
+  description,
+  children,
+}: HeatmapHeadingProps): ReactElement {
+  const fontScale = useFontScale();
+  return (
+    <View style={styles.heading}>
+      <View
+        accessible
+        accessibilityRole="header"
+        aria-label={`${title}: ${description}`}
+        style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}
+      >
+        <Text variant="label">{title}</Text>
+        <Text variant="secondary">{description}</Text>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+/** Hidden from screen readers, which are given the minutes instead of the colors. */
+export function HeatmapLegend(): ReactElement {
+  const { heatmapBins } = useTheme();
+  return (
+    <View aria-hidden style={styles.legend}>
+      {HEATMAP_BIN_LABELS.map((label, binIndex) => (
+        <View key={label} style={styles.bin}>
+          <View style={[styles.swatch, { backgroundColor: heatmapBins[binIndex] }]} />
+          <Text variant="caption">
+            {binIndex === heatmapBins.length - 1 ? `${label} min` : label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** A point of a grid, as fractions of its width and height. */
+export interface GridPoint {
+  x: number;
+  y: number;
+}
+
+interface DayCalloutProps {
+  cell: HeatmapCell;
+  /** The middle of the top edge of `cell`. */
+  anchor: GridPoint;
+  onClose: () => void;
+  onShowDay: (day: DayIndex) => void;
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
+/** A child of a grid that shows the date and minutes of a cell just above it. A tap closes it. */
+export function DayCallout({
+  cell,
+  anchor,
+  onClose,
+  onShowDay,
+  children,
+}: DayCalloutProps): ReactElement {
+  const theme = useTheme();
+  return (
+    // The spacers keep the callout over the anchor and inside the grid, at any width.
+    <View style={[styles.calloutRow, { bottom: `${100 * (1 - anchor.y)}%` }]}>
+      <View style={{ flexGrow: anchor.x }} />
+      <View
+        style={[styles.callout, { backgroundColor: theme.surface, borderColor: theme.outline }]}
+      >
+        <Touchable
+          label="Close"
+          aria-valuetext={describeCell(cell)}
+          onPress={onClose}
+          style={styles.calloutTexts}
+        >
+          <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+            <Text variant="secondary" tone="text">
+              {formatCount(cell.minutes, 'minute')}
+            </Text>
+            <Text variant="caption">{formatDay(cell.day, 'full')}</Text>
+          </MaxFontScaleContext>
+        </Touchable>
+        {children}
+        <IconButton
+          icon="list"
+          label="Show this day's sessions"
+          variant="tinted"
+          size="small"
+          onPress={() => onShowDay(cell.day)}
+        />
+      </View>
+      <View style={{ flexGrow: 1 - anchor.x }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calloutRow: {
+    position: 'absolute',
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingBottom: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  callout: { flexShrink: 1, flexDirection: 'row', borderRadius: RADIUS.overlay, borderWidth: 1 },
+  calloutTexts: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  labels: {
+    minHeight: SIZES.touchTarget,
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACING.xs,
+  },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+  bin: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  swatch: { width: 10, height: 10, borderRadius: RADIUS.pill },
+});
