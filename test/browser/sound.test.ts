@@ -42,7 +42,6 @@ test('a saved mix makes sound after a reload', async ({ page }) => {
   await expect(page.getByText('Name this mix')).toBeHidden();
   await page.goto('/mixer?mode=meditate');
 
-  await page.getByRole('button', { name: 'Mix', exact: true }).click();
   await page.getByRole('radio', { name: 'Evening Rain' }).click();
 
   await expect.poll(() => measurePeak(page)).toBeGreaterThan(0.005);

@@ -1,44 +1,45 @@
-import { hasHapticGuidance } from '../../domain/breath/breath-guidance';
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import { presetSchema, type Preset, type Setup } from '../../domain/presets/preset';
+import { presetSchema, type Preset } from '../../domain/presets/preset';
+import { applyPresetChanges, type PresetChanges } from '../../domain/presets/preset-changes';
 import {
-  arePresetsEqual,
-  CUSTOM_PRESET_NAME,
-  applyPresetChanges,
-  matchesStoredPreset,
-  type PresetChanges,
-} from '../../domain/presets/preset-changes';
+  applyPreset,
+  applyPresetSound,
+  isSetupEdited,
+  migrateSetup,
+  refreshPresetCopy,
+  type Setup,
+} from '../../domain/presets/setup';
 import type { ActiveSession } from '../../domain/session/active-session';
-import type { Mode } from '../../domain/session/session';
-import { findUneditedRecipe } from '../../domain/sound/mix-list';
+import { MODES, type Mode } from '../../domain/session/session';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
+import { resolveMix, type MixLibrary } from '../../domain/sound/sound-choice';
 import type { Core } from '../core';
-import type { Storage, Transaction } from '../storage/storage';
+import type { Transaction } from '../storage/storage';
 
-export function getSetup({ storage }: Pick<Core, 'storage'>, mode: Mode): Setup {
+type StorageCore = Pick<Core, 'storage'>;
+
+export function getMixLibrary({ storage }: StorageCore): MixLibrary {
+  const { defaultMixId } = storage.getValue('settings');
+  return { recipes: storage.getRecords('mixes'), defaultMixId };
+}
+
+export function getSetup({ storage }: StorageCore, mode: Mode): Setup {
   const defaultPreset = DEFAULT_PRESETS[mode];
   const preset = storage.getRecord('presets', defaultPreset.id) ?? defaultPreset;
-  return storage.getRecord('setups', mode) ?? { id: mode, preset };
+  const row = storage.getRecord('setups', mode) ?? { id: mode, preset };
+  return migrateSetup(row, storage.getRecords('mixes'));
 }
 
-/** Returns the preset that Start runs, renamed if it differs from the stored preset. */
-export function getStartPreset({ storage }: Core, { preset }: Setup): Preset {
-  const storedPreset = storage.getRecord('presets', preset.id) ?? preset;
-  return matchesStoredPreset(preset, storedPreset)
-    ? preset
-    : { ...preset, name: CUSTOM_PRESET_NAME };
+/** Returns the preset that Start runs, with `isEdited` if `setup` differs from the stored preset. */
+export function getStartPreset(core: StorageCore, setup: Setup): Preset {
+  const storedPreset = core.storage.getRecord('presets', setup.preset.id) ?? setup.preset;
+  return isSetupEdited(setup, storedPreset, core.storage.getRecords('mixes'))
+    ? { ...setup.preset, isEdited: true }
+    : setup.preset;
 }
 
-/** Returns `setup.mix`, else the preset's mix, else the default mix. */
-export function getSetupMix(
-  { storage }: Pick<Core, 'storage'>,
-  setup: Setup,
-): MixRecipe | undefined {
-  const findMix = (mixId?: string): MixRecipe | undefined =>
-    mixId === undefined ? undefined : storage.getRecord('mixes', mixId);
-  return (
-    setup.mix ?? findMix(setup.preset.mixId) ?? findMix(storage.getValue('settings').defaultMixId)
-  );
+export function getSetupMix(core: StorageCore, setup: Setup): MixRecipe | undefined {
+  return resolveMix(setup, getMixLibrary(core));
 }
 
 export function updateSetup(
@@ -60,49 +61,42 @@ export function adjustSetup(core: Core, mode: Mode, changes: PresetChanges): Pro
   }));
 }
 
-/** Keeps `setup.mix` unless `preset` has a `mixId`. */
-export function replaceSetupPreset(setup: Setup, preset: Preset): Setup {
-  return { ...setup, preset, mix: preset.mixId === undefined ? setup.mix : undefined };
-}
-
-/** Haptic guidance stays on from one built-in pattern to the next. */
-function keepHapticGuidance(previous: Preset, next: Preset): Preset {
-  const staysHaptic = hasHapticGuidance(previous) && next.mode === 'breathe' && next.builtIn;
-  return staysHaptic ? { ...next, guidance: 'haptic' } : next;
-}
-
 export function selectPreset(core: Core, preset: Preset): Promise<void> {
   return updateSetup(core, preset.mode, (setup) =>
-    replaceSetupPreset(setup, keepHapticGuidance(setup.preset, preset)),
+    applyPreset(setup, preset, core.storage.getRecords('mixes')),
   );
 }
 
 /**
- * The setups and `lastPreset` hold copies of records. A copy that the user has not changed follows
- * the record that `transaction` writes over its original.
+ * Call it in each transaction that writes `presets` or `mixes`. A setup or `lastPreset` follows its
+ * preset where the user has not changed it. A version 1 setup is migrated before its mix changes.
  */
 export function refreshSetups(
-  storage: Storage,
+  core: StorageCore,
   transaction: Transaction,
-  { presets = [], mixes }: { presets?: readonly Preset[]; mixes: readonly MixRecipe[] },
+  { presets = [], mixes = [] }: { presets?: readonly Preset[]; mixes?: readonly MixRecipe[] },
+  changeSetup: (setup: Setup) => Setup = (setup) => setup,
 ): void {
+  const { storage } = core;
+  const recipes = storage.getRecords('mixes');
+
   function refreshPreset(copy: Preset): Preset {
     const original = storage.getRecord('presets', copy.id);
-    if (!original || !arePresetsEqual(copy, original)) return copy;
-    return presets.find(({ id, mode }) => id === copy.id && mode === copy.mode) ?? copy;
+    const saved = presets.find(({ id, mode }) => id === copy.id && mode === copy.mode);
+    return original && saved ? refreshPresetCopy(copy, original, saved) : copy;
   }
 
-  function refreshMix(copy: MixRecipe): MixRecipe {
-    if (!findUneditedRecipe(copy, storage.getRecords('mixes'))) return copy;
-    return mixes.find(({ id }) => id === copy.id) ?? copy;
+  function refreshSetup(setup: Setup): Setup {
+    const preset = refreshPreset(setup.preset);
+    if (preset === setup.preset || getStartPreset(core, setup).isEdited)
+      return { ...setup, preset };
+    return applyPresetSound({ ...setup, preset }, preset, [...mixes, ...recipes]);
   }
 
-  const setups = storage.getRecords('setups').map((setup) => ({
-    ...setup,
-    preset: refreshPreset(setup.preset),
-    mix: setup.mix && refreshMix(setup.mix),
-  }));
-  transaction.putRecords('setups', setups);
+  transaction.putRecords(
+    'setups',
+    MODES.map((mode) => changeSetup(refreshSetup(getSetup(core, mode)))),
+  );
   transaction.setValue('lastPreset', refreshPreset(storage.getValue('lastPreset')));
 }
 
@@ -110,6 +104,9 @@ export function refreshSetups(
 export function getWidgetStart(core: Pick<Core, 'storage'>): Pick<ActiveSession, 'preset' | 'mix'> {
   const preset = core.storage.getValue('lastPreset');
   const setup = getSetup(core, preset.mode);
-  const isSelected = setup.preset.id === preset.id;
-  return { preset, mix: getSetupMix(core, isSelected ? setup : replaceSetupPreset(setup, preset)) };
+  const startSetup =
+    setup.preset.id === preset.id
+      ? setup
+      : applyPresetSound(setup, preset, core.storage.getRecords('mixes'));
+  return { preset, mix: getSetupMix(core, startSetup) };
 }

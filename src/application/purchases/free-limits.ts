@@ -15,9 +15,12 @@ export function canSavePreset(core: Core, { id, mode }: Preset): boolean {
   return core.storage.getRecord('presets', id) !== undefined || canAddPreset(core, mode);
 }
 
+export function canAddMix({ storage }: Core): boolean {
+  return canAddCustomRecord(storage.getValue('entitlement'), storage.getRecords('mixes'));
+}
+
 /** Replacing the saved mix of that name is allowed even over the limit. */
-export function canSaveMix({ storage }: Core, name: string): boolean {
-  const customRecipes = storage.getRecords('mixes').filter(({ builtIn }) => !builtIn);
-  if (findMixByName(customRecipes, name)) return true;
-  return canAddCustomRecord(storage.getValue('entitlement'), customRecipes);
+export function canSaveMix(core: Core, name: string): boolean {
+  const customRecipes = core.storage.getRecords('mixes').filter(({ builtIn }) => !builtIn);
+  return findMixByName(customRecipes, name) !== undefined || canAddMix(core);
 }

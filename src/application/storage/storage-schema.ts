@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import { presetSchema, setupSchema } from '../../domain/presets/preset';
+import { presetSchema } from '../../domain/presets/preset';
+import { storedSetupSchema } from '../../domain/presets/setup';
 import { entitlementSchema, FREE_ENTITLEMENT } from '../../domain/purchases/entitlement';
 import { activeSessionSchema } from '../../domain/session/active-session';
 import { MODES, sessionSchema } from '../../domain/session/session';
@@ -18,7 +19,7 @@ export const TABLE_SCHEMAS = {
   sessions: sessionSchema,
   presets: presetSchema,
   mixes: mixRecipeSchema,
-  setups: setupSchema,
+  setups: storedSetupSchema,
   /** Never reset, so that a redelivery cannot restore a session that the user deleted. */
   receivedWatchIds: z.object({ id: z.string() }),
 };

@@ -1,3 +1,4 @@
+import { RAIN_MIX } from '../sound/built-in-mixes';
 import { EPOCH_ISO } from '../time/updated-at';
 import type { BreathePreset, FocusPreset, MeditatePreset, Preset } from './preset';
 
@@ -103,6 +104,7 @@ export const BUILT_IN_PRESETS: Preset[] = [
     order: 3,
     durationMin: 30,
     fadeSec: 300,
+    mixId: RAIN_MIX.id,
   },
   BOX_PATTERN,
   {

@@ -53,3 +53,7 @@ export function describePreset(preset: Preset): string {
       return listBreatheParts(preset).join(' · ');
   }
 }
+
+export function getPresetLabel({ name, isEdited }: Preset): string {
+  return isEdited ? `${name} (edited)` : name;
+}

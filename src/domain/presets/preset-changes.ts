@@ -65,14 +65,3 @@ export function arePresetsEqual(left: Preset, right: Preset): boolean {
     .filter((fieldName) => fieldName !== 'order' && fieldName !== 'updatedAt')
     .every((fieldName) => isEqual(left[fieldName], right[fieldName]));
 }
-
-/** The name of a setup that differs from its stored preset. */
-export const CUSTOM_PRESET_NAME = 'Custom';
-
-/** Like `arePresetsEqual`, but ignores the length and the guidance of a breathe preset. */
-export function matchesStoredPreset(preset: Preset, storedPreset: Preset): boolean {
-  if (preset.mode !== 'breathe' || storedPreset.mode !== 'breathe')
-    return arePresetsEqual(preset, storedPreset);
-  const { durationMin, cycles, chosenCycles, guidance } = storedPreset;
-  return arePresetsEqual({ ...preset, durationMin, cycles, chosenCycles, guidance }, storedPreset);
-}

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { MODES } from '../session/session';
 import { bellChoiceSchema, BELLS } from '../sound/bell';
-import { mixRecipeSchema } from '../sound/mix-recipe';
 import {
   createRangeSchema,
   idSchema,
@@ -136,14 +134,3 @@ export type Preset = z.infer<typeof presetSchema>;
 export function isDriftOff(preset: Preset): boolean {
   return preset.mode === 'meditate' && preset.kind === 'countdown' && preset.fadeSec > 0;
 }
-
-/** What a mode's screen shows, and what its Start button runs. */
-export const setupSchema = z.object({
-  id: z.enum(MODES),
-  /** A copy of the selected preset, with the changes made on the screen. */
-  preset: presetSchema,
-  /** The mix as it was left in the mixer. It overrides the preset's mix and the default mix. */
-  mix: mixRecipeSchema.optional(),
-});
-
-export type Setup = z.infer<typeof setupSchema>;

@@ -37,7 +37,7 @@ export type SessionAction =
   | { type: 'keepWorking' }
   /** Ends that count-up. A forgotten timer needs `actualSec`, the block's length. */
   | { type: 'takeBreak'; actualSec?: number }
-  | { type: 'setMix'; mix: MixRecipe }
+  | { type: 'setMix'; mix: MixRecipe | undefined }
   | { type: 'setLabel'; label: string | undefined }
   | { type: 'setSoundscapeMuted'; isMuted: boolean }
   | { type: 'end' }

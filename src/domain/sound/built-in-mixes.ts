@@ -16,6 +16,27 @@ export const SILENT_MIX: MixRecipe = {
   accent: NO_ACCENT,
 };
 
+function buildAmbienceMix(
+  kind: MixRecipe['ambience']['kind'],
+  name: string,
+  id: string,
+): MixRecipe {
+  return { ...SILENT_MIX, id, name, ambience: { ...SILENT_MIX.ambience, kind } };
+}
+
+export const RAIN_MIX = buildAmbienceMix('rain', 'Rain', '0d5c7a52-6f1b-4c0e-9a34-51b8e2f7c601');
+
+/** Each ambience alone. They are in no table, so they reserve no name and need no backup. */
+export const AMBIENCE_MIXES: MixRecipe[] = [
+  RAIN_MIX,
+  buildAmbienceMix('surf', 'Ocean surf', '7be4419d-20a6-4d83-b1f5-c93a06d8e472'),
+  buildAmbienceMix('thunder', 'Distant thunder', 'a91f38c6-5e07-47b2-8d6c-2f40b7e9135a'),
+  buildAmbienceMix('wind', 'Canyon wind', '46c0e8b3-d972-4a15-a7e8-0b63f5d2c984'),
+  buildAmbienceMix('white', 'White noise', 'e2738f0a-1c4d-4e69-93b0-8a5d7c61f2be'),
+  buildAmbienceMix('pink', 'Pink noise', '58ad62e7-b3f8-4091-8c27-d4e19a0b6f35'),
+  buildAmbienceMix('brown', 'Brown noise', 'c36b95f4-87e2-4b5a-be41-6d0c28f3a7d9'),
+];
+
 export const BUILT_IN_MIXES: MixRecipe[] = [
   {
     ...BUILT_IN,

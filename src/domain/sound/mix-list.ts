@@ -1,8 +1,9 @@
-import { nameSchema } from '../validation/field-schemas';
-import { SILENT_MIX } from './built-in-mixes';
-import { isMixSilent, isSameSound, type MixRecipe } from './mix-recipe';
+import { shortenText } from '../text/format-text';
+import { isSameName, MAX_NAME_LENGTH, nameSchema } from '../validation/field-schemas';
+import { AMBIENCE_MIXES, SILENT_MIX } from './built-in-mixes';
+import { isMixSilent, type MixRecipe } from './mix-recipe';
 
-export const SILENCE_LABEL = 'No soundscape';
+export const SILENCE_LABEL = 'Sound off';
 
 /** Returns the user's recipes, then the built-in ones, each by name. */
 export function sortMixes(recipes: readonly MixRecipe[]): MixRecipe[] {
@@ -12,12 +13,23 @@ export function sortMixes(recipes: readonly MixRecipe[]): MixRecipe[] {
   );
 }
 
-function hasName(recipe: MixRecipe, name: string): boolean {
-  return recipe.name.toLowerCase() === name.trim().toLowerCase();
+/** Finds one of `recipes` or of `AMBIENCE_MIXES`. */
+export function findMix(recipes: readonly MixRecipe[], mixId?: string): MixRecipe | undefined {
+  return [...recipes, ...AMBIENCE_MIXES].find(({ id }) => id === mixId);
+}
+
+/** Returns `name`, or else the first of "`name` (2)", "`name` (3)" and so on that is not taken. */
+export function getUniqueName(name: string, isTaken: (name: string) => boolean): string {
+  let uniqueName = name;
+  for (let suffixNumber = 2; isTaken(uniqueName); suffixNumber++) {
+    const suffix = ` (${suffixNumber})`;
+    uniqueName = shortenText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return uniqueName;
 }
 
 export function findMixByName(recipes: readonly MixRecipe[], name: string): MixRecipe | undefined {
-  return recipes.find((recipe) => hasName(recipe, name));
+  return recipes.find((recipe) => isSameName(recipe.name, name));
 }
 
 /**
@@ -29,7 +41,7 @@ export function findReplacedMix(
   mixId: string,
   name: string,
 ): MixRecipe | undefined {
-  const matches = recipes.filter((recipe) => !recipe.builtIn && hasName(recipe, name));
+  const matches = recipes.filter((recipe) => !recipe.builtIn && isSameName(recipe.name, name));
   return matches.length === 1 ? matches[0] : matches.find(({ id }) => id === mixId);
 }
 
@@ -44,17 +56,14 @@ export function getMixNameError(
   return nameSchema.safeParse(name).error?.issues[0]?.message;
 }
 
-/** `mix` is a copy in a setup or a session. Its recipe can since have been renamed or deleted. */
-export function findUneditedRecipe(
-  mix: MixRecipe,
-  recipes: readonly MixRecipe[],
-): MixRecipe | undefined {
-  return recipes.find((recipe) => recipe.id === mix.id && isSameSound(recipe, mix));
+/** `mix` can be a copy, whose recipe has since been renamed or deleted. */
+export function getMixLabel(mix: MixRecipe, recipes: readonly MixRecipe[]): string {
+  const recipe = findMix(recipes, mix.id);
+  if (!recipe) return SILENT_MIX.name;
+  return mix.isUnsaved ? `${recipe.name} (edited)` : recipe.name;
 }
 
-export function getMixLabel(mix: MixRecipe, recipes: readonly MixRecipe[]): string {
-  if (isMixSilent(mix)) return SILENCE_LABEL;
-  const recipe = recipes.find(({ id }) => id === mix.id);
-  if (!recipe) return SILENT_MIX.name;
-  return isSameSound(recipe, mix) ? recipe.name : `${recipe.name} (edited)`;
+/** Names what is heard. */
+export function getSoundLabel(mix: MixRecipe | undefined, recipes: readonly MixRecipe[]): string {
+  return mix && !isMixSilent(mix) ? getMixLabel(mix, recipes) : SILENCE_LABEL;
 }

@@ -74,6 +74,10 @@ export function isMixSilent(mix: Mix | undefined): boolean {
   return !mix || STEM_NAMES.every((name) => mix[name].kind === 'off' || mix[name].vol === 0);
 }
 
+export function hasStemOn(mix: Mix): boolean {
+  return STEM_NAMES.some((name) => mix[name].kind !== 'off');
+}
+
 export function updateStem<Name extends StemName>(
   mix: MixRecipe,
   stemName: Name,

@@ -39,6 +39,11 @@ export const nameSchema = z
   .min(1, 'Enter a name')
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
 
+/** Ignores letter case and surrounding white space. */
+export function isSameName(left: string, right: string): boolean {
+  return left.trim().toLowerCase() === right.trim().toLowerCase();
+}
+
 /** The first message of each invalid field, keyed by its dotted path. */
 export type FieldErrors = Partial<Record<string, string>>;
 

@@ -1,3 +1,4 @@
+import { getPresetLabel } from '../presets/describe-preset';
 import { getTimeline, type ActiveSession } from '../session/active-session';
 import type { QueuedCommand } from '../session/command';
 import { getProgress } from '../session/progress';
@@ -42,7 +43,9 @@ export function getPhaseTitle({ label }: ActiveSession, phase: Phase): string {
 /** Returns the round of a session that has several, and otherwise the preset's name. */
 export function getPhaseDetail({ preset, kind }: ActiveSession, phase: Phase): string {
   const hasRounds = kind === 'practice' && preset.mode === 'focus' && getRoundCount(preset) > 1;
-  return hasRounds ? describeRound(phase, preset) : replaceUnpairedSurrogates(preset.name);
+  return hasRounds
+    ? describeRound(phase, preset)
+    : replaceUnpairedSurrogates(getPresetLabel(preset));
 }
 
 function buildPausedEntry(session: ActiveSession): WidgetEntry {

@@ -7,6 +7,7 @@ import {
   type BellSettings,
   type PhaseAlert,
 } from '../notifications/phase-notifications';
+import { getPresetLabel } from '../presets/describe-preset';
 import type { Preset } from '../presets/preset';
 import { getTimeline, type ActiveSession } from '../session/active-session';
 import { createActiveSession } from '../session/command';
@@ -82,7 +83,7 @@ function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
   const { plannedSec = Infinity } = getProgress(session, session.anchorAtMs);
   return {
     mode: session.preset.mode,
-    name: replaceUnpairedSurrogates(session.label ?? session.preset.name),
+    name: replaceUnpairedSurrogates(session.label ?? getPresetLabel(session.preset)),
     firstPracticeSec: Math.ceil(firstPracticeMs / SECOND_MS),
     countsForStreak: session.kind === 'practice' && plannedSec >= MIN_LOGGED_SEC,
     phases: timeline.map((phase) => ({

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { deletePreset } from '../../application/presets/presets';
-import { canAddPreset } from '../../application/purchases/free-limits';
-import { useApplication } from '../../application/react/hooks';
+import { getSetup, getStartPreset } from '../../application/presets/setups';
+import { canAddMix, canAddPreset } from '../../application/purchases/free-limits';
+import { useApplication, useSelector } from '../../application/react/hooks';
 import type { Preset } from '../../domain/presets/preset';
+import { FREE_LIMIT } from '../../domain/purchases/entitlement';
 import type { Mode } from '../../domain/session/session';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
@@ -14,30 +16,69 @@ import { PurchaseSheet } from '../purchases/lifetime-offer';
 
 interface NewPresetButtonProps extends Omit<ButtonProps, 'onPress'> {
   mode: Mode;
+  /** The new preset gets the mode's sound, and is selected once it is saved. */
+  isFromSetup?: boolean;
   onOpenEditor?: () => void;
 }
 
-/** Opens the editor for a new preset, or the purchase sheet at the free limit. */
+/** Opens the editor for a new preset, after saying what a free limit keeps from being saved. */
 export function NewPresetButton({
   mode,
+  isFromSetup = false,
   onOpenEditor,
   ...buttonProps
 }: NewPresetButtonProps): ReactElement {
   const application = useApplication();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openOverlay, setOpenOverlay] = useState<'presetOffer' | 'mixNotice' | 'mixOffer'>();
+  const closeOverlay = (): void => setOpenOverlay(undefined);
 
   function openEditor(): void {
-    if (!canAddPreset(application, mode)) return setIsSheetOpen(true);
+    closeOverlay();
     onOpenEditor?.();
-    router.navigate({ pathname: '/presets/new', params: { mode } });
+    const params = isFromSetup ? { mode, source: 'setup' } : { mode };
+    router.navigate({ pathname: '/presets/new', params });
+  }
+
+  function handlePress(): void {
+    const savesMix = isFromSetup && getSetup(application, mode).sound.type === 'unsaved';
+    if (!canAddPreset(application, mode)) setOpenOverlay('presetOffer');
+    else if (savesMix && !canAddMix(application)) setOpenOverlay('mixNotice');
+    else openEditor();
   }
 
   return (
     <>
-      <Button {...buttonProps} onPress={openEditor} />
-      <PurchaseSheet limit="presets" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <Button {...buttonProps} onPress={handlePress} />
+      <PurchaseSheet
+        limit="presets"
+        isOpen={openOverlay === 'presetOffer'}
+        onClose={closeOverlay}
+      />
+      <Dialog
+        isOpen={openOverlay === 'mixNotice' || openOverlay === 'mixOffer'}
+        title="This mix cannot be saved"
+        message={`The free version keeps ${FREE_LIMIT} mixes. Delete one in the mixer, or save the preset without its sound.`}
+        actions={[
+          { label: 'Save without the mix', onPress: openEditor },
+          {
+            label: 'Unlock more mixes',
+            variant: 'secondary',
+            onPress: () => setOpenOverlay('mixOffer'),
+          },
+        ]}
+        onClose={closeOverlay}
+      >
+        <PurchaseSheet limit="mixes" isOpen={openOverlay === 'mixOffer'} onClose={handlePress} />
+      </Dialog>
     </>
   );
+}
+
+/** Appears only while the mode's screen shows an edited preset. */
+export function SaveAsPresetButton({ mode }: { mode: Mode }): ReactElement | null {
+  const isEdited = useSelector((core) => getStartPreset(core, getSetup(core, mode)).isEdited);
+  if (!isEdited) return null;
+  return <NewPresetButton mode={mode} isFromSetup variant="plain" label="Save as preset" />;
 }
 
 interface DeletePresetButtonProps {

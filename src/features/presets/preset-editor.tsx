@@ -1,7 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { createPresetDraft, savePreset } from '../../application/presets/presets';
+import {
+  createPresetDraft,
+  createSetupDraft,
+  isPresetNameTaken,
+  saveAndSelectPreset,
+  savePreset,
+  UNSAVED_MIX_ID,
+} from '../../application/presets/presets';
 import { canSavePreset } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/hooks';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
@@ -13,17 +20,16 @@ import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
 import { TextField } from '../../ui/inputs/text-field';
 import { InvalidFieldsContext, useInvalidFields } from '../../ui/layout/invalid-fields';
-import { Section } from '../../ui/layout/section';
 import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DiscardGuard } from '../navigation/discard-guard';
 import { useModeParam } from '../navigation/route-hooks';
 import { NotFoundScreen, StackScreen } from '../navigation/stack-screen';
 import { PurchaseSheet } from '../purchases/lifetime-offer';
-import { MixPickerRow } from '../sound/picker-rows';
 import { DeletePresetButton } from './preset-buttons';
 import { PresetFields } from './preset-fields';
 import type { NumberRowProps } from './preset-number-row';
+import { PresetSoundSection } from './preset-sound-section';
 
 function describeUnit({ unit, value }: NumberRowProps): string | undefined {
   if (unit === 'min') return 'Minutes';
@@ -39,20 +45,24 @@ interface PresetEditorProps {
   title: string;
   initialPreset: Preset;
   isDeletable?: boolean;
+  shouldSelect?: boolean;
 }
 
 function PresetEditor({
   title,
   initialPreset,
   isDeletable = false,
+  shouldSelect = false,
 }: PresetEditorProps): ReactElement {
   const application = useApplication();
   const [draft, setDraft] = useState(initialPreset);
   const [rejectionCount, setRejectionCount] = useState(0);
+  const [isSoundChosen, setIsSoundChosen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { runAction, isBusy, errorMessage } = useAsyncAction('presets');
   const errors = getFieldErrors(presetSchema, draft);
+  if (isPresetNameTaken(application, draft)) errors.name = 'Another preset has this name';
   const { registerField, invalidLabel } = useInvalidFields(rejectionCount);
   const wasRejected = rejectionCount > 0;
   const originalPreset = BUILT_IN_PRESETS.find(({ id }) => id === draft.id);
@@ -61,11 +71,22 @@ function PresetEditor({
     setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
   }
 
+  function chooseSound(mixId: string | undefined): void {
+    setIsSoundChosen(true);
+    changeDraft({ mixId });
+  }
+
+  function saveDraft(): Promise<void> {
+    return shouldSelect
+      ? saveAndSelectPreset(application, draft)
+      : savePreset(application, draft, isSoundChosen);
+  }
+
   async function submitDraft(): Promise<void> {
     if (Object.keys(errors).length > 0) return setRejectionCount(rejectionCount + 1);
     // A link can open the editor at the free limit.
     if (!canSavePreset(application, draft)) return setIsSheetOpen(true);
-    setIsFinished(await runAction(() => savePreset(application, draft)));
+    setIsFinished(await runAction(saveDraft));
   }
 
   return (
@@ -101,14 +122,11 @@ function PresetEditor({
             NumberRow={TypedNumberRow}
           />
         </InvalidFieldsContext>
-        <Section title="Sound">
-          <MixPickerRow
-            label="Mix"
-            emptyLabel="Default"
-            value={draft.mixId}
-            onChange={(mixId) => changeDraft({ mixId })}
-          />
-        </Section>
+        <PresetSoundSection
+          mixId={draft.mixId}
+          hasUnsavedMix={initialPreset.mixId === UNSAVED_MIX_ID}
+          onChange={chooseSound}
+        />
         {originalPreset && !arePresetsEqual(draft, originalPreset) && (
           <Button
             variant="plain"
@@ -127,8 +145,17 @@ function PresetEditor({
 export function NewPresetScreen(): ReactElement {
   const application = useApplication();
   const mode = useModeParam();
-  const preset = useMemo(() => createPresetDraft(application, mode), [application, mode]);
-  return <PresetEditor key={preset.id} title={`New ${mode} preset`} initialPreset={preset} />;
+  const isFromSetup = useLocalSearchParams().source === 'setup';
+  const createDraft = isFromSetup ? createSetupDraft : createPresetDraft;
+  const preset = useMemo(() => createDraft(application, mode), [createDraft, application, mode]);
+  return (
+    <PresetEditor
+      key={preset.id}
+      title={`New ${mode} preset`}
+      initialPreset={preset}
+      shouldSelect={isFromSetup}
+    />
+  );
 }
 
 export function EditPresetScreen(): ReactElement {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { updateSettings } from '../../application/settings/update-settings';
+import { getPresetLabel } from '../../domain/presets/describe-preset';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { getEndOptions } from '../../domain/session/progress';
@@ -137,7 +138,7 @@ function SessionHeader({ session, onDigitsHiddenChange }: SessionHeaderProps): R
   const areDigitsHidden = useAreDigitsHidden(session);
   return (
     <ScreenHeader
-      title={session.label ?? session.preset.name}
+      title={session.label ?? getPresetLabel(session.preset)}
       onBack={goBack}
       action={
         <>

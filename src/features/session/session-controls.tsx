@@ -10,7 +10,7 @@ import { formatTotalDuration } from '../../domain/time/format-duration';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
-import { MixerButton } from '../sound/mixer-button';
+import { SessionSoundButton } from '../sound/sound-button';
 import { useProgress } from './use-progress';
 
 type ControlContent = Pick<ButtonProps, 'label' | 'value' | 'icon'>;
@@ -77,7 +77,7 @@ export function SessionControls({ session, onAction }: SessionControlsProps): Re
           icon={main.icon}
           onPress={() => onAction(main.action)}
         />
-        {session.kind !== 'finalBreak' && <MixerButton mode={session.preset.mode} />}
+        {session.kind !== 'finalBreak' && <SessionSoundButton session={session} />}
       </View>
     </>
   );

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { getSetup } from '../../application/presets/setups';
 import { useApplication, useValue } from '../../application/react/hooks';
 import { requestNotificationsForStart, startSetup } from '../../application/session/start-session';
+import { isDriftOff } from '../../domain/presets/preset';
 import type { Mode } from '../../domain/session/session';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { Dialog } from '../../ui/overlays/dialog';
@@ -17,7 +19,7 @@ export function StartButton({ mode }: { mode: Mode }): ReactElement {
   const openSession = (): void => router.navigate('/session');
 
   async function openCheckInOrSession(): Promise<void> {
-    if (checkinsOn) {
+    if (checkinsOn && !isDriftOff(getSetup(application, mode).preset)) {
       await requestNotificationsForStart(application);
       router.navigate({ pathname: '/check-in', params: { mode } });
     } else {

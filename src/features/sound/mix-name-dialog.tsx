@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { canSaveMix } from '../../application/purchases/free-limits';
-import { useApplication, useRecords, useSelector } from '../../application/react/hooks';
-import { getModeMix, saveMix } from '../../application/sound/mixes';
-import type { Mode } from '../../domain/session/session';
+import { useApplication, useRecords } from '../../application/react/hooks';
+import type { SoundTarget } from '../../application/sound/current-sound';
+import { saveMix } from '../../application/sound/mixes';
 import { findReplacedMix, getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { TextField } from '../../ui/inputs/text-field';
@@ -92,14 +92,14 @@ function MixNamePanel({
 }
 
 interface SaveMixDialogProps {
-  mode: Mode;
+  target: SoundTarget;
+  mix: MixRecipe;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function SaveMixDialog({ mode, isOpen, onClose }: SaveMixDialogProps): ReactElement {
+export function SaveMixDialog({ target, mix, isOpen, onClose }: SaveMixDialogProps): ReactElement {
   const application = useApplication();
-  const mix = useSelector((core) => getModeMix(core, mode));
   const recipes = useRecords('mixes');
   return (
     <MixNameDialog
@@ -109,7 +109,7 @@ export function SaveMixDialog({ mode, isOpen, onClose }: SaveMixDialogProps): Re
       reservedRecipes={recipes}
       findReplacedRecipe={(name) => findReplacedMix(recipes, mix.id, name)}
       exceedsFreeLimit={(name) => !canSaveMix(application, name)}
-      onSubmit={(name) => saveMix(application, mode, name)}
+      onSubmit={(name) => saveMix(application, target, name)}
       onClose={onClose}
     />
   );

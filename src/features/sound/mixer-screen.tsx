@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { MODE_LABELS } from '../../domain/session/session';
@@ -7,16 +8,17 @@ import { IconButton } from '../../ui/inputs/icon-button';
 import { FooterRow } from '../../ui/layout/screen';
 import { AccentProvider } from '../../ui/theme/theme';
 import { useModeParam } from '../navigation/route-hooks';
-import { StackScreen } from '../navigation/stack-screen';
+import { goBack, StackScreen } from '../navigation/stack-screen';
 import { SaveMixDialog } from './mix-name-dialog';
-import { RecipePicker } from './recipe-picker';
 import { SoundNotice } from './sound-notice';
+import { SoundTiles } from './sound-tiles';
 import { AccentSection, AmbienceSection, BeatSection } from './stem-sections';
 import { useMixEditor } from './use-mix-editor';
 
 export function MixerScreen(): ReactElement {
   const mode = useModeParam();
-  const editor = useMixEditor(mode);
+  const target = { mode, isSession: useLocalSearchParams().target === 'session' };
+  const editor = useMixEditor(target);
   const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
   const isSilent = isMixSilent(editor.mix);
 
@@ -24,7 +26,7 @@ export function MixerScreen(): ReactElement {
     <FooterRow>
       {!editor.isLive && (
         <IconButton
-          icon={editor.isPreviewing ? 'stop' : 'play'}
+          icon={editor.isPreviewing ? 'volume' : 'mute'}
           label={editor.isPreviewing ? 'Stop preview' : 'Play preview'}
           size="large"
           variant={editor.isPreviewing ? 'tinted' : 'filled'}
@@ -32,12 +34,7 @@ export function MixerScreen(): ReactElement {
           onPress={editor.togglePreview}
         />
       )}
-      <Button
-        label="Save mix"
-        isDisabled={isSilent}
-        onPress={() => setIsSaveDialogOpen(true)}
-        style={BUTTON_STYLES.fill}
-      />
+      <Button label="Done" onPress={goBack} style={BUTTON_STYLES.fill} />
     </FooterRow>
   );
 
@@ -45,17 +42,26 @@ export function MixerScreen(): ReactElement {
     <AccentProvider name={mode}>
       <StackScreen
         title={`${MODE_LABELS[mode]} mixer`}
+        headerAction={
+          <Button
+            variant="plain"
+            label="Save mix"
+            isDisabled={isSilent}
+            onPress={() => setIsSaveDialogOpen(true)}
+          />
+        }
         banner={<SoundNotice />}
         errorMessage={editor.errorMessage}
         footer={footer}
       >
-        <RecipePicker editor={editor} />
+        <SoundTiles editor={editor} />
         <AmbienceSection editor={editor} />
         <BeatSection editor={editor} />
         <AccentSection editor={editor} />
       </StackScreen>
       <SaveMixDialog
-        mode={mode}
+        target={target}
+        mix={editor.mix}
         isOpen={isSaveDialogOpen}
         onClose={() => setIsSaveDialogOpen(false)}
       />

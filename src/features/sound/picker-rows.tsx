@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useApplication, useRecords } from '../../application/react/hooks';
 import { ringBell } from '../../application/sound/sound-actions';
 import { BELL_LABELS, bellChoiceSchema, type BellChoice } from '../../domain/sound/bell';
+import { AMBIENCE_MIXES } from '../../domain/sound/built-in-mixes';
 import { sortMixes } from '../../domain/sound/mix-list';
-import type { ChoiceProps } from '../../ui/inputs/option-list';
+import type { ChoiceProps, Option } from '../../ui/inputs/option-list';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import type { RowProps } from '../../ui/layout/row';
 import { useAsyncAction } from '../feedback/use-async-action';
@@ -66,17 +67,21 @@ export function BellPickerRow({
 }
 
 interface MixPickerRowProps extends Omit<ChoiceProps<string | undefined>, 'options'> {
-  /** Names the choice of no mix. The id of a deleted mix is shown as that choice. */
-  emptyLabel: string;
+  /** They precede the mixes. The id of a deleted mix is shown as the one whose value is undefined. */
+  extraOptions: Option<string | undefined>[];
 }
 
-export function MixPickerRow({ emptyLabel, value, ...rowProps }: MixPickerRowProps): ReactElement {
+export function MixPickerRow({
+  extraOptions,
+  value,
+  ...rowProps
+}: MixPickerRowProps): ReactElement {
   const mixes = sortMixes(useRecords('mixes'));
   const options = [
-    { value: undefined, label: emptyLabel },
+    ...extraOptions,
     ...mixes.map((mix) => ({ value: mix.id, label: mix.name, detail: describeMix(mix) })),
+    ...AMBIENCE_MIXES.map(({ id, name }) => ({ value: id, label: name })),
   ];
-  return (
-    <PickerRow {...rowProps} options={options} value={mixes.find(({ id }) => id === value)?.id} />
-  );
+  const selectedOption = options.find((option) => option.value === value);
+  return <PickerRow {...rowProps} options={options} value={selectedOption?.value} />;
 }

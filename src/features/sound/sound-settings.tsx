@@ -24,13 +24,10 @@ export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
   }
 
   return (
-    <Section
-      title="Sound"
-      footnote="The default mix plays unless a preset or a mode’s mixer has its own."
-    >
+    <Section title="Sound" footnote="The default mix plays in each mode whose sound is Default.">
       <MixPickerRow
         label="Default mix"
-        emptyLabel={SILENCE_LABEL}
+        extraOptions={[{ value: undefined, label: SILENCE_LABEL }]}
         value={settings.defaultMixId}
         onChange={(defaultMixId) => onChange({ defaultMixId })}
       />

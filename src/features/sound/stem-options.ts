@@ -1,5 +1,12 @@
-import { SOLFEGGIO_FREQUENCIES_HZ, STEM_DEFAULTS, type Mix } from '../../domain/sound/mix-recipe';
+import { AMBIENCE_MIXES } from '../../domain/sound/built-in-mixes';
+import {
+  isMixSilent,
+  SOLFEGGIO_FREQUENCIES_HZ,
+  STEM_DEFAULTS,
+  type Mix,
+} from '../../domain/sound/mix-recipe';
 import type { Option } from '../../ui/inputs/option-list';
+import type { IconName } from '../../ui/theme/icon';
 
 export const BEAT_OPTIONS: Option<Mix['beat']['kind']>[] = [
   { value: 'binaural', label: 'Binaural' },
@@ -17,15 +24,9 @@ export const SOLFEGGIO_OPTIONS: Option<Mix['beat']['solfeggioHz']>[] = SOLFEGGIO
   (value) => ({ value, label: `${value} Hz` }),
 );
 
-export const AMBIENCE_OPTIONS: Option<Mix['ambience']['kind']>[] = [
-  { value: 'rain', label: 'Rain' },
-  { value: 'surf', label: 'Ocean surf' },
-  { value: 'thunder', label: 'Distant thunder' },
-  { value: 'wind', label: 'Canyon wind' },
-  { value: 'white', label: 'White noise' },
-  { value: 'pink', label: 'Pink noise' },
-  { value: 'brown', label: 'Brown noise' },
-];
+export const AMBIENCE_OPTIONS: Option<Mix['ambience']['kind']>[] = AMBIENCE_MIXES.map(
+  ({ ambience, name }) => ({ value: ambience.kind, label: name }),
+);
 
 export const ACCENT_OPTIONS: Option<Mix['accent']['kind']>[] = [
   { value: 'bowl', label: 'Singing bowl' },
@@ -52,4 +53,9 @@ export function describeMix({ beat, ambience, accent }: Mix): string {
     findLabel(ACCENT_OPTIONS, accent.kind),
   ];
   return labels.filter(Boolean).join(' · ');
+}
+
+export function getMixIcon(mix: Mix | undefined): IconName {
+  if (!mix || isMixSilent(mix)) return 'mute';
+  return mix.ambience.kind === 'off' ? 'mixer' : mix.ambience.kind;
 }

@@ -1,40 +1,46 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
+import { getMixLibrary } from '../../application/presets/setups';
 import { useApplication, useSelector, useValue } from '../../application/react/hooks';
-import { getModeMix, isModeMixLive, setModeMix } from '../../application/sound/mixes';
-import type { Mode } from '../../domain/session/session';
-import { isMixSilent, type MixRecipe } from '../../domain/sound/mix-recipe';
+import {
+  editMix,
+  getCurrentSound,
+  isSoundLive,
+  selectSound,
+  type SoundTarget,
+} from '../../application/sound/current-sound';
+import { SILENT_MIX } from '../../domain/sound/built-in-mixes';
+import { hasStemOn, isMixSilent, type MixRecipe } from '../../domain/sound/mix-recipe';
+import { resolveMix, type SoundChoice, type SoundState } from '../../domain/sound/sound-choice';
 import { usePendingValue } from '../../ui/inputs/adjustable-value';
 import { useAsyncAction } from '../feedback/use-async-action';
 
-export interface MixEditor {
-  mix: MixRecipe;
-  /** Plays and stores a change. */
-  changeMix: (mix: MixRecipe) => void;
-  /** Plays a change without storing it, as a slider does while it moves. */
-  previewChange: (mix: MixRecipe) => void;
+interface MixPreview {
   /** True while the active session plays the mix, which then needs no preview. */
   isLive: boolean;
   isPreviewing: boolean;
-  togglePreview: () => void;
-  errorMessage: string | undefined;
+  setPreview: (mix: MixRecipe | undefined) => void;
 }
 
-export function useMixEditor(mode: Mode): MixEditor {
-  const application = useApplication();
-  const { previewMix } = application.sound;
-  const { runAction, errorMessage } = useAsyncAction('mixer');
-  const storedMix = useSelector((core) => getModeMix(core, mode));
-  const [mix, changeMix] = usePendingValue(storedMix, storeChange);
-  const [hasStoppedPreview, setHasStoppedPreview] = useState(false);
-  const isMuted = useValue('activeSession')?.isSoundscapeMuted ?? false;
-  const isLive = useSelector((core) => isModeMixLive(core, mode));
+/** A preview that is playing follows `storedMix`, and stops when the screen loses focus. */
+function useMixPreview(target: SoundTarget, storedMix: MixRecipe | undefined): MixPreview {
+  const { previewMix } = useApplication().sound;
+  const isLive = useSelector((core) => isSoundLive(core, target));
   // `useObservable` would render the mixer at every move of a slider.
   const isPreviewing = useSyncExternalStore(
     previewMix.subscribe,
     () => !isMixSilent(previewMix.get()),
   );
+  // Silence replaces only the sound of the target's own session, never that of another one.
+  const setPreview = useCallback(
+    (mix: MixRecipe | undefined) => previewMix.set(isLive || !isMixSilent(mix) ? mix : undefined),
+    [previewMix, isLive],
+  );
+
+  useEffect(() => {
+    if (!isLive && previewMix.get()) setPreview(storedMix);
+  }, [previewMix, setPreview, isLive, storedMix]);
 
   useFocusEffect(
     useCallback(() => {
@@ -44,23 +50,82 @@ export function useMixEditor(mode: Mode): MixEditor {
     }, [previewMix, isLive]),
   );
 
+  return { isLive, isPreviewing, setPreview };
+}
+
+export interface MixEditor extends SoundState, Omit<MixPreview, 'setPreview'> {
+  /** What the stems show. */
+  mix: MixRecipe;
+  /** Plays and stores a change. */
+  changeMix: (mix: MixRecipe) => void;
+  /** Plays a change without storing it, as a slider does while it moves. */
+  previewChange: (mix: MixRecipe) => void;
+  selectSound: (sound: SoundChoice) => void;
+  selectUnsavedMix: () => void;
+  togglePreview: () => void;
+  errorMessage: string | undefined;
+}
+
+export function useMixEditor(target: SoundTarget): MixEditor {
+  const application = useApplication();
+  const { runAction, errorMessage } = useAsyncAction('mixer');
+  const {
+    sound,
+    unsavedMix,
+    mix: storedMix,
+  } = useSelector((core) => getCurrentSound(core, target));
+  // With every stem off, the stems still remember their types and volumes.
+  const [silentMix, setSilentMix] = useState(SILENT_MIX);
+  const [mix, changeMix] = usePendingValue(storedMix ?? silentMix, storeEdit);
+  const [hasStoppedPreview, setHasStoppedPreview] = useState(false);
+  const isMuted = useValue('activeSession')?.isSoundscapeMuted ?? false;
+  const { isLive, isPreviewing, setPreview } = useMixPreview(target, storedMix);
+
   function previewChange(nextMix: MixRecipe): void {
     const startsPreview = !hasStoppedPreview && !isMuted;
-    if (isLive || isPreviewing || startsPreview) previewMix.set(nextMix);
+    if (isLive || isPreviewing || startsPreview) setPreview(nextMix);
   }
 
-  async function storeChange(nextMix: MixRecipe): Promise<void> {
-    previewChange(nextMix);
-    await runAction(() => setModeMix(application, mode, nextMix));
-    if (previewMix.get() !== nextMix) return;
+  async function storeSound(nextMix: MixRecipe, writeSound: () => Promise<void>): Promise<void> {
+    await runAction(writeSound);
+    if (application.sound.previewMix.get() !== nextMix) return;
     // After a failed write, the sound returns to the stored mix as the controls do.
-    previewMix.set(isLive ? undefined : getModeMix(application, mode));
+    setPreview(isLive ? undefined : getCurrentSound(application, target).mix);
   }
 
-  function togglePreview(): void {
-    setHasStoppedPreview(isPreviewing);
-    previewMix.set(isPreviewing ? undefined : mix);
+  function storeEdit(nextMix: MixRecipe): Promise<void> {
+    if (!hasStemOn(nextMix)) setSilentMix(nextMix);
+    previewChange(nextMix);
+    return storeSound(nextMix, () => editMix(application, target, nextMix));
   }
 
-  return { mix, changeMix, previewChange, isLive, isPreviewing, togglePreview, errorMessage };
+  function playSelection(nextMix: MixRecipe, writeSound: () => Promise<void>): void {
+    setHasStoppedPreview(false);
+    setSilentMix(SILENT_MIX);
+    setPreview(nextMix);
+    void storeSound(nextMix, writeSound);
+  }
+
+  return {
+    sound,
+    unsavedMix,
+    mix,
+    changeMix,
+    previewChange,
+    selectSound: (nextSound) =>
+      playSelection(
+        resolveMix({ sound: nextSound }, getMixLibrary(application)) ?? SILENT_MIX,
+        () => selectSound(application, target, nextSound),
+      ),
+    selectUnsavedMix: () => {
+      if (unsavedMix) playSelection(unsavedMix, () => editMix(application, target, unsavedMix));
+    },
+    isLive,
+    isPreviewing,
+    togglePreview: () => {
+      setHasStoppedPreview(isPreviewing);
+      setPreview(isPreviewing ? undefined : mix);
+    },
+    errorMessage,
+  };
 }

@@ -13,6 +13,7 @@ function buildCirclePath(centerX: number, centerY: number, radius: number): stri
 const RING_PATH = buildCirclePath(12, 12, 9);
 const TRAY_PATH = 'M4 15v3a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2v-3';
 const EYE_PATH = `M2.5 12S6 5.5 12 5.5s9.5 6.5 9.5 6.5-3.5 6.5-9.5 6.5S2.5 12 2.5 12z${buildCirclePath(12, 12, 3)}`;
+const CLOUD_PATH = 'M7.5 14.5a4 4 0 0 1-.4-8 5.2 5.2 0 0 1 10 1 3.5 3.5 0 0 1-.1 7z';
 const SPEAKER_PATH = 'M3.5 9.5v5H7l5 4v-13l-5 4z';
 
 /** SVG path data on a 24 × 24 grid, to be stroked and not filled. */
@@ -45,6 +46,13 @@ const ICON_PATHS = {
   bell: 'M4.5 17c1-1.5 1.5-3 1.5-7a6 6 0 0 1 12 0c0 4 .5 5.5 1.5 7zM10 20.5h4',
   volume: `${SPEAKER_PATH}M15.5 9.5a4 4 0 0 1 0 5M18.5 7a8 8 0 0 1 0 10`,
   mute: `${SPEAKER_PATH}M16 9.5l5 5M21 9.5l-5 5`,
+  rain: `${CLOUD_PATH}M8.5 17.5l-1 3M12.5 17.5l-1 3M16.5 17.5l-1 3`,
+  surf: [7, 12, 17].map((y) => `M3 ${y}q2.25-3 4.5 0t4.5 0 4.5 0 4.5 0`).join(''),
+  thunder: `${CLOUD_PATH}M12.5 14.5l-2 3.5h3.5l-2 3.5`,
+  wind: 'M3 9h8.5A2.5 2.5 0 1 0 9.2 5.5M3 12.5h15a2.75 2.75 0 1 0-2.5-3.9M3 16h10.5a2.5 2.5 0 1 1-2.3 3.5',
+  white: 'M4 7v11M8 7v11M12 7v11M16 7v11M20 7v11',
+  pink: 'M4 6v12M8 7.5V18M12 9v9M16 10.5V18M20 12v6',
+  brown: 'M4 5v13M8 9.5V18M12 13v5M16 15.5V18M20 17.5v.5',
   headphones: 'M4 14v-2a8 8 0 0 1 16 0v2M4 14h4v6H6a2 2 0 0 1-2-2zM20 14h-4v6h2a2 2 0 0 0 2-2z',
   calendar:
     'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 10h16M8 3v4M16 3v4',

@@ -1,11 +1,13 @@
 import { screen } from 'expo-router/testing-library';
 
+import { editMix } from '../../../src/application/sound/current-sound';
 import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
-import { buildFocusPreset } from '../../builders/records';
+import { RAIN_MIX } from '../../../src/domain/sound/built-in-mixes';
+import { buildFocusPreset, buildMix } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
 import { seedDatabase } from '../../harness/launch-application';
 import { pressControl, typeText } from '../../harness/operate-controls';
-import { pressButton, renderApp } from '../../harness/render-app';
+import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
 
 const BOX = DEFAULT_PRESETS.breathe;
 
@@ -38,6 +40,7 @@ test.each([
   ['breathe', 'Length', '', 'Choose a value from 1 to 60'],
   ['focus', 'Work', '181', 'Choose a value from 1 to 180'],
   ['meditate', 'Settle-in', '301', 'Choose a value from 0 to 300'],
+  ['focus', 'Name', 'deep work', 'Another preset has this name'],
   ['focus', 'Name', 'x'.repeat(41), 'Use at most 40 characters'],
 ])('the %s editor explains why %s cannot be "%s"', async (mode, label, text, expected) => {
   await renderApp(createFakeServices(), `/presets/new?mode=${mode}`);
@@ -77,6 +80,7 @@ test('saves an open-ended meditation whose hidden length was invalid', async () 
 
 test('returns to the mode with the saved setup selected', async () => {
   await renderApp(createFakeServices());
+  await pressButton('Increase work');
   await pressButton('Save as preset');
 
   await typeText('Name', 'Email');
@@ -90,11 +94,30 @@ test('returns to the mode with the saved setup selected', async () => {
 test('puts the mix that a preset names in the mixer', async () => {
   await renderApp(createFakeServices(), `/presets/${DEFAULT_PRESETS.focus.id}`);
 
-  await pressButton('Mix');
+  await pressButton('Sound');
   await pressControl('radio', 'Low Tide');
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Mixer: Low Tide' })).toBeOnTheScreen();
+});
+
+test('says before "Save as preset" that a fourth mix cannot be saved with it', async () => {
+  const services = createFakeServices();
+  const mixes = ['A', 'B', 'C'].map((name) => buildMix({ name }));
+  await seedDatabase(services, ({ putRecords }) => putRecords('mixes', mixes));
+  const application = await renderApp(services);
+  await runAndFlush(() => editMix(application, { mode: 'focus' }, RAIN_MIX));
+  await pressButton('Increase work');
+
+  await pressButton('Save as preset');
+
+  expect(screen.getByText('This mix cannot be saved')).toBeOnTheScreen();
+});
+
+test('offers no "Save as preset" for an unchanged preset', async () => {
+  await renderApp(createFakeServices());
+
+  expect(screen.queryByRole('button', { name: 'Save as preset' })).toBeNull();
 });
 
 test('moves a preset up', async () => {

@@ -33,13 +33,13 @@ describe('Focus', () => {
     expect(getAdjustable('Work dial')).toHaveAccessibilityValue({ text: '90 minutes' });
   });
 
-  test('names a changed preset "Custom"', async () => {
+  test('marks a changed preset as edited', async () => {
     await renderApp(createFakeServices());
 
     await pressButton('Increase rounds');
 
     expect(screen.getByRole('button', { name: 'Preset' })).toHaveAccessibilityValue({
-      text: 'Custom',
+      text: 'Pomodoro (edited)',
     });
   });
 

@@ -1,6 +1,11 @@
 import { adjustSetup, getSetup, selectPreset } from '../../../src/application/presets/setups';
 import { startSetup } from '../../../src/application/session/start-session';
-import { getModeMix, saveMix, setModeMix } from '../../../src/application/sound/mixes';
+import {
+  editMix,
+  getCurrentSound,
+  selectSound,
+} from '../../../src/application/sound/current-sound';
+import { saveMix } from '../../../src/application/sound/mixes';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { createBackupBytes, restoreBytes } from '../../harness/backup-bytes';
 import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';
@@ -14,7 +19,7 @@ let application: FakeApplication;
 beforeEach(async () => {
   application = await launchWithData({ presets: [WRITING], mixes: [RAIN] });
   await selectPreset(application, WRITING);
-  await setModeMix(application, 'focus', RAIN);
+  await selectSound(application, { mode: 'focus' }, { type: 'mix', mixId: RAIN.id });
 });
 
 describe('a merge of newer records', () => {
@@ -36,7 +41,7 @@ describe('a merge of newer records', () => {
   test('updates the selected mix', async () => {
     await mergeNewerRecords();
 
-    expect(getModeMix(application, 'focus').ambience.vol).toBe(90);
+    expect(getCurrentSound(application, { mode: 'focus' }).mix?.ambience.vol).toBe(90);
   });
 
   test('updates the preset that a widget starts', async () => {
@@ -56,18 +61,18 @@ describe('a merge of newer records', () => {
   });
 
   test('keeps an unsaved change to the mix', async () => {
-    await setModeMix(application, 'focus', { ...RAIN, ambience: { kind: 'rain', vol: 10 } });
+    await editMix(application, { mode: 'focus' }, { ...RAIN, ambience: { kind: 'rain', vol: 10 } });
 
     await mergeNewerRecords();
 
-    expect(getModeMix(application, 'focus').ambience.vol).toBe(10);
+    expect(getCurrentSound(application, { mode: 'focus' }).mix?.ambience.vol).toBe(10);
   });
 });
 
 test('saving over a recipe updates another mode that has it selected', async () => {
-  await setModeMix(application, 'meditate', LOUDER_RAIN);
+  await editMix(application, { mode: 'meditate' }, LOUDER_RAIN);
 
-  await saveMix(application, 'meditate', 'Rain');
+  await saveMix(application, { mode: 'meditate' }, 'Rain');
 
-  expect(getModeMix(application, 'focus').ambience.vol).toBe(90);
+  expect(getCurrentSound(application, { mode: 'focus' }).mix?.ambience.vol).toBe(90);
 });

@@ -32,17 +32,23 @@ describe('a free user with three focus presets and three mixes', () => {
   });
 
   test('cannot save a fourth mix', async () => {
-    await expect(saveMix(await launchAtLimits(), 'focus', 'Storm')).rejects.toThrow('free limit');
+    await expect(saveMix(await launchAtLimits(), { mode: 'focus' }, 'Storm')).rejects.toThrow(
+      'free limit',
+    );
   });
 
   test('can replace a mix', async () => {
-    await expect(saveMix(await launchAtLimits(), 'focus', 'rain')).resolves.toBeUndefined();
+    await expect(
+      saveMix(await launchAtLimits(), { mode: 'focus' }, 'rain'),
+    ).resolves.toBeUndefined();
   });
 });
 
 describe('lifetime', () => {
   test('lifts the limit on mixes', async () => {
-    await expect(saveMix(await launchWithLifetime(), 'focus', 'Storm')).resolves.toBeUndefined();
+    await expect(
+      saveMix(await launchWithLifetime(), { mode: 'focus' }, 'Storm'),
+    ).resolves.toBeUndefined();
   });
 
   test('survives a launch without the store', async () => {
@@ -79,7 +85,7 @@ describe('lifetime', () => {
 });
 
 describe('after a downgrade with four presets', () => {
-  const fourthPreset = buildFocusPreset();
+  const fourthPreset = buildFocusPreset({ name: 'Fourth' });
 
   async function launchAfterRefund() {
     const application = await launchWithLifetime();

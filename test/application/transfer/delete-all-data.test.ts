@@ -17,7 +17,11 @@ test('leaves no copy of the user’s text in the database', async () => {
     presets: [preset],
     mixes: [mix],
   });
-  await updateSetup(application, 'focus', () => ({ id: 'focus', preset, mix }));
+  await updateSetup(application, 'focus', () => ({
+    id: 'focus',
+    preset,
+    sound: { type: 'mix', mixId: mix.id },
+  }));
   await startSession(application, { preset, mix });
   await application.services.clock.advanceTime(HOUR_MS);
 

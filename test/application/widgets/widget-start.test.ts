@@ -1,10 +1,14 @@
-import { deletePreset, savePreset } from '../../../src/application/presets/presets';
+import {
+  deletePreset,
+  saveAndSelectPreset,
+  savePreset,
+} from '../../../src/application/presets/presets';
 import { selectPreset } from '../../../src/application/presets/setups';
 import { startSetup } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import { deleteMix, setModeMix } from '../../../src/application/sound/mixes';
+import { selectSound } from '../../../src/application/sound/current-sound';
+import { deleteMix } from '../../../src/application/sound/mixes';
 import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
-import { SILENT_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { buildFocusPreset, buildMix, buildQueuedCommand } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
 import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';
@@ -18,7 +22,7 @@ let application: FakeApplication;
 // The last session ran "Writing" with its mix.
 beforeEach(async () => {
   application = await launchWithData({ mixes: [RAIN, WIND] });
-  await savePreset(application, WRITING);
+  await saveAndSelectPreset(application, WRITING);
   await startSetup(application, 'focus');
   await application.sessionController.dispatchAction({ type: 'end' });
 });
@@ -43,9 +47,9 @@ describe("a widget's Start", () => {
   });
 
   test('stays silent after the user turned the soundscape off', async () => {
-    await setModeMix(application, 'focus', SILENT_MIX);
+    await selectSound(application, { mode: 'focus' }, { type: 'off' });
 
-    expect(await startFromWidget()).toMatchObject({ mix: SILENT_MIX });
+    expect(await startFromWidget()).not.toHaveProperty('mix');
   });
 
   test("plays the default mix after the preset's mix was deleted", async () => {

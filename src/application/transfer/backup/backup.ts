@@ -105,7 +105,7 @@ export async function restoreBackup(
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;
     if (mode === 'replace') resetUserRecords(transaction);
-    else refreshSetups(storage, transaction, { presets, mixes });
+    else refreshSetups(application, transaction, { presets, mixes });
     transaction.putRecords('sessions', plan.sessions.records);
     transaction.putRecords('presets', presets);
     transaction.putRecords('mixes', mixes);

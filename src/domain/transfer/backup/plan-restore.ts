@@ -5,20 +5,14 @@ import type { Preset } from '../../presets/preset';
 import type { Session } from '../../session/session';
 import type { Settings } from '../../settings/settings';
 import { BUILT_IN_MIXES } from '../../sound/built-in-mixes';
+import { getUniqueName } from '../../sound/mix-list';
 import type { MixRecipe } from '../../sound/mix-recipe';
-import { shortenText } from '../../text/format-text';
 import { getEditTimeMs, type Versioned } from '../../time/updated-at';
-import { MAX_NAME_LENGTH } from '../../validation/field-schemas';
 import type { UserData } from './backup-payload';
 
 interface MixRename {
   oldName: string;
   newName: string;
-}
-
-function appendNumber(name: string, suffixNumber: number): string {
-  const suffix = ` (${suffixNumber})`;
-  return shortenText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
 
 /** Numbers each of `writtenMixes` whose name, in any letter case, a kept or earlier mix has. */
@@ -33,9 +27,7 @@ function assignUniqueMixNames(
   const renames: MixRename[] = [];
   const mixes = writtenMixes.map((mix) => {
     if (idsByName.get(mix.name.toLowerCase()) === mix.id) return mix;
-    let suffixNumber = 2;
-    while (idsByName.has(appendNumber(mix.name, suffixNumber).toLowerCase())) suffixNumber += 1;
-    const name = appendNumber(mix.name, suffixNumber);
+    const name = getUniqueName(mix.name, (candidate) => idsByName.has(candidate.toLowerCase()));
     idsByName.set(name.toLowerCase(), mix.id);
     renames.push({ oldName: mix.name, newName: name });
     return { ...mix, name };

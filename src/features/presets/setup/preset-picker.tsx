@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRecords } from '../../../application/react/hooks';
-import { describePreset } from '../../../domain/presets/describe-preset';
+import { getSetup, getStartPreset } from '../../../application/presets/setups';
+import { useRecords, useSelector } from '../../../application/react/hooks';
+import { describePreset, getPresetLabel } from '../../../domain/presets/describe-preset';
 import type { Preset } from '../../../domain/presets/preset';
-import { CUSTOM_PRESET_NAME, matchesStoredPreset } from '../../../domain/presets/preset-changes';
 import { listPresets } from '../../../domain/presets/preset-order';
 import { Button } from '../../../ui/inputs/button';
 import { OptionList } from '../../../ui/inputs/option-list';
@@ -28,8 +28,8 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const theme = useTheme();
   const presets = listPresets(useRecords('presets'), mode);
   const [isOpen, setIsOpen] = useState(false);
-  const selectedPreset = presets.find((storedPreset) => matchesStoredPreset(preset, storedPreset));
-  const selectedName = selectedPreset?.name ?? CUSTOM_PRESET_NAME;
+  const startPreset = useSelector((core) => getStartPreset(core, getSetup(core, mode)));
+  const selectedName = getPresetLabel(startPreset);
   const label = mode === 'breathe' ? 'Pattern' : 'Preset';
   const options = presets.map((storedPreset) => ({
     value: storedPreset.id,
@@ -57,7 +57,13 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
         style={styles.target}
       >
         <View style={[styles.pill, { backgroundColor: theme.accentTint }]}>
-          <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="secondary"
+            tone="accent"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.name}
+          >
             {selectedName}
           </Text>
           <Icon name="chevronDown" size={16} tone="accent" />
@@ -77,6 +83,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
             />
             <NewPresetButton
               mode={mode}
+              isFromSetup
               variant="secondary"
               label="New preset"
               onOpenEditor={() => setIsOpen(false)}
@@ -88,7 +95,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
         <OptionList
           label={label}
           options={options}
-          value={selectedPreset?.id}
+          value={startPreset.isEdited ? undefined : startPreset.id}
           onChange={selectPresetId}
         />
       </Sheet>

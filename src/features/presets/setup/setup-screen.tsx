@@ -11,8 +11,8 @@ import { AccentProvider } from '../../../ui/theme/theme';
 import { useAsyncAction } from '../../feedback/use-async-action';
 import { NotificationBanner } from '../../notifications/notification-status';
 import { StartButton } from '../../session/start-button';
-import { MixerButton } from '../../sound/mixer-button';
-import { NewPresetButton } from '../preset-buttons';
+import { SoundButton } from '../../sound/sound-button';
+import { SaveAsPresetButton } from '../preset-buttons';
 import { PresetFields } from '../preset-fields';
 import type { NumberRowProps } from '../preset-number-row';
 import { PresetPicker } from './preset-picker';
@@ -54,7 +54,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
         footer={
           <FooterRow>
             <StartButton mode={mode} />
-            <MixerButton mode={mode} />
+            <SoundButton mode={mode} />
           </FooterRow>
         }
       >
@@ -66,7 +66,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
           isCompact
           NumberRow={StepperRow}
         />
-        <NewPresetButton mode={mode} variant="plain" label="Save as preset" />
+        <SaveAsPresetButton mode={mode} />
       </Screen>
     </AccentProvider>
   );

@@ -118,7 +118,7 @@ test('Replace leaves only the sessions of the backup after a relaunch', async ()
 
 test('Replace resets a mode screen that shows a removed preset', async () => {
   const application = await launchWithData();
-  await updateSetup(application, 'focus', () => ({ id: 'focus', preset: buildFocusPreset() }));
+  await updateSetup(application, 'focus', (setup) => ({ ...setup, preset: buildFocusPreset() }));
 
   await restoreBytes(application, await createBackupBytes(), 'replace');
 

@@ -1,0 +1,153 @@
+import isEqual from 'fast-deep-equal';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+
+import { useSelector } from '../../application/react/hooks';
+import { getMixLibrary } from '../../application/presets/setups';
+import { AMBIENCE_MIXES } from '../../domain/sound/built-in-mixes';
+import { findMix, getMixLabel, sortMixes } from '../../domain/sound/mix-list';
+import type { SoundChoice } from '../../domain/sound/sound-choice';
+import { PressGuardView } from '../../ui/inputs/press-guard';
+import { Touchable } from '../../ui/inputs/touchable';
+import { Icon, type IconName } from '../../ui/theme/icon';
+import { Text, useFontScale } from '../../ui/theme/text';
+import { useTheme } from '../../ui/theme/theme';
+import { RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
+import { EditMixesButton } from './saved-mixes';
+import { describeMix, getMixIcon } from './stem-options';
+import type { MixEditor } from './use-mix-editor';
+
+// Above this font scale, a row holds half as many tiles.
+const MAX_COMPACT_FONT_SCALE = 1.2;
+
+interface TileProps {
+  label: string;
+  /** A tile with an icon is half as wide as one with a `detail`. */
+  icon?: IconName;
+  detail?: string;
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onSelect: () => void;
+}
+
+function Tile({ label, icon, detail, isSelected, isDisabled, onSelect }: TileProps): ReactElement {
+  const theme = useTheme();
+  const tone = isSelected ? 'accent' : 'text';
+  const widthFactor = useFontScale() > MAX_COMPACT_FONT_SCALE ? 2 : 1;
+  const width: DimensionValue = `${(icon ? 25 : 50) * widthFactor}%`;
+  const colors = isSelected
+    ? { backgroundColor: theme.accentTint, borderColor: theme.accent }
+    : { backgroundColor: theme.surface, borderColor: theme.surface };
+  return (
+    <PressGuardView style={[styles.cell, { width }]}>
+      <Touchable
+        label={label}
+        accessibilityRole="radio"
+        accessibilityHint={detail}
+        aria-checked={isSelected}
+        isDisabled={isDisabled}
+        onPress={onSelect}
+        style={[styles.tile, icon && styles.iconTile, colors]}
+      >
+        {icon ? (
+          <>
+            <Icon name={icon} tone={tone} />
+            <Text variant="caption" tone={tone} isCentered>
+              {label}
+            </Text>
+          </>
+        ) : (
+          <>
+            <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.heading}>
+              {label}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {detail}
+            </Text>
+          </>
+        )}
+      </Touchable>
+    </PressGuardView>
+  );
+}
+
+/** One tile for each sound that the mode can have. A tap selects and plays it. */
+export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
+  const { recipes, defaultMixId } = useSelector(getMixLibrary);
+  const { unsavedMix } = editor;
+
+  function getChoiceProps(sound: SoundChoice): Pick<TileProps, 'isSelected' | 'onSelect'> {
+    return { isSelected: isEqual(sound, editor.sound), onSelect: () => editor.selectSound(sound) };
+  }
+
+  return (
+    <PressGuardView accessibilityRole="radiogroup" aria-label="Sounds">
+      <View style={styles.grid}>
+        <Tile label="Off" icon="mute" {...getChoiceProps({ type: 'off' })} />
+        {AMBIENCE_MIXES.map((mix) => (
+          <Tile
+            key={mix.id}
+            label={mix.name}
+            icon={getMixIcon(mix)}
+            {...getChoiceProps({ type: 'mix', mixId: mix.id })}
+          />
+        ))}
+      </View>
+      <View style={styles.header}>
+        <Text variant="caption" accessibilityRole="header" style={styles.heading}>
+          Mixes
+        </Text>
+        <EditMixesButton />
+      </View>
+      <View style={styles.grid}>
+        {sortMixes(recipes).map((mix) => (
+          <Tile
+            key={mix.id}
+            label={mix.name}
+            detail={describeMix(mix)}
+            {...getChoiceProps({ type: 'mix', mixId: mix.id })}
+          />
+        ))}
+        <Tile
+          label="Default"
+          detail={findMix(recipes, defaultMixId)?.name ?? 'None in Settings'}
+          {...getChoiceProps({ type: 'default' })}
+        />
+        {/* Always present, so that the first edit does not move the stems under the finger. */}
+        <Tile
+          label={unsavedMix ? getMixLabel(unsavedMix, recipes) : 'Unsaved mix'}
+          detail={unsavedMix ? describeMix(unsavedMix) : 'Build one below'}
+          isSelected={editor.sound.type === 'unsaved'}
+          isDisabled={!unsavedMix}
+          onSelect={editor.selectUnsavedMix}
+        />
+      </View>
+    </PressGuardView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { padding: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.field,
+  },
+  iconTile: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.md,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: SIZES.touchTarget,
+    paddingLeft: SPACING.lg,
+  },
+  heading: { fontWeight: '600' },
+});
