@@ -21,6 +21,7 @@ import { addReminderOutput, trackPressedReminder } from './notifications/reminde
 import { addSessionNotificationOutput } from './notifications/session-notification-output';
 import { getWidgetStart } from './presets/setups';
 import { createPurchases, type Purchases } from './purchases/purchases';
+import { stopStalePlaybackAtLaunch } from './sound/playback';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { deleteTemporaryFiles, SHARED_FILE_LIFETIME_MS } from './transfer/files';
 import { addWatchOutput } from './watch/watch-sync';
@@ -44,6 +45,7 @@ export interface Application extends Core {
 export function createApplication(services: Services): Application {
   const core = createCore(services, getWidgetStart);
 
+  stopStalePlaybackAtLaunch(core);
   const sound = addSoundOutput(core);
   const notificationStatus = addNotificationOutput(core, sound);
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);

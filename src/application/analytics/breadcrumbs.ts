@@ -46,6 +46,7 @@ export function createBreadcrumbs({ storage, sessionController, isForeground }: 
     addBreadcrumb(isForeground.get() ? 'app_foregrounded' : 'app_backgrounded'),
   );
   sessionController.subscribeToEvents((event) => {
+    if (event.session.kind === 'playback') return;
     if (event.type === 'started') addBreadcrumb('session_started');
     else if (event.result.outcome === 'completed') addBreadcrumb('session_completed');
     else addBreadcrumb('session_ended');

@@ -16,6 +16,7 @@ const FAILURE_TITLES: Record<NotificationAction, string> = {
   skipBreak: 'The break was not skipped',
   extend: 'No time was added',
   takeBreak: 'The break did not start',
+  stopPlayback: 'The sound has stopped',
 };
 
 function buildFailureNotice(action: NotificationAction, error: unknown): Notice {

@@ -18,20 +18,22 @@ export function requestNotificationsForStart(core: Core): Promise<void> {
   return requestNotificationAccess(core).catch(core.errorReporter.createHandler('notifications'));
 }
 
-/** Does nothing while another session is active. */
+/** Takes over from playback, and does nothing while a timer is active. */
 export async function startSession(
   core: Core,
-  { preset, mix, isFinalBreak, ...startFields }: StartOptions,
+  { preset, mix, isFinalBreak, playback, ...startFields }: StartOptions,
 ): Promise<void> {
   const { clock, device } = core.services;
   await requestNotificationsForStart(core);
   const utcOffsetMin = clock.getUtcOffsetMin(clock.getNowMs());
+  const timerKind = isFinalBreak ? 'finalBreak' : 'practice';
   await core.sessionController.dispatchAction({
     ...startFieldsSchema.parse({ ...startFields, device: device.kind, utcOffsetMin }),
     type: 'start',
-    kind: isFinalBreak ? 'finalBreak' : 'practice',
+    kind: playback ? 'playback' : timerKind,
+    playback,
     preset: presetSchema.parse(preset),
-    mix,
+    mix: isFinalBreak ? getSetupMix(core, getSetup(core, preset.mode)) : mix,
     sessionId: device.createUuid(),
   });
 }
@@ -40,7 +42,7 @@ export async function startSession(
 export function startSetup(
   core: Core,
   mode: Mode,
-  startFields: Omit<StartOptions, 'preset' | 'mix' | 'isFinalBreak'> = {},
+  startFields: Omit<StartOptions, 'preset' | 'mix' | 'isFinalBreak' | 'playback'> = {},
 ): Promise<void> {
   const setup = getSetup(core, mode);
   const preset = getStartPreset(core, setup);

@@ -1,6 +1,7 @@
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
 import { mixRecipeSchema, type MixRecipe } from '../../domain/sound/mix-recipe';
+import { getSoundSource } from '../../domain/sound/playback';
 import { planSessionSound } from '../../domain/sound/session-sound';
 import {
   applyMixEdit,
@@ -28,14 +29,15 @@ export interface CurrentSound extends SoundState {
   mix: MixRecipe | undefined;
 }
 
-function isPresetSelected(core: Core, { preset }: ActiveSession): boolean {
-  return getSetup(core, preset.mode).preset.id === preset.id;
+function isPresetSelected(core: Core, session: ActiveSession): boolean {
+  const { mode, presetId } = getSoundSource(session);
+  return getSetup(core, mode).preset.id === presetId;
 }
 
 /** Returns the active session if a change to `target` applies to it. */
 export function getTargetSession(core: Core, target: SoundTarget): ActiveSession | undefined {
   const session = core.storage.getValue('activeSession');
-  if (session?.preset.mode !== target.mode || session.kind === 'finalBreak') return undefined;
+  if (!session || getSoundSource(session).mode !== target.mode) return undefined;
   return target.isSession || isPresetSelected(core, session) ? session : undefined;
 }
 

@@ -31,11 +31,15 @@ export async function pauseAudibleSession(core: Core): Promise<void> {
   if (!isPlanSilent(plan)) await sessionController.dispatchAction({ type: 'beginInterruption' });
 }
 
-/** Mutes breath tones too. */
+/** Mutes breath tones too. Playback has nothing else to play, so it is left paused instead. */
 export async function muteSoundscape({ storage, sessionController }: Core): Promise<void> {
   const session = storage.getValue('activeSession');
   if (!session || !hasContinuousSound(session, storage.getValue('settings'))) return;
   await sessionController.dispatchAction({ type: 'setSoundscapeMuted', isMuted: true });
+  if (session.kind !== 'playback') return;
+  // The mute comes first, because a pause would fade out on the speaker.
+  await sessionController.dispatchAction({ type: 'pause' });
+  await sessionController.dispatchAction({ type: 'setSoundscapeMuted', isMuted: false });
 }
 
 export function unmuteSoundscape({ sessionController }: Core): Promise<void> {

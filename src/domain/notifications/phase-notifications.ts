@@ -97,9 +97,9 @@ function getAlertSound(
   return isDriftOff(preset) ? 'silent' : getBellOrFallback(preset.endBell, 'vibration');
 }
 
-/** The end of the lead-in has neither a notification nor a bell. */
+/** The end of the lead-in or of playback has neither a notification nor a bell. */
 export function hasAlert({ kind }: Phase): boolean {
-  return kind !== 'leadIn';
+  return kind !== 'leadIn' && kind !== 'playback';
 }
 
 /** Returns the alert that marks the end of `phase`. */
@@ -119,7 +119,7 @@ export function getPhaseAlert(
 function planPauseNotices(session: ActiveSession, settings: BellSettings): PhaseNotification[] {
   const { interruptedAtMs } = session;
   const lastPhase = getTimeline(session).at(-1);
-  if (interruptedAtMs === undefined || !lastPhase) return [];
+  if (interruptedAtMs === undefined || !lastPhase || !hasAlert(lastPhase)) return [];
 
   const buildNotice = (delayMs: number, sound: AlertSound): PhaseNotification => {
     const timestampMs = interruptedAtMs + delayMs;

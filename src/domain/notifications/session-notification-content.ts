@@ -11,6 +11,7 @@ export const NOTIFICATION_ACTIONS = [
   'skipBreak',
   'extend',
   'takeBreak',
+  'stopPlayback',
 ] as const;
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
 
@@ -20,6 +21,7 @@ export const NOTIFICATION_ACTION_LABELS: Record<NotificationAction, string> = {
   skipBreak: 'Skip break',
   extend: `+${EXTENSION_MIN} min`,
   takeBreak: 'Take break',
+  stopPlayback: 'Stop',
 };
 
 type RunningClock = Pick<WidgetEntry, 'clockStartsAtMs' | 'clockEndsAtMs'>;
@@ -32,6 +34,8 @@ export interface SessionNotificationContent extends RunningClock {
 }
 
 function listActions(session: ActiveSession, nowMs: number): NotificationAction[] {
+  if (session.kind === 'playback')
+    return [session.status === 'paused' ? 'resume' : 'pause', 'stopPlayback'];
   if (session.status === 'paused') return ['resume'];
   const { phase, isWaiting, canTakeBreak } = getProgress(session, nowMs);
   if (isWaiting) return isBreak(phase) ? ['resume', 'skipBreak'] : ['resume'];

@@ -3,9 +3,15 @@ import { z } from 'zod';
 import { presetSchema } from '../presets/preset';
 import { mixRecipeSchema } from '../sound/mix-recipe';
 import { MINUTE_MS } from '../time/units';
-import { idSchema, timestampMsSchema } from '../validation/field-schemas';
-import { sessionSchema } from './session';
-import { buildFinalBreakTimeline, buildTimeline, openPhase, type Phase } from './timeline';
+import { createRangeSchema, idSchema, timestampMsSchema } from '../validation/field-schemas';
+import { MODES, sessionSchema } from './session';
+import {
+  buildFinalBreakTimeline,
+  buildPlaybackTimeline,
+  buildTimeline,
+  openPhase,
+  type Phase,
+} from './timeline';
 
 /** The fields that pass unchanged from the start action to the logged session. */
 export const startFieldsSchema = sessionSchema.pick({
@@ -13,6 +19,16 @@ export const startFieldsSchema = sessionSchema.pick({
   device: true,
   preClarity: true,
   label: true,
+});
+
+const PLAYBACK_MINUTES_RANGE = { min: 15, max: 600, step: 1 };
+
+export const playbackSchema = z.object({
+  /** The mode whose sound plays, and the preset that was selected in it. */
+  mode: z.enum(MODES),
+  presetId: idSchema,
+  /** Without it, the sound plays until it is stopped. */
+  durationMin: createRangeSchema(PLAYBACK_MINUTES_RANGE).optional(),
 });
 
 /**
@@ -28,7 +44,9 @@ const currentSchema = z.object({
   mix: mixRecipeSchema.optional(),
   isSoundscapeMuted: z.boolean(),
   /** Only `practice` is logged. `finalBreak` is the countdown that follows a focus session. */
-  kind: z.enum(['practice', 'finalBreak']),
+  kind: z.enum(['practice', 'finalBreak', 'playback']),
+  /** Set when `kind` is `playback`: a soundscape without a timer. */
+  playback: playbackSchema.optional(),
   durationOverrides: z.partialRecord(z.int().nonnegative(), z.number().nonnegative()),
   /** The work block that counts up from `keepWorking` until `takeBreak`. */
   openPhaseIndex: z.int().nonnegative().optional(),
@@ -63,6 +81,7 @@ export const activeSessionSchema = z.union([currentSchema, version1Schema]);
 
 export function getTimeline(session: ActiveSession): Phase[] {
   const { preset, kind, durationOverrides, openPhaseIndex } = session;
+  if (kind === 'playback') return buildPlaybackTimeline(session.playback?.durationMin);
   if (kind === 'finalBreak' && preset.mode === 'focus')
     return buildFinalBreakTimeline(preset, durationOverrides);
   const timeline = buildTimeline(preset, durationOverrides);

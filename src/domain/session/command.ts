@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Preset } from '../presets/preset';
 import type { MixRecipe } from '../sound/mix-recipe';
+import { isTimerActive } from '../sound/playback';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 import { idSchema } from '../validation/field-schemas';
 import {
@@ -20,6 +21,7 @@ export interface StartAction extends z.infer<typeof startFieldsSchema> {
   mix?: MixRecipe;
   /** The default is `practice`. */
   kind?: ActiveSession['kind'];
+  playback?: ActiveSession['playback'];
 }
 
 export type SessionAction =
@@ -40,6 +42,8 @@ export type SessionAction =
   | { type: 'setMix'; mix: MixRecipe | undefined }
   | { type: 'setLabel'; label: string | undefined }
   | { type: 'setSoundscapeMuted'; isMuted: boolean }
+  /** Ends playback, and never a timer that has taken over from it. */
+  | { type: 'stopPlayback' }
   | { type: 'end' }
   | { type: 'discard' }
   /** Ends the session with its plan shortened to the time practiced, which completes it. */
@@ -146,7 +150,8 @@ export function applyCommand(
   session: ActiveSession | undefined,
   { timestampMs, ...action }: Command,
 ): ActiveSession | undefined {
-  if (action.type === 'start') return session ?? createActiveSession(action, timestampMs);
+  if (action.type === 'start')
+    return isTimerActive(session) ? session : createActiveSession(action, timestampMs);
   if (!session) return undefined;
 
   const progress = getProgress(session, timestampMs);
@@ -195,11 +200,14 @@ export function applyCommand(
         return applyCommand(session, { type: 'pause', timestampMs });
       return takeBreak(anchoredSession, phase, action.actualSec);
     case 'setMix':
+      if (session.kind === 'playback' && !action.mix) return endedSession;
       return { ...session, mix: action.mix };
     case 'setLabel':
       return { ...session, label: action.label };
     case 'setSoundscapeMuted':
       return { ...session, isSoundscapeMuted: action.isMuted };
+    case 'stopPlayback':
+      return session.kind === 'playback' ? endedSession : session;
     case 'end':
       return endedSession;
     case 'discard':

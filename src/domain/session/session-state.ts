@@ -84,7 +84,8 @@ function getNextState(
 ): SessionState {
   const activeSession = applyCommand(session, command);
   if (!activeSession) return { activeSession, events: [] };
-  if (!session) return { activeSession, events: [{ type: 'started', session: activeSession }] };
+  if (activeSession.id !== session?.id)
+    return { activeSession, events: [{ type: 'started', session: activeSession }] };
   const { kind, status, anchorAtMs } = activeSession;
   const runsFromCommand = status === 'running' && anchorAtMs === command.timestampMs;
   return kind === 'practice' && runsFromCommand

@@ -6,7 +6,7 @@ const ROUNDS_PER_LONG_BREAK = 4;
 const LEAD_IN_MS = 5 * SECOND_MS;
 
 export type PhaseKind =
-  'work' | 'break' | 'longBreak' | 'settle' | 'meditate' | 'leadIn' | 'breathe';
+  'work' | 'break' | 'longBreak' | 'settle' | 'meditate' | 'leadIn' | 'breathe' | 'playback';
 
 /**
  * After a `timed` phase the next one starts by itself, and after a `hold` it waits for a command.
@@ -41,6 +41,7 @@ export const PHASE_LABELS: Record<PhaseKind, string> = {
   meditate: 'Meditate',
   leadIn: 'Get ready',
   breathe: 'Breathe',
+  playback: 'Sound',
 };
 
 export function getRoundCount({ isOpenEnded, cycles }: FocusPreset): number {
@@ -148,4 +149,12 @@ export function buildFinalBreakTimeline(
   overrides: DurationOverrides,
 ): Phase[] {
   return assignOffsets([planBreak(preset, preset.cycles)], overrides);
+}
+
+export function buildPlaybackTimeline(durationMin: number | undefined): Phase[] {
+  const phase =
+    durationMin === undefined
+      ? planOpenPhase('playback')
+      : planTimedPhase('playback', durationMin * MINUTE_MS);
+  return assignOffsets([phase], {});
 }

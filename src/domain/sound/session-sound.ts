@@ -10,13 +10,18 @@ import { SILENT_PLAN, type SoundPlan, type TimeSpan } from './sound-plan';
 
 export type SoundSettings = Pick<
   Settings,
-  'phaseBell' | 'bellVolume' | 'ringsWhenSilenced' | 'breathTonesOn' | 'breathToneVolume'
+  | 'phaseBell'
+  | 'bellVolume'
+  | 'playsInBreaks'
+  | 'ringsWhenSilenced'
+  | 'breathTonesOn'
+  | 'breathToneVolume'
 >;
 
-/** Breaks are silent. Phases that touch share one span, so that nothing fades between them. */
-function listAudibleSpans(schedule: ScheduledPhase[], afterMs: number): TimeSpan[] {
+/** Phases that touch share one span, so that nothing fades between them. */
+function listAudibleSpans(phases: ScheduledPhase[], afterMs: number): TimeSpan[] {
   const spans: TimeSpan[] = [];
-  for (const { startAtMs, endAtMs } of schedule.filter((phase) => !isBreak(phase))) {
+  for (const { startAtMs, endAtMs } of phases) {
     const previousSpan = spans.at(-1);
     if (previousSpan?.endMs === startAtMs) previousSpan.endMs = endAtMs;
     else spans.push({ startMs: startAtMs, endMs: endAtMs });
@@ -35,8 +40,11 @@ export function getBreathToneVolume({ breathToneVolume, bellVolume }: SoundSetti
   return breathToneVolume ?? Math.max(bellVolume, BREATH_TONE_VOLUME_RANGE.min);
 }
 
-function hasSoundscape({ mix, kind }: ActiveSession): boolean {
-  return kind !== 'finalBreak' && !isMixSilent(mix);
+function hasSoundscape(
+  { mix, kind }: ActiveSession,
+  { playsInBreaks = false }: SoundSettings,
+): boolean {
+  return (kind !== 'finalBreak' || playsInBreaks) && !isMixSilent(mix);
 }
 
 function hasBreathTones({ preset }: ActiveSession, { breathTonesOn }: SoundSettings): boolean {
@@ -45,7 +53,7 @@ function hasBreathTones({ preset }: ActiveSession, { breathTonesOn }: SoundSetti
 
 /** The soundscape and breath tones are continuous. Unlike bells, they can be muted. */
 export function hasContinuousSound(session: ActiveSession, settings: SoundSettings): boolean {
-  return hasSoundscape(session) || hasBreathTones(session, settings);
+  return hasSoundscape(session, settings) || hasBreathTones(session, settings);
 }
 
 /**
@@ -61,15 +69,16 @@ export function planSessionSound(
   const schedule = buildSchedule(session);
   if (schedule.length === 0) return SILENT_PLAN;
 
-  const { bellVolume, ringsWhenSilenced } = settings;
-  const playsMix = !session.isSoundscapeMuted && hasSoundscape(session);
+  const { bellVolume, ringsWhenSilenced, playsInBreaks } = settings;
+  const audiblePhases = playsInBreaks ? schedule : schedule.filter((phase) => !isBreak(phase));
+  const playsMix = !session.isSoundscapeMuted && hasSoundscape(session, settings);
   const playsTones = !session.isSoundscapeMuted && hasBreathTones(session, settings);
   const holdsDevice =
     playsMix || playsTones || session.preset.mode === 'meditate' || ringsWhenSilenced;
   return {
     mix: playsMix ? session.mix : undefined,
     // Spans without a mix stop the soundscape sooner than a pause, which matters on the speaker.
-    audibleSpans: listAudibleSpans(schedule, afterMs),
+    audibleSpans: listAudibleSpans(audiblePhases, afterMs),
     driftOff: getDriftOffSpan(schedule, session.preset),
     bellCues: holdsDevice ? listBellCues(session, settings, afterMs) : [],
     breathToneCues: playsTones ? listBreathToneCues(session, afterMs) : [],

@@ -40,8 +40,9 @@ export function getPhaseTitle({ label }: ActiveSession, phase: Phase): string {
     : PHASE_LABELS[phase.kind];
 }
 
-/** Returns the round of a session that has several, and otherwise the preset's name. */
-export function getPhaseDetail({ preset, kind }: ActiveSession, phase: Phase): string {
+/** Returns the round of a session that has several, or the name of the preset or of playback's mix. */
+export function getPhaseDetail({ preset, kind, mix }: ActiveSession, phase: Phase): string {
+  if (kind === 'playback' && mix) return replaceUnpairedSurrogates(mix.name);
   const hasRounds = kind === 'practice' && preset.mode === 'focus' && getRoundCount(preset) > 1;
   return hasRounds
     ? describeRound(phase, preset)

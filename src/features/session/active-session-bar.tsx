@@ -2,14 +2,17 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useValue } from '../../application/react/hooks';
+import { useRecords, useValue } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
+import { getSoundLabel } from '../../domain/sound/mix-list';
+import { getSoundSource } from '../../domain/sound/playback';
 import { Touchable } from '../../ui/inputs/touchable';
-import { Icon } from '../../ui/theme/icon';
+import { Icon, type IconName } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
+import { getMixIcon } from '../sound/stem-options';
 import { describeActivity } from './session-heading';
 import { SessionTime } from './session-time';
 import { usePhaseProps } from './use-progress';
@@ -18,6 +21,7 @@ import { usePhaseProps } from './use-progress';
 export function ActiveSessionBar(): ReactElement | null {
   const session = useValue('activeSession');
   const result = useValue('sessionResult');
+  if (session?.kind === 'playback') return <PlaybackBar session={session} />;
   if (session) return <RunningSessionBar session={session} />;
   if (!result) return null;
   return (
@@ -37,14 +41,30 @@ function RunningSessionBar({ session }: { session: ActiveSession }): ReactElemen
   );
 }
 
+function PlaybackBar({ session }: { session: ActiveSession }): ReactElement {
+  const isFocused = useIsFocused();
+  const name = getSoundLabel(session.mix, useRecords('mixes'));
+  return (
+    <SessionBar
+      mode={getSoundSource(session).mode}
+      icon={getMixIcon(session.mix)}
+      label="Open the sound controls"
+      text={session.status === 'paused' ? `${name} (paused)` : name}
+    >
+      {isFocused && <SessionTime session={session} />}
+    </SessionBar>
+  );
+}
+
 interface SessionBarProps {
   mode: Mode;
+  icon?: IconName;
   label: string;
   text: string;
   children: ReactNode;
 }
 
-function SessionBar({ mode, label, text, children }: SessionBarProps): ReactElement {
+function SessionBar({ mode, icon = mode, label, text, children }: SessionBarProps): ReactElement {
   const theme = useTheme();
   return (
     <Touchable
@@ -54,7 +74,7 @@ function SessionBar({ mode, label, text, children }: SessionBarProps): ReactElem
       style={[styles.bar, { backgroundColor: theme.fill }]}
     >
       <AccentProvider name={mode}>
-        <Icon name={mode} size={20} tone="accent" />
+        <Icon name={icon} size={20} tone="accent" />
       </AccentProvider>
       <Text variant="label" numberOfLines={1} style={styles.text}>
         {text}

@@ -9,6 +9,7 @@ import { markCheckInSeen } from '../../application/session/session-summary';
 import { startSetup } from '../../application/session/start-session';
 import { updateSettings } from '../../application/settings/update-settings';
 import { CLARITY_RANGE } from '../../domain/session/session';
+import { isTimerActive } from '../../domain/sound/playback';
 import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardView } from '../../ui/inputs/press-guard';
@@ -177,7 +178,7 @@ export function PreCheckInScreen(): ReactElement {
   const activeSession = useValue('activeSession');
   const mode = useModeParam();
 
-  if (activeSession) return <Redirect href="/session" />;
+  if (isTimerActive(activeSession)) return <Redirect href="/session" />;
   return (
     <AccentProvider name={mode}>
       <CheckIn

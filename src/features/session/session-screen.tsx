@@ -12,6 +12,7 @@ import { AccentProvider, ThemeProvider } from '../../ui/theme/theme';
 import { useSingleInstanceRoute } from '../navigation/route-hooks';
 import { goBack } from '../navigation/stack-screen';
 import { CheckIn } from './check-in';
+import { PlaybackScreen } from './playback-screen';
 import { RunningSessionScreen } from './running-session-screen';
 import { SummaryScreen } from './summary-screen';
 
@@ -29,6 +30,7 @@ export function SessionScreen(): ReactElement {
   const result = useValue('sessionResult');
   const preset = (session ?? result)?.preset;
   if (!preset) return <ClosedSession />;
+  if (session?.kind === 'playback') return <PlaybackScreen session={session} />;
   return (
     <SessionTheme preset={preset}>
       {session && <RunningSessionScreen key={session.id} session={session} />}

@@ -9,9 +9,10 @@ import { useProgress } from './use-progress';
 
 type SessionTimeProps = ComponentProps<typeof Text> & { session: ActiveSession };
 
-export function useAreDigitsHidden({ preset }: ActiveSession): boolean {
+export function useAreDigitsHidden({ preset, kind }: ActiveSession): boolean {
+  const canHideDigits = kind === 'practice' && preset.mode !== 'focus';
   return useSelector(
-    ({ storage }) => preset.mode !== 'focus' && storage.getValue('settings').digitsHidden === true,
+    ({ storage }) => canHideDigits && storage.getValue('settings').digitsHidden === true,
   );
 }
 

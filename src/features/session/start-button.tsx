@@ -6,6 +6,7 @@ import { useApplication, useValue } from '../../application/react/hooks';
 import { requestNotificationsForStart, startSetup } from '../../application/session/start-session';
 import { isDriftOff } from '../../domain/presets/preset';
 import type { Mode } from '../../domain/session/session';
+import { isTimerActive } from '../../domain/sound/playback';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { Dialog } from '../../ui/overlays/dialog';
 import { useAsyncAction } from '../feedback/use-async-action';
@@ -33,7 +34,7 @@ export function StartButton({ mode }: { mode: Mode }): ReactElement {
     if (!isBusy) void runAction(openCheckInOrSession);
   }
 
-  if (activeSession)
+  if (isTimerActive(activeSession))
     return <Button label="Return to session" style={BUTTON_STYLES.fill} onPress={openSession} />;
   return (
     <>

@@ -1,19 +1,41 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useApplication, useValue } from '../../application/react/hooks';
+import { updateSettings } from '../../application/settings/update-settings';
 import { MODE_LABELS } from '../../domain/session/session';
 import { isMixSilent } from '../../domain/sound/mix-recipe';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
+import { SwitchRow } from '../../ui/inputs/switch-row';
 import { FooterRow } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { AccentProvider } from '../../ui/theme/theme';
+import { useAsyncAction } from '../feedback/use-async-action';
 import { useModeParam } from '../navigation/route-hooks';
 import { goBack, StackScreen } from '../navigation/stack-screen';
 import { SaveMixDialog } from './mix-name-dialog';
+import { PlayButton } from './play-button';
 import { SoundNotice } from './sound-notice';
 import { SoundTiles } from './sound-tiles';
 import { AccentSection, AmbienceSection, BeatSection } from './stem-sections';
 import { useMixEditor } from './use-mix-editor';
+
+function BreaksSection(): ReactElement {
+  const application = useApplication();
+  const { playsInBreaks = false } = useValue('settings');
+  const { runAction, errorMessage } = useAsyncAction('mixer');
+  return (
+    <Section>
+      <SwitchRow
+        label="Keep playing in breaks"
+        value={playsInBreaks}
+        error={errorMessage}
+        onChange={(isOn) => runAction(() => updateSettings(application, { playsInBreaks: isOn }))}
+      />
+    </Section>
+  );
+}
 
 export function MixerScreen(): ReactElement {
   const mode = useModeParam();
@@ -34,6 +56,7 @@ export function MixerScreen(): ReactElement {
           onPress={editor.togglePreview}
         />
       )}
+      <PlayButton target={target} isDisabled={isSilent} />
       <Button label="Done" onPress={goBack} style={BUTTON_STYLES.fill} />
     </FooterRow>
   );
@@ -58,6 +81,7 @@ export function MixerScreen(): ReactElement {
         <AmbienceSection editor={editor} />
         <BeatSection editor={editor} />
         <AccentSection editor={editor} />
+        {mode === 'focus' && <BreaksSection />}
       </StackScreen>
       <SaveMixDialog
         target={target}

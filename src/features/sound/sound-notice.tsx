@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { unmuteSoundscape } from '../../application/sound/sound-actions';
+import { isTimerActive } from '../../domain/sound/playback';
 import { Banner } from '../../ui/layout/banner';
 import { useAsyncAction } from '../feedback/use-async-action';
 
@@ -26,7 +27,10 @@ export function SoundNotice(): ReactElement | null {
       <Banner
         tone="error"
         icon="mute"
-        message={getFailureMessage(session?.status === 'running', hasNotifications)}
+        message={getFailureMessage(
+          isTimerActive(session) && session?.status === 'running',
+          hasNotifications,
+        )}
         action={{ label: 'Try again', onPress: sound.retryPlayback }}
       />
     );

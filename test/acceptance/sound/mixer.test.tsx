@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { startSession } from '../../../src/application/session/start-session';
+import { startSession, startSetup } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
@@ -20,7 +20,7 @@ async function openMixerWithDrizzle(services = createFakeServices()) {
 
 async function openMixerInSession(services = createFakeServices()) {
   const { application } = await openMixerWithDrizzle(services);
-  await runAndFlush(() => startSession(application, { preset: buildFocusPreset(), mix: DRIZZLE }));
+  await runAndFlush(() => startSetup(application, 'focus'));
   return services;
 }
 
@@ -32,7 +32,7 @@ test('a saved mix appears and plays with the same volumes after the app is reope
   await pressControl('switch', 'Beat');
   await pressButton('Band');
   await pressControl('radio', 'Theta 6 Hz');
-  await pressButton('Done');
+  await pressButton('Close');
   await moveSlider('Beat volume', 'slidingComplete', 18);
   await pressButton('Save mix');
   await submitName('Rain Theta');
@@ -239,4 +239,49 @@ describe('during a session', () => {
       'Sound could not start. The timer is running, and notifications alert you instead.',
     );
   });
+});
+
+describe('Play', () => {
+  async function playForOneHour() {
+    const { services, application } = await openMixerWithDrizzle();
+    await pressButton('Play');
+    await pressButton('1 h');
+    await pressButton('Done');
+    return { audio: services.audio, storage: application.storage };
+  }
+
+  test('goes on after Done', async () => {
+    const { audio } = await playForOneHour();
+
+    expect(audio.audibleMix?.ambience.kind).toBe('rain');
+  });
+
+  test('can be stopped through the bar above the tabs', async () => {
+    const { audio } = await playForOneHour();
+
+    await pressButton('Open the sound controls');
+    await pressButton('Stop');
+
+    expect(audio.audibleMix).toBeUndefined();
+  });
+
+  test('lets Start run a timer, after its check-in', async () => {
+    const { storage } = await playForOneHour();
+
+    await pressButton('Start');
+    await pressButton('Skip');
+
+    expect(storage.getValue('activeSession')?.kind).toBe('practice');
+  });
+});
+
+test('Drift Off starts its rain without a check-in', async () => {
+  const services = createFakeServices();
+  await renderApp(services, '/meditate');
+  await pressButton('Preset');
+  await pressControl('radio', 'Drift Off');
+
+  await pressButton('Start');
+
+  expect(services.audio.audibleMix?.ambience.kind).toBe('rain');
 });

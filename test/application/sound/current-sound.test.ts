@@ -5,7 +5,7 @@ import {
   savePreset,
 } from '../../../src/application/presets/presets';
 import { getSetup, getStartPreset, selectPreset } from '../../../src/application/presets/setups';
-import { startSetup } from '../../../src/application/session/start-session';
+import { startSession, startSetup } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
 import {
   editMix,
@@ -20,6 +20,7 @@ import type { Mode } from '../../../src/domain/session/session';
 import { SILENT_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { getSoundLabel } from '../../../src/domain/sound/mix-list';
 import { switchStem, updateStem } from '../../../src/domain/sound/mix-recipe';
+import { MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
 import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';
@@ -285,6 +286,27 @@ describe('a running session', () => {
     await editMix(application, FOCUS, THUNDER);
 
     expect(await getAudibleAmbience()).toEqual({ kind: 'rain', vol: 60 });
+  });
+
+  describe.each([
+    [false, undefined],
+    [true, RAINY.ambience],
+  ])('with playsInBreaks %s', (playsInBreaks, expectedAmbience) => {
+    beforeEach(() => updateSettings(application, { playsInBreaks }));
+
+    test('follows that setting in a break', async () => {
+      await application.services.clock.advanceTime(27 * MINUTE_MS);
+
+      expect(await getAudibleAmbience()).toEqual(expectedAmbience);
+    });
+
+    test('follows that setting in the final break', async () => {
+      await application.sessionController.dispatchAction({ type: 'end' });
+
+      await startSession(application, { preset: POMODORO, isFinalBreak: true });
+
+      expect(await getAudibleAmbience()).toEqual(expectedAmbience);
+    });
   });
 
   test('stops playing a deleted mix', async () => {
