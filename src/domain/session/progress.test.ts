@@ -1,12 +1,7 @@
-import {
-  buildActiveSession,
-  buildFocusPreset,
-  buildMeditatePreset,
-} from '../../../test/builders/records';
+import { buildActiveSession, buildMeditatePreset } from '../../../test/builders/records';
 import { MINUTE_MS } from '../time/units';
 import { getEndOptions, getOutcome, getProgress } from './progress';
 
-const pomodoro = buildActiveSession(buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 }));
 const openMeditation = buildActiveSession(buildMeditatePreset({ kind: 'open', settleSec: 60 }));
 
 test.each([
