@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { describeMeditateOptions } from '../../domain/presets/describe-options';
 import {
   FADE_SEC_RANGE,
-  isDriftOff,
   MEDITATE_MINUTES_RANGE,
   SETTLE_SEC_RANGE,
   type MeditatePreset,
