@@ -117,3 +117,17 @@ test('a double tap on a stepper takes two steps', async ({ page }) => {
 
   await expect(page.getByText('27 min', { exact: true })).toBeVisible();
 });
+
+test('a tap on the faded Pause brings it back without pressing it', async ({ page }) => {
+  await page.goto('/check-in?mode=meditate');
+  await getButton(page, 'Skip').click();
+  await getButton(page, 'Pause').hover();
+  const controls = page.getByTestId('fading controls').last();
+  await page.clock.fastForward('00:05');
+  await expect(controls).toHaveCSS('opacity', '0');
+
+  await tapPointer(page);
+
+  await expect(controls).toHaveCSS('opacity', '1');
+  await expect(getButton(page, 'Pause')).toBeVisible();
+});

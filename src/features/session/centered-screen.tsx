@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, type ScreenProps } from '../../ui/layout/screen';
@@ -19,18 +19,13 @@ export function CenteredScreen({
   const { isLandscapePhone } = useLayout();
   return (
     <Screen onBack={goBack} {...screenProps} figure={isLandscapePhone ? figure : undefined}>
-      <CenteredColumn>
+      <View style={styles.column}>
         {!isLandscapePhone && figure}
         {children}
-      </CenteredColumn>
+      </View>
       {banner}
     </Screen>
   );
-}
-
-/** Centers its children in the remaining height of a screen. */
-export function CenteredColumn({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.column}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -59,7 +59,7 @@ function LongStopHeading({ session }: { session: ActiveSession }): ReactElement 
   return (
     <PhaseHeading label="Paused" isPaused>
       <Text tone="secondaryText" isCentered>
-        {`Your time so far counts for ${formatDay(day, 'withoutYear')}`}
+        {`Practiced on ${formatDay(day, 'withoutYear')}`}
       </Text>
     </PhaseHeading>
   );

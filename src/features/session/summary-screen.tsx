@@ -20,7 +20,6 @@ import { SECOND_MS } from '../../domain/time/units';
 import { Button } from '../../ui/inputs/button';
 import { Touchable } from '../../ui/inputs/touchable';
 import { ValueRow } from '../../ui/layout/row';
-import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Icon } from '../../ui/theme/icon';
@@ -33,7 +32,7 @@ import { useGoalText } from '../history/daily-goal';
 import { useHistoryStats, useToday } from '../history/history-hooks';
 import { LoggedLabelRow } from '../history/labels/label-controls';
 import { goBack } from '../navigation/stack-screen';
-import { CenteredColumn } from './centered-screen';
+import { CenteredScreen } from './centered-screen';
 import { LengthSheet, NoteRow, useAddableSec } from './summary-edits';
 
 const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
@@ -65,7 +64,38 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   }
 
   return (
-    <Screen
+    <CenteredScreen
+      figure={
+        <View style={styles.figure}>
+          {' '}
+          <View style={styles.outcome}>
+            <Text variant="title" accessibilityRole="header" isCentered>
+              {title}
+            </Text>
+            {session ? (
+              <EditableLength session={session} />
+            ) : (
+              <Length actualSec={result.actualSec} />
+            )}
+            {session?.status === 'completed' ? (
+              <DayTotal session={session} />
+            ) : (
+              <Text tone="secondaryText" isCentered>
+                {detail}
+              </Text>
+            )}
+          </View>
+          {session && (
+            <CorrectionButton
+              session={session}
+              result={result}
+              onCorrect={(correction) =>
+                runAction(() => correctSession(application, session.id, correction))
+              }
+            />
+          )}
+        </View>
+      }
       errorMessage={errorMessage}
       footer={
         <View style={styles.buttons}>
@@ -83,35 +113,11 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
         </View>
       }
     >
-      <CenteredColumn>
-        <View style={styles.outcome}>
-          <Text variant="title" accessibilityRole="header" isCentered>
-            {title}
-          </Text>
-          {session ? <EditableLength session={session} /> : <Length actualSec={result.actualSec} />}
-          {session?.status === 'completed' ? (
-            <DayTotal session={session} />
-          ) : (
-            <Text tone="secondaryText" isCentered>
-              {detail}
-            </Text>
-          )}
-        </View>
-        {session && (
-          <CorrectionButton
-            session={session}
-            result={result}
-            onCorrect={(correction) =>
-              runAction(() => correctSession(application, session.id, correction))
-            }
-          />
-        )}
-        <View style={styles.sections}>
-          {session && <SessionRows session={session} />}
-          <AnalyticsQuestion />
-        </View>
-      </CenteredColumn>
-    </Screen>
+      <View style={styles.sections}>
+        {session && <SessionRows session={session} />}
+        <AnalyticsQuestion />
+      </View>
+    </CenteredScreen>
   );
 }
 
@@ -214,6 +220,7 @@ function SessionRows({ session }: { session: Session }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  figure: { alignItems: 'center', gap: SPACING.lg, maxWidth: '100%' },
   outcome: { alignItems: 'center', gap: SPACING.xs, maxWidth: '100%', paddingTop: SPACING.lg },
   lengthButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
   lengthText: { flexShrink: 1, fontSize: LENGTH_FONT_SIZE },

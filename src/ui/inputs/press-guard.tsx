@@ -70,19 +70,12 @@ export function usePressGuard(label = ''): PressGuard {
 interface PressGuardScopeProps {
   /** Changes when the content is revealed without being mounted again. */
   resetKey: unknown;
-  /** Guards without a timeout, for content that is mounted but invisible. */
-  isBlocked?: boolean;
   children: ReactNode;
 }
 
 /** Guards every control inside after each change of `resetKey`. */
-export function PressGuardScope({
-  resetKey,
-  isBlocked = false,
-  children,
-}: PressGuardScopeProps): ReactElement {
-  const isGuarded = useIsGuarded(resetKey) || isBlocked;
-  return <IsScopeGuardedContext value={isGuarded}>{children}</IsScopeGuardedContext>;
+export function PressGuardScope({ resetKey, children }: PressGuardScopeProps): ReactElement {
+  return <IsScopeGuardedContext value={useIsGuarded(resetKey)}>{children}</IsScopeGuardedContext>;
 }
 
 /**

@@ -109,9 +109,10 @@ describe('Keep screen on', () => {
 
 describe('the controls', () => {
   /** Waits for the press guard first, which blocks a control that has just appeared. */
-  async function canTouchPause() {
+  async function canTouchControls() {
     await advanceUiTimers(1000);
-    const style = screen.getByRole('button', { name: 'Pause' }).props.style as StyleProp<TextStyle>;
+    const style = screen.getAllByTestId('fading controls').at(-1)!.props
+      .style as StyleProp<TextStyle>;
     return StyleSheet.flatten(style).pointerEvents !== 'none';
   }
 
@@ -124,7 +125,7 @@ describe('the controls', () => {
 
     await advanceTime(services, delayMs);
 
-    expect(await canTouchPause()).toBe(expected);
+    expect(await canTouchControls()).toBe(expected);
   });
 
   test('return after a tap', async () => {
@@ -135,7 +136,7 @@ describe('the controls', () => {
       fireEvent(screen.getByTestId('running session'), 'startShouldSetResponderCapture'),
     );
 
-    expect(await canTouchPause()).toBe(true);
+    expect(await canTouchControls()).toBe(true);
   });
 
   test('stay for a screen reader', async () => {
@@ -145,7 +146,7 @@ describe('the controls', () => {
 
     await advanceTime(services, 5000);
 
-    expect(await canTouchPause()).toBe(true);
+    expect(await canTouchControls()).toBe(true);
   });
 });
 
