@@ -32,7 +32,8 @@ test('every badge has its own rule', () => {
 });
 
 test.each([
-  ['Lagoon', '1 h of 1,000 h'],
+  ['Dew', '1 h of 2 h'],
+  ['Lagoon', '1 of 1,000 hours'],
   ['Seedling', '1 of 7 days'],
   ['Glint', '1 of 5'],
 ])('describes the progress of %s in the unit of its rule', (name, expected) => {
@@ -43,4 +44,10 @@ test.each([3540, 3599])('%i seconds are 59 minutes of the first hour', (actualSe
   const [firstBadge] = evaluateBadges([buildSession({ actualSec })], 0);
 
   expect(describeBadgeProgress(firstBadge!)).toBe('59 min of 1 h');
+});
+
+test('a badge of many hours shows whole hours', () => {
+  const badge = { ...findBadge('Creek'), progress: 24.9 };
+
+  expect(describeBadgeProgress(badge)).toBe('24 of 25 hours');
 });

@@ -61,17 +61,20 @@ export function describeBadge(
   return variant === 'plain' ? rule : `${rule} ${getEncouragement(badge)}`;
 }
 
-/** Returns "59 min of 1 h", "3 of 7 days" or, for a number of sessions, "12 of 25". */
+// With more hours, the minutes no longer fit under a badge.
+const MAX_HOURS_WITH_MINUTES = 5;
+
+/** Returns "59 min of 1 h", "12 of 25 hours", "3 of 7 days" or, for sessions, "12 of 25". */
 export function describeBadgeProgress({ metric, threshold, progress }: Badge): string {
-  if (metric === 'hours') {
+  if (metric === 'hours' && threshold <= MAX_HOURS_WITH_MINUTES) {
     const formatHours = (hours: number): string => formatTotalDuration(Math.round(hours * 3600));
     return `${formatHours(progress)} of ${formatHours(threshold)}`;
   }
-  const target =
-    metric === 'streak'
-      ? formatCount(threshold, METRIC_NOUNS[metric])
-      : threshold.toLocaleString('en-US');
-  return `${progress.toLocaleString('en-US')} of ${target}`;
+  const hasUnit = metric === 'hours' || metric === 'streak';
+  const target = hasUnit
+    ? formatCount(threshold, METRIC_NOUNS[metric])
+    : threshold.toLocaleString('en-US');
+  return `${Math.floor(progress).toLocaleString('en-US')} of ${target}`;
 }
 
 /** Returns "12 of 108". */
