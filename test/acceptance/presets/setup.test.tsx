@@ -172,6 +172,14 @@ describe('Meditate', () => {
 });
 
 describe('Breathe', () => {
+  test('says when people use a built-in pattern', async () => {
+    await renderApp(createFakeServices(), '/breathe');
+
+    await pressButton('Pattern');
+
+    expect(screen.getByRole('radio', { name: '4-7-8 Relax' })).toHaveTextContent(/In the evening/);
+  });
+
   test('shows a caution for cyclic alertness', async () => {
     await renderApp(createFakeServices(), '/breathe');
 

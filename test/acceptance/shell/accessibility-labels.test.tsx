@@ -84,7 +84,8 @@ describe('each control has a role and a label', () => {
   test.each([
     ['the preset sheet', '/focus', ['Preset']],
     ['the purchase sheet', '/focus', ['Save as preset']],
-    ['the bell sheet', '/meditate', ['Start bell']],
+    ['the bell sheet', '/meditate', ['Bells', 'Start bell']],
+    ['the guidance sheet', '/breathe', ['Guidance']],
     ['the reordered presets', '/presets', ['Reorder']],
     ['the Delete preset dialog', '/presets/[id]', ['Delete preset']],
     ['the Discard dialog', '/sessions/[id]', ['Increase before', 'Back']],

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getSetup, getStartPreset } from '../../../application/presets/setups';
 import { useRecords, useSelector } from '../../../application/react/hooks';
+import { describePatternUse } from '../../../domain/breath/pattern-uses';
 import { describePreset, getPresetLabel } from '../../../domain/presets/describe-preset';
 import type { Preset } from '../../../domain/presets/preset';
 import { listPresets } from '../../../domain/presets/preset-order';
@@ -34,7 +35,9 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const options = presets.map((storedPreset) => ({
     value: storedPreset.id,
     label: storedPreset.name,
-    detail: describePreset(storedPreset),
+    detail: [describePatternUse(storedPreset), describePreset(storedPreset)]
+      .filter(Boolean)
+      .join('\n'),
   }));
 
   function selectPresetId(presetId: string | undefined): void {
