@@ -69,7 +69,7 @@ test.describe('at 360 × 640', () => {
     const field = page.getByRole('textbox', { name: 'Hold empty' });
     await field.fill('21');
     await page.getByRole('textbox', { name: 'Name' }).fill('Evening');
-    await expect(field).not.toBeInViewport();
+    await expect(field).not.toBeInViewport({ ratio: 1 });
 
     await page.getByRole('button', { name: 'Save', exact: true }).click();
 

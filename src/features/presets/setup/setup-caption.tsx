@@ -13,7 +13,7 @@ import { GoalLine } from '../../history/daily-goal';
 import { ModeLabelChip } from '../../history/labels/label-controls';
 
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 108;
 
 /** Stands above a mode's rows, with what Start commits to, the daily goal and the label. */
 export function SetupCaption({ preset }: { preset: Preset }): ReactElement {
@@ -55,14 +55,12 @@ function PlanLine({ preset }: { preset: Preset }): ReactElement {
 const styles = StyleSheet.create({
   caption: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
     paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
-    // The label's touch target is taller than its chip, and replaces most of the screen's gaps.
-    marginVertical: -SPACING.md,
+    // The label's touch target is taller than its chip, and replaces most of the screen's gap.
+    marginBottom: -SPACING.md,
   },
   lines: { flexShrink: 1, alignItems: 'flex-start' },
-  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH, alignItems: 'flex-end' },
+  label: { flex: 1, minWidth: MIN_LABEL_WIDTH, alignItems: 'flex-end' },
 });

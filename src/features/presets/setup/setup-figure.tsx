@@ -55,7 +55,7 @@ export function SetupFigure(props: SetupFigureProps): ReactElement {
   return (
     <View
       onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
-      style={styles.pane}
+      style={[styles.pane, size < ONE_PANE_RANGE.max && styles.compactPane]}
     >
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <ModeFigure {...props} size={size} />
@@ -156,7 +156,9 @@ function PatternFigure({ preset, size }: PatternFigureProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pane: { alignSelf: 'stretch', alignItems: 'center' },
+  pane: { alignSelf: 'stretch', alignItems: 'center', marginBottom: -SPACING.xs },
+  // A low window has no room for the screen's gap above the caption.
+  compactPane: { marginBottom: -SPACING.lg },
   figure: { alignItems: 'center', gap: SPACING.md },
   steps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   step: { alignItems: 'center', minWidth: 64, paddingHorizontal: SPACING.sm },
