@@ -13,14 +13,10 @@ export interface RecordChange<Item> {
   current: Item | undefined;
 }
 
-interface RowWrite {
-  tableName: string;
-  id: string;
-  json: string | undefined;
-}
+/** A deleted row is undefined. */
+type JsonById = Map<string, string | undefined>;
 
 interface RecordUpdate {
-  tableName: string;
   id: string;
   record: unknown;
 }
@@ -49,7 +45,9 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
   const tinybase = createTinybaseStore();
   const parsedTables = new Map<string, Map<string, unknown>>();
   const recordLists = new Map<string, unknown[]>();
-  const recordChanges = createEmitter<RecordChange<unknown> & { tableName: string }>();
+  const recordChanges = createEmitter<{ tableName: string; changes: RecordChange<unknown>[] }>();
+  // By table, for the transaction that is finishing.
+  const changedIds = new Map<string, string[]>();
 
   function callListener(listener: () => void): void {
     try {
@@ -67,51 +65,74 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
     return true;
   }
 
-  // A tinybase cell listener could keep the caches, but it doubles the time that a load takes.
-  function publishRecord({ tableName, id, record }: RecordUpdate): void {
-    let parsedTable = parsedTables.get(tableName);
-    if (!parsedTable) {
-      parsedTable = new Map();
-      parsedTables.set(tableName, parsedTable);
-    }
-    const previous = parsedTable.get(id);
-    if (record === undefined) parsedTable.delete(id);
-    else parsedTable.set(id, record);
+  // A tinybase listener of a table, row or cell makes every changed cell cost several times more.
+  function subscribeIf(hasChanged: () => boolean, listener: () => void): Unsubscribe {
+    const listenerId = tinybase.addDidFinishTransactionListener(() => {
+      if (hasChanged()) callListener(listener);
+    });
+    return () => tinybase.delListener(listenerId);
+  }
+
+  function publishUpdates(tableName: string, updates: RecordUpdate[]): void {
+    if (updates.length === 0) return;
+    const parsedTable = parsedTables.get(tableName) ?? new Map<string, unknown>();
+    parsedTables.set(tableName, parsedTable);
+    const changes = updates.map(({ id, record }) => {
+      const previous = parsedTable.get(id);
+      if (record === undefined) parsedTable.delete(id);
+      else parsedTable.set(id, record);
+      return { previous, current: record };
+    });
     recordLists.delete(tableName);
-    recordChanges.emit({ tableName, previous, current: record });
+    changedIds.set(
+      tableName,
+      updates.map(({ id }) => id),
+    );
+    recordChanges.emit({ tableName, changes });
+  }
+
+  function finishTransaction(): void {
+    tinybase.finishTransaction();
+    changedIds.clear();
+  }
+
+  /** Writes the cells, and returns the records that changed. */
+  function* writeRows(tableName: string, jsonById: JsonById): BatchedTask<RecordUpdate[]> {
+    const updates: RecordUpdate[] = [];
+    yield* visitItems([...jsonById.keys()], (id) => {
+      const json = jsonById.get(id);
+      if (!writeCell(tableName, id, json)) return;
+      updates.push({ id, record: json === undefined ? undefined : JSON.parse(json) });
+    });
+    return updates;
   }
 
   /** Returns the final content of each changed row, so that a cleared and rewritten one is kept. */
-  function* listRowWrites(changes: TableChange[]): BatchedTask<RowWrite[]> {
-    const tableWrites = new Map<string, Map<string, RowWrite>>();
+  function* mergeChanges(changes: TableChange[]): BatchedTask<Map<string, JsonById>> {
+    const writes = new Map<string, JsonById>();
     for (const change of changes) {
-      const { tableName } = change;
-      const writes = tableWrites.get(tableName) ?? new Map<string, RowWrite>();
-      tableWrites.set(tableName, writes);
+      const jsonById: JsonById = writes.get(change.tableName) ?? new Map();
+      writes.set(change.tableName, jsonById);
       if (change.type === 'put') {
-        yield* visitItems(change.rows, ({ id, json }) => writes.set(id, { tableName, id, json }));
+        yield* visitItems(change.rows, ({ id, json }) => jsonById.set(id, json));
       } else {
-        if (change.type === 'clear') writes.clear();
-        const ids = change.type === 'delete' ? change.ids : tinybase.getRowIds(tableName);
-        yield* visitItems(ids, (id) => writes.set(id, { tableName, id, json: undefined }));
+        if (change.type === 'clear') jsonById.clear();
+        const ids = change.type === 'delete' ? change.ids : tinybase.getRowIds(change.tableName);
+        yield* visitItems(ids, (id) => jsonById.set(id, undefined));
       }
     }
-    return [...tableWrites.values()].flatMap((writes) => [...writes.values()]);
+    return writes;
   }
 
   function* applyChanges(changes: TableChange[]): BatchedTask<void> {
-    const writes = yield* scaleProgress(0, 0.1, listRowWrites(changes));
-    const updates: RecordUpdate[] = [];
-
-    function writeRow({ tableName, id, json }: RowWrite): void {
-      if (!writeCell(tableName, id, json)) return;
-      updates.push({ tableName, id, record: json === undefined ? undefined : JSON.parse(json) });
-    }
-
+    const writes = yield* scaleProgress(0, 0.1, mergeChanges(changes));
+    const updatesByTable = new Map<string, RecordUpdate[]>();
     tinybase.startTransaction();
-    yield* scaleProgress(0.1, 1, visitItems(writes, writeRow));
-    updates.forEach(publishRecord);
-    tinybase.finishTransaction();
+    for (const [tableName, jsonById] of writes) {
+      updatesByTable.set(tableName, yield* scaleProgress(0.1, 1, writeRows(tableName, jsonById)));
+    }
+    for (const [tableName, updates] of updatesByTable) publishUpdates(tableName, updates);
+    finishTransaction();
   }
 
   return {
@@ -123,12 +144,12 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
       recordLists.set(tableName, records);
       return records;
     },
-    loadRows: (tableName, rows) =>
-      tinybase.transaction(() => {
-        for (const { id, json, record } of rows) {
-          if (writeCell(tableName, id, json)) publishRecord({ tableName, id, record });
-        }
-      }),
+    loadRows: (tableName, rows) => {
+      tinybase.startTransaction();
+      const changedRows = rows.filter(({ id, json }) => writeCell(tableName, id, json));
+      publishUpdates(tableName, changedRows);
+      finishTransaction();
+    },
     listPutChanges: () =>
       Object.entries(tinybase.getTables()).map(([tableName, table]) => ({
         type: 'put',
@@ -136,21 +157,15 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
         rows: Object.entries(table).map(([id, row]) => ({ id, json: row[JSON_CELL_ID] as string })),
       })),
     applyChanges,
-    subscribe: (listener) => {
-      const listenerId = tinybase.addTablesListener(() => callListener(listener));
-      return () => tinybase.delListener(listenerId);
-    },
-    subscribeToTable: (tableName, listener) => {
-      const listenerId = tinybase.addTableListener(tableName, () => callListener(listener));
-      return () => tinybase.delListener(listenerId);
-    },
-    subscribeToRecord: (tableName, id, listener) => {
-      const listenerId = tinybase.addRowListener(tableName, id, () => callListener(listener));
-      return () => tinybase.delListener(listenerId);
-    },
+    subscribe: (listener) => subscribeIf(() => changedIds.size > 0, listener),
+    subscribeToTable: (tableName, listener) =>
+      subscribeIf(() => changedIds.has(tableName), listener),
+    subscribeToRecord: (tableName, id, listener) =>
+      subscribeIf(() => changedIds.get(tableName)?.includes(id) ?? false, listener),
     subscribeToChanges: (tableName, listener) =>
-      recordChanges.subscribe((change) => {
-        if (change.tableName === tableName) callListener(() => listener(change));
+      recordChanges.subscribe((event) => {
+        if (event.tableName !== tableName) return;
+        for (const change of event.changes) callListener(() => listener(change));
       }),
   };
 }

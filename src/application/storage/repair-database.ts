@@ -2,7 +2,6 @@ import { formatDay } from '../../domain/history/format-day';
 import { getStorageFault } from '../../domain/storage/storage-fault';
 import type { Core } from '../core';
 import { getToday } from '../history/today';
-import type { Transaction } from './storage';
 
 /** Opens the system's save dialog for the database file as it is. */
 export async function saveDatabaseCopy(core: Core): Promise<'saved' | 'cancelled'> {
@@ -24,14 +23,14 @@ export async function repairDatabase(core: Core): Promise<void> {
  */
 export async function runWithRepair<Result>(
   { storage, services }: Core,
-  collectChanges: (transaction: Transaction) => Result,
+  runTransaction: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await storage.runTransaction(collectChanges);
+    return await runTransaction();
   } catch (error) {
     if (getStorageFault(error) !== 'corrupt') throw error;
     await storage.rebuildDatabase(services.databaseFile);
-    return storage.runTransaction(collectChanges);
+    return runTransaction();
   }
 }
 

@@ -29,7 +29,8 @@ export function resetUserRecords(transaction: Transaction): void {
 /** Keeps the purchase and the analytics answer. An active session ends and is not logged. */
 export async function deleteAllData(application: Application): Promise<void> {
   const { storage, sessionController, sessionDeletion } = application;
-  await runWithRepair(application, (transaction) => {
+
+  function collectChanges(transaction: Transaction): void {
     const { analyticsOn } = storage.getValue('settings');
     resetUserRecords(transaction);
     transaction.resetValue('activeSession');
@@ -38,7 +39,9 @@ export async function deleteAllData(application: Application): Promise<void> {
     transaction.resetValue('eventQueue');
     // `updatedAt` returns to the epoch, so that a later Merge restores the backup's settings.
     transaction.setValue('settings', { ...DEFAULT_SETTINGS, analyticsOn });
-  });
+  }
+
+  await runWithRepair(application, () => storage.runTransaction(collectChanges));
   sessionDeletion.dismissUndo();
   await sessionController.refreshSession();
   await deleteTemporaryFiles(application);

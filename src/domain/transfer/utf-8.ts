@@ -16,3 +16,17 @@ export function* decodeUtf8(bytes: Uint8Array): BatchedTask<string> {
   }
   return parts.join('');
 }
+
+export function encodeUtf8(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((byteCount, { length }) => byteCount + length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

@@ -3,15 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FileDestination } from '../../domain/transfer/delivery';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
+import { ProgressIndicator } from '../../ui/layout/progress-indicator';
 import { SPACING } from '../../ui/theme/tokens';
 
 interface DeliveryButtonsProps {
   isBusy: boolean;
+  /** While it is defined, a progress bar replaces the buttons. */
+  progressFraction: number | undefined;
   onPress: (destination: FileDestination) => unknown;
 }
 
 /** The buttons wrap onto two lines when their labels do not fit on one. */
-export function DeliveryButtons({ isBusy, onPress }: DeliveryButtonsProps): ReactElement {
+export function DeliveryButtons({
+  isBusy,
+  progressFraction,
+  onPress,
+}: DeliveryButtonsProps): ReactElement {
   const [pressedDestination, setPressedDestination] = useState<FileDestination>();
 
   function getButtonProps(destination: FileDestination): Omit<ButtonProps, 'label'> {
@@ -26,6 +33,9 @@ export function DeliveryButtons({ isBusy, onPress }: DeliveryButtonsProps): Reac
     };
   }
 
+  if (progressFraction !== undefined) {
+    return <ProgressIndicator label="Creating the file…" fraction={progressFraction} />;
+  }
   return (
     <View style={styles.row}>
       <Button label="Share" icon="export" variant="secondary" {...getButtonProps('share')} />

@@ -5,7 +5,7 @@ import {
   importSessions,
   previewImport,
 } from '../../../src/application/transfer/import/import-sessions';
-import { formatSessionCsv } from '../../../src/domain/transfer/export/format-session-csv';
+import { formatSessionCsv } from '../../harness/format-session-csv';
 import { buildSessionAt, parseDay } from '../../builders/history';
 import { GOODTIME_HEADER } from '../../builders/transfer';
 import { flushPromises } from '../../fakes/flush-promises';

@@ -19,12 +19,14 @@ import {
   planRestore,
   type MergeChoices,
   type RestoreMode,
+  type RestorePlan,
 } from '../../../domain/transfer/backup/plan-restore';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import {
   createFileSizeError,
   MAX_BACKUP_BYTE_COUNT,
 } from '../../../domain/transfer/transfer-error';
+import type { BatchedTask, StepRunner } from '../../../primitives/batched-task';
 import type { Core } from '../../core';
 import type { Application } from '../../create-application';
 import { loadHistoryStats } from '../../history/history-stats';
@@ -33,23 +35,29 @@ import { refreshSetups } from '../../presets/setups';
 import { runWithRepair } from '../../storage/repair-database';
 import type { Transaction } from '../../storage/storage';
 import { deliverFile, pickFile } from '../files';
+import { createStepRunner, type ProgressListener } from '../progress';
 import { getUserData, resetUserRecords } from '../user-data';
 
 const MIME_TYPE = 'application/octet-stream';
 
-async function buildPayload(core: Core): Promise<Uint8Array> {
+async function buildPayload(core: Core, runStep: StepRunner): Promise<Uint8Array> {
   const { badges } = await loadHistoryStats(core);
-  return encodeBackupPayload(getUserData(core.storage), badges, core.services.clock.getNowMs());
+  const nowMs = core.services.clock.getNowMs();
+  return runStep(0, 1, encodeBackupPayload(getUserData(core.storage), badges, nowMs));
 }
 
-async function encryptBackup(core: Core, password: string): Promise<Uint8Array> {
+async function encryptBackup(
+  core: Core,
+  password: string,
+  runStep: StepRunner,
+): Promise<Uint8Array> {
   const { cipher } = core.services;
   const salt = cipher.createRandomBytes(SALT_BYTE_COUNT);
   const iv = cipher.createRandomBytes(IV_BYTE_COUNT);
   // The payload is serialized while another thread derives the key.
   const [key, payload] = await Promise.all([
     cipher.deriveKey(encodePassword(password), salt),
-    buildPayload(core),
+    buildPayload(core, runStep),
   ]);
   return encodeBackupFile({ salt, ...(await cipher.encryptData(key, iv, payload)) });
 }
@@ -59,8 +67,10 @@ export async function createBackup(
   core: Core,
   password: string,
   destination: FileDestination = 'share',
+  onProgress?: ProgressListener,
 ): Promise<DeliveryResult> {
-  const bytes = await encryptBackup(core, passwordSchema.parse(password));
+  const runStep = createStepRunner(core, onProgress);
+  const bytes = await encryptBackup(core, passwordSchema.parse(password), runStep);
   // A larger backup could not be restored.
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) throw createFileSizeError(MAX_BACKUP_BYTE_COUNT);
   const name = `focus-timer-backup-${formatDay(getToday(core), 'iso')}.fbk`;
@@ -79,15 +89,39 @@ export async function pickBackupFile(core: Core): Promise<PickedBackupFile | und
 
 /** Decrypts and validates `file`, and loads the history that a preview compares it with. */
 export async function unlockBackup(
-  { storage, services: { cipher } }: Core,
+  core: Core,
   file: BackupFile,
   password: string,
+  onProgress?: ProgressListener,
 ): Promise<Backup> {
+  const { cipher } = core.services;
   const key = await cipher.deriveKey(encodePassword(password), file.salt);
   const payload = await cipher.decryptData(key, file);
   if (!payload) throw createAuthenticationError();
-  await storage.loadHistory();
-  return decodeBackupPayload(payload);
+  await core.storage.loadHistory();
+  return createStepRunner(core, onProgress)(0, 1, decodeBackupPayload(payload));
+}
+
+export interface RestorePreview {
+  plan: RestorePlan;
+  /** The sessions that would change without the user's choices. */
+  sessionChanges: RestorePlan['sessions']['changes'];
+}
+
+/** Returns what `restoreBackup` would do to `storedData`. It writes nothing. */
+export async function previewRestore(
+  core: Core,
+  storedData: UserData,
+  backup: UserData,
+  mode: RestoreMode,
+  choices?: MergeChoices,
+): Promise<RestorePreview> {
+  const nowMs = core.services.clock.getNowMs();
+  const buildPlan = (planChoices?: MergeChoices): Promise<RestorePlan> =>
+    createStepRunner(core)(0, 1, planRestore(storedData, backup, mode, nowMs, planChoices));
+  const defaultPlan = await buildPlan();
+  const plan = choices ? await buildPlan(choices) : defaultPlan;
+  return { plan, sessionChanges: defaultPlan.sessions.changes };
 }
 
 /** Writes in one transaction. An active session continues, and is logged when it ends. */
@@ -96,12 +130,13 @@ export async function restoreBackup(
   backup: UserData,
   mode: RestoreMode,
   choices?: MergeChoices,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const { storage, services, sessionController, sessionDeletion } = application;
 
-  function collectChanges(transaction: Transaction): void {
+  function* collectChanges(transaction: Transaction): BatchedTask<void> {
     const nowMs = services.clock.getNowMs();
-    const plan = planRestore(getUserData(storage), backup, mode, nowMs, choices);
+    const plan = yield* planRestore(getUserData(storage), backup, mode, nowMs, choices);
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;
     if (mode === 'replace') resetUserRecords(transaction);
@@ -113,8 +148,10 @@ export async function restoreBackup(
   }
 
   await storage.loadHistory();
-  if (mode === 'replace') await runWithRepair(application, collectChanges);
-  else await storage.runTransaction(collectChanges);
+  const writeBackup = (): Promise<void> =>
+    storage.runBulkTransaction(collectChanges, createStepRunner(application, onProgress));
+  if (mode === 'replace') await runWithRepair(application, writeBackup);
+  else await writeBackup();
   sessionDeletion.dismissUndo();
   await sessionController.refreshSession();
 }

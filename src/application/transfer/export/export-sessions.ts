@@ -2,7 +2,7 @@ import { formatDay } from '../../../domain/history/format-day';
 import type { HistoryFilter } from '../../../domain/history/labels';
 import { getCurrentStreak } from '../../../domain/history/streak';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
-import { formatSessionCsv } from '../../../domain/transfer/export/format-session-csv';
+import { encodeSessionCsv } from '../../../domain/transfer/export/format-session-csv';
 import { renderReportHtml } from '../../../domain/transfer/export/render-report-html';
 import type { Report } from '../../../domain/transfer/export/report';
 import {
@@ -17,6 +17,7 @@ import { trackEvent } from '../../analytics/event-sender';
 import type { Core } from '../../core';
 import { getToday } from '../../history/today';
 import { deliverFile, deliverPdf } from '../files';
+import { createStepRunner, type ProgressListener } from '../progress';
 
 const CSV_MIME_TYPE = 'text/csv';
 
@@ -30,6 +31,7 @@ interface ExportOptions {
   /** False leaves a PDF with only its summary and heatmaps. */
   hasSessionTable?: boolean;
   destination?: FileDestination;
+  onProgress?: ProgressListener;
 }
 
 function buildReport(
@@ -75,12 +77,13 @@ export async function exportSessions(core: Core, options: ExportOptions): Promis
   }
 
   const range = selectedRange ?? getCoveredRange(selectedSessions, dayStartHour);
-  const sessions = sortOldestFirst(selectedSessions);
+  const runStep = createStepRunner(core, options.onProgress);
+  const sessions = await runStep(0, 0.2, sortOldestFirst(selectedSessions));
   const dates = `${formatDay(range.firstDay, 'iso')}-to-${formatDay(range.lastDay, 'iso')}`;
   const name = `focus-timer-${dates}.${format}`;
   let result: DeliveryResult;
   if (format === 'csv') {
-    const bytes = new TextEncoder().encode(formatSessionCsv(sessions));
+    const bytes = await runStep(0.2, 1, encodeSessionCsv(sessions));
     result = await deliverFile(core, { name, bytes }, CSV_MIME_TYPE, destination);
   } else {
     const html = renderReportHtml(buildReport(core, { sessions, range, filter, hasSessionTable }));

@@ -1,6 +1,7 @@
 import { buildMeditatePreset, buildSession } from '../../../../test/builders/records';
 import { DEFAULT_PRESETS } from '../../presets/built-in-presets';
 import { DEFAULT_SETTINGS } from '../../settings/settings';
+import { runSynchronously } from '../../../primitives/batched-task';
 import { decodeBackupPayload } from './backup-payload';
 
 const SESSION = buildSession();
@@ -14,7 +15,7 @@ function decodePayload(fields: object) {
     settings: DEFAULT_SETTINGS,
     ...fields,
   };
-  return decodeBackupPayload(new TextEncoder().encode(JSON.stringify(payload)));
+  return runSynchronously(decodeBackupPayload(new TextEncoder().encode(JSON.stringify(payload))));
 }
 
 test.each([
@@ -26,7 +27,9 @@ test.each([
 });
 
 test('rejects a payload that is not JSON', () => {
-  expect(() => decodeBackupPayload(new TextEncoder().encode('{'))).toThrow('not JSON');
+  expect(() => runSynchronously(decodeBackupPayload(new TextEncoder().encode('{')))).toThrow(
+    'not JSON',
+  );
 });
 
 test('drops unknown keys', () => {

@@ -1,5 +1,12 @@
 import { z } from 'zod';
 
+import {
+  mapBatches,
+  mapItems,
+  scaleProgress,
+  visitItems,
+  type BatchedTask,
+} from '../../../primitives/batched-task';
 import type { Badge } from '../../badges/evaluate-badges';
 import { BUILT_IN_PRESETS } from '../../presets/built-in-presets';
 import { presetSchema, type Preset } from '../../presets/preset';
@@ -9,6 +16,7 @@ import { mixRecipeSchema, type MixRecipe } from '../../sound/mix-recipe';
 import { instantSchema } from '../../validation/field-schemas';
 import { clampSessionTimes } from '../../validation/incoming-session';
 import { TransferError } from '../transfer-error';
+import { concatenateBytes, decodeUtf8, encodeUtf8 } from '../utf-8';
 import { createNewerVersionError } from './backup-file';
 
 const SCHEMA_VERSION = 2;
@@ -59,50 +67,62 @@ function parsePayload<Value>(schema: z.ZodType<Value>, payload: unknown): Value 
   );
 }
 
-function parseValidRecords<Item extends { id: string }>(
+function* parseValidRecords<Item extends { id: string }>(
   schema: z.ZodType<Item>,
   values: unknown[],
-): Item[] {
+): BatchedTask<Item[]> {
   const recordsById = new Map<string, Item>();
-  for (const value of values) {
+  yield* visitItems(values, (value) => {
     const record = schema.safeParse(value).data;
     if (record && !recordsById.has(record.id)) recordsById.set(record.id, record);
-  }
+  });
   return [...recordsById.values()];
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+function* parseJson(bytes: Uint8Array): BatchedTask<unknown> {
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return JSON.parse(yield* decodeUtf8(bytes));
   } catch {
     throw createPayloadError('its content is not JSON in UTF-8');
   }
 }
 
-export function encodeBackupPayload(
-  userData: UserData,
+/** Returns the JSON of an object or an array without its outer braces or brackets. */
+function formatJsonMembers(value: object): string {
+  return JSON.stringify(value).slice(1, -1);
+}
+
+export function* encodeBackupPayload(
+  { sessions, ...userData }: UserData,
   badges: readonly Badge[],
   nowMs: number,
-): Uint8Array {
-  const payload = {
+): BatchedTask<Uint8Array> {
+  const otherFields = {
     schemaVersion: SCHEMA_VERSION,
     createdAt: new Date(nowMs).toISOString(),
     ...userData,
     badges: badges.map(({ id, unlockedAt }) => ({ id, unlockedAt })),
   };
-  return new TextEncoder().encode(JSON.stringify(payload));
+  const batches = yield* mapBatches(sessions, (batch) => encodeUtf8(formatJsonMembers(batch)));
+  return concatenateBytes([
+    encodeUtf8(`{${formatJsonMembers(otherFields)},"sessions":[`),
+    ...batches.flatMap((batch, index) => (index === 0 ? [batch] : [encodeUtf8(','), batch])),
+    encodeUtf8(']}'),
+  ]);
 }
 
 /** Skips invalid records, and drops the keys that this version does not know. */
-export function decodeBackupPayload(bytes: Uint8Array): Backup {
-  const payload = parseJson(bytes);
+export function* decodeBackupPayload(bytes: Uint8Array): BatchedTask<Backup> {
+  const payload = yield* scaleProgress(0, 0.4, parseJson(bytes));
   const { schemaVersion } = parsePayload(versionSchema, payload);
   if (schemaVersion > SCHEMA_VERSION) throw createNewerVersionError();
   const envelope = parsePayload(envelopeSchema, payload);
   // These are the schemas of stored rows. A stricter one would skip a record that the app holds.
-  const sessions = parseValidRecords(sessionSchema, envelope.sessions).map(clampSessionTimes);
-  const presets = parseValidRecords(restoredPresetSchema, envelope.presets);
-  const mixes = parseValidRecords(mixRecipeSchema, envelope.mixes);
+  const validation = parseValidRecords(z.compile(sessionSchema), envelope.sessions);
+  const validSessions = yield* scaleProgress(0.4, 0.9, validation);
+  const sessions = yield* scaleProgress(0.9, 1, mapItems(validSessions, clampSessionTimes));
+  const presets = yield* parseValidRecords(restoredPresetSchema, envelope.presets);
+  const mixes = yield* parseValidRecords(mixRecipeSchema, envelope.mixes);
   return {
     createdAt: envelope.createdAt,
     sessions,

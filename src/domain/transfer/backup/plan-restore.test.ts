@@ -2,6 +2,7 @@ import { buildMix, buildSession } from '../../../../test/builders/records';
 import { BUILT_IN_PRESETS } from '../../presets/built-in-presets';
 import { DEFAULT_SETTINGS, type Settings } from '../../settings/settings';
 import type { UserData } from './backup-payload';
+import { runSynchronously } from '../../../primitives/batched-task';
 import { planRestore } from './plan-restore';
 
 const EARLIER = '2026-07-01T10:00:00Z';
@@ -9,6 +10,10 @@ const LATER = '2026-07-01T10:00:00.500Z';
 const NOW_MS = Date.parse('2026-07-02T10:00:00Z');
 const NEXT_MONTH = '2026-08-02T10:00:00Z';
 const FAR_FUTURE = '9999-12-31T23:59:59.999Z';
+
+function buildPlan(...parameters: Parameters<typeof planRestore>) {
+  return runSynchronously(planRestore(...parameters));
+}
 
 function buildData(fields: Partial<UserData> = {}): UserData {
   return { sessions: [], presets: [], mixes: [], settings: DEFAULT_SETTINGS, ...fields };
@@ -29,7 +34,7 @@ test.each([
   const session = buildSession({ updatedAt: storedAt });
   const backup = buildData({ sessions: [{ ...session, updatedAt: restoredAt }] });
 
-  const plan = planRestore(buildData({ sessions: [session] }), backup, 'merge', NOW_MS);
+  const plan = buildPlan(buildData({ sessions: [session] }), backup, 'merge', NOW_MS);
 
   expect(plan.sessions.records).toHaveLength(expectedCount);
 });
@@ -51,16 +56,11 @@ test.each([
     sessions: [{ ...session, note: 'Calm', updatedAt: EARLIER }, buildSession(), buildSession()],
   });
 
-  expect(planRestore(stored, backup, mode, NOW_MS).sessions).toMatchObject(expected);
+  expect(buildPlan(stored, backup, mode, NOW_MS).sessions).toMatchObject(expected);
 });
 
 test('Replace does not count a built-in preset as removed', () => {
-  const plan = planRestore(
-    buildData({ presets: BUILT_IN_PRESETS }),
-    buildData(),
-    'replace',
-    NOW_MS,
-  );
+  const plan = buildPlan(buildData({ presets: BUILT_IN_PRESETS }), buildData(), 'replace', NOW_MS);
 
   expect(plan.presets.removedCount).toBe(0);
 });
@@ -72,21 +72,21 @@ test.each([
   const stored = buildSettingsData({ theme: 'light', updatedAt: LATER });
   const backup = buildSettingsData({ theme: 'black', updatedAt: EARLIER });
 
-  expect(planRestore(stored, backup, mode, NOW_MS).settings.theme).toBe(expected);
+  expect(buildPlan(stored, backup, mode, NOW_MS).settings.theme).toBe(expected);
 });
 
 test.each(['merge', 'replace'] as const)('%s never turns analytics on', (mode) => {
   const stored = buildSettingsData({ analyticsOn: false });
   const backup = buildSettingsData({ analyticsOn: true, updatedAt: LATER });
 
-  expect(planRestore(stored, backup, mode, NOW_MS).settings.analyticsOn).toBe(false);
+  expect(buildPlan(stored, backup, mode, NOW_MS).settings.analyticsOn).toBe(false);
 });
 
 test('Replace lists a session that differs in content and not in updatedAt', () => {
   const before = buildSession();
   const after = { ...before, status: 'abandoned' as const, note: 'Interrupted' };
 
-  const plan = planRestore(
+  const plan = buildPlan(
     buildData({ sessions: [before] }),
     buildData({ sessions: [after] }),
     'replace',
@@ -101,14 +101,14 @@ test.each(['merge', 'replace'] as const)('%s lists no change for updatedAt alone
   const backup = buildData({ sessions: [{ ...session, updatedAt: LATER }] });
 
   expect(
-    planRestore(buildData({ sessions: [session] }), backup, mode, NOW_MS).sessions.changes,
+    buildPlan(buildData({ sessions: [session] }), backup, mode, NOW_MS).sessions.changes,
   ).toEqual([]);
 });
 
 test('Replace lists an edited built-in preset that the backup lacks as changed', () => {
   const stored = buildData({ presets: [{ ...BUILT_IN_PRESETS[0]!, order: 99 }] });
 
-  expect(planRestore(stored, buildData(), 'replace', NOW_MS).presets.changes).toHaveLength(1);
+  expect(buildPlan(stored, buildData(), 'replace', NOW_MS).presets.changes).toHaveLength(1);
 });
 
 test.each([
@@ -120,7 +120,7 @@ test.each([
     sessions: [{ ...session, note: 'Edited', updatedAt: LATER }, buildSession({ note: 'New' })],
   });
 
-  const plan = planRestore(buildData({ sessions: [session] }), backup, mode, NOW_MS, {
+  const plan = buildPlan(buildData({ sessions: [session] }), backup, mode, NOW_MS, {
     keepsStoredSessions: true,
   });
 
@@ -131,7 +131,7 @@ test('Merge reports that older settings differ', () => {
   const stored = buildSettingsData({ haptics: 1, updatedAt: LATER });
   const backup = buildSettingsData({ theme: 'black', updatedAt: EARLIER });
 
-  expect(planRestore(stored, backup, 'merge', NOW_MS)).toMatchObject({
+  expect(buildPlan(stored, backup, 'merge', NOW_MS)).toMatchObject({
     hasDifferentSettings: true,
     usesBackupSettings: false,
   });
@@ -146,9 +146,9 @@ test.each([
     const stored = buildSettingsData({ theme: 'light', updatedAt: storedAt });
     const backup = buildSettingsData({ theme: 'black', updatedAt: restoredAt });
 
-    expect(
-      planRestore(stored, backup, 'merge', NOW_MS, { usesBackupSettings }).settings.theme,
-    ).toBe(expected);
+    expect(buildPlan(stored, backup, 'merge', NOW_MS, { usesBackupSettings }).settings.theme).toBe(
+      expected,
+    );
   },
 );
 
@@ -163,12 +163,7 @@ describe('mix names', () => {
     [[], ['M2', 'M2', 'M2'], ['M2', 'M2 (2)', 'M2 (3)']],
     [['a'.repeat(40)], ['a'.repeat(40)], [`${'a'.repeat(35)}… (2)`]],
   ])('with %j stored, Merge writes %j as %j', (storedNames, restoredNames, expected) => {
-    const plan = planRestore(
-      buildMixData(storedNames),
-      buildMixData(restoredNames),
-      'merge',
-      NOW_MS,
-    );
+    const plan = buildPlan(buildMixData(storedNames), buildMixData(restoredNames), 'merge', NOW_MS);
 
     expect(plan.mixes.records.map(({ name }) => name)).toEqual(expected);
   });
@@ -178,7 +173,7 @@ describe('mix names', () => {
     ['replace', []],
   ] as const)('%s of a stored name reports the renames %j', (mode, expected) => {
     expect(
-      planRestore(buildMixData(['M2']), buildMixData(['M2']), mode, NOW_MS).mixes.renames,
+      buildPlan(buildMixData(['M2']), buildMixData(['M2']), mode, NOW_MS).mixes.renames,
     ).toEqual(expected);
   });
 
@@ -188,7 +183,7 @@ describe('mix names', () => {
       mixes: [buildMix({ name: 'M2' }), { ...mix, name: 'M1', updatedAt: LATER }],
     });
 
-    expect(planRestore(buildData({ mixes: [mix] }), backup, 'merge', NOW_MS).mixes.renames).toEqual(
+    expect(buildPlan(buildData({ mixes: [mix] }), backup, 'merge', NOW_MS).mixes.renames).toEqual(
       [],
     );
   });

@@ -1,5 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
+import {
+  filterItems,
+  scaleProgress,
+  visitItems,
+  type BatchedTask,
+} from '../../../primitives/batched-task';
 import { BUILT_IN_PRESETS } from '../../presets/built-in-presets';
 import type { Preset } from '../../presets/preset';
 import type { Session } from '../../session/session';
@@ -96,20 +102,20 @@ function excludeRecords<Item extends StoredRecord>(
   return records.filter(({ id }) => !excludedById.has(id));
 }
 
-function planTable<Item extends StoredRecord>(
+function* planTable<Item extends StoredRecord>(
   storedRecords: readonly Item[],
   records: readonly Item[],
   mode: RestoreMode,
-): TablePlan<Item> {
+): BatchedTask<TablePlan<Item>> {
   const unmatchedById = indexById(storedRecords);
   const changes: ChangedRecord<Item>[] = [];
   let addedCount = 0;
-  for (const after of records) {
+  yield* visitItems(records, (after) => {
     const before = unmatchedById.get(after.id);
     unmatchedById.delete(after.id);
     if (!before) addedCount += 1;
     else if (!hasSameContent(before, after)) changes.push({ before, after });
-  }
+  });
   return { records, addedCount, changes, removedCount: mode === 'merge' ? 0 : unmatchedById.size };
 }
 
@@ -136,36 +142,50 @@ function planSettings(
 }
 
 /** The preview shows this plan, and the restore writes it. */
-export function planRestore(
+export function* planRestore(
   storedData: UserData,
   restoredData: UserData,
   mode: RestoreMode,
   nowMs: number,
   choices: MergeChoices = {},
-): RestorePlan {
+): BatchedTask<RestorePlan> {
   /** Replace resets each of `builtInRecords` that the backup lacks. */
-  function selectRecordsToWrite<Item extends StoredRecord>(
+  function* selectRecordsToWrite<Item extends StoredRecord>(
     storedRecords: readonly Item[],
     restoredRecords: readonly Item[],
     builtInRecords: readonly Item[] = [],
-  ): Item[] {
+  ): BatchedTask<Item[]> {
     if (mode === 'replace') return [...indexById(builtInRecords.concat(restoredRecords)).values()];
     const storedById = indexById(storedRecords);
-    return restoredRecords.filter((record) => isNewer(record, storedById.get(record.id), nowMs));
+    return yield* filterItems(restoredRecords, (record) =>
+      isNewer(record, storedById.get(record.id), nowMs),
+    );
   }
 
   const sessions =
     mode === 'merge' && choices.keepsStoredSessions
       ? excludeRecords(restoredData.sessions, storedData.sessions)
-      : selectRecordsToWrite(storedData.sessions, restoredData.sessions);
-  const presets = selectRecordsToWrite(storedData.presets, restoredData.presets, BUILT_IN_PRESETS);
-  const writtenMixes = selectRecordsToWrite(storedData.mixes, restoredData.mixes, BUILT_IN_MIXES);
+      : yield* scaleProgress(
+          0,
+          0.4,
+          selectRecordsToWrite(storedData.sessions, restoredData.sessions),
+        );
+  const presets = yield* selectRecordsToWrite(
+    storedData.presets,
+    restoredData.presets,
+    BUILT_IN_PRESETS,
+  );
+  const writtenMixes = yield* selectRecordsToWrite(
+    storedData.mixes,
+    restoredData.mixes,
+    BUILT_IN_MIXES,
+  );
   const keptMixes = mode === 'merge' ? excludeRecords(storedData.mixes, writtenMixes) : [];
   const { mixes, renames } = assignUniqueMixNames(writtenMixes, keptMixes);
   return {
-    sessions: planTable(storedData.sessions, sessions, mode),
-    presets: planTable(storedData.presets, presets, mode),
-    mixes: { ...planTable(storedData.mixes, mixes, mode), renames },
+    sessions: yield* scaleProgress(0.4, 1, planTable(storedData.sessions, sessions, mode)),
+    presets: yield* planTable(storedData.presets, presets, mode),
+    mixes: { ...(yield* planTable(storedData.mixes, mixes, mode)), renames },
     ...planSettings(storedData.settings, restoredData.settings, mode, nowMs, choices),
   };
 }

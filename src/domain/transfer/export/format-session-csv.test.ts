@@ -7,7 +7,7 @@ import { parseSessionCsv } from '../../../../test/harness/parse-session-csv';
 import type { Session } from '../../session/session';
 import { DAY_MS } from '../../time/units';
 import { clampSessionTimes, incomingSessionSchema } from '../../validation/incoming-session';
-import { formatSessionCsv } from './format-session-csv';
+import { formatSessionCsv } from '../../../../test/harness/format-session-csv';
 
 function formatNoteField(note: string) {
   return formatSessionCsv([buildSession({ note })])

@@ -1,10 +1,12 @@
 import { unparse } from 'papaparse';
 
+import { mapBatches, type BatchedTask } from '../../../primitives/batched-task';
 import type { Session } from '../../session/session';
 import { padTwoDigits } from '../../time/format-duration';
 import { MINUTE_MS } from '../../time/units';
 import { clampSessionTimes } from '../../validation/incoming-session';
 import { escapeFormula } from '../formula-escape';
+import { concatenateBytes, encodeUtf8 } from '../utf-8';
 
 const LINE_END = '\r\n';
 
@@ -27,6 +29,7 @@ function formatLocalInstant(instant: string, utcOffsetMin: number): string {
 }
 
 function formatUserText(userText: string): string {
+  if (userText === '') return '';
   const text = escapeFormula(userText);
   // Import trims a field unless it is quoted.
   return unparse([[text]], { quotes: text !== text.trim() });
@@ -44,22 +47,24 @@ const COLUMN_FORMATTERS: Record<CsvColumnName, (session: Session) => string | nu
   preClarity: ({ preClarity }) => preClarity ?? '',
   postClarity: ({ postClarity }) => postClarity ?? '',
   note: ({ note }) => formatUserText(note),
-  label: ({ label }) => (label === undefined ? '' : formatUserText(label)),
+  label: ({ label }) => formatUserText(label ?? ''),
 };
 
 /**
- * Returns RFC 4180 text, with the rows in the order of `sessions`. The column `label` is present
- * only when one of them has a label.
+ * Returns RFC 4180 text in UTF-8, with the rows in the order of `sessions`. The column `label` is
+ * present only when one of them has a label.
  */
-export function formatSessionCsv(sessions: readonly Session[]): string {
+export function* encodeSessionCsv(sessions: readonly Session[]): BatchedTask<Uint8Array> {
   const hasLabel = sessions.some(({ label }) => label !== undefined);
   const columns = Object.entries(COLUMN_FORMATTERS).filter(
     ([name]) => hasLabel || name !== 'label',
   );
   const header = columns.map(([name]) => name).join(',');
   const formatters = columns.map(([, formatCell]) => formatCell);
-  const rows = sessions
-    .map(clampSessionTimes)
-    .map((session) => formatters.map((formatCell) => formatCell(session)).join(','));
-  return [header, ...rows].join(LINE_END) + LINE_END;
+  const formatRow = (session: Session): string =>
+    formatters.map((formatCell) => formatCell(session)).join(',') + LINE_END;
+  const batches = yield* mapBatches(sessions, (batch) =>
+    encodeUtf8(batch.map(clampSessionTimes).map(formatRow).join('')),
+  );
+  return concatenateBytes([encodeUtf8(header + LINE_END), ...batches]);
 }

@@ -1,3 +1,4 @@
+import { mapItems, scaleProgress, type BatchedTask } from '../../../primitives/batched-task';
 import { get30DayRange } from '../../history/heatmap';
 import { createFilterPredicate, type HistoryFilter } from '../../history/labels';
 import {
@@ -50,11 +51,18 @@ export function selectSessions(
   });
 }
 
-export function sortOldestFirst(sessions: readonly Session[]): Session[] {
-  return sessions
-    .map((session) => ({ session, startedAtMs: Date.parse(session.startedAt) }))
-    .sort((left, right) => left.startedAtMs - right.startedAtMs)
-    .map(({ session }) => session);
+export function* sortOldestFirst(sessions: readonly Session[]): BatchedTask<Session[]> {
+  const entries = yield* scaleProgress(
+    0,
+    0.8,
+    mapItems(sessions, (session) => ({ session, startedAtMs: Date.parse(session.startedAt) })),
+  );
+  entries.sort((left, right) => left.startedAtMs - right.startedAtMs);
+  return yield* scaleProgress(
+    0.8,
+    1,
+    mapItems(entries, ({ session }) => session),
+  );
 }
 
 /** `sessions` must not be empty. */

@@ -93,6 +93,7 @@ export function createDuplicateIndex(): DuplicateIndex {
     },
     hasId: (id) => ids.has(id),
     hasDuplicate: (session) => {
+      if (ids.size === 0) return false;
       const utcKey = getUtcKey(session);
       return (
         ids.has(session.id) ||

@@ -23,8 +23,8 @@ const MERIDIEM = /(?: ?([ap])\.? ?m\b\.?)?/;
 const ZONE_NAME = /(?: ?(z|utc|msk|wib|wita|[a-z]{2,4}t)\b)?/;
 const OFFSET = /(?: ?([+-])(1[0-7]|0?\d)(?::?([0-5]\d))?(?!\d))?/;
 export const TIME = new RegExp(CLOCK.source + MERIDIEM.source + ZONE_NAME.source + OFFSET.source);
-const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)T/;
-const ISO_DATE_TIME = new RegExp(`${ISO_DATE.source}${TIME.source}$`);
+export const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)/;
+const ISO_DATE_TIME = new RegExp(`${ISO_DATE.source}[T ]${TIME.source}$`);
 
 // A spreadsheet's serial number counts days from this date.
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -35,7 +35,7 @@ function isMonthName(token: string): boolean {
 }
 
 /** `month` is 1 for January. Returns undefined for a date that is not on the calendar. */
-function getMidnightMs(year: number, month: number, day: number): number | undefined {
+export function getMidnightMs(year: number, month: number, day: number): number | undefined {
   const isInRange = year >= MIN_YEAR && year <= MAX_YEAR && month >= 1 && month <= 12 && day >= 1;
   const midnightMs = Date.UTC(year, month - 1, day);
   // Date.UTC turns 30 February into a day of March.

@@ -2,6 +2,8 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from '../../time/units';
 import { normalizeCell, parseDecimal } from './parse-cell';
 import {
   addTimeOfDay,
+  getMidnightMs,
+  ISO_DATE,
   normalizeTime,
   parseDateMs,
   parseDateTime,
@@ -18,7 +20,7 @@ const UNIX_SECONDS = /^\d{10}(?:[.,]\d+)?$/;
 const UNIX_MILLISECONDS = /^\d{13}(?:[.,]\d+)?$/;
 const WHOLE_SERIAL_NUMBER = /^\d{5}$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:[.,]0+$|(?!\d))/;
-const COMPACT_TIME = /(?<=^\d{8})[t _-]?(\d\d)(\d\d)(\d\d)(?!\d)/;
+const COMPACT_TIME = /^(\d{8})[t _-]?(\d\d)(\d\d)(\d\d)(?!\d)/;
 const UTC_ZONE_NAMES = ['z', 'utc'];
 
 const WHOLE_HOUR = /^(\d\d?)(?: ?h)?(?= ?[ap]\.?m|$)/;
@@ -34,16 +36,25 @@ function buildNoon(midnightMs: number | undefined): ParsedTime | undefined {
   return { localMs: midnightMs + NOON_MS, utcOffsetMin: undefined, isDateOnly: true };
 }
 
+function addSeparators(cell: string): string {
+  return cell.replace(COMPACT_TIME, '$1 $2:$3:$4').replace(COMPACT_DATE, '$1-$2-$3');
+}
+
 /** Reads what `parseDateTime` does, Unix times, "20250314T090000Z", and a date alone as its noon. */
 export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
   if (text === '') return undefined;
-  const rawCell = normalizeCell(text);
-  if (UNIX_SECONDS.test(rawCell)) return buildUtcInstant(parseDecimal(rawCell) * SECOND_MS);
-  if (UNIX_MILLISECONDS.test(rawCell)) return buildUtcInstant(parseDecimal(rawCell));
+  // Most logs use ISO 8601, which needs no normalization.
+  const isoMatch = ISO_DATE.exec(text);
+  if (isoMatch?.[0] === text) {
+    return buildNoon(getMidnightMs(Number(isoMatch[1]), Number(isoMatch[2]), Number(isoMatch[3])));
+  }
+  const cell = isoMatch ? text : normalizeCell(text);
+  if (UNIX_SECONDS.test(cell)) return buildUtcInstant(parseDecimal(cell) * SECOND_MS);
+  if (UNIX_MILLISECONDS.test(cell)) return buildUtcInstant(parseDecimal(cell));
 
-  const cell = rawCell.replace(COMPACT_TIME, ' $1:$2:$3').replace(COMPACT_DATE, '$1-$2-$3');
-  const time = parseDateTime(cell, dateOrder);
-  if (!time) return buildNoon(parseDateMs(cell, dateOrder));
+  const separatedText = isoMatch ? text : addSeparators(cell);
+  const time = parseDateTime(separatedText, dateOrder);
+  if (!time) return buildNoon(parseDateMs(separatedText.toLowerCase(), dateOrder));
   if (WHOLE_SERIAL_NUMBER.test(cell)) return buildNoon(time.localMs);
   const isUtc = time.utcOffsetMin === undefined && UTC_ZONE_NAMES.includes(time.zoneName ?? '');
   return isUtc ? buildUtcInstant(time.localMs) : time;

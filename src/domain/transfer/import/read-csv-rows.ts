@@ -94,6 +94,7 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 
 /** Papa Parse does not report which cells were quoted, so this locates each one in `rowText`. */
 function trimUnquotedCells(cells: string[], rowText: string, delimiter: string): string[] {
+  if (!rowText.includes('"')) return cells.map((cell) => cell.trim());
   let cellOffset = 0;
   return cells.map((cell) => {
     const isQuoted = rowText[cellOffset] === '"';

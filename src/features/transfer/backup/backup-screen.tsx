@@ -33,7 +33,7 @@ export function BackupScreen(): ReactElement {
   const [confirmation, setConfirmation] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [result, setResult] = useState<DeliveryResult>();
-  const { runAction, isBusy, errorMessage } = useTransferAction(
+  const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'backup',
     'The backup could not be created.',
   );
@@ -45,13 +45,15 @@ export function BackupScreen(): ReactElement {
     setResult(undefined);
     if (Object.keys(errors).length > 0) return;
     Keyboard.dismiss();
-    await runAction(async () => setResult(await createBackup(application, password, destination)));
+    await runAction(async () =>
+      setResult(await createBackup(application, password, destination, showProgress)),
+    );
   }
 
   const footer = (
     <>
       {result && <Banner {...RESULT_BANNERS[result]} />}
-      <DeliveryButtons isBusy={isBusy} onPress={submitForm} />
+      <DeliveryButtons isBusy={isBusy} progressFraction={progressFraction} onPress={submitForm} />
     </>
   );
 

@@ -1,21 +1,22 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { useApplication, useObservable, useSelector } from '../../../application/react/hooks';
 import { useClock } from '../../../application/react/system';
-import { restoreBackup } from '../../../application/transfer/backup/backup';
+import {
+  previewRestore,
+  restoreBackup,
+  type RestorePreview,
+} from '../../../application/transfer/backup/backup';
 import { getUserData } from '../../../application/transfer/user-data';
 import { formatCount } from '../../../domain/text/format-text';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
-import {
-  planRestore,
-  type MergeChoices,
-  type RestoreMode,
-} from '../../../domain/transfer/backup/plan-restore';
+import type { MergeChoices, RestoreMode } from '../../../domain/transfer/backup/plan-restore';
 import { Button } from '../../../ui/inputs/button';
 import { OptionList, type Option } from '../../../ui/inputs/option-list';
 import { SwitchRow } from '../../../ui/inputs/switch-row';
 import { Banner } from '../../../ui/layout/banner';
+import { ProgressIndicator } from '../../../ui/layout/progress-indicator';
 import { RowNote, ValueRow } from '../../../ui/layout/row';
 import { Section } from '../../../ui/layout/section';
 import { Overlay } from '../../../ui/overlays/overlay';
@@ -37,6 +38,34 @@ const MODE_OPTIONS: Option<RestoreMode>[] = [
   { value: 'replace', label: 'Replace', detail: 'Keep only what is in the backup.' },
 ];
 
+/** Returns the previous preview, with `isCurrent` false, until the next one is ready. */
+function useRestorePreview(
+  backup: Backup,
+  mode: RestoreMode,
+  choices: MergeChoices | undefined,
+): { preview: RestorePreview | undefined; isCurrent: boolean } {
+  const application = useApplication();
+  // A session can end while the preview is open. `unlockBackup` has loaded the history.
+  const storedData = useSelector(({ storage }) => getUserData(storage));
+  const request = useMemo(
+    () => previewRestore(application, storedData, backup, mode, choices),
+    [application, storedData, backup, mode, choices],
+  );
+  const [response, setResponse] = useState<{ request: unknown; preview: RestorePreview }>();
+
+  useEffect(() => {
+    let isLatest = true;
+    request
+      .then((preview) => isLatest && setResponse({ request, preview }))
+      .catch(application.errorReporter.createHandler('restore'));
+    return () => {
+      isLatest = false;
+    };
+  }, [application, request]);
+
+  return { preview: response?.preview, isCurrent: response?.request === request };
+}
+
 interface RestorePreviewScreenProps {
   backup: Backup;
   onRestore: () => void;
@@ -51,22 +80,10 @@ export function RestorePreviewScreen({
   const [mode, setMode] = useState<RestoreMode>('merge');
   const [choices, setChoices] = useState<MergeChoices>();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
-  const [nowMs] = useState(() => clock.getNowMs());
   const needsRepair = useObservable(application.storage.isCorrupt) && mode === 'merge';
-  // A session can end while the preview is open. `unlockBackup` has loaded the history.
-  const storedData = useSelector(({ storage }) => getUserData(storage));
-  const defaultPlan = useMemo(
-    () => planRestore(storedData, backup, mode, nowMs),
-    [storedData, backup, mode, nowMs],
-  );
-  const plan = useMemo(
-    () => (choices ? planRestore(storedData, backup, mode, nowMs, choices) : defaultPlan),
-    [storedData, backup, mode, nowMs, choices, defaultPlan],
-  );
-  // The sessions stay listed after the user chooses to keep this phone's copies.
-  const sessionChanges = defaultPlan.sessions.changes;
+  const { preview, isCurrent } = useRestorePreview(backup, mode, choices);
   const damageMessage = describeDamage(backup);
-  const { runAction, isBusy, errorMessage } = useTransferAction(
+  const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'restore',
     'The restore failed, and your data is unchanged.',
   );
@@ -74,20 +91,49 @@ export function RestorePreviewScreen({
   function runRestore(): Promise<void> {
     setIsWarningOpen(false);
     return runAction(async () => {
-      await restoreBackup(application, backup, mode, choices);
+      await restoreBackup(application, backup, mode, choices, showProgress);
       onRestore();
     });
   }
 
-  const footer =
+  if (!preview) {
+    return (
+      <StackScreen title="Restore">
+        <ProgressIndicator label="Comparing the backup with this phone…" />
+      </StackScreen>
+    );
+  }
+
+  const { plan, sessionChanges } = preview;
+  const isWaiting = isBusy || !isCurrent;
+  const button =
     mode === 'merge' ? (
-      <Button label="Merge backup" isBusy={isBusy} isDisabled={needsRepair} onPress={runRestore} />
+      <Button
+        label="Merge backup"
+        isBusy={isWaiting}
+        isDisabled={needsRepair}
+        onPress={runRestore}
+      />
     ) : (
-      <Button label="Replace with backup" isBusy={isBusy} onPress={() => setIsWarningOpen(true)} />
+      <Button
+        label="Replace with backup"
+        isBusy={isWaiting}
+        onPress={() => setIsWarningOpen(true)}
+      />
     );
 
   return (
-    <StackScreen title="Restore" errorMessage={errorMessage} footer={footer}>
+    <StackScreen
+      title="Restore"
+      errorMessage={errorMessage}
+      footer={
+        progressFraction === undefined ? (
+          button
+        ) : (
+          <ProgressIndicator label="Restoring…" fraction={progressFraction} />
+        )
+      }
+    >
       <Text variant="secondary">{describeBackup(backup, clock)}</Text>
       {damageMessage !== undefined && <Banner icon="alert" message={damageMessage} />}
       <OptionList label="How to restore" options={MODE_OPTIONS} value={mode} onChange={setMode} />

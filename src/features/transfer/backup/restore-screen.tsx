@@ -10,6 +10,7 @@ import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import { Button } from '../../../ui/inputs/button';
 import { PasswordField } from '../../../ui/inputs/text-field';
 import { EmptyState } from '../../../ui/layout/empty-state';
+import { ProgressIndicator } from '../../../ui/layout/progress-indicator';
 import { LinkRow } from '../../../ui/layout/row';
 import { Section } from '../../../ui/layout/section';
 import { StackScreen } from '../../navigation/stack-screen';
@@ -38,7 +39,7 @@ function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): Rea
   const application = useApplication();
   const [file, setFile] = useState<PickedBackupFile>();
   const [password, setPassword] = useState('');
-  const { runAction, isBusy, errorMessage } = useTransferAction(
+  const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'restore',
     'The backup could not be opened.',
   );
@@ -57,17 +58,29 @@ function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): Rea
 
   async function submitPassword(): Promise<void> {
     if (!file || isBusy) return;
-    await runAction(async () => onUnlock(await unlockBackup(application, file, password)));
+    await runAction(async () =>
+      onUnlock(await unlockBackup(application, file, password, showProgress)),
+    );
   }
 
-  const footer = file ? (
+  const button = file ? (
     <Button label="Unlock" icon="lock" isBusy={isBusy} onPress={submitPassword} />
   ) : (
     <Button label="Choose a backup file" isBusy={isBusy} onPress={chooseFile} />
   );
 
   return (
-    <StackScreen title="Restore" errorMessage={errorMessage} footer={footer}>
+    <StackScreen
+      title="Restore"
+      errorMessage={errorMessage}
+      footer={
+        progressFraction === undefined ? (
+          button
+        ) : (
+          <ProgressIndicator label="Opening the backup…" fraction={progressFraction} />
+        )
+      }
+    >
       {file ? (
         <>
           <Section>

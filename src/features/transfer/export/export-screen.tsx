@@ -64,10 +64,8 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
   });
   const [allowsLongTable, setAllowsLongTable] = useState(false);
   const [result, setResult] = useState<DeliveryResult>();
-  const { runAction, isBusy, errorMessage, clearError } = useTransferAction(
-    'export',
-    'The file could not be created.',
-  );
+  const { runAction, isBusy, showProgress, progressFraction, errorMessage, clearError } =
+    useTransferAction('export', 'The file could not be created.');
   const sessionCount = useMemo(() => {
     const range = resolveRange(selection.range, today, firstWeekday);
     return selectSessions(sessions, range, selection.filter, dayStartHour).length;
@@ -88,7 +86,13 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
   }
 
   function runExport(destination: FileDestination): Promise<void> {
-    const options = { ...selection, format, hasSessionTable, destination };
+    const options = {
+      ...selection,
+      format,
+      hasSessionTable,
+      destination,
+      onProgress: showProgress,
+    };
     setResult(undefined);
     return runAction(async () => setResult(await exportSessions(application, options)));
   }
@@ -103,7 +107,7 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
           onChange={setAllowsLongTable}
         />
       )}
-      <DeliveryButtons isBusy={isBusy} onPress={runExport} />
+      <DeliveryButtons isBusy={isBusy} progressFraction={progressFraction} onPress={runExport} />
     </>
   );
 

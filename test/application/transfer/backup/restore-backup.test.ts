@@ -13,7 +13,8 @@ import {
 import { getUserData } from '../../../../src/application/transfer/user-data';
 import { MINUTE_MS } from '../../../../src/domain/time/units';
 import { planRestore } from '../../../../src/domain/transfer/backup/plan-restore';
-import { formatSessionCsv } from '../../../../src/domain/transfer/export/format-session-csv';
+import { runSynchronously } from '../../../../src/primitives/batched-task';
+import { formatSessionCsv } from '../../../harness/format-session-csv';
 import { createSqliteDatabase } from '../../../../src/platform/storage/sqlite-database';
 import { buildFocusPreset, buildMix, buildSession, buildUuid } from '../../../builders/records';
 import { noteArbitrary } from '../../../builders/transfer';
@@ -84,11 +85,13 @@ test('the Merge preview lists a note that was rewritten after the backup and imp
   await importSessions(application, (await previewImport(application, csvText)).sessions);
   const stored = getUserData(application.storage);
 
-  const plan = planRestore(
-    stored,
-    { ...stored, sessions: [session] },
-    'merge',
-    application.services.clock.getNowMs(),
+  const plan = runSynchronously(
+    planRestore(
+      stored,
+      { ...stored, sessions: [session] },
+      'merge',
+      application.services.clock.getNowMs(),
+    ),
   );
 
   expect(plan.sessions.changes).toMatchObject([

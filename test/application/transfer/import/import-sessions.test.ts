@@ -7,7 +7,7 @@ import {
   pickCsvFile,
   previewImport,
 } from '../../../../src/application/transfer/import/import-sessions';
-import { formatSessionCsv } from '../../../../src/domain/transfer/export/format-session-csv';
+import { formatSessionCsv } from '../../../harness/format-session-csv';
 import { historyArbitrary } from '../../../builders/history';
 import { buildSession } from '../../../builders/records';
 import { GOODTIME_HEADER } from '../../../builders/transfer';
