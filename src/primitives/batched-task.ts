@@ -34,14 +34,18 @@ export function* mapItems<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result,
 ): BatchedTask<Result[]> {
-  return (yield* mapBatches(items, (batch) => batch.map(mapItem))).flat();
+  const results: Result[] = [];
+  yield* mapBatches(items, (batch) => results.push(...batch.map(mapItem)));
+  return results;
 }
 
 export function* filterItems<Item>(
   items: readonly Item[],
   isIncluded: (item: Item) => boolean,
 ): BatchedTask<Item[]> {
-  return (yield* mapBatches(items, (batch) => batch.filter(isIncluded))).flat();
+  const results: Item[] = [];
+  yield* mapBatches(items, (batch) => results.push(...batch.filter(isIncluded)));
+  return results;
 }
 
 /** Makes `task` the part of a longer task from `startFraction` to `endFraction`. */

@@ -1,6 +1,11 @@
 import { createStore as createTinybaseStore } from 'tinybase/store';
 
-import { scaleProgress, visitItems, type BatchedTask } from '../../primitives/batched-task';
+import {
+  mapBatches,
+  scaleProgress,
+  visitItems,
+  type BatchedTask,
+} from '../../primitives/batched-task';
 import { createEmitter, type Unsubscribe } from '../../primitives/observable';
 import type { StoredRow, TableChange } from '../../services/database';
 
@@ -91,19 +96,28 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
     recordChanges.emit({ tableName, changes });
   }
 
-  function finishTransaction(): void {
-    tinybase.finishTransaction();
+  /** Changes what the getters return, and then runs the listeners. */
+  function publishTables(updatesByTable: [string, RecordUpdate[]][]): void {
+    tinybase.transaction(() => {
+      for (const [tableName, updates] of updatesByTable) publishUpdates(tableName, updates);
+    });
     changedIds.clear();
   }
 
   /** Writes the cells, and returns the records that changed. */
   function* writeRows(tableName: string, jsonById: JsonById): BatchedTask<RecordUpdate[]> {
     const updates: RecordUpdate[] = [];
-    yield* visitItems([...jsonById.keys()], (id) => {
+
+    function writeRow(id: string): void {
       const json = jsonById.get(id);
       if (!writeCell(tableName, id, json)) return;
       updates.push({ id, record: json === undefined ? undefined : JSON.parse(json) });
-    });
+    }
+
+    // A tinybase transaction retains several maps for each of its rows.
+    yield* mapBatches([...jsonById.keys()], (ids) =>
+      tinybase.transaction(() => ids.forEach(writeRow)),
+    );
     return updates;
   }
 
@@ -126,13 +140,12 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
 
   function* applyChanges(changes: TableChange[]): BatchedTask<void> {
     const writes = yield* scaleProgress(0, 0.1, mergeChanges(changes));
-    const updatesByTable = new Map<string, RecordUpdate[]>();
-    tinybase.startTransaction();
+    const updatesByTable: [string, RecordUpdate[]][] = [];
     for (const [tableName, jsonById] of writes) {
-      updatesByTable.set(tableName, yield* scaleProgress(0.1, 1, writeRows(tableName, jsonById)));
+      const updates = yield* scaleProgress(0.1, 1, writeRows(tableName, jsonById));
+      updatesByTable.push([tableName, updates]);
     }
-    for (const [tableName, updates] of updatesByTable) publishUpdates(tableName, updates);
-    finishTransaction();
+    publishTables(updatesByTable);
   }
 
   return {
@@ -145,10 +158,10 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
       return records;
     },
     loadRows: (tableName, rows) => {
-      tinybase.startTransaction();
-      const changedRows = rows.filter(({ id, json }) => writeCell(tableName, id, json));
-      publishUpdates(tableName, changedRows);
-      finishTransaction();
+      const changedRows = tinybase.transaction(() =>
+        rows.filter(({ id, json }) => writeCell(tableName, id, json)),
+      );
+      publishTables([[tableName, changedRows]]);
     },
     listPutChanges: () =>
       Object.entries(tinybase.getTables()).map(([tableName, table]) => ({

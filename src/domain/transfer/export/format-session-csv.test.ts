@@ -63,7 +63,7 @@ test('any notes round-trip through export and import', () => {
 });
 
 function exportAndImport(sessions: Session[]) {
-  return parseSessionCsv(formatSessionCsv(sessions)).sessions;
+  return parseSessionCsv(formatSessionCsv(sessions)).sessions.map(removeUpdatedAt);
 }
 
 function removeUpdatedAt(session: Session) {

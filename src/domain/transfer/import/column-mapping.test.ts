@@ -47,14 +47,19 @@ test('a session across a clock change has its elapsed length', () => {
   ]);
 });
 
-test.each(['2025-04-20', '20250420', '20.04.2025', '4/20/25', '20 Apr 2025', '45767'])(
-  'the date %s starts at noon',
-  (date) => {
-    expect(parseCsvLines('date,minutes', `${date},25`).sessions).toMatchObject([
-      { startedAt: '2025-04-20T16:00:00.000Z' },
-    ]);
-  },
-);
+test.each([
+  '2025-04-20',
+  '20250420',
+  '20 250 420',
+  '20.04.2025',
+  '4/20/25',
+  '20 Apr 2025',
+  '45767',
+])('the date %s starts at noon', (date) => {
+  expect(parseCsvLines('date,minutes', `${date},25`).sessions).toMatchObject([
+    { startedAt: '2025-04-20T16:00:00.000Z' },
+  ]);
+});
 
 test.each(['1745154000', '1745154000000', '2025-04-20T13:00:00Z'])(
   'the instant %s takes the offset of the device',

@@ -1,8 +1,9 @@
+import { z } from 'zod';
+
 import { normalizeLabel } from '../../history/labels';
 import { CLARITY_RANGE, MODES, sessionSchema, type Session } from '../../session/session';
 import { SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
-import { idSchema } from '../../validation/field-schemas';
 import type { CsvColumnName } from '../export/format-session-csv';
 import { unescapeFormula } from '../formula-escape';
 import {
@@ -52,13 +53,14 @@ type OwnRowFields = SessionFields & Record<CsvColumnName & keyof SessionFields, 
 
 /** Reads a row of this app's own CSV. An id that is not a uuid counts as missing. */
 function readOwnRow(row: RowReader): OwnRowFields {
+  // This app's ids are lowercase, and Merge compares them exactly.
+  const id = row.getText('id').trim().toLowerCase();
   const start = row.readTime('startedAt');
   const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
   const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'a number'));
   if (endedAtMs === undefined) assertPlausibleDuration(actualSec);
   return {
-    // This app's ids are lowercase, and Merge compares them exactly.
-    id: idSchema.safeParse(row.getText('id').trim().toLowerCase()).data,
+    id: z.regexes.guid.test(id) ? id : undefined,
     mode: row.readValue('mode', (text) => parseKeyword(text, MODES), 'focus, meditate or breathe'),
     start,
     endedAtMs,

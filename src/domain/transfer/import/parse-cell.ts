@@ -79,6 +79,6 @@ export function parseDurationSec(text: string): number | undefined {
   const cell = normalizeCell(text);
   const match = CLOCK_DURATION.exec(cell) ?? UNIT_DURATION.exec(cell);
   if (!match) return undefined;
-  const [, hours = '0', minutes = '0', seconds = '0', meridiem] = match;
-  return convertTo24Hour(Number(hours), meridiem) * 3600 + Number(minutes) * 60 + Number(seconds);
+  const hours = convertTo24Hour(Number(match[1] ?? 0), match[4]);
+  return hours * 3600 + Number(match[2] ?? 0) * 60 + Number(match[3] ?? 0);
 }

@@ -23,8 +23,11 @@ const MERIDIEM = /(?: ?([ap])\.? ?m\b\.?)?/;
 const ZONE_NAME = /(?: ?(z|utc|msk|wib|wita|[a-z]{2,4}t)\b)?/;
 const OFFSET = /(?: ?([+-])(1[0-7]|0?\d)(?::?([0-5]\d))?(?!\d))?/;
 export const TIME = new RegExp(CLOCK.source + MERIDIEM.source + ZONE_NAME.source + OFFSET.source);
+const TIME_GROUP_COUNT = 8;
 export const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)/;
 const ISO_DATE_TIME = new RegExp(`${ISO_DATE.source}[T ]${TIME.source}$`);
+const NUMERIC_DATE = /^(\d\d?)[./](\d\d?)[./](\d{4})/;
+const NUMERIC_DATE_TIME = new RegExp(`${NUMERIC_DATE.source} ${TIME.source}$`);
 
 // A spreadsheet's serial number counts days from this date.
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -39,7 +42,7 @@ export function getMidnightMs(year: number, month: number, day: number): number 
   const isInRange = year >= MIN_YEAR && year <= MAX_YEAR && month >= 1 && month <= 12 && day >= 1;
   const midnightMs = Date.UTC(year, month - 1, day);
   // Date.UTC turns 30 February into a day of March.
-  return isInRange && midnightMs < Date.UTC(year, month, 1) ? midnightMs : undefined;
+  return isInRange && (day <= 28 || midnightMs < Date.UTC(year, month, 1)) ? midnightMs : undefined;
 }
 
 function parseTokens(yearToken: string, monthToken: string, dayToken: string): number | undefined {
@@ -98,36 +101,46 @@ function parseOffsetMin(sign: string, hours: string | undefined, minutes = '0'):
   return sign === '-' ? 0 - absoluteMin : absoluteMin;
 }
 
-/** `timeGroups` holds the capture groups of `TIME`. */
+/**
+ * `match` ends with the capture groups of `TIME`. They are read by index, because destructuring an
+ * array runs its iterator, which is slow without a JIT compiler.
+ */
 export function addTimeOfDay(
   midnightMs: number | undefined,
-  timeGroups: (string | undefined)[],
+  match: RegExpExecArray,
 ): ParsedTime | undefined {
-  const [hours, minutes, seconds = '0', meridiem, zoneName, sign, offsetHours, offsetMinutes] =
-    timeGroups;
-  const hour = convertTo24Hour(Number(hours), meridiem);
+  const groups = match.slice(-TIME_GROUP_COUNT);
+  const hour = convertTo24Hour(Number(groups[0]), groups[3]);
   if (midnightMs === undefined || hour > 23) return undefined;
 
-  const secondsMs = Math.round(parseDecimal(seconds) * SECOND_MS);
+  const minute = Number(groups[1]);
+  const secondsMs = groups[2] === undefined ? 0 : Math.round(parseDecimal(groups[2]) * SECOND_MS);
+  const offsetSign = groups[5];
   return {
-    localMs: midnightMs + hour * HOUR_MS + Number(minutes) * MINUTE_MS + secondsMs,
-    utcOffsetMin: sign === undefined ? undefined : parseOffsetMin(sign, offsetHours, offsetMinutes),
-    zoneName,
+    localMs: midnightMs + hour * HOUR_MS + minute * MINUTE_MS + secondsMs,
+    utcOffsetMin: offsetSign ? parseOffsetMin(offsetSign, groups[6], groups[7]) : undefined,
+    zoneName: groups[4],
   };
 }
 
 /** Returns undefined unless `text` holds both a date and a time of day. */
 export function parseDateTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
-  // Most exports use ISO 8601, which needs neither normalization nor a search for its parts.
+  // Most exports use one of these two forms, which need no normalization and no search.
   const isoMatch = ISO_DATE_TIME.exec(text);
   if (isoMatch) {
     const midnightMs = getMidnightMs(Number(isoMatch[1]), Number(isoMatch[2]), Number(isoMatch[3]));
-    return addTimeOfDay(midnightMs, isoMatch.slice(4));
+    return addTimeOfDay(midnightMs, isoMatch);
+  }
+  const numericMatch = NUMERIC_DATE_TIME.exec(text);
+  if (numericMatch) {
+    const month = Number(numericMatch[dateOrder === 'month-first' ? 1 : 2]);
+    const day = Number(numericMatch[dateOrder === 'month-first' ? 2 : 1]);
+    return addTimeOfDay(getMidnightMs(Number(numericMatch[3]), month, day), numericMatch);
   }
 
   const cell = normalizeTime(normalizeCell(text));
   if (SERIAL_NUMBER.test(cell)) return parseSerialNumber(cell);
   const timeMatch = TIME.exec(cell);
   if (!timeMatch) return undefined;
-  return addTimeOfDay(parseDateMs(cell.replace(timeMatch[0], ' '), dateOrder), timeMatch.slice(1));
+  return addTimeOfDay(parseDateMs(cell.replace(timeMatch[0], ' '), dateOrder), timeMatch);
 }

@@ -19,6 +19,7 @@ const NOON_MS = 12 * HOUR_MS;
 const UNIX_SECONDS = /^\d{10}(?:[.,]\d+)?$/;
 const UNIX_MILLISECONDS = /^\d{13}(?:[.,]\d+)?$/;
 const WHOLE_SERIAL_NUMBER = /^\d{5}$/;
+const GROUPED_DIGITS = /^\d\d?(?:[,. ]\d{3}){2,}$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:[.,]0+$|(?!\d))/;
 const COMPACT_TIME = /^(\d{8})[t _-]?(\d\d)(\d\d)(\d\d)(?!\d)/;
 const UTC_ZONE_NAMES = ['z', 'utc'];
@@ -36,6 +37,11 @@ function buildNoon(midnightMs: number | undefined): ParsedTime | undefined {
   return { localMs: midnightMs + NOON_MS, utcOffsetMin: undefined, isDateOnly: true };
 }
 
+/** A spreadsheet can take 20250314 for a number, and save it as 20,250,314. */
+function removeDigitGrouping(cell: string): string {
+  return GROUPED_DIGITS.test(cell) ? cell.replace(/\D/g, '') : cell;
+}
+
 function addSeparators(cell: string): string {
   return cell.replace(COMPACT_TIME, '$1 $2:$3:$4').replace(COMPACT_DATE, '$1-$2-$3');
 }
@@ -48,7 +54,7 @@ export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | u
   if (isoMatch?.[0] === text) {
     return buildNoon(getMidnightMs(Number(isoMatch[1]), Number(isoMatch[2]), Number(isoMatch[3])));
   }
-  const cell = isoMatch ? text : normalizeCell(text);
+  const cell = isoMatch ? text : removeDigitGrouping(normalizeCell(text));
   if (UNIX_SECONDS.test(cell)) return buildUtcInstant(parseDecimal(cell) * SECOND_MS);
   if (UNIX_MILLISECONDS.test(cell)) return buildUtcInstant(parseDecimal(cell));
 
@@ -72,7 +78,7 @@ function normalizeTimeOfDay(text: string): string {
 export function parseTimeOfDay(text: string, date: ParsedTime): ParsedTime | undefined {
   const match = TIME_OF_DAY.exec(text) ?? TIME_OF_DAY.exec(normalizeTimeOfDay(text));
   const midnightMs = Math.floor(date.localMs / DAY_MS) * DAY_MS;
-  const time = match && addTimeOfDay(midnightMs, match.slice(1));
+  const time = match && addTimeOfDay(midnightMs, match);
   if (!time) return undefined;
   return {
     localMs: time.localMs,

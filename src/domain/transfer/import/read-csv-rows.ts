@@ -82,7 +82,7 @@ function splitBeforeMatches(text: string, pattern: RegExp): string[] {
 
 /** Papa Parse takes a quote as plain text when a space precedes it. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
-  if (!text.includes(' "')) return text;
+  if (!new RegExp(`(?:^|[\\r\\n${delimiter}]) +"`).test(text)) return text;
   // Each repetition of a group takes stack space, so the count needs a bound.
   const quotedField = `"[^"]*(?:""[^"]*){0,${MAX_ROW_LENGTH / 2}}"`;
   const pattern = new RegExp(`(^|[\\r\\n${delimiter}]) *(${quotedField})`, 'g');
