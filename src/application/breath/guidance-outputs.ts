@@ -2,6 +2,7 @@ import { getRunningBreathwork, usesHaptics } from '../../domain/breath/breath-gu
 import { buildBreathLoop } from '../../domain/breath/breath-steps';
 import { getNextPulse } from '../../domain/breath/haptic-pulses';
 import { getProgress } from '../../domain/session/progress';
+import { isTimerActive } from '../../domain/sound/playback';
 import { createObservable, type WritableObservable } from '../../primitives/observable';
 import type { Core } from '../core';
 
@@ -55,7 +56,7 @@ export function addDisplayOutput(core: Core): WritableObservable<boolean> {
     const isBreathwork = isRunning && session.preset.mode === 'breathe';
     const isKeptOnBySetting =
       storage.getValue('settings').keepsScreenOn === true &&
-      session !== undefined &&
+      isTimerActive(session) &&
       isSessionScreenFocused.get();
     // iOS ignores a brightness change from the background, so it is restored while inactive.
     const canDim = isSessionScreenFocused.get() && !appState.isInactive();

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock, useHasScreenReader } from '../../application/react/system';
 import { SECOND_MS } from '../../domain/time/units';
-import { usePressGuard } from '../../ui/inputs/press-guard';
+import { PressGuardScope } from '../../ui/inputs/press-guard';
 
 const IDLE_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -47,16 +47,11 @@ interface FadingControlsProps {
 /** Its controls keep their space while they are faded, and cannot be touched. */
 export function FadingControls({ isFaded, style, children }: FadingControlsProps): ReactElement {
   const opacityStyle = useAnimatedStyle(() => ({ opacity: withTiming(isFaded ? 0 : 1) }));
-  // The tap that brings the controls back must not press one.
-  const { guardStyle } = usePressGuard(isFaded ? 'faded' : 'visible');
   return (
-    <Animated.View
-      testID="fading controls"
-      style={[style, opacityStyle, guardStyle, isFaded && styles.faded]}
-    >
-      {children}
+    <Animated.View testID="fading controls" style={[style, opacityStyle]}>
+      <PressGuardScope resetKey={isFaded} isBlocked={isFaded}>
+        {children}
+      </PressGuardScope>
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({ faded: { pointerEvents: 'none' } });

@@ -21,6 +21,7 @@ import {
 const PRESS_GUARD_MS = 400;
 
 const IsScopeGuardedContext = createContext(false);
+const IsRootGuardedContext = createContext(false);
 const OverlayCloseListenerContext = createContext<(() => void) | undefined>(undefined);
 
 /** True after the mount, after each change of `resetKey`, and while a scope above is guarded. */
@@ -70,12 +71,19 @@ export function usePressGuard(label = ''): PressGuard {
 interface PressGuardScopeProps {
   /** Changes when the content is revealed without being mounted again. */
   resetKey: unknown;
+  /** Guards without a timeout, for content that is mounted but invisible. */
+  isBlocked?: boolean;
   children: ReactNode;
 }
 
 /** Guards every control inside after each change of `resetKey`. */
-export function PressGuardScope({ resetKey, children }: PressGuardScopeProps): ReactElement {
-  return <IsScopeGuardedContext value={useIsGuarded(resetKey)}>{children}</IsScopeGuardedContext>;
+export function PressGuardScope({
+  resetKey,
+  isBlocked = false,
+  children,
+}: PressGuardScopeProps): ReactElement {
+  const isGuarded = useIsGuarded(resetKey) || isBlocked;
+  return <IsScopeGuardedContext value={isGuarded}>{children}</IsScopeGuardedContext>;
 }
 
 /**
@@ -97,10 +105,20 @@ export function PressGuardView({
 /** Guards every control of the app after an overlay closes, because any of them can be under it. */
 export function PressGuardRoot({ children }: { children: ReactNode }): ReactElement {
   const [closeCount, incrementCloseCount] = useReducer((count: number) => count + 1, 0);
+  const isGuarded = useIsGuarded(closeCount);
   return (
     <OverlayCloseListenerContext value={incrementCloseCount}>
-      <PressGuardScope resetKey={closeCount}>{children}</PressGuardScope>
+      <IsRootGuardedContext value={isGuarded}>
+        <PressGuardBoundary>{children}</PressGuardBoundary>
+      </IsRootGuardedContext>
     </OverlayCloseListenerContext>
+  );
+}
+
+/** Applies the root's guard alone. An overlay does not move or fade with the view that renders it. */
+export function PressGuardBoundary({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <IsScopeGuardedContext value={use(IsRootGuardedContext)}>{children}</IsScopeGuardedContext>
   );
 }
 

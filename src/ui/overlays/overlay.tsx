@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { usePressGuardOnClose, usePressGuard } from '../inputs/press-guard';
+import { PressGuardBoundary, usePressGuardOnClose, usePressGuard } from '../inputs/press-guard';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '../theme/text';
 import { useTheme } from '../theme/theme';
 
@@ -34,7 +34,9 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
           <Scrim onPress={onClose} />
           <KeyboardAvoidingView behavior="padding" style={styles.content}>
             {/* An overlay that a header's button opens must not inherit the header's limit. */}
-            <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              <PressGuardBoundary>{children}</PressGuardBoundary>
+            </MaxFontScaleContext>
           </KeyboardAvoidingView>
         </SafeAreaProvider>
       </GestureHandlerRootView>

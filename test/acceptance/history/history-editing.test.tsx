@@ -300,6 +300,7 @@ test('the summary shows the badges that the session earned', async () => {
 
   await pressButton('Start');
   await suspendApp(services, HOUR_MS);
+  await pressButton(/new badges$/);
 
   expect(screen.getByText('Pebble')).toBeOnTheScreen();
   expect(screen.getByText('Complete your first meditation.')).toBeOnTheScreen();

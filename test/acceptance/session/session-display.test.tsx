@@ -50,7 +50,7 @@ describe('in the light theme', () => {
   ] as const)('%s guidance draws the phase word in %s', async (guidance, expectedColor) => {
     await pressStart(buildBreathePreset({ guidance }));
 
-    expect(screen.getByRole('header', { name: 'Inhale' })).toHaveStyle({ color: expectedColor });
+    expect(screen.getByRole('header', { name: 'Get ready' })).toHaveStyle({ color: expectedColor });
   });
 
   test('haptic guidance has a light status bar', async () => {
@@ -109,10 +109,9 @@ describe('Keep screen on', () => {
 
 describe('the controls', () => {
   /** Waits for the press guard first, which blocks a control that has just appeared. */
-  async function canTouchControls() {
+  async function canTouchPause() {
     await advanceUiTimers(1000);
-    const style = screen.getAllByTestId('fading controls').at(-1)!.props
-      .style as StyleProp<TextStyle>;
+    const style = screen.getByRole('button', { name: 'Pause' }).props.style as StyleProp<TextStyle>;
     return StyleSheet.flatten(style).pointerEvents !== 'none';
   }
 
@@ -125,7 +124,7 @@ describe('the controls', () => {
 
     await advanceTime(services, delayMs);
 
-    expect(await canTouchControls()).toBe(expected);
+    expect(await canTouchPause()).toBe(expected);
   });
 
   test('return after a tap', async () => {
@@ -136,7 +135,7 @@ describe('the controls', () => {
       fireEvent(screen.getByTestId('running session'), 'startShouldSetResponderCapture'),
     );
 
-    expect(await canTouchControls()).toBe(true);
+    expect(await canTouchPause()).toBe(true);
   });
 
   test('stay for a screen reader', async () => {
@@ -146,7 +145,7 @@ describe('the controls', () => {
 
     await advanceTime(services, 5000);
 
-    expect(await canTouchControls()).toBe(true);
+    expect(await canTouchPause()).toBe(true);
   });
 });
 
