@@ -11,7 +11,7 @@ import { filterHistory } from './filtered-history';
 import { NO_LABEL } from './labels';
 import { getSessionDay, type DayRange } from './local-day';
 import { getPeriod, isDayInRange, type PeriodUnit } from './period';
-import { buildPeriodReport, getAxisMaxSec, getChartGoalSec } from './period-report';
+import { buildPeriodReport, getAxisMaxSec, getBarGoalSec, getChartGoalSec } from './period-report';
 import { buildSessionList, dateSessions, selectDayRange, type DatedSession } from './session-list';
 
 function buildReport(sessions: Session[], unit: PeriodUnit = 'week') {
@@ -129,4 +129,11 @@ test.each([
   const { bars } = buildReport([buildSessionAt('2026-06-15T07:00Z', { actualSec })]);
 
   expect(getAxisMaxSec(bars, goalSec)).toBe(expected);
+});
+
+test.each([
+  ['week', 1200],
+  ['year', 36_500],
+] as const)('in a %s, a daily goal of 1200 s is a line at %i s', (unit, expected) => {
+  expect(getBarGoalSec(buildReport([], unit), 1200)).toBe(expected);
 });

@@ -80,17 +80,14 @@ export function getChartGoalSec(
   return hasTimeWithoutGoal || goalSec === 0 ? undefined : goalSec;
 }
 
-/** The goal of a month's bar is that of all its days. */
-export function getBarGoalSec({ firstDay, lastDay }: DayRange, dailyGoalSec: number): number {
-  return (lastDay - firstDay + 1) * dailyGoalSec;
+/** Returns the height of the goal line. In a year, it is the goal of an average month. */
+export function getBarGoalSec({ period, bars }: PeriodReport, dailyGoalSec: number): number {
+  return (dailyGoalSec * (period.lastDay - period.firstDay + 1)) / bars.length;
 }
 
-/** Returns the top of the chart: a round duration that no bar and no goal exceeds. */
-export function getAxisMaxSec(bars: readonly Bar[], dailyGoalSec = 0): number {
-  const maxSec = Math.max(
-    MIN_AXIS_STEP_SEC,
-    ...bars.map((bar) => Math.max(bar.completedSec, getBarGoalSec(bar, dailyGoalSec))),
-  );
+/** Returns the top of the chart: a round duration that neither a bar nor `barGoalSec` exceeds. */
+export function getAxisMaxSec(bars: readonly Bar[], barGoalSec: number): number {
+  const maxSec = Math.max(MIN_AXIS_STEP_SEC, barGoalSec, ...bars.map((bar) => bar.completedSec));
   const stepSec = maxSec > HOUR_SEC ? HOUR_SEC : MIN_AXIS_STEP_SEC;
   return Math.ceil(maxSec / stepSec) * stepSec;
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../time/units';
-import { formatDay, formatDayRange } from './format-day';
+import { formatDay } from './format-day';
 import { DAYS_PER_WEEK, getWeekStart, type DayIndex, type DayRange } from './local-day';
 
 export type PeriodUnit = 'week' | 'month' | 'year';
@@ -66,6 +66,7 @@ export function formatPeriod(period: Period, today: DayIndex, firstWeekday: numb
   if (lastDay === currentFirstDay - 1) return RELATIVE_NAMES[unit].previous;
   if (unit === 'year') return formatDay(firstDay, 'year');
   if (unit === 'month') return formatDay(firstDay, 'monthAndYear');
-  if (formatDay(firstDay, 'year') !== formatDay(today, 'year')) return formatDayRange(period);
-  return `${formatDay(firstDay, 'monthAndDay')} – ${formatDay(lastDay, 'monthAndDay')}`;
+  const isCurrentYear = formatDay(lastDay, 'year') === formatDay(today, 'year');
+  const lastDate = formatDay(lastDay, isCurrentYear ? 'monthAndDay' : 'date');
+  return `${formatDay(firstDay, 'monthAndDay')} – ${lastDate}`;
 }

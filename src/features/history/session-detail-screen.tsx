@@ -4,9 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { editSession } from '../../application/history/session-editing';
-import { useApplication, useObservable } from '../../application/react/hooks';
+import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { useClock, useLocale } from '../../application/react/system';
-import { describeSessionStatus, formatSessionTime } from '../../domain/history/describe-session';
+import {
+  describeCountedDay,
+  describeSessionStatus,
+  formatSessionTime,
+} from '../../domain/history/describe-session';
 import { convertToDraft, getDraftCorrection } from '../../domain/history/draft-correction';
 import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
@@ -132,6 +136,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
 function SessionOverview({ session }: { session: Session }): ReactElement {
   const { uses24HourClock } = useLocale();
   const date = formatDay(getSessionDay(session, 0), 'full');
+  const countedDayText = describeCountedDay(session, useValue('settings').dayStartHour);
   const startTime = formatSessionTime(session, 'startedAt', uses24HourClock);
   const endTime = formatSessionTime(session, 'endedAt', uses24HourClock);
   return (
@@ -141,6 +146,11 @@ function SessionOverview({ session }: { session: Session }): ReactElement {
       </Text>
       <Text isCentered>{describeSessionStatus(session)}</Text>
       <Text variant="secondary" isCentered>{`${date}\n${startTime} – ${endTime}`}</Text>
+      {countedDayText !== undefined && (
+        <Text variant="secondary" isCentered>
+          {countedDayText}
+        </Text>
+      )}
     </View>
   );
 }

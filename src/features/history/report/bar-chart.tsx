@@ -43,14 +43,16 @@ interface BarChartProps {
 }
 
 export function BarChart({
-  report: { bars, period },
+  report,
   today,
   dailyGoalSec,
   selectedBar,
   onSelectBar,
 }: BarChartProps): ReactElement {
   const theme = useTheme();
-  const axisMaxSec = getAxisMaxSec(bars, dailyGoalSec);
+  const { bars, period } = report;
+  const barGoalSec = getBarGoalSec(report, dailyGoalSec ?? 0);
+  const axisMaxSec = getAxisMaxSec(bars, barGoalSec);
   const getHeight = (durationSec: number): number => (durationSec / axisMaxSec) * PLOT_HEIGHT;
   const goalLineStyle = { height: 1, backgroundColor: theme.secondaryText };
 
@@ -83,15 +85,6 @@ export function BarChart({
                 height={Math.max(getHeight(bar.completedSec), MIN_BAR_HEIGHT)}
                 isDimmed={selectedBar !== undefined && bar !== selectedBar}
               />
-              {dailyGoalSec !== undefined && (
-                <View
-                  style={[
-                    styles.goal,
-                    goalLineStyle,
-                    { bottom: getHeight(getBarGoalSec(bar, dailyGoalSec)) },
-                  ]}
-                />
-              )}
             </View>
             <Text
               variant="caption"
@@ -106,6 +99,11 @@ export function BarChart({
             </Text>
           </Touchable>
         ))}
+        {dailyGoalSec !== undefined && (
+          <View
+            style={[styles.goal, goalLineStyle, { top: PLOT_HEIGHT - getHeight(barGoalSec) }]}
+          />
+        )}
       </View>
     </View>
   );
@@ -161,7 +159,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   dimmed: { opacity: OPACITY.disabled },
-  goal: { position: 'absolute', width: '100%' },
+  goal: { position: 'absolute', width: '100%', pointerEvents: 'none' },
   tick: { position: 'absolute', top: PLOT_HEIGHT + SPACING.xs, width: 40, pointerEvents: 'none' },
   today: { fontWeight: '600' },
 });

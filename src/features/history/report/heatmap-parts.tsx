@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatDay } from '../../../domain/history/format-day';
 import {
@@ -22,6 +22,8 @@ import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
 
 // `children` move under the labels when the labels would be narrower than this.
 const MIN_LABELS_WIDTH = 120;
+// The status bar, the header and the filter can cover a callout above a higher tap.
+const MIN_TAP_Y_BELOW_CALLOUT = 240;
 
 interface HeatmapHeadingProps {
   title: string;
@@ -68,34 +70,41 @@ export function HeatmapLegend(): ReactElement {
   );
 }
 
-/** A point of a grid, as fractions of its width and height. */
-export interface GridPoint {
+/** The center and the edges of a cell, as fractions of its grid's width and height. */
+export interface CellAnchor {
   x: number;
-  y: number;
+  top: number;
+  bottom: number;
 }
 
 interface DayCalloutProps {
   cell: HeatmapCell;
-  /** The middle of the top edge of `cell`. */
-  anchor: GridPoint;
+  anchor: CellAnchor;
+  /** The distance of the tap from the top of the window. */
+  tapY: number;
   onClose: () => void;
   onShowDay: (day: DayIndex) => void;
   /** Further buttons. */
   children?: ReactNode;
 }
 
-/** A child of a grid that shows the date and minutes of a cell just above it. A tap closes it. */
+/** A child of a grid that shows the date and minutes of a cell next to it. A tap closes it. */
 export function DayCallout({
   cell,
   anchor,
+  tapY,
   onClose,
   onShowDay,
   children,
 }: DayCalloutProps): ReactElement {
   const theme = useTheme();
+  const positionStyle: ViewStyle =
+    tapY < MIN_TAP_Y_BELOW_CALLOUT
+      ? { top: `${100 * anchor.bottom}%` }
+      : { bottom: `${100 * (1 - anchor.top)}%` };
   return (
     // The spacers keep the callout over the anchor and inside the grid, at any width.
-    <View style={[styles.calloutRow, { bottom: `${100 * (1 - anchor.y)}%` }]}>
+    <View style={[styles.calloutRow, positionStyle]}>
       <View style={{ flexGrow: anchor.x }} />
       <View
         style={[styles.callout, { backgroundColor: theme.surface, borderColor: theme.outline }]}
@@ -127,13 +136,16 @@ export function DayCallout({
   );
 }
 
+/** For the ancestors of a callout, which it can overflow onto their later siblings. */
+export const RAISED_STYLE: ViewStyle = { zIndex: 1 };
+
 const styles = StyleSheet.create({
   calloutRow: {
     position: 'absolute',
     width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
     pointerEvents: 'box-none',
   },
   callout: { flexShrink: 1, flexDirection: 'row', borderRadius: RADIUS.overlay, borderWidth: 1 },

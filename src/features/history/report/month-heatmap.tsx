@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -16,7 +16,7 @@ import { Touchable } from '../../../ui/inputs/touchable';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { SIZES, SPACING } from '../../../ui/theme/tokens';
-import { DayCallout, HeatmapHeading } from './heatmap-parts';
+import { DayCallout, HeatmapHeading, RAISED_STYLE } from './heatmap-parts';
 
 const CELL_SIZE = 44;
 const COLUMN_PERCENT = 100 / DAYS_PER_WEEK;
@@ -31,11 +31,12 @@ interface MonthHeatmapProps {
 /** The last 30 days as a calendar, with one row for each week. */
 export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactElement {
   const [selectedDay, setSelectedDay] = useState<DayIndex>();
+  const [tapY, setTapY] = useState(0);
   const selectedCell = heatmap.cells.find(({ day }) => day === selectedDay);
   const monthNames = new Set(heatmap.cells.map(({ day }) => formatDay(day, 'month')));
 
   return (
-    <PressGuardView style={styles.heatmap}>
+    <PressGuardView style={[styles.heatmap, selectedCell && RAISED_STYLE]}>
       <HeatmapHeading title="Last 30 days" description={describeCells(heatmap.cells)}>
         <Text variant="secondary" style={styles.monthNames}>
           {[...monthNames].join(' – ')}
@@ -60,7 +61,10 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
             key={cell.day}
             cell={cell}
             isSelected={cell === selectedCell}
-            onPress={() => setSelectedDay(cell === selectedCell ? undefined : cell.day)}
+            onPress={(pageY) => {
+              setSelectedDay(cell === selectedCell ? undefined : cell.day);
+              setTapY(pageY);
+            }}
           />
         ))}
         {selectedCell && (
@@ -68,8 +72,10 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
             cell={selectedCell}
             anchor={{
               x: (selectedCell.weekdayIndex + 0.5) / DAYS_PER_WEEK,
-              y: selectedCell.weekIndex / heatmap.weekCount,
+              top: selectedCell.weekIndex / heatmap.weekCount,
+              bottom: (selectedCell.weekIndex + 1) / heatmap.weekCount,
             }}
+            tapY={tapY}
             onClose={() => setSelectedDay(undefined)}
             onShowDay={onShowDay}
           />
@@ -82,18 +88,22 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
 interface DayCellProps {
   cell: HeatmapCell;
   isSelected: boolean;
-  onPress: () => void;
+  onPress: (pageY: number) => void;
 }
 
 function DayCell({ cell, isSelected, onPress }: DayCellProps): ReactElement {
   const theme = useTheme();
+  const pageYRef = useRef(0);
   const dayOfMonth = formatDay(cell.day, 'dayOfMonth');
   const isMonthStart = dayOfMonth === '1';
   return (
     <Touchable
       label={describeCell(cell)}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPressIn={({ nativeEvent }) => {
+        pageYRef.current = nativeEvent.pageY;
+      }}
+      onPress={() => onPress(pageYRef.current)}
       style={[
         styles.cell,
         { top: cell.weekIndex * SIZES.touchTarget, left: `${cell.weekdayIndex * COLUMN_PERCENT}%` },

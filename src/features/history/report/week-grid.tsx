@@ -13,7 +13,7 @@ import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day'
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { SPACING, TYPOGRAPHY } from '../../../ui/theme/tokens';
-import type { GridPoint } from './heatmap-parts';
+import { RAISED_STYLE, type CellAnchor } from './heatmap-parts';
 
 // In the units of the view box.
 const CELL_SIZE = 10;
@@ -27,9 +27,9 @@ interface WeekGridProps {
   columnCount: number;
   selectedDay: DayIndex | undefined;
   /** `day` is outside the heatmap after a tap on an empty corner. */
-  onSelectDay: (day: DayIndex) => void;
+  onSelectDay: (day: DayIndex, tapY: number) => void;
   calloutDay: DayIndex | undefined;
-  renderCallout: (anchor: GridPoint) => ReactElement | undefined;
+  renderCallout: (anchor: CellAnchor) => ReactElement | undefined;
 }
 
 function getCenter({ weekIndex, weekdayIndex }: HeatmapCell): { cx: number; cy: number } {
@@ -63,13 +63,14 @@ export function WeekGrid({
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SPACING.sm)
-    .onStart(({ x, y }) => {
+    .onStart(({ x, y, absoluteY }) => {
       const weekIndex = Math.floor(x / columnWidth);
-      onSelectDay(heatmap.firstWeekStart + weekIndex * DAYS_PER_WEEK + Math.floor(y / columnWidth));
+      const weekdayIndex = Math.floor(y / columnWidth);
+      onSelectDay(heatmap.firstWeekStart + weekIndex * DAYS_PER_WEEK + weekdayIndex, absoluteY);
     });
 
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, calloutCell && RAISED_STYLE]}>
       <View style={{ aspectRatio: columnCount / DAYS_PER_WEEK }}>
         {getMonthLabels(heatmap).map(({ weekIndex, text }) => (
           <Text
@@ -124,7 +125,8 @@ export function WeekGrid({
         {calloutCell &&
           renderCallout({
             x: (calloutCell.weekIndex + 0.5) / columnCount,
-            y: calloutCell.weekdayIndex / DAYS_PER_WEEK,
+            top: calloutCell.weekdayIndex / DAYS_PER_WEEK,
+            bottom: (calloutCell.weekdayIndex + 1) / DAYS_PER_WEEK,
           })}
       </View>
     </View>

@@ -10,7 +10,6 @@ import {
   getCalendarYearRange,
   getEarlierYears,
   splitRange,
-  type HeatmapCell,
 } from '../../../domain/history/heatmap';
 import type { DayIndex } from '../../../domain/history/local-day';
 import { getAdjustableProps } from '../../../ui/inputs/adjustable-value';
@@ -18,7 +17,7 @@ import { IconButton } from '../../../ui/inputs/icon-button';
 import { PressGuardView } from '../../../ui/inputs/press-guard';
 import { stepValue } from '../../../ui/inputs/value-range';
 import { SPACING } from '../../../ui/theme/tokens';
-import { DayCallout, HeatmapHeading, type GridPoint } from './heatmap-parts';
+import { DayCallout, HeatmapHeading, RAISED_STYLE, type CellAnchor } from './heatmap-parts';
 import { WeekGrid } from './week-grid';
 
 interface YearHeatmapProps {
@@ -40,7 +39,7 @@ export function YearHeatmap({
 }: YearHeatmapProps): ReactElement {
   const [year, setYear] = useState<number>();
   // The callout stays at the tapped day, so that its buttons do not move under the finger.
-  const [tappedDay, setTappedDay] = useState<DayIndex>();
+  const [tap, setTap] = useState<{ day: DayIndex; y: number }>();
   const [selectedDay, setSelectedDay] = useState<DayIndex>();
   const [spokenMonthIndex, setSpokenMonthIndex] = useState(0);
 
@@ -71,40 +70,42 @@ export function YearHeatmap({
     setSpokenMonthIndex(0);
   }
 
-  function selectDay(day: DayIndex | undefined): void {
-    setTappedDay(day);
+  function selectDay(day: DayIndex, y: number): void {
+    setTap({ day, y });
     setSelectedDay(day);
   }
 
   // A cell is smaller than a touch target, so buttons move the selection by one day.
-  function renderCallout(cell: HeatmapCell, anchor: GridPoint): ReactElement {
+  function renderCallout(anchor: CellAnchor): ReactElement | undefined {
+    if (!tap || !selectedCell) return undefined;
     return (
       <DayCallout
-        cell={cell}
+        cell={selectedCell}
+        tapY={tap.y}
         anchor={anchor}
-        onClose={() => selectDay(undefined)}
+        onClose={() => setSelectedDay(undefined)}
         onShowDay={onShowDay}
       >
         <IconButton
           icon="chevronLeft"
           label="Previous day"
           size="small"
-          isDisabled={cell.day === range.firstDay}
-          onPress={() => setSelectedDay(cell.day - 1)}
+          isDisabled={selectedCell.day === range.firstDay}
+          onPress={() => setSelectedDay(selectedCell.day - 1)}
         />
         <IconButton
           icon="chevronRight"
           label="Next day"
           size="small"
-          isDisabled={cell.day === range.lastDay}
-          onPress={() => setSelectedDay(cell.day + 1)}
+          isDisabled={selectedCell.day === range.lastDay}
+          onPress={() => setSelectedDay(selectedCell.day + 1)}
         />
       </DayCallout>
     );
   }
 
   return (
-    <PressGuardView>
+    <PressGuardView style={selectedCell && RAISED_STYLE}>
       <HeatmapHeading title={title} description={describeCells(cells)}>
         {(years.length > 0 || year !== undefined) && (
           <>
@@ -131,8 +132,8 @@ export function YearHeatmap({
             columnCount={Math.max(...halves.map(({ weekCount }) => weekCount))}
             selectedDay={selectedDay}
             onSelectDay={selectDay}
-            calloutDay={tappedDay}
-            renderCallout={(anchor) => selectedCell && renderCallout(selectedCell, anchor)}
+            calloutDay={tap?.day}
+            renderCallout={renderCallout}
           />
         ))}
       </View>
