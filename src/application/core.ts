@@ -23,7 +23,7 @@ export interface Core {
 function subscribeToRefreshTriggers(core: Core): void {
   const { services, storage, sessionController, isForeground } = core;
   const refreshSession = (): void => void sessionController.refreshSession();
-  isForeground.subscribe(refreshSession);
+  isForeground.subscribe(() => void loadCore(core));
   // A permission prompt or Control Center can change what the outputs read from the system.
   services.appState.setInactiveListener(refreshSession);
   storage.subscribeToValue('settings', refreshSession);
@@ -60,10 +60,14 @@ export function createCore(
   return core;
 }
 
-/** Loads the stored data and resumes the stored session. Call it again to retry a failed load. */
-export async function loadCore({ storage, sessionController, errorReporter }: Core): Promise<void> {
+/**
+ * Loads the stored data and resumes the stored session. Call it again to retry a failed load.
+ * In the background, the history is left to the outputs that need it.
+ */
+export async function loadCore(core: Core): Promise<void> {
+  const { storage, sessionController, errorReporter, isForeground } = core;
   await sessionController.refreshSession();
-  if (storage.loadStatus.get() !== 'loaded') return;
+  if (storage.loadStatus.get() !== 'loaded' || !isForeground.get()) return;
   await storage.loadHistory().catch(errorReporter.createHandler('history'));
 }
 

@@ -12,6 +12,7 @@ import { refreshFlagsAtLaunch, startAnalytics } from './analytics/start-analytic
 import { addDisplayOutput, addHapticsOutput } from './breath/guidance-outputs';
 import { addVibrationOutput } from './breath/vibration-output';
 import { createCore, loadCore, type Core } from './core';
+import { addHistoryDigestOutput } from './history/history-digest';
 import { createSessionDeletion, type SessionDeletion } from './history/session-deletion';
 import {
   addNotificationOutput,
@@ -54,6 +55,7 @@ export function createApplication(services: Services): Application {
   addVibrationOutput(core);
   const isSessionScreenFocused = addDisplayOutput(core);
   addWatchOutput(core);
+  addHistoryDigestOutput(core);
   addReminderOutput(core);
 
   const breadcrumbs = createBreadcrumbs(core);

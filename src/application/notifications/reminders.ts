@@ -7,9 +7,11 @@ import { MODES, type Mode } from '../../domain/session/session';
 import { createObservable, type WritableObservable } from '../../primitives/observable';
 import { hasPermission } from '../../services/notifications';
 import type { Core } from '../core';
+import { loadRecentSessions } from '../history/history-digest';
 
 /** Keeps the pending reminders up to date. Every launch plans them again, in the current time zone. */
-export function addReminderOutput({ services, storage, outputs }: Core): void {
+export function addReminderOutput(core: Core): void {
+  const { services, storage, outputs } = core;
   const { clock, notifications } = services;
   // Android still lists the alarms that a force-stop has cancelled.
   let hasScheduledSinceLaunch = false;
@@ -19,14 +21,14 @@ export function addReminderOutput({ services, storage, outputs }: Core): void {
 
   const requestRun = outputs.addOutput('reminders', async () => {
     const canRemind = isAnyReminderOn() && hasPermission(await notifications.getAccess());
-    if (canRemind) await storage.loadHistory();
+    const recentSessions = canRemind ? await loadRecentSessions(core) : [];
     const pendingIds = (await notifications.listPendingIds()).filter(isReminderId);
     const displayedIds = (await notifications.listDisplayedIds()).filter(isReminderId);
 
     const { due, upcoming } = canRemind
       ? planReminders({
           settings: storage.getValue('settings'),
-          sessions: storage.getRecords('sessions'),
+          sessions: recentSessions,
           activeSession: storage.getValue('activeSession'),
           nowMs: clock.getNowMs(),
           timeZone: clock,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { historyDigestSchema } from '../../domain/history/history-digest';
 import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema } from '../../domain/presets/preset';
 import { storedSetupSchema } from '../../domain/presets/setup';
@@ -49,6 +50,8 @@ export const VALUE_SCHEMAS = {
   lastPreset: presetSchema,
   /** The label that each mode's next session gets. */
   selectedLabels: z.partialRecord(z.enum(MODES), sessionSchema.shape.label),
+  /** Derived from the sessions. Every transaction that writes to them resets it. */
+  historyDigest: historyDigestSchema.optional(),
   hasRequestedNotifications: z.boolean(),
   /** True once a check-in has explained its purpose. */
   hasSeenCheckIn: z.boolean(),
@@ -82,6 +85,7 @@ export const DEFAULT_VALUES: Values = {
   lastMode: 'focus',
   lastPreset: DEFAULT_PRESETS.focus,
   selectedLabels: {},
+  historyDigest: undefined,
   hasRequestedNotifications: false,
   hasSeenCheckIn: false,
   replayedCommandIds: [],

@@ -179,6 +179,9 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     runStep: StepRunner,
   ): Promise<void> {
     if (pendingChanges.length === 0) return;
+    if (pendingChanges.some(({ tableName }) => tableName === 'sessions')) {
+      createTransaction(pendingChanges).resetValue('historyDigest');
+    }
     const changes = await runStep(0.2, 0.5, serializeChanges(pendingChanges));
     await database.writeChanges(changes);
     await runStep(0.6, 1, tables.applyChanges(changes));

@@ -2,17 +2,13 @@ import { buildSchedule, findScheduledPhase } from '../../domain/session/schedule
 import { buildWidgetSnapshot, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import type { Observable } from '../../primitives/observable';
 import type { Core } from '../core';
+import { getRecentStreaks } from '../history/history-digest';
 import type { NotificationStatus } from '../notifications/notification-output';
 import { addValueOutput } from '../session/output-registry';
 
-function getSnapshot(
-  { storage, getDailySeconds }: Core,
-  notificationStatus: NotificationStatus,
-): WidgetSnapshot {
+function getSnapshot(core: Core, notificationStatus: NotificationStatus): WidgetSnapshot {
+  const { storage } = core;
   const settings = storage.getValue('settings');
-  const { streakHidden, dayStartHour } = settings;
-  // A session never waits for the history. The streak follows in a second snapshot.
-  const hasStreak = !streakHidden && storage.historyStatus.get() === 'loaded';
   // A widget cannot ask for the notification permission, so its session would end without an alert.
   const canStart =
     storage.getValue('hasRequestedNotifications') && notificationStatus !== 'unrequested';
@@ -21,7 +17,8 @@ function getSnapshot(
     activeSession: storage.getValue('activeSession'),
     lastLabel: storage.getValue('selectedLabels')[storage.getValue('lastPreset').mode],
     lastPreset: canStart ? storage.getValue('lastPreset') : undefined,
-    history: hasStreak ? { dailySeconds: getDailySeconds(), dayStartHour } : undefined,
+    // A session never waits for the history. An unknown streak follows in a second snapshot.
+    streakHistory: settings.streakHidden ? undefined : getRecentStreaks(core),
   });
 }
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { MIN_LOGGED_SEC } from '../session/progress';
 import type { DailySeconds } from './daily-totals';
 import type { DayIndex, DayRange } from './local-day';
@@ -36,4 +38,22 @@ export function getLongestStreak(dailySeconds: DailySeconds): number {
     (maxDayCount, { firstDay, lastDay }) => Math.max(maxDayCount, lastDay - firstDay + 1),
     0,
   );
+}
+
+// A session that finishes without JavaScript can close the gap between the last two streaks.
+const RECENT_STREAK_COUNT = 2;
+
+export const recentStreaksSchema = z.object({
+  streaks: z.array(z.object({ firstDay: z.int(), lastDay: z.int() })),
+  dayStartHour: z.int(),
+});
+
+/** What a widget needs in order to count the current streak on any day ahead. */
+export type RecentStreaks = z.infer<typeof recentStreaksSchema>;
+
+export function buildRecentStreaks(
+  dailySeconds: DailySeconds,
+  dayStartHour: number,
+): RecentStreaks {
+  return { streaks: listStreaks(dailySeconds).slice(-RECENT_STREAK_COUNT), dayStartHour };
 }

@@ -32,6 +32,7 @@ export interface ReminderNotification {
 
 export interface ReminderInputs {
   settings: Pick<Settings, 'reminders' | 'dayStartHour'>;
+  /** At least those that count for today or a later day. */
   sessions: readonly Session[];
   activeSession: ActiveSession | undefined;
   nowMs: number;
@@ -50,11 +51,8 @@ export function parseReminderMode(notificationId: string): Mode | undefined {
 
 /** The active session counts, because the app may not be running when it is completed. */
 function listPracticedDays(mode: Mode, inputs: ReminderInputs): DayIndex[] {
-  const { settings, sessions, activeSession, nowMs } = inputs;
-  // Comparing ISO strings avoids parsing the dates of the whole history.
-  const earliestStart = new Date(nowMs - 3 * DAY_MS).toISOString();
+  const { settings, sessions, activeSession } = inputs;
   const days = sessions
-    .filter((session) => session.startedAt >= earliestStart)
     .filter((session) => session.mode === mode && session.status === 'completed')
     .map((session) => getSessionDay(session, settings.dayStartHour));
   if (activeSession?.kind !== 'practice' || activeSession.preset.mode !== mode) return days;

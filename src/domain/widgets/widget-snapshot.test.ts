@@ -5,7 +5,7 @@ import {
   buildBreathePreset,
   buildFocusPreset,
 } from '../../../test/builders/records';
-import { getCurrentStreak } from '../history/streak';
+import { buildRecentStreaks, getCurrentStreak } from '../history/streak';
 import { DAY_MS, HOUR_MS } from '../time/units';
 import { findCurrentEntry } from './widget-entry';
 import { buildWidgetSnapshot, listWidgetEntries } from './widget-snapshot';
@@ -61,8 +61,8 @@ test('shows the streak that the app shows, on any later day', () => {
   fc.assert(
     fc.property(practiceDays, fc.integer({ min: 10, max: 14 }), (days, today) => {
       const dailySeconds = new Map(days.map((day) => [day, 60]));
-      const history = { dailySeconds, dayStartHour: 0 };
-      const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), history });
+      const streakHistory = buildRecentStreaks(dailySeconds, 0);
+      const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), streakHistory });
       const entry = findCurrentEntry(listWidgetEntries(snapshot, 10 * DAY_MS, 0), today * DAY_MS);
       const dayCount = getCurrentStreak(dailySeconds, today);
 
@@ -73,8 +73,8 @@ test('shows the streak that the app shows, on any later day', () => {
 });
 
 test('lets a streak lapse at local midnight', () => {
-  const history = { dailySeconds: new Map([[9, 60]]), dayStartHour: 0 };
-  const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), history });
+  const streakHistory = buildRecentStreaks(new Map([[9, 60]]), 0);
+  const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), streakHistory });
 
   expect(listWidgetEntries(snapshot, 10 * DAY_MS + 12 * HOUR_MS, -240)).toMatchObject([
     { detail: '1-day streak', expiresAtMs: 11 * DAY_MS + 4 * HOUR_MS },

@@ -1,6 +1,5 @@
-import type { DailySeconds } from '../history/daily-totals';
-import { getDayIndex, type DayRange } from '../history/local-day';
-import { countCurrentStreakDays, listStreaks } from '../history/streak';
+import { getDayIndex } from '../history/local-day';
+import { countCurrentStreakDays, type RecentStreaks } from '../history/streak';
 import {
   getPhaseAlert,
   hasAlert,
@@ -25,16 +24,13 @@ import {
   type WidgetEntry,
 } from './widget-entry';
 
-// A session that finishes without JavaScript can close the gap between the last two streaks.
-const RECENT_STREAK_COUNT = 2;
-
 /** The state that native code reads. It contains no current time, so it changes only on a write. */
 export interface WidgetSnapshot {
   session?: WidgetSession;
   /** What a Start button runs. Without it, a widget only opens the app. */
   lastPlan?: WidgetPlan;
-  /** Absent while the streak is hidden or the history has not loaded. */
-  streakHistory?: { streaks: DayRange[]; dayStartHour: number };
+  /** Absent while the streak is hidden or not yet known. */
+  streakHistory?: RecentStreaks;
 }
 
 interface WidgetSession extends Pick<ActiveSession, 'anchorAtMs' | 'anchorElapsedMs'> {
@@ -73,7 +69,7 @@ interface SnapshotInputs {
   lastPreset?: Preset;
   /** The label that a session of `lastPreset` would get. */
   lastLabel?: string;
-  history?: { dailySeconds: DailySeconds; dayStartHour: number };
+  streakHistory?: RecentStreaks;
 }
 
 function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
@@ -123,14 +119,17 @@ function buildWidgetSession(session: ActiveSession, settings: BellSettings): Wid
 }
 
 export function buildWidgetSnapshot(inputs: SnapshotInputs): WidgetSnapshot {
-  const { activeSession, lastPreset, lastLabel, history, settings = DEFAULT_SETTINGS } = inputs;
+  const {
+    activeSession,
+    lastPreset,
+    lastLabel,
+    streakHistory,
+    settings = DEFAULT_SETTINGS,
+  } = inputs;
   return {
     session: activeSession && buildWidgetSession(activeSession, settings),
     lastPlan: lastPreset && buildPresetPlan(lastPreset, lastLabel, settings),
-    streakHistory: history && {
-      streaks: listStreaks(history.dailySeconds).slice(-RECENT_STREAK_COUNT),
-      dayStartHour: history.dayStartHour,
-    },
+    streakHistory,
   };
 }
 

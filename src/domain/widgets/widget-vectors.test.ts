@@ -7,6 +7,7 @@ import {
 } from '../../../test/builders/records';
 import commandVectors from '../../../test/vectors/widget-commands.json';
 import snapshotVectors from '../../../test/vectors/widget-snapshots.json';
+import { buildRecentStreaks } from '../history/streak';
 import { planNotifications } from '../notifications/phase-notifications';
 import { applyCommand, queuedCommandSchema } from '../session/command';
 import { replayQueuedCommand, type SessionState } from '../session/session-state';
@@ -44,10 +45,7 @@ const SNAPSHOT_INPUTS: Record<string, Parameters<typeof buildWidgetSnapshot>[0]>
   },
   streak: {
     lastPreset: buildBreathePreset({ name: 'Two breaths', durationMin: undefined, cycles: 2 }),
-    history: {
-      dailySeconds: new Map([1, 4, 5, 8, 9, 10].map((day) => [day, 60])),
-      dayStartHour: 4,
-    },
+    streakHistory: buildRecentStreaks(new Map([1, 4, 5, 8, 9, 10].map((day) => [day, 60])), 4),
   },
 };
 

@@ -65,6 +65,7 @@ const EXPECTED_VALUES: Record<ValueName, unknown> = {
   hasSeenCheckIn: false,
   hasAnalyticsConsent: false,
   selectedLabels: {},
+  historyDigest: undefined,
 };
 
 describe('the version 1 database', () => {
