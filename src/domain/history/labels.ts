@@ -19,7 +19,7 @@ export function normalizeLabel(text: string): string | undefined {
 }
 
 /** Labels with equal keys are the same label. */
-export function getLabelKey(label: string | undefined): string {
+function getLabelKey(label: string | undefined): string {
   // Upper case makes "ß" equal to "SS", and the two forms of sigma equal.
   return (label ?? NO_LABEL).trim().toLowerCase().toUpperCase().normalize('NFC');
 }
@@ -29,7 +29,7 @@ export function areLabelsEqual(left: string | undefined, right: string | undefin
 }
 
 /** Returns a memoized `getLabelKey`, for one pass over a history in which few labels repeat. */
-export function createLabelKeyGetter(): typeof getLabelKey {
+function createLabelKeyGetter(): typeof getLabelKey {
   const keys = new Map<string | undefined, string>();
   return (label) => {
     let key = keys.get(label);

@@ -51,6 +51,18 @@ test('an abandoned session sends only its start', async () => {
   ]);
 });
 
+test('the events of a labeled session do not hold its label', async () => {
+  const application = await launchWithConsent();
+  await startSession(application, { preset: ONE_MINUTE_PRESET, label: 'Private' });
+
+  await application.services.clock.advanceTime(MINUTE_MS);
+
+  expect(await listSentEvents(application)).toEqual([
+    { name: 'session_started', properties: { mode: 'focus' } },
+    { name: 'session_completed', properties: { mode: 'focus', actualSec: 60 } },
+  ]);
+});
+
 test('an export sends its format', async () => {
   const application = await launchWithConsent({ sessions: [buildSession({ note: 'Private' })] });
 

@@ -86,15 +86,7 @@ export function LabelChoices({
             onPress={() => onChange(typedLabel)}
           />
         )}
-        {matches.slice(0, MAX_LISTED_COUNT).map((label) => (
-          <LabelOption
-            key={label}
-            text={label}
-            isSelected={areLabelsEqual(label, value)}
-            onSelect={() => onChange(label)}
-            onEdit={() => setEditedLabel(label)}
-          />
-        ))}
+        <LabelOptions labels={matches} value={value} onChange={onChange} onEdit={setEditedLabel} />
       </Section>
       {editedLabel !== undefined && (
         <EditLabelDialog
@@ -129,14 +121,7 @@ export function LabelFilterChoices({ value, onChange }: LabelChoiceProps): React
           isSelected={value === undefined}
           onSelect={() => onChange(undefined)}
         />
-        {matches.slice(0, MAX_LISTED_COUNT).map((label) => (
-          <LabelOption
-            key={label}
-            text={label}
-            isSelected={areLabelsEqual(label, value)}
-            onSelect={() => onChange(label)}
-          />
-        ))}
+        <LabelOptions labels={matches} value={value} onChange={onChange} />
         <LabelOption
           text="No label"
           isSelected={value === NO_LABEL}
@@ -145,6 +130,25 @@ export function LabelFilterChoices({ value, onChange }: LabelChoiceProps): React
       </Section>
     </>
   );
+}
+
+interface LabelOptionsProps extends LabelChoiceProps {
+  labels: readonly string[];
+  onEdit?: (label: string) => void;
+}
+
+function LabelOptions({ labels, value, onChange, onEdit }: LabelOptionsProps): ReactElement[] {
+  return labels
+    .slice(0, MAX_LISTED_COUNT)
+    .map((label) => (
+      <LabelOption
+        key={label}
+        text={label}
+        isSelected={areLabelsEqual(label, value)}
+        onSelect={() => onChange(label)}
+        onEdit={onEdit && (() => onEdit(label))}
+      />
+    ));
 }
 
 interface LabelOptionProps {

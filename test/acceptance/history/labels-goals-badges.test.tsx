@@ -52,3 +52,13 @@ test('History announces the badges of a manual entry', async () => {
 
   expect(screen.getByRole('button', { name: '2 new badges' })).toBeOnTheScreen();
 });
+
+test('the next streak badge counts the current streak and not the longest', async () => {
+  const sessions = ['01', '02', '03', '15'].map((day) =>
+    buildSessionAt(`2026-06-${day}T07:00-04:00`),
+  );
+
+  await renderWithSessions(sessions, '/badges');
+
+  expect(screen.getByRole('button', { name: /^Next: Sprout.* 1 of 5 days$/ })).toBeOnTheScreen();
+});
