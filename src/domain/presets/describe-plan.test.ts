@@ -10,7 +10,7 @@ const NINE_O_CLOCK = {
 
 test.each<[Partial<FocusPreset>, string]>([
   [{ cycles: 4 }, '4 rounds · ends 10:55'],
-  [{ cycles: 4, waitsBetweenPhases: true }, '4 rounds · ends after 10:55'],
+  [{ cycles: 4, waitsBetweenPhases: true }, '4 rounds · ends ≈ 10:55'],
   [{ cycles: 1, waitsBetweenPhases: true }, '1 round · ends 09:25'],
 ])('describes 25 and 5 minutes with %j as "%s"', (fields, expected) => {
   const preset = buildFocusPreset({ workMin: 25, breakMin: 5, ...fields });

@@ -25,5 +25,5 @@ export function describePlan(
 
   const rounds = formatCount(preset.cycles, 'round');
   const hasWaits = preset.waitsBetweenPhases && preset.cycles > 1;
-  return hasWaits ? `${rounds} · ends after ${endTime}` : `${rounds} · ends ${endTime}`;
+  return hasWaits ? `${rounds} · ends ≈ ${endTime}` : `${rounds} · ends ${endTime}`;
 }

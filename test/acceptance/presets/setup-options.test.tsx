@@ -34,7 +34,10 @@ test('rejects typed minutes outside the range', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a whole number from 1 to 180');
 });
 
-test.each([advanceTime, suspendApp])('updates the end time after %p', async (passTime) => {
+test.each([
+  ['on screen', advanceTime],
+  ['suspended', suspendApp],
+])('updates the end time after a minute %s', async (_, passTime) => {
   const services = createFakeServices();
   await renderApp(services);
 
@@ -43,14 +46,14 @@ test.each([advanceTime, suspendApp])('updates the end time after %p', async (pas
   expect(screen.getByText(/^4 rounds · ends 10:56/)).toBeOnTheScreen();
 });
 
-test('says that a session with waits can end later', async () => {
+test('marks the end time of a session with waits as approximate', async () => {
   await renderApp(createFakeServices());
   await pressButton('Options');
 
   await pressControl('switch', 'Wait between phases');
   await pressButton('Done');
 
-  expect(screen.getByText(/^4 rounds · ends after 10:55/)).toBeOnTheScreen();
+  expect(screen.getByText(/^4 rounds · ends ≈ 10:55/)).toBeOnTheScreen();
 });
 
 test('has no dial or stepper for open-ended Focus', async () => {
