@@ -41,7 +41,7 @@ const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
   discarded: { title: 'Not logged', detail: 'Sessions under a minute are not saved' },
 };
 
-// "59 min 59 s" and the edit icon fit in a window of 320 dp.
+// A length in words is wider than the digits that the `timer` size is for.
 const LENGTH_FONT_SIZE = 44;
 const EDIT_ICON_SIZE = 20;
 
@@ -220,7 +220,12 @@ function SessionRows({ session }: { session: Session }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { alignItems: 'center', gap: SPACING.lg, maxWidth: '100%' },
+  figure: {
+    alignItems: 'center',
+    gap: SPACING.lg,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+  },
   outcome: { alignItems: 'center', gap: SPACING.xs, maxWidth: '100%', paddingTop: SPACING.lg },
   lengthButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
   lengthText: { flexShrink: 1, fontSize: LENGTH_FONT_SIZE },
