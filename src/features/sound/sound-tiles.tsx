@@ -12,13 +12,16 @@ import { Touchable } from '../../ui/inputs/touchable';
 import { Icon, type IconName } from '../../ui/theme/icon';
 import { Text, useFontScale } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
-import { RADIUS, SIZES, SPACING } from '../../ui/theme/tokens';
+import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../ui/theme/tokens';
 import { EditMixesButton } from './saved-mixes';
 import { describeMix, getMixIcon } from './stem-options';
 import type { MixEditor } from './use-mix-editor';
 
 // Above this font scale, a row holds half as many tiles.
 const MAX_COMPACT_FONT_SCALE = 1.2;
+
+// Every detail takes this many lines, so that an edit does not change the height of its tile.
+const DETAIL_LINE_COUNT = 2;
 
 interface TileProps {
   label: string;
@@ -33,7 +36,9 @@ interface TileProps {
 function Tile({ label, icon, detail, isSelected, isDisabled, onSelect }: TileProps): ReactElement {
   const theme = useTheme();
   const tone = isSelected ? 'accent' : 'text';
-  const widthFactor = useFontScale() > MAX_COMPACT_FONT_SCALE ? 2 : 1;
+  const fontScale = useFontScale();
+  const detailHeight = DETAIL_LINE_COUNT * TYPOGRAPHY.caption.lineHeight * fontScale;
+  const widthFactor = fontScale > MAX_COMPACT_FONT_SCALE ? 2 : 1;
   const width: DimensionValue = `${(icon ? 25 : 50) * widthFactor}%`;
   const colors = isSelected
     ? { backgroundColor: theme.accentTint, borderColor: theme.accent }
@@ -58,10 +63,20 @@ function Tile({ label, icon, detail, isSelected, isDisabled, onSelect }: TilePro
           </>
         ) : (
           <>
-            <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.heading}>
+            <Text
+              variant="secondary"
+              tone={tone}
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.heading}
+            >
               {label}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
+            <Text
+              variant="caption"
+              numberOfLines={DETAIL_LINE_COUNT}
+              style={{ minHeight: detailHeight }}
+            >
               {detail}
             </Text>
           </>

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
 import { seedDatabase } from '../../harness/launch-application';
@@ -21,7 +22,7 @@ async function renderWithCustomRecords(recordCount: number, url: string) {
       'mixes',
       names.map((name) => buildMix({ name })),
     );
-    transaction.putRecords('setups', [{ id: 'focus', preset: buildFocusPreset(), mix }]);
+    transaction.putRecords('setups', [{ id: 'focus', preset: DEFAULT_PRESETS.focus, mix }]);
   });
   return renderApp(services, url);
 }
@@ -29,7 +30,7 @@ async function renderWithCustomRecords(recordCount: number, url: string) {
 describe('a free user with 3 custom focus presets', () => {
   test.each([
     ['/presets?mode=focus', ['New preset']],
-    ['/focus', ['Save as preset']],
+    ['/focus', ['Increase work', 'Save as preset']],
     ['/focus', ['Preset', 'New preset']],
   ])('gets the purchase sheet on %s by pressing %j', async (url, buttonNames) => {
     await renderWithCustomRecords(3, url);

@@ -83,7 +83,7 @@ describe('each control has a role and a label', () => {
 
   test.each([
     ['the preset sheet', '/focus', ['Preset']],
-    ['the purchase sheet', '/focus', ['Save as preset']],
+    ['the purchase sheet', '/focus', ['Increase work', 'Save as preset']],
     ['the bell sheet', '/meditate', ['Bells', 'Start bell']],
     ['the guidance sheet', '/breathe', ['Guidance']],
     ['the reordered presets', '/presets', ['Reorder']],
@@ -93,7 +93,7 @@ describe('each control has a role and a label', () => {
     ['the tabs during a session', '/session', ['Back']],
     ['the Undo bar', '/sessions', [/^Focus, 25 min, 1:00/, 'Delete session']],
     ['the badge sheet', '/badges', [/^First Drop/]],
-    ['the mix sheet', '/mixer', ['Mix']],
+    ['the mix sheet', '/mixer', ['Edit mixes']],
     ['the Save mix dialog', '/mixer', ['Save mix']],
     ['the Delete all data dialog', '/settings', ['Delete all data']],
     ['an ad', '/store', [/^Watch video/]],

@@ -88,7 +88,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
               mode={mode}
               isFromSetup
               variant="secondary"
-              label="New preset"
+              label={startPreset.isEdited ? 'Save as preset' : 'New preset'}
               onOpenEditor={() => setIsOpen(false)}
               style={styles.action}
             />
