@@ -50,7 +50,7 @@ test("a tap in an earlier year's heatmap shows the day next to the finger", asyn
 
   await grid.click({ position: { x: 1.5 * cellSize, y: 2.5 * cellSize } });
 
-  const callout = page.getByRole('button').filter({ hasText: '45 minutesTue, Jan 10, 2023' });
+  const callout = page.getByLabel('Close').filter({ hasText: '45 minutesTue, Jan 10, 2023' });
   await expect(callout).toBeInViewport({ ratio: 1 });
   const tapY = (await grid.boundingBox())!.y + 2.5 * cellSize;
   expect(Math.abs((await callout.boundingBox())!.y - tapY)).toBeLessThan(64);

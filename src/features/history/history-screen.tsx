@@ -1,7 +1,7 @@
-import { router, useScrollToTop } from 'expo-router';
+import { router } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../application/history/history-stats';
 import { useApplication } from '../../application/react/hooks';
@@ -14,6 +14,7 @@ import { ScrollArea } from '../../ui/layout/scroll-area';
 import { useLayout } from '../../ui/layout/use-layout';
 import { SPACING } from '../../ui/theme/tokens';
 import { AddedSessionBadges } from '../badges/new-badges';
+import { useTabScrollRef } from '../navigation/use-tab-scroll-ref';
 import { LabelFilter, ModeFilter } from './history-filter';
 import { useHistoryStats, useToday } from './history-hooks';
 import { HistoryLoadStatus, NoSessions } from './history-states';
@@ -89,10 +90,8 @@ function LoadedHistory({ stats, filter, onDelete }: LoadedHistoryProps): ReactEl
     [sessions, filter, dayStartHour],
   );
   const [selection, setSelection] = useState<PeriodSelection>({ unit: 'week' });
-  const firstPaneRef = useRef<ScrollView>(null);
-  const secondPaneRef = useRef<ScrollView>(null);
-  useScrollToTop(firstPaneRef);
-  useScrollToTop(secondPaneRef);
+  const firstPaneRef = useTabScrollRef();
+  const secondPaneRef = useTabScrollRef();
 
   const showDay = useCallback((day: DayIndex) => {
     setSelection({ unit: 'week', periodDay: day, barDay: day });

@@ -1,6 +1,5 @@
-import { router, useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 
 import { useApplication, useValue } from '../../application/react/hooks';
 import { previewHaptics, updateSettings } from '../../application/settings/update-settings';
@@ -14,6 +13,7 @@ import { Section, SectionItem } from '../../ui/layout/section';
 import { Text } from '../../ui/theme/text';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { HistorySettings } from '../history/history-settings';
+import { useTabScrollRef } from '../navigation/use-tab-scroll-ref';
 import { NotificationsRow } from '../notifications/notification-status';
 import { RemindersRow } from '../notifications/reminders-row';
 import { StoreSettings } from '../purchases/store-settings';
@@ -39,8 +39,7 @@ export function SettingsScreen(): ReactElement {
   const application = useApplication();
   const settings = useValue('settings');
   const { runAction, errorMessage } = useAsyncAction('settings');
-  const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollViewRef);
+  const scrollViewRef = useTabScrollRef();
 
   function changeSettings(changes: Partial<Settings>): Promise<boolean> {
     return runAction(() => updateSettings(application, changes));

@@ -9,6 +9,7 @@ import { Stepper } from '../../../ui/inputs/stepper';
 import { FooterRow, Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';
 import { useAsyncAction } from '../../feedback/use-async-action';
+import { useTabScrollRef } from '../../navigation/use-tab-scroll-ref';
 import { NotificationBanner } from '../../notifications/notification-status';
 import { StartButton } from '../../session/start-button';
 import { SoundButton } from '../../sound/sound-button';
@@ -33,6 +34,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
   const application = useApplication();
   const preset = useSelector((core) => getSetup(core, mode).preset);
   const { runAction, errorMessage } = useAsyncAction('presets');
+  const scrollViewRef = useTabScrollRef();
 
   function changeSetup(changes: PresetChanges): Promise<boolean> {
     return runAction(() => adjustSetup(application, mode, changes));
@@ -42,6 +44,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
     <AccentProvider name={mode}>
       <Screen
         title={MODE_LABELS[mode]}
+        scrollViewRef={scrollViewRef}
         headerAction={
           <PresetPicker
             preset={preset}
