@@ -60,3 +60,16 @@ test('formats fewer than 150 times for every hour of a year', () => {
 
   expect(format.mock.calls.length).toBeLessThan(150);
 });
+
+test.each([
+  [10, 0],
+  [50, 1],
+])('a yield after %i ms of work starts %i timers', (workMs, expectedCount) => {
+  jest.useFakeTimers();
+  const clock = createSystemClock();
+  jest.advanceTimersByTime(workMs);
+
+  void clock.yieldThread();
+
+  expect(jest.getTimerCount()).toBe(expectedCount);
+});

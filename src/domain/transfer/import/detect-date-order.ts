@@ -47,7 +47,6 @@ export function* detectDateOrder(
   const ambiguousCells: DateCell[] = [];
 
   function classifyCell(cell: DateCell): void {
-    if (ORDERLESS_TEXT.test(cell.text)) return;
     cells.push(cell);
     if (dayFirstCell && parseLogTime(cell.text, 'day-first')) return;
     if (monthFirstCell && parseLogTime(cell.text, 'month-first')) return;
@@ -60,9 +59,10 @@ export function* detectDateOrder(
   }
 
   yield* visitItems(rows, (row) =>
-    dateColumns.forEach((name) =>
-      classifyCell({ line: row.line, text: getCell(row, name).trim() }),
-    ),
+    dateColumns.forEach((name) => {
+      const text = getCell(row, name).trim();
+      if (!ORDERLESS_TEXT.test(text)) classifyCell({ line: row.line, text });
+    }),
   );
 
   if (dayFirstCell && monthFirstCell) {

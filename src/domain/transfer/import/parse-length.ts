@@ -40,6 +40,8 @@ function parseAmountSec(cell: string, unitSec: number): number | undefined {
  * form states its own units.
  */
 export function parseLengthSec(text: string, unit?: LengthUnit): number | undefined {
+  const durationSec = parseDurationSec(text);
+  if (durationSec !== undefined) return durationSec;
   const cell = normalizeCell(text);
   const clockMatch = TWO_PART_CLOCK.exec(cell);
   if (clockMatch) {
@@ -48,5 +50,5 @@ export function parseLengthSec(text: string, unit?: LengthUnit): number | undefi
   }
   const unitsMatch = AMOUNTS_WITH_UNITS.exec(cell);
   if (unitsMatch) return sumSeconds(unitsMatch[1], unitsMatch[2], unitsMatch[3]);
-  return parseDurationSec(cell) ?? (unit && parseAmountSec(cell, UNIT_SEC[unit]));
+  return unit && parseAmountSec(cell, UNIT_SEC[unit]);
 }

@@ -121,3 +121,12 @@ test('Replace deletes an invalid stored row', async () => {
     { id: session.id },
   ]);
 });
+
+test('a history of several batches round-trips', async () => {
+  const sessions = Array.from({ length: 2500 }, () => buildSession({ note: 'Café 🙂' }));
+  const application = await launchWithData();
+
+  await restoreBytes(application, await createBackupBytes({ sessions }), 'merge');
+
+  expect(application.storage.getRecords('sessions')).toEqual(sessions);
+});
