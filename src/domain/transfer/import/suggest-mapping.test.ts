@@ -73,6 +73,16 @@ test.each([
 });
 
 test.each([
+  ['the columns of Harvest', 'Date,Client,Project,Task,Notes,Hours', '2025-04-20,,Piano,,,0.5'],
+  ['a count of rounds', 'date,rounds completed,minutes completed', '2025-04-20,4,30'],
+  ['the length of a pause', 'date,pause,duration', '2025-04-20,0:05:00,0:30:00'],
+])('finds no time of day in a file with %s', (_case, header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([
+    { startedAt: '2025-04-20T16:00:00.000Z', actualSec: 1800 },
+  ]);
+});
+
+test.each([
   ['meditate', 'date,minutes,type', 'HKCategoryTypeIdentifierMindfulSession'],
   ['meditate', 'date,meditation minutes,place', 'Home'],
   ['breathe', 'date,minutes,exercise', 'Box breathing'],

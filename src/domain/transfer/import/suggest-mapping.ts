@@ -11,6 +11,7 @@ const START_WORD =
 const END_WORD =
   /\b(?:end(?:e|ed|s)?|stop(?:ped)?|finish(?:ed)?|complet(?:ed|ion)|to|out|until|bis|fi[nm]e?)\b/;
 const TIME_WORD = /\b(?:dat[ae]|day|time\w*|when|unix|epoch|ts|at|datum|fecha)\b/;
+const HOUR_NAME = /^(?:start|beginn?|from|von|debut|ende?|stop|to|until|bis|fin)(?: time)?$/;
 const METADATA_WORD = /\b(?:creat|updat|modif|export|due\b)/;
 const LENGTH_WORDS = [
   /\b(?:actual|elapsed|spent)\b/,
@@ -52,6 +53,10 @@ function hasMajority(values: string[], isMatch: (value: string) => boolean): boo
   return values.length > 0 && values.filter(isMatch).length * 2 >= values.length;
 }
 
+function matchesAny(words: string, patterns: RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(words));
+}
+
 function getValueKind(text: string): Column['kind'] {
   const time = parseLogTime(text, 'day-first') ?? parseLogTime(text, 'month-first');
   if (time) return time.isDateOnly ? 'date' : 'date-time';
@@ -65,13 +70,9 @@ function classifyColumn({ name, values }: SampledColumn): Column {
     hasMajority(valueKinds, (valueKind) => valueKind === candidate),
   );
   // An id or a count can look like a Unix time, a serial number or an hour.
-  const isNamedAsTime =
-    START_WORD.test(words) ||
-    END_WORD.test(words) ||
-    (kind !== 'time-of-day' && TIME_WORD.test(words));
+  const timeNames = kind === 'time-of-day' ? [HOUR_NAME] : [START_WORD, END_WORD, TIME_WORD];
   const isNumeric = hasMajority(values, (value) => parseNumber(value) !== undefined);
-  const isFlag = values.every((value) => value === '0' || value === '1');
-  const isTime = kind && !isFlag && (isNamedAsTime || !isNumeric);
+  const isTime = kind && (!isNumeric || matchesAny(words, timeNames));
   return { name, values, words, kind: isTime ? kind : 'other' };
 }
 
@@ -83,8 +84,15 @@ function findByKind(columns: Column[], ...kinds: Column['kind'][]): string | und
   return kinds.flatMap((kind) => columns.filter((column) => column.kind === kind))[0]?.name;
 }
 
+function isTimeColumn({ kind, words }: Column): boolean {
+  if (kind !== 'time-of-day') return kind !== 'other';
+  // A length such as 0:05 looks like a time of day.
+  if (OTHER_LENGTH_WORD.test(words)) return false;
+  return matchesAny(words, [START_WORD, END_WORD]) || !matchesAny(words, LENGTH_WORDS);
+}
+
 function suggestTimeColumns(columns: Column[]): MappedColumns {
-  const times = columns.filter(({ kind }) => kind !== 'other');
+  const times = columns.filter(isTimeColumn);
   const ends = times.filter(({ words }) => END_WORD.test(words));
   const starts = times.filter((column) => START_WORD.test(column.words) && !ends.includes(column));
   const others = times.filter((column) => !starts.includes(column) && !ends.includes(column));
@@ -110,8 +118,9 @@ function isLength(value: string): boolean {
 
 function suggestTimesAndLength(columns: Column[]): MappedColumns {
   const lengths = columns.filter(
-    ({ words, values }) =>
-      ![START_WORD, END_WORD, OTHER_LENGTH_WORD].some((pattern) => pattern.test(words)) &&
+    ({ words, kind, values }) =>
+      !OTHER_LENGTH_WORD.test(words) &&
+      (kind === 'other' || !matchesAny(words, [START_WORD, END_WORD])) &&
       hasMajority(values, isLength),
   );
   // "Time" is the length only in a file that has no other source for it.
@@ -151,8 +160,7 @@ function suggestMode(columns: Column[]): Mode {
 
 /** True for a name that a log is likely to give the column of a time or a length. */
 export function isTimeColumnName(name: string): boolean {
-  const words = splitHeaderWords(name);
-  return [START_WORD, END_WORD, TIME_WORD, ...LENGTH_WORDS].some((pattern) => pattern.test(words));
+  return matchesAny(splitHeaderWords(name), [START_WORD, END_WORD, TIME_WORD, ...LENGTH_WORDS]);
 }
 
 /** A role stays undefined when no column's name and values suit it. */
