@@ -125,7 +125,7 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
   function* mergeChanges(changes: TableChange[]): BatchedTask<Map<string, JsonById>> {
     const writes = new Map<string, JsonById>();
     for (const change of changes) {
-      const jsonById: JsonById = writes.get(change.tableName) ?? new Map();
+      const jsonById = writes.get(change.tableName) ?? new Map<string, string | undefined>();
       writes.set(change.tableName, jsonById);
       if (change.type === 'put') {
         yield* visitItems(change.rows, ({ id, json }) => jsonById.set(id, json));

@@ -81,7 +81,7 @@ function* parseValidRecords<Item extends { id: string }>(
 
 function* parseJson(bytes: Uint8Array): BatchedTask<unknown> {
   try {
-    return JSON.parse(yield* decodeUtf8(bytes));
+    return JSON.parse(yield* decodeUtf8(bytes)) as unknown;
   } catch {
     throw createPayloadError('its content is not JSON in UTF-8');
   }
