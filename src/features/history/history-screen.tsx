@@ -93,10 +93,13 @@ function LoadedHistory({ stats, filter, onDelete }: LoadedHistoryProps): ReactEl
   const firstPaneRef = useTabScrollRef();
   const secondPaneRef = useTabScrollRef();
 
-  const showDay = useCallback((day: DayIndex) => {
-    setSelection({ unit: 'week', periodDay: day, barDay: day });
-    firstPaneRef.current?.scrollTo({ y: 0, animated: false });
-  }, []);
+  const showDay = useCallback(
+    (day: DayIndex) => {
+      setSelection({ unit: 'week', periodDay: day, barDay: day });
+      firstPaneRef.current?.scrollTo({ y: 0, animated: false });
+    },
+    [firstPaneRef],
+  );
 
   const figureProps = { history, filter, today };
   const overview = <HistoryOverview {...figureProps} stats={stats} onShowDay={showDay} />;
