@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import release from './release.json';
+import languages from './src/i18n/languages.json';
 
 const LIGHT_BACKGROUND = '#FAF7F2';
 const DARK_BACKGROUND = '#11171F';
@@ -103,6 +104,8 @@ const config: ExpoConfig = {
     // The sitemap is a development screen that a link could open in a release.
     ['expo-router', { sitemap: false }],
     'expo-iap',
+    // No language of the app is written right to left, so the layout is never mirrored.
+    ['expo-localization', { supportedLocales: languages, supportsRTL: false }],
     [
       'expo-splash-screen',
       {

@@ -3,7 +3,12 @@ const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const typescriptEslint = require('typescript-eslint');
 
+const textConfig = require('./eslint.text.config');
+
+const TRANSLATED_FILES = ['src/{i18n,text}/**', 'src/features/ads/**'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**/*.{ts,tsx}'];
+
+const TEXT_LAYERS = ['src/text', 'src/i18n'];
 
 /** The layers that each layer may import, besides src/primitives. See docs/architecture.md. */
 const ALLOWED_IMPORTS = {
@@ -11,13 +16,15 @@ const ALLOWED_IMPORTS = {
   'src/register-app.tsx': ['src/app-root.tsx', 'src/application', 'src/services'],
   'src/app-root.tsx': ['src/application'],
   'src/primitives': [],
-  'src/domain': [],
+  'src/i18n': [],
+  'src/domain': ['src/i18n'],
+  'src/text': ['src/domain', 'src/i18n'],
   'src/audio': ['src/domain'],
   'src/services': ['src/domain', 'contracts'],
-  'src/platform': ['src/services', 'src/audio', 'src/domain', 'contracts', 'modules'],
-  'src/application': ['src/services', 'src/domain'],
-  'src/ui': [],
-  'src/features': ['src/application', 'src/domain', 'src/ui'],
+  'src/platform': ['src/services', 'src/audio', 'src/domain', 'contracts', 'modules', ...TEXT_LAYERS],
+  'src/application': ['src/services', 'src/domain', ...TEXT_LAYERS],
+  'src/ui': ['src/i18n'],
+  'src/features': ['src/application', 'src/domain', 'src/ui', ...TEXT_LAYERS],
   'src/app': ['src/features'],
   contracts: [],
   server: ['contracts'],
@@ -45,7 +52,9 @@ const LOCAL_TIME_SYNTAX = [
 
 module.exports = defineConfig(
   globalIgnores(['ios', 'android', 'dist', '**/.expo', '**/.build', '**/expo-env.d.ts']),
+  globalIgnores(['src/i18n/catalogs']),
   expoConfig,
+  { files: TRANSLATED_FILES, extends: [textConfig] },
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: { 'import/ignore': ['node_modules'] },
@@ -78,7 +87,7 @@ module.exports = defineConfig(
   },
   {
     files: ['{src,dev,modules}/**/*.{ts,tsx}'],
-    ignores: [...TEST_FILES, '**/system-clock.ts'],
+    ignores: [...TEST_FILES, '**/system-clock.ts', 'src/i18n/formatters.ts'],
     rules: { 'no-restricted-syntax': ['error', ...LOCAL_TIME_SYNTAX] },
   },
   {

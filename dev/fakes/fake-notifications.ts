@@ -13,6 +13,7 @@ export class FakeNotifications implements Notifications {
   promptResponse: NotificationAccess = 'granted';
   promptCount = 0;
   settingsOpenCount = 0;
+  channelRenameCount = 0;
   /** The notices that the system displays. */
   notices: Notice[] = [];
   initialNotificationId: string | undefined;
@@ -47,6 +48,10 @@ export class FakeNotifications implements Notifications {
 
   async openSettings(): Promise<void> {
     this.settingsOpenCount += 1;
+  }
+
+  async renameChannels(): Promise<void> {
+    this.channelRenameCount += 1;
   }
 
   async listPendingIds(): Promise<string[]> {

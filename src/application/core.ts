@@ -3,6 +3,7 @@ import { createObservable, type Observable } from '../primitives/observable';
 import type { Services } from '../services/services';
 import { createErrorReporter, type ErrorReporter } from './error-reporter';
 import { trackDailySeconds } from './history/history-stats';
+import { trackLocale, type LocaleKey } from './locale';
 import { createOutputRegistry, type OutputRegistry } from './session/output-registry';
 import { createSessionController, type SessionController } from './session/session-controller';
 import type { SessionDependencies } from './session/write-session-update';
@@ -16,12 +17,17 @@ export interface Core {
   sessionController: SessionController;
   outputs: OutputRegistry;
   isForeground: Observable<boolean>;
+  localeKey: LocaleKey;
   /** The history must be loaded. */
   getDailySeconds: () => DailySeconds;
 }
 
 function subscribeToRefreshTriggers(core: Core): void {
-  const { services, storage, sessionController, isForeground } = core;
+  const { services, storage, sessionController, isForeground, localeKey } = core;
+  isForeground.subscribe(localeKey.refreshLocale);
+  // A background task has no app state change.
+  sessionController.subscribeToUpdates(localeKey.refreshLocale);
+
   const refreshSession = (): void => void sessionController.refreshSession();
   isForeground.subscribe(() => void loadCore(core));
   // A permission prompt or Control Center can change what the outputs read from the system.
@@ -38,6 +44,7 @@ export function createCore(
   services: Services,
   getWidgetStart: SessionDependencies['getWidgetStart'],
 ): Core {
+  const localeKey = trackLocale(services.device);
   const errorReporter = createErrorReporter(services.device);
   const storage = createStorage(services.database, errorReporter.createHandler('storage'));
   const getDailySeconds = trackDailySeconds(storage);
@@ -54,6 +61,7 @@ export function createCore(
     sessionController,
     outputs,
     isForeground,
+    localeKey,
     getDailySeconds,
   };
   subscribeToRefreshTriggers(core);

@@ -2,6 +2,8 @@ import type { PulseIntensity } from '../domain/breath/haptic-pulses';
 
 export interface Device {
   kind: 'phone' | 'tablet';
+  /** BCP 47 tags in the user's order of preference. A language chosen for this app comes first. */
+  getLanguageTags: () => string[];
   /** The locale's first day of the week: 0 is Sunday and 6 is Saturday. */
   getFirstWeekday: () => number;
   uses24HourClock: () => boolean;

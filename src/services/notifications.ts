@@ -43,6 +43,8 @@ export interface Notifications {
   /** Like `scheduleNotification`, with the system's sound and no claim to interrupt. */
   scheduleReminder: (reminder: ReminderNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
+  /** Gives Android's existing channels their names in the active language. */
+  renameChannels: () => Promise<void>;
   /** Displays `notice` now, with the system's sound, in place of one with the same id. */
   showNotice: (notice: Notice) => Promise<void>;
   /** The delivered notifications that the system still displays. */

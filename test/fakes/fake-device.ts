@@ -6,10 +6,15 @@ const FIRST_UUID_INDEX = 900_000_000_000;
 
 export class FakeDevice implements Device {
   kind: Device['kind'] = 'phone';
+  languageTags = ['en-US'];
   firstWeekday = 1;
   hasScreenReader = false;
   readonly loggedErrors: { source: string; error: unknown }[] = [];
   private nextUuidIndex = FIRST_UUID_INDEX;
+
+  getLanguageTags() {
+    return this.languageTags;
+  }
 
   getFirstWeekday() {
     return this.firstWeekday;

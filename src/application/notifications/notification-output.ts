@@ -17,15 +17,15 @@ import type { Sound } from '../sound/sound-output';
 export type NotificationStatus = NotificationAccess | 'failed';
 
 export function addNotificationOutput(
-  { services, storage, outputs, isForeground, sessionController }: Core,
+  { services, storage, outputs, isForeground, sessionController, localeKey }: Core,
   { imminentBellAtMs, rungBellAtMs }: Sound,
 ): Observable<NotificationStatus> {
   const { clock, notifications } = services;
   // No warning shows before the system has responded.
   const status = createObservable<NotificationStatus>('granted');
   // Android cancels the alarms of an app that is force-stopped, and they are still listed as
-  // pending. Each launch therefore schedules them again.
-  let hasScheduledSinceLaunch = false;
+  // pending. Each launch therefore schedules them again, and so does a change of the locale.
+  let scheduledLocaleKey: string | undefined;
 
   async function reconcileNotifications(access: NotificationAccess): Promise<void> {
     const pendingIds = (await notifications.listPendingIds()).filter((id) => !isReminderId(id));
@@ -45,7 +45,8 @@ export function addNotificationOutput(
       [plannedIds, pendingIds].every((ids) =>
         ids.some((otherId) => haveSameTimestamp(id, otherId)),
       );
-    const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
+    const plannedLocaleKey = localeKey.get();
+    const scheduledIds = scheduledLocaleKey === plannedLocaleKey ? pendingIds : [];
     const unscheduledNotifications = hasPermission(access)
       ? plannedNotifications.filter(({ id }) => !scheduledIds.includes(id) && canChange(id))
       : [];
@@ -62,7 +63,7 @@ export function addNotificationOutput(
       ),
       ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
     ]);
-    if (hasPermission(access) && isSaved) hasScheduledSinceLaunch = true;
+    if (hasPermission(access) && isSaved) scheduledLocaleKey = plannedLocaleKey;
   }
 
   const requestRun = outputs.addOutput('notifications', async () => {
@@ -77,6 +78,13 @@ export function addNotificationOutput(
   });
   imminentBellAtMs.subscribe(requestRun);
   rungBellAtMs.subscribe(requestRun);
+
+  let channelLocaleKey: string | undefined;
+  outputs.addOutput('notification-channels', async () => {
+    if (channelLocaleKey === localeKey.get()) return;
+    channelLocaleKey = localeKey.get();
+    await notifications.renameChannels();
+  });
 
   // Android drops the new notifications of an app that has about 50 on display.
   outputs.addOutput('stale-alerts', async () => {

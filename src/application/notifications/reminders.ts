@@ -13,8 +13,8 @@ import { loadRecentSessions } from '../history/history-digest';
 export function addReminderOutput(core: Core): void {
   const { services, storage, outputs } = core;
   const { clock, notifications } = services;
-  // Android still lists the alarms that a force-stop has cancelled.
-  let hasScheduledSinceLaunch = false;
+  // Undefined at launch, because Android still lists the alarms that a force-stop has cancelled.
+  let scheduledLocaleKey: string | undefined;
 
   const isAnyReminderOn = (): boolean =>
     MODES.some((mode) => storage.getValue('settings').reminders?.[mode]?.isOn);
@@ -36,7 +36,8 @@ export function addReminderOutput(core: Core): void {
       : { due: [], upcoming: [] };
     const plannedIds = [...due, ...upcoming].map(({ id }) => id);
     const isObsolete = (id: string): boolean => !plannedIds.includes(id);
-    const scheduledIds = hasScheduledSinceLaunch ? pendingIds : [];
+    const plannedLocaleKey = localeKey.get();
+    const scheduledIds = scheduledLocaleKey === plannedLocaleKey ? pendingIds : [];
 
     await Promise.all([
       ...pendingIds.filter(isObsolete).map((id) => notifications.cancelNotification(id)),
@@ -45,7 +46,7 @@ export function addReminderOutput(core: Core): void {
         .filter(({ id }) => !scheduledIds.includes(id))
         .map((reminder) => notifications.scheduleReminder(reminder)),
     ]);
-    hasScheduledSinceLaunch = true;
+    scheduledLocaleKey = plannedLocaleKey;
   });
 
   storage.subscribeToTable('sessions', () => {

@@ -53,6 +53,12 @@ export function createOutputRegistry(
   };
 }
 
+interface ValueOutputDependencies {
+  outputs: OutputRegistry;
+  isForeground: Observable<boolean>;
+  localeKey: Observable<string>;
+}
+
 interface ValueOutput<Value> {
   outputName: string;
   getValue: () => Value;
@@ -64,7 +70,7 @@ interface ValueOutput<Value> {
  * widgets and notifications. Returns a function that requests a further run.
  */
 export function addValueOutput<Value>(
-  { outputs, isForeground }: { outputs: OutputRegistry; isForeground: Observable<boolean> },
+  { outputs, isForeground, localeKey }: ValueOutputDependencies,
   { outputName, getValue, publishValue }: ValueOutput<Value>,
 ): () => void {
   let lastPublished: { value: Value } | undefined;
@@ -72,6 +78,10 @@ export function addValueOutput<Value>(
   // Opening the app restores a value that the user dismissed or the system rejected.
   isForeground.subscribe(() => {
     if (isForeground.get()) lastPublished = undefined;
+  });
+  // A service can add text of its own to an unchanged value.
+  localeKey.subscribe(() => {
+    lastPublished = undefined;
   });
 
   return outputs.addOutput(outputName, async () => {

@@ -1,3 +1,5 @@
+import { i18n } from '../../i18n/i18n';
+
 const MIN_HOURS_WITHOUT_MINUTES = 100;
 
 function splitDuration(totalSec: number): { hours: number; minutes: number; seconds: number } {
@@ -22,14 +24,16 @@ export function formatTimer(totalSec: number): string {
 /** Returns at most two units: "40 s", "4 min 7 s", "25 min" or "1 h 5 min". */
 export function formatDuration(totalSec: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSec);
-  if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
-  if (seconds === 0) return `${minutes} min`;
-  return minutes > 0 ? `${minutes} min ${seconds} s` : `${seconds} s`;
+  if (hours > 0 && minutes === 0) return i18n.t('{hours, number} h', { hours });
+  if (hours > 0) return i18n.t('{hours, number} h {minutes, number} min', { hours, minutes });
+  if (seconds === 0) return i18n.t('{minutes, number} min', { minutes });
+  if (minutes === 0) return i18n.t('{seconds, number} s', { seconds });
+  return i18n.t('{minutes, number} min {seconds, number} s', { minutes, seconds });
 }
 
 /** Returns "25 min", "3 h 5 min" or "1,204 h". It rounds down, like a heatmap cell. */
 export function formatTotalDuration(totalSec: number): string {
   const hours = Math.floor(totalSec / 3600);
-  if (hours >= MIN_HOURS_WITHOUT_MINUTES) return `${hours.toLocaleString('en-US')} h`;
+  if (hours >= MIN_HOURS_WITHOUT_MINUTES) return i18n.t('{hours, number} h', { hours });
   return formatDuration(totalSec - (totalSec % 60));
 }

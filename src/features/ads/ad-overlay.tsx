@@ -5,6 +5,7 @@ import { openAdLink, sendAdReport, type VisibleAd } from '../../application/ads/
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock } from '../../application/react/system';
 import { SECOND_MS } from '../../domain/time/units';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Banner } from '../../ui/layout/banner';
@@ -60,7 +61,7 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   const remainingSec = useCloseCountdown(visibleAd);
   const isClosable = remainingSec === 0 || step === 'reported';
 
-  useAnnouncement(step === 'reported' ? 'Report sent' : undefined);
+  useAnnouncement(step === 'reported' ? i18n.t('Report sent') : undefined);
   useEffect(() => breadcrumbs.addBreadcrumb('screen_ad'), [breadcrumbs]);
   useEffect(() => playback.setPaused(isPaused), [playback, isPaused]);
   useEffect(() => playback.setMuted(isMuted), [playback, isMuted]);
@@ -71,8 +72,8 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   }
 
   const headerActions = {
-    video: <Button variant="plain" label="Report" onPress={() => setStep('report')} />,
-    report: <Button variant="plain" label="Cancel" onPress={() => setStep('video')} />,
+    video: <Button variant="plain" label={i18n.t('Report', {}, { comment: 'A verb: report this ad' })} onPress={() => setStep('report')} />,
+    report: <Button variant="plain" label={i18n.t('Cancel')} onPress={() => setStep('video')} />,
     reported: undefined,
   };
 
@@ -81,21 +82,21 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
       {step === 'video' && (
         <IconButton
           icon={isMuted ? 'mute' : 'volume'}
-          label={isMuted ? 'Unmute' : 'Mute'}
+          label={isMuted ? i18n.t('Unmute') : i18n.t('Mute')}
           size="large"
           variant={isMuted ? 'filled' : 'tinted'}
           onPress={() => setIsMuted(!isMuted)}
         />
       )}
       {isClosable ? (
-        <Button variant="secondary" label="Close ad" onPress={closeAd} style={styles.closeArea} />
+        <Button variant="secondary" label={i18n.t('Close ad')} onPress={closeAd} style={styles.closeArea} />
       ) : (
         <View style={styles.closeArea}>
           <Text
             tone="secondaryText"
             isCentered
             isTabular
-          >{`You can close this in ${remainingSec}`}</Text>
+          >{i18n.t('You can close this in {remainingSec, number}', { remainingSec })}</Text>
         </View>
       )}
     </FooterRow>
@@ -103,11 +104,11 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
 
   return (
     <Overlay isOpen onClose={handleBack}>
-      <Screen title="Advertisement" headerAction={headerActions[step]} footer={footer}>
+      <Screen title={i18n.t('Advertisement')} headerAction={headerActions[step]} footer={footer}>
         {step === 'video' && <AdContent visibleAd={visibleAd} />}
         {step === 'report' && <AdReportForm adId={ad.id} onSent={() => setStep('reported')} />}
         {step === 'reported' && (
-          <EmptyState icon="check" title="Report sent" message="Thank you for telling us." />
+          <EmptyState icon="check" title={i18n.t('Report sent')} message={i18n.t('Thank you for telling us.')} />
         )}
       </Screen>
     </Overlay>
@@ -117,8 +118,8 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
 const VIDEO_HEIGHT_RATIO = 0.42;
 
 const PROGRESS_LABELS = {
-  interstitial: 'Ads keep this app free',
-  rewarded: 'Watch to the end for 24 hours without ads',
+  interstitial: () => i18n.t('Ads keep this app free'),
+  rewarded: () => i18n.t('Watch to the end for 24 hours without ads'),
 };
 
 function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
@@ -127,7 +128,7 @@ function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   const application = useApplication();
   const progress = useObservable(visibleAd.progress);
   const { height } = useWindowDimensions();
-  const { runAction, errorMessage } = useAsyncAction('ads', 'The link could not be opened.');
+  const { runAction, errorMessage } = useAsyncAction('ads', i18n.t('The link could not be opened.'));
   return (
     <>
       <View>
@@ -135,7 +136,7 @@ function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
           <playback.Video />
         </View>
         <ProgressIndicator
-          label={progress > 0 ? PROGRESS_LABELS[placement] : 'Loading the video'}
+          label={progress > 0 ? PROGRESS_LABELS[placement]() : i18n.t('Loading the video')}
           fraction={progress}
         />
       </View>
@@ -150,7 +151,7 @@ function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
       {linkUrl !== undefined && (
         <Button
           variant="plain"
-          label="Learn more"
+          label={i18n.t('Learn more')}
           onPress={() => runAction(() => openAdLink(application, linkUrl))}
         />
       )}
@@ -160,13 +161,11 @@ function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
 }
 
 const REASON_OPTIONS = [
-  { reason: 'inappropriate', label: 'It is inappropriate' },
-  { reason: 'misleading', label: 'It is misleading' },
-  { reason: 'broken', label: 'It does not play properly' },
-  { reason: 'other', label: 'Something else' },
+  { reason: 'inappropriate', getLabel: () => i18n.t('It is inappropriate') },
+  { reason: 'misleading', getLabel: () => i18n.t('It is misleading') },
+  { reason: 'broken', getLabel: () => i18n.t('It does not play properly') },
+  { reason: 'other', getLabel: () => i18n.t('Something else') },
 ] as const;
-
-const FAILURE_ADVICE = 'Check your connection and try again.';
 
 interface AdReportFormProps {
   adId: string;
@@ -177,19 +176,19 @@ function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement {
   const application = useApplication();
   const { runAction, isBusy, errorMessage } = useAsyncAction(
     'ads',
-    'The report was not sent.',
-    FAILURE_ADVICE,
+    i18n.t('The report was not sent.'),
+    i18n.t('Check your connection and try again.'),
   );
   return (
     <>
       <Section
-        title="What is wrong with this ad?"
-        footnote="Choose a reason to send an anonymous report."
+        title={i18n.t('What is wrong with this ad?')}
+        footnote={i18n.t('Choose a reason to send an anonymous report.')}
       >
-        {REASON_OPTIONS.map(({ reason, label }) => (
+        {REASON_OPTIONS.map(({ reason, getLabel }) => (
           <LinkRow
             key={reason}
-            label={label}
+            label={getLabel()}
             tone="accent"
             hasChevron={false}
             isDisabled={isBusy}
@@ -199,7 +198,7 @@ function AdReportForm({ adId, onSent }: AdReportFormProps): ReactElement {
           />
         ))}
       </Section>
-      {isBusy && <ProgressIndicator label="Sending your report" />}
+      {isBusy && <ProgressIndicator label={i18n.t('Sending your report')} />}
       {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
     </>
   );

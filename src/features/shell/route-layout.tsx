@@ -1,7 +1,7 @@
 import { useIsFocused, type ErrorBoundaryProps } from 'expo-router';
 import { Component, useEffect, type ReactElement, type ReactNode } from 'react';
 
-import { useApplication } from '../../application/react/hooks';
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardScope } from '../../ui/inputs/press-guard';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -62,11 +62,13 @@ class ErrorBoundary extends Component<BoundaryProps, BoundaryState> {
 
 /** Wraps each route, so that the navigator stays mounted after a crash and can still go back. */
 export function RouteLayout({ children }: { children: ReactNode }): ReactElement {
-  const { errorReporter } = useApplication();
+  const { errorReporter, localeKey } = useApplication();
+  // Components do not subscribe to the locale. A new key mounts the route again, with new text.
+  const contentKey = useObservable(localeKey);
   return (
     // A covered route stays mounted, so its controls reappear when it gains focus.
     <PressGuardScope resetKey={useIsFocused()}>
-      <ErrorBoundary onError={(error) => errorReporter.reportError('screen', error)}>
+      <ErrorBoundary key={contentKey} onError={(error) => errorReporter.reportError('screen', error)}>
         {children}
       </ErrorBoundary>
     </PressGuardScope>

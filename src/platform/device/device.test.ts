@@ -1,5 +1,5 @@
 import { DeviceType } from 'expo-device';
-import { Weekday } from 'expo-localization';
+import { Weekday, type Locale } from 'expo-localization';
 import { z } from 'zod';
 
 import { createDevice } from './device';
@@ -8,6 +8,7 @@ function buildDevice(deviceType: DeviceType | null, firstWeekday: Weekday | null
   return createDevice({
     expoDevice: { deviceType, DeviceType },
     localization: {
+      getLocales: () => [{ languageTag: 'fr-CH' } as Locale, { languageTag: 'de-CH' } as Locale],
       getCalendars: () => [{ firstWeekday, calendar: null, timeZone: null, uses24hourClock: null }],
     },
     accessibilityInfo: { isScreenReaderEnabled: async () => false },
@@ -29,6 +30,10 @@ test.each([
   [null, 0],
 ])('converts the first weekday %s to %i', (firstWeekday, expectedWeekday) => {
   expect(buildDevice(DeviceType.PHONE, firstWeekday).getFirstWeekday()).toBe(expectedWeekday);
+});
+
+test('lists the language tags in the order of preference', () => {
+  expect(buildDevice(DeviceType.PHONE).getLanguageTags()).toEqual(['fr-CH', 'de-CH']);
 });
 
 test('creates a version 4 uuid', () => {

@@ -7,7 +7,7 @@ import type { Device } from '../../services/device';
 
 interface DeviceLibraries {
   expoDevice: Pick<typeof ExpoDevice, 'deviceType' | 'DeviceType'>;
-  localization: Pick<typeof Localization, 'getCalendars'>;
+  localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'>;
   accessibilityInfo: Pick<AccessibilityInfoStatic, 'isScreenReaderEnabled'>;
 }
 
@@ -18,6 +18,7 @@ export function createDevice({
 }: DeviceLibraries): Device {
   return {
     kind: expoDevice.deviceType === expoDevice.DeviceType.TABLET ? 'tablet' : 'phone',
+    getLanguageTags: () => localization.getLocales().map(({ languageTag }) => languageTag),
     // expo-localization counts from 1 for Sunday.
     getFirstWeekday: () => (localization.getCalendars()[0].firstWeekday ?? 1) - 1,
     uses24HourClock: () => localization.getCalendars()[0].uses24hourClock ?? false,

@@ -1,7 +1,7 @@
 import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { AlertSound } from '../../domain/notifications/phase-notifications';
-import { BELL_LABELS } from '../../domain/sound/bell';
+import { BELL_LABELS, BELLS } from '../../domain/sound/bell';
 import type { Notice } from '../../services/notifications';
 
 /** What every Android notification has: the app's icon, and a tap that opens the session. */
@@ -17,6 +17,8 @@ export function getAndroidOptions(notificationId: string): NotifyKit.Notificatio
 // Android fixes a channel's sound when the channel is created, so each sound has its own.
 const CHANNEL_ID_PREFIX = 'phase-end';
 const SILENT_CHANNEL_ID = `${CHANNEL_ID_PREFIX}-silent`;
+
+export const SESSION_CHANNEL_ID = 'session';
 
 // Pairs of a delay and a pulse.
 const VIBRATION_PATTERN_MS = [1, 400, 200, 400];
@@ -110,6 +112,27 @@ export function buildReminderChannel({ AndroidImportance }: AlertEnums): NotifyK
     importance: AndroidImportance.DEFAULT,
     sound: 'default',
   };
+}
+
+/** A lock screen hides notifications of low importance. Without `sound` the channel is silent. */
+export function buildSessionChannel({ AndroidImportance }: Pick<AlertEnums, 'AndroidImportance'>): NotifyKit.AndroidChannel {
+  return {
+    id: SESSION_CHANNEL_ID,
+    name: 'Running session',
+    importance: AndroidImportance.DEFAULT,
+    badge: false,
+    lights: false,
+    vibration: false,
+  };
+}
+
+export function buildAllChannels(enums: AlertEnums): NotifyKit.AndroidChannel[] {
+  const sounds = [...BELLS, 'vibration', 'silent', 'default'] as const;
+  return [
+    ...sounds.map((sound) => buildChannel(sound, enums)),
+    buildReminderChannel(enums),
+    buildSessionChannel(enums),
+  ];
 }
 
 /** Unlike an alert, a reminder respects Do Not Disturb, and its tap does not open the session. */

@@ -7,6 +7,7 @@ import type { Notice, NotificationAccess, Notifications } from '../../services/n
 import type { AddEventListener } from './notification-events';
 import {
   buildAlert,
+  buildAllChannels,
   buildChannel,
   buildReminder,
   buildReminderChannel,
@@ -123,6 +124,13 @@ export function createNotifications({
     });
   }
 
+  /** Creating a channel again changes its name and keeps the user's settings. */
+  async function renameChannels(): Promise<void> {
+    const existingIds = (await notifee.getChannels()).map(({ id }) => id);
+    const channels = buildAllChannels(enums).filter(({ id }) => existingIds.includes(id));
+    await Promise.all(channels.map((channel) => notifee.createChannel(channel)));
+  }
+
   function setPressListener(listener: (notificationId: string) => void): void {
     addEventListener(({ type, detail: { notification } }) => {
       if (type === enums.EventType.PRESS && notification?.id) listener(notification.id);
@@ -143,6 +151,7 @@ export function createNotifications({
     scheduleNotification,
     scheduleReminder,
     cancelNotification: (id) => notifee.cancelTriggerNotification(id),
+    renameChannels,
     showNotice,
     listDisplayedIds: async () =>
       (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),

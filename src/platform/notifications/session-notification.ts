@@ -9,9 +9,7 @@ import {
 import { escapeHtml } from '../../domain/text/format-text';
 import type { NotificationEventListener, SessionNotification } from '../../services/notifications';
 import type { AddEventListener } from './notification-events';
-import { getAndroidOptions } from './notification-options';
-
-const CHANNEL_ID = 'session';
+import { buildSessionChannel, getAndroidOptions, SESSION_CHANNEL_ID } from './notification-options';
 
 // Android removes a service's notification some time after the request to stop. With one id, that
 // would remove the plain notification that has replaced it.
@@ -63,15 +61,7 @@ export function createSessionNotification({
   notifee.registerForegroundService(() => serviceTask);
 
   async function displayContent(id: string, content: SessionNotificationContent): Promise<void> {
-    // A lock screen hides notifications of low importance. Without `sound` the channel is silent.
-    await notifee.createChannel({
-      id: CHANNEL_ID,
-      name: 'Running session',
-      importance: enums.AndroidImportance.DEFAULT,
-      badge: false,
-      lights: false,
-      vibration: false,
-    });
+    await notifee.createChannel(buildSessionChannel(enums));
     await notifee.displayNotification({
       id,
       title: content.title,
@@ -80,7 +70,7 @@ export function createSessionNotification({
       android: {
         ...getAndroidOptions(id),
         ...getClockOptions(content),
-        channelId: CHANNEL_ID,
+        channelId: SESSION_CHANNEL_ID,
         asForegroundService: id === SERVICE_NOTIFICATION_ID,
         ongoing: true,
         autoCancel: false,
@@ -150,7 +140,7 @@ export function createSessionNotification({
   ): Promise<void> {
     const action = NOTIFICATION_ACTIONS.find((name) => name === detail.pressAction?.id);
     // Each update of the session notification is reported as a delivery too.
-    const isPhaseEnd = detail.notification?.android?.channelId !== CHANNEL_ID;
+    const isPhaseEnd = detail.notification?.android?.channelId !== SESSION_CHANNEL_ID;
     if (type === enums.EventType.ACTION_PRESS && action) await listener(action);
     if (type === enums.EventType.DELIVERED && isPhaseEnd) await listener();
   }
