@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import release from './release.json';
+import infoPlistStrings from './src/i18n/info-plist-strings.json';
 import languages from './src/i18n/languages.json';
 
 const LIGHT_BACKGROUND = '#FAF7F2';
@@ -44,6 +45,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: infoPlistStrings,
   ios: {
     bundleIdentifier: release.bundleId,
     appleTeamId: release.appleTeamId,

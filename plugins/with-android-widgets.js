@@ -27,11 +27,12 @@ const COMPONENTS_BY_TAG = {
     {
       $: { 'android:name': `${PACKAGE_NAME}.RefreshReceiver`, 'android:exported': 'false' },
       // A reboot and an app update both remove the session notification.
-      // A change of the time zone moves the reminders.
+      // A change of the time zone moves the reminders, and one of the language changes all text.
       'intent-filter': buildIntentFilter(
         'android.intent.action.BOOT_COMPLETED',
         'android.intent.action.MY_PACKAGE_REPLACED',
         'android.intent.action.TIMEZONE_CHANGED',
+        'android.intent.action.LOCALE_CHANGED',
       ),
     },
     {

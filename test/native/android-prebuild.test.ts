@@ -73,11 +73,12 @@ test('accepts commands from no other app', async () => {
   expect(receiver?.$['android:exported']).toBe('false');
 });
 
-test('refreshes the notifications after a reboot, an app update or travel', async () => {
+test('refreshes the notifications after a reboot, an app update, travel or a new language', async () => {
   const actions = [
     'android.intent.action.BOOT_COMPLETED',
     'android.intent.action.MY_PACKAGE_REPLACED',
     'android.intent.action.TIMEZONE_CHANGED',
+    'android.intent.action.LOCALE_CHANGED',
   ];
 
   expect(await readComponent('receiver', 'focustimer.surfaces.RefreshReceiver')).toMatchObject({
