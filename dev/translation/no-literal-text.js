@@ -13,7 +13,9 @@ const PROSE_PATTERNS = [
 ];
 
 function isTranslateCall({ type, callee }) {
-  return type === 'CallExpression' && callee.object?.name === 'i18n' && callee.property.name === 't';
+  return (
+    type === 'CallExpression' && callee.object?.name === 'i18n' && callee.property.name === 't'
+  );
 }
 
 function isDeveloperError({ type, callee }) {
@@ -60,7 +62,8 @@ module.exports = {
     function checkTranslateCall(node) {
       const [id, values] = node.arguments;
       const report = (messageId, data) => context.report({ node, messageId, data });
-      if (context.sourceCode.getScope(node).variableScope.type !== 'function') report('moduleLevel');
+      if (context.sourceCode.getScope(node).variableScope.type !== 'function')
+        report('moduleLevel');
       if (typeof id?.value !== 'string') return report('dynamicId');
 
       const placeholders = listPlaceholders(id.value);

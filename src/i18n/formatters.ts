@@ -18,7 +18,8 @@ export function createDateFormatter(
 ): (localMs: number) => string {
   const getFormatter = memoizeByLocale(
     // The app's months and years are Gregorian, also where the locale's default calendar is not.
-    () => new Intl.DateTimeFormat(i18n.locales, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
+    () =>
+      new Intl.DateTimeFormat(i18n.locales, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
   );
   return (localMs) => getFormatter().format(localMs);
 }

@@ -17,7 +17,10 @@ interface StringCatalog {
 }
 
 const TARGETS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'targets');
-const RESOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-widgets/android/src/main/res');
+const RESOURCE_DIRECTORY = path.join(
+  PROJECT_DIRECTORY,
+  'modules/timer-widgets/android/src/main/res',
+);
 
 const NON_TEXT_LINE_PATTERN = /^\s*\/\/|Logger\(|preconditionFailure|String\(format:/;
 /** Starts like a sentence or with a placeholder, and is not a PascalCase name or a uuid. */
@@ -37,11 +40,16 @@ function listSwiftTexts() {
 }
 
 function listForms({ stringUnit, variations }: Localization = {}): string[] {
-  return stringUnit ? [stringUnit.value] : Object.values(variations?.plural ?? {}).flatMap(listForms);
+  return stringUnit
+    ? [stringUnit.value]
+    : Object.values(variations?.plural ?? {}).flatMap(listForms);
 }
 
 function getSpecifierTypes(text: string) {
-  return [...text.matchAll(/%(?:\d\$)?(@|ld)?/g)].map(([, type]) => type ?? 'invalid').sort().join();
+  return [...text.matchAll(/%(?:\d\$)?(@|ld)?/g)]
+    .map(([, type]) => type ?? 'invalid')
+    .sort()
+    .join();
 }
 
 async function listAndroidStringNames(directoryName: string) {
@@ -59,7 +67,8 @@ describe.each(languages.filter((language) => language !== 'en'))('%s', (language
   test('translates every Swift text, with its placeholders', () => {
     const invalidKeys = Object.keys(strings).filter((key) => {
       const forms = listForms(strings[key]?.localizations[language]);
-      const isValid = (form: string) => form !== '' && getSpecifierTypes(form) === getSpecifierTypes(key);
+      const isValid = (form: string) =>
+        form !== '' && getSpecifierTypes(form) === getSpecifierTypes(key);
       return forms.length === 0 || !forms.every(isValid);
     });
 
@@ -67,10 +76,14 @@ describe.each(languages.filter((language) => language !== 'en'))('%s', (language
   });
 
   test('translates every Android string resource', async () => {
-    expect(await listAndroidStringNames(`values-${language}`)).toEqual(await listAndroidStringNames('values'));
+    expect(await listAndroidStringNames(`values-${language}`)).toEqual(
+      await listAndroidStringNames('values'),
+    );
   });
 
-  test.each(Object.keys(appConfig.ios!.infoPlist!).filter((key) => key.endsWith('UsageDescription')))('translates %s', (key) => {
+  test.each(
+    Object.keys(appConfig.ios!.infoPlist!).filter((key) => key.endsWith('UsageDescription')),
+  )('translates %s', (key) => {
     expect(appConfig.locales).toHaveProperty([language, 'ios', key]);
   });
 });

@@ -11,7 +11,7 @@ import { loadRecentSessions } from '../history/history-digest';
 
 /** Keeps the pending reminders up to date. Every launch plans them again, in the current time zone. */
 export function addReminderOutput(core: Core): void {
-  const { services, storage, outputs } = core;
+  const { services, storage, outputs, localeKey } = core;
   const { clock, notifications } = services;
   // Undefined at launch, because Android still lists the alarms that a force-stop has cancelled.
   let scheduledLocaleKey: string | undefined;

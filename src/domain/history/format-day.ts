@@ -24,8 +24,16 @@ const DAY_FORMATTERS = {
   weekday: createDateFormatter({ weekday: 'short' }),
 } satisfies Record<string, (localMs: number) => string>;
 
-const format12HourTime = createDateFormatter({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
-const format24HourTime = createDateFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+const format12HourTime = createDateFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+  hourCycle: 'h12',
+});
+const format24HourTime = createDateFormatter({
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
 
 export function formatDay(day: DayIndex, style: keyof typeof DAY_FORMATTERS): string {
   return DAY_FORMATTERS[style](day * DAY_MS);

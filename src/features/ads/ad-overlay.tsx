@@ -72,7 +72,13 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   }
 
   const headerActions = {
-    video: <Button variant="plain" label={i18n.t('Report', {}, { comment: 'A verb: report this ad' })} onPress={() => setStep('report')} />,
+    video: (
+      <Button
+        variant="plain"
+        label={i18n.t('Report', {}, { comment: 'A verb: report this ad' })}
+        onPress={() => setStep('report')}
+      />
+    ),
     report: <Button variant="plain" label={i18n.t('Cancel')} onPress={() => setStep('video')} />,
     reported: undefined,
   };
@@ -89,14 +95,17 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
         />
       )}
       {isClosable ? (
-        <Button variant="secondary" label={i18n.t('Close ad')} onPress={closeAd} style={styles.closeArea} />
+        <Button
+          variant="secondary"
+          label={i18n.t('Close ad')}
+          onPress={closeAd}
+          style={styles.closeArea}
+        />
       ) : (
         <View style={styles.closeArea}>
-          <Text
-            tone="secondaryText"
-            isCentered
-            isTabular
-          >{i18n.t('You can close this in {remainingSec, number}', { remainingSec })}</Text>
+          <Text tone="secondaryText" isCentered isTabular>
+            {i18n.t('You can close this in {remainingSec, number}', { remainingSec })}
+          </Text>
         </View>
       )}
     </FooterRow>
@@ -108,7 +117,11 @@ function AdScreen({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
         {step === 'video' && <AdContent visibleAd={visibleAd} />}
         {step === 'report' && <AdReportForm adId={ad.id} onSent={() => setStep('reported')} />}
         {step === 'reported' && (
-          <EmptyState icon="check" title={i18n.t('Report sent')} message={i18n.t('Thank you for telling us.')} />
+          <EmptyState
+            icon="check"
+            title={i18n.t('Report sent')}
+            message={i18n.t('Thank you for telling us.')}
+          />
         )}
       </Screen>
     </Overlay>
@@ -128,7 +141,10 @@ function AdContent({ visibleAd }: { visibleAd: VisibleAd }): ReactElement {
   const application = useApplication();
   const progress = useObservable(visibleAd.progress);
   const { height } = useWindowDimensions();
-  const { runAction, errorMessage } = useAsyncAction('ads', i18n.t('The link could not be opened.'));
+  const { runAction, errorMessage } = useAsyncAction(
+    'ads',
+    i18n.t('The link could not be opened.'),
+  );
   return (
     <>
       <View>

@@ -68,7 +68,10 @@ export function RouteLayout({ children }: { children: ReactNode }): ReactElement
   return (
     // A covered route stays mounted, so its controls reappear when it gains focus.
     <PressGuardScope resetKey={useIsFocused()}>
-      <ErrorBoundary key={contentKey} onError={(error) => errorReporter.reportError('screen', error)}>
+      <ErrorBoundary
+        key={contentKey}
+        onError={(error) => errorReporter.reportError('screen', error)}
+      >
         {children}
       </ErrorBoundary>
     </PressGuardScope>

@@ -115,7 +115,9 @@ export function buildReminderChannel({ AndroidImportance }: AlertEnums): NotifyK
 }
 
 /** A lock screen hides notifications of low importance. Without `sound` the channel is silent. */
-export function buildSessionChannel({ AndroidImportance }: Pick<AlertEnums, 'AndroidImportance'>): NotifyKit.AndroidChannel {
+export function buildSessionChannel({
+  AndroidImportance,
+}: Pick<AlertEnums, 'AndroidImportance'>): NotifyKit.AndroidChannel {
   return {
     id: SESSION_CHANNEL_ID,
     name: 'Running session',
