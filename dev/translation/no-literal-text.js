@@ -3,6 +3,7 @@ const { listPlaceholders } = require('./message-checks');
 /** Props and properties whose value users read, even if it is one lowercase word. */
 const TEXT_PROPERTY_PATTERN =
   /^(label|title|message|detail|footnote|placeholder|summary|body|text)$|(Label|Title|Hint)$/;
+const WORD_PATTERN = /\b[a-z]+\b/i;
 const DEVELOPER_ERROR_PATTERN = /^(Range|Type|Syntax)?Error$/;
 
 // In these patterns, "§" stands for an expression of a template literal.
@@ -29,7 +30,8 @@ function isTextProperty({ type, name, key }) {
 
 function isUserText(node, source) {
   const text = source.replace(/<style[^]*?<\/style>|<[^>]*>|#[\da-f]{3,8}\b/gi, '').trim();
-  if (node.type === 'JSXText' || isTextProperty(node.parent)) return /\p{L}/u.test(text);
+  const isShown = node.type === 'JSXText' || isTextProperty(node.parent);
+  if (isShown && WORD_PATTERN.test(text)) return true;
   return PROSE_PATTERNS.some((pattern) => pattern.test(text));
 }
 
