@@ -46,7 +46,9 @@ function RootStack(): ReactElement {
       <Stack
         // From iOS 26 a drag anywhere goes back by default, also one that misses a slider's thumb.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
+        screenLayout={({ route, children }) => (
+          <RouteLayout isNavigator={route.name === '(tabs)'}>{children}</RouteLayout>
+        )}
       />
       <AdOverlay />
     </AppTheme>

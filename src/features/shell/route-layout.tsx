@@ -60,8 +60,14 @@ class ErrorBoundary extends Component<BoundaryProps, BoundaryState> {
   }
 }
 
+interface RouteLayoutProps {
+  /** A nested navigator stays mounted when the locale changes, or it would lose its state. */
+  isNavigator?: boolean;
+  children: ReactNode;
+}
+
 /** Wraps each route, so that the navigator stays mounted after a crash and can still go back. */
-export function RouteLayout({ children }: { children: ReactNode }): ReactElement {
+export function RouteLayout({ isNavigator, children }: RouteLayoutProps): ReactElement {
   const { errorReporter, localeKey } = useApplication();
   // Components do not subscribe to the locale. A new key mounts the route again, with new text.
   const contentKey = useObservable(localeKey);
@@ -69,7 +75,7 @@ export function RouteLayout({ children }: { children: ReactNode }): ReactElement
     // A covered route stays mounted, so its controls reappear when it gains focus.
     <PressGuardScope resetKey={useIsFocused()}>
       <ErrorBoundary
-        key={contentKey}
+        key={isNavigator ? undefined : contentKey}
         onError={(error) => errorReporter.reportError('screen', error)}
       >
         {children}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useApplication, useObservable } from '../../application/react/hooks';
 import { MODE_LABELS, MODES } from '../../domain/session/session';
 import { Touchable } from '../../ui/inputs/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -25,6 +26,8 @@ function selectTab(
 }
 
 export function TabsLayout(): ReactElement {
+  // The bars are outside the routes, which a change of the locale mounts again.
+  useObservable(useApplication().localeKey);
   const { hasSideRail } = useLayout();
   const insets = useSafeAreaInsets();
   // This layout pads the other three edges.

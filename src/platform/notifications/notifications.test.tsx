@@ -308,3 +308,13 @@ test('returns the id of the notification that launched the app', async () => {
 
   expect(await notifications.getInitialNotificationId()).toBe('notice');
 });
+
+test('renames only the channels that exist', async () => {
+  const { notifee, notifications } = createSystem();
+
+  await notifications.renameChannels();
+
+  expect(notifee.createChannel.mock.calls).toMatchObject([
+    [{ id: 'phase-end-gong', name: 'Timer alerts: Temple gong' }],
+  ]);
+});
