@@ -12,7 +12,7 @@ import { getTimeline, type ActiveSession } from '../session/active-session';
 import { createActiveSession } from '../session/command';
 import { getProgress, MIN_LOGGED_SEC } from '../session/progress';
 import type { Mode } from '../session/session';
-import { describeWait, isPractice, type Phase } from '../session/timeline';
+import { describeWait, isPractice } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { replaceUnpairedSurrogates } from '../text/format-text';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';

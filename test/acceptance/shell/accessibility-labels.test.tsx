@@ -92,7 +92,7 @@ describe('each control has a role and a label', () => {
     ['the End dialog', '/session', ['End']],
     ['the tabs during a session', '/session', ['Back']],
     ['the Undo bar', '/sessions', [/^Focus, 25 min, 1:00/, 'Delete session']],
-    ['the badge sheet', '/badges', [/^First Drop/]],
+    ['the badge sheet', '/badges', [/^Dew/]],
     ['the mix sheet', '/mixer', ['Edit mixes']],
     ['the Save mix dialog', '/mixer', ['Save mix']],
     ['the Delete all data dialog', '/settings', ['Delete all data']],
