@@ -1,5 +1,6 @@
 import { createApplication } from '../../src/application/create-application';
-import { createStorage, type Transaction } from '../../src/application/storage/storage';
+import { createStorage } from '../../src/application/storage/storage';
+import type { Transaction } from '../../src/application/storage/transaction';
 import type { Services } from '../../src/services/services';
 import type { FakeClock } from '../fakes/fake-clock';
 import { flushPromises } from '../fakes/flush-promises';

@@ -8,7 +8,8 @@ import {
 import { MODES, sessionSchema, type Mode, type Session } from '../../domain/session/session';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import type { Core } from '../core';
-import type { Storage, Transaction } from '../storage/storage';
+import type { Storage } from '../storage/storage';
+import type { Transaction } from '../storage/transaction';
 
 const labelSchema = sessionSchema.shape.label;
 

@@ -14,7 +14,7 @@ import { MODES, type Mode } from '../../domain/session/session';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { resolveMix, type MixLibrary } from '../../domain/sound/sound-choice';
 import type { Core } from '../core';
-import type { Transaction } from '../storage/storage';
+import type { Transaction } from '../storage/transaction';
 
 type StorageCore = Pick<Core, 'storage'>;
 

@@ -10,7 +10,8 @@ import {
   type SessionState,
 } from '../../domain/session/session-state';
 import type { Services } from '../../services/services';
-import type { Storage, Transaction } from '../storage/storage';
+import type { Storage } from '../storage/storage';
+import type { Transaction } from '../storage/transaction';
 
 // The ids of earlier replays, kept in case native code delivers a command again.
 const RETAINED_COMMAND_ID_COUNT = 200;

@@ -18,24 +18,28 @@ export interface RecordChange<Item> {
   current: Item | undefined;
 }
 
-/** A deleted row is undefined. */
-type JsonById = Map<string, string | undefined>;
-
-interface RecordUpdate {
-  id: string;
+/** `record` is the parsed form of `json`. */
+export interface RecordRow extends StoredRow {
   record: unknown;
+}
+
+export type RecordTableChange =
+  Exclude<TableChange, { type: 'put' }> | { type: 'put'; tableName: string; rows: RecordRow[] };
+
+/** A deleted row has only its id. */
+interface RowUpdate extends Partial<RecordRow> {
+  id: string;
 }
 
 /** The getters return the same object until the record or the table changes. */
 export interface ReactiveTables {
   getRecord: (tableName: string, id: string) => unknown;
   getRecords: (tableName: string) => readonly unknown[];
-  /** `record` is the parsed form of `json`. */
-  loadRows: (tableName: string, rows: (StoredRow & { record: unknown })[]) => void;
+  loadRows: (tableName: string, rows: RecordRow[]) => void;
   /** Returns the changes that write every row to another database. */
   listPutChanges: () => TableChange[];
   /** The getters change only in the last batch, after which each listener runs once. */
-  applyChanges: (changes: TableChange[]) => BatchedTask<void>;
+  applyChanges: (changes: RecordTableChange[]) => BatchedTask<void>;
   subscribe: (listener: () => void) => Unsubscribe;
   subscribeToTable: (tableName: string, listener: () => void) => Unsubscribe;
   subscribeToRecord: (tableName: string, id: string, listener: () => void) => Unsubscribe;
@@ -78,7 +82,7 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
     return () => tinybase.delListener(listenerId);
   }
 
-  function publishUpdates(tableName: string, updates: RecordUpdate[]): void {
+  function publishUpdates(tableName: string, updates: RowUpdate[]): void {
     if (updates.length === 0) return;
     const parsedTable = parsedTables.get(tableName) ?? new Map<string, unknown>();
     parsedTables.set(tableName, parsedTable);
@@ -97,53 +101,45 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
   }
 
   /** Changes what the getters return, and then runs the listeners. */
-  function publishTables(updatesByTable: [string, RecordUpdate[]][]): void {
+  function publishTables(updatesByTable: [string, RowUpdate[]][]): void {
     tinybase.transaction(() => {
       for (const [tableName, updates] of updatesByTable) publishUpdates(tableName, updates);
     });
     changedIds.clear();
   }
 
-  /** Writes the cells, and returns the records that changed. */
-  function* writeRows(tableName: string, jsonById: JsonById): BatchedTask<RecordUpdate[]> {
-    const updates: RecordUpdate[] = [];
-
-    function writeRow(id: string): void {
-      const json = jsonById.get(id);
-      if (!writeCell(tableName, id, json)) return;
-      updates.push({ id, record: json === undefined ? undefined : JSON.parse(json) });
-    }
-
-    // A tinybase transaction retains several maps for each of its rows.
-    yield* mapBatches([...jsonById.keys()], (ids) =>
-      tinybase.transaction(() => ids.forEach(writeRow)),
+  /** Writes the cells, and returns the updates that changed one. */
+  function writeCells(tableName: string, updates: RowUpdate[]): RowUpdate[] {
+    return tinybase.transaction(() =>
+      updates.filter(({ id, json }) => writeCell(tableName, id, json)),
     );
-    return updates;
   }
 
-  /** Returns the final content of each changed row, so that a cleared and rewritten one is kept. */
-  function* mergeChanges(changes: TableChange[]): BatchedTask<Map<string, JsonById>> {
-    const writes = new Map<string, JsonById>();
+  /** Returns the last update of each row, so that a cleared and rewritten row can stay as it is. */
+  function* mergeChanges(
+    changes: RecordTableChange[],
+  ): BatchedTask<Map<string, Map<string, RowUpdate>>> {
+    const tables = new Map<string, Map<string, RowUpdate>>();
     for (const change of changes) {
-      const jsonById = writes.get(change.tableName) ?? new Map<string, string | undefined>();
-      writes.set(change.tableName, jsonById);
+      const updatesById = tables.get(change.tableName) ?? new Map<string, RowUpdate>();
+      tables.set(change.tableName, updatesById);
       if (change.type === 'put') {
-        yield* visitItems(change.rows, ({ id, json }) => jsonById.set(id, json));
+        yield* visitItems(change.rows, (row) => updatesById.set(row.id, row));
       } else {
-        if (change.type === 'clear') jsonById.clear();
+        if (change.type === 'clear') updatesById.clear();
         const ids = change.type === 'delete' ? change.ids : tinybase.getRowIds(change.tableName);
-        yield* visitItems(ids, (id) => jsonById.set(id, undefined));
+        yield* visitItems(ids, (id) => updatesById.set(id, { id }));
       }
     }
-    return writes;
+    return tables;
   }
 
-  function* applyChanges(changes: TableChange[]): BatchedTask<void> {
-    const writes = yield* scaleProgress(0, 0.1, mergeChanges(changes));
-    const updatesByTable: [string, RecordUpdate[]][] = [];
-    for (const [tableName, jsonById] of writes) {
-      const updates = yield* scaleProgress(0.1, 1, writeRows(tableName, jsonById));
-      updatesByTable.push([tableName, updates]);
+  function* applyChanges(changes: RecordTableChange[]): BatchedTask<void> {
+    const updatesByTable: [string, RowUpdate[]][] = [];
+    for (const [tableName, updatesById] of yield* scaleProgress(0, 0.1, mergeChanges(changes))) {
+      // One tinybase transaction would retain several maps for each of its rows.
+      const writes = mapBatches([...updatesById.values()], (batch) => writeCells(tableName, batch));
+      updatesByTable.push([tableName, (yield* scaleProgress(0.1, 1, writes)).flat()]);
     }
     publishTables(updatesByTable);
   }
@@ -157,12 +153,7 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
       recordLists.set(tableName, records);
       return records;
     },
-    loadRows: (tableName, rows) => {
-      const changedRows = tinybase.transaction(() =>
-        rows.filter(({ id, json }) => writeCell(tableName, id, json)),
-      );
-      publishTables([[tableName, changedRows]]);
-    },
+    loadRows: (tableName, rows) => publishTables([[tableName, writeCells(tableName, rows)]]),
     listPutChanges: () =>
       Object.entries(tinybase.getTables()).map(([tableName, table]) => ({
         type: 'put',

@@ -1,10 +1,5 @@
 import { getStorageFault } from '../../domain/storage/storage-fault';
-import {
-  mapItems,
-  runSynchronously,
-  type BatchedTask,
-  type StepRunner,
-} from '../../primitives/batched-task';
+import { runSynchronously, type BatchedTask, type StepRunner } from '../../primitives/batched-task';
 import { createLoader, type LoadStatus } from '../../primitives/loader';
 import {
   createObservable,
@@ -13,10 +8,10 @@ import {
   type Unsubscribe,
 } from '../../primitives/observable';
 import { createTaskQueue } from '../../primitives/task-queue';
-import type { Database, DatabaseFile, StoredRow, TableChange } from '../../services/database';
+import type { Database, DatabaseFile } from '../../services/database';
 import { createInvalidRows } from './invalid-rows';
 import { loadTable } from './load-table';
-import { createReactiveTables, type RecordChange } from './reactive-tables';
+import { createReactiveTables, type RecordChange, type RecordTableChange } from './reactive-tables';
 import {
   DEFAULT_RECORDS,
   DEFAULT_VALUES,
@@ -26,63 +21,14 @@ import {
   type ValueName,
   type Values,
 } from './storage-schema';
-
-/** Collects changes. The getters of `Storage` do not see them until the transaction has committed. */
-export interface Transaction {
-  putRecords: <Name extends TableName>(tableName: Name, records: readonly Tables[Name][]) => void;
-  deleteRecords: (tableName: TableName, ids: readonly string[]) => void;
-  /** Replaces all records of the table with its `DEFAULT_RECORDS`. */
-  resetTable: (tableName: TableName) => void;
-  setValue: <Name extends ValueName>(valueName: Name, value: Values[Name]) => void;
-  resetValue: (valueName: ValueName) => void;
-}
-
-/** A put's records become rows only after `collectChanges`, in batches. */
-type PendingChange =
-  TableChange | { type: 'putRecords'; tableName: TableName; records: readonly { id: string }[] };
-
-function serializeRecord(record: { id: string }): StoredRow {
-  return { id: record.id, json: JSON.stringify(record) };
-}
-
-function* serializeChanges(pendingChanges: PendingChange[]): BatchedTask<TableChange[]> {
-  const changes: TableChange[] = [];
-  for (const change of pendingChanges) {
-    if (change.type === 'putRecords') {
-      const rows = yield* mapItems(change.records, serializeRecord);
-      changes.push({ type: 'put', tableName: change.tableName, rows });
-    } else {
-      changes.push(change);
-    }
-  }
-  return changes;
-}
-
-/** Returns a transaction that appends to `changes`. */
-function createTransaction(changes: PendingChange[]): Transaction {
-  function putRecords(tableName: TableName, records: readonly { id: string }[]): void {
-    changes.push({ type: 'putRecords', tableName, records });
-  }
-
-  function resetValue(valueName: ValueName): void {
-    changes.push({ type: 'delete', tableName: VALUES_TABLE_NAME, ids: [valueName] });
-  }
-
-  return {
-    putRecords,
-    deleteRecords: (tableName, ids) => changes.push({ type: 'delete', tableName, ids }),
-    resetTable: (tableName) => {
-      changes.push({ type: 'clear', tableName });
-      putRecords(tableName, DEFAULT_RECORDS[tableName]);
-    },
-    setValue: (valueName, value) => {
-      if (value === undefined) return resetValue(valueName);
-      const row = { id: valueName, json: JSON.stringify(value) };
-      changes.push({ type: 'put', tableName: VALUES_TABLE_NAME, rows: [row] });
-    },
-    resetValue,
-  };
-}
+import {
+  copyToRow,
+  createTransaction,
+  moveToRow,
+  serializeChanges,
+  type PendingChange,
+  type Transaction,
+} from './transaction';
 
 const TABLE_NAMES = Object.keys(DEFAULT_RECORDS) as TableName[];
 
@@ -110,7 +56,10 @@ export interface Storage {
    * A listener that throws does not make it reject.
    */
   runTransaction: <Result>(collectChanges: (transaction: Transaction) => Result) => Promise<Result>;
-  /** `runTransaction` for thousands of records. The getters still see all of its changes or none. */
+  /**
+   * `runTransaction` for thousands of records. The getters still see all of its changes or none.
+   * It stores the records without copying them, so they must have no undefined field.
+   */
   runBulkTransaction: <Result>(
     collectChanges: (transaction: Transaction) => BatchedTask<Result>,
     runStep: StepRunner,
@@ -137,7 +86,7 @@ export function createStorage(database: Database, reportError: (error: unknown) 
   const runSerially = createTaskQueue();
   const loadContext = { database, enqueueTask, tables, invalidRows };
   for (const tableName of TABLE_NAMES) {
-    const rows = DEFAULT_RECORDS[tableName].map(serializeRecord);
+    const rows = DEFAULT_RECORDS[tableName].map((record) => copyToRow(record.id, record));
     runSynchronously(tables.applyChanges([{ type: 'put', tableName, rows }]));
   }
 
@@ -174,15 +123,8 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     if (!isLoaded(tableName)) throw new Error(`table "${tableName}" was read before it loaded`);
   }
 
-  async function commitChanges(
-    pendingChanges: PendingChange[],
-    runStep: StepRunner,
-  ): Promise<void> {
-    if (pendingChanges.length === 0) return;
-    if (pendingChanges.some(({ tableName }) => tableName === 'sessions')) {
-      createTransaction(pendingChanges).resetValue('historyDigest');
-    }
-    const changes = await runStep(0.2, 0.5, serializeChanges(pendingChanges));
+  async function commitChanges(changes: RecordTableChange[], runStep: StepRunner): Promise<void> {
+    if (changes.length === 0) return;
     await database.writeChanges(changes);
     await runStep(0.6, 1, tables.applyChanges(changes));
     invalidRows.removeChangedRows(changes);
@@ -193,7 +135,8 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     return enqueueTask(async () => {
       const pendingChanges: PendingChange[] = [];
       const result = collectChanges(createTransaction(pendingChanges));
-      await commitChanges(pendingChanges, async (_start, _end, task) => runSynchronously(task));
+      const changes = runSynchronously(serializeChanges(pendingChanges, copyToRow));
+      await commitChanges(changes, async (_start, _end, task) => runSynchronously(task));
       return result;
     });
   };
@@ -203,7 +146,8 @@ export function createStorage(database: Database, reportError: (error: unknown) 
     return enqueueTask(async () => {
       const pendingChanges: PendingChange[] = [];
       const result = await runStep(0, 0.2, collectChanges(createTransaction(pendingChanges)));
-      await commitChanges(pendingChanges, runStep);
+      const changes = await runStep(0.2, 0.5, serializeChanges(pendingChanges, moveToRow));
+      await commitChanges(changes, runStep);
       return result;
     });
   };

@@ -2,7 +2,8 @@ import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import type { UserData } from '../../domain/transfer/backup/backup-payload';
 import type { Application } from '../create-application';
 import { runWithRepair } from '../storage/repair-database';
-import type { Storage, Transaction } from '../storage/storage';
+import type { Storage } from '../storage/storage';
+import type { Transaction } from '../storage/transaction';
 import { deleteTemporaryFiles } from './files';
 
 /** The history must be loaded. */

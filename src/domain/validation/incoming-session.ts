@@ -28,7 +28,10 @@ export function isInSupportedYears(timestampMs: number, utcOffsetMin: number): b
 export function getSessionTimesError(times: SessionTimes): string | undefined {
   const { startedAtMs, endedAtMs, utcOffsetMin, actualSec } = times;
   if (Math.abs(utcOffsetMin) > MAX_UTC_OFFSET_MIN) return 'In a time zone that does not exist';
-  if (![startedAtMs, endedAtMs].every((timeMs) => isInSupportedYears(timeMs, utcOffsetMin))) {
+  if (
+    !isInSupportedYears(startedAtMs, utcOffsetMin) ||
+    !isInSupportedYears(endedAtMs, utcOffsetMin)
+  ) {
     return `Outside the years ${MIN_YEAR} to ${MAX_YEAR}`;
   }
   if (endedAtMs < startedAtMs) return 'Ends before it starts';

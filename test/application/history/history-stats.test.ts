@@ -6,7 +6,7 @@ import {
   trackDailySeconds,
 } from '../../../src/application/history/history-stats';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import type { Transaction } from '../../../src/application/storage/storage';
+import type { Transaction } from '../../../src/application/storage/transaction';
 import { sumDailySeconds } from '../../../src/domain/history/daily-totals';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { buildSessionAt, dayStartHourArbitrary, historyArbitrary } from '../../builders/history';

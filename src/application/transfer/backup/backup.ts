@@ -33,7 +33,7 @@ import { loadHistoryStats } from '../../history/history-stats';
 import { getToday } from '../../history/today';
 import { refreshSetups } from '../../presets/setups';
 import { runWithRepair } from '../../storage/repair-database';
-import type { Transaction } from '../../storage/storage';
+import type { Transaction } from '../../storage/transaction';
 import { deliverFile, pickFile } from '../files';
 import { createStepRunner, type ProgressListener } from '../progress';
 import { getUserData, resetUserRecords } from '../user-data';

@@ -18,7 +18,7 @@ import {
 import { decodeUtf8 } from '../../../domain/transfer/utf-8';
 import { filterItems, scaleProgress, type BatchedTask } from '../../../primitives/batched-task';
 import type { Core } from '../../core';
-import type { Transaction } from '../../storage/storage';
+import type { Transaction } from '../../storage/transaction';
 import { pickFile } from '../files';
 import { createStepRunner, type ProgressListener } from '../progress';
 

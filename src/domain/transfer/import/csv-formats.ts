@@ -65,7 +65,11 @@ function readOwnRow(row: RowReader): OwnRowFields {
     start,
     endedAtMs,
     actualSec,
-    status: row.readValue('status', (text) => parseKeyword(text, STATUSES), STATUSES.join(' or ')),
+    status: row.readValue(
+      'status',
+      (text) => parseKeyword(text, STATUSES),
+      'completed or abandoned',
+    ),
     preClarity: readClarity(row, 'preClarity'),
     postClarity: readClarity(row, 'postClarity'),
     note: unescapeFormula(row.getText('note')),

@@ -47,26 +47,20 @@ function getUtcKey({ start, actualSec }: SessionIdentity): number {
   return actualSec * MINUTE_KEY_RANGE + getUtcMinute(start);
 }
 
-/** Whether two sessions with the same start minute and `actualSec` are duplicates. */
-function areSourcesDuplicates(left: SessionIdentity, right: SessionIdentity): boolean {
-  if (isForeign(left) === isForeign(right)) return isForeign(left);
-  return left.mode === right.mode;
+// One bit for each source and mode, so that one number describes all the sessions of a time.
+const OWN_BITS: Record<Mode, number> = { focus: 1, meditate: 2, breathe: 4 };
+const FOREIGN_BITS: Record<Mode, number> = { focus: 8, meditate: 16, breathe: 32 };
+const ALL_FOREIGN_BITS = FOREIGN_BITS.focus | FOREIGN_BITS.meditate | FOREIGN_BITS.breathe;
+
+function getSessionBit(session: SessionIdentity): number {
+  return (isForeign(session) ? FOREIGN_BITS : OWN_BITS)[session.mode];
 }
 
-type SessionsByTime = Map<number, SessionIdentity[]>;
-
-/** Keeps one session of each source and mode, so that a file of equal rows stays fast. */
-function addByTime(sessionsByTime: SessionsByTime, key: number, session: SessionIdentity): void {
-  const sessions = sessionsByTime.get(key);
-  if (!sessions) return void sessionsByTime.set(key, [session]);
-  const hasEquivalent = sessions.some(
-    (other) => other.mode === session.mode && isForeign(other) === isForeign(session),
-  );
-  if (!hasEquivalent) sessions.push(session);
-}
-
-function hasByTime(sessionsByTime: SessionsByTime, key: number, session: SessionIdentity): boolean {
-  return sessionsByTime.get(key)?.some((other) => areSourcesDuplicates(session, other)) ?? false;
+/** Returns the bits of the sessions that `session` duplicates if their times are equal. */
+function getDuplicateBits(session: SessionIdentity): number {
+  return isForeign(session)
+    ? ALL_FOREIGN_BITS | OWN_BITS[session.mode]
+    : FOREIGN_BITS[session.mode];
 }
 
 interface DuplicateIndex {
@@ -81,25 +75,25 @@ interface DuplicateIndex {
  */
 export function createDuplicateIndex(): DuplicateIndex {
   const ids = new Set<string>();
-  const byLocalTime: SessionsByTime = new Map();
+  const bitsByLocalKey = new Map<number, number>();
   // Goodtime writes every row in the zone of the day of the export, so travel changes local times.
-  const byUtcTime: SessionsByTime = new Map();
+  const bitsByUtcKey = new Map<number, number>();
   return {
     addSession: (session) => {
       const utcKey = getUtcKey(session);
+      const localKey = utcKey + session.start.utcOffsetMin;
+      const bit = getSessionBit(session);
       ids.add(session.id);
-      addByTime(byUtcTime, utcKey, session);
-      addByTime(byLocalTime, utcKey + session.start.utcOffsetMin, session);
+      bitsByUtcKey.set(utcKey, (bitsByUtcKey.get(utcKey) ?? 0) | bit);
+      bitsByLocalKey.set(localKey, (bitsByLocalKey.get(localKey) ?? 0) | bit);
     },
     hasId: (id) => ids.has(id),
     hasDuplicate: (session) => {
       if (ids.size === 0) return false;
       const utcKey = getUtcKey(session);
-      return (
-        ids.has(session.id) ||
-        hasByTime(byUtcTime, utcKey, session) ||
-        hasByTime(byLocalTime, utcKey + session.start.utcOffsetMin, session)
-      );
+      const localKey = utcKey + session.start.utcOffsetMin;
+      const bits = (bitsByUtcKey.get(utcKey) ?? 0) | (bitsByLocalKey.get(localKey) ?? 0);
+      return (bits & getDuplicateBits(session)) !== 0 || ids.has(session.id);
     },
   };
 }

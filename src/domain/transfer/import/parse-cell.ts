@@ -45,8 +45,8 @@ export function parseKeyword<Keyword extends string>(
   text: string,
   keywords: readonly Keyword[],
 ): Keyword | undefined {
-  const normalizedText = normalizeKeyword(text);
-  return keywords.find((keyword) => keyword === normalizedText);
+  const keyword = normalizeKeyword(text) as Keyword;
+  return keywords.includes(keyword) ? keyword : undefined;
 }
 
 export function parseBoolean(text: string): boolean | undefined {

@@ -92,6 +92,14 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
     .join('');
 }
 
+function countOccurrences(text: string, character: string): number {
+  let count = 0;
+  for (let offset = text.indexOf(character); offset !== -1; count++) {
+    offset = text.indexOf(character, offset + 1);
+  }
+  return count;
+}
+
 /** Papa Parse does not report which cells were quoted, so this locates each one in `rowText`. */
 function trimUnquotedCells(cells: string[], rowText: string, delimiter: string): string[] {
   if (!rowText.includes('"')) return cells.map((cell) => cell.trim());
@@ -130,7 +138,7 @@ export function* readCsvRows(
       assertRowCount(rows.length);
     }
     rowOffset += rowText.length;
-    line += rowText.split(newline).length - 1;
+    line += countOccurrences(rowText, newline);
   }
 
   function addMalformedRow(rowText: string): void {

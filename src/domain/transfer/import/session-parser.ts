@@ -4,7 +4,6 @@ import { shortenText } from '../../text/format-text';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { GetUtcOffsetMin } from '../../time/utc-offset';
 import { getSessionTimesError } from '../../validation/incoming-session';
-import type { CsvColumnName } from '../export/format-session-csv';
 import { createMappedFormat, type ColumnMapping } from './column-mapping';
 import type { CsvFormat, SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
@@ -89,7 +88,7 @@ function buildSession(fields: SessionFields): Session {
   const reason = getSessionTimesError({ startedAtMs, endedAtMs, utcOffsetMin, actualSec });
   if (reason !== undefined) throw new RowError(reason);
   const endedAt = new Date(endedAtMs).toISOString();
-  return {
+  const session: Session = {
     id: fields.id ?? deriveSessionId(start, actualSec),
     mode: fields.mode,
     startedAt: new Date(startedAtMs).toISOString(),
@@ -97,14 +96,15 @@ function buildSession(fields: SessionFields): Session {
     utcOffsetMin,
     actualSec,
     status: fields.status,
-    preClarity: fields.preClarity,
-    postClarity: fields.postClarity,
     note: fields.note,
-    label: fields.label,
     device: 'phone',
     // An imported session counts as never edited, so a merge replaces it with an edited copy.
     updatedAt: endedAt,
-  } satisfies Session & Record<CsvColumnName, unknown>;
+  };
+  if (fields.preClarity !== undefined) session.preClarity = fields.preClarity;
+  if (fields.postClarity !== undefined) session.postClarity = fields.postClarity;
+  if (fields.label !== undefined) session.label = fields.label;
+  return session;
 }
 
 /** Throws a `TransferError` when the whole file cannot be read, or needs a choice of the user. */
