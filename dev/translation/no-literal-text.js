@@ -50,6 +50,7 @@ module.exports = {
     type: 'problem',
     messages: {
       literal: 'Pass text that users see to i18n.t. See docs/translation.md.',
+      blankChild: 'Remove this blank string. On a phone, one outside a Text element is an error.',
       dynamicId: 'The id must be a string literal, or Lingui does not extract it.',
       invalidId: 'The id is not a valid ICU message.',
       moduleLevel: 'This runs before the locale is activated. Wrap it in a function.',
@@ -78,6 +79,9 @@ module.exports = {
 
     return {
       JSXText: (node) => checkText(node, node.value),
+      ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=/^ *$/]': (
+        node,
+      ) => context.report({ node, messageId: 'blankChild' }),
       Literal: (node) => typeof node.value === 'string' && checkText(node, node.value),
       TemplateLiteral: (node) =>
         checkText(node, node.quasis.map(({ value }) => value.cooked).join('§')),

@@ -18,6 +18,7 @@ test.each([
   ["showError('no date found')", 'literal'],
   ['showError(`${count} min`)', 'literal'],
   ["() => i18n.t('Delete {name}', { name: 'Rain' })", 'literal'],
+  ["<View>{' '}</View>", 'blankChild'],
   ['() => i18n.t(id)', 'dynamicId'],
   ["() => i18n.t('Delete {name')", 'invalidId'],
   ["const LABELS = { end: i18n.t('End') }", 'moduleLevel'],

@@ -67,7 +67,6 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
     <CenteredScreen
       figure={
         <View style={styles.figure}>
-          {' '}
           <View style={styles.outcome}>
             <Text variant="title" accessibilityRole="header" isCentered>
               {title}
