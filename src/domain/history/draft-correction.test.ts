@@ -33,7 +33,7 @@ test('a session from Tokyo is edited in Tokyo time', () => {
 });
 
 test('a length that ends in the future is an error', () => {
-  expect(editInNewYork(SESSION, { durationMin: 121 }).errors.minuteOfDay).toMatch(/in the future/);
+  expect(editInNewYork(SESSION, { durationMin: 121 }).errors.minuteOfDay).toBe('endsInFuture');
 });
 
 test('an empty length corrects nothing', () => {

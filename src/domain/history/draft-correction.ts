@@ -1,6 +1,6 @@
 import type { Session } from '../session/session';
 import type { TimeZone } from '../time/utc-offset';
-import { getFieldErrors, type FieldErrors } from '../validation/field-schemas';
+import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
 import { getMinuteOfDay, getSessionDay } from './local-day';
 import { getDraftErrors, getDraftTimes, type SessionDraft } from './manual-session';
 import type { SessionCorrection } from './session-correction';

@@ -27,7 +27,7 @@ function buildDraft(fields: Partial<SessionDraft>) {
 
 test.each(['0001-01-01', '1899-12-31'])('rejects a draft on %s', (isoDate) => {
   expect(getDraftErrors(buildDraft({ day: parseDay(isoDate) }), NOW_MS, timeZone)).toEqual({
-    minuteOfDay: 'Choose a date from 1900 to 2199.',
+    minuteOfDay: 'unsupportedYear',
   });
 });
 
@@ -68,13 +68,13 @@ test('rejects a session that ends in the future', () => {
   expect(
     getDraftErrors(buildDraft({ minuteOfDay: 8 * 60, durationMin: 61 }), NOW_MS, timeZone),
   ).toEqual({
-    minuteOfDay: 'This session would end in the future. Choose an earlier start.',
+    minuteOfDay: 'endsInFuture',
   });
 });
 
 test('rejects a session of 0 minutes', () => {
   expect(getDraftErrors(buildDraft({ durationMin: 0 }), NOW_MS, timeZone)).toEqual({
-    durationMin: 'Choose a value from 1 to 720',
+    durationMin: 'outOfRange',
   });
 });
 

@@ -1,13 +1,9 @@
 import type { Mode, Session } from '../session/session';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 import { findOccurrences, type TimeZone } from '../time/utc-offset';
-import {
-  createRangeSchema,
-  getFieldErrors,
-  type FieldErrors,
-  type NumberRange,
-} from '../validation/field-schemas';
-import { isInSupportedYears, MAX_YEAR, MIN_YEAR } from '../validation/incoming-session';
+import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
+import { createRangeSchema, type NumberRange } from '../validation/field-schemas';
+import { isInSupportedYears } from '../validation/incoming-session';
 import { getDayIndex, getMinuteOfDay, type DayIndex } from './local-day';
 import { pickEditableFields, sessionEditSchema, type SessionEdit } from './session-edit';
 
@@ -85,9 +81,9 @@ export function getDraftErrors(
   if (errors.durationMin) return errors;
   const { startedAtMs, endedAtMs, utcOffsetMin } = getDraftTimes(draft, nowMs, timeZone);
   if (endedAtMs > nowMs) {
-    errors.minuteOfDay = 'This session would end in the future. Choose an earlier start.';
+    errors.minuteOfDay = 'endsInFuture';
   } else if (!isInSupportedYears(startedAtMs, utcOffsetMin)) {
-    errors.minuteOfDay = `Choose a date from ${MIN_YEAR} to ${MAX_YEAR}.`;
+    errors.minuteOfDay = 'unsupportedYear';
   }
   return errors;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { bellChoiceSchema, BELLS } from '../sound/bell';
+import type { FieldErrorCode } from '../validation/field-errors';
 import {
   createRangeSchema,
   idSchema,
@@ -81,12 +82,12 @@ const meditatePresetSchema = z
   })
   .refine(({ kind, durationMin }) => kind === 'open' || durationMin !== undefined, {
     path: ['durationMin'],
-    error: 'Choose a length',
+    error: 'lengthMissing' satisfies FieldErrorCode,
   })
   .refine(
     ({ kind, intervalMin = 0, durationMin = Infinity }) =>
       kind === 'open' || intervalMin <= durationMin,
-    { path: ['intervalMin'], error: 'Choose an interval no longer than the sit' },
+    { path: ['intervalMin'], error: 'intervalTooLong' satisfies FieldErrorCode },
   );
 
 /** Each duration is in seconds. */
@@ -114,7 +115,7 @@ const breathePresetSchema = z
   })
   .refine(({ durationMin, cycles }) => (durationMin === undefined) !== (cycles === undefined), {
     path: ['durationMin'],
-    error: 'Set the length in either minutes or breaths',
+    error: 'lengthAmbiguous' satisfies FieldErrorCode,
   });
 
 export const presetSchema = z.discriminatedUnion('mode', [

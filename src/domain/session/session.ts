@@ -1,17 +1,10 @@
 import { z } from 'zod';
 
+import type { FieldErrorCode } from '../validation/field-errors';
 import { createRangeSchema, idSchema, instantSchema } from '../validation/field-schemas';
 
 export const MODES = ['focus', 'meditate', 'breathe'] as const;
 export type Mode = (typeof MODES)[number];
-
-export const MODE_LABELS: Record<Mode, string> = {
-  focus: 'Focus',
-  meditate: 'Meditate',
-  breathe: 'Breathe',
-};
-
-export const MODE_OPTIONS = MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));
 
 export const CLARITY_RANGE = { min: 1, max: 10, step: 1 };
 export const MAX_NOTE_LENGTH = 500;
@@ -32,7 +25,7 @@ const sessionFieldsSchema = z.object({
   status: z.enum(['completed', 'abandoned']),
   preClarity: createRangeSchema(CLARITY_RANGE).optional(),
   postClarity: createRangeSchema(CLARITY_RANGE).optional(),
-  note: z.string().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
+  note: z.string().max(MAX_NOTE_LENGTH, 'noteTooLong' satisfies FieldErrorCode),
   /** Compare labels with `areLabelsEqual`. */
   label: z.string().trim().min(1).max(MAX_LABEL_LENGTH).optional(),
   device: z.enum(['phone', 'tablet', 'watch']),

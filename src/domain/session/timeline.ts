@@ -33,17 +33,6 @@ export interface Phase extends PlannedPhase {
 /** The durations of the phases that were skipped or extended, by phase index. */
 export type DurationOverrides = Partial<Record<number, number>>;
 
-export const PHASE_LABELS: Record<PhaseKind, string> = {
-  work: 'Focus',
-  break: 'Break',
-  longBreak: 'Long break',
-  settle: 'Settle in',
-  meditate: 'Meditate',
-  leadIn: 'Get ready',
-  breathe: 'Breathe',
-  playback: 'Sound',
-};
-
 export function getRoundCount({ isOpenEnded, cycles }: FocusPreset): number {
   return isOpenEnded ? 1 : cycles;
 }

@@ -24,11 +24,11 @@ test("lists the user's recipes before the built-in ones", () => {
 });
 
 test.each([
-  ['   ', 'Enter a name'],
+  ['   ', 'nameMissing'],
   ['x'.repeat(40), undefined],
-  ['x'.repeat(41), 'Use at most 40 characters'],
-  [' drizzle ', 'Another mix has this name'],
-  ['Low Tide', 'A built-in mix has this name'],
+  ['x'.repeat(41), 'nameTooLong'],
+  [' drizzle ', 'duplicateMixName'],
+  ['Low Tide', 'builtInMixName'],
 ])('the name %j has the error %j', (name, expectedError) => {
   expect(getMixNameError(RECIPES, name)).toBe(expectedError);
 });

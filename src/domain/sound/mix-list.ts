@@ -1,4 +1,5 @@
 import { shortenText } from '../text/format-text';
+import { getFieldError, type FieldErrorCode } from '../validation/field-errors';
 import { isSameName, MAX_NAME_LENGTH, nameSchema } from '../validation/field-schemas';
 import { AMBIENCE_MIXES, SILENT_MIX } from './built-in-mixes';
 import { isMixSilent, type MixRecipe } from './mix-recipe';
@@ -45,15 +46,14 @@ export function findReplacedMix(
   return matches.length === 1 ? matches[0] : matches.find(({ id }) => id === mixId);
 }
 
-/** Returns the message for a name that is invalid, or that one of `otherRecipes` has. */
+/** Returns the error of a name that is invalid, or that one of `otherRecipes` has. */
 export function getMixNameError(
   otherRecipes: readonly MixRecipe[],
   name: string,
-): string | undefined {
+): FieldErrorCode | undefined {
   const existingRecipe = findMixByName(otherRecipes, name);
-  if (existingRecipe)
-    return `${existingRecipe.builtIn ? 'A built-in' : 'Another'} mix has this name`;
-  return nameSchema.safeParse(name).error?.issues[0]?.message;
+  if (existingRecipe) return existingRecipe.builtIn ? 'builtInMixName' : 'duplicateMixName';
+  return getFieldError(nameSchema, name);
 }
 
 /** `mix` can be a copy, whose recipe has since been renamed or deleted. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { FieldErrorCode } from './field-errors';
+
 export interface NumberRange {
   min: number;
   max: number;
@@ -9,15 +11,13 @@ export interface NumberRange {
 export const MAX_NAME_LENGTH = 40;
 const MAX_TIMESTAMP_MS = 8.64e15;
 
-/** The messages are shown to the user beside the field. */
 export function createRangeSchema({ min, max, step }: NumberRange): z.ZodNumber {
-  const rangeMessage = `Choose a value from ${min} to ${max}`;
-  const stepMessage = step === 1 ? 'Use a whole number' : `Use steps of ${step}`;
+  const rangeError: FieldErrorCode = 'outOfRange';
   return z
-    .number(rangeMessage)
-    .min(min, rangeMessage)
-    .max(max, rangeMessage)
-    .multipleOf(step, stepMessage);
+    .number(rangeError)
+    .min(min, rangeError)
+    .max(max, rangeError)
+    .multipleOf(step, 'stepMismatch' satisfies FieldErrorCode);
 }
 
 export const idSchema = z.guid();
@@ -36,21 +36,10 @@ export const timestampMsSchema = z.number().min(-MAX_TIMESTAMP_MS).max(MAX_TIMES
 export const nameSchema = z
   .string()
   .trim()
-  .min(1, 'Enter a name')
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
+  .min(1, 'nameMissing' satisfies FieldErrorCode)
+  .max(MAX_NAME_LENGTH, 'nameTooLong' satisfies FieldErrorCode);
 
 /** Ignores letter case and surrounding white space. */
 export function isSameName(left: string, right: string): boolean {
   return left.trim().toLowerCase() === right.trim().toLowerCase();
-}
-
-/** The first message of each invalid field, keyed by its dotted path. */
-export type FieldErrors = Partial<Record<string, string>>;
-
-export function getFieldErrors(schema: z.ZodType, value: unknown): FieldErrors {
-  const errors: FieldErrors = {};
-  for (const issue of schema.safeParse(value).error?.issues ?? []) {
-    errors[issue.path.join('.')] ??= issue.message;
-  }
-  return errors;
 }

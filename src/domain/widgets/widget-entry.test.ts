@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { buildActiveSession, buildFocusPreset } from '../../../test/builders/records';
+import { getPhaseLabel } from '../../text/session/session-labels';
 import { applyCommand } from '../session/command';
 import { getProgress } from '../session/progress';
-import { PHASE_LABELS } from '../session/timeline';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { findCurrentEntry, listSessionEntries } from './widget-entry';
 
@@ -27,7 +27,7 @@ test('shows the phase and the time left that the app shows, at any time after an
       const { phase, remainingMs } = getProgress(session, nowMs);
 
       expect(findCurrentEntry(listSessionEntries(session), nowMs)).toMatchObject({
-        title: PHASE_LABELS[phase.kind],
+        title: getPhaseLabel(phase.kind),
         clockEndsAtMs: nowMs + remainingMs,
       });
     }),

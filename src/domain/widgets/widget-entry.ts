@@ -1,3 +1,4 @@
+import { getPhaseLabel } from '../../text/session/session-labels';
 import { getPresetLabel } from '../presets/describe-preset';
 import { getTimeline, type ActiveSession } from '../session/active-session';
 import type { QueuedCommand } from '../session/command';
@@ -9,7 +10,6 @@ import {
   describeWait,
   getRoundCount,
   isPractice,
-  PHASE_LABELS,
   type Phase,
 } from '../session/timeline';
 import { replaceUnpairedSurrogates } from '../text/format-text';
@@ -37,7 +37,7 @@ export interface WidgetEntry {
 export function getPhaseTitle({ label }: ActiveSession, phase: Phase): string {
   return label !== undefined && isPractice(phase)
     ? replaceUnpairedSurrogates(label)
-    : PHASE_LABELS[phase.kind];
+    : getPhaseLabel(phase.kind);
 }
 
 /** Returns the round of a session that has several, or the name of the preset or of playback's mix. */

@@ -7,8 +7,9 @@ import {
   GOAL_STEPPER_RANGES,
   sumModeDaySeconds,
 } from '../../domain/history/daily-goal';
-import { MODE_LABELS, MODES, type Mode } from '../../domain/session/session';
+import { MODES, type Mode } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
+import { getModeLabel } from '../../text/session/session-labels';
 import { Stepper } from '../../ui/inputs/stepper';
 import { Banner } from '../../ui/layout/banner';
 import { LinkRow } from '../../ui/layout/row';
@@ -55,7 +56,7 @@ export function DailyGoalsRow(): ReactElement {
   const { dailyGoalMin = {} } = useValue('settings');
   const { runAction, errorMessage } = useAsyncAction('settings');
   const [isOpen, setIsOpen] = useState(false);
-  const modeNames = MODES.filter((mode) => dailyGoalMin[mode]).map((mode) => MODE_LABELS[mode]);
+  const modeNames = MODES.filter((mode) => dailyGoalMin[mode]).map((mode) => getModeLabel(mode));
   return (
     <>
       <LinkRow
@@ -69,7 +70,7 @@ export function DailyGoalsRow(): ReactElement {
           {MODES.map((mode) => (
             <Stepper
               key={mode}
-              label={MODE_LABELS[mode]}
+              label={getModeLabel(mode)}
               value={dailyGoalMin[mode] ?? 0}
               range={GOAL_STEPPER_RANGES[mode]}
               formatValue={formatGoal}

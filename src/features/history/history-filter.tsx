@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryFilter } from '../../domain/history/labels';
-import { MODE_OPTIONS } from '../../domain/session/session';
+import { i18n } from '../../i18n/i18n';
+import { getModeOptions } from '../../text/session/session-labels';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { AccentProvider } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
 import { LabelFilterChip } from './labels/label-controls';
 
-const MODE_FILTER_OPTIONS: Option<HistoryFilter['mode']>[] = [
-  { value: 'all', label: 'All' },
-  ...MODE_OPTIONS,
-];
+function getModeFilterOptions(): Option<HistoryFilter['mode']>[] {
+  return [{ value: 'all', label: i18n.t('All') }, ...getModeOptions()];
+}
 
 interface FilterProps {
   filter: HistoryFilter;
@@ -24,7 +24,7 @@ export function ModeFilter({ filter, onChange }: FilterProps): ReactElement {
     <AccentProvider name={filter.mode === 'all' ? 'breathe' : filter.mode}>
       <SegmentedControl
         label="Filter by mode"
-        options={MODE_FILTER_OPTIONS}
+        options={getModeFilterOptions()}
         value={filter.mode}
         onChange={(mode) => onChange({ ...filter, mode })}
       />

@@ -7,8 +7,9 @@ import { useLocale } from '../../application/react/system';
 import { formatSessionTime } from '../../domain/history/describe-session';
 import { formatRelativeDay } from '../../domain/history/format-day';
 import { getSessionDay, type DayIndex } from '../../domain/history/local-day';
-import { MODE_LABELS, type Session } from '../../domain/session/session';
+import type { Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
+import { getModeLabel } from '../../text/session/session-labels';
 
 /** Returns undefined until the whole history has loaded. */
 export function useHistoryStats(): HistoryStats | undefined {
@@ -33,7 +34,7 @@ export function useSessionName(session: Session): { name: string; startText: str
   const day = formatRelativeDay(getSessionDay(session, dayStartHour), useToday());
   const time = formatSessionTime(session, 'startedAt', uses24HourClock);
   return {
-    name: `${MODE_LABELS[session.mode]}, ${formatDuration(session.actualSec)}`,
+    name: `${getModeLabel(session.mode)}, ${formatDuration(session.actualSec)}`,
     startText: `${day}, ${time}`,
   };
 }

@@ -15,8 +15,9 @@ import { convertToDraft, getDraftCorrection } from '../../domain/history/draft-c
 import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
 import { applyCorrection, canKeepSession } from '../../domain/history/session-correction';
-import { MODE_LABELS, type Session } from '../../domain/session/session';
+import type { Session } from '../../domain/session/session';
 import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
+import { getModeLabel } from '../../text/session/session-labels';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -90,7 +91,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   return (
     <AccentProvider name={draft.mode}>
       <StackScreen
-        title={MODE_LABELS[draft.mode]}
+        title={getModeLabel(draft.mode)}
         headerAction={
           <IconButton
             icon="trash"

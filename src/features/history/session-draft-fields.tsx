@@ -8,9 +8,11 @@ import {
   getDurationRange,
   type SessionDraft,
 } from '../../domain/history/manual-session';
-import { MODE_OPTIONS, type Session } from '../../domain/session/session';
+import type { Session } from '../../domain/session/session';
 import { MINUTE_MS } from '../../domain/time/units';
-import type { FieldErrors } from '../../domain/validation/field-schemas';
+import type { FieldErrors } from '../../domain/validation/field-errors';
+import { getModeOptions } from '../../text/session/session-labels';
+import { describeFieldError } from '../../text/validation/field-errors';
 import { NumberField } from '../../ui/inputs/number-field';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { Banner } from '../../ui/layout/banner';
@@ -55,11 +57,12 @@ export function SessionDraftFields({
   onChange,
 }: SessionDraftFieldsProps): ReactElement {
   const today = getLocalDay(useCurrentMinuteMs(), useClock());
+  const durationRange = getDurationRange(editedSession);
   return (
     <>
       <SegmentedControl
         label="Mode"
-        options={MODE_OPTIONS}
+        options={getModeOptions()}
         value={draft.mode}
         onChange={(mode) => onChange({ mode })}
       />
@@ -73,14 +76,14 @@ export function SessionDraftFields({
         <TimeField
           label="Start time"
           value={draft.minuteOfDay}
-          error={errors.minuteOfDay}
+          error={describeFieldError(errors.minuteOfDay)}
           onChange={(minuteOfDay) => onChange({ minuteOfDay })}
         />
         <NumberField
           label="Minutes"
           value={draft.durationMin}
-          range={getDurationRange(editedSession)}
-          error={errors.durationMin}
+          range={durationRange}
+          error={describeFieldError(errors.durationMin, durationRange)}
           onChange={(durationMin) => onChange({ durationMin })}
         />
       </Section>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { SessionEdit } from '../../domain/history/session-edit';
 import { CLARITY_RANGE, MAX_NOTE_LENGTH } from '../../domain/session/session';
-import type { FieldErrors } from '../../domain/validation/field-schemas';
+import type { FieldErrors } from '../../domain/validation/field-errors';
+import { describeFieldError } from '../../text/validation/field-errors';
 import { Stepper } from '../../ui/inputs/stepper';
 import { TextField } from '../../ui/inputs/text-field';
 import { Section } from '../../ui/layout/section';
@@ -49,7 +50,7 @@ export function SessionEditFields({
         multiline
         value={edit.note}
         hint={`${edit.note.length} of ${MAX_NOTE_LENGTH} characters`}
-        error={errors.note}
+        error={describeFieldError(errors.note)}
         onChangeText={(note) => onChange({ note })}
       />
     </>

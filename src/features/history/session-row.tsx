@@ -14,8 +14,9 @@ import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { describeCountedDay, formatSessionTime } from '../../domain/history/describe-session';
 import { formatClarityShift } from '../../domain/history/session-totals';
-import { getClarityShift, MODE_LABELS, type Session } from '../../domain/session/session';
+import { getClarityShift, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
+import { getModeLabel } from '../../text/session/session-labels';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
@@ -72,7 +73,7 @@ interface SessionRowProps {
 function getDetails(session: Session, uses24HourClock: boolean): string[] {
   const details = [formatSessionTime(session, 'startedAt', uses24HourClock)];
   const clarityShift = getClarityShift(session);
-  if (session.label !== undefined) details.push(MODE_LABELS[session.mode]);
+  if (session.label !== undefined) details.push(getModeLabel(session.mode));
   if (session.status === 'abandoned') details.push('Abandoned');
   if (clarityShift !== undefined) details.push(`Clarity ${formatClarityShift(clarityShift)}`);
   return details;
@@ -82,7 +83,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
   const theme = useTheme();
   const { uses24HourClock } = useLocale();
   const { id, mode, note } = session;
-  const title = session.label ?? MODE_LABELS[mode];
+  const title = session.label ?? getModeLabel(mode);
   const countedDayText = describeCountedDay(session, useValue('settings').dayStartHour);
   const isCompleted = session.status === 'completed';
   const duration = formatDuration(session.actualSec);

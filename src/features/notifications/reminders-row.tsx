@@ -12,8 +12,9 @@ import {
   toggleWeekday,
   type Reminder,
 } from '../../domain/notifications/reminder';
-import { MODE_LABELS, MODES, type Mode } from '../../domain/session/session';
+import { MODES, type Mode } from '../../domain/session/session';
 import type { Settings } from '../../domain/settings/settings';
+import { getModeLabel } from '../../text/session/session-labels';
 import { usePendingValue } from '../../ui/inputs/adjustable-value';
 import { SheetRow } from '../../ui/inputs/sheet-row';
 import { SwitchRow } from '../../ui/inputs/switch-row';
@@ -53,7 +54,7 @@ export function RemindersRow(): ReactElement {
     activeModes.length > 0 && (status === 'denied' || (status === 'unrequested' && !isBusy));
   const times = activeModes.map(
     (mode) =>
-      `${MODE_LABELS[mode]} ${formatMinuteOfDay(getReminder(mode).minuteOfDay, uses24HourClock)}`,
+      `${getModeLabel(mode)} ${formatMinuteOfDay(getReminder(mode).minuteOfDay, uses24HourClock)}`,
   );
 
   function saveReminders(nextReminders: Settings['reminders']): Promise<boolean> {
@@ -105,7 +106,7 @@ function ReminderSection({
   return (
     <Section>
       <SwitchRow
-        label={MODE_LABELS[mode]}
+        label={getModeLabel(mode)}
         icon={mode}
         value={reminder.isOn}
         onChange={(isOn) => onChange({ ...reminder, isOn })}

@@ -15,7 +15,8 @@ import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { arePresetsEqual, type PresetChanges } from '../../domain/presets/preset-changes';
 import { formatDuration } from '../../domain/time/format-duration';
-import { getFieldErrors } from '../../domain/validation/field-schemas';
+import { getFieldErrors } from '../../domain/validation/field-errors';
+import { describeFieldError } from '../../text/validation/field-errors';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
 import { TextField } from '../../ui/inputs/text-field';
@@ -62,7 +63,7 @@ function PresetEditor({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { runAction, isBusy, errorMessage } = useAsyncAction('presets');
   const errors = getFieldErrors(presetSchema, draft);
-  if (isPresetNameTaken(application, draft)) errors.name = 'Another preset has this name';
+  if (isPresetNameTaken(application, draft)) errors.name = 'duplicatePresetName';
   const { registerField, invalidLabel } = useInvalidFields(rejectionCount);
   const wasRejected = rejectionCount > 0;
   const originalPreset = BUILT_IN_PRESETS.find(({ id }) => id === draft.id);
@@ -110,7 +111,7 @@ function PresetEditor({
             label="Name"
             value={draft.name}
             onChangeText={(name) => changeDraft({ name })}
-            error={wasRejected || draft.name !== '' ? errors.name : undefined}
+            error={wasRejected || draft.name !== '' ? describeFieldError(errors.name) : undefined}
             autoCapitalize="words"
             returnKeyType="done"
           />

@@ -1,7 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { PresetChanges } from '../../domain/presets/preset-changes';
-import type { FieldErrors } from '../../domain/validation/field-schemas';
+import type { FieldErrors } from '../../domain/validation/field-errors';
+import { describeFieldError } from '../../text/validation/field-errors';
 import type { RangeProps } from '../../ui/inputs/value-range';
 
 export interface NumberRowProps extends RangeProps {
@@ -47,7 +48,7 @@ export function PresetNumberRow<Name extends string>({
       range={range}
       unit={unit}
       value={value}
-      error={errors[name]}
+      error={describeFieldError(errors[name], range)}
       onChange={(nextValue) => onChange({ [name]: nextValue })}
     />
   );

@@ -5,7 +5,7 @@ import { movePreset } from '../../application/presets/presets';
 import { useApplication, useRecords } from '../../application/react/hooks';
 import { describePreset } from '../../domain/presets/describe-preset';
 import { listPresets } from '../../domain/presets/preset-order';
-import { MODE_OPTIONS } from '../../domain/session/session';
+import { getModeOptions } from '../../text/session/session-labels';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
@@ -40,7 +40,7 @@ export function PresetsScreen(): ReactElement {
       >
         <SegmentedControl
           label="Mode"
-          options={MODE_OPTIONS}
+          options={getModeOptions()}
           value={mode}
           onChange={(nextMode) => router.setParams({ mode: nextMode })}
         />

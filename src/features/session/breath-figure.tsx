@@ -9,8 +9,8 @@ import {
 } from '../../domain/breath/breath-steps';
 import type { BreathePreset } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { PHASE_LABELS } from '../../domain/session/timeline';
 import { formatCount } from '../../domain/text/format-text';
+import { getPhaseLabel } from '../../text/session/session-labels';
 import { Bloom } from '../../ui/figures/bloom';
 import { StepRing } from '../../ui/figures/step-ring';
 import { Text } from '../../ui/theme/text';
@@ -69,7 +69,7 @@ export function BreathHeading({ session, pattern }: BreathHeadingProps): ReactEl
   );
   return (
     <PhaseHeading
-      label={step ? BREATH_STEP_LABELS[step.kind] : PHASE_LABELS.leadIn}
+      label={step ? BREATH_STEP_LABELS[step.kind] : getPhaseLabel('leadIn')}
       isPaused={session.status === 'paused'}
     >
       <Text tone="secondaryText" isCentered isTabular>

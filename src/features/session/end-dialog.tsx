@@ -4,7 +4,9 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { getEndOptions, type Outcome } from '../../domain/session/progress';
 import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
+import { getFieldError } from '../../domain/validation/field-errors';
 import { createRangeSchema } from '../../domain/validation/field-schemas';
+import { describeFieldError } from '../../text/validation/field-errors';
 import type { ButtonProps } from '../../ui/inputs/button';
 import { parseDecimal } from '../../ui/inputs/parse-decimal';
 import { TextField } from '../../ui/inputs/text-field';
@@ -105,7 +107,8 @@ function ForgottenTimerPanel({
   const timerMin = useProgress(session, ({ countUpSec }) => Math.floor(countUpSec / 60));
   const [text, setText] = useState(String(timerMin));
   const minutes = parseDecimal(text);
-  const { error } = createRangeSchema({ min: 1, max: timerMin, step: 1 }).safeParse(minutes);
+  const range = { min: 1, max: timerMin, step: 1 };
+  const error = getFieldError(createRangeSchema(range), minutes);
   return (
     <DialogPanel
       title={session.preset.mode === 'focus' ? 'How long did you work?' : 'How long did you sit?'}
@@ -126,7 +129,7 @@ function ForgottenTimerPanel({
         onChangeText={setText}
         inputMode="numeric"
         selectTextOnFocus
-        error={error?.issues[0]?.message}
+        error={describeFieldError(error, range)}
       />
     </DialogPanel>
   );

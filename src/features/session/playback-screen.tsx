@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useApplication, useRecords } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { PHASE_LABELS } from '../../domain/session/timeline';
 import { getSoundLabel } from '../../domain/sound/mix-list';
 import { getSoundSource } from '../../domain/sound/playback';
+import { getPhaseLabel } from '../../text/session/session-labels';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { FooterRow } from '../../ui/layout/screen';
 import { Icon } from '../../ui/theme/icon';
@@ -37,7 +37,7 @@ export function PlaybackScreen({ session }: { session: ActiveSession }): ReactEl
   return (
     <AccentProvider name={getSoundSource(session).mode}>
       <CenteredScreen
-        title={PHASE_LABELS.playback}
+        title={getPhaseLabel('playback')}
         figure={
           <Icon
             name={getMixIcon(session.mix)}

@@ -5,15 +5,10 @@ import { formatDay } from '../../domain/history/format-day';
 import { getDayIndex } from '../../domain/history/local-day';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { shouldSuggestKeep } from '../../domain/session/session-controls';
-import {
-  describeRound,
-  getRoundCount,
-  isBreak,
-  PHASE_LABELS,
-  type Phase,
-} from '../../domain/session/timeline';
+import { describeRound, getRoundCount, isBreak, type Phase } from '../../domain/session/timeline';
 import { formatDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
+import { getPhaseLabel } from '../../text/session/session-labels';
 import { Text } from '../../ui/theme/text';
 import { BreathHeading } from './breath-figure';
 import { PhaseHeading } from './phase-heading';
@@ -23,7 +18,7 @@ import { useProgress, type PhaseProps } from './use-progress';
 export function describeActivity({ phase, activity }: PhaseProps): string {
   if (activity === 'pause') return 'Paused';
   if (activity === 'wait') return isBreak(phase) ? 'Time for a break' : 'Break is over';
-  return PHASE_LABELS[phase.kind];
+  return getPhaseLabel(phase.kind);
 }
 
 function describePhase({ preset, kind }: ActiveSession, phase: Phase): string {

@@ -7,7 +7,9 @@ import { getDurationRange } from '../../domain/history/manual-session';
 import { MAX_NOTE_LENGTH, type Session } from '../../domain/session/session';
 import { getAddableSec, type SessionResult } from '../../domain/session/session-result';
 import { MINUTE_MS } from '../../domain/time/units';
+import { getFieldError } from '../../domain/validation/field-errors';
 import { createRangeSchema } from '../../domain/validation/field-schemas';
+import { describeFieldError } from '../../text/validation/field-errors';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
 import { TextField } from '../../ui/inputs/text-field';
@@ -52,7 +54,7 @@ export function LengthSheet({ session, onClose }: EditSheetProps): ReactElement 
   const loggedMin = Math.floor(session.actualSec / 60);
   const [durationMin, setDurationMin] = useState(loggedMin);
   const range = getDurationRange(session);
-  const rangeError = createRangeSchema(range).safeParse(durationMin).error?.issues[0]?.message;
+  const rangeError = getFieldError(createRangeSchema(range), durationMin);
 
   async function saveLength(): Promise<void> {
     const correction = { actualSec: durationMin * 60 };
@@ -78,7 +80,7 @@ export function LengthSheet({ session, onClose }: EditSheetProps): ReactElement 
           label="Minutes"
           value={durationMin}
           range={range}
-          error={rangeError ?? errorMessage}
+          error={describeFieldError(rangeError, range) ?? errorMessage}
           onChange={setDurationMin}
         />
       </Section>

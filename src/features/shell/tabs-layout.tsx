@@ -4,7 +4,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
-import { MODE_LABELS, MODES } from '../../domain/session/session';
+import { MODES } from '../../domain/session/session';
+import { getModeLabel } from '../../text/session/session-labels';
 import { Touchable } from '../../ui/inputs/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Icon } from '../../ui/theme/icon';
@@ -67,7 +68,7 @@ const RAIL_WIDTH = 88;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
 const TABS = [
-  ...MODES.map((mode) => ({ name: mode, label: MODE_LABELS[mode], accent: mode })),
+  ...MODES.map((mode) => ({ name: mode, label: getModeLabel(mode), accent: mode })),
   { name: 'history', label: 'History', accent: 'breathe' },
   { name: 'settings', label: 'Settings', accent: 'breathe' },
 ] as const;

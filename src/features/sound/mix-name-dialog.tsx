@@ -6,6 +6,7 @@ import type { SoundTarget } from '../../application/sound/current-sound';
 import { saveMix } from '../../application/sound/mixes';
 import { findReplacedMix, getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
+import { describeFieldError } from '../../text/validation/field-errors';
 import { TextField } from '../../ui/inputs/text-field';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';
@@ -75,7 +76,7 @@ function MixNamePanel({
       <TextField
         label="Name"
         value={name}
-        error={typedName === undefined ? undefined : nameError}
+        error={typedName === undefined ? undefined : describeFieldError(nameError)}
         hint={
           isReplacing ? 'This replaces your saved mix. Change the name to keep both.' : undefined
         }

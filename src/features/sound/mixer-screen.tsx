@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useApplication, useValue } from '../../application/react/hooks';
 import { updateSettings } from '../../application/settings/update-settings';
-import { MODE_LABELS } from '../../domain/session/session';
 import { isMixSilent } from '../../domain/sound/mix-recipe';
+import { getModeLabel } from '../../text/session/session-labels';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { SwitchRow } from '../../ui/inputs/switch-row';
@@ -64,7 +64,7 @@ export function MixerScreen(): ReactElement {
   return (
     <AccentProvider name={mode}>
       <StackScreen
-        title={`${MODE_LABELS[mode]} mixer`}
+        title={`${getModeLabel(mode)} mixer`}
         headerAction={
           <Button
             variant="plain"

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useApplication, useRecords } from '../../application/react/hooks';
 import { ringBell } from '../../application/sound/sound-actions';
-import { BELL_LABELS, bellChoiceSchema, type BellChoice } from '../../domain/sound/bell';
+import { bellChoiceSchema, BELLS, type BellChoice } from '../../domain/sound/bell';
 import { AMBIENCE_MIXES } from '../../domain/sound/built-in-mixes';
 import { sortMixes } from '../../domain/sound/mix-list';
+import { getBellLabel } from '../../text/sound/bell-labels';
 import type { ChoiceProps, Option } from '../../ui/inputs/option-list';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import type { RowProps } from '../../ui/layout/row';
@@ -31,11 +32,6 @@ export function useBellPreview(): BellPreview {
   };
 }
 
-const BELL_OPTIONS = bellChoiceSchema.options.map((value) => ({
-  value,
-  label: BELL_LABELS[value],
-}));
-
 interface BellPickerRowProps
   extends Omit<ChoiceProps<BellChoice>, 'options'>, Pick<RowProps, 'detail'> {
   /** Leaves out the choice `none`. */
@@ -55,10 +51,11 @@ export function BellPickerRow({
     onChange(bell);
   }
 
+  const bellChoices = isRequired ? BELLS : bellChoiceSchema.options;
   return (
     <PickerRow
       {...rowProps}
-      options={BELL_OPTIONS.filter(({ value }) => value !== 'none' || !isRequired)}
+      options={bellChoices.map((value) => ({ value, label: getBellLabel(value) }))}
       error={errorMessage}
       onChange={selectBell}
       shouldStayOpen

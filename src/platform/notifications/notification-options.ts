@@ -1,8 +1,9 @@
 import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { AlertSound } from '../../domain/notifications/phase-notifications';
-import { BELL_LABELS, BELLS } from '../../domain/sound/bell';
+import { BELLS } from '../../domain/sound/bell';
 import type { Notice } from '../../services/notifications';
+import { getBellLabel } from '../../text/sound/bell-labels';
 
 /** What every Android notification has: the app's icon, and a tap that opens the session. */
 export function getAndroidOptions(notificationId: string): NotifyKit.NotificationAndroid {
@@ -58,7 +59,7 @@ export function buildChannel(
   if (sound === 'default')
     return { ...channel, id: CHANNEL_ID_PREFIX, name: 'Timer warnings', sound };
   if (sound === 'vibration') return { ...channel, name: 'Timer alerts: Vibration only' };
-  return { ...channel, name: `Timer alerts: ${BELL_LABELS[sound]}`, sound: getSoundName(sound) };
+  return { ...channel, name: `Timer alerts: ${getBellLabel(sound)}`, sound: getSoundName(sound) };
 }
 
 /** Whether the user has turned off or silenced a channel that the app created to alert. */

@@ -36,7 +36,7 @@ describe('editing a session', () => {
     const application = await launchWithData({ sessions: [session] });
 
     await expect(editSession(application, session.id, { note: 'a'.repeat(501) })).rejects.toThrow(
-      'Use at most 500 characters',
+      'noteTooLong',
     );
   });
 });

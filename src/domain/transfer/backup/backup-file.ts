@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { FieldErrorCode } from '../../validation/field-errors';
 import { TransferError } from '../transfer-error';
 
 // The layout is documented in docs/file-formats.md. Changing it needs a new FILE_VERSION.
@@ -88,12 +89,12 @@ export const passwordSchema = z
   .string()
   .refine(
     (password) => Array.from(normalizePassword(password)).length >= MIN_PASSWORD_LENGTH,
-    `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+    'passwordTooShort' satisfies FieldErrorCode,
   );
 
 export const passwordFormSchema = z
   .object({ password: passwordSchema, confirmation: z.string() })
   .refine((form) => normalizePassword(form.password) === normalizePassword(form.confirmation), {
     path: ['confirmation'],
-    error: 'The passwords do not match',
+    error: 'passwordMismatch' satisfies FieldErrorCode,
   });

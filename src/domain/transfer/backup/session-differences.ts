@@ -1,8 +1,9 @@
+import { getModeLabel } from '../../../text/session/session-labels';
 import { describeSessionStatus, formatSessionTime } from '../../history/describe-session';
 import { formatDay } from '../../history/format-day';
 import { getDayIndex } from '../../history/local-day';
 import { areEditsEqual } from '../../history/session-edit';
-import { MODE_LABELS, type Session } from '../../session/session';
+import type { Session } from '../../session/session';
 import { formatDuration } from '../../time/format-duration';
 import type { ChangedRecord } from './plan-restore';
 
@@ -35,7 +36,7 @@ export function listSessionDifferences(
   const formatters: Record<Exclude<keyof Session, UnlistedFieldName>, FieldFormatter> = {
     note: ['Note', ({ note }) => (note === '' ? undefined : `“${note}”`)],
     label: ['Label', ({ label }) => label],
-    mode: ['Mode', ({ mode }) => MODE_LABELS[mode]],
+    mode: ['Mode', ({ mode }) => getModeLabel(mode)],
     startedAt: ['Start', (session) => formatSessionInstant(session, 'startedAt', uses24HourClock)],
     endedAt: ['End', (session) => formatSessionInstant(session, 'endedAt', uses24HourClock)],
     actualSec: ['Length', ({ actualSec }) => formatDuration(actualSec)],

@@ -1,3 +1,4 @@
+import { getModeLabel } from '../../../text/session/session-labels';
 import type { DailySeconds } from '../../history/daily-totals';
 import { formatSessionTime } from '../../history/describe-session';
 import { formatDay, formatDayRange } from '../../history/format-day';
@@ -10,7 +11,7 @@ import {
   type SessionTotals,
 } from '../../history/session-totals';
 import { getLongestStreak } from '../../history/streak';
-import { MODE_LABELS, MODES, type Mode, type Session } from '../../session/session';
+import { MODES, type Mode, type Session } from '../../session/session';
 import { escapeHtml, formatCount, shortenText } from '../../text/format-text';
 import { formatDuration, formatTotalDuration } from '../../time/format-duration';
 import { TransferError } from '../transfer-error';
@@ -36,7 +37,7 @@ function renderStreaks({ currentStreak, today }: Report, dailySeconds: DailySeco
 function renderModeRow(mode: Mode, totals: SessionTotals, allModesSec: number): string {
   const sharePercent = allModesSec > 0 ? (totals.completedSec / allModesSec) * 100 : 0;
   return `<tr>
-    <td>${MODE_LABELS[mode]}</td>
+    <td>${getModeLabel(mode)}</td>
     <td><div class="bar ${mode}" style="width: ${sharePercent.toFixed(1)}%"></div></td>
     <td class="number">${formatTotalDuration(totals.completedSec)}</td>
     <td class="number">${totals.completedCount.toLocaleString('en-US')}</td>
@@ -80,7 +81,7 @@ function renderLabelTotals(sessions: readonly Session[], totalSec: number): stri
 /** Returns "Jun 8, 2026 – Jun 14, 2026 · Focus · Thesis". */
 function describeSelection({ range, filter: { mode, label } = { mode: 'all' } }: Report): string {
   const parts = [formatDayRange(range)];
-  if (mode !== 'all') parts.push(MODE_LABELS[mode]);
+  if (mode !== 'all') parts.push(getModeLabel(mode));
   if (label !== undefined) parts.push(label === NO_LABEL ? 'No label' : label);
   return parts.join(' · ');
 }
@@ -144,7 +145,7 @@ function renderRow(session: Session, hasLabels: boolean, uses24HourClock: boolea
   const cells = [
     `<td>${formatDay(calendarDay, 'full')}</td>`,
     `<td class="number">${formatSessionTime(session, 'startedAt', uses24HourClock)}</td>`,
-    `<td class="spaced ${session.mode}">${MODE_LABELS[session.mode]}</td>`,
+    `<td class="spaced ${session.mode}">${getModeLabel(session.mode)}</td>`,
     `<td class="number">${formatDuration(session.actualSec)}</td>`,
     `<td class="spaced">${session.status === 'completed' ? 'Completed' : 'Abandoned'}</td>`,
     `<td>${formatClarity(session)}</td>`,

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { NO_LABEL, type LabelTotal } from '../../../domain/history/labels';
 import type { Bar } from '../../../domain/history/period-report';
-import { MODE_LABELS, MODES } from '../../../domain/session/session';
+import { MODES } from '../../../domain/session/session';
 import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { getModeLabel } from '../../../text/session/session-labels';
 import { Button } from '../../../ui/inputs/button';
 import { Text, useFontScale } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
@@ -29,7 +30,7 @@ export function ModeTotals({ bars }: { bars: readonly Bar[] }): ReactElement | n
       {totals.map(({ mode, totalSec }) => (
         <View key={mode} style={styles.mode}>
           <View style={[styles.swatch, { backgroundColor: accents[mode] }]} />
-          <Text variant="caption">{`${MODE_LABELS[mode]} ${formatTotalDuration(totalSec)}`}</Text>
+          <Text variant="caption">{`${getModeLabel(mode)} ${formatTotalDuration(totalSec)}`}</Text>
         </View>
       ))}
     </View>

@@ -9,8 +9,8 @@ import {
   type ClarityReport,
 } from '../../../domain/history/clarity-report';
 import { formatClarityShift } from '../../../domain/history/session-totals';
-import { MODE_LABELS } from '../../../domain/session/session';
 import { formatCount } from '../../../domain/text/format-text';
+import { getModeLabel } from '../../../text/session/session-labels';
 import { Section, SectionItem } from '../../../ui/layout/section';
 import { Text } from '../../../ui/theme/text';
 import { SIZES, SPACING } from '../../../ui/theme/tokens';
@@ -54,7 +54,7 @@ export function WhatHelps({ report }: { report: ClarityReport }): ReactElement |
       title="What helps"
       footnote={`The average clarity shift, from ${MIN_CLARITY_SESSION_COUNT} sessions with both check-ins.`}
     >
-      <AverageList title="Mode" averages={byMode} getName={(mode) => MODE_LABELS[mode]} />
+      <AverageList title="Mode" averages={byMode} getName={(mode) => getModeLabel(mode)} />
       <AverageList title="Preset" averages={byPresetId} getName={(id) => findName(presets, id)} />
       <AverageList
         title="Soundscape"

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useValue } from '../../../application/react/hooks';
-import { isDriftOff, type MeditatePreset } from '../../../domain/presets/preset';
+import {
+  isDriftOff,
+  MEDITATE_MINUTES_RANGE,
+  type MeditatePreset,
+} from '../../../domain/presets/preset';
 import { describeBells } from '../../../domain/sound/meditation-bells';
+import { describeFieldError } from '../../../text/validation/field-errors';
 import { SegmentedRow } from '../../../ui/inputs/segmented-control';
 import { SheetRow } from '../../../ui/inputs/sheet-row';
 import { SwitchRow } from '../../../ui/inputs/switch-row';
@@ -27,7 +32,7 @@ export function BellsRow(props: FieldsProps<MeditatePreset>): ReactElement {
     <SheetRow
       label="Bells"
       summary={describeBells(preset)}
-      error={invalidPath && errors[invalidPath]}
+      error={invalidPath && describeFieldError(errors[invalidPath], MEDITATE_MINUTES_RANGE)}
     >
       <Section>
         <BellPickerRow

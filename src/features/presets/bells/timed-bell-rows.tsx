@@ -5,13 +5,15 @@ import {
   type MeditatePreset,
   type TimedBell,
 } from '../../../domain/presets/preset';
-import { BELL_LABELS, BELLS, type Bell } from '../../../domain/sound/bell';
+import { BELLS, type Bell } from '../../../domain/sound/bell';
 import {
   createTimedBell,
   getMeditationLengthMin,
   listRingingTimedBells,
 } from '../../../domain/sound/meditation-bells';
 import type { NumberRange } from '../../../domain/validation/field-schemas';
+import { getBellLabel } from '../../../text/sound/bell-labels';
+import { describeFieldError } from '../../../text/validation/field-errors';
 import { Button } from '../../../ui/inputs/button';
 import { OptionList } from '../../../ui/inputs/option-list';
 import { FieldError } from '../../../ui/inputs/text-field';
@@ -20,8 +22,6 @@ import { Section } from '../../../ui/layout/section';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { useBellPreview } from '../../sound/picker-rows';
 import type { FieldsProps } from '../preset-number-row';
-
-const BELL_OPTIONS = BELLS.map((value) => ({ value, label: BELL_LABELS[value] }));
 
 /** Returns why `timedBell` will not ring, or undefined if it will. */
 function describeSilence(preset: MeditatePreset, timedBell: TimedBell): string | undefined {
@@ -81,8 +81,8 @@ export function TimedBellRows({
             key={index}
             label={error ? 'No time set' : `At ${timedBell.offsetMin} min`}
             detail={describeSilence(preset, timedBell)}
-            value={BELL_LABELS[timedBell.bell]}
-            error={error}
+            value={getBellLabel(timedBell.bell)}
+            error={describeFieldError(error, range)}
             onPress={() => setOpenIndex(index)}
           />
         );
@@ -111,13 +111,13 @@ export function TimedBellRows({
               unit="min"
               range={range}
               value={openBell.offsetMin}
-              error={errors[`timedBells.${openIndex}.offsetMin`]}
+              error={describeFieldError(errors[`timedBells.${openIndex}.offsetMin`], range)}
               onChange={(offsetMin) => changeOpenBell({ offsetMin })}
             />
           </Section>
           <OptionList
             label="Bell"
-            options={BELL_OPTIONS}
+            options={BELLS.map((value) => ({ value, label: getBellLabel(value) }))}
             value={openBell.bell}
             onChange={selectSound}
           />

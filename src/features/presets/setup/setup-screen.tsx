@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { adjustSetup, getSetup, selectPreset } from '../../../application/presets/setups';
 import { useApplication, useSelector } from '../../../application/react/hooks';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
-import { MODE_LABELS, type Mode } from '../../../domain/session/session';
+import type { Mode } from '../../../domain/session/session';
 import { formatDuration } from '../../../domain/time/format-duration';
+import { getModeLabel } from '../../../text/session/session-labels';
 import { Stepper } from '../../../ui/inputs/stepper';
 import { FooterRow, Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';
@@ -43,7 +44,7 @@ export function SetupScreen({ mode }: { mode: Mode }): ReactElement {
   return (
     <AccentProvider name={mode}>
       <Screen
-        title={MODE_LABELS[mode]}
+        title={getModeLabel(mode)}
         scrollViewRef={scrollViewRef}
         headerAction={
           <PresetPicker

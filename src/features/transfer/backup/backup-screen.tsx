@@ -8,7 +8,8 @@ import {
   passwordFormSchema,
 } from '../../../domain/transfer/backup/backup-file';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
-import { getFieldErrors } from '../../../domain/validation/field-schemas';
+import { getFieldErrors } from '../../../domain/validation/field-errors';
+import { describeFieldError } from '../../../text/validation/field-errors';
 import { PasswordField } from '../../../ui/inputs/text-field';
 import { Banner } from '../../../ui/layout/banner';
 import { useAnnouncement } from '../../../ui/layout/use-announcement';
@@ -68,7 +69,7 @@ export function BackupScreen(): ReactElement {
         hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
         value={password}
         onChangeText={setPassword}
-        error={isSubmitted ? errors.password : undefined}
+        error={isSubmitted ? describeFieldError(errors.password) : undefined}
         readOnly={isBusy}
         autoComplete="new-password"
         returnKeyType="next"
@@ -80,7 +81,7 @@ export function BackupScreen(): ReactElement {
         label="Confirm password"
         value={confirmation}
         onChangeText={setConfirmation}
-        error={isSubmitted ? errors.confirmation : undefined}
+        error={isSubmitted ? describeFieldError(errors.confirmation) : undefined}
         readOnly={isBusy}
         autoComplete="new-password"
         returnKeyType="done"

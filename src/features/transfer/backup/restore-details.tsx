@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useLocale } from '../../../application/react/system';
 import { formatDay } from '../../../domain/history/format-day';
 import { getLocalDay } from '../../../domain/history/local-day';
-import { MODE_LABELS, type Session } from '../../../domain/session/session';
+import type { Session } from '../../../domain/session/session';
 import { formatCount } from '../../../domain/text/format-text';
 import type { TimeZone } from '../../../domain/time/utc-offset';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
@@ -19,6 +19,7 @@ import {
   sortSessionChanges,
   type FieldDifference,
 } from '../../../domain/transfer/backup/session-differences';
+import { getModeLabel } from '../../../text/session/session-labels';
 import { LinkRow } from '../../../ui/layout/row';
 import { Section, SectionItem } from '../../../ui/layout/section';
 import { Text } from '../../../ui/theme/text';
@@ -83,7 +84,7 @@ function SessionChangeItem({ change }: { change: ChangedRecord<Session> }): Reac
   const differences = listSessionDifferences(change, uses24HourClock);
   return (
     <SectionItem>
-      <Text>{`${MODE_LABELS[change.before.mode]} · ${startText}`}</Text>
+      <Text>{`${getModeLabel(change.before.mode)} · ${startText}`}</Text>
       {differences.map((difference) => (
         <FieldDifferenceText key={difference.label} {...difference} />
       ))}

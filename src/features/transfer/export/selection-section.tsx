@@ -4,13 +4,14 @@ import { useLocale } from '../../../application/react/system';
 import { formatDayRange } from '../../../domain/history/format-day';
 import { get30DayRange } from '../../../domain/history/heatmap';
 import type { HistoryFilter } from '../../../domain/history/labels';
-import { MODE_OPTIONS } from '../../../domain/session/session';
 import { formatCount } from '../../../domain/text/format-text';
 import {
   resolveRange,
   type ExportRange,
   type NamedRange,
 } from '../../../domain/transfer/export/select-sessions';
+import { i18n } from '../../../i18n/i18n';
+import { getModeOptions } from '../../../text/session/session-labels';
 import type { Option } from '../../../ui/inputs/option-list';
 import { PickerRow } from '../../../ui/inputs/picker-row';
 import { Section } from '../../../ui/layout/section';
@@ -25,10 +26,9 @@ const NAMED_RANGE_OPTIONS: Option<NamedRange>[] = [
   { value: '30-days', label: '30 days' },
 ];
 
-const MODE_FILTER_OPTIONS: Option<HistoryFilter['mode']>[] = [
-  { value: 'all', label: 'All modes' },
-  ...MODE_OPTIONS,
-];
+function getModeFilterOptions(): Option<HistoryFilter['mode']>[] {
+  return [{ value: 'all', label: i18n.t('All modes') }, ...getModeOptions()];
+}
 
 export interface ExportSelection {
   range: ExportRange;
@@ -93,7 +93,7 @@ export function SelectionSection({
       )}
       <PickerRow
         label="Mode"
-        options={MODE_FILTER_OPTIONS}
+        options={getModeFilterOptions()}
         value={filter.mode}
         onChange={(mode) => onChange({ range, filter: { ...filter, mode } })}
       />

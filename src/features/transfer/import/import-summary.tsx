@@ -5,7 +5,7 @@ import { useLocale } from '../../../application/react/system';
 import { formatSessionTime } from '../../../domain/history/describe-session';
 import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import { getSessionDay } from '../../../domain/history/local-day';
-import { MAX_NOTE_LENGTH, MODE_LABELS, type Session } from '../../../domain/session/session';
+import { MAX_NOTE_LENGTH, type Session } from '../../../domain/session/session';
 import { formatCount, shortenText } from '../../../domain/text/format-text';
 import { formatDuration, formatTotalDuration } from '../../../domain/time/format-duration';
 import { getCoveredRange } from '../../../domain/transfer/export/select-sessions';
@@ -15,6 +15,7 @@ import {
   groupSkippedRows,
   type SkippedRowGroup,
 } from '../../../domain/transfer/import/skipped-rows';
+import { getModeLabel } from '../../../text/session/session-labels';
 import { Button } from '../../../ui/inputs/button';
 import { Banner } from '../../../ui/layout/banner';
 import { Row, ValueRow } from '../../../ui/layout/row';
@@ -129,7 +130,7 @@ export function FirstSessions({ sessions, maxCount }: FirstSessionsProps): React
       {firstSessions.map((session) => (
         <ValueRow
           key={session.id}
-          label={session.label ?? MODE_LABELS[session.mode]}
+          label={session.label ?? getModeLabel(session.mode)}
           detail={describeSession(session)}
           value={formatDuration(session.actualSec)}
         />

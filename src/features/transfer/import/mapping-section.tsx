@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { MODE_OPTIONS } from '../../../domain/session/session';
 import { shortenText } from '../../../domain/text/format-text';
 import type { ColumnMapping, MappedColumns } from '../../../domain/transfer/import/column-mapping';
 import type { LengthUnit } from '../../../domain/transfer/import/parse-length';
 import type { SampledColumn } from '../../../domain/transfer/import/suggest-mapping';
+import { getModeOptions } from '../../../text/session/session-labels';
 import type { ChoiceProps, Option } from '../../../ui/inputs/option-list';
 import { PickerRow } from '../../../ui/inputs/picker-row';
 import { SegmentedControl } from '../../../ui/inputs/segmented-control';
@@ -101,7 +101,7 @@ export function MappingSection({
       <SectionItem>
         <SegmentedControl
           label="Mode"
-          options={MODE_OPTIONS}
+          options={getModeOptions()}
           value={mapping.mode}
           onChange={(mode) => onChange({ ...mapping, mode })}
         />
