@@ -77,7 +77,11 @@ function EndPanel(props: SessionDialogProps): ReactElement {
   const endButtons: ButtonProps[] =
     outcome === 'abandoned'
       ? [
-          { label: `Keep ${length}`, onPress: () => onConfirm({ type: 'endAndKeep' }) },
+          {
+            label: `Keep ${length}`,
+            actionId: 'endAndKeep',
+            onPress: () => onConfirm({ type: 'endAndKeep' }),
+          },
           { ...endButton, label: 'End as abandoned', variant: 'secondary' },
         ]
       : [endButton];

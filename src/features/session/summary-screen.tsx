@@ -193,6 +193,7 @@ function CorrectionButton({
     <Button
       variant="secondary"
       icon="plus"
+      actionId="addTime"
       label={`Add ${formatDuration(addableSec)} since the bell`}
       onPress={() => onCorrect({ actualSec: result.actualSec + addableSec })}
     />

@@ -11,7 +11,9 @@ type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 
 export interface ButtonProps {
   label: string;
-  /** Follows the label. Unlike the label, it can tick without cancelling a press. */
+  /** Lets `label` tick without cancelling a press. */
+  actionId?: string;
+  /** Follows the label, in tabular digits. */
   value?: string;
   onPress: () => unknown;
   variant?: ButtonVariant;
@@ -31,6 +33,7 @@ const VARIANT_TONES: Record<ButtonVariant, Tone> = {
 
 export function Button({
   label,
+  actionId,
   value,
   onPress,
   variant = 'primary',
@@ -50,6 +53,7 @@ export function Button({
   return (
     <Touchable
       label={label}
+      actionId={actionId}
       onPress={onPress}
       isDisabled={isDisabled || isBusy}
       aria-valuetext={value}

@@ -134,6 +134,33 @@ test('ignores a release after the label has changed under the finger', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
+describe('a button whose label has ticked under one actionId', () => {
+  function buildButton(label: string) {
+    return <Button label={label} actionId="keep" onPress={onPress} />;
+  }
+
+  test('accepts a press at once', async () => {
+    render(buildButton('Keep 12 min'));
+    advanceTimers(1000);
+
+    screen.rerender(buildButton('Keep 13 min'));
+    await tapButton();
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test('accepts the release of an earlier press', () => {
+    render(buildButton('Keep 12 min'));
+    advanceTimers(1000);
+    sendEvent('pressIn');
+
+    screen.rerender(buildButton('Keep 13 min'));
+    sendEvent('press');
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('accepts rapid presses of a button that keeps its label', async () => {
   render(<Button label="+5 min" onPress={onPress} />);
   advanceTimers(1000);

@@ -61,10 +61,10 @@ interface PressGuard {
   onLayout: LayoutListener;
 }
 
-/** Blocks the touches on a control that has just appeared, moved or changed its `label`. */
-export function usePressGuard(label = ''): PressGuard {
+/** Blocks the touches on a control that has just appeared, moved or changed its `actionId`. */
+export function usePressGuard(actionId = ''): PressGuard {
   const { moveCount, onLayout } = useMoveCount();
-  const isGuarded = useIsGuarded(`${moveCount} ${label}`);
+  const isGuarded = useIsGuarded(`${moveCount} ${actionId}`);
   return { guardStyle: isGuarded ? styles.guarded : undefined, onLayout };
 }
 

@@ -8,8 +8,9 @@ interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'onPress' | 'onLayout' | 'disabled'
 > {
-  /** Names the action. A change cancels a press, so a ticking value belongs in `aria-valuetext`. */
   label: string;
+  /** A change cancels a press. The default is `label`, so set it when that has a ticking value. */
+  actionId?: string;
   onPress: () => unknown;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -21,20 +22,21 @@ interface TouchableProps extends Omit<
  */
 export function Touchable({
   label,
+  actionId = label,
   onPress,
   onPressIn,
   isDisabled = false,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
-  const { guardStyle, onLayout } = usePressGuard(label);
-  const labelAtPressInRef = useRef<string>(undefined);
+  const { guardStyle, onLayout } = usePressGuard(actionId);
+  const actionIdAtPressInRef = useRef<string>(undefined);
 
   function handlePress(): void {
     // TalkBack presses without a press-in.
-    const labelAtPressIn = labelAtPressInRef.current ?? label;
-    labelAtPressInRef.current = undefined;
-    if (labelAtPressIn === label) void onPress();
+    const actionIdAtPressIn = actionIdAtPressInRef.current ?? actionId;
+    actionIdAtPressInRef.current = undefined;
+    if (actionIdAtPressIn === actionId) void onPress();
   }
 
   return (
@@ -43,7 +45,7 @@ export function Touchable({
       aria-label={label}
       disabled={isDisabled}
       onPressIn={(event) => {
-        labelAtPressInRef.current = label;
+        actionIdAtPressInRef.current = actionId;
         onPressIn?.(event);
       }}
       onPress={handlePress}

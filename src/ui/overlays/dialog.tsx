@@ -103,7 +103,7 @@ function DialogButtons({
   return (
     <View style={[styles.buttons, isLandscapePhone && styles.buttonRow, isHidden && styles.hidden]}>
       {actions.map((action) => (
-        <Button key={action.label} style={buttonStyle} {...action} />
+        <Button key={action.actionId ?? action.label} style={buttonStyle} {...action} />
       ))}
       {holdAction && <HoldButton style={buttonStyle} {...holdAction} />}
       <Button variant="plain" label={closeLabel} style={buttonStyle} onPress={onClose} />
