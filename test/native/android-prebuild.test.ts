@@ -1,5 +1,5 @@
 import { AndroidConfig, XML } from 'expo/config-plugins';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { BELLS } from '../../src/domain/sound/bell';
@@ -136,4 +136,16 @@ test('declares only the permissions that it uses, those of its libraries include
     'android.permission.WAKE_LOCK',
     'com.android.vending.BILLING',
   ]);
+});
+
+test.each(['en', 'de', 'es', 'ja'])('offers %s as a per-app language', (language) => {
+  const localeConfig = readFileSync(path.join(appDirectory, 'res/xml/locales_config.xml'), 'utf8');
+
+  expect(localeConfig).toContain(`android:name="${language}"`);
+});
+
+test('keeps the layout left to right', () => {
+  const strings = readFileSync(path.join(appDirectory, 'res/values/strings.xml'), 'utf8');
+
+  expect(strings).toMatch(/name="ExpoLocalization_supportsRTL"[^>]*>false</);
 });

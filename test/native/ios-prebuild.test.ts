@@ -28,6 +28,14 @@ describe('the app', () => {
     expect(readApp().embeddedTargetNames).toContain('FocusTimerWidgets');
   });
 
+  test('offers its languages in Settings', () => {
+    expect(readApp().infoPlist.CFBundleLocalizations).toEqual(['en', 'de', 'es', 'ja']);
+  });
+
+  test('keeps the layout left to right', () => {
+    expect(readApp().infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   test('supports Live Activities', () => {
     expect(readApp().infoPlist.NSSupportsLiveActivities).toBe(true);
   });

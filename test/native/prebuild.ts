@@ -11,6 +11,7 @@ const PREBUILD_INPUTS = [
   'package.json',
   'plugins',
   'release.json',
+  'src/i18n',
   'targets',
 ];
 

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { copyFileSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -18,7 +18,7 @@ const REAL_VALUES = {
 function evaluateProductionConfig(values: typeof REAL_VALUES) {
   const directory = mkdtempSync(join(tmpdir(), 'release-config-'));
   try {
-    for (const name of ['app.config.ts', 'package.json']) copyFileSync(name, join(directory, name));
+    for (const name of ['app.config.ts', 'package.json']) cpSync(name, join(directory, name));
     symlinkSync(resolve('node_modules'), join(directory, 'node_modules'));
     writeFileSync(join(directory, 'release.json'), JSON.stringify(values));
     const env = { ...process.env, ...eas.build.production.env, EXPO_OFFLINE: '1' };
