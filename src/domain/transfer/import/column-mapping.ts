@@ -1,6 +1,7 @@
 import { normalizeLabel } from '../../history/labels';
 import type { Mode } from '../../session/session';
 import { DAY_MS, SECOND_MS } from '../../time/units';
+import type { ZonedTime } from '../../time/utc-offset';
 import { TransferError } from '../transfer-error';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
 import { normalizeKeyword } from './parse-cell';
@@ -74,17 +75,21 @@ function findEnd(
   return isNextDay ? { ...time, localMs: time.localMs + DAY_MS } : time;
 }
 
-/** Returns the seconds from the start to the end, for a row that states both times. */
-export function findElapsedSec(row: RowReader, columns: MappedColumns): number | undefined {
-  const start = readStart(row, columns);
-  return getElapsedSec(row, start, findEnd(row, columns, start));
+interface RowTimes {
+  start: ZonedTime | undefined;
+  end: ParsedTime | undefined;
+  /** Undefined unless the row states the times of both its start and its end. */
+  elapsedSec?: number;
 }
 
-function getElapsedSec(row: RowReader, start?: ParsedTime, end?: ParsedTime): number | undefined {
-  if (!start || start.isDateOnly || !end) return undefined;
+export function readRowTimes(row: RowReader, columns: MappedColumns): RowTimes {
   const { getUtcOffsetMin } = row.context;
-  const endMs = resolveTime(end, getUtcOffsetMin).timestampMs;
-  return (endMs - resolveTime(start, getUtcOffsetMin).timestampMs) / SECOND_MS;
+  const parsedStart = readStart(row, columns);
+  const start = parsedStart && resolveTime(parsedStart, getUtcOffsetMin);
+  const end = findEnd(row, columns, parsedStart);
+  if (!start || parsedStart.isDateOnly || !end) return { start, end };
+  const elapsedMs = resolveTime(end, getUtcOffsetMin).timestampMs - start.timestampMs;
+  return { start, end, elapsedSec: elapsedMs / SECOND_MS };
 }
 
 /** A length wins over the elapsed time, because it leaves out pauses. */
@@ -101,15 +106,13 @@ function readActualSec(
 function readMappedRow(row: RowReader, mapping: ColumnMapping): SessionFields {
   const { columns, mode } = mapping;
   const { getUtcOffsetMin } = row.context;
-  const statedStart = readStart(row, columns);
-  const end = findEnd(row, columns, statedStart);
-  const elapsedSec = getElapsedSec(row, statedStart, end);
+  const { start: statedStart, end, elapsedSec } = readRowTimes(row, columns);
   const actualSec = Math.round(readActualSec(row, mapping, elapsedSec));
   assertPlausibleDuration(actualSec);
   const start =
     end && elapsedSec === undefined
       ? resolveTimeBefore(end, actualSec * SECOND_MS, getUtcOffsetMin)
-      : resolveTime(statedStart ?? readDate(row, columns.end ?? ''), getUtcOffsetMin);
+      : (statedStart ?? resolveTime(readDate(row, columns.end ?? ''), getUtcOffsetMin));
   return {
     mode,
     start,

@@ -1,6 +1,6 @@
 import { MIN_LOGGED_SEC } from '../../session/progress';
 import { TransferError } from '../transfer-error';
-import { findElapsedSec, type MappedColumns } from './column-mapping';
+import { readRowTimes, type MappedColumns } from './column-mapping';
 import { splitHeaderWords } from './parse-cell';
 import { LENGTH_UNITS, MAX_PLAUSIBLE_SEC, parseLengthSec, type LengthUnit } from './parse-length';
 import { RowError, type RowReader } from './row-reader';
@@ -25,7 +25,7 @@ interface LengthCell {
 
 function tryFindElapsedSec(row: RowReader, columns: MappedColumns): number | undefined {
   try {
-    return findElapsedSec(row, columns);
+    return readRowTimes(row, columns).elapsedSec;
   } catch (error) {
     // The preview lists this row with its error.
     if (error instanceof RowError) return undefined;

@@ -4,8 +4,6 @@ import { MINUTE_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 
 const DERIVED_ID_INFIX = '-0000-8000-8000-';
-// More than the minutes from 1900 to 2199, so that a minute and a length fit in one number.
-const MINUTE_KEY_RANGE = 2 ** 28;
 
 /** What decides whether two sessions are duplicates. */
 export interface SessionIdentity {
@@ -43,10 +41,6 @@ function isForeign({ id }: SessionIdentity): boolean {
   return id.includes(DERIVED_ID_INFIX);
 }
 
-function getUtcKey({ start, actualSec }: SessionIdentity): number {
-  return actualSec * MINUTE_KEY_RANGE + getUtcMinute(start);
-}
-
 // One bit for each source and mode, so that one number describes all the sessions of a time.
 const OWN_BITS: Record<Mode, number> = { focus: 1, meditate: 2, breathe: 4 };
 const FOREIGN_BITS: Record<Mode, number> = { focus: 8, meditate: 16, breathe: 32 };
@@ -63,6 +57,13 @@ function getDuplicateBits(session: SessionIdentity): number {
     : FOREIGN_BITS[session.mode];
 }
 
+/** The bits of the sessions of one length, by start minute. */
+interface StartMinutes {
+  local: Map<number, number>;
+  /** Goodtime writes every row in the zone of the day of the export, so travel changes local times. */
+  utc: Map<number, number>;
+}
+
 interface DuplicateIndex {
   addSession: (session: SessionIdentity) => void;
   hasId: (id: string) => boolean;
@@ -75,26 +76,36 @@ interface DuplicateIndex {
  */
 export function createDuplicateIndex(): DuplicateIndex {
   const ids = new Set<string>();
-  const bitsByLocalKey = new Map<number, number>();
-  // Goodtime writes every row in the zone of the day of the export, so travel changes local times.
-  const bitsByUtcKey = new Map<number, number>();
+  const startsByActualSec = new Map<number, StartMinutes>();
+
+  function addSession(session: SessionIdentity): void {
+    const { id, start, actualSec } = session;
+    const starts: StartMinutes = startsByActualSec.get(actualSec) ?? {
+      local: new Map(),
+      utc: new Map(),
+    };
+    const utcMinute = getUtcMinute(start);
+    const localMinute = utcMinute + start.utcOffsetMin;
+    const bit = getSessionBit(session);
+    starts.utc.set(utcMinute, (starts.utc.get(utcMinute) ?? 0) | bit);
+    starts.local.set(localMinute, (starts.local.get(localMinute) ?? 0) | bit);
+    startsByActualSec.set(actualSec, starts);
+    ids.add(id);
+  }
+
+  function hasEqualTime(session: SessionIdentity): boolean {
+    const starts = startsByActualSec.get(session.actualSec);
+    if (!starts) return false;
+    const utcMinute = getUtcMinute(session.start);
+    const localMinute = utcMinute + session.start.utcOffsetMin;
+    const bits = (starts.utc.get(utcMinute) ?? 0) | (starts.local.get(localMinute) ?? 0);
+    return bits !== 0 && (bits & getDuplicateBits(session)) !== 0;
+  }
+
   return {
-    addSession: (session) => {
-      const utcKey = getUtcKey(session);
-      const localKey = utcKey + session.start.utcOffsetMin;
-      const bit = getSessionBit(session);
-      ids.add(session.id);
-      bitsByUtcKey.set(utcKey, (bitsByUtcKey.get(utcKey) ?? 0) | bit);
-      bitsByLocalKey.set(localKey, (bitsByLocalKey.get(localKey) ?? 0) | bit);
-    },
+    addSession,
     hasId: (id) => ids.has(id),
-    hasDuplicate: (session) => {
-      if (ids.size === 0) return false;
-      const utcKey = getUtcKey(session);
-      const localKey = utcKey + session.start.utcOffsetMin;
-      const bits = (bitsByUtcKey.get(utcKey) ?? 0) | (bitsByLocalKey.get(localKey) ?? 0);
-      return (bits & getDuplicateBits(session)) !== 0 || ids.has(session.id);
-    },
+    hasDuplicate: (session) => ids.has(session.id) || hasEqualTime(session),
   };
 }
 
