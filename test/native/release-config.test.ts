@@ -18,7 +18,9 @@ const REAL_VALUES = {
 function evaluateProductionConfig(values: typeof REAL_VALUES) {
   const directory = mkdtempSync(join(tmpdir(), 'release-config-'));
   try {
-    for (const name of ['app.config.ts', 'package.json']) cpSync(name, join(directory, name));
+    for (const name of ['app.config.ts', 'package.json', 'src/i18n']) {
+      cpSync(name, join(directory, name), { recursive: true });
+    }
     symlinkSync(resolve('node_modules'), join(directory, 'node_modules'));
     writeFileSync(join(directory, 'release.json'), JSON.stringify(values));
     const env = { ...process.env, ...eas.build.production.env, EXPO_OFFLINE: '1' };
