@@ -73,13 +73,14 @@ describe('the app', () => {
     });
   });
 
-  test('has only the purpose strings that the development client and react-native-blob-util need', () => {
+  test('has only the purpose strings that the development client and the libraries need', () => {
     const usageKeys = Object.keys(readApp().infoPlist).filter((key) =>
       /UsageDescription/.test(key),
     );
 
     expect(usageKeys.sort()).toEqual([
       'NSLocalNetworkUsageDescription',
+      'NSMicrophoneUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
