@@ -1,4 +1,10 @@
-import { createDateFormatter, formatAndList, formatCommaList, formatNumber } from './formatters';
+import {
+  createDateFormatter,
+  formatAndList,
+  formatCommaList,
+  formatInputNumber,
+  formatNumber,
+} from './formatters';
 import { activateLocale } from './i18n';
 
 const formatDate = createDateFormatter({ year: 'numeric', month: 'long', day: 'numeric' });
@@ -28,6 +34,16 @@ test('a number follows a locale that has no catalog', () => {
   activateLocale(['pt-BR']);
 
   expect(formatNumber(1204.5)).toBe('1.204,5');
+});
+
+test.each([
+  ['en-US', '1204.5'],
+  ['de-DE', '1204,5'],
+  ['bn-BD', '1204.5'],
+])('a number in an input in %s reads "%s"', (tag, expected) => {
+  activateLocale([tag]);
+
+  expect(formatInputNumber(1204.5)).toBe(expected);
 });
 
 test.each([

@@ -31,6 +31,23 @@ export function formatNumber(value: number): string {
   return getNumberFormatter().format(value);
 }
 
+const getInputNumberFormatter = memoizeByLocale(
+  () => new Intl.NumberFormat(i18n.locales, { useGrouping: false, numberingSystem: 'latn' }),
+);
+
+/** Returns "1204,5" in Germany. The text of an input must parse again, so it has no grouping. */
+export function formatInputNumber(value: number): string {
+  return getInputNumberFormatter().format(value);
+}
+
+export function joinSentences(first: string, second: string): string {
+  return i18n.t(
+    '{first} {second}',
+    { first, second },
+    { comment: 'Two whole sentences. Omit the space if the language has none.' },
+  );
+}
+
 /** Returns "Rain, Wind, Surf". */
 export function formatCommaList(items: readonly string[]): string {
   if (items.length === 0) return '';

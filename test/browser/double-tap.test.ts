@@ -113,7 +113,7 @@ test('a double tap on Done does not press the tab under it', async ({ page }) =>
 test('a double tap on a stepper takes two steps', async ({ page }) => {
   await page.goto('/focus');
 
-  await page.getByLabel('Increase work').dblclick({ delay: 50 });
+  await page.getByLabel('Increase Work').dblclick({ delay: 50 });
 
   await expect(page.getByText('27 min', { exact: true })).toBeVisible();
 });

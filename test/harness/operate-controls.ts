@@ -44,7 +44,7 @@ export function moveSlider(
   eventName: 'valueChange' | 'slidingComplete',
   value: number,
 ) {
-  const slider = screen.getByTestId(`${label} slider`, { includeHiddenElements: true });
+  const slider = screen.getByTestId(`slider-${label}`, { includeHiddenElements: true });
   return runAndFlush(() => fireEvent(slider, eventName, value));
 }
 

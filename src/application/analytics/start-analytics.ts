@@ -23,6 +23,7 @@ function trackCrashes(core: Core, { listBreadcrumbs }: Breadcrumbs): void {
 
   function trackCrash(error: unknown, isFatal: boolean): Promise<void> {
     const errorName = error instanceof Error ? error.name : undefined;
+    // eslint-disable-next-line translation/no-literal-text -- an analytics value
     const errorType = errorTypeSchema.safeParse(errorName).data ?? 'Other';
     const properties = { errorType, isFatal, breadcrumbs: listBreadcrumbs() };
     return trackEvent(core, { name: 'crash', properties });

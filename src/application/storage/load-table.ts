@@ -79,6 +79,7 @@ export async function loadTable(
       const lastRow = rows.findLast(({ isValid }) => isValid) ?? rows.at(-1);
       if (!lastRow || rows.length < BATCH_ROW_COUNT) return undefined;
       if (lastRow.id > afterId) return lastRow.id;
+      // eslint-disable-next-line translation/no-literal-text -- only logged
       throw new StorageError('corrupt', `table "${tableName}" is unsorted after id "${afterId}"`);
     });
   }

@@ -1,3 +1,4 @@
+/* eslint-disable translation/no-literal-text -- the messages are only logged */
 import { z } from 'zod';
 
 import { getOutcome } from '../session/progress';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { setAnalyticsConsent } from '../../application/analytics/consent';
 import { useApplication, useValue } from '../../application/react/hooks';
 import { getConsentStatus, type ConsentStatus } from '../../domain/analytics/consent';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { FieldError } from '../../ui/inputs/text-field';
 import { SwitchRow } from '../../ui/inputs/switch-row';
@@ -34,14 +35,20 @@ export function AnalyticsQuestion(): ReactElement | null {
   return (
     <Section>
       <SectionItem>
-        <Text>Share anonymous usage and crash reports?</Text>
+        <Text>{i18n.t('Share anonymous usage and crash reports?')}</Text>
         <Text variant="caption">
-          They help improve the app and never include your notes. You can change this in Settings.
+          {i18n.t(
+            'They help improve the app and never include your notes. You can change this in Settings.',
+          )}
         </Text>
         {errorMessage !== undefined && <FieldError message={errorMessage} />}
         <View style={styles.answers}>
-          <Button variant="plain" label="No thanks" onPress={() => saveAnswer(false)} />
-          <Button variant="plain" label="Share" onPress={() => saveAnswer(true)} />
+          <Button variant="plain" label={i18n.t('No thanks')} onPress={() => saveAnswer(false)} />
+          <Button
+            variant="plain"
+            label={i18n.t('Share (consent)', {}, { message: 'Share' })}
+            onPress={() => saveAnswer(true)}
+          />
         </View>
       </SectionItem>
     </Section>
@@ -52,8 +59,8 @@ export function AnalyticsSwitchRow(): ReactElement {
   const { status, saveAnswer, errorMessage } = useConsent();
   return (
     <SwitchRow
-      label="Analytics"
-      detail="Anonymous usage and crash reports"
+      label={i18n.t('Analytics')}
+      detail={i18n.t('Anonymous usage and crash reports')}
       value={status === 'granted'}
       error={errorMessage}
       onChange={saveAnswer}

@@ -2,20 +2,24 @@ import { useState } from 'react';
 
 import { useApplication } from '../../application/react/hooks';
 import { getStorageFault, type StorageFault } from '../../domain/storage/storage-fault';
+import { joinSentences } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
 
-const STORAGE_FAULT_ADVICE: Record<StorageFault, string> = {
-  'disk-full': 'Free up some storage and try again.',
-  corrupt: 'Your data needs a repair first.',
-  'newer-version': 'Update the app and try again.',
+const STORAGE_FAULT_ADVICE: Record<StorageFault, () => string> = {
+  'disk-full': () => i18n.t('Free up some storage and try again.'),
+  corrupt: () => i18n.t('Your data needs a repair first.'),
+  'newer-version': () => i18n.t('Update the app and try again.'),
 };
 
 /** `summary` says what failed. `advice` says what to do, unless `error` is a storage fault. */
-export function describeFailure(summary: string, error: unknown, advice = 'Try again.'): string {
+export function describeFailure(
+  summary: string,
+  error: unknown,
+  advice = i18n.t('Try again.'),
+): string {
   const fault = getStorageFault(error);
-  return `${summary} ${fault ? STORAGE_FAULT_ADVICE[fault] : advice}`;
+  return joinSentences(summary, fault ? STORAGE_FAULT_ADVICE[fault]() : advice);
 }
-
-const SAVE_FAILED_SUMMARY = 'That could not be saved.';
 
 interface AsyncAction {
   /** Resolves to whether `task` succeeded. It never rejects. */
@@ -29,7 +33,7 @@ interface AsyncAction {
 /** `source` names the feature in the error report. The texts are those of `describeFailure`. */
 export function useAsyncAction(
   source: string,
-  failureSummary = SAVE_FAILED_SUMMARY,
+  failureSummary = i18n.t('That could not be saved.'),
   advice?: string,
 ): AsyncAction {
   const { errorReporter } = useApplication();

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { i18n } from '../../i18n/i18n';
 import { Dialog } from '../../ui/overlays/dialog';
 import { goBack } from './stack-screen';
 
@@ -29,10 +30,10 @@ export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps): Rea
   return (
     <Dialog
       isOpen={blockedAction !== undefined}
-      title="Discard changes?"
-      message="What you entered has not been saved."
-      actions={[{ label: 'Discard', variant: 'destructive', onPress: discardChanges }]}
-      closeLabel="Keep editing"
+      title={i18n.t('Discard changes?')}
+      message={i18n.t('What you entered has not been saved.')}
+      actions={[{ label: i18n.t('Discard'), variant: 'destructive', onPress: discardChanges }]}
+      closeLabel={i18n.t('Keep editing')}
       onClose={() => setBlockedAction(undefined)}
     />
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { Screen, type ScreenProps } from '../../ui/layout/screen';
@@ -18,11 +19,11 @@ export function StackScreen(props: ScreenProps & { title: string }): ReactElemen
 
 export function NotFoundScreen(): ReactElement {
   return (
-    <Screen footer={<Button label="Go back" onPress={goBack} />}>
+    <Screen footer={<Button label={i18n.t('Go back')} onPress={goBack} />}>
       <EmptyState
         icon="info"
-        title="Nothing here"
-        message="This link leads to something that no longer exists."
+        title={i18n.t('Nothing here')}
+        message={i18n.t('This link leads to something that no longer exists.')}
       />
     </Screen>
   );

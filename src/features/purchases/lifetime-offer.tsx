@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { loadPrice } from '../../application/purchases/purchases';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { FREE_LIMIT, type PurchaseStatus } from '../../domain/purchases/entitlement';
+import { i18n } from '../../i18n/i18n';
 import { Bloom } from '../../ui/figures/bloom';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardView } from '../../ui/inputs/press-guard';
@@ -18,12 +19,11 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 const BLOOM_SIZE = 64;
-const UNLOCKED_TITLE = 'Lifetime unlocked';
 
 export function LifetimeOffer(): ReactElement {
   const { lifetime } = useValue('entitlement');
   const fullness = useSharedValue(1);
-  useAnnouncement(lifetime ? UNLOCKED_TITLE : undefined);
+  useAnnouncement(lifetime ? i18n.t('Lifetime unlocked') : undefined);
   return (
     <Section>
       <SectionItem>
@@ -31,34 +31,36 @@ export function LifetimeOffer(): ReactElement {
           <Bloom size={BLOOM_SIZE} fullness={fullness} />
           <View style={styles.titles}>
             <Text variant="title" accessibilityRole="header">
-              {lifetime ? UNLOCKED_TITLE : 'Lifetime'}
+              {lifetime
+                ? i18n.t('Lifetime unlocked')
+                : i18n.t('Lifetime', {}, { comment: 'The name of the one-time purchase' })}
             </Text>
             <Text variant="secondary">
-              {lifetime ? 'Thank you for your support.' : 'Pay once. No subscription.'}
+              {lifetime
+                ? i18n.t('Thank you for your support.')
+                : i18n.t('Pay once. No subscription.')}
             </Text>
           </View>
         </View>
       </SectionItem>
-      <Row icon="check" label="No ads, ever" />
-      <Row icon="check" label="Unlimited presets and mixes" />
+      <Row icon="check" label={i18n.t('No ads, ever')} />
+      <Row icon="check" label={i18n.t('Unlimited presets and mixes')} />
     </Section>
   );
 }
 
-const STATUS_MESSAGES: Partial<Record<PurchaseStatus, string>> = {
-  pending: 'Your purchase is pending. Lifetime unlocks when the payment goes through.',
-  deferred: 'Your purchase is pending. Lifetime unlocks when it is approved.',
-  unavailable:
-    'Your purchase could not be confirmed yet. The app keeps trying, and you will not pay twice.',
-  invalid: 'The store did not recognize this purchase. Try Restore purchases.',
-  revoked: 'This purchase was refunded or cancelled. Your presets and mixes are kept.',
+const STATUS_MESSAGES: Partial<Record<PurchaseStatus, () => string>> = {
+  pending: () =>
+    i18n.t('Your purchase is pending. Lifetime unlocks when the payment goes through.'),
+  deferred: () => i18n.t('Your purchase is pending. Lifetime unlocks when it is approved.'),
+  unavailable: () =>
+    i18n.t(
+      'Your purchase could not be confirmed yet. The app keeps trying, and you will not pay twice.',
+    ),
+  invalid: () => i18n.t('The store did not recognize this purchase. Try Restore purchases.'),
+  revoked: () =>
+    i18n.t('This purchase was refunded or cancelled. Your presets and mixes are kept.'),
 };
-const NOT_FOUND_MESSAGE =
-  'No purchase found. Check that you are signed in to the account you paid with.';
-const NOT_STARTED_MESSAGE =
-  'Purchases are unavailable right now. You were not charged. Check your connection or try later.';
-const NO_PRICE_MESSAGE = 'The price could not be loaded. The store shows it before you pay.';
-const FAILURE_ADVICE = 'Check your connection and try again. You will not pay twice.';
 
 type Operation = 'purchaseLifetime' | 'restorePurchases' | 'verifyPurchases';
 
@@ -68,9 +70,16 @@ interface OperationResult {
 }
 
 function getMessage(status: PurchaseStatus, lastResult?: OperationResult): string | undefined {
-  if (lastResult?.status === 'not-started') return NOT_STARTED_MESSAGE;
+  if (lastResult?.status === 'not-started') {
+    return i18n.t(
+      'Purchases are unavailable right now. You were not charged. Check your connection or try later.',
+    );
+  }
+  if (STATUS_MESSAGES[status]) return STATUS_MESSAGES[status]();
   const isNotFound = lastResult?.operation === 'restorePurchases' && lastResult.status === 'none';
-  return STATUS_MESSAGES[status] ?? (isNotFound ? NOT_FOUND_MESSAGE : undefined);
+  return isNotFound
+    ? i18n.t('No purchase found. Check that you are signed in to the account you paid with.')
+    : undefined;
 }
 
 export function PurchaseButtons(): ReactElement {
@@ -79,14 +88,15 @@ export function PurchaseButtons(): ReactElement {
   const { price, hasFailed: hasNoPrice } = useLocalizedPrice();
   const { runAction, isBusy, errorMessage } = useAsyncAction(
     'purchases',
-    'That did not go through.',
-    FAILURE_ADVICE,
+    i18n.t('That did not go through.'),
+    i18n.t('Check your connection and try again. You will not pay twice.'),
   );
   const [isRestoring, setIsRestoring] = useState(false);
   const [lastResult, setLastResult] = useState<OperationResult>();
   const message = getMessage(status, lastResult);
   const isAwaitingVerification = status === 'pending' || status === 'unavailable';
-  const buyLabel = price === undefined ? 'Buy lifetime' : `Buy lifetime for ${price}`;
+  const buyLabel =
+    price === undefined ? i18n.t('Buy lifetime') : i18n.t('Buy lifetime for {price}', { price });
   useAnnouncement(message);
 
   function runOperation(operation: Operation): Promise<boolean> {
@@ -101,9 +111,13 @@ export function PurchaseButtons(): ReactElement {
     <PressGuardView style={styles.buttons}>
       {message !== undefined && <Banner message={message} />}
       {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
-      {hasNoPrice && !message && !errorMessage && <Banner message={NO_PRICE_MESSAGE} />}
+      {hasNoPrice && !message && !errorMessage && (
+        <Banner
+          message={i18n.t('The price could not be loaded. The store shows it before you pay.')}
+        />
+      )}
       <Button
-        label={isAwaitingVerification ? 'Check again' : buyLabel}
+        label={isAwaitingVerification ? i18n.t('Check again') : buyLabel}
         isBusy={isBusy && !isRestoring}
         isDisabled={isBusy}
         onPress={() =>
@@ -112,7 +126,7 @@ export function PurchaseButtons(): ReactElement {
       />
       <Button
         variant="plain"
-        label="Restore purchases"
+        label={i18n.t('Restore purchases')}
         isBusy={isBusy && isRestoring}
         isDisabled={isBusy}
         onPress={() => runOperation('restorePurchases')}
@@ -145,8 +159,20 @@ function useLocalizedPrice(): LocalizedPrice {
 }
 
 const LIMIT_TEXTS = {
-  presets: `The free version keeps ${FREE_LIMIT} custom presets per mode. Delete one, or buy Lifetime.`,
-  mixes: `The free version keeps ${FREE_LIMIT} saved mixes. Replace or delete one, or buy Lifetime.`,
+  presets: () => ({
+    title: i18n.t('Unlock more presets'),
+    message: i18n.t(
+      'The free version keeps {count, plural, one {# custom preset} other {# custom presets}} per mode. Delete one, or buy Lifetime.',
+      { count: FREE_LIMIT },
+    ),
+  }),
+  mixes: () => ({
+    title: i18n.t('Unlock more mixes'),
+    message: i18n.t(
+      'The free version keeps {count, plural, one {# saved mix} other {# saved mixes}}. Replace or delete one, or buy Lifetime.',
+      { count: FREE_LIMIT },
+    ),
+  }),
 };
 
 interface PurchaseSheetProps {
@@ -158,11 +184,12 @@ interface PurchaseSheetProps {
 
 export function PurchaseSheet({ limit, isOpen, onClose }: PurchaseSheetProps): ReactElement {
   const { lifetime } = useValue('entitlement');
+  const { title, message } = LIMIT_TEXTS[limit]();
   return (
-    <Sheet title={`Unlock more ${limit}`} isOpen={isOpen} onClose={onClose}>
-      {!lifetime && <Text tone="secondaryText">{LIMIT_TEXTS[limit]}</Text>}
+    <Sheet title={title} isOpen={isOpen} onClose={onClose}>
+      {!lifetime && <Text tone="secondaryText">{message}</Text>}
       <LifetimeOffer />
-      {lifetime ? <Button label="Continue" onPress={onClose} /> : <PurchaseButtons />}
+      {lifetime ? <Button label={i18n.t('Continue')} onPress={onClose} /> : <PurchaseButtons />}
     </Sheet>
   );
 }

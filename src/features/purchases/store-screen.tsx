@@ -7,6 +7,7 @@ import { useClock, useLocale } from '../../application/react/system';
 import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getDayIndex, getMinuteOfDay } from '../../domain/history/local-day';
 import { getPassExpiryMs } from '../../domain/purchases/entitlement';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
 import { Row } from '../../ui/layout/row';
@@ -19,7 +20,7 @@ import { LifetimeOffer, PurchaseButtons } from './lifetime-offer';
 export function StoreScreen(): ReactElement {
   const { lifetime } = useValue('entitlement');
   return (
-    <StackScreen title="Store">
+    <StackScreen title={i18n.t('Store', {}, { comment: 'The screen that sells Lifetime' })}>
       <LifetimeOffer />
       {!lifetime && (
         <>
@@ -31,17 +32,15 @@ export function StoreScreen(): ReactElement {
   );
 }
 
-const UNAVAILABLE_MESSAGE = 'No video available right now';
-
 function AdFreePassSection(): ReactElement {
   const application = useApplication();
   const navigation = useNavigation();
   const hasActiveSession = useValue('activeSession') !== undefined;
-  const expiry = usePassExpiry();
+  const passText = usePassText();
   const { runAction, isBusy, errorMessage } = useAsyncAction('ads');
   const [isUnavailable, setIsUnavailable] = useState(false);
-  const passText = expiry && `Ad-free until ${expiry}`;
-  useAnnouncement(isUnavailable ? UNAVAILABLE_MESSAGE : passText);
+  const unavailableMessage = i18n.t('No video available right now');
+  useAnnouncement(isUnavailable ? unavailableMessage : passText);
 
   async function watchVideo(): Promise<void> {
     setIsUnavailable(false);
@@ -52,17 +51,26 @@ function AdFreePassSection(): ReactElement {
   return (
     <Section>
       {passText ? (
-        <Row tone="accent" label={passText} detail="Another video restarts the 24 hours." />
+        <Row
+          tone="accent"
+          label={passText}
+          detail={i18n.t('Another video restarts the 24 hours.')}
+        />
       ) : (
-        <Row label="Ad-free pass" detail="Ads only ever appear between sessions." />
+        <Row
+          label={i18n.t('Ad-free pass')}
+          detail={i18n.t('Ads only ever appear between sessions.')}
+        />
       )}
       <SectionItem>
-        {isUnavailable && <Banner message={UNAVAILABLE_MESSAGE} />}
-        {hasActiveSession && <Banner message="You can watch a video after your session." />}
+        {isUnavailable && <Banner message={unavailableMessage} />}
+        {hasActiveSession && (
+          <Banner message={i18n.t('You can watch a video after your session.')} />
+        )}
         {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
         <Button
           variant="secondary"
-          label="Watch video for 24h ad-free"
+          label={i18n.t('Watch video for 24h ad-free')}
           isBusy={isBusy}
           isDisabled={hasActiveSession}
           onPress={() => runAction(watchVideo)}
@@ -72,8 +80,8 @@ function AdFreePassSection(): ReactElement {
   );
 }
 
-/** Returns "Tue, Jun 16, 9:00 AM" while a pass is active, and undefined once it has expired. */
-function usePassExpiry(): string | undefined {
+/** Returns "Ad-free until Tue, Jun 16, 9:00 AM", or undefined without an active pass. */
+function usePassText(): string | undefined {
   const { isForeground } = useApplication();
   const clock = useClock();
   const { uses24HourClock } = useLocale();
@@ -100,5 +108,5 @@ function usePassExpiry(): string | undefined {
   const utcOffsetMin = clock.getUtcOffsetMin(expiryMs);
   const date = formatDay(getDayIndex(expiryMs, utcOffsetMin, 0), 'withoutYear');
   const time = formatMinuteOfDay(getMinuteOfDay(expiryMs, utcOffsetMin), uses24HourClock);
-  return `${date}, ${time}`;
+  return i18n.t('Ad-free until {date}, {time}', { date, time });
 }

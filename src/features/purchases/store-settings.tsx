@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/hooks';
+import { i18n } from '../../i18n/i18n';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import { AnalyticsSwitchRow } from '../analytics/analytics-consent';
@@ -10,12 +11,12 @@ export function StoreSettings(): ReactElement {
   const { lifetime } = useValue('entitlement');
   return (
     <Section
-      title="Store and privacy"
-      footnote="Analytics never includes your notes, names or check-ins."
+      title={i18n.t('Store and privacy')}
+      footnote={i18n.t('Analytics never includes your notes, names or check-ins.')}
     >
       <LinkRow
-        label="Store"
-        detail={lifetime ? 'Lifetime unlocked' : 'Remove ads and limits'}
+        label={i18n.t('Store', {}, { comment: 'The screen that sells Lifetime' })}
+        detail={lifetime ? i18n.t('Lifetime unlocked') : i18n.t('Remove ads and limits')}
         onPress={() => router.navigate('/store')}
       />
       <AnalyticsSwitchRow />

@@ -6,6 +6,7 @@ import {
   getAppInfo,
   openPrivacyPolicy,
 } from '../../application/settings/about';
+import { i18n } from '../../i18n/i18n';
 import { LinkRow, ValueRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import { useAsyncAction } from '../feedback/use-async-action';
@@ -15,28 +16,28 @@ export function AboutSection(): ReactElement {
   const { version, supportEmail } = getAppInfo(application);
   const policyAction = useAsyncAction(
     'about',
-    'The page could not be opened.',
-    'Check that this phone has a browser.',
+    i18n.t('The page could not be opened.'),
+    i18n.t('Check that this phone has a browser.'),
   );
   const emailAction = useAsyncAction(
     'about',
-    'No mail app could be opened.',
-    `Write to ${supportEmail}.`,
+    i18n.t('No mail app could be opened.'),
+    i18n.t('Write to {supportEmail}.', { supportEmail }),
   );
   return (
-    <Section title="About">
+    <Section title={i18n.t('About', {}, { comment: 'A heading: about this app' })}>
       <LinkRow
-        label="Privacy policy"
+        label={i18n.t('Privacy policy')}
         error={policyAction.errorMessage}
         onPress={() => policyAction.runAction(() => openPrivacyPolicy(application))}
       />
       <LinkRow
-        label="Contact support"
+        label={i18n.t('Contact support')}
         detail={supportEmail}
         error={emailAction.errorMessage}
         onPress={() => emailAction.runAction(() => composeSupportEmail(application))}
       />
-      <ValueRow label="Version" value={version} />
+      <ValueRow label={i18n.t('Version')} value={version} />
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useApplication, useValue } from '../../application/react/hooks';
 import { previewHaptics, updateSettings } from '../../application/settings/update-settings';
 import type { Settings } from '../../domain/settings/settings';
+import { i18n } from '../../i18n/i18n';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../ui/inputs/switch-row';
@@ -21,19 +22,26 @@ import { SoundSettings } from '../sound/sound-settings';
 import { DataSection } from '../transfer/data-section';
 import { AboutSection } from './about-section';
 
-const HAPTICS_OPTIONS: Option<number>[] = [
-  { value: 0, label: 'Off' },
-  { value: 1, label: 'Gentle' },
-  { value: 2, label: 'Medium' },
-  { value: 3, label: 'Strong' },
-];
+function getHapticsOptions(): Option<number>[] {
+  return [
+    { value: 0, label: i18n.t('Off') },
+    { value: 1, label: i18n.t('Gentle', {}, { comment: 'The strength of haptics' }) },
+    { value: 2, label: i18n.t('Medium (haptics)', {}, { message: 'Medium' }) },
+    { value: 3, label: i18n.t('Strong', {}, { comment: 'The strength of haptics' }) },
+  ];
+}
 
-const THEME_OPTIONS: Option<Settings['theme']>[] = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-  { value: 'black', label: 'Black' },
-];
+function getThemeOptions(): Option<Settings['theme']>[] {
+  return [
+    {
+      value: 'system',
+      label: i18n.t('System', {}, { comment: 'The theme that follows the phone' }),
+    },
+    { value: 'light', label: i18n.t('Light (theme)', {}, { message: 'Light' }) },
+    { value: 'dark', label: i18n.t('Dark', {}, { comment: 'A theme' }) },
+    { value: 'black', label: i18n.t('Black', {}, { comment: 'A theme' }) },
+  ];
+}
 
 export function SettingsScreen(): ReactElement {
   const application = useApplication();
@@ -51,28 +59,28 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Settings" scrollViewRef={scrollViewRef} errorMessage={errorMessage}>
-      <Section title="Sessions">
-        <LinkRow label="Presets" onPress={() => router.navigate('/presets')} />
+    <Screen title={i18n.t('Settings')} scrollViewRef={scrollViewRef} errorMessage={errorMessage}>
+      <Section title={i18n.t('Sessions')}>
+        <LinkRow label={i18n.t('Presets')} onPress={() => router.navigate('/presets')} />
         <NotificationsRow />
         <RemindersRow />
         <SwitchRow
-          label="Check-ins"
-          detail="Rate your clarity before and after"
+          label={i18n.t('Check-ins')}
+          detail={i18n.t('Rate your clarity before and after')}
           value={settings.checkinsOn}
           onChange={(checkinsOn) => changeSettings({ checkinsOn })}
         />
         <SwitchRow
-          label="Keep screen on"
-          detail="While a session is on screen"
+          label={i18n.t('Keep screen on')}
+          detail={i18n.t('While a session is on screen')}
           value={settings.keepsScreenOn ?? false}
           onChange={(keepsScreenOn) => changeSettings({ keepsScreenOn })}
         />
         <SectionItem>
-          <Text>Haptics</Text>
+          <Text>{i18n.t('Haptics')}</Text>
           <SegmentedControl
-            label="Haptics"
-            options={HAPTICS_OPTIONS}
+            label={i18n.t('Haptics')}
+            options={getHapticsOptions()}
             value={settings.haptics}
             onChange={changeHaptics}
           />
@@ -80,11 +88,11 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <SoundSettings onChange={changeSettings} />
       <HistorySettings onChange={changeSettings} />
-      <Section title="Theme">
+      <Section title={i18n.t('Theme', {}, { comment: 'The colors of the app' })}>
         <SectionItem>
           <SegmentedControl
-            label="Theme"
-            options={THEME_OPTIONS}
+            label={i18n.t('Theme', {}, { comment: 'The colors of the app' })}
+            options={getThemeOptions()}
             value={settings.theme}
             onChange={(theme) => changeSettings({ theme })}
           />

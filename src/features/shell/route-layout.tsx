@@ -2,6 +2,7 @@ import { useIsFocused, type ErrorBoundaryProps } from 'expo-router';
 import { Component, useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardScope } from '../../ui/inputs/press-guard';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -14,8 +15,8 @@ function CrashScreen({ footer }: { footer: ReactNode }): ReactElement {
     <Screen footer={footer}>
       <EmptyState
         icon="alert"
-        title="This screen stopped working"
-        message="Your history is safe, and a running timer goes on."
+        title={i18n.t('This screen stopped working')}
+        message={i18n.t('Your history is safe, and a running timer goes on.')}
       />
     </Screen>
   );
@@ -47,9 +48,9 @@ class ErrorBoundary extends Component<BoundaryProps, BoundaryState> {
       <CrashScreen
         footer={
           <>
-            <Button label="Go back" onPress={goBack} />
+            <Button label={i18n.t('Go back')} onPress={goBack} />
             <Button
-              label="Try again"
+              label={i18n.t('Try again')}
               variant="plain"
               onPress={() => this.setState({ hasCrashed: false })}
             />
@@ -98,7 +99,7 @@ export function RootCrashScreen({ error, retry }: ErrorBoundaryProps): ReactElem
 
   return (
     <AppTheme setting="system">
-      <CrashScreen footer={<Button label="Try again" onPress={remountLayout} />} />
+      <CrashScreen footer={<Button label={i18n.t('Try again')} onPress={remountLayout} />} />
     </AppTheme>
   );
 }

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { MODES } from '../../domain/session/session';
+import { i18n } from '../../i18n/i18n';
 import { getModeLabel } from '../../text/session/session-labels';
 import { Touchable } from '../../ui/inputs/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -68,9 +69,9 @@ const RAIL_WIDTH = 88;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
 const TABS = [
-  ...MODES.map((mode) => ({ name: mode, label: getModeLabel(mode), accent: mode })),
-  { name: 'history', label: 'History', accent: 'breathe' },
-  { name: 'settings', label: 'Settings', accent: 'breathe' },
+  ...MODES.map((mode) => ({ name: mode, getLabel: () => getModeLabel(mode), accent: mode })),
+  { name: 'history', getLabel: () => i18n.t('History'), accent: 'breathe' },
+  { name: 'settings', getLabel: () => i18n.t('Settings'), accent: 'breathe' },
 ] as const;
 
 interface TabBarProps {
@@ -108,15 +109,16 @@ function Tab({
   onSelect,
 }: TabBarProps & { tab: (typeof TABS)[number] }): ReactElement {
   const theme = useTheme();
+  const label = tab.getLabel();
   const isSelected = tab.name === selectedName;
   const tone = isSelected ? 'accent' : 'secondaryText';
   return (
     <Touchable
-      label={tab.label}
+      label={label}
       accessibilityRole="tab"
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={tab.label}
+      accessibilityLargeContentTitle={label}
       onPress={() => onSelect(tab.name)}
       style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
     >
@@ -129,7 +131,7 @@ function Tab({
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
-        {tab.label}
+        {label}
       </Text>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { loadCore } from '../../application/core';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { dismissInvalidRows } from '../../application/storage/repair-database';
 import { getStorageFault } from '../../domain/storage/storage-fault';
-import { formatCount } from '../../domain/text/format-text';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -14,21 +14,19 @@ import { Screen } from '../../ui/layout/screen';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { describeFailure, useAsyncAction } from '../feedback/use-async-action';
 
-const UNCHANGED_MESSAGE = 'Nothing was changed or deleted.';
-
 function describeLoadError(error: unknown): { title: string; message: string } {
   if (getStorageFault(error) === 'newer-version') {
     return {
-      title: 'Update the app',
-      message: `Your data was saved by a newer version. ${UNCHANGED_MESSAGE}`,
+      title: i18n.t('Update the app'),
+      message: i18n.t('Your data was saved by a newer version. Nothing was changed or deleted.'),
     };
   }
   return {
-    title: 'Your data could not be opened',
+    title: i18n.t('Your data could not be opened'),
     message: describeFailure(
-      UNCHANGED_MESSAGE,
+      i18n.t('Nothing was changed or deleted.'),
       error,
-      'If this happens again, restart your device.',
+      i18n.t('If this happens again, restart your device.'),
     ),
   };
 }
@@ -36,7 +34,7 @@ function describeLoadError(error: unknown): { title: string; message: string } {
 export function LoadFailedScreen(): ReactElement {
   const application = useApplication();
   return (
-    <Screen footer={<Button label="Try again" onPress={() => loadCore(application)} />}>
+    <Screen footer={<Button label={i18n.t('Try again')} onPress={() => loadCore(application)} />}>
       <EmptyState icon="alert" {...describeLoadError(application.storage.getLoadError())} />
     </Screen>
   );
@@ -57,23 +55,30 @@ export function DamageNotice(): ReactElement | null {
       <View style={styles.notice}>
         <Banner
           tone="error"
-          message="Some data is damaged."
-          action={{ label: 'Repair', onPress: () => router.navigate('/repair') }}
+          message={i18n.t('Some data is damaged.')}
+          action={{
+            label: i18n.t('Repair', {}, { comment: 'A verb: repair the damaged data' }),
+            onPress: () => router.navigate('/repair'),
+          }}
         />
       </View>
     );
   }
   if (isCounting || invalidKeys.every((key) => dismissedKeys.has(key))) return null;
 
-  const recordCount = formatCount(invalidKeys.length, 'damaged record');
+  const message = i18n.t(
+    '{count, plural, one {# damaged record could not be read.} other {# damaged records could not be read.}} A backup can restore what is missing.',
+    { count: invalidKeys.length },
+  );
   return (
     <View style={styles.notice}>
       <Banner
         tone="error"
-        message={
-          errorMessage ?? `${recordCount} could not be read. A backup can restore what is missing.`
-        }
-        action={{ label: 'OK', onPress: () => runAction(() => dismissInvalidRows(application)) }}
+        message={errorMessage ?? message}
+        action={{
+          label: i18n.t('OK'),
+          onPress: () => runAction(() => dismissInvalidRows(application)),
+        }}
       />
     </View>
   );

@@ -49,7 +49,7 @@ export function startAdPlayback(
       onReward();
     }),
     player.addListener('statusChange', ({ status, error }) => {
-      if (status === 'error') failPlayback(`ad video failed: ${error?.message}`);
+      if (status === 'error') failPlayback(new Error(`ad video failed: ${error?.message}`));
     }),
   ];
 
@@ -61,7 +61,7 @@ export function startAdPlayback(
   function restartStallTimer(): void {
     stopStallTimer();
     cancelStallTimer = clock.startTimer(STALL_TIMEOUT_MS, () =>
-      failPlayback(`ad video stalled at ${positionSec} s for ${STALL_TIMEOUT_MS} ms`),
+      failPlayback(new Error(`ad video stalled at ${positionSec} s for ${STALL_TIMEOUT_MS} ms`)),
     );
   }
 
@@ -82,9 +82,9 @@ export function startAdPlayback(
     for (const subscription of subscriptions) subscription.remove();
   }
 
-  function failPlayback(message: string): void {
+  function failPlayback(error: Error): void {
     stopPlayback();
-    onFail(new Error(message));
+    onFail(error);
   }
 
   // The audio session is shared on iOS, and the user's music must keep playing.

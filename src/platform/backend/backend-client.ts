@@ -8,6 +8,7 @@ export class HttpStatusError extends Error {
   readonly status: number;
 
   constructor(path: string, status: number) {
+    // eslint-disable-next-line translation/no-literal-text -- only logged
     super(`${path} responded with HTTP status ${status}`);
     this.status = status;
   }

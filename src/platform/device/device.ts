@@ -24,6 +24,7 @@ export function createDevice({
     uses24HourClock: () => localization.getCalendars()[0].uses24hourClock ?? false,
     isScreenReaderEnabled: () => accessibilityInfo.isScreenReaderEnabled(),
     createUuid: () => createUuidV4(),
+    // eslint-disable-next-line translation/no-literal-text -- only logged
     logError: (source, error) => console.warn(`${source} failed:`, error),
   };
 }

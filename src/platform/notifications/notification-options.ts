@@ -2,6 +2,7 @@ import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { AlertSound } from '../../domain/notifications/phase-notifications';
 import { BELLS } from '../../domain/sound/bell';
+import { i18n } from '../../i18n/i18n';
 import type { Notice } from '../../services/notifications';
 import { getBellLabel } from '../../text/sound/bell-labels';
 
@@ -44,7 +45,7 @@ export function buildChannel(
   if (sound === 'silent') {
     return {
       id: SILENT_CHANNEL_ID,
-      name: 'Silent timer alerts',
+      name: i18n.t('Silent timer alerts'),
       importance: AndroidImportance.LOW,
       vibration: false,
       lights: false,
@@ -57,9 +58,10 @@ export function buildChannel(
     vibrationPattern: VIBRATION_PATTERN_MS,
   };
   if (sound === 'default')
-    return { ...channel, id: CHANNEL_ID_PREFIX, name: 'Timer warnings', sound };
-  if (sound === 'vibration') return { ...channel, name: 'Timer alerts: Vibration only' };
-  return { ...channel, name: `Timer alerts: ${getBellLabel(sound)}`, sound: getSoundName(sound) };
+    return { ...channel, id: CHANNEL_ID_PREFIX, name: i18n.t('Timer warnings'), sound };
+  if (sound === 'vibration') return { ...channel, name: i18n.t('Timer alerts: Vibration only') };
+  const name = i18n.t('Timer alerts: {bellName}', { bellName: getBellLabel(sound) });
+  return { ...channel, name, sound: getSoundName(sound) };
 }
 
 /** Whether the user has turned off or silenced a channel that the app created to alert. */
@@ -109,7 +111,7 @@ export function buildAlert(
 export function buildReminderChannel({ AndroidImportance }: AlertEnums): NotifyKit.AndroidChannel {
   return {
     id: 'reminders',
-    name: 'Reminders',
+    name: i18n.t('Reminders'),
     importance: AndroidImportance.DEFAULT,
     sound: 'default',
   };
@@ -121,7 +123,11 @@ export function buildSessionChannel({
 }: Pick<AlertEnums, 'AndroidImportance'>): NotifyKit.AndroidChannel {
   return {
     id: SESSION_CHANNEL_ID,
-    name: 'Running session',
+    name: i18n.t(
+      'Running session',
+      {},
+      { comment: 'A notification channel: the session in progress' },
+    ),
     importance: AndroidImportance.DEFAULT,
     badge: false,
     lights: false,

@@ -1,3 +1,4 @@
+/* eslint-disable translation/no-literal-text -- SQL */
 import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
 
 import { StorageError } from '../../domain/storage/storage-fault';

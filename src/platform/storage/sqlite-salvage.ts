@@ -1,3 +1,4 @@
+/* eslint-disable translation/no-literal-text -- SQL */
 import { getStorageFault } from '../../domain/storage/storage-fault';
 import type { StoredRow } from '../../services/database';
 

@@ -1,3 +1,4 @@
+/* eslint-disable translation/no-literal-text -- directory names */
 import type { Clock } from '../../services/clock';
 import type { Device } from '../../services/device';
 import type { FileSystemLibraries } from './chunked-files';

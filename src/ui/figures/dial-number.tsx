@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatNumber } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
 import { parseDecimal } from '../inputs/parse-decimal';
 import { TextField } from '../inputs/text-field';
 import { Touchable } from '../inputs/touchable';
@@ -24,12 +26,20 @@ export function DialNumber({
   const closeDialog = (): void => setIsOpen(false);
   return (
     <>
-      <Touchable label="Type the minutes" onPress={() => setIsOpen(true)} style={styles.target}>
+      <Touchable
+        label={i18n.t('Type the minutes')}
+        onPress={() => setIsOpen(true)}
+        style={styles.target}
+      >
         <Text variant="timer" style={{ fontSize: getDialFontSize(dialSize, FONT_TO_RING_RATIO) }}>
-          {minutesProps.value}
+          {formatNumber(minutesProps.value)}
         </Text>
         <Text variant="secondary" style={styles.unit}>
-          {minutesProps.value === 1 ? 'minute' : 'minutes'}
+          {i18n.t(
+            '{count, plural, one {minute} other {minutes}}',
+            { count: minutesProps.value },
+            { comment: 'The unit under a large number' },
+          )}
         </Text>
       </Touchable>
       <Overlay isOpen={isOpen} onClose={closeDialog}>
@@ -59,14 +69,23 @@ function MinutesPanel({
 
   return (
     <DialogPanel
-      title="How long?"
-      actions={[{ label: 'Set', onPress: submitMinutes }]}
+      title={i18n.t('How long?')}
+      actions={[
+        {
+          label: i18n.t('Set', {}, { comment: 'A verb: use the typed minutes' }),
+          onPress: submitMinutes,
+        },
+      ]}
       onClose={onClose}
     >
       <TextField
-        label="Minutes"
-        hint={`From ${min} to ${max}`}
-        error={hasSubmitted && !isValid ? `Enter a whole number from ${min} to ${max}` : undefined}
+        label={i18n.t('Minutes')}
+        hint={i18n.t('From {min, number} to {max, number}', { min, max })}
+        error={
+          hasSubmitted && !isValid
+            ? i18n.t('Enter a whole number from {min, number} to {max, number}', { min, max })
+            : undefined
+        }
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitMinutes}

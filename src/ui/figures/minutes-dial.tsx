@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { i18n } from '../../i18n/i18n';
 import { getAdjustableProps, usePendingValue } from '../inputs/adjustable-value';
 import { clampValue, stepValue, type RangeProps } from '../inputs/value-range';
 import { useTheme } from '../theme/theme';
@@ -42,7 +43,7 @@ export function MinutesDial({
   const [pendingMinutes, changeMinutes] = usePendingValue(value, onChange);
   const [dragMinutes, setDragMinutes] = useState<number>();
   const minutes = dragMinutes ?? pendingMinutes;
-  const unit = minutes === 1 ? 'minute' : 'minutes';
+  const valueText = i18n.t('{count, plural, one {# minute} other {# minutes}}', { count: minutes });
   const marks = markedMinutes
     .filter((minute) => minute < minutes)
     .map((minute) => turnScale(minute % MINUTES_PER_TURN));
@@ -85,7 +86,7 @@ export function MinutesDial({
     })
     .onEnd(() => scheduleOnRN(finishDrag, turns.get()));
 
-  const adjustableProps = getAdjustableProps(label, `${minutes} ${unit}`, (direction) =>
+  const adjustableProps = getAdjustableProps(label, valueText, (direction) =>
     changeMinutes(stepValue(minutes, direction, range)),
   );
 

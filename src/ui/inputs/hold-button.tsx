@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { i18n } from '../../i18n/i18n';
 import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { BUTTON_STYLES, type ButtonProps } from './button';
@@ -66,8 +67,8 @@ export function HoldButton({
       label={label}
       isDisabled={isBusy}
       aria-busy={isBusy}
-      accessibilityHint="Double-tap to confirm. You do not need to hold."
-      accessibilityActions={[{ name: 'activate', label: 'Confirm' }]}
+      accessibilityHint={i18n.t('Double-tap to confirm. You do not need to hold.')}
+      accessibilityActions={[{ name: 'activate', label: i18n.t('Confirm') }]}
       onAccessibilityAction={confirmWithoutHold}
       onAccessibilityTap={confirmWithoutHold}
       onPressIn={() => setIsHeld(true)}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatInputNumber } from '../../i18n/formatters';
 import { Row, type RowProps } from '../layout/row';
 import { useFontScale } from '../theme/text';
 import { SPACING } from '../theme/tokens';
@@ -24,7 +25,7 @@ export function NumberField({
   const fontScale = useFontScale();
   const [typedText, setTypedText] = useState('');
   // Unfinished text such as "5." is kept while it parses to `value`.
-  const text = Object.is(parseDecimal(typedText), value) ? typedText : String(value);
+  const text = Object.is(parseDecimal(typedText), value) ? typedText : formatInputNumber(value);
 
   function changeText(nextText: string): void {
     setTypedText(nextText);

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { i18n } from '../../i18n/i18n';
 import { LinkRow, type RowProps } from '../layout/row';
 import { Sheet } from '../overlays/sheet';
 import { Button } from './button';
@@ -36,7 +37,7 @@ export function PickerRow<Value>({
         isOpen={isOpen}
         title={rowProps.label}
         onClose={closeSheet}
-        footer={shouldStayOpen && <Button label="Done" onPress={closeSheet} />}
+        footer={shouldStayOpen && <Button label={i18n.t('Done')} onPress={closeSheet} />}
       >
         <OptionList label={rowProps.label} options={options} value={value} onChange={selectValue} />
       </Sheet>

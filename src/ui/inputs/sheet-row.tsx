@@ -1,5 +1,6 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 
+import { i18n } from '../../i18n/i18n';
 import { Banner } from '../layout/banner';
 import { LinkRow, type RowProps } from '../layout/row';
 import { ScreenErrorContext } from '../layout/screen';
@@ -28,7 +29,7 @@ export function SheetRow({ summary, children, ...rowProps }: SheetRowProps): Rea
         footer={
           <>
             {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
-            <Button label="Done" onPress={closeSheet} />
+            <Button label={i18n.t('Done')} onPress={closeSheet} />
           </>
         }
       >

@@ -2,6 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../i18n/formatters';
 import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
@@ -33,7 +34,7 @@ export function Slider({
   onChange,
   onCommit,
   onSlidingStart,
-  formatValue = String,
+  formatValue = formatNumber,
   hasHeading = true,
   isUnset = false,
 }: SliderProps): ReactElement {
@@ -64,7 +65,7 @@ export function Slider({
       <View aria-hidden collapsable={false} style={guardStyle}>
         {isUnset && <View style={[styles.unsetTrack, { backgroundColor: theme.outline }]} />}
         <NativeSlider
-          testID={`${label} slider`}
+          testID={`slider-${label}`}
           value={pendingValue}
           minimumValue={range.min}
           maximumValue={range.max}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode 
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { i18n } from '../../i18n/i18n';
 import { Row, type RowProps } from '../layout/row';
 import { Text } from '../theme/text';
 import { SIZES, SPACING } from '../theme/tokens';
@@ -74,7 +75,10 @@ function StepButton({
     return () => clearInterval(intervalId);
   }, [isHeld, isAtLimit]);
 
-  const buttonLabel = `${direction > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`;
+  const buttonLabel =
+    direction > 0
+      ? i18n.t('Increase {label}', { label }, { comment: '{label} names a field' })
+      : i18n.t('Decrease {label}', { label }, { comment: '{label} names a field' });
   const longPressGesture = Gesture.LongPress()
     .withTestId(buttonLabel)
     .minDuration(LONG_PRESS_MS)

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, type Ref } from 'reac
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { i18n } from '../../i18n/i18n';
 import { IconButton } from '../inputs/icon-button';
 import { PressGuardView } from '../inputs/press-guard';
 import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../theme/text';
@@ -134,7 +135,13 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
+      {onBack && (
+        <IconButton
+          icon="chevronLeft"
+          label={i18n.t('Back', {}, { comment: 'Returns to the previous screen' })}
+          onPress={onBack}
+        />
+      )}
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <Text
           variant="title"

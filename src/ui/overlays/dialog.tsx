@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { i18n } from '../../i18n/i18n';
 import { Button, type ButtonProps } from '../inputs/button';
 import { HoldButton, type HoldButtonProps } from '../inputs/hold-button';
 import { PressGuardView } from '../inputs/press-guard';
@@ -94,7 +95,7 @@ export function DialogPanel({
 function DialogButtons({
   actions = [],
   holdAction,
-  closeLabel = 'Cancel',
+  closeLabel = i18n.t('Cancel'),
   onClose,
 }: Pick<DialogPanelProps, 'actions' | 'holdAction' | 'closeLabel' | 'onClose'>): ReactElement {
   const { isLandscapePhone } = useLayout();

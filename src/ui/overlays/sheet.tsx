@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { i18n } from '../../i18n/i18n';
 import { IconButton } from '../inputs/icon-button';
 import { PressGuardView } from '../inputs/press-guard';
 import { ScreenHeader } from '../layout/screen';
@@ -54,7 +55,13 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
       >
         <ScreenHeader
           title={title}
-          action={<IconButton icon="close" label="Close" onPress={onClose} />}
+          action={
+            <IconButton
+              icon="close"
+              label={i18n.t('Close', {}, { comment: 'A verb: close this sheet' })}
+              onPress={onClose}
+            />
+          }
         />
         <ScrollArea shouldFitContent contentStyle={styles.content}>
           {children}

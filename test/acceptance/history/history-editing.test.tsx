@@ -56,7 +56,7 @@ describe('the session detail', () => {
   test('removes a check-in that is stepped below 1', async () => {
     const { application } = await openSession();
 
-    await pressButton('Decrease before');
+    await pressButton('Decrease Before');
     await pressButton('Save');
 
     expect(application.storage.getRecord('sessions', SESSION.id)!.preClarity).toBeUndefined();
@@ -65,7 +65,7 @@ describe('the session detail', () => {
   test('adds a missing check-in', async () => {
     const { application } = await openSession();
 
-    await pressButton('Increase after');
+    await pressButton('Increase After');
     await pressButton('Save');
 
     expect(application.storage.getRecord('sessions', SESSION.id)!.postClarity).toBe(1);

@@ -80,7 +80,7 @@ test('saves an open-ended meditation whose hidden length was invalid', async () 
 
 test('returns to the mode with the saved setup selected', async () => {
   await renderApp(createFakeServices());
-  await pressButton('Increase work');
+  await pressButton('Increase Work');
   await pressButton('Save as preset');
 
   await typeText('Name', 'Email');
@@ -107,7 +107,7 @@ test('says before "Save as preset" that a fourth mix cannot be saved with it', a
   await seedDatabase(services, ({ putRecords }) => putRecords('mixes', mixes));
   const application = await renderApp(services);
   await runAndFlush(() => editMix(application, { mode: 'focus' }, RAIN_MIX));
-  await pressButton('Increase work');
+  await pressButton('Increase Work');
 
   await pressButton('Save as preset');
 

@@ -36,7 +36,7 @@ describe('Focus', () => {
   test('marks a changed preset as edited', async () => {
     await renderApp(createFakeServices());
 
-    await pressButton('Increase rounds');
+    await pressButton('Increase Rounds');
 
     expect(screen.getByRole('button', { name: 'Preset' })).toHaveAccessibilityValue({
       text: 'Pomodoro (edited)',
@@ -46,7 +46,7 @@ describe('Focus', () => {
   test('keeps a change after a relaunch', async () => {
     const services = createFakeServices();
     await renderApp(services);
-    await pressButton('Decrease break');
+    await pressButton('Decrease Break');
 
     screen.unmount();
     await renderApp(services);
@@ -81,10 +81,10 @@ describe('Focus', () => {
   test('repeats a step from a long press until the release', async () => {
     await renderApp(createFakeServices());
 
-    await setLongPressState('Increase work', State.BEGAN, State.ACTIVE);
+    await setLongPressState('Increase Work', State.BEGAN, State.ACTIVE);
     await advanceRepeatInterval();
     await advanceRepeatInterval();
-    await setLongPressState('Increase work', State.ACTIVE, State.END);
+    await setLongPressState('Increase Work', State.ACTIVE, State.END);
     await advanceRepeatInterval();
 
     expect(getAdjustable('Work')).toHaveAccessibilityValue({ text: '28 min' });
@@ -104,7 +104,7 @@ describe('Focus', () => {
     await renderApp(services);
     services.database.isDiskFull = true;
 
-    await pressButton('Increase work');
+    await pressButton('Increase Work');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
     expect(getAdjustable('Work')).toHaveAccessibilityValue({ text: '25 min' });
@@ -138,7 +138,7 @@ describe('Meditate', () => {
     }
     await pressControl('radio', 'Set times');
     await pressButton('Add a bell');
-    await pressButton('Increase time');
+    await pressButton('Increase Time');
 
     expect(screen.getByText('Bowl × 3, at 6 min')).toBeOnTheScreen();
   });
@@ -192,7 +192,7 @@ describe('Breathe', () => {
     await renderApp(createFakeServices(), '/breathe');
     await selectOption('Pattern', '4-7-8 Relax');
 
-    await pressButton('Decrease breaths');
+    await pressButton('Decrease Breaths');
 
     expect(screen.getByText(/will not be logged/)).toBeOnTheScreen();
   });
@@ -200,7 +200,7 @@ describe('Breathe', () => {
   test('says that three minutes of box breathing run 3 min 12 s', async () => {
     await renderApp(createFakeServices(), '/breathe');
 
-    await pressButton('Decrease length');
+    await pressButton('Decrease Length');
 
     expect(screen.getByText('Runs 3 min 12 s')).toBeOnTheScreen();
   });
@@ -209,7 +209,7 @@ describe('Breathe', () => {
     await renderApp(createFakeServices(), '/breathe');
     await pressButton('Steps');
 
-    await pressButton('Increase exhale');
+    await pressButton('Increase Exhale');
     await pressButton('Done');
 
     expect(screen.getByLabelText('Exhale 4.5 seconds')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ async function renderWithCustomRecords(recordCount: number, url: string) {
 describe('a free user with 3 custom focus presets', () => {
   test.each([
     ['/presets?mode=focus', ['New preset']],
-    ['/focus', ['Increase work', 'Save as preset']],
+    ['/focus', ['Increase Work', 'Save as preset']],
     ['/focus', ['Preset', 'New preset']],
   ])('gets the purchase sheet on %s by pressing %j', async (url, buttonNames) => {
     await renderWithCustomRecords(3, url);

@@ -83,12 +83,12 @@ describe('each control has a role and a label', () => {
 
   test.each([
     ['the preset sheet', '/focus', ['Preset']],
-    ['the purchase sheet', '/focus', ['Increase work', 'Save as preset']],
+    ['the purchase sheet', '/focus', ['Increase Work', 'Save as preset']],
     ['the bell sheet', '/meditate', ['Bells', 'Start bell']],
     ['the guidance sheet', '/breathe', ['Guidance']],
     ['the reordered presets', '/presets', ['Reorder']],
     ['the Delete preset dialog', '/presets/[id]', ['Delete preset']],
-    ['the Discard dialog', '/sessions/[id]', ['Increase before', 'Back']],
+    ['the Discard dialog', '/sessions/[id]', ['Increase Before', 'Back']],
     ['the End dialog', '/session', ['End']],
     ['the tabs during a session', '/session', ['Back']],
     ['the Undo bar', '/sessions', [/^Focus, 25 min, 1:00/, 'Delete session']],
