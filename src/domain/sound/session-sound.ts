@@ -3,10 +3,10 @@ import type { ActiveSession } from '../session/active-session';
 import { buildSchedule, type ScheduledPhase } from '../session/schedule';
 import { isBreak } from '../session/timeline';
 import { BREATH_TONE_VOLUME_RANGE, type Settings } from '../settings/settings';
-import { SECOND_MS } from '../time/units';
+import { HOUR_MS, SECOND_MS } from '../time/units';
 import { isMixSilent } from './mix-recipe';
 import { listBellCues, listBreathToneCues } from './session-cues';
-import { SILENT_PLAN, type SoundPlan, type TimeSpan } from './sound-plan';
+import { isInAudibleSpan, SILENT_PLAN, type SoundPlan, type TimeSpan } from './sound-plan';
 
 export type SoundSettings = Pick<
   Settings,
@@ -17,6 +17,16 @@ export type SoundSettings = Pick<
   | 'breathTonesOn'
   | 'breathToneVolume'
 >;
+
+/** With `playsInBreaks`, the soundscape lasts this long into a wait. Then the user has probably left. */
+const MAX_WAIT_SOUND_MS = HOUR_MS;
+
+function listAudiblePhases(schedule: ScheduledPhase[], settings: SoundSettings): ScheduledPhase[] {
+  if (!settings.playsInBreaks) return schedule.filter((phase) => !isBreak(phase));
+  return schedule.map((phase) =>
+    phase.end === 'hold' ? { ...phase, endAtMs: phase.endAtMs + MAX_WAIT_SOUND_MS } : phase,
+  );
+}
 
 /** Phases that touch share one span, so that nothing fades between them. */
 function listAudibleSpans(phases: ScheduledPhase[], afterMs: number): TimeSpan[] {
@@ -69,8 +79,7 @@ export function planSessionSound(
   const schedule = buildSchedule(session);
   if (schedule.length === 0) return SILENT_PLAN;
 
-  const { bellVolume, ringsWhenSilenced, playsInBreaks } = settings;
-  const audiblePhases = playsInBreaks ? schedule : schedule.filter((phase) => !isBreak(phase));
+  const { bellVolume, ringsWhenSilenced } = settings;
   const playsMix = !session.isSoundscapeMuted && hasSoundscape(session, settings);
   const playsTones = !session.isSoundscapeMuted && hasBreathTones(session, settings);
   const holdsDevice =
@@ -78,11 +87,20 @@ export function planSessionSound(
   return {
     mix: playsMix ? session.mix : undefined,
     // Spans without a mix stop the soundscape sooner than a pause, which matters on the speaker.
-    audibleSpans: listAudibleSpans(audiblePhases, afterMs),
+    audibleSpans: listAudibleSpans(listAudiblePhases(schedule, settings), afterMs),
     driftOff: getDriftOffSpan(schedule, session.preset),
     bellCues: holdsDevice ? listBellCues(session, settings, afterMs) : [],
     breathToneCues: playsTones ? listBreathToneCues(session, afterMs) : [],
     bellVolume,
     breathToneVolume: getBreathToneVolume(settings),
   };
+}
+
+export function isSoundscapeDue(
+  session: ActiveSession,
+  settings: SoundSettings,
+  nowMs: number,
+): boolean {
+  const plan = planSessionSound(session, settings);
+  return plan.mix !== undefined && isInAudibleSpan(plan, nowMs);
 }

@@ -2,7 +2,7 @@ import type { ActiveSession } from '../session/active-session';
 import { buildSchedule, findScheduledPhase } from '../session/schedule';
 import { SECOND_MS } from '../time/units';
 import { listBellCues } from './session-cues';
-import { planSessionSound, type SoundSettings } from './session-sound';
+import { isSoundscapeDue, planSessionSound, type SoundSettings } from './session-sound';
 import { isPlanSilent, SILENT_PLAN, type SoundPlan } from './sound-plan';
 
 /** How early a bell replaces a phase end's notification. An Android alarm needs 5 s of lead time. */
@@ -89,26 +89,36 @@ function ringsForegroundBell(
   return remainingMs <= BELL_LEAD_MS && isForeground;
 }
 
+/** A wait cannot pause for a call, so it continues the soundscape and never starts it. */
+function playsThroughWait(
+  session: ActiveSession,
+  { settings, nowMs, isDeviceHeld }: PlannerInput,
+): boolean {
+  return isDeviceHeld && isSoundscapeDue(session, settings, nowMs);
+}
+
 /** Decides what the active session plays from `input.nowMs` on. */
 export function planSound(state: PlannerState, input: PlannerInput): PlannedSound {
   const { session, settings, nowMs } = input;
   const phase = session && findScheduledPhase(buildSchedule(session), nowMs);
-  if (!phase) return { plan: SILENT_PLAN, playsInBackground: false, state: {} };
+  if (!session || (!phase && !playsThroughWait(session, input)))
+    return { plan: SILENT_PLAN, playsInBackground: false, state: {} };
 
+  const endAtMs = phase?.endAtMs ?? Infinity;
   const playbackStart = getPlaybackStart(state.playbackStart, session, input);
   const plan = playbackStart ? planBackgroundSound(playbackStart, session, input) : SILENT_PLAN;
   const playsInBackground = !isPlanSilent(plan);
-  const ringsOneBell = !playsInBackground && ringsForegroundBell(state, phase.endAtMs, input);
+  const ringsOneBell = !playsInBackground && ringsForegroundBell(state, endAtMs, input);
   const bellCues = ringsOneBell
-    ? listBellCues(session, settings, nowMs).filter(({ startMs }) => startMs === phase.endAtMs)
+    ? listBellCues(session, settings, nowMs).filter(({ startMs }) => startMs === endAtMs)
     : plan.bellCues;
   return {
     plan: { ...plan, bellCues, bellVolume: settings.bellVolume },
     playsInBackground,
-    phaseEndAtMs: phase.end === 'open' ? undefined : phase.endAtMs,
+    phaseEndAtMs: endAtMs === Infinity ? undefined : endAtMs,
     state: {
       playbackStart: playbackStart ?? state.playbackStart,
-      heldUntilMs: playsInBackground || ringsOneBell ? phase.endAtMs : undefined,
+      heldUntilMs: playsInBackground || ringsOneBell ? endAtMs : undefined,
     },
   };
 }
