@@ -22,7 +22,7 @@ import { addReminderOutput, trackPressedReminder } from './notifications/reminde
 import { addSessionNotificationOutput } from './notifications/session-notification-output';
 import { getWidgetStart } from './presets/setups';
 import { createPurchases, type Purchases } from './purchases/purchases';
-import { stopStalePlaybackAtLaunch } from './sound/playback';
+import { stopPlaybackAfterLongPause, stopStalePlaybackAtLaunch } from './sound/playback';
 import { addSoundOutput, type Sound } from './sound/sound-output';
 import { deleteTemporaryFiles, SHARED_FILE_LIFETIME_MS } from './transfer/files';
 import { addWatchOutput } from './watch/watch-sync';
@@ -47,6 +47,7 @@ export function createApplication(services: Services): Application {
   const core = createCore(services, getWidgetStart);
 
   stopStalePlaybackAtLaunch(core);
+  stopPlaybackAfterLongPause(core);
   const sound = addSoundOutput(core);
   const notificationStatus = addNotificationOutput(core, sound);
   addSessionNotificationOutput(core, sound.isSessionUsingAudio);

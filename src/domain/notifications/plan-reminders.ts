@@ -3,6 +3,7 @@ import type { ActiveSession } from '../session/active-session';
 import { buildSchedule } from '../session/schedule';
 import { MODES, type Mode, type Session } from '../session/session';
 import type { Settings } from '../settings/settings';
+import { isTimerActive } from '../sound/playback';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
 import { findOccurrences, type TimeZone } from '../time/utc-offset';
 
@@ -102,7 +103,10 @@ interface ReminderPlan {
 
 export function planReminders(inputs: ReminderInputs): ReminderPlan {
   const { activeSession, nowMs } = inputs;
-  const sessionEndAtMs = activeSession ? getExpectedEndAtMs(activeSession, nowMs) : -Infinity;
+  const sessionEndAtMs =
+    activeSession && isTimerActive(activeSession)
+      ? getExpectedEndAtMs(activeSession, nowMs)
+      : -Infinity;
   const reminders = MODES.flatMap((mode) => planModeReminders(mode, inputs))
     .filter(({ timestampMs }) => timestampMs > sessionEndAtMs)
     .sort((left, right) => left.timestampMs - right.timestampMs);

@@ -56,7 +56,7 @@ export type Command = SessionAction & { timestampMs: number };
 export const queuedCommandSchema = z.object({
   id: z.string().min(1),
   /** `start` runs the last preset as a new session with the id `sessionId`. */
-  type: z.enum(['start', 'pause', 'resume']),
+  type: z.enum(['start', 'pause', 'resume', 'stopPlayback']),
   sessionId: idSchema,
   timestampMs: z.int(),
 });

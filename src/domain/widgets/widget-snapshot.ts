@@ -14,6 +14,7 @@ import { getProgress, MIN_LOGGED_SEC } from '../session/progress';
 import type { Mode } from '../session/session';
 import { describeWait, isPractice } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
+import { getSoundSource } from '../sound/playback';
 import { replaceUnpairedSurrogates } from '../text/format-text';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import {
@@ -27,6 +28,8 @@ import {
 /** The state that native code reads. It contains no current time, so it changes only on a write. */
 export interface WidgetSnapshot {
   session?: WidgetSession;
+  /** Only the Live Activity shows it, so that widgets and controls can start a timer meanwhile. */
+  playback?: WidgetEntry;
   /** What a Start button runs. Without it, a widget only opens the app. */
   lastPlan?: WidgetPlan;
   /** Absent while the streak is hidden or not yet known. */
@@ -118,6 +121,11 @@ function buildWidgetSession(session: ActiveSession, settings: BellSettings): Wid
   };
 }
 
+function buildPlaybackEntry(session: ActiveSession): WidgetEntry | undefined {
+  const [entry] = listSessionEntries(session);
+  return entry && { ...entry, mode: getSoundSource(session).mode };
+}
+
 export function buildWidgetSnapshot(inputs: SnapshotInputs): WidgetSnapshot {
   const {
     activeSession,
@@ -127,7 +135,9 @@ export function buildWidgetSnapshot(inputs: SnapshotInputs): WidgetSnapshot {
     settings = DEFAULT_SETTINGS,
   } = inputs;
   return {
-    session: activeSession && buildWidgetSession(activeSession, settings),
+    ...(activeSession?.kind === 'playback'
+      ? { playback: buildPlaybackEntry(activeSession) }
+      : { session: activeSession && buildWidgetSession(activeSession, settings) }),
     lastPlan: lastPreset && buildPresetPlan(lastPreset, lastLabel, settings),
     streakHistory,
   };

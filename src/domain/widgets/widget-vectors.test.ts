@@ -11,6 +11,8 @@ import { buildRecentStreaks } from '../history/streak';
 import { planNotifications } from '../notifications/phase-notifications';
 import { applyCommand, queuedCommandSchema } from '../session/command';
 import { replayQueuedCommand, type SessionState } from '../session/session-state';
+import { RAIN_MIX } from '../sound/built-in-mixes';
+import { PLAYBACK_PRESET } from '../sound/playback';
 import { buildWidgetSnapshot, listWidgetEntries } from './widget-snapshot';
 
 // targets/rules/Tests/Widgets/WidgetVectorTests.swift runs the same vectors.
@@ -41,6 +43,15 @@ const SNAPSHOT_INPUTS: Record<string, Parameters<typeof buildWidgetSnapshot>[0]>
       status: 'paused',
       anchorAtMs: 1_600_000,
       anchorElapsedMs: 600_000,
+    },
+  },
+  playback: {
+    activeSession: {
+      ...buildActiveSession(PLAYBACK_PRESET, 0),
+      id: SESSION_ID,
+      kind: 'playback',
+      mix: RAIN_MIX,
+      playback: { mode: 'focus', presetId: focusPreset.id, durationMin: 15 },
     },
   },
   streak: {

@@ -8,6 +8,7 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
 import { getSoundLabel } from '../../domain/sound/mix-list';
 import { isMixSilent } from '../../domain/sound/mix-recipe';
+import { getSoundSource } from '../../domain/sound/playback';
 import { BUTTON_STYLES } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Touchable } from '../../ui/inputs/touchable';
@@ -56,8 +57,8 @@ export function SoundButton({ mode }: { mode: Mode }): ReactElement {
 
 /** Opens the mixer on the sound of `session`. It is tinted while that has a soundscape. */
 export function SessionSoundButton({ session }: { session: ActiveSession }): ReactElement {
-  const { mix, preset } = session;
-  const params = { mode: preset.mode, target: 'session' };
+  const { mix } = session;
+  const params = { mode: getSoundSource(session).mode, target: 'session' };
   return (
     <IconButton
       icon="mixer"

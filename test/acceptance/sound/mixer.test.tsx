@@ -265,6 +265,28 @@ describe('Play', () => {
     expect(audio.audibleMix).toBeUndefined();
   });
 
+  test('follows the mixer that its screen opens', async () => {
+    const { audio } = await playForOneHour();
+    await pressButton('Open the sound controls');
+
+    await pressButton('Mixer: Drizzle');
+    await pressControl('radio', 'Ocean surf');
+    await pressButton('Done');
+
+    expect(audio.audibleMix?.ambience.kind).toBe('surf');
+  });
+
+  test('has no gap from Start through the check-in to the timer', async () => {
+    const { audio } = await playForOneHour();
+    const setPlan = jest.spyOn(audio, 'setPlan');
+
+    await pressButton('Start');
+    await pressButton('Skip');
+
+    const ambienceKinds = setPlan.mock.calls.map(([{ mix }]) => mix?.ambience.kind);
+    expect(new Set(ambienceKinds)).toEqual(new Set(['rain']));
+  });
+
   test('lets Start run a timer, after its check-in', async () => {
     const { storage } = await playForOneHour();
 

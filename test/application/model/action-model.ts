@@ -12,6 +12,7 @@ export const TIMER_ACTIONS = [
   'discard',
   'end',
   'endAndKeep',
+  'stopPlayback',
 ] as const;
 export type TimerAction = (typeof TIMER_ACTIONS)[number] | 'beginInterruption' | 'endInterruption';
 
@@ -95,6 +96,8 @@ export function applyTimerAction(
       if (isTimerForgotten(countedTimer)) return applyTimerAction(timer, 'pause', nowMs);
       phase.remainingMs = 0;
       return { ...runningTimer, workEndedAtMs: nowMs };
+    case 'stopPlayback':
+      return timer.planName === 'playback' ? endedTimer : timer;
     case 'end':
       return endedTimer;
     case 'endAndKeep':

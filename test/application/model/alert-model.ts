@@ -34,7 +34,7 @@ export function listChosenAlerts(
 
 /** Returns when the user is told that an interruption has stopped the timer. */
 export function listPauseNoticeTimesMs(timer: TimerModel | undefined, nowMs: number) {
-  if (timer?.interruptedAtMs === undefined) return [];
+  if (timer?.interruptedAtMs === undefined || timer.planName === 'playback') return [];
   return [timer.interruptedAtMs + 5000, timer.interruptedAtMs + AUTO_RESUME_WINDOW_MS].filter(
     (timestampMs) => timestampMs > nowMs,
   );

@@ -60,9 +60,13 @@ function advanceTimer(model: AppModel, nowMs: number): AppModel {
   return setbackMs > 0 ? { ...model, timer: moveTimerBack(model.timer, setbackMs) } : model;
 }
 
+function isUnlogged(planName: PlanName) {
+  return planName === 'finalBreak' || planName === 'playback';
+}
+
 export function startTimer(model: AppModel, id: string, planName: PlanName, nowMs: number) {
-  if (model.timer) return model;
-  const widgetPlanName = planName === 'finalBreak' ? model.widgetPlanName : planName;
+  if (model.timer && model.timer.planName !== 'playback') return model;
+  const widgetPlanName = isUnlogged(planName) ? model.widgetPlanName : planName;
   return { ...model, widgetPlanName, timer: createTimer(id, planName, nowMs, model.utcOffsetMin) };
 }
 
@@ -71,7 +75,7 @@ export function applyAction(model: AppModel, action: TimerAction, nowMs: number)
   const timer = applyTimerAction(model.timer, action, nowMs);
   if (timer.status === 'over') return finishTimer(model, timer);
   const endsLongStop = findLongStopMs(model.timer, nowMs) && !findLongStopMs(timer, nowMs);
-  if (!endsLongStop || isTimerForgotten(timer) || timer.planName === 'finalBreak')
+  if (!endsLongStop || isTimerForgotten(timer) || isUnlogged(timer.planName))
     return { ...model, timer };
 
   const keptTimer = applyTimerAction(model.timer, 'endAndKeep', nowMs);
@@ -104,6 +108,15 @@ function applyClockSetback(model: AppModel): AppModel {
 export function updateTimer(model: AppModel, nowMs: number): AppModel {
   const replayedModel = model.queuedCommands.reduce(applyWidgetCommand, applyClockSetback(model));
   return { ...advanceTimer(replayedModel, nowMs), queuedCommands: [] };
+}
+
+/** Playback ends once it has been paused for an hour, or at a launch that no command has caused. */
+export function stopIdlePlayback(model: AppModel, nowMs: number, isLaunch: boolean): AppModel {
+  if (model.timer?.planName !== 'playback') return model;
+  const idleMs = nowMs - model.timer.countedUntilMs;
+  const isIdle =
+    model.timer.status === 'paused' ? idleMs >= 3_600_000 : isLaunch && idleMs >= 10_000;
+  return isIdle ? applyAction(updateTimer(model, nowMs), 'stopPlayback', nowMs) : model;
 }
 
 export function receiveWatchInbox(model: AppModel): AppModel {

@@ -1,8 +1,10 @@
 import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import type { Preset } from '../../../src/domain/presets/preset';
+import { PLAYBACK_PRESET } from '../../../src/domain/sound/playback';
 import { buildBreathePreset, buildFocusPreset, buildMeditatePreset } from '../../builders/records';
 
-export type PhaseKind = 'work' | 'break' | 'settle' | 'meditate' | 'leadIn' | 'breathe';
+export type PhaseKind =
+  'work' | 'break' | 'settle' | 'meditate' | 'leadIn' | 'breathe' | 'playback';
 
 interface Plan {
   preset: Preset;
@@ -33,6 +35,7 @@ export const PLANS = {
   },
   openFocus: { preset: buildFocusPreset({ isOpenEnded: true }), phases: listFocusPhases(Infinity) },
   finalBreak: { preset: FIVE_ROUNDS, isFinalBreak: true, phases: [['break', 60]] },
+  playback: { preset: PLAYBACK_PRESET, phases: [['playback', 900]] },
   countdownMeditation: {
     preset: buildMeditatePreset({ settleSec: 30, durationMin: 5, endBell: 'gong' }),
     phases: [

@@ -14,6 +14,7 @@ import type { Simulation } from './simulation';
 import {
   beginInterruption,
   changeSoundSettings,
+  disconnectHeadphones,
   endInterruption,
   setPhoneVolume,
 } from './sound-steps';
@@ -48,7 +49,7 @@ async function performStep(simulation: Simulation, step: Step) {
     case 'endInterruption':
       return endInterruption(simulation, step);
     case 'disconnectHeadphones':
-      return services.audio.disconnectHeadphones();
+      return disconnectHeadphones(simulation);
     case 'setPhoneVolume':
       return setPhoneVolume(simulation, step);
     case 'pressWidget':

@@ -5,7 +5,13 @@ import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { flushPromises } from '../../fakes/flush-promises';
 import { createFakeServices } from '../../harness/fake-services';
 import type { AlertFault, ExpectedAlert } from './alert-rule';
-import { INITIAL_MODEL, receiveWatchInbox, updateTimer, type AppModel } from './app-model';
+import {
+  INITIAL_MODEL,
+  receiveWatchInbox,
+  stopIdlePlayback,
+  updateTimer,
+  type AppModel,
+} from './app-model';
 import { AppProcess } from './app-process';
 import { resolvePlaceholderIds, type SessionModel } from './history-model';
 import { RecordingAudio } from './recording-audio';
@@ -44,6 +50,8 @@ export class Simulation {
   readonly alertFaults: { type: AlertFault; atMs: number }[] = [];
   uncheckedAlerts: ExpectedAlert[] = [];
   isSilenced = false;
+  /** True from a launch until the app has read the stored session. */
+  private isLaunching = false;
   /** The settings that the app last showed. */
   settings = DEFAULT_SETTINGS;
 
@@ -69,6 +77,7 @@ export class Simulation {
   launchApp(callCountBeforeKill: number) {
     this.applyChange((model) => ({ ...model, memory: INITIAL_MODEL.memory }));
     this.services.appState.setForeground(true);
+    this.isLaunching = true;
     this.mayLackAudio = this.services.audio.shouldFailToStart;
     this.process = new AppProcess(this.services, callCountBeforeKill, (isInUpdate) =>
       this.handleKill(isInUpdate),
@@ -110,6 +119,7 @@ export class Simulation {
   /** Allows the writes that the app makes by itself to have been committed before a kill, or not. */
   allowInterruptedWrites() {
     this.allowChange((model) => updateTimer(model, this.nowMs));
+    this.allowChange((model) => stopIdlePlayback(model, this.nowMs, this.isLaunching));
     this.allowChange(receiveWatchInbox);
     this.mayHaveStaleNotifications = true;
   }
@@ -127,9 +137,11 @@ export class Simulation {
       this.settings = storage.getValue('settings');
       if (canWrite) {
         this.applyChange((model) => updateTimer(model, nowMs));
+        this.applyChange((model) => stopIdlePlayback(model, nowMs, this.isLaunching));
         this.mayHaveStaleNotifications = false;
         this.mayLackNotifications = false;
       }
+      this.isLaunching = false;
       this.keepMatchingModels(readTimerView(storage, nowMs), (model) =>
         getExpectedTimerView(model, nowMs),
       );

@@ -32,6 +32,20 @@ export async function endInterruption(simulation: Simulation, step: StepOf<'endI
   else simulation.allowChange(resumeTimer);
 }
 
+/** Playback pauses, and a timer keeps running. */
+export async function disconnectHeadphones(simulation: Simulation) {
+  const { nowMs, services } = simulation;
+  services.audio.disconnectHeadphones();
+  await flushPromises();
+
+  const pausePlayback = (model: AppModel) =>
+    model.timer?.planName === 'playback'
+      ? applyAction(updateTimer(model, nowMs), 'pause', nowMs)
+      : model;
+  if (simulation.application && !simulation.hasStorageFault) simulation.applyChange(pausePlayback);
+  else simulation.allowChange(pausePlayback);
+}
+
 export function setPhoneVolume(simulation: Simulation, step: StepOf<'setPhoneVolume'>) {
   const { audio } = simulation.services;
   simulation.isSilenced = step.isSilenced;

@@ -29,7 +29,7 @@ function sumMs(phases: PhaseCounter[], field: 'spentMs' | 'remainingMs') {
 }
 
 function listPractice(phases: PhaseCounter[]) {
-  return phases.filter(({ kind }) => !['break', 'settle', 'leadIn'].includes(kind));
+  return phases.filter(({ kind }) => !['break', 'settle', 'leadIn', 'playback'].includes(kind));
 }
 
 export function createTimer(
@@ -106,7 +106,9 @@ export function listPhaseEnds(timer: TimerModel | undefined, nowMs: number) {
       kind,
       timestampMs: nowMs + sumMs(phases.slice(0, index + 1), 'remainingMs'),
     }))
-    .filter(({ kind, timestampMs }) => kind !== 'leadIn' && timestampMs !== Infinity);
+    .filter(
+      ({ kind, timestampMs }) => !['leadIn', 'playback'].includes(kind) && timestampMs !== Infinity,
+    );
 }
 
 /** Returns what a timer that is over adds to the history. */

@@ -8,6 +8,7 @@ import type { Simulation } from './simulation';
 import type { StepOf } from './steps';
 
 const RAIN = buildMix({ ambience: { kind: 'rain', vol: 60 } });
+const PLAYBACK = { mode: 'focus', presetId: PLANS.pomodoro.preset.id, durationMin: 15 } as const;
 
 export function pressStart(
   simulation: Simulation,
@@ -22,7 +23,8 @@ export function pressStart(
       { ...application, services: { ...application.services, device } },
       {
         preset: PLANS[planName].preset,
-        mix: hasSoundscape ? RAIN : undefined,
+        mix: hasSoundscape || planName === 'playback' ? RAIN : undefined,
+        playback: planName === 'playback' ? PLAYBACK : undefined,
         isFinalBreak: planName === 'finalBreak',
       },
     ),

@@ -1,11 +1,13 @@
 import { adjustSetup } from '../../../src/application/presets/setups';
 import { startSetup } from '../../../src/application/session/start-session';
+import { updateSettings } from '../../../src/application/settings/update-settings';
 import { selectSound } from '../../../src/application/sound/current-sound';
 import { startPlayback, stopPlayback } from '../../../src/application/sound/playback';
 import { MODES } from '../../../src/domain/session/session';
 import { BUILT_IN_MIXES, RAIN_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
-import { buildQueuedCommand } from '../../builders/records';
+import { listWidgetEntries } from '../../../src/domain/widgets/widget-snapshot';
+import { buildQueuedCommand, buildUuid } from '../../builders/records';
 import { START_MS } from '../../fakes/fake-clock';
 import { flushPromises } from '../../fakes/flush-promises';
 import { launchWithConsent } from '../../harness/analytics-consent';
@@ -163,16 +165,62 @@ describe('on the lock screen', () => {
     expect(getActiveSession()).toBeUndefined();
   });
 
-  test('the widgets get one phase, without an alert or a streak day', async () => {
+  test('the Live Activity names the mix, in the color of its mode', async () => {
     await playRain(60);
 
-    expect(services.widgets.snapshot.session?.plan).toEqual(
-      expect.objectContaining({
-        countsForStreak: false,
-        phases: [{ label: 'Sound', detail: 'Rain', startMs: 0, endMs: HOUR_MS }],
-      }),
-    );
+    expect(services.widgets.snapshot.playback).toMatchObject({
+      mode: 'focus',
+      detail: 'Rain',
+      command: 'pause',
+    });
   });
+
+  test("the Live Activity's Stop ends it", async () => {
+    await playRain();
+
+    await services.commandQueue.sendCommand(
+      buildQueuedCommand('stopPlayback', START_MS, getActiveSession()!.id),
+    );
+
+    expect(getActiveSession()).toBeUndefined();
+  });
+
+  test('a widget goes on offering Start', async () => {
+    await playRain();
+
+    const entries = listWidgetEntries(services.widgets.snapshot, START_MS, 0);
+
+    expect(entries).toMatchObject([{ command: 'start' }]);
+  });
+
+  test("a widget's Start takes over", async () => {
+    await playRain();
+
+    await services.commandQueue.sendCommand(buildQueuedCommand('start', START_MS, buildUuid(1)));
+
+    expect(getActiveSession()?.kind).toBe('practice');
+  });
+
+  test('a reminder still arrives', async () => {
+    const atTen = { isOn: true, minuteOfDay: 600, weekdays: [0, 1, 2, 3, 4, 5, 6] };
+    await updateSettings(application, { reminders: { meditate: atTen } });
+
+    await playRain(480);
+
+    expect(services.notifications.pending[0]?.timestampMs).toBe(START_MS + HOUR_MS);
+  });
+});
+
+test.each([
+  [59, 'paused'],
+  [60, undefined],
+])('after a pause of %i minutes, its status is %s', async (pausedMin, expectedStatus) => {
+  await playRain();
+  await application.sessionController.dispatchAction({ type: 'pause' });
+
+  await services.clock.advanceTime(pausedMin * MINUTE_MS);
+
+  expect(getActiveSession()?.status).toBe(expectedStatus);
 });
 
 test('a call pauses it without a notice', async () => {
