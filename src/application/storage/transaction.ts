@@ -53,8 +53,14 @@ export function* serializeChanges(
 
 /** Returns a transaction that appends to `changes`. */
 export function createTransaction(changes: PendingChange[]): Transaction {
+  function addTableChange(change: PendingChange): void {
+    changes.push(change);
+    // The digest is derived from the sessions, and the app can be killed before it is rebuilt.
+    if (change.tableName === 'sessions') resetValue('historyDigest');
+  }
+
   function putRecords(tableName: TableName, records: readonly { id: string }[]): void {
-    changes.push({ type: 'putRecords', tableName, records });
+    addTableChange({ type: 'putRecords', tableName, records });
   }
 
   function resetValue(valueName: ValueName): void {
@@ -63,9 +69,9 @@ export function createTransaction(changes: PendingChange[]): Transaction {
 
   return {
     putRecords,
-    deleteRecords: (tableName, ids) => changes.push({ type: 'delete', tableName, ids }),
+    deleteRecords: (tableName, ids) => addTableChange({ type: 'delete', tableName, ids }),
     resetTable: (tableName) => {
-      changes.push({ type: 'clear', tableName });
+      addTableChange({ type: 'clear', tableName });
       putRecords(tableName, DEFAULT_RECORDS[tableName]);
     },
     setValue: (valueName, value) => {

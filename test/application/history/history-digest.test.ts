@@ -1,6 +1,7 @@
 import { refreshOutputs } from '../../../src/application/core';
 import type { Application } from '../../../src/application/create-application';
 import { updateSettings } from '../../../src/application/settings/update-settings';
+import type { Transaction } from '../../../src/application/storage/transaction';
 import { MINUTE_MS } from '../../../src/domain/time/units';
 import { buildSessionAt, parseDay } from '../../builders/history';
 import { buildFocusPreset } from '../../builders/records';
@@ -35,6 +36,19 @@ async function relaunchInBackground(services: FakeServices) {
   await refreshOutputs(application);
   return application;
 }
+
+test.each<[string, (transaction: Transaction) => void]>([
+  ['putRecords', ({ putRecords }) => putRecords('sessions', [YESTERDAY_SESSION])],
+  ['deleteRecords', ({ deleteRecords }) => deleteRecords('sessions', [YESTERDAY_SESSION.id])],
+  ['resetTable', ({ resetTable }) => resetTable('sessions')],
+])('%s on the sessions resets the digest', async (_name, collectChanges) => {
+  const { services, application } = await startAndLeaveApp();
+  services.appState.setForeground(true);
+
+  await application.storage.runTransaction(collectChanges);
+
+  expect(application.storage.getValue('historyDigest')).toBeUndefined();
+});
 
 describe('a launch in the background', () => {
   test('that pauses the session reads no stored session', async () => {
