@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { normalizeLabel } from '../../src/domain/history/labels';
-import { renderReportHtml } from '../../src/domain/transfer/export/render-report-html';
 import { getPaperSize } from '../../src/domain/transfer/export/report';
 import { getCoveredRange } from '../../src/domain/transfer/export/select-sessions';
+import { renderReportHtml } from '../../src/text/transfer/export/render-report-html';
 import { buildSession } from '../builders/records';
 import { expect, test } from './fixtures';
 

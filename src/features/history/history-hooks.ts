@@ -4,11 +4,11 @@ import { getHistoryStats, type HistoryStats } from '../../application/history/hi
 import { getToday, subscribeToToday } from '../../application/history/today';
 import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
-import { formatSessionTime } from '../../domain/history/describe-session';
 import { formatRelativeDay } from '../../domain/history/format-day';
 import { getSessionDay, type DayIndex } from '../../domain/history/local-day';
 import type { Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
+import { formatSessionTime } from '../../text/history/describe-session';
 import { getModeLabel } from '../../text/session/session-labels';
 
 /** Returns undefined until the whole history has loaded. */

@@ -6,17 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { editSession } from '../../application/history/session-editing';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { useClock, useLocale } from '../../application/react/system';
-import {
-  describeCountedDay,
-  describeSessionStatus,
-  formatSessionTime,
-} from '../../domain/history/describe-session';
 import { convertToDraft, getDraftCorrection } from '../../domain/history/draft-correction';
 import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
 import { applyCorrection, canKeepSession } from '../../domain/history/session-correction';
 import type { Session } from '../../domain/session/session';
 import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
+import {
+  describeCountedDay,
+  describeSessionStatus,
+  formatSessionTime,
+} from '../../text/history/describe-session';
 import { getModeLabel } from '../../text/session/session-labels';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';

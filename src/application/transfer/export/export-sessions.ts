@@ -3,7 +3,6 @@ import type { HistoryFilter } from '../../../domain/history/labels';
 import { getCurrentStreak } from '../../../domain/history/streak';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import { encodeSessionCsv } from '../../../domain/transfer/export/format-session-csv';
-import { renderReportHtml } from '../../../domain/transfer/export/render-report-html';
 import type { Report } from '../../../domain/transfer/export/report';
 import {
   getCoveredRange,
@@ -13,6 +12,7 @@ import {
   type ExportRange,
 } from '../../../domain/transfer/export/select-sessions';
 import { TransferError } from '../../../domain/transfer/transfer-error';
+import { renderReportHtml } from '../../../text/transfer/export/render-report-html';
 import { trackEvent } from '../../analytics/event-sender';
 import type { Core } from '../../core';
 import { getToday } from '../../history/today';

@@ -1,5 +1,5 @@
+import { describeSessionStatus, formatSessionTime } from '../../../text/history/describe-session';
 import { getModeLabel } from '../../../text/session/session-labels';
-import { describeSessionStatus, formatSessionTime } from '../../history/describe-session';
 import { formatDay } from '../../history/format-day';
 import { getDayIndex } from '../../history/local-day';
 import { areEditsEqual } from '../../history/session-edit';

@@ -2,7 +2,6 @@ import { memo, useState, type ReactElement } from 'react';
 
 import { useValue } from '../../../application/react/hooks';
 import { useLocale } from '../../../application/react/system';
-import { formatSessionTime } from '../../../domain/history/describe-session';
 import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import { getSessionDay } from '../../../domain/history/local-day';
 import { MAX_NOTE_LENGTH, type Session } from '../../../domain/session/session';
@@ -15,6 +14,7 @@ import {
   groupSkippedRows,
   type SkippedRowGroup,
 } from '../../../domain/transfer/import/skipped-rows';
+import { formatSessionTime } from '../../../text/history/describe-session';
 import { getModeLabel } from '../../../text/session/session-labels';
 import { Button } from '../../../ui/inputs/button';
 import { Banner } from '../../../ui/layout/banner';

@@ -1,5 +1,5 @@
-import type { DailySeconds } from '../../history/daily-totals';
-import { formatDay, formatDayRange } from '../../history/format-day';
+import type { DailySeconds } from '../../../domain/history/daily-totals';
+import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import {
   buildHeatmap,
   get30DayRange,
@@ -9,9 +9,9 @@ import {
   HEATMAP_BIN_LABELS,
   type Heatmap,
   type HeatmapCell,
-} from '../../history/heatmap';
-import { DAYS_PER_WEEK, type DayIndex } from '../../history/local-day';
-import type { Report } from './report';
+} from '../../../domain/history/heatmap';
+import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+import type { Report } from '../../../domain/transfer/export/report';
 
 // All sizes are SVG units, which print at about one CSS pixel.
 const FIGURE_WIDTH = 700;

@@ -1,21 +1,26 @@
-import { getModeLabel } from '../../../text/session/session-labels';
-import type { DailySeconds } from '../../history/daily-totals';
-import { formatSessionTime } from '../../history/describe-session';
-import { formatDay, formatDayRange } from '../../history/format-day';
-import { NO_LABEL, sumSessionsByLabel } from '../../history/labels';
-import { getSessionDay } from '../../history/local-day';
+import type { DailySeconds } from '../../../domain/history/daily-totals';
+import { formatDay, formatDayRange } from '../../../domain/history/format-day';
+import { NO_LABEL, sumSessionsByLabel } from '../../../domain/history/labels';
+import { getSessionDay } from '../../../domain/history/local-day';
 import {
   formatClarityShift,
   sumSessions,
   sumSessionsByMode,
   type SessionTotals,
-} from '../../history/session-totals';
-import { getLongestStreak } from '../../history/streak';
-import { MODES, type Mode, type Session } from '../../session/session';
-import { escapeHtml, formatCount, shortenText } from '../../text/format-text';
-import { formatDuration, formatTotalDuration } from '../../time/format-duration';
-import { TransferError } from '../transfer-error';
-import { canPrintSessionTable, MAX_PAGE_COUNT, ROWS_PER_PAGE, type Report } from './report';
+} from '../../../domain/history/session-totals';
+import { getLongestStreak } from '../../../domain/history/streak';
+import { MODES, type Mode, type Session } from '../../../domain/session/session';
+import { escapeHtml, formatCount, shortenText } from '../../../domain/text/format-text';
+import { formatDuration, formatTotalDuration } from '../../../domain/time/format-duration';
+import {
+  canPrintSessionTable,
+  MAX_PAGE_COUNT,
+  ROWS_PER_PAGE,
+  type Report,
+} from '../../../domain/transfer/export/report';
+import { TransferError } from '../../../domain/transfer/transfer-error';
+import { formatSessionTime } from '../../history/describe-session';
+import { getModeLabel } from '../../session/session-labels';
 
 function formatAverageShift({ averageClarityShift }: SessionTotals): string {
   return averageClarityShift === undefined ? '–' : formatClarityShift(averageClarityShift);

@@ -1,6 +1,6 @@
-import { sumDailySeconds } from '../../history/daily-totals';
-import { formatDayRange } from '../../history/format-day';
-import type { PaperSize, Report } from './report';
+import { sumDailySeconds } from '../../../domain/history/daily-totals';
+import { formatDayRange } from '../../../domain/history/format-day';
+import type { PaperSize, Report } from '../../../domain/transfer/export/report';
 import { renderHeatmapPage } from './report-heatmaps';
 import { renderSummaryPage, renderTablePages } from './report-pages';
 

@@ -1,7 +1,7 @@
-import type { Session } from '../session/session';
-import { formatDuration } from '../time/format-duration';
-import { formatDay, formatMinuteOfDay } from './format-day';
-import { getMinuteOfDay, getSessionDay } from './local-day';
+import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
+import { getMinuteOfDay, getSessionDay } from '../../domain/history/local-day';
+import type { Session } from '../../domain/session/session';
+import { formatDuration } from '../../domain/time/format-duration';
 
 /** Returns the time that the clock showed where the session took place. */
 export function formatSessionTime(
