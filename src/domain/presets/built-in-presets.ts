@@ -1,3 +1,4 @@
+/* eslint-disable translation/no-literal-text -- These names are stored. src/text translates them. */
 import { RAIN_MIX } from '../sound/built-in-mixes';
 import { EPOCH_ISO } from '../time/updated-at';
 import type { BreathePreset, FocusPreset, MeditatePreset, Preset } from './preset';
@@ -147,3 +148,7 @@ export const BUILT_IN_PRESETS: Preset[] = [
     cycles: 30,
   },
 ];
+
+export function findBuiltInPreset(presetId: string): Preset | undefined {
+  return BUILT_IN_PRESETS.find(({ id }) => id === presetId);
+}

@@ -1,3 +1,4 @@
+/* eslint-disable translation/no-literal-text -- These names are stored. src/text translates them. */
 import { EPOCH_ISO } from '../time/updated-at';
 import type { MixRecipe } from './mix-recipe';
 
