@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildSessionAt, historyArbitrary } from '../../../test/builders/history';
+import { getBadgeName } from '../../text/badges/badge-names';
 import type { Session } from '../session/session';
 import {
   applyCurrentStreak,
@@ -12,7 +13,7 @@ import {
 import { evaluateBadges, type Badge } from './evaluate-badges';
 
 function getNames(badges: Badge[]) {
-  return badges.map(({ name }) => name);
+  return badges.map(getBadgeName);
 }
 
 function addSessions(storedSessions: Session[], addedSessions: Session[]) {
@@ -77,7 +78,7 @@ test('the current streak is the progress of a locked streak badge, and not of an
   const streakBadges = applyCurrentStreak(BADGES, 1).filter(({ metric }) => metric === 'streak');
 
   expect(streakBadges.slice(0, 2)).toMatchObject([
-    { name: 'Seed', progress: 2 },
-    { name: 'First Leaf', progress: 1 },
+    { threshold: 2, progress: 2 },
+    { threshold: 3, progress: 1 },
   ]);
 });

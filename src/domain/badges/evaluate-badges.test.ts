@@ -9,19 +9,20 @@ import {
   sessionArbitrary,
 } from '../../../test/builders/history';
 import { buildSession } from '../../../test/builders/records';
+import { getBadgeName } from '../../text/badges/badge-names';
 import { sumDailySeconds } from '../history/daily-totals';
 import { getLongestStreak } from '../history/streak';
 import type { Session } from '../session/session';
 import { evaluateBadges } from './evaluate-badges';
 
 function findBadge(name: string, sessions: Session[], dayStartHour = 0) {
-  return evaluateBadges(sessions, dayStartHour).find((badge) => badge.name === name);
+  return evaluateBadges(sessions, dayStartHour).find((badge) => getBadgeName(badge) === name);
 }
 
 function getUnlockedNames(sessions: Session[], dayStartHour = 0) {
   return evaluateBadges(sessions, dayStartHour)
     .filter(({ unlockedAt }) => unlockedAt)
-    .map(({ name }) => name);
+    .map(getBadgeName);
 }
 
 /** Builds one session a day, from 2020-01-01 on. */
@@ -107,7 +108,7 @@ test('a tenth year of 20 minutes a day still earns badges', () => {
     unlockedAt?.startsWith('2029'),
   );
 
-  expect(badges.map(({ name }) => name)).toEqual(['Bay', 'Old Growth', 'Range']);
+  expect(badges.map(getBadgeName)).toEqual(['Bay', 'Old Growth', 'Range']);
 });
 
 test('ten years of six sessions a day reach all 108 badges', () => {
@@ -168,7 +169,7 @@ test('the badges dated up to an instant are those that the sessions up to it unl
     fc.property(historyArbitrary, sessionArbitrary, (sessions, { endedAt: cutoff }) => {
       const datedNames = evaluateBadges(sessions, 0)
         .filter(({ unlockedAt }) => unlockedAt !== undefined && unlockedAt <= cutoff)
-        .map(({ name }) => name);
+        .map(getBadgeName);
 
       expect(datedNames).toEqual(
         getUnlockedNames(sessions.filter(({ endedAt }) => endedAt <= cutoff)),

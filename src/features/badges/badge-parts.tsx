@@ -5,15 +5,18 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
-import { describeBadge, describeBadgeProgress } from '../../domain/badges/badge-copy';
 import type { BadgeMetric } from '../../domain/badges/badge-definitions';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { formatDay } from '../../domain/history/format-day';
+import { i18n } from '../../i18n/i18n';
+import { getBadgeName } from '../../text/badges/badge-names';
+import { describeBadge, describeBadgeProgress } from '../../text/badges/describe-badge';
 import { useTheme } from '../../ui/theme/theme';
 import type { AccentName } from '../../ui/theme/tokens';
 import { getBadgeDrawing } from './icons/badge-drawings';
 
 interface BadgeCopy {
+  name: string;
   description: string;
   /** The unlock date, or the progress. */
   shortStatus: string;
@@ -24,20 +27,22 @@ export function useBadgeCopy(badge: Badge): BadgeCopy {
   const { uses24HourClock } = useLocale();
   const { badgeCopyVariant } = useValue('flags');
   const { streakHidden } = useValue('settings');
+  const name = getBadgeName(badge);
   const description = describeBadge(badge, badgeCopyVariant, uses24HourClock);
   if (badge.unlockedDay !== undefined) {
     const date = formatDay(badge.unlockedDay, 'date');
-    return { description, shortStatus: date, status: `Unlocked ${date}` };
+    return { name, description, shortStatus: date, status: i18n.t('Unlocked {date}', { date }) };
   }
   if (streakHidden && badge.metric === 'streak') {
-    return { description, shortStatus: 'Locked', status: 'Locked' };
+    const status = i18n.t('Locked', {}, { comment: 'A badge that is not earned yet' });
+    return { name, description, shortStatus: status, status };
   }
   const progress = describeBadgeProgress(badge);
   const status =
     badge.metric === 'streak'
-      ? `Locked. Current streak: ${progress}`
-      : `Locked. So far: ${progress}`;
-  return { description, shortStatus: progress, status };
+      ? i18n.t('Locked. Current streak: {progress}', { progress })
+      : i18n.t('Locked. So far: {progress}', { progress });
+  return { name, description, shortStatus: progress, status };
 }
 
 const RING_RADIUS = 30;

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { HistoryStats } from '../../application/history/history-stats';
 import { useValue } from '../../application/react/hooks';
-import { describeUnlockedCount } from '../../domain/badges/badge-copy';
 import {
   applyCurrentStreak,
   getGroupName,
@@ -17,6 +16,9 @@ import {
 } from '../../domain/badges/badge-highlights';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { getCurrentStreak } from '../../domain/history/streak';
+import { i18n } from '../../i18n/i18n';
+import { getBadgeName } from '../../text/badges/badge-names';
+import { describeUnlockedCount } from '../../text/badges/describe-badge';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Divider, Section } from '../../ui/layout/section';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -28,13 +30,13 @@ import { HistoryLoadStatus } from '../history/history-states';
 import { StackScreen } from '../navigation/stack-screen';
 import { Medallion, useBadgeCopy } from './badge-parts';
 
-const GROUP_TITLES: Record<BadgeGroupName, string> = {
-  hours: 'Total hours',
-  streak: 'Days in a row',
-  focus: 'Focus sessions',
-  meditate: 'Meditations',
-  breathe: 'Breathing sessions',
-  timeOfDay: 'Time of day',
+const GROUP_TITLES: Record<BadgeGroupName, () => string> = {
+  hours: () => i18n.t('Total hours'),
+  streak: () => i18n.t('Days in a row'),
+  focus: () => i18n.t('Focus sessions'),
+  meditate: () => i18n.t('Meditations'),
+  breathe: () => i18n.t('Breathing sessions'),
+  timeOfDay: () => i18n.t('Time of day'),
 };
 
 type BadgeListItem = { key: string } & (
@@ -62,8 +64,12 @@ function buildTileItems(title: string, badges: Badge[], countText?: string): Bad
 function buildNextItems(badges: Badge[]): BadgeListItem[] {
   if (badges.length === 0) return [];
   return [
-    { type: 'heading', key: 'Next', title: 'Next' },
-    { type: 'next', key: 'Next badges', badges },
+    {
+      type: 'heading',
+      key: 'next-heading',
+      title: i18n.t('Next (badges)', {}, { message: 'Next' }),
+    },
+    { type: 'next', key: 'next-badges', badges },
   ];
 }
 
@@ -74,10 +80,13 @@ function useBadgeList(stats: HistoryStats, columnCount: number): BadgeListItem[]
   const badges = applyCurrentStreak(stats.badges, streakHidden ? 0 : currentStreak);
   const shownBadges = omitHiddenBadges(badges, streakHidden);
   return [
-    ...buildTileItems('Latest', listLatestBadges(shownBadges).slice(0, columnCount)),
+    ...buildTileItems(
+      i18n.t('Latest', {}, { comment: 'A heading: the badges that were earned last' }),
+      listLatestBadges(shownBadges).slice(0, columnCount),
+    ),
     ...buildNextItems(listNextBadges(shownBadges)),
     ...groupBadges(badges).flatMap((group) =>
-      buildTileItems(GROUP_TITLES[group.name], group.badges, describeUnlockedCount(group.badges)),
+      buildTileItems(GROUP_TITLES[group.name](), group.badges, describeUnlockedCount(group.badges)),
     ),
   ];
 }
@@ -86,7 +95,7 @@ export function BadgesScreen(): ReactElement {
   const stats = useHistoryStats();
   return (
     <StackScreen
-      title="Badges"
+      title={i18n.t('Badges')}
       headerAction={
         stats && (
           <Text variant="secondary" style={styles.total}>
@@ -159,7 +168,7 @@ function BadgeGrid({ stats }: { stats: HistoryStats }): ReactElement {
       {selectedBadge && (
         <Sheet
           isOpen={isSheetOpen}
-          title={selectedBadge.name}
+          title={getBadgeName(selectedBadge)}
           onClose={() => setIsSheetOpen(false)}
         >
           <BadgeDetail badge={selectedBadge} />
@@ -175,16 +184,23 @@ interface BadgeButtonProps {
 }
 
 function NextBadgeRow({ badge, onPress }: BadgeButtonProps): ReactElement {
-  const { description, shortStatus } = useBadgeCopy(badge);
+  const { name, description, shortStatus } = useBadgeCopy(badge);
   return (
-    <Touchable label={`Next: ${badge.name}. ${description} ${shortStatus}`} onPress={onPress}>
+    <Touchable
+      label={i18n.t('Next: {name}. {description} {shortStatus}', {
+        name,
+        description,
+        shortStatus,
+      })}
+      onPress={onPress}
+    >
       <Divider />
       <View style={styles.nextRow}>
         <Medallion badge={badge} size={44} />
         <View style={styles.nextTexts}>
           <View>
-            <Text>{badge.name}</Text>
-            <Text variant="caption">{GROUP_TITLES[getGroupName(badge)]}</Text>
+            <Text>{name}</Text>
+            <Text variant="caption">{GROUP_TITLES[getGroupName(badge)]()}</Text>
           </View>
           <Text variant="secondary" isTabular>
             {shortStatus}
@@ -196,11 +212,11 @@ function NextBadgeRow({ badge, onPress }: BadgeButtonProps): ReactElement {
 }
 
 function BadgeTile({ badge, onPress }: BadgeButtonProps): ReactElement {
-  const { description, shortStatus, status } = useBadgeCopy(badge);
+  const { name, description, shortStatus, status } = useBadgeCopy(badge);
   const { hasTwoPanes } = useLayout();
   return (
     <Touchable
-      label={`${badge.name}. ${description} ${status}`}
+      label={i18n.t('{name}. {description} {status}', { name, description, status })}
       onPress={onPress}
       style={styles.tile}
     >
@@ -211,7 +227,7 @@ function BadgeTile({ badge, onPress }: BadgeButtonProps): ReactElement {
         isCentered
         style={styles.name}
       >
-        {badge.name}
+        {name}
       </Text>
       <Text variant="caption" isCentered>
         {shortStatus}

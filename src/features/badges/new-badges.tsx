@@ -8,6 +8,9 @@ import {
   omitHiddenBadges,
 } from '../../domain/badges/badge-highlights';
 import type { Badge } from '../../domain/badges/evaluate-badges';
+import { formatCommaList } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
+import { getBadgeName } from '../../text/badges/badge-names';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Row } from '../../ui/layout/row';
 import { Section, SectionItem } from '../../ui/layout/section';
@@ -34,8 +37,8 @@ function useEarnedBadges(sessionIds: readonly string[]): Badge[] {
   }, [stats, sessionIds, streakHidden]);
 }
 
-function describeBadgeCount(badgeCount: number): string {
-  return badgeCount === 1 ? 'New badge' : `${badgeCount} new badges`;
+function describeBadgeCount(count: number): string {
+  return i18n.t('{count, plural, =1 {New badge} other {# new badges}}', { count });
 }
 
 /** One row of a `Section` for the badges that the sessions earned. It renders nothing without any. */
@@ -67,7 +70,7 @@ function BadgesRow({ badges }: { badges: readonly Badge[] }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const title = describeBadgeCount(badges.length);
   const names =
-    badges.length > MAX_PREVIEW_COUNT ? undefined : badges.map(({ name }) => name).join(', ');
+    badges.length > MAX_PREVIEW_COUNT ? undefined : formatCommaList(badges.map(getBadgeName));
   return (
     <>
       <Touchable label={title} aria-valuetext={names} onPress={() => setIsOpen(true)}>
@@ -90,13 +93,13 @@ function BadgesRow({ badges }: { badges: readonly Badge[] }): ReactElement {
 }
 
 function BadgeItem({ badge }: { badge: Badge }): ReactElement {
-  const { description } = useBadgeCopy(badge);
+  const { name, description } = useBadgeCopy(badge);
   return (
     <SectionItem>
       <View accessible style={styles.item}>
         <Medallion badge={badge} size={56} />
         <View style={styles.texts}>
-          <Text variant="label">{badge.name}</Text>
+          <Text variant="label">{name}</Text>
           <Text variant="secondary">{description}</Text>
         </View>
       </View>

@@ -1,5 +1,6 @@
 import type { Core } from '../../../src/application/core';
 import { loadHistoryStats } from '../../../src/application/history/history-stats';
+import { getBadgeName } from '../../../src/text/badges/badge-names';
 import { buildSessionAt } from '../../builders/history';
 import { buildSession } from '../../builders/records';
 import { launchApplication } from '../../harness/launch-application';
@@ -8,7 +9,7 @@ import { completeSession } from '../../harness/launch-with-session';
 
 async function loadUnlockDate(core: Core, badgeName: string) {
   const { badges } = await loadHistoryStats(core);
-  return badges.find(({ name }) => name === badgeName)?.unlockedAt;
+  return badges.find((badge) => getBadgeName(badge) === badgeName)?.unlockedAt;
 }
 
 describe('deleting a session', () => {

@@ -1,11 +1,12 @@
 import { buildSession } from '../../../test/builders/records';
-import { describeBadge, describeBadgeProgress } from './badge-copy';
-import { evaluateBadges } from './evaluate-badges';
+import { evaluateBadges } from '../../domain/badges/evaluate-badges';
+import { getBadgeName } from './badge-names';
+import { describeBadge, describeBadgeProgress } from './describe-badge';
 
 const badges = evaluateBadges([buildSession({ actualSec: 3600 })], 0);
 
 function findBadge(name: string) {
-  return badges.find((badge) => badge.name === name)!;
+  return badges.find((badge) => getBadgeName(badge) === name)!;
 }
 
 test.each([
