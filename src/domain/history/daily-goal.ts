@@ -1,6 +1,5 @@
 import type { Mode, Session } from '../session/session';
 import { DAILY_GOAL_RANGE } from '../settings/settings';
-import { formatDuration, formatTotalDuration } from '../time/format-duration';
 import { DAY_MS } from '../time/units';
 import type { NumberRange } from '../validation/field-schemas';
 import { getSessionDay, type DayIndex } from './local-day';
@@ -30,11 +29,4 @@ export function sumModeDaySeconds(
         getSessionDay(session, dayStartHour) === day,
     )
     .reduce((totalSec, { actualSec }) => totalSec + actualSec, 0);
-}
-
-/** Returns "1 h 40 min of 4 h today". `completedSec` is undefined while the history loads. */
-export function describeGoalProgress(goalMin: number, completedSec: number | undefined): string {
-  const goal = formatDuration(goalMin * 60);
-  if (completedSec === undefined) return `Goal of ${goal} today`;
-  return `${formatTotalDuration(completedSec)} of ${goal} today`;
 }

@@ -1,25 +1,16 @@
 import { scaleThreshold } from 'd3-scale';
 
-import { formatCount } from '../text/format-text';
-import { formatTotalDuration } from '../time/format-duration';
 import { DAY_MS } from '../time/units';
 import type { DailySeconds } from './daily-totals';
-import { formatDay } from './format-day';
-import {
-  DAYS_PER_WEEK,
-  getWeekStart,
-  isFirstDayOfMonth,
-  type DayIndex,
-  type DayRange,
-} from './local-day';
+import { DAYS_PER_WEEK, getWeekStart, type DayIndex, type DayRange } from './local-day';
 
-/** The minutes of each bin, by bin index. */
-export const HEATMAP_BIN_LABELS = ['0', '1–10', '11–30', '31–60', 'over 60'];
+/** The last minute of each bin. One more bin holds the longer days. */
+export const BIN_MAX_MINUTES = [0, 10, 30, 60] as const;
 
-const getBinIndex = scaleThreshold<number, number>([1, 11, 31, 61], [0, 1, 2, 3, 4]);
-
-// The week columns that a month label needs in order not to overlap the next one.
-const MONTH_LABEL_WEEK_COUNT = 3;
+const getBinIndex = scaleThreshold<number, number>(
+  BIN_MAX_MINUTES.map((maxMinutes) => maxMinutes + 1),
+  [0, 1, 2, 3, 4],
+);
 
 export interface HeatmapCell {
   day: DayIndex;
@@ -96,44 +87,4 @@ export function getEarlierYears(dailySeconds: DailySeconds, day: DayIndex): numb
 
 export function getCalendarYearRange(year: number): DayRange {
   return { firstDay: Date.UTC(year, 0, 1) / DAY_MS, lastDay: Date.UTC(year, 11, 31) / DAY_MS };
-}
-
-/** Returns "Mon" to "Sun" or the locale's equivalent order, by weekday index. */
-export function getWeekdayLabels({ firstWeekStart }: Heatmap): string[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) =>
-    formatDay(firstWeekStart + weekdayIndex, 'weekday'),
-  );
-}
-
-/** Labels each week in which a month begins, and the first week if there is room. */
-export function getMonthLabels({ cells }: Heatmap): { weekIndex: number; text: string }[] {
-  const labels = cells
-    .filter(({ day }, cellIndex) => cellIndex === 0 || isFirstDayOfMonth(day))
-    .map(({ day, weekIndex }) => ({ weekIndex, text: formatDay(day, 'month') }));
-  const secondWeekIndex = labels[1]?.weekIndex ?? Infinity;
-  return secondWeekIndex < MONTH_LABEL_WEEK_COUNT ? labels.slice(1) : labels;
-}
-
-/** Returns "12 of 30 days, 6 h 40 min". */
-export function describeCells(cells: readonly HeatmapCell[]): string {
-  const activeCells = cells.filter(({ minutes }) => minutes > 0);
-  const totalSec = cells.reduce((sum, { completedSec }) => sum + completedSec, 0);
-  return `${activeCells.length} of ${formatCount(cells.length, 'day')}, ${formatTotalDuration(totalSec)}`;
-}
-
-/** Returns "Mon, Jun 15, 2026: 25 minutes". */
-export function describeCell({ day, minutes }: HeatmapCell): string {
-  return `${formatDay(day, 'full')}: ${formatCount(minutes, 'minute')}`;
-}
-
-/** Returns one line for each month of `cells`, such as "June 2026: 12 of 30 days, 6 h 40 min". */
-export function describeMonths(cells: readonly HeatmapCell[]): string[] {
-  const months: { name: string; cells: HeatmapCell[] }[] = [];
-  for (const cell of cells) {
-    if (months.length === 0 || isFirstDayOfMonth(cell.day)) {
-      months.push({ name: formatDay(cell.day, 'monthAndYear'), cells: [] });
-    }
-    months.at(-1)?.cells.push(cell);
-  }
-  return months.map((month) => `${month.name}: ${describeCells(month.cells)}`);
 }

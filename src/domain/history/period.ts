@@ -1,5 +1,4 @@
 import { DAY_MS } from '../time/units';
-import { formatDay } from './format-day';
 import { DAYS_PER_WEEK, getWeekStart, type DayIndex, type DayRange } from './local-day';
 
 export type PeriodUnit = 'week' | 'month' | 'year';
@@ -10,12 +9,6 @@ export interface Period extends DayRange {
 }
 
 const MONTHS_PER_YEAR = 12;
-
-const RELATIVE_NAMES: Record<PeriodUnit, { current: string; previous: string }> = {
-  week: { current: 'This week', previous: 'Last week' },
-  month: { current: 'This month', previous: 'Last month' },
-  year: { current: 'This year', previous: 'Last year' },
-};
 
 /** Returns the first day of the month `monthIndex`, counted from January of the year of `day`. */
 function getMonthStart(day: DayIndex, monthIndex: number): DayIndex {
@@ -56,17 +49,4 @@ export function splitPeriod({ unit, firstDay, lastDay }: Period): DayRange[] {
 
 export function isDayInRange(day: DayIndex, { firstDay, lastDay }: DayRange): boolean {
   return day >= firstDay && day <= lastDay;
-}
-
-/** Returns "This week", "Last month", "Jun 1 – Jun 7", "April 2026" or "2024". */
-export function formatPeriod(period: Period, today: DayIndex, firstWeekday: number): string {
-  const { unit, firstDay, lastDay } = period;
-  const currentFirstDay = getPeriod(unit, today, firstWeekday).firstDay;
-  if (firstDay === currentFirstDay) return RELATIVE_NAMES[unit].current;
-  if (lastDay === currentFirstDay - 1) return RELATIVE_NAMES[unit].previous;
-  if (unit === 'year') return formatDay(firstDay, 'year');
-  if (unit === 'month') return formatDay(firstDay, 'monthAndYear');
-  const isCurrentYear = formatDay(lastDay, 'year') === formatDay(today, 'year');
-  const lastDate = formatDay(lastDay, isCurrentYear ? 'monthAndDay' : 'date');
-  return `${formatDay(firstDay, 'monthAndDay')} – ${lastDate}`;
 }

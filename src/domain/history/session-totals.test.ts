@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { reorderedHistoryArbitrary } from '../../../test/builders/history';
 import { buildSession } from '../../../test/builders/records';
-import { formatClarityShift, sumSessions, sumSessionsByMode } from './session-totals';
+import { sumSessions, sumSessionsByMode } from './session-totals';
 
 test('leaves an abandoned session out of the count and the time', () => {
   const sessions = [buildSession({ actualSec: 600 }), buildSession({ status: 'abandoned' })];
@@ -36,13 +36,4 @@ test('the order of the sessions changes no total', () => {
     }),
     { seed: 1 },
   );
-});
-
-test.each([
-  [2, '+2'],
-  [1.666, '+1.7'],
-  [-1.5, '−1.5'],
-  [-0.04, '0'],
-])('a shift of %d reads "%s"', (clarityShift, expected) => {
-  expect(formatClarityShift(clarityShift)).toBe(expected);
 });

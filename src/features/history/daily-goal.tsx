@@ -2,13 +2,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { setDailyGoal } from '../../application/settings/update-settings';
-import {
-  describeGoalProgress,
-  GOAL_STEPPER_RANGES,
-  sumModeDaySeconds,
-} from '../../domain/history/daily-goal';
+import { GOAL_STEPPER_RANGES, sumModeDaySeconds } from '../../domain/history/daily-goal';
 import { MODES, type Mode } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
+import { describeGoalProgress } from '../../text/history/describe-goal';
 import { getModeLabel } from '../../text/session/session-labels';
 import { Stepper } from '../../ui/inputs/stepper';
 import { Banner } from '../../ui/layout/banner';

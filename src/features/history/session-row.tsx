@@ -12,10 +12,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
-import { formatClarityShift } from '../../domain/history/session-totals';
 import { getClarityShift, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
-import { describeCountedDay, formatSessionTime } from '../../text/history/describe-session';
+import {
+  describeCountedDay,
+  formatClarityShift,
+  formatSessionTime,
+} from '../../text/history/describe-session';
 import { getModeLabel } from '../../text/session/session-labels';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon } from '../../ui/theme/icon';

@@ -31,7 +31,8 @@ export function Sheet({
   );
 }
 
-function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactElement {
+/** The content of a sheet, for a caller that changes panels inside one `Overlay`. */
+export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { hasSideRail, isLandscapePhone } = useLayout();

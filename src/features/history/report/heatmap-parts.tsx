@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatDay } from '../../../domain/history/format-day';
+import type { HeatmapCell } from '../../../domain/history/heatmap';
+import type { DayIndex } from '../../../domain/history/local-day';
 import {
   describeCell,
-  HEATMAP_BIN_LABELS,
-  type HeatmapCell,
-} from '../../../domain/history/heatmap';
-import type { DayIndex } from '../../../domain/history/local-day';
-import { formatCount } from '../../../domain/text/format-text';
+  formatCellMinutes,
+  getBinLabels,
+} from '../../../text/history/describe-heatmap';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { Touchable } from '../../../ui/inputs/touchable';
 import {
@@ -58,12 +58,10 @@ export function HeatmapLegend(): ReactElement {
   const { heatmapBins } = useTheme();
   return (
     <View aria-hidden style={styles.legend}>
-      {HEATMAP_BIN_LABELS.map((label, binIndex) => (
+      {getBinLabels().map((label, binIndex) => (
         <View key={label} style={styles.bin}>
           <View style={[styles.swatch, { backgroundColor: heatmapBins[binIndex] }]} />
-          <Text variant="caption">
-            {binIndex === heatmapBins.length - 1 ? `${label} min` : label}
-          </Text>
+          <Text variant="caption">{label}</Text>
         </View>
       ))}
     </View>
@@ -117,7 +115,7 @@ export function DayCallout({
         >
           <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
             <Text variant="secondary" tone="text">
-              {formatCount(cell.minutes, 'minute')}
+              {formatCellMinutes(cell)}
             </Text>
             <Text variant="caption">{formatDay(cell.day, 'full')}</Text>
           </MaxFontScaleContext>

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { formatDay } from '../../../domain/history/format-day';
+import type { Heatmap, HeatmapCell } from '../../../domain/history/heatmap';
+import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
 import {
   describeCell,
   describeCells,
   getWeekdayLabels,
-  type Heatmap,
-  type HeatmapCell,
-} from '../../../domain/history/heatmap';
-import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+} from '../../../text/history/describe-heatmap';
 import { PressGuardView } from '../../../ui/inputs/press-guard';
 import { Touchable } from '../../../ui/inputs/touchable';
 import { Text } from '../../../ui/theme/text';

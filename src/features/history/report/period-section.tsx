@@ -6,12 +6,7 @@ import { useLocale } from '../../../application/react/system';
 import type { FilteredHistory } from '../../../domain/history/filtered-history';
 import type { HistoryFilter } from '../../../domain/history/labels';
 import type { DayIndex } from '../../../domain/history/local-day';
-import {
-  formatPeriod,
-  getPeriod,
-  isDayInRange,
-  type PeriodUnit,
-} from '../../../domain/history/period';
+import { getPeriod, isDayInRange, type PeriodUnit } from '../../../domain/history/period';
 import {
   buildPeriodReport,
   getChartGoalSec,
@@ -19,6 +14,7 @@ import {
 } from '../../../domain/history/period-report';
 import { selectDayRange } from '../../../domain/history/session-list';
 import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { formatPeriod } from '../../../text/history/format-period';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { RadioOptions, type Option } from '../../../ui/inputs/option-list';
 import { PressGuardView } from '../../../ui/inputs/press-guard';

@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import {
-  getMonthLabels,
-  getWeekdayLabels,
-  type Heatmap,
-  type HeatmapCell,
-} from '../../../domain/history/heatmap';
+import type { Heatmap, HeatmapCell } from '../../../domain/history/heatmap';
 import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+import { getMonthLabels, getWeekdayLabels } from '../../../text/history/describe-heatmap';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { SPACING, TYPOGRAPHY } from '../../../ui/theme/tokens';

@@ -8,8 +8,8 @@ import {
   type ClarityAverage,
   type ClarityReport,
 } from '../../../domain/history/clarity-report';
-import { formatClarityShift } from '../../../domain/history/session-totals';
 import { formatCount } from '../../../domain/text/format-text';
+import { formatClarityShift } from '../../../text/history/describe-session';
 import { getModeLabel } from '../../../text/session/session-labels';
 import { Section, SectionItem } from '../../../ui/layout/section';
 import { Text } from '../../../ui/theme/text';

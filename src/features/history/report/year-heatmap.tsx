@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { DailySeconds } from '../../../domain/history/daily-totals';
 import {
   buildHeatmap,
-  describeCells,
-  describeMonths,
   get52WeekRange,
   getCalendarYearRange,
   getEarlierYears,
   splitRange,
 } from '../../../domain/history/heatmap';
 import type { DayIndex } from '../../../domain/history/local-day';
+import { describeCells, describeMonths } from '../../../text/history/describe-heatmap';
 import { getAdjustableProps } from '../../../ui/inputs/adjustable-value';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { PressGuardView } from '../../../ui/inputs/press-guard';

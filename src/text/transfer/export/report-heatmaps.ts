@@ -4,14 +4,12 @@ import {
   buildHeatmap,
   get30DayRange,
   get52WeekRange,
-  getMonthLabels,
-  getWeekdayLabels,
-  HEATMAP_BIN_LABELS,
   type Heatmap,
   type HeatmapCell,
 } from '../../../domain/history/heatmap';
 import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
 import type { Report } from '../../../domain/transfer/export/report';
+import { getBinLabels, getMonthLabels, getWeekdayLabels } from '../../history/describe-heatmap';
 
 // All sizes are SVG units, which print at about one CSS pixel.
 const FIGURE_WIDTH = 700;
@@ -96,7 +94,7 @@ function renderLegend(hasEarlierDays: boolean): string {
     const box = { x, y: 1, width: cellSize, height: cellSize };
     return renderBox(box, binIndex) + renderLabel(x + 1.5 * cellSize, 0, text);
   };
-  const items = HEATMAP_BIN_LABELS.map((text, binIndex) => renderItem(binIndex, text, binIndex));
+  const items = getBinLabels().map((text, binIndex) => renderItem(binIndex, text, binIndex));
   if (hasEarlierDays) items.push(renderItem(items.length, 'Before this report’s period'));
   return renderSvg(LABEL_ROW_HEIGHT, items);
 }

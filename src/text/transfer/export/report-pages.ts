@@ -3,7 +3,6 @@ import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import { NO_LABEL, sumSessionsByLabel } from '../../../domain/history/labels';
 import { getSessionDay } from '../../../domain/history/local-day';
 import {
-  formatClarityShift,
   sumSessions,
   sumSessionsByMode,
   type SessionTotals,
@@ -19,7 +18,7 @@ import {
   type Report,
 } from '../../../domain/transfer/export/report';
 import { TransferError } from '../../../domain/transfer/transfer-error';
-import { formatSessionTime } from '../../history/describe-session';
+import { formatClarityShift, formatSessionTime } from '../../history/describe-session';
 import { getModeLabel } from '../../session/session-labels';
 
 function formatAverageShift({ averageClarityShift }: SessionTotals): string {
