@@ -1,32 +1,35 @@
-import { formatCount } from '../text/format-text';
+export interface DateCell {
+  line: number;
+  text: string;
+}
 
-type TransferErrorCode =
-  | 'empty-range'
-  | 'too-many-pages'
-  | 'file-too-large'
-  | 'not-utf-8'
-  | 'empty-file'
-  | 'unknown-format'
-  | 'malformed-quotes'
-  | 'ambiguous-date-order'
-  | 'ambiguous-year'
-  | 'ambiguous-length-unit'
-  | 'incomplete-mapping'
-  | 'mixed-date-order'
-  | 'too-many-sessions'
-  | 'not-a-backup'
-  | 'newer-version'
-  | 'authentication-failed'
-  | 'invalid-payload';
+export type TransferErrorDetail =
+  | { code: 'empty-range'; isFiltered: boolean }
+  | { code: 'too-many-pages' | 'too-many-rows' | 'too-many-lines'; limit: number }
+  | { code: 'too-many-columns' | 'line-too-long'; line: number; limit: number }
+  | { code: 'too-many-sessions'; sessionCount: number; limit: number }
+  | { code: 'file-too-large'; limitMb: number }
+  | { code: 'not-a-csv' | 'not-a-backup'; fileName: string }
+  | { code: 'not-utf-8' | 'empty-file' | 'unknown-format' }
+  | { code: 'missing-column'; appName: string; columnName: string }
+  | { code: 'malformed-quotes'; line: number }
+  | { code: 'unmapped-date' | 'unmapped-length' | 'ambiguous-year' }
+  | { code: 'ambiguous-date-order'; cell: DateCell }
+  | { code: 'mixed-date-order'; dayFirstCell: DateCell; monthFirstCell: DateCell }
+  | { code: 'ambiguous-length-unit'; columnName: string; text: string }
+  | { code: 'newer-version' | 'authentication-failed' | 'invalid-json' | 'invalid-payload' }
+  | { code: 'invalid-payload-field'; fieldPath: string };
 
-/** A rejected export, import or restore. The message is written for the user. */
+/** A rejected export, import or restore. `describeTransferError` words it for the user. */
 export class TransferError extends Error {
   override readonly name = 'TransferError';
-  readonly code: TransferErrorCode;
+  readonly code: TransferErrorDetail['code'];
+  readonly detail: TransferErrorDetail;
 
-  constructor(code: TransferErrorCode, message: string) {
-    super(message);
-    this.code = code;
+  constructor(detail: TransferErrorDetail) {
+    super(JSON.stringify(detail));
+    this.code = detail.code;
+    this.detail = detail;
   }
 }
 
@@ -37,17 +40,15 @@ export const MAX_BACKUP_BYTE_COUNT = 128 * MEBIBYTE;
 const MAX_SESSION_COUNT_AFTER_IMPORT = 50_000;
 
 export function createFileSizeError(maxByteCount: number): TransferError {
-  return new TransferError(
-    'file-too-large',
-    `This file is too large. The limit is ${maxByteCount / MEBIBYTE} MB.`,
-  );
+  return new TransferError({ code: 'file-too-large', limitMb: maxByteCount / MEBIBYTE });
 }
 
 export function assertSessionCountLimit(storedCount: number, newCount: number): void {
-  if (newCount === 0 || storedCount + newCount <= MAX_SESSION_COUNT_AFTER_IMPORT) return;
-  throw new TransferError(
-    'too-many-sessions',
-    `This file would bring your history to ${formatCount(storedCount + newCount, 'session')}. ` +
-      `The limit for an import is ${formatCount(MAX_SESSION_COUNT_AFTER_IMPORT, 'session')}.`,
-  );
+  const sessionCount = storedCount + newCount;
+  if (newCount === 0 || sessionCount <= MAX_SESSION_COUNT_AFTER_IMPORT) return;
+  throw new TransferError({
+    code: 'too-many-sessions',
+    sessionCount,
+    limit: MAX_SESSION_COUNT_AFTER_IMPORT,
+  });
 }

@@ -24,20 +24,27 @@ export function isInSupportedYears(timestampMs: number, utcOffsetMin: number): b
   return localMs >= MIN_LOCAL_MS && localMs <= MAX_LOCAL_MS;
 }
 
-/** Returns the reason to reject a session, written for the user, or undefined for a valid one. */
-export function getSessionTimesError(times: SessionTimes): string | undefined {
+export type SessionTimesErrorCode =
+  | 'invalid-utc-offset'
+  | 'unsupported-year'
+  | 'ends-before-start'
+  | 'too-short'
+  | 'exceeds-elapsed-time';
+
+/** Returns the reason to reject a session, or undefined for a valid one. */
+export function getSessionTimesError(times: SessionTimes): SessionTimesErrorCode | undefined {
   const { startedAtMs, endedAtMs, utcOffsetMin, actualSec } = times;
-  if (Math.abs(utcOffsetMin) > MAX_UTC_OFFSET_MIN) return 'In a time zone that does not exist';
+  if (Math.abs(utcOffsetMin) > MAX_UTC_OFFSET_MIN) return 'invalid-utc-offset';
   if (
     !isInSupportedYears(startedAtMs, utcOffsetMin) ||
     !isInSupportedYears(endedAtMs, utcOffsetMin)
   ) {
-    return `Outside the years ${MIN_YEAR} to ${MAX_YEAR}`;
+    return 'unsupported-year';
   }
-  if (endedAtMs < startedAtMs) return 'Ends before it starts';
-  if (actualSec < MIN_LOGGED_SEC) return 'Shorter than 1 minute';
+  if (endedAtMs < startedAtMs) return 'ends-before-start';
+  if (actualSec < MIN_LOGGED_SEC) return 'too-short';
   if (actualSec * SECOND_MS > endedAtMs - startedAtMs + ROUNDING_TOLERANCE_MS) {
-    return '“actualSec” is longer than the time from start to end';
+    return 'exceeds-elapsed-time';
   }
   return undefined;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
@@ -20,7 +21,7 @@ export function CompletionScreen({
 }: CompletionScreenProps): ReactElement {
   useAnnouncement(heading);
   return (
-    <StackScreen title={title} footer={<Button label="Done" onPress={goBack} />}>
+    <StackScreen title={title} footer={<Button label={i18n.t('Done')} onPress={goBack} />}>
       <EmptyState icon="check" title={heading} message={message} />
       {children}
     </StackScreen>

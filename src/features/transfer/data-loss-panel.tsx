@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
-import { formatCount } from '../../domain/text/format-text';
+import { i18n } from '../../i18n/i18n';
 import { DialogPanel } from '../../ui/overlays/dialog';
 
 interface DataLossPanelProps {
@@ -20,12 +20,20 @@ interface DataLossPanelProps {
 }
 
 function describeLoss(sessionCount: number | undefined, hasDamage: boolean): string {
-  if (sessionCount === undefined) return 'You will lose the sessions on this device.';
-  const losses = [
-    ...(sessionCount > 0 ? [formatCount(sessionCount, 'session')] : []),
-    ...(hasDamage ? ['the damaged records that a backup leaves out'] : []),
-  ];
-  return `You will lose ${losses.length > 0 ? losses.join(', and ') : 'no sessions'}.`;
+  if (sessionCount === undefined) return i18n.t('You will lose the sessions on this device.');
+  if (sessionCount === 0) {
+    return hasDamage
+      ? i18n.t('You will lose the damaged records that a backup leaves out.')
+      : i18n.t('You will lose no sessions.');
+  }
+  return hasDamage
+    ? i18n.t(
+        'You will lose {count, plural, one {# session} other {# sessions}}, and the damaged records that a backup leaves out.',
+        { count: sessionCount },
+      )
+    : i18n.t('You will lose {count, plural, one {# session} other {# sessions}}.', {
+        count: sessionCount,
+      });
 }
 
 /** The content of an `Overlay` that confirms an action that only a backup can undo. */
@@ -51,7 +59,12 @@ export function DataLossPanel({
       {...panelProps}
       message={`${describeLoss(lostSessionCount, hasDamage)} ${message}`}
       actions={[
-        { label: 'Back up first', variant: 'secondary', isDisabled: isBusy, onPress: openBackup },
+        {
+          label: i18n.t('Back up first'),
+          variant: 'secondary',
+          isDisabled: isBusy,
+          onPress: openBackup,
+        },
       ]}
       holdAction={{ label: confirmLabel, isBusy, onConfirm }}
     />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useApplication, useSessions, useValue } from '../../application/react/hooks';
 import { deleteAllData } from '../../application/transfer/user-data';
+import { i18n } from '../../i18n/i18n';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
@@ -11,26 +12,33 @@ import { Overlay } from '../../ui/overlays/overlay';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { DataLossPanel } from './data-loss-panel';
 
-const WARNING =
-  'Your badges, presets, mixes and settings will be deleted from this device. Only a ' +
-  'backup can bring them back. A purchase is kept.';
-const ACTIVE_SESSION_WARNING = 'The session in progress will end and will not be logged.';
-const COMPLETION_PROPS = {
-  title: 'All data deleted',
-  message: 'Your history is empty, and your settings are back to their defaults.',
-  closeLabel: 'Done',
-};
+function describeDeletion(hasActiveSession: boolean): string {
+  const warning = i18n.t(
+    'Your badges, presets, mixes and settings will be deleted from this device. Only a backup can bring them back. A purchase is kept.',
+  );
+  if (!hasActiveSession) return warning;
+  return `${warning} ${i18n.t('The session in progress will end and will not be logged.')}`;
+}
 
 export function DataSection(): ReactElement {
   return (
     <Section
-      title="Your data"
-      footnote="There is no account. A backup moves your data to a new phone."
+      title={i18n.t('Your data')}
+      footnote={i18n.t('There is no account. A backup moves your data to a new phone.')}
     >
-      <LinkRow label="Export" onPress={() => router.navigate('/export')} />
-      <LinkRow label="Import" onPress={() => router.navigate('/import')} />
-      <LinkRow label="Back up" onPress={() => router.navigate('/backup')} />
-      <LinkRow label="Restore a backup" onPress={() => router.navigate('/restore')} />
+      <LinkRow
+        label={i18n.t('Export', {}, { comment: 'A screen title and a row that opens it' })}
+        onPress={() => router.navigate('/export')}
+      />
+      <LinkRow
+        label={i18n.t('Import', {}, { comment: 'A screen title and a row that opens it' })}
+        onPress={() => router.navigate('/import')}
+      />
+      <LinkRow
+        label={i18n.t('Back up', {}, { comment: 'A verb: make a backup' })}
+        onPress={() => router.navigate('/backup')}
+      />
+      <LinkRow label={i18n.t('Restore a backup')} onPress={() => router.navigate('/restore')} />
       <DeleteAllDataRow />
     </Section>
   );
@@ -44,9 +52,10 @@ function DeleteAllDataRow(): ReactElement {
   const [isDeleted, setIsDeleted] = useState(false);
   const { runAction, isBusy, errorMessage, clearError } = useAsyncAction(
     'delete-all-data',
-    'Nothing was deleted.',
+    i18n.t('Nothing was deleted.'),
   );
-  useAnnouncement(isDeleted ? COMPLETION_PROPS.title : undefined);
+  const completionTitle = i18n.t('All data deleted');
+  useAnnouncement(isDeleted ? completionTitle : undefined);
 
   function openDialog(): void {
     clearError();
@@ -64,16 +73,26 @@ function DeleteAllDataRow(): ReactElement {
 
   return (
     <>
-      <LinkRow label="Delete all data" tone="danger" hasChevron={false} onPress={openDialog} />
+      <LinkRow
+        label={i18n.t('Delete all data')}
+        tone="danger"
+        hasChevron={false}
+        onPress={openDialog}
+      />
       <Overlay isOpen={isOpen} onClose={closeDialog}>
         {isDeleted ? (
-          <DialogPanel {...COMPLETION_PROPS} onClose={closeDialog} />
+          <DialogPanel
+            title={completionTitle}
+            message={i18n.t('Your history is empty, and your settings are back to their defaults.')}
+            closeLabel={i18n.t('Done')}
+            onClose={closeDialog}
+          />
         ) : (
           <DataLossPanel
-            title="Delete all data?"
-            message={hasActiveSession ? `${WARNING} ${ACTIVE_SESSION_WARNING}` : WARNING}
+            title={i18n.t('Delete all data?')}
+            message={describeDeletion(hasActiveSession)}
             lostSessionCount={sessionCount}
-            confirmLabel="Hold to delete"
+            confirmLabel={i18n.t('Hold to delete')}
             isBusy={isBusy}
             errorMessage={errorMessage}
             onConfirm={deleteData}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FileDestination } from '../../domain/transfer/delivery';
+import { i18n } from '../../i18n/i18n';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';
 import { SPACING } from '../../ui/theme/tokens';
@@ -34,12 +35,17 @@ export function DeliveryButtons({
   }
 
   if (progressFraction !== undefined) {
-    return <ProgressIndicator label="Creating the file…" fraction={progressFraction} />;
+    return <ProgressIndicator label={i18n.t('Creating the file…')} fraction={progressFraction} />;
   }
   return (
     <View style={styles.row}>
-      <Button label="Share" icon="export" variant="secondary" {...getButtonProps('share')} />
-      <Button label="Save to device" {...getButtonProps('device')} />
+      <Button
+        label={i18n.t('Share', {}, { comment: 'A verb: send the file to another app' })}
+        icon="export"
+        variant="secondary"
+        {...getButtonProps('share')}
+      />
+      <Button label={i18n.t('Save to device')} {...getButtonProps('device')} />
     </View>
   );
 }

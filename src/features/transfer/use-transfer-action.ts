@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useClock } from '../../application/react/system';
 import { TransferError } from '../../domain/transfer/transfer-error';
+import { describeTransferError } from '../../text/transfer/describe-transfer-error';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 interface TransferAction {
@@ -40,7 +41,7 @@ export function useTransferAction(source: string, failureMessage: string): Trans
         await task();
       } catch (error) {
         if (!(error instanceof TransferError)) throw error;
-        setTransferErrorMessage(error.message);
+        setTransferErrorMessage(describeTransferError(error));
       }
     });
     setProgressFraction(undefined);

@@ -68,12 +68,8 @@ export async function exportSessions(core: Core, options: ExportOptions): Promis
   const selectedRange = resolveRange(options.range ?? 'all', getToday(core), firstWeekday);
   const selectedSessions = selectSessions(storedSessions, selectedRange, filter, dayStartHour);
   if (selectedSessions.length === 0) {
-    throw new TransferError(
-      'empty-range',
-      filter.mode === 'all' && filter.label === undefined
-        ? 'There are no sessions on these dates. Choose other dates.'
-        : 'No sessions match. Choose other dates, another mode or another label.',
-    );
+    const isFiltered = filter.mode !== 'all' || filter.label !== undefined;
+    throw new TransferError({ code: 'empty-range', isFiltered });
   }
 
   const range = selectedRange ?? getCoveredRange(selectedSessions, dayStartHour);

@@ -39,18 +39,12 @@ export async function pickCsvFile(core: Core): Promise<CsvFile | undefined> {
   const file = await pickFile(core, MAX_CSV_BYTE_COUNT);
   if (!file) return undefined;
   if (isBackupFile(file.bytes)) {
-    throw new TransferError(
-      'unknown-format',
-      `“${file.name}” is a backup, not a CSV file. Use Restore, under Your data in Settings.`,
-    );
+    throw new TransferError({ code: 'not-a-csv', fileName: file.name });
   }
   try {
     return { name: file.name, text: await createStepRunner(core)(0, 1, decodeUtf8(file.bytes)) };
   } catch {
-    throw new TransferError(
-      'not-utf-8',
-      'This file is not UTF-8 text. Save it as UTF-8 (“CSV UTF-8” in a spreadsheet), then try again.',
-    );
+    throw new TransferError({ code: 'not-utf-8' });
   }
 }
 

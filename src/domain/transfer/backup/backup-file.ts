@@ -29,14 +29,11 @@ export interface BackupFile extends EncryptedData {
 }
 
 export function createAuthenticationError(): TransferError {
-  return new TransferError('authentication-failed', 'Wrong password or damaged file');
+  return new TransferError({ code: 'authentication-failed' });
 }
 
 export function createNewerVersionError(): TransferError {
-  return new TransferError(
-    'newer-version',
-    'This backup was made by a newer version of the app. Update the app, then try again.',
-  );
+  return new TransferError({ code: 'newer-version' });
 }
 
 export function encodeBackupFile({ salt, iv, ciphertext, tag }: BackupFile): Uint8Array {
@@ -57,10 +54,7 @@ export function isBackupFile(bytes: Uint8Array): boolean {
 /** The returned parts are views of `bytes`, not copies. */
 export function decodeBackupFile(bytes: Uint8Array, fileName: string): BackupFile {
   if (!isBackupFile(bytes)) {
-    throw new TransferError(
-      'not-a-backup',
-      `“${fileName}” is not a Focus Timer backup. Choose a file whose name ends in .fbk.`,
-    );
+    throw new TransferError({ code: 'not-a-backup', fileName });
   }
   const version = bytes[VERSION_OFFSET] ?? 0;
   const tagOffset = bytes.length - TAG_BYTE_COUNT;

@@ -1,4 +1,5 @@
 import { buildMeditatePreset, buildSession } from '../../../../test/builders/records';
+import { describeThrownError } from '../../../../test/harness/transfer-text';
 import { DEFAULT_PRESETS } from '../../presets/built-in-presets';
 import { DEFAULT_SETTINGS } from '../../settings/settings';
 import { runSynchronously } from '../../../primitives/batched-task';
@@ -23,13 +24,13 @@ test.each([
   ['its content has no valid “schemaVersion”', { schemaVersion: undefined }],
   ['its content has no valid “sessions”', { sessions: undefined }],
 ])('names the cause: %s', (message, fields) => {
-  expect(() => decodePayload(fields)).toThrow(message);
+  expect(describeThrownError(() => decodePayload(fields))).toContain(message);
 });
 
 test('rejects a payload that is not JSON', () => {
-  expect(() => runSynchronously(decodeBackupPayload(new TextEncoder().encode('{')))).toThrow(
-    'not JSON',
-  );
+  expect(
+    describeThrownError(() => runSynchronously(decodeBackupPayload(new TextEncoder().encode('{')))),
+  ).toContain('not JSON');
 });
 
 test('drops unknown keys', () => {

@@ -54,16 +54,12 @@ const restoredPresetSchema = presetSchema.refine(
   { path: ['mode'] },
 );
 
-function createPayloadError(cause: string): TransferError {
-  return new TransferError('invalid-payload', `This backup cannot be restored: ${cause}.`);
-}
-
 function parsePayload<Value>(schema: z.ZodType<Value>, payload: unknown): Value {
   const result = schema.safeParse(payload);
   if (result.success) return result.data;
   const fieldPath = result.error.issues[0]?.path.join('.');
-  throw createPayloadError(
-    fieldPath ? `its content has no valid “${fieldPath}”` : 'its content is not valid',
+  throw new TransferError(
+    fieldPath ? { code: 'invalid-payload-field', fieldPath } : { code: 'invalid-payload' },
   );
 }
 
@@ -83,7 +79,7 @@ function* parseJson(bytes: Uint8Array): BatchedTask<unknown> {
   try {
     return JSON.parse(yield* decodeUtf8(bytes)) as unknown;
   } catch {
-    throw createPayloadError('its content is not JSON in UTF-8');
+    throw new TransferError({ code: 'invalid-json' });
   }
 }
 

@@ -1,5 +1,7 @@
 import { parseCsvLines } from '../../../../test/builders/transfer';
 import { parseSessionCsv } from '../../../../test/harness/parse-session-csv';
+import { describeThrownError } from '../../../../test/harness/transfer-text';
+import { describeSkipReason } from '../../../text/transfer/describe-skip-reason';
 
 const HEADER = 'date,start,end,minutes';
 
@@ -77,7 +79,9 @@ test('a start keeps the offset that it states', () => {
 });
 
 test('asks for the order of an ambiguous date without a time', () => {
-  expect(() => parseCsvLines('date,minutes', '3/4/2025,25')).toThrow('could have the day first');
+  expect(describeThrownError(() => parseCsvLines('date,minutes', '3/4/2025,25'))).toContain(
+    'could have the day first',
+  );
 });
 
 test.each([
@@ -90,5 +94,5 @@ test.each([
 ])('skips a mapped row with the reason: %s', (reason, row) => {
   const { skippedRows } = parseCsvLines('date,start,end,type', '2025-04-20,09:00,09:25,Work', row);
 
-  expect(skippedRows).toEqual([{ line: 3, reason }]);
+  expect(skippedRows.map(describeSkipReason)).toEqual([reason]);
 });

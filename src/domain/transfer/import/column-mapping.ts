@@ -46,14 +46,18 @@ function hasText(row: RowReader, columnName: string | undefined): columnName is 
 }
 
 function readDate(row: RowReader, columnName: string): ParsedTime {
-  return row.readValue(columnName, (text) => parseLogTime(text, row.context.dateOrder), 'a date');
+  return row.readValue(
+    columnName,
+    (text) => parseLogTime(text, row.context.dateOrder),
+    'invalid-date',
+  );
 }
 
 function readStart(row: RowReader, { start, startTime }: MappedColumns): ParsedTime | undefined {
   if (start === undefined) return undefined;
   const date = readDate(row, start);
   if (!hasText(row, startTime)) return date;
-  return row.readValue(startTime, (text) => parseTimeOfDay(text, date), 'a time of day');
+  return row.readValue(startTime, (text) => parseTimeOfDay(text, date), 'invalid-time-of-day');
 }
 
 /** Returns undefined unless the row states the time of its end. */
@@ -99,8 +103,12 @@ function readActualSec(
   elapsedSec: number | undefined,
 ): number {
   if (elapsedSec !== undefined && !hasText(row, columns.length)) return elapsedSec;
-  if (columns.length === undefined) throw new RowError('No start time or no end time');
-  return row.readValue(columns.length, (text) => parseLengthSec(text, lengthUnit), 'a length');
+  if (columns.length === undefined) throw new RowError('missing-time');
+  return row.readValue(
+    columns.length,
+    (text) => parseLengthSec(text, lengthUnit),
+    'invalid-length',
+  );
 }
 
 function readMappedRow(row: RowReader, mapping: ColumnMapping): SessionFields {
@@ -127,13 +135,10 @@ function readMappedRow(row: RowReader, mapping: ColumnMapping): SessionFields {
 
 function assertCompleteMapping({ start, end, length }: MappedColumns): void {
   if (start === undefined && (end === undefined || length === undefined)) {
-    throw new TransferError('incomplete-mapping', 'Choose the column that has the date.');
+    throw new TransferError({ code: 'unmapped-date' });
   }
   if (end === undefined && length === undefined) {
-    throw new TransferError(
-      'incomplete-mapping',
-      'Choose the column that has the length, or the one that has the end.',
-    );
+    throw new TransferError({ code: 'unmapped-length' });
   }
 }
 
@@ -143,11 +148,10 @@ export function createMappedFormat(mapping: ColumnMapping, columnNames: string[]
   const { start, end, endDate } = mapping.columns;
   const phaseColumn = columnNames.find((name) => PHASE_COLUMN_KEYWORD.test(normalizeKeyword(name)));
   return {
-    appName: 'Other log',
     dateColumns: [start, endDate ?? end].filter((name) => name !== undefined),
     readRow: (row) => {
       const isBreak = BREAK_KEYWORD.test(normalizeKeyword(getOptionalText(row, phaseColumn)));
-      if (isBreak) throw new RowError('A break');
+      if (isBreak) throw new RowError('break-row');
       return readMappedRow(row, mapping);
     },
   };

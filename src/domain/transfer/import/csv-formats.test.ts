@@ -5,6 +5,7 @@ import {
   OWN_HEADER,
   parseCsvLines,
 } from '../../../../test/builders/transfer';
+import { describeSkipReason } from '../../../text/transfer/describe-skip-reason';
 
 test.each([
   ['Focus Timer', OWN_HEADER],
@@ -157,7 +158,7 @@ test.each([
     ',focus,2025-01-10 10:00,,600,completed,11,,',
   ],
   [
-    '“actualSec” is longer than the time from start to end',
+    'Longer than the time from start to end',
     OWN_HEADER,
     ',focus,2025-01-10 10:00,2025-01-10 10:10,600.000,completed,,,',
   ],
@@ -167,8 +168,8 @@ test.each([
     ',focus,2025-01-10 10:00,,600,completed,,,one,two',
   ],
 ])('skips a row with the reason: %s', (reason, header, row) => {
-  expect(parseCsvLines(header, row)).toMatchObject({
-    sessions: [],
-    skippedRows: [{ line: 2, reason }],
-  });
+  const { sessions, skippedRows } = parseCsvLines(header, row);
+
+  expect(sessions).toEqual([]);
+  expect(skippedRows.map(describeSkipReason)).toEqual([reason]);
 });

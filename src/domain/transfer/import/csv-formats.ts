@@ -1,3 +1,4 @@
+/* eslint-disable translation/no-literal-text -- The literals are names of apps and of their columns. */
 import { z } from 'zod';
 
 import { normalizeLabel } from '../../history/labels';
@@ -18,7 +19,6 @@ import { quoteGoodtimeFields } from './quote-goodtime-fields';
 import { RowError, type RowReader } from './row-reader';
 
 const STATUSES = sessionSchema.shape.status.options;
-const CLARITY_EXPECTATION = `a whole number from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`;
 const FOREST_EMPTY_TAG = /^Unset$/;
 
 /** What a format reads from one row. */
@@ -34,7 +34,7 @@ export interface SessionFields extends Omit<
 }
 
 export function assertPlausibleDuration(actualSec: number): void {
-  if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('Longer than 24 hours');
+  if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('too-long');
 }
 
 function parseClarity(text: string): number | undefined {
@@ -45,7 +45,7 @@ function parseClarity(text: string): number | undefined {
 
 function readClarity(row: RowReader, columnName: string): number | undefined {
   if (!row.hasValue(columnName)) return undefined;
-  return row.readValue(columnName, parseClarity, CLARITY_EXPECTATION);
+  return row.readValue(columnName, parseClarity, 'invalid-clarity');
 }
 
 /** Makes `readOwnRow` set the field of every exported column, the optional ones too. */
@@ -57,19 +57,15 @@ function readOwnRow(row: RowReader): OwnRowFields {
   const id = row.getText('id').trim().toLowerCase();
   const start = row.readTime('startedAt');
   const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
-  const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'a number'));
+  const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'invalid-number'));
   if (endedAtMs === undefined) assertPlausibleDuration(actualSec);
   return {
     id: z.regexes.guid.test(id) ? id : undefined,
-    mode: row.readValue('mode', (text) => parseKeyword(text, MODES), 'focus, meditate or breathe'),
+    mode: row.readValue('mode', (text) => parseKeyword(text, MODES), 'invalid-mode'),
     start,
     endedAtMs,
     actualSec,
-    status: row.readValue(
-      'status',
-      (text) => parseKeyword(text, STATUSES),
-      'completed or abandoned',
-    ),
+    status: row.readValue('status', (text) => parseKeyword(text, STATUSES), 'invalid-status'),
     preClarity: readClarity(row, 'preClarity'),
     postClarity: readClarity(row, 'postClarity'),
     note: unescapeFormula(row.getText('note')),
@@ -78,7 +74,6 @@ function readOwnRow(row: RowReader): OwnRowFields {
 }
 
 export interface CsvFormat {
-  appName: string;
   dateColumns: string[];
   /** Matches the app's own date format, when that format has the month first. */
   monthFirstPattern?: RegExp;
@@ -87,6 +82,7 @@ export interface CsvFormat {
 }
 
 export interface KnownFormat extends CsvFormat {
+  appName: string;
   /** A header that holds all of these columns has this format. */
   requiredColumns: string[];
   /** The other columns that the app always writes. */
@@ -97,7 +93,7 @@ export interface KnownFormat extends CsvFormat {
 
 function readInsightTimerRow(row: RowReader): SessionFields {
   const start = row.readTime('Started At');
-  const actualSec = row.readValue('Duration', parseDurationSec, 'hours:minutes:seconds');
+  const actualSec = row.readValue('Duration', parseDurationSec, 'invalid-duration');
   assertPlausibleDuration(actualSec);
   const activity = row
     .getText('Activity')
@@ -123,14 +119,16 @@ function readForestRow(row: RowReader): SessionFields {
     start,
     endedAtMs,
     actualSec,
-    status: row.readValue('Is Success', parseBoolean, 'true or false') ? 'completed' : 'abandoned',
+    status: row.readValue('Is Success', parseBoolean, 'invalid-boolean')
+      ? 'completed'
+      : 'abandoned',
     label: normalizeLabel(row.getText('Tag').replace(FOREST_EMPTY_TAG, '')),
     note: row.getText('Note').trim(),
   };
 }
 
 function readGoodtimeSession(row: RowReader, endColumnName: string): SessionFields {
-  const actualSec = Math.round(row.readValue('duration', parseNumber, 'a number') * 60);
+  const actualSec = Math.round(row.readValue('duration', parseNumber, 'invalid-number') * 60);
   assertPlausibleDuration(actualSec);
   return {
     mode: 'focus',
@@ -143,7 +141,7 @@ function readGoodtimeSession(row: RowReader, endColumnName: string): SessionFiel
 }
 
 function readGoodtimeRow(row: RowReader): SessionFields {
-  if (row.readValue('is_break', parseBoolean, 'true or false')) throw new RowError('A break');
+  if (row.readValue('is_break', parseBoolean, 'invalid-boolean')) throw new RowError('break-row');
   return readGoodtimeSession(row, 'end');
 }
 

@@ -3,6 +3,7 @@ import {
   OWN_HEADER,
   parseCsvLines,
 } from '../../../../test/builders/transfer';
+import { describeThrownError } from '../../../../test/harness/transfer-text';
 
 describe('the order of day and month', () => {
   function parseFirstDate(...starts: string[]) {
@@ -27,7 +28,9 @@ describe('the order of day and month', () => {
   });
 
   test('is not guessed from dots when the export had the month first', () => {
-    expect(() => parseFirstDate('03.04.2025 08:00')).toThrow('could have the day first');
+    expect(describeThrownError(() => parseFirstDate('03.04.2025 08:00'))).toContain(
+      'could have the day first',
+    );
   });
 
   test('is month first when a day-first spreadsheet rewrote only the dates that it could read', () => {
@@ -39,7 +42,9 @@ describe('the order of day and month', () => {
   });
 
   test('is not guessed when two-digit years may start the dates', () => {
-    expect(() => parseFirstDate('24/03/14 8:00', '24/03/13 8:00')).toThrow('with four digits');
+    expect(describeThrownError(() => parseFirstDate('24/03/14 8:00', '24/03/13 8:00'))).toContain(
+      'with four digits',
+    );
   });
 
   test('is not needed when the day equals the month', () => {
@@ -47,13 +52,13 @@ describe('the order of day and month', () => {
   });
 
   test('is not guessed for ambiguous dates that a spreadsheet rewrote', () => {
-    expect(() => parseFirstDate('3/4/25 8:00')).toThrow(
+    expect(describeThrownError(() => parseFirstDate('3/4/25 8:00'))).toContain(
       '“3/4/25 8:00” on line 2, could have the day first',
     );
   });
 
   test('must be the same in all rows', () => {
-    expect(() => parseFirstDate('25/4/25 8:00', '4/26/25 8:00')).toThrow(
+    expect(describeThrownError(() => parseFirstDate('25/4/25 8:00', '4/26/25 8:00'))).toMatch(
       /line 2 has the day first.*line 3 has the month first/,
     );
   });

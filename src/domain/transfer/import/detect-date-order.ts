@@ -1,14 +1,9 @@
 import { visitItems, type BatchedTask } from '../../../primitives/batched-task';
-import { TransferError } from '../transfer-error';
+import { TransferError, type DateCell } from '../transfer-error';
 import type { CsvFormat } from './csv-formats';
 import type { DateOrder } from './parse-date-time';
 import { parseLogTime } from './parse-log-time';
 import type { CsvTable } from './read-csv-table';
-
-interface DateCell {
-  line: number;
-  text: string;
-}
 
 // Neither a date that starts with its year nor a time of day has an order to detect.
 const ORDERLESS_TEXT = /^(?:\d{4}|[\d:]*$)/;
@@ -16,20 +11,13 @@ const ORDERLESS_TEXT = /^(?:\d{4}|[\d:]*$)/;
 const DOTTED_DATE = /^\d+\./;
 const SHORT_DATE = /^(\d\d?)[^\d:]+\d\d?\D+(\d\d?)(?!\d)/;
 
-function describeCell({ line, text }: DateCell): string {
-  return `“${text}” on line ${line}`;
-}
-
 /** 24-03-14 is also valid with the day first, but no log has more years than days of the month. */
 function assertYearIsLast(cells: DateCell[]): void {
   const matches = cells.map(({ text }) => SHORT_DATE.exec(text)).filter((match) => match !== null);
   const days = new Set(matches.map((match) => match[1]));
   const years = new Set(matches.map((match) => match[2]));
   if (years.size <= days.size) return;
-  throw new TransferError(
-    'ambiguous-year',
-    'The dates in this file could have the year first or last. Write the years with four digits, then try again.',
-  );
+  throw new TransferError({ code: 'ambiguous-year' });
 }
 
 /**
@@ -66,11 +54,7 @@ export function* detectDateOrder(
   );
 
   if (dayFirstCell && monthFirstCell) {
-    throw new TransferError(
-      'mixed-date-order',
-      `${describeCell(dayFirstCell)} has the day first, but ${describeCell(monthFirstCell)} has ` +
-        'the month first. Write all dates the same way, then try again.',
-    );
+    throw new TransferError({ code: 'mixed-date-order', dayFirstCell, monthFirstCell });
   }
   if (dayFirstCell) {
     assertYearIsLast(cells);
@@ -83,9 +67,5 @@ export function* detectDateOrder(
   if (!monthFirstPattern && ambiguousCells.every(({ text }) => DOTTED_DATE.test(text))) {
     return 'day-first';
   }
-  throw new TransferError(
-    'ambiguous-date-order',
-    `The dates in this file, such as ${describeCell(ambiguousCell)}, could have the day first or ` +
-      'the month first.',
-  );
+  throw new TransferError({ code: 'ambiguous-date-order', cell: ambiguousCell });
 }

@@ -1,4 +1,5 @@
 import { parseCsvLines } from '../../../../test/builders/transfer';
+import { describeThrownError } from '../../../../test/harness/transfer-text';
 
 function parseLengths(columnName: string, ...lengths: string[]) {
   const rows = lengths.map((length, index) => `2025-04-2${index};${length}`);
@@ -37,5 +38,5 @@ test.each(['1:30:00', '1h 30m', '1 hr 30 mins', '1.5 hours', '90 min', 'PT1H30M'
 );
 
 test.each(['90', '2', '1:30'])('asks for the unit of %s', (length) => {
-  expect(() => parseLengths('length', length)).toThrow('Choose the unit');
+  expect(describeThrownError(() => parseLengths('length', length))).toContain('Choose the unit');
 });

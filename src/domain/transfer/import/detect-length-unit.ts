@@ -80,8 +80,5 @@ export function detectLengthUnit(
     namedUnit ??
     findOnlyUnit(cells, isPlausibleLength);
   if (unit) return unit;
-  throw new TransferError(
-    'ambiguous-length-unit',
-    `Choose the unit of the lengths in “${columnName}”, such as “${cells[0].text}”.`,
-  );
+  throw new TransferError({ code: 'ambiguous-length-unit', columnName, text: cells[0].text });
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { unparse } from 'papaparse';
 
 import { noteArbitrary } from '../../../../test/builders/transfer';
+import { describeThrownError } from '../../../../test/harness/transfer-text';
 import { runSynchronously } from '../../../primitives/batched-task';
 import { readCsvRows } from './read-csv-rows';
 
@@ -30,7 +31,9 @@ test('reads 1,024 columns', () => {
 });
 
 test('rejects 1,025 columns', () => {
-  expect(() => readRows('a' + ',a'.repeat(1024))).toThrow('The limit is 1,024 columns.');
+  expect(describeThrownError(() => readRows('a' + ',a'.repeat(1024)))).toContain(
+    'The limit is 1,024 columns.',
+  );
 });
 
 test('follows an open quote for at most 100,000 characters', () => {
@@ -42,7 +45,7 @@ test('follows an open quote for at most 100,000 characters', () => {
 test('a field of eight million quotes does not overflow the stack', () => {
   const csvText = ` "${`${'""'.repeat(40_000)}x\n`.repeat(200)}"`;
 
-  expect(() => readRows(csvText)).toThrow('misplaced quotation mark');
+  expect(describeThrownError(() => readRows(csvText))).toContain('misplaced quotation mark');
 });
 
 test('any cells are read unchanged wherever a chunk ends', () => {

@@ -1,7 +1,6 @@
 import { parse } from 'papaparse';
 
 import type { BatchedTask } from '../../../primitives/batched-task';
-import { formatCount } from '../../text/format-text';
 import { TransferError } from '../transfer-error';
 
 // These bound the time and memory that a file within the size limit can take on a phone.
@@ -19,38 +18,32 @@ const MAX_MALFORMED_ROW_COUNT = 20;
 // A chunk is longer than any valid row with its line end.
 const CHUNK_LENGTH = MAX_ROW_LENGTH + 2;
 
-function createLengthError(subject: string, limit: number, unit: string): TransferError {
-  return new TransferError(
-    'file-too-large',
-    `${subject} is too long. The limit is ${formatCount(limit, unit)}.`,
-  );
-}
-
 function assertRowCount(rowCount: number): void {
-  if (rowCount > MAX_ROW_COUNT) throw createLengthError('This file', MAX_ROW_COUNT, 'row');
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new TransferError({ code: 'too-many-rows', limit: MAX_ROW_COUNT });
+  }
 }
 
 function assertColumnCount(columnCount: number, line: number): void {
   if (columnCount > MAX_COLUMN_COUNT) {
-    throw createLengthError(`Line ${line}`, MAX_COLUMN_COUNT, 'column');
+    throw new TransferError({ code: 'too-many-columns', line, limit: MAX_COLUMN_COUNT });
   }
 }
 
 function assertMalformedRowCount(malformedRowCount: number, line: number): void {
   if (malformedRowCount <= MAX_MALFORMED_ROW_COUNT) return;
-  throw new TransferError(
-    'malformed-quotes',
-    `Many rows, such as line ${line}, have a misplaced quotation mark. Export the file again.`,
-  );
+  throw new TransferError({ code: 'malformed-quotes', line });
 }
 
 function assertLineLimits(text: string, newline: string, firstLine: number): void {
   for (let line = firstLine, startOffset = 0; startOffset < text.length; line++) {
     const newlineOffset = text.indexOf(newline, startOffset);
     const endOffset = newlineOffset === -1 ? text.length : newlineOffset;
-    if (line > MAX_LINE_COUNT) throw createLengthError('This file', MAX_LINE_COUNT, 'line');
+    if (line > MAX_LINE_COUNT) {
+      throw new TransferError({ code: 'too-many-lines', limit: MAX_LINE_COUNT });
+    }
     if (endOffset - startOffset > MAX_ROW_LENGTH) {
-      throw createLengthError(`Line ${line}`, MAX_ROW_LENGTH, 'character');
+      throw new TransferError({ code: 'line-too-long', line, limit: MAX_ROW_LENGTH });
     }
     startOffset = endOffset + 1;
   }

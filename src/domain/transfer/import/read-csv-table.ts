@@ -56,14 +56,12 @@ function getMissingColumns(columnNames: string[], cells: string[]): string[] {
 function assertNotIncompleteExport({ cells }: CsvLine): void {
   for (const { appName, requiredColumns, optionalColumns } of KNOWN_FORMATS) {
     const columnNames = [...requiredColumns, ...optionalColumns];
-    const missingColumns = getMissingColumns(columnNames, cells);
-    const hasOnlyItsColumns = cells.length === columnNames.length - 1;
+    const [columnName, ...otherMissingColumns] = getMissingColumns(columnNames, cells);
+    const hasOnlyItsColumns =
+      otherMissingColumns.length === 0 && cells.length === columnNames.length - 1;
     // Two names, such as "duration" and "label", could be from any app.
-    if (missingColumns.length === 1 && hasOnlyItsColumns && cells.length > 2) {
-      throw new TransferError(
-        'unknown-format',
-        `This looks like an export of ${appName}, but its “${missingColumns[0]}” column is missing.`,
-      );
+    if (columnName !== undefined && hasOnlyItsColumns && cells.length > 2) {
+      throw new TransferError({ code: 'missing-column', appName, columnName });
     }
   }
 }
@@ -93,10 +91,7 @@ function findHeader(csvText: string): { header: CsvLine; format?: KnownFormat } 
   const header = findGeneralHeader(lines);
   if (header) assertNotIncompleteExport(header);
   if (header && csvText.slice(header.endOffset).trim() !== '') return { header };
-  throw new TransferError(
-    'unknown-format',
-    'This file has an unknown format. It must be a CSV file with a row of column names, and a row for each session below it.',
-  );
+  throw new TransferError({ code: 'unknown-format' });
 }
 
 function assignColumnNames(headerCells: string[]): string[] {
@@ -123,7 +118,7 @@ function createCellGetter(columnNames: string[]): CsvTable['getCell'] {
 
 /** The header decides the format, the delimiter and the line end. */
 export function* readCsvTable(csvText: string): BatchedTask<CsvTable> {
-  if (csvText.trim() === '') throw new TransferError('empty-file', 'This file is empty.');
+  if (csvText.trim() === '') throw new TransferError({ code: 'empty-file' });
   const { header, format } = findHeader(csvText);
   const columnNames = assignColumnNames(header.cells);
   const rawBody = csvText.slice(header.endOffset);

@@ -2,9 +2,19 @@ import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
 import { parseDateTime, type DateOrder, type ParsedTime } from './parse-date-time';
 import type { CsvRow } from './read-csv-rows';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
+import type { InvalidCellReason, SkipCause, SkipReason } from './skipped-rows';
 
-/** Skips one row. The message is the reason that the user sees. */
-export class RowError extends Error {}
+/** Skips one row. */
+export class RowError extends Error implements SkipCause {
+  readonly reason: SkipReason;
+  readonly columnName?: string;
+
+  constructor(reason: SkipReason, columnName?: string) {
+    super(reason);
+    this.reason = reason;
+    this.columnName = columnName;
+  }
+}
 
 /** What all rows of a file share. */
 export interface RowContext {
@@ -31,16 +41,14 @@ export class RowReader {
     return this.getText(columnName).trim() !== '';
   }
 
-  /** `expectation` completes the sentence "The cell is not …". */
   readValue<Value>(
     columnName: string,
     parseValue: (text: string) => Value | undefined,
-    expectation: string,
+    invalidReason: InvalidCellReason,
   ): Value {
     const value = parseValue(this.getText(columnName));
     if (value !== undefined) return value;
-    const cause = this.hasValue(columnName) ? `not ${expectation}` : 'empty';
-    throw new RowError(`“${columnName}” is ${cause}`);
+    throw new RowError(this.hasValue(columnName) ? invalidReason : 'empty-cell', columnName);
   }
 
   readTime(columnName: string): ZonedTime {
@@ -54,6 +62,10 @@ export class RowReader {
 
   private readParsedTime(columnName: string): ParsedTime {
     const { dateOrder } = this.context;
-    return this.readValue(columnName, (text) => parseDateTime(text, dateOrder), 'a date and time');
+    return this.readValue(
+      columnName,
+      (text) => parseDateTime(text, dateOrder),
+      'invalid-date-time',
+    );
   }
 }

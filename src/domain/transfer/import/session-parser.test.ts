@@ -11,6 +11,7 @@ import {
   parseCsvLines,
 } from '../../../../test/builders/transfer';
 import { parseSessionCsv } from '../../../../test/harness/parse-session-csv';
+import { describeThrownError } from '../../../../test/harness/transfer-text';
 import { incomingSessionSchema } from '../../validation/incoming-session';
 import { TransferError } from '../transfer-error';
 
@@ -55,7 +56,7 @@ describe('duplicates', () => {
       buildRow({ id: id.toUpperCase(), actualSec: 900 }),
     );
 
-    expect(skippedRows).toEqual([{ line: 3, reason: 'Duplicate of an earlier row' }]);
+    expect(skippedRows).toEqual([{ line: 3, reason: 'duplicate-row' }]);
   });
 
   test('skips a row whose local minute and length are stored from another zone', () => {
@@ -63,7 +64,7 @@ describe('duplicates', () => {
 
     const { skippedRows } = parseSessionCsv(`${OWN_HEADER}\n${buildRow()}`, { storedSessions });
 
-    expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
+    expect(skippedRows).toEqual([{ line: 2, reason: 'already-stored' }]);
   });
 
   test('skips a row whose instant and length are stored from another zone', () => {
@@ -71,7 +72,7 @@ describe('duplicates', () => {
 
     const { skippedRows } = parseSessionCsv(`${OWN_HEADER}\n${buildRow()}`, { storedSessions });
 
-    expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
+    expect(skippedRows).toEqual([{ line: 2, reason: 'already-stored' }]);
   });
 
   test('keeps two rows that differ only in their ids', () => {
@@ -116,7 +117,7 @@ test('returns an id in lowercase, as a backup holds it', () => {
 
 test.each([
   [660, []],
-  [661, [{ line: 2, reason: '“actualSec” is longer than the time from start to end' }]],
+  [661, [{ line: 2, reason: 'exceeds-elapsed-time' }]],
 ])('checks an actualSec of %i against ten minutes from start to end', (actualSec, expected) => {
   const row = `,focus,2025-01-10 10:00,2025-01-10 10:10,${actualSec},completed,,,`;
 
@@ -127,7 +128,7 @@ test('skips a row that would end in the year 2200', () => {
   const row = buildRow({ id: buildUuid(), start: '2199-12-31 23:55' });
 
   expect(parseCsvLines(OWN_HEADER, row).skippedRows).toEqual([
-    { line: 2, reason: 'Outside the years 1900 to 2199' },
+    { line: 2, reason: 'unsupported-year' },
   ]);
 });
 
@@ -138,7 +139,7 @@ describe('a row in the future', () => {
     const csvText = `${OWN_HEADER}\n${buildRow({ start: '13/3/67 21:10' })}`;
 
     expect(parseSessionCsv(csvText, { nowMs }).skippedRows).toEqual([
-      { line: 2, reason: 'In the future' },
+      { line: 2, reason: 'in-future' },
     ]);
   });
 
@@ -158,7 +159,7 @@ test('counts a title, empty rows and line breaks in notes toward the line number
     'Total',
   );
 
-  expect(skippedRows).toEqual([{ line: 6, reason: '“startedAt” is empty' }]);
+  expect(skippedRows).toEqual([{ line: 6, reason: 'empty-cell', columnName: 'startedAt' }]);
 });
 
 test('reads the rows below a quote that is never closed', () => {
@@ -171,7 +172,7 @@ test('reads the rows below a quote that is never closed', () => {
 
   expect(result).toMatchObject({
     sessions: [{ actualSec: 700 }, { actualSec: 800, note: 'a, b' }],
-    skippedRows: [{ line: 2, reason: 'A quotation mark is missing or misplaced' }],
+    skippedRows: [{ line: 2, reason: 'malformed-quotes' }],
   });
 });
 
@@ -191,7 +192,7 @@ test.each([
   ['Line 2 is too long.', `${OWN_HEADER}\n${','.repeat(100_001)}`],
   ['misplaced quotation mark', OWN_HEADER + '\n"a"b'.repeat(30)],
 ])('rejects a file with the message: %s', (message, csvText) => {
-  expect(() => parseSessionCsv(csvText)).toThrow(message);
+  expect(describeThrownError(() => parseSessionCsv(csvText))).toContain(message);
 });
 
 test('arbitrary text gives valid sessions or a named error', () => {

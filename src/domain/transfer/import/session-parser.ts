@@ -14,7 +14,7 @@ import type { LengthUnit } from './parse-length';
 import type { CsvRow } from './read-csv-rows';
 import { sampleColumns, sampleRows, type CsvTable } from './read-csv-table';
 import { RowError, RowReader, type RowContext } from './row-reader';
-import type { SkippedRow } from './skipped-rows';
+import type { SkippedRow, SkipReason } from './skipped-rows';
 import { suggestMapping } from './suggest-mapping';
 
 /** What the user chose. An undefined choice is detected from the file, or else throws. */
@@ -34,7 +34,8 @@ export interface ParseOptions extends ImportChoices {
 }
 
 export interface ParsedCsv {
-  appName: string;
+  /** Undefined for a file of no known format. */
+  appName: string | undefined;
   sessions: Session[];
   skippedRows: SkippedRow[];
   shortenedNoteCount: number;
@@ -65,15 +66,15 @@ function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<Res
 }
 
 function assertWellFormedRow({ cells, hasMalformedQuotes }: CsvRow, columnCount: number): void {
-  if (hasMalformedQuotes) throw new RowError('A quotation mark is missing or misplaced');
+  if (hasMalformedQuotes) throw new RowError('malformed-quotes');
   if (cells.slice(columnCount).some((cell) => cell !== '')) {
-    throw new RowError('More values than the header has columns');
+    throw new RowError('too-many-cells');
   }
 }
 
 function assertNotInFuture({ id, start }: SessionFields, nowMs: number): void {
   // A row with an id was logged by this app, perhaps before its clock was set back.
-  if (id === undefined && start.timestampMs > nowMs + DAY_MS) throw new RowError('In the future');
+  if (id === undefined && start.timestampMs > nowMs + DAY_MS) throw new RowError('in-future');
 }
 
 /** The schema counts code points, which never exceed `length`, so most notes skip it. */
@@ -122,15 +123,15 @@ export function* parseSessions(table: CsvTable, options: ParseOptions): BatchedT
   let shortenedNoteCount = 0;
 
   /** Returns the reason to skip a duplicate. Throwing one is too slow for a file full of them. */
-  function addSession(fields: SessionFields): string | undefined {
+  function addSession(fields: SessionFields): SkipReason | undefined {
     const session = buildSession(fields);
     const { id, mode, actualSec } = session;
     const identity = { id, mode, start: fields.start, actualSec };
-    if (storedIndex.hasDuplicate(identity)) return 'Already in your history';
+    if (storedIndex.hasDuplicate(identity)) return 'already-stored';
     // Rows with different ids were different sessions in the history that they were exported from.
     const isRepeated =
       fields.id === undefined ? fileIndex.hasDuplicate(identity) : fileIndex.hasId(id);
-    if (isRepeated) return 'Duplicate of an earlier row';
+    if (isRepeated) return 'duplicate-row';
     if (isNoteTooLong(session.note)) {
       session.note = shortenText(session.note, MAX_NOTE_LENGTH);
       shortenedNoteCount += 1;
@@ -149,10 +150,10 @@ export function* parseSessions(table: CsvTable, options: ParseOptions): BatchedT
       if (reason !== undefined) skippedRows.push({ line: row.line, reason });
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
-      skippedRows.push({ line: row.line, reason: error.message });
+      skippedRows.push({ line: row.line, reason: error.reason, columnName: error.columnName });
     }
   }
 
   yield* scaleProgress(0.2, 1, visitItems(table.rows, parseRow));
-  return { appName: format.appName, sessions, skippedRows, shortenedNoteCount, lengthUnit };
+  return { appName: table.format?.appName, sessions, skippedRows, shortenedNoteCount, lengthUnit };
 }

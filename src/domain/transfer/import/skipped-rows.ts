@@ -1,8 +1,40 @@
-export interface SkippedRow {
+import type { SessionTimesErrorCode } from '../../validation/incoming-session';
+
+export type InvalidCellReason =
+  | 'invalid-date'
+  | 'invalid-date-time'
+  | 'invalid-time-of-day'
+  | 'invalid-length'
+  | 'invalid-duration'
+  | 'invalid-number'
+  | 'invalid-boolean'
+  | 'invalid-mode'
+  | 'invalid-status'
+  | 'invalid-clarity';
+
+export type SkipReason =
+  | InvalidCellReason
+  | SessionTimesErrorCode
+  | 'empty-cell'
+  | 'already-stored'
+  | 'duplicate-row'
+  | 'break-row'
+  | 'total-row'
+  | 'malformed-quotes'
+  | 'too-many-cells'
+  | 'missing-time'
+  | 'in-future'
+  | 'too-long';
+
+export interface SkipCause {
+  reason: SkipReason;
+  /** The column of an empty or invalid cell. */
+  columnName?: string;
+}
+
+export interface SkippedRow extends SkipCause {
   /** The line of the file on which the row starts. The first line is 1. */
   line: number;
-  /** Written for the user. Rows with the same cause have the same text. */
-  reason: string;
 }
 
 interface LineRange {
@@ -10,24 +42,25 @@ interface LineRange {
   lastLine: number;
 }
 
-export interface SkippedRowGroup {
-  reason: string;
+export interface SkippedRowGroup extends SkipCause {
+  key: string;
   rowCount: number;
   lineRanges: LineRange[];
 }
 
-/** Returns one group for each reason. `skippedRows` must be in line order. */
+/** Returns one group for each cause. `skippedRows` must be in line order. */
 export function groupSkippedRows(skippedRows: readonly SkippedRow[]): SkippedRowGroup[] {
-  const groupsByReason = new Map<string, SkippedRowGroup>();
-  for (const { line, reason } of skippedRows) {
-    const group = groupsByReason.get(reason) ?? { reason, rowCount: 0, lineRanges: [] };
-    groupsByReason.set(reason, group);
+  const groupsByKey = new Map<string, SkippedRowGroup>();
+  for (const { line, reason, columnName } of skippedRows) {
+    const key = `${reason}:${columnName ?? ''}`;
+    const group = groupsByKey.get(key) ?? { key, reason, columnName, rowCount: 0, lineRanges: [] };
+    groupsByKey.set(key, group);
     group.rowCount += 1;
     const lastRange = group.lineRanges.at(-1);
     if (lastRange?.lastLine === line - 1) lastRange.lastLine = line;
     else group.lineRanges.push({ firstLine: line, lastLine: line });
   }
-  return [...groupsByReason.values()];
+  return [...groupsByKey.values()];
 }
 
 /** Returns "2–5, 9". */

@@ -1,4 +1,5 @@
 import { parseCsvLines } from '../../../../test/builders/transfer';
+import { describeThrownError } from '../../../../test/harness/transfer-text';
 
 // Each row is 30 minutes from 09:00 on 20 April 2025 in New York.
 const SESSION = { startedAt: '2025-04-20T13:00:00.000Z', utcOffsetMin: -240, actualSec: 1800 };
@@ -95,5 +96,7 @@ test.each([
   ['the date', 'name,minutes', 'Kim,30'],
   ['the length', 'date,steps', '2025-04-20,9000'],
 ])('asks for the column of %s when none suits', (expectedText, header, row) => {
-  expect(() => parseCsvLines(header, row)).toThrow(`Choose the column that has ${expectedText}`);
+  expect(describeThrownError(() => parseCsvLines(header, row))).toContain(
+    `Choose the column that has ${expectedText}`,
+  );
 });

@@ -9,6 +9,7 @@ import {
 } from '../../../domain/transfer/backup/backup-file';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
 import { getFieldErrors } from '../../../domain/validation/field-errors';
+import { i18n } from '../../../i18n/i18n';
 import { describeFieldError } from '../../../text/validation/field-errors';
 import { PasswordField } from '../../../ui/inputs/text-field';
 import { Banner } from '../../../ui/layout/banner';
@@ -18,13 +19,13 @@ import { StackScreen } from '../../navigation/stack-screen';
 import { DeliveryButtons } from '../delivery-buttons';
 import { useTransferAction } from '../use-transfer-action';
 
-const RESULT_BANNERS: Record<DeliveryResult, ComponentProps<typeof Banner>> = {
-  saved: { icon: 'check', message: 'Backup saved.' },
-  shared: {
+const RESULT_BANNERS: Record<DeliveryResult, () => ComponentProps<typeof Banner>> = {
+  saved: () => ({ icon: 'check', message: i18n.t('Backup saved.') }),
+  shared: () => ({
     icon: 'check',
-    message: 'Backup created. If you did not send the file, share it again.',
-  },
-  cancelled: { message: 'The backup was not saved.' },
+    message: i18n.t('Backup created. If you did not send the file, share it again.'),
+  }),
+  cancelled: () => ({ message: i18n.t('The backup was not saved.') }),
 };
 
 export function BackupScreen(): ReactElement {
@@ -36,10 +37,10 @@ export function BackupScreen(): ReactElement {
   const [result, setResult] = useState<DeliveryResult>();
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'backup',
-    'The backup could not be created.',
+    i18n.t('The backup could not be created.'),
   );
   const errors = getFieldErrors(passwordFormSchema, { password, confirmation });
-  useAnnouncement(result && RESULT_BANNERS[result].message);
+  useAnnouncement(result && RESULT_BANNERS[result]().message);
 
   async function submitForm(destination: FileDestination): Promise<void> {
     setIsSubmitted(true);
@@ -53,20 +54,25 @@ export function BackupScreen(): ReactElement {
 
   const footer = (
     <>
-      {result && <Banner {...RESULT_BANNERS[result]} />}
+      {result && <Banner {...RESULT_BANNERS[result]()} />}
       <DeliveryButtons isBusy={isBusy} progressFraction={progressFraction} onPress={submitForm} />
     </>
   );
 
   return (
-    <StackScreen title="Back up" errorMessage={errorMessage} footer={footer}>
+    <StackScreen
+      title={i18n.t('Back up', {}, { comment: 'A verb: make a backup' })}
+      errorMessage={errorMessage}
+      footer={footer}
+    >
       <Text variant="secondary">
-        One encrypted file holds your sessions, badges, presets, mixes and settings. Keep the
-        password safe: nobody can open the file without it.
+        {i18n.t(
+          'One encrypted file holds your sessions, badges, presets, mixes and settings. Keep the password safe: nobody can open the file without it.',
+        )}
       </Text>
       <PasswordField
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        label={i18n.t('Password')}
+        hint={i18n.t('At least {count, number} characters', { count: MIN_PASSWORD_LENGTH })}
         value={password}
         onChangeText={setPassword}
         error={isSubmitted ? describeFieldError(errors.password) : undefined}
@@ -78,7 +84,7 @@ export function BackupScreen(): ReactElement {
       />
       <PasswordField
         ref={confirmationInput}
-        label="Confirm password"
+        label={i18n.t('Confirm password')}
         value={confirmation}
         onChangeText={setConfirmation}
         error={isSubmitted ? describeFieldError(errors.confirmation) : undefined}

@@ -9,9 +9,16 @@ import {
   type RestorePreview,
 } from '../../../application/transfer/backup/backup';
 import { getUserData } from '../../../application/transfer/user-data';
-import { formatCount } from '../../../domain/text/format-text';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import type { MergeChoices, RestoreMode } from '../../../domain/transfer/backup/plan-restore';
+import { i18n } from '../../../i18n/i18n';
+import {
+  describeBackup,
+  describeChanges,
+  describeDamage,
+  describeReplacement,
+  describeSettings,
+} from '../../../text/transfer/describe-restore';
 import { Button } from '../../../ui/inputs/button';
 import { OptionList, type Option } from '../../../ui/inputs/option-list';
 import { SwitchRow } from '../../../ui/inputs/switch-row';
@@ -24,19 +31,30 @@ import { Text } from '../../../ui/theme/text';
 import { StackScreen } from '../../navigation/stack-screen';
 import { DataLossPanel } from '../data-loss-panel';
 import { useTransferAction } from '../use-transfer-action';
-import {
-  describeBackup,
-  describeChanges,
-  describeDamage,
-  describeReplacement,
-  describeSettings,
-  SessionChangesSection,
-} from './restore-details';
+import { SessionChangesSection } from './session-changes-section';
 
-const MODE_OPTIONS: Option<RestoreMode>[] = [
-  { value: 'merge', label: 'Merge', detail: 'Add to what is here. Update older copies.' },
-  { value: 'replace', label: 'Replace', detail: 'Keep only what is in the backup.' },
-];
+function getRestoreModeOptions(): Option<RestoreMode>[] {
+  return [
+    {
+      value: 'merge',
+      label: i18n.t(
+        'Merge',
+        {},
+        { comment: 'A verb: combine a backup with the data on the phone' },
+      ),
+      detail: i18n.t('Add to what is here. Update older copies.'),
+    },
+    {
+      value: 'replace',
+      label: i18n.t(
+        'Replace',
+        {},
+        { comment: 'A verb: overwrite the data on the phone with a backup' },
+      ),
+      detail: i18n.t('Keep only what is in the backup.'),
+    },
+  ];
+}
 
 /** Returns the previous preview, with `isCurrent` false, until the next one is ready. */
 function useRestorePreview(
@@ -85,7 +103,7 @@ export function RestorePreviewScreen({
   const damageMessage = describeDamage(backup);
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'restore',
-    'The restore failed, and your data is unchanged.',
+    i18n.t('The restore failed, and your data is unchanged.'),
   );
 
   function runRestore(): Promise<void> {
@@ -98,8 +116,8 @@ export function RestorePreviewScreen({
 
   if (!preview) {
     return (
-      <StackScreen title="Restore">
-        <ProgressIndicator label="Comparing the backup with this phone…" />
+      <StackScreen title={i18n.t('Restore')}>
+        <ProgressIndicator label={i18n.t('Comparing the backup with this phone…')} />
       </StackScreen>
     );
   }
@@ -109,14 +127,14 @@ export function RestorePreviewScreen({
   const button =
     mode === 'merge' ? (
       <Button
-        label="Merge backup"
+        label={i18n.t('Merge backup')}
         isBusy={isWaiting}
         isDisabled={needsRepair}
         onPress={runRestore}
       />
     ) : (
       <Button
-        label="Replace with backup"
+        label={i18n.t('Replace with backup')}
         isBusy={isWaiting}
         onPress={() => setIsWarningOpen(true)}
       />
@@ -124,49 +142,60 @@ export function RestorePreviewScreen({
 
   return (
     <StackScreen
-      title="Restore"
+      title={i18n.t('Restore')}
       errorMessage={errorMessage}
       footer={
         progressFraction === undefined ? (
           button
         ) : (
-          <ProgressIndicator label="Restoring…" fraction={progressFraction} />
+          <ProgressIndicator label={i18n.t('Restoring…')} fraction={progressFraction} />
         )
       }
     >
       <Text variant="secondary">{describeBackup(backup, clock)}</Text>
       {damageMessage !== undefined && <Banner icon="alert" message={damageMessage} />}
-      <OptionList label="How to restore" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <OptionList
+        label={i18n.t('How to restore')}
+        options={getRestoreModeOptions()}
+        value={mode}
+        onChange={setMode}
+      />
       {needsRepair && (
         <Banner
           tone="error"
-          message="Some data on this phone is damaged. Repair it before you merge."
-          action={{ label: 'Repair', onPress: () => router.navigate('/repair') }}
+          message={i18n.t('Some data on this phone is damaged. Repair it before you merge.')}
+          action={{ label: i18n.t('Repair'), onPress: () => router.navigate('/repair') }}
         />
       )}
-      <Section title="What will change">
-        <ValueRow label="Sessions" value={describeChanges(plan.sessions)} />
+      <Section title={i18n.t('What will change')}>
+        <ValueRow label={i18n.t('Sessions')} value={describeChanges(plan.sessions)} />
         {mode === 'merge' && sessionChanges.length > 0 && (
           <SwitchRow
-            label="Keep this phone’s copies"
-            detail={`Of the ${formatCount(sessionChanges.length, 'session')} listed below`}
+            label={i18n.t('Keep this phone’s copies')}
+            detail={i18n.t(
+              '{count, plural, one {Of the # session listed below} other {Of the # sessions listed below}}',
+              { count: sessionChanges.length },
+            )}
             value={choices?.keepsStoredSessions ?? false}
             onChange={(keepsStoredSessions) => setChoices({ ...choices, keepsStoredSessions })}
           />
         )}
-        <ValueRow label="Presets" value={describeChanges(plan.presets)} />
-        <ValueRow label="Mixes" value={describeChanges(plan.mixes)} />
+        <ValueRow label={i18n.t('Presets')} value={describeChanges(plan.presets)} />
+        <ValueRow label={i18n.t('Mixes')} value={describeChanges(plan.mixes)} />
         {plan.mixes.renames.map(({ oldName, newName }) => (
           <RowNote
             key={newName}
-            message={`Another mix is named “${oldName}”, so the backup’s becomes “${newName}”.`}
+            message={i18n.t(
+              'Another mix is named “{oldName}”, so the backup’s becomes “{newName}”.',
+              { oldName, newName },
+            )}
           />
         ))}
-        <ValueRow label="Settings" value={describeSettings(plan)} />
+        <ValueRow label={i18n.t('Settings')} value={describeSettings(plan)} />
         {mode === 'merge' && plan.hasDifferentSettings && (
           <SwitchRow
-            label="Use the backup’s settings"
-            detail="They differ from this phone’s"
+            label={i18n.t('Use the backup’s settings')}
+            detail={i18n.t('They differ from this phone’s')}
             value={plan.usesBackupSettings}
             onChange={(usesBackupSettings) => setChoices({ ...choices, usesBackupSettings })}
           />
@@ -175,10 +204,10 @@ export function RestorePreviewScreen({
       {sessionChanges.length > 0 && <SessionChangesSection changes={sessionChanges} />}
       <Overlay isOpen={isWarningOpen} onClose={() => setIsWarningOpen(false)}>
         <DataLossPanel
-          title="Replace all data?"
+          title={i18n.t('Replace all data?')}
           message={describeReplacement(plan)}
           lostSessionCount={plan.sessions.removedCount}
-          confirmLabel="Hold to replace"
+          confirmLabel={i18n.t('Hold to replace')}
           onConfirm={runRestore}
           onClose={() => setIsWarningOpen(false)}
         />

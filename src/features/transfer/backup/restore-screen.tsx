@@ -7,6 +7,7 @@ import {
   type PickedBackupFile,
 } from '../../../application/transfer/backup/backup';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
+import { i18n } from '../../../i18n/i18n';
 import { Button } from '../../../ui/inputs/button';
 import { PasswordField } from '../../../ui/inputs/text-field';
 import { EmptyState } from '../../../ui/layout/empty-state';
@@ -26,9 +27,9 @@ export function RestoreScreen(): ReactElement {
   if (step === 'done') {
     return (
       <CompletionScreen
-        title="Restore"
-        heading="Backup restored"
-        message="Your history, presets, mixes and badges are up to date."
+        title={i18n.t('Restore', {}, { comment: 'A screen title: restore a backup' })}
+        heading={i18n.t('Backup restored')}
+        message={i18n.t('Your history, presets, mixes and badges are up to date.')}
       />
     );
   }
@@ -41,7 +42,7 @@ function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): Rea
   const [password, setPassword] = useState('');
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'restore',
-    'The backup could not be opened.',
+    i18n.t('The backup could not be opened.'),
   );
 
   function chooseFile(): Promise<void> {
@@ -64,20 +65,20 @@ function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): Rea
   }
 
   const button = file ? (
-    <Button label="Unlock" icon="lock" isBusy={isBusy} onPress={submitPassword} />
+    <Button label={i18n.t('Unlock')} icon="lock" isBusy={isBusy} onPress={submitPassword} />
   ) : (
-    <Button label="Choose a backup file" isBusy={isBusy} onPress={chooseFile} />
+    <Button label={i18n.t('Choose a backup file')} isBusy={isBusy} onPress={chooseFile} />
   );
 
   return (
     <StackScreen
-      title="Restore"
+      title={i18n.t('Restore')}
       errorMessage={errorMessage}
       footer={
         progressFraction === undefined ? (
           button
         ) : (
-          <ProgressIndicator label="Opening the backup…" fraction={progressFraction} />
+          <ProgressIndicator label={i18n.t('Opening the backup…')} fraction={progressFraction} />
         )
       }
     >
@@ -87,13 +88,13 @@ function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): Rea
             <LinkRow
               icon="file"
               label={file.name}
-              detail="Choose another file"
+              detail={i18n.t('Choose another file')}
               isDisabled={isBusy}
               onPress={chooseFile}
             />
           </Section>
           <PasswordField
-            label="Backup password"
+            label={i18n.t('Backup password')}
             value={password}
             onChangeText={setPassword}
             autoComplete="current-password"
@@ -104,8 +105,10 @@ function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): Rea
       ) : (
         <EmptyState
           icon="backup"
-          title="Restore a backup"
-          message="Choose the .fbk file and enter its password. You will see what changes before anything does."
+          title={i18n.t('Restore a backup')}
+          message={i18n.t(
+            'Choose the .fbk file and enter its password. You will see what changes before anything does.',
+          )}
         />
       )}
     </StackScreen>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { i18n } from '../../../i18n/i18n';
 import { SheetRow } from '../../../ui/inputs/sheet-row';
 import { Row } from '../../../ui/layout/row';
 import { Section } from '../../../ui/layout/section';
@@ -8,19 +9,32 @@ export function ExportLocations(): ReactElement {
   return (
     <Section>
       <SheetRow
-        label="Where to find your export"
-        summary="Insight Timer, Forest, Goodtime and more"
+        label={i18n.t('Where to find your export')}
+        summary={i18n.t('Insight Timer, Forest, Goodtime and more')}
       >
-        <Section footnote="Menus differ between versions. Save the file on this phone, then choose it here.">
+        <Section
+          footnote={i18n.t(
+            'Menus differ between versions. Save the file on this phone, then choose it here.',
+          )}
+        >
           <Row
-            label="Insight Timer"
-            detail="Settings › Features & Preferences › Sessions › Export Data"
+            label={i18n.t('Insight Timer', {}, { comment: 'The name of an app' })}
+            detail={i18n.t('Settings › Features & Preferences › Sessions › Export Data')}
           />
-          <Row label="Forest" detail="Settings › Export to CSV" />
-          <Row label="Goodtime" detail="Backup and restore › Export CSV" />
-          <Row label="Toggl Track" detail="Reports › Detailed › Export › CSV" />
-          <Row label="A spreadsheet" detail="Save it as CSV UTF-8" />
-          <Row label="This app" detail="Settings › Export › CSV" />
+          <Row
+            label={i18n.t('Forest (app)', {}, { message: 'Forest', comment: 'The name of an app' })}
+            detail={i18n.t('Settings › Export to CSV')}
+          />
+          <Row
+            label={i18n.t('Goodtime', {}, { comment: 'The name of an app' })}
+            detail={i18n.t('Backup and restore › Export CSV')}
+          />
+          <Row
+            label={i18n.t('Toggl Track', {}, { comment: 'The name of an app' })}
+            detail={i18n.t('Reports › Detailed › Export › CSV')}
+          />
+          <Row label={i18n.t('A spreadsheet')} detail={i18n.t('Save it as CSV UTF-8')} />
+          <Row label={i18n.t('This app')} detail={i18n.t('Settings › Export › CSV')} />
         </Section>
       </SheetRow>
     </Section>

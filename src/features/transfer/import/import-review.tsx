@@ -4,12 +4,14 @@ import type { CsvTable } from '../../../domain/transfer/import/read-csv-table';
 import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
 import type { SampledColumn } from '../../../domain/transfer/import/suggest-mapping';
 import type { TransferError } from '../../../domain/transfer/transfer-error';
+import { i18n } from '../../../i18n/i18n';
+import { describeTransferError } from '../../../text/transfer/describe-transfer-error';
 import { Button } from '../../../ui/inputs/button';
 import type { Option } from '../../../ui/inputs/option-list';
 import { Banner } from '../../../ui/layout/banner';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { FirstSessions, ImportSummary } from './import-summary';
-import { MappingSection, UNIT_OPTIONS } from './mapping-section';
+import { getUnitOptions, MappingSection } from './mapping-section';
 
 export interface LoadedFile {
   name: string;
@@ -45,7 +47,7 @@ export function ImportReview({ draft, onChange }: DraftProps): ReactElement {
             onChange={(mapping) => onChange({ ...choices, mapping })}
           >
             {preview && <FirstSessions sessions={preview.sessions} maxCount={1} />}
-            {error && <Banner message={error.message} />}
+            {error && <Banner message={describeTransferError(error)} />}
           </MappingSection>
         </>
       )}
@@ -54,14 +56,16 @@ export function ImportReview({ draft, onChange }: DraftProps): ReactElement {
   );
 }
 
-function DraftError({ error: { code, message } }: { error: TransferError }): ReactElement {
-  switch (code) {
+function DraftError({ error }: { error: TransferError }): ReactElement {
+  const message = describeTransferError(error);
+  switch (error.code) {
     case 'ambiguous-date-order':
-      return <EmptyState icon="calendar" title="Day or month first?" message={message} />;
+      return <EmptyState icon="calendar" title={i18n.t('Day or month first?')} message={message} />;
     case 'ambiguous-length-unit':
-      return <EmptyState icon="focus" title="Which unit?" message={message} />;
-    case 'incomplete-mapping':
-      return <EmptyState icon="file" title="Which column is which?" message={message} />;
+      return <EmptyState icon="focus" title={i18n.t('Which unit?')} message={message} />;
+    case 'unmapped-date':
+    case 'unmapped-length':
+      return <EmptyState icon="file" title={i18n.t('Which column is which?')} message={message} />;
     default:
       return <Banner tone="error" message={message} />;
   }
@@ -71,16 +75,18 @@ function listAnswers({ choices, error }: ImportDraft): Option<ImportChoices>[] {
   const { mapping } = choices;
   if (error?.code === 'ambiguous-date-order') {
     return [
-      { label: 'Day first (31/12)', value: { mapping, dateOrder: 'day-first' } },
-      { label: 'Month first (12/31)', value: { mapping, dateOrder: 'month-first' } },
+      { label: i18n.t('Day first (31/12)'), value: { mapping, dateOrder: 'day-first' } },
+      { label: i18n.t('Month first (12/31)'), value: { mapping, dateOrder: 'month-first' } },
     ];
   }
   if (error?.code !== 'ambiguous-length-unit' || !mapping) return [];
   // The size of its values settles a column of milliseconds.
-  return UNIT_OPTIONS.filter(({ value }) => value !== 'milliseconds').map(({ label, value }) => ({
-    label,
-    value: { ...choices, mapping: { ...mapping, lengthUnit: value } },
-  }));
+  return getUnitOptions()
+    .filter(({ value }) => value !== 'milliseconds')
+    .map(({ label, value }) => ({
+      label,
+      value: { ...choices, mapping: { ...mapping, lengthUnit: value } },
+    }));
 }
 
 /** One button for each answer, when the draft's error is a question. */

@@ -7,11 +7,11 @@ import {
   pickCsvFile,
   previewTable,
 } from '../../../application/transfer/import/import-sessions';
-import { formatCount } from '../../../domain/text/format-text';
 import { sampleColumns } from '../../../domain/transfer/import/read-csv-table';
 import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
 import { suggestMapping } from '../../../domain/transfer/import/suggest-mapping';
 import { TransferError } from '../../../domain/transfer/transfer-error';
+import { i18n } from '../../../i18n/i18n';
 import { Button } from '../../../ui/inputs/button';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { ProgressIndicator } from '../../../ui/layout/progress-indicator';
@@ -21,8 +21,6 @@ import { CompletionScreen } from '../completion-screen';
 import { useTransferAction } from '../use-transfer-action';
 import { ExportLocations } from './export-locations';
 import { AnswerButtons, ImportReview, type ImportDraft, type LoadedFile } from './import-review';
-
-const TITLE = 'Import';
 
 interface ImportResult {
   importedCount: number;
@@ -35,7 +33,7 @@ export function ImportScreen(): ReactElement {
   const [result, setResult] = useState<ImportResult>();
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'import',
-    'The import failed, and your history is unchanged.',
+    i18n.t('The import failed, and your history is unchanged.'),
   );
 
   async function showPreview(file: LoadedFile, choices: ImportChoices): Promise<void> {
@@ -79,12 +77,15 @@ export function ImportScreen(): ReactElement {
     setDraft(undefined);
   }
 
+  const title = i18n.t('Import', {}, { comment: 'A screen title and a row that opens it' });
   if (result) {
     return (
       <CompletionScreen
-        title={TITLE}
-        heading={`${formatCount(result.importedCount, 'session')} imported`}
-        message="Your history, heatmaps and badges are up to date."
+        title={title}
+        heading={i18n.t('{count, plural, one {# session imported} other {# sessions imported}}', {
+          count: result.importedCount,
+        })}
+        message={i18n.t('Your history, heatmaps and badges are up to date.')}
       >
         <NewBadges sessionIds={result.sessionIds} />
       </CompletionScreen>
@@ -97,12 +98,14 @@ export function ImportScreen(): ReactElement {
       {draft && <AnswerButtons draft={draft} onChange={changeChoices} />}
       {preview && preview.sessions.length > 0 && (
         <Button
-          label={`Import ${formatCount(preview.sessions.length, 'session')}`}
+          label={i18n.t('{count, plural, one {Import # session} other {Import # sessions}}', {
+            count: preview.sessions.length,
+          })}
           onPress={() => runAction(() => confirmImport(preview))}
         />
       )}
       <Button
-        label={draft ? 'Choose another file' : 'Choose a CSV file'}
+        label={draft ? i18n.t('Choose another file') : i18n.t('Choose a CSV file')}
         variant={draft ? 'plain' : 'primary'}
         onPress={() => runAction(chooseFile)}
       />
@@ -111,10 +114,14 @@ export function ImportScreen(): ReactElement {
 
   return (
     <StackScreen
-      title={TITLE}
+      title={title}
       errorMessage={errorMessage}
       footer={
-        isBusy ? <ProgressIndicator label="One moment…" fraction={progressFraction} /> : buttons
+        isBusy ? (
+          <ProgressIndicator label={i18n.t('One moment…')} fraction={progressFraction} />
+        ) : (
+          buttons
+        )
       }
     >
       {draft ? (
@@ -123,8 +130,10 @@ export function ImportScreen(): ReactElement {
         <>
           <EmptyState
             icon="import"
-            title="Bring your history"
-            message="Choose a CSV file from another timer, a time tracker or your own spreadsheet. You will see a preview before anything is added."
+            title={i18n.t('Bring your history')}
+            message={i18n.t(
+              'Choose a CSV file from another timer, a time tracker or your own spreadsheet. You will see a preview before anything is added.',
+            )}
           />
           <ExportLocations />
         </>

@@ -5,7 +5,7 @@ import { useLocale } from '../../../application/react/system';
 import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import { getSessionDay } from '../../../domain/history/local-day';
 import { MAX_NOTE_LENGTH, type Session } from '../../../domain/session/session';
-import { formatCount, shortenText } from '../../../domain/text/format-text';
+import { shortenText } from '../../../domain/text/format-text';
 import { formatDuration, formatTotalDuration } from '../../../domain/time/format-duration';
 import { getCoveredRange } from '../../../domain/transfer/export/select-sessions';
 import type { ParsedCsv } from '../../../domain/transfer/import/session-parser';
@@ -14,8 +14,11 @@ import {
   groupSkippedRows,
   type SkippedRowGroup,
 } from '../../../domain/transfer/import/skipped-rows';
+import { formatNumber } from '../../../i18n/formatters';
+import { i18n } from '../../../i18n/i18n';
 import { formatSessionTime } from '../../../text/history/describe-session';
 import { getModeLabel } from '../../../text/session/session-labels';
+import { describeSkipReason } from '../../../text/transfer/describe-skip-reason';
 import { Button } from '../../../ui/inputs/button';
 import { Banner } from '../../../ui/layout/banner';
 import { Row, ValueRow } from '../../../ui/layout/row';
@@ -48,36 +51,49 @@ export const ImportSummary = memo(function ImportSummary({
   const range = sessions.length > 0 ? getCoveredRange(sessions, dayStartHour) : undefined;
   return (
     <>
-      {!range && <Banner message="This file has no new sessions." />}
+      {!range && <Banner message={i18n.t('This file has no new sessions.')} />}
       <Section title={fileName}>
-        <ValueRow label="Format" value={appName} />
+        <ValueRow
+          label={i18n.t('Format', {}, { comment: 'The app that wrote a file' })}
+          value={
+            appName ??
+            i18n.t('Other log', {}, { comment: 'The format of a file from an unknown app' })
+          }
+        />
         {range && (
           <>
             <ValueRow
-              label="New sessions"
+              label={i18n.t('New sessions')}
               detail={formatDayRange(range)}
-              value={sessions.length.toLocaleString('en-US')}
+              value={formatNumber(sessions.length)}
             />
-            <ValueRow label="Completed time" value={formatTotalDuration(completedSec)} />
+            <ValueRow label={i18n.t('Completed time')} value={formatTotalDuration(completedSec)} />
           </>
         )}
         {abandonedSec > 0 && (
           <ValueRow
-            label="Abandoned time"
-            detail="Not counted in your totals"
+            label={i18n.t('Abandoned time')}
+            detail={i18n.t('Not counted in your totals')}
             value={formatTotalDuration(abandonedSec)}
           />
         )}
       </Section>
       {shortenedNoteCount > 0 && (
         <Banner
-          message={`${formatCount(shortenedNoteCount, 'note')} will be shortened to ${MAX_NOTE_LENGTH} characters.`}
+          message={i18n.t(
+            '{count, plural, one {# note} other {# notes}} will be shortened to {limit, number} characters.',
+            { count: shortenedNoteCount, limit: MAX_NOTE_LENGTH },
+          )}
         />
       )}
       {skippedRows.length > 0 && (
-        <Section title={`${formatCount(skippedRows.length, 'row')} skipped`}>
+        <Section
+          title={i18n.t('{count, plural, one {# row skipped} other {# rows skipped}}', {
+            count: skippedRows.length,
+          })}
+        >
           {groupSkippedRows(skippedRows).map((group) => (
-            <SkippedRowsItem key={group.reason} {...group} />
+            <SkippedRowsItem key={group.key} group={group} />
           ))}
         </Section>
       )}
@@ -85,19 +101,23 @@ export const ImportSummary = memo(function ImportSummary({
   );
 });
 
-function SkippedRowsItem({ reason, rowCount, lineRanges }: SkippedRowGroup): ReactElement {
+function SkippedRowsItem({ group }: { group: SkippedRowGroup }): ReactElement {
+  const { rowCount, lineRanges } = group;
   const [visibleCount, setVisibleCount] = useState(INITIAL_RANGE_COUNT);
   const hasMore = lineRanges.length > visibleCount;
-  const lines = formatLineRanges(lineRanges.slice(0, visibleCount));
+  const lines = formatLineRanges(lineRanges.slice(0, visibleCount)) + (hasMore ? ', …' : '');
   return (
     <>
       <Row
-        label={reason}
-        detail={`${rowCount === 1 ? 'Line' : 'Lines'} ${lines}${hasMore ? ', …' : ''}`}
+        label={describeSkipReason(group)}
+        detail={i18n.t('{count, plural, one {Line {lines}} other {Lines {lines}}}', {
+          count: rowCount,
+          lines,
+        })}
       />
       {hasMore && (
         <Button
-          label="Show more lines"
+          label={i18n.t('Show more lines')}
           variant="plain"
           onPress={() => setVisibleCount(visibleCount + ADDED_RANGE_COUNT)}
         />
@@ -126,7 +146,9 @@ export function FirstSessions({ sessions, maxCount }: FirstSessionsProps): React
   }
 
   return (
-    <Section title={firstSessions.length === 1 ? 'First session' : 'First sessions'}>
+    <Section
+      title={firstSessions.length === 1 ? i18n.t('First session') : i18n.t('First sessions')}
+    >
       {firstSessions.map((session) => (
         <ValueRow
           key={session.id}

@@ -4,6 +4,8 @@ import { shortenText } from '../../../domain/text/format-text';
 import type { ColumnMapping, MappedColumns } from '../../../domain/transfer/import/column-mapping';
 import type { LengthUnit } from '../../../domain/transfer/import/parse-length';
 import type { SampledColumn } from '../../../domain/transfer/import/suggest-mapping';
+import { formatCommaList } from '../../../i18n/formatters';
+import { i18n } from '../../../i18n/i18n';
 import { getModeOptions } from '../../../text/session/session-labels';
 import type { ChoiceProps, Option } from '../../../ui/inputs/option-list';
 import { PickerRow } from '../../../ui/inputs/picker-row';
@@ -13,17 +15,24 @@ import { Section, SectionItem } from '../../../ui/layout/section';
 
 const MAX_OPTION_LENGTH = 40;
 
-export const UNIT_OPTIONS: Option<LengthUnit>[] = [
-  { value: 'hours', label: 'Hours', detail: '1.5 or 1:30 is an hour and a half' },
-  { value: 'minutes', label: 'Minutes', detail: '1.5 or 1:30 is a minute and a half' },
-  { value: 'seconds', label: 'Seconds' },
-  { value: 'milliseconds', label: 'Milliseconds' },
-];
+export function getUnitOptions(): Option<LengthUnit>[] {
+  return [
+    { value: 'hours', label: i18n.t('Hours'), detail: i18n.t('1.5 or 1:30 is an hour and a half') },
+    {
+      value: 'minutes',
+      label: i18n.t('Minutes'),
+      detail: i18n.t('1.5 or 1:30 is a minute and a half'),
+    },
+    { value: 'seconds', label: i18n.t('Seconds') },
+    { value: 'milliseconds', label: i18n.t('Milliseconds') },
+  ];
+}
 
 function listColumnOptions(columns: SampledColumn[]): Option<string | undefined>[] {
+  const emptyText = i18n.t('Empty', {}, { comment: 'A column without values' });
   return [
-    { value: undefined, label: 'None' },
-    ...columns.map(({ name, values: [firstValue = 'Empty'] }) => ({
+    { value: undefined, label: i18n.t('None') },
+    ...columns.map(({ name, values: [firstValue = emptyText] }) => ({
       value: name,
       label: shortenText(name, MAX_OPTION_LENGTH),
       detail: shortenText(firstValue, MAX_OPTION_LENGTH),
@@ -33,7 +42,9 @@ function listColumnOptions(columns: SampledColumn[]): Option<string | undefined>
 
 function summarizeColumns({ columns }: ColumnMapping): string {
   const names = Object.values(columns).filter((name) => name !== undefined);
-  return names.length > 0 ? names.join(', ') : 'None chosen';
+  return names.length > 0
+    ? formatCommaList(names)
+    : i18n.t('None chosen', {}, { comment: 'No column is chosen' });
 }
 
 interface MappingSectionProps {
@@ -72,35 +83,57 @@ export function MappingSection({
 
   return (
     <Section>
-      <SheetRow label="Columns" summary={summarizeColumns(mapping)}>
+      <SheetRow
+        label={i18n.t('Columns', {}, { comment: 'Of a CSV file' })}
+        summary={summarizeColumns(mapping)}
+      >
         {children}
-        <Section footnote="A date without a time starts at noon.">
-          <PickerRow label="Start date" {...getPickerProps('start')} />
-          <PickerRow label="Start time" detail="If separate" {...getPickerProps('startTime')} />
+        <Section footnote={i18n.t('A date without a time starts at noon.')}>
+          <PickerRow label={i18n.t('Start date')} {...getPickerProps('start')} />
+          <PickerRow
+            label={i18n.t('Start time')}
+            detail={i18n.t(
+              'If separate',
+              {},
+              { comment: 'If the file has its own column for this' },
+            )}
+            {...getPickerProps('startTime')}
+          />
         </Section>
-        <Section footnote="A length or an end is enough. With both, the length counts.">
-          <PickerRow label="Length" {...getPickerProps('length')} />
+        <Section footnote={i18n.t('A length or an end is enough. With both, the length counts.')}>
+          <PickerRow
+            label={i18n.t('Length', {}, { comment: 'A length of time' })}
+            {...getPickerProps('length')}
+          />
           {mapping.columns.length !== undefined && (
             <PickerRow
-              label="Unit"
-              options={UNIT_OPTIONS}
+              label={i18n.t('Unit', {}, { comment: 'Of time, such as minutes' })}
+              options={getUnitOptions()}
               value={mapping.lengthUnit ?? detectedUnit}
               onChange={(lengthUnit) => onChange({ ...mapping, lengthUnit })}
             />
           )}
-          <PickerRow label="End time" {...getPickerProps('end')} />
+          <PickerRow label={i18n.t('End time')} {...getPickerProps('end')} />
           {mapping.columns.end !== undefined && (
-            <PickerRow label="End date" detail="If separate" {...getPickerProps('endDate')} />
+            <PickerRow
+              label={i18n.t('End date')}
+              detail={i18n.t(
+                'If separate',
+                {},
+                { comment: 'If the file has its own column for this' },
+              )}
+              {...getPickerProps('endDate')}
+            />
           )}
         </Section>
         <Section>
-          <PickerRow label="Label" {...getPickerProps('label')} />
-          <PickerRow label="Note" {...getPickerProps('note')} />
+          <PickerRow label={i18n.t('Label')} {...getPickerProps('label')} />
+          <PickerRow label={i18n.t('Note')} {...getPickerProps('note')} />
         </Section>
       </SheetRow>
       <SectionItem>
         <SegmentedControl
-          label="Mode"
+          label={i18n.t('Mode')}
           options={getModeOptions()}
           value={mapping.mode}
           onChange={(mode) => onChange({ ...mapping, mode })}

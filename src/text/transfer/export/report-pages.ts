@@ -163,10 +163,7 @@ function renderRow(session: Session, hasLabels: boolean, uses24HourClock: boolea
 
 export function renderTablePages({ sessions, uses24HourClock }: Report): string[] {
   if (!canPrintSessionTable(sessions.length)) {
-    throw new TransferError(
-      'too-many-pages',
-      `A report holds at most ${MAX_PAGE_COUNT} pages. Choose fewer dates, or CSV.`,
-    );
+    throw new TransferError({ code: 'too-many-pages', limit: MAX_PAGE_COUNT });
   }
   const hasLabels = sessions.some(({ label }) => label !== undefined);
   const pages: string[] = [];

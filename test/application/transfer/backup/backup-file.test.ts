@@ -4,6 +4,7 @@ import { buildSession } from '../../../builders/records';
 import { createNodeCipher } from '../../../fakes/node-cipher';
 import { createBackupBytes, PASSWORD, restoreBytes } from '../../../harness/backup-bytes';
 import { launchWithData } from '../../../harness/launch-with-data';
+import { describeRejection } from '../../../harness/transfer-text';
 
 const DAMAGED_MESSAGE = 'Wrong password or damaged file';
 const SESSION = buildSession({ note: 'Séance 🙂' });
@@ -92,7 +93,9 @@ test('accepts the password in another Unicode normalization form', async () => {
 });
 
 test('rejects a password of seven characters', async () => {
-  await expect(createBackup(await launchWithData(), '🙂'.repeat(7))).rejects.toThrow('at least 8');
+  await expect(createBackup(await launchWithData(), '🙂'.repeat(7))).rejects.toThrow(
+    'passwordTooShort',
+  );
 });
 
 test.each([
@@ -115,7 +118,9 @@ test.each([
   const bytes = await createBackupBytes();
   bytes.subarray(offset)[0]! ^= 2;
 
-  await expect(restoreBytes(await launchWithData(), bytes, 'replace')).rejects.toThrow(message);
+  expect(await describeRejection(restoreBytes(await launchWithData(), bytes, 'replace'))).toContain(
+    message,
+  );
 });
 
 test.each([4, 5, 20, 33, 49, 50, -16, -1])(
@@ -123,16 +128,16 @@ test.each([4, 5, 20, 33, 49, 50, -16, -1])(
   async (offset) => {
     const bytes = (await createBackupBytes()).slice(0, offset);
 
-    await expect(restoreBytes(await launchWithData(), bytes, 'replace')).rejects.toThrow(
-      DAMAGED_MESSAGE,
-    );
+    expect(
+      await describeRejection(restoreBytes(await launchWithData(), bytes, 'replace')),
+    ).toContain(DAMAGED_MESSAGE);
   },
 );
 
 test('rejects a file of more than 128 MiB', async () => {
   const bytes = new Uint8Array(128 * 1024 * 1024 + 1);
 
-  await expect(restoreBytes(await launchWithData(), bytes, 'merge')).rejects.toThrow(
+  expect(await describeRejection(restoreBytes(await launchWithData(), bytes, 'merge'))).toContain(
     'The limit is 128 MB.',
   );
 });

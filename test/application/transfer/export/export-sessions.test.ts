@@ -10,6 +10,7 @@ import {
   launchWithData,
   type StoredData,
 } from '../../../harness/launch-with-data';
+import { describeRejection } from '../../../harness/transfer-text';
 
 const RANGE = { firstDay: parseDay('2026-06-13'), lastDay: parseDay('2026-06-14') };
 const SESSIONS = [
@@ -71,9 +72,11 @@ test('names the file after its dates', async () => {
 test.each(['csv', 'pdf'] as const)('an empty range writes no %s file', async (format) => {
   const application = await launchWithData({ sessions: SESSIONS });
 
-  await expect(
-    exportSessions(application, { format, range: { firstDay: 0, lastDay: 1 } }),
-  ).rejects.toThrow('no sessions on these dates');
+  expect(
+    await describeRejection(
+      exportSessions(application, { format, range: { firstDay: 0, lastDay: 1 } }),
+    ),
+  ).toContain('no sessions on these dates');
 
   expect(application.services.files.hasTemporaryFiles).toBe(false);
 });
@@ -83,7 +86,9 @@ test('rejects a report of more than 300 pages', async () => {
     sessions: Array.from({ length: 10_431 }, () => buildSession()),
   });
 
-  await expect(exportSessions(application, { format: 'pdf' })).rejects.toThrow('at most 300 pages');
+  expect(await describeRejection(exportSessions(application, { format: 'pdf' }))).toContain(
+    'at most 300 pages',
+  );
 });
 
 test.each([

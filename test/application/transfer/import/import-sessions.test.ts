@@ -13,6 +13,7 @@ import { buildSession } from '../../../builders/records';
 import { GOODTIME_HEADER } from '../../../builders/transfer';
 import { createBackupBytes, restoreBytes } from '../../../harness/backup-bytes';
 import { createSeededServices, launchWithData } from '../../../harness/launch-with-data';
+import { describeRejection } from '../../../harness/transfer-text';
 
 const ONE_ROW_CSV = `${GOODTIME_HEADER}\n2025-04-20T08:25,25,0,Café,,false,false`;
 const TWO_ROW_CSV = `${ONE_ROW_CSV}\n2025-04-21T08:50,50,0,,,false,false`;
@@ -35,7 +36,7 @@ test('a preview right after launch skips the stored sessions', async () => {
 
   const { skippedRows } = await previewImport(application, formatSessionCsv(sessions));
 
-  expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
+  expect(skippedRows).toEqual([{ line: 2, reason: 'already-stored' }]);
 });
 
 describe('a file of several batches', () => {
@@ -136,7 +137,9 @@ describe('with 49,999 stored sessions', () => {
   test('two more are rejected', async () => {
     const application = await launchBelowLimit();
 
-    await expect(previewImport(application, TWO_ROW_CSV)).rejects.toThrow('50,001 sessions');
+    expect(await describeRejection(previewImport(application, TWO_ROW_CSV))).toContain(
+      '50,001 sessions',
+    );
   });
 });
 
@@ -149,7 +152,7 @@ test.each([
   const application = await launchWithData();
   application.services.files.fileToPick = { name: 'log.csv', bytes };
 
-  await expect(pickCsvFile(application)).rejects.toThrow(message);
+  expect(await describeRejection(pickCsvFile(application))).toContain(message);
 });
 
 test('importing twice equals importing once', async () => {

@@ -1,5 +1,5 @@
-import { buildSession, buildUuid } from '../../../../test/builders/records';
-import type { Session } from '../../session/session';
+import { buildSession, buildUuid } from '../../../test/builders/records';
+import type { Session } from '../../domain/session/session';
 import { listSessionDifferences, sortSessionChanges } from './session-differences';
 
 function buildChange(fields: Partial<Session>, startedAt = '2026-06-15T13:00:00.000Z') {
