@@ -10,6 +10,7 @@ import {
 import { isReminderId } from '../../domain/notifications/plan-reminders';
 import { createObservable, type Observable } from '../../primitives/observable';
 import { hasPermission, type NotificationAccess } from '../../services/notifications';
+import { addAlertText } from '../../text/notifications/alert-text';
 import type { Core } from '../core';
 import type { Sound } from '../sound/sound-output';
 
@@ -59,7 +60,7 @@ export function addNotificationOutput(
     // All requests start at once, so that locking the phone cannot suspend the app between two.
     await Promise.all([
       ...unscheduledNotifications.map((notification) =>
-        notifications.scheduleNotification(notification),
+        notifications.scheduleNotification(addAlertText(notification)),
       ),
       ...obsoleteIds.map((id) => notifications.cancelNotification(id)),
     ]);

@@ -1,11 +1,9 @@
-import {
-  getSessionNotificationContent,
-  type NotificationAction,
-} from '../../domain/notifications/session-notification-content';
+import type { NotificationAction } from '../../domain/notifications/session-notification-content';
 import { getStorageFault } from '../../domain/storage/storage-fault';
 import { i18n } from '../../i18n/i18n';
 import type { Observable } from '../../primitives/observable';
 import type { Notice } from '../../services/notifications';
+import { getSessionNotificationContent } from '../../text/notifications/session-notification-text';
 import { refreshOutputs, type Core } from '../core';
 import { addValueOutput } from '../session/output-registry';
 

@@ -1,6 +1,7 @@
 import { buildSchedule, findScheduledPhase } from '../../domain/session/schedule';
 import { buildWidgetSnapshot, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import type { Observable } from '../../primitives/observable';
+import { WIDGET_TEXT } from '../../text/widgets/widget-text';
 import type { Core } from '../core';
 import { getRecentStreaks } from '../history/history-digest';
 import type { NotificationStatus } from '../notifications/notification-output';
@@ -12,14 +13,17 @@ function getSnapshot(core: Core, notificationStatus: NotificationStatus): Widget
   // A widget cannot ask for the notification permission, so its session would end without an alert.
   const canStart =
     storage.getValue('hasRequestedNotifications') && notificationStatus !== 'unrequested';
-  return buildWidgetSnapshot({
-    settings,
-    activeSession: storage.getValue('activeSession'),
-    lastLabel: storage.getValue('selectedLabels')[storage.getValue('lastPreset').mode],
-    lastPreset: canStart ? storage.getValue('lastPreset') : undefined,
-    // A session never waits for the history. An unknown streak follows in a second snapshot.
-    streakHistory: settings.streakHidden ? undefined : getRecentStreaks(core),
-  });
+  return buildWidgetSnapshot(
+    {
+      settings,
+      activeSession: storage.getValue('activeSession'),
+      lastLabel: storage.getValue('selectedLabels')[storage.getValue('lastPreset').mode],
+      lastPreset: canStart ? storage.getValue('lastPreset') : undefined,
+      // A session never waits for the history. An unknown streak follows in a second snapshot.
+      streakHistory: settings.streakHidden ? undefined : getRecentStreaks(core),
+    },
+    WIDGET_TEXT,
+  );
 }
 
 function getPhaseIndex({ storage, services }: Core): number | undefined {

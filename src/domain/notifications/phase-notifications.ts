@@ -1,11 +1,9 @@
 import { isDriftOff } from '../presets/preset';
 import { AUTO_RESUME_WINDOW_MS, getTimeline, type ActiveSession } from '../session/active-session';
 import { buildSchedule } from '../session/schedule';
-import type { Mode } from '../session/session';
-import { describeRound, isBreak, isPractice, type Phase } from '../session/timeline';
+import { isPractice, type Phase } from '../session/timeline';
 import type { Settings } from '../settings/settings';
 import type { Bell, BellChoice } from '../sound/bell';
-import { formatDuration } from '../time/format-duration';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 
 const ID_PREFIX = 'phase-end';
@@ -28,13 +26,7 @@ const DELIVERY_GRACE_MS = MINUTE_MS;
 /** The length of the longest sound file. Android stops the sound of a notification that is dismissed. */
 export const MAX_ALERT_SOUND_SEC = 10;
 
-const COMPLETION_TITLES: Record<Mode, string> = {
-  focus: 'Focus complete',
-  meditate: 'Meditation complete',
-  breathe: 'Breathwork complete',
-};
-
-interface AlertText {
+export interface AlertText {
   title: string;
   body: string;
 }
@@ -60,30 +52,14 @@ export interface PhaseNotification extends PhaseAlert {
   timestampMs: number;
 }
 
-export function getAlertText(session: ActiveSession, phase: Phase): AlertText {
-  const { preset, kind } = session;
-  const nextPhase = getTimeline(session)[phase.index + 1];
-  if (kind === 'finalBreak')
-    return { title: 'Break over', body: 'Start again when you are ready.' };
-  if (!nextPhase) return { title: COMPLETION_TITLES[preset.mode], body: 'Your session has ended.' };
-  if (preset.mode !== 'focus') return { title: 'Meditation begins', body: 'Settle-in is over.' };
-
-  const durationText = formatDuration(nextPhase.durationMs / SECOND_MS);
-  const roundText = describeRound(nextPhase, preset);
-  if (phase.end === 'hold') {
-    return isBreak(nextPhase)
-      ? {
-          title: 'Time for a break',
-          body: `${roundText} is done. Start the break when you are ready.`,
-        }
-      : { title: 'Break over', body: `Start round ${nextPhase.round} when you are ready.` };
-  }
-  return isBreak(nextPhase)
-    ? { title: 'Time for a break', body: `${roundText} is done. Rest for ${durationText}.` }
-    : { title: 'Back to focus', body: `${roundText}, ${durationText}.` };
+/** A `PhaseNotification` without its text. */
+export interface PlannedNotification extends Omit<PhaseNotification, keyof AlertText> {
+  /** Absent in the notice of a pause. */
+  phaseEnd?: { session: ActiveSession; phase: Phase };
 }
 
-function getAlertSound(
+/** Returns the sound that marks the end of `phase`. */
+export function getAlertSound(
   { preset }: ActiveSession,
   phase: Phase,
   settings: BellSettings,
@@ -102,31 +78,20 @@ export function hasAlert({ kind }: Phase): boolean {
   return kind !== 'leadIn' && kind !== 'playback';
 }
 
-/** Returns the alert that marks the end of `phase`. */
-export function getPhaseAlert(
-  session: ActiveSession,
-  phase: Phase,
-  settings: BellSettings,
-): PhaseAlert {
-  return { ...getAlertText(session, phase), sound: getAlertSound(session, phase, settings) };
-}
-
 /**
  * An interrupted app can be suspended at any moment, so both notices are scheduled at once. The
  * first is silent, and corrects a Live Activity that still counts down. The second sounds as the
  * session's end would have, once the session can no longer resume by itself.
  */
-function planPauseNotices(session: ActiveSession, settings: BellSettings): PhaseNotification[] {
+function planPauseNotices(session: ActiveSession, settings: BellSettings): PlannedNotification[] {
   const { interruptedAtMs } = session;
   const lastPhase = getTimeline(session).at(-1);
   if (interruptedAtMs === undefined || !lastPhase || !hasAlert(lastPhase)) return [];
 
-  const buildNotice = (delayMs: number, sound: AlertSound): PhaseNotification => {
+  const buildNotice = (delayMs: number, sound: AlertSound): PlannedNotification => {
     const timestampMs = interruptedAtMs + delayMs;
     return {
       id: [ID_PREFIX, timestampMs, session.id, PAUSE_ID_PART, sound].join(ID_SEPARATOR),
-      title: 'Timer paused',
-      body: 'A call or another sound interrupted your session. Open it to resume.',
       sound,
       timestampMs,
     };
@@ -146,19 +111,18 @@ export function planNotifications(
   settings: BellSettings,
   nowMs: number,
   bellAtMs?: number,
-): PhaseNotification[] {
+): PlannedNotification[] {
   if (!session) return [];
   const phaseEndNotifications = buildSchedule(session)
     .filter(hasAlert)
     .filter(({ end, endAtMs }) => end !== 'open' && endAtMs > nowMs)
-    .flatMap((phase): PhaseNotification[] => {
+    .flatMap((phase): PlannedNotification[] => {
       const { endAtMs, index } = phase;
-      const alert = getPhaseAlert(session, phase, settings);
-      const buildNotification = (sound: AlertSound): PhaseNotification => {
+      const buildNotification = (sound: AlertSound): PlannedNotification => {
         const id = [ID_PREFIX, endAtMs, session.id, index, sound].join(ID_SEPARATOR);
-        return { ...alert, sound, timestampMs: endAtMs, id };
+        return { id, timestampMs: endAtMs, sound, phaseEnd: { session, phase } };
       };
-      const notification = buildNotification(alert.sound);
+      const notification = buildNotification(getAlertSound(session, phase, settings));
       if (endAtMs !== bellAtMs) return [notification];
       const fallbackId = notification.id + FALLBACK_ID_SUFFIX;
       const fallback = {

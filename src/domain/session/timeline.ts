@@ -37,16 +37,6 @@ export function getRoundCount({ isOpenEnded, cycles }: FocusPreset): number {
   return isOpenEnded ? 1 : cycles;
 }
 
-/** Returns "Round 2 of 4". */
-export function describeRound({ round }: Phase, { cycles }: FocusPreset): string {
-  return `Round ${round} of ${cycles}`;
-}
-
-/** Returns "Start break" or "Start round 2", for the phase that a session waits to start. */
-export function describeWait(phase: Phase): string {
-  return isBreak(phase) ? 'Start break' : `Start round ${phase.round}`;
-}
-
 export function isBreak({ kind }: Phase): boolean {
   return kind === 'break' || kind === 'longBreak';
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { buildActiveSession, buildFocusPreset } from '../../../test/builders/records';
 import { getPhaseLabel } from '../../text/session/session-labels';
+import { WIDGET_TEXT } from '../../text/widgets/widget-text';
 import { applyCommand } from '../session/command';
 import { getProgress } from '../session/progress';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
@@ -26,7 +27,7 @@ test('shows the phase and the time left that the app shows, at any time after an
       const nowMs = timestampMs + laterMs;
       const { phase, remainingMs } = getProgress(session, nowMs);
 
-      expect(findCurrentEntry(listSessionEntries(session), nowMs)).toMatchObject({
+      expect(findCurrentEntry(listSessionEntries(session, WIDGET_TEXT), nowMs)).toMatchObject({
         title: getPhaseLabel(phase.kind),
         clockEndsAtMs: nowMs + remainingMs,
       });

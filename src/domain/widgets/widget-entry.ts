@@ -1,18 +1,10 @@
-import { getPhaseLabel } from '../../text/session/session-labels';
-import { getPresetLabel } from '../presets/describe-preset';
+import type { AlertText } from '../notifications/phase-notifications';
 import { getTimeline, type ActiveSession } from '../session/active-session';
 import type { QueuedCommand } from '../session/command';
 import { getProgress } from '../session/progress';
 import { buildSchedule, type ScheduledPhase } from '../session/schedule';
 import type { Mode } from '../session/session';
-import {
-  describeRound,
-  describeWait,
-  getRoundCount,
-  isPractice,
-  type Phase,
-} from '../session/timeline';
-import { replaceUnpairedSurrogates } from '../text/format-text';
+import type { Phase } from '../session/timeline';
 import { SECOND_MS } from '../time/units';
 
 /** What a widget draws. Kotlin receives these entries, and Swift derives the same ones. */
@@ -33,28 +25,23 @@ export interface WidgetEntry {
   expiresAtMs?: number;
 }
 
-/** The session's label titles its practice phases. */
-export function getPhaseTitle({ label }: ActiveSession, phase: Phase): string {
-  return label !== undefined && isPractice(phase)
-    ? replaceUnpairedSurrogates(label)
-    : getPhaseLabel(phase.kind);
+/** Supplies the text of entries and snapshots, in the active language. */
+export interface WidgetText {
+  getPlanName: (session: ActiveSession) => string;
+  getPhaseTitle: (session: ActiveSession, phase: Phase) => string;
+  getPhaseDetail: (session: ActiveSession, phase: Phase) => string;
+  getPausedTitle: () => string;
+  getWaitTitle: (nextPhase: Phase) => string;
+  getIdleDetail: (streakDayCount: number) => string;
+  getAlertText: (session: ActiveSession, phase: Phase) => AlertText;
 }
 
-/** Returns the round of a session that has several, or the name of the preset or of playback's mix. */
-export function getPhaseDetail({ preset, kind, mix }: ActiveSession, phase: Phase): string {
-  if (kind === 'playback' && mix) return replaceUnpairedSurrogates(mix.name);
-  const hasRounds = kind === 'practice' && preset.mode === 'focus' && getRoundCount(preset) > 1;
-  return hasRounds
-    ? describeRound(phase, preset)
-    : replaceUnpairedSurrogates(getPresetLabel(preset));
-}
-
-function buildPausedEntry(session: ActiveSession): WidgetEntry {
+function buildPausedEntry(session: ActiveSession, text: WidgetText): WidgetEntry {
   const { phase, elapsedMs, remainingMs } = getProgress(session, session.anchorAtMs);
   return {
     mode: session.preset.mode,
-    title: 'Paused',
-    detail: getPhaseDetail(session, phase),
+    title: text.getPausedTitle(),
+    detail: text.getPhaseDetail(session, phase),
     command: 'resume',
     sessionId: session.id,
     stoppedClockSec:
@@ -64,12 +51,16 @@ function buildPausedEntry(session: ActiveSession): WidgetEntry {
   };
 }
 
-function buildRunningEntry(session: ActiveSession, phase: ScheduledPhase): WidgetEntry {
+function buildRunningEntry(
+  session: ActiveSession,
+  phase: ScheduledPhase,
+  text: WidgetText,
+): WidgetEntry {
   const endAtMs = phase.end === 'open' ? undefined : phase.endAtMs;
   return {
     mode: session.preset.mode,
-    title: getPhaseTitle(session, phase),
-    detail: getPhaseDetail(session, phase),
+    title: text.getPhaseTitle(session, phase),
+    detail: text.getPhaseDetail(session, phase),
     command: 'pause',
     sessionId: session.id,
     clockStartsAtMs: phase.startAtMs,
@@ -78,11 +69,15 @@ function buildRunningEntry(session: ActiveSession, phase: ScheduledPhase): Widge
   };
 }
 
-function buildWaitingEntry(session: ActiveSession, nextPhase: Phase): WidgetEntry {
+function buildWaitingEntry(
+  session: ActiveSession,
+  nextPhase: Phase,
+  text: WidgetText,
+): WidgetEntry {
   return {
     mode: session.preset.mode,
-    title: describeWait(nextPhase),
-    detail: getPhaseDetail(session, nextPhase),
+    title: text.getWaitTitle(nextPhase),
+    detail: text.getPhaseDetail(session, nextPhase),
     command: 'resume',
     sessionId: session.id,
     stoppedClockSec: nextPhase.durationMs / SECOND_MS,
@@ -90,12 +85,12 @@ function buildWaitingEntry(session: ActiveSession, nextPhase: Phase): WidgetEntr
 }
 
 /** Returns the entries from the session's last command on. */
-export function listSessionEntries(session: ActiveSession): WidgetEntry[] {
-  if (session.status === 'paused') return [buildPausedEntry(session)];
+export function listSessionEntries(session: ActiveSession, text: WidgetText): WidgetEntry[] {
+  if (session.status === 'paused') return [buildPausedEntry(session, text)];
   return buildSchedule(session).flatMap((phase) => {
-    const entry = buildRunningEntry(session, phase);
+    const entry = buildRunningEntry(session, phase, text);
     const nextPhase = phase.end === 'hold' && getTimeline(session)[phase.index + 1];
-    return nextPhase ? [entry, buildWaitingEntry(session, nextPhase)] : [entry];
+    return nextPhase ? [entry, buildWaitingEntry(session, nextPhase, text)] : [entry];
   });
 }
 

@@ -5,6 +5,7 @@ import {
   buildBreathePreset,
   buildFocusPreset,
 } from '../../../test/builders/records';
+import { WIDGET_TEXT } from '../../text/widgets/widget-text';
 import { buildRecentStreaks, getCurrentStreak } from '../history/streak';
 import { DAY_MS, HOUR_MS } from '../time/units';
 import { findCurrentEntry } from './widget-entry';
@@ -13,13 +14,15 @@ import { buildWidgetSnapshot, listWidgetEntries } from './widget-snapshot';
 test('names the preset instead of the round when there is one round', () => {
   const lastPreset = buildFocusPreset({ name: 'Sprint', cycles: 1 });
 
-  expect(buildWidgetSnapshot({ lastPreset }).lastPlan?.phases[0]?.detail).toBe('Sprint');
+  expect(buildWidgetSnapshot({ lastPreset }, WIDGET_TEXT).lastPlan?.phases[0]?.detail).toBe(
+    'Sprint',
+  );
 });
 
 test('does not count the final break for the streak', () => {
   const finalBreak = { ...buildActiveSession(buildFocusPreset()), kind: 'finalBreak' as const };
 
-  const { session } = buildWidgetSnapshot({ activeSession: finalBreak });
+  const { session } = buildWidgetSnapshot({ activeSession: finalBreak }, WIDGET_TEXT);
 
   expect(session?.plan.countsForStreak).toBe(false);
 });
@@ -27,13 +30,13 @@ test('does not count the final break for the streak', () => {
 test('replaces an unpaired surrogate in a name', () => {
   const lastPreset = buildFocusPreset({ name: 'Tea \uD83C' });
 
-  expect(buildWidgetSnapshot({ lastPreset }).lastPlan?.name).toBe('Tea \uFFFD');
+  expect(buildWidgetSnapshot({ lastPreset }, WIDGET_TEXT).lastPlan?.name).toBe('Tea \uFFFD');
 });
 
 test('keeps a surrogate pair in a name', () => {
   const lastPreset = buildFocusPreset({ name: '🍅' });
 
-  expect(buildWidgetSnapshot({ lastPreset }).lastPlan?.name).toBe('🍅');
+  expect(buildWidgetSnapshot({ lastPreset }, WIDGET_TEXT).lastPlan?.name).toBe('🍅');
 });
 
 test('gives every breath pattern a length in whole milliseconds, which Swift decodes as Int64', () => {
@@ -47,7 +50,7 @@ test('gives every breath pattern a length in whole milliseconds, which Swift dec
   fc.assert(
     fc.property(fields, (pattern) => {
       const lastPreset = buildBreathePreset({ ...pattern, accelerates: true });
-      const endMs = buildWidgetSnapshot({ lastPreset }).lastPlan?.phases[0]?.endMs;
+      const endMs = buildWidgetSnapshot({ lastPreset }, WIDGET_TEXT).lastPlan?.phases[0]?.endMs;
 
       expect(Number.isInteger(endMs)).toBe(true);
     }),
@@ -62,8 +65,14 @@ test('shows the streak that the app shows, on any later day', () => {
     fc.property(practiceDays, fc.integer({ min: 10, max: 14 }), (days, today) => {
       const dailySeconds = new Map(days.map((day) => [day, 60]));
       const streakHistory = buildRecentStreaks(dailySeconds, 0);
-      const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), streakHistory });
-      const entry = findCurrentEntry(listWidgetEntries(snapshot, 10 * DAY_MS, 0), today * DAY_MS);
+      const snapshot = buildWidgetSnapshot(
+        { lastPreset: buildFocusPreset(), streakHistory },
+        WIDGET_TEXT,
+      );
+      const entry = findCurrentEntry(
+        listWidgetEntries(snapshot, 10 * DAY_MS, 0, WIDGET_TEXT),
+        today * DAY_MS,
+      );
       const dayCount = getCurrentStreak(dailySeconds, today);
 
       expect(entry?.detail).toBe(dayCount > 0 ? `${dayCount}-day streak` : 'Ready');
@@ -74,9 +83,12 @@ test('shows the streak that the app shows, on any later day', () => {
 
 test('lets a streak lapse at local midnight', () => {
   const streakHistory = buildRecentStreaks(new Map([[9, 60]]), 0);
-  const snapshot = buildWidgetSnapshot({ lastPreset: buildFocusPreset(), streakHistory });
+  const snapshot = buildWidgetSnapshot(
+    { lastPreset: buildFocusPreset(), streakHistory },
+    WIDGET_TEXT,
+  );
 
-  expect(listWidgetEntries(snapshot, 10 * DAY_MS + 12 * HOUR_MS, -240)).toMatchObject([
+  expect(listWidgetEntries(snapshot, 10 * DAY_MS + 12 * HOUR_MS, -240, WIDGET_TEXT)).toMatchObject([
     { detail: '1-day streak', expiresAtMs: 11 * DAY_MS + 4 * HOUR_MS },
     { detail: 'Ready' },
   ]);

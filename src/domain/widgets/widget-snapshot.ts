@@ -1,28 +1,25 @@
 import { getDayIndex } from '../history/local-day';
 import { countCurrentStreakDays, type RecentStreaks } from '../history/streak';
 import {
-  getPhaseAlert,
+  getAlertSound,
   hasAlert,
   type BellSettings,
   type PhaseAlert,
 } from '../notifications/phase-notifications';
-import { getPresetLabel } from '../presets/describe-preset';
 import type { Preset } from '../presets/preset';
 import { getTimeline, type ActiveSession } from '../session/active-session';
 import { createActiveSession } from '../session/command';
 import { getProgress, MIN_LOGGED_SEC } from '../session/progress';
 import type { Mode } from '../session/session';
-import { describeWait, isPractice } from '../session/timeline';
+import { isPractice } from '../session/timeline';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { getSoundSource } from '../sound/playback';
-import { replaceUnpairedSurrogates } from '../text/format-text';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import {
   findCurrentEntry,
-  getPhaseDetail,
-  getPhaseTitle,
   listSessionEntries,
   type WidgetEntry,
+  type WidgetText,
 } from './widget-entry';
 
 /** The state that native code reads. It contains no current time, so it changes only on a write. */
@@ -75,23 +72,25 @@ interface SnapshotInputs {
   streakHistory?: RecentStreaks;
 }
 
-function buildPlan(session: ActiveSession, settings: BellSettings): WidgetPlan {
+function buildPlan(session: ActiveSession, settings: BellSettings, text: WidgetText): WidgetPlan {
   const timeline = getTimeline(session);
   const firstPhase = timeline.find(isPractice);
   const firstPracticeMs = firstPhase && firstPhase.end !== 'open' ? firstPhase.durationMs : 0;
   const { plannedSec = Infinity } = getProgress(session, session.anchorAtMs);
   return {
     mode: session.preset.mode,
-    name: replaceUnpairedSurrogates(session.label ?? getPresetLabel(session.preset)),
+    name: text.getPlanName(session),
     firstPracticeSec: Math.ceil(firstPracticeMs / SECOND_MS),
     countsForStreak: session.kind === 'practice' && plannedSec >= MIN_LOGGED_SEC,
     phases: timeline.map((phase) => ({
-      label: getPhaseTitle(session, phase),
-      detail: getPhaseDetail(session, phase),
+      label: text.getPhaseTitle(session, phase),
+      detail: text.getPhaseDetail(session, phase),
       startMs: phase.startMs,
       endMs: phase.end === 'open' ? undefined : phase.endMs,
-      alert: hasAlert(phase) ? getPhaseAlert(session, phase, settings) : undefined,
-      waitLabel: timeline[phase.index - 1]?.end === 'hold' ? describeWait(phase) : undefined,
+      alert: hasAlert(phase)
+        ? { ...text.getAlertText(session, phase), sound: getAlertSound(session, phase, settings) }
+        : undefined,
+      waitLabel: timeline[phase.index - 1]?.end === 'hold' ? text.getWaitTitle(phase) : undefined,
     })),
   };
 }
@@ -101,32 +100,38 @@ function buildPresetPlan(
   preset: Preset,
   label: string | undefined,
   settings: BellSettings,
+  text: WidgetText,
 ): WidgetPlan {
   const sessionFields = { sessionId: preset.id, device: 'phone', utcOffsetMin: 0 } as const;
   return buildPlan(
     createActiveSession({ type: 'start', preset, label, ...sessionFields }, 0),
     settings,
+    text,
   );
 }
 
-function buildWidgetSession(session: ActiveSession, settings: BellSettings): WidgetSession {
+function buildWidgetSession(
+  session: ActiveSession,
+  settings: BellSettings,
+  text: WidgetText,
+): WidgetSession {
   return {
     id: session.id,
     start: { timestampMs: session.startedAtMs, utcOffsetMin: session.utcOffsetMin },
-    plan: buildPlan(session, settings),
+    plan: buildPlan(session, settings, text),
     isPaused: session.status === 'paused',
     anchorAtMs: session.anchorAtMs,
     anchorElapsedMs: session.anchorElapsedMs,
-    entries: listSessionEntries(session),
+    entries: listSessionEntries(session, text),
   };
 }
 
-function buildPlaybackEntry(session: ActiveSession): WidgetEntry | undefined {
-  const [entry] = listSessionEntries(session);
+function buildPlaybackEntry(session: ActiveSession, text: WidgetText): WidgetEntry | undefined {
+  const [entry] = listSessionEntries(session, text);
   return entry && { ...entry, mode: getSoundSource(session).mode };
 }
 
-export function buildWidgetSnapshot(inputs: SnapshotInputs): WidgetSnapshot {
+export function buildWidgetSnapshot(inputs: SnapshotInputs, text: WidgetText): WidgetSnapshot {
   const {
     activeSession,
     lastPreset,
@@ -136,9 +141,9 @@ export function buildWidgetSnapshot(inputs: SnapshotInputs): WidgetSnapshot {
   } = inputs;
   return {
     ...(activeSession?.kind === 'playback'
-      ? { playback: buildPlaybackEntry(activeSession) }
-      : { session: activeSession && buildWidgetSession(activeSession, settings) }),
-    lastPlan: lastPreset && buildPresetPlan(lastPreset, lastLabel, settings),
+      ? { playback: buildPlaybackEntry(activeSession, text) }
+      : { session: activeSession && buildWidgetSession(activeSession, settings, text) }),
+    lastPlan: lastPreset && buildPresetPlan(lastPreset, lastLabel, settings, text),
     streakHistory,
   };
 }
@@ -147,6 +152,7 @@ function getIdleEntry(
   { lastPlan, streakHistory }: WidgetSnapshot,
   nowMs: number,
   utcOffsetMin: number,
+  text: WidgetText,
 ): WidgetEntry | undefined {
   if (!lastPlan) return undefined;
   const { streaks = [], dayStartHour = 0 } = streakHistory ?? {};
@@ -156,7 +162,7 @@ function getIdleEntry(
   return {
     mode: lastPlan.mode,
     title: lastPlan.name,
-    detail: dayCount > 0 ? `${dayCount}-day streak` : 'Ready',
+    detail: text.getIdleDetail(dayCount),
     command: 'start',
     stoppedClockSec: lastPlan.firstPracticeSec,
     expiresAtMs: dayCount > 0 ? nextDayAtMs : undefined,
@@ -168,10 +174,11 @@ export function listWidgetEntries(
   snapshot: WidgetSnapshot,
   nowMs: number,
   utcOffsetMin: number,
+  text: WidgetText,
 ): WidgetEntry[] {
   const sessionEntry = findCurrentEntry(snapshot.session?.entries ?? [], nowMs);
-  const entry = sessionEntry ?? getIdleEntry(snapshot, nowMs, utcOffsetMin);
+  const entry = sessionEntry ?? getIdleEntry(snapshot, nowMs, utcOffsetMin, text);
   if (!entry) return [];
   if (entry.expiresAtMs === undefined) return [entry];
-  return [entry, ...listWidgetEntries(snapshot, entry.expiresAtMs, utcOffsetMin)];
+  return [entry, ...listWidgetEntries(snapshot, entry.expiresAtMs, utcOffsetMin, text)];
 }

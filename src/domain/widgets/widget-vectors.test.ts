@@ -7,6 +7,8 @@ import {
 } from '../../../test/builders/records';
 import commandVectors from '../../../test/vectors/widget-commands.json';
 import snapshotVectors from '../../../test/vectors/widget-snapshots.json';
+import { addAlertText } from '../../text/notifications/alert-text';
+import { WIDGET_TEXT } from '../../text/widgets/widget-text';
 import { buildRecentStreaks } from '../history/streak';
 import { planNotifications } from '../notifications/phase-notifications';
 import { applyCommand, queuedCommandSchema } from '../session/command';
@@ -76,7 +78,9 @@ function replayCommands(snapshotName: string, commands: unknown[]) {
 }
 
 test.each(Object.entries(snapshotVectors))('builds the snapshot "%s"', (name, expected) => {
-  const snapshotJson = JSON.stringify(buildWidgetSnapshot({ ...SNAPSHOT_INPUTS[name], settings }));
+  const snapshotJson = JSON.stringify(
+    buildWidgetSnapshot({ ...SNAPSHOT_INPUTS[name], settings }, WIDGET_TEXT),
+  );
 
   expect(JSON.parse(snapshotJson)).toEqual(expected);
 });
@@ -85,7 +89,12 @@ describe.each(commandVectors)('$name', (vector) => {
   const inputs = replayCommands(vector.snapshotName, vector.commands);
 
   test('has the expected entries', () => {
-    const entries = listWidgetEntries(buildWidgetSnapshot(inputs), vector.nowMs, 0);
+    const entries = listWidgetEntries(
+      buildWidgetSnapshot(inputs, WIDGET_TEXT),
+      vector.nowMs,
+      0,
+      WIDGET_TEXT,
+    );
 
     expect(entries).toEqual(vector.expectedEntries);
   });
@@ -93,6 +102,6 @@ describe.each(commandVectors)('$name', (vector) => {
   test('has the expected notifications', () => {
     const notifications = planNotifications(inputs.activeSession, settings, vector.nowMs);
 
-    expect(notifications).toEqual(vector.expectedNotifications);
+    expect(notifications.map(addAlertText)).toEqual(vector.expectedNotifications);
   });
 });

@@ -2,12 +2,12 @@ import type { PlatformOSType } from 'react-native';
 import type * as NotifyKit from 'react-native-notify-kit';
 
 import {
-  NOTIFICATION_ACTION_LABELS,
   NOTIFICATION_ACTIONS,
   type SessionNotificationContent,
 } from '../../domain/notifications/session-notification-content';
 import { escapeHtml } from '../../domain/text/format-text';
 import type { NotificationEventListener, SessionNotification } from '../../services/notifications';
+import { getNotificationActionLabel } from '../../text/notifications/session-notification-text';
 import type { AddEventListener } from './notification-events';
 import { buildSessionChannel, getAndroidOptions, SESSION_CHANNEL_ID } from './notification-options';
 
@@ -79,7 +79,7 @@ export function createSessionNotification({
         // Android 7 has no channels, and the library's default includes a sound.
         defaults: [enums.AndroidDefaults.LIGHTS],
         actions: content.actions.map((action) => ({
-          title: NOTIFICATION_ACTION_LABELS[action],
+          title: getNotificationActionLabel(action),
           pressAction: { id: action },
         })),
       },

@@ -5,6 +5,7 @@ import { FakeClock, START_MS } from '../../../test/fakes/fake-clock';
 import { FakeDevice } from '../../../test/fakes/fake-device';
 import { MINUTE_MS } from '../../domain/time/units';
 import { buildWidgetSnapshot } from '../../domain/widgets/widget-snapshot';
+import { WIDGET_TEXT } from '../../text/widgets/widget-text';
 import { createAndroidWidgets } from './android-widgets';
 
 function setUpWidgets() {
@@ -32,7 +33,7 @@ test('passes the entries from the current phase on to Kotlin', async () => {
   const activeSession = buildActiveSession(lastPreset, START_MS);
   clock.jumpTime(26 * MINUTE_MS);
 
-  await widgets.publishSnapshot(buildWidgetSnapshot({ activeSession, lastPreset }));
+  await widgets.publishSnapshot(buildWidgetSnapshot({ activeSession, lastPreset }, WIDGET_TEXT));
 
   expect(JSON.parse(nativeModule.publishEntries.mock.calls[0]![0])).toMatchObject([
     { title: 'Break' },

@@ -5,6 +5,7 @@ import { listWidgetEntries } from '../../domain/widgets/widget-snapshot';
 import type { Clock } from '../../services/clock';
 import type { Device } from '../../services/device';
 import type { CommandQueue, Widgets } from '../../services/widgets';
+import { WIDGET_TEXT } from '../../text/widgets/widget-text';
 import { createCommandQueue } from './command-queue';
 
 // RefreshTask.kt starts this task after a command, a phase end or a reboot.
@@ -30,7 +31,12 @@ export function createAndroidWidgets({
     widgets: {
       publishSnapshot: (snapshot) => {
         const nowMs = clock.getNowMs();
-        const entries = listWidgetEntries(snapshot, nowMs, clock.getUtcOffsetMin(nowMs));
+        const entries = listWidgetEntries(
+          snapshot,
+          nowMs,
+          clock.getUtcOffsetMin(nowMs),
+          WIDGET_TEXT,
+        );
         return nativeModule.publishEntries(JSON.stringify(entries));
       },
     },

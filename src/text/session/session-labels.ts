@@ -1,5 +1,6 @@
+import type { FocusPreset } from '../../domain/presets/preset';
 import { MODES, type Mode } from '../../domain/session/session';
-import type { PhaseKind } from '../../domain/session/timeline';
+import { isBreak, type Phase, type PhaseKind } from '../../domain/session/timeline';
 import { i18n } from '../../i18n/i18n';
 
 const MODE_LABELS: Record<Mode, () => string> = {
@@ -29,4 +30,15 @@ export function getModeOptions(): { value: Mode; label: string }[] {
 
 export function getPhaseLabel(kind: PhaseKind): string {
   return PHASE_LABELS[kind]();
+}
+
+export function describeRound({ round }: Phase, { cycles }: FocusPreset): string {
+  return i18n.t('Round {round, number} of {count, number}', { round, count: cycles });
+}
+
+/** Returns "Start break" or "Start round 2", for the phase that a session waits to start. */
+export function describeWait(phase: Phase): string {
+  return isBreak(phase)
+    ? i18n.t('Start break')
+    : i18n.t('Start round {round, number}', { round: phase.round });
 }

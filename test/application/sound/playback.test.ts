@@ -7,6 +7,7 @@ import { MODES } from '../../../src/domain/session/session';
 import { BUILT_IN_MIXES, RAIN_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { listWidgetEntries } from '../../../src/domain/widgets/widget-snapshot';
+import { WIDGET_TEXT } from '../../../src/text/widgets/widget-text';
 import { buildQueuedCommand, buildUuid } from '../../builders/records';
 import { START_MS } from '../../fakes/fake-clock';
 import { flushPromises } from '../../fakes/flush-promises';
@@ -188,7 +189,7 @@ describe('on the lock screen', () => {
   test('a widget goes on offering Start', async () => {
     await playRain();
 
-    const entries = listWidgetEntries(services.widgets.snapshot, START_MS, 0);
+    const entries = listWidgetEntries(services.widgets.snapshot, START_MS, 0, WIDGET_TEXT);
 
     expect(entries).toMatchObject([{ command: 'start' }]);
   });

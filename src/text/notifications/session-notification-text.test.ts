@@ -3,9 +3,9 @@ import {
   buildFocusPreset,
   buildMeditatePreset,
 } from '../../../test/builders/records';
-import { applyCommand } from '../session/command';
-import { MINUTE_MS } from '../time/units';
-import { getSessionNotificationContent } from './session-notification-content';
+import { applyCommand } from '../../domain/session/command';
+import { MINUTE_MS } from '../../domain/time/units';
+import { getSessionNotificationContent } from './session-notification-text';
 
 const pomodoro = buildActiveSession(buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 4 }));
 
