@@ -149,6 +149,9 @@ export const BUILT_IN_PRESETS: Preset[] = [
   },
 ];
 
+/** Version 1 stored this name in the edited copy of a preset that a session ran. */
+export const VERSION_1_EDITED_NAME = 'Custom';
+
 export function findBuiltInPreset(presetId: string): Preset | undefined {
   return BUILT_IN_PRESETS.find(({ id }) => id === presetId);
 }

@@ -1,18 +1,8 @@
 import { shortenText } from '../text/format-text';
 import { getFieldError, type FieldErrorCode } from '../validation/field-errors';
 import { isSameName, MAX_NAME_LENGTH, nameSchema } from '../validation/field-schemas';
-import { AMBIENCE_MIXES, SILENT_MIX } from './built-in-mixes';
-import { isMixSilent, type MixRecipe } from './mix-recipe';
-
-export const SILENCE_LABEL = 'Sound off';
-
-/** Returns the user's recipes, then the built-in ones, each by name. */
-export function sortMixes(recipes: readonly MixRecipe[]): MixRecipe[] {
-  return [...recipes].sort(
-    (left, right) =>
-      Number(left.builtIn) - Number(right.builtIn) || left.name.localeCompare(right.name),
-  );
-}
+import { AMBIENCE_MIXES } from './built-in-mixes';
+import type { MixRecipe } from './mix-recipe';
 
 /** Finds one of `recipes` or of `AMBIENCE_MIXES`. */
 export function findMix(recipes: readonly MixRecipe[], mixId?: string): MixRecipe | undefined {
@@ -54,16 +44,4 @@ export function getMixNameError(
   const existingRecipe = findMixByName(otherRecipes, name);
   if (existingRecipe) return existingRecipe.builtIn ? 'builtInMixName' : 'duplicateMixName';
   return getFieldError(nameSchema, name);
-}
-
-/** `mix` can be a copy, whose recipe has since been renamed or deleted. */
-export function getMixLabel(mix: MixRecipe, recipes: readonly MixRecipe[]): string {
-  const recipe = findMix(recipes, mix.id);
-  if (!recipe) return SILENT_MIX.name;
-  return mix.isUnsaved ? `${recipe.name} (edited)` : recipe.name;
-}
-
-/** Names what is heard. */
-export function getSoundLabel(mix: MixRecipe | undefined, recipes: readonly MixRecipe[]): string {
-  return mix && !isMixSilent(mix) ? getMixLabel(mix, recipes) : SILENCE_LABEL;
 }

@@ -8,6 +8,7 @@ import { useApplication, useSelector } from '../../application/react/hooks';
 import type { Preset } from '../../domain/presets/preset';
 import { FREE_LIMIT } from '../../domain/purchases/entitlement';
 import type { Mode } from '../../domain/session/session';
+import { i18n } from '../../i18n/i18n';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Dialog } from '../../ui/overlays/dialog';
@@ -56,12 +57,15 @@ export function NewPresetButton({
       />
       <Dialog
         isOpen={openOverlay === 'mixNotice' || openOverlay === 'mixOffer'}
-        title="This mix cannot be saved"
-        message={`The free version keeps ${FREE_LIMIT} mixes. Delete one in the mixer, or save the preset without its sound.`}
+        title={i18n.t('This mix cannot be saved')}
+        message={i18n.t(
+          'The free version keeps {count, plural, one {# mix} other {# mixes}}. Delete one in the mixer, or save the preset without its sound.',
+          { count: FREE_LIMIT },
+        )}
         actions={[
-          { label: 'Save without the mix', onPress: openEditor },
+          { label: i18n.t('Save without the mix'), onPress: openEditor },
           {
-            label: 'Unlock more mixes',
+            label: i18n.t('Unlock more mixes'),
             variant: 'secondary',
             onPress: () => setOpenOverlay('mixOffer'),
           },
@@ -78,7 +82,9 @@ export function NewPresetButton({
 export function SaveAsPresetButton({ mode }: { mode: Mode }): ReactElement | null {
   const isEdited = useSelector((core) => getStartPreset(core, getSetup(core, mode)).isEdited);
   if (!isEdited) return null;
-  return <NewPresetButton mode={mode} isFromSetup variant="plain" label="Save as preset" />;
+  return (
+    <NewPresetButton mode={mode} isFromSetup variant="plain" label={i18n.t('Save as preset')} />
+  );
 }
 
 interface DeletePresetButtonProps {
@@ -91,7 +97,7 @@ export function DeletePresetButton({ preset, onDeleted }: DeletePresetButtonProp
   const [isConfirming, setIsConfirming] = useState(false);
   const { runAction, isBusy, errorMessage, clearError } = useAsyncAction(
     'presets',
-    'The preset could not be deleted.',
+    i18n.t('The preset could not be deleted.'),
   );
 
   function closeDialog(): void {
@@ -107,13 +113,19 @@ export function DeletePresetButton({ preset, onDeleted }: DeletePresetButtonProp
 
   return (
     <>
-      <IconButton icon="trash" label="Delete preset" onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="trash"
+        label={i18n.t('Delete preset')}
+        onPress={() => setIsConfirming(true)}
+      />
       <Dialog
         isOpen={isConfirming}
-        title={`Delete “${preset.name}”?`}
-        message="Sessions that you ran with it stay in your history."
+        title={i18n.t('Delete “{name}”?', { name: preset.name })}
+        message={i18n.t('Sessions that you ran with it stay in your history.')}
         errorMessage={errorMessage}
-        actions={[{ label: 'Delete', variant: 'destructive', isBusy, onPress: confirmDeletion }]}
+        actions={[
+          { label: i18n.t('Delete'), variant: 'destructive', isBusy, onPress: confirmDeletion },
+        ]}
         onClose={closeDialog}
       />
     </>

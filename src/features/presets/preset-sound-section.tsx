@@ -2,16 +2,9 @@ import type { ReactElement } from 'react';
 
 import { UNSAVED_MIX_ID } from '../../application/presets/presets';
 import { NO_MIX_ID } from '../../domain/presets/preset';
-import { SILENCE_LABEL } from '../../domain/sound/mix-list';
+import { i18n } from '../../i18n/i18n';
 import { Section } from '../../ui/layout/section';
 import { MixPickerRow } from '../sound/picker-rows';
-
-const OPTIONS = [
-  { value: undefined, label: 'Unchanged', detail: 'Selecting the preset leaves the sound alone' },
-  { value: NO_MIX_ID, label: SILENCE_LABEL, detail: 'Bells still ring' },
-];
-
-const UNSAVED_MIX_OPTION = { value: UNSAVED_MIX_ID, label: 'Current mix' };
 
 interface PresetSoundSectionProps {
   mixId: string | undefined;
@@ -25,12 +18,21 @@ export function PresetSoundSection({
   hasUnsavedMix,
   onChange,
 }: PresetSoundSectionProps): ReactElement {
-  const footnote = 'The current mix is saved too, under the preset’s name.';
+  const options = [
+    {
+      value: undefined,
+      label: i18n.t('Unchanged'),
+      detail: i18n.t('Selecting the preset leaves the sound alone'),
+    },
+    { value: NO_MIX_ID, label: i18n.t('Sound off'), detail: i18n.t('Bells still ring') },
+  ];
+  const unsavedOption = { value: UNSAVED_MIX_ID, label: i18n.t('Current mix') };
+  const footnote = i18n.t('The current mix is saved too, under the preset’s name.');
   return (
     <Section footnote={mixId === UNSAVED_MIX_ID ? footnote : undefined}>
       <MixPickerRow
-        label="Sound"
-        extraOptions={hasUnsavedMix ? [UNSAVED_MIX_OPTION, ...OPTIONS] : OPTIONS}
+        label={i18n.t('Sound')}
+        extraOptions={hasUnsavedMix ? [unsavedOption, ...options] : options}
         value={mixId}
         onChange={onChange}
       />

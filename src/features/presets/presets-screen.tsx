@@ -5,6 +5,8 @@ import { movePreset } from '../../application/presets/presets';
 import { useApplication, useRecords } from '../../application/react/hooks';
 import { describePreset } from '../../domain/presets/describe-preset';
 import { listPresets } from '../../domain/presets/preset-order';
+import { i18n } from '../../i18n/i18n';
+import { getPresetName } from '../../text/presets/preset-names';
 import { getModeOptions } from '../../text/session/session-labels';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
@@ -27,19 +29,23 @@ export function PresetsScreen(): ReactElement {
   return (
     <AccentProvider name={mode}>
       <StackScreen
-        title="Presets"
+        title={i18n.t('Presets')}
         headerAction={
           <Button
             variant="plain"
-            label={isReordering ? 'Done' : 'Reorder'}
+            label={
+              isReordering
+                ? i18n.t('Done')
+                : i18n.t('Reorder', {}, { comment: 'A verb: change the order of the presets' })
+            }
             onPress={() => setIsReordering(!isReordering)}
           />
         }
         errorMessage={errorMessage}
-        footer={<NewPresetButton mode={mode} label="New preset" icon="plus" />}
+        footer={<NewPresetButton mode={mode} label={i18n.t('New preset')} icon="plus" />}
       >
         <SegmentedControl
-          label="Mode"
+          label={i18n.t('Mode')}
           options={getModeOptions()}
           value={mode}
           onChange={(nextMode) => router.setParams({ mode: nextMode })}
@@ -47,10 +53,10 @@ export function PresetsScreen(): ReactElement {
         <Section>
           {presets.map((preset, index) =>
             isReordering ? (
-              <Row key={preset.id} label={preset.name} detail={describePreset(preset)}>
+              <Row key={preset.id} label={getPresetName(preset)} detail={describePreset(preset)}>
                 <IconButton
                   icon="chevronUp"
-                  label={`Move ${preset.name} up`}
+                  label={i18n.t('Move {name} up', { name: getPresetName(preset) })}
                   variant="tinted"
                   size="small"
                   isDisabled={index === 0}
@@ -58,7 +64,7 @@ export function PresetsScreen(): ReactElement {
                 />
                 <IconButton
                   icon="chevronDown"
-                  label={`Move ${preset.name} down`}
+                  label={i18n.t('Move {name} down', { name: getPresetName(preset) })}
                   variant="tinted"
                   size="small"
                   isDisabled={index === presets.length - 1}
@@ -68,7 +74,7 @@ export function PresetsScreen(): ReactElement {
             ) : (
               <LinkRow
                 key={preset.id}
-                label={preset.name}
+                label={getPresetName(preset)}
                 detail={describePreset(preset)}
                 onPress={() => router.navigate(`/presets/${preset.id}`)}
               />

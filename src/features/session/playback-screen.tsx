@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useApplication, useRecords } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { getSoundLabel } from '../../domain/sound/mix-list';
 import { getSoundSource } from '../../domain/sound/playback';
 import { getPhaseLabel } from '../../text/session/session-labels';
+import { getSoundLabel } from '../../text/sound/mix-names';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { FooterRow } from '../../ui/layout/screen';
 import { Icon } from '../../ui/theme/icon';

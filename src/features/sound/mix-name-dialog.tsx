@@ -6,6 +6,8 @@ import type { SoundTarget } from '../../application/sound/current-sound';
 import { saveMix } from '../../application/sound/mixes';
 import { findReplacedMix, getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
+import { i18n } from '../../i18n/i18n';
+import { getMixName } from '../../text/sound/mix-names';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { TextField } from '../../ui/inputs/text-field';
 import { DialogPanel } from '../../ui/overlays/dialog';
@@ -53,7 +55,13 @@ function MixNamePanel({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = typedName ?? initialName;
   const replacedRecipe = findReplacedRecipe?.(name);
-  const nameError = replacedRecipe ? undefined : getMixNameError(reservedRecipes, name);
+  const translatedRecipes = reservedRecipes.map((recipe) => ({
+    ...recipe,
+    name: getMixName(recipe),
+  }));
+  const nameError = replacedRecipe
+    ? undefined
+    : getMixNameError([...reservedRecipes, ...translatedRecipes], name);
   // While the dialog fades out, `name` matches the recipe that it has just saved.
   const isReplacing = replacedRecipe !== undefined && !isBusy && !isSaved;
 
@@ -70,15 +78,25 @@ function MixNamePanel({
     <DialogPanel
       title={title}
       errorMessage={errorMessage}
-      actions={[{ label: isReplacing ? 'Replace' : 'Save', onPress: submitName, isBusy }]}
+      actions={[
+        {
+          label: isReplacing
+            ? i18n.t('Replace', {}, { comment: 'A verb: overwrite the saved mix' })
+            : i18n.t('Save'),
+          onPress: submitName,
+          isBusy,
+        },
+      ]}
       onClose={onClose}
     >
       <TextField
-        label="Name"
+        label={i18n.t('Name')}
         value={name}
         error={typedName === undefined ? undefined : describeFieldError(nameError)}
         hint={
-          isReplacing ? 'This replaces your saved mix. Change the name to keep both.' : undefined
+          isReplacing
+            ? i18n.t('This replaces your saved mix. Change the name to keep both.')
+            : undefined
         }
         autoFocus
         selectTextOnFocus
@@ -104,7 +122,7 @@ export function SaveMixDialog({ target, mix, isOpen, onClose }: SaveMixDialogPro
   const recipes = useRecords('mixes');
   return (
     <MixNameDialog
-      title="Name this mix"
+      title={i18n.t('Name this mix')}
       isOpen={isOpen}
       initialName={recipes.find(({ id, builtIn }) => id === mix.id && !builtIn)?.name ?? ''}
       reservedRecipes={recipes}

@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useApplication, useValue } from '../../application/react/hooks';
 import { updateSettings } from '../../application/settings/update-settings';
+import type { Mode } from '../../domain/session/session';
 import { isMixSilent } from '../../domain/sound/mix-recipe';
-import { getModeLabel } from '../../text/session/session-labels';
+import { i18n } from '../../i18n/i18n';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { SwitchRow } from '../../ui/inputs/switch-row';
@@ -21,6 +22,12 @@ import { SoundTiles } from './sound-tiles';
 import { AccentSection, AmbienceSection, BeatSection } from './stem-sections';
 import { useMixEditor } from './use-mix-editor';
 
+const TITLES: Record<Mode, () => string> = {
+  focus: () => i18n.t('Focus mixer'),
+  meditate: () => i18n.t('Meditate mixer'),
+  breathe: () => i18n.t('Breathe mixer'),
+};
+
 function BreaksSection(): ReactElement {
   const application = useApplication();
   const { playsInBreaks = false } = useValue('settings');
@@ -28,7 +35,7 @@ function BreaksSection(): ReactElement {
   return (
     <Section>
       <SwitchRow
-        label="Keep playing in breaks"
+        label={i18n.t('Keep playing in breaks')}
         value={playsInBreaks}
         error={errorMessage}
         onChange={(isOn) => runAction(() => updateSettings(application, { playsInBreaks: isOn }))}
@@ -49,7 +56,7 @@ export function MixerScreen(): ReactElement {
       {!editor.isLive && (
         <IconButton
           icon={editor.isPreviewing ? 'volume' : 'mute'}
-          label={editor.isPreviewing ? 'Stop preview' : 'Play preview'}
+          label={editor.isPreviewing ? i18n.t('Stop preview') : i18n.t('Play preview')}
           size="large"
           variant={editor.isPreviewing ? 'tinted' : 'filled'}
           isDisabled={isSilent}
@@ -57,18 +64,22 @@ export function MixerScreen(): ReactElement {
         />
       )}
       <PlayButton target={target} isDisabled={isSilent} />
-      <Button label="Done" onPress={goBack} style={BUTTON_STYLES.fill} />
+      <Button label={i18n.t('Done')} onPress={goBack} style={BUTTON_STYLES.fill} />
     </FooterRow>
   );
 
   return (
     <AccentProvider name={mode}>
       <StackScreen
-        title={`${getModeLabel(mode)} mixer`}
+        title={TITLES[mode]()}
         headerAction={
           <Button
             variant="plain"
-            label="Save mix"
+            label={i18n.t(
+              'Save mix',
+              {},
+              { comment: 'Beside the screen’s title, so keep it short' },
+            )}
             isDisabled={isSilent}
             onPress={() => setIsSaveDialogOpen(true)}
           />

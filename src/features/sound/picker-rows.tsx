@@ -4,8 +4,9 @@ import { useApplication, useRecords } from '../../application/react/hooks';
 import { ringBell } from '../../application/sound/sound-actions';
 import { bellChoiceSchema, BELLS, type BellChoice } from '../../domain/sound/bell';
 import { AMBIENCE_MIXES } from '../../domain/sound/built-in-mixes';
-import { sortMixes } from '../../domain/sound/mix-list';
+import { i18n } from '../../i18n/i18n';
 import { getBellLabel } from '../../text/sound/bell-labels';
+import { getMixName, sortMixes } from '../../text/sound/mix-names';
 import type { ChoiceProps, Option } from '../../ui/inputs/option-list';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import type { RowProps } from '../../ui/layout/row';
@@ -22,8 +23,8 @@ export function useBellPreview(): BellPreview {
   const application = useApplication();
   const { runAction, errorMessage } = useAsyncAction(
     'sound',
-    'The bell could not be played.',
-    'If you are on a call, try again after it.',
+    i18n.t('The bell could not be played.'),
+    i18n.t('If you are on a call, try again after it.'),
   );
   return {
     previewBell: (bell, bellVolume) =>
@@ -76,8 +77,8 @@ export function MixPickerRow({
   const mixes = sortMixes(useRecords('mixes'));
   const options = [
     ...extraOptions,
-    ...mixes.map((mix) => ({ value: mix.id, label: mix.name, detail: describeMix(mix) })),
-    ...AMBIENCE_MIXES.map(({ id, name }) => ({ value: id, label: name })),
+    ...mixes.map((mix) => ({ value: mix.id, label: getMixName(mix), detail: describeMix(mix) })),
+    ...AMBIENCE_MIXES.map((mix) => ({ value: mix.id, label: getMixName(mix) })),
   ];
   const selectedOption = options.find((option) => option.value === value);
   return <PickerRow {...rowProps} options={options} value={selectedOption?.value} />;

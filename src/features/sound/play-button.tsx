@@ -6,6 +6,7 @@ import { getTargetSession, type SoundTarget } from '../../application/sound/curr
 import { startPlayback, stopPlayback } from '../../application/sound/playback';
 import { isTimerActive, PLAYBACK_MINUTES } from '../../domain/sound/playback';
 import { formatDuration } from '../../domain/time/format-duration';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { Dialog } from '../../ui/overlays/dialog';
 import { Sheet } from '../../ui/overlays/sheet';
@@ -22,15 +23,15 @@ export function StopPlaybackButton(): ReactElement {
       <Button
         variant="secondary"
         icon="stop"
-        label="Stop"
+        label={i18n.t('Stop', {}, { comment: 'A verb: stop the sound' })}
         onPress={() => runAction(() => stopPlayback(application))}
         style={styles.footerButton}
       />
       <Dialog
         isOpen={errorMessage !== undefined}
-        title="The sound has stopped"
+        title={i18n.t('The sound has stopped')}
         message={errorMessage}
-        closeLabel="OK"
+        closeLabel={i18n.t('OK')}
         onClose={clearError}
       />
     </>
@@ -65,15 +66,21 @@ export function PlayButton({ target, isDisabled }: PlayButtonProps): ReactElemen
         <Button
           variant="secondary"
           icon="play"
-          label="Play"
+          label={i18n.t('Play', {}, { comment: 'A verb: play the sound without a timer' })}
           isDisabled={isDisabled}
           onPress={() => setIsSheetOpen(true)}
           style={styles.footerButton}
         />
       )}
-      <Sheet isOpen={isSheetOpen} title="Play for how long?" onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={i18n.t('Play for how long?')}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <Text variant="secondary">
-          The sound goes on while the phone is locked, and fades out at the end. It is not logged.
+          {i18n.t(
+            'The sound goes on while the phone is locked, and fades out at the end. It is not logged.',
+          )}
         </Text>
         {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
         <View style={styles.lengths}>
@@ -88,7 +95,7 @@ export function PlayButton({ target, isDisabled }: PlayButtonProps): ReactElemen
           ))}
           <Button
             variant="secondary"
-            label="Until I stop it"
+            label={i18n.t('Until I stop it')}
             onPress={() => playSound()}
             style={styles.length}
           />

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useApplication, useRecords } from '../../application/react/hooks';
 import { deleteMix, renameMix } from '../../application/sound/mixes';
-import { sortMixes } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
+import { i18n } from '../../i18n/i18n';
+import { sortMixes } from '../../text/sound/mix-names';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Row } from '../../ui/layout/row';
@@ -22,11 +23,11 @@ export function EditMixesButton(): ReactElement {
   return (
     <>
       {recipes.length > 0 && (
-        <Button variant="plain" label="Edit mixes" onPress={() => setIsOpen(true)} />
+        <Button variant="plain" label={i18n.t('Edit mixes')} onPress={() => setIsOpen(true)} />
       )}
-      <Sheet isOpen={isOpen} title="Your mixes" onClose={closeSheet}>
+      <Sheet isOpen={isOpen} title={i18n.t('Your mixes')} onClose={closeSheet}>
         <Section>
-          {recipes.length === 0 && <Row label="No saved mixes" />}
+          {recipes.length === 0 && <Row label={i18n.t('No saved mixes')} />}
           {recipes.map((recipe) => (
             <Row key={recipe.id} label={recipe.name} detail={describeMix(recipe)}>
               <RecipeActions recipe={recipe} />
@@ -40,6 +41,7 @@ export function EditMixesButton(): ReactElement {
 
 /** The Rename and Delete buttons of a custom recipe, with their dialogs. */
 function RecipeActions({ recipe }: { recipe: MixRecipe }): ReactElement {
+  const { name } = recipe;
   const application = useApplication();
   const recipes = useRecords('mixes');
   const { runAction, isBusy, errorMessage, clearError } = useAsyncAction('mixer');
@@ -57,30 +59,34 @@ function RecipeActions({ recipe }: { recipe: MixRecipe }): ReactElement {
         icon="edit"
         size="small"
         tone="secondaryText"
-        label={`Rename ${recipe.name}`}
+        label={i18n.t('Rename {name}', { name })}
         onPress={() => setOpenDialog('rename')}
       />
       <IconButton
         icon="trash"
         size="small"
         tone="secondaryText"
-        label={`Delete ${recipe.name}`}
+        label={i18n.t('Delete {name}', { name })}
         onPress={() => setOpenDialog('delete')}
       />
       <MixNameDialog
-        title="Rename mix"
+        title={i18n.t('Rename mix')}
         isOpen={openDialog === 'rename'}
-        initialName={recipe.name}
+        initialName={name}
         reservedRecipes={recipes.filter(({ id }) => id !== recipe.id)}
         onSubmit={(name) => renameMix(application, recipe.id, name)}
         onClose={closeDialog}
       />
       <Dialog
         isOpen={openDialog === 'delete'}
-        title={`Delete “${recipe.name}”?`}
-        message="A mode that plays it returns to your default mix. A preset that names it will leave the sound alone."
+        title={i18n.t('Delete “{name}”?', { name })}
+        message={i18n.t(
+          'A mode that plays it returns to your default mix. A preset that names it will leave the sound alone.',
+        )}
         errorMessage={errorMessage}
-        actions={[{ label: 'Delete', variant: 'destructive', onPress: deleteRecipe, isBusy }]}
+        actions={[
+          { label: i18n.t('Delete'), variant: 'destructive', onPress: deleteRecipe, isBusy },
+        ]}
         onClose={closeDialog}
       />
     </>

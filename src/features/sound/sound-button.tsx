@@ -6,9 +6,10 @@ import { useRecords, useSelector } from '../../application/react/hooks';
 import { getCurrentSound } from '../../application/sound/current-sound';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
-import { getSoundLabel } from '../../domain/sound/mix-list';
 import { isMixSilent } from '../../domain/sound/mix-recipe';
 import { getSoundSource } from '../../domain/sound/playback';
+import { i18n } from '../../i18n/i18n';
+import { getSoundLabel } from '../../text/sound/mix-names';
 import { BUTTON_STYLES } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Touchable } from '../../ui/inputs/touchable';
@@ -28,8 +29,8 @@ export function SoundButton({ mode }: { mode: Mode }): ReactElement {
   const playsDefault = sound.type === 'default' && !isSilent;
   return (
     <Touchable
-      label={`Mixer: ${label}`}
-      accessibilityHint={playsDefault ? 'Default' : undefined}
+      label={i18n.t('Mixer: {sound}', { sound: label })}
+      accessibilityHint={playsDefault ? i18n.t('Default') : undefined}
       onPress={() => router.navigate({ pathname: '/mixer', params: { mode } })}
       style={[
         BUTTON_STYLES.button,
@@ -48,7 +49,7 @@ export function SoundButton({ mode }: { mode: Mode }): ReactElement {
           >
             {label}
           </Text>
-          {playsDefault && <Text variant="caption">Default</Text>}
+          {playsDefault && <Text variant="caption">{i18n.t('Default')}</Text>}
         </View>
       </MaxFontScaleContext>
     </Touchable>
@@ -58,11 +59,12 @@ export function SoundButton({ mode }: { mode: Mode }): ReactElement {
 /** Opens the mixer on the sound of `session`. It is tinted while that has a soundscape. */
 export function SessionSoundButton({ session }: { session: ActiveSession }): ReactElement {
   const { mix } = session;
+  const label = getSoundLabel(mix, useRecords('mixes'));
   const params = { mode: getSoundSource(session).mode, target: 'session' };
   return (
     <IconButton
       icon="mixer"
-      label={`Mixer: ${getSoundLabel(mix, useRecords('mixes'))}`}
+      label={i18n.t('Mixer: {sound}', { sound: label })}
       size="large"
       variant={isMixSilent(mix) ? 'filled' : 'tinted'}
       onPress={() => router.navigate({ pathname: '/mixer', params })}

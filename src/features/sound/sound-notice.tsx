@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { unmuteSoundscape } from '../../application/sound/sound-actions';
 import { isTimerActive } from '../../domain/sound/playback';
+import { i18n } from '../../i18n/i18n';
 import { Banner } from '../../ui/layout/banner';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 function getFailureMessage(isTimerRunning: boolean, hasNotifications: boolean): string {
-  if (!isTimerRunning) return 'Sound could not start.';
+  if (!isTimerRunning) return i18n.t('Sound could not start.');
   return hasNotifications
-    ? 'Sound could not start. The timer is running, and notifications alert you instead.'
-    : 'Sound could not start. The timer is still running.';
+    ? i18n.t('Sound could not start. The timer is running, and notifications alert you instead.')
+    : i18n.t('Sound could not start. The timer is still running.');
 }
 
 /** Shows a banner while playback has failed or the soundscape is muted. */
@@ -31,7 +32,7 @@ export function SoundNotice(): ReactElement | null {
           isTimerActive(session) && session?.status === 'running',
           hasNotifications,
         )}
-        action={{ label: 'Try again', onPress: sound.retryPlayback }}
+        action={{ label: i18n.t('Try again'), onPress: sound.retryPlayback }}
       />
     );
   }
@@ -40,8 +41,11 @@ export function SoundNotice(): ReactElement | null {
     <Banner
       tone={errorMessage === undefined ? 'info' : 'error'}
       icon="headphones"
-      message={errorMessage ?? 'Headphones disconnected, so only bells play.'}
-      action={{ label: 'Unmute', onPress: () => runAction(() => unmuteSoundscape(application)) }}
+      message={errorMessage ?? i18n.t('Headphones disconnected, so only bells play.')}
+      action={{
+        label: i18n.t('Unmute'),
+        onPress: () => runAction(() => unmuteSoundscape(application)),
+      }}
     />
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/hooks';
 import type { Settings } from '../../domain/settings/settings';
-import { SILENCE_LABEL } from '../../domain/sound/mix-list';
 import { VOLUME_RANGE } from '../../domain/sound/mix-recipe';
+import { i18n } from '../../i18n/i18n';
 import { Slider } from '../../ui/inputs/slider';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { FieldError } from '../../ui/inputs/text-field';
@@ -24,28 +24,31 @@ export function SoundSettings({ onChange }: SoundSettingsProps): ReactElement {
   }
 
   return (
-    <Section title="Sound" footnote="The default mix plays in each mode whose sound is Default.">
+    <Section
+      title={i18n.t('Sound')}
+      footnote={i18n.t('The default mix plays in each mode whose sound is Default.')}
+    >
       <MixPickerRow
-        label="Default mix"
-        extraOptions={[{ value: undefined, label: SILENCE_LABEL }]}
+        label={i18n.t('Default mix')}
+        extraOptions={[{ value: undefined, label: i18n.t('Sound off') }]}
         value={settings.defaultMixId}
         onChange={(defaultMixId) => onChange({ defaultMixId })}
       />
       <BellPickerRow
-        label="Phase bell"
-        detail="Focus and Breathe"
+        label={i18n.t('Phase bell', {}, { comment: 'The bell at the end of each phase' })}
+        detail={i18n.t('Focus and Breathe')}
         value={settings.phaseBell}
         onChange={(phaseBell) => onChange({ phaseBell })}
       />
       <SwitchRow
-        label="Ring when silenced"
-        detail="Bells play at the media volume. Uses more battery."
+        label={i18n.t('Ring when silenced')}
+        detail={i18n.t('Bells play at the media volume. Uses more battery.')}
         value={settings.ringsWhenSilenced ?? false}
         onChange={(ringsWhenSilenced) => onChange({ ringsWhenSilenced })}
       />
       <SectionItem>
         <Slider
-          label="Bell volume"
+          label={i18n.t('Bell volume')}
           value={settings.bellVolume}
           range={VOLUME_RANGE}
           onCommit={changeBellVolume}

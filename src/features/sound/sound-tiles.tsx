@@ -5,8 +5,10 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useSelector } from '../../application/react/hooks';
 import { getMixLibrary } from '../../application/presets/setups';
 import { AMBIENCE_MIXES } from '../../domain/sound/built-in-mixes';
-import { findMix, getMixLabel, sortMixes } from '../../domain/sound/mix-list';
+import { findMix } from '../../domain/sound/mix-list';
 import type { SoundChoice } from '../../domain/sound/sound-choice';
+import { i18n } from '../../i18n/i18n';
+import { getMixLabel, getMixName, sortMixes } from '../../text/sound/mix-names';
 import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon, type IconName } from '../../ui/theme/icon';
@@ -90,19 +92,20 @@ function Tile({ label, icon, detail, isSelected, isDisabled, onSelect }: TilePro
 export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
   const { recipes, defaultMixId } = useSelector(getMixLibrary);
   const { unsavedMix } = editor;
+  const defaultMix = findMix(recipes, defaultMixId);
 
   function getChoiceProps(sound: SoundChoice): Pick<TileProps, 'isSelected' | 'onSelect'> {
     return { isSelected: isEqual(sound, editor.sound), onSelect: () => editor.selectSound(sound) };
   }
 
   return (
-    <PressGuardView accessibilityRole="radiogroup" aria-label="Sounds">
+    <PressGuardView accessibilityRole="radiogroup" aria-label={i18n.t('Sounds')}>
       <View style={styles.grid}>
-        <Tile label="Off" icon="mute" {...getChoiceProps({ type: 'off' })} />
+        <Tile label={i18n.t('Off')} icon="mute" {...getChoiceProps({ type: 'off' })} />
         {AMBIENCE_MIXES.map((mix) => (
           <Tile
             key={mix.id}
-            label={mix.name}
+            label={getMixName(mix)}
             icon={getMixIcon(mix)}
             {...getChoiceProps({ type: 'mix', mixId: mix.id })}
           />
@@ -110,7 +113,7 @@ export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
       </View>
       <View style={styles.header}>
         <Text variant="caption" accessibilityRole="header" style={styles.heading}>
-          Mixes
+          {i18n.t('Mixes')}
         </Text>
         <EditMixesButton />
       </View>
@@ -118,20 +121,20 @@ export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
         {sortMixes(recipes).map((mix) => (
           <Tile
             key={mix.id}
-            label={mix.name}
+            label={getMixName(mix)}
             detail={describeMix(mix)}
             {...getChoiceProps({ type: 'mix', mixId: mix.id })}
           />
         ))}
         <Tile
-          label="Default"
-          detail={findMix(recipes, defaultMixId)?.name ?? 'None in Settings'}
+          label={i18n.t('Default', {}, { comment: 'The default mix, which Settings names' })}
+          detail={defaultMix ? getMixName(defaultMix) : i18n.t('None in Settings')}
           {...getChoiceProps({ type: 'default' })}
         />
         {/* Always present, so that the first edit does not move the stems under the finger. */}
         <Tile
-          label={unsavedMix ? getMixLabel(unsavedMix, recipes) : 'Unsaved mix'}
-          detail={unsavedMix ? describeMix(unsavedMix) : 'Build one below'}
+          label={unsavedMix ? getMixLabel(unsavedMix, recipes) : i18n.t('Unsaved mix')}
+          detail={unsavedMix ? describeMix(unsavedMix) : i18n.t('Build one below')}
           isSelected={editor.sound.type === 'unsaved'}
           isDisabled={!unsavedMix}
           onSelect={editor.selectUnsavedMix}

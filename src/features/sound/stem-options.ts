@@ -5,39 +5,62 @@ import {
   STEM_DEFAULTS,
   type Mix,
 } from '../../domain/sound/mix-recipe';
+import { i18n } from '../../i18n/i18n';
+import { getMixName } from '../../text/sound/mix-names';
 import type { Option } from '../../ui/inputs/option-list';
 import type { IconName } from '../../ui/theme/icon';
 
-export const BEAT_OPTIONS: Option<Mix['beat']['kind']>[] = [
-  { value: 'binaural', label: 'Binaural' },
-  { value: 'solfeggio', label: 'Solfeggio' },
-];
+export function formatFrequency(frequencyHz: number): string {
+  return i18n.t('{frequencyHz, number} Hz', { frequencyHz });
+}
 
-export const BAND_OPTIONS: Option<Mix['beat']['band']>[] = [
-  { value: 'delta', label: 'Delta 2 Hz' },
-  { value: 'theta', label: 'Theta 6 Hz' },
-  { value: 'alpha', label: 'Alpha 10 Hz' },
-  { value: 'gamma', label: 'Gamma 40 Hz' },
-];
+export function getBeatOptions(): Option<Mix['beat']['kind']>[] {
+  return [
+    { value: 'binaural', label: i18n.t('Binaural') },
+    {
+      value: 'solfeggio',
+      label: i18n.t('Solfeggio', {}, { comment: 'A steady tone at a solfeggio frequency' }),
+    },
+  ];
+}
 
-export const SOLFEGGIO_OPTIONS: Option<Mix['beat']['solfeggioHz']>[] = SOLFEGGIO_FREQUENCIES_HZ.map(
-  (value) => ({ value, label: `${value} Hz` }),
-);
+export function getBandOptions(): Option<Mix['beat']['band']>[] {
+  return [
+    { value: 'delta', label: i18n.t('Delta 2 Hz') },
+    { value: 'theta', label: i18n.t('Theta 6 Hz') },
+    { value: 'alpha', label: i18n.t('Alpha 10 Hz') },
+    { value: 'gamma', label: i18n.t('Gamma 40 Hz') },
+  ];
+}
 
-export const AMBIENCE_OPTIONS: Option<Mix['ambience']['kind']>[] = AMBIENCE_MIXES.map(
-  ({ ambience, name }) => ({ value: ambience.kind, label: name }),
-);
+export function getSolfeggioOptions(): Option<Mix['beat']['solfeggioHz']>[] {
+  return SOLFEGGIO_FREQUENCIES_HZ.map((value) => ({ value, label: formatFrequency(value) }));
+}
 
-export const ACCENT_OPTIONS: Option<Mix['accent']['kind']>[] = [
-  { value: 'bowl', label: 'Singing bowl' },
-  { value: 'chime', label: 'Chime' },
-];
+export function getAmbienceOptions(): Option<Mix['ambience']['kind']>[] {
+  return AMBIENCE_MIXES.map((mix) => ({ value: mix.ambience.kind, label: getMixName(mix) }));
+}
 
-export const RATE_OPTIONS: Option<Mix['accent']['rate']>[] = [
-  { value: 'sparse', label: 'Sparse' },
-  { value: 'medium', label: 'Medium' },
-  { value: 'frequent', label: 'Frequent' },
-];
+export function getAccentOptions(): Option<Mix['accent']['kind']>[] {
+  return [
+    { value: 'bowl', label: i18n.t('Singing bowl') },
+    {
+      value: 'chime',
+      label: i18n.t('Chime', {}, { comment: 'A noun: the sound of a wind chime' }),
+    },
+  ];
+}
+
+export function getRateOptions(): Option<Mix['accent']['rate']>[] {
+  return [
+    { value: 'sparse', label: i18n.t('Sparse', {}, { comment: 'How often the accent sounds' }) },
+    { value: 'medium', label: i18n.t('Medium', {}, { comment: 'How often the accent sounds' }) },
+    {
+      value: 'frequent',
+      label: i18n.t('Frequent', {}, { comment: 'How often the accent sounds' }),
+    },
+  ];
+}
 
 function findLabel<Value>(options: Option<Value>[], value: Value): string | undefined {
   return options.find((option) => option.value === value)?.label;
@@ -47,10 +70,10 @@ function findLabel<Value>(options: Option<Value>[], value: Value): string | unde
 export function describeMix({ beat, ambience, accent }: Mix): string {
   const { band, solfeggioHz } = { ...STEM_DEFAULTS.beat, ...beat };
   const labels = [
-    findLabel(AMBIENCE_OPTIONS, ambience.kind),
-    beat.kind === 'binaural' && findLabel(BAND_OPTIONS, band),
-    beat.kind === 'solfeggio' && findLabel(SOLFEGGIO_OPTIONS, solfeggioHz),
-    findLabel(ACCENT_OPTIONS, accent.kind),
+    findLabel(getAmbienceOptions(), ambience.kind),
+    beat.kind === 'binaural' && findLabel(getBandOptions(), band),
+    beat.kind === 'solfeggio' && findLabel(getSolfeggioOptions(), solfeggioHz),
+    findLabel(getAccentOptions(), accent.kind),
   ];
   return labels.filter(Boolean).join(' · ');
 }

@@ -9,6 +9,7 @@ import {
   type Mix,
   type StemName,
 } from '../../domain/sound/mix-recipe';
+import { i18n } from '../../i18n/i18n';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import { SegmentedControl } from '../../ui/inputs/segmented-control';
 import { Slider } from '../../ui/inputs/slider';
@@ -16,31 +17,35 @@ import { SwitchRow } from '../../ui/inputs/switch-row';
 import { Banner } from '../../ui/layout/banner';
 import { Section, SectionItem } from '../../ui/layout/section';
 import {
-  ACCENT_OPTIONS,
-  AMBIENCE_OPTIONS,
-  BAND_OPTIONS,
-  BEAT_OPTIONS,
-  RATE_OPTIONS,
-  SOLFEGGIO_OPTIONS,
+  formatFrequency,
+  getAccentOptions,
+  getAmbienceOptions,
+  getBandOptions,
+  getBeatOptions,
+  getRateOptions,
+  getSolfeggioOptions,
 } from './stem-options';
 import type { MixEditor } from './use-mix-editor';
-
-const STEM_TEXTS: Record<StemName, { label: string; detail: string }> = {
-  ambience: { label: 'Ambience', detail: 'Rain, surf, thunder, wind or noise' },
-  beat: { label: 'Beat', detail: 'A binaural beat or a drone' },
-  accent: { label: 'Accent', detail: 'An occasional bowl or chime' },
-};
 
 interface StemSectionProps {
   editor: MixEditor;
   stemName: StemName;
+  label: string;
+  detail: string;
+  volumeLabel: string;
   /** The stem's own rows, shown above its volume while it is on. */
   children: ReactNode;
 }
 
-function StemSection({ editor, stemName, children }: StemSectionProps): ReactElement {
+function StemSection({
+  editor,
+  stemName,
+  label,
+  detail,
+  volumeLabel,
+  children,
+}: StemSectionProps): ReactElement {
   const { mix, changeMix, previewChange } = editor;
-  const { label, detail } = STEM_TEXTS[stemName];
   const isOn = mix[stemName].kind !== 'off';
   return (
     <Section>
@@ -55,7 +60,7 @@ function StemSection({ editor, stemName, children }: StemSectionProps): ReactEle
           {children}
           <SectionItem>
             <Slider
-              label={`${label} volume`}
+              label={volumeLabel}
               value={mix[stemName].vol}
               range={VOLUME_RANGE}
               onChange={(vol) => previewChange(updateStem(mix, stemName, { vol }))}
@@ -71,10 +76,16 @@ function StemSection({ editor, stemName, children }: StemSectionProps): ReactEle
 export function AmbienceSection({ editor }: { editor: MixEditor }): ReactElement {
   const { mix, changeMix } = editor;
   return (
-    <StemSection editor={editor} stemName="ambience">
+    <StemSection
+      editor={editor}
+      stemName="ambience"
+      label={i18n.t('Ambience', {}, { comment: 'A layer of a mix: rain, wind or noise' })}
+      detail={i18n.t('Rain, surf, thunder, wind or noise')}
+      volumeLabel={i18n.t('Ambience volume')}
+    >
       <PickerRow
-        label="Sound"
-        options={AMBIENCE_OPTIONS}
+        label={i18n.t('Sound')}
+        options={getAmbienceOptions()}
         value={mix.ambience.kind}
         onChange={(kind) => changeMix(updateStem(mix, 'ambience', { kind }))}
         shouldStayOpen
@@ -91,41 +102,54 @@ export function BeatSection({ editor }: { editor: MixEditor }): ReactElement {
   }
 
   return (
-    <StemSection editor={editor} stemName="beat">
+    <StemSection
+      editor={editor}
+      stemName="beat"
+      label={i18n.t('Beat', {}, { comment: 'A layer of a mix: a binaural beat or a steady tone' })}
+      detail={i18n.t('A binaural beat or a drone')}
+      volumeLabel={i18n.t('Beat volume')}
+    >
       <SectionItem>
         <SegmentedControl
-          label="Beat type"
-          options={BEAT_OPTIONS}
+          label={i18n.t('Beat type')}
+          options={getBeatOptions()}
           value={beat.kind}
           onChange={(kind) => changeBeat({ kind })}
         />
         {beat.kind === 'binaural' && (
-          <Banner icon="headphones" message="Use headphones: each ear gets its own tone." />
+          <Banner
+            icon="headphones"
+            message={i18n.t('Use headphones: each ear gets its own tone.')}
+          />
         )}
       </SectionItem>
       {beat.kind === 'binaural' ? (
         <>
           <PickerRow
-            label="Band"
-            options={BAND_OPTIONS}
+            label={i18n.t(
+              'Band',
+              {},
+              { comment: 'A brainwave band: delta, theta, alpha or gamma' },
+            )}
+            options={getBandOptions()}
             value={beat.band}
             onChange={(band) => changeBeat({ band })}
             shouldStayOpen
           />
           <SectionItem>
             <Slider
-              label="Carrier"
+              label={i18n.t('Carrier', {}, { comment: 'The base frequency of a binaural beat' })}
               value={beat.carrierHz}
               range={CARRIER_HZ_RANGE}
-              formatValue={(carrierHz) => `${carrierHz} Hz`}
+              formatValue={formatFrequency}
               onCommit={(carrierHz) => changeBeat({ carrierHz })}
             />
           </SectionItem>
         </>
       ) : (
         <PickerRow
-          label="Frequency"
-          options={SOLFEGGIO_OPTIONS}
+          label={i18n.t('Frequency')}
+          options={getSolfeggioOptions()}
           value={beat.solfeggioHz}
           onChange={(solfeggioHz) => changeBeat({ solfeggioHz })}
           shouldStayOpen
@@ -138,17 +162,23 @@ export function BeatSection({ editor }: { editor: MixEditor }): ReactElement {
 export function AccentSection({ editor }: { editor: MixEditor }): ReactElement {
   const { mix, changeMix } = editor;
   return (
-    <StemSection editor={editor} stemName="accent">
+    <StemSection
+      editor={editor}
+      stemName="accent"
+      label={i18n.t('Accent', {}, { comment: 'A layer of a mix: an occasional bell' })}
+      detail={i18n.t('An occasional bowl or chime')}
+      volumeLabel={i18n.t('Accent volume')}
+    >
       <SectionItem>
         <SegmentedControl
-          label="Accent type"
-          options={ACCENT_OPTIONS}
+          label={i18n.t('Accent type')}
+          options={getAccentOptions()}
           value={mix.accent.kind}
           onChange={(kind) => changeMix(updateStem(mix, 'accent', { kind }))}
         />
         <SegmentedControl
-          label="Accent rate"
-          options={RATE_OPTIONS}
+          label={i18n.t('Accent rate')}
+          options={getRateOptions()}
           value={mix.accent.rate}
           onChange={(rate) => changeMix(updateStem(mix, 'accent', { rate }))}
         />

@@ -1,4 +1,4 @@
-import { findBuiltInPreset } from '../../domain/presets/built-in-presets';
+import { findBuiltInPreset, VERSION_1_EDITED_NAME } from '../../domain/presets/built-in-presets';
 import type { Preset } from '../../domain/presets/preset';
 import { i18n } from '../../i18n/i18n';
 
@@ -36,8 +36,7 @@ export function getEditedLabel(name: string): string {
 
 /** Names the copy of a preset that a session runs. */
 export function getPresetLabel(preset: Preset): string {
-  // Version 1 stored this name in an edited copy.
-  if (preset.builtIn && preset.name === 'Custom')
+  if (preset.builtIn && preset.name === VERSION_1_EDITED_NAME)
     return i18n.t('Custom (preset)', {}, { message: 'Custom' });
   return preset.isEdited ? getEditedLabel(getPresetName(preset)) : getPresetName(preset);
 }

@@ -40,3 +40,12 @@ export function getSoundLabel(mix: MixRecipe | undefined, recipes: readonly MixR
     ? getMixLabel(mix, recipes)
     : i18n.t('Sound off', {}, { comment: 'A state: no soundscape plays' });
 }
+
+/** Returns the user's recipes, then the built-in ones, each by name. */
+export function sortMixes(recipes: readonly MixRecipe[]): MixRecipe[] {
+  return [...recipes].sort(
+    (left, right) =>
+      Number(left.builtIn) - Number(right.builtIn) ||
+      getMixName(left).localeCompare(getMixName(right), i18n.locale),
+  );
+}

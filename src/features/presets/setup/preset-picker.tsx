@@ -8,6 +8,8 @@ import { describePatternUse } from '../../../domain/breath/pattern-uses';
 import { describePreset, getPresetLabel } from '../../../domain/presets/describe-preset';
 import type { Preset } from '../../../domain/presets/preset';
 import { listPresets } from '../../../domain/presets/preset-order';
+import { i18n } from '../../../i18n/i18n';
+import { getPresetName } from '../../../text/presets/preset-names';
 import { Button } from '../../../ui/inputs/button';
 import { OptionList } from '../../../ui/inputs/option-list';
 import { Touchable } from '../../../ui/inputs/touchable';
@@ -31,10 +33,13 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const [isOpen, setIsOpen] = useState(false);
   const startPreset = useSelector((core) => getStartPreset(core, getSetup(core, mode)));
   const selectedName = getPresetLabel(startPreset);
-  const label = mode === 'breathe' ? 'Pattern' : 'Preset';
+  const label =
+    mode === 'breathe'
+      ? i18n.t('Pattern', {}, { comment: 'A breathing pattern' })
+      : i18n.t('Preset');
   const options = presets.map((storedPreset) => ({
     value: storedPreset.id,
-    label: storedPreset.name,
+    label: getPresetName(storedPreset),
     detail: [describePatternUse(storedPreset), describePreset(storedPreset)]
       .filter(Boolean)
       .join('\n'),
@@ -80,7 +85,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
           <View style={styles.actions}>
             <Button
               variant="secondary"
-              label="Edit presets"
+              label={i18n.t('Edit presets')}
               onPress={openPresets}
               style={styles.action}
             />
@@ -88,7 +93,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
               mode={mode}
               isFromSetup
               variant="secondary"
-              label={startPreset.isEdited ? 'Save as preset' : 'New preset'}
+              label={startPreset.isEdited ? i18n.t('Save as preset') : i18n.t('New preset')}
               onOpenEditor={() => setIsOpen(false)}
               style={styles.action}
             />
