@@ -92,6 +92,8 @@ export function buildAlert(
     id,
     title,
     body,
+    // Our patch of the library reads this on iOS, so that a time zone change does not move the alert.
+    data: { iosTrigger: 'interval' },
     android: {
       ...getAndroidOptions(id),
       channelId: channel.id,

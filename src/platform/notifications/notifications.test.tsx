@@ -81,8 +81,8 @@ async function scheduleAlert(sound: AlertSound) {
     sound,
     timestampMs: 1_900_000_000_123,
   });
-  const [{ android, ios }, trigger] = notifee.createTriggerNotification.mock.lastCall!;
-  return { android, ios, trigger, channel: notifee.createChannel.mock.lastCall![0] };
+  const [{ android, ios, data }, trigger] = notifee.createTriggerNotification.mock.lastCall!;
+  return { android, ios, data, trigger, channel: notifee.createChannel.mock.lastCall![0] };
 }
 
 test.each([
@@ -124,6 +124,10 @@ describe('an iOS alert', () => {
     const { ios } = await scheduleAlert(sound);
 
     expect(ios).toEqual({ interruptionLevel: 'timeSensitive', sound: soundFileNames[sound] });
+  });
+
+  test('has an interval trigger, which no time zone moves', async () => {
+    expect((await scheduleAlert('bowl')).data).toEqual({ iosTrigger: 'interval' });
   });
 
   test('is passive when it is silent', async () => {
@@ -269,6 +273,10 @@ describe('a reminder', () => {
       timestamp: 1_900_000_000_000,
       alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
     });
+  });
+
+  test('keeps the calendar trigger of iOS, which holds a local time', async () => {
+    expect((await scheduleReminder()).data?.iosTrigger).toBeUndefined();
   });
 
   test('is not time-sensitive on iOS', async () => {
