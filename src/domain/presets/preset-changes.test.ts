@@ -101,6 +101,14 @@ describe('convertBreatheLength', () => {
     );
   });
 
+  test('leaves the preset unedited after switching to breaths and back to minutes', () => {
+    const preset = buildBreathePreset({ durationMin: 4 });
+
+    const restored = convertLength(convertLength(preset, 'cycles'), 'minutes');
+
+    expect(arePresetsEqual(restored, preset)).toBe(true);
+  });
+
   test('counts the breaths again after the minutes have changed', () => {
     const preset = convertLength(
       buildBreathePreset({ durationMin: undefined, cycles: 5 }),

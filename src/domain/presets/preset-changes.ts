@@ -58,10 +58,13 @@ export function convertBreatheLength(preset: BreathePreset, unit: LengthUnit): P
   };
 }
 
-/** Compares all fields but `order` and `updatedAt`. A missing field equals an undefined one. */
+// The user neither sees nor sets these fields. The last two only serve to undo a change.
+const UNCOMPARED_FIELDS = ['order', 'updatedAt', 'chosenCycles', 'chosenIntervalMin'];
+
+/** A missing field equals an undefined one. */
 export function arePresetsEqual(left: Preset, right: Preset): boolean {
   const fieldNames = Object.keys({ ...left, ...right }) as (keyof Preset)[];
   return fieldNames
-    .filter((fieldName) => fieldName !== 'order' && fieldName !== 'updatedAt')
+    .filter((fieldName) => !UNCOMPARED_FIELDS.includes(fieldName))
     .every((fieldName) => isEqual(left[fieldName], right[fieldName]));
 }

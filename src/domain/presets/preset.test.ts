@@ -24,3 +24,9 @@ test.each([
 ])('reports %j', (expectedErrors, preset) => {
   expect(getFieldErrors(presetSchema, preset)).toEqual(expectedErrors);
 });
+
+test('accepts a long interval while timed bells replace it and hide its field', () => {
+  const preset = buildMeditatePreset({ durationMin: 10, intervalMin: 11, usesTimedBells: true });
+
+  expect(getFieldErrors(presetSchema, preset)).toEqual({});
+});

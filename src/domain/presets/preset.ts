@@ -85,8 +85,8 @@ const meditatePresetSchema = z
     error: 'lengthMissing' satisfies FieldErrorCode,
   })
   .refine(
-    ({ kind, intervalMin = 0, durationMin = Infinity }) =>
-      kind === 'open' || intervalMin <= durationMin,
+    ({ kind, usesTimedBells, intervalMin = 0, durationMin = Infinity }) =>
+      kind === 'open' || usesTimedBells === true || intervalMin <= durationMin,
     { path: ['intervalMin'], error: 'intervalTooLong' satisfies FieldErrorCode },
   );
 
