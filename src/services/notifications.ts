@@ -1,5 +1,4 @@
 import type { PhaseNotification } from '../domain/notifications/phase-notifications';
-import type { ReminderNotification } from '../domain/notifications/plan-reminders';
 import type {
   NotificationAction,
   SessionNotificationContent,
@@ -31,6 +30,10 @@ export interface Notice {
   body: string;
 }
 
+export interface ReminderNotification extends Notice {
+  timestampMs: number;
+}
+
 export interface Notifications {
   getAccess: () => Promise<NotificationAccess>;
   /** Shows the system prompt, at most once per launch, until the user responds to it on this device. */
@@ -40,7 +43,7 @@ export interface Notifications {
   listPendingIds: () => Promise<string[]>;
   /** Replaces a pending notification with the same id. Rejects a `timestampMs` in the past. */
   scheduleNotification: (notification: PhaseNotification) => Promise<void>;
-  /** Like `scheduleNotification`, with the system's sound and no claim to interrupt. */
+  /** Like `scheduleNotification`, with the system's sound. On iOS it keeps its local time after travel. */
   scheduleReminder: (reminder: ReminderNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
   /** Gives Android's existing channels their names in the active language. */

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {
   isReminderId,
   parseReminderMode,
@@ -5,7 +7,8 @@ import {
 } from '../../domain/notifications/plan-reminders';
 import { MODES, type Mode } from '../../domain/session/session';
 import { createObservable, type WritableObservable } from '../../primitives/observable';
-import { hasPermission } from '../../services/notifications';
+import { hasPermission, type ReminderNotification } from '../../services/notifications';
+import { getReminderText } from '../../text/notifications/reminder-text';
 import type { Core } from '../core';
 import { loadRecentSessions } from '../history/history-digest';
 
@@ -13,8 +16,8 @@ import { loadRecentSessions } from '../history/history-digest';
 export function addReminderOutput(core: Core): void {
   const { services, storage, outputs, localeKey } = core;
   const { clock, notifications } = services;
-  // Undefined at launch, because Android still lists the alarms that a force-stop has cancelled.
-  let scheduledLocaleKey: string | undefined;
+  // Empty at launch, because Android still lists the alarms that a force-stop has cancelled.
+  let scheduledReminders: ReminderNotification[] = [];
 
   const isAnyReminderOn = (): boolean =>
     MODES.some((mode) => storage.getValue('settings').reminders?.[mode]?.isOn);
@@ -36,19 +39,24 @@ export function addReminderOutput(core: Core): void {
       : { due: [], upcoming: [] };
     const plannedIds = [...due, ...upcoming].map(({ id }) => id);
     const isObsolete = (id: string): boolean => !plannedIds.includes(id);
-    const plannedLocaleKey = localeKey.get();
-    const scheduledIds = scheduledLocaleKey === plannedLocaleKey ? pendingIds : [];
+    const reminders = upcoming.map((reminder) => ({ ...reminder, ...getReminderText(reminder) }));
+    const isUpToDate = (reminder: ReminderNotification): boolean =>
+      pendingIds.includes(reminder.id) &&
+      scheduledReminders.some((scheduled) => isEqual(scheduled, reminder));
 
     await Promise.all([
       ...pendingIds.filter(isObsolete).map((id) => notifications.cancelNotification(id)),
       ...displayedIds.filter(isObsolete).map((id) => notifications.dismissNotification(id)),
-      ...upcoming
-        .filter(({ id }) => !scheduledIds.includes(id))
+      ...reminders
+        .filter((reminder) => !isUpToDate(reminder))
         .map((reminder) => notifications.scheduleReminder(reminder)),
     ]);
-    scheduledLocaleKey = plannedLocaleKey;
+    scheduledReminders = reminders;
   });
 
+  localeKey.subscribe(() => {
+    scheduledReminders = [];
+  });
   storage.subscribeToTable('sessions', () => {
     if (isAnyReminderOn()) requestRun();
   });

@@ -17,18 +17,13 @@ const PLANNED_DAY_COUNT = 28;
 // How long a session with no known end holds reminders back. A forgotten one must not stop them.
 const UNKNOWN_END_MS = 6 * HOUR_MS;
 
-const REMINDER_TEXTS: Record<Mode, { title: string; body: string }> = {
-  focus: { title: 'Time to focus', body: 'Start when you are ready.' },
-  meditate: { title: 'Time to meditate', body: 'Take a seat when you are ready.' },
-  breathe: { title: 'Time to breathe', body: 'A few slow breaths, when you are ready.' },
-};
-
-export interface ReminderNotification {
+export interface PlannedReminder {
   /** `reminder_<timestampMs>_<mode>_<start of its day>`, which targets/rules also parses. */
   id: string;
-  title: string;
-  body: string;
+  mode: Mode;
   timestampMs: number;
+  /** No reminder follows this one unless the app runs again. */
+  isLast?: boolean;
 }
 
 export interface ReminderInputs {
@@ -61,7 +56,7 @@ function listPracticedDays(mode: Mode, inputs: ReminderInputs): DayIndex[] {
   return [...days, getDayIndex(startedAtMs, utcOffsetMin, settings.dayStartHour)];
 }
 
-function planModeReminders(mode: Mode, inputs: ReminderInputs): ReminderNotification[] {
+function planModeReminders(mode: Mode, inputs: ReminderInputs): PlannedReminder[] {
   const { settings, nowMs, timeZone } = inputs;
   const reminder = settings.reminders?.[mode];
   if (!reminder?.isOn) return [];
@@ -82,7 +77,7 @@ function planModeReminders(mode: Mode, inputs: ReminderInputs): ReminderNotifica
     const timestampMs = getTimestampMs(localMs);
     const dayStartAtMs = getTimestampMs(day * DAY_MS + settings.dayStartHour * HOUR_MS);
     const id = [ID_PREFIX, timestampMs, mode, dayStartAtMs].join(ID_SEPARATOR);
-    return [{ ...REMINDER_TEXTS[mode], id, timestampMs }];
+    return [{ id, mode, timestampMs }];
   });
 }
 
@@ -96,9 +91,9 @@ function getExpectedEndAtMs(session: ActiveSession, nowMs: number): number {
 
 interface ReminderPlan {
   /** Today's reminders whose time has passed, and that may stay on display. */
-  due: ReminderNotification[];
+  due: PlannedReminder[];
   /** The earliest comes first. */
-  upcoming: ReminderNotification[];
+  upcoming: PlannedReminder[];
 }
 
 export function planReminders(inputs: ReminderInputs): ReminderPlan {
@@ -114,6 +109,7 @@ export function planReminders(inputs: ReminderInputs): ReminderPlan {
     due: reminders.filter(({ timestampMs }) => timestampMs <= nowMs),
     upcoming: reminders
       .filter(({ timestampMs }) => timestampMs > nowMs)
-      .slice(0, MAX_PENDING_COUNT),
+      .slice(0, MAX_PENDING_COUNT)
+      .map((reminder, index, upcoming) => ({ ...reminder, isLast: index === upcoming.length - 1 })),
   };
 }

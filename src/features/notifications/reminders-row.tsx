@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,9 @@ import {
 } from '../../domain/notifications/reminder';
 import { MODES, type Mode } from '../../domain/session/session';
 import type { Settings } from '../../domain/settings/settings';
+import { DAY_MS } from '../../domain/time/units';
+import { createDateFormatter } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
 import { getModeLabel } from '../../text/session/session-labels';
 import { usePendingValue } from '../../ui/inputs/adjustable-value';
 import { SheetRow } from '../../ui/inputs/sheet-row';
@@ -29,19 +33,15 @@ import { TimeField } from '../history/date-field';
 import { NotificationsRow } from './notification-status';
 
 const WEEKDAY_CIRCLE_SIZE = 36;
-const WEEKDAY_TEXTS = [
-  { name: 'Sunday', abbreviation: 'Su' },
-  { name: 'Monday', abbreviation: 'Mo' },
-  { name: 'Tuesday', abbreviation: 'Tu' },
-  { name: 'Wednesday', abbreviation: 'We' },
-  { name: 'Thursday', abbreviation: 'Th' },
-  { name: 'Friday', abbreviation: 'Fr' },
-  { name: 'Saturday', abbreviation: 'Sa' },
-];
+const SUNDAY_MS = Date.UTC(1970, 0, 4);
+
+const formatWeekdayName = createDateFormatter({ weekday: 'long' });
+const formatWeekdayInitial = createDateFormatter({ weekday: 'narrow' });
 
 export function RemindersRow(): ReactElement {
   const application = useApplication();
   const { uses24HourClock } = useLocale();
+  const isFocused = useIsFocused();
   const status = useObservable(application.notificationStatus);
   const { runAction, isBusy, errorMessage } = useAsyncAction('notifications');
   const [reminders, changeReminders] = usePendingValue(
@@ -67,12 +67,24 @@ export function RemindersRow(): ReactElement {
   return (
     <ScreenErrorContext value={errorMessage}>
       <SheetRow
-        label="Reminders"
-        summary={isBlocked ? 'Turn on notifications to get them' : times.join(' · ') || 'Off'}
+        // A tapped reminder selects another tab. The new key closes the sheet, which would cover it.
+        key={String(isFocused)}
+        label={i18n.t('Reminders')}
+        summary={
+          isBlocked
+            ? i18n.t('Turn on notifications to get them')
+            : times.join(' · ') || i18n.t('Off')
+        }
       >
         {isBlocked && (
           <Section>
-            <NotificationsRow detail="Turn them on to get your reminders" />
+            <NotificationsRow
+              detail={i18n.t(
+                'Turn them on to get your reminders',
+                {},
+                { comment: '“Them” is notifications' },
+              )}
+            />
           </Section>
         )}
         {MODES.map((mode) => (
@@ -85,8 +97,9 @@ export function RemindersRow(): ReactElement {
           </AccentProvider>
         ))}
         <Text variant="caption" style={styles.footnote}>
-          A reminder does not come once you have practiced that day, or during a session. If the app
-          stays closed for 12 days or more, reminders can stop until you open it.
+          {i18n.t(
+            'A reminder does not come once you have practiced that day, or during a session. If the app stays closed for 12 days or more, reminders can pause until you open it. The last one says so.',
+          )}
         </Text>
       </SheetRow>
     </ScreenErrorContext>
@@ -114,7 +127,7 @@ function ReminderSection({
       {reminder.isOn && (
         <>
           <TimeField
-            label="Time"
+            label={i18n.t('Time')}
             value={reminder.minuteOfDay}
             onChange={(minuteOfDay) => onChange({ ...reminder, minuteOfDay })}
           />
@@ -129,16 +142,19 @@ function ReminderSection({
 function WeekdayToggles({ reminder, onChange }: ReminderProps): ReactElement {
   const theme = useTheme();
   const { firstWeekday } = useLocale();
-  const weekdays = WEEKDAY_TEXTS.map((_, index) => (firstWeekday + index) % DAYS_PER_WEEK);
+  const weekdays = Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
+  );
   return (
     <View style={styles.weekdays}>
       {weekdays.map((weekday) => {
-        const { name, abbreviation } = WEEKDAY_TEXTS[weekday]!;
+        const dateMs = SUNDAY_MS + weekday * DAY_MS;
         const isChecked = reminder.weekdays.includes(weekday);
         return (
           <Touchable
             key={weekday}
-            label={name}
+            label={formatWeekdayName(dateMs)}
             accessibilityRole="checkbox"
             aria-checked={isChecked}
             onPress={() => onChange(toggleWeekday(reminder, weekday))}
@@ -150,7 +166,7 @@ function WeekdayToggles({ reminder, onChange }: ReminderProps): ReactElement {
                 tone={isChecked ? 'onAccent' : 'secondaryText'}
                 maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               >
-                {abbreviation}
+                {formatWeekdayInitial(dateMs)}
               </Text>
             </View>
           </Touchable>

@@ -60,7 +60,7 @@ export function LastModeRedirect(): ReactElement {
   return <Redirect href={`/${lastMode}`} />;
 }
 
-/** Opens an unfinished session when the initial route is the last-used mode. */
+/** Opens an unfinished session when the initial route is the last-used mode, and no reminder was tapped. */
 function useOpenSessionOnLaunch(): void {
   const application = useApplication();
   const pathname = usePathname();
@@ -70,6 +70,7 @@ function useOpenSessionOnLaunch(): void {
     // The index route has not redirected yet.
     if (!isLaunchingRef.current || pathname === '/') return;
     isLaunchingRef.current = false;
+    if (application.pressedReminderMode.get()) return;
     if (pathname !== `/${application.storage.getValue('lastMode')}`) return;
     void hasSessionOrSummary(application).then((hasSession) => {
       if (hasSession) router.navigate('/session');
@@ -85,7 +86,9 @@ function useOpenPressedReminder(): void {
   useEffect(() => {
     if (!mode || !hasRedirected) return;
     pressedReminderMode.set(undefined);
-    router.navigate(`/${mode}`);
+    // From a screen above the tabs, `navigate` would push a second copy of the tabs.
+    if (router.canDismiss()) router.dismissTo(`/${mode}`);
+    else router.navigate(`/${mode}`);
   }, [pressedReminderMode, mode, hasRedirected]);
 }
 

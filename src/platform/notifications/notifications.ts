@@ -2,8 +2,12 @@ import type { LinkingImpl, PlatformOSType } from 'react-native';
 import type * as NotifyKit from 'react-native-notify-kit';
 
 import type { PhaseNotification } from '../../domain/notifications/phase-notifications';
-import type { ReminderNotification } from '../../domain/notifications/plan-reminders';
-import type { Notice, NotificationAccess, Notifications } from '../../services/notifications';
+import type {
+  Notice,
+  NotificationAccess,
+  Notifications,
+  ReminderNotification,
+} from '../../services/notifications';
 import type { AddEventListener } from './notification-events';
 import {
   buildAlert,

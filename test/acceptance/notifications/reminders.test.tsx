@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../../harness/fake-services';
+import { launchApplication } from '../../harness/launch-application';
+import { completeSession } from '../../harness/launch-with-session';
 import { pressControl } from '../../harness/operate-controls';
 import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
 
@@ -49,4 +52,32 @@ test('opens the mode of a reminder that launches the app', async () => {
   await renderApp(services);
 
   expect(screen.getByRole('header', { name: 'Breathe' })).toBeOnTheScreen();
+});
+
+test('opens the mode instead of an unread summary', async () => {
+  const services = createFakeServices();
+  await completeSession(await launchApplication(services), services);
+  services.notifications.initialNotificationId = BREATHE_REMINDER_ID;
+
+  await renderApp(services);
+
+  expect(screen.getByRole('header', { name: 'Breathe' })).toBeOnTheScreen();
+});
+
+test('closes the screens above the tabs when a reminder is tapped', async () => {
+  const services = createFakeServices();
+  await renderApp(services, '/settings');
+  await runAndFlush(() => router.navigate('/badges'));
+
+  await runAndFlush(() => services.notifications.pressNotification(BREATHE_REMINDER_ID));
+
+  expect(router.canDismiss()).toBe(false);
+});
+
+test('closes its sheet when a reminder is tapped', async () => {
+  const { notifications } = await turnOnMeditateReminder();
+
+  await runAndFlush(() => notifications.pressNotification(BREATHE_REMINDER_ID));
+
+  expect(screen.queryByLabelText('Tuesday', { includeHiddenElements: true })).toBeNull();
 });

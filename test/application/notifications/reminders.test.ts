@@ -1,3 +1,4 @@
+import { refreshOutputs } from '../../../src/application/core';
 import { startSession } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
 import { isReminderId } from '../../../src/domain/notifications/plan-reminders';
@@ -106,4 +107,27 @@ test("leaves only today's reminder on display", async () => {
   expect(services.notifications.displayed).toMatchObject([
     { title: 'Time to focus', timestampMs: TODAY_AT_TEN_MS + 3 * DAY_MS },
   ]);
+});
+
+describe('the warning that reminders pause', () => {
+  const hasWarning = ({ body }: { body: string }) => body.startsWith('Reminders pause');
+
+  test('is in the last pending reminder only', async () => {
+    const { listPending } = await launchWithReminders();
+
+    expect(listPending().filter(hasWarning)).toMatchObject([
+      { timestampMs: TODAY_AT_TEN_MS + 27 * DAY_MS },
+    ]);
+  });
+
+  test('moves to the new last reminder when the app runs again', async () => {
+    const { application, services, listPending } = await launchWithReminders();
+    services.clock.jumpTime(DAY_MS);
+
+    await refreshOutputs(application);
+
+    expect(listPending().filter(hasWarning)).toMatchObject([
+      { timestampMs: TODAY_AT_TEN_MS + 28 * DAY_MS },
+    ]);
+  });
 });
