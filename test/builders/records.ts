@@ -88,3 +88,10 @@ export function buildQueuedCommand(
 ): QueuedCommand {
   return { id: buildUuid(), type, sessionId, timestampMs };
 }
+
+export function buildTimedBellFields(...offsetsMin: number[]): Partial<MeditatePreset> {
+  return {
+    usesTimedBells: true,
+    timedBells: offsetsMin.map((offsetMin) => ({ offsetMin, bell: 'gong' })),
+  };
+}

@@ -1,11 +1,15 @@
 import fc from 'fast-check';
 
-import { buildActiveSession, buildMeditatePreset } from '../../../test/builders/records';
+import {
+  buildActiveSession,
+  buildMeditatePreset,
+  buildTimedBellFields,
+} from '../../../test/builders/records';
 import type { MeditatePreset } from '../presets/preset';
 import { applyCommand } from '../session/command';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { MINUTE_MS } from '../time/units';
-import { createTimedBell, describeBells, listBellOffsetsMin } from './meditation-bells';
+import { createTimedBell, listBellOffsetsMin } from './meditation-bells';
 import { findNextMeditationBell, listBellCues } from './session-cues';
 
 function buildPreset(fields: Partial<MeditatePreset>) {
@@ -13,37 +17,15 @@ function buildPreset(fields: Partial<MeditatePreset>) {
   return buildMeditatePreset({ ...bells, durationMin: 45, settleSec: 0, ...fields });
 }
 
-function buildTimedFields(...offsetsMin: number[]): Partial<MeditatePreset> {
-  return {
-    usesTimedBells: true,
-    timedBells: offsetsMin.map((offsetMin) => ({ offsetMin, bell: 'gong' })),
-  };
-}
-
-test.each<[string, Partial<MeditatePreset>]>([
-  [
-    'Bowl × 3, at 10 and 35 min',
-    { startStrikeCount: 3, endStrikeCount: 3, ...buildTimedFields(35, 10) },
-  ],
-  ['Bowl to start, gong × 2 to end', { endBell: 'gong', endStrikeCount: 2 }],
-  ['Bowl to start', { fadeSec: 60 }],
-  ['Bowl, every 5 min, vibration', { intervalMin: 5, vibratesWithBells: true }],
-  ['Bowl', { intervalMin: 45 }],
-  ['Bowl, every 45 min', { intervalMin: 45, kind: 'open' }],
-  ['Bowl, at 10 min', buildTimedFields(10, 10, 45)],
-  ['Bowl, at 5 set times', buildTimedFields(1, 2, 3, 4, 5)],
-  ['None', { startBell: 'none', endBell: 'none' }],
-])('describes the bells of a 45-minute meditation as "%s"', (expectedText, fields) => {
-  expect(describeBells(buildPreset(fields))).toBe(expectedText);
-});
-
 test.each([
   [[], 5],
   [[20, 10], 25],
   [[44], 43],
   [[10, 60], 15],
 ])('adds to the timed bells at %j one at minute %i', (offsetsMin, expectedMin) => {
-  expect(createTimedBell(buildPreset(buildTimedFields(...offsetsMin))).offsetMin).toBe(expectedMin);
+  expect(createTimedBell(buildPreset(buildTimedBellFields(...offsetsMin))).offsetMin).toBe(
+    expectedMin,
+  );
 });
 
 test('rings each timed bell with its own sound, and no periodic bell', () => {
@@ -66,7 +48,7 @@ test('rings each timed bell with its own sound, and no periodic bell', () => {
 });
 
 test('rings a timed bell that an extension brings inside the meditation', () => {
-  const session = buildActiveSession(buildPreset(buildTimedFields(47)));
+  const session = buildActiveSession(buildPreset(buildTimedBellFields(47)));
 
   const extendedSession = applyCommand(session, { type: 'extend', timestampMs: MINUTE_MS })!;
 
@@ -79,7 +61,7 @@ test('lists an offset for exactly the interval bells that ring', () => {
     fc.record({ intervalMin: minuteArbitrary }),
     fc
       .array(minuteArbitrary, { maxLength: 12 })
-      .map((offsetsMin) => buildTimedFields(...offsetsMin)),
+      .map((offsetsMin) => buildTimedBellFields(...offsetsMin)),
   );
   fc.assert(
     fc.property(fieldsArbitrary, (fields) => {

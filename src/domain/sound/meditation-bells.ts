@@ -1,15 +1,8 @@
-import {
-  isDriftOff,
-  MEDITATE_MINUTES_RANGE,
-  type MeditatePreset,
-  type TimedBell,
-} from '../presets/preset';
-import type { Bell, BellChoice } from './bell';
+import { MEDITATE_MINUTES_RANGE, type MeditatePreset, type TimedBell } from '../presets/preset';
+import type { Bell } from './bell';
 
 export const DEFAULT_INTERVAL_MIN = 5;
 const DEFAULT_INTERVAL_BELL = 'tingsha';
-// More times than these do not fit a row's summary.
-const MAX_LISTED_TIME_COUNT = 4;
 
 export type IntervalKind = 'off' | 'periodic' | 'timed';
 
@@ -60,41 +53,4 @@ export function createTimedBell(preset: MeditatePreset): TimedBell {
     .filter((minute) => !bells.some((timedBell) => timedBell.offsetMin === minute))
     .sort((left, right) => Math.abs(left - targetMin) - Math.abs(right - targetMin));
   return { offsetMin, bell };
-}
-
-function describeStrikes(bell: BellChoice, strikeCount = 1): string | undefined {
-  if (bell === 'none') return undefined;
-  return strikeCount === 1 ? bell : `${bell} × ${strikeCount}`;
-}
-
-function listStartAndEndParts(preset: MeditatePreset): (string | undefined)[] {
-  const start = describeStrikes(preset.startBell, preset.startStrikeCount);
-  const end = describeStrikes(isDriftOff(preset) ? 'none' : preset.endBell, preset.endStrikeCount);
-  return start === end ? [start] : [start && `${start} to start`, end && `${end} to end`];
-}
-
-/** Returns "every 5 min" or "at 10 and 35 min", and undefined when no interval bell will ring. */
-export function describeIntervalBells(preset: MeditatePreset): string | undefined {
-  const { intervalMin = Infinity } = preset;
-  const lengthMin = getMeditationLengthMin(preset);
-  if (getIntervalKind(preset) === 'periodic') {
-    return intervalMin < lengthMin ? `every ${intervalMin} min` : undefined;
-  }
-  const offsetsMin = listRingingTimedBells(preset, lengthMin).map(({ offsetMin }) => offsetMin);
-  const lastMin = offsetsMin.at(-1);
-  if (lastMin === undefined) return undefined;
-  if (offsetsMin.length === 1) return `at ${lastMin} min`;
-  if (offsetsMin.length > MAX_LISTED_TIME_COUNT) return `at ${offsetsMin.length} set times`;
-  return `at ${offsetsMin.slice(0, -1).join(', ')} and ${lastMin} min`;
-}
-
-/** Returns the bells that will ring, such as "Bowl × 3, at 10 and 35 min". */
-export function describeBells(preset: MeditatePreset): string {
-  const parts = [
-    ...listStartAndEndParts(preset),
-    describeIntervalBells(preset),
-    preset.vibratesWithBells && 'vibration',
-  ];
-  const text = parts.filter(Boolean).join(', ') || 'none';
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { getBreatheDurationMs } from '../../domain/breath/breath-steps';
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import { describeBreathSteps } from '../../domain/presets/describe-preset';
 import {
   BREATH_SEC_RANGE,
   BREATHE_CYCLES_RANGE,
@@ -14,6 +13,7 @@ import { convertBreatheLength, type LengthUnit } from '../../domain/presets/pres
 import { MIN_LOGGED_SEC } from '../../domain/session/progress';
 import { formatDuration } from '../../domain/time/format-duration';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
+import { describeBreathSteps } from '../../text/presets/describe-preset';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedRow } from '../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../ui/inputs/switch-row';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
-import { describeFocusOptions } from '../../domain/presets/describe-options';
 import {
   FOCUS_CYCLES_RANGE,
   FOCUS_MINUTES_RANGE,
   type FocusPreset,
 } from '../../domain/presets/preset';
+import { describeFocusOptions } from '../../text/presets/describe-options';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { PresetForm } from './preset-form';
 import { PresetNumberRow, type FieldsProps } from './preset-number-row';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { describeMeditateOptions } from '../../domain/presets/describe-options';
 import {
   FADE_SEC_RANGE,
   MEDITATE_MINUTES_RANGE,
   SETTLE_SEC_RANGE,
   type MeditatePreset,
 } from '../../domain/presets/preset';
+import { describeMeditateOptions } from '../../text/presets/describe-options';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedItem } from '../../ui/inputs/segmented-control';
 import { BellsRow } from './bells/bells-row';

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { movePreset } from '../../application/presets/presets';
 import { useApplication, useRecords } from '../../application/react/hooks';
-import { describePreset } from '../../domain/presets/describe-preset';
 import { listPresets } from '../../domain/presets/preset-order';
 import { i18n } from '../../i18n/i18n';
+import { describePreset } from '../../text/presets/describe-preset';
 import { getPresetName } from '../../text/presets/preset-names';
 import { getModeOptions } from '../../text/session/session-labels';
 import { Button } from '../../ui/inputs/button';

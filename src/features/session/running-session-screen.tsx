@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { updateSettings } from '../../application/settings/update-settings';
-import { getPresetLabel } from '../../domain/presets/describe-preset';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
 import { getEndOptions } from '../../domain/session/progress';
 import type { ControlAction } from '../../domain/session/session-controls';
+import { getPresetLabel } from '../../text/presets/preset-names';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { ScreenHeader } from '../../ui/layout/screen';
 import { useLayout } from '../../ui/layout/use-layout';

@@ -2,7 +2,7 @@ import type { Core } from '../../../src/application/core';
 import { adjustSetup, getSetup, selectPreset } from '../../../src/application/presets/setups';
 import { startSetup } from '../../../src/application/session/start-session';
 import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
-import { getPresetLabel } from '../../../src/domain/presets/describe-preset';
+import { getPresetLabel } from '../../../src/text/presets/preset-names';
 import { buildBreathePreset } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';

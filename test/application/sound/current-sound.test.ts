@@ -14,12 +14,12 @@ import {
 } from '../../../src/application/sound/current-sound';
 import { deleteMix, saveMix } from '../../../src/application/sound/mixes';
 import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
-import { getPresetLabel } from '../../../src/domain/presets/describe-preset';
 import { NO_MIX_ID } from '../../../src/domain/presets/preset';
 import type { Mode } from '../../../src/domain/session/session';
 import { SILENT_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { switchStem, updateStem } from '../../../src/domain/sound/mix-recipe';
 import { MINUTE_MS } from '../../../src/domain/time/units';
+import { getPresetLabel } from '../../../src/text/presets/preset-names';
 import { getSoundLabel } from '../../../src/text/sound/mix-names';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';

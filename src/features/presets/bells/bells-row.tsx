@@ -6,7 +6,7 @@ import {
   MEDITATE_MINUTES_RANGE,
   type MeditatePreset,
 } from '../../../domain/presets/preset';
-import { describeBells } from '../../../domain/sound/meditation-bells';
+import { describeBells } from '../../../text/presets/describe-bells';
 import { describeFieldError } from '../../../text/validation/field-errors';
 import { SegmentedRow } from '../../../ui/inputs/segmented-control';
 import { SheetRow } from '../../../ui/inputs/sheet-row';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication, useObservable, useSelector } from '../../../application/react/hooks';
 import { useClock, useLocale } from '../../../application/react/system';
-import { describePlan } from '../../../domain/presets/describe-plan';
 import type { Preset } from '../../../domain/presets/preset';
 import { SECOND_MS } from '../../../domain/time/units';
+import { describePlan } from '../../../text/presets/describe-plan';
 import { Text } from '../../../ui/theme/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { GoalLine } from '../../history/daily-goal';

@@ -1,6 +1,6 @@
 import { buildFocusPreset, buildMeditatePreset } from '../../../test/builders/records';
+import type { FocusPreset } from '../../domain/presets/preset';
 import { describePlan } from './describe-plan';
-import type { FocusPreset } from './preset';
 
 const NINE_O_CLOCK = {
   nowMs: Date.parse('2026-06-15T09:00Z'),

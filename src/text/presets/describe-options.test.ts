@@ -1,6 +1,6 @@
 import { buildFocusPreset, buildMeditatePreset } from '../../../test/builders/records';
+import type { FocusPreset, MeditatePreset } from '../../domain/presets/preset';
 import { describeFocusOptions, describeMeditateOptions } from './describe-options';
-import type { FocusPreset, MeditatePreset } from './preset';
 
 test.each<[Partial<FocusPreset>, string]>([
   [{ longBreakMin: undefined }, 'Advances by itself'],

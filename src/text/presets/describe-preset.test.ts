@@ -1,4 +1,4 @@
-import { BUILT_IN_PRESETS } from './built-in-presets';
+import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import { describePreset } from './describe-preset';
 
 test.each([
