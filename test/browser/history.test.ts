@@ -67,6 +67,19 @@ test('a tapped day at the top of the scroll view shows its minutes in view', asy
   await expect(page.getByText('0 minutes')).toBeInViewport({ ratio: 1 });
 });
 
+test("a tap in one heatmap closes the other's callout", async ({ page }) => {
+  await page.goto('/history');
+  await page
+    .getByRole('button', { name: /: 0 minutes$/ })
+    .first()
+    .click();
+
+  await page.getByTestId('week grid').last().click();
+
+  await page.getByLabel('Previous day').waitFor();
+  await expect(page.getByText('0 minutes')).toHaveCount(1);
+});
+
 test('a tap on the selected tab returns to the top', async ({ page }) => {
   await addSession(page);
   await page.getByText('What helps').scrollIntoViewIfNeeded();

@@ -6,6 +6,7 @@ import { sessionSchema } from '../session/session';
 import {
   areLabelsEqual,
   createFilterPredicate,
+  limitLabelTotals,
   listLabels,
   NO_LABEL,
   normalizeLabel,
@@ -104,4 +105,17 @@ test('the label totals add up to the completed time', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  [3, undefined],
+  [2, { count: 2, completedSec: 180 }],
+])('three totals in %i rows leave the others %j', (maxRowCount, expected) => {
+  const totals = [180, 120, 60].map((completedSec) => ({
+    label: String(completedSec),
+    completedCount: 1,
+    completedSec,
+  }));
+
+  expect(limitLabelTotals(totals, maxRowCount).others).toEqual(expected);
 });

@@ -114,10 +114,34 @@ export function sumSessionsByLabel(sessions: readonly Session[]): LabelTotal[] {
   return [...totals.values()].sort((left, right) => getRank(right) - getRank(left));
 }
 
+/** Fits `totals` into `maxRowCount` rows. The last row is for `others`, if there are any. */
+export function limitLabelTotals(
+  totals: readonly LabelTotal[],
+  maxRowCount: number,
+): { listedTotals: readonly LabelTotal[]; others?: { count: number; completedSec: number } } {
+  if (totals.length <= maxRowCount) return { listedTotals: totals };
+  const otherTotals = totals.slice(maxRowCount - 1);
+  return {
+    listedTotals: totals.slice(0, maxRowCount - 1),
+    others: {
+      count: otherTotals.length,
+      completedSec: otherTotals.reduce((totalSec, { completedSec }) => totalSec + completedSec, 0),
+    },
+  };
+}
+
 export interface HistoryFilter {
   mode: Mode | 'all';
   /** Undefined selects every session, and `NO_LABEL` those without a label. */
   label?: string;
+}
+
+/** Returns undefined for a `label` that is not in `labels`, since it would select no session. */
+export function resolveFilterLabel(
+  labels: readonly string[],
+  label: HistoryFilter['label'],
+): HistoryFilter['label'] {
+  return label === undefined || label === NO_LABEL ? label : findLabel(labels, label);
 }
 
 export function createFilterPredicate({

@@ -62,22 +62,28 @@ export function buildPeriodReport(
   };
 }
 
-/**
- * Returns the daily goal that `bars` can be compared with: the goal of the filter's mode, or the
- * sum of all goals. There is none for a label, or when the bars hold a mode that has no goal.
- */
-export function getChartGoalSec(
-  bars: readonly Bar[],
+export interface ChartGoal {
+  /** The filter's modes that have a goal. */
+  modes: Mode[];
+  /** The sum of their goals. */
+  dailySec: number;
+}
+
+/** Returns undefined for a filter by label, because a goal counts every label. */
+export function getChartGoal(
   filter: HistoryFilter,
   dailyGoalMin: Settings['dailyGoalMin'] = {},
-): number | undefined {
-  if (filter.label !== undefined) return undefined;
-  const modes: readonly Mode[] = filter.mode === 'all' ? MODES : [filter.mode];
-  const hasTimeWithoutGoal = modes.some(
-    (mode) => !dailyGoalMin[mode] && bars.some(({ modeSeconds }) => modeSeconds[mode] > 0),
-  );
-  const goalSec = modes.reduce((totalSec, mode) => totalSec + (dailyGoalMin[mode] ?? 0) * 60, 0);
-  return hasTimeWithoutGoal || goalSec === 0 ? undefined : goalSec;
+): ChartGoal | undefined {
+  const filterModes: readonly Mode[] = filter.mode === 'all' ? MODES : [filter.mode];
+  const modes = filterModes.filter((mode) => dailyGoalMin[mode]);
+  if (filter.label !== undefined || modes.length === 0) return undefined;
+  const dailySec = modes.reduce((totalSec, mode) => totalSec + dailyGoalMin[mode]! * 60, 0);
+  return { modes, dailySec };
+}
+
+/** Returns the modes of a bar from the bottom up. Those that the goal line measures come first. */
+export function getStackOrder(goal: ChartGoal | undefined): Mode[] {
+  return [...new Set([...(goal?.modes ?? []), ...MODES])];
 }
 
 /** Returns the height of the goal line. In a year, it is the goal of an average month. */

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { useSessions, useValue } from '../../application/react/hooks';
-import type { HistoryFilter } from '../../domain/history/labels';
 import type { DayIndex } from '../../domain/history/local-day';
 import { searchSessions } from '../../domain/history/search-sessions';
 import { MODES } from '../../domain/session/session';
@@ -15,7 +14,7 @@ import { useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
 import { StackScreen } from '../navigation/stack-screen';
 import { DateField } from './date-field';
-import { LabelFilter, ModeFilter } from './history-filter';
+import { LabelFilter, ModeFilter, useHistoryFilter } from './history-filter';
 import { useToday } from './history-hooks';
 import { HistoryLoadScreen, NoMatchingSessions } from './history-states';
 import { useSessionChanges } from './session-changes';
@@ -38,7 +37,7 @@ export function AllSessionsScreen(): ReactElement {
   const today = useToday();
   const { dayStartHour } = useValue('settings');
   const { deleteSession, ...footerProps } = useSessionChanges();
-  const [filter, setFilter] = useState<HistoryFilter>(initialFilter);
+  const [filter, setFilter] = useHistoryFilter(initialFilter);
   const [lastDay, setLastDay] = useState<DayIndex>();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery);

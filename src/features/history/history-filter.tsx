@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HistoryFilter } from '../../domain/history/labels';
+import { getLoggedLabels } from '../../application/history/labels';
+import { useSelector } from '../../application/react/hooks';
+import { resolveFilterLabel, type HistoryFilter } from '../../domain/history/labels';
 import { i18n } from '../../i18n/i18n';
 import { getModeOptions } from '../../text/session/session-labels';
 import type { Option } from '../../ui/inputs/option-list';
@@ -12,6 +14,15 @@ import { LabelFilterChip } from './labels/label-controls';
 
 function getModeFilterOptions(): Option<HistoryFilter['mode']>[] {
   return [{ value: 'all', label: i18n.t('All') }, ...getModeOptions()];
+}
+
+/** The state of a filter whose label can be renamed or removed on another screen. */
+export function useHistoryFilter(
+  initialFilter: HistoryFilter,
+): [HistoryFilter, (filter: HistoryFilter) => void] {
+  const [{ mode, label: selectedLabel }, setFilter] = useState(initialFilter);
+  const label = useSelector((core) => resolveFilterLabel(getLoggedLabels(core), selectedLabel));
+  return [useMemo(() => ({ mode, label }), [mode, label]), setFilter];
 }
 
 interface FilterProps {

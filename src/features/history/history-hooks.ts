@@ -8,8 +8,8 @@ import { formatRelativeDay } from '../../domain/history/format-day';
 import { getSessionDay, type DayIndex } from '../../domain/history/local-day';
 import type { Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
-import { formatSessionTime } from '../../text/history/describe-session';
-import { getModeLabel } from '../../text/session/session-labels';
+import { formatCommaList } from '../../i18n/formatters';
+import { formatSessionTime, getSessionTitle } from '../../text/history/describe-session';
 
 /** Returns undefined until the whole history has loaded. */
 export function useHistoryStats(): HistoryStats | undefined {
@@ -34,7 +34,7 @@ export function useSessionName(session: Session): { name: string; startText: str
   const day = formatRelativeDay(getSessionDay(session, dayStartHour), useToday());
   const time = formatSessionTime(session, 'startedAt', uses24HourClock);
   return {
-    name: `${getModeLabel(session.mode)}, ${formatDuration(session.actualSec)}`,
-    startText: `${day}, ${time}`,
+    name: formatCommaList([getSessionTitle(session), formatDuration(session.actualSec)]),
+    startText: formatCommaList([day, time]),
   };
 }

@@ -15,7 +15,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { SPACING } from '../../ui/theme/tokens';
 import { AddedSessionBadges } from '../badges/new-badges';
 import { useTabScrollRef } from '../navigation/use-tab-scroll-ref';
-import { LabelFilter, ModeFilter } from './history-filter';
+import { LabelFilter, ModeFilter, useHistoryFilter } from './history-filter';
 import { useHistoryStats, useToday } from './history-hooks';
 import { HistoryLoadStatus, NoSessions } from './history-states';
 import { HistoryOverview } from './report/history-overview';
@@ -27,7 +27,7 @@ export function HistoryScreen(): ReactElement {
   const { deleteSession, ...footerProps } = useSessionChanges();
   const stats = useHistoryStats();
   const { hasTwoPanes } = useLayout();
-  const [filter, setFilter] = useState<HistoryFilter>({ mode: 'all' });
+  const [filter, setFilter] = useHistoryFilter({ mode: 'all' });
   const isTabSelected = useNavigationState(
     ({ routes, index }) => routes[index]?.name === 'history',
   );

@@ -16,8 +16,8 @@ import {
   describeCountedDay,
   describeSessionStatus,
   formatSessionTime,
+  getSessionTitle,
 } from '../../text/history/describe-session';
-import { getModeLabel } from '../../text/session/session-labels';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -91,7 +91,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
   return (
     <AccentProvider name={draft.mode}>
       <StackScreen
-        title={getModeLabel(draft.mode)}
+        title={getSessionTitle(draft)}
         headerAction={
           <IconButton
             icon="trash"

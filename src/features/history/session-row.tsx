@@ -18,6 +18,7 @@ import {
   describeCountedDay,
   formatClarityShift,
   formatSessionTime,
+  getSessionTitle,
 } from '../../text/history/describe-session';
 import { getModeLabel } from '../../text/session/session-labels';
 import { Touchable } from '../../ui/inputs/touchable';
@@ -86,7 +87,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
   const theme = useTheme();
   const { uses24HourClock } = useLocale();
   const { id, mode, note } = session;
-  const title = session.label ?? getModeLabel(mode);
+  const title = getSessionTitle(session);
   const countedDayText = describeCountedDay(session, useValue('settings').dayStartHour);
   const isCompleted = session.status === 'completed';
   const duration = formatDuration(session.actualSec);

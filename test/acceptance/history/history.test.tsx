@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { replaceLabel } from '../../../src/application/history/labels';
 import { updateSettings } from '../../../src/application/settings/update-settings';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/units';
 import { buildSessionAt } from '../../builders/history';
@@ -163,6 +164,25 @@ describe('a week of two projects', () => {
     expect(screen.getByLabelText('Last 30 days: 2 of 30 days, 1 h 20 min')).toBeOnTheScreen();
     expect(listRowLabels()).toEqual(['Thesis, 1 h, 6:00 AM, Focus']);
     expect(screen.getByLabelText('Streak: 2 days')).toBeOnTheScreen();
+  });
+
+  test('a label filter ends when its label is renamed', async () => {
+    const { application } = await renderWithSessions(PROJECT_SESSIONS, '/history');
+    await pressButton('Label');
+    await pressControl('radio', 'Thesis');
+
+    await runAndFlush(() => replaceLabel(application, 'Thesis', 'Book'));
+
+    expect(screen.getByLabelText('This week: 1 h 10 min')).toBeOnTheScreen();
+  });
+
+  test('a deleted session is named by its label', async () => {
+    await renderWithSessions(PROJECT_SESSIONS, '/history');
+    await pressButton(/^Thesis, 1 h/);
+
+    await pressButton('Delete session');
+
+    expect(screen.getByText('Deleted Thesis, 1 h')).toBeOnTheScreen();
   });
 
   test('the previous period has its time per label', async () => {

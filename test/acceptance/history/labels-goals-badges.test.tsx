@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
 import { buildSessionAt } from '../../builders/history';
 import { buildSession } from '../../builders/records';
@@ -15,6 +16,26 @@ test('a label that is created on the mode’s screen titles the session', async 
   await pressButton('Start');
 
   expect(screen.getByRole('header', { name: 'Thesis' })).toBeOnTheScreen();
+});
+
+test('a label that is created during the session titles it', async () => {
+  await renderApp(await createSeededServices({ settings: { checkinsOn: false } }), '/focus');
+  await pressButton('Start');
+  await pressButton('Label');
+  await typeText('New label', 'Thesis');
+
+  await pressButton('Create label');
+
+  expect(screen.getByRole('header', { name: 'Thesis' })).toBeOnTheScreen();
+});
+
+test('editing a label opens no second modal', async () => {
+  await renderWithSessions([buildSession({ label: 'Thesis' })], '/focus');
+  await pressButton('Label');
+
+  await pressButton('Edit Thesis');
+
+  expect(screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible)).toHaveLength(1);
 });
 
 test('the label of an open session follows its merge into another', async () => {

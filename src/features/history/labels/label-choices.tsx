@@ -20,7 +20,6 @@ import { Divider, Section } from '../../../ui/layout/section';
 import { Icon } from '../../../ui/theme/icon';
 import { Text } from '../../../ui/theme/text';
 import { SIZES, SPACING } from '../../../ui/theme/tokens';
-import { EditLabelDialog } from './edit-label-dialog';
 
 // The sheet does not virtualize its rows, and an import can bring thousands of labels.
 const MAX_LISTED_COUNT = 30;
@@ -37,19 +36,13 @@ function describeOverflow(matchCount: number): string | undefined {
 }
 
 interface LabelChoicesProps extends LabelChoiceProps {
-  /** Runs after `value` has been renamed or removed everywhere. */
-  onValueReplaced?: (label: string | undefined) => unknown;
+  onEdit: (label: string) => void;
 }
 
-/** The content of the sheet that picks, creates, renames and removes labels. */
-export function LabelChoices({
-  value,
-  onChange,
-  onValueReplaced,
-}: LabelChoicesProps): ReactElement {
+/** The content of the sheet that picks and creates labels. */
+export function LabelChoices({ value, onChange, onEdit }: LabelChoicesProps): ReactElement {
   const knownLabels = useSelector(getKnownLabels);
   const [query, setQuery] = useState('');
-  const [editedLabel, setEditedLabel] = useState<string>();
   // The label of an unsaved form is not stored anywhere.
   const labels =
     value === undefined || findLabel(knownLabels, value) ? knownLabels : [value, ...knownLabels];
@@ -86,16 +79,8 @@ export function LabelChoices({
             onPress={() => onChange(typedLabel)}
           />
         )}
-        <LabelOptions labels={matches} value={value} onChange={onChange} onEdit={setEditedLabel} />
+        <LabelOptions labels={matches} value={value} onChange={onChange} onEdit={onEdit} />
       </Section>
-      {editedLabel !== undefined && (
-        <EditLabelDialog
-          label={editedLabel}
-          labels={labels}
-          onReplaced={(label) => areLabelsEqual(editedLabel, value) && onValueReplaced?.(label)}
-          onClose={() => setEditedLabel(undefined)}
-        />
-      )}
     </>
   );
 }

@@ -7,19 +7,21 @@ import {
   selectLabel,
 } from '../../../application/history/labels';
 import { useApplication, useSelector, useValue } from '../../../application/react/hooks';
-import { NO_LABEL } from '../../../domain/history/labels';
+import { areLabelsEqual, NO_LABEL } from '../../../domain/history/labels';
 import type { ActiveSession } from '../../../domain/session/active-session';
 import type { Mode, Session } from '../../../domain/session/session';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { Touchable } from '../../../ui/inputs/touchable';
 import { Banner } from '../../../ui/layout/banner';
 import { LinkRow } from '../../../ui/layout/row';
-import { Sheet } from '../../../ui/overlays/sheet';
+import { Overlay } from '../../../ui/overlays/overlay';
+import { Sheet, SheetPanel } from '../../../ui/overlays/sheet';
 import { Icon } from '../../../ui/theme/icon';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
 import { useAsyncAction } from '../../feedback/use-async-action';
+import { EditLabelPanel } from './edit-label-panel';
 import { LabelChoices, LabelFilterChoices, type LabelChoiceProps } from './label-choices';
 
 /** The props of a control that opens a label sheet. */
@@ -63,19 +65,30 @@ interface PickerProps extends LabelChoiceProps {
   Trigger: (props: TriggerProps) => ReactElement;
 }
 
+interface LabelPickerProps extends PickerProps {
+  /** Runs after `value` has been renamed or removed everywhere. */
+  onValueReplaced?: LabelChoiceProps['onChange'];
+}
+
 /** The sheet stays open, with the error, when `onChange` rejects. It reads no label until it opens. */
 function LabelPicker({
   Trigger,
   value,
   onChange,
   onValueReplaced,
-}: PickerProps & { onValueReplaced?: LabelChoiceProps['onChange'] }): ReactElement {
+}: LabelPickerProps): ReactElement {
   const { runAction, errorMessage, clearError } = useAsyncAction('labels');
   const [isOpen, setIsOpen] = useState(false);
+  const [editedLabel, setEditedLabel] = useState<string>();
 
   function openSheet(): void {
     clearError();
     setIsOpen(true);
+  }
+
+  function closePanel(): void {
+    if (editedLabel === undefined) setIsOpen(false);
+    else setEditedLabel(undefined);
   }
 
   async function saveLabel(label: string | undefined): Promise<void> {
@@ -85,14 +98,24 @@ function LabelPicker({
   return (
     <>
       <Trigger text={value ?? 'No label'} isSet={value !== undefined} onPress={openSheet} />
-      <Sheet
-        isOpen={isOpen}
-        title="Label"
-        onClose={() => setIsOpen(false)}
-        footer={errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
-      >
-        <LabelChoices value={value} onChange={saveLabel} onValueReplaced={onValueReplaced} />
-      </Sheet>
+      {/* The panels share one modal, since iOS can leave one of two on screen when both unmount. */}
+      <Overlay isOpen={isOpen} onClose={closePanel}>
+        {editedLabel === undefined ? (
+          <SheetPanel
+            title="Label"
+            onClose={closePanel}
+            footer={errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+          >
+            <LabelChoices value={value} onChange={saveLabel} onEdit={setEditedLabel} />
+          </SheetPanel>
+        ) : (
+          <EditLabelPanel
+            label={editedLabel}
+            onReplaced={(label) => areLabelsEqual(editedLabel, value) && onValueReplaced?.(label)}
+            onClose={closePanel}
+          />
+        )}
+      </Overlay>
     </>
   );
 }

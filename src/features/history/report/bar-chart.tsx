@@ -7,11 +7,16 @@ import { isDayInRange, type PeriodUnit } from '../../../domain/history/period';
 import {
   getAxisMaxSec,
   getBarGoalSec,
+  getStackOrder,
   type Bar,
+  type ChartGoal,
   type PeriodReport,
 } from '../../../domain/history/period-report';
-import { MODES } from '../../../domain/session/session';
+import type { Mode } from '../../../domain/session/session';
 import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { formatAndList } from '../../../i18n/formatters';
+import { i18n } from '../../../i18n/i18n';
+import { getModeLabel } from '../../../text/session/session-labels';
 import { Touchable } from '../../../ui/inputs/touchable';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
@@ -30,14 +35,21 @@ function describeBar({ firstDay, completedSec }: Bar, unit: PeriodUnit): string 
 
 function formatTick({ firstDay }: Bar, barIndex: number, unit: PeriodUnit): string {
   if (unit === 'week') return formatDay(firstDay, 'weekday');
-  if (unit === 'year') return formatDay(firstDay, 'month').charAt(0);
+  if (unit === 'year') return formatDay(firstDay, 'narrowMonth');
   return barIndex % DAYS_PER_WEEK === 0 ? formatDay(firstDay, 'dayOfMonth') : '';
+}
+
+function describeGoal({ modes, dailySec }: ChartGoal): string {
+  return i18n.t('Goal for {modeNames}: {duration} a day', {
+    modeNames: formatAndList(modes.map(getModeLabel)),
+    duration: formatTotalDuration(dailySec),
+  });
 }
 
 interface BarChartProps {
   report: PeriodReport;
   today: DayIndex;
-  dailyGoalSec: number | undefined;
+  goal: ChartGoal | undefined;
   selectedBar: Bar | undefined;
   onSelectBar: (bar: Bar | undefined) => void;
 }
@@ -45,13 +57,13 @@ interface BarChartProps {
 export function BarChart({
   report,
   today,
-  dailyGoalSec,
+  goal,
   selectedBar,
   onSelectBar,
 }: BarChartProps): ReactElement {
   const theme = useTheme();
   const { bars, period } = report;
-  const barGoalSec = getBarGoalSec(report, dailyGoalSec ?? 0);
+  const barGoalSec = getBarGoalSec(report, goal?.dailySec ?? 0);
   const axisMaxSec = getAxisMaxSec(bars, barGoalSec);
   const getHeight = (durationSec: number): number => (durationSec / axisMaxSec) * PLOT_HEIGHT;
   const goalLineStyle = { height: 1, backgroundColor: theme.secondaryText };
@@ -62,10 +74,12 @@ export function BarChart({
         <Text aria-hidden variant="caption" tone={selectedBar ? 'text' : 'secondaryText'}>
           {selectedBar ? describeBar(selectedBar, period.unit) : formatTotalDuration(axisMaxSec)}
         </Text>
-        {dailyGoalSec !== undefined && (
+        {goal && (
           <View style={styles.goalLegend}>
             <View style={[styles.goalSample, goalLineStyle]} />
-            <Text variant="caption">{`Goal: ${formatTotalDuration(dailyGoalSec)} a day`}</Text>
+            <Text variant="caption" style={styles.goalText}>
+              {describeGoal(goal)}
+            </Text>
           </View>
         )}
       </View>
@@ -82,6 +96,7 @@ export function BarChart({
             <View style={styles.plot}>
               <StackedBar
                 bar={bar}
+                modes={getStackOrder(goal)}
                 height={Math.max(getHeight(bar.completedSec), MIN_BAR_HEIGHT)}
                 isDimmed={selectedBar !== undefined && bar !== selectedBar}
               />
@@ -99,7 +114,7 @@ export function BarChart({
             </Text>
           </Touchable>
         ))}
-        {dailyGoalSec !== undefined && (
+        {goal && (
           <View
             style={[styles.goal, goalLineStyle, { top: PLOT_HEIGHT - getHeight(barGoalSec) }]}
           />
@@ -111,17 +126,23 @@ export function BarChart({
 
 interface StackedBarProps {
   bar: Bar;
+  modes: Mode[];
   height: number;
   isDimmed: boolean;
 }
 
-function StackedBar({ bar, height, isDimmed }: StackedBarProps): ReactElement {
+function StackedBar({ bar, modes, height, isDimmed }: StackedBarProps): ReactElement {
   const { accents } = useTheme();
   return (
     <View style={[styles.bar, { height }, isDimmed && styles.dimmed]}>
-      {MODES.filter((mode) => bar.modeSeconds[mode] > 0).map((mode) => (
-        <View key={mode} style={{ flex: bar.modeSeconds[mode], backgroundColor: accents[mode] }} />
-      ))}
+      {modes
+        .filter((mode) => bar.modeSeconds[mode] > 0)
+        .map((mode) => (
+          <View
+            key={mode}
+            style={{ flex: bar.modeSeconds[mode], backgroundColor: accents[mode] }}
+          />
+        ))}
     </View>
   );
 }
@@ -134,7 +155,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  goalLegend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  goalLegend: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  goalText: { flexShrink: 1 },
   goalSample: { width: SPACING.md },
   columns: { flexDirection: 'row' },
   axes: {

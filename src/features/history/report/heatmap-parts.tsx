@@ -75,6 +75,19 @@ export interface CellAnchor {
   bottom: number;
 }
 
+export interface DaySelection {
+  day: DayIndex;
+  /** The callout stays at this day, so that its buttons do not move under the finger. */
+  tappedDay: DayIndex;
+  tapY: number;
+}
+
+export interface DaySelectionProps {
+  selection: DaySelection | undefined;
+  onSelect: (selection: DaySelection | undefined) => void;
+  onShowDay: (day: DayIndex) => void;
+}
+
 interface DayCalloutProps {
   cell: HeatmapCell;
   anchor: CellAnchor;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryStats } from '../../../application/history/history-stats';
@@ -18,7 +18,7 @@ import { LinkRow } from '../../../ui/layout/row';
 import { Section, SectionItem } from '../../../ui/layout/section';
 import { Text, useFontScale } from '../../../ui/theme/text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { HeatmapLegend } from './heatmap-parts';
+import { HeatmapLegend, type DaySelection } from './heatmap-parts';
 import { MonthHeatmap } from './month-heatmap';
 import { WhatHelps } from './what-helps';
 import { YearHeatmap } from './year-heatmap';
@@ -43,19 +43,30 @@ export const HistoryOverview = memo(function HistoryOverview({
   const { firstWeekday } = useLocale();
   const { today, history } = totalsProps;
   const { dailySeconds, datedSessions, clarityReport } = history;
+  // Each selection replaces the whole object, so at most one callout is open.
+  const [selections, setSelections] = useState<{ month?: DaySelection; year?: DaySelection }>({});
+
+  function showDay(day: DayIndex): void {
+    setSelections({});
+    onShowDay(day);
+  }
 
   return (
     <PressGuardView style={styles.overview}>
       <TotalsSection {...totalsProps} />
       <MonthHeatmap
         heatmap={buildHeatmap(dailySeconds, get30DayRange(today), firstWeekday)}
-        onShowDay={onShowDay}
+        selection={selections.month}
+        onSelect={(month) => setSelections({ month })}
+        onShowDay={showDay}
       />
       <YearHeatmap
         dailySeconds={dailySeconds}
-        onShowDay={onShowDay}
         today={today}
         firstWeekday={firstWeekday}
+        selection={selections.year}
+        onSelect={(year) => setSelections({ year })}
+        onShowDay={showDay}
       />
       <HeatmapLegend />
       {datedSessions.length > 0 && <WhatHelps report={clarityReport} />}

@@ -1,10 +1,10 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { formatDay } from '../../../domain/history/format-day';
 import type { Heatmap, HeatmapCell } from '../../../domain/history/heatmap';
-import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+import { DAYS_PER_WEEK, isFirstDayOfMonth } from '../../../domain/history/local-day';
 import {
   describeCell,
   describeCells,
@@ -15,23 +15,25 @@ import { Touchable } from '../../../ui/inputs/touchable';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { SIZES, SPACING } from '../../../ui/theme/tokens';
-import { DayCallout, HeatmapHeading, RAISED_STYLE } from './heatmap-parts';
+import { DayCallout, HeatmapHeading, RAISED_STYLE, type DaySelectionProps } from './heatmap-parts';
 
 const CELL_SIZE = 44;
 const COLUMN_PERCENT = 100 / DAYS_PER_WEEK;
 // The text of a cell has to fit in its circle.
 const MAX_CELL_FONT_SCALE = 1.2;
 
-interface MonthHeatmapProps {
+interface MonthHeatmapProps extends DaySelectionProps {
   heatmap: Heatmap;
-  onShowDay: (day: DayIndex) => void;
 }
 
 /** The last 30 days as a calendar, with one row for each week. */
-export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactElement {
-  const [selectedDay, setSelectedDay] = useState<DayIndex>();
-  const [tapY, setTapY] = useState(0);
-  const selectedCell = heatmap.cells.find(({ day }) => day === selectedDay);
+export function MonthHeatmap({
+  heatmap,
+  selection,
+  onSelect,
+  onShowDay,
+}: MonthHeatmapProps): ReactElement {
+  const selectedCell = heatmap.cells.find(({ day }) => day === selection?.day);
   const monthNames = new Set(heatmap.cells.map(({ day }) => formatDay(day, 'month')));
 
   return (
@@ -60,13 +62,14 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
             key={cell.day}
             cell={cell}
             isSelected={cell === selectedCell}
-            onPress={(pageY) => {
-              setSelectedDay(cell === selectedCell ? undefined : cell.day);
-              setTapY(pageY);
-            }}
+            onPress={(tapY) =>
+              onSelect(
+                cell === selectedCell ? undefined : { day: cell.day, tappedDay: cell.day, tapY },
+              )
+            }
           />
         ))}
-        {selectedCell && (
+        {selection && selectedCell && (
           <DayCallout
             cell={selectedCell}
             anchor={{
@@ -74,8 +77,8 @@ export function MonthHeatmap({ heatmap, onShowDay }: MonthHeatmapProps): ReactEl
               top: selectedCell.weekIndex / heatmap.weekCount,
               bottom: (selectedCell.weekIndex + 1) / heatmap.weekCount,
             }}
-            tapY={tapY}
-            onClose={() => setSelectedDay(undefined)}
+            tapY={selection.tapY}
+            onClose={() => onSelect(undefined)}
             onShowDay={onShowDay}
           />
         )}
@@ -93,8 +96,7 @@ interface DayCellProps {
 function DayCell({ cell, isSelected, onPress }: DayCellProps): ReactElement {
   const theme = useTheme();
   const pageYRef = useRef(0);
-  const dayOfMonth = formatDay(cell.day, 'dayOfMonth');
-  const isMonthStart = dayOfMonth === '1';
+  const isMonthStart = isFirstDayOfMonth(cell.day);
   return (
     <Touchable
       label={describeCell(cell)}
@@ -117,7 +119,7 @@ function DayCell({ cell, isSelected, onPress }: DayCellProps): ReactElement {
         maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         style={[{ color: theme.onHeatmapBins[cell.binIndex] }, isMonthStart && styles.month]}
       >
-        {isMonthStart ? formatDay(cell.day, 'month') : dayOfMonth}
+        {formatDay(cell.day, isMonthStart ? 'month' : 'dayOfMonth')}
       </Text>
     </Touchable>
   );

@@ -1,19 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NO_LABEL, type LabelTotal } from '../../../domain/history/labels';
+import { limitLabelTotals, NO_LABEL, type LabelTotal } from '../../../domain/history/labels';
 import type { Bar } from '../../../domain/history/period-report';
 import { MODES } from '../../../domain/session/session';
 import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { i18n } from '../../../i18n/i18n';
 import { getModeLabel } from '../../../text/session/session-labels';
 import { Button } from '../../../ui/inputs/button';
+import { Touchable } from '../../../ui/inputs/touchable';
 import { Text, useFontScale } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
-import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
 
-// More rows would push today's sessions off a phone's screen. The button is as high as two rows.
-const MAX_LABEL_ROW_COUNT = 5;
-const COLLAPSED_LABEL_ROW_COUNT = 3;
+// More rows would push today's sessions off a phone's screen.
+const COLLAPSED_ROW_COUNT = 4;
+// The rows are not virtualized, and an import can bring thousands of labels.
+const EXPANDED_ROW_COUNT = 100;
 const DURATION_WIDTH = 88;
 
 /** The time per mode, which is also the legend of the chart's colors. */
@@ -41,23 +44,65 @@ export function ModeTotals({ bars }: { bars: readonly Bar[] }): ReactElement | n
 export function LabelTotals({ labelTotals }: { labelTotals: LabelTotal[] }): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
   if (labelTotals.every(({ label }) => label === undefined)) return null;
-  const isCollapsible = labelTotals.length > MAX_LABEL_ROW_COUNT;
-  const rowCount = isCollapsible && !isExpanded ? COLLAPSED_LABEL_ROW_COUNT : labelTotals.length;
-  const maxSec = labelTotals.reduce((max, { completedSec }) => Math.max(max, completedSec), 1);
+  const { listedTotals, others } = limitLabelTotals(
+    labelTotals,
+    isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT,
+  );
+  const maxSec = Math.max(1, ...listedTotals.map(({ completedSec }) => completedSec));
 
   return (
     <View style={styles.labels}>
-      {labelTotals.slice(0, rowCount).map((total) => (
+      {listedTotals.map((total) => (
         <LabelTotalRow key={total.label ?? NO_LABEL} total={total} maxSec={maxSec} />
       ))}
-      {isCollapsible && (
+      {others && (
+        <OtherTotalsRow {...others} isExpanded={isExpanded} onPress={() => setIsExpanded(true)} />
+      )}
+      {isExpanded && labelTotals.length > COLLAPSED_ROW_COUNT && (
         <Button
           variant="plain"
-          label={isExpanded ? 'Show fewer labels' : 'Show all labels'}
-          onPress={() => setIsExpanded(!isExpanded)}
+          label={i18n.t('Show fewer labels')}
+          onPress={() => setIsExpanded(false)}
         />
       )}
     </View>
+  );
+}
+
+interface OtherTotalsRowProps {
+  count: number;
+  completedSec: number;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+function OtherTotalsRow({
+  count,
+  completedSec,
+  isExpanded,
+  onPress,
+}: OtherTotalsRowProps): ReactElement {
+  const name = i18n.t(
+    '{count, number} more',
+    { count },
+    { comment: 'The labels that are not listed' },
+  );
+  const duration = formatTotalDuration(completedSec);
+  return (
+    <Touchable
+      label={i18n.t('Show all labels')}
+      aria-valuetext={`${name}: ${duration}`}
+      isDisabled={isExpanded}
+      onPress={onPress}
+      style={[styles.label, styles.others]}
+    >
+      <Text variant="secondary" tone="accent" style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="secondary" isTabular style={styles.duration}>
+        {duration}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -92,6 +137,12 @@ const styles = StyleSheet.create({
   swatch: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.pill },
   labels: { gap: SPACING.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // The touch target extends over the text around it, so that the row is as high as the others.
+  others: {
+    minHeight: SIZES.touchTarget,
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   name: { flex: 3 },
   track: { flex: 2 },
   share: { minWidth: SPACING.xs, height: SPACING.xs, borderRadius: RADIUS.pill },

@@ -9,7 +9,7 @@ import type { DayIndex } from '../../../domain/history/local-day';
 import { getPeriod, isDayInRange, type PeriodUnit } from '../../../domain/history/period';
 import {
   buildPeriodReport,
-  getChartGoalSec,
+  getChartGoal,
   type PeriodReport,
 } from '../../../domain/history/period-report';
 import { selectDayRange } from '../../../domain/history/session-list';
@@ -106,7 +106,7 @@ export function PeriodSection({
           <BarChart
             report={report}
             today={today}
-            dailyGoalSec={getChartGoalSec(bars, filter, dailyGoalMin)}
+            goal={getChartGoal(filter, dailyGoalMin)}
             selectedBar={selectedBar}
             onSelectBar={(bar) => onSelect({ ...selection, barDay: bar?.firstDay })}
           />
@@ -178,7 +178,7 @@ const styles = StyleSheet.create({
   tabs: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   tab: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.md },
   underline: { paddingVertical: SPACING.xs / 2, borderBottomWidth: 1.5 },
-  figures: { gap: SPACING.md, paddingHorizontal: SPACING.md },
+  figures: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',

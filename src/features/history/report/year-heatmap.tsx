@@ -16,14 +16,19 @@ import { IconButton } from '../../../ui/inputs/icon-button';
 import { PressGuardView } from '../../../ui/inputs/press-guard';
 import { stepValue } from '../../../ui/inputs/value-range';
 import { SPACING } from '../../../ui/theme/tokens';
-import { DayCallout, HeatmapHeading, RAISED_STYLE, type CellAnchor } from './heatmap-parts';
+import {
+  DayCallout,
+  HeatmapHeading,
+  RAISED_STYLE,
+  type CellAnchor,
+  type DaySelectionProps,
+} from './heatmap-parts';
 import { WeekGrid } from './week-grid';
 
-interface YearHeatmapProps {
+interface YearHeatmapProps extends DaySelectionProps {
   dailySeconds: DailySeconds;
   today: DayIndex;
   firstWeekday: number;
-  onShowDay: (day: DayIndex) => void;
 }
 
 /**
@@ -34,12 +39,11 @@ export function YearHeatmap({
   dailySeconds,
   today,
   firstWeekday,
+  selection,
+  onSelect,
   onShowDay,
 }: YearHeatmapProps): ReactElement {
   const [year, setYear] = useState<number>();
-  // The callout stays at the tapped day, so that its buttons do not move under the finger.
-  const [tap, setTap] = useState<{ day: DayIndex; y: number }>();
-  const [selectedDay, setSelectedDay] = useState<DayIndex>();
   const [spokenMonthIndex, setSpokenMonthIndex] = useState(0);
 
   const recentRange = get52WeekRange(today, firstWeekday);
@@ -53,7 +57,7 @@ export function YearHeatmap({
     buildHeatmap(dailySeconds, half, firstWeekday),
   );
   const cells = halves.flatMap((half) => half.cells);
-  const selectedCell = cells.find(({ day }) => day === selectedDay);
+  const selectedCell = cells.find(({ day }) => day === selection?.day);
   const months = describeMonths(cells);
   const adjustableProps = getAdjustableProps(
     `${title}, by month`,
@@ -69,20 +73,15 @@ export function YearHeatmap({
     setSpokenMonthIndex(0);
   }
 
-  function selectDay(day: DayIndex, y: number): void {
-    setTap({ day, y });
-    setSelectedDay(day);
-  }
-
   // A cell is smaller than a touch target, so buttons move the selection by one day.
   function renderCallout(anchor: CellAnchor): ReactElement | undefined {
-    if (!tap || !selectedCell) return undefined;
+    if (!selection || !selectedCell) return undefined;
     return (
       <DayCallout
         cell={selectedCell}
-        tapY={tap.y}
+        tapY={selection.tapY}
         anchor={anchor}
-        onClose={() => setSelectedDay(undefined)}
+        onClose={() => onSelect(undefined)}
         onShowDay={onShowDay}
       >
         <IconButton
@@ -90,14 +89,14 @@ export function YearHeatmap({
           label="Previous day"
           size="small"
           isDisabled={selectedCell.day === range.firstDay}
-          onPress={() => setSelectedDay(selectedCell.day - 1)}
+          onPress={() => onSelect({ ...selection, day: selection.day - 1 })}
         />
         <IconButton
           icon="chevronRight"
           label="Next day"
           size="small"
           isDisabled={selectedCell.day === range.lastDay}
-          onPress={() => setSelectedDay(selectedCell.day + 1)}
+          onPress={() => onSelect({ ...selection, day: selection.day + 1 })}
         />
       </DayCallout>
     );
@@ -129,9 +128,9 @@ export function YearHeatmap({
             key={halfIndex}
             heatmap={heatmap}
             columnCount={Math.max(...halves.map(({ weekCount }) => weekCount))}
-            selectedDay={selectedDay}
-            onSelectDay={selectDay}
-            calloutDay={tap?.day}
+            selectedDay={selection?.day}
+            onSelectDay={(day, tapY) => onSelect({ day, tappedDay: day, tapY })}
+            calloutDay={selection?.tappedDay}
             renderCallout={renderCallout}
           />
         ))}
