@@ -31,13 +31,15 @@ export function formatNumber(value: number): string {
   return getNumberFormatter().format(value);
 }
 
-const getInputNumberFormatter = memoizeByLocale(
-  () => new Intl.NumberFormat(i18n.locales, { useGrouping: false, numberingSystem: 'latn' }),
-);
+/** Returns "07", in the digits of the locale. */
+export function formatTwoDigits(value: number): string {
+  return formatNumber(value).padStart(2, formatNumber(0));
+}
 
-/** Returns "1204,5" in Germany. The text of an input must parse again, so it has no grouping. */
+/** Returns "1204,5" in Germany. An input must parse again, so only the separator is local. */
 export function formatInputNumber(value: number): string {
-  return getInputNumberFormatter().format(value);
+  const decimalSeparator = formatNumber(0.5).charAt(1);
+  return String(value).replace('.', decimalSeparator);
 }
 
 export function joinSentences(first: string, second: string): string {

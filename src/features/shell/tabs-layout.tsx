@@ -147,7 +147,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: SIZES.mainButton + SPACING.xs,
   },
-  barTab: { flex: 1 },
+  // A tab with a long label takes width from the others.
+  barTab: { flexGrow: 1, flexShrink: 1 },
   railTab: { flexShrink: 1, width: RAIL_WIDTH, height: 76 },
   indicator: {
     paddingHorizontal: SPACING.lg,

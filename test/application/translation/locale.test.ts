@@ -1,6 +1,9 @@
 import { refreshOutputs } from '../../../src/application/core';
+import { MINUTE_MS } from '../../../src/domain/time/units';
+import { listWidgetEntries } from '../../../src/domain/widgets/widget-snapshot';
+import { WIDGET_TEXT } from '../../../src/text/widgets/widget-text';
 import { buildFocusPreset, buildSession } from '../../builders/records';
-import { activateLocale } from '../../../src/i18n/i18n';
+import { activateLocale, i18n } from '../../../src/i18n/i18n';
 import { createFakeServices } from '../../harness/fake-services';
 import { formatSessionCsv } from '../../harness/format-session-csv';
 import { launchApplication } from '../../harness/launch-application';
@@ -8,6 +11,12 @@ import { launchWithSession } from '../../harness/launch-with-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
 
 const PRESET = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 2 });
+
+// These tests do not depend on the wording of the shipped catalog.
+i18n.load('de', {
+  'Time for a break': 'Zeit für eine Pause',
+  '{count, plural, one {#-day streak} other {#-day streak}}': 'Serie: {count}',
+});
 
 async function launchInEnglish() {
   const { services, application } = await launchWithSession(PRESET);
@@ -40,6 +49,23 @@ describe('a change of the language', () => {
     expect(services.notifications.pending[0]?.body).toContain('5 Min.');
   });
 
+  test('translates the title of a pending alert', async () => {
+    const { services, changeLanguage } = await launchInEnglish();
+
+    await changeLanguage('de-DE');
+
+    expect(services.notifications.pending[0]?.title).toBe('Zeit für eine Pause');
+  });
+
+  test('keeps the ids of the pending alerts', async () => {
+    const { services, changeLanguage } = await launchInEnglish();
+    const expectedIds = await services.notifications.listPendingIds();
+
+    await changeLanguage('de-DE');
+
+    expect(await services.notifications.listPendingIds()).toEqual(expectedIds);
+  });
+
   test('schedules the reminders again', async () => {
     const { services, application, changeLanguage } = await launchInEnglish();
     const reminder = { isOn: true, minuteOfDay: 480, weekdays: [3] };
@@ -68,6 +94,19 @@ describe('a change of the language', () => {
     await changeLanguage('ja-JP');
 
     expect(JSON.stringify(publishSnapshot.mock.lastCall)).toContain('5分');
+  });
+
+  test('translates the streak of an idle widget', async () => {
+    const { services, changeLanguage } = await launchInEnglish();
+    const { clock, widgets } = services;
+    await clock.advanceTime(55 * MINUTE_MS);
+    const publishSnapshot = jest.spyOn(widgets, 'publishSnapshot');
+
+    await changeLanguage('de-DE');
+
+    const [snapshot] = publishSnapshot.mock.lastCall!;
+    const [entry] = listWidgetEntries(snapshot, clock.getNowMs(), 0, WIDGET_TEXT);
+    expect(entry?.detail).toBe('Serie: 1');
   });
 
   test('publishes the session notification again', async () => {
