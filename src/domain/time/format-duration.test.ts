@@ -1,3 +1,4 @@
+import { activateLocale } from '../../i18n/i18n';
 import { formatDuration, formatTimer, formatTotalDuration } from './format-duration';
 
 test.each([
@@ -7,6 +8,12 @@ test.each([
   [3903, '1:05:03'],
 ])('formats a timer of %i s as %s', (totalSec, expectedText) => {
   expect(formatTimer(totalSec)).toBe(expectedText);
+});
+
+test('a timer has the digits of the locale, like the clock of a widget', () => {
+  activateLocale(['ar-EG']);
+
+  expect(formatTimer(3903)).toBe('١:٠٥:٠٣');
 });
 
 test.each([

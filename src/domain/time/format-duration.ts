@@ -1,3 +1,4 @@
+import { formatNumber, formatTwoDigits } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 
 const MIN_HOURS_WITHOUT_MINUTES = 100;
@@ -10,15 +11,11 @@ function splitDuration(totalSec: number): { hours: number; minutes: number; seco
   };
 }
 
-export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 /** Returns "04:07", or "1:05:03" from one hour. */
 export function formatTimer(totalSec: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSec);
-  const minutesAndSeconds = `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
-  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+  const minutesAndSeconds = `${formatTwoDigits(minutes)}:${formatTwoDigits(seconds)}`;
+  return hours > 0 ? `${formatNumber(hours)}:${minutesAndSeconds}` : minutesAndSeconds;
 }
 
 /** Returns at most two units: "40 s", "4 min 7 s", "25 min" or "1 h 5 min". */

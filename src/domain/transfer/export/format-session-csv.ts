@@ -2,7 +2,6 @@ import { unparse } from 'papaparse';
 
 import { mapBatches, type BatchedTask } from '../../../primitives/batched-task';
 import type { Session } from '../../session/session';
-import { padTwoDigits } from '../../time/format-duration';
 import { MINUTE_MS } from '../../time/units';
 import { clampSessionTimes } from '../../validation/incoming-session';
 import { escapeFormula } from '../formula-escape';
@@ -15,6 +14,10 @@ type OmittedFieldName =
   'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'original' | 'device' | 'updatedAt';
 
 export type CsvColumnName = Exclude<keyof Session, OmittedFieldName>;
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
 
 /** Returns "+05:30" for 330. */
 function formatUtcOffset(utcOffsetMin: number): string {
