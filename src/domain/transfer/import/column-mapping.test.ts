@@ -86,7 +86,8 @@ test('asks for the order of an ambiguous date without a time', () => {
 
 test.each([
   ['A break', '2025-04-21,09:00,09:05,Short Break'],
-  ['“date” is not a date', 'Total,,,'],
+  ['A total of other rows', 'Total,,,'],
+  ['“date” is not a date', 'April,,,'],
   ['“start” is not a time of day', '2025-04-21,morning,09:05,Work'],
   ['No start time or no end time', '2025-04-21,09:00,,Work'],
   ['Shorter than 1 minute', '2025-04-21,09:00,09:00,Work'],
@@ -95,4 +96,70 @@ test.each([
   const { skippedRows } = parseCsvLines('date,start,end,type', '2025-04-20,09:00,09:25,Work', row);
 
   expect(skippedRows.map(describeSkipReason)).toEqual([reason]);
+});
+
+test.each([
+  ['break-row', 'isBreak', 'true'],
+  ['break-row', 'Activity type', 'Break'],
+  ['break-row', 'Session', 'LONG_BREAK'],
+  ['break-row', 'Tätigkeit', 'Pause'],
+  ['break-row', 'Asignatura', 'Descanso'],
+  ['break-row', '科目', '休憩'],
+  ['total-row', 'Task', 'Daily total'],
+  ['total-row', 'Fach', 'Summe'],
+])('skips a %s whose %s is %s', (reason, columnName, value) => {
+  const { skippedRows } = parseCsvLines(`date,minutes,${columnName}`, `2025-04-20,25,${value}`);
+
+  expect(skippedRows).toEqual([{ line: 2, reason }]);
+});
+
+test.each([
+  ['Task', 'Break down the plan'],
+  ['Notes', 'Rest'],
+  ['isBreak', 'false'],
+])('imports a row whose %s is %s', (columnName, value) => {
+  const { sessions } = parseCsvLines(`date,minutes,${columnName}`, `2025-04-20,25,${value}`);
+
+  expect(sessions).toHaveLength(1);
+});
+
+test('skips a length that is over an hour longer than the time from start to end', () => {
+  const { skippedRows } = parseCsvLines('date,start,end,length', '2025-04-20,9:00,9:20,20:00:00');
+
+  expect(skippedRows).toEqual([{ line: 2, reason: 'exceeds-elapsed-time' }]);
+});
+
+test('a dash is no label', () => {
+  const [session] = parseCsvLines('date,minutes,project', '2025-04-20,25,-').sessions;
+
+  expect(session).not.toHaveProperty('label');
+});
+
+describe('two rows with one date and length but no time', () => {
+  const CSV_TEXT = 'date,minutes\n2025-04-20,25\n2025-04-20,25';
+
+  test('are two sessions, a minute apart', () => {
+    expect(parseSessionCsv(CSV_TEXT).sessions).toMatchObject([
+      { startedAt: '2025-04-20T16:00:00.000Z' },
+      { startedAt: '2025-04-20T16:01:00.000Z' },
+    ]);
+  });
+
+  test('are both duplicates in a second import', () => {
+    const storedSessions = parseSessionCsv(CSV_TEXT).sessions;
+
+    expect(parseSessionCsv(CSV_TEXT, { storedSessions }).sessions).toEqual([]);
+  });
+});
+
+test('a row with a start time and no date takes the date above it', () => {
+  const { sessions } = parseCsvLines(HEADER, '2025-04-20,09:00,09:25,25', ',10:00,10:25,25');
+
+  expect(sessions[1]?.startedAt).toBe('2025-04-20T14:00:00.000Z');
+});
+
+test('a sum without a date or a time is skipped', () => {
+  const { skippedRows } = parseCsvLines(HEADER, '2025-04-20,09:00,09:25,25', ',,,25');
+
+  expect(skippedRows).toEqual([{ line: 3, reason: 'empty-cell', columnName: 'date' }]);
 });

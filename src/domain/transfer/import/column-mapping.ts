@@ -1,27 +1,21 @@
 import { normalizeLabel } from '../../history/labels';
 import type { Mode } from '../../session/session';
-import { DAY_MS, SECOND_MS } from '../../time/units';
+import { MINUTE_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 import { TransferError } from '../transfer-error';
+import { BREAK_FLAG_NAME, BREAK_VALUE, ROW_TYPE_NAME, TOTAL_VALUE } from './column-words';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
-import { normalizeKeyword } from './parse-cell';
-import type { ParsedTime } from './parse-date-time';
+import { parseBoolean, splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
-import { parseLogTime, parseTimeOfDay } from './parse-log-time';
+import { readDate, readRowTimes, type TimeColumns } from './read-row-times';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
-import { RowError, type RowReader } from './row-reader';
+import { getOptionalText, hasText, RowError, type RowReader } from './row-reader';
 
 /** The name of the column that has each role. */
-export interface MappedColumns {
-  /** A date, with or without a time. */
-  start?: string;
-  /** A time of day, which replaces the time in `start`. */
-  startTime?: string;
-  /** A date and time, or a time of day. */
-  end?: string;
-  /** The date of a time of day in `end`. */
-  endDate?: string;
+export interface MappedColumns extends TimeColumns {
   length?: string;
+  /** Minutes, which are added to the hours in `length`. */
+  lengthMinutes?: string;
   label?: string;
   note?: string;
 }
@@ -34,93 +28,74 @@ export interface ColumnMapping {
   mode: Mode;
 }
 
-const PHASE_COLUMN_KEYWORD = /^(?:session|timer|interval)?(?:type|kind|phase|mode)$/;
-const BREAK_KEYWORD = /^(?:short|long)?(?:break|rest)$/;
-
-function getOptionalText(row: RowReader, columnName: string | undefined): string {
-  return columnName === undefined ? '' : row.getText(columnName).trim();
+/** What a row takes from the rows above it. */
+interface ReadState {
+  dateRow?: RowReader;
+  /** Counts the rows without a time of day, by date and length. */
+  rowCountsByKey: Map<string, number>;
 }
 
-function hasText(row: RowReader, columnName: string | undefined): columnName is string {
-  return getOptionalText(row, columnName) !== '';
-}
+// A time tracker can round a length up to the next hour.
+const MAX_ROUNDING_SEC = 3600;
 
-function readDate(row: RowReader, columnName: string): ParsedTime {
-  return row.readValue(
-    columnName,
-    (text) => parseLogTime(text, row.context.dateOrder),
-    'invalid-date',
-  );
-}
-
-function readStart(row: RowReader, { start, startTime }: MappedColumns): ParsedTime | undefined {
-  if (start === undefined) return undefined;
-  const date = readDate(row, start);
-  if (!hasText(row, startTime)) return date;
-  return row.readValue(startTime, (text) => parseTimeOfDay(text, date), 'invalid-time-of-day');
-}
-
-/** Returns undefined unless the row states the time of its end. */
-function findEnd(
-  row: RowReader,
-  columns: MappedColumns,
-  start: ParsedTime | undefined,
-): ParsedTime | undefined {
-  const { dateOrder } = row.context;
-  const text = getOptionalText(row, columns.end);
-  const endDate = parseLogTime(getOptionalText(row, columns.endDate), dateOrder);
-  const date = endDate ?? start;
-  const time = date && parseTimeOfDay(text, date);
-  if (!time) {
-    const end = parseLogTime(text, dateOrder);
-    return end?.isDateOnly ? undefined : end;
-  }
-  const isNextDay = !endDate && !date.isDateOnly && time.localMs < date.localMs;
-  return isNextDay ? { ...time, localMs: time.localMs + DAY_MS } : time;
-}
-
-interface RowTimes {
-  start: ZonedTime | undefined;
-  end: ParsedTime | undefined;
-  /** Undefined unless the row states the times of both its start and its end. */
-  elapsedSec?: number;
-}
-
-export function readRowTimes(row: RowReader, columns: MappedColumns): RowTimes {
-  const { getUtcOffsetMin } = row.context;
-  const parsedStart = readStart(row, columns);
-  const start = parsedStart && resolveTime(parsedStart, getUtcOffsetMin);
-  const end = findEnd(row, columns, parsedStart);
-  if (!start || parsedStart.isDateOnly || !end) return { start, end };
-  const elapsedMs = resolveTime(end, getUtcOffsetMin).timestampMs - start.timestampMs;
-  return { start, end, elapsedSec: elapsedMs / SECOND_MS };
+function readLengthSec(row: RowReader, columnName: string, unit?: LengthUnit): number {
+  return row.readValue(columnName, (text) => parseLengthSec(text, unit), 'invalid-length');
 }
 
 /** A length wins over the elapsed time, because it leaves out pauses. */
 function readActualSec(
   row: RowReader,
-  { columns, lengthUnit }: ColumnMapping,
+  { columns: { length, lengthMinutes }, lengthUnit }: ColumnMapping,
   elapsedSec: number | undefined,
 ): number {
-  if (elapsedSec !== undefined && !hasText(row, columns.length)) return elapsedSec;
-  if (columns.length === undefined) throw new RowError('missing-time');
-  return row.readValue(
-    columns.length,
-    (text) => parseLengthSec(text, lengthUnit),
-    'invalid-length',
-  );
+  if (hasText(row, lengthMinutes)) {
+    const hoursSec = hasText(row, length) ? readLengthSec(row, length, 'hours') : 0;
+    return hoursSec + readLengthSec(row, lengthMinutes, 'minutes');
+  }
+  if (elapsedSec !== undefined && !hasText(row, length)) return elapsedSec;
+  if (length === undefined) throw new RowError('missing-time');
+  return readLengthSec(row, length, lengthUnit);
 }
 
-function readMappedRow(row: RowReader, mapping: ColumnMapping): SessionFields {
+/** A manual entry often has the same start and end, which says nothing about its length. */
+function assertWithinElapsedTime(actualSec: number, elapsedSec = 0): void {
+  if (elapsedSec > 0 && actualSec > elapsedSec + MAX_ROUNDING_SEC) {
+    throw new RowError('exceeds-elapsed-time');
+  }
+}
+
+/**
+ * Two rows with one date and length but no time are two sessions, so each further one starts a
+ * minute later and is no duplicate. Adds this row to `rowCountsByKey`.
+ */
+function assignStartMinute(
+  noon: ZonedTime,
+  actualSec: number,
+  { rowCountsByKey }: ReadState,
+): ZonedTime {
+  const key = `${noon.timestampMs}:${actualSec}`;
+  const earlierRowCount = rowCountsByKey.get(key) ?? 0;
+  rowCountsByKey.set(key, earlierRowCount + 1);
+  return { ...noon, timestampMs: noon.timestampMs + earlierRowCount * MINUTE_MS };
+}
+
+function readMappedRow(row: RowReader, mapping: ColumnMapping, state: ReadState): SessionFields {
   const { columns, mode } = mapping;
   const { getUtcOffsetMin } = row.context;
-  const { start: statedStart, end, elapsedSec } = readRowTimes(row, columns);
+  const {
+    start: statedStart,
+    hasStartTime,
+    end,
+    elapsedSec,
+  } = readRowTimes(row, columns, state.dateRow);
   const actualSec = Math.round(readActualSec(row, mapping, elapsedSec));
   assertPlausibleDuration(actualSec);
-  const start =
+  assertWithinElapsedTime(actualSec, elapsedSec);
+  const time =
     end && elapsedSec === undefined
       ? resolveTimeBefore(end, actualSec * SECOND_MS, getUtcOffsetMin)
       : (statedStart ?? resolveTime(readDate(row, columns.end ?? ''), getUtcOffsetMin));
+  const start = hasStartTime || end ? time : assignStartMinute(time, actualSec, state);
   return {
     mode,
     start,
@@ -142,17 +117,36 @@ function assertCompleteMapping({ start, end, length }: MappedColumns): void {
   }
 }
 
-/** `columnNames` is the whole header, where a column such as "type" can mark a row as a break. */
+function assertPracticeRow(row: RowReader, typeColumns: string[], breakFlagColumn?: string): void {
+  if (hasText(row, breakFlagColumn) && parseBoolean(row.getText(breakFlagColumn))) {
+    throw new RowError('break-row');
+  }
+  typeColumns.forEach((columnName) => {
+    const text = getOptionalText(row, columnName);
+    if (BREAK_VALUE.test(text)) throw new RowError('break-row');
+    if (TOTAL_VALUE.test(text)) throw new RowError('total-row');
+  });
+}
+
+/**
+ * `columnNames` is the whole header, where a column such as "type" can mark a row as a break or a
+ * total. The format reads the rows of one file once, in order.
+ */
 export function createMappedFormat(mapping: ColumnMapping, columnNames: string[]): CsvFormat {
   assertCompleteMapping(mapping.columns);
-  const { start, end, endDate } = mapping.columns;
-  const phaseColumn = columnNames.find((name) => PHASE_COLUMN_KEYWORD.test(normalizeKeyword(name)));
+  const { start, startTime, end, endDate, label } = mapping.columns;
+  const typeColumns = columnNames.filter(
+    (name, index) => index === 0 || name === label || ROW_TYPE_NAME.test(splitHeaderWords(name)),
+  );
+  const breakFlagColumn = columnNames.find((name) => BREAK_FLAG_NAME.test(splitHeaderWords(name)));
+  const state: ReadState = { rowCountsByKey: new Map() };
   return {
     dateColumns: [start, endDate ?? end].filter((name) => name !== undefined),
     readRow: (row) => {
-      const isBreak = BREAK_KEYWORD.test(normalizeKeyword(getOptionalText(row, phaseColumn)));
-      if (isBreak) throw new RowError('break-row');
-      return readMappedRow(row, mapping);
+      // A hand-kept log can state a date only in the first row of its day.
+      if (hasText(row, start) || !hasText(row, startTime)) state.dateRow = row;
+      assertPracticeRow(row, typeColumns, breakFlagColumn);
+      return readMappedRow(row, mapping, state);
     },
   };
 }

@@ -30,13 +30,20 @@ test.each(['25', '1500', '1500000', '25:00'])('only one unit makes %s a session'
   expect(parseLengths('length', length)).toEqual([1500]);
 });
 
-test.each(['1:30:00', '1h 30m', '1 hr 30 mins', '1.5 hours', '90 min', 'PT1H30M'])(
-  '%s needs no unit',
-  (length) => {
-    expect(parseLengths('length', length)).toEqual([5400]);
-  },
-);
+test.each([
+  '1:30:00',
+  '1h 30m',
+  '1 hr 30 mins',
+  '1.5 hours',
+  '90 min',
+  'PT1H30M',
+  '1 Std. 30 Min.',
+  '90 minutos',
+  '1時間30分',
+])('%s needs no unit', (length) => {
+  expect(parseLengths('length', length)).toEqual([5400]);
+});
 
-test.each(['90', '2', '1:30'])('asks for the unit of %s', (length) => {
+test.each(['90', '2', '1:30', '7:30'])('asks for the unit of %s', (length) => {
   expect(describeThrownError(() => parseLengths('length', length))).toContain('Choose the unit');
 });

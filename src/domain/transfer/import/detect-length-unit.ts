@@ -1,22 +1,17 @@
 import { MIN_LOGGED_SEC } from '../../session/progress';
 import { TransferError } from '../transfer-error';
-import { readRowTimes, type MappedColumns } from './column-mapping';
+import type { MappedColumns } from './column-mapping';
+import { UNIT_WORDS } from './column-words';
 import { splitHeaderWords } from './parse-cell';
 import { LENGTH_UNITS, MAX_PLAUSIBLE_SEC, parseLengthSec, type LengthUnit } from './parse-length';
+import { readRowTimes } from './read-row-times';
 import { RowError, type RowReader } from './row-reader';
-
-const UNIT_WORDS: Record<LengthUnit, RegExp> = {
-  hours: /\b(?:hh?|hrs?|hours?|stunden|heures|horas)\b/,
-  minutes: /\b(?:mm?|min(?:s|ut\w+)?)\b/,
-  seconds: /\b(?:s|secs?|seconds?|sekunden)\b/,
-  milliseconds: /\b(?:ms|milli\w+)\b/,
-};
 
 // Pauses shorten a length, and rounding can lengthen it. Two units differ by a factor of 60 or more.
 const MIN_ELAPSED_RATIO = 0.1;
 const MAX_ELAPSED_RATIO = 2;
-// Few logs have a typical session of five hours, so "5:00" and above are minutes and seconds.
-const MAX_TYPICAL_CLOCK_SEC = 5 * 3600 - 1;
+// "7:30" can be a working day, but a typical "10:00" or more is minutes and seconds.
+const MAX_TYPICAL_CLOCK_SEC = 10 * 3600 - 1;
 
 interface LengthCell {
   text: string;

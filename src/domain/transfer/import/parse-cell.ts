@@ -16,6 +16,8 @@ const UNIT_DURATION = /^(?=\d)(?:(\d+)h ?)?(?:(\d+)m ?)?(?:(\d+)s)?$/;
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const LOWERCASE_WORD = /^[a-z]*$/;
+// Everything but Latin letters, kana and kanji.
+const WORD_SEPARATOR = /[^a-z\u3041-\u9fff]+/g;
 
 /** Folds letter case, full-width characters and no-break spaces. */
 export function normalizeCell(text: string): string {
@@ -35,9 +37,10 @@ export function splitHeaderWords(name: string): string {
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
     .toLowerCase()
-    .replace(/\b(start|begin|end|stop|finish)(?=date|time)/, '$1 ')
-    .replace(/[^a-z]+/g, ' ')
+    .replace(/\b(start|begin|end|stop|finish)(?=date|datum|time|zeit)/, '$1 ')
+    .replace(WORD_SEPARATOR, ' ')
     .trim();
 }
 

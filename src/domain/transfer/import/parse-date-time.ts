@@ -4,19 +4,38 @@ import { convertTo24Hour, normalizeCell, parseDecimal } from './parse-cell';
 
 export type DateOrder = 'day-first' | 'month-first';
 
-const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+// English, German and Spanish.
+const MONTH_NAMES = [
+  /^(?:jan|ene)/,
+  /^feb/,
+  /^(?:m[aä]r|mrz)/,
+  /^a[pb]r/,
+  /^ma[yi]/,
+  /^jun/,
+  /^jul/,
+  /^(?:aug|ago)/,
+  /^sep/,
+  /^o[ck]t/,
+  /^nov/,
+  /^(?:de[cz]|dic)/,
+];
 
 const TOKEN = /\d+|[^\d\s,./-]+/g;
-// Weekdays, ordinal and year suffixes, and the words that join a date to its time.
-const IGNORED_TOKEN = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|st|nd|rd|th|г|t|at|klo?)$/;
+const WEEKDAY_TOKEN =
+  /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch|lunes|martes|miércoles|jueves|viernes|sábado|domingo|日?\(.\))$/;
+// Suffixes of ordinals and years, and the words that join the parts of a date and a time.
+const FILLER_TOKEN = /^(?:st|nd|rd|th|г|t|at|klo?|um|uhr|de|[年月日])$/;
+const DIGITS = /^\d+$/;
 
 // "21.10.05" in Danish, Finnish and Indonesian, "21 h 10 min 05 s" in Canadian French, and
 // "-21-10" in older versions of Goodtime.
 const CLOCK_WITHOUT_COLONS = /[ -](\d\d?)(?:[.-]| h )(\d\d)(?:(?:\.| min )(\d\d)(?: s)?)?$/;
 
 // Chinese, Japanese, Korean and Greek.
-const AM_WORD = /凌晨|清晨|上午|午前|오전|π\.?μ\.?/;
-const PM_WORD = /中午|下午|晚上|午後|오후|μ\.?μ\.?/;
+const MERIDIEM_WORDS = [
+  { suffix: 'am', pattern: /凌晨|清晨|上午|午前|오전|π\.?μ\.?/ },
+  { suffix: 'pm', pattern: /中午|下午|晚上|午後|오후|μ\.?μ\.?/ },
+];
 
 const CLOCK = /(?<!\d)(\d{1,2}):([0-5]?\d)(?::([0-5]?\d(?:[.,]\d+)?))?(?!\d)/;
 const MERIDIEM = /(?: ?([ap])\.? ?m\b\.?)?/;
@@ -33,8 +52,17 @@ const NUMERIC_DATE_TIME = new RegExp(`${NUMERIC_DATE.source} ${TIME.source}$`);
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
 
-function isMonthName(token: string): boolean {
-  return MONTH_PREFIXES.includes(token.slice(0, 3));
+/** Returns 1 for January, and 0 for a token that is not the name of a month. */
+function parseMonthName(token: string): number {
+  return DIGITS.test(token) ? 0 : MONTH_NAMES.findIndex((name) => name.test(token)) + 1;
+}
+
+export function isWeekdayName(text: string): boolean {
+  return WEEKDAY_TOKEN.test(text.toLowerCase());
+}
+
+function isDateToken(token: string): boolean {
+  return !WEEKDAY_TOKEN.test(token) && !FILLER_TOKEN.test(token);
 }
 
 /** `month` is 1 for January. Returns undefined for a date that is not on the calendar. */
@@ -47,9 +75,7 @@ export function getMidnightMs(year: number, month: number, day: number): number 
 
 function parseTokens(yearToken: string, monthToken: string, dayToken: string): number | undefined {
   const year = Number(yearToken) + (yearToken.length === 2 ? 2000 : 0);
-  const month = isMonthName(monthToken)
-    ? MONTH_PREFIXES.indexOf(monthToken.slice(0, 3)) + 1
-    : Number(monthToken);
+  const month = parseMonthName(monthToken) || Number(monthToken);
   return getMidnightMs(year, month, Number(dayToken));
 }
 
@@ -58,20 +84,20 @@ function parseTokens(yearToken: string, monthToken: string, dayToken: string): n
  * neither starts with its year nor names its month.
  */
 export function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
-  const tokens = (text.match(TOKEN) ?? []).filter((token) => !IGNORED_TOKEN.test(token));
+  const tokens = (text.match(TOKEN) ?? []).filter(isDateToken);
   if (tokens.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = tokens;
-  if (isMonthName(first)) return parseTokens(third, first, second);
+  if (parseMonthName(first) > 0) return parseTokens(third, first, second);
   if (first.length === 4) return parseTokens(first, second, third);
-  return isMonthName(second) || dateOrder === 'day-first'
+  return parseMonthName(second) > 0 || dateOrder === 'day-first'
     ? parseTokens(third, second, first)
     : parseTokens(third, first, second);
 }
 
 /** Rewrites the time at the end of a lowercase `cell` with colons, and with "am" or "pm". */
 export function normalizeTime(cell: string): string {
-  if (AM_WORD.test(cell)) return `${cell.replace(AM_WORD, ' ').trim()} am`;
-  if (PM_WORD.test(cell)) return `${cell.replace(PM_WORD, ' ').trim()} pm`;
+  const meridiem = MERIDIEM_WORDS.find(({ pattern }) => pattern.test(cell));
+  if (meridiem) return `${cell.replace(meridiem.pattern, ' ').trim()} ${meridiem.suffix}`;
   const match = cell.includes(':') ? null : CLOCK_WITHOUT_COLONS.exec(cell);
   if (!match) return cell;
   const [, hours, minutes, seconds = '00'] = match;

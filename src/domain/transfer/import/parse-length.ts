@@ -17,10 +17,13 @@ const UNIT_SEC: Record<LengthUnit, number> = {
 const DECIMAL = /^\d*[.,]\d+$/;
 const TWO_PART_CLOCK = /^(\d+):([0-5]?\d(?:[.,]\d+)?)$/;
 const AMOUNT = String.raw`(\d+(?:[.,]\d+)?) ?`;
-// "1 hr 5 mins", "1.5h", and ISO 8601's "PT25M".
+const HOURS_UNIT = /(?:h(?:ours?|rs?|oras?)?|std|stunden?|時間)\.? ?/.source;
+const MINUTES_UNIT = /(?:m|mins?|minut(?:e[sn]?|os?)|分)\.? ?/.source;
+const SECONDS_UNIT = /(?:s|sec(?:ond)?s?|sek(?:unden?)?|seg(?:undos?)?|秒)\.?/.source;
+// "1 hr 5 mins", "1.5h", "1 Std. 5 Min.", "1時間5分", and ISO 8601's "PT25M".
 const AMOUNTS_WITH_UNITS = new RegExp(
-  String.raw`^(?:pt)?(?=\d)(?:${AMOUNT}h(?:ours?|rs?)? ?)?(?:${AMOUNT}m(?:in(?:ute)?s?)? ?)?` +
-    `(?:${AMOUNT}s(?:ec(?:ond)?s?)?)?$`,
+  String.raw`^(?:pt)?(?=\d)(?:${AMOUNT}${HOURS_UNIT})?(?:${AMOUNT}${MINUTES_UNIT})?` +
+    `(?:${AMOUNT}${SECONDS_UNIT})?$`,
 );
 
 function sumSeconds(hours = '0', minutes = '0', seconds = '0'): number {

@@ -24,8 +24,10 @@ const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:[.,]0+$|(?!\d))/;
 const COMPACT_TIME = /^(\d{8})[t _-]?(\d\d)(\d\d)(\d\d)(?!\d)/;
 const UTC_ZONE_NAMES = ['z', 'utc'];
 
-const WHOLE_HOUR = /^(\d\d?)(?: ?h)?(?= ?[ap]\.?m|$)/;
-const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)h?(\d\d)$/;
+const CLOCK_SUFFIX = / ?uhr$|分$/;
+const WHOLE_HOUR = /^(\d\d?)(?: ?h|時)?(?= ?[ap]\.?m|$)/;
+const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)[h時]?(\d\d)$/;
+const TIME_RANGE = /^(\d\d?:\d\d(?: ?[ap]m)?) ?[-–~〜～] ?(\d\d?:\d\d(?: ?[ap]m| ?uhr)?)$/i;
 const TIME_OF_DAY = new RegExp(`^${TIME.source}$`);
 
 function buildUtcInstant(timestampMs: number): ParsedTime {
@@ -66,9 +68,10 @@ export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | u
   return isUtc ? buildUtcInstant(time.localMs) : time;
 }
 
-/** Writes "9", "9 pm", "0930", "9h30" and "9.30" with a colon. */
+/** Writes "9", "9 pm", "0930", "9h30", "9時30分" and "9.30 Uhr" with a colon. */
 function normalizeTimeOfDay(text: string): string {
   const cell = normalizeCell(text)
+    .replace(CLOCK_SUFFIX, '')
     .replace(WHOLE_HOUR, '$1:00')
     .replace(CLOCK_WITHOUT_SEPARATOR, '$1:$2');
   return normalizeTime(` ${cell}`).trim();
@@ -85,4 +88,10 @@ export function parseTimeOfDay(text: string, date: ParsedTime): ParsedTime | und
     utcOffsetMin: time.utcOffsetMin ?? date.utcOffsetMin,
     zoneName: time.zoneName ?? date.zoneName,
   };
+}
+
+/** Splits "9:00-9:45", which `parseTimeOfDay` would read as a time with an offset. */
+export function splitTimeRange(text: string): { start?: string; end?: string } | undefined {
+  const match = TIME_RANGE.exec(text);
+  return match ? { start: match[1], end: match[2] } : undefined;
 }

@@ -69,3 +69,13 @@ export class RowReader {
     );
   }
 }
+
+/** A dash, which Toggl and many spreadsheets write for "none", counts as empty. */
+export function getOptionalText(row: RowReader, columnName: string | undefined): string {
+  const text = columnName === undefined ? '' : row.getText(columnName).trim();
+  return text === '-' ? '' : text;
+}
+
+export function hasText(row: RowReader, columnName: string | undefined): columnName is string {
+  return getOptionalText(row, columnName) !== '';
+}

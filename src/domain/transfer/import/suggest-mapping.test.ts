@@ -37,6 +37,27 @@ test.each([
     'Date;Début;Durée;Projet;Commentaire',
     '20/04/2025;9h00;30 min;Piano;Scales',
   ],
+  [
+    'a German timesheet',
+    'Datum;Startzeit;Endzeit;Tätigkeit;Bemerkung',
+    'So, 20. April 2025;9 Uhr;9:30 Uhr;Piano;Scales',
+  ],
+  [
+    'a German diary',
+    'Tag;Datum;Uhrzeit;Dauer (Std.);Thema;Notizen',
+    'So;20.4.25;9:00;0,5;Piano;Scales',
+  ],
+  [
+    'a Spanish spreadsheet',
+    'Fecha;Hora de inicio;Hora final;Asignatura;Comentarios',
+    '20 de abril de 2025;9:00 a. m.;9:30 a. m.;Piano;Scales',
+  ],
+  ['a Japanese timesheet', '日付,開始時間,終了時間,科目,メモ', '2025/04/20,9:00,9:30,Piano,Scales'],
+  [
+    'a Japanese diary',
+    '日付,時刻,勉強時間（分）,カテゴリ,備考',
+    '2025年4月20日(日),9時,30,Piano,Scales',
+  ],
   ['a diary', 'Day,Date,Time,Minutes,Task,Notes', 'Sun,"April 20, 2025",9 am,30,Piano,Scales'],
 ])('suggests every column of %s', (_source, header, row) => {
   expect(parseCsvLines(header, row).sessions).toMatchObject([
@@ -57,6 +78,12 @@ test.each([
     'creationDate,startDate,endDate',
     '2025-04-21 10:00,2025-04-20 09:00,2025-04-20 09:30',
   ],
+  ['an end that is named Done', 'Done at,Minutes', '2025-04-20 09:30,30'],
+  ['a start that is named Hour', 'date,hour,minutes', '2025-04-20,09:00,30'],
+  ['a running total', 'Start,Total minutes,Minutes', '2025-04-20 09:00,120,30'],
+  ['a total without breaks', 'Date,Time In,Time Out,Break,Total', '2025-04-20,9:00,9:45,0:15,0:30'],
+  ['a heart rate', 'Start,End,Min HR,Max HR', '2025-04-20 09:00,2025-04-20 09:30,58,80'],
+  ['a range of times', 'Date,Time', '2025-04-20,9:00-9:30'],
   ['a completion flag', 'date,start,minutes,completed', '2025-04-20,09:00,30,1'],
   [
     'some of the columns of Forest',
@@ -95,8 +122,28 @@ test.each([
 test.each([
   ['the date', 'name,minutes', 'Kim,30'],
   ['the length', 'date,steps', '2025-04-20,9000'],
+  ['the length', 'Date,Value', '2025-04-20,20000'],
+  ['the length', 'Date,Time,Mood', '2025-04-20,18:45,Calm'],
 ])('asks for the column of %s when none suits', (expectedText, header, row) => {
   expect(describeThrownError(() => parseCsvLines(header, row))).toContain(
     `Choose the column that has ${expectedText}`,
   );
+});
+
+test.each([
+  ['1,30', 5400],
+  [',45', 2700],
+  ['2,', 7200],
+  ['1.5,90', 5400],
+  ['2,120', 7200],
+])('%s under Hours and Minutes is %i seconds', (cells, actualSec) => {
+  const { sessions } = parseCsvLines('Date,Hours,Minutes', `2025-04-20,${cells}`);
+
+  expect(sessions).toMatchObject([{ actualSec }]);
+});
+
+test('a German column of weekdays is not the label', () => {
+  const [session] = parseCsvLines('Tag;Datum;Minuten', 'Sonntag;20.04.2025;30').sessions;
+
+  expect(session).not.toHaveProperty('label');
 });

@@ -1,42 +1,34 @@
 import type { Mode } from '../../session/session';
+import { HOUR_MS } from '../../time/units';
 import type { ColumnMapping, MappedColumns } from './column-mapping';
+import {
+  END_WORD,
+  HOUR_NAME,
+  ID_WORD,
+  LABEL_WORDS,
+  LENGTH_WORDS,
+  METADATA_WORD,
+  MODE_WORDS,
+  NOTE_WORDS,
+  OTHER_LENGTH_WORD,
+  POSSIBLE_LENGTH_WORD,
+  START_WORD,
+  TASK_WORDS,
+  TIME_OR_LENGTH_NAME,
+  TIME_WORD,
+  TOTAL_WORD,
+  UNIT_WORDS,
+} from './column-words';
 import { parseNumber, splitHeaderWords } from './parse-cell';
+import { isWeekdayName } from './parse-date-time';
 import { parseLengthSec } from './parse-length';
-import { parseLogTime, parseTimeOfDay } from './parse-log-time';
-
-// Each pattern is matched against the result of `splitHeaderWords`. In a list, the first one wins.
-
-const START_WORD =
-  /\b(?:start(?:ed|s)?|beg[ia]n\w*|from|in(?= time|$)|von|anfang|debut|ini[cz]io)\b/;
-const END_WORD =
-  /\b(?:end(?:e|ed|s)?|stop(?:ped)?|finish(?:ed)?|complet(?:ed|ion)|to|out|until|bis|fi[nm]e?)\b/;
-const TIME_WORD = /\b(?:dat[ae]|day|time\w*|when|unix|epoch|ts|at|datum|fecha)\b/;
-const HOUR_NAME = /^(?:start|beginn?|from|von|debut|ende?|stop|to|until|bis|fin)(?: time)?$/;
-const METADATA_WORD = /\b(?:creat|updat|modif|export|due\b)/;
-const LENGTH_WORDS = [
-  /\b(?:actual|elapsed|spent)\b/,
-  /\b(?:dur(?:ation|ee|acion|ata|acao)?|length|dauer)\b/,
-  /\b(?:sec(?:ond)?s?|min(?:s|ut\w+)?|hours?|hrs?|stunden|heures|horas)\b/,
-];
-const POSSIBLE_LENGTH_WORD = /\b(?:total|time|zeit|temps|tiempo|value|focus|meditation)\b/;
-const OTHER_LENGTH_WORD = /\b(?:break|pause|idle|plan|target|goal|estimat|rate|zone|offset)/;
-const LABEL_WORDS = [
-  /\blabels?\b/,
-  /\bpro[jy]e[ck]?to?\b/,
-  /\b(?:subject|course|fach|matiere|materia)\b/,
-  /\bactivity\b/,
-  /\b(?:[ck]ategor\w+|topic)\b/,
-  /\btags?\b/,
-];
-const NOTE_WORDS = [/\b(?:not(?:es?|as?|iz)|[ck]omment\w*|annotation|remarks?|memo)\b/, /\bdesc/];
-const TASK_WORDS = [/\b(?:task|title)\b/];
-const ID_WORD = /\b(?:u?u?id|code)\b/;
-const MODE_WORDS: [Mode, RegExp][] = [
-  ['breathe', /breath|pranayama/i],
-  ['meditate', /m[eé]dita|mindful|zazen|vipassana/i],
-];
+import { parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
 
 const ANY_DATE = { localMs: 0, utcOffsetMin: undefined };
+// Few sessions start before 5:00, and few last longer than 5:00.
+const EARLIEST_TYPICAL_START_MS = 5 * HOUR_MS;
+const WHOLE_HOURS = /^\d\d?$/;
+const MINUTES_OF_AN_HOUR = /^[0-5]?\d$/;
 
 /** A column's name and a sample of its values that are not empty. */
 export interface SampledColumn {
@@ -46,7 +38,7 @@ export interface SampledColumn {
 
 interface Column extends SampledColumn {
   words: string;
-  kind: 'date-time' | 'date' | 'time-of-day' | 'other';
+  kind: 'date-time' | 'date' | 'time-of-day' | 'time-range' | 'other';
 }
 
 function hasMajority(values: string[], isMatch: (value: string) => boolean): boolean {
@@ -58,6 +50,7 @@ function matchesAny(words: string, patterns: RegExp[]): boolean {
 }
 
 function getValueKind(text: string): Column['kind'] {
+  if (splitTimeRange(text)) return 'time-range';
   const time = parseLogTime(text, 'day-first') ?? parseLogTime(text, 'month-first');
   if (time) return time.isDateOnly ? 'date' : 'date-time';
   return parseTimeOfDay(text, ANY_DATE) ? 'time-of-day' : 'other';
@@ -66,7 +59,7 @@ function getValueKind(text: string): Column['kind'] {
 function classifyColumn({ name, values }: SampledColumn): Column {
   const words = splitHeaderWords(name);
   const valueKinds = values.map(getValueKind);
-  const kind = (['date-time', 'date', 'time-of-day'] as const).find((candidate) =>
+  const kind = (['date-time', 'date', 'time-of-day', 'time-range'] as const).find((candidate) =>
     hasMajority(valueKinds, (valueKind) => valueKind === candidate),
   );
   // An id or a count can look like a Unix time, a serial number or an hour.
@@ -85,9 +78,10 @@ function findByKind(columns: Column[], ...kinds: Column['kind'][]): string | und
 }
 
 function isTimeColumn({ kind, words }: Column): boolean {
-  if (kind !== 'time-of-day') return kind !== 'other';
+  if (kind !== 'time-of-day' && kind !== 'time-range') return kind !== 'other';
   // A length such as 0:05 looks like a time of day.
   if (OTHER_LENGTH_WORD.test(words)) return false;
+  if (kind === 'time-range') return true;
   return matchesAny(words, [START_WORD, END_WORD]) || !matchesAny(words, LENGTH_WORDS);
 }
 
@@ -99,14 +93,15 @@ function suggestTimeColumns(columns: Column[]): MappedColumns {
   const preferred = [...starts, ...others.filter(({ words }) => !METADATA_WORD.test(words))];
   const candidates = preferred.length > 0 || ends.length > 0 ? preferred : others;
 
+  const range = findByKind(times, 'time-range');
   const fullStart = findByKind(starts, 'date-time');
   const fullEnd = findByKind(ends, 'date-time');
-  const endTime = fullEnd ? undefined : findByKind(ends, 'time-of-day');
+  const endTime = fullEnd ? undefined : (findByKind(ends, 'time-of-day') ?? range);
   const start = fullStart ?? findByKind(candidates, 'date-time', 'date');
   const end = fullEnd ?? endTime;
   return {
     start: start ?? (end ? undefined : findByKind(ends, 'date')),
-    startTime: fullStart ? undefined : findByKind(candidates, 'time-of-day'),
+    startTime: fullStart ? undefined : (findByKind(candidates, 'time-of-day') ?? range),
     end,
     endDate: endTime && findByKind(ends, 'date'),
   };
@@ -116,22 +111,51 @@ function isLength(value: string): boolean {
   return parseLengthSec(value, 'seconds') !== undefined;
 }
 
-function suggestTimesAndLength(columns: Column[]): MappedColumns {
-  const lengths = columns.filter(
-    ({ words, kind, values }) =>
-      !OTHER_LENGTH_WORD.test(words) &&
-      (kind === 'other' || !matchesAny(words, [START_WORD, END_WORD])) &&
-      hasMajority(values, isLength),
-  );
-  // "Time" is the length only in a file that has no other source for it.
-  const { start, end } = suggestTimeColumns(columns);
-  const possibleLength = lengths.findLast(
+function isTypicalStartTime(value: string): boolean {
+  return (parseTimeOfDay(value, ANY_DATE)?.localMs ?? 0) >= EARLIEST_TYPICAL_START_MS;
+}
+
+function canBeLength({ words, kind, values }: Column): boolean {
+  if (OTHER_LENGTH_WORD.test(words) || !hasMajority(values, isLength)) return false;
+  if (kind === 'other') return true;
+  const isStartTime = TIME_OR_LENGTH_NAME.test(words) && hasMajority(values, isTypicalStartTime);
+  return !isStartTime && !matchesAny(words, [START_WORD, END_WORD]);
+}
+
+function findLengthColumn(lengths: Column[], hasStartAndEnd: boolean): Column | undefined {
+  // Beside another length, a total is a sum of the rows so far.
+  const totals = lengths.filter(({ words }) => TOTAL_WORD.test(words));
+  const others = lengths.filter((column) => !totals.includes(column));
+  const namedLength = findByWords(others, LENGTH_WORDS) ?? findByWords(totals, LENGTH_WORDS);
+  if (namedLength) return namedLength;
+  // A timesheet's "Total" leaves out its breaks. A plain number there could be money.
+  if (hasStartAndEnd) return totals.find(({ kind }) => kind === 'time-of-day');
+  return lengths.findLast(
     ({ words, kind }) => POSSIBLE_LENGTH_WORD.test(words) && kind !== 'date-time',
   );
-  const length = findByWords(lengths, LENGTH_WORDS) ?? (start && end ? undefined : possibleLength);
+}
+
+/** Returns the second column of a length such as 1 under "Hours" and 30 under "Minutes". */
+function findMinutesColumn(lengths: Column[], length: Column): Column | undefined {
+  const hasWholeHours =
+    UNIT_WORDS.hours.test(length.words) && length.values.every((value) => WHOLE_HOURS.test(value));
+  if (!hasWholeHours) return undefined;
+  return lengths.find(
+    ({ name, words, values }) =>
+      name !== length.name &&
+      UNIT_WORDS.minutes.test(words) &&
+      values.every((value) => MINUTES_OF_AN_HOUR.test(value)),
+  );
+}
+
+function suggestTimesAndLength(columns: Column[]): MappedColumns {
+  const lengths = columns.filter(canBeLength);
+  const { start, end } = suggestTimeColumns(columns);
+  const length = findLengthColumn(lengths, start !== undefined && end !== undefined);
   return {
     ...suggestTimeColumns(columns.filter((column) => column !== length)),
     length: length?.name,
+    lengthMinutes: length && findMinutesColumn(lengths, length)?.name,
   };
 }
 
@@ -140,7 +164,10 @@ function suggestTextColumns(columns: Column[]): MappedColumns {
     ({ kind, words, values }) => kind === 'other' && values.length > 0 && !ID_WORD.test(words),
   );
   const note = findByWords(texts, [...NOTE_WORDS, ...TASK_WORDS]);
-  const otherTexts = texts.filter((column) => column !== note);
+  // "Tag" is also German for the day of the week.
+  const otherTexts = texts.filter(
+    (column) => column !== note && !hasMajority(column.values, isWeekdayName),
+  );
   return {
     label: findByWords(otherTexts, [...LABEL_WORDS, ...TASK_WORDS])?.name,
     note: note?.name,

@@ -41,7 +41,7 @@ function listColumnOptions(columns: SampledColumn[]): Option<string | undefined>
 }
 
 function summarizeColumns({ columns }: ColumnMapping): string {
-  const names = Object.values(columns).filter((name) => name !== undefined);
+  const names = [...new Set(Object.values(columns))].filter((name) => name !== undefined);
   return names.length > 0
     ? formatCommaList(names)
     : i18n.t('None chosen', {}, { comment: 'No column is chosen' });
@@ -65,6 +65,7 @@ export function MappingSection({
   children,
 }: MappingSectionProps): ReactElement {
   const options = listColumnOptions(columns);
+  const lengthUnit = mapping.lengthUnit ?? detectedUnit;
 
   function getPickerProps(
     role: keyof MappedColumns,
@@ -109,8 +110,15 @@ export function MappingSection({
             <PickerRow
               label={i18n.t('Unit', {}, { comment: 'Of time, such as minutes' })}
               options={getUnitOptions()}
-              value={mapping.lengthUnit ?? detectedUnit}
-              onChange={(lengthUnit) => onChange({ ...mapping, lengthUnit })}
+              value={lengthUnit}
+              onChange={(unit) => onChange({ ...mapping, lengthUnit: unit })}
+            />
+          )}
+          {(lengthUnit === 'hours' || mapping.columns.lengthMinutes !== undefined) && (
+            <PickerRow
+              label={i18n.t('Minutes')}
+              detail={i18n.t('If separate')}
+              {...getPickerProps('lengthMinutes')}
             />
           )}
           <PickerRow label={i18n.t('End time')} {...getPickerProps('end')} />
