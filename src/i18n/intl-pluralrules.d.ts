@@ -1,9 +1,4 @@
-declare module 'intl-pluralrules/factory' {
-  /** `getSelector` returns undefined for an unsupported locale, which the other two never receive. */
-  export default function getPluralRules<Language extends string>(
-    NumberFormat: typeof Intl.NumberFormat,
-    getSelector: (locale: Language) => unknown,
-    getCategories: (locale: Language, isOrdinal: boolean) => string[],
-    getRangeSelector: (locale: Language) => unknown,
-  ): typeof Intl.PluralRules;
+declare module 'intl-pluralrules/plural-rules' {
+  const PluralRules: typeof Intl.PluralRules;
+  export default PluralRules;
 }
