@@ -1,4 +1,10 @@
-import { NO_MIX_ID, presetSchema, type Preset } from '../../domain/presets/preset';
+import { findBuiltInPreset } from '../../domain/presets/built-in-presets';
+import {
+  NO_MIX_ID,
+  presetSchema,
+  UNCHANGED_MIX_ID,
+  type Preset,
+} from '../../domain/presets/preset';
 import { getNextOrder, listPresets, reorderPresets } from '../../domain/presets/preset-order';
 import { applyPreset, applyPresetSound, type Setup } from '../../domain/presets/setup';
 import type { Mode } from '../../domain/session/session';
@@ -6,10 +12,11 @@ import { SILENT_MIX } from '../../domain/sound/built-in-mixes';
 import { findMixByName, getUniqueName } from '../../domain/sound/mix-list';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import { isSameName } from '../../domain/validation/field-schemas';
+import { getPresetName, getStoredPresetName } from '../../text/presets/preset-names';
 import type { Core } from '../core';
 import { canAddMix, canSavePreset } from '../purchases/free-limits';
 import { buildRecipe } from '../sound/mixes';
-import { getSetup, getSetupMix, refreshSetups } from './setups';
+import { getSetup, getSetupMix, getStartPreset, refreshSetups } from './setups';
 
 /** The `mixId` of a draft that `saveAndSelectPreset` saves together with the mode's unsaved mix. */
 export const UNSAVED_MIX_ID = SILENT_MIX.id;
@@ -33,8 +40,8 @@ export function createSetupDraft(core: Core, mode: Mode): Preset {
 
 /** An unchanged name is never taken, because version 1 and a merged backup can repeat a name. */
 export function isPresetNameTaken({ storage }: Core, { id, mode, name }: Preset): boolean {
-  const matches = listPresets(storage.getRecords('presets'), mode).filter((preset) =>
-    isSameName(preset.name, name),
+  const matches = listPresets(storage.getRecords('presets'), mode).filter(
+    (preset) => isSameName(preset.name, name) || isSameName(getPresetName(preset), name),
   );
   return matches.length > 0 && matches.every((preset) => preset.id !== id);
 }
@@ -46,8 +53,11 @@ function buildPreset(core: Core, draft: Preset): Preset {
   if (isPresetNameTaken(core, draft))
     throw new RangeError(`name must be unique in mode ${draft.mode}, received "${draft.name}"`);
   const storedPreset = storage.getRecord('presets', draft.id);
+  const hasBuiltInSound = findBuiltInPreset(draft.id)?.mixId !== undefined;
   return presetSchema.parse({
     ...draft,
+    name: getStoredPresetName(draft),
+    mixId: draft.mixId ?? (hasBuiltInSound ? UNCHANGED_MIX_ID : undefined),
     order: storedPreset?.order ?? getNextOrder(storage.getRecords('presets'), draft.mode),
     updatedAt: getNextUpdatedAt(storedPreset, services.clock.getNowMs()),
   });
@@ -109,6 +119,14 @@ export function movePreset(
   });
 }
 
+/** An edited setup keeps its values and its sound, as an edit of `preset`. */
+function replaceSetupPreset(core: Core, setup: Setup, preset: Preset): Setup {
+  if (!getStartPreset(core, setup).isEdited)
+    return applyPreset(setup, preset, core.storage.getRecords('mixes'));
+  const { id, name, builtIn, mixId } = preset;
+  return { ...setup, preset: { ...setup.preset, id, name, builtIn, mixId } };
+}
+
 /** The first preset of its mode replaces it on the mode's screen and on the widgets. */
 export function deletePreset(core: Core, presetId: string): Promise<void> {
   const { storage } = core;
@@ -124,9 +142,7 @@ export function deletePreset(core: Core, presetId: string): Promise<void> {
     );
     if (!firstPreset) return;
     if (setup.preset.id === presetId) {
-      transaction.putRecords('setups', [
-        applyPreset(setup, firstPreset, storage.getRecords('mixes')),
-      ]);
+      transaction.putRecords('setups', [replaceSetupPreset(core, setup, firstPreset)]);
     }
     if (storage.getValue('lastPreset').id === presetId) {
       transaction.setValue('lastPreset', firstPreset);

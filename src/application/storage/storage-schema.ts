@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { historyDigestSchema } from '../../domain/history/history-digest';
-import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
+import {
+  BUILT_IN_PRESETS,
+  DEFAULT_PRESETS,
+  storedPresetSchema,
+} from '../../domain/presets/built-in-presets';
 import { presetSchema } from '../../domain/presets/preset';
 import { storedSetupSchema } from '../../domain/presets/setup';
 import { entitlementSchema, FREE_ENTITLEMENT } from '../../domain/purchases/entitlement';
@@ -18,7 +22,7 @@ import { DEFAULT_FLAGS, eventQueueSchema, flagsSchema } from '../../services/ana
 
 export const TABLE_SCHEMAS = {
   sessions: sessionSchema,
-  presets: presetSchema,
+  presets: storedPresetSchema,
   mixes: mixRecipeSchema,
   setups: storedSetupSchema,
   /** Never reset, so that a redelivery cannot restore a session that the user deleted. */

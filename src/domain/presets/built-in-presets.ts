@@ -1,7 +1,13 @@
 /* eslint-disable translation/no-literal-text -- These names are stored. src/text translates them. */
 import { RAIN_MIX } from '../sound/built-in-mixes';
 import { EPOCH_ISO } from '../time/updated-at';
-import type { BreathePreset, FocusPreset, MeditatePreset, Preset } from './preset';
+import {
+  presetSchema,
+  type BreathePreset,
+  type FocusPreset,
+  type MeditatePreset,
+  type Preset,
+} from './preset';
 
 // The ids are stored in users' databases and backups, and must never change.
 
@@ -155,3 +161,9 @@ export const VERSION_1_EDITED_NAME = 'Custom';
 export function findBuiltInPreset(presetId: string): Preset | undefined {
   return BUILT_IN_PRESETS.find(({ id }) => id === presetId);
 }
+
+/** Version 1's Drift Off had no sound, and a reorder, an edit or a backup stored it that way. */
+export const storedPresetSchema = presetSchema.overwrite((preset) => {
+  const mixId = preset.mixId ?? findBuiltInPreset(preset.id)?.mixId;
+  return mixId === undefined ? preset : { ...preset, mixId };
+});

@@ -25,13 +25,16 @@ export const BREATHE_CYCLES_RANGE = { min: 1, max: 4500, step: 1 };
 /** The `mixId` of a preset that turns the sound off. */
 export const NO_MIX_ID = 'off';
 
+/** Leaves the sound alone in a built-in preset, which gets its original's sound without a `mixId`. */
+export const UNCHANGED_MIX_ID = 'unchanged';
+
 const commonFields = {
   id: idSchema,
   name: nameSchema,
   builtIn: z.boolean(),
   order: z.int(),
   /** Without it, the preset leaves the mode's sound alone. */
-  mixId: idSchema.or(z.literal(NO_MIX_ID)).optional(),
+  mixId: idSchema.or(z.literal([NO_MIX_ID, UNCHANGED_MIX_ID])).optional(),
   /** Marks the copy that a session runs, if it differs from the stored preset. */
   isEdited: z.literal(true).optional(),
   updatedAt: instantSchema,

@@ -1,4 +1,3 @@
-import type { Core } from '../../../src/application/core';
 import {
   createPresetDraft,
   deletePreset,
@@ -6,19 +5,20 @@ import {
   saveAndSelectPreset,
   savePreset,
 } from '../../../src/application/presets/presets';
-import { adjustSetup, getSetup } from '../../../src/application/presets/setups';
-import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
+import { adjustSetup, getSetup, selectPreset } from '../../../src/application/presets/setups';
+import { BUILT_IN_PRESETS, DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
 import { listPresets } from '../../../src/domain/presets/preset-order';
+import { RAIN_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { buildFocusPreset } from '../../builders/records';
-import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
+import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';
 
 const POMODORO = DEFAULT_PRESETS.focus;
 
-let core: Core;
+let core: FakeApplication;
 
 beforeEach(async () => {
-  core = await launchApplication(createFakeServices());
+  core = await launchWithData();
 });
 
 function listFocusNames() {
@@ -130,4 +130,45 @@ test('two concurrent moves both apply', async () => {
   await Promise.all([movePreset(core, POMODORO.id, 1), movePreset(core, POMODORO.id, 1)]);
 
   expect(listFocusNames()).toEqual(['Long Focus', 'Deep Work', 'Pomodoro']);
+});
+
+test('deleting the selected preset keeps the values that were changed on its screen', async () => {
+  const writing = buildFocusPreset({ name: 'Writing', workMin: 40, breakMin: 8 });
+  await saveAndSelectPreset(core, writing);
+  await adjustSetup(core, 'focus', { workMin: 45 });
+
+  await deletePreset(core, writing.id);
+
+  expect(getSetup(core, 'focus').preset).toMatchObject({
+    id: POMODORO.id,
+    workMin: 45,
+    breakMin: 8,
+  });
+});
+
+describe('Drift Off without a sound', () => {
+  const driftOff = {
+    ...BUILT_IN_PRESETS.find(({ name }) => name === 'Drift Off')!,
+    mixId: undefined,
+  };
+
+  async function selectAfterRelaunch() {
+    const application = await launchApplication(core.services);
+    await selectPreset(application, application.storage.getRecord('presets', driftOff.id)!);
+    return getSetup(application, 'meditate').sound;
+  }
+
+  test('has rain when version 1 stored it', async () => {
+    await core.storage.runTransaction((transaction) =>
+      transaction.putRecords('presets', [driftOff]),
+    );
+
+    expect(await selectAfterRelaunch()).toEqual({ type: 'mix', mixId: RAIN_MIX.id });
+  });
+
+  test('leaves the sound alone when the user chose that', async () => {
+    await savePreset(core, driftOff, true);
+
+    expect(await selectAfterRelaunch()).toEqual({ type: 'default' });
+  });
 });

@@ -8,8 +8,8 @@ import {
   type BatchedTask,
 } from '../../../primitives/batched-task';
 import type { Badge } from '../../badges/evaluate-badges';
-import { BUILT_IN_PRESETS } from '../../presets/built-in-presets';
-import { presetSchema, type Preset } from '../../presets/preset';
+import { BUILT_IN_PRESETS, storedPresetSchema } from '../../presets/built-in-presets';
+import type { Preset } from '../../presets/preset';
 import { sessionSchema, type Session } from '../../session/session';
 import { recoverSettings, settingsSchema, type Settings } from '../../settings/settings';
 import { mixRecipeSchema, type MixRecipe } from '../../sound/mix-recipe';
@@ -49,7 +49,7 @@ const envelopeSchema = z.object({
 });
 
 // Each mode's screen falls back to a built-in preset, which it finds by id.
-const restoredPresetSchema = presetSchema.refine(
+const restoredPresetSchema = storedPresetSchema.refine(
   ({ id, mode }) => BUILT_IN_PRESETS.every((preset) => preset.id !== id || preset.mode === mode),
   { path: ['mode'] },
 );
