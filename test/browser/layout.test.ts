@@ -49,8 +49,8 @@ for (const viewport of [...SMALL_PHONE_VIEWPORTS, { width: 640, height: 360 }]) 
   });
 }
 
-test.describe('at 360 × 640', () => {
-  test.use({ viewport: { width: 360, height: 640 } });
+test.describe('at 360 × 640, less a status bar and a gesture bar', () => {
+  test.use({ viewport: { width: 360, height: 640 - 2 * 24 } });
 
   const LAST_ROW_NAMES = { focus: 'Options', meditate: 'Options', breathe: 'Steps' };
 
@@ -63,6 +63,16 @@ test.describe('at 360 × 640', () => {
       await expect(summary).toBeInViewport({ ratio: 1 });
     });
   }
+
+  test('the caution of a fast pattern leaves the last row in view', async ({ page }) => {
+    await page.goto('/breathe');
+
+    await page.getByRole('button', { name: 'Pattern', exact: true }).click();
+    await page.getByRole('radio', { name: 'Cyclic Alertness' }).click();
+
+    await expect(page.getByText('stop if you feel dizzy')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText('In 2, out 1', { exact: true })).toBeInViewport({ ratio: 1 });
+  });
 
   test('Save names an invalid field and scrolls to it', async ({ page }) => {
     await page.goto('/presets/new?mode=breathe');

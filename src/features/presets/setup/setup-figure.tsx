@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BREATH_STEP_LABELS, buildBreathLoop } from '../../../domain/breath/breath-steps';
+import { buildBreathLoop } from '../../../domain/breath/breath-steps';
 import {
   FOCUS_MINUTES_RANGE,
   MEDITATE_MINUTES_RANGE,
@@ -12,8 +12,10 @@ import {
 } from '../../../domain/presets/preset';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
 import { listBellOffsetsMin } from '../../../domain/sound/meditation-bells';
-import { formatCount } from '../../../domain/text/format-text';
 import { SECOND_MS } from '../../../domain/time/units';
+import { formatNumber } from '../../../i18n/formatters';
+import { i18n } from '../../../i18n/i18n';
+import { getBreathStepLabel } from '../../../text/breath/breath-labels';
 import { Bloom } from '../../../ui/figures/bloom';
 import { Dial } from '../../../ui/figures/dial';
 import { MinutesDial } from '../../../ui/figures/minutes-dial';
@@ -24,7 +26,8 @@ import { SPACING } from '../../../ui/theme/tokens';
 
 // The header, the caption, four rows, the footer and the tabs.
 const CONTROLS_HEIGHT = 480;
-const ONE_PANE_RANGE = { min: 160, max: 300 };
+const MIN_SIZE = 136;
+const ONE_PANE_RANGE = { min: MIN_SIZE, max: 300 };
 const MAX_TWO_PANE_SIZE = 400;
 
 function useFigureSize(): number {
@@ -38,7 +41,6 @@ function useFigureSize(): number {
   return clampValue(height - 2 * insets.top - CONTROLS_HEIGHT, ONE_PANE_RANGE);
 }
 
-const MIN_SIZE = 136;
 // The open ring stands for the first hour.
 const OPEN_RING_MIN = 60;
 const OPEN_RING_PROGRESS = 11 / 12;
@@ -70,7 +72,7 @@ function ModeFigure({ preset, size, onChange }: SetupFigureProps & { size: numbe
       if (preset.isOpenEnded) return <OpenRing size={size} />;
       return (
         <MinutesDial
-          label="Work dial"
+          label={i18n.t('Work dial')}
           size={size}
           range={FOCUS_MINUTES_RANGE}
           value={preset.workMin}
@@ -82,7 +84,7 @@ function ModeFigure({ preset, size, onChange }: SetupFigureProps & { size: numbe
         return <OpenRing size={size} markedMinutes={listBellOffsetsMin(preset, OPEN_RING_MIN)} />;
       return (
         <MinutesDial
-          label="Length dial"
+          label={i18n.t('Length dial')}
           size={size}
           range={MEDITATE_MINUTES_RANGE}
           value={preset.durationMin}
@@ -108,38 +110,44 @@ function OpenRing({ size, markedMinutes = [] }: OpenRingProps): ReactElement {
       progress={progress}
       marks={markedMinutes.map((minute) => minute / OPEN_RING_MIN)}
     >
-      <Text variant="display">Open</Text>
+      <Text variant="display">
+        {i18n.t(
+          'Open (dial)',
+          {},
+          { message: 'Open', comment: 'One short word inside the dial: open-ended' },
+        )}
+      </Text>
     </Dial>
   );
 }
 
-const STEPS_HEIGHT = 58;
+const STEPS_HEIGHT = 50;
+const CAUTION_HEIGHT = 22;
 
 interface PatternFigureProps {
   preset: BreathePreset;
   size: number;
 }
 
-/** Shows the `Bloom` figure at full size, above the durations of one breath's steps. */
+/** Shows the durations of one breath's steps, under an open bloom that takes the rest of `size`. */
 function PatternFigure({ preset, size }: PatternFigureProps): ReactElement {
   const fullness = useSharedValue(1);
   const steps = buildBreathLoop(preset).steps.filter(({ breathIndex }) => breathIndex === 0);
+  const textHeight = STEPS_HEIGHT + (preset.accelerates ? CAUTION_HEIGHT : 0);
   return (
     <View style={styles.figure}>
-      <Bloom size={size - STEPS_HEIGHT} fullness={fullness} />
+      <Bloom size={size - textHeight} fullness={fullness} />
       <View style={styles.steps}>
         {steps.map(({ kind, startMs, endMs }) => {
           const seconds = (endMs - startMs) / SECOND_MS;
-          const label = BREATH_STEP_LABELS[kind];
+          const label = getBreathStepLabel(kind);
+          const duration = i18n.t('{seconds, plural, one {# second} other {# seconds}}', {
+            seconds,
+          });
           return (
-            <View
-              key={startMs}
-              accessible
-              aria-label={`${label} ${formatCount(seconds, 'second')}`}
-              style={styles.step}
-            >
+            <View key={startMs} accessible aria-label={`${label} ${duration}`} style={styles.step}>
               <Text variant="title" isTabular style={styles.seconds}>
-                {seconds}
+                {formatNumber(seconds)}
               </Text>
               <Text variant="caption">{label}</Text>
             </View>
@@ -147,8 +155,12 @@ function PatternFigure({ preset, size }: PatternFigureProps): ReactElement {
         })}
       </View>
       {preset.accelerates && (
-        <Text variant="secondary" tone="text" isCentered style={styles.caution}>
-          Sit down for this one, and stop if you feel dizzy.
+        <Text variant="caption" tone="text" isCentered>
+          {i18n.t(
+            'Sit down for this one, and stop if you feel dizzy.',
+            {},
+            { comment: 'About a fast breathing pattern. One line of up to 50 characters' },
+          )}
         </Text>
       )}
     </View>
@@ -159,9 +171,8 @@ const styles = StyleSheet.create({
   pane: { alignSelf: 'stretch', alignItems: 'center', marginBottom: -SPACING.xs },
   // A low window has no room for the screen's gap above the caption.
   compactPane: { marginBottom: -SPACING.lg },
-  figure: { alignItems: 'center', gap: SPACING.md },
+  figure: { alignItems: 'center', gap: SPACING.xs },
   steps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   step: { alignItems: 'center', minWidth: 64, paddingHorizontal: SPACING.sm },
-  caution: { paddingHorizontal: SPACING.sm },
   seconds: { fontWeight: '300' },
 });
