@@ -19,13 +19,6 @@ export interface BreathStep {
   endFullness: number;
 }
 
-export const BREATH_STEP_LABELS: Record<BreathStepKind, string> = {
-  inhale: 'Inhale',
-  secondInhale: 'Inhale again',
-  hold: 'Hold',
-  exhale: 'Exhale',
-};
-
 type StepTemplate = Pick<BreathStep, 'kind' | 'startFullness' | 'endFullness'> & {
   durationSec: number;
 };

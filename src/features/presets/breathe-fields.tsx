@@ -13,6 +13,7 @@ import { convertBreatheLength, type LengthUnit } from '../../domain/presets/pres
 import { MIN_LOGGED_SEC } from '../../domain/session/progress';
 import { formatDuration } from '../../domain/time/format-duration';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
+import { i18n } from '../../i18n/i18n';
 import { describeBreathSteps } from '../../text/presets/describe-preset';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedRow } from '../../ui/inputs/segmented-control';
@@ -22,16 +23,19 @@ import { GuidanceRow } from './guidance-row';
 import { PresetForm } from './preset-form';
 import { PresetNumberRow, type FieldsProps } from './preset-number-row';
 
-const UNIT_OPTIONS: Option<LengthUnit>[] = [
-  { value: 'minutes', label: 'Minutes' },
-  { value: 'cycles', label: 'Breaths' },
-];
+function getUnitOptions(): Option<LengthUnit>[] {
+  return [
+    { value: 'minutes', label: i18n.t('Minutes') },
+    { value: 'cycles', label: i18n.t('Breaths') },
+  ];
+}
 
 /** The last breath is always finished, so a session can run longer than its minutes. */
 function describeRunningTime(preset: BreathePreset): string | undefined {
   const durationMs = getBreatheDurationMs(preset);
   if (durationMs / MINUTE_MS === preset.durationMin) return undefined;
-  return `Runs ${formatDuration(Math.ceil(durationMs / SECOND_MS))}`;
+  const duration = formatDuration(Math.ceil(durationMs / SECOND_MS));
+  return i18n.t('Runs {duration}', { duration }, { comment: 'How long the session will last' });
 }
 
 export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
@@ -46,7 +50,7 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
   }
 
   const options = {
-    label: 'Steps',
+    label: i18n.t('Steps', {}, { comment: 'The parts of one breath: inhale, hold, exhale' }),
     summary: describeBreathSteps(preset),
     rows: <StepRows {...props} />,
   };
@@ -56,7 +60,7 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
       <PresetNumberRow
         {...props}
         name="durationMin"
-        label="Length"
+        label={i18n.t('Length')}
         detail={detail}
         unit="min"
         range={BREATHE_MINUTES_RANGE}
@@ -64,14 +68,18 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
       <PresetNumberRow
         {...props}
         name="cycles"
-        label="Breaths"
+        label={i18n.t('Breaths', {}, { comment: 'A unit of length. Keep it short' })}
         detail={detail}
         range={BREATHE_CYCLES_RANGE}
       />
-      {isTooShort && <RowNote message="Under 60 seconds, so it will not be logged." />}
+      {isTooShort && <RowNote message={i18n.t('Under 60 seconds, so it will not be logged.')} />}
       <SegmentedRow
-        label="Length in"
-        options={UNIT_OPTIONS}
+        label={i18n.t(
+          'Length in',
+          {},
+          { comment: 'Followed by a choice of unit: Minutes or Breaths. Keep it short' },
+        )}
+        options={getUnitOptions()}
         value={preset.cycles === undefined ? 'minutes' : 'cycles'}
         onChange={changeUnit}
       />
@@ -82,32 +90,39 @@ export function BreatheFields(props: FieldsProps<BreathePreset>): ReactElement {
 
 const DEFAULT_SECOND_INHALE_SEC = 1;
 
-const STEP_FIELDS = [
-  { name: 'inhale', label: 'Inhale', range: BREATH_SEC_RANGE },
-  { name: 'secondInhale', label: 'Inhale again', range: BREATH_SEC_RANGE },
-  { name: 'hold1', label: 'Hold full', range: HOLD_SEC_RANGE },
-  { name: 'exhale', label: 'Exhale', range: BREATH_SEC_RANGE },
-  { name: 'hold2', label: 'Hold empty', range: HOLD_SEC_RANGE },
-] as const;
-
 function StepRows(props: FieldsProps<BreathePreset>): ReactElement {
   const { preset, onChange } = props;
+  const stepFields = [
+    { name: 'inhale', label: i18n.t('Inhale'), range: BREATH_SEC_RANGE },
+    { name: 'secondInhale', label: i18n.t('Inhale again'), range: BREATH_SEC_RANGE },
+    {
+      name: 'hold1',
+      label: i18n.t('Hold full', {}, { comment: 'Holding the breath after inhaling' }),
+      range: HOLD_SEC_RANGE,
+    },
+    { name: 'exhale', label: i18n.t('Exhale'), range: BREATH_SEC_RANGE },
+    {
+      name: 'hold2',
+      label: i18n.t('Hold empty', {}, { comment: 'Holding the breath after exhaling' }),
+      range: HOLD_SEC_RANGE,
+    },
+  ] as const;
   return (
     <>
-      {STEP_FIELDS.map((field) => (
+      {stepFields.map((field) => (
         <PresetNumberRow key={field.name} {...props} {...field} unit="s" />
       ))}
       <SwitchRow
-        label="Double inhale"
-        detail="A short second inhale"
+        label={i18n.t('Double inhale')}
+        detail={i18n.t('A short second inhale')}
         value={preset.secondInhale !== undefined}
         onChange={(isOn) =>
           onChange({ secondInhale: isOn ? DEFAULT_SECOND_INHALE_SEC : undefined })
         }
       />
       <SwitchRow
-        label="Speed up"
-        detail="Faster after 10 and 20 breaths"
+        label={i18n.t('Speed up', {}, { comment: 'A switch: the breaths get faster' })}
+        detail={i18n.t('Faster after 10 and 20 breaths')}
         value={preset.accelerates === true}
         onChange={(isOn) => onChange({ accelerates: isOn ? true : undefined })}
       />

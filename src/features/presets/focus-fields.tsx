@@ -6,6 +6,7 @@ import {
   FOCUS_MINUTES_RANGE,
   type FocusPreset,
 } from '../../domain/presets/preset';
+import { i18n } from '../../i18n/i18n';
 import { describeFocusOptions } from '../../text/presets/describe-options';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { PresetForm } from './preset-form';
@@ -17,7 +18,7 @@ const MINUTES_PROPS = { unit: 'min', range: FOCUS_MINUTES_RANGE } as const;
 export function FocusFields(props: FieldsProps<FocusPreset>): ReactElement {
   const { preset, isCompact } = props;
   const options = {
-    label: 'Options',
+    label: i18n.t('Options'),
     summary: describeFocusOptions(preset),
     rows: (
       <>
@@ -30,9 +31,19 @@ export function FocusFields(props: FieldsProps<FocusPreset>): ReactElement {
     <PresetForm isCompact={isCompact} options={options}>
       {!preset.isOpenEnded && (
         <>
-          <PresetNumberRow {...props} name="workMin" label="Work" {...MINUTES_PROPS} />
-          <PresetNumberRow {...props} name="breakMin" label="Break" {...MINUTES_PROPS} />
-          <PresetNumberRow {...props} name="cycles" label="Rounds" range={FOCUS_CYCLES_RANGE} />
+          <PresetNumberRow
+            {...props}
+            name="workMin"
+            label={i18n.t('Work', {}, { comment: 'The working time of one focus round' })}
+            {...MINUTES_PROPS}
+          />
+          <PresetNumberRow {...props} name="breakMin" label={i18n.t('Break')} {...MINUTES_PROPS} />
+          <PresetNumberRow
+            {...props}
+            name="cycles"
+            label={i18n.t('Rounds')}
+            range={FOCUS_CYCLES_RANGE}
+          />
         </>
       )}
     </PresetForm>
@@ -48,14 +59,19 @@ function RoundOptionRows(props: FieldsProps<FocusPreset>): ReactElement {
   return (
     <>
       <SwitchRow
-        label="Longer fourth break"
+        label={i18n.t('Longer fourth break')}
         value={preset.longBreakMin !== undefined}
         onChange={(isOn) => onChange({ longBreakMin: isOn ? defaultLongBreakMin : undefined })}
       />
-      <PresetNumberRow {...props} name="longBreakMin" label="Long break" {...MINUTES_PROPS} />
+      <PresetNumberRow
+        {...props}
+        name="longBreakMin"
+        label={i18n.t('Long break')}
+        {...MINUTES_PROPS}
+      />
       <SwitchRow
-        label="Wait between phases"
-        detail="You start each break and round"
+        label={i18n.t('Wait between phases')}
+        detail={i18n.t('You start each break and round')}
         value={preset.waitsBetweenPhases === true}
         onChange={(isOn) => onChange({ waitsBetweenPhases: isOn || undefined })}
       />
@@ -80,8 +96,8 @@ function OpenEndedRow({ preset, errors, onChange }: FieldsProps<FocusPreset>): R
 
   return (
     <SwitchRow
-      label="Open-ended"
-      detail="Counts up until you end it"
+      label={i18n.t('Open-ended')}
+      detail={i18n.t('Counts up until you end it')}
       value={preset.isOpenEnded === true}
       onChange={changeOpenEnded}
     />

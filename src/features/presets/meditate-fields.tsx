@@ -6,6 +6,7 @@ import {
   SETTLE_SEC_RANGE,
   type MeditatePreset,
 } from '../../domain/presets/preset';
+import { i18n } from '../../i18n/i18n';
 import { describeMeditateOptions } from '../../text/presets/describe-options';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedItem } from '../../ui/inputs/segmented-control';
@@ -19,12 +20,12 @@ const DEFAULT_DURATION_MIN = 10;
 const SETTLE_PROPS = { unit: 's', range: { ...SETTLE_SEC_RANGE, step: 5 } } as const;
 const FADE_PROPS = { unit: 's', range: { ...FADE_SEC_RANGE, step: 30 } } as const;
 
-const DRIFT_OFF_FOOTNOTE = 'Drift-off fades all sound away. No bell or alert wakes you at the end.';
-
-const KIND_OPTIONS: Option<MeditatePreset['kind']>[] = [
-  { value: 'countdown', label: 'Countdown' },
-  { value: 'open', label: 'Open-ended' },
-];
+function getKindOptions(): Option<MeditatePreset['kind']>[] {
+  return [
+    { value: 'countdown', label: i18n.t('Countdown') },
+    { value: 'open', label: i18n.t('Open-ended') },
+  ];
+}
 
 export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement {
   const { preset, errors, isCompact, onChange } = props;
@@ -41,14 +42,30 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
   }
 
   const options = {
-    label: 'Options',
+    label: i18n.t('Options'),
     summary: describeMeditateOptions(preset),
-    footnote: isCountdown ? DRIFT_OFF_FOOTNOTE : undefined,
+    footnote: isCountdown
+      ? i18n.t('Drift-off fades all sound away. No bell or alert wakes you at the end.')
+      : undefined,
     rows: (
       <>
-        <PresetNumberRow {...props} name="settleSec" label="Settle-in" {...SETTLE_PROPS} />
+        <PresetNumberRow
+          {...props}
+          name="settleSec"
+          label={i18n.t('Settle-in', {}, { comment: 'A quiet time before a meditation begins' })}
+          {...SETTLE_PROPS}
+        />
         {isCountdown && (
-          <PresetNumberRow {...props} name="fadeSec" label="Drift-off" {...FADE_PROPS} />
+          <PresetNumberRow
+            {...props}
+            name="fadeSec"
+            label={i18n.t(
+              'Drift-off',
+              {},
+              { comment: 'A fade-out at the end, for falling asleep' },
+            )}
+            {...FADE_PROPS}
+          />
         )}
       </>
     ),
@@ -57,8 +74,8 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
   return (
     <PresetForm isCompact={isCompact} options={options}>
       <SegmentedItem
-        label="Kind of sit"
-        options={KIND_OPTIONS}
+        label={i18n.t('Kind of sit', {}, { comment: 'A sit is a meditation session' })}
+        options={getKindOptions()}
         value={preset.kind}
         onChange={changeKind}
       />
@@ -67,7 +84,7 @@ export function MeditateFields(props: FieldsProps<MeditatePreset>): ReactElement
           {...props}
           preset={{ durationMin }}
           name="durationMin"
-          label="Length"
+          label={i18n.t('Length')}
           unit="min"
           range={MEDITATE_MINUTES_RANGE}
         />

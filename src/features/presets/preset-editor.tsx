@@ -14,8 +14,10 @@ import { useApplication } from '../../application/react/hooks';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { arePresetsEqual, type PresetChanges } from '../../domain/presets/preset-changes';
+import type { Mode } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
 import { getFieldErrors } from '../../domain/validation/field-errors';
+import { i18n } from '../../i18n/i18n';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
@@ -32,10 +34,18 @@ import { PresetFields } from './preset-fields';
 import type { NumberRowProps } from './preset-number-row';
 import { PresetSoundSection } from './preset-sound-section';
 
+const NEW_PRESET_TITLES: Record<Mode, () => string> = {
+  focus: () => i18n.t('New focus preset'),
+  meditate: () => i18n.t('New meditate preset'),
+  breathe: () => i18n.t('New breathe preset'),
+};
+
 function describeUnit({ unit, value }: NumberRowProps): string | undefined {
-  if (unit === 'min') return 'Minutes';
-  if (unit === 's') return value >= 60 ? `Seconds (${formatDuration(value)})` : 'Seconds';
-  return undefined;
+  if (unit === undefined) return undefined;
+  if (unit === 'min') return i18n.t('Minutes');
+  return value >= 60
+    ? i18n.t('Seconds ({duration})', { duration: formatDuration(value) })
+    : i18n.t('Seconds');
 }
 
 function TypedNumberRow(props: NumberRowProps): ReactElement {
@@ -100,15 +110,22 @@ function PresetEditor({
           )
         }
         errorMessage={
-          wasRejected && invalidLabel ? `Check the field “${invalidLabel}”.` : errorMessage
+          wasRejected && invalidLabel
+            ? i18n.t('Check the field “{label}”.', { label: invalidLabel })
+            : errorMessage
         }
         footer={
-          <Button label="Save" isBusy={isBusy} isDisabled={isFinished} onPress={submitDraft} />
+          <Button
+            label={i18n.t('Save')}
+            isBusy={isBusy}
+            isDisabled={isFinished}
+            onPress={submitDraft}
+          />
         }
       >
         <InvalidFieldsContext value={registerField}>
           <TextField
-            label="Name"
+            label={i18n.t('Name')}
             value={draft.name}
             onChangeText={(name) => changeDraft({ name })}
             error={wasRejected || draft.name !== '' ? describeFieldError(errors.name) : undefined}
@@ -132,7 +149,7 @@ function PresetEditor({
           <Button
             variant="plain"
             icon="undo"
-            label="Reset to original"
+            label={i18n.t('Reset to original')}
             onPress={() => setDraft(originalPreset)}
           />
         )}
@@ -152,7 +169,7 @@ export function NewPresetScreen(): ReactElement {
   return (
     <PresetEditor
       key={preset.id}
-      title={`New ${mode} preset`}
+      title={NEW_PRESET_TITLES[mode]()}
       initialPreset={preset}
       shouldSelect={isFromSetup}
     />
@@ -168,7 +185,7 @@ export function EditPresetScreen(): ReactElement {
   return (
     <PresetEditor
       key={id}
-      title="Edit preset"
+      title={i18n.t('Edit preset')}
       initialPreset={preset}
       isDeletable={!preset.builtIn}
     />

@@ -2,14 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { getCurrentBreathStep } from '../../domain/breath/breath-guidance';
-import {
-  BREATH_STEP_LABELS,
-  buildBreathLoop,
-  countBreaths,
-} from '../../domain/breath/breath-steps';
+import { buildBreathLoop, countBreaths } from '../../domain/breath/breath-steps';
 import type { BreathePreset } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
-import { formatCount } from '../../domain/text/format-text';
+import { i18n } from '../../i18n/i18n';
+import { getBreathStepLabel } from '../../text/breath/breath-labels';
 import { getPhaseLabel } from '../../text/session/session-labels';
 import { Bloom } from '../../ui/figures/bloom';
 import { StepRing } from '../../ui/figures/step-ring';
@@ -69,13 +66,16 @@ export function BreathHeading({ session, pattern }: BreathHeadingProps): ReactEl
   );
   return (
     <PhaseHeading
-      label={step ? BREATH_STEP_LABELS[step.kind] : getPhaseLabel('leadIn')}
+      label={step ? getBreathStepLabel(step.kind) : getPhaseLabel('leadIn')}
       isPaused={session.status === 'paused'}
     >
       <Text tone="secondaryText" isCentered isTabular>
         {step
-          ? `Breath ${step.breathIndex + 1} of ${breathCount}`
-          : formatCount(breathCount, 'breath')}
+          ? i18n.t('Breath {breathNumber, number} of {breathCount, number}', {
+              breathNumber: step.breathIndex + 1,
+              breathCount,
+            })
+          : i18n.t('{count, plural, one {# breath} other {# breaths}}', { count: breathCount })}
       </Text>
       <SessionTime session={session} variant="secondary" />
     </PhaseHeading>

@@ -8,6 +8,7 @@ import {
   getMeditationLengthMin,
   type IntervalKind,
 } from '../../../domain/sound/meditation-bells';
+import { i18n } from '../../../i18n/i18n';
 import type { Option } from '../../../ui/inputs/option-list';
 import { SegmentedItem } from '../../../ui/inputs/segmented-control';
 import { RowNote } from '../../../ui/layout/row';
@@ -16,11 +17,19 @@ import { BellPickerRow } from '../../sound/picker-rows';
 import { PresetNumberRow, type FieldsProps } from '../preset-number-row';
 import { TimedBellRows } from './timed-bell-rows';
 
-const KIND_OPTIONS: Option<IntervalKind>[] = [
-  { value: 'off', label: 'Off' },
-  { value: 'periodic', label: 'Regular' },
-  { value: 'timed', label: 'Set times' },
-];
+function getKindOptions(): Option<IntervalKind>[] {
+  return [
+    { value: 'off', label: i18n.t('Off') },
+    {
+      value: 'periodic',
+      label: i18n.t('Regular', {}, { comment: 'Interval bells: every N minutes. Keep it short' }),
+    },
+    {
+      value: 'timed',
+      label: i18n.t('Set times', {}, { comment: 'Interval bells: at chosen times. Keep it short' }),
+    },
+  ];
+}
 
 export function IntervalBellsSection(props: FieldsProps<MeditatePreset>): ReactElement {
   const { preset, errors, onChange } = props;
@@ -45,10 +54,10 @@ export function IntervalBellsSection(props: FieldsProps<MeditatePreset>): ReactE
   }
 
   return (
-    <Section title="Interval bells">
+    <Section title={i18n.t('Interval bells')}>
       <SegmentedItem
-        label="Interval bells"
-        options={KIND_OPTIONS}
+        label={i18n.t('Interval bells')}
+        options={getKindOptions()}
         value={kind}
         onChange={changeKind}
       />
@@ -57,15 +66,15 @@ export function IntervalBellsSection(props: FieldsProps<MeditatePreset>): ReactE
           <PresetNumberRow
             {...props}
             name="intervalMin"
-            label="Interval"
+            label={i18n.t('Interval')}
             unit="min"
             range={range}
           />
           {preset.intervalMin === lengthMin && (
-            <RowNote message="As long as the sit, so this bell will not ring." />
+            <RowNote message={i18n.t('As long as the sit, so this bell will not ring.')} />
           )}
           <BellPickerRow
-            label="Interval bell"
+            label={i18n.t('Interval bell')}
             value={preset.intervalBell}
             onChange={(intervalBell) => onChange({ intervalBell })}
             isRequired

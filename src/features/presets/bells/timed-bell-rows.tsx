@@ -12,6 +12,7 @@ import {
   listRingingTimedBells,
 } from '../../../domain/sound/meditation-bells';
 import type { NumberRange } from '../../../domain/validation/field-schemas';
+import { i18n } from '../../../i18n/i18n';
 import { getBellLabel } from '../../../text/sound/bell-labels';
 import { describeFieldError } from '../../../text/validation/field-errors';
 import { Button } from '../../../ui/inputs/button';
@@ -26,11 +27,11 @@ import type { FieldsProps } from '../preset-number-row';
 /** Returns why `timedBell` will not ring, or undefined if it will. */
 function describeSilence(preset: MeditatePreset, timedBell: TimedBell): string | undefined {
   const lengthMin = getMeditationLengthMin(preset);
-  if (timedBell.offsetMin >= lengthMin) return 'Will not ring: the sit is over by then.';
+  if (timedBell.offsetMin >= lengthMin) return i18n.t('Will not ring: the sit is over by then.');
   const isDuplicate = listRingingTimedBells(preset, lengthMin).some(
     (other) => other !== timedBell && other.offsetMin === timedBell.offsetMin,
   );
-  return isDuplicate ? 'Will not ring: another bell has this time.' : undefined;
+  return isDuplicate ? i18n.t('Will not ring: another bell has this time.') : undefined;
 }
 
 /** One row for each timed bell, and one that adds a bell. Each opens that bell in a sheet. */
@@ -79,7 +80,11 @@ export function TimedBellRows({
         return (
           <LinkRow
             key={index}
-            label={error ? 'No time set' : `At ${timedBell.offsetMin} min`}
+            label={
+              error
+                ? i18n.t('No time set')
+                : i18n.t('At {minutes, number} min', { minutes: timedBell.offsetMin })
+            }
             detail={describeSilence(preset, timedBell)}
             value={getBellLabel(timedBell.bell)}
             error={describeFieldError(error, range)}
@@ -89,25 +94,30 @@ export function TimedBellRows({
       })}
       {timedBells.length < MAX_TIMED_BELL_COUNT ? (
         <LinkRow
-          label="Add a bell"
+          label={i18n.t('Add a bell')}
           icon="plus"
           tone="accent"
           hasChevron={false}
           onPress={addBell}
         />
       ) : (
-        <RowNote message={`A sit has at most ${MAX_TIMED_BELL_COUNT} set times.`} />
+        <RowNote
+          message={i18n.t(
+            '{count, plural, one {A sit has at most # set time.} other {A sit has at most # set times.}}',
+            { count: MAX_TIMED_BELL_COUNT },
+          )}
+        />
       )}
       {openBell && (
         <Sheet
           isOpen
-          title="Interval bell"
+          title={i18n.t('Interval bell')}
           onClose={() => closeSheet(timedBells)}
-          footer={<Button label="Done" onPress={() => closeSheet(timedBells)} />}
+          footer={<Button label={i18n.t('Done')} onPress={() => closeSheet(timedBells)} />}
         >
           <Section footnote={describeSilence(preset, openBell)}>
             <NumberRow
-              label="Time"
+              label={i18n.t('Time')}
               unit="min"
               range={range}
               value={openBell.offsetMin}
@@ -116,7 +126,7 @@ export function TimedBellRows({
             />
           </Section>
           <OptionList
-            label="Bell"
+            label={i18n.t('Bell')}
             options={BELLS.map((value) => ({ value, label: getBellLabel(value) }))}
             value={openBell.bell}
             onChange={selectSound}
@@ -125,7 +135,7 @@ export function TimedBellRows({
           <Button
             variant="plain"
             icon="trash"
-            label="Remove bell"
+            label={i18n.t('Remove bell')}
             onPress={() => closeSheet(timedBells.filter((bell) => bell !== openBell))}
           />
         </Sheet>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getSetup, getStartPreset } from '../../../application/presets/setups';
 import { useRecords, useSelector } from '../../../application/react/hooks';
-import { describePatternUse } from '../../../domain/breath/pattern-uses';
+import { describePatternUse } from '../../../text/breath/pattern-uses';
 import type { Preset } from '../../../domain/presets/preset';
 import { listPresets } from '../../../domain/presets/preset-order';
 import { i18n } from '../../../i18n/i18n';

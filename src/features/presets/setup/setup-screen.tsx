@@ -5,6 +5,8 @@ import { useApplication, useSelector } from '../../../application/react/hooks';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
 import type { Mode } from '../../../domain/session/session';
 import { formatDuration } from '../../../domain/time/format-duration';
+import { formatNumber } from '../../../i18n/formatters';
+import { i18n } from '../../../i18n/i18n';
 import { getModeLabel } from '../../../text/session/session-labels';
 import { Stepper } from '../../../ui/inputs/stepper';
 import { FooterRow, Screen } from '../../../ui/layout/screen';
@@ -23,9 +25,11 @@ import { SetupFigure } from './setup-figure';
 
 function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
   function formatValue(value: number): string {
-    if (value === 0) return 'Off';
-    if (unit === 's' && value >= 60) return formatDuration(value);
-    return unit ? `${value} ${unit}` : String(value);
+    if (value === 0) return i18n.t('Off');
+    if (unit === undefined) return formatNumber(value);
+    if (unit === 'min') return i18n.t('{minutes, number} min', { minutes: value });
+    // `formatDuration` would drop the half second of a breath step.
+    return value < 60 ? i18n.t('{seconds, number} s', { seconds: value }) : formatDuration(value);
   }
   return <Stepper {...stepperProps} formatValue={formatValue} />;
 }

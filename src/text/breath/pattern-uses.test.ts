@@ -1,4 +1,4 @@
-import { BUILT_IN_PRESETS } from '../presets/built-in-presets';
+import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
 import { describePatternUse } from './pattern-uses';
 
 test('describes exactly the built-in patterns', () => {
