@@ -45,7 +45,7 @@ test('a session that Undo restored is kept after a reload', async ({ page }) => 
 test("a tap in an earlier year's heatmap shows the day next to the finger", async ({ page }) => {
   await addSession(page);
   await page.getByRole('button', { name: 'Earlier year' }).click();
-  const grid = page.getByTestId('week grid').first();
+  const grid = page.getByTestId('week-grid').first();
   const cellSize = (await grid.boundingBox())!.height / 7;
 
   await grid.click({ position: { x: 1.5 * cellSize, y: 2.5 * cellSize } });
@@ -74,7 +74,7 @@ test("a tap in one heatmap closes the other's callout", async ({ page }) => {
     .first()
     .click();
 
-  await page.getByTestId('week grid').last().click();
+  await page.getByTestId('week-grid').last().click();
 
   await page.getByLabel('Previous day').waitFor();
   await expect(page.getByText('0 minutes')).toHaveCount(1);

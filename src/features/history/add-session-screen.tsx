@@ -10,6 +10,7 @@ import {
   getDraftTimes,
   type SessionDraft,
 } from '../../domain/history/manual-session';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { AccentProvider } from '../../ui/theme/theme';
 import { useAsyncAction } from '../feedback/use-async-action';
@@ -55,11 +56,11 @@ export function AddSessionScreen(): ReactElement {
   return (
     <AccentProvider name={draft.mode}>
       <StackScreen
-        title="Add a session"
+        title={i18n.t('Add a session')}
         errorMessage={errorMessage}
         footer={
           <Button
-            label={hasOverlap ? 'Save anyway' : 'Save'}
+            label={hasOverlap ? i18n.t('Save anyway') : i18n.t('Save')}
             isBusy={isSaving}
             isDisabled={Object.keys(errors).length > 0}
             onPress={saveDraft}

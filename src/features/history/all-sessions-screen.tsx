@@ -7,6 +7,7 @@ import { useSessions, useValue } from '../../application/react/hooks';
 import type { DayIndex } from '../../domain/history/local-day';
 import { searchSessions } from '../../domain/history/search-sessions';
 import { MODES } from '../../domain/session/session';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { Input } from '../../ui/inputs/text-field';
 import { Section } from '../../ui/layout/section';
@@ -19,8 +20,6 @@ import { useToday } from './history-hooks';
 import { HistoryLoadScreen, NoMatchingSessions } from './history-states';
 import { useSessionChanges } from './session-changes';
 import { SessionList } from './session-list';
-
-const TITLE = 'All sessions';
 
 // A link can hold any parameters.
 const paramsSchema = z.object({
@@ -46,18 +45,18 @@ export function AllSessionsScreen(): ReactElement {
     () => sessions && searchSessions(sessions, search, dayStartHour),
     [sessions, search, dayStartHour],
   );
-  if (!datedSessions) return <HistoryLoadScreen title={TITLE} />;
+  if (!datedSessions) return <HistoryLoadScreen title={i18n.t('All sessions')} />;
 
   return (
     <StackScreen
-      title={TITLE}
+      title={i18n.t('All sessions')}
       headerAction={<LabelFilter filter={filter} onChange={setFilter} />}
       isScrollable={false}
       {...footerProps}
     >
       <Input
-        label="Search notes and labels"
-        placeholder="Search notes and labels"
+        label={i18n.t('Search notes and labels')}
+        placeholder={i18n.t('Search notes and labels')}
         placeholderTextColor={theme.secondaryText}
         value={typedQuery}
         onChangeText={setTypedQuery}
@@ -65,7 +64,7 @@ export function AllSessionsScreen(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="while-editing"
-        enterKeyHint="search"
+        returnKeyType="search"
         style={styles.search}
       />
       <SessionList
@@ -79,7 +78,7 @@ export function AllSessionsScreen(): ReactElement {
             <ModeFilter filter={filter} onChange={setFilter} />
             <Section>
               <DateField
-                label="Go to date"
+                label={i18n.t('Go to date')}
                 value={lastDay ?? today}
                 maxDay={today}
                 // Today sets no limit, so that the list follows midnight and shows later sessions.
@@ -87,7 +86,11 @@ export function AllSessionsScreen(): ReactElement {
               />
             </Section>
             {lastDay !== undefined && (
-              <Button variant="plain" label="Show latest" onPress={() => setLastDay(undefined)} />
+              <Button
+                variant="plain"
+                label={i18n.t('Show latest')}
+                onPress={() => setLastDay(undefined)}
+              />
             )}
           </View>
         }

@@ -5,6 +5,8 @@ import { setDailyGoal } from '../../application/settings/update-settings';
 import { GOAL_STEPPER_RANGES, sumModeDaySeconds } from '../../domain/history/daily-goal';
 import { MODES, type Mode } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
+import { formatCommaList } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
 import { describeGoalProgress } from '../../text/history/describe-goal';
 import { getModeLabel } from '../../text/session/session-labels';
 import { Stepper } from '../../ui/inputs/stepper';
@@ -44,7 +46,7 @@ export function GoalLine({ mode }: { mode: Mode }): ReactElement | null {
 }
 
 function formatGoal(goalMin: number): string {
-  return goalMin === 0 ? 'Off' : formatDuration(goalMin * 60);
+  return goalMin === 0 ? i18n.t('Off') : formatDuration(goalMin * 60);
 }
 
 /** A row of Settings that opens the goal of each mode. */
@@ -53,17 +55,19 @@ export function DailyGoalsRow(): ReactElement {
   const { dailyGoalMin = {} } = useValue('settings');
   const { runAction, errorMessage } = useAsyncAction('settings');
   const [isOpen, setIsOpen] = useState(false);
-  const modeNames = MODES.filter((mode) => dailyGoalMin[mode]).map((mode) => getModeLabel(mode));
+  const modeNames = MODES.filter((mode) => dailyGoalMin[mode]).map(getModeLabel);
   return (
     <>
       <LinkRow
-        label="Daily goals"
-        value={modeNames.length === 0 ? 'Off' : modeNames.join(', ')}
+        label={i18n.t('Daily goals')}
+        value={modeNames.length === 0 ? i18n.t('Off') : formatCommaList(modeNames)}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title="Daily goals" onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={i18n.t('Daily goals')} onClose={() => setIsOpen(false)}>
         {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
-        <Section footnote="A goal shows on its mode’s screen, after a session and in History.">
+        <Section
+          footnote={i18n.t('A goal shows on its mode’s screen, after a session and in History.')}
+        >
           {MODES.map((mode) => (
             <Stepper
               key={mode}

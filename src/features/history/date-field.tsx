@@ -7,13 +7,13 @@ import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getMinuteOfDay, type DayIndex } from '../../domain/history/local-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
 import type { LocalMs } from '../../domain/time/utc-offset';
+import { i18n } from '../../i18n/i18n';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Row } from '../../ui/layout/row';
 import { Text } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 
-const PICKER_FAILED_MESSAGE = 'The picker could not be opened. Try again.';
 // A picker needs both a date and a time. No clock change falls on these.
 const DATE_PICKER_TIME_MS = 12 * HOUR_MS;
 const TIME_PICKER_DATE_MS = Date.UTC(2026, 0, 15);
@@ -85,7 +85,10 @@ function PickerField({
   }
 
   return (
-    <Row label={label} error={hasFailed ? PICKER_FAILED_MESSAGE : error}>
+    <Row
+      label={label}
+      error={hasFailed ? i18n.t('The picker could not be opened. Try again.') : error}
+    >
       <DateTimePicker
         {...pickerProps}
         label={label}

@@ -34,7 +34,7 @@ export function ModeFilter({ filter, onChange }: FilterProps): ReactElement {
   return (
     <AccentProvider name={filter.mode === 'all' ? 'breathe' : filter.mode}>
       <SegmentedControl
-        label="Filter by mode"
+        label={i18n.t('Filter by mode')}
         options={getModeFilterOptions()}
         value={filter.mode}
         onChange={(mode) => onChange({ ...filter, mode })}

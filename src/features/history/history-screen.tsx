@@ -8,6 +8,7 @@ import { useApplication } from '../../application/react/hooks';
 import { filterHistory } from '../../domain/history/filtered-history';
 import type { HistoryFilter } from '../../domain/history/labels';
 import type { DayIndex } from '../../domain/history/local-day';
+import { i18n } from '../../i18n/i18n';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Screen } from '../../ui/layout/screen';
 import { ScrollArea } from '../../ui/layout/scroll-area';
@@ -44,14 +45,16 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Screen
-      title="History"
+      title={i18n.t('History')}
       headerAction={
         <>
           <LabelFilter filter={filter} onChange={setFilter} />
-          {hasSessions && <IconButton icon="search" label="Search sessions" onPress={openSearch} />}
+          {hasSessions && (
+            <IconButton icon="search" label={i18n.t('Search sessions')} onPress={openSearch} />
+          )}
           <IconButton
             icon="plus"
-            label="Add a session"
+            label={i18n.t('Add a session')}
             onPress={() => router.navigate('/sessions/new')}
           />
         </>

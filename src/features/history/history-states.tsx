@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { loadCore } from '../../application/core';
 import { useApplication, useObservable } from '../../application/react/hooks';
 import type { SessionSearch } from '../../domain/history/search-sessions';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { ProgressIndicator } from '../../ui/layout/progress-indicator';
@@ -13,14 +14,17 @@ import { StackScreen } from '../navigation/stack-screen';
 export function HistoryLoadStatus(): ReactElement {
   const application = useApplication();
   const historyStatus = useObservable(application.storage.historyStatus);
-  if (historyStatus !== 'failed') return <ProgressIndicator label="Loading your history" />;
+  if (historyStatus !== 'failed')
+    return <ProgressIndicator label={i18n.t('Loading your history')} />;
   return (
     <EmptyState
       icon="alert"
-      title="Your history could not be opened"
-      message="Nothing was changed or deleted. If this happens again, restart your device."
+      title={i18n.t('Your history could not be opened')}
+      message={i18n.t(
+        'Nothing was changed or deleted. If this happens again, restart your device.',
+      )}
     >
-      <Button label="Try again" onPress={() => loadCore(application)} />
+      <Button label={i18n.t('Try again')} onPress={() => loadCore(application)} />
     </EmptyState>
   );
 }
@@ -37,12 +41,12 @@ export function NoSessions(): ReactElement {
   return (
     <EmptyState
       icon="history"
-      title="No sessions yet"
-      message="Focus, meditate or breathe for a minute or more, and it will appear here."
+      title={i18n.t('No sessions yet')}
+      message={i18n.t('Focus, meditate or breathe for a minute or more, and it will appear here.')}
     >
       <Button
         variant="plain"
-        label="Import from another app"
+        label={i18n.t('Import from another app')}
         onPress={() => router.navigate('/import')}
       />
     </EmptyState>
@@ -51,9 +55,19 @@ export function NoSessions(): ReactElement {
 
 export function NoMatchingSessions({ search }: { search: SessionSearch }): ReactElement {
   if (search.lastDay !== undefined) {
-    return <EmptyState icon="calendar" title="None by this date" message="Choose a later date." />;
+    return (
+      <EmptyState
+        icon="calendar"
+        title={i18n.t('None by this date')}
+        message={i18n.t('Choose a later date.')}
+      />
+    );
   }
   return (
-    <EmptyState icon="search" title="Nothing found" message="Try other words or another filter." />
+    <EmptyState
+      icon="search"
+      title={i18n.t('Nothing found')}
+      message={i18n.t('Try other words or another filter.')}
+    />
   );
 }

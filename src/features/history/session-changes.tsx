@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
 import type { Session } from '../../domain/session/session';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import type { ScreenProps } from '../../ui/layout/screen';
@@ -51,14 +52,14 @@ export function useSessionChanges(): SessionChanges {
       {deletedSession && (
         <SessionChangeBar
           key={deletedSession.id}
-          change="Deleted"
+          change="deleted"
           session={deletedSession}
           onUndo={() => runAction(sessionDeletion.undoDeletion)}
           onDismiss={dismissDeletion}
         />
       )}
       {addedSession && (
-        <SessionChangeBar change="Added" session={addedSession} onDismiss={dismissAddition} />
+        <SessionChangeBar change="added" session={addedSession} onDismiss={dismissAddition} />
       )}
     </>
   );
@@ -66,7 +67,7 @@ export function useSessionChanges(): SessionChanges {
 }
 
 interface SessionChangeBarProps {
-  change: 'Added' | 'Deleted';
+  change: 'added' | 'deleted';
   session: Session;
   onUndo?: () => unknown;
   onDismiss: () => void;
@@ -81,8 +82,15 @@ function SessionChangeBar({
 }: SessionChangeBarProps): ReactElement {
   const theme = useTheme();
   const { name, startText } = useSessionName(session);
-  const title = `${change} ${name}`;
-  useAnnouncement(`${title}. ${startText}.${onUndo ? ' Undo is below the list.' : ''}`);
+  const title =
+    change === 'added'
+      ? i18n.t('Added {name}', { name }, { comment: 'name is like “Focus, 25 min”' })
+      : i18n.t('Deleted {name}', { name }, { comment: 'name is like “Focus, 25 min”' });
+  useAnnouncement(
+    onUndo
+      ? i18n.t('{title}. {startText}. Undo is below the list.', { title, startText })
+      : i18n.t('{title}. {startText}.', { title, startText }),
+  );
   return (
     <View style={[styles.bar, { backgroundColor: theme.fill }]}>
       <View accessible style={styles.message}>
@@ -91,8 +99,8 @@ function SessionChangeBar({
         </Text>
         <Text variant="caption">{startText}</Text>
       </View>
-      {onUndo && <Button variant="plain" label="Undo" onPress={onUndo} />}
-      <IconButton icon="close" label="Dismiss" size="small" onPress={onDismiss} />
+      {onUndo && <Button variant="plain" label={i18n.t('Undo')} onPress={onUndo} />}
+      <IconButton icon="close" label={i18n.t('Dismiss')} size="small" onPress={onDismiss} />
     </View>
   );
 }

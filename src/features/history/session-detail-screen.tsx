@@ -12,6 +12,7 @@ import { getSessionDay } from '../../domain/history/local-day';
 import { applyCorrection, canKeepSession } from '../../domain/history/session-correction';
 import type { Session } from '../../domain/session/session';
 import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
+import { i18n } from '../../i18n/i18n';
 import {
   describeCountedDay,
   describeSessionStatus,
@@ -38,7 +39,7 @@ export function SessionDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isLoaded = useObservable(useApplication().storage.historyStatus) === 'loaded';
   if (isLoaded) return <LoadedSessionDetail key={id} sessionId={id} />;
-  return <HistoryLoadScreen title="Session" />;
+  return <HistoryLoadScreen title={i18n.t('Session')} />;
 }
 
 function LoadedSessionDetail({ sessionId }: { sessionId: string }): ReactElement {
@@ -47,11 +48,11 @@ function LoadedSessionDetail({ sessionId }: { sessionId: string }): ReactElement
   const [session] = useState(() => storage.getRecord('sessions', sessionId));
   if (!session) {
     return (
-      <StackScreen title="Session">
+      <StackScreen title={i18n.t('Session')}>
         <EmptyState
           icon="history"
-          title="Session not found"
-          message="It may have been deleted. Go back to see your history."
+          title={i18n.t('Session not found')}
+          message={i18n.t('It may have been deleted. Go back to see your history.')}
         />
       </StackScreen>
     );
@@ -95,7 +96,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
         headerAction={
           <IconButton
             icon="trash"
-            label="Delete session"
+            label={i18n.t('Delete session')}
             isDisabled={isBusy}
             onPress={deleteSession}
           />
@@ -103,7 +104,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
         errorMessage={errorMessage}
         footer={
           <Button
-            label="Save"
+            label={i18n.t('Save')}
             isBusy={isBusy}
             isDisabled={!hasChanges || hasErrors}
             onPress={() => saveDraft({ isKept: false })}
@@ -115,7 +116,7 @@ function SessionForm({ session }: { session: Session }): ReactElement {
           <Button
             variant="secondary"
             icon="check"
-            label={`Keep ${formatTotalDuration(actualSec)}`}
+            label={i18n.t('Keep {duration}', { duration: formatTotalDuration(actualSec) })}
             isDisabled={isBusy || hasErrors}
             style={styles.keepButton}
             onPress={() => saveDraft({ isKept: true })}

@@ -11,6 +11,7 @@ import {
 import type { Session } from '../../domain/session/session';
 import { MINUTE_MS } from '../../domain/time/units';
 import type { FieldErrors } from '../../domain/validation/field-errors';
+import { i18n } from '../../i18n/i18n';
 import { getModeOptions } from '../../text/session/session-labels';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { NumberField } from '../../ui/inputs/number-field';
@@ -61,26 +62,26 @@ export function SessionDraftFields({
   return (
     <>
       <SegmentedControl
-        label="Mode"
+        label={i18n.t('Mode')}
         options={getModeOptions()}
         value={draft.mode}
         onChange={(mode) => onChange({ mode })}
       />
       <Section>
         <DateField
-          label="Date"
+          label={i18n.t('Date')}
           value={draft.day}
           maxDay={today}
           onChange={(day) => onChange({ day })}
         />
         <TimeField
-          label="Start time"
+          label={i18n.t('Start time')}
           value={draft.minuteOfDay}
           error={describeFieldError(errors.minuteOfDay)}
           onChange={(minuteOfDay) => onChange({ minuteOfDay })}
         />
         <NumberField
-          label="Minutes"
+          label={i18n.t('Minutes')}
           value={draft.durationMin}
           range={durationRange}
           error={describeFieldError(errors.durationMin, durationRange)}
@@ -95,7 +96,10 @@ export function SessionDraftFields({
 
 function OverlapWarning({ session }: { session: Session }): ReactElement {
   const { name, startText } = useSessionName(session);
-  const message = `This overlaps ${name} (${startText}), which is already in your history.`;
+  const message = i18n.t('This overlaps {name} ({startText}), which is already in your history.', {
+    name,
+    startText,
+  });
   useAnnouncement(message);
   return <Banner icon="alert" message={message} />;
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import type { SessionEdit } from '../../domain/history/session-edit';
 import { CLARITY_RANGE, MAX_NOTE_LENGTH } from '../../domain/session/session';
 import type { FieldErrors } from '../../domain/validation/field-errors';
+import { formatNumber } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { Stepper } from '../../ui/inputs/stepper';
 import { TextField } from '../../ui/inputs/text-field';
@@ -13,8 +15,14 @@ import { LabelFieldRow } from './labels/label-controls';
 const NO_CHECK_IN = CLARITY_RANGE.min - 1;
 const STEPPER_RANGE = { ...CLARITY_RANGE, min: NO_CHECK_IN };
 const CHECK_INS = [
-  { field: 'preClarity', label: 'Before' },
-  { field: 'postClarity', label: 'After' },
+  {
+    field: 'preClarity',
+    getLabel: () => i18n.t('Before', {}, { comment: 'The clarity before a session' }),
+  },
+  {
+    field: 'postClarity',
+    getLabel: () => i18n.t('After', {}, { comment: 'The clarity after a session' }),
+  },
 ] as const;
 
 interface SessionEditFieldsProps {
@@ -33,23 +41,35 @@ export function SessionEditFields({
       <Section>
         <LabelFieldRow value={edit.label} onChange={(label) => onChange({ label })} />
       </Section>
-      <Section title={`Clarity, from ${CLARITY_RANGE.min} to ${CLARITY_RANGE.max}`}>
-        {CHECK_INS.map(({ field, label }) => (
+      <Section
+        title={i18n.t('Clarity, from {min, number} to {max, number}', {
+          min: CLARITY_RANGE.min,
+          max: CLARITY_RANGE.max,
+        })}
+      >
+        {CHECK_INS.map(({ field, getLabel }) => (
           <Stepper
             key={field}
-            label={label}
+            label={getLabel()}
             value={edit[field] ?? NO_CHECK_IN}
             range={STEPPER_RANGE}
-            formatValue={(value) => (value === NO_CHECK_IN ? 'None' : String(value))}
+            formatValue={(value) =>
+              value === NO_CHECK_IN
+                ? i18n.t('None (check-in)', {}, { message: 'None' })
+                : formatNumber(value)
+            }
             onChange={(value) => onChange({ [field]: value === NO_CHECK_IN ? undefined : value })}
           />
         ))}
       </Section>
       <TextField
-        label="Note"
+        label={i18n.t('Note')}
         multiline
         value={edit.note}
-        hint={`${edit.note.length} of ${MAX_NOTE_LENGTH} characters`}
+        hint={i18n.t(
+          '{length, number} of {maxLength, plural, one {# character} other {# characters}}',
+          { length: edit.note.length, maxLength: MAX_NOTE_LENGTH },
+        )}
         error={describeFieldError(errors.note)}
         onChangeText={(note) => onChange({ note })}
       />

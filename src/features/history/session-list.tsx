@@ -12,6 +12,7 @@ import {
   type SessionListItem,
 } from '../../domain/history/session-list';
 import { formatTotalDuration } from '../../domain/time/format-duration';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Text } from '../../ui/theme/text';
@@ -42,7 +43,7 @@ export function ShortSessionList({ datedSessions, ...itemProps }: ListProps): Re
     <PressGuardView>
       {datedSessions.length === 0 && (
         <Text variant="secondary" isCentered style={styles.empty}>
-          No sessions in this period.
+          {i18n.t('No sessions in this period.')}
         </Text>
       )}
       {buildSessionList(datedSessions, sessionCount).map((item) => (
@@ -53,7 +54,7 @@ export function ShortSessionList({ datedSessions, ...itemProps }: ListProps): Re
       {datedSessions.length > sessionCount && (
         <Button
           variant="plain"
-          label="Show more"
+          label={i18n.t('Show more')}
           onPress={() => setAddedCount(addedCount + PAGE_SESSION_COUNT)}
         />
       )}

@@ -14,6 +14,8 @@ import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { getClarityShift, type Session } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
+import { formatCommaList } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
 import {
   describeCountedDay,
   formatClarityShift,
@@ -30,8 +32,6 @@ import { RADIUS, SPACING } from '../../ui/theme/tokens';
 const ACTIVATION_DISTANCE = 16;
 const DELETE_DISTANCE = 120;
 const TIMING = { duration: 160 };
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface SwipeToDelete {
   gesture: PanGesture;
@@ -55,7 +55,7 @@ function useSwipeToDelete(
   }
 
   const gesture = Gesture.Pan()
-    .withTestId(`swipe ${sessionId}`)
+    .withTestId(`swipe-${sessionId}`)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offsetX.set(Math.min(translationX, 0)))
@@ -78,8 +78,16 @@ function getDetails(session: Session, uses24HourClock: boolean): string[] {
   const details = [formatSessionTime(session, 'startedAt', uses24HourClock)];
   const clarityShift = getClarityShift(session);
   if (session.label !== undefined) details.push(getModeLabel(session.mode));
-  if (session.status === 'abandoned') details.push('Abandoned');
-  if (clarityShift !== undefined) details.push(`Clarity ${formatClarityShift(clarityShift)}`);
+  if (session.status === 'abandoned') details.push(i18n.t('Abandoned'));
+  if (clarityShift !== undefined) {
+    details.push(
+      i18n.t(
+        'Clarity {shift}',
+        { shift: formatClarityShift(clarityShift) },
+        { comment: 'shift is like “+2”' },
+      ),
+    );
+  }
   return details;
 }
 
@@ -105,9 +113,11 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
       <View collapsable={false} style={styles.frame}>
         <Animated.View style={swipeStyle}>
           <Touchable
-            label={[title, duration, ...details, countedDayText].filter(Boolean).join(', ')}
+            label={formatCommaList(
+              [title, duration, ...details, countedDayText].filter((text) => text !== undefined),
+            )}
             accessibilityHint={note}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            accessibilityActions={[{ name: 'delete', label: i18n.t('Delete') }]}
             onAccessibilityAction={({ nativeEvent }) => {
               if (nativeEvent.actionName === 'delete') void onDelete(id);
             }}

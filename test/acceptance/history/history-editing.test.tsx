@@ -172,7 +172,7 @@ describe('a deletion', () => {
 describe('a swipe', () => {
   function swipeRow(translationX: number, finalState: State = State.END) {
     return runAndFlush(() => {
-      fireGestureHandler(getByGestureTestId(`swipe ${SESSION.id}`), [
+      fireGestureHandler(getByGestureTestId(`swipe-${SESSION.id}`), [
         { state: State.BEGAN },
         { state: State.ACTIVE },
         { state: finalState, translationX },

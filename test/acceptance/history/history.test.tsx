@@ -2,8 +2,10 @@ import { screen } from 'expo-router/testing-library';
 
 import { replaceLabel } from '../../../src/application/history/labels';
 import { updateSettings } from '../../../src/application/settings/update-settings';
+import { AMBIENCE_MIXES } from '../../../src/domain/sound/built-in-mixes';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/units';
 import { buildSessionAt } from '../../builders/history';
+import { buildFocusPreset } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
 import {
   adjustControl,
@@ -136,6 +138,22 @@ test('a screen reader steps through the 52 weeks by month', async () => {
   expect(getAdjustable('Last 52 weeks, by month')).toHaveAccessibilityValue({
     text: 'July 2025: 1 of 31 days, 25 min',
   });
+});
+
+test('What helps lists an ambience, which is not a stored mix', async () => {
+  const { id, name } = AMBIENCE_MIXES[0]!;
+  const sessions = Array.from({ length: 5 }, () =>
+    buildSessionAt('2026-06-14T07:00Z', {
+      presetId: buildFocusPreset().id,
+      mixId: id,
+      preClarity: 4,
+      postClarity: 6,
+    }),
+  );
+
+  await renderWithSessions(sessions, '/history');
+
+  expect(screen.getByLabelText(`${name}: +2, 5 sessions`)).toBeOnTheScreen();
 });
 
 describe('a week of two projects', () => {

@@ -9,7 +9,7 @@ import {
   normalizeLabel,
 } from '../../../domain/history/labels';
 import { MAX_LABEL_LENGTH } from '../../../domain/session/session';
-import { formatCount } from '../../../domain/text/format-text';
+import { i18n } from '../../../i18n/i18n';
 import { TextField } from '../../../ui/inputs/text-field';
 import { DialogPanel } from '../../../ui/overlays/dialog';
 import { Overlay } from '../../../ui/overlays/overlay';
@@ -45,12 +45,12 @@ export function EditLabelPanel({ label, onReplaced, onClose }: EditLabelPanelPro
   return isConfirmingRemoval ? (
     <DialogPanel
       key="remove"
-      title={`Remove “${label}”?`}
-      message="Its sessions stay in your history, without a label. This cannot be undone."
+      title={i18n.t('Remove “{label}”?', { label })}
+      message={i18n.t('Its sessions stay in your history, without a label. This cannot be undone.')}
       errorMessage={errorMessage}
       actions={[
         {
-          label: 'Remove',
+          label: i18n.t('Remove'),
           variant: 'destructive',
           isBusy,
           onPress: () => saveReplacement(undefined),
@@ -61,20 +61,25 @@ export function EditLabelPanel({ label, onReplaced, onClose }: EditLabelPanelPro
   ) : (
     <DialogPanel
       key="rename"
-      title="Edit label"
+      title={i18n.t('Edit label')}
       message={
-        sessionCount ? `A change applies to ${formatCount(sessionCount, 'session')}.` : undefined
+        sessionCount
+          ? i18n.t(
+              '{count, plural, one {A change applies to # session.} other {A change applies to # sessions.}}',
+              { count: sessionCount },
+            )
+          : undefined
       }
       errorMessage={errorMessage}
       actions={[
         {
-          label: mergeTarget === undefined ? 'Rename' : 'Merge',
+          label: mergeTarget === undefined ? i18n.t('Rename') : i18n.t('Merge'),
           isBusy,
           isDisabled: newLabel === undefined,
           onPress: () => saveReplacement(mergeTarget ?? newLabel),
         },
         {
-          label: 'Remove label',
+          label: i18n.t('Remove label'),
           variant: 'destructive',
           isDisabled: isBusy,
           onPress: () => setIsConfirmingRemoval(true),
@@ -83,12 +88,15 @@ export function EditLabelPanel({ label, onReplaced, onClose }: EditLabelPanelPro
       onClose={onClose}
     >
       <TextField
-        label="Name"
+        label={i18n.t('Name')}
         value={text}
         maxLength={MAX_LABEL_LENGTH}
         returnKeyType="done"
-        error={newLabel === undefined ? 'Enter a name' : undefined}
-        hint={mergeTarget && `“${mergeTarget}” exists. Merging the two cannot be undone.`}
+        error={newLabel === undefined ? i18n.t('Enter a name') : undefined}
+        hint={
+          mergeTarget &&
+          i18n.t('“{label}” exists. Merging the two cannot be undone.', { label: mergeTarget })
+        }
         onChangeText={setText}
       />
     </DialogPanel>

@@ -11,6 +11,7 @@ import {
   searchLabels,
 } from '../../../domain/history/labels';
 import { MAX_LABEL_LENGTH } from '../../../domain/session/session';
+import { i18n } from '../../../i18n/i18n';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { PressGuardView } from '../../../ui/inputs/press-guard';
 import { TextField } from '../../../ui/inputs/text-field';
@@ -32,7 +33,10 @@ export interface LabelChoiceProps {
 
 function describeOverflow(matchCount: number): string | undefined {
   if (matchCount <= MAX_LISTED_COUNT) return undefined;
-  return `Showing ${MAX_LISTED_COUNT} of ${matchCount.toLocaleString('en-US')} labels. Type to find the others.`;
+  return i18n.t(
+    'Showing {listedCount, number} of {matchCount, plural, one {# label} other {# labels}}. Type to find the others.',
+    { listedCount: MAX_LISTED_COUNT, matchCount },
+  );
 }
 
 interface LabelChoicesProps extends LabelChoiceProps {
@@ -53,8 +57,12 @@ export function LabelChoices({ value, onChange, onEdit }: LabelChoicesProps): Re
   return (
     <>
       <TextField
-        label={labels.length === 0 ? 'New label' : 'Find or create a label'}
-        hint={labels.length === 0 ? 'A project or a subject. History adds up its time.' : undefined}
+        label={labels.length === 0 ? i18n.t('New label') : i18n.t('Find or create a label')}
+        hint={
+          labels.length === 0
+            ? i18n.t('A project or a subject. History adds up its time.')
+            : undefined
+        }
         value={query}
         maxLength={MAX_LABEL_LENGTH}
         returnKeyType="done"
@@ -64,14 +72,14 @@ export function LabelChoices({ value, onChange, onEdit }: LabelChoicesProps): Re
       <Section footnote={describeOverflow(matches.length)}>
         {typedLabel === undefined && (
           <LabelOption
-            text="No label"
+            text={i18n.t('No label')}
             isSelected={value === undefined}
             onSelect={() => onChange(undefined)}
           />
         )}
         {typedLabel !== undefined && existingLabel === undefined && (
           <LinkRow
-            label="Create label"
+            label={i18n.t('Create label')}
             value={typedLabel}
             icon="plus"
             tone="accent"
@@ -94,7 +102,7 @@ export function LabelFilterChoices({ value, onChange }: LabelChoiceProps): React
     <>
       {labels.length > MAX_UNSEARCHED_COUNT && (
         <TextField
-          label="Find a label"
+          label={i18n.t('Find a label')}
           value={query}
           returnKeyType="search"
           onChangeText={setQuery}
@@ -102,13 +110,13 @@ export function LabelFilterChoices({ value, onChange }: LabelChoiceProps): React
       )}
       <Section footnote={describeOverflow(matches.length)}>
         <LabelOption
-          text="All labels"
+          text={i18n.t('All labels')}
           isSelected={value === undefined}
           onSelect={() => onChange(undefined)}
         />
         <LabelOptions labels={matches} value={value} onChange={onChange} />
         <LabelOption
-          text="No label"
+          text={i18n.t('No label')}
           isSelected={value === NO_LABEL}
           onSelect={() => onChange(NO_LABEL)}
         />
@@ -163,7 +171,7 @@ function LabelOption({ text, isSelected, onSelect, onEdit }: LabelOptionProps): 
         {onEdit && (
           <IconButton
             icon="edit"
-            label={`Edit ${text}`}
+            label={i18n.t('Edit {name}', { name: text })}
             size="small"
             tone="secondaryText"
             onPress={onEdit}

@@ -10,6 +10,7 @@ import { useApplication, useSelector, useValue } from '../../../application/reac
 import { areLabelsEqual, NO_LABEL } from '../../../domain/history/labels';
 import type { ActiveSession } from '../../../domain/session/active-session';
 import type { Mode, Session } from '../../../domain/session/session';
+import { i18n } from '../../../i18n/i18n';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { Touchable } from '../../../ui/inputs/touchable';
 import { Banner } from '../../../ui/layout/banner';
@@ -35,7 +36,12 @@ function Chip({ text, isSet, onPress }: TriggerProps): ReactElement {
   const theme = useTheme();
   const tone = isSet ? 'accent' : 'secondaryText';
   return (
-    <Touchable label="Label" aria-valuetext={text} onPress={onPress} style={styles.target}>
+    <Touchable
+      label={i18n.t('Label', {}, { comment: 'A noun: the project or subject of a session' })}
+      aria-valuetext={text}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, { backgroundColor: isSet ? theme.accentTint : theme.fill }]}>
         <Icon name="label" size={16} tone={tone} />
         <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.text}>
@@ -50,7 +56,7 @@ function TriggerIcon({ isSet, onPress }: TriggerProps): ReactElement {
   return (
     <IconButton
       icon="label"
-      label="Label"
+      label={i18n.t('Label')}
       tone={isSet ? 'accent' : 'secondaryText'}
       onPress={onPress}
     />
@@ -58,7 +64,7 @@ function TriggerIcon({ isSet, onPress }: TriggerProps): ReactElement {
 }
 
 function TriggerRow({ text, onPress }: TriggerProps): ReactElement {
-  return <LinkRow label="Label" value={text} onPress={onPress} />;
+  return <LinkRow label={i18n.t('Label')} value={text} onPress={onPress} />;
 }
 
 interface PickerProps extends LabelChoiceProps {
@@ -97,12 +103,12 @@ function LabelPicker({
 
   return (
     <>
-      <Trigger text={value ?? 'No label'} isSet={value !== undefined} onPress={openSheet} />
+      <Trigger text={value ?? i18n.t('No label')} isSet={value !== undefined} onPress={openSheet} />
       {/* The panels share one modal, since iOS can leave one of two on screen when both unmount. */}
       <Overlay isOpen={isOpen} onClose={closePanel}>
         {editedLabel === undefined ? (
           <SheetPanel
-            title="Label"
+            title={i18n.t('Label')}
             onClose={closePanel}
             footer={errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
           >
@@ -176,11 +182,11 @@ function LabelFilter({ Trigger, value, onChange }: PickerProps): ReactElement | 
   return (
     <>
       <Trigger
-        text={value === NO_LABEL ? 'No label' : (value ?? 'All labels')}
+        text={value === NO_LABEL ? i18n.t('No label') : (value ?? i18n.t('All labels'))}
         isSet={value !== undefined}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title="Label" onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={i18n.t('Label')} onClose={() => setIsOpen(false)}>
         <LabelFilterChoices value={value} onChange={selectFilter} />
       </Sheet>
     </>

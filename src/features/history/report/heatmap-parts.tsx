@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { formatDay } from '../../../domain/history/format-day';
 import type { HeatmapCell } from '../../../domain/history/heatmap';
 import type { DayIndex } from '../../../domain/history/local-day';
+import { i18n } from '../../../i18n/i18n';
 import {
   describeCell,
   formatCellMinutes,
@@ -121,7 +122,7 @@ export function DayCallout({
         style={[styles.callout, { backgroundColor: theme.surface, borderColor: theme.outline }]}
       >
         <Touchable
-          label="Close"
+          label={i18n.t('Close')}
           aria-valuetext={describeCell(cell)}
           onPress={onClose}
           style={styles.calloutTexts}
@@ -136,7 +137,7 @@ export function DayCallout({
         {children}
         <IconButton
           icon="list"
-          label="Show this day's sessions"
+          label={i18n.t("Show this day's sessions")}
           variant="tinted"
           size="small"
           onPress={() => onShowDay(cell.day)}

@@ -10,9 +10,11 @@ import { buildHeatmap, get30DayRange } from '../../../domain/history/heatmap';
 import type { HistoryFilter } from '../../../domain/history/labels';
 import type { DayIndex } from '../../../domain/history/local-day';
 import { getCurrentStreak } from '../../../domain/history/streak';
-import { formatCount } from '../../../domain/text/format-text';
 import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { formatNumber } from '../../../i18n/formatters';
+import { i18n } from '../../../i18n/i18n';
 import { describeUnlockedCount } from '../../../text/badges/describe-badge';
+import { formatDayCount } from '../../../text/history/format-counts';
 import { PressGuardView } from '../../../ui/inputs/press-guard';
 import { LinkRow } from '../../../ui/layout/row';
 import { Section, SectionItem } from '../../../ui/layout/section';
@@ -84,28 +86,34 @@ function TotalsSection({ stats, history, filter, today }: TotalsSectionProps): R
       {stats.sessions.length > 0 && (
         <LinkRow
           icon="list"
-          label="All sessions"
-          value={history.datedSessions.length.toLocaleString('en-US')}
+          label={i18n.t('All sessions')}
+          value={formatNumber(history.datedSessions.length)}
           onPress={() => router.navigate({ pathname: '/sessions', params: { ...filter } })}
         />
       )}
       <StatRow
         stats={[
-          { label: 'Today', value: formatTotalDuration(history.dailySeconds.get(today) ?? 0) },
-          { label: 'All time', value: formatTotalDuration(history.completedSec) },
+          {
+            label: i18n.t('Today'),
+            value: formatTotalDuration(history.dailySeconds.get(today) ?? 0),
+          },
+          { label: i18n.t('All time'), value: formatTotalDuration(history.completedSec) },
         ]}
       />
       {!streakHidden && (
         <StatRow
           stats={[
-            { label: 'Streak', value: formatCount(currentStreak, 'day') },
-            { label: 'Longest streak', value: formatCount(longestStreak, 'day') },
+            {
+              label: i18n.t('Streak', {}, { comment: 'Consecutive days with a session' }),
+              value: formatDayCount(currentStreak),
+            },
+            { label: i18n.t('Longest streak'), value: formatDayCount(longestStreak) },
           ]}
         />
       )}
       <LinkRow
         icon="badge"
-        label="Badges"
+        label={i18n.t('Badges')}
         value={describeUnlockedCount(badges)}
         onPress={() => router.navigate('/badges')}
       />

@@ -5,6 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { formatDay } from '../../../domain/history/format-day';
 import type { Heatmap, HeatmapCell } from '../../../domain/history/heatmap';
 import { DAYS_PER_WEEK, isFirstDayOfMonth } from '../../../domain/history/local-day';
+import { i18n } from '../../../i18n/i18n';
 import {
   describeCell,
   describeCells,
@@ -38,7 +39,7 @@ export function MonthHeatmap({
 
   return (
     <PressGuardView style={[styles.heatmap, selectedCell && RAISED_STYLE]}>
-      <HeatmapHeading title="Last 30 days" description={describeCells(heatmap.cells)}>
+      <HeatmapHeading title={i18n.t('Last 30 days')} description={describeCells(heatmap.cells)}>
         <Text variant="secondary" style={styles.monthNames}>
           {[...monthNames].join(' – ')}
         </Text>

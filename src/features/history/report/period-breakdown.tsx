@@ -109,7 +109,7 @@ function OtherTotalsRow({
 function LabelTotalRow({ total, maxSec }: { total: LabelTotal; maxSec: number }): ReactElement {
   const theme = useTheme();
   const fontScale = useFontScale();
-  const name = total.label ?? 'No label';
+  const name = total.label ?? i18n.t('No label');
   const duration = formatTotalDuration(total.completedSec);
   const tone = total.label === undefined ? 'secondaryText' : 'text';
   const width = `${(100 * total.completedSec) / maxSec}%` as const;

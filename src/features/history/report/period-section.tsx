@@ -14,6 +14,7 @@ import {
 } from '../../../domain/history/period-report';
 import { selectDayRange } from '../../../domain/history/session-list';
 import { formatTotalDuration } from '../../../domain/time/format-duration';
+import { i18n } from '../../../i18n/i18n';
 import { formatPeriod } from '../../../text/history/format-period';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { RadioOptions, type Option } from '../../../ui/inputs/option-list';
@@ -25,11 +26,13 @@ import { ShortSessionList } from '../session-list';
 import { BarChart } from './bar-chart';
 import { LabelTotals, ModeTotals } from './period-breakdown';
 
-const UNIT_OPTIONS: Option<PeriodUnit>[] = [
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-];
+function getUnitOptions(): Option<PeriodUnit>[] {
+  return [
+    { value: 'week', label: i18n.t('Week') },
+    { value: 'month', label: i18n.t('Month') },
+    { value: 'year', label: i18n.t('Year') },
+  ];
+}
 
 export interface PeriodSelection {
   unit: PeriodUnit;
@@ -89,13 +92,13 @@ export function PeriodSection({
           />
           <IconButton
             icon="chevronLeft"
-            label="Previous period"
+            label={i18n.t('Previous period')}
             size="small"
             onPress={() => showPeriod(period.firstDay - 1)}
           />
           <IconButton
             icon="chevronRight"
-            label="Next period"
+            label={i18n.t('Next period')}
             size="small"
             isDisabled={period.lastDay >= today}
             onPress={() => showPeriod(period.lastDay + 1)}
@@ -133,10 +136,14 @@ interface UnitTabsProps {
 function UnitTabs(props: UnitTabsProps): ReactElement {
   const theme = useTheme();
   return (
-    <View accessibilityRole="radiogroup" aria-label="Period" style={styles.tabs}>
+    <View
+      accessibilityRole="radiogroup"
+      aria-label={i18n.t('Period', {}, { comment: 'A week, a month or a year' })}
+      style={styles.tabs}
+    >
       <RadioOptions
         {...props}
-        options={UNIT_OPTIONS}
+        options={getUnitOptions()}
         optionStyle={styles.tab}
         renderOption={({ label }, isSelected) => (
           <View

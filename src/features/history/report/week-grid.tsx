@@ -93,7 +93,7 @@ export function WeekGrid({
         ))}
         <GestureDetector gesture={tap}>
           <View
-            testID="week grid"
+            testID="week-grid"
             collapsable={false}
             onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width / columnCount)}
             style={StyleSheet.absoluteFill}

@@ -8,28 +8,25 @@ import {
   type ClarityAverage,
   type ClarityReport,
 } from '../../../domain/history/clarity-report';
-import { formatCount } from '../../../domain/text/format-text';
+import { findMix } from '../../../domain/sound/mix-list';
+import { i18n } from '../../../i18n/i18n';
 import { formatClarityShift } from '../../../text/history/describe-session';
+import { formatSessionCount } from '../../../text/history/format-counts';
+import { getPresetName } from '../../../text/presets/preset-names';
 import { getModeLabel } from '../../../text/session/session-labels';
+import { getMixName } from '../../../text/sound/mix-names';
 import { Section, SectionItem } from '../../../ui/layout/section';
 import { Text } from '../../../ui/theme/text';
 import { SIZES, SPACING } from '../../../ui/theme/tokens';
 
-const DAY_PERIOD_NAMES: Record<DayPeriod, string> = {
-  dawn: 'Dawn',
-  morning: 'Morning',
-  midday: 'Midday',
-  afternoon: 'Afternoon',
-  evening: 'Evening',
-  night: 'Night',
+const DAY_PERIOD_NAMES: Record<DayPeriod, () => string> = {
+  dawn: () => i18n.t('Dawn'),
+  morning: () => i18n.t('Morning'),
+  midday: () => i18n.t('Midday'),
+  afternoon: () => i18n.t('Afternoon'),
+  evening: () => i18n.t('Evening'),
+  night: () => i18n.t('Night'),
 };
-
-function findName(
-  records: readonly { id: string; name: string }[],
-  id: string,
-): string | undefined {
-  return records.find((record) => record.id === id)?.name;
-}
 
 export function WhatHelps({ report }: { report: ClarityReport }): ReactElement | null {
   const { checkinsOn } = useValue('settings');
@@ -37,13 +34,27 @@ export function WhatHelps({ report }: { report: ClarityReport }): ReactElement |
   const mixes = useRecords('mixes');
   const { byMode, byPresetId, byMixId, byDayPeriod } = report;
 
+  function findPresetName(presetId: string): string | undefined {
+    const preset = presets.find(({ id }) => id === presetId);
+    return preset && getPresetName(preset);
+  }
+
+  function findMixName(mixId: string | undefined): string | undefined {
+    if (mixId === undefined) return i18n.t('Silence');
+    const mix = findMix(mixes, mixId);
+    return mix && getMixName(mix);
+  }
+
   if (byMode.length + byMixId.length + byDayPeriod.length === 0) {
     if (!checkinsOn) return null;
     return (
-      <Section title="What helps">
+      <Section title={i18n.t('What helps')}>
         <SectionItem>
           <Text variant="secondary">
-            {`Check in before and after ${MIN_CLARITY_SESSION_COUNT} sessions of one kind to see how they change your clarity.`}
+            {i18n.t(
+              'Check in before and after {count, plural, one {# session} other {# sessions}} of one kind to see how they change your clarity.',
+              { count: MIN_CLARITY_SESSION_COUNT },
+            )}
           </Text>
         </SectionItem>
       </Section>
@@ -51,20 +62,19 @@ export function WhatHelps({ report }: { report: ClarityReport }): ReactElement |
   }
   return (
     <Section
-      title="What helps"
-      footnote={`The average clarity shift, from ${MIN_CLARITY_SESSION_COUNT} sessions with both check-ins.`}
+      title={i18n.t('What helps')}
+      footnote={i18n.t(
+        'The average clarity shift, from at least {count, plural, one {# session} other {# sessions}} with both check-ins.',
+        { count: MIN_CLARITY_SESSION_COUNT },
+      )}
     >
-      <AverageList title="Mode" averages={byMode} getName={(mode) => getModeLabel(mode)} />
-      <AverageList title="Preset" averages={byPresetId} getName={(id) => findName(presets, id)} />
+      <AverageList title={i18n.t('Mode')} averages={byMode} getName={getModeLabel} />
+      <AverageList title={i18n.t('Preset')} averages={byPresetId} getName={findPresetName} />
+      <AverageList title={i18n.t('Soundscape')} averages={byMixId} getName={findMixName} />
       <AverageList
-        title="Soundscape"
-        averages={byMixId}
-        getName={(id) => (id === undefined ? 'Silence' : findName(mixes, id))}
-      />
-      <AverageList
-        title="Time of day"
+        title={i18n.t('Time of day')}
         averages={byDayPeriod}
-        getName={(dayPeriod) => DAY_PERIOD_NAMES[dayPeriod]}
+        getName={(dayPeriod) => DAY_PERIOD_NAMES[dayPeriod]()}
       />
     </Section>
   );
@@ -86,7 +96,7 @@ function AverageList<Key>({
     const name = getName(key);
     if (name === undefined) return [];
     const shift = formatClarityShift(averageShift);
-    const count = formatCount(sessionCount, 'session');
+    const count = formatSessionCount(sessionCount);
     return (
       <View
         key={String(key)}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DailySeconds } from '../../../domain/history/daily-totals';
+import { formatDay } from '../../../domain/history/format-day';
 import {
   buildHeatmap,
   get52WeekRange,
@@ -10,6 +11,7 @@ import {
   splitRange,
 } from '../../../domain/history/heatmap';
 import type { DayIndex } from '../../../domain/history/local-day';
+import { i18n } from '../../../i18n/i18n';
 import { describeCells, describeMonths } from '../../../text/history/describe-heatmap';
 import { getAdjustableProps } from '../../../ui/inputs/adjustable-value';
 import { IconButton } from '../../../ui/inputs/icon-button';
@@ -50,8 +52,8 @@ export function YearHeatmap({
   const years = getEarlierYears(dailySeconds, recentRange.firstDay);
   const earlierYear = years.find((otherYear) => otherYear < (year ?? Infinity));
   const laterYear = years.filter((otherYear) => otherYear > (year ?? Infinity)).at(-1);
-  const title = year === undefined ? 'Last 52 weeks' : String(year);
   const range = year === undefined ? recentRange : getCalendarYearRange(year);
+  const title = year === undefined ? i18n.t('Last 52 weeks') : formatDay(range.firstDay, 'year');
 
   const halves = splitRange(range, firstWeekday).map((half) =>
     buildHeatmap(dailySeconds, half, firstWeekday),
@@ -60,7 +62,7 @@ export function YearHeatmap({
   const selectedCell = cells.find(({ day }) => day === selection?.day);
   const months = describeMonths(cells);
   const adjustableProps = getAdjustableProps(
-    `${title}, by month`,
+    i18n.t('{title}, by month', { title }, { comment: 'title is a year or “Last 52 weeks”' }),
     months[spokenMonthIndex] ?? '',
     (direction) =>
       setSpokenMonthIndex(
@@ -86,14 +88,14 @@ export function YearHeatmap({
       >
         <IconButton
           icon="chevronLeft"
-          label="Previous day"
+          label={i18n.t('Previous day')}
           size="small"
           isDisabled={selectedCell.day === range.firstDay}
           onPress={() => onSelect({ ...selection, day: selection.day - 1 })}
         />
         <IconButton
           icon="chevronRight"
-          label="Next day"
+          label={i18n.t('Next day')}
           size="small"
           isDisabled={selectedCell.day === range.lastDay}
           onPress={() => onSelect({ ...selection, day: selection.day + 1 })}
@@ -109,13 +111,13 @@ export function YearHeatmap({
           <>
             <IconButton
               icon="chevronLeft"
-              label="Earlier year"
+              label={i18n.t('Earlier year')}
               isDisabled={earlierYear === undefined}
               onPress={() => showYear(earlierYear)}
             />
             <IconButton
               icon="chevronRight"
-              label="Later year"
+              label={i18n.t('Later year')}
               isDisabled={year === undefined}
               onPress={() => showYear(laterYear)}
             />

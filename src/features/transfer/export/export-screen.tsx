@@ -16,6 +16,7 @@ import {
   OVERVIEW_PAGE_COUNT,
 } from '../../../domain/transfer/export/report';
 import { resolveRange, selectSessions } from '../../../domain/transfer/export/select-sessions';
+import { i18n } from '../../../i18n/i18n';
 import { OptionList, type Option } from '../../../ui/inputs/option-list';
 import { SwitchRow } from '../../../ui/inputs/switch-row';
 import { Banner } from '../../../ui/layout/banner';
@@ -30,23 +31,23 @@ import { DeliveryButtons } from '../delivery-buttons';
 import { useTransferAction } from '../use-transfer-action';
 import { SelectionSection, type ExportSelection } from './selection-section';
 
-const TITLE = 'Export';
-const SAVED_MESSAGE = 'File saved.';
-const FORMAT_OPTIONS: Option<ExportFormat>[] = [
-  { value: 'csv', label: 'CSV', detail: 'Every session, for a spreadsheet' },
-  { value: 'pdf', label: 'PDF', detail: 'A report to print or share' },
-];
+function getFormatOptions(): Option<ExportFormat>[] {
+  return [
+    { value: 'csv', label: i18n.t('CSV'), detail: i18n.t('Every session, for a spreadsheet') },
+    { value: 'pdf', label: i18n.t('PDF'), detail: i18n.t('A report to print or share') },
+  ];
+}
 
 export function ExportScreen(): ReactElement {
   const sessions = useSessions();
-  if (!sessions) return <HistoryLoadScreen title={TITLE} />;
+  if (!sessions) return <HistoryLoadScreen title={i18n.t('Export')} />;
   if (sessions.length > 0) return <ExportForm sessions={sessions} />;
   return (
-    <StackScreen title={TITLE}>
+    <StackScreen title={i18n.t('Export')}>
       <EmptyState
         icon="export"
-        title="No sessions yet"
-        message="Finish a session, and you can export it here."
+        title={i18n.t('No sessions yet')}
+        message={i18n.t('Finish a session, and you can export it here.')}
       />
     </StackScreen>
   );
@@ -65,14 +66,15 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
   const [allowsLongTable, setAllowsLongTable] = useState(false);
   const [result, setResult] = useState<DeliveryResult>();
   const { runAction, isBusy, showProgress, progressFraction, errorMessage, clearError } =
-    useTransferAction('export', 'The file could not be created.');
+    useTransferAction('export', i18n.t('The file could not be created.'));
   const sessionCount = useMemo(() => {
     const range = resolveRange(selection.range, today, firstWeekday);
     return selectSessions(sessions, range, selection.filter, dayStartHour).length;
   }, [sessions, selection, today, firstWeekday, dayStartHour]);
   const isLongPdf = format === 'pdf' && isLongReport(sessionCount);
   const hasSessionTable = !isLongPdf || (allowsLongTable && canPrintSessionTable(sessionCount));
-  useAnnouncement(result === 'saved' ? SAVED_MESSAGE : undefined);
+  const savedMessage = result === 'saved' ? i18n.t('File saved.') : undefined;
+  useAnnouncement(savedMessage);
 
   function changeFormat(newFormat: ExportFormat): void {
     setResult(undefined);
@@ -99,7 +101,7 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
 
   const footer = (
     <>
-      {result === 'saved' && <Banner icon="check" message={SAVED_MESSAGE} />}
+      {savedMessage !== undefined && <Banner icon="check" message={savedMessage} />}
       {isLongPdf && (
         <LongReportChoice
           sessionCount={sessionCount}
@@ -112,8 +114,13 @@ function ExportForm({ sessions }: { sessions: readonly Session[] }): ReactElemen
   );
 
   return (
-    <StackScreen title={TITLE} errorMessage={errorMessage} footer={footer}>
-      <OptionList label="Format" options={FORMAT_OPTIONS} value={format} onChange={changeFormat} />
+    <StackScreen title={i18n.t('Export')} errorMessage={errorMessage} footer={footer}>
+      <OptionList
+        label={i18n.t('Format')}
+        options={getFormatOptions()}
+        value={format}
+        onChange={changeFormat}
+      />
       <SelectionSection
         selection={selection}
         sessionCount={sessionCount}
@@ -137,15 +144,21 @@ function LongReportChoice({
   if (!canPrintSessionTable(sessionCount)) {
     return (
       <Text variant="caption" isCentered>
-        {`A report holds at most ${MAX_PAGE_COUNT} pages, so this one has only its summary and heatmaps. To list every session, choose fewer dates, or CSV.`}
+        {i18n.t(
+          'A report holds at most {count, plural, one {# page} other {# pages}}, so this one has only its summary and heatmaps. To list every session, choose fewer dates, or CSV.',
+          { count: MAX_PAGE_COUNT },
+        )}
       </Text>
     );
   }
   return (
     <Section>
       <SwitchRow
-        label="List every session"
-        detail={`${countReportPages(sessionCount)} pages instead of ${OVERVIEW_PAGE_COUNT}`}
+        label={i18n.t('List every session')}
+        detail={i18n.t(
+          '{count, plural, one {# page} other {# pages}} instead of {overviewCount, number}',
+          { count: countReportPages(sessionCount), overviewCount: OVERVIEW_PAGE_COUNT },
+        )}
         value={hasSessionTable}
         onChange={onChange}
       />

@@ -4,13 +4,13 @@ import { useLocale } from '../../../application/react/system';
 import { formatDayRange } from '../../../domain/history/format-day';
 import { get30DayRange } from '../../../domain/history/heatmap';
 import type { HistoryFilter } from '../../../domain/history/labels';
-import { formatCount } from '../../../domain/text/format-text';
 import {
   resolveRange,
   type ExportRange,
   type NamedRange,
 } from '../../../domain/transfer/export/select-sessions';
 import { i18n } from '../../../i18n/i18n';
+import { formatSessionCount } from '../../../text/history/format-counts';
 import { getModeOptions } from '../../../text/session/session-labels';
 import type { Option } from '../../../ui/inputs/option-list';
 import { PickerRow } from '../../../ui/inputs/picker-row';
@@ -19,12 +19,14 @@ import { DateField } from '../../history/date-field';
 import { useToday } from '../../history/history-hooks';
 import { LabelFilterRow } from '../../history/labels/label-controls';
 
-const NAMED_RANGE_OPTIONS: Option<NamedRange>[] = [
-  { value: 'all', label: 'All time' },
-  { value: 'this-week', label: 'This week' },
-  { value: 'last-week', label: 'Last week' },
-  { value: '30-days', label: '30 days' },
-];
+function getNamedRangeOptions(): Option<NamedRange>[] {
+  return [
+    { value: 'all', label: i18n.t('All time') },
+    { value: 'this-week', label: i18n.t('This week') },
+    { value: 'last-week', label: i18n.t('Last week') },
+    { value: '30-days', label: i18n.t('30 days') },
+  ];
+}
 
 function getModeFilterOptions(): Option<HistoryFilter['mode']>[] {
   return [{ value: 'all', label: i18n.t('All modes') }, ...getModeOptions()];
@@ -50,7 +52,7 @@ export function SelectionSection({
   const { firstWeekday } = useLocale();
   const today = useToday();
   const isCustom = typeof range !== 'string';
-  const namedOptions = NAMED_RANGE_OPTIONS.map((option) => {
+  const namedOptions = getNamedRangeOptions().map((option) => {
     const days = resolveRange(option.value, today, firstWeekday);
     return { ...option, detail: days && formatDayRange(days) };
   });
@@ -62,19 +64,22 @@ export function SelectionSection({
 
   return (
     <Section
-      title="Sessions"
-      footnote={sessionCount === 0 ? 'No sessions match' : formatCount(sessionCount, 'session')}
+      title={i18n.t('Sessions')}
+      footnote={sessionCount === 0 ? i18n.t('No sessions match') : formatSessionCount(sessionCount)}
     >
       <PickerRow<NamedRange | 'custom'>
-        label="Dates"
-        options={[...namedOptions, { value: 'custom', label: 'Custom' }]}
+        label={i18n.t('Dates')}
+        options={[
+          ...namedOptions,
+          { value: 'custom', label: i18n.t('Custom (dates)', {}, { message: 'Custom' }) },
+        ]}
         value={isCustom ? 'custom' : range}
         onChange={changeRange}
       />
       {isCustom && (
         <>
           <DateField
-            label="From"
+            label={i18n.t('From', {}, { comment: 'The first date of a range' })}
             value={range.firstDay}
             maxDay={today}
             onChange={(firstDay) =>
@@ -82,7 +87,7 @@ export function SelectionSection({
             }
           />
           <DateField
-            label="To"
+            label={i18n.t('To', {}, { comment: 'The last date of a range' })}
             value={range.lastDay}
             maxDay={today}
             onChange={(lastDay) =>
@@ -92,7 +97,7 @@ export function SelectionSection({
         </>
       )}
       <PickerRow
-        label="Mode"
+        label={i18n.t('Mode')}
         options={getModeFilterOptions()}
         value={filter.mode}
         onChange={(mode) => onChange({ range, filter: { ...filter, mode } })}

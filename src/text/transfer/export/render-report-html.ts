@@ -1,8 +1,11 @@
 import { sumDailySeconds } from '../../../domain/history/daily-totals';
 import { formatDayRange } from '../../../domain/history/format-day';
+import { escapeHtml } from '../../../domain/text/format-text';
 import type { PaperSize, Report } from '../../../domain/transfer/export/report';
+import { i18n } from '../../../i18n/i18n';
 import { renderHeatmapPage } from './report-heatmaps';
-import { renderSummaryPage, renderTablePages } from './report-pages';
+import { renderSummaryPage } from './report-summary';
+import { renderTablePages } from './report-table';
 
 // Android's WebView prints 4/3 CSS pixels to a point, and WebKit as few as 1.25. A page of the
 // smaller height fits on both, and what is left over is its bottom margin.
@@ -12,6 +15,7 @@ const ROUNDING_MARGIN_PX = 4;
 /** The margins are padding, because iOS and Android read `@page` margins differently. */
 function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
   const pageHeightPx = Math.floor(heightPt * MIN_PIXELS_PER_POINT) - ROUNDING_MARGIN_PX;
+  // eslint-disable-next-line translation/no-literal-text -- CSS
   return `
     @page { size: ${widthPt}pt ${heightPt}pt; margin: 0; }
     * { box-sizing: border-box; margin: 0; }
@@ -40,9 +44,12 @@ function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
     .number { text-align: right; }
     .bar { height: 8px; border-radius: 4px; background: currentColor; }
     .focus { color: #A34A1C; } .meditate { color: #5F4DA8; } .breathe { color: #146B68; }
-    .sessions { margin-top: 4px; font-size: 11px; }
+    /* Each column fits its text in any language, and the notes take the remaining width. */
+    .sessions { margin-top: 4px; table-layout: auto; font-size: 11px; }
     .sessions td { height: 23px; }
-    .sessions .spaced { padding-left: 16px; }
+    .sessions th, .sessions td { padding-right: 12px; }
+    .sessions td:last-child { width: 100%; max-width: 0; padding-right: 0; }
+    .sessions .label { width: 92px; padding-right: 0; }
     .note, .label { height: 20px; line-height: 20px; overflow: hidden; text-align: left; text-overflow: ellipsis; }
     .label { padding-right: 8px; }
     .labels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 6px 40px; }
@@ -56,6 +63,17 @@ function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
   `;
 }
 
+function renderFooter(period: string, pageNumber: number, pageCount: number): string {
+  const pageText = i18n.t('Page {pageNumber, number} of {pageCount, number}', {
+    pageNumber,
+    pageCount,
+  });
+  return `<footer>
+    <span>${escapeHtml(i18n.t('Focus Timer', {}, { comment: 'The name of this app' }))} · ${period}</span>
+    <span>${escapeHtml(pageText)}</span>
+  </footer>`;
+}
+
 /** Returns a self-contained document with one `section` for each printed page. */
 export function renderReportHtml(report: Report): string {
   const dailySeconds = sumDailySeconds(report.sessions, report.dayStartHour);
@@ -67,18 +85,15 @@ export function renderReportHtml(report: Report): string {
   ];
   const pages = pageContents.map(
     (content, pageIndex) => `<section class="page">${content}
-      <footer>
-        <span>Focus Timer · ${period}</span>
-        <span>Page ${pageIndex + 1} of ${pageContents.length}</span>
-      </footer>
+      ${renderFooter(period, pageIndex + 1, pageContents.length)}
     </section>`,
   );
   return `<!DOCTYPE html>
-    <html lang="en">
+    <html lang="${i18n.locale}">
       <head>
         <meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-        <title>Practice report, ${period}</title>
+        <title>${escapeHtml(i18n.t('Practice report, {period}', { period }))}</title>
         <style>${buildReportStyles(report.paperSize)}</style>
       </head>
       <body>${pages.join('')}</body>

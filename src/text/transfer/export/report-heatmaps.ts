@@ -8,7 +8,9 @@ import {
   type HeatmapCell,
 } from '../../../domain/history/heatmap';
 import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
+import { escapeHtml } from '../../../domain/text/format-text';
 import type { Report } from '../../../domain/transfer/export/report';
+import { i18n } from '../../../i18n/i18n';
 import { getBinLabels, getMonthLabels, getWeekdayLabels } from '../../history/describe-heatmap';
 
 // All sizes are SVG units, which print at about one CSS pixel.
@@ -17,7 +19,7 @@ const LABEL_ROW_HEIGHT = 18;
 const LABEL_BASELINE = 10;
 const CALENDAR = { columnWidth: 100, rowHeight: 62, gap: 4, padding: 9 };
 const YEAR_GRID = { left: 32, step: 12.85, cellSize: 11 };
-const LEGEND_ITEM_WIDTH = 80;
+const LEGEND_ITEM_WIDTH = 100;
 
 interface Box {
   x: number;
@@ -31,7 +33,7 @@ function renderSvg(height: number, elements: string[]): string {
 }
 
 function renderLabel(x: number, y: number, text: string): string {
-  return `<text class="secondary" x="${x}" y="${y + LABEL_BASELINE}">${text}</text>`;
+  return `<text class="secondary" x="${x}" y="${y + LABEL_BASELINE}">${escapeHtml(text)}</text>`;
 }
 
 /** Without `binIndex` the box is an outline, which marks a day before the report's period. */
@@ -55,11 +57,11 @@ function renderCalendar(heatmap: Heatmap, firstDay: DayIndex): string {
       x: weekdayIndex * columnWidth,
       y: LABEL_ROW_HEIGHT + weekIndex * rowHeight,
     };
-    const date = `${formatDay(day, 'month')} ${formatDay(day, 'dayOfMonth')}`;
-    const total = minutes > 0 ? `${minutes} min` : '';
+    const date = formatDay(day, 'monthAndDay');
+    const total = minutes > 0 ? i18n.t('{minutes, number} min', { minutes }) : '';
     const content = `
       <text x="${padding}" y="${padding + LABEL_BASELINE}">${date}</text>
-      <text x="${padding}" y="${size.height - padding}" font-size="16">${total}</text>`;
+      <text x="${padding}" y="${size.height - padding}" font-size="16">${escapeHtml(total)}</text>`;
     return renderCell(cell, firstDay, box, content);
   });
   const labels = getWeekdayLabels(heatmap).map((text, weekdayIndex) =>
@@ -95,7 +97,7 @@ function renderLegend(hasEarlierDays: boolean): string {
     return renderBox(box, binIndex) + renderLabel(x + 1.5 * cellSize, 0, text);
   };
   const items = getBinLabels().map((text, binIndex) => renderItem(binIndex, text, binIndex));
-  if (hasEarlierDays) items.push(renderItem(items.length, 'Before this report’s period'));
+  if (hasEarlierDays) items.push(renderItem(items.length, i18n.t('Before this report’s period')));
   return renderSvg(LABEL_ROW_HEIGHT, items);
 }
 
@@ -107,11 +109,11 @@ export function renderHeatmapPage(
   const monthRange = get30DayRange(range.lastDay);
   const yearRange = get52WeekRange(range.lastDay, firstWeekday);
   return `
-    <h2>Consistency</h2>
-    <h3>30 days <span class="secondary">· ${formatDayRange(monthRange)}</span></h3>
+    <h2>${escapeHtml(i18n.t('Consistency'))}</h2>
+    <h3>${escapeHtml(i18n.t('30 days'))} <span class="secondary">· ${formatDayRange(monthRange)}</span></h3>
     ${renderCalendar(buildHeatmap(dailySeconds, monthRange, firstWeekday), range.firstDay)}
-    <h3>52 weeks <span class="secondary">· ${formatDayRange(yearRange)}</span></h3>
+    <h3>${escapeHtml(i18n.t('52 weeks'))} <span class="secondary">· ${formatDayRange(yearRange)}</span></h3>
     ${renderYearGrid(buildHeatmap(dailySeconds, yearRange, firstWeekday), range.firstDay)}
-    <h3>Completed minutes a day</h3>
+    <h3>${escapeHtml(i18n.t('Completed minutes a day'))}</h3>
     ${renderLegend(yearRange.firstDay < range.firstDay)}`;
 }
