@@ -1,5 +1,6 @@
 import { renderMixAfterFadeIn } from '../../../test/audio/render';
 import { listLevelsDb, measureToneDb, sliceSeconds } from '../../../test/audio/signal-analysis';
+import { listOctaveLevelsDb } from '../../../test/audio/spectrum';
 
 test.each([
   { kind: 'white', slopeDb: 0 },
@@ -17,6 +18,14 @@ test.each([
   );
 
   expect(fourOctaveSumDb / blocks.length / 4).toBeCloseTo(slopeDb, 0);
+});
+
+test('pink noise has the same level in every octave, within 1.5 dB', async () => {
+  const { left } = await renderMixAfterFadeIn({ ambience: { kind: 'pink' } }, 8);
+
+  const levelsDb = listOctaveLevelsDb(left);
+
+  expect(Math.max(...levelsDb) - Math.min(...levelsDb)).toBeLessThan(1.5);
 });
 
 test('white noise has no gap where its loop or its automation wraps', async () => {

@@ -109,28 +109,29 @@ type NoiseColor = 'white' | 'pink' | 'brown';
 const COLOR_LOOP_SEC = 29;
 const COLOR_CORRELATION = 0.5;
 
-/** A step of 6 dB every two octaves gives the 3 dB per octave of pink noise. */
-const PINK_FILTERS = [80, 320, 1280, 5120].map((frequencyHz): FilterOptions => ({
-  type: 'highshelf',
-  frequencyHz,
-  gainDb: -6,
-}));
+const PINK_CUTOFF_HZ = 600;
+/** A broad dip at the cutoff turns the slopes on its two sides, 0 and 6 dB per octave, into 3. */
+const PINK_FILTER: FilterOptions = {
+  type: 'peaking',
+  frequencyHz: PINK_CUTOFF_HZ,
+  q: 0.14,
+  gainDb: -11,
+};
 const INFRASOUND_FILTER: FilterOptions = { type: 'highpass', frequencyHz: 25, q: FLAT_Q_DB };
 
 const SPECTRUM_BY_COLOR: Record<
   NoiseColor,
-  { rms: number; cutoffHz: number; filters: FilterOptions[] }
+  { rms: number; cutoffHz: number; filter?: FilterOptions }
 > = {
-  white: { rms: 0.043, cutoffHz: Infinity, filters: [] },
-  pink: { rms: 0.43, cutoffHz: Infinity, filters: PINK_FILTERS },
-  brown: { rms: 0.072, cutoffHz: 70, filters: [INFRASOUND_FILTER] },
+  white: { rms: 0.043, cutoffHz: Infinity },
+  pink: { rms: 0.113, cutoffHz: PINK_CUTOFF_HZ, filter: PINK_FILTER },
+  brown: { rms: 0.072, cutoffHz: 70, filter: INFRASOUND_FILTER },
 };
 
 export function playNoiseColor(voice: Voice, color: NoiseColor, random: Random): void {
-  const { audioContext } = voice;
-  const { rms, cutoffHz, filters } = SPECTRUM_BY_COLOR[color];
-  let destination = voice.output;
-  for (const options of filters) destination = createFilter(audioContext, destination, options);
+  const { audioContext, output } = voice;
+  const { rms, cutoffHz, filter } = SPECTRUM_BY_COLOR[color];
+  const destination = filter ? createFilter(audioContext, output, filter) : output;
   const noise = { loopSec: COLOR_LOOP_SEC, rms, cutoffHz, correlation: COLOR_CORRELATION };
   const loop = createNoiseLoop(audioContext, noise, random);
   playRateModulatedLoop(voice, loop, destination, NOISE_RATE_RANGE, random);
