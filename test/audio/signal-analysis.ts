@@ -13,6 +13,12 @@ export function sliceSeconds(samples: Float32Array, startSec: number, endSec: nu
   return samples.subarray(round(startSec * SAMPLE_RATE), round(endSec * SAMPLE_RATE));
 }
 
+/** Applies no filter, so `samples` must have little energy above half of `sampleRate`. */
+export function downsampleSignal(samples: Float32Array, sampleRate: number) {
+  const stride = SAMPLE_RATE / sampleRate;
+  return new Float32Array(samples.length / stride).map((_, index) => samples[index * stride] ?? 0);
+}
+
 function getMeanProduct(first: Float32Array, second: Float32Array) {
   let sum = 0;
   for (let index = 0; index < first.length; index++) {

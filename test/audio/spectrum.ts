@@ -53,13 +53,17 @@ export function listOctaveLevelsDb(samples: Float32Array) {
 }
 
 /** The peak at lags from 0.5 s to `maxLagSec`. A loop of such a length gives 1. */
-export function measurePeakAutocorrelation(samples: Float32Array, maxLagSec: number) {
-  const maxLag = maxLagSec * SAMPLE_RATE;
+export function measurePeakAutocorrelation(
+  samples: Float32Array,
+  maxLagSec: number,
+  sampleRate = SAMPLE_RATE,
+) {
+  const maxLag = maxLagSec * sampleRate;
   const powers = computePowerSpectrum(samples, samples.length + maxLag);
   const productSums = computeFft(powers, powers.length);
   const getMeanProduct = (lag: number) => (productSums[2 * lag] ?? 0) / (samples.length - lag);
   let peak = 0;
-  for (let lag = MIN_LAG_SEC * SAMPLE_RATE; lag <= maxLag; lag++) {
+  for (let lag = MIN_LAG_SEC * sampleRate; lag <= maxLag; lag++) {
     peak = max(peak, getMeanProduct(lag));
   }
   return peak / getMeanProduct(0);

@@ -1,6 +1,7 @@
 import { buildStems } from '../../../test/audio/playback';
 import { type Recording, renderMix, renderMixAfterFadeIn } from '../../../test/audio/render';
 import {
+  downsampleSignal,
   listIntervals,
   listOnsetsSec,
   measureCorrelation,
@@ -62,6 +63,12 @@ describe('autocorrelation', () => {
     const { left } = await renderMixAfterFadeIn({ ambience: { kind } }, 60);
 
     expect(measurePeakAutocorrelation(left, 27)).toBeLessThan(0.05);
+  });
+
+  test('stays under 0.05 between the rumbles of thunder', async () => {
+    const { left } = await renderMixAfterFadeIn({ ambience: { kind: 'thunder' } }, 400);
+
+    expect(measurePeakAutocorrelation(downsampleSignal(left, 1500), 290, 1500)).toBeLessThan(0.05);
   });
 });
 

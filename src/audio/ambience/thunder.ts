@@ -1,4 +1,4 @@
-import { createFilter, type FilterOptions, FLAT_Q_DB } from '../graph/filter';
+import { createFilter, type FilterOptions } from '../graph/filter';
 import { createEventSequence, modulateParam } from '../graph/modulation';
 import type { Voice } from '../graph/voice';
 import {
@@ -11,29 +11,12 @@ import { createSmoothNoise, type Random } from '../random';
 import { DROP_RATE_RANGE, playRateModulatedLoop } from './loop-playback';
 import { createNoiseLoop, type NoiseOptions } from './noise';
 
-/** The loop is as long as the longest rumble, so it can play at a fixed rate. */
-const RUMBLE_NOISE: NoiseOptions = { loopSec: 19, rms: 0.2, cutoffHz: 280, correlation: 0.8 };
-
-const RUMBLE_INTERVAL_SEC: Range = [22, 88];
-const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
-const RUMBLE_DECAY_SEC: Range = [13, 19];
-const RUMBLE_GAIN: Range = [0.72, 0.9];
-/** A nearer strike is louder, brighter and more sudden. */
-const RUMBLE_START_CUTOFF_HZ: Range = [800, 2600];
-const RUMBLE_END_CUTOFF_HZ = 110;
-const ROLL_RANGE: Range = [0.3, 1];
-const ROLL_STEP_SEC = 0.3;
-const GAIN_POINTS_PER_SEC = 10;
-const CUTOFF_POINTS_PER_SEC = 2;
-/** Only rain until the first rumble, which comes soon enough for the mixer's preview. */
-const INITIAL_SILENCE = { durationSec: 5, gain: 0, attackSec: 1, decaySec: 1, startCutoffHz: 600 };
-
 const RAIN_FILTER: FilterOptions = { type: 'bandpass', frequencyHz: 1300, q: 0.7 };
 const FAINT_RAIN: NoiseOptions = {
-  loopSec: 13,
+  loopSec: 19,
   rms: 0.008,
   cutoffHz: 900,
-  correlation: 0.6,
+  correlation: 0.75,
   drops: {
     dropsPerSec: 90,
     variantCount: 70,
@@ -43,6 +26,21 @@ const FAINT_RAIN: NoiseOptions = {
     peakAmplitude: [0.009, 0.065],
   },
 };
+
+const RUMBLE_INTERVAL_SEC: Range = [22, 88];
+const RUMBLE_ATTACK_SEC: Range = [0.3, 1.5];
+const RUMBLE_DECAY_SEC: Range = [13, 19];
+/** High, because `RAIN_FILTER` leaves little of the low frequencies. */
+const RUMBLE_GAIN: Range = [350, 440];
+/** A nearer strike is louder, brighter and more sudden. */
+const RUMBLE_START_CUTOFF_HZ: Range = [540, 700];
+const RUMBLE_END_CUTOFF_HZ = 150;
+const ROLL_RANGE: Range = [0.3, 1];
+const ROLL_STEP_SEC = 0.3;
+const GAIN_POINTS_PER_SEC = 10;
+const CUTOFF_POINTS_PER_SEC = 2;
+/** Only rain until the first rumble, which comes soon enough for the mixer's preview. */
+const INITIAL_SILENCE = { durationSec: 5, gain: 0, attackSec: 1, decaySec: 1, startCutoffHz: 600 };
 
 interface Rumble {
   durationSec: number;
@@ -64,11 +62,17 @@ function createRumble(random: Random, previousRumble?: Rumble): Rumble {
   };
 }
 
-function playRumbles(voice: Voice, random: Random): void {
-  const level = voice.audioContext.createGain();
-  level.connect(voice.output);
-  const lowpass = createFilter(voice.audioContext, level, { type: 'lowpass', q: FLAT_Q_DB });
-  voice.playLoop(createNoiseLoop(voice.audioContext, RUMBLE_NOISE, random), lowpass);
+function convertToDecibels(gain: number): number {
+  return 20 * Math.log10(gain);
+}
+
+/** A rumble is a shelf that amplifies the rain's low frequencies, so both share one source. */
+export function playThunder(voice: Voice, random: Random): void {
+  const { audioContext, output } = voice;
+  const rumbleFilter = createFilter(audioContext, output, { type: 'lowshelf' });
+  const rainFilter = createFilter(audioContext, rumbleFilter, RAIN_FILTER);
+  const loop = createNoiseLoop(audioContext, FAINT_RAIN, random);
+  playRateModulatedLoop(voice, loop, rainFilter, DROP_RATE_RANGE, random);
 
   const rumbles = createEventSequence(createRumble, random);
   const getRoll = createSmoothNoise(ROLL_RANGE, ROLL_STEP_SEC, random);
@@ -80,21 +84,9 @@ function playRumbles(voice: Voice, random: Random): void {
     if (rumbleSec >= decaySec) return RUMBLE_END_CUTOFF_HZ;
     return interpolateExponential([startCutoffHz, RUMBLE_END_CUTOFF_HZ], rumbleSec / decaySec);
   });
-  modulateParam(voice, level.gain, GAIN_POINTS_PER_SEC, (elapsedSec) => {
+  modulateParam(voice, rumbleFilter.gain, GAIN_POINTS_PER_SEC, (elapsedSec) => {
     const gain = getGain(elapsedSec);
-    return gain === 0 ? 0 : gain * getRoll(elapsedSec);
+    return gain === 0 ? 0 : convertToDecibels(1 + gain * getRoll(elapsedSec));
   });
-  modulateParam(voice, lowpass.frequency, CUTOFF_POINTS_PER_SEC, getCutoffHz);
-}
-
-function playFaintRain(voice: Voice, random: Random): void {
-  const { audioContext, output } = voice;
-  const bandpass = createFilter(audioContext, output, RAIN_FILTER);
-  const loop = createNoiseLoop(audioContext, FAINT_RAIN, random);
-  playRateModulatedLoop(voice, loop, bandpass, DROP_RATE_RANGE, random);
-}
-
-export function playThunder(voice: Voice, random: Random): void {
-  playRumbles(voice, random);
-  playFaintRain(voice, random);
+  modulateParam(voice, rumbleFilter.frequency, CUTOFF_POINTS_PER_SEC, getCutoffHz);
 }
