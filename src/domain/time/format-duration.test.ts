@@ -1,6 +1,8 @@
 import { activateLocale } from '../../i18n/i18n';
 import { formatDuration, formatTimer, formatTotalDuration } from './format-duration';
 
+afterEach(() => activateLocale(['en-US']));
+
 test.each([
   [0, '00:00'],
   [247, '04:07'],

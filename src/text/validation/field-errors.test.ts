@@ -7,6 +7,8 @@ import { describeFieldError } from './field-errors';
 
 const RANGE = { min: 0.5, max: 20, step: 0.5 };
 
+afterEach(() => activateLocale(['en-US']));
+
 test.each([
   [21, RANGE, 'Choose a value from 0.5 to 20'],
   [NaN, RANGE, 'Choose a value from 0.5 to 20'],
