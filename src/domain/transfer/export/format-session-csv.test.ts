@@ -82,7 +82,7 @@ test('an exported session with an uppercase id is not imported beside itself', (
 
   const { skippedRows } = parseSessionCsv(formatSessionCsv(storedSessions), { storedSessions });
 
-  expect(skippedRows).toEqual([{ line: 2, reason: 'Already in your history' }]);
+  expect(skippedRows).toEqual([{ line: 2, reason: 'already-stored' }]);
 });
 
 describe('every column round-trips through export and import', () => {
