@@ -17,7 +17,6 @@ export interface Progress {
   countUpSec: number;
   /** The practice that the preset plans, without extensions. Undefined when it is open-ended. */
   plannedSec: number | undefined;
-  finishedRoundCount: number;
   /** The practice that `keepWorking` would add. Undefined when that action does not apply. */
   sinceBellSec: number | undefined;
   canTakeBreak: boolean;
@@ -68,9 +67,6 @@ export function getProgress(session: ActiveSession, nowMs: number): Progress {
   const holdMs = getNextHoldMs(timeline, session);
   const elapsedMs = Math.min(anchorElapsedMs + runningMs, holdMs, lastPhase.endMs);
   const phase = timeline.find(({ endMs }) => endMs > elapsedMs) ?? lastPhase;
-  const finishedRounds = timeline.filter(
-    ({ kind, endMs }) => kind === 'work' && endMs <= elapsedMs,
-  );
   const isWaiting = elapsedMs === holdMs;
   const stoppedMs =
     isWaiting || status === 'paused' ? nowMs - getTimestampMs(session, elapsedMs) : 0;
@@ -82,7 +78,6 @@ export function getProgress(session: ActiveSession, nowMs: number): Progress {
     actualSec: sumPracticeSec(timeline, startElapsedMs, elapsedMs),
     countUpSec: phase.end === 'open' ? sumPracticeSec([phase], startElapsedMs, elapsedMs) : 0,
     plannedSec: getPlannedSec(session, timeline),
-    finishedRoundCount: finishedRounds.length,
     sinceBellSec: getSinceBellSec(session, phase, nowMs),
     canTakeBreak: session.openPhaseIndex !== undefined,
     isWaiting,
@@ -106,7 +101,7 @@ export function getOutcome(actualSec: number, plannedSec?: number): Outcome {
 }
 
 /** What the End dialog says and offers. */
-interface EndOptions extends Pick<Progress, 'countUpSec'> {
+interface EndOptions {
   /** The outcome of a plain `end`. `endAndKeep` turns `abandoned` into `completed`. */
   outcome: Outcome;
   /** True when an `open` phase has run for so long that the user is asked for its actual length. */
@@ -117,6 +112,5 @@ export function getEndOptions({ actualSec, plannedSec, countUpSec }: Progress): 
   return {
     outcome: getOutcome(actualSec, plannedSec),
     isTimerForgotten: countUpSec > FORGOTTEN_TIMER_THRESHOLD_SEC,
-    countUpSec,
   };
 }

@@ -1,6 +1,6 @@
 import type { ActiveSession } from './active-session';
 import { canExtendPhase } from './command';
-import { MIN_LOGGED_SEC, type Progress } from './progress';
+import { getEndOptions, MIN_LOGGED_SEC, type Progress } from './progress';
 import { isBreak } from './timeline';
 
 /** What the session screen shows. `practice` includes the settle-in and the lead-in. */
@@ -40,4 +40,20 @@ export function getSessionControls(session: ActiveSession, progress: Progress): 
   if (canExtendPhase(phase) && !isWaiting) otherActions.push('extend');
   if (isBreak(phase) && session.kind === 'practice') otherActions.push('skipBreak');
   return { mainAction: isStopped ? 'resume' : 'pause', otherActions };
+}
+
+export type DialogAction = 'end' | 'takeBreak' | 'resume';
+
+/** Returns the dialog that `action` opens, or undefined when it applies at once. */
+export function getDialogAction(
+  action: ControlAction,
+  session: ActiveSession,
+  progress: Progress,
+): DialogAction | undefined {
+  if (action === 'end' && session.kind === 'practice') return 'end';
+  if (!getEndOptions(progress).isTimerForgotten) return undefined;
+  // Each of these makes the length of the count-up final, so the user is asked for it first.
+  if (action === 'endAndKeep') return 'end';
+  if (action === 'takeBreak' || (action === 'resume' && progress.isLongStop)) return action;
+  return undefined;
 }

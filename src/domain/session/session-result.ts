@@ -7,9 +7,7 @@ import { getTimestampMs, startFieldsSchema, type ActiveSession } from './active-
 import { getOutcome, getProgress, OUTCOMES } from './progress';
 import { sessionSchema, type Session } from './session';
 
-// A later rating would no longer describe the effect of the session.
-const MAX_CHECK_IN_DELAY_MS = HOUR_MS;
-const MAX_ADDABLE_MS = HOUR_MS;
+const MAX_RECENT_RESULT_AGE_MS = HOUR_MS;
 
 /** How a session ended. It is stored until the user closes the summary. */
 export const sessionResultSchema = z.object({
@@ -68,14 +66,20 @@ export function buildLoggedSession(
   };
 }
 
+/** A rating, added time and a break belong to a session only shortly after its end. */
+export function isResultRecent({ endedAtMs }: SessionResult, nowMs: number): boolean {
+  return nowMs - endedAtMs <= MAX_RECENT_RESULT_AGE_MS;
+}
+
 export function needsPostCheckIn(result: SessionResult, nowMs: number): boolean {
   if (result.outcome === 'discarded' || result.isCheckInAnswered) return false;
-  return !isDriftOff(result.preset) && nowMs - result.endedAtMs <= MAX_CHECK_IN_DELAY_MS;
+  return !isDriftOff(result.preset) && isResultRecent(result, nowMs);
 }
 
 /** Returns the whole minutes since the end bell, in seconds, or 0 when they cannot be added. */
 export function getAddableSec(result: SessionResult, nowMs: number): number {
+  if (!result.hasEndedAtBell || isDriftOff(result.preset) || !isResultRecent(result, nowMs))
+    return 0;
   const sinceBellMs = Math.max(0, nowMs - result.endedAtMs);
-  if (!result.hasEndedAtBell || isDriftOff(result.preset) || sinceBellMs > MAX_ADDABLE_MS) return 0;
   return Math.floor(sinceBellMs / MINUTE_MS) * 60;
 }

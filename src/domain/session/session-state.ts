@@ -1,7 +1,7 @@
 import type { ActiveSession } from './active-session';
 import { applyClockSetback } from './clock-setback';
 import { applyCommand, type Command, type QueuedCommand, type StartAction } from './command';
-import { getEndOptions, getProgress, LONG_STOP_THRESHOLD_MS } from './progress';
+import { getProgress, LONG_STOP_THRESHOLD_MS } from './progress';
 import { getSessionResult, type SessionResult } from './session-result';
 
 export type SessionEvent =
@@ -38,14 +38,13 @@ export interface SessionContext {
   getUtcOffsetMin: (timestampMs: number) => number;
 }
 
-/** Ends `session` where its practice stopped. That is unknown for a forgotten timer with no length. */
+/** Ends `session` where its practice stopped, or at the length that `command` states. */
 function keepPractice(session: ActiveSession, command: Command): ActiveSession | undefined {
   const { timestampMs } = command;
-  const actualSec = command.type === 'takeBreak' ? command.actualSec : undefined;
-  if (actualSec !== undefined)
-    return applyCommand(session, { type: 'endWithLength', actualSec, timestampMs });
-  const { isTimerForgotten } = getEndOptions(getProgress(session, timestampMs));
-  return isTimerForgotten ? undefined : applyCommand(session, { type: 'endAndKeep', timestampMs });
+  const actualSec = 'actualSec' in command ? command.actualSec : undefined;
+  return actualSec === undefined
+    ? applyCommand(session, { type: 'endAndKeep', timestampMs })
+    : applyCommand(session, { type: 'endWithLength', actualSec, timestampMs });
 }
 
 /**

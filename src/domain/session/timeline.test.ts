@@ -27,6 +27,12 @@ test('makes the final break long after a fourth round', () => {
   expect(timeline).toMatchObject([{ kind: 'longBreak', endMs: 20 * MINUTE_MS }]);
 });
 
+test('makes the final break short after open-ended focus', () => {
+  const preset = buildFocusPreset({ isOpenEnded: true, cycles: 4, longBreakMin: 20 });
+
+  expect(buildFinalBreakTimeline(preset, {})).toMatchObject([{ kind: 'break' }]);
+});
+
 test('puts the settle-in before the meditation', () => {
   const timeline = buildTimeline(buildMeditatePreset({ settleSec: 30, durationMin: 10 }));
 

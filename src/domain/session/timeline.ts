@@ -53,7 +53,7 @@ function planOpenPhase(kind: PhaseKind, round?: number): PlannedPhase {
   return { kind, end: 'open', round, durationMs: Infinity };
 }
 
-export function planBreak({ breakMin, longBreakMin }: FocusPreset, round: number): PlannedPhase {
+function planBreak({ breakMin, longBreakMin }: FocusPreset, round: number): PlannedPhase {
   if (longBreakMin !== undefined && round % ROUNDS_PER_LONG_BREAK === 0) {
     return planTimedPhase('longBreak', longBreakMin * MINUTE_MS, round);
   }
@@ -123,11 +123,15 @@ export function openPhase(timeline: Phase[], openIndex: number): Phase[] {
 }
 
 /** The break after the last work block, which the summary offers as a countdown of its own. */
+export function planFinalBreak(preset: FocusPreset): PlannedPhase {
+  return planBreak(preset, getRoundCount(preset));
+}
+
 export function buildFinalBreakTimeline(
   preset: FocusPreset,
   overrides: DurationOverrides,
 ): Phase[] {
-  return assignOffsets([planBreak(preset, preset.cycles)], overrides);
+  return assignOffsets([planFinalBreak(preset)], overrides);
 }
 
 export function buildPlaybackTimeline(durationMin: number | undefined): Phase[] {

@@ -2,11 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
+import { useClock } from '../../application/react/system';
 import { updateSettings } from '../../application/settings/update-settings';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
-import { getEndOptions } from '../../domain/session/progress';
-import type { ControlAction } from '../../domain/session/session-controls';
+import { getProgress } from '../../domain/session/progress';
+import {
+  getDialogAction,
+  type ControlAction,
+  type DialogAction,
+} from '../../domain/session/session-controls';
 import { getPresetLabel } from '../../text/presets/preset-names';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { ScreenHeader } from '../../ui/layout/screen';
@@ -19,13 +24,13 @@ import { goBack } from '../navigation/stack-screen';
 import { NotificationBanner } from '../notifications/notification-status';
 import { SoundNotice } from '../sound/sound-notice';
 import { CenteredScreen } from './centered-screen';
-import { EndDialog, TakeBreakDialog } from './end-dialog';
 import { FadingControls, useControlsFade } from './fading-controls';
 import { SessionControls } from './session-controls';
+import { SessionDialog } from './session-dialog';
 import { SessionFigure } from './session-figure';
 import { SessionHeading } from './session-heading';
 import { useAreDigitsHidden } from './session-time';
-import { usePhaseProps, useProgress } from './use-progress';
+import { usePhaseProps } from './use-progress';
 
 const SAVE_PENDING_MESSAGE = 'This session is not saved yet. The app will keep trying.';
 const DISK_FULL_MESSAGE =
@@ -41,29 +46,25 @@ function useSavePendingMessage(): string | undefined {
 
 export function RunningSessionScreen({ session }: { session: ActiveSession }): ReactElement {
   const application = useApplication();
+  const clock = useClock();
   const { isLandscapePhone } = useLayout();
   const { runAction, errorMessage } = useAsyncAction('session');
   const savePendingMessage = useSavePendingMessage();
-  const [openDialog, setOpenDialog] = useState<'end' | 'takeBreak'>();
+  const [dialogAction, setDialogAction] = useState<DialogAction>();
   const phaseProps = usePhaseProps(session);
-  const isTimerForgotten = useProgress(
-    session,
-    (progress) => getEndOptions(progress).isTimerForgotten,
-  );
   const { mode } = session.preset;
   const { isFaded, showControls } = useControlsFade(
-    mode !== 'focus' && phaseProps.activity === 'practice' && openDialog === undefined,
+    mode !== 'focus' && phaseProps.activity === 'practice' && dialogAction === undefined,
   );
 
   function dispatchAction(action: SessionAction): void {
-    setOpenDialog(undefined);
+    setDialogAction(undefined);
     void runAction(() => application.sessionController.dispatchAction(action));
   }
 
   function handleControl(type: ControlAction): void {
-    if (type === 'end' && session.kind === 'practice') setOpenDialog('end');
-    else if (type === 'endAndKeep' && isTimerForgotten) setOpenDialog('end');
-    else if (type === 'takeBreak' && isTimerForgotten) setOpenDialog('takeBreak');
+    const action = getDialogAction(type, session, getProgress(session, clock.getNowMs()));
+    if (action) setDialogAction(action);
     else dispatchAction({ type });
   }
 
@@ -73,11 +74,6 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
     return false;
   }
 
-  const dialogProps = {
-    session,
-    onConfirm: dispatchAction,
-    onClose: () => setOpenDialog(undefined),
-  };
   return (
     <AccentProvider name={phaseProps.activity === 'break' ? 'breathe' : mode}>
       <View
@@ -122,8 +118,14 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
         >
           <SessionHeading {...phaseProps} />
         </CenteredScreen>
-        {openDialog === 'end' && <EndDialog {...dialogProps} />}
-        {openDialog === 'takeBreak' && <TakeBreakDialog {...dialogProps} />}
+        {dialogAction && (
+          <SessionDialog
+            action={dialogAction}
+            session={session}
+            onConfirm={dispatchAction}
+            onClose={() => setDialogAction(undefined)}
+          />
+        )}
       </View>
     </AccentProvider>
   );

@@ -12,8 +12,8 @@ import { canKeepSession, type SessionCorrection } from '../../domain/history/ses
 import { isDriftOff } from '../../domain/presets/preset';
 import type { Outcome } from '../../domain/session/progress';
 import { getClarityShift, type Session } from '../../domain/session/session';
-import type { SessionResult } from '../../domain/session/session-result';
-import { planBreak } from '../../domain/session/timeline';
+import { isResultRecent, type SessionResult } from '../../domain/session/session-result';
+import { planFinalBreak } from '../../domain/session/timeline';
 import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { formatClarityShift } from '../../text/history/describe-session';
@@ -50,6 +50,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   const { runAction, errorMessage } = useAsyncAction('session');
   // The record follows corrections. It is undefined if it was not logged, or is still loading.
   const session = useSelector(({ storage }) => storage.getRecord('sessions', result.sessionId));
+  const isRecent = useSelector((_application, nowMs) => isResultRecent(result, nowMs));
   const { preset } = result;
   const outcome = session?.status ?? result.outcome;
   const { title, detail } = OUTCOME_TEXTS[outcome];
@@ -98,11 +99,11 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
       errorMessage={errorMessage}
       footer={
         <View style={styles.buttons}>
-          {preset.mode === 'focus' && outcome === 'completed' && (
+          {preset.mode === 'focus' && outcome === 'completed' && isRecent && (
             <Button
               variant="secondary"
               style={styles.button}
-              label={`Take a break (${formatDuration(planBreak(preset, preset.cycles).durationMs / SECOND_MS)})`}
+              label={`Take a break (${formatDuration(planFinalBreak(preset).durationMs / SECOND_MS)})`}
               onPress={() =>
                 runAction(() => startSession(application, { preset, isFinalBreak: true }))
               }

@@ -111,6 +111,22 @@ describe('a forgotten timer', () => {
     expect(await readDailyMinutes(services)).toEqual({ '2026-06-15': 50 });
   });
 
+  test('that was paused overnight counts the entered minutes for the day before Resume', async () => {
+    const { services } = await pressStart(buildFocusPreset({ isOpenEnded: true }));
+    await suspendApp(services, 9 * HOUR_MS);
+    await pressButton('Pause');
+    await suspendApp(services, 15 * HOUR_MS);
+
+    await pressButton('Resume');
+    await typeText('Minutes', '50');
+    await pressButton('Keep and resume');
+    await suspendApp(services, 20 * MINUTE_MS);
+    await pressButton('End');
+    await pressButton('End session');
+
+    expect(await readDailyMinutes(services)).toEqual({ '2026-06-15': 50, '2026-06-16': 20 });
+  });
+
   test('after Keep working counts the entered minutes and the next round', async () => {
     const { services } = await pressStart(TWO_ROUNDS);
     await suspendApp(services, 26 * MINUTE_MS);
@@ -143,6 +159,14 @@ describe('an overnight pause after 40 of 90 minutes', () => {
     await pressButton('Keep 40 min');
 
     expect(await readDailyMinutes(services)).toEqual({ '2026-06-15': 40 });
+  });
+
+  test('is not followed by the offer of a break', async () => {
+    await relaunchNextDay();
+
+    await pressButton('Keep 40 min');
+
+    expect(screen.queryByRole('button', { name: /^Take a break/ })).toBeNull();
   });
 
   test('counts each part for its own day after Resume', async () => {

@@ -27,15 +27,41 @@ describe('End', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  test('can discard the session', async () => {
+  test.each([
+    [0.5, ['Discard session']],
+    [95, ['Discard session', 'Discard']],
+  ])('after %d minutes discards the session with %j', async (minuteCount, buttonNames) => {
     const { services, storage } = await pressStart(FOUR_ROUNDS);
-    await suspendApp(services, 95 * MINUTE_MS);
+    await suspendApp(services, minuteCount * MINUTE_MS);
 
     await pressButton('End');
-    await pressButton('Discard session');
+    for (const name of buttonNames) await pressButton(name);
 
     expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
     expect(storage.getRecords('sessions')).toEqual([]);
+  });
+
+  test('can keep the session after a cancelled Discard', async () => {
+    const { services, storage } = await pressStart(ONE_ROUND);
+    await suspendApp(services, 10 * MINUTE_MS);
+    await pressButton('End');
+    await pressButton('Discard session');
+
+    await pressButton('Cancel');
+    await pressButton('Keep 10 min');
+
+    expect(storage.getRecords('sessions')).toMatchObject([{ status: 'completed', actualSec: 600 }]);
+  });
+
+  test('asks only for the last round of a forgotten timer', async () => {
+    const { services } = await pressStart(FOUR_ROUNDS);
+    await suspendApp(services, 86 * MINUTE_MS);
+    await pressButton('Keep working');
+    await suspendApp(services, 9 * HOUR_MS);
+
+    await pressButton('End');
+
+    expect(screen.getByText(/Earlier rounds add 50 min/)).toBeOnTheScreen();
   });
 
   test('keeps its native modal when a meditation passes 240 minutes behind it', async () => {

@@ -197,6 +197,19 @@ describe('a long stop', () => {
     expect(await phone.getMinutesByDate()).toEqual({ [MONDAY]: 25, [TUESDAY]: 25 });
   });
 
+  test("a widget's Resume credits each day with its part of a count-up of five hours", async () => {
+    const phone = await startOnMonday(buildFocusPreset({ isOpenEnded: true }));
+    phone.passMinutes(300);
+    phone.pressWidget('pause');
+    phone.passMinutes(DAY_MIN);
+
+    phone.pressWidget('resume');
+    phone.passMinutes(20);
+    await phone.dispatchAction({ type: 'end' });
+
+    expect(await phone.getMinutesByDate()).toEqual({ [MONDAY]: 300, [TUESDAY]: 20 });
+  });
+
   test('a pause of exactly six hours leaves one session', async () => {
     const phone = await pauseAtMinute15(6 * 60);
 
