@@ -122,7 +122,7 @@ test('a tap on the faded Pause brings it back without pressing it', async ({ pag
   await page.goto('/check-in?mode=meditate');
   await getButton(page, 'Skip').click();
   await getButton(page, 'Pause').hover();
-  const controls = page.getByTestId('fading controls').last();
+  const controls = page.getByTestId('fading-controls').last();
   await page.clock.fastForward('00:05');
   await expect(controls).toHaveCSS('opacity', '0');
 

@@ -6,6 +6,7 @@ import { useRecords, useValue } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
 import { getSoundSource } from '../../domain/sound/playback';
+import { i18n } from '../../i18n/i18n';
 import { getSoundLabel } from '../../text/sound/mix-names';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon, type IconName } from '../../ui/theme/icon';
@@ -25,8 +26,12 @@ export function ActiveSessionBar(): ReactElement | null {
   if (session) return <RunningSessionBar session={session} />;
   if (!result) return null;
   return (
-    <SessionBar mode={result.preset.mode} label="Open the summary" text="Session ended">
-      <Text tone="secondaryText">Summary</Text>
+    <SessionBar
+      mode={result.preset.mode}
+      label={i18n.t('Open the summary')}
+      text={i18n.t('Session ended')}
+    >
+      <Text tone="secondaryText">{i18n.t('Summary')}</Text>
     </SessionBar>
   );
 }
@@ -35,7 +40,7 @@ function RunningSessionBar({ session }: { session: ActiveSession }): ReactElemen
   const isFocused = useIsFocused();
   const text = describeActivity(usePhaseProps(session));
   return (
-    <SessionBar mode={session.preset.mode} label="Open the running session" text={text}>
+    <SessionBar mode={session.preset.mode} label={i18n.t('Open the running session')} text={text}>
       {isFocused && <SessionTime session={session} />}
     </SessionBar>
   );
@@ -48,8 +53,8 @@ function PlaybackBar({ session }: { session: ActiveSession }): ReactElement {
     <SessionBar
       mode={getSoundSource(session).mode}
       icon={getMixIcon(session.mix)}
-      label="Open the sound controls"
-      text={session.status === 'paused' ? `${name} (paused)` : name}
+      label={i18n.t('Open the sound controls')}
+      text={session.status === 'paused' ? i18n.t('{name} (paused)', { name }) : name}
     >
       {isFocused && <SessionTime session={session} />}
     </SessionBar>

@@ -11,6 +11,8 @@ import { updateSettings } from '../../application/settings/update-settings';
 import { CLARITY_RANGE } from '../../domain/session/session';
 import { isTimerActive } from '../../domain/sound/playback';
 import { SECOND_MS } from '../../domain/time/units';
+import { formatNumber } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Slider } from '../../ui/inputs/slider';
@@ -114,11 +116,11 @@ export function CheckIn({
       figure={
         <View style={styles.figure}>
           <Text variant="display" isCentered>
-            How clear is your mind?
+            {i18n.t('How clear is your mind?')}
           </Text>
           {isFirst && (
             <Text variant="secondary" isCentered>
-              Rate it before and after to see what helps.
+              {i18n.t('Rate it before and after to see what helps.')}
             </Text>
           )}
           <Text
@@ -126,7 +128,7 @@ export function CheckIn({
             tone={clarity === undefined ? 'secondaryText' : 'accent'}
             aria-hidden
           >
-            {clarity ?? '–'}
+            {clarity === undefined ? '–' : formatNumber(clarity)}
           </Text>
         </View>
       }
@@ -135,39 +137,49 @@ export function CheckIn({
         <>
           <View style={styles.skipButtons}>
             {isFirst && (
-              <Button label="Turn off check-ins" variant="plain" onPress={turnOffCheckIns} />
+              <Button
+                label={i18n.t('Turn off check-ins')}
+                variant="plain"
+                onPress={turnOffCheckIns}
+              />
             )}
-            <Button label="Skip" variant="plain" onPress={() => submitClarity()} />
+            <Button label={i18n.t('Skip')} variant="plain" onPress={() => submitClarity()} />
           </View>
-          <Button label="Continue" onPress={() => submitClarity(clarity)} />
+          <Button label={i18n.t('Continue')} onPress={() => submitClarity(clarity)} />
         </>
       }
     >
       <PressGuardView style={styles.scale}>
         <Slider
-          label="Clarity"
+          label={i18n.t('Clarity')}
           hasHeading={false}
           isUnset={clarity === undefined}
           range={CLARITY_RANGE}
           value={clarity ?? INITIAL_SLIDER_VALUE}
           formatValue={(value) =>
-            clarity === undefined ? 'Not set' : `${value} of ${CLARITY_RANGE.max}`
+            clarity === undefined
+              ? i18n.t('Not set')
+              : i18n.t('{value, number} of {max, number}', { value, max: CLARITY_RANGE.max })
           }
           onSlidingStart={() => setClarity((current) => current ?? INITIAL_SLIDER_VALUE)}
           onChange={setClarity}
         />
         <View style={styles.scaleLabels}>
-          <Text variant="secondary">Foggy</Text>
+          <Text variant="secondary">
+            {i18n.t('Foggy', {}, { comment: 'A state of mind: the lowest clarity' })}
+          </Text>
           {clarity === undefined && (
             <Text variant="secondary" tone="accent" aria-hidden isCentered style={styles.hint}>
-              Tap the line to rate
+              {i18n.t('Tap the line to rate')}
             </Text>
           )}
-          <Text variant="secondary">Clear</Text>
+          <Text variant="secondary">{i18n.t('Clear (mind)', {}, { message: 'Clear' })}</Text>
         </View>
       </PressGuardView>
       <Text variant="caption" isCentered aria-hidden style={!willAutoSkip && styles.hidden}>
-        Skips by itself after {AUTO_SKIP_SEC} seconds
+        {i18n.t('Skips by itself after {count, plural, one {# second} other {# seconds}}', {
+          count: AUTO_SKIP_SEC,
+        })}
       </Text>
     </CenteredScreen>
   );
@@ -182,7 +194,7 @@ export function PreCheckInScreen(): ReactElement {
   return (
     <AccentProvider name={mode}>
       <CheckIn
-        title="Before you begin"
+        title={i18n.t('Before you begin')}
         // Someone who presses Start and locks the phone at once expects the timer to be running.
         shouldSkipInBackground
         onSubmit={(preClarity) => startSetup(application, mode, { preClarity })}

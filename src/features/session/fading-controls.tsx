@@ -48,7 +48,7 @@ interface FadingControlsProps {
 export function FadingControls({ isFaded, style, children }: FadingControlsProps): ReactElement {
   const opacityStyle = useAnimatedStyle(() => ({ opacity: withTiming(isFaded ? 0 : 1) }));
   return (
-    <Animated.View testID="fading controls" style={[style, opacityStyle]}>
+    <Animated.View testID="fading-controls" style={[style, opacityStyle]}>
       <PressGuardScope resetKey={isFaded} isBlocked={isFaded}>
         {children}
       </PressGuardScope>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { i18n } from '../../i18n/i18n';
 import { useAnnouncement } from '../../ui/layout/use-announcement';
 import { Text } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
@@ -14,7 +15,7 @@ interface PhaseHeadingProps {
 
 /** The phase word, which a screen reader speaks whenever it changes. */
 export function PhaseHeading({ label, isPaused, children }: PhaseHeadingProps): ReactElement {
-  const displayedLabel = isPaused ? 'Paused' : label;
+  const displayedLabel = isPaused ? i18n.t('Paused') : label;
   useAnnouncement(displayedLabel);
   return (
     <View style={styles.heading}>

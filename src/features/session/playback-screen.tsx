@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useApplication, useRecords } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { getSoundSource } from '../../domain/sound/playback';
+import { i18n } from '../../i18n/i18n';
 import { getPhaseLabel } from '../../text/session/session-labels';
 import { getSoundLabel } from '../../text/sound/mix-names';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
@@ -21,8 +22,10 @@ import { SessionTime } from './session-time';
 const ICON_SIZE = 96;
 
 function describePlayback({ status, playback }: ActiveSession): string {
-  if (status === 'paused') return 'Paused';
-  return playback?.durationMin === undefined ? 'Plays until you stop it' : 'Fades out at the end';
+  if (status === 'paused') return i18n.t('Paused');
+  return playback?.durationMin === undefined
+    ? i18n.t('Plays until you stop it')
+    : i18n.t('Fades out at the end');
 }
 
 /** The screen of a `playback` session. */
@@ -51,7 +54,7 @@ export function PlaybackScreen({ session }: { session: ActiveSession }): ReactEl
           <FooterRow>
             <StopPlaybackButton />
             <Button
-              label={isPaused ? 'Resume' : 'Pause'}
+              label={isPaused ? i18n.t('Resume') : i18n.t('Pause')}
               onPress={() => runAction(togglePause)}
               style={BUTTON_STYLES.fill}
             />

@@ -12,6 +12,7 @@ import {
   type ControlAction,
   type DialogAction,
 } from '../../domain/session/session-controls';
+import { i18n } from '../../i18n/i18n';
 import { getPresetLabel } from '../../text/presets/preset-names';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { ScreenHeader } from '../../ui/layout/screen';
@@ -32,16 +33,14 @@ import { SessionHeading } from './session-heading';
 import { useAreDigitsHidden } from './session-time';
 import { usePhaseProps } from './use-progress';
 
-const SAVE_PENDING_MESSAGE = 'This session is not saved yet. The app will keep trying.';
-const DISK_FULL_MESSAGE =
-  'This session is not saved yet. Free up some storage, and it will be saved by itself.';
-
 function useSavePendingMessage(): string | undefined {
   const { sessionController } = useApplication();
   const isSavePending = useObservable(sessionController.isSavePending);
   const isDiskFull = useObservable(sessionController.saveFault) === 'disk-full';
   if (!isSavePending) return undefined;
-  return isDiskFull ? DISK_FULL_MESSAGE : SAVE_PENDING_MESSAGE;
+  return isDiskFull
+    ? i18n.t('This session is not saved yet. Free up some storage, and it will be saved by itself.')
+    : i18n.t('This session is not saved yet. The app will keep trying.');
 }
 
 export function RunningSessionScreen({ session }: { session: ActiveSession }): ReactElement {
@@ -77,7 +76,7 @@ export function RunningSessionScreen({ session }: { session: ActiveSession }): R
   return (
     <AccentProvider name={phaseProps.activity === 'break' ? 'breathe' : mode}>
       <View
-        testID="running session"
+        testID="running-session"
         style={styles.screen}
         onStartShouldSetResponderCapture={observeTouch}
       >
@@ -149,7 +148,7 @@ function SessionHeader({ session, onDigitsHiddenChange }: SessionHeaderProps): R
             <IconButton
               icon={areDigitsHidden ? 'eye' : 'eyeOff'}
               tone="secondaryText"
-              label={areDigitsHidden ? 'Show the time' : 'Hide the time'}
+              label={areDigitsHidden ? i18n.t('Show the time') : i18n.t('Hide the time')}
               onPress={() => onDigitsHiddenChange(!areDigitsHidden)}
             />
           )}

@@ -7,6 +7,7 @@ import type { Progress } from '../../domain/session/progress';
 import { getSessionControls, type ControlAction } from '../../domain/session/session-controls';
 import { formatTotalDuration } from '../../domain/time/format-duration';
 import type { ActiveSession } from '../../domain/session/active-session';
+import { i18n } from '../../i18n/i18n';
 import { describeWait } from '../../text/session/session-labels';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
@@ -21,24 +22,30 @@ function describeControl(
 ): ControlContent {
   switch (action) {
     case 'pause':
-      return { label: 'Pause', icon: 'pause' };
+      return {
+        label: i18n.t('Pause', {}, { comment: 'A verb: pause the timer. Not a break' }),
+        icon: 'pause',
+      };
     case 'resume':
-      return { label: isWaiting ? describeWait(phase) : 'Resume', icon: 'play' };
+      return { label: isWaiting ? describeWait(phase) : i18n.t('Resume'), icon: 'play' };
     case 'end':
-      return { label: 'End' };
+      return { label: i18n.t('End', {}, { comment: 'A verb: end the session' }) };
     case 'endAndKeep':
-      return { label: `Keep ${formatTotalDuration(actualSec)}`, icon: 'check' };
+      return {
+        label: i18n.t('Keep {length}', { length: formatTotalDuration(actualSec) }),
+        icon: 'check',
+      };
     case 'extend':
-      return { label: `+${EXTENSION_MIN} min` };
+      return { label: i18n.t('+{minutes, number} min', { minutes: EXTENSION_MIN }) };
     case 'skipBreak':
-      return { label: 'Skip break' };
+      return { label: i18n.t('Skip break') };
     case 'keepWorking':
       return {
-        label: 'Keep working',
+        label: i18n.t('Keep working', {}, { comment: 'Work on instead of taking the break' }),
         value: sinceBellSec < 60 ? undefined : `+${formatTotalDuration(sinceBellSec)}`,
       };
     case 'takeBreak':
-      return { label: 'Take break', icon: 'cup' };
+      return { label: i18n.t('Take break'), icon: 'cup' };
   }
 }
 

@@ -8,6 +8,7 @@ import { shouldSuggestKeep } from '../../domain/session/session-controls';
 import { getRoundCount, isBreak, type Phase } from '../../domain/session/timeline';
 import { formatDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
+import { i18n } from '../../i18n/i18n';
 import { describeRound, getPhaseLabel } from '../../text/session/session-labels';
 import { Text } from '../../ui/theme/text';
 import { BreathHeading } from './breath-figure';
@@ -16,17 +17,23 @@ import { RoundDots } from './round-dots';
 import { useProgress, type PhaseProps } from './use-progress';
 
 export function describeActivity({ phase, activity }: PhaseProps): string {
-  if (activity === 'pause') return 'Paused';
-  if (activity === 'wait') return isBreak(phase) ? 'Time for a break' : 'Break is over';
+  if (activity === 'pause') return i18n.t('Paused');
+  if (activity === 'wait')
+    return isBreak(phase) ? i18n.t('Time for a break') : i18n.t('Break is over');
   return getPhaseLabel(phase.kind);
 }
 
 function describePhase({ preset, kind }: ActiveSession, phase: Phase): string {
-  if (kind === 'finalBreak') return 'This break is not logged';
-  if (preset.mode === 'focus' && !preset.isOpenEnded)
-    return `${describeRound(phase, preset)}${isBreak(phase) ? ' done' : ''}`;
-  if (phase.kind === 'settle') return 'Get comfortable';
-  return phase.end === 'open' ? 'Open-ended' : formatDuration(phase.durationMs / SECOND_MS);
+  if (kind === 'finalBreak') return i18n.t('This break is not logged');
+  if (preset.mode === 'focus' && !preset.isOpenEnded) {
+    if (!isBreak(phase)) return describeRound(phase, preset);
+    return i18n.t('Round {round, number} of {count, number} done', {
+      round: phase.round,
+      count: preset.cycles,
+    });
+  }
+  if (phase.kind === 'settle') return i18n.t('Get comfortable');
+  return phase.end === 'open' ? i18n.t('Open-ended') : formatDuration(phase.durationMs / SECOND_MS);
 }
 
 export function SessionHeading(props: PhaseProps): ReactElement {
@@ -52,9 +59,9 @@ function LongStopHeading({ session }: { session: ActiveSession }): ReactElement 
   const { dayStartHour } = useValue('settings');
   const day = getDayIndex(session.startedAtMs, session.utcOffsetMin, dayStartHour);
   return (
-    <PhaseHeading label="Paused" isPaused>
+    <PhaseHeading label={i18n.t('Paused')} isPaused>
       <Text tone="secondaryText" isCentered>
-        {`Practiced on ${formatDay(day, 'withoutYear')}`}
+        {i18n.t('Practiced on {date}', { date: formatDay(day, 'withoutYear') })}
       </Text>
     </PhaseHeading>
   );

@@ -7,6 +7,7 @@ import { hasSessionOrSummary, savePostClarity } from '../../application/session/
 import { usesHaptics } from '../../domain/breath/breath-guidance';
 import type { Preset } from '../../domain/presets/preset';
 import { needsPostCheckIn, type SessionResult } from '../../domain/session/session-result';
+import { i18n } from '../../i18n/i18n';
 import { Screen } from '../../ui/layout/screen';
 import { AccentProvider, ThemeProvider } from '../../ui/theme/theme';
 import { useSingleInstanceRoute } from '../navigation/route-hooks';
@@ -53,7 +54,7 @@ function FinishedSession({ result }: { result: SessionResult }): ReactElement {
   }
 
   return isCheckInOpen ? (
-    <CheckIn title="After your session" shouldSubmitOnClose onSubmit={submitCheckIn} />
+    <CheckIn title={i18n.t('After your session')} shouldSubmitOnClose onSubmit={submitCheckIn} />
   ) : (
     <SummaryScreen result={result} />
   );

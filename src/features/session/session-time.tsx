@@ -4,6 +4,7 @@ import { useSelector } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { formatDuration, formatTimer } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
+import { i18n } from '../../i18n/i18n';
 import { Text } from '../../ui/theme/text';
 import { useProgress } from './use-progress';
 
@@ -25,10 +26,13 @@ export function SessionTime({ session, ...textProps }: SessionTimeProps): ReactE
       : { isCountUp: false, displayedSec: Math.ceil(remainingMs / SECOND_MS) },
   );
   if (areDigitsHidden) return null;
+  const length = formatDuration(displayedSec);
   return (
     <Text
       accessibilityRole="timer"
-      aria-label={`${formatDuration(displayedSec)} ${isCountUp ? 'elapsed' : 'left'}`}
+      aria-label={
+        isCountUp ? i18n.t('{length} elapsed', { length }) : i18n.t('{length} left', { length })
+      }
       isTabular
       {...textProps}
     >

@@ -7,6 +7,7 @@ import { requestNotificationsForStart, startSetup } from '../../application/sess
 import { isDriftOff } from '../../domain/presets/preset';
 import type { Mode } from '../../domain/session/session';
 import { isTimerActive } from '../../domain/sound/playback';
+import { i18n } from '../../i18n/i18n';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { Dialog } from '../../ui/overlays/dialog';
 import { useAsyncAction } from '../feedback/use-async-action';
@@ -35,15 +36,21 @@ export function StartButton({ mode }: { mode: Mode }): ReactElement {
   }
 
   if (isTimerActive(activeSession))
-    return <Button label="Return to session" style={BUTTON_STYLES.fill} onPress={openSession} />;
+    return (
+      <Button
+        label={i18n.t('Return to session')}
+        style={BUTTON_STYLES.fill}
+        onPress={openSession}
+      />
+    );
   return (
     <>
-      <Button label="Start" style={BUTTON_STYLES.fill} onPress={handlePress} />
+      <Button label={i18n.t('Start')} style={BUTTON_STYLES.fill} onPress={handlePress} />
       <Dialog
         isOpen={errorMessage !== undefined}
-        title="The session did not start"
+        title={i18n.t('The session did not start')}
         message={errorMessage}
-        closeLabel="OK"
+        closeLabel={i18n.t('OK')}
         onClose={clearError}
       />
     </>

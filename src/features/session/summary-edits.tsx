@@ -4,11 +4,14 @@ import { correctSession, editSession } from '../../application/history/session-e
 import { useApplication, useObservable } from '../../application/react/hooks';
 import { useClock } from '../../application/react/system';
 import { getDurationRange } from '../../domain/history/manual-session';
+import { canKeepSession, type SessionCorrection } from '../../domain/history/session-correction';
 import { MAX_NOTE_LENGTH, type Session } from '../../domain/session/session';
 import { getAddableSec, type SessionResult } from '../../domain/session/session-result';
+import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { MINUTE_MS } from '../../domain/time/units';
 import { getFieldError } from '../../domain/validation/field-errors';
 import { createRangeSchema } from '../../domain/validation/field-schemas';
+import { i18n } from '../../i18n/i18n';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
@@ -19,7 +22,7 @@ import { Sheet } from '../../ui/overlays/sheet';
 import { useAsyncAction } from '../feedback/use-async-action';
 
 /** Returns `getAddableSec` for the current time. No timer runs in the background. */
-export function useAddableSec(result: SessionResult): number {
+function useAddableSec(result: SessionResult): number {
   const clock = useClock();
   const isForeground = useObservable(useApplication().isForeground);
   const [addableSec, setAddableSec] = useState(() => getAddableSec(result, clock.getNowMs()));
@@ -43,6 +46,41 @@ export function useAddableSec(result: SessionResult): number {
   return addableSec;
 }
 
+interface CorrectionButtonProps {
+  session: Session;
+  result: SessionResult;
+  onCorrect: (correction: SessionCorrection) => unknown;
+}
+
+/** Keeps an abandoned session, or adds the time since the bell to one that is not yet corrected. */
+export function CorrectionButton({
+  session,
+  result,
+  onCorrect,
+}: CorrectionButtonProps): ReactElement | null {
+  const addableSec = useAddableSec(result);
+  if (canKeepSession(session)) {
+    return (
+      <Button
+        variant="secondary"
+        icon="check"
+        label={i18n.t('Keep {length}', { length: formatTotalDuration(session.actualSec) })}
+        onPress={() => onCorrect({ isKept: true })}
+      />
+    );
+  }
+  if (addableSec === 0 || session.original) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="plus"
+      actionId="addTime"
+      label={i18n.t('Add {length} since the bell', { length: formatDuration(addableSec) })}
+      onPress={() => onCorrect({ actualSec: result.actualSec + addableSec })}
+    />
+  );
+}
+
 interface EditSheetProps {
   session: Session;
   onClose: () => void;
@@ -64,11 +102,11 @@ export function LengthSheet({ session, onClose }: EditSheetProps): ReactElement 
   return (
     <Sheet
       isOpen
-      title="Length"
+      title={i18n.t('Length')}
       onClose={onClose}
       footer={
         <Button
-          label="Save"
+          label={i18n.t('Save')}
           isBusy={isBusy}
           isDisabled={rangeError !== undefined || durationMin === loggedMin}
           onPress={saveLength}
@@ -77,7 +115,7 @@ export function LengthSheet({ session, onClose }: EditSheetProps): ReactElement 
     >
       <Section>
         <NumberField
-          label="Minutes"
+          label={i18n.t('Minutes')}
           value={durationMin}
           range={range}
           error={describeFieldError(rangeError, range) ?? errorMessage}
@@ -93,7 +131,7 @@ export function NoteRow({ session }: { session: Session }): ReactElement {
   return (
     <>
       <LinkRow
-        label={session.note === '' ? 'Add a note' : 'Edit note'}
+        label={session.note === '' ? i18n.t('Add a note') : i18n.t('Edit note')}
         detail={session.note || undefined}
         onPress={() => setIsOpen(true)}
       />
@@ -121,17 +159,20 @@ function NoteSheet({ session, onClose }: EditSheetProps): ReactElement {
   return (
     <Sheet
       isOpen
-      title="How did it go?"
+      title={i18n.t('How did it go?')}
       onClose={handleClose}
-      footer={<Button label="Save" isBusy={isBusy} onPress={saveNote} />}
+      footer={<Button label={i18n.t('Save')} isBusy={isBusy} onPress={saveNote} />}
     >
       <TextField
-        label="Note"
+        label={i18n.t('Note')}
         multiline
         autoFocus
         maxLength={MAX_NOTE_LENGTH}
         value={note}
-        hint={`${note.length} of ${MAX_NOTE_LENGTH} characters`}
+        hint={i18n.t('{count, number} of {max, number} characters', {
+          count: note.length,
+          max: MAX_NOTE_LENGTH,
+        })}
         error={errorMessage}
         onChangeText={setNote}
       />

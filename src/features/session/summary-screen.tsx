@@ -8,7 +8,6 @@ import { startSession } from '../../application/session/start-session';
 import { sumModeDaySeconds } from '../../domain/history/daily-goal';
 import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
-import { canKeepSession, type SessionCorrection } from '../../domain/history/session-correction';
 import { isDriftOff } from '../../domain/presets/preset';
 import type { Outcome } from '../../domain/session/progress';
 import { getClarityShift, type Session } from '../../domain/session/session';
@@ -16,6 +15,7 @@ import { isResultRecent, type SessionResult } from '../../domain/session/session
 import { planFinalBreak } from '../../domain/session/timeline';
 import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
+import { i18n } from '../../i18n/i18n';
 import { formatClarityShift } from '../../text/history/describe-session';
 import { Button } from '../../ui/inputs/button';
 import { Touchable } from '../../ui/inputs/touchable';
@@ -33,12 +33,18 @@ import { useHistoryStats, useToday } from '../history/history-hooks';
 import { LoggedLabelRow } from '../history/labels/label-controls';
 import { goBack } from '../navigation/stack-screen';
 import { CenteredScreen } from './centered-screen';
-import { LengthSheet, NoteRow, useAddableSec } from './summary-edits';
+import { CorrectionButton, LengthSheet, NoteRow } from './summary-edits';
 
-const OUTCOME_TEXTS: Record<Outcome, { title: string; detail: string }> = {
-  completed: { title: 'Session complete', detail: 'Saved to your history' },
-  abandoned: { title: 'Ended early', detail: 'Saved to your history as abandoned' },
-  discarded: { title: 'Not logged', detail: 'Sessions under a minute are not saved' },
+const OUTCOME_TITLES: Record<Outcome, () => string> = {
+  completed: () => i18n.t('Session complete'),
+  abandoned: () => i18n.t('Ended early'),
+  discarded: () => i18n.t('Not logged'),
+};
+
+const OUTCOME_DETAILS: Record<Outcome, () => string> = {
+  completed: () => i18n.t('Saved to your history'),
+  abandoned: () => i18n.t('Saved to your history as abandoned'),
+  discarded: () => i18n.t('Sessions under a minute are not saved'),
 };
 
 // A length in words is wider than the digits that the `timer` size is for.
@@ -53,7 +59,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
   const isRecent = useSelector((_application, nowMs) => isResultRecent(result, nowMs));
   const { preset } = result;
   const outcome = session?.status ?? result.outcome;
-  const { title, detail } = OUTCOME_TEXTS[outcome];
+  const title = OUTCOME_TITLES[outcome]();
   // A drift-off meditation must end silently, also with a screen reader.
   useAnnouncement(isDriftOff(preset) ? undefined : title);
 
@@ -81,7 +87,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
               <DayTotal session={session} />
             ) : (
               <Text tone="secondaryText" isCentered>
-                {detail}
+                {OUTCOME_DETAILS[outcome]()}
               </Text>
             )}
           </View>
@@ -103,13 +109,15 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
             <Button
               variant="secondary"
               style={styles.button}
-              label={`Take a break (${formatDuration(planFinalBreak(preset).durationMs / SECOND_MS)})`}
+              label={i18n.t('Take a break ({length})', {
+                length: formatDuration(planFinalBreak(preset).durationMs / SECOND_MS),
+              })}
               onPress={() =>
                 runAction(() => startSession(application, { preset, isFinalBreak: true }))
               }
             />
           )}
-          <Button label="Done" style={styles.button} onPress={leaveSummary} />
+          <Button label={i18n.t('Done')} style={styles.button} onPress={leaveSummary} />
         </View>
       }
     >
@@ -134,7 +142,7 @@ function EditableLength({ session }: { session: Session }): ReactElement {
   return (
     <>
       <Touchable
-        label="Edit length"
+        label={i18n.t('Edit length')}
         aria-valuetext={formatDuration(session.actualSec)}
         style={styles.lengthButton}
         onPress={() => setIsOpen(true)}
@@ -153,51 +161,16 @@ function DayTotal({ session }: { session: Session }): ReactElement {
   const today = useToday();
   const goalText = useGoalText(session.mode);
   const text = useMemo(() => {
-    if (!stats) return OUTCOME_TEXTS.completed.detail;
+    if (!stats) return OUTCOME_DETAILS.completed();
     const day = getSessionDay(session, stats.dayStartHour);
-    if (day !== today) return `Counts for ${formatDay(day, 'withoutYear')}`;
+    if (day !== today) return i18n.t('Counts for {date}', { date: formatDay(day, 'withoutYear') });
     const totalSec = sumModeDaySeconds(stats.sessions, session.mode, today, stats.dayStartHour);
-    return goalText ?? `${formatTotalDuration(totalSec)} today`;
+    return goalText ?? i18n.t('{total} today', { total: formatTotalDuration(totalSec) });
   }, [stats, session, today, goalText]);
   return (
     <Text tone="secondaryText" isCentered>
       {text}
     </Text>
-  );
-}
-
-interface CorrectionButtonProps {
-  session: Session;
-  result: SessionResult;
-  onCorrect: (correction: SessionCorrection) => unknown;
-}
-
-/** Keeps an abandoned session, or adds the time since the bell to one that is not yet corrected. */
-function CorrectionButton({
-  session,
-  result,
-  onCorrect,
-}: CorrectionButtonProps): ReactElement | null {
-  const addableSec = useAddableSec(result);
-  if (canKeepSession(session)) {
-    return (
-      <Button
-        variant="secondary"
-        icon="check"
-        label={`Keep ${formatTotalDuration(session.actualSec)}`}
-        onPress={() => onCorrect({ isKept: true })}
-      />
-    );
-  }
-  if (addableSec === 0 || session.original) return null;
-  return (
-    <Button
-      variant="secondary"
-      icon="plus"
-      actionId="addTime"
-      label={`Add ${formatDuration(addableSec)} since the bell`}
-      onPress={() => onCorrect({ actualSec: result.actualSec + addableSec })}
-    />
   );
 }
 
@@ -208,8 +181,11 @@ function SessionRows({ session }: { session: Session }): ReactElement {
     <Section>
       {shift !== undefined && (
         <ValueRow
-          label="Clarity shift"
-          detail={`From ${session.preClarity} to ${session.postClarity}`}
+          label={i18n.t('Clarity shift')}
+          detail={i18n.t('From {preClarity, number} to {postClarity, number}', {
+            preClarity: session.preClarity,
+            postClarity: session.postClarity,
+          })}
           value={formatClarityShift(shift)}
         />
       )}

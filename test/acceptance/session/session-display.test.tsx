@@ -132,7 +132,7 @@ describe('the controls', () => {
     await advanceTime(services, 5000);
 
     await runAndFlush(() =>
-      fireEvent(screen.getByTestId('running session'), 'startShouldSetResponderCapture'),
+      fireEvent(screen.getByTestId('running-session'), 'startShouldSetResponderCapture'),
     );
 
     expect(await canTouchPause()).toBe(true);
