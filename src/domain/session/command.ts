@@ -27,8 +27,8 @@ export interface StartAction extends z.infer<typeof startFieldsSchema> {
 export type SessionAction =
   | StartAction
   | { type: 'pause' }
-  /** Ends a pause or a wait. */
-  | { type: 'resume' }
+  /** Ends a pause or a wait. After a long stop, `actualSec` corrects the count-up before it. */
+  | { type: 'resume'; actualSec?: number }
   /** Pauses for a call, an alarm or a voice assistant. */
   | { type: 'beginInterruption' }
   /** Resumes a session that `beginInterruption` paused a short time ago. */

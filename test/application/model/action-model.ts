@@ -26,7 +26,7 @@ export function findLongStopMs(timer: TimerModel, nowMs: number) {
   return nowMs - countedUntilMs > LONG_STOP_MS ? countedUntilMs : undefined;
 }
 
-export function isTimerForgotten(timer: TimerModel) {
+function isTimerForgotten(timer: TimerModel) {
   const phase = getCurrentPhase(timer)!;
   return phase.remainingMs === Infinity && phase.spentMs > FORGOTTEN_TIMER_MS;
 }

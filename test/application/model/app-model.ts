@@ -1,11 +1,5 @@
 import type { QueuedCommand } from '../../../src/domain/session/command';
-import {
-  applyTimerAction,
-  findLongStopMs,
-  isTimerForgotten,
-  restartTimer,
-  type TimerAction,
-} from './action-model';
+import { applyTimerAction, findLongStopMs, restartTimer, type TimerAction } from './action-model';
 import {
   getPlaceholderId,
   putSessions,
@@ -75,8 +69,7 @@ export function applyAction(model: AppModel, action: TimerAction, nowMs: number)
   const timer = applyTimerAction(model.timer, action, nowMs);
   if (timer.status === 'over') return finishTimer(model, timer);
   const endsLongStop = findLongStopMs(model.timer, nowMs) && !findLongStopMs(timer, nowMs);
-  if (!endsLongStop || isTimerForgotten(timer) || isUnlogged(timer.planName))
-    return { ...model, timer };
+  if (!endsLongStop || isUnlogged(timer.planName)) return { ...model, timer };
 
   const keptTimer = applyTimerAction(model.timer, 'endAndKeep', nowMs);
   return {
