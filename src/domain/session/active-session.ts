@@ -54,6 +54,8 @@ const currentSchema = z.object({
   workEndedAtMs: timestampMsSchema.optional(),
   /** The offset at `startedAtMs`, if the timeline up to it was logged as a session of its own. */
   startElapsedMs: z.number().nonnegative().optional(),
+  /** The practice of those earlier sessions, which this one no longer plans. */
+  loggedSec: z.int().nonnegative().optional(),
   /** An `ended` record is logged and cleared in the transaction that ends it. */
   status: z.enum(['running', 'paused', 'ended']),
   /** Set when the user chose the outcome of an `ended` session. */

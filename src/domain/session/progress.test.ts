@@ -1,6 +1,6 @@
 import { buildActiveSession, buildMeditatePreset } from '../../../test/builders/records';
 import { MINUTE_MS } from '../time/units';
-import { getEndOptions, getOutcome, getProgress } from './progress';
+import { getClockSec, getEndOptions, getOutcome, getProgress } from './progress';
 
 const openMeditation = buildActiveSession(buildMeditatePreset({ kind: 'open', settleSec: 60 }));
 
@@ -27,3 +27,9 @@ test.each([
     expect(isTimerForgotten).toBe(expected);
   },
 );
+
+test('the clock counts up in playback, which is not practice', () => {
+  const progress = getProgress({ ...openMeditation, kind: 'playback' }, 2 * MINUTE_MS);
+
+  expect(getClockSec(progress)).toBe(120);
+});

@@ -35,10 +35,9 @@ function sumPracticeSec(phases: Phase[], fromMs: number, toMs: number): number {
   return Math.floor(practiceMs / SECOND_MS);
 }
 
-function getPlannedSec(session: ActiveSession, timeline: Phase[]): number | undefined {
+function getPlannedSec(session: ActiveSession): number | undefined {
   const plan = getTimeline({ ...session, durationOverrides: {}, openPhaseIndex: undefined });
-  const loggedSec = sumPracticeSec(timeline, 0, session.startElapsedMs ?? 0);
-  const plannedSec = sumPracticeSec(plan, 0, Infinity) - loggedSec;
+  const plannedSec = sumPracticeSec(plan, 0, Infinity) - (session.loggedSec ?? 0);
   return plannedSec > 0 && plannedSec !== Infinity ? plannedSec : undefined;
 }
 
@@ -77,13 +76,20 @@ export function getProgress(session: ActiveSession, nowMs: number): Progress {
     remainingMs: phase.endMs - elapsedMs,
     actualSec: sumPracticeSec(timeline, startElapsedMs, elapsedMs),
     countUpSec: phase.end === 'open' ? sumPracticeSec([phase], startElapsedMs, elapsedMs) : 0,
-    plannedSec: getPlannedSec(session, timeline),
+    plannedSec: getPlannedSec(session),
     sinceBellSec: getSinceBellSec(session, phase, nowMs),
     canTakeBreak: session.openPhaseIndex !== undefined,
     isWaiting,
     isLongStop: stoppedMs > LONG_STOP_THRESHOLD_MS,
     isOver: status === 'ended' || elapsedMs === lastPhase.endMs,
   };
+}
+
+/** Returns what the timer shows: the time left in the phase, or the time spent in an `open` one. */
+export function getClockSec({ phase, elapsedMs, remainingMs }: Progress): number {
+  return phase.end === 'open'
+    ? Math.floor((elapsedMs - phase.startMs) / SECOND_MS)
+    : Math.ceil(remainingMs / SECOND_MS);
 }
 
 export const MIN_LOGGED_SEC = 60;

@@ -29,8 +29,9 @@ export function getSessionResult(session: ActiveSession, nowMs: number): Session
   const { elapsedMs, actualSec, plannedSec } = getProgress(session, nowMs);
   // A wall clock that was set back must not put the end before the start.
   const earliestEndMs = session.startedAtMs + elapsedMs - (session.startElapsedMs ?? 0);
-  const isShortened =
-    session.endChoice === 'keep' && getOutcome(actualSec, plannedSec) === 'abandoned';
+  const hasEndedAtBell = session.status !== 'ended';
+  const isKept = hasEndedAtBell || session.endChoice === 'keep';
+  const isShortened = isKept && getOutcome(actualSec, plannedSec) === 'abandoned';
   const finalPlannedSec = isShortened ? actualSec : plannedSec;
   return {
     sessionId: session.id,
@@ -38,7 +39,7 @@ export function getSessionResult(session: ActiveSession, nowMs: number): Session
     outcome: session.endChoice === 'discard' ? 'discarded' : getOutcome(actualSec, finalPlannedSec),
     actualSec,
     plannedSec: finalPlannedSec,
-    hasEndedAtBell: session.status !== 'ended',
+    hasEndedAtBell,
     endedAtMs: Math.max(getTimestampMs(session, elapsedMs), earliestEndMs),
   };
 }

@@ -66,10 +66,15 @@ function splitAtLongStop(
     { ...keptSession, id: context.createSessionId() },
     timestampMs,
   );
+  const { phase, elapsedMs } = getProgress(resumedSession, timestampMs);
+  // A count-up starts again at zero, so that every clock and bell follows the new session.
+  const startElapsedMs = phase.end === 'open' ? phase.startMs : elapsedMs;
   const session = {
     ...resumedSession,
     startedAtMs: timestampMs,
-    startElapsedMs: resumedSession.anchorElapsedMs,
+    startElapsedMs,
+    anchorElapsedMs: startElapsedMs,
+    loggedSec: (resumedSession.loggedSec ?? 0) + getProgress(keptSession, timestampMs).actualSec,
     utcOffsetMin: context.getUtcOffsetMin(timestampMs),
     preClarity: undefined,
   };

@@ -1,7 +1,7 @@
 import type { AlertText } from '../notifications/phase-notifications';
 import { getTimeline, type ActiveSession } from '../session/active-session';
 import type { QueuedCommand } from '../session/command';
-import { getProgress } from '../session/progress';
+import { getClockSec, getProgress } from '../session/progress';
 import { buildSchedule, type ScheduledPhase } from '../session/schedule';
 import type { Mode } from '../session/session';
 import type { Phase } from '../session/timeline';
@@ -37,17 +37,14 @@ export interface WidgetText {
 }
 
 function buildPausedEntry(session: ActiveSession, text: WidgetText): WidgetEntry {
-  const { phase, elapsedMs, remainingMs } = getProgress(session, session.anchorAtMs);
+  const progress = getProgress(session, session.anchorAtMs);
   return {
     mode: session.preset.mode,
     title: text.getPausedTitle(),
-    detail: text.getPhaseDetail(session, phase),
+    detail: text.getPhaseDetail(session, progress.phase),
     command: 'resume',
     sessionId: session.id,
-    stoppedClockSec:
-      phase.end === 'open'
-        ? Math.floor((elapsedMs - phase.startMs) / SECOND_MS)
-        : Math.ceil(remainingMs / SECOND_MS),
+    stoppedClockSec: getClockSec(progress),
   };
 }
 

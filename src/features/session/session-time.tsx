@@ -2,8 +2,8 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { useSelector } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
+import { getClockSec } from '../../domain/session/progress';
 import { formatDuration, formatTimer } from '../../domain/time/format-duration';
-import { SECOND_MS } from '../../domain/time/units';
 import { i18n } from '../../i18n/i18n';
 import { Text } from '../../ui/theme/text';
 import { useProgress } from './use-progress';
@@ -20,11 +20,10 @@ export function useAreDigitsHidden({ preset, kind }: ActiveSession): boolean {
 /** The time left in the phase, or the time counted up when the phase is `open`. */
 export function SessionTime({ session, ...textProps }: SessionTimeProps): ReactElement | null {
   const areDigitsHidden = useAreDigitsHidden(session);
-  const { isCountUp, displayedSec } = useProgress(session, ({ phase, remainingMs, countUpSec }) =>
-    phase.end === 'open'
-      ? { isCountUp: true, displayedSec: countUpSec }
-      : { isCountUp: false, displayedSec: Math.ceil(remainingMs / SECOND_MS) },
-  );
+  const { isCountUp, displayedSec } = useProgress(session, (progress) => ({
+    isCountUp: progress.phase.end === 'open',
+    displayedSec: getClockSec(progress),
+  }));
   if (areDigitsHidden) return null;
   const length = formatDuration(displayedSec);
   return (

@@ -157,6 +157,18 @@ describe('a forgotten timer', () => {
 
     expect(await phone.getMinutesByDate()).toEqual(expected);
   });
+
+  test('a stated length under the plan does not abandon a session that runs to its end', async () => {
+    const phone = await startOnMonday(TWO_ROUNDS);
+    phone.passMinutes(26);
+    await phone.dispatchAction({ type: 'keepWorking' });
+    phone.passMinutes(300);
+
+    await phone.dispatchAction({ type: 'takeBreak', actualSec: 10 * 60 });
+    phone.passMinutes(60);
+
+    expect(await phone.getMinutesByDate()).toEqual({ [MONDAY]: 35 });
+  });
 });
 
 describe('a long stop', () => {
@@ -208,6 +220,18 @@ describe('a long stop', () => {
     await phone.dispatchAction({ type: 'end' });
 
     expect(await phone.getMinutesByDate()).toEqual({ [MONDAY]: 300, [TUESDAY]: 20 });
+  });
+
+  test("Resume restarts a count-up's clock on the lock screen", async () => {
+    const phone = await startOnMonday(buildFocusPreset({ isOpenEnded: true }));
+    const { clock, sessionNotification } = phone.services;
+    phone.passMinutes(50);
+    phone.pressWidget('pause');
+    phone.passMinutes(DAY_MIN);
+
+    await phone.dispatchAction({ type: 'resume' });
+
+    expect(sessionNotification.content?.clockStartsAtMs).toBe(clock.getNowMs());
   });
 
   test('a pause of exactly six hours leaves one session', async () => {
