@@ -159,7 +159,10 @@ export function CheckIn({
           formatValue={(value) =>
             clarity === undefined
               ? i18n.t('Not set')
-              : i18n.t('{value, number} of {max, number}', { value, max: CLARITY_RANGE.max })
+              : i18n.t('{count, number} of {total, number}', {
+                  count: value,
+                  total: CLARITY_RANGE.max,
+                })
           }
           onSlidingStart={() => setClarity((current) => current ?? INITIAL_SLIDER_VALUE)}
           onChange={setClarity}

@@ -33,8 +33,8 @@ interface ForgottenTimerProps extends SessionPanelProps {
 
 function describeEarlierRounds(earlierSec: number): string | undefined {
   if (earlierSec < 60) return undefined;
-  return i18n.t('For this round only. Earlier rounds add {length} to it.', {
-    length: formatTotalDuration(earlierSec),
+  return i18n.t('For this round only. Earlier rounds add {duration} to it.', {
+    duration: formatTotalDuration(earlierSec),
   });
 }
 
@@ -58,9 +58,12 @@ export function ForgottenTimerPanel({
   return (
     <DialogPanel
       title={isFocus ? i18n.t('How long did you work?') : i18n.t('How long did you sit?')}
-      message={i18n.t('The timer shows {length}. If it was left running, enter the real length.', {
-        length: formatDuration(timerMin * 60),
-      })}
+      message={i18n.t(
+        'The timer shows {duration}. If it was left running, enter the real length.',
+        {
+          duration: formatDuration(timerMin * 60),
+        },
+      )}
       actions={[
         {
           label: ACTION_LABELS[actionType](),

@@ -32,7 +32,7 @@ function describeControl(
       return { label: i18n.t('End', {}, { comment: 'A verb: end the session' }) };
     case 'endAndKeep':
       return {
-        label: i18n.t('Keep {length}', { length: formatTotalDuration(actualSec) }),
+        label: i18n.t('Keep {duration}', { duration: formatTotalDuration(actualSec) }),
         icon: 'check',
       };
     case 'extend':

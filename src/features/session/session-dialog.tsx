@@ -27,14 +27,14 @@ export function SessionDialog({ action, ...panelProps }: SessionDialogProps): Re
   );
 }
 
-function describeOutcome(outcome: Outcome, length: string): string {
+function describeOutcome(outcome: Outcome, duration: string): string {
   switch (outcome) {
     case 'discarded':
       return i18n.t('It is under a minute long, so nothing will be logged.');
     case 'abandoned':
       return i18n.t('Time that you keep counts toward your totals. An abandoned session does not.');
     case 'completed':
-      return i18n.t('Ending now logs {length} as a completed session.', { length });
+      return i18n.t('Ending now logs {duration} as a completed session.', { duration });
   }
 }
 
@@ -42,14 +42,14 @@ function EndPanel(props: SessionPanelProps): ReactElement {
   const { session, onConfirm, onClose } = props;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { outcome, isTimerForgotten } = useProgress(session, getEndOptions);
-  const length = useProgress(session, ({ actualSec }) => formatTotalDuration(actualSec));
+  const duration = useProgress(session, ({ actualSec }) => formatTotalDuration(actualSec));
   const endSession = (): void => onConfirm({ type: 'end' });
   const discardSession = (): void => onConfirm({ type: 'discard' });
 
   if (isConfirmingDiscard) {
     return (
       <DiscardPanel
-        length={length}
+        duration={duration}
         onDiscard={discardSession}
         onClose={() => setIsConfirmingDiscard(false)}
       />
@@ -70,8 +70,8 @@ function EndPanel(props: SessionPanelProps): ReactElement {
       ? [
           {
             label: i18n.t(
-              'Keep {length}',
-              { length },
+              'Keep {duration}',
+              { duration },
               { comment: 'Counts this time as completed' },
             ),
             actionId: 'endAndKeep',
@@ -83,7 +83,7 @@ function EndPanel(props: SessionPanelProps): ReactElement {
   return (
     <DialogPanel
       title={i18n.t('End this session?')}
-      message={describeOutcome(outcome, length)}
+      message={describeOutcome(outcome, duration)}
       actions={[...endButtons, discardButton]}
       onClose={onClose}
     />
@@ -91,15 +91,15 @@ function EndPanel(props: SessionPanelProps): ReactElement {
 }
 
 interface DiscardPanelProps {
-  length: string;
+  duration: string;
   onDiscard: () => void;
   onClose: () => void;
 }
 
-function DiscardPanel({ length, onDiscard, onClose }: DiscardPanelProps): ReactElement {
+function DiscardPanel({ duration, onDiscard, onClose }: DiscardPanelProps): ReactElement {
   return (
     <DialogPanel
-      title={i18n.t('Discard {length}?', { length })}
+      title={i18n.t('Discard {duration}?', { duration })}
       message={i18n.t('This session will not be saved, and you cannot get it back.')}
       actions={[{ label: i18n.t('Discard'), variant: 'destructive', onPress: onDiscard }]}
       onClose={onClose}

@@ -25,12 +25,14 @@ export function SessionTime({ session, ...textProps }: SessionTimeProps): ReactE
     displayedSec: getClockSec(progress),
   }));
   if (areDigitsHidden) return null;
-  const length = formatDuration(displayedSec);
+  const duration = formatDuration(displayedSec);
   return (
     <Text
       accessibilityRole="timer"
       aria-label={
-        isCountUp ? i18n.t('{length} elapsed', { length }) : i18n.t('{length} left', { length })
+        isCountUp
+          ? i18n.t('{duration} elapsed', { duration })
+          : i18n.t('{duration} left', { duration })
       }
       isTabular
       {...textProps}

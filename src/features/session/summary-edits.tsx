@@ -64,7 +64,7 @@ export function CorrectionButton({
       <Button
         variant="secondary"
         icon="check"
-        label={i18n.t('Keep {length}', { length: formatTotalDuration(session.actualSec) })}
+        label={i18n.t('Keep {duration}', { duration: formatTotalDuration(session.actualSec) })}
         onPress={() => onCorrect({ isKept: true })}
       />
     );
@@ -75,7 +75,7 @@ export function CorrectionButton({
       variant="secondary"
       icon="plus"
       actionId="addTime"
-      label={i18n.t('Add {length} since the bell', { length: formatDuration(addableSec) })}
+      label={i18n.t('Add {duration} since the bell', { duration: formatDuration(addableSec) })}
       onPress={() => onCorrect({ actualSec: result.actualSec + addableSec })}
     />
   );

@@ -109,8 +109,8 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
             <Button
               variant="secondary"
               style={styles.button}
-              label={i18n.t('Take a break ({length})', {
-                length: formatDuration(planFinalBreak(preset).durationMs / SECOND_MS),
+              label={i18n.t('Take a break ({duration})', {
+                duration: formatDuration(planFinalBreak(preset).durationMs / SECOND_MS),
               })}
               onPress={() =>
                 runAction(() => startSession(application, { preset, isFinalBreak: true }))
@@ -165,7 +165,7 @@ function DayTotal({ session }: { session: Session }): ReactElement {
     const day = getSessionDay(session, stats.dayStartHour);
     if (day !== today) return i18n.t('Counts for {date}', { date: formatDay(day, 'withoutYear') });
     const totalSec = sumModeDaySeconds(stats.sessions, session.mode, today, stats.dayStartHour);
-    return goalText ?? i18n.t('{total} today', { total: formatTotalDuration(totalSec) });
+    return goalText ?? i18n.t('{duration} today', { duration: formatTotalDuration(totalSec) });
   }, [stats, session, today, goalText]);
   return (
     <Text tone="secondaryText" isCentered>
