@@ -11,13 +11,14 @@ import {
 } from '../../application/presets/presets';
 import { canSavePreset } from '../../application/purchases/free-limits';
 import { useApplication } from '../../application/react/hooks';
-import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
+import { findBuiltInPreset } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { arePresetsEqual, type PresetChanges } from '../../domain/presets/preset-changes';
 import type { Mode } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/format-duration';
 import { getFieldErrors } from '../../domain/validation/field-errors';
 import { i18n } from '../../i18n/i18n';
+import { translatePreset } from '../../text/presets/preset-names';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
@@ -76,7 +77,8 @@ function PresetEditor({
   if (isPresetNameTaken(application, draft)) errors.name = 'duplicatePresetName';
   const { registerField, invalidLabel } = useInvalidFields(rejectionCount);
   const wasRejected = rejectionCount > 0;
-  const originalPreset = BUILT_IN_PRESETS.find(({ id }) => id === draft.id);
+  const builtInPreset = findBuiltInPreset(draft.id);
+  const originalPreset = builtInPreset && translatePreset(builtInPreset);
 
   function changeDraft(changes: PresetChanges): void {
     setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
@@ -186,7 +188,7 @@ export function EditPresetScreen(): ReactElement {
     <PresetEditor
       key={id}
       title={i18n.t('Edit preset')}
-      initialPreset={preset}
+      initialPreset={translatePreset(preset)}
       isDeletable={!preset.builtIn}
     />
   );
