@@ -22,6 +22,7 @@ const REACT_NATIVE_DIRECTORIES = [
   'src/platform/notifications',
   'src/ui',
   'test/acceptance',
+  'test/integration',
 ];
 // Only these depend on the preset's platform. The shell's tests also render every screen.
 const ANDROID_DIRECTORIES = ['src/platform/notifications', 'test/acceptance/shell'];

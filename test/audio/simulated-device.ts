@@ -1,5 +1,5 @@
 import { createAudio } from '../../src/platform/audio/audio';
-import type { AudioSessionEvent } from '../../src/platform/audio/audio-session';
+import type { AudioSession, AudioSessionEvent } from '../../src/platform/audio/audio-session';
 import { START_MS, type FakeClock } from '../fakes/fake-clock';
 import { flushPromises } from '../fakes/flush-promises';
 import { createSimulatedContext } from './simulated-context';
@@ -7,7 +7,7 @@ import { createSimulatedContext } from './simulated-context';
 const STEP_MS = 250;
 
 /** The phone's audio service and the real player, on contexts that render no samples. */
-export function createSimulatedDevice(clock: FakeClock) {
+export function createSimulatedDevice(clock: FakeClock, audioSession?: AudioSession) {
   const phone = { isSessionActive: false, isMediaMuted: false, failsToResume: false };
   const contexts: ReturnType<typeof createContext>[] = [];
   let listener: ((event: AudioSessionEvent) => void) | undefined;
@@ -34,7 +34,7 @@ export function createSimulatedDevice(clock: FakeClock) {
       contexts.push(context);
       return context;
     },
-    audioSession: {
+    audioSession: audioSession ?? {
       activate: async () => void (phone.isSessionActive = true),
       deactivate: async () => void (phone.isSessionActive = false),
       isMediaMuted: () => phone.isMediaMuted,

@@ -2,6 +2,7 @@ import { startSession } from '../../src/application/session/start-session';
 import type { Preset } from '../../src/domain/presets/preset';
 import type { SessionAction } from '../../src/domain/session/command';
 import type { MixRecipe } from '../../src/domain/sound/mix-recipe';
+import type { AudioSession } from '../../src/platform/audio/audio-session';
 import { createSimulatedDevice } from '../audio/simulated-device';
 import { START_MS } from '../fakes/fake-clock';
 import { flushPromises } from '../fakes/flush-promises';
@@ -9,8 +10,11 @@ import { createFakeServices } from './fake-services';
 import { launchApplication } from './launch-application';
 
 /** Launches on the real audio service and player. Times are seconds after `START_MS`. */
-export async function launchWithSound(services = createFakeServices()) {
-  const device = createSimulatedDevice(services.clock);
+export async function launchWithSound(
+  services = createFakeServices(),
+  audioSession?: AudioSession,
+) {
+  const device = createSimulatedDevice(services.clock, audioSession);
   const application = await launchApplication({ ...services, audio: device.audio });
   return {
     services,

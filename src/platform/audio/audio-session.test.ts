@@ -1,12 +1,10 @@
-import { EventEmitter } from 'node:events';
 import type { AppStateStatus } from 'react-native';
 
-import type { AudioStateModule } from '../../../modules/audio-state/audio-state-module';
+import { createFakeAudioLibraries } from '../../../test/fakes/fake-audio-libraries';
 import {
   createAndroidAudioSession,
   createIosAudioSession,
   type AudioSession,
-  type IosAudioManager,
 } from './audio-session';
 
 function collectEvents(audioSession: AudioSession) {
@@ -17,24 +15,8 @@ function collectEvents(audioSession: AudioSession) {
 
 describe('iOS', () => {
   function createSession(currentState: AppStateStatus = 'active') {
-    const system = new EventEmitter();
-    const audioManager: IosAudioManager = {
-      observeAudioInterruptions: jest.fn(),
-      setAudioSessionActivity: jest.fn(),
-      setAudioSessionOptions: jest.fn(),
-      addSystemEventListener: (name, listener) => system.on(name, listener),
-    };
-    const audioSession = createIosAudioSession(
-      audioManager,
-      { isMediaMuted: () => false },
-      {
-        currentState,
-        addEventListener: (name, listener) => {
-          system.on(name, listener);
-          return { remove: () => system.off(name, listener) };
-        },
-      },
-    );
+    const { system, audioManager, audioState, appState } = createFakeAudioLibraries(currentState);
+    const audioSession = createIosAudioSession(audioManager, audioState, appState);
     return { system, audioManager, audioSession, events: collectEvents(audioSession) };
   }
 
@@ -84,14 +66,7 @@ describe('iOS', () => {
 
 describe('Android', () => {
   async function createActiveSession() {
-    const system = new EventEmitter();
-    const audioState: AudioStateModule = {
-      isMediaMuted: () => false,
-      addListener: (name, listener) => {
-        system.on(name, listener);
-        return { remove: () => system.off(name, listener) };
-      },
-    };
+    const { system, audioState } = createFakeAudioLibraries();
     const audioSession = createAndroidAudioSession(audioState);
     await audioSession.activate();
     return { system, audioSession, events: collectEvents(audioSession) };

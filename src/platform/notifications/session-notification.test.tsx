@@ -1,5 +1,6 @@
 import * as NotifyKit from 'react-native-notify-kit';
 
+import { FakeNotifyKit, isService } from '../../../test/fakes/fake-notify-kit';
 import { flushPromises } from '../../../test/fakes/flush-promises';
 import type { SessionNotificationContent } from '../../domain/notifications/session-notification-content';
 import { createNotificationEvents } from './notification-events';
@@ -15,55 +16,6 @@ const SILENT: SessionNotificationContent = {
   isUsingAudio: false,
 };
 const WITH_AUDIO = { ...SILENT, isUsingAudio: true };
-
-/** As on Android, only stopping the service removes the service's notification. */
-class FakeNotifyKit {
-  displayed: NotifyKit.Notification[] = [];
-  authorizationStatus = AuthorizationStatus.AUTHORIZED;
-  shouldRejectService = false;
-  runningTaskCount = 0;
-  sendBackgroundEvent = async (_event: NotifyKit.Event) => {};
-  private runServiceTask = async (_notification: NotifyKit.Notification) => {};
-
-  createChannel = async (channel: NotifyKit.AndroidChannel) => channel.id;
-  onForegroundEvent = jest.fn();
-  getNotificationSettings = jest
-    .fn()
-    .mockImplementation(async () => ({ authorizationStatus: this.authorizationStatus }));
-
-  onBackgroundEvent(observer: FakeNotifyKit['sendBackgroundEvent']) {
-    this.sendBackgroundEvent = observer;
-  }
-
-  registerForegroundService(task: NotifyKit.ForegroundServiceTask) {
-    this.runServiceTask = task;
-  }
-
-  async displayNotification(notification: NotifyKit.Notification) {
-    if (isService(notification) && !this.displayed.some(isService)) {
-      if (this.shouldRejectService) throw new Error('ForegroundServiceStartNotAllowedException');
-      this.runningTaskCount++;
-      void this.runServiceTask(notification).then(() => this.runningTaskCount--);
-    }
-    this.displayed = [...this.displayed.filter(({ id }) => id !== notification.id), notification];
-    await this.sendBackgroundEvent({ type: EventType.DELIVERED, detail: { notification } });
-    return notification.id!;
-  }
-
-  async cancelDisplayedNotification(id: string) {
-    this.displayed = this.displayed.filter(
-      (notification) => notification.id !== id || isService(notification),
-    );
-  }
-
-  async stopForegroundService() {
-    this.displayed = this.displayed.filter((notification) => !isService(notification));
-  }
-}
-
-function isService({ android }: NotifyKit.Notification) {
-  return android?.asForegroundService;
-}
 
 async function showContents(...contents: (SessionNotificationContent | undefined)[]) {
   const notifee = new FakeNotifyKit();
