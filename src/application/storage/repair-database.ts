@@ -1,5 +1,5 @@
-import { formatDay } from '../../domain/history/format-day';
 import { getStorageFault } from '../../domain/storage/storage-fault';
+import { formatDay } from '../../text/time/format-day';
 import type { Core } from '../core';
 import { getToday } from '../history/today';
 

@@ -1,5 +1,5 @@
 import { buildSessionAt, parseDay } from '../../../test/builders/history';
-import { formatDay } from './format-day';
+import { formatDay } from '../../text/time/format-day';
 import { buildSessionList, dateSessions, type SessionListItem } from './session-list';
 
 function formatItems(items: SessionListItem[]) {

@@ -4,11 +4,11 @@ import { useApplication, useSelector, useValue } from '../../application/react/h
 import { setDailyGoal } from '../../application/settings/update-settings';
 import { GOAL_STEPPER_RANGES, sumModeDaySeconds } from '../../domain/history/daily-goal';
 import { MODES, type Mode } from '../../domain/session/session';
-import { formatDuration } from '../../domain/time/format-duration';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { describeGoalProgress } from '../../text/history/describe-goal';
 import { getModeLabel } from '../../text/session/session-labels';
+import { formatDuration } from '../../text/time/format-duration';
 import { Stepper } from '../../ui/inputs/stepper';
 import { Banner } from '../../ui/layout/banner';
 import { LinkRow } from '../../ui/layout/row';

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { useApplication } from '../../application/react/hooks';
 import { DateTimePicker, useLocale } from '../../application/react/system';
-import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getMinuteOfDay, type DayIndex } from '../../domain/history/local-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
 import type { LocalMs } from '../../domain/time/utc-offset';
 import { i18n } from '../../i18n/i18n';
+import { formatDay, formatMinuteOfDay } from '../../text/time/format-day';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Row } from '../../ui/layout/row';
 import { Text } from '../../ui/theme/text';

@@ -4,12 +4,12 @@ import { getHistoryStats, type HistoryStats } from '../../application/history/hi
 import { getToday, subscribeToToday } from '../../application/history/today';
 import { useApplication, useSelector, useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
-import { formatRelativeDay } from '../../domain/history/format-day';
 import { getSessionDay, type DayIndex } from '../../domain/history/local-day';
 import type { Session } from '../../domain/session/session';
-import { formatDuration } from '../../domain/time/format-duration';
 import { formatCommaList } from '../../i18n/formatters';
 import { formatSessionTime, getSessionTitle } from '../../text/history/describe-session';
+import { formatRelativeDay } from '../../text/time/format-day';
+import { formatDuration } from '../../text/time/format-duration';
 
 /** Returns undefined until the whole history has loaded. */
 export function useHistoryStats(): HistoryStats | undefined {

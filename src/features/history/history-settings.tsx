@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
-import { formatMinuteOfDay } from '../../domain/history/format-day';
 import { DAY_START_HOUR_RANGE, type Settings } from '../../domain/settings/settings';
 import { i18n } from '../../i18n/i18n';
+import { formatMinuteOfDay } from '../../text/time/format-day';
 import { PickerRow } from '../../ui/inputs/picker-row';
 import { SwitchRow } from '../../ui/inputs/switch-row';
 import { Section } from '../../ui/layout/section';

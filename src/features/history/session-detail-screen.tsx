@@ -7,11 +7,9 @@ import { editSession } from '../../application/history/session-editing';
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { useClock, useLocale } from '../../application/react/system';
 import { convertToDraft, getDraftCorrection } from '../../domain/history/draft-correction';
-import { formatDay } from '../../domain/history/format-day';
 import { getSessionDay } from '../../domain/history/local-day';
 import { applyCorrection, canKeepSession } from '../../domain/history/session-correction';
 import type { Session } from '../../domain/session/session';
-import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { i18n } from '../../i18n/i18n';
 import {
   describeCountedDay,
@@ -19,6 +17,8 @@ import {
   formatSessionTime,
   getSessionTitle,
 } from '../../text/history/describe-session';
+import { formatDay } from '../../text/time/format-day';
+import { formatDuration, formatTotalDuration } from '../../text/time/format-duration';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { EmptyState } from '../../ui/layout/empty-state';

@@ -3,7 +3,6 @@ import { useIsFocused } from 'expo-router';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { formatRelativeDay } from '../../domain/history/format-day';
 import type { DayIndex } from '../../domain/history/local-day';
 import {
   buildSessionList,
@@ -11,8 +10,9 @@ import {
   type DayHeading,
   type SessionListItem,
 } from '../../domain/history/session-list';
-import { formatTotalDuration } from '../../domain/time/format-duration';
 import { i18n } from '../../i18n/i18n';
+import { formatRelativeDay } from '../../text/time/format-day';
+import { formatTotalDuration } from '../../text/time/format-duration';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Text } from '../../ui/theme/text';

@@ -13,7 +13,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { getClarityShift, type Session } from '../../domain/session/session';
-import { formatDuration } from '../../domain/time/format-duration';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import {
@@ -23,6 +22,7 @@ import {
   getSessionTitle,
 } from '../../text/history/describe-session';
 import { getModeLabel } from '../../text/session/session-labels';
+import { formatDuration } from '../../text/time/format-duration';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';

@@ -6,7 +6,6 @@ import { requestNotificationAccess } from '../../application/notifications/notif
 import { useApplication, useObservable, useValue } from '../../application/react/hooks';
 import { useLocale } from '../../application/react/system';
 import { updateSettings } from '../../application/settings/update-settings';
-import { formatMinuteOfDay } from '../../domain/history/format-day';
 import { DAYS_PER_WEEK } from '../../domain/history/local-day';
 import {
   getDefaultReminder,
@@ -19,6 +18,7 @@ import { DAY_MS } from '../../domain/time/units';
 import { createDateFormatter } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { getModeLabel } from '../../text/session/session-labels';
+import { formatMinuteOfDay } from '../../text/time/format-day';
 import { usePendingValue } from '../../ui/inputs/adjustable-value';
 import { SheetRow } from '../../ui/inputs/sheet-row';
 import { SwitchRow } from '../../ui/inputs/switch-row';

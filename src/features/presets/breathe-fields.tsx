@@ -11,10 +11,10 @@ import {
 } from '../../domain/presets/preset';
 import { convertBreatheLength, type LengthUnit } from '../../domain/presets/preset-changes';
 import { MIN_LOGGED_SEC } from '../../domain/session/progress';
-import { formatDuration } from '../../domain/time/format-duration';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import { i18n } from '../../i18n/i18n';
 import { describeBreathSteps } from '../../text/presets/describe-preset';
+import { formatDuration } from '../../text/time/format-duration';
 import type { Option } from '../../ui/inputs/option-list';
 import { SegmentedRow } from '../../ui/inputs/segmented-control';
 import { SwitchRow } from '../../ui/inputs/switch-row';

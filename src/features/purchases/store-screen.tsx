@@ -4,10 +4,10 @@ import { useCallback, useState, useSyncExternalStore, type ReactElement } from '
 import { watchRewardedAd } from '../../application/ads/ad-player';
 import { useApplication, useValue } from '../../application/react/hooks';
 import { useClock, useLocale } from '../../application/react/system';
-import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getDayIndex, getMinuteOfDay } from '../../domain/history/local-day';
 import { getPassExpiryMs } from '../../domain/purchases/entitlement';
 import { i18n } from '../../i18n/i18n';
+import { formatDay, formatMinuteOfDay } from '../../text/time/format-day';
 import { Button } from '../../ui/inputs/button';
 import { Banner } from '../../ui/layout/banner';
 import { Row } from '../../ui/layout/row';

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import type { ActiveSession } from '../../domain/session/active-session';
 import type { SessionAction } from '../../domain/session/command';
-import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { getFieldError } from '../../domain/validation/field-errors';
 import { createRangeSchema } from '../../domain/validation/field-schemas';
 import { i18n } from '../../i18n/i18n';
+import { formatDuration, formatTotalDuration } from '../../text/time/format-duration';
 import { describeFieldError } from '../../text/validation/field-errors';
 import type { ButtonProps } from '../../ui/inputs/button';
 import { parseDecimal } from '../../ui/inputs/parse-decimal';

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usesHaptics } from '../../domain/breath/breath-guidance';
+import type { ActiveSession } from '../../domain/session/active-session';
 import { EXTENSION_MIN } from '../../domain/session/command';
 import type { Progress } from '../../domain/session/progress';
 import { getSessionControls, type ControlAction } from '../../domain/session/session-controls';
-import { formatTotalDuration } from '../../domain/time/format-duration';
-import type { ActiveSession } from '../../domain/session/active-session';
 import { i18n } from '../../i18n/i18n';
 import { describeWait } from '../../text/session/session-labels';
+import { formatTotalDuration } from '../../text/time/format-duration';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { SessionSoundButton } from '../sound/sound-button';

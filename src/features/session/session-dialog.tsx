@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { getEndOptions, type Outcome } from '../../domain/session/progress';
 import type { DialogAction } from '../../domain/session/session-controls';
-import { formatTotalDuration } from '../../domain/time/format-duration';
 import { i18n } from '../../i18n/i18n';
+import { formatTotalDuration } from '../../text/time/format-duration';
 import type { ButtonProps } from '../../ui/inputs/button';
 import { DialogPanel } from '../../ui/overlays/dialog';
 import { Overlay } from '../../ui/overlays/overlay';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { useValue } from '../../application/react/hooks';
-import { formatDay } from '../../domain/history/format-day';
 import { getDayIndex } from '../../domain/history/local-day';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { shouldSuggestKeep } from '../../domain/session/session-controls';
 import { getRoundCount, isBreak, type Phase } from '../../domain/session/timeline';
-import { formatDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { i18n } from '../../i18n/i18n';
 import { describeRound, getPhaseLabel } from '../../text/session/session-labels';
+import { formatDay } from '../../text/time/format-day';
+import { formatDuration } from '../../text/time/format-duration';
 import { Text } from '../../ui/theme/text';
 import { BreathHeading } from './breath-figure';
 import { PhaseHeading } from './phase-heading';

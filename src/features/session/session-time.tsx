@@ -3,8 +3,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useSelector } from '../../application/react/hooks';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { getClockSec } from '../../domain/session/progress';
-import { formatDuration, formatTimer } from '../../domain/time/format-duration';
 import { i18n } from '../../i18n/i18n';
+import { formatDuration, formatTimer } from '../../text/time/format-duration';
 import { Text } from '../../ui/theme/text';
 import { useProgress } from './use-progress';
 

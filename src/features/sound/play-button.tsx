@@ -5,12 +5,12 @@ import { useApplication, useSelector, useValue } from '../../application/react/h
 import { getTargetSession, type SoundTarget } from '../../application/sound/current-sound';
 import { startPlayback, stopPlayback } from '../../application/sound/playback';
 import { isTimerActive, PLAYBACK_MINUTES } from '../../domain/sound/playback';
-import { formatDuration } from '../../domain/time/format-duration';
 import { i18n } from '../../i18n/i18n';
+import { formatDuration } from '../../text/time/format-duration';
 import { Button } from '../../ui/inputs/button';
+import { Banner } from '../../ui/layout/banner';
 import { Dialog } from '../../ui/overlays/dialog';
 import { Sheet } from '../../ui/overlays/sheet';
-import { Banner } from '../../ui/layout/banner';
 import { Text } from '../../ui/theme/text';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../feedback/use-async-action';

@@ -1,10 +1,10 @@
 import { DAY_PERIODS, type DayPeriod } from '../../domain/badges/badge-definitions';
 import type { Badge } from '../../domain/badges/evaluate-badges';
-import { formatMinuteOfDay } from '../../domain/history/format-day';
 import type { Mode } from '../../domain/session/session';
-import { formatTotalDuration } from '../../domain/time/format-duration';
 import { joinSentences } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
+import { formatMinuteOfDay } from '../time/format-day';
+import { formatTotalDuration } from '../time/format-duration';
 
 type BadgeCopyVariant = 'plain' | 'encouraging';
 

@@ -1,5 +1,5 @@
-import { formatDuration, formatTotalDuration } from '../../domain/time/format-duration';
 import { i18n } from '../../i18n/i18n';
+import { formatDuration, formatTotalDuration } from '../time/format-duration';
 
 /** Returns "1 h 40 min of 4 h today". `completedSec` is undefined while the history loads. */
 export function describeGoalProgress(goalMin: number, completedSec: number | undefined): string {

@@ -1,9 +1,9 @@
-import { formatDay } from '../../domain/history/format-day';
 import { BIN_MAX_MINUTES, type Heatmap, type HeatmapCell } from '../../domain/history/heatmap';
 import { DAYS_PER_WEEK, isFirstDayOfMonth } from '../../domain/history/local-day';
-import { formatTotalDuration } from '../../domain/time/format-duration';
 import { formatNumber } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
+import { formatDay } from '../time/format-day';
+import { formatTotalDuration } from '../time/format-duration';
 
 // The week columns that a month label needs in order not to overlap the next one.
 const MONTH_LABEL_WEEK_COUNT = 3;

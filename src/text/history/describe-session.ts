@@ -1,10 +1,10 @@
-import { formatDay, formatMinuteOfDay } from '../../domain/history/format-day';
 import { getMinuteOfDay, getSessionDay } from '../../domain/history/local-day';
 import type { Session } from '../../domain/session/session';
-import { formatDuration } from '../../domain/time/format-duration';
 import { formatNumber } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { getModeLabel } from '../session/session-labels';
+import { formatDay, formatMinuteOfDay } from '../time/format-day';
+import { formatDuration } from '../time/format-duration';
 
 export function getSessionTitle({ label, mode }: Pick<Session, 'label' | 'mode'>): string {
   return label ?? getModeLabel(mode);

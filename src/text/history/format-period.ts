@@ -1,7 +1,7 @@
-import { formatDay } from '../../domain/history/format-day';
 import type { DayIndex } from '../../domain/history/local-day';
 import { getPeriod, type Period } from '../../domain/history/period';
 import { i18n } from '../../i18n/i18n';
+import { formatDay } from '../time/format-day';
 
 const RELATIVE_NAMES = {
   week: { current: () => i18n.t('This week'), previous: () => i18n.t('Last week') },

@@ -7,9 +7,9 @@ import type { FocusPreset } from '../../domain/presets/preset';
 import { getTimeline, type ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
 import { isBreak, type Phase } from '../../domain/session/timeline';
-import { formatDuration } from '../../domain/time/format-duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { i18n } from '../../i18n/i18n';
+import { formatDuration } from '../time/format-duration';
 
 const COMPLETION_TITLES: Record<Mode, () => string> = {
   focus: () => i18n.t('Focus complete'),

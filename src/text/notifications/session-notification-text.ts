@@ -5,9 +5,9 @@ import {
 } from '../../domain/notifications/session-notification-content';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { EXTENSION_MIN } from '../../domain/session/command';
-import { formatTimer } from '../../domain/time/format-duration';
 import { findCurrentEntry, listSessionEntries } from '../../domain/widgets/widget-entry';
 import { i18n } from '../../i18n/i18n';
+import { formatTimer } from '../time/format-duration';
 import { WIDGET_TEXT } from '../widgets/widget-text';
 
 const ACTION_LABELS: Record<NotificationAction, () => string> = {

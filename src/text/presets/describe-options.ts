@@ -1,6 +1,6 @@
 import { isDriftOff, type FocusPreset, type MeditatePreset } from '../../domain/presets/preset';
-import { formatDuration } from '../../domain/time/format-duration';
 import { i18n } from '../../i18n/i18n';
+import { formatDuration } from '../time/format-duration';
 
 /** Summarizes the fields that the Focus screen folds into one row. */
 export function describeFocusOptions(preset: FocusPreset): string {

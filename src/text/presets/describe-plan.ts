@@ -1,9 +1,9 @@
-import { formatMinuteOfDay } from '../../domain/history/format-day';
 import { getMinuteOfDay } from '../../domain/history/local-day';
 import type { Preset } from '../../domain/presets/preset';
 import { buildTimeline } from '../../domain/session/timeline';
 import type { TimeZone } from '../../domain/time/utc-offset';
 import { i18n } from '../../i18n/i18n';
+import { formatMinuteOfDay } from '../time/format-day';
 
 interface LocalClock {
   nowMs: number;

@@ -1,10 +1,10 @@
-import { formatDay } from '../../domain/history/format-day';
 import { getLocalDay } from '../../domain/history/local-day';
 import type { TimeZone } from '../../domain/time/utc-offset';
 import type { Backup } from '../../domain/transfer/backup/backup-payload';
 import type { RestorePlan, TablePlan } from '../../domain/transfer/backup/plan-restore';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
+import { formatDay } from '../time/format-day';
 
 export function describeBackup({ createdAt, sessions }: Backup, timeZone: TimeZone): string {
   const count = sessions.length;

@@ -1,13 +1,13 @@
-import { formatDay } from '../../domain/history/format-day';
 import { getDayIndex } from '../../domain/history/local-day';
 import { areEditsEqual } from '../../domain/history/session-edit';
 import type { Session } from '../../domain/session/session';
-import { formatDuration } from '../../domain/time/format-duration';
 import type { ChangedRecord } from '../../domain/transfer/backup/plan-restore';
 import { formatCommaList, formatNumber } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { describeSessionStatus, formatSessionTime } from '../history/describe-session';
 import { getModeLabel } from '../session/session-labels';
+import { formatDay } from '../time/format-day';
+import { formatDuration } from '../time/format-duration';
 
 /** The fields with no line of their own in the preview. Every other field needs a formatter. */
 type UnlistedFieldName =

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { formatDay } from '../../../src/domain/history/format-day';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
+import { formatDay } from '../../../src/text/time/format-day';
 import { buildFocusPreset } from '../../builders/records';
 import type { FakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';

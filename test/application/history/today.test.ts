@@ -1,7 +1,7 @@
 import { getToday, subscribeToToday } from '../../../src/application/history/today';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import { formatDay } from '../../../src/domain/history/format-day';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units';
+import { formatDay } from '../../../src/text/time/format-day';
 import { parseDay } from '../../builders/history';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';

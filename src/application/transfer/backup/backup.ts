@@ -1,4 +1,3 @@
-import { formatDay } from '../../../domain/history/format-day';
 import {
   createAuthenticationError,
   decodeBackupFile,
@@ -27,6 +26,7 @@ import {
   MAX_BACKUP_BYTE_COUNT,
 } from '../../../domain/transfer/transfer-error';
 import type { BatchedTask, StepRunner } from '../../../primitives/batched-task';
+import { formatDay } from '../../../text/time/format-day';
 import type { Core } from '../../core';
 import type { Application } from '../../create-application';
 import { loadHistoryStats } from '../../history/history-stats';

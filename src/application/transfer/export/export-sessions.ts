@@ -1,4 +1,3 @@
-import { formatDay } from '../../../domain/history/format-day';
 import type { HistoryFilter } from '../../../domain/history/labels';
 import { getCurrentStreak } from '../../../domain/history/streak';
 import type { DeliveryResult, FileDestination } from '../../../domain/transfer/delivery';
@@ -12,6 +11,7 @@ import {
   type ExportRange,
 } from '../../../domain/transfer/export/select-sessions';
 import { TransferError } from '../../../domain/transfer/transfer-error';
+import { formatDay } from '../../../text/time/format-day';
 import { renderReportHtml } from '../../../text/transfer/export/render-report-html';
 import { trackEvent } from '../../analytics/event-sender';
 import type { Core } from '../../core';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDay } from '../../../domain/history/format-day';
 import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
 import { isDayInRange, type PeriodUnit } from '../../../domain/history/period';
 import {
@@ -13,10 +12,11 @@ import {
   type PeriodReport,
 } from '../../../domain/history/period-report';
 import type { Mode } from '../../../domain/session/session';
-import { formatTotalDuration } from '../../../domain/time/format-duration';
 import { formatAndList } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { getModeLabel } from '../../../text/session/session-labels';
+import { formatDay } from '../../../text/time/format-day';
+import { formatTotalDuration } from '../../../text/time/format-duration';
 import { Touchable } from '../../../ui/inputs/touchable';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';

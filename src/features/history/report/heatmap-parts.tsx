@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { formatDay } from '../../../domain/history/format-day';
 import type { HeatmapCell } from '../../../domain/history/heatmap';
 import type { DayIndex } from '../../../domain/history/local-day';
 import { i18n } from '../../../i18n/i18n';
@@ -10,6 +9,7 @@ import {
   formatCellMinutes,
   getBinLabels,
 } from '../../../text/history/describe-heatmap';
+import { formatDay } from '../../../text/time/format-day';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { Touchable } from '../../../ui/inputs/touchable';
 import {

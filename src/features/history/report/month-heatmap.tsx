@@ -2,7 +2,6 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { formatDay } from '../../../domain/history/format-day';
 import type { Heatmap, HeatmapCell } from '../../../domain/history/heatmap';
 import { DAYS_PER_WEEK, isFirstDayOfMonth } from '../../../domain/history/local-day';
 import { i18n } from '../../../i18n/i18n';
@@ -11,6 +10,7 @@ import {
   describeCells,
   getWeekdayLabels,
 } from '../../../text/history/describe-heatmap';
+import { formatDay } from '../../../text/time/format-day';
 import { PressGuardView } from '../../../ui/inputs/press-guard';
 import { Touchable } from '../../../ui/inputs/touchable';
 import { Text } from '../../../ui/theme/text';

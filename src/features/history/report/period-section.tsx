@@ -13,9 +13,9 @@ import {
   type PeriodReport,
 } from '../../../domain/history/period-report';
 import { selectDayRange } from '../../../domain/history/session-list';
-import { formatTotalDuration } from '../../../domain/time/format-duration';
 import { i18n } from '../../../i18n/i18n';
 import { formatPeriod } from '../../../text/history/format-period';
+import { formatTotalDuration } from '../../../text/time/format-duration';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { RadioOptions, type Option } from '../../../ui/inputs/option-list';
 import { PressGuardView } from '../../../ui/inputs/press-guard';

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DailySeconds } from '../../../domain/history/daily-totals';
-import { formatDay } from '../../../domain/history/format-day';
 import {
   buildHeatmap,
   get52WeekRange,
@@ -13,6 +12,7 @@ import {
 import type { DayIndex } from '../../../domain/history/local-day';
 import { i18n } from '../../../i18n/i18n';
 import { describeCells, describeMonths } from '../../../text/history/describe-heatmap';
+import { formatDay } from '../../../text/time/format-day';
 import { getAdjustableProps } from '../../../ui/inputs/adjustable-value';
 import { IconButton } from '../../../ui/inputs/icon-button';
 import { PressGuardView } from '../../../ui/inputs/press-guard';

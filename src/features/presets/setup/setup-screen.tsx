@@ -4,10 +4,10 @@ import { adjustSetup, getSetup, selectPreset } from '../../../application/preset
 import { useApplication, useSelector } from '../../../application/react/hooks';
 import type { PresetChanges } from '../../../domain/presets/preset-changes';
 import type { Mode } from '../../../domain/session/session';
-import { formatDuration } from '../../../domain/time/format-duration';
 import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { getModeLabel } from '../../../text/session/session-labels';
+import { formatDuration } from '../../../text/time/format-duration';
 import { Stepper } from '../../../ui/inputs/stepper';
 import { FooterRow, Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';

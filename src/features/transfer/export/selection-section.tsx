@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '../../../application/react/system';
-import { formatDayRange } from '../../../domain/history/format-day';
 import { get30DayRange } from '../../../domain/history/heatmap';
 import type { HistoryFilter } from '../../../domain/history/labels';
 import {
@@ -12,6 +11,7 @@ import {
 import { i18n } from '../../../i18n/i18n';
 import { formatSessionCount } from '../../../text/history/format-counts';
 import { getModeOptions } from '../../../text/session/session-labels';
+import { formatDayRange } from '../../../text/time/format-day';
 import type { Option } from '../../../ui/inputs/option-list';
 import { PickerRow } from '../../../ui/inputs/picker-row';
 import { Section } from '../../../ui/layout/section';

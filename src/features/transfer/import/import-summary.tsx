@@ -2,11 +2,9 @@ import { memo, useState, type ReactElement } from 'react';
 
 import { useValue } from '../../../application/react/hooks';
 import { useLocale } from '../../../application/react/system';
-import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import { getSessionDay } from '../../../domain/history/local-day';
 import { MAX_NOTE_LENGTH, type Session } from '../../../domain/session/session';
 import { shortenText } from '../../../domain/text/format-text';
-import { formatDuration, formatTotalDuration } from '../../../domain/time/format-duration';
 import { getCoveredRange } from '../../../domain/transfer/export/select-sessions';
 import type { ParsedCsv } from '../../../domain/transfer/import/session-parser';
 import {
@@ -18,6 +16,8 @@ import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { formatSessionTime } from '../../../text/history/describe-session';
 import { getModeLabel } from '../../../text/session/session-labels';
+import { formatDay, formatDayRange } from '../../../text/time/format-day';
+import { formatDuration, formatTotalDuration } from '../../../text/time/format-duration';
 import { describeSkipReason } from '../../../text/transfer/describe-skip-reason';
 import { Button } from '../../../ui/inputs/button';
 import { Banner } from '../../../ui/layout/banner';

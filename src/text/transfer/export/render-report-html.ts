@@ -1,8 +1,8 @@
 import { sumDailySeconds } from '../../../domain/history/daily-totals';
-import { formatDayRange } from '../../../domain/history/format-day';
 import { escapeHtml } from '../../../domain/text/format-text';
 import type { PaperSize, Report } from '../../../domain/transfer/export/report';
 import { i18n } from '../../../i18n/i18n';
+import { formatDayRange } from '../../time/format-day';
 import { renderHeatmapPage } from './report-heatmaps';
 import { renderSummaryPage } from './report-summary';
 import { renderTablePages } from './report-table';

@@ -1,5 +1,4 @@
 import type { DailySeconds } from '../../../domain/history/daily-totals';
-import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import {
   buildHeatmap,
   get30DayRange,
@@ -12,6 +11,7 @@ import { escapeHtml } from '../../../domain/text/format-text';
 import type { Report } from '../../../domain/transfer/export/report';
 import { i18n } from '../../../i18n/i18n';
 import { getBinLabels, getMonthLabels, getWeekdayLabels } from '../../history/describe-heatmap';
+import { formatDay, formatDayRange } from '../../time/format-day';
 
 // All sizes are SVG units, which print at about one CSS pixel.
 const FIGURE_WIDTH = 700;

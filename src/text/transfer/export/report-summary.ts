@@ -1,5 +1,4 @@
 import type { DailySeconds } from '../../../domain/history/daily-totals';
-import { formatDay, formatDayRange } from '../../../domain/history/format-day';
 import { limitLabelTotals, NO_LABEL, sumSessionsByLabel } from '../../../domain/history/labels';
 import {
   sumSessions,
@@ -9,13 +8,14 @@ import {
 import { getLongestStreak } from '../../../domain/history/streak';
 import { MODES, type Mode, type Session } from '../../../domain/session/session';
 import { escapeHtml } from '../../../domain/text/format-text';
-import { formatTotalDuration } from '../../../domain/time/format-duration';
 import type { Report } from '../../../domain/transfer/export/report';
 import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { formatClarityShift } from '../../history/describe-session';
 import { formatDayCount } from '../../history/format-counts';
 import { getModeLabel } from '../../session/session-labels';
+import { formatDay, formatDayRange } from '../../time/format-day';
+import { formatTotalDuration } from '../../time/format-duration';
 
 function formatAverageShift({ averageClarityShift }: SessionTotals): string {
   return averageClarityShift === undefined ? '–' : formatClarityShift(averageClarityShift);

@@ -1,8 +1,6 @@
-import { formatDay } from '../../../domain/history/format-day';
 import { getSessionDay } from '../../../domain/history/local-day';
 import type { Mode, Session } from '../../../domain/session/session';
 import { escapeHtml, shortenText } from '../../../domain/text/format-text';
-import { formatDuration } from '../../../domain/time/format-duration';
 import {
   canPrintSessionTable,
   MAX_PAGE_COUNT,
@@ -14,6 +12,8 @@ import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { formatSessionTime } from '../../history/describe-session';
 import { getModeLabel } from '../../session/session-labels';
+import { formatDay } from '../../time/format-day';
+import { formatDuration } from '../../time/format-duration';
 
 // More than the column shows. The style sheet cuts the line at the column's edge.
 const MAX_PRINTED_NOTE_LENGTH = 100;

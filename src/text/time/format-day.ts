@@ -1,7 +1,7 @@
+import type { DayIndex, DayRange } from '../../domain/history/local-day';
+import { DAY_MS, MINUTE_MS } from '../../domain/time/units';
 import { createDateFormatter, formatNumber } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
-import { DAY_MS, MINUTE_MS } from '../time/units';
-import type { DayIndex, DayRange } from './local-day';
 
 // The examples are for en-US.
 const DAY_FORMATTERS = {
