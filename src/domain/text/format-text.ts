@@ -1,10 +1,5 @@
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-/** Returns "1 round" or "1,200 rounds". `noun` must form its plural with "s". */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Returns at most `maxLength` UTF-16 code units, and never splits a surrogate pair. */
 export function shortenText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
