@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
   tab: {
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: SIZES.mainButton + SPACING.xs,
+    minHeight: SIZES.mainButton,
   },
   // A tab with a long label takes width from the others.
   barTab: { flexGrow: 1, flexShrink: 1 },

@@ -14,6 +14,8 @@ import { Divider } from './section';
 const MIN_LABEL_WIDTH = 96;
 // The largest part of the form's width that a value takes before it wraps.
 const MAX_VALUE_WIDTH_RATIO = 0.41;
+// Keeps a control as high as its touch target off the dividers.
+const ROW_PADDING = 2;
 
 export interface RowProps {
   label: string;
@@ -123,7 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs / 2,
+    paddingVertical: ROW_PADDING,
   },
   heading: {
     flexGrow: 1,
@@ -131,7 +133,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: SIZES.touchTarget,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.sm - ROW_PADDING,
   },
   labels: { flex: 1 },
   control: {

@@ -178,7 +178,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   header: {
     flexDirection: 'row',

@@ -25,7 +25,7 @@ import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../../../ui/the
 import { SPACING } from '../../../ui/theme/tokens';
 
 // The header, the caption, four rows, the footer and the tabs.
-const CONTROLS_HEIGHT = 480;
+const CONTROLS_HEIGHT = 468;
 const MIN_SIZE = 136;
 const ONE_PANE_RANGE = { min: MIN_SIZE, max: 300 };
 const MAX_TWO_PANE_SIZE = 400;
