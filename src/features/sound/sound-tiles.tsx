@@ -16,7 +16,7 @@ import { Text, useFontScale } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../ui/theme/tokens';
 import { EditMixesButton } from './saved-mixes';
-import { describeMix, getMixIcon } from './stem-options';
+import { describeMixOnTwoLines, getMixIcon } from './stem-options';
 import type { MixEditor } from './use-mix-editor';
 
 // Above this font scale, a row holds half as many tiles.
@@ -122,7 +122,7 @@ export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
           <Tile
             key={mix.id}
             label={getMixName(mix)}
-            detail={describeMix(mix)}
+            detail={describeMixOnTwoLines(mix)}
             {...getChoiceProps({ type: 'mix', mixId: mix.id })}
           />
         ))}
@@ -134,7 +134,7 @@ export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
         {/* Always present, so that the first edit does not move the stems under the finger. */}
         <Tile
           label={unsavedMix ? getMixLabel(unsavedMix, recipes) : i18n.t('Unsaved mix')}
-          detail={unsavedMix ? describeMix(unsavedMix) : i18n.t('Build one below')}
+          detail={unsavedMix ? describeMixOnTwoLines(unsavedMix) : i18n.t('Build one below')}
           isSelected={editor.sound.type === 'unsaved'}
           isDisabled={!unsavedMix}
           onSelect={editor.selectUnsavedMix}

@@ -66,8 +66,7 @@ function findLabel<Value>(options: Option<Value>[], value: Value): string | unde
   return options.find((option) => option.value === value)?.label;
 }
 
-/** Returns the stems that are on, such as "Rain · Theta 6 Hz". */
-export function describeMix({ beat, ambience, accent }: Mix): string {
+function listStemLabels({ beat, ambience, accent }: Mix): string[] {
   const { band, solfeggioHz } = { ...STEM_DEFAULTS.beat, ...beat };
   const labels = [
     findLabel(getAmbienceOptions(), ambience.kind),
@@ -75,7 +74,18 @@ export function describeMix({ beat, ambience, accent }: Mix): string {
     beat.kind === 'solfeggio' && findLabel(getSolfeggioOptions(), solfeggioHz),
     findLabel(getAccentOptions(), accent.kind),
   ];
-  return labels.filter(Boolean).join(' · ');
+  return labels.filter((label) => typeof label === 'string');
+}
+
+/** Returns the stems that are on, such as "Rain · Theta 6 Hz". */
+export function describeMix(mix: Mix): string {
+  return listStemLabels(mix).join(' · ');
+}
+
+/** Like `describeMix`, with a line break after the first stem and so none inside a label. */
+export function describeMixOnTwoLines(mix: Mix): string {
+  const [firstLabel, ...otherLabels] = listStemLabels(mix);
+  return [firstLabel, otherLabels.join(' · ')].join('\n').trim();
 }
 
 export function getMixIcon(mix: Mix | undefined): IconName {

@@ -1,5 +1,8 @@
+import { buildFocusPreset } from '../../../test/builders/records';
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
-import { describePreset } from './describe-preset';
+import { NO_MIX_ID } from '../../domain/presets/preset';
+import { RAIN_MIX } from '../../domain/sound/built-in-mixes';
+import { describePreset, describePresetWithSound } from './describe-preset';
 
 test.each([
   ['Pomodoro', '4 × 25 min · 5 min break'],
@@ -13,4 +16,14 @@ test.each([
   const preset = BUILT_IN_PRESETS.find(({ name }) => name === presetName)!;
 
   expect(describePreset(preset)).toBe(expected);
+});
+
+test.each([
+  ['Open-ended · Rain', RAIN_MIX.id],
+  ['Open-ended · Sound off', NO_MIX_ID],
+  ['Open-ended', undefined],
+])('describes a preset with its sound as "%s"', (expectedText, mixId) => {
+  expect(describePresetWithSound(buildFocusPreset({ isOpenEnded: true, mixId }), [])).toBe(
+    expectedText,
+  );
 });

@@ -1,12 +1,16 @@
 import {
   isDriftOff,
+  NO_MIX_ID,
   type BreathePreset,
   type FocusPreset,
   type MeditatePreset,
   type Preset,
 } from '../../domain/presets/preset';
+import { findMix } from '../../domain/sound/mix-list';
+import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
+import { getSoundLabel } from '../sound/mix-names';
 import { describeIntervalBells } from './describe-bells';
 
 function formatMinutes(minutes = 0): string {
@@ -67,4 +71,11 @@ export function describePreset(preset: Preset): string {
     case 'breathe':
       return listBreatheParts(preset).join(' · ');
   }
+}
+
+/** Adds the sound that selecting `preset` applies, if it has one. */
+export function describePresetWithSound(preset: Preset, recipes: readonly MixRecipe[]): string {
+  const mix = findMix(recipes, preset.mixId);
+  if (!mix && preset.mixId !== NO_MIX_ID) return describePreset(preset);
+  return [describePreset(preset), getSoundLabel(mix, recipes)].join(' · ');
 }

@@ -8,7 +8,7 @@ import { describePatternUse } from '../../../text/breath/pattern-uses';
 import type { Preset } from '../../../domain/presets/preset';
 import { listPresets } from '../../../domain/presets/preset-order';
 import { i18n } from '../../../i18n/i18n';
-import { describePreset } from '../../../text/presets/describe-preset';
+import { describePresetWithSound } from '../../../text/presets/describe-preset';
 import { getPresetLabel, getPresetName } from '../../../text/presets/preset-names';
 import { Button } from '../../../ui/inputs/button';
 import { OptionList } from '../../../ui/inputs/option-list';
@@ -30,6 +30,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const { mode } = preset;
   const theme = useTheme();
   const presets = listPresets(useRecords('presets'), mode);
+  const recipes = useRecords('mixes');
   const [isOpen, setIsOpen] = useState(false);
   const startPreset = useSelector((core) => getStartPreset(core, getSetup(core, mode)));
   const selectedName = getPresetLabel(startPreset);
@@ -40,7 +41,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   const options = presets.map((storedPreset) => ({
     value: storedPreset.id,
     label: getPresetName(storedPreset),
-    detail: [describePatternUse(storedPreset), describePreset(storedPreset)]
+    detail: [describePatternUse(storedPreset), describePresetWithSound(storedPreset, recipes)]
       .filter(Boolean)
       .join('\n'),
   }));
