@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { FOREST_HEADER, GOODTIME_HEADER } from '../../builders/transfer';
 import type { FakeServices } from '../../harness/fake-services';
 import { createSeededServices, type StoredData } from '../../harness/launch-with-data';
-import { advanceTime, renderApp, runAndFlush } from '../../harness/render-app';
+import { advanceTime, pressButton, renderApp, runAndFlush } from '../../harness/render-app';
 import { pressAndWait } from './press-and-wait';
 
 let services: FakeServices;
@@ -93,6 +93,16 @@ test('imports with the column and the mode that the user picks', async () => {
   await pressAndWait(services, 'Import 1 session');
 
   expect(storage.getRecords('sessions')).toMatchObject([{ mode: 'meditate', actualSec: 1200 }]);
+});
+
+test('hides the mapping while it stores the sessions', async () => {
+  await openScreen('/import');
+  await chooseCsvFile('date,minutes', '2025-04-20,25');
+
+  await pressButton('Import 1 session');
+
+  expect(screen.getByText('Importing…')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Meditate' })).toBeNull();
 });
 
 test('announces the badges that an import earns', async () => {

@@ -14,7 +14,7 @@ import { getOptionalText, hasText, RowError, type RowReader } from './row-reader
 /** The name of the column that has each role. */
 export interface MappedColumns extends TimeColumns {
   length?: string;
-  /** Minutes, which are added to the hours in `length`. */
+  /** Minutes, which are added to a `length` whose unit is hours. */
   lengthMinutes?: string;
   label?: string;
   note?: string;
@@ -48,7 +48,7 @@ function readActualSec(
   { columns: { length, lengthMinutes }, lengthUnit }: ColumnMapping,
   elapsedSec: number | undefined,
 ): number {
-  if (hasText(row, lengthMinutes)) {
+  if (lengthUnit === 'hours' && hasText(row, lengthMinutes)) {
     const hoursSec = hasText(row, length) ? readLengthSec(row, length, 'hours') : 0;
     return hoursSec + readLengthSec(row, lengthMinutes, 'minutes');
   }

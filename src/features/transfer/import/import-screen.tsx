@@ -30,6 +30,7 @@ interface ImportResult {
 export function ImportScreen(): ReactElement {
   const application = useApplication();
   const [draft, setDraft] = useState<ImportDraft>();
+  const [isWriting, setIsWriting] = useState(false);
   const [result, setResult] = useState<ImportResult>();
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'import',
@@ -72,9 +73,13 @@ export function ImportScreen(): ReactElement {
   }
 
   async function confirmImport({ sessions }: ParsedCsv): Promise<void> {
-    const importedCount = await importSessions(application, sessions, showProgress);
-    setResult({ importedCount, sessionIds: sessions.map(({ id }) => id) });
-    setDraft(undefined);
+    setIsWriting(true);
+    await runAction(async () => {
+      const importedCount = await importSessions(application, sessions, showProgress);
+      setResult({ importedCount, sessionIds: sessions.map(({ id }) => id) });
+      setDraft(undefined);
+    });
+    setIsWriting(false);
   }
 
   const title = i18n.t('Import', {}, { comment: 'A screen title and a row that opens it' });
@@ -92,6 +97,15 @@ export function ImportScreen(): ReactElement {
     );
   }
 
+  // The mapping is hidden, because a change would no longer apply.
+  if (isWriting) {
+    return (
+      <StackScreen title={title}>
+        <ProgressIndicator label={i18n.t('Importing…')} fraction={progressFraction} />
+      </StackScreen>
+    );
+  }
+
   const preview = draft?.preview;
   const buttons = (
     <>
@@ -101,7 +115,7 @@ export function ImportScreen(): ReactElement {
           label={i18n.t('{count, plural, one {Import # session} other {Import # sessions}}', {
             count: preview.sessions.length,
           })}
-          onPress={() => runAction(() => confirmImport(preview))}
+          onPress={() => confirmImport(preview)}
         />
       )}
       <Button

@@ -114,7 +114,7 @@ export function MappingSection({
               onChange={(unit) => onChange({ ...mapping, lengthUnit: unit })}
             />
           )}
-          {(lengthUnit === 'hours' || mapping.columns.lengthMinutes !== undefined) && (
+          {lengthUnit === 'hours' && (
             <PickerRow
               label={i18n.t('Minutes')}
               detail={i18n.t('If separate')}
