@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import type { SessionEdit } from '../../domain/history/session-edit';
 import { CLARITY_RANGE, MAX_NOTE_LENGTH } from '../../domain/session/session';
@@ -62,17 +62,21 @@ export function SessionEditFields({
           />
         ))}
       </Section>
-      <TextField
-        label={i18n.t('Note')}
-        multiline
+      <NoteField
         value={edit.note}
-        hint={i18n.t(
-          '{length, number} of {maxLength, plural, one {# character} other {# characters}}',
-          { length: edit.note.length, maxLength: MAX_NOTE_LENGTH },
-        )}
         error={describeFieldError(errors.note)}
         onChangeText={(note) => onChange({ note })}
       />
     </>
   );
+}
+
+type NoteFieldProps = Omit<ComponentProps<typeof TextField>, 'label'> & { value: string };
+
+export function NoteField(props: NoteFieldProps): ReactElement {
+  const hint = i18n.t(
+    '{length, number} of {maxLength, plural, one {# character} other {# characters}}',
+    { length: props.value.length, maxLength: MAX_NOTE_LENGTH },
+  );
+  return <TextField label={i18n.t('Note')} multiline hint={hint} {...props} />;
 }

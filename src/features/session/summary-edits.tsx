@@ -15,11 +15,11 @@ import { formatDuration, formatTotalDuration } from '../../text/time/format-dura
 import { describeFieldError } from '../../text/validation/field-errors';
 import { Button } from '../../ui/inputs/button';
 import { NumberField } from '../../ui/inputs/number-field';
-import { TextField } from '../../ui/inputs/text-field';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
 import { Sheet } from '../../ui/overlays/sheet';
 import { useAsyncAction } from '../feedback/use-async-action';
+import { NoteField } from '../history/session-edit-fields';
 
 /** Returns `getAddableSec` for the current time. No timer runs in the background. */
 function useAddableSec(result: SessionResult): number {
@@ -163,16 +163,10 @@ function NoteSheet({ session, onClose }: EditSheetProps): ReactElement {
       onClose={handleClose}
       footer={<Button label={i18n.t('Save')} isBusy={isBusy} onPress={saveNote} />}
     >
-      <TextField
-        label={i18n.t('Note')}
-        multiline
+      <NoteField
         autoFocus
         maxLength={MAX_NOTE_LENGTH}
         value={note}
-        hint={i18n.t('{count, number} of {max, number} characters', {
-          count: note.length,
-          max: MAX_NOTE_LENGTH,
-        })}
         error={errorMessage}
         onChangeText={setNote}
       />
