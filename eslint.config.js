@@ -5,7 +5,6 @@ const typescriptEslint = require('typescript-eslint');
 
 const textConfig = require('./eslint.text.config');
 
-const TRANSLATED_FILES = ['src/{i18n,text}/**', 'src/features/ads/**'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**/*.{ts,tsx}'];
 
 const TEXT_LAYERS = ['src/text', 'src/i18n'];
@@ -17,7 +16,7 @@ const ALLOWED_IMPORTS = {
   'src/app-root.tsx': ['src/application'],
   'src/primitives': [],
   'src/i18n': [],
-  'src/domain': ['src/i18n'],
+  'src/domain': [],
   'src/text': ['src/domain', 'src/i18n'],
   'src/audio': ['src/domain'],
   'src/services': ['src/domain', 'contracts'],
@@ -61,7 +60,7 @@ module.exports = defineConfig(
   globalIgnores(['ios', 'android', 'dist', '**/.expo', '**/.build', '**/expo-env.d.ts']),
   globalIgnores(['src/i18n/catalogs']),
   expoConfig,
-  { files: TRANSLATED_FILES, extends: [textConfig] },
+  textConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: { 'import/ignore': ['node_modules'] },
