@@ -63,5 +63,10 @@ module.exports = {
     createPhoneProject('android', ANDROID_DIRECTORIES),
     createProject('server', ['server', 'test/backend']),
     createProject('native', ['test/native']),
+    {
+      ...createPhoneProject('ios', []),
+      displayName: 'bench',
+      testMatch: ['<rootDir>/bench/*.jest.bench.ts'],
+    },
   ],
 };
