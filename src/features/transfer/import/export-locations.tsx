@@ -19,11 +19,11 @@ export function ExportLocations(): ReactElement {
         >
           <Row
             label={i18n.t('Insight Timer', {}, { comment: 'The name of an app' })}
-            detail={i18n.t('Settings › Features & Preferences › Sessions › Export Data')}
+            detail={i18n.t('Export your history as a CSV file')}
           />
           <Row
             label={i18n.t('Forest (app)', {}, { message: 'Forest', comment: 'The name of an app' })}
-            detail={i18n.t('Settings › Export to CSV')}
+            detail={i18n.t('Export your history as a CSV file')}
           />
           <Row
             label={i18n.t('Goodtime', {}, { comment: 'The name of an app' })}
@@ -31,7 +31,7 @@ export function ExportLocations(): ReactElement {
           />
           <Row
             label={i18n.t('Toggl Track', {}, { comment: 'The name of an app' })}
-            detail={i18n.t('Reports › Detailed › Export › CSV')}
+            detail={i18n.t('Export the Detailed report as a CSV file')}
           />
           <Row label={i18n.t('A spreadsheet')} detail={i18n.t('Save it as CSV UTF-8')} />
           <Row label={i18n.t('This app')} detail={i18n.t('Settings › Export › CSV')} />
