@@ -81,6 +81,16 @@ test('asks for a unit that nothing settles, then imports with it', async () => {
   expect(storage.getRecords('sessions')).toMatchObject([{ actualSec: 5400 }]);
 });
 
+test('offers fractions of a day for a length below 1', async () => {
+  const { storage } = await openScreen('/import');
+  await chooseCsvFile('day,length', '2025-04-20,0.0625');
+
+  await pressAndWait(services, 'Fractions of a day');
+  await pressAndWait(services, 'Import 1 session');
+
+  expect(storage.getRecords('sessions')).toMatchObject([{ actualSec: 5400 }]);
+});
+
 test('imports with the column and the mode that the user picks', async () => {
   const { storage } = await openScreen('/import');
   await chooseCsvFile('day,sat', '2025-04-20,0:20:00');

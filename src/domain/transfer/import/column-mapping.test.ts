@@ -43,6 +43,37 @@ test('an end time before its start time is on the next day', () => {
   ]);
 });
 
+test.each([
+  ['date,start,end', '2025-04-20,11:30,1:00'],
+  ['date,start,end', '2025-04-20,12:30,2:00'],
+  ['date,start,end', '2025-04-20,11:30 PM,1:00'],
+  ['date,time', '2025-04-20,11:30-1:00'],
+])('an end on a 12-hour clock is within 12 hours of its start: %s %s', (header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([{ actualSec: 5400 }]);
+});
+
+test.each([
+  ['a leading zero', ['2025-04-20,11:30,01:00']],
+  ['AM', ['2025-04-20,11:30 AM,1:00 AM']],
+  ['an hour above 12 in another row', ['2025-04-20,11:30,1:00', '2025-04-22,14:00,15:00']],
+])('11:30 to 1:00 ends on the next day in a log with %s', (_case, rows) => {
+  expect(parseCsvLines('date,start,end', ...rows).sessions[0]?.actualSec).toBe(13.5 * 3600);
+});
+
+test.each([
+  ['completed', 'false', 'abandoned'],
+  ['isCompleted', '0', 'abandoned'],
+  ['Status', 'Cancelled', 'abandoned'],
+  ['completed', 'true', 'completed'],
+  ['completed', '', 'completed'],
+  ['tasks completed', '0', 'completed'],
+  ['Status', 'Done', 'completed'],
+])('a row whose %s is "%s" is %s', (columnName, value, status) => {
+  const { sessions } = parseCsvLines(`date,minutes,${columnName}`, `2025-04-20,25,${value}`);
+
+  expect(sessions).toMatchObject([{ status }]);
+});
+
 test('a session across a clock change has its elapsed length', () => {
   expect(parseCsvLines('date,start,end', '2025-03-08,23:30,03:30').sessions).toMatchObject([
     { actualSec: 10_800 },

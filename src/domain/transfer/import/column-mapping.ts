@@ -1,9 +1,17 @@
 import { normalizeLabel } from '../../history/labels';
-import type { Mode } from '../../session/session';
+import type { Mode, Session } from '../../session/session';
 import { MINUTE_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 import { TransferError } from '../transfer-error';
-import { BREAK_FLAG_NAME, BREAK_VALUE, ROW_TYPE_NAME, TOTAL_VALUE } from './column-words';
+import {
+  ABANDONED_VALUE,
+  BREAK_FLAG_NAME,
+  BREAK_VALUE,
+  COMPLETION_FLAG_NAME,
+  ROW_TYPE_NAME,
+  STATUS_NAME,
+  TOTAL_VALUE,
+} from './column-words';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
 import { parseBoolean, splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
@@ -79,7 +87,18 @@ function assignStartMinute(
   return { ...noon, timestampMs: noon.timestampMs + earlierRowCount * MINUTE_MS };
 }
 
-function readMappedRow(row: RowReader, mapping: ColumnMapping, state: ReadState): SessionFields {
+function readStatus(row: RowReader, flagColumn?: string, statusColumn?: string): Session['status'] {
+  if (hasText(row, flagColumn) && parseBoolean(row.getText(flagColumn)) === false)
+    return 'abandoned';
+  return ABANDONED_VALUE.test(getOptionalText(row, statusColumn)) ? 'abandoned' : 'completed';
+}
+
+function readMappedRow(
+  row: RowReader,
+  mapping: ColumnMapping,
+  state: ReadState,
+  status: Session['status'],
+): SessionFields {
   const { columns, mode } = mapping;
   const { getUtcOffsetMin } = row.context;
   const {
@@ -102,7 +121,7 @@ function readMappedRow(row: RowReader, mapping: ColumnMapping, state: ReadState)
     // A length that was rounded up exceeds the elapsed time.
     endedAtMs: start.timestampMs + Math.max(elapsedSec ?? 0, actualSec) * SECOND_MS,
     actualSec,
-    status: 'completed',
+    status,
     label: normalizeLabel(getOptionalText(row, columns.label)),
     note: getOptionalText(row, columns.note),
   };
@@ -129,8 +148,8 @@ function assertPracticeRow(row: RowReader, typeColumns: string[], breakFlagColum
 }
 
 /**
- * `columnNames` is the whole header, where a column such as "type" can mark a row as a break or a
- * total. The format reads the rows of one file once, in order.
+ * `columnNames` is the whole header, where a column such as "type" can mark a row as a break, a
+ * total or abandoned. The format reads the rows of one file once, in order.
  */
 export function createMappedFormat(mapping: ColumnMapping, columnNames: string[]): CsvFormat {
   assertCompleteMapping(mapping.columns);
@@ -138,7 +157,11 @@ export function createMappedFormat(mapping: ColumnMapping, columnNames: string[]
   const typeColumns = columnNames.filter(
     (name, index) => index === 0 || name === label || ROW_TYPE_NAME.test(splitHeaderWords(name)),
   );
-  const breakFlagColumn = columnNames.find((name) => BREAK_FLAG_NAME.test(splitHeaderWords(name)));
+  const findColumn = (pattern: RegExp): string | undefined =>
+    columnNames.find((name) => pattern.test(splitHeaderWords(name)));
+  const breakFlagColumn = findColumn(BREAK_FLAG_NAME);
+  const completionFlagColumn = findColumn(COMPLETION_FLAG_NAME);
+  const statusColumn = findColumn(STATUS_NAME);
   const state: ReadState = { rowCountsByKey: new Map() };
   return {
     dateColumns: [start, endDate ?? end].filter((name) => name !== undefined),
@@ -146,7 +169,8 @@ export function createMappedFormat(mapping: ColumnMapping, columnNames: string[]
       // A hand-kept log can state a date only in the first row of its day.
       if (hasText(row, start) || !hasText(row, startTime)) state.dateRow = row;
       assertPracticeRow(row, typeColumns, breakFlagColumn);
-      return readMappedRow(row, mapping, state);
+      const status = readStatus(row, completionFlagColumn, statusColumn);
+      return readMappedRow(row, mapping, state, status);
     },
   };
 }

@@ -14,6 +14,7 @@ export const TIME_WORD =
   /\b(?:dat[ae]|day|time\w*|when|unix|epoch|ts|at|datum|fecha)\b|日付|日時|時刻/;
 export const HOUR_NAME = /^(?:start|beginn?|from|von|debut|ende?|stop|to|until|bis|fin)(?: time)?$/;
 export const METADATA_WORD = /\b(?:creat|updat|modif|export|due\b)/;
+export const LOGGED_WORD = /\b(?:logged|recorded|saved|submitted|erfasst|registrado)\b|記録/;
 
 export const LENGTH_WORDS = [
   /\b(?:actual|elapsed|spent)\b/,
@@ -31,6 +32,7 @@ export const UNIT_WORDS: Record<LengthUnit, RegExp> = {
   minutes: /\b(?:mm?|min(?:s|ut\w+)?)\b|分/,
   seconds: /\b(?:s|secs?|seconds?|sek(?:unden)?|seg(?:undos)?)\b|(?:^| )秒/,
   milliseconds: /\b(?:ms|milli\w+)\b|ミリ秒/,
+  days: /\bdays\b/,
 };
 
 export const LABEL_WORDS = [
@@ -52,6 +54,9 @@ export const ID_WORD = /\b(?:u?u?id|code)\b/;
 export const ROW_TYPE_NAME =
   /\b(?:type?|kind|phase|mode|art|tipo)$|^(?:session|name|task|title)$|種類|種別/;
 export const BREAK_FLAG_NAME = /^is ?(?:break|rest)$/;
+export const COMPLETION_FLAG_NAME =
+  /^(?:(?:is|was|session) ?)?(?:completed?|finished|success(?:ful)?|abgeschlossen|completad[oa]|完了)$/;
+export const STATUS_NAME = /^(?:session )?(?:status|state|outcome|result)$/;
 
 // Cell values, as they are in the file.
 
@@ -59,6 +64,7 @@ export const BREAK_VALUE =
   /^(?:(?:short|long|lunch|kurze|lange)[ _-]?)?(?:break|rest|pause)$|^(?:descanso|pausa)(?: (?:cort|larg)[oa])?$|^休憩$/i;
 export const TOTAL_VALUE =
   /^(?:(?:sub|grand|day|daily|week|weekly|month|monthly)[ -]?)?totals?:?$|^(?:sum|summe|gesamt|合計|小計):?$/i;
+export const ABANDONED_VALUE = /^(?:abandoned|aborted|cancell?ed|failed|incomplete|interrupted)$/i;
 export const MODE_WORDS: [Mode, RegExp][] = [
   ['breathe', /breath|pranayama|\batem|atmung|respiraci|呼吸/i],
   ['meditate', /m[eé]dita|mindful|achtsam|zazen|vipassana|瞑想|[坐座]禅|マインドフル/i],

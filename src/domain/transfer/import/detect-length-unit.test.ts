@@ -6,7 +6,7 @@ function parseLengths(columnName: string, ...lengths: string[]) {
   return parseCsvLines(`date;${columnName}`, ...rows).sessions.map(({ actualSec }) => actualSec);
 }
 
-test.each(['1.5', '90', '5400', '5400000', '1:30', '90:00'])(
+test.each(['0.0625', '1.5', '90', '5400', '5400000', '1:30', '90:00'])(
   'the time from start to end settles the unit of %s',
   (length) => {
     const { sessions } = parseCsvLines('date,from,to,length', `2025-04-20,9:00,11:00,${length}`);
@@ -46,4 +46,28 @@ test.each([
 
 test.each(['90', '2', '1:30', '7:30'])('asks for the unit of %s', (length) => {
   expect(describeThrownError(() => parseLengths('length', length))).toContain('Choose the unit');
+});
+
+test.each(['Duration', 'Hours', 'Duration (h:mm)'])(
+  'asks whether 0.0208 under %s is a fraction of a day',
+  (columnName) => {
+    expect(describeThrownError(() => parseLengths(columnName, '0.0208'))).toContain(
+      'Choose the unit',
+    );
+  },
+);
+
+test.each([
+  ['Duration', '0.0069444', 600],
+  ['Minutes', '0,0138889', 1200],
+  ['Duration (days)', '0.0208333', 1800],
+])('under %s, %s can only be a fraction of a day', (columnName, length, expectedSec) => {
+  expect(parseLengths(columnName, length)).toEqual([expectedSec]);
+});
+
+test.each([
+  ['Duration', '0.5', 1800],
+  ['Hours', '0.1', 360],
+])('under %s, %s is a fraction of an hour', (columnName, length, expectedSec) => {
+  expect(parseLengths(columnName, length)).toEqual([expectedSec]);
 });

@@ -6,12 +6,16 @@ import { splitHeaderWords } from './parse-cell';
 import { LENGTH_UNITS, MAX_PLAUSIBLE_SEC, parseLengthSec, type LengthUnit } from './parse-length';
 import { readRowTimes } from './read-row-times';
 import { RowError, type RowReader } from './row-reader';
+import { hasMajority } from './suggest-mapping';
 
-// Pauses shorten a length, and rounding can lengthen it. Two units differ by a factor of 60 or more.
+// Pauses shorten a length, and rounding can lengthen it. Two units differ by a factor of 24 or more.
 const MIN_ELAPSED_RATIO = 0.1;
 const MAX_ELAPSED_RATIO = 2;
 // "7:30" can be a working day, but a typical "10:00" or more is minutes and seconds.
-const MAX_TYPICAL_CLOCK_SEC = 10 * 3600 - 1;
+// Likewise, "0.3" can be a fraction of a day, but a typical "0.5" is hours.
+const MAX_WORKING_DAY_SEC = 10 * 3600 - 1;
+// A spreadsheet stores 0:30 as 0.0208 days, also under "Hours". As hours, these are under 5 minutes.
+const SMALL_FRACTION = /^0?[.,]0[0-7]/;
 
 interface LengthCell {
   text: string;
@@ -35,7 +39,7 @@ function matchesElapsedTime({ text, elapsedSec = 0 }: LengthCell, unit: LengthUn
 
 function isPlausibleLength({ text }: LengthCell, unit: LengthUnit): boolean {
   const lengthSec = parseLengthSec(text, unit) ?? 0;
-  const maxSec = text.includes(':') ? MAX_TYPICAL_CLOCK_SEC : MAX_PLAUSIBLE_SEC;
+  const maxSec = text.includes(':') || unit === 'days' ? MAX_WORKING_DAY_SEC : MAX_PLAUSIBLE_SEC;
   return lengthSec >= MIN_LOGGED_SEC && lengthSec <= maxSec;
 }
 
@@ -46,9 +50,7 @@ function findOnlyUnit(
 ): LengthUnit | undefined {
   const hasOnlyClocks = cells.every(({ text }) => text.includes(':'));
   const candidates: readonly LengthUnit[] = hasOnlyClocks ? ['hours', 'minutes'] : LENGTH_UNITS;
-  const units = candidates.filter(
-    (unit) => cells.filter((cell) => isMatch(cell, unit)).length * 2 >= cells.length,
-  );
+  const units = candidates.filter((unit) => hasMajority(cells, (cell) => isMatch(cell, unit)));
   return units.length === 1 ? units[0] : undefined;
 }
 
@@ -70,9 +72,10 @@ export function detectLengthUnit(
   if (!cells[0]) return namedUnit;
 
   const timedCells = cells.filter(({ elapsedSec = 0 }) => elapsedSec > 0);
+  const canBeDays = hasMajority(cells, ({ text }) => SMALL_FRACTION.test(text));
   const unit =
     findOnlyUnit(timedCells, matchesElapsedTime) ??
-    namedUnit ??
+    (canBeDays && namedUnit !== 'days' ? undefined : namedUnit) ??
     findOnlyUnit(cells, isPlausibleLength);
   if (unit) return unit;
   throw new TransferError({ code: 'ambiguous-length-unit', columnName, text: cells[0].text });

@@ -4,7 +4,7 @@ import { normalizeCell, parseDecimal, parseDurationSec, parseNumber } from './pa
 /** A longer row of another app is a forgotten timer. */
 export const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;
 
-export const LENGTH_UNITS = ['hours', 'minutes', 'seconds', 'milliseconds'] as const;
+export const LENGTH_UNITS = ['hours', 'minutes', 'seconds', 'milliseconds', 'days'] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
 const UNIT_SEC: Record<LengthUnit, number> = {
@@ -12,6 +12,7 @@ const UNIT_SEC: Record<LengthUnit, number> = {
   minutes: 60,
   seconds: 1,
   milliseconds: 0.001,
+  days: DAY_MS / SECOND_MS,
 };
 
 const DECIMAL = /^\d*[.,]\d+$/;

@@ -5,6 +5,8 @@ import { parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
 import { resolveTime } from './resolve-time';
 import { getOptionalText, hasText, type RowReader } from './row-reader';
 
+const TWELVE_HOUR_TIME = /^(?:[1-9]|1[0-2])(?:[:.]\d\d){0,2}$/;
+
 /** A column of ranges, such as "9:00-9:45", is both `startTime` and `end`. */
 export interface TimeColumns {
   /** A date, with or without a time. */
@@ -40,13 +42,20 @@ function readStart(
   );
 }
 
+/** False once an end has an hour of 0 or above 12, a leading zero, or AM or PM. */
+export function detect12HourEnds(endTexts: string[]): boolean {
+  return endTexts
+    .filter((text) => /^\d/.test(text))
+    .every((text) => TWELVE_HOUR_TIME.test(splitTimeRange(text)?.end ?? text));
+}
+
 /** Returns undefined unless the row states the time of its end. */
 function findEnd(
   row: RowReader,
   columns: TimeColumns,
   start: ParsedTime | undefined,
 ): ParsedTime | undefined {
-  const { dateOrder } = row.context;
+  const { dateOrder, has12HourEnds } = row.context;
   const text = getOptionalText(row, columns.end);
   const endDate = parseLogTime(getOptionalText(row, columns.endDate), dateOrder);
   const date = endDate ?? start;
@@ -55,8 +64,11 @@ function findEnd(
     const end = parseLogTime(text, dateOrder);
     return end?.isDateOnly ? undefined : end;
   }
-  const isNextDay = !endDate && !date.isDateOnly && time.localMs < date.localMs;
-  return isNextDay ? { ...time, localMs: time.localMs + DAY_MS } : time;
+  if (endDate || date.isDateOnly || time.localMs >= date.localMs) return time;
+  // The end is the first time after the start at which the clock shows `time`.
+  const cycleMs = has12HourEnds ? DAY_MS / 2 : DAY_MS;
+  const cycleCount = Math.ceil((date.localMs - time.localMs) / cycleMs);
+  return { ...time, localMs: time.localMs + cycleCount * cycleMs };
 }
 
 interface RowTimes {

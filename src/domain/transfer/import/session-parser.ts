@@ -13,6 +13,7 @@ import type { DateOrder } from './parse-date-time';
 import type { LengthUnit } from './parse-length';
 import type { CsvRow } from './read-csv-rows';
 import { sampleColumns, sampleRows, type CsvTable } from './read-csv-table';
+import { detect12HourEnds } from './read-row-times';
 import { RowError, RowReader, type RowContext } from './row-reader';
 import type { SkippedRow, SkipReason } from './skipped-rows';
 import { suggestMapping } from './suggest-mapping';
@@ -57,8 +58,13 @@ function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<Res
 
   if (table.format) return { format: table.format, context: yield* buildContext(table.format) };
 
-  const mapping = options.mapping ?? suggestMapping(sampleColumns(table));
-  const context = yield* buildContext(createMappedFormat(mapping, table.columnNames));
+  const columns = sampleColumns(table);
+  const mapping = options.mapping ?? suggestMapping(columns);
+  const endTexts = columns.find(({ name }) => name === mapping.columns.end)?.values ?? [];
+  const context: RowContext = {
+    ...(yield* buildContext(createMappedFormat(mapping, table.columnNames))),
+    has12HourEnds: detect12HourEnds(endTexts),
+  };
   const readers = sampleRows(table).map((row) => new RowReader(row, context));
   const lengthUnit = mapping.lengthUnit ?? detectLengthUnit(readers, mapping.columns);
   const format = createMappedFormat({ ...mapping, lengthUnit }, table.columnNames);

@@ -79,6 +79,12 @@ test.each([
     '2025-04-21 10:00,2025-04-20 09:00,2025-04-20 09:30',
   ],
   ['an end that is named Done', 'Done at,Minutes', '2025-04-20 09:30,30'],
+  ['only the time of logging', 'logged_at,minutes', '2025-04-20 09:30,30'],
+  [
+    'a start and the time of logging',
+    'logged_at,date,time,minutes',
+    '2025-04-22 18:00,2025-04-20,09:00,30',
+  ],
   ['a start that is named Hour', 'date,hour,minutes', '2025-04-20,09:00,30'],
   ['a running total', 'Start,Total minutes,Minutes', '2025-04-20 09:00,120,30'],
   ['a total without breaks', 'Date,Time In,Time Out,Break,Total', '2025-04-20,9:00,9:45,0:15,0:30'],
@@ -102,6 +108,7 @@ test.each([
 
 test.each([
   ['the columns of Harvest', 'Date,Client,Project,Task,Notes,Hours', '2025-04-20,,Piano,,,0.5'],
+  ['a later time of logging', 'date,minutes,logged_at', '2025-04-20,30,2025-04-22 18:00'],
   ['a count of rounds', 'date,rounds completed,minutes completed', '2025-04-20,4,30'],
   ['the length of a pause', 'date,pause,duration', '2025-04-20,0:05:00,0:30:00'],
 ])('finds no time of day in a file with %s', (_case, header, row) => {

@@ -7,6 +7,7 @@ import {
   ID_WORD,
   LABEL_WORDS,
   LENGTH_WORDS,
+  LOGGED_WORD,
   METADATA_WORD,
   MODE_WORDS,
   NOTE_WORDS,
@@ -41,7 +42,8 @@ interface Column extends SampledColumn {
   kind: 'date-time' | 'date' | 'time-of-day' | 'time-range' | 'other';
 }
 
-function hasMajority(values: string[], isMatch: (value: string) => boolean): boolean {
+/** True when at least half of `values` match. */
+export function hasMajority<Value>(values: Value[], isMatch: (value: Value) => boolean): boolean {
   return values.length > 0 && values.filter(isMatch).length * 2 >= values.length;
 }
 
@@ -85,12 +87,26 @@ function isTimeColumn({ kind, words }: Column): boolean {
   return matchesAny(words, [START_WORD, END_WORD]) || !matchesAny(words, LENGTH_WORDS);
 }
 
+function isLoggingTime({ kind, words }: Column): boolean {
+  return kind === 'date-time' && LOGGED_WORD.test(words) && !START_WORD.test(words);
+}
+
+function isMetadata(column: Column): boolean {
+  return METADATA_WORD.test(column.words) || isLoggingTime(column);
+}
+
+/** A session is logged when it is over, so that time is the end in a file with no other. */
+function listEndColumns(times: Column[]): Column[] {
+  const namedEnds = times.filter(({ words }) => END_WORD.test(words));
+  return times.every(isMetadata) ? [...namedEnds, ...times.filter(isLoggingTime)] : namedEnds;
+}
+
 function suggestTimeColumns(columns: Column[]): MappedColumns {
   const times = columns.filter(isTimeColumn);
-  const ends = times.filter(({ words }) => END_WORD.test(words));
+  const ends = listEndColumns(times);
   const starts = times.filter((column) => START_WORD.test(column.words) && !ends.includes(column));
   const others = times.filter((column) => !starts.includes(column) && !ends.includes(column));
-  const preferred = [...starts, ...others.filter(({ words }) => !METADATA_WORD.test(words))];
+  const preferred = [...starts, ...others.filter((column) => !isMetadata(column))];
   const candidates = preferred.length > 0 || ends.length > 0 ? preferred : others;
 
   const range = findByKind(times, 'time-range');

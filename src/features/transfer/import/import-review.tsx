@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { parseDecimal } from '../../../domain/transfer/import/parse-cell';
+import type { LengthUnit } from '../../../domain/transfer/import/parse-length';
 import type { CsvTable } from '../../../domain/transfer/import/read-csv-table';
 import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
 import type { SampledColumn } from '../../../domain/transfer/import/suggest-mapping';
@@ -79,10 +81,14 @@ function listAnswers({ choices, error }: ImportDraft): Option<ImportChoices>[] {
       { label: i18n.t('Month first (12/31)'), value: { mapping, dateOrder: 'month-first' } },
     ];
   }
-  if (error?.code !== 'ambiguous-length-unit' || !mapping) return [];
+  if (error?.detail.code !== 'ambiguous-length-unit' || !mapping) return [];
   // The size of its values settles a column of milliseconds.
+  const units: LengthUnit[] =
+    parseDecimal(error.detail.text) < 1
+      ? ['hours', 'minutes', 'days']
+      : ['hours', 'minutes', 'seconds'];
   return getUnitOptions()
-    .filter(({ value }) => value !== 'milliseconds')
+    .filter(({ value }) => units.includes(value))
     .map(({ label, value }) => ({
       label,
       value: { ...choices, mapping: { ...mapping, lengthUnit: value } },

@@ -25,6 +25,11 @@ export function getUnitOptions(): Option<LengthUnit>[] {
     },
     { value: 'seconds', label: i18n.t('Seconds') },
     { value: 'milliseconds', label: i18n.t('Milliseconds') },
+    {
+      value: 'days',
+      label: i18n.t('Fractions of a day'),
+      detail: i18n.t('0.0208 is half an hour'),
+    },
   ];
 }
 
