@@ -12,7 +12,6 @@ import { MAX_LABEL_LENGTH } from '../../../domain/session/session';
 import { i18n } from '../../../i18n/i18n';
 import { TextField } from '../../../ui/inputs/text-field';
 import { DialogPanel } from '../../../ui/overlays/dialog';
-import { Overlay } from '../../../ui/overlays/overlay';
 import { useAsyncAction } from '../../feedback/use-async-action';
 
 interface EditLabelPanelProps {

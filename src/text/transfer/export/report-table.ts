@@ -1,5 +1,5 @@
 import { getSessionDay } from '../../../domain/history/local-day';
-import type { Mode, Session } from '../../../domain/session/session';
+import type { Session } from '../../../domain/session/session';
 import { escapeHtml, shortenText } from '../../../domain/text/format-text';
 import {
   canPrintSessionTable,
