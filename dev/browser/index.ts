@@ -1,13 +1,10 @@
 import '@expo/metro-runtime';
 
 import Constants from 'expo-constants';
-import * as ExpoDevice from 'expo-device';
-import * as Localization from 'expo-localization';
 import { AppState, Linking, TextInput } from 'react-native';
 
 import { createAbout } from '../../src/platform/device/about';
 import { createAppState } from '../../src/platform/device/app-state';
-import { createDevice } from '../../src/platform/device/device';
 import { createSystemClock } from '../../src/platform/device/system-clock';
 import { registerApp } from '../../src/register-app';
 import { FakeAds } from '../fakes/fake-ads';
@@ -28,6 +25,7 @@ import { SampleAdVideo } from '../fakes/sample-ad-video';
 import { createBrowserAudio } from './browser-audio';
 import { createBrowserCipher } from './browser-cipher';
 import { createBrowserDatabase } from './browser-database';
+import { createBrowserDevice } from './browser-device';
 import { createBrowserFiles } from './browser-files';
 
 const clock = createSystemClock();
@@ -48,12 +46,7 @@ registerApp({
   database,
   databaseFile: database,
   DateTimePicker: createFakeDateTimePicker(TextInput),
-  device: createDevice({
-    expoDevice: ExpoDevice,
-    localization: Localization,
-    // react-native-web always reports a screen reader.
-    accessibilityInfo: { isScreenReaderEnabled: async () => false },
-  }),
+  device: createBrowserDevice(),
   display: new FakeDisplay(),
   featureFlags: new FakeFeatureFlags(),
   files: createBrowserFiles(),
