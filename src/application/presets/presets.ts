@@ -12,7 +12,7 @@ import { SILENT_MIX } from '../../domain/sound/built-in-mixes';
 import { findMixByName, getUniqueName } from '../../domain/sound/mix-list';
 import { getNextUpdatedAt } from '../../domain/time/updated-at';
 import { isSameName } from '../../domain/validation/field-schemas';
-import { getPresetName, getStoredPresetName } from '../../text/presets/preset-names';
+import { getPresetName } from '../../text/presets/preset-names';
 import type { Core } from '../core';
 import { canAddMix, canSavePreset } from '../purchases/free-limits';
 import { buildRecipe } from '../sound/mixes';
@@ -56,7 +56,6 @@ function buildPreset(core: Core, draft: Preset): Preset {
   const hasBuiltInSound = findBuiltInPreset(draft.id)?.mixId !== undefined;
   return presetSchema.parse({
     ...draft,
-    name: getStoredPresetName(draft),
     mixId: draft.mixId ?? (hasBuiltInSound ? UNCHANGED_MIX_ID : undefined),
     order: storedPreset?.order ?? getNextOrder(storage.getRecords('presets'), draft.mode),
     updatedAt: getNextUpdatedAt(storedPreset, services.clock.getNowMs()),

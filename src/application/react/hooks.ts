@@ -8,10 +8,17 @@ import type { TableName, Tables, ValueName, Values } from '../storage/storage-sc
 
 export const ApplicationContext = createContext<Application | undefined>(undefined);
 
+/** Also renders the caller again when the locale changes, so that a screen's text follows it. */
 export function useApplication(): Application {
   const application = use(ApplicationContext);
   if (!application) throw new Error('useApplication was called outside ApplicationContext');
+  useObservable(application.localeKey);
   return application;
+}
+
+/** For a route or a layout that makes text and calls no other hook of this directory. */
+export function useLocaleUpdates(): void {
+  useApplication();
 }
 
 export function useObservable<Value>(observable: Observable<Value>): Value {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useLocaleUpdates } from '../../application/react/hooks';
 import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { EmptyState } from '../../ui/layout/empty-state';
@@ -18,6 +19,7 @@ export function StackScreen(props: ScreenProps & { title: string }): ReactElemen
 }
 
 export function NotFoundScreen(): ReactElement {
+  useLocaleUpdates();
   return (
     <Screen footer={<Button label={i18n.t('Go back')} onPress={goBack} />}>
       <EmptyState

@@ -17,7 +17,7 @@ import { arePresetsEqual, type PresetChanges } from '../../domain/presets/preset
 import type { Mode } from '../../domain/session/session';
 import { getFieldErrors } from '../../domain/validation/field-errors';
 import { i18n } from '../../i18n/i18n';
-import { translatePreset } from '../../text/presets/preset-names';
+import { getPresetName, getStoredPresetName } from '../../text/presets/preset-names';
 import { formatDuration } from '../../text/time/format-duration';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { Button } from '../../ui/inputs/button';
@@ -68,6 +68,8 @@ function PresetEditor({
 }: PresetEditorProps): ReactElement {
   const application = useApplication();
   const [draft, setDraft] = useState(initialPreset);
+  // The draft holds the stored name, which differs from the displayed one in a built-in preset.
+  const [typedName, setTypedName] = useState<string>();
   const [rejectionCount, setRejectionCount] = useState(0);
   const [isSoundChosen, setIsSoundChosen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
@@ -77,11 +79,20 @@ function PresetEditor({
   if (isPresetNameTaken(application, draft)) errors.name = 'duplicatePresetName';
   const { registerField, invalidLabel } = useInvalidFields(rejectionCount);
   const wasRejected = rejectionCount > 0;
-  const builtInPreset = findBuiltInPreset(draft.id);
-  const originalPreset = builtInPreset && translatePreset(builtInPreset);
+  const originalPreset = findBuiltInPreset(draft.id);
 
   function changeDraft(changes: PresetChanges): void {
     setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+  }
+
+  function changeName(name: string): void {
+    setTypedName(name);
+    changeDraft({ name: getStoredPresetName({ id: draft.id, name }) });
+  }
+
+  function resetDraft(preset: Preset): void {
+    setTypedName(undefined);
+    setDraft(preset);
   }
 
   function chooseSound(mixId: string | undefined): void {
@@ -128,8 +139,8 @@ function PresetEditor({
         <InvalidFieldsContext value={registerField}>
           <TextField
             label={i18n.t('Name')}
-            value={draft.name}
-            onChangeText={(name) => changeDraft({ name })}
+            value={typedName ?? getPresetName(draft)}
+            onChangeText={changeName}
             error={wasRejected || draft.name !== '' ? describeFieldError(errors.name) : undefined}
             autoCapitalize="words"
             returnKeyType="done"
@@ -152,7 +163,7 @@ function PresetEditor({
             variant="plain"
             icon="undo"
             label={i18n.t('Reset to original')}
-            onPress={() => setDraft(originalPreset)}
+            onPress={() => resetDraft(originalPreset)}
           />
         )}
       </StackScreen>
@@ -188,7 +199,7 @@ export function EditPresetScreen(): ReactElement {
     <PresetEditor
       key={id}
       title={i18n.t('Edit preset')}
-      initialPreset={translatePreset(preset)}
+      initialPreset={preset}
       isDeletable={!preset.builtIn}
     />
   );

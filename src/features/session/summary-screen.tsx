@@ -160,16 +160,21 @@ function DayTotal({ session }: { session: Session }): ReactElement {
   const stats = useHistoryStats();
   const today = useToday();
   const goalText = useGoalText(session.mode);
-  const text = useMemo(() => {
+  const totalSec = useMemo(
+    () => (stats ? sumModeDaySeconds(stats.sessions, session.mode, today, stats.dayStartHour) : 0),
+    [stats, session.mode, today],
+  );
+
+  function describeTotal(): string {
     if (!stats) return OUTCOME_DETAILS.completed();
     const day = getSessionDay(session, stats.dayStartHour);
     if (day !== today) return i18n.t('Counts for {date}', { date: formatDay(day, 'withoutYear') });
-    const totalSec = sumModeDaySeconds(stats.sessions, session.mode, today, stats.dayStartHour);
     return goalText ?? i18n.t('{duration} today', { duration: formatTotalDuration(totalSec) });
-  }, [stats, session, today, goalText]);
+  }
+
   return (
     <Text tone="secondaryText" isCentered>
-      {text}
+      {describeTotal()}
     </Text>
   );
 }

@@ -46,9 +46,7 @@ function RootStack(): ReactElement {
       <Stack
         // From iOS 26 a drag anywhere goes back by default, also one that misses a slider's thumb.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        screenLayout={({ route, children }) => (
-          <RouteLayout isNavigator={route.name === '(tabs)'}>{children}</RouteLayout>
-        )}
+        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       />
       <AdOverlay />
     </AppTheme>

@@ -1,7 +1,7 @@
 import { useIsFocused, type ErrorBoundaryProps } from 'expo-router';
 import { Component, useEffect, type ReactElement, type ReactNode } from 'react';
 
-import { useApplication, useObservable } from '../../application/react/hooks';
+import { useApplication } from '../../application/react/hooks';
 import { i18n } from '../../i18n/i18n';
 import { Button } from '../../ui/inputs/button';
 import { PressGuardScope } from '../../ui/inputs/press-guard';
@@ -61,24 +61,13 @@ class ErrorBoundary extends Component<BoundaryProps, BoundaryState> {
   }
 }
 
-interface RouteLayoutProps {
-  /** A nested navigator stays mounted when the locale changes, or it would lose its state. */
-  isNavigator?: boolean;
-  children: ReactNode;
-}
-
 /** Wraps each route, so that the navigator stays mounted after a crash and can still go back. */
-export function RouteLayout({ isNavigator, children }: RouteLayoutProps): ReactElement {
-  const { errorReporter, localeKey } = useApplication();
-  // Components do not subscribe to the locale. A new key mounts the route again, with new text.
-  const contentKey = useObservable(localeKey);
+export function RouteLayout({ children }: { children: ReactNode }): ReactElement {
+  const { errorReporter } = useApplication();
   return (
     // A covered route stays mounted, so its controls reappear when it gains focus.
     <PressGuardScope resetKey={useIsFocused()}>
-      <ErrorBoundary
-        key={isNavigator ? undefined : contentKey}
-        onError={(error) => errorReporter.reportError('screen', error)}
-      >
+      <ErrorBoundary onError={(error) => errorReporter.reportError('screen', error)}>
         {children}
       </ErrorBoundary>
     </PressGuardScope>

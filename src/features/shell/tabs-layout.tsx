@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useApplication, useObservable } from '../../application/react/hooks';
+import { useLocaleUpdates } from '../../application/react/hooks';
 import { MODES } from '../../domain/session/session';
 import { i18n } from '../../i18n/i18n';
 import { getModeLabel } from '../../text/session/session-labels';
@@ -28,8 +28,7 @@ function selectTab(
 }
 
 export function TabsLayout(): ReactElement {
-  // The bars are outside the routes, which a change of the locale mounts again.
-  useObservable(useApplication().localeKey);
+  useLocaleUpdates();
   const { hasSideRail } = useLayout();
   const insets = useSafeAreaInsets();
   // This layout pads the other three edges.

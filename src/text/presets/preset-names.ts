@@ -24,10 +24,6 @@ export function getPresetName({ id, name }: Pick<Preset, 'id' | 'name'>): string
   return BUILT_IN_NAMES[name]?.() ?? name;
 }
 
-export function translatePreset(preset: Preset): Preset {
-  return { ...preset, name: getPresetName(preset) };
-}
-
 /** The inverse of `getPresetName`, so that no translated name is stored. */
 export function getStoredPresetName({ id, name }: Pick<Preset, 'id' | 'name'>): string {
   const original = findBuiltInPreset(id);

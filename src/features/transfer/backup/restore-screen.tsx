@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useApplication } from '../../../application/react/hooks';
+import { useApplication, useLocaleUpdates } from '../../../application/react/hooks';
 import {
   pickBackupFile,
   unlockBackup,
@@ -21,6 +21,7 @@ import { RestorePreviewScreen } from './restore-preview-screen';
 
 /** Each step replaces the one before it, which frees the encrypted file and then its content. */
 export function RestoreScreen(): ReactElement {
+  useLocaleUpdates();
   const [step, setStep] = useState<'unlock' | { backup: Backup } | 'done'>('unlock');
 
   if (step === 'unlock') return <UnlockScreen onUnlock={(backup) => setStep({ backup })} />;
