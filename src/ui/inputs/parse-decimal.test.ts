@@ -15,6 +15,15 @@ test.each([
   expect(parseDecimal(text)).toBe(expected);
 });
 
+test.each(['fr-FR', 'ar-EG', 'fa-IR', 'mr-IN', 'bn-BD', 'th-TH-u-nu-thai', 'my-MM'])(
+  'parses every digit and the decimal separator of %s',
+  (languageTag) => {
+    const text = (123456789.05).toLocaleString(languageTag, { useGrouping: false });
+
+    expect(parseDecimal(text)).toBe(123456789.05);
+  },
+);
+
 test.each(['', ' ', '.', '1.2.3', '1e1', '0x10', 'four'])('returns NaN for "%s"', (text) => {
   expect(parseDecimal(text)).toBeNaN();
 });
