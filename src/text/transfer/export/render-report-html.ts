@@ -42,6 +42,8 @@ function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
     th, td { height: 36px; padding: 0; border-bottom: 1px solid #E9E5DD; text-align: left; white-space: nowrap; }
     th { height: 30px; border-color: #56606C; font-size: 11px; }
     .number { text-align: right; }
+    /* Arabic digits would swap sides around the arrow. */
+    .clarity { unicode-bidi: bidi-override; }
     .bar { height: 8px; border-radius: 4px; background: currentColor; }
     .focus { color: #A34A1C; } .meditate { color: #5F4DA8; } .breathe { color: #146B68; }
     /* Each column fits its text in any language, and the notes take the remaining width. */
@@ -69,7 +71,7 @@ function renderFooter(period: string, pageNumber: number, pageCount: number): st
     pageCount,
   });
   return `<footer>
-    <span>${escapeHtml(i18n.t('Focus Timer', {}, { comment: 'The name of this app' }))} · ${period}</span>
+    <span>${escapeHtml(i18n.t('Focus Timer', {}, { comment: 'The name of this app' }))} · ${escapeHtml(period)}</span>
     <span>${escapeHtml(pageText)}</span>
   </footer>`;
 }

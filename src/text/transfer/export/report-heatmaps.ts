@@ -110,9 +110,9 @@ export function renderHeatmapPage(
   const yearRange = get52WeekRange(range.lastDay, firstWeekday);
   return `
     <h2>${escapeHtml(i18n.t('Consistency'))}</h2>
-    <h3>${escapeHtml(i18n.t('30 days'))} <span class="secondary">· ${formatDayRange(monthRange)}</span></h3>
+    <h3>${escapeHtml(i18n.t('30 days'))} <span class="secondary">· ${escapeHtml(formatDayRange(monthRange))}</span></h3>
     ${renderCalendar(buildHeatmap(dailySeconds, monthRange, firstWeekday), range.firstDay)}
-    <h3>${escapeHtml(i18n.t('52 weeks'))} <span class="secondary">· ${formatDayRange(yearRange)}</span></h3>
+    <h3>${escapeHtml(i18n.t('52 weeks'))} <span class="secondary">· ${escapeHtml(formatDayRange(yearRange))}</span></h3>
     ${renderYearGrid(buildHeatmap(dailySeconds, yearRange, firstWeekday), range.firstDay)}
     <h3>${escapeHtml(i18n.t('Completed minutes a day'))}</h3>
     ${renderLegend(yearRange.firstDay < range.firstDay)}`;

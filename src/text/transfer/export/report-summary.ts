@@ -40,7 +40,7 @@ function renderModeRow(mode: Mode, totals: SessionTotals, allModesSec: number): 
   return `<tr>
     <td>${escapeHtml(getModeLabel(mode))}</td>
     <td><div class="bar ${mode}" style="width: ${sharePercent.toFixed(1)}%"></div></td>
-    <td class="number">${formatTotalDuration(totals.completedSec)}</td>
+    <td class="number">${escapeHtml(formatTotalDuration(totals.completedSec))}</td>
     <td class="number">${formatNumber(totals.completedCount)}</td>
     <td class="number">${formatAverageShift(totals)}</td>
   </tr>`;
@@ -66,7 +66,7 @@ function listLabelEntries(
 function renderLabelTotals(sessions: readonly Session[], totalSec: number): string {
   const entries = listLabelEntries(sessions).map(
     ({ label = i18n.t('No label'), completedSec }) => `<div>
-      <p><span class="label" dir="auto">${escapeHtml(label)}</span><span>${formatTotalDuration(completedSec)}</span></p>
+      <p><span class="label" dir="auto">${escapeHtml(label)}</span><span>${escapeHtml(formatTotalDuration(completedSec))}</span></p>
       <div class="bar" style="width: ${((completedSec / totalSec) * 100).toFixed(1)}%"></div>
     </div>`,
   );

@@ -49,9 +49,9 @@ function renderRow(session: Session, hasLabels: boolean, uses24HourClock: boolea
     `<td>${formatDay(calendarDay, 'full')}</td>`,
     `<td class="number">${formatSessionTime(session, 'startedAt', uses24HourClock)}</td>`,
     `<td class="${session.mode}">${escapeHtml(getModeLabel(session.mode))}</td>`,
-    `<td class="number">${formatDuration(session.actualSec)}</td>`,
+    `<td class="number">${escapeHtml(formatDuration(session.actualSec))}</td>`,
     `<td>${escapeHtml(status)}</td>`,
-    `<td>${formatClarity(session)}</td>`,
+    `<td class="clarity">${escapeHtml(formatClarity(session))}</td>`,
     hasLabels
       ? `<td><div class="label" dir="auto">${escapeHtml(session.label ?? '')}</div></td>`
       : '',
