@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useApplication, useObservable } from '../../application/react/hooks';
+import { joinSentences } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { DialogPanel } from '../../ui/overlays/dialog';
 
@@ -57,7 +58,7 @@ export function DataLossPanel({
   return (
     <DialogPanel
       {...panelProps}
-      message={`${describeLoss(lostSessionCount, hasDamage)} ${message}`}
+      message={joinSentences(describeLoss(lostSessionCount, hasDamage), message)}
       actions={[
         {
           label: i18n.t('Back up first'),

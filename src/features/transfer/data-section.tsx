@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useApplication, useSessions, useValue } from '../../application/react/hooks';
 import { deleteAllData } from '../../application/transfer/user-data';
+import { joinSentences } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { LinkRow } from '../../ui/layout/row';
 import { Section } from '../../ui/layout/section';
@@ -17,7 +18,7 @@ function describeDeletion(hasActiveSession: boolean): string {
     'Your badges, presets, mixes and settings will be deleted from this device. Only a backup can bring them back. A purchase is kept.',
   );
   if (!hasActiveSession) return warning;
-  return `${warning} ${i18n.t('The session in progress will end and will not be logged.')}`;
+  return joinSentences(warning, i18n.t('The session in progress will end and will not be logged.'));
 }
 
 export function DataSection(): ReactElement {
