@@ -85,6 +85,16 @@ export async function previewImport(
   return previewTable(core, await loadCsvTable(core, csvText, options.onProgress), options);
 }
 
+function* filterNewSessions(
+  sessions: readonly Session[],
+  storedSessions: readonly Session[],
+): BatchedTask<readonly Session[]> {
+  if (storedSessions.length === 0) return sessions;
+  const { hasDuplicate } = yield* scaleProgress(0, 0.5, indexStoredSessions(storedSessions));
+  const isNew = (session: Session): boolean => !hasDuplicate(getSessionIdentity(session));
+  return yield* scaleProgress(0.5, 1, filterItems(sessions, isNew));
+}
+
 /** Stores the previewed sessions that are still new, all or none, and resolves with their count. */
 export async function importSessions(
   core: Core,
@@ -95,9 +105,7 @@ export async function importSessions(
 
   function* collectChanges(transaction: Transaction): BatchedTask<number> {
     const storedSessions = storage.getRecords('sessions');
-    const { hasDuplicate } = yield* scaleProgress(0, 0.5, indexStoredSessions(storedSessions));
-    const isNew = (session: Session): boolean => !hasDuplicate(getSessionIdentity(session));
-    const newSessions = yield* scaleProgress(0.5, 1, filterItems(sessions, isNew));
+    const newSessions = yield* filterNewSessions(sessions, storedSessions);
     assertSessionCountLimit(storedSessions.length, newSessions.length);
     transaction.putRecords('sessions', newSessions);
     return newSessions.length;

@@ -15,7 +15,7 @@ import {
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
 import { parseBoolean, splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
-import { readDate, readRowTimes, type TimeColumns } from './read-row-times';
+import { readDate, readRowTimes, type TimeColumns, type TimeFormat } from './read-row-times';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
 import { getOptionalText, hasText, RowError, type RowReader } from './row-reader';
 
@@ -36,8 +36,9 @@ export interface ColumnMapping {
   mode: Mode;
 }
 
-/** What a row takes from the rows above it. */
+/** What a row takes from its file and from the rows above it. */
 interface ReadState {
+  timeFormat: TimeFormat;
   dateRow?: RowReader;
   /** Counts the rows without a time of day, by date and length. */
   rowCountsByKey: Map<string, number>;
@@ -106,14 +107,15 @@ function readMappedRow(
     hasStartTime,
     end,
     elapsedSec,
-  } = readRowTimes(row, columns, state.dateRow);
+  } = readRowTimes(row, state.timeFormat, state.dateRow);
   const actualSec = Math.round(readActualSec(row, mapping, elapsedSec));
   assertPlausibleDuration(actualSec);
   assertWithinElapsedTime(actualSec, elapsedSec);
   const time =
     end && elapsedSec === undefined
       ? resolveTimeBefore(end, actualSec * SECOND_MS, getUtcOffsetMin)
-      : (statedStart ?? resolveTime(readDate(row, columns.end ?? ''), getUtcOffsetMin));
+      : (statedStart ??
+        resolveTime(readDate(row, columns.end ?? '', state.timeFormat), getUtcOffsetMin));
   const start = hasStartTime || end ? time : assignStartMinute(time, actualSec, state);
   return {
     mode,
@@ -127,7 +129,11 @@ function readMappedRow(
   };
 }
 
-function assertCompleteMapping({ start, end, length }: MappedColumns): void {
+export function listDateColumns({ start, end, endDate }: MappedColumns): string[] {
+  return [start, endDate ?? end].filter((name) => name !== undefined);
+}
+
+export function assertCompleteMapping({ start, end, length }: MappedColumns): void {
   if (start === undefined && (end === undefined || length === undefined)) {
     throw new TransferError({ code: 'unmapped-date' });
   }
@@ -149,11 +155,14 @@ function assertPracticeRow(row: RowReader, typeColumns: string[], breakFlagColum
 
 /**
  * `columnNames` is the whole header, where a column such as "type" can mark a row as a break, a
- * total or abandoned. The format reads the rows of one file once, in order.
+ * total or abandoned. The result reads the rows of one file once, in order.
  */
-export function createMappedFormat(mapping: ColumnMapping, columnNames: string[]): CsvFormat {
-  assertCompleteMapping(mapping.columns);
-  const { start, startTime, end, endDate, label } = mapping.columns;
+export function createMappedRowReader(
+  mapping: ColumnMapping,
+  columnNames: string[],
+  timeFormat: TimeFormat,
+): CsvFormat['readRow'] {
+  const { start, startTime, label } = mapping.columns;
   const typeColumns = columnNames.filter(
     (name, index) => index === 0 || name === label || ROW_TYPE_NAME.test(splitHeaderWords(name)),
   );
@@ -162,15 +171,12 @@ export function createMappedFormat(mapping: ColumnMapping, columnNames: string[]
   const breakFlagColumn = findColumn(BREAK_FLAG_NAME);
   const completionFlagColumn = findColumn(COMPLETION_FLAG_NAME);
   const statusColumn = findColumn(STATUS_NAME);
-  const state: ReadState = { rowCountsByKey: new Map() };
-  return {
-    dateColumns: [start, endDate ?? end].filter((name) => name !== undefined),
-    readRow: (row) => {
-      // A hand-kept log can state a date only in the first row of its day.
-      if (hasText(row, start) || !hasText(row, startTime)) state.dateRow = row;
-      assertPracticeRow(row, typeColumns, breakFlagColumn);
-      const status = readStatus(row, completionFlagColumn, statusColumn);
-      return readMappedRow(row, mapping, state, status);
-    },
+  const state: ReadState = { timeFormat, rowCountsByKey: new Map() };
+  return (row) => {
+    // A hand-kept log can state a date only in the first row of its day.
+    if (hasText(row, start) || !hasText(row, startTime)) state.dateRow = row;
+    assertPracticeRow(row, typeColumns, breakFlagColumn);
+    const status = readStatus(row, completionFlagColumn, statusColumn);
+    return readMappedRow(row, mapping, state, status);
   };
 }

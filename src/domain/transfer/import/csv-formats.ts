@@ -55,6 +55,7 @@ type OwnRowFields = SessionFields & Record<CsvColumnName & keyof SessionFields, 
 function readOwnRow(row: RowReader): OwnRowFields {
   // This app's ids are lowercase, and Merge compares them exactly.
   const id = row.getText('id').trim().toLowerCase();
+  const label = row.getText('label');
   const start = row.readTime('startedAt');
   const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
   const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'invalid-number'));
@@ -69,7 +70,7 @@ function readOwnRow(row: RowReader): OwnRowFields {
     preClarity: readClarity(row, 'preClarity'),
     postClarity: readClarity(row, 'postClarity'),
     note: unescapeFormula(row.getText('note')),
-    label: normalizeLabel(unescapeFormula(row.getText('label'))),
+    label: label === '' ? undefined : normalizeLabel(unescapeFormula(label)),
   };
 }
 

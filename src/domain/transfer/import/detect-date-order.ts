@@ -27,7 +27,7 @@ function assertYearIsLast(cells: DateCell[]): void {
  */
 export function* detectDateOrder(
   { rows, getCell }: CsvTable,
-  { dateColumns, monthFirstPattern }: CsvFormat,
+  { dateColumns, monthFirstPattern }: Omit<CsvFormat, 'readRow'>,
 ): BatchedTask<DateOrder> {
   const cells: DateCell[] = [];
   let dayFirstCell: DateCell | undefined;

@@ -1,10 +1,9 @@
 import { MIN_LOGGED_SEC } from '../../session/progress';
 import { TransferError } from '../transfer-error';
-import type { MappedColumns } from './column-mapping';
 import { UNIT_WORDS } from './column-words';
 import { splitHeaderWords } from './parse-cell';
 import { LENGTH_UNITS, MAX_PLAUSIBLE_SEC, parseLengthSec, type LengthUnit } from './parse-length';
-import { readRowTimes } from './read-row-times';
+import { readRowTimes, type TimeFormat } from './read-row-times';
 import { RowError, type RowReader } from './row-reader';
 import { hasMajority } from './suggest-mapping';
 
@@ -22,9 +21,9 @@ interface LengthCell {
   elapsedSec: number | undefined;
 }
 
-function tryFindElapsedSec(row: RowReader, columns: MappedColumns): number | undefined {
+function tryFindElapsedSec(row: RowReader, timeFormat: TimeFormat): number | undefined {
   try {
-    return readRowTimes(row, columns).elapsedSec;
+    return readRowTimes(row, timeFormat).elapsedSec;
   } catch (error) {
     // The preview lists this row with its error.
     if (error instanceof RowError) return undefined;
@@ -60,12 +59,15 @@ function findOnlyUnit(
  */
 export function detectLengthUnit(
   rows: RowReader[],
-  columns: MappedColumns,
+  columnName: string | undefined,
+  timeFormat: TimeFormat,
 ): LengthUnit | undefined {
-  const columnName = columns.length;
   if (columnName === undefined) return undefined;
   const cells = rows
-    .map((row) => ({ text: row.getText(columnName), elapsedSec: tryFindElapsedSec(row, columns) }))
+    .map((row) => ({
+      text: row.getText(columnName),
+      elapsedSec: tryFindElapsedSec(row, timeFormat),
+    }))
     .filter(({ text }) => parseLengthSec(text, 'hours') !== parseLengthSec(text, 'minutes'));
   const words = splitHeaderWords(columnName);
   const namedUnit = LENGTH_UNITS.find((unit) => UNIT_WORDS[unit].test(words));

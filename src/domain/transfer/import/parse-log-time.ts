@@ -77,14 +77,16 @@ function normalizeTimeOfDay(text: string): string {
   return normalizeTime(` ${cell}`).trim();
 }
 
-/** Returns the time of day in `text` on the day of `date`, whose zone applies if it states none. */
-export function parseTimeOfDay(text: string, date: ParsedTime): ParsedTime | undefined {
+/** The result's `localMs` counts from midnight. */
+export function parseTimeOfDay(text: string): ParsedTime | undefined {
   const match = TIME_OF_DAY.exec(text) ?? TIME_OF_DAY.exec(normalizeTimeOfDay(text));
-  const midnightMs = Math.floor(date.localMs / DAY_MS) * DAY_MS;
-  const time = match && addTimeOfDay(midnightMs, match);
-  if (!time) return undefined;
+  return match ? addTimeOfDay(0, match) : undefined;
+}
+
+/** Returns `time` on the day of `date`, whose zone applies if `time` states none. */
+export function combineDateAndTime(date: ParsedTime, time: ParsedTime): ParsedTime {
   return {
-    localMs: time.localMs,
+    localMs: Math.floor(date.localMs / DAY_MS) * DAY_MS + time.localMs,
     utcOffsetMin: time.utcOffsetMin ?? date.utcOffsetMin,
     zoneName: time.zoneName ?? date.zoneName,
   };

@@ -1,10 +1,13 @@
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
-import type { ParsedTime } from './parse-date-time';
-import { parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
+import type { DateOrder, ParsedTime } from './parse-date-time';
+import { combineDateAndTime, parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
 import { resolveTime } from './resolve-time';
 import { getOptionalText, hasText, type RowReader } from './row-reader';
 
+// Holds every minute of a day, and bounds the memory that a column of unique times takes.
+const MAX_CACHE_SIZE = 2000;
+// An hour from 1 to 12, with no leading zero and neither AM nor PM.
 const TWELVE_HOUR_TIME = /^(?:[1-9]|1[0-2])(?:[:.]\d\d){0,2}$/;
 
 /** A column of ranges, such as "9:00-9:45", is both `startTime` and `end`. */
@@ -19,56 +22,82 @@ export interface TimeColumns {
   endDate?: string;
 }
 
-export function readDate(row: RowReader, columnName: string): ParsedTime {
-  return row.readValue(
-    columnName,
-    (text) => parseLogTime(text, row.context.dateOrder),
-    'invalid-date',
-  );
+type TimeParser = (text: string) => ParsedTime | undefined;
+
+/** How one file writes its times. The parsers are memoized, because dates and times of day repeat. */
+export interface TimeFormat {
+  columns: TimeColumns;
+  parseDate: TimeParser;
+  parseStartTime: TimeParser;
+  parseEndTime: TimeParser;
+  /** The time after which the clock shows an end time again: 12 or 24 hours. */
+  clockCycleMs: number;
 }
 
-function readStart(
-  row: RowReader,
-  { start, startTime }: TimeColumns,
-  dateRow: RowReader,
-): ParsedTime | undefined {
+function memoizeParser(parse: TimeParser): TimeParser {
+  const timesByText = new Map<string, ParsedTime | undefined>();
+  return (text) => {
+    if (timesByText.has(text)) return timesByText.get(text);
+    if (timesByText.size === MAX_CACHE_SIZE) timesByText.clear();
+    const time = parse(text);
+    timesByText.set(text, time);
+    return time;
+  };
+}
+
+function getEndText(text: string): string {
+  return splitTimeRange(text)?.end ?? text;
+}
+
+/** `sampledEnds` are values of `columns.end`. */
+export function createTimeFormat(
+  columns: TimeColumns,
+  dateOrder: DateOrder,
+  sampledEnds: string[],
+): TimeFormat {
+  const is12HourClock = sampledEnds
+    .map(getEndText)
+    .every((text) => TWELVE_HOUR_TIME.test(text) || !parseTimeOfDay(text));
+  return {
+    columns,
+    parseDate: memoizeParser((text) => parseLogTime(text, dateOrder)),
+    parseStartTime: memoizeParser((text) => parseTimeOfDay(splitTimeRange(text)?.start ?? text)),
+    parseEndTime: memoizeParser((text) => parseTimeOfDay(getEndText(text))),
+    clockCycleMs: is12HourClock ? DAY_MS / 2 : DAY_MS,
+  };
+}
+
+export function readDate(row: RowReader, columnName: string, format: TimeFormat): ParsedTime {
+  return row.readValue(columnName, format.parseDate, 'invalid-date');
+}
+
+function readStart(row: RowReader, format: TimeFormat, dateRow: RowReader): ParsedTime | undefined {
+  const { start, startTime } = format.columns;
   if (start === undefined) return undefined;
-  const date = readDate(dateRow, start);
+  const date = readDate(dateRow, start, format);
   if (!hasText(row, startTime)) return date;
-  return row.readValue(
-    startTime,
-    (text) => parseTimeOfDay(splitTimeRange(text)?.start ?? text, date),
-    'invalid-time-of-day',
-  );
-}
-
-/** False once an end has an hour of 0 or above 12, a leading zero, or AM or PM. */
-export function detect12HourEnds(endTexts: string[]): boolean {
-  return endTexts
-    .filter((text) => /^\d/.test(text))
-    .every((text) => TWELVE_HOUR_TIME.test(splitTimeRange(text)?.end ?? text));
+  const time = row.readValue(startTime, format.parseStartTime, 'invalid-time-of-day');
+  return combineDateAndTime(date, time);
 }
 
 /** Returns undefined unless the row states the time of its end. */
 function findEnd(
   row: RowReader,
-  columns: TimeColumns,
+  { columns, parseDate, parseEndTime, clockCycleMs }: TimeFormat,
   start: ParsedTime | undefined,
 ): ParsedTime | undefined {
-  const { dateOrder, has12HourEnds } = row.context;
   const text = getOptionalText(row, columns.end);
-  const endDate = parseLogTime(getOptionalText(row, columns.endDate), dateOrder);
+  const endDate = parseDate(getOptionalText(row, columns.endDate));
   const date = endDate ?? start;
-  const time = date && parseTimeOfDay(splitTimeRange(text)?.end ?? text, date);
-  if (!time) {
-    const end = parseLogTime(text, dateOrder);
-    return end?.isDateOnly ? undefined : end;
+  const time = parseEndTime(text);
+  if (!date || !time) {
+    const fullEnd = parseDate(text);
+    return fullEnd?.isDateOnly ? undefined : fullEnd;
   }
-  if (endDate || date.isDateOnly || time.localMs >= date.localMs) return time;
-  // The end is the first time after the start at which the clock shows `time`.
-  const cycleMs = has12HourEnds ? DAY_MS / 2 : DAY_MS;
-  const cycleCount = Math.ceil((date.localMs - time.localMs) / cycleMs);
-  return { ...time, localMs: time.localMs + cycleCount * cycleMs };
+  const end = combineDateAndTime(date, time);
+  if (endDate || date.isDateOnly || end.localMs >= date.localMs) return end;
+  const cycleCount = Math.ceil((date.localMs - end.localMs) / clockCycleMs);
+  return { ...end, localMs: end.localMs + cycleCount * clockCycleMs };
 }
 
 interface RowTimes {
@@ -80,11 +109,11 @@ interface RowTimes {
 }
 
 /** `dateRow` is the row that states the date of `row`. */
-export function readRowTimes(row: RowReader, columns: TimeColumns, dateRow = row): RowTimes {
+export function readRowTimes(row: RowReader, format: TimeFormat, dateRow = row): RowTimes {
   const { getUtcOffsetMin } = row.context;
-  const parsedStart = readStart(row, columns, dateRow);
+  const parsedStart = readStart(row, format, dateRow);
   const start = parsedStart && resolveTime(parsedStart, getUtcOffsetMin);
-  const end = findEnd(row, columns, parsedStart);
+  const end = findEnd(row, format, parsedStart);
   const hasStartTime = start !== undefined && !parsedStart?.isDateOnly;
   if (!hasStartTime || !end) return { start, hasStartTime, end };
   const elapsedMs = resolveTime(end, getUtcOffsetMin).timestampMs - start.timestampMs;

@@ -20,8 +20,6 @@ export class RowError extends Error implements SkipCause {
 export interface RowContext {
   getCell: (row: CsvRow, columnName: string) => string;
   dateOrder: DateOrder;
-  /** The end times are on a 12-hour clock, and state neither AM nor PM. */
-  has12HourEnds?: boolean;
   getUtcOffsetMin: GetUtcOffsetMin;
 }
 

@@ -4,7 +4,12 @@ import { shortenText } from '../../text/format-text';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { GetUtcOffsetMin } from '../../time/utc-offset';
 import { getSessionTimesError } from '../../validation/incoming-session';
-import { createMappedFormat, type ColumnMapping } from './column-mapping';
+import {
+  assertCompleteMapping,
+  createMappedRowReader,
+  listDateColumns,
+  type ColumnMapping,
+} from './column-mapping';
 import type { CsvFormat, SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
 import { detectLengthUnit } from './detect-length-unit';
@@ -13,8 +18,8 @@ import type { DateOrder } from './parse-date-time';
 import type { LengthUnit } from './parse-length';
 import type { CsvRow } from './read-csv-rows';
 import { sampleColumns, sampleRows, type CsvTable } from './read-csv-table';
-import { detect12HourEnds } from './read-row-times';
-import { RowError, RowReader, type RowContext } from './row-reader';
+import { createTimeFormat } from './read-row-times';
+import { getOptionalText, RowError, RowReader, type RowContext } from './row-reader';
 import type { SkippedRow, SkipReason } from './skipped-rows';
 import { suggestMapping } from './suggest-mapping';
 
@@ -45,35 +50,35 @@ export interface ParsedCsv {
 }
 
 interface ResolvedFormat {
-  format: CsvFormat;
+  readRow: CsvFormat['readRow'];
   context: RowContext;
   lengthUnit?: LengthUnit;
 }
 
 function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<ResolvedFormat> {
-  function* buildContext(format: CsvFormat): BatchedTask<RowContext> {
+  function* buildContext(format: Omit<CsvFormat, 'readRow'>): BatchedTask<RowContext> {
     const dateOrder = options.dateOrder ?? (yield* detectDateOrder(table, format));
     return { getCell: table.getCell, dateOrder, getUtcOffsetMin: options.getUtcOffsetMin };
   }
 
-  if (table.format) return { format: table.format, context: yield* buildContext(table.format) };
+  const { format } = table;
+  if (format) return { readRow: format.readRow, context: yield* buildContext(format) };
 
-  const columns = sampleColumns(table);
-  const mapping = options.mapping ?? suggestMapping(columns);
-  const endTexts = columns.find(({ name }) => name === mapping.columns.end)?.values ?? [];
-  const context: RowContext = {
-    ...(yield* buildContext(createMappedFormat(mapping, table.columnNames))),
-    has12HourEnds: detect12HourEnds(endTexts),
-  };
+  const mapping = options.mapping ?? suggestMapping(sampleColumns(table));
+  const { columns } = mapping;
+  assertCompleteMapping(columns);
+  const context = yield* buildContext({ dateColumns: listDateColumns(columns) });
   const readers = sampleRows(table).map((row) => new RowReader(row, context));
-  const lengthUnit = mapping.lengthUnit ?? detectLengthUnit(readers, mapping.columns);
-  const format = createMappedFormat({ ...mapping, lengthUnit }, table.columnNames);
-  return { format, context, lengthUnit };
+  const sampledEnds = readers.map((row) => getOptionalText(row, columns.end));
+  const timeFormat = createTimeFormat(columns, context.dateOrder, sampledEnds);
+  const lengthUnit = mapping.lengthUnit ?? detectLengthUnit(readers, columns.length, timeFormat);
+  const readRow = createMappedRowReader({ ...mapping, lengthUnit }, table.columnNames, timeFormat);
+  return { readRow, context, lengthUnit };
 }
 
 function assertWellFormedRow({ cells, hasMalformedQuotes }: CsvRow, columnCount: number): void {
   if (hasMalformedQuotes) throw new RowError('malformed-quotes');
-  if (cells.slice(columnCount).some((cell) => cell !== '')) {
+  if (cells.length > columnCount && cells.slice(columnCount).some((cell) => cell !== '')) {
     throw new RowError('too-many-cells');
   }
 }
@@ -117,7 +122,7 @@ function buildSession(fields: SessionFields): Session {
 /** Throws a `TransferError` when the whole file cannot be read, or needs a choice of the user. */
 export function* parseSessions(table: CsvTable, options: ParseOptions): BatchedTask<ParsedCsv> {
   const { storedSessions = [], nowMs = Infinity } = options;
-  const { format, context, lengthUnit } = yield* scaleProgress(
+  const { readRow, context, lengthUnit } = yield* scaleProgress(
     0,
     0.1,
     resolveFormat(table, options),
@@ -150,7 +155,7 @@ export function* parseSessions(table: CsvTable, options: ParseOptions): BatchedT
   function parseRow(row: CsvRow): void {
     try {
       assertWellFormedRow(row, table.columnNames.length);
-      const fields = format.readRow(new RowReader(row, context));
+      const fields = readRow(new RowReader(row, context));
       assertNotInFuture(fields, nowMs);
       const reason = addSession(fields);
       if (reason !== undefined) skippedRows.push({ line: row.line, reason });

@@ -25,7 +25,6 @@ import { isWeekdayName } from './parse-date-time';
 import { parseLengthSec } from './parse-length';
 import { parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
 
-const ANY_DATE = { localMs: 0, utcOffsetMin: undefined };
 // Few sessions start before 5:00, and few last longer than 5:00.
 const EARLIEST_TYPICAL_START_MS = 5 * HOUR_MS;
 const WHOLE_HOURS = /^\d\d?$/;
@@ -55,7 +54,7 @@ function getValueKind(text: string): Column['kind'] {
   if (splitTimeRange(text)) return 'time-range';
   const time = parseLogTime(text, 'day-first') ?? parseLogTime(text, 'month-first');
   if (time) return time.isDateOnly ? 'date' : 'date-time';
-  return parseTimeOfDay(text, ANY_DATE) ? 'time-of-day' : 'other';
+  return parseTimeOfDay(text) ? 'time-of-day' : 'other';
 }
 
 function classifyColumn({ name, values }: SampledColumn): Column {
@@ -128,7 +127,7 @@ function isLength(value: string): boolean {
 }
 
 function isTypicalStartTime(value: string): boolean {
-  return (parseTimeOfDay(value, ANY_DATE)?.localMs ?? 0) >= EARLIEST_TYPICAL_START_MS;
+  return (parseTimeOfDay(value)?.localMs ?? 0) >= EARLIEST_TYPICAL_START_MS;
 }
 
 function canBeLength({ words, kind, values }: Column): boolean {
