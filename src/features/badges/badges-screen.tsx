@@ -7,37 +7,24 @@ import type { HistoryStats } from '../../application/history/history-stats';
 import { useValue } from '../../application/react/hooks';
 import {
   applyCurrentStreak,
-  getGroupName,
   groupBadges,
   listLatestBadges,
   listNextBadges,
   omitHiddenBadges,
-  type BadgeGroupName,
 } from '../../domain/badges/badge-highlights';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import { getCurrentStreak } from '../../domain/history/streak';
 import { i18n } from '../../i18n/i18n';
 import { getBadgeName } from '../../text/badges/badge-names';
-import { describeUnlockedCount } from '../../text/badges/describe-badge';
-import { Touchable } from '../../ui/inputs/touchable';
-import { Divider, Section } from '../../ui/layout/section';
-import { useLayout } from '../../ui/layout/use-layout';
+import { describeUnlockedCount, getBadgeGroupTitle } from '../../text/badges/describe-badge';
+import { Section } from '../../ui/layout/section';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Text, useFontScale } from '../../ui/theme/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useHistoryStats, useToday } from '../history/history-hooks';
 import { HistoryLoadStatus } from '../history/history-states';
 import { StackScreen } from '../navigation/stack-screen';
-import { Medallion, useBadgeCopy } from './badge-parts';
-
-const GROUP_TITLES: Record<BadgeGroupName, () => string> = {
-  hours: () => i18n.t('Total hours'),
-  streak: () => i18n.t('Days in a row'),
-  focus: () => i18n.t('Focus sessions'),
-  meditate: () => i18n.t('Meditations'),
-  breathe: () => i18n.t('Breathing sessions'),
-  timeOfDay: () => i18n.t('Time of day'),
-};
+import { BadgeDetail, BadgeTile, NextBadgeRow } from './badge-views';
 
 type BadgeListItem = { key: string } & (
   | { type: 'heading'; title: string; countText?: string }
@@ -86,7 +73,11 @@ function useBadgeList(stats: HistoryStats, columnCount: number): BadgeListItem[]
     ),
     ...buildNextItems(listNextBadges(shownBadges)),
     ...groupBadges(badges).flatMap((group) =>
-      buildTileItems(GROUP_TITLES[group.name](), group.badges, describeUnlockedCount(group.badges)),
+      buildTileItems(
+        getBadgeGroupTitle(group.name),
+        group.badges,
+        describeUnlockedCount(group.badges),
+      ),
     ),
   ];
 }
@@ -178,77 +169,6 @@ function BadgeGrid({ stats }: { stats: HistoryStats }): ReactElement {
   );
 }
 
-interface BadgeButtonProps {
-  badge: Badge;
-  onPress: () => void;
-}
-
-function NextBadgeRow({ badge, onPress }: BadgeButtonProps): ReactElement {
-  const { name, description, shortStatus } = useBadgeCopy(badge);
-  return (
-    <Touchable
-      label={i18n.t('Next: {name}. {description} {shortStatus}', {
-        name,
-        description,
-        shortStatus,
-      })}
-      onPress={onPress}
-    >
-      <Divider />
-      <View style={styles.nextRow}>
-        <Medallion badge={badge} size={44} />
-        <View style={styles.nextTexts}>
-          <View>
-            <Text>{name}</Text>
-            <Text variant="caption">{GROUP_TITLES[getGroupName(badge)]()}</Text>
-          </View>
-          <Text variant="secondary" isTabular>
-            {shortStatus}
-          </Text>
-        </View>
-      </View>
-    </Touchable>
-  );
-}
-
-function BadgeTile({ badge, onPress }: BadgeButtonProps): ReactElement {
-  const { name, description, shortStatus, status } = useBadgeCopy(badge);
-  const { hasTwoPanes } = useLayout();
-  return (
-    <Touchable
-      label={i18n.t('{name}. {description} {status}', { name, description, status })}
-      onPress={onPress}
-      style={styles.tile}
-    >
-      <Medallion badge={badge} size={hasTwoPanes ? 96 : 76} />
-      <Text
-        variant="secondary"
-        tone={badge.unlockedAt ? 'text' : 'secondaryText'}
-        isCentered
-        style={styles.name}
-      >
-        {name}
-      </Text>
-      <Text variant="caption" isCentered>
-        {shortStatus}
-      </Text>
-    </Touchable>
-  );
-}
-
-function BadgeDetail({ badge }: { badge: Badge }): ReactElement {
-  const { description, status } = useBadgeCopy(badge);
-  return (
-    <View style={styles.detail}>
-      <Medallion badge={badge} size={160} />
-      <Text isCentered>{description}</Text>
-      <Text variant="secondary" isCentered>
-        {status}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   total: { paddingHorizontal: SPACING.md },
   grid: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
@@ -262,22 +182,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   next: { padding: SPACING.sm },
-  nextRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  nextTexts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  tile: { alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
-  name: { marginTop: SPACING.xs, fontWeight: '500' },
-  detail: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 });

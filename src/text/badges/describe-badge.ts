@@ -1,4 +1,5 @@
 import { DAY_PERIODS, type DayPeriod } from '../../domain/badges/badge-definitions';
+import type { BadgeGroupName } from '../../domain/badges/badge-highlights';
 import type { Badge } from '../../domain/badges/evaluate-badges';
 import type { Mode } from '../../domain/session/session';
 import { joinSentences } from '../../i18n/formatters';
@@ -140,4 +141,17 @@ export function describeBadgeProgress({ metric, threshold, progress }: Badge): s
 /** Returns "12 of 108". */
 export function describeUnlockedCount(badges: readonly Badge[]): string {
   return describeCount(badges.filter(({ unlockedAt }) => unlockedAt).length, badges.length);
+}
+
+const GROUP_TITLES: Record<BadgeGroupName, () => string> = {
+  hours: () => i18n.t('Total hours'),
+  streak: () => i18n.t('Days in a row'),
+  focus: () => i18n.t('Focus sessions'),
+  meditate: () => i18n.t('Meditations'),
+  breathe: () => i18n.t('Breathing sessions'),
+  timeOfDay: () => i18n.t('Time of day'),
+};
+
+export function getBadgeGroupTitle(groupName: BadgeGroupName): string {
+  return GROUP_TITLES[groupName]();
 }
