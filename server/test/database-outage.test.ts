@@ -45,7 +45,7 @@ test('serves the flags while the database is down', async () => {
 });
 
 test.each(['down', 'stalled'] as const)(
-  'answers a batch with 503 while the database is %s',
+  'responds to a batch with 503 while the database is %s',
   async (state) => {
     proxy.setState(state);
 

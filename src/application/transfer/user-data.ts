@@ -27,7 +27,7 @@ export function resetUserRecords(transaction: Transaction): void {
   transaction.resetValue('sessionResult');
 }
 
-/** Keeps the purchase and the analytics answer. An active session ends and is not logged. */
+/** Keeps the purchase and the analytics consent. An active session ends and is not logged. */
 export async function deleteAllData(application: Application): Promise<void> {
   const { storage, sessionController, sessionDeletion } = application;
 

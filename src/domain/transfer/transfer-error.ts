@@ -20,7 +20,7 @@ export type TransferErrorDetail =
   | { code: 'newer-version' | 'authentication-failed' | 'invalid-json' | 'invalid-payload' }
   | { code: 'invalid-payload-field'; fieldPath: string };
 
-/** A rejected export, import or restore. `describeTransferError` words it for the user. */
+/** A rejected export, import or restore. `describeTransferError` returns its message for the user. */
 export class TransferError extends Error {
   override readonly name = 'TransferError';
   readonly code: TransferErrorDetail['code'];

@@ -14,7 +14,7 @@ import { useAsyncAction } from '../feedback/use-async-action';
 
 interface Consent {
   status: ConsentStatus;
-  saveAnswer: (isGranted: boolean) => Promise<boolean>;
+  saveConsent: (isGranted: boolean) => Promise<boolean>;
   errorMessage: string | undefined;
 }
 
@@ -23,15 +23,15 @@ function useConsent(): Consent {
   const { runAction, errorMessage } = useAsyncAction('analytics');
   return {
     status: getConsentStatus(useValue('settings'), useValue('hasAnalyticsConsent')),
-    saveAnswer: (isGranted) => runAction(() => setAnalyticsConsent(application, isGranted)),
+    saveConsent: (isGranted) => runAction(() => setAnalyticsConsent(application, isGranted)),
     errorMessage,
   };
 }
 
-/** Renders nothing once it is answered. The user can leave the screen without answering. */
+/** Renders nothing once consent is granted or declined. The user can leave without choosing. */
 export function AnalyticsQuestion(): ReactElement | null {
-  const { status, saveAnswer, errorMessage } = useConsent();
-  if (status !== 'unanswered') return null;
+  const { status, saveConsent, errorMessage } = useConsent();
+  if (status !== 'undecided') return null;
   return (
     <Section>
       <SectionItem>
@@ -42,12 +42,12 @@ export function AnalyticsQuestion(): ReactElement | null {
           )}
         </Text>
         {errorMessage !== undefined && <FieldError message={errorMessage} />}
-        <View style={styles.answers}>
-          <Button variant="plain" label={i18n.t('No thanks')} onPress={() => saveAnswer(false)} />
+        <View style={styles.buttons}>
+          <Button variant="plain" label={i18n.t('No thanks')} onPress={() => saveConsent(false)} />
           <Button
             variant="plain"
             label={i18n.t('Share (consent)', {}, { message: 'Share' })}
-            onPress={() => saveAnswer(true)}
+            onPress={() => saveConsent(true)}
           />
         </View>
       </SectionItem>
@@ -56,18 +56,18 @@ export function AnalyticsQuestion(): ReactElement | null {
 }
 
 export function AnalyticsSwitchRow(): ReactElement {
-  const { status, saveAnswer, errorMessage } = useConsent();
+  const { status, saveConsent, errorMessage } = useConsent();
   return (
     <SwitchRow
       label={i18n.t('Analytics')}
       detail={i18n.t('Anonymous usage and crash reports')}
       value={status === 'granted'}
       error={errorMessage}
-      onChange={saveAnswer}
+      onChange={saveConsent}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -62,17 +62,17 @@ export function getRateOptions(): Option<Mix['accent']['rate']>[] {
   ];
 }
 
-function findLabel<Value>(options: Option<Value>[], value: Value): string | undefined {
+function findOptionLabel<Value>(options: Option<Value>[], value: Value): string | undefined {
   return options.find((option) => option.value === value)?.label;
 }
 
 function listStemLabels({ beat, ambience, accent }: Mix): string[] {
   const { band, solfeggioHz } = { ...STEM_DEFAULTS.beat, ...beat };
   const labels = [
-    findLabel(getAmbienceOptions(), ambience.kind),
-    beat.kind === 'binaural' && findLabel(getBandOptions(), band),
-    beat.kind === 'solfeggio' && findLabel(getSolfeggioOptions(), solfeggioHz),
-    findLabel(getAccentOptions(), accent.kind),
+    findOptionLabel(getAmbienceOptions(), ambience.kind),
+    beat.kind === 'binaural' && findOptionLabel(getBandOptions(), band),
+    beat.kind === 'solfeggio' && findOptionLabel(getSolfeggioOptions(), solfeggioHz),
+    findOptionLabel(getAccentOptions(), accent.kind),
   ];
   return labels.filter((label) => typeof label === 'string');
 }

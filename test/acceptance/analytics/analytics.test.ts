@@ -19,7 +19,7 @@ describe('the question on a summary', () => {
   test.each([
     ['Share', true],
     ['No thanks', false],
-  ])('closes after "%s", and stores the answer', async (label, expected) => {
+  ])('closes after "%s", and stores the choice', async (label, expected) => {
     const { storage } = await renderSummary();
 
     await pressButton(label);
@@ -28,7 +28,7 @@ describe('the question on a summary', () => {
     expect(storage.getValue('hasAnalyticsConsent')).toBe(expected);
   });
 
-  test('needs no answer before Done', async () => {
+  test('needs no choice before Done', async () => {
     await renderSummary();
 
     await pressButton('Done');
@@ -44,7 +44,7 @@ describe('the question on a summary', () => {
   });
 });
 
-test('the analytics switch is off before an answer', async () => {
+test('the analytics switch is off before a choice', async () => {
   await renderApp(createFakeServices(), '/settings');
 
   expect(screen.getByRole('switch', { name: 'Analytics' })).not.toBeChecked();

@@ -18,7 +18,7 @@ async function launchWithSessionAndCrash() {
   return application;
 }
 
-test('nothing is sent before an answer', async () => {
+test('nothing is sent before consent is granted', async () => {
   const { services } = await launchWithSessionAndCrash();
 
   expect(services.analytics.requestCount).toBe(0);
@@ -57,7 +57,7 @@ test.each(['merge', 'replace'] as const)('a restore by %s grants no consent', as
   expect(isAnalyticsAllowed(application.storage)).toBe(false);
 });
 
-test("a Merge after an answer still takes an older backup's settings", async () => {
+test("a Merge after a consent choice still takes an older backup's settings", async () => {
   const application = await launchWithConsent();
   const settings = { bellVolume: 35, updatedAt: '2020-01-01T00:00:00.000Z' };
 

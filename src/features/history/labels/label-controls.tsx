@@ -169,7 +169,7 @@ export function LabelFieldRow(props: LabelChoiceProps): ReactElement {
 }
 
 /** Renders nothing while there is no label to filter by and no filter to clear. */
-function LabelFilter({ Trigger, value, onChange }: PickerProps): ReactElement | null {
+function LabelFilterPicker({ Trigger, value, onChange }: PickerProps): ReactElement | null {
   const hasLabels = useSelector((core) => getLoggedLabels(core).length > 0);
   const [isOpen, setIsOpen] = useState(false);
   if (!hasLabels && value === undefined) return null;
@@ -194,11 +194,11 @@ function LabelFilter({ Trigger, value, onChange }: PickerProps): ReactElement | 
 }
 
 export function LabelFilterChip(props: LabelChoiceProps): ReactElement {
-  return <LabelFilter Trigger={Chip} {...props} />;
+  return <LabelFilterPicker Trigger={Chip} {...props} />;
 }
 
 export function LabelFilterRow(props: LabelChoiceProps): ReactElement {
-  return <LabelFilter Trigger={TriggerRow} {...props} />;
+  return <LabelFilterPicker Trigger={TriggerRow} {...props} />;
 }
 
 const styles = StyleSheet.create({
