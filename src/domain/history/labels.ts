@@ -1,4 +1,5 @@
 import { MAX_LABEL_LENGTH, type Mode, type Session } from '../session/session';
+import { truncateText } from '../text/format-text';
 
 /** The key of a session without a label. As a filter's `label`, it selects those sessions. */
 export const NO_LABEL = '';
@@ -8,13 +9,8 @@ export const NO_LABEL = '';
  * for blank text.
  */
 export function normalizeLabel(text: string): string | undefined {
-  const label = text
-    .replace(/\p{Cc}+/gu, ' ')
-    .trim()
-    .slice(0, MAX_LABEL_LENGTH)
-    // The cut can split a surrogate pair.
-    .replace(/[\ud800-\udbff]$/, '')
-    .trim();
+  const singleLineText = text.replace(/\p{Cc}+/gu, ' ').trim();
+  const label = truncateText(singleLineText, MAX_LABEL_LENGTH).trim();
   return label === '' ? undefined : label;
 }
 

@@ -1,5 +1,5 @@
 import type { Session } from '../session/session';
-import { DAY_MS, MINUTE_MS } from '../time/units';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from '../time/units';
 import type { TimeZone } from '../time/utc-offset';
 
 /** A calendar date, as the number of days since 1970-01-01. Consecutive dates differ by 1. */
@@ -12,7 +12,6 @@ export interface DayRange {
 }
 
 export const DAYS_PER_WEEK = 7;
-const MINUTES_PER_DAY = 24 * 60;
 
 // 1970-01-01 was a Thursday, and 0 is Sunday.
 const EPOCH_WEEKDAY = 4;

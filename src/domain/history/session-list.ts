@@ -1,5 +1,6 @@
 import type { Session } from '../session/session';
 import { getDayIndex, type DayIndex, type DayRange } from './local-day';
+import { isDayInRange } from './period';
 
 /** A session with its start parsed once, for the figures that each read it. */
 export interface DatedSession {
@@ -19,9 +20,9 @@ export function dateSessions(sessions: readonly Session[], dayStartHour: number)
 
 export function selectDayRange(
   datedSessions: readonly DatedSession[],
-  { firstDay, lastDay }: DayRange,
+  range: DayRange,
 ): DatedSession[] {
-  return datedSessions.filter(({ day }) => day >= firstDay && day <= lastDay);
+  return datedSessions.filter(({ day }) => isDayInRange(day, range));
 }
 
 export interface DayHeading {

@@ -1,9 +1,14 @@
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 /** Returns at most `maxLength` UTF-16 code units, and never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
+}
+
+/** Like `truncateText`, with an ellipsis as the last character of a text that was cut. */
 export function shortenText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
+  return `${truncateText(text, maxLength - 1)}…`;
 }
 
 export function escapeHtml(text: string): string {

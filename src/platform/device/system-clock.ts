@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/time/units';
+import { DAY_MS, HOUR_MS, MINUTES_PER_DAY, SECOND_MS } from '../../domain/time/units';
 import type { GetUtcOffsetMin } from '../../domain/time/utc-offset';
 import type { Clock } from '../../services/clock';
 
@@ -8,7 +8,6 @@ import type { Clock } from '../../services/clock';
 const ZONE_CHECK_INTERVAL_MS = SECOND_MS;
 // A timer waits for the next frame, so a yield after every short batch would mostly be idle time.
 const YIELD_INTERVAL_MS = 40;
-const MINUTES_PER_DAY = 24 * 60;
 // The day, hour and minute of "6/15/2026, 21:05".
 const LOCAL_TIME_PATTERN = /\/(\d+)\/\d+\D+(\d+):(\d+)/;
 // A span with the same offset at both ends holds no clock change.

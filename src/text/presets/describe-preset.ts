@@ -11,11 +11,8 @@ import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { getSoundLabel } from '../sound/mix-names';
+import { formatMinutes } from '../time/format-duration';
 import { describeIntervalBells } from './describe-bells';
-
-function formatMinutes(minutes = 0): string {
-  return i18n.t('{minutes, number} min', { minutes });
-}
 
 function listFocusParts(preset: FocusPreset): string[] {
   const { cycles, workMin, breakMin } = preset;
@@ -29,7 +26,7 @@ function listFocusParts(preset: FocusPreset): string[] {
 }
 
 function listMeditateParts(preset: MeditatePreset): string[] {
-  const { kind, durationMin } = preset;
+  const { kind, durationMin = 0 } = preset;
   const parts = [kind === 'open' ? i18n.t('Open-ended') : formatMinutes(durationMin)];
   const intervalText = describeIntervalBells(preset);
   if (intervalText) parts.push(intervalText.withSubject);
@@ -53,7 +50,7 @@ export function describeBreathSteps(preset: BreathePreset): string {
 }
 
 function listBreatheParts(preset: BreathePreset): string[] {
-  const { durationMin, cycles: count } = preset;
+  const { durationMin = 0, cycles: count } = preset;
   const length =
     count === undefined
       ? formatMinutes(durationMin)

@@ -18,12 +18,17 @@ export function formatTimer(totalSec: number): string {
   return hours > 0 ? `${formatNumber(hours)}:${minutesAndSeconds}` : minutesAndSeconds;
 }
 
+/** Returns "90 min", without converting to hours. */
+export function formatMinutes(minutes: number): string {
+  return i18n.t('{minutes, number} min', { minutes });
+}
+
 /** Returns at most two units: "40 s", "4 min 7 s", "25 min" or "1 h 5 min". */
 export function formatDuration(totalSec: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSec);
   if (hours > 0 && minutes === 0) return i18n.t('{hours, number} h', { hours });
   if (hours > 0) return i18n.t('{hours, number} h {minutes, number} min', { hours, minutes });
-  if (seconds === 0) return i18n.t('{minutes, number} min', { minutes });
+  if (seconds === 0) return formatMinutes(minutes);
   if (minutes === 0) return i18n.t('{seconds, number} s', { seconds });
   return i18n.t('{minutes, number} min {seconds, number} s', { minutes, seconds });
 }

@@ -4,6 +4,7 @@ import type { Backup } from '../../domain/transfer/backup/backup-payload';
 import type { RestorePlan, TablePlan } from '../../domain/transfer/backup/plan-restore';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
+import { formatSessionCount } from '../history/format-counts';
 import { formatDay } from '../time/format-day';
 
 export function describeBackup({ createdAt, sessions }: Backup, timeZone: TimeZone): string {
@@ -24,8 +25,7 @@ export function describeBackup({ createdAt, sessions }: Backup, timeZone: TimeZo
 export function describeDamage({ skippedCounts, hasInvalidSettings }: Backup): string | undefined {
   const { sessions, presets, mixes } = skippedCounts;
   const parts = [
-    sessions > 0 &&
-      i18n.t('{count, plural, one {# session} other {# sessions}}', { count: sessions }),
+    sessions > 0 && formatSessionCount(sessions),
     presets > 0 && i18n.t('{count, plural, one {# preset} other {# presets}}', { count: presets }),
     mixes > 0 && i18n.t('{count, plural, one {# mix} other {# mixes}}', { count: mixes }),
     hasInvalidSettings &&

@@ -8,6 +8,7 @@ import {
   type DayIndex,
   type DayRange,
 } from '../../history/local-day';
+import { isDayInRange } from '../../history/period';
 import type { Session } from '../../session/session';
 
 export type NamedRange = 'all' | 'this-week' | 'last-week' | '30-days';
@@ -45,10 +46,7 @@ export function selectSessions(
 ): readonly Session[] {
   const matches = sessions.filter(createFilterPredicate(filter));
   if (!range) return matches;
-  return matches.filter((session) => {
-    const day = getSessionDay(session, dayStartHour);
-    return day >= range.firstDay && day <= range.lastDay;
-  });
+  return matches.filter((session) => isDayInRange(getSessionDay(session, dayStartHour), range));
 }
 
 export function* sortOldestFirst(sessions: readonly Session[]): BatchedTask<Session[]> {

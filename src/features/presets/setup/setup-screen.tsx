@@ -7,7 +7,7 @@ import type { Mode } from '../../../domain/session/session';
 import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { getModeLabel } from '../../../text/session/session-labels';
-import { formatDuration } from '../../../text/time/format-duration';
+import { formatDuration, formatMinutes } from '../../../text/time/format-duration';
 import { Stepper } from '../../../ui/inputs/stepper';
 import { FooterRow, Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';
@@ -27,7 +27,7 @@ function StepperRow({ unit, ...stepperProps }: NumberRowProps): ReactElement {
   function formatValue(value: number): string {
     if (value === 0) return i18n.t('Off');
     if (unit === undefined) return formatNumber(value);
-    if (unit === 'min') return i18n.t('{minutes, number} min', { minutes: value });
+    if (unit === 'min') return formatMinutes(value);
     // `formatDuration` would drop the half second of a breath step.
     return value < 60 ? i18n.t('{seconds, number} s', { seconds: value }) : formatDuration(value);
   }

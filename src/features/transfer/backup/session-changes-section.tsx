@@ -5,6 +5,7 @@ import { useLocale } from '../../../application/react/system';
 import type { Session } from '../../../domain/session/session';
 import type { ChangedRecord } from '../../../domain/transfer/backup/plan-restore';
 import { i18n } from '../../../i18n/i18n';
+import { formatSessionCount } from '../../../text/history/format-counts';
 import { getModeLabel } from '../../../text/session/session-labels';
 import {
   formatSessionInstant,
@@ -66,9 +67,7 @@ export function SessionChangesSection({
       {hiddenCount > 0 && (
         <LinkRow
           label={i18n.t('Show more')}
-          value={i18n.t('{count, plural, one {# session} other {# sessions}}', {
-            count: hiddenCount,
-          })}
+          value={formatSessionCount(hiddenCount)}
           tone="accent"
           hasChevron={false}
           onPress={() => setVisibleCount(visibleCount + PAGE_SESSION_COUNT)}

@@ -12,6 +12,7 @@ import type { Report } from '../../../domain/transfer/export/report';
 import { i18n } from '../../../i18n/i18n';
 import { getBinLabels, getMonthLabels, getWeekdayLabels } from '../../history/describe-heatmap';
 import { formatDay, formatDayRange } from '../../time/format-day';
+import { formatMinutes } from '../../time/format-duration';
 
 // All sizes are SVG units, which print at about one CSS pixel.
 const FIGURE_WIDTH = 700;
@@ -58,7 +59,7 @@ function renderCalendar(heatmap: Heatmap, firstDay: DayIndex): string {
       y: LABEL_ROW_HEIGHT + weekIndex * rowHeight,
     };
     const date = formatDay(day, 'monthAndDay');
-    const total = minutes > 0 ? i18n.t('{minutes, number} min', { minutes }) : '';
+    const total = minutes > 0 ? formatMinutes(minutes) : '';
     const content = `
       <text x="${padding}" y="${padding + LABEL_BASELINE}">${date}</text>
       <text x="${padding}" y="${size.height - padding}" font-size="16">${escapeHtml(total)}</text>`;
