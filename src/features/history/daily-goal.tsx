@@ -6,7 +6,7 @@ import { GOAL_STEPPER_RANGES, sumModeDaySeconds } from '../../domain/history/dai
 import { MODES, type Mode } from '../../domain/session/session';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
-import { describeGoalProgress } from '../../text/history/describe-goal';
+import { describeGoalProgress } from '../../text/history/describe-totals';
 import { getModeLabel } from '../../text/session/session-labels';
 import { formatDuration } from '../../text/time/format-duration';
 import { Stepper } from '../../ui/inputs/stepper';

@@ -15,7 +15,7 @@ import { ScrollArea } from '../../ui/layout/scroll-area';
 import { useLayout } from '../../ui/layout/use-layout';
 import { SPACING } from '../../ui/theme/tokens';
 import { AddedSessionBadges } from '../badges/new-badges';
-import { useTabScrollRef } from '../navigation/use-tab-scroll-ref';
+import { useTabScrollRef } from '../navigation/route-hooks';
 import { LabelFilter, ModeFilter, useHistoryFilter } from './history-filter';
 import { useHistoryStats, useToday } from './history-hooks';
 import { HistoryLoadStatus, NoSessions } from './history-states';

@@ -1,6 +1,7 @@
-import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation, useScrollToTop } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
-import { useCallback } from 'react';
+import { useCallback, useRef, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useValue } from '../../application/react/hooks';
 import { MODES, type Mode } from '../../domain/session/session';
@@ -29,4 +30,11 @@ export function useSingleInstanceRoute(): void {
       navigation.dispatch(CommonActions.reset({ ...state, routes, index: firstIndex }));
     }, [navigation]),
   );
+}
+
+/** Returns the ref for a scroll view that a tap on its selected tab returns to the top. */
+export function useTabScrollRef(): RefObject<ScrollView | null> {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  return scrollViewRef;
 }

@@ -7,7 +7,7 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import type { Mode } from '../../domain/session/session';
 import { getSoundSource } from '../../domain/sound/playback';
 import { i18n } from '../../i18n/i18n';
-import { getSoundLabel } from '../../text/sound/mix-names';
+import { getSoundLabel } from '../../text/sound/sound-names';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon, type IconName } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';

@@ -6,7 +6,7 @@ import { buildBreathLoop, countBreaths } from '../../domain/breath/breath-steps'
 import type { BreathePreset } from '../../domain/presets/preset';
 import type { ActiveSession } from '../../domain/session/active-session';
 import { i18n } from '../../i18n/i18n';
-import { getBreathStepLabel } from '../../text/breath/breath-labels';
+import { getBreathStepLabel } from '../../text/breath/describe-breath';
 import { getPhaseLabel } from '../../text/session/session-labels';
 import { Bloom } from '../../ui/figures/bloom';
 import { StepRing } from '../../ui/figures/step-ring';

@@ -5,7 +5,7 @@ import type { ActiveSession } from '../../domain/session/active-session';
 import { getSoundSource } from '../../domain/sound/playback';
 import { i18n } from '../../i18n/i18n';
 import { getPhaseLabel } from '../../text/session/session-labels';
-import { getSoundLabel } from '../../text/sound/mix-names';
+import { getSoundLabel } from '../../text/sound/sound-names';
 import { Button, BUTTON_STYLES } from '../../ui/inputs/button';
 import { FooterRow } from '../../ui/layout/screen';
 import { Icon } from '../../ui/theme/icon';

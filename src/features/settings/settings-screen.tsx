@@ -14,7 +14,7 @@ import { Section, SectionItem } from '../../ui/layout/section';
 import { Text } from '../../ui/theme/text';
 import { useAsyncAction } from '../feedback/use-async-action';
 import { HistorySettings } from '../history/history-settings';
-import { useTabScrollRef } from '../navigation/use-tab-scroll-ref';
+import { useTabScrollRef } from '../navigation/route-hooks';
 import { NotificationsRow } from '../notifications/notification-status';
 import { RemindersRow } from '../notifications/reminders-row';
 import { StoreSettings } from '../purchases/store-settings';

@@ -7,7 +7,7 @@ import { saveMix } from '../../application/sound/mixes';
 import { findReplacedMix, getMixNameError } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { i18n } from '../../i18n/i18n';
-import { getMixName } from '../../text/sound/mix-names';
+import { getMixName } from '../../text/sound/sound-names';
 import { describeFieldError } from '../../text/validation/field-errors';
 import { TextField } from '../../ui/inputs/text-field';
 import { DialogPanel } from '../../ui/overlays/dialog';

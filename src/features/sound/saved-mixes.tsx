@@ -4,7 +4,7 @@ import { useApplication, useRecords } from '../../application/react/hooks';
 import { deleteMix, renameMix } from '../../application/sound/mixes';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { i18n } from '../../i18n/i18n';
-import { sortMixes } from '../../text/sound/mix-names';
+import { sortMixes } from '../../text/sound/sound-names';
 import { Button } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Row } from '../../ui/layout/row';

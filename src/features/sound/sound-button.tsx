@@ -9,7 +9,7 @@ import type { Mode } from '../../domain/session/session';
 import { isMixSilent } from '../../domain/sound/mix-recipe';
 import { getSoundSource } from '../../domain/sound/playback';
 import { i18n } from '../../i18n/i18n';
-import { getSoundLabel } from '../../text/sound/mix-names';
+import { getSoundLabel } from '../../text/sound/sound-names';
 import { BUTTON_STYLES } from '../../ui/inputs/button';
 import { IconButton } from '../../ui/inputs/icon-button';
 import { Touchable } from '../../ui/inputs/touchable';

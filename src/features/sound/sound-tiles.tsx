@@ -2,13 +2,13 @@ import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { useSelector } from '../../application/react/hooks';
 import { getMixLibrary } from '../../application/presets/setups';
+import { useSelector } from '../../application/react/hooks';
 import { AMBIENCE_MIXES } from '../../domain/sound/built-in-mixes';
 import { findMix } from '../../domain/sound/mix-list';
 import type { SoundChoice } from '../../domain/sound/sound-choice';
 import { i18n } from '../../i18n/i18n';
-import { getMixLabel, getMixName, sortMixes } from '../../text/sound/mix-names';
+import { getMixLabel, getMixName, sortMixes } from '../../text/sound/sound-names';
 import { PressGuardView } from '../../ui/inputs/press-guard';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon, type IconName } from '../../ui/theme/icon';

@@ -6,7 +6,7 @@ import {
   type Mix,
 } from '../../domain/sound/mix-recipe';
 import { i18n } from '../../i18n/i18n';
-import { getMixName } from '../../text/sound/mix-names';
+import { getMixName } from '../../text/sound/sound-names';
 import type { Option } from '../../ui/inputs/option-list';
 import type { IconName } from '../../ui/theme/icon';
 

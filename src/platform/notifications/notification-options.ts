@@ -4,7 +4,7 @@ import type { AlertSound } from '../../domain/notifications/phase-notifications'
 import { BELLS } from '../../domain/sound/bell';
 import { i18n } from '../../i18n/i18n';
 import type { Notice } from '../../services/notifications';
-import { getBellLabel } from '../../text/sound/bell-labels';
+import { getBellLabel } from '../../text/sound/sound-names';
 
 /** What every Android notification has: the app's icon, and a tap that opens the session. */
 export function getAndroidOptions(notificationId: string): NotifyKit.NotificationAndroid {

@@ -7,7 +7,7 @@ import {
 } from '../../domain/sound/meditation-bells';
 import { formatAndList, formatCommaList, formatNumber } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
-import { getBellLabel } from '../sound/bell-labels';
+import { getBellLabel } from '../sound/sound-names';
 
 // More times than these do not fit a row's summary.
 const MAX_LISTED_TIME_COUNT = 4;

@@ -10,7 +10,7 @@ import { findMix } from '../../domain/sound/mix-list';
 import type { MixRecipe } from '../../domain/sound/mix-recipe';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
-import { getSoundLabel } from '../sound/mix-names';
+import { getSoundLabel } from '../sound/sound-names';
 import { formatMinutes } from '../time/format-duration';
 import { describeIntervalBells } from './describe-bells';
 

@@ -4,7 +4,7 @@ import type { Backup } from '../../domain/transfer/backup/backup-payload';
 import type { RestorePlan, TablePlan } from '../../domain/transfer/backup/plan-restore';
 import { formatCommaList } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
-import { formatSessionCount } from '../history/format-counts';
+import { formatSessionCount } from '../history/describe-totals';
 import { formatDay } from '../time/format-day';
 
 export function describeBackup({ createdAt, sessions }: Backup, timeZone: TimeZone): string {

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n/i18n';
 import { getAlertText } from '../notifications/alert-text';
 import { getPresetLabel } from '../presets/preset-names';
 import { describeRound, describeWait, getPhaseLabel } from '../session/session-labels';
-import { getMixName } from '../sound/mix-names';
+import { getMixName } from '../sound/sound-names';
 
 function getPlanName({ label, preset }: ActiveSession): string {
   return replaceUnpairedSurrogates(label ?? getPresetLabel(preset));

@@ -20,7 +20,7 @@ import { SILENT_MIX } from '../../../src/domain/sound/built-in-mixes';
 import { switchStem, updateStem } from '../../../src/domain/sound/mix-recipe';
 import { MINUTE_MS } from '../../../src/domain/time/units';
 import { getPresetLabel } from '../../../src/text/presets/preset-names';
-import { getSoundLabel } from '../../../src/text/sound/mix-names';
+import { getSoundLabel } from '../../../src/text/sound/sound-names';
 import { buildFocusPreset, buildMix } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
 import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';

@@ -13,7 +13,7 @@ import { getCurrentStreak } from '../../../domain/history/streak';
 import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { describeUnlockedCount } from '../../../text/badges/describe-badge';
-import { formatDayCount } from '../../../text/history/format-counts';
+import { formatDayCount } from '../../../text/history/describe-totals';
 import { formatTotalDuration } from '../../../text/time/format-duration';
 import { PressGuardView } from '../../../ui/inputs/press-guard';
 import { LinkRow } from '../../../ui/layout/row';

@@ -11,10 +11,10 @@ import {
 import { findMix } from '../../../domain/sound/mix-list';
 import { i18n } from '../../../i18n/i18n';
 import { formatClarityShift } from '../../../text/history/describe-session';
-import { formatSessionCount } from '../../../text/history/format-counts';
+import { formatSessionCount } from '../../../text/history/describe-totals';
 import { getPresetName } from '../../../text/presets/preset-names';
 import { getModeLabel } from '../../../text/session/session-labels';
-import { getMixName } from '../../../text/sound/mix-names';
+import { getMixName } from '../../../text/sound/sound-names';
 import { Section, SectionItem } from '../../../ui/layout/section';
 import { Text } from '../../../ui/theme/text';
 import { SIZES, SPACING } from '../../../ui/theme/tokens';

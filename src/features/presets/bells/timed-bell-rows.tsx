@@ -13,7 +13,7 @@ import {
 } from '../../../domain/sound/meditation-bells';
 import type { NumberRange } from '../../../domain/validation/field-schemas';
 import { i18n } from '../../../i18n/i18n';
-import { getBellLabel } from '../../../text/sound/bell-labels';
+import { getBellLabel } from '../../../text/sound/sound-names';
 import { describeFieldError } from '../../../text/validation/field-errors';
 import { Button } from '../../../ui/inputs/button';
 import { OptionList } from '../../../ui/inputs/option-list';

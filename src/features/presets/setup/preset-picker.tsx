@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getSetup, getStartPreset } from '../../../application/presets/setups';
 import { useRecords, useSelector } from '../../../application/react/hooks';
-import { describePatternUse } from '../../../text/breath/pattern-uses';
 import type { Preset } from '../../../domain/presets/preset';
 import { listPresets } from '../../../domain/presets/preset-order';
 import { i18n } from '../../../i18n/i18n';
+import { describePatternUse } from '../../../text/breath/describe-breath';
 import { describePresetWithSound } from '../../../text/presets/describe-preset';
 import { getPresetLabel, getPresetName } from '../../../text/presets/preset-names';
 import { Button } from '../../../ui/inputs/button';

@@ -15,7 +15,7 @@ import { listBellOffsetsMin } from '../../../domain/sound/meditation-bells';
 import { SECOND_MS } from '../../../domain/time/units';
 import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
-import { getBreathStepLabel } from '../../../text/breath/breath-labels';
+import { getBreathStepLabel } from '../../../text/breath/describe-breath';
 import { Bloom } from '../../../ui/figures/bloom';
 import { Dial } from '../../../ui/figures/dial';
 import { MinutesDial } from '../../../ui/figures/minutes-dial';

@@ -12,7 +12,7 @@ import { Stepper } from '../../../ui/inputs/stepper';
 import { FooterRow, Screen } from '../../../ui/layout/screen';
 import { AccentProvider } from '../../../ui/theme/theme';
 import { useAsyncAction } from '../../feedback/use-async-action';
-import { useTabScrollRef } from '../../navigation/use-tab-scroll-ref';
+import { useTabScrollRef } from '../../navigation/route-hooks';
 import { NotificationBanner } from '../../notifications/notification-status';
 import { StartButton } from '../../session/start-button';
 import { SoundButton } from '../../sound/sound-button';

@@ -5,7 +5,7 @@ import { useLocale } from '../../../application/react/system';
 import type { Session } from '../../../domain/session/session';
 import type { ChangedRecord } from '../../../domain/transfer/backup/plan-restore';
 import { i18n } from '../../../i18n/i18n';
-import { formatSessionCount } from '../../../text/history/format-counts';
+import { formatSessionCount } from '../../../text/history/describe-totals';
 import { getModeLabel } from '../../../text/session/session-labels';
 import {
   formatSessionInstant,

@@ -9,7 +9,7 @@ import {
   type NamedRange,
 } from '../../../domain/transfer/export/select-sessions';
 import { i18n } from '../../../i18n/i18n';
-import { formatSessionCount } from '../../../text/history/format-counts';
+import { formatSessionCount } from '../../../text/history/describe-totals';
 import { getModeOptions } from '../../../text/session/session-labels';
 import { formatDayRange } from '../../../text/time/format-day';
 import type { Option } from '../../../ui/inputs/option-list';

@@ -12,7 +12,7 @@ import type { Report } from '../../../domain/transfer/export/report';
 import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { formatClarityShift } from '../../history/describe-session';
-import { formatDayCount } from '../../history/format-counts';
+import { formatDayCount } from '../../history/describe-totals';
 import { getModeLabel } from '../../session/session-labels';
 import { formatDay, formatDayRange } from '../../time/format-day';
 import { formatTotalDuration } from '../../time/format-duration';

@@ -1,5 +1,17 @@
+import type { BreathStepKind } from '../../domain/breath/breath-steps';
 import type { Preset } from '../../domain/presets/preset';
 import { i18n } from '../../i18n/i18n';
+
+const STEP_LABELS: Record<BreathStepKind, () => string> = {
+  inhale: () => i18n.t('Inhale'),
+  secondInhale: () => i18n.t('Inhale again'),
+  hold: () => i18n.t('Hold', {}, { comment: 'A breathing step: hold the breath' }),
+  exhale: () => i18n.t('Exhale'),
+};
+
+export function getBreathStepLabel(kind: BreathStepKind): string {
+  return STEP_LABELS[kind]();
+}
 
 // These say when people use a pattern. They must not claim an effect on health.
 const USES_BY_PRESET_ID: Partial<Record<string, () => string>> = {

@@ -2,7 +2,7 @@ import { buildMix } from '../../../test/builders/records';
 import { BUILT_IN_MIXES, RAIN_MIX } from '../../domain/sound/built-in-mixes';
 import { switchStem, type MixRecipe } from '../../domain/sound/mix-recipe';
 import { activateLocale, i18n } from '../../i18n/i18n';
-import { getMixName, getSoundLabel, sortMixes } from './mix-names';
+import { getMixName, getSoundLabel, sortMixes } from './sound-names';
 
 const DRIZZLE = buildMix({ name: 'Drizzle', ambience: { kind: 'rain', vol: 30 } });
 const RECIPES = [...BUILT_IN_MIXES, DRIZZLE];

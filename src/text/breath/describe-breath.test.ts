@@ -1,5 +1,5 @@
 import { BUILT_IN_PRESETS } from '../../domain/presets/built-in-presets';
-import { describePatternUse } from './pattern-uses';
+import { describePatternUse } from './describe-breath';
 
 test('describes exactly the built-in patterns', () => {
   expect(BUILT_IN_PRESETS.filter(describePatternUse)).toEqual(

@@ -1,4 +1,4 @@
-import { describeGoalProgress } from './describe-goal';
+import { describeGoalProgress } from './describe-totals';
 
 test.each([
   [0, '0 min of 4 h today'],
