@@ -41,7 +41,7 @@ export function listSessionDifferences(
   uses24HourClock: boolean,
 ): FieldDifference[] {
   const formatters: Record<Exclude<keyof Session, UnlistedFieldName>, FieldFormatter> = {
-    note: [i18n.t('Note'), ({ note }) => (note === '' ? undefined : `“${note}”`)],
+    note: [i18n.t('Note'), ({ note }) => (note === '' ? undefined : i18n.t('“{note}”', { note }))],
     label: [i18n.t('Label'), ({ label }) => label],
     mode: [i18n.t('Mode'), ({ mode }) => getModeLabel(mode)],
     startedAt: [
