@@ -16,30 +16,38 @@ import { Text, useFontScale } from '../../ui/theme/text';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../ui/theme/tokens';
 import { EditMixesButton } from './saved-mixes';
-import { describeMixOnTwoLines, getMixIcon } from './stem-options';
+import { getMixIcon, listStemLabels } from './stem-options';
 import type { MixEditor } from './use-mix-editor';
 
 // Above this font scale, a row holds half as many tiles.
 const MAX_COMPACT_FONT_SCALE = 1.2;
 
-// Every detail takes this many lines, so that an edit does not change the height of its tile.
-const DETAIL_LINE_COUNT = 2;
+const STEM_COUNT = 3;
 
 interface TileProps {
   label: string;
   /** A tile with an icon is half as wide as one with a `detail`. */
   icon?: IconName;
   detail?: string;
+  minDetailLineCount?: number;
   isSelected: boolean;
   isDisabled?: boolean;
   onSelect: () => void;
 }
 
-function Tile({ label, icon, detail, isSelected, isDisabled, onSelect }: TileProps): ReactElement {
+function Tile({
+  label,
+  icon,
+  detail,
+  minDetailLineCount = 1,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: TileProps): ReactElement {
   const theme = useTheme();
   const tone = isSelected ? 'accent' : 'text';
   const fontScale = useFontScale();
-  const detailHeight = DETAIL_LINE_COUNT * TYPOGRAPHY.caption.lineHeight * fontScale;
+  const detailHeight = minDetailLineCount * TYPOGRAPHY.caption.lineHeight * fontScale;
   const widthFactor = fontScale > MAX_COMPACT_FONT_SCALE ? 2 : 1;
   const width: DimensionValue = `${(icon ? 25 : 50) * widthFactor}%`;
   const colors = isSelected
@@ -74,11 +82,7 @@ function Tile({ label, icon, detail, isSelected, isDisabled, onSelect }: TilePro
             >
               {label}
             </Text>
-            <Text
-              variant="caption"
-              numberOfLines={DETAIL_LINE_COUNT}
-              style={{ minHeight: detailHeight }}
-            >
+            <Text variant="caption" style={{ minHeight: detailHeight }}>
               {detail}
             </Text>
           </>
@@ -122,7 +126,7 @@ export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
           <Tile
             key={mix.id}
             label={getMixName(mix)}
-            detail={describeMixOnTwoLines(mix)}
+            detail={listStemLabels(mix).join('\n')}
             {...getChoiceProps({ type: 'mix', mixId: mix.id })}
           />
         ))}
@@ -131,10 +135,11 @@ export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
           detail={defaultMix ? getMixName(defaultMix) : i18n.t('None in Settings')}
           {...getChoiceProps({ type: 'default' })}
         />
-        {/* Always present, so that the first edit does not move the stems under the finger. */}
+        {/* Always present and of one height, so that no edit moves the stems under the finger. */}
         <Tile
           label={unsavedMix ? getMixLabel(unsavedMix, recipes) : i18n.t('Unsaved mix')}
-          detail={unsavedMix ? describeMixOnTwoLines(unsavedMix) : i18n.t('Build one below')}
+          detail={unsavedMix ? listStemLabels(unsavedMix).join('\n') : i18n.t('Build one below')}
+          minDetailLineCount={STEM_COUNT}
           isSelected={editor.sound.type === 'unsaved'}
           isDisabled={!unsavedMix}
           onSelect={editor.selectUnsavedMix}

@@ -66,7 +66,7 @@ function findOptionLabel<Value>(options: Option<Value>[], value: Value): string 
   return options.find((option) => option.value === value)?.label;
 }
 
-function listStemLabels({ beat, ambience, accent }: Mix): string[] {
+export function listStemLabels({ beat, ambience, accent }: Mix): string[] {
   const { band, solfeggioHz } = { ...STEM_DEFAULTS.beat, ...beat };
   const labels = [
     findOptionLabel(getAmbienceOptions(), ambience.kind),
@@ -80,12 +80,6 @@ function listStemLabels({ beat, ambience, accent }: Mix): string[] {
 /** Returns the stems that are on, such as "Rain · Theta 6 Hz". */
 export function describeMix(mix: Mix): string {
   return listStemLabels(mix).join(' · ');
-}
-
-/** Like `describeMix`, with a line break after the first stem and so none inside a label. */
-export function describeMixOnTwoLines(mix: Mix): string {
-  const [firstLabel, ...otherLabels] = listStemLabels(mix);
-  return [firstLabel, otherLabels.join(' · ')].join('\n').trim();
 }
 
 export function getMixIcon(mix: Mix | undefined): IconName {

@@ -12,7 +12,7 @@ import { PressGuardView } from './press-guard';
 const TRACK_INSET = 5;
 const SEGMENT_INSET = 3;
 // The width of a stepper, so that the two line up in neighboring rows.
-const COMPACT_WIDTH = 148;
+const MIN_COMPACT_WIDTH = 148;
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** For two options at the end of a `Row`. Otherwise the control takes the available width. */
@@ -32,7 +32,10 @@ export function SegmentedControl<Value>({
     <PressGuardView
       accessibilityRole="radiogroup"
       aria-label={label}
-      style={[styles.group, isCompact && { width: COMPACT_WIDTH * fontScale, flexShrink: 1 }]}
+      style={[
+        styles.group,
+        isCompact && { minWidth: MIN_COMPACT_WIDTH * fontScale, flexShrink: 1 },
+      ]}
     >
       <View style={[styles.track, { backgroundColor: theme.fill }]} />
       <RadioOptions
