@@ -34,8 +34,9 @@ function buildReportStyles({ widthPt, heightPt }: PaperSize): string {
     .subtitle { overflow: hidden; font-size: 17px; text-overflow: ellipsis; white-space: nowrap; }
     .definitions { margin-top: 40px; font-size: 11px; }
 
-    .figures { display: flex; flex-wrap: wrap; margin-top: 36px; border-bottom: 1px solid #DDD8CE; }
-    .figure { flex: 1 0 33%; padding: 20px 0; border-top: 1px solid #DDD8CE; }
+    .figures { display: grid; grid-template-columns: repeat(3, 1fr); margin-top: 36px; border-bottom: 1px solid #DDD8CE; }
+    .figure { padding: 20px 20px 20px 0; border-top: 1px solid #DDD8CE; }
+    .figure:nth-child(4):last-child { grid-column: span 3; }
     .figure b { display: block; color: #146B68; font-size: 28px; font-weight: 300; white-space: nowrap; }
 
     table { width: 100%; border-spacing: 0; table-layout: fixed; font-variant-numeric: tabular-nums; }
