@@ -2,7 +2,8 @@ const { listPlaceholders } = require('./message-checks');
 
 /** Props and properties whose value users read, even if it is one lowercase word. */
 const TEXT_PROPERTY_PATTERN =
-  /^(label|title|message|detail|footnote|placeholder|summary|body|text)$|(Label|Title|Hint)$/;
+  /^(label|title|message|detail|footnote|placeholder|summary|body|text|hint|heading|description|aria-label|aria-valuetext)$|(Label|Title|Hint)$/;
+const WRAPPER_NODE_TYPES = ['JSXExpressionContainer', 'ConditionalExpression', 'LogicalExpression'];
 const WORD_PATTERN = /\b[a-z]+\b/i;
 const DEVELOPER_ERROR_PATTERN = /^(Range|Type|Syntax)?Error$/;
 
@@ -23,15 +24,18 @@ function isDeveloperError({ type, callee }) {
   return type === 'NewExpression' && DEVELOPER_ERROR_PATTERN.test(callee.name);
 }
 
-function isTextProperty({ type, name, key }) {
+/** True for a JSX child or the value of a text property, and for each alternative of one. */
+function isDisplayed(node) {
+  const { type, name, key } = node.parent;
+  if (WRAPPER_NODE_TYPES.includes(type)) return isDisplayed(node.parent);
+  if (type === 'JSXElement' || type === 'JSXFragment') return true;
   if (type === 'JSXAttribute') return TEXT_PROPERTY_PATTERN.test(name.name);
   return type === 'Property' && TEXT_PROPERTY_PATTERN.test(key.name);
 }
 
 function isUserText(node, source) {
   const text = source.replace(/<style[^]*?<\/style>|<[^>]*>|#[\da-f]{3,8}\b/gi, '').trim();
-  const isShown = node.type === 'JSXText' || isTextProperty(node.parent);
-  if (isShown && WORD_PATTERN.test(text)) return true;
+  if (isDisplayed(node) && WORD_PATTERN.test(text)) return true;
   return PROSE_PATTERNS.some((pattern) => pattern.test(text));
 }
 

@@ -14,6 +14,9 @@ function listMessageIds(code: string) {
 test.each([
   ['<Text>or</Text>', 'literal'],
   ['<Row label="rounds" />', 'literal'],
+  ['<Row aria-label="rounds" />', 'literal'],
+  ["<Row detail={isOn ? 'on' : undefined} />", 'literal'],
+  ["<Text>{name ?? 'none'}</Text>", 'literal'],
   ["showError('Cancel')", 'literal'],
   ["showError('no date found')", 'literal'],
   ['showError(`${count} min`)', 'literal'],
@@ -30,6 +33,7 @@ test.each([
 test.each([
   "() => i18n.t('Delete {name}', { name }, { comment: 'A button' })",
   '<Button variant="plain" tone="secondaryText" />',
+  "<Row label={mode === 'focus' ? name : undefined} />",
   '<Path d="M8,5 L19,12 Z" />',
   'throw new RangeError(`rowCount must be positive, received ${rowCount}`)',
   'render(`<td class="number wide">${value}</td>`)',
