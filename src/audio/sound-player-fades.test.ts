@@ -37,11 +37,11 @@ test('drift-off fades the mix to silence over its span', async () => {
 test('drift-off fades a bell too', async () => {
   const driftOff = { startMs: 0, endMs: 8000 };
 
-  const full = await renderPlans([[0, buildPlan({ bellCues: [GONG] })]], 5);
-  const faded = await renderPlans([[0, buildPlan({ bellCues: [GONG], driftOff })]], 5);
+  const fullOutput = await renderPlans([[0, buildPlan({ bellCues: [GONG] })]], 5);
+  const fadedOutput = await renderPlans([[0, buildPlan({ bellCues: [GONG], driftOff })]], 5);
 
-  const fullPeak = measurePeak(sliceSeconds(full.left, 3.99, 4.01));
-  expect(measurePeak(sliceSeconds(faded.left, 3.99, 4.01)) / fullPeak).toBeCloseTo(0.25, 2);
+  const fullPeak = measurePeak(sliceSeconds(fullOutput.left, 3.99, 4.01));
+  expect(measurePeak(sliceSeconds(fadedOutput.left, 3.99, 4.01)) / fullPeak).toBeCloseTo(0.25, 2);
 });
 
 test('nothing sounds when the plan is cleared after drift-off', async () => {
@@ -187,8 +187,8 @@ test.each([
 test('a ringing bell is not changed by clearing the plan', async () => {
   const plan = buildPlan({ bellCues: [GONG] });
 
-  const kept = await renderPlans([[0, plan]], 6);
-  const cleared = await renderPlans(
+  const keptOutput = await renderPlans([[0, plan]], 6);
+  const clearedOutput = await renderPlans(
     [
       [0, plan],
       [3.5, SILENT_PLAN],
@@ -196,16 +196,16 @@ test('a ringing bell is not changed by clearing the plan', async () => {
     6,
   );
 
-  expect(measurePeak(sliceSeconds(cleared.left, 5, 6))).toBe(
-    measurePeak(sliceSeconds(kept.left, 5, 6)),
+  expect(measurePeak(sliceSeconds(clearedOutput.left, 5, 6))).toBe(
+    measurePeak(sliceSeconds(keptOutput.left, 5, 6)),
   );
 });
 
 test('a change of the bell volume applies to a pending bell', async () => {
   const plan = buildPlan({ bellCues: [GONG] });
 
-  const full = await renderPlans([[0, plan]], 4);
-  const lowered = await renderPlans(
+  const fullOutput = await renderPlans([[0, plan]], 4);
+  const loweredOutput = await renderPlans(
     [
       [0, plan],
       [1, { ...plan, bellVolume: 50 }],
@@ -213,7 +213,10 @@ test('a change of the bell volume applies to a pending bell', async () => {
     4,
   );
 
-  expect(measureToneDb(lowered.left, 400) - measureToneDb(full.left, 400)).toBeCloseTo(-9, 0);
+  expect(measureToneDb(loweredOutput.left, 400) - measureToneDb(fullOutput.left, 400)).toBeCloseTo(
+    -9,
+    0,
+  );
 });
 
 test.each([

@@ -58,10 +58,10 @@ export function measureToneDb(samples: Float32Array, frequencyHz: number) {
   let real = 0;
   let imaginary = 0;
   samples.forEach((sample, index) => {
-    const windowed = sample * (1 - cos((2 * PI * index) / samples.length));
+    const windowedSample = sample * (1 - cos((2 * PI * index) / samples.length));
     const phase = (2 * PI * frequencyHz * index) / SAMPLE_RATE;
-    real += windowed * cos(phase);
-    imaginary += windowed * sin(phase);
+    real += windowedSample * cos(phase);
+    imaginary += windowedSample * sin(phase);
   });
   return convertToDecibels((2 * hypot(real, imaginary)) / samples.length);
 }

@@ -82,8 +82,8 @@ export function refreshSetups(
 
   function refreshPreset(copy: Preset): Preset {
     const original = storage.getRecord('presets', copy.id);
-    const saved = presets.find(({ id, mode }) => id === copy.id && mode === copy.mode);
-    return original && saved ? refreshPresetCopy(copy, original, saved) : copy;
+    const savedPreset = presets.find(({ id, mode }) => id === copy.id && mode === copy.mode);
+    return original && savedPreset ? refreshPresetCopy(copy, original, savedPreset) : copy;
   }
 
   function refreshSetup(setup: Setup): Setup {

@@ -88,9 +88,9 @@ test.each([
   ['just now', MONDAY_NINE_MS, '06-16T10:00'],
   ['yesterday', MONDAY_NINE_MS - DAY_MS, '06-15T10:00'],
 ])('plans the next reminder around a session that was paused %s', (_, timestampMs, expected) => {
-  const running = buildActiveSession(buildFocusPreset(), timestampMs - MINUTE_MS);
+  const runningSession = buildActiveSession(buildFocusPreset(), timestampMs - MINUTE_MS);
 
-  const activeSession = applyCommand(running, { type: 'pause', timestampMs });
+  const activeSession = applyCommand(runningSession, { type: 'pause', timestampMs });
 
   expect(listTimes({ activeSession })[0]).toBe(expected);
 });

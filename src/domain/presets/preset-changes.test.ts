@@ -104,9 +104,9 @@ describe('convertBreatheLength', () => {
   test('leaves the preset unedited after switching to breaths and back to minutes', () => {
     const preset = buildBreathePreset({ durationMin: 4 });
 
-    const restored = convertLength(convertLength(preset, 'cycles'), 'minutes');
+    const restoredPreset = convertLength(convertLength(preset, 'cycles'), 'minutes');
 
-    expect(arePresetsEqual(restored, preset)).toBe(true);
+    expect(arePresetsEqual(restoredPreset, preset)).toBe(true);
   });
 
   test('counts the breaths again after the minutes have changed', () => {

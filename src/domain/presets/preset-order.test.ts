@@ -14,10 +14,12 @@ test('moving a preset down swaps it with the next one, whatever the stored order
       const index = randomIndex % (presets.length - 1);
       const ids = presets.map(({ id }) => id);
 
-      const changed = reorderPresets(presets, presets[index]!, 1);
+      const changedPresets = reorderPresets(presets, presets[index]!, 1);
 
-      const stored = presets.map((preset) => changed.find(({ id }) => id === preset.id) ?? preset);
-      expect(listPresets(stored, 'focus').map(({ id }) => id)).toEqual([
+      const storedPresets = presets.map(
+        (preset) => changedPresets.find(({ id }) => id === preset.id) ?? preset,
+      );
+      expect(listPresets(storedPresets, 'focus').map(({ id }) => id)).toEqual([
         ...ids.slice(0, index),
         ids[index + 1],
         ids[index],

@@ -86,11 +86,12 @@ export function isSetupEdited(
   return !hasSameValues(setup.preset, original) || !isEqual(setup.sound, presetSound);
 }
 
-/** Returns `copy` after `saved` has replaced its `original`. Values that the user changed stay. */
-export function refreshPresetCopy(copy: Preset, original: Preset, saved: Preset): Preset {
-  if (!hasSameValues(copy, original)) return { ...copy, name: saved.name, mixId: saved.mixId };
+/** Returns `copy` after `savedPreset` has replaced its `original`. Values that the user changed stay. */
+export function refreshPresetCopy(copy: Preset, original: Preset, savedPreset: Preset): Preset {
+  if (!hasSameValues(copy, original))
+    return { ...copy, name: savedPreset.name, mixId: savedPreset.mixId };
   const hasOwnGuidance = hasHapticGuidance(copy) !== hasHapticGuidance(original);
-  return hasOwnGuidance && copy.mode === 'breathe' && saved.mode === 'breathe'
-    ? { ...saved, guidance: copy.guidance }
-    : saved;
+  return hasOwnGuidance && copy.mode === 'breathe' && savedPreset.mode === 'breathe'
+    ? { ...savedPreset, guidance: copy.guidance }
+    : savedPreset;
 }

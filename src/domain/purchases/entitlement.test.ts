@@ -61,9 +61,9 @@ test('a verified purchase takes precedence over any other verifications', () => 
     fc.property(
       generateVerifications('unavailable', 'revoked', 'pending', 'invalid'),
       (verifications) => {
-        const verified = { status: 'verified', purchaseToken: 'new' } as const;
+        const verifiedResult = { status: 'verified', purchaseToken: 'new' } as const;
 
-        expect(combineVerifications([...verifications, verified])).toBe(verified);
+        expect(combineVerifications([...verifications, verifiedResult])).toBe(verifiedResult);
       },
     ),
     PROPERTY_OPTIONS,

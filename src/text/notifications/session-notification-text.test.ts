@@ -38,9 +38,9 @@ test('offers only a pause in an open-ended meditation', () => {
 });
 
 test('states the time left in place of the clock while paused', () => {
-  const paused = applyCommand(pomodoro, { type: 'pause', timestampMs: 15 * MINUTE_MS });
+  const pausedSession = applyCommand(pomodoro, { type: 'pause', timestampMs: 15 * MINUTE_MS });
 
-  expect(getSessionNotificationContent(paused, 17 * MINUTE_MS, false)).toEqual({
+  expect(getSessionNotificationContent(pausedSession, 17 * MINUTE_MS, false)).toEqual({
     title: 'Paused',
     body: '10:00 · Round 1 of 4',
     actions: ['resume'],

@@ -16,9 +16,9 @@ const SESSION = buildSessionAt('2026-06-15T07:00-04:00', { preClarity: 1 });
 const ROW_LABEL = 'Focus, 25 min, 7:00 AM';
 
 async function openSession() {
-  const rendered = await renderWithSessions([SESSION], '/history');
+  const renderedApp = await renderWithSessions([SESSION], '/history');
   await pressButton(ROW_LABEL);
-  return rendered;
+  return renderedApp;
 }
 
 describe('the session detail', () => {

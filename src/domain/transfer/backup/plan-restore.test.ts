@@ -51,12 +51,12 @@ test.each([
   ],
 ] as const)('counts the changes of %s', (mode, expected) => {
   const session = buildSession({ updatedAt: LATER });
-  const stored = buildData({ sessions: [session, buildSession()] });
+  const storedData = buildData({ sessions: [session, buildSession()] });
   const backup = buildData({
     sessions: [{ ...session, note: 'Calm', updatedAt: EARLIER }, buildSession(), buildSession()],
   });
 
-  expect(buildPlan(stored, backup, mode, NOW_MS).sessions).toMatchObject(expected);
+  expect(buildPlan(storedData, backup, mode, NOW_MS).sessions).toMatchObject(expected);
 });
 
 test('Replace does not count a built-in preset as removed', () => {
@@ -69,17 +69,17 @@ test.each([
   ['merge', 'light'],
   ['replace', 'black'],
 ] as const)('%s with older settings gives the theme %s', (mode, expected) => {
-  const stored = buildSettingsData({ theme: 'light', updatedAt: LATER });
+  const storedData = buildSettingsData({ theme: 'light', updatedAt: LATER });
   const backup = buildSettingsData({ theme: 'black', updatedAt: EARLIER });
 
-  expect(buildPlan(stored, backup, mode, NOW_MS).settings.theme).toBe(expected);
+  expect(buildPlan(storedData, backup, mode, NOW_MS).settings.theme).toBe(expected);
 });
 
 test.each(['merge', 'replace'] as const)('%s never turns analytics on', (mode) => {
-  const stored = buildSettingsData({ analyticsOn: false });
+  const storedData = buildSettingsData({ analyticsOn: false });
   const backup = buildSettingsData({ analyticsOn: true, updatedAt: LATER });
 
-  expect(buildPlan(stored, backup, mode, NOW_MS).settings.analyticsOn).toBe(false);
+  expect(buildPlan(storedData, backup, mode, NOW_MS).settings.analyticsOn).toBe(false);
 });
 
 test('Replace lists a session that differs in content and not in updatedAt', () => {
@@ -106,9 +106,9 @@ test.each(['merge', 'replace'] as const)('%s lists no change for updatedAt alone
 });
 
 test('Replace lists an edited built-in preset that the backup lacks as changed', () => {
-  const stored = buildData({ presets: [{ ...BUILT_IN_PRESETS[0]!, order: 99 }] });
+  const storedData = buildData({ presets: [{ ...BUILT_IN_PRESETS[0]!, order: 99 }] });
 
-  expect(buildPlan(stored, buildData(), 'replace', NOW_MS).presets.changes).toHaveLength(1);
+  expect(buildPlan(storedData, buildData(), 'replace', NOW_MS).presets.changes).toHaveLength(1);
 });
 
 test.each([
@@ -128,10 +128,10 @@ test.each([
 });
 
 test('Merge reports that older settings differ', () => {
-  const stored = buildSettingsData({ haptics: 1, updatedAt: LATER });
+  const storedData = buildSettingsData({ haptics: 1, updatedAt: LATER });
   const backup = buildSettingsData({ theme: 'black', updatedAt: EARLIER });
 
-  expect(buildPlan(stored, backup, 'merge', NOW_MS)).toMatchObject({
+  expect(buildPlan(storedData, backup, 'merge', NOW_MS)).toMatchObject({
     hasDifferentSettings: true,
     usesBackupSettings: false,
   });
@@ -143,12 +143,12 @@ test.each([
 ])(
   'usesBackupSettings %s overrides updatedAt',
   (usesBackupSettings, storedAt, restoredAt, expected) => {
-    const stored = buildSettingsData({ theme: 'light', updatedAt: storedAt });
+    const storedData = buildSettingsData({ theme: 'light', updatedAt: storedAt });
     const backup = buildSettingsData({ theme: 'black', updatedAt: restoredAt });
 
-    expect(buildPlan(stored, backup, 'merge', NOW_MS, { usesBackupSettings }).settings.theme).toBe(
-      expected,
-    );
+    expect(
+      buildPlan(storedData, backup, 'merge', NOW_MS, { usesBackupSettings }).settings.theme,
+    ).toBe(expected);
   },
 );
 

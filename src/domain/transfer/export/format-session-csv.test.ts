@@ -55,9 +55,9 @@ test('any notes round-trip through export and import', () => {
   const property = fc.property(noteArbitrary, noteArbitrary, (...notes) => {
     const sessions = notes.map((note, index) => buildSession({ note, actualSec: 60 + index }));
 
-    const imported = parseSessionCsv(formatSessionCsv(sessions));
+    const parsedCsv = parseSessionCsv(formatSessionCsv(sessions));
 
-    expect(imported.sessions.map(({ note }) => note)).toEqual(notes);
+    expect(parsedCsv.sessions.map(({ note }) => note)).toEqual(notes);
   });
   fc.assert(property, { seed: 501, numRuns: 1000 });
 });

@@ -71,11 +71,10 @@ test.each(RESTORE_MODES)('%s keeps presets and mixes over the free limit', async
 
   await restoreBytes(application, await createBackupBytes({ presets, mixes }), mode);
 
-  const restored = getUserData(application.storage);
-  expect([...restored.presets, ...restored.mixes].filter(({ builtIn }) => !builtIn)).toEqual([
-    ...presets,
-    ...mixes,
-  ]);
+  const restoredData = getUserData(application.storage);
+  expect(
+    [...restoredData.presets, ...restoredData.mixes].filter(({ builtIn }) => !builtIn),
+  ).toEqual([...presets, ...mixes]);
 });
 
 test('the Merge preview lists a note that was rewritten after the backup and imported from CSV', async () => {
@@ -83,12 +82,12 @@ test('the Merge preview lists a note that was rewritten after the backup and imp
   const application = await launchWithData();
   const csvText = formatSessionCsv([{ ...session, note: 'Rewritten' }]);
   await importSessions(application, (await previewImport(application, csvText)).sessions);
-  const stored = getUserData(application.storage);
+  const storedData = getUserData(application.storage);
 
   const plan = runSynchronously(
     planRestore(
-      stored,
-      { ...stored, sessions: [session] },
+      storedData,
+      { ...storedData, sessions: [session] },
       'merge',
       application.services.clock.getNowMs(),
     ),
@@ -197,9 +196,12 @@ test('merging twice equals merging once', async () => {
   const property = fc.asyncProperty(
     sessionsArbitrary,
     sessionsArbitrary,
-    async (stored, restored) => {
-      const application = await launchWithData({ sessions: stored });
-      const bytes = await createBackupBytes({ sessions: restored, settings: { theme: 'dark' } });
+    async (storedData, restoredData) => {
+      const application = await launchWithData({ sessions: storedData });
+      const bytes = await createBackupBytes({
+        sessions: restoredData,
+        settings: { theme: 'dark' },
+      });
       await restoreBytes(application, bytes, 'merge');
       const dataAfterOnce = getUserData(application.storage);
 
