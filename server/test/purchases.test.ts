@@ -133,6 +133,15 @@ describe('App Store', () => {
     expect(await fetchAvailability('apple')).toBe(true);
   });
 
+  test.each([
+    [400, 4000006],
+    [404, 4040010],
+  ])('purchases are available on HTTP %i with the error %i', async (status, errorCode) => {
+    backend.apple.setFailure({ status, body: { errorCode } });
+
+    expect(await fetchAvailability('apple')).toBe(true);
+  });
+
   test.each(['Xcode', 'LocalTesting'])('a purchase in %s is invalid', async (environment) => {
     const token = backend.apple.createPurchase({ environment });
 
@@ -225,6 +234,17 @@ describe('Google Play', () => {
     backend.google.setFailure(buildGoogleError(status, reason), token);
 
     expect(await verifyPurchase('google', token)).toBe(expected);
+  });
+
+  test.each([
+    [400, 'invalidValue', true],
+    [404, 'notFound', true],
+    [403, 'userInsufficientPermission', false],
+    [404, 'applicationNotFound', false],
+  ])('on HTTP %i with the reason %s, isAvailable is %s', async (status, reason, expected) => {
+    backend.google.setFailure(buildGoogleError(status, reason), '/tokens/nonexistent');
+
+    expect(await fetchAvailability('google')).toBe(expected);
   });
 
   test('rejected credentials are unavailable', async () => {
