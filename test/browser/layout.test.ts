@@ -4,6 +4,10 @@ const SMALL_PHONE_VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 568, height: 320 },
 ];
+const TABLET_VIEWPORTS = [
+  { width: 820, height: 1180 },
+  { width: 1180, height: 820 },
+];
 
 for (const viewport of SMALL_PHONE_VIEWPORTS) {
   test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
@@ -87,3 +91,36 @@ test.describe('at 360 × 640, less a status bar and a gesture bar', () => {
     await expect(field).toBeInViewport({ ratio: 1 });
   });
 });
+
+test.describe('at 640 × 360', () => {
+  test.use({ viewport: { width: 640, height: 360 } });
+
+  test('the four steps of Box are on one line', async ({ page }) => {
+    await page.goto('/breathe');
+
+    const firstStep = await page.getByLabel('Inhale 4 seconds').boundingBox();
+    const lastStep = await page.getByLabel('Hold 4 seconds').last().boundingBox();
+
+    expect(lastStep!.y).toBe(firstStep!.y);
+  });
+
+  test('the label chip is one touch target wide without a label', async ({ page }) => {
+    await page.goto('/focus');
+
+    const chip = await page.getByRole('button', { name: 'Label' }).boundingBox();
+
+    expect(chip).toMatchObject({ width: 48, height: 48 });
+  });
+});
+
+for (const viewport of TABLET_VIEWPORTS) {
+  test(`the rows are near Start at ${viewport.width} × ${viewport.height}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await page.goto('/focus');
+
+    const lastRow = await page.getByRole('button', { name: 'Options' }).boundingBox();
+    const startButton = await page.getByRole('button', { name: 'Start' }).boundingBox();
+
+    expect(startButton!.y - (lastRow!.y + lastRow!.height)).toBeLessThan(200);
+  });
+}

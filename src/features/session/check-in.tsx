@@ -118,11 +118,6 @@ export function CheckIn({
           <Text variant="display" isCentered>
             {i18n.t('How clear is your mind?')}
           </Text>
-          {isFirst && (
-            <Text variant="secondary" isCentered>
-              {i18n.t('Rate it before and after to see what helps.')}
-            </Text>
-          )}
           <Text
             variant="timer"
             tone={clarity === undefined ? 'secondaryText' : 'accent'}
@@ -179,6 +174,12 @@ export function CheckIn({
           <Text variant="secondary">{i18n.t('Clear (mind)', {}, { message: 'Clear' })}</Text>
         </View>
       </PressGuardView>
+      {/* Above the slider, large text would push the slider out of view. */}
+      {isFirst && (
+        <Text variant="secondary" isCentered>
+          {i18n.t('Rate it before and after to see what helps.')}
+        </Text>
+      )}
       <Text variant="caption" isCentered aria-hidden style={!willAutoSkip && styles.hidden}>
         {i18n.t('Skips by itself after {count, plural, one {# second} other {# seconds}}', {
           count: AUTO_SKIP_SEC,

@@ -13,7 +13,7 @@ import { ScrollArea } from './scroll-area';
 import { useLayout, useShouldHideButtons } from './use-layout';
 
 // The form beside a figure has a fixed height, so that adding a row does not shift it.
-const MAX_FORM_PANE_HEIGHT = 780;
+const MAX_FORM_PANE_HEIGHT = 520;
 
 /** The screen's `errorMessage`, for a sheet that covers it. */
 export const ScreenErrorContext = createContext<string | undefined>(undefined);

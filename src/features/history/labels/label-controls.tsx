@@ -25,6 +25,8 @@ import { useAsyncAction } from '../../feedback/use-async-action';
 import { EditLabelPanel } from './edit-label-panel';
 import { LabelChoices, LabelFilterChoices, type LabelChoiceProps } from './label-choices';
 
+const CHIP_HEIGHT = 36;
+
 /** The props of a control that opens a label sheet. */
 interface TriggerProps {
   text: string;
@@ -32,7 +34,12 @@ interface TriggerProps {
   onPress: () => void;
 }
 
-function Chip({ text, isSet, onPress }: TriggerProps): ReactElement {
+function Chip({
+  text,
+  isSet,
+  onPress,
+  hasText = true,
+}: TriggerProps & { hasText?: boolean }): ReactElement {
   const theme = useTheme();
   const tone = isSet ? 'accent' : 'secondaryText';
   return (
@@ -44,12 +51,19 @@ function Chip({ text, isSet, onPress }: TriggerProps): ReactElement {
     >
       <View style={[styles.chip, { backgroundColor: isSet ? theme.accentTint : theme.fill }]}>
         <Icon name="label" size={16} tone={tone} />
-        <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.text}>
-          {text}
-        </Text>
+        {hasText && (
+          <Text variant="secondary" tone={tone} numberOfLines={1} style={styles.text}>
+            {text}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
+}
+
+/** Without a label it is the icon alone, since most sessions need none. */
+function CollapsibleChip(props: TriggerProps): ReactElement {
+  return <Chip {...props} hasText={props.isSet} />;
 }
 
 function TriggerIcon({ isSet, onPress }: TriggerProps): ReactElement {
@@ -131,7 +145,7 @@ export function ModeLabelChip({ mode }: { mode: Mode }): ReactElement {
   const application = useApplication();
   return (
     <LabelPicker
-      Trigger={Chip}
+      Trigger={CollapsibleChip}
       value={useValue('selectedLabels')[mode]}
       onChange={(label) => selectLabel(application, mode, label)}
     />
@@ -205,17 +219,19 @@ const styles = StyleSheet.create({
   target: {
     flexShrink: 1,
     justifyContent: 'center',
+    minWidth: SIZES.touchTarget,
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
   },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.sm,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.lg,
+    minHeight: CHIP_HEIGHT,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
-  text: { flexShrink: 1, fontWeight: '500' },
+  text: { flexShrink: 1, marginRight: SPACING.xs, fontWeight: '500' },
 });

@@ -2,13 +2,18 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useReducer, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApplication, useObservable, useSelector } from '../../../application/react/hooks';
+import {
+  useApplication,
+  useObservable,
+  useSelector,
+  useValue,
+} from '../../../application/react/hooks';
 import { useClock, useLocale } from '../../../application/react/system';
 import type { Preset } from '../../../domain/presets/preset';
 import { SECOND_MS } from '../../../domain/time/units';
 import { describePlan } from '../../../text/presets/describe-plan';
-import { Text } from '../../../ui/theme/text';
-import { SPACING } from '../../../ui/theme/tokens';
+import { MAX_FIXED_FONT_SCALE, Text, useFontScale } from '../../../ui/theme/text';
+import { SIZES, SPACING } from '../../../ui/theme/tokens';
 import { GoalLine } from '../../history/daily-goal';
 import { ModeLabelChip } from '../../history/labels/label-controls';
 
@@ -17,13 +22,17 @@ const MIN_LABEL_WIDTH = 108;
 
 /** Stands above a mode's rows, with what Start commits to, the daily goal and the label. */
 export function SetupCaption({ preset }: { preset: Preset }): ReactElement {
+  const hasLabel = useValue('selectedLabels')[preset.mode] !== undefined;
+  const isTextLarge = useFontScale() > MAX_FIXED_FONT_SCALE;
   return (
-    <View style={styles.caption}>
+    <View style={[styles.caption, hasLabel && isTextLarge && styles.wrappedCaption]}>
       <View style={styles.lines}>
         <PlanLine preset={preset} />
         <GoalLine mode={preset.mode} />
       </View>
-      <View style={styles.label}>
+      <View
+        style={[styles.label, hasLabel && { minWidth: isTextLarge ? '100%' : MIN_LABEL_WIDTH }]}
+      >
         <ModeLabelChip mode={preset.mode} />
       </View>
     </View>
@@ -61,6 +70,7 @@ const styles = StyleSheet.create({
     // The label's touch target is taller than its chip, and replaces most of the screen's gap.
     marginBottom: -SPACING.md,
   },
+  wrappedCaption: { flexWrap: 'wrap' },
   lines: { flexShrink: 1, alignItems: 'flex-start' },
-  label: { flex: 1, minWidth: MIN_LABEL_WIDTH, alignItems: 'flex-end' },
+  label: { flex: 1, minWidth: SIZES.touchTarget, alignItems: 'flex-end' },
 });

@@ -26,19 +26,32 @@ import { SPACING } from '../../../ui/theme/tokens';
 
 // The header, the caption, four rows, the footer and the tabs.
 const CONTROLS_HEIGHT = 468;
+// "Save as preset" and the gap above it.
+const SAVE_BUTTON_HEIGHT = 64;
 const MIN_SIZE = 136;
-const ONE_PANE_RANGE = { min: MIN_SIZE, max: 300 };
-const MAX_TWO_PANE_SIZE = 400;
+const MAX_PHONE_SIZE = 300;
+const MAX_TABLET_SIZE = 400;
 
-function useFigureSize(): number {
+interface FigureLayout {
+  maxSize: number;
+  /** In a tall window, the pane takes the spare height, so that the rows stay near Start. */
+  minPaneHeight?: number;
+}
+
+function useFigureLayout(): FigureLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { hasTwoPanes, isLandscapePhone } = useLayout();
+  const { hasSideRail, hasTwoPanes, isLandscapePhone } = useLayout();
   if (hasTwoPanes || isLandscapePhone) {
-    return Math.min(width * 0.36, height * 0.6, MAX_TWO_PANE_SIZE);
+    return { maxSize: Math.min(width * 0.36, height * 0.6, MAX_TABLET_SIZE) };
   }
   // The tabs hide the bottom inset from their screens. It is about as high as the top inset.
-  return clampValue(height - 2 * insets.top - CONTROLS_HEIGHT, ONE_PANE_RANGE);
+  const spareHeight = height - 2 * insets.top - CONTROLS_HEIGHT;
+  const sizeRange = { min: MIN_SIZE, max: hasSideRail ? MAX_TABLET_SIZE : MAX_PHONE_SIZE };
+  return {
+    maxSize: clampValue(spareHeight, sizeRange),
+    minPaneHeight: Math.max(0, spareHeight - SAVE_BUTTON_HEIGHT),
+  };
 }
 
 // The open ring stands for the first hour.
@@ -53,11 +66,16 @@ interface SetupFigureProps {
 export function SetupFigure(props: SetupFigureProps): ReactElement {
   // In landscape, the rail, the form and the system's bars leave a small phone a narrow pane.
   const [paneWidth, setPaneWidth] = useState(Infinity);
-  const size = clampValue(paneWidth - SPACING.sm, { min: MIN_SIZE, max: useFigureSize() });
+  const { maxSize, minPaneHeight } = useFigureLayout();
+  const size = clampValue(paneWidth - SPACING.sm, { min: MIN_SIZE, max: maxSize });
   return (
     <View
       onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
-      style={[styles.pane, size < ONE_PANE_RANGE.max && styles.compactPane]}
+      style={[
+        styles.pane,
+        { minHeight: minPaneHeight },
+        size < MAX_PHONE_SIZE && styles.compactPane,
+      ]}
     >
       <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
         <ModeFigure {...props} size={size} />
@@ -168,11 +186,16 @@ function PatternFigure({ preset, size }: PatternFigureProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pane: { alignSelf: 'stretch', alignItems: 'center', marginBottom: -SPACING.xs },
+  pane: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: -SPACING.xs,
+  },
   // A low window has no room for the screen's gap above the caption.
   compactPane: { marginBottom: -SPACING.lg },
   figure: { alignItems: 'center', gap: SPACING.xs },
   steps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  step: { alignItems: 'center', minWidth: 64, paddingHorizontal: SPACING.sm },
+  step: { alignItems: 'center', minWidth: 52, paddingHorizontal: SPACING.sm },
   seconds: { fontWeight: '300' },
 });
