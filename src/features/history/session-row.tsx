@@ -22,7 +22,7 @@ import {
   getSessionTitle,
 } from '../../text/history/describe-session';
 import { getModeLabel } from '../../text/session/session-labels';
-import { formatDuration } from '../../text/time/format-duration';
+import { formatSessionLength } from '../../text/time/format-duration';
 import { Touchable } from '../../ui/inputs/touchable';
 import { Icon } from '../../ui/theme/icon';
 import { Text } from '../../ui/theme/text';
@@ -98,7 +98,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
   const title = getSessionTitle(session);
   const countedDayText = describeCountedDay(session, useValue('settings').dayStartHour);
   const isCompleted = session.status === 'completed';
-  const duration = formatDuration(session.actualSec);
+  const duration = formatSessionLength(session.actualSec);
   const details = getDetails(session, uses24HourClock);
   const { gesture, offsetX } = useSwipeToDelete(id, onDelete);
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));

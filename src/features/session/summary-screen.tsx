@@ -16,7 +16,11 @@ import { SECOND_MS } from '../../domain/time/units';
 import { i18n } from '../../i18n/i18n';
 import { formatClarityShift } from '../../text/history/describe-session';
 import { formatDay } from '../../text/time/format-day';
-import { formatDuration, formatTotalDuration } from '../../text/time/format-duration';
+import {
+  formatDuration,
+  formatSessionLength,
+  formatTotalDuration,
+} from '../../text/time/format-duration';
 import { Button } from '../../ui/inputs/button';
 import { Touchable } from '../../ui/inputs/touchable';
 import { ValueRow } from '../../ui/layout/row';
@@ -132,7 +136,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
 function Length({ actualSec }: { actualSec: number }): ReactElement {
   return (
     <Text variant="timer" tone="accent" isTabular={false} style={styles.lengthText}>
-      {formatDuration(actualSec)}
+      {formatSessionLength(actualSec)}
     </Text>
   );
 }
@@ -143,7 +147,7 @@ function EditableLength({ session }: { session: Session }): ReactElement {
     <>
       <Touchable
         label={i18n.t('Edit length')}
-        aria-valuetext={formatDuration(session.actualSec)}
+        aria-valuetext={formatSessionLength(session.actualSec)}
         style={styles.lengthButton}
         onPress={() => setIsOpen(true)}
       >

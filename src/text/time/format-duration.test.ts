@@ -1,5 +1,10 @@
 import { activateLocale } from '../../i18n/i18n';
-import { formatDuration, formatTimer, formatTotalDuration } from './format-duration';
+import {
+  formatDuration,
+  formatSessionLength,
+  formatTimer,
+  formatTotalDuration,
+} from './format-duration';
 
 afterEach(() => activateLocale(['en-US']));
 
@@ -36,4 +41,13 @@ test.each([
   [3_603_540, '1,000 h'],
 ])('%i seconds read "%s"', (totalSec, expected) => {
   expect(formatTotalDuration(totalSec)).toBe(expected);
+});
+
+test.each([
+  [40, '40 s'],
+  [599, '9 min 59 s'],
+  [601, '10 min'],
+  [2159, '35 min'],
+])('a session of %i seconds reads %s', (actualSec, expected) => {
+  expect(formatSessionLength(actualSec)).toBe(expected);
 });

@@ -2,6 +2,7 @@ import { formatNumber, formatTwoDigits } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 
 const MIN_HOURS_WITHOUT_MINUTES = 100;
+const MIN_MINUTES_WITHOUT_SECONDS = 10;
 
 function splitDuration(totalSec: number): { hours: number; minutes: number; seconds: number } {
   return {
@@ -38,4 +39,10 @@ export function formatTotalDuration(totalSec: number): string {
   const hours = Math.floor(totalSec / 3600);
   if (hours >= MIN_HOURS_WITHOUT_MINUTES) return i18n.t('{hours, number} h', { hours });
   return formatDuration(totalSec - (totalSec % 60));
+}
+
+/** Returns "4 min 7 s" for a short session, and "35 min" for a longer one. */
+export function formatSessionLength(actualSec: number): string {
+  const isShort = actualSec < MIN_MINUTES_WITHOUT_SECONDS * 60;
+  return isShort ? formatDuration(actualSec) : formatTotalDuration(actualSec);
 }

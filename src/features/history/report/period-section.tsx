@@ -193,5 +193,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  previous: { alignItems: 'flex-end', gap: SPACING.xs },
+  previous: { flexGrow: 1, alignItems: 'flex-end', gap: SPACING.xs },
 });
