@@ -12,6 +12,10 @@ import { getReminderText } from '../../text/notifications/reminder-text';
 import type { Core } from '../core';
 import { loadRecentSessions } from '../history/history-digest';
 
+export function isAnyReminderOn({ storage }: Core): boolean {
+  return MODES.some((mode) => storage.getValue('settings').reminders?.[mode]?.isOn);
+}
+
 /** Keeps the pending reminders up to date. Every launch plans them again, in the current time zone. */
 export function addReminderOutput(core: Core): void {
   const { services, storage, outputs, localeKey } = core;
@@ -19,11 +23,8 @@ export function addReminderOutput(core: Core): void {
   // Empty at launch, because Android still lists the alarms that a force-stop has cancelled.
   let scheduledReminders: ReminderNotification[] = [];
 
-  const isAnyReminderOn = (): boolean =>
-    MODES.some((mode) => storage.getValue('settings').reminders?.[mode]?.isOn);
-
   const requestRun = outputs.addOutput('reminders', async () => {
-    const canRemind = isAnyReminderOn() && hasPermission(await notifications.getAccess());
+    const canRemind = isAnyReminderOn(core) && hasPermission(await notifications.getAccess());
     const recentSessions = canRemind ? await loadRecentSessions(core) : [];
     const pendingIds = (await notifications.listPendingIds()).filter(isReminderId);
     const displayedIds = (await notifications.listDisplayedIds()).filter(isReminderId);
@@ -58,7 +59,7 @@ export function addReminderOutput(core: Core): void {
     scheduledReminders = [];
   });
   storage.subscribeToTable('sessions', () => {
-    if (isAnyReminderOn()) requestRun();
+    if (isAnyReminderOn(core)) requestRun();
   });
 }
 

@@ -15,7 +15,7 @@ const commonFields = {
   preset: presetSchema,
 };
 
-const setupSchema = z.object({ ...commonFields, ...soundStateSchema.shape });
+export const setupSchema = z.object({ ...commonFields, ...soundStateSchema.shape });
 
 /** What a mode's screen shows, and what its Start button runs. */
 export type Setup = z.infer<typeof setupSchema>;

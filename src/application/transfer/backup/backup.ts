@@ -12,6 +12,7 @@ import {
   decodeBackupPayload,
   encodeBackupPayload,
   type Backup,
+  type BackupData,
   type UserData,
 } from '../../../domain/transfer/backup/backup-payload';
 import {
@@ -31,7 +32,9 @@ import type { Core } from '../../core';
 import type { Application } from '../../create-application';
 import { loadHistoryStats } from '../../history/history-stats';
 import { getToday } from '../../history/today';
-import { refreshSetups } from '../../presets/setups';
+import { requestNotificationAccess } from '../../notifications/notification-access';
+import { isAnyReminderOn } from '../../notifications/reminders';
+import { getSetup, refreshSetups } from '../../presets/setups';
 import { runWithRepair } from '../../storage/repair-database';
 import type { Transaction } from '../../storage/transaction';
 import { deliverFile, pickFile } from '../files';
@@ -43,7 +46,9 @@ const MIME_TYPE = 'application/octet-stream';
 async function buildPayload(core: Core, runStep: StepRunner): Promise<Uint8Array> {
   const { badges } = await loadHistoryStats(core);
   const nowMs = core.services.clock.getNowMs();
-  return runStep(0, 1, encodeBackupPayload(getUserData(core.storage), badges, nowMs));
+  const setups = core.storage.getRecords('setups').map(({ id }) => getSetup(core, id));
+  const data = { ...getUserData(core.storage), setups };
+  return runStep(0, 1, encodeBackupPayload(data, badges, nowMs));
 }
 
 async function encryptBackup(
@@ -127,7 +132,7 @@ export async function previewRestore(
 /** Writes in one transaction. An active session continues, and is logged when it ends. */
 export async function restoreBackup(
   application: Application,
-  backup: UserData,
+  backup: BackupData,
   mode: RestoreMode,
   choices?: MergeChoices,
   onProgress?: ProgressListener,
@@ -139,11 +144,16 @@ export async function restoreBackup(
     const plan = yield* planRestore(getUserData(storage), backup, mode, nowMs, choices);
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;
+    // A setup has no `updatedAt`, so Merge only adds those that this device lacks.
+    const setups = (backup.setups ?? []).filter(
+      ({ id }) => mode === 'replace' || !storage.getRecord('setups', id),
+    );
     if (mode === 'replace') resetUserRecords(transaction);
     else refreshSetups(application, transaction, { presets, mixes });
     transaction.putRecords('sessions', plan.sessions.records);
     transaction.putRecords('presets', presets);
     transaction.putRecords('mixes', mixes);
+    transaction.putRecords('setups', setups);
     transaction.setValue('settings', plan.settings);
   }
 
@@ -154,4 +164,10 @@ export async function restoreBackup(
   else await writeBackup();
   sessionDeletion.dismissUndo();
   await sessionController.refreshSession();
+  // On a new phone, a restored reminder would otherwise stay silent until the first session.
+  if (isAnyReminderOn(application)) {
+    await requestNotificationAccess(application).catch(
+      application.errorReporter.createHandler('notifications'),
+    );
+  }
 }

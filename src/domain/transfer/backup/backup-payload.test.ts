@@ -60,6 +60,12 @@ test('skips a preset with the id of another mode’s built-in preset', () => {
   expect(decodePayload({ presets })).toMatchObject({ presets: [], skippedCounts: { presets: 1 } });
 });
 
+test('skips a setup with the preset of another mode', () => {
+  const setups = [{ id: 'focus', preset: DEFAULT_PRESETS.meditate, sound: { type: 'off' } }];
+
+  expect(decodePayload({ setups }).setups).toEqual([]);
+});
+
 test('an invalid setting falls back alone', () => {
   const settings = { ...DEFAULT_SETTINGS, theme: 'pink', dayStartHour: 4 };
 

@@ -10,6 +10,7 @@ import {
 import type { Badge } from '../../badges/evaluate-badges';
 import { BUILT_IN_PRESETS, storedPresetSchema } from '../../presets/built-in-presets';
 import type { Preset } from '../../presets/preset';
+import { setupSchema, type Setup } from '../../presets/setup';
 import { sessionSchema, type Session } from '../../session/session';
 import { recoverSettings, settingsSchema, type Settings } from '../../settings/settings';
 import { mixRecipeSchema, type MixRecipe } from '../../sound/mix-recipe';
@@ -29,7 +30,12 @@ export interface UserData {
   settings: Settings;
 }
 
-export interface Backup extends UserData {
+export interface BackupData extends UserData {
+  /** The mode screens that the user has changed. A version 1 backup has none. */
+  setups?: readonly Setup[];
+}
+
+export interface Backup extends BackupData {
   createdAt?: string;
   /** The records that were left out, because they are invalid or repeat an id. */
   skippedCounts: Record<Exclude<keyof UserData, 'settings'>, number>;
@@ -46,6 +52,7 @@ const envelopeSchema = z.object({
   presets: z.array(z.unknown()),
   mixes: z.array(z.unknown()),
   settings: z.unknown().optional(),
+  setups: z.array(z.unknown()).catch([]),
 });
 
 // Each mode's screen falls back to a built-in preset, which it finds by id.
@@ -53,6 +60,8 @@ const restoredPresetSchema = storedPresetSchema.refine(
   ({ id, mode }) => BUILT_IN_PRESETS.every((preset) => preset.id !== id || preset.mode === mode),
   { path: ['mode'] },
 );
+
+const restoredSetupSchema = setupSchema.refine(({ id, preset }) => id === preset.mode);
 
 function parsePayload<Value>(schema: z.ZodType<Value>, payload: unknown): Value {
   const result = schema.safeParse(payload);
@@ -89,7 +98,7 @@ function formatJsonMembers(value: object): string {
 }
 
 export function* encodeBackupPayload(
-  { sessions, ...userData }: UserData,
+  { sessions, ...userData }: BackupData,
   badges: readonly Badge[],
   nowMs: number,
 ): BatchedTask<Uint8Array> {
@@ -125,6 +134,7 @@ export function* decodeBackupPayload(bytes: Uint8Array): BatchedTask<Backup> {
     presets,
     mixes,
     settings: recoverSettings(envelope.settings),
+    setups: yield* parseValidRecords(restoredSetupSchema, envelope.setups),
     skippedCounts: {
       sessions: envelope.sessions.length - sessions.length,
       presets: envelope.presets.length - presets.length,

@@ -45,6 +45,7 @@ describe('with WebCrypto alone', () => {
       schemaVersion: 2,
       createdAt: '2026-06-15T13:00:00.000Z',
       sessions: [SESSION],
+      setups: [],
       presets: expect.any(Array),
       mixes: expect.any(Array),
       badges: expect.arrayContaining([expect.objectContaining({ unlockedAt: SESSION.endedAt })]),
