@@ -105,7 +105,11 @@ export function SoundTiles({ editor }: { editor: MixEditor }): ReactElement {
   return (
     <PressGuardView accessibilityRole="radiogroup" aria-label={i18n.t('Sounds')}>
       <View style={styles.grid}>
-        <Tile label={i18n.t('Off')} icon="mute" {...getChoiceProps({ type: 'off' })} />
+        <Tile
+          label={i18n.t('Off (sound)', {}, { message: 'Off' })}
+          icon="mute"
+          {...getChoiceProps({ type: 'off' })}
+        />
         {AMBIENCE_MIXES.map((mix) => (
           <Tile
             key={mix.id}
