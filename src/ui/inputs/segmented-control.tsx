@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../layout/row';
-import { Text, useFontScale } from '../theme/text';
+import { Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SIZES, SPACING } from '../theme/tokens';
 import { RadioOptions, type ChoiceProps } from './option-list';
@@ -26,16 +26,12 @@ export function SegmentedControl<Value>({
   ...choiceProps
 }: SegmentedControlProps<Value>): ReactElement {
   const theme = useTheme();
-  const fontScale = useFontScale();
   const selectedStyle = { backgroundColor: theme.isDark ? theme.accentTint : theme.surface };
   return (
     <PressGuardView
       accessibilityRole="radiogroup"
       aria-label={label}
-      style={[
-        styles.group,
-        isCompact && { minWidth: MIN_COMPACT_WIDTH * fontScale, flexShrink: 1 },
-      ]}
+      style={[styles.group, isCompact && styles.compact]}
     >
       <View style={[styles.track, { backgroundColor: theme.fill }]} />
       <RadioOptions
@@ -79,6 +75,7 @@ export function SegmentedItem<Value>(props: ChoiceProps<Value>): ReactElement {
 const styles = StyleSheet.create({
   item: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs / 2 },
   group: { flexDirection: 'row', flexWrap: 'wrap' },
+  compact: { flexShrink: 1, minWidth: MIN_COMPACT_WIDTH },
   track: {
     position: 'absolute',
     top: TRACK_INSET,
