@@ -187,6 +187,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // The title does not grow, so an action with `flex: 1` gets all of the remaining width.
+  title: { flexShrink: 1, marginRight: 'auto' },
   leadingTitle: { marginLeft: SPACING.md },
 });

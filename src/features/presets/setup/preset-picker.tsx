@@ -20,6 +20,8 @@ import { useTheme } from '../../../ui/theme/theme';
 import { RADIUS, SIZES, SPACING } from '../../../ui/theme/tokens';
 import { NewPresetButton } from '../preset-buttons';
 
+const MIN_PILL_HEIGHT = 36;
+
 interface PresetPickerProps {
   /** The preset of the setup, with the changes made on the screen. */
   preset: Preset;
@@ -58,7 +60,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <Touchable
         label={label}
         aria-valuetext={selectedName}
@@ -66,13 +68,7 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
         style={styles.target}
       >
         <View style={[styles.pill, { backgroundColor: theme.accentTint }]}>
-          <Text
-            variant="secondary"
-            tone="accent"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            style={styles.name}
-          >
+          <Text variant="secondary" tone="accent" numberOfLines={2} style={styles.name}>
             {selectedName}
           </Text>
           <Icon name="chevronDown" size={16} tone="accent" />
@@ -108,13 +104,14 @@ export function PresetPicker({ preset, onSelect }: PresetPickerProps): ReactElem
           onChange={selectPresetId}
         />
       </Sheet>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'flex-end' },
   target: {
-    maxWidth: '60%',
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.sm,
@@ -125,7 +122,9 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
-    paddingVertical: SPACING.sm,
+    // Two lines are as high as the touch target, so a long name does not grow the header.
+    paddingVertical: SPACING.xs,
+    minHeight: MIN_PILL_HEIGHT,
     borderRadius: RADIUS.pill,
   },
   name: { flexShrink: 1, fontWeight: '600' },

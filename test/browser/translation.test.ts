@@ -1,0 +1,51 @@
+import type { Locator } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+
+// 360 × 640, less a status bar and a gesture bar.
+test.use({ locale: 'de-DE', viewport: { width: 360, height: 640 - 2 * 24 } });
+
+function isTruncated(text: Locator) {
+  return text.evaluate(
+    (element) =>
+      element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight,
+  );
+}
+
+test('a German browser shows a 24-hour time', async ({ page }) => {
+  await page.clock.setFixedTime('2026-06-15T14:00:00-04:00');
+
+  await page.goto('/focus');
+
+  await expect(page.getByText('4 Runden · bis 15:55')).toBeVisible();
+});
+
+test('the German options of a segmented row share one line', async ({ page }) => {
+  await page.goto('/breathe');
+
+  const first = await page.getByRole('radio', { name: 'Minuten' }).boundingBox();
+  const second = await page.getByRole('radio', { name: 'Atemzüge' }).boundingBox();
+
+  expect(second!.y).toBe(first!.y);
+});
+
+test('the longest German pattern name is shown whole once edited', async ({ page }) => {
+  await page.goto('/breathe');
+  await page.getByRole('button', { name: 'Atemmuster' }).click();
+  await page.getByRole('radio', { name: 'Physiologischer Seufzer' }).click();
+
+  await page.getByLabel('Dauer erhöhen').click();
+
+  expect(await isTruncated(page.getByText('Physiologischer Seufzer (geändert)'))).toBe(false);
+});
+
+test("a mix's tile shows all three German stems", async ({ page }) => {
+  await page.goto('/mixer?mode=focus');
+
+  for (const name of ['Atmosphäre', 'Schwingung', 'Akzent']) {
+    await page.getByRole('switch', { name }).click();
+  }
+
+  const stems = page.getByRole('radio', { name: 'Entwurf' }).getByText('Klangschale');
+  expect(await isTruncated(stems)).toBe(false);
+});
