@@ -39,7 +39,7 @@ export function GoalLine({ mode }: { mode: Mode }): ReactElement | null {
   const goalText = useGoalText(mode);
   if (goalText === undefined) return null;
   return (
-    <Text variant="secondary" isCentered isTabular>
+    <Text variant="secondary" isTabular>
       {goalText}
     </Text>
   );
