@@ -58,7 +58,7 @@ export function parseBoolean(text: string): boolean | undefined {
   return FALSE_KEYWORD.test(keyword) ? false : undefined;
 }
 
-export function parseDecimal(text: string): number {
+export function convertToNumber(text: string): number {
   return Number(text.replace(',', '.'));
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/units';
 import { MAX_YEAR, MIN_YEAR } from '../../validation/incoming-session';
-import { convertTo24Hour, normalizeCell, parseDecimal } from './parse-cell';
+import { convertTo24Hour, normalizeCell, convertToNumber } from './parse-cell';
 
 export type DateOrder = 'day-first' | 'month-first';
 
@@ -118,7 +118,7 @@ export interface ParsedTime {
 }
 
 function parseSerialNumber(text: string): ParsedTime {
-  const elapsedSec = Math.round((parseDecimal(text) * DAY_MS) / SECOND_MS);
+  const elapsedSec = Math.round((convertToNumber(text) * DAY_MS) / SECOND_MS);
   return { localMs: SERIAL_EPOCH_MS + elapsedSec * SECOND_MS, utcOffsetMin: undefined };
 }
 
@@ -140,7 +140,8 @@ export function addTimeOfDay(
   if (midnightMs === undefined || hour > 23) return undefined;
 
   const minute = Number(groups[1]);
-  const secondsMs = groups[2] === undefined ? 0 : Math.round(parseDecimal(groups[2]) * SECOND_MS);
+  const secondsMs =
+    groups[2] === undefined ? 0 : Math.round(convertToNumber(groups[2]) * SECOND_MS);
   const offsetSign = groups[5];
   return {
     localMs: midnightMs + hour * HOUR_MS + minute * MINUTE_MS + secondsMs,

@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS } from '../../time/units';
-import { normalizeCell, parseDecimal, parseDurationSec, parseNumber } from './parse-cell';
+import { normalizeCell, convertToNumber, parseDurationSec, parseNumber } from './parse-cell';
 
 /** A longer row of another app is a forgotten timer. */
 export const MAX_PLAUSIBLE_SEC = DAY_MS / SECOND_MS;
@@ -28,7 +28,7 @@ const AMOUNTS_WITH_UNITS = new RegExp(
 );
 
 function sumSeconds(hours = '0', minutes = '0', seconds = '0'): number {
-  return parseDecimal(hours) * 3600 + parseDecimal(minutes) * 60 + parseDecimal(seconds);
+  return convertToNumber(hours) * 3600 + convertToNumber(minutes) * 60 + convertToNumber(seconds);
 }
 
 function parseAmountSec(cell: string, unitSec: number): number | undefined {
@@ -36,7 +36,7 @@ function parseAmountSec(cell: string, unitSec: number): number | undefined {
   const lengthSec = amount === undefined ? undefined : amount * unitSec;
   // "1.250" is 1,250 seconds, but one and a quarter minutes or hours.
   const canBeGrouped = unitSec <= 1 && lengthSec !== undefined && lengthSec <= MAX_PLAUSIBLE_SEC;
-  return !canBeGrouped && DECIMAL.test(cell) ? parseDecimal(cell) * unitSec : lengthSec;
+  return !canBeGrouped && DECIMAL.test(cell) ? convertToNumber(cell) * unitSec : lengthSec;
 }
 
 /**

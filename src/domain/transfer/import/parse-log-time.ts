@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../time/units';
-import { normalizeCell, parseDecimal } from './parse-cell';
+import { normalizeCell, convertToNumber } from './parse-cell';
 import {
   addTimeOfDay,
   getMidnightMs,
@@ -57,8 +57,8 @@ export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | u
     return buildNoon(getMidnightMs(Number(isoMatch[1]), Number(isoMatch[2]), Number(isoMatch[3])));
   }
   const cell = isoMatch ? text : removeDigitGrouping(normalizeCell(text));
-  if (UNIX_SECONDS.test(cell)) return buildUtcInstant(parseDecimal(cell) * SECOND_MS);
-  if (UNIX_MILLISECONDS.test(cell)) return buildUtcInstant(parseDecimal(cell));
+  if (UNIX_SECONDS.test(cell)) return buildUtcInstant(convertToNumber(cell) * SECOND_MS);
+  if (UNIX_MILLISECONDS.test(cell)) return buildUtcInstant(convertToNumber(cell));
 
   const separatedText = isoMatch ? text : addSeparators(cell);
   const time = parseDateTime(separatedText, dateOrder);

@@ -105,8 +105,8 @@ function suggestTimeColumns(columns: Column[]): MappedColumns {
   const ends = listEndColumns(times);
   const starts = times.filter((column) => START_WORD.test(column.words) && !ends.includes(column));
   const others = times.filter((column) => !starts.includes(column) && !ends.includes(column));
-  const preferred = [...starts, ...others.filter((column) => !isMetadata(column))];
-  const candidates = preferred.length > 0 || ends.length > 0 ? preferred : others;
+  const preferredColumns = [...starts, ...others.filter((column) => !isMetadata(column))];
+  const candidates = preferredColumns.length > 0 || ends.length > 0 ? preferredColumns : others;
 
   const range = findByKind(times, 'time-range');
   const fullStart = findByKind(starts, 'date-time');

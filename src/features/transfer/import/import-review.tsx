@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { parseDecimal } from '../../../domain/transfer/import/parse-cell';
+import { convertToNumber } from '../../../domain/transfer/import/parse-cell';
 import type { LengthUnit } from '../../../domain/transfer/import/parse-length';
 import type { CsvTable } from '../../../domain/transfer/import/read-csv-table';
 import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
@@ -73,7 +73,7 @@ function DraftError({ error }: { error: TransferError }): ReactElement {
   }
 }
 
-function listAnswers({ choices, error }: ImportDraft): Option<ImportChoices>[] {
+function listChoiceOptions({ choices, error }: ImportDraft): Option<ImportChoices>[] {
   const { mapping } = choices;
   if (error?.code === 'ambiguous-date-order') {
     return [
@@ -84,7 +84,7 @@ function listAnswers({ choices, error }: ImportDraft): Option<ImportChoices>[] {
   if (error?.detail.code !== 'ambiguous-length-unit' || !mapping) return [];
   // The size of its values settles a column of milliseconds.
   const units: LengthUnit[] =
-    parseDecimal(error.detail.text) < 1
+    convertToNumber(error.detail.text) < 1
       ? ['hours', 'minutes', 'days']
       : ['hours', 'minutes', 'seconds'];
   return getUnitOptions()
@@ -95,9 +95,9 @@ function listAnswers({ choices, error }: ImportDraft): Option<ImportChoices>[] {
     }));
 }
 
-/** One button for each answer, when the draft's error is a question. */
-export function AnswerButtons({ draft, onChange }: DraftProps): ReactElement[] {
-  return listAnswers(draft).map(({ label, value }) => (
+/** One button for each option, when a choice would resolve the draft's error. */
+export function ChoiceButtons({ draft, onChange }: DraftProps): ReactElement[] {
+  return listChoiceOptions(draft).map(({ label, value }) => (
     <Button key={label} label={label} variant="secondary" onPress={() => onChange(value)} />
   ));
 }

@@ -20,7 +20,7 @@ import { StackScreen } from '../../navigation/stack-screen';
 import { CompletionScreen } from '../completion-screen';
 import { useTransferAction } from '../use-transfer-action';
 import { ExportLocations } from './export-locations';
-import { AnswerButtons, ImportReview, type ImportDraft, type LoadedFile } from './import-review';
+import { ChoiceButtons, ImportReview, type ImportDraft, type LoadedFile } from './import-review';
 
 interface ImportResult {
   importedCount: number;
@@ -109,7 +109,7 @@ export function ImportScreen(): ReactElement {
   const preview = draft?.preview;
   const buttons = (
     <>
-      {draft && <AnswerButtons draft={draft} onChange={changeChoices} />}
+      {draft && <ChoiceButtons draft={draft} onChange={changeChoices} />}
       {preview && preview.sessions.length > 0 && (
         <Button
           label={i18n.t('{count, plural, one {Import # session} other {Import # sessions}}', {

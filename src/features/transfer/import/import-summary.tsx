@@ -14,8 +14,7 @@ import {
 } from '../../../domain/transfer/import/skipped-rows';
 import { formatNumber } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
-import { formatSessionTime } from '../../../text/history/describe-session';
-import { getModeLabel } from '../../../text/session/session-labels';
+import { formatSessionTime, getSessionTitle } from '../../../text/history/describe-session';
 import { formatDay, formatDayRange } from '../../../text/time/format-day';
 import { formatDuration, formatTotalDuration } from '../../../text/time/format-duration';
 import { describeSkipReason } from '../../../text/transfer/describe-skip-reason';
@@ -152,7 +151,7 @@ export function FirstSessions({ sessions, maxCount }: FirstSessionsProps): React
       {firstSessions.map((session) => (
         <ValueRow
           key={session.id}
-          label={session.label ?? getModeLabel(session.mode)}
+          label={getSessionTitle(session)}
           detail={describeSession(session)}
           value={formatDuration(session.actualSec)}
         />
