@@ -49,3 +49,18 @@ test("a mix's tile shows all three German stems", async ({ page }) => {
   const stems = page.getByRole('radio', { name: 'Entwurf' }).getByText('Klangschale');
   expect(await isTruncated(stems)).toBe(false);
 });
+
+test.describe('in Japanese', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test("a year's chart labels every second month", async ({ page }) => {
+    await page.goto('/history');
+    await page.getByRole('button', { name: 'セッションを追加' }).click();
+    await page.getByRole('button', { name: '保存' }).click();
+
+    await page.getByRole('radio', { name: '年' }).click();
+
+    const ticks = page.getByLabel(/^\d{4}年\d+月: /).getByText(/^\d+月$/);
+    await expect(ticks).toHaveText(['1月', '3月', '5月', '7月', '9月', '11月']);
+  });
+});

@@ -35,7 +35,11 @@ function describeBar({ firstDay, completedSec }: Bar, unit: PeriodUnit): string 
 
 function formatTick({ firstDay }: Bar, barIndex: number, unit: PeriodUnit): string {
   if (unit === 'week') return formatDay(firstDay, 'weekday');
-  if (unit === 'year') return formatDay(firstDay, 'narrowMonth');
+  if (unit === 'year') {
+    const label = formatDay(firstDay, 'narrowMonth');
+    // Twelve initials fit a phone, but twelve labels such as "10月" do not.
+    return label.length === 1 || barIndex % 2 === 0 ? label : '';
+  }
   return barIndex % DAYS_PER_WEEK === 0 ? formatDay(firstDay, 'dayOfMonth') : '';
 }
 
