@@ -7,7 +7,10 @@ import type { Device } from '../../src/services/device';
 /** In a browser, expo-localization reports no clock format and no first weekday, so Intl does. */
 export function createBrowserDevice(): Device {
   const locale = new Intl.Locale(navigator.language);
-  const { hour12 } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
+  const { hour12 } = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+    timeZone: 'UTC',
+  }).resolvedOptions();
   return {
     ...createDevice({
       expoDevice: ExpoDevice,
