@@ -57,12 +57,12 @@ describe('Focus', () => {
   test('adds 15 minutes for a quarter turn of the dial', async () => {
     await renderApp(createFakeServices());
 
-    // The dial is 300 dp wide in the test window.
+    // The dial is 400 dp wide in the test window.
     await runAndFlush(() => {
       fireGestureHandler(getByGestureTestId('Work dial'), [
-        { state: State.BEGAN, x: 150, y: 20 },
-        { state: State.ACTIVE, x: 150, y: 20, translationX: 0, translationY: 0 },
-        { state: State.ACTIVE, x: 280, y: 150, translationX: 130, translationY: 130 },
+        { state: State.BEGAN, x: 200, y: 20 },
+        { state: State.ACTIVE, x: 200, y: 20, translationX: 0, translationY: 0 },
+        { state: State.ACTIVE, x: 380, y: 200, translationX: 180, translationY: 180 },
       ]);
       jest.runAllTicks();
     });
