@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { startSetup } from '../../../src/application/session/start-session';
 import { seedConsent } from '../../harness/analytics-consent';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchWithData } from '../../harness/launch-with-data';
@@ -34,6 +35,17 @@ describe('the question on a summary', () => {
     await pressButton('Done');
 
     expect(screen.queryByText('Session complete')).toBeNull();
+  });
+
+  test('is not asked after a session that was too short to log', async () => {
+    const application = await launchWithData();
+    await startSetup(application, 'focus');
+    await application.sessionController.dispatchAction({ type: 'end' });
+
+    await renderApp(application.services, '/session');
+
+    expect(screen.getByText('Not logged')).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
   test('is not asked after a stored opt-out', async () => {
