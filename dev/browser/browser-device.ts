@@ -7,10 +7,6 @@ import type { Device } from '../../src/services/device';
 /** In a browser, expo-localization reports no clock format and no first weekday, so Intl does. */
 export function createBrowserDevice(): Device {
   const locale = new Intl.Locale(navigator.language);
-  const { hour12 } = new Intl.DateTimeFormat(locale, {
-    hour: 'numeric',
-    timeZone: 'UTC',
-  }).resolvedOptions();
   return {
     ...createDevice({
       expoDevice: ExpoDevice,
@@ -20,6 +16,6 @@ export function createBrowserDevice(): Device {
     }),
     // Intl counts Sunday as 7.
     getFirstWeekday: () => locale.getWeekInfo().firstDay % 7,
-    uses24HourClock: () => !hour12,
+    uses24HourClock: () => locale.getHourCycles()[0] === 'h23',
   };
 }
