@@ -1,5 +1,8 @@
 import { parseDay } from '../../../test/builders/history';
+import { activateLocale } from '../../i18n/i18n';
 import { formatDay, formatMinuteOfDay, formatRelativeDay } from './format-day';
+
+afterEach(() => activateLocale(['en-US']));
 
 test.each([
   ['2026-06-15', 'Today'],
@@ -18,6 +21,16 @@ test.each([
   [1265, true, '21:05'],
 ])('minute %i with uses24HourClock %s reads "%s"', (minuteOfDay, uses24HourClock, expected) => {
   expect(formatMinuteOfDay(minuteOfDay, uses24HourClock)).toBe(expected);
+});
+
+test.each([
+  ['ja-JP', 5, '午前0:05'],
+  ['ja-JP', 725, '午後0:05'],
+  ['en-GB', 5, '12:05 am'],
+])('in %s, minute %i of a 12-hour clock reads "%s"', (tag, minuteOfDay, expected) => {
+  activateLocale([tag]);
+
+  expect(formatMinuteOfDay(minuteOfDay, false)).toBe(expected);
 });
 
 test.each([

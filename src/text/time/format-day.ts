@@ -29,6 +29,12 @@ const format12HourTime = createDateFormatter({
   minute: '2-digit',
   hourCycle: 'h12',
 });
+// Japanese counts the hours of each half of the day from 0 to 11.
+const formatJapanese12HourTime = createDateFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+  hourCycle: 'h11',
+});
 const format24HourTime = createDateFormatter({
   hour: '2-digit',
   minute: '2-digit',
@@ -56,6 +62,8 @@ export function formatRelativeDay(day: DayIndex, today: DayIndex): string {
 
 /** Returns "21:05" or "9:05 PM". */
 export function formatMinuteOfDay(minuteOfDay: number, uses24HourClock: boolean): string {
-  const formatTime = uses24HourClock ? format24HourTime : format12HourTime;
-  return formatTime(minuteOfDay * MINUTE_MS);
+  const localMs = minuteOfDay * MINUTE_MS;
+  if (uses24HourClock) return format24HourTime(localMs);
+  const formatLanguage = i18n.locales?.[0]?.split('-')[0];
+  return formatLanguage === 'ja' ? formatJapanese12HourTime(localMs) : format12HourTime(localMs);
 }
