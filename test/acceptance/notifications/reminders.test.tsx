@@ -74,6 +74,28 @@ test('closes the screens above the tabs when a reminder is tapped', async () => 
   expect(router.canDismiss()).toBe(false);
 });
 
+test('selects the tab of a reminder tapped on a screen above another tab', async () => {
+  const services = createFakeServices();
+  await renderApp(services, '/settings');
+  await runAndFlush(() => router.navigate('/badges'));
+
+  await runAndFlush(() => services.notifications.pressNotification(BREATHE_REMINDER_ID));
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Breathe');
+});
+
+test('selects the tab of a reminder again after the user has left it', async () => {
+  const services = createFakeServices();
+  services.notifications.initialNotificationId = BREATHE_REMINDER_ID;
+  await renderApp(services);
+  await pressControl('tab', 'Settings');
+  await runAndFlush(() => router.navigate('/badges'));
+
+  await runAndFlush(() => services.notifications.pressNotification(BREATHE_REMINDER_ID));
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Breathe');
+});
+
 test('closes its sheet when a reminder is tapped', async () => {
   const { notifications } = await turnOnMeditateReminder();
 

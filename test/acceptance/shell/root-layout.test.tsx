@@ -20,6 +20,15 @@ test('opens on the last-used mode', async () => {
   expect(getSelectedTab()).toHaveAccessibleName('Meditate');
 });
 
+test('opens on the mode of a link, and not on the last-used mode', async () => {
+  const services = createFakeServices();
+  await seedDatabase(services, (transaction) => transaction.setValue('lastMode', 'breathe'));
+
+  await renderApp(services, '/focus');
+
+  expect(getSelectedTab()).toHaveAccessibleName('Focus');
+});
+
 test('lets the Android back button leave the app from the first tab', async () => {
   await renderApp(createFakeServices());
 
