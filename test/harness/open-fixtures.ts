@@ -38,11 +38,15 @@ export function listUserRecords(storage: Storage, tableName: TableName) {
     .sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
-/** Restores the backup on a new phone, and returns that phone's user data. */
-export async function restoreFixtureBackup(version: number, mode: RestoreMode) {
+export async function launchWithFixtureBackup(version: number, mode: RestoreMode) {
   const application = await launchWithData({}, { cipher: createNodeCipher() });
   await restoreBytes(application, readFixture(version, 'backup.fbk'), mode, 'sérénité 108');
-  const { storage } = application;
+  return application;
+}
+
+/** Restores the backup on a new phone, and returns that phone's user data. */
+export async function restoreFixtureBackup(version: number, mode: RestoreMode) {
+  const { storage } = await launchWithFixtureBackup(version, mode);
   return {
     sessions: listUserRecords(storage, 'sessions'),
     presets: listUserRecords(storage, 'presets'),

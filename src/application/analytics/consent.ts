@@ -16,3 +16,8 @@ export function setAnalyticsConsent({ storage }: Core, isGranted: boolean): Prom
     transaction.setValue('settings', { ...storage.getValue('settings'), analyticsOn: isGranted });
   });
 }
+
+/** After this call, only the summary of `sessionId` shows the question. */
+export function markConsentQuestionShown({ storage }: Core, sessionId: string): Promise<void> {
+  return storage.saveValue('consentQuestionSessionId', sessionId);
+}

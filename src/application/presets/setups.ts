@@ -1,12 +1,11 @@
-import { DEFAULT_PRESETS } from '../../domain/presets/built-in-presets';
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { applyPresetChanges, type PresetChanges } from '../../domain/presets/preset-changes';
 import {
   applyPreset,
   applyPresetSound,
   isSetupEdited,
-  migrateSetup,
   refreshPresetCopy,
+  resolveSetup,
   type Setup,
 } from '../../domain/presets/setup';
 import type { ActiveSession } from '../../domain/session/active-session';
@@ -24,10 +23,11 @@ export function getMixLibrary({ storage }: StorageCore): MixLibrary {
 }
 
 export function getSetup({ storage }: StorageCore, mode: Mode): Setup {
-  const defaultPreset = DEFAULT_PRESETS[mode];
-  const preset = storage.getRecord('presets', defaultPreset.id) ?? defaultPreset;
-  const row = storage.getRecord('setups', mode) ?? { id: mode, preset };
-  return migrateSetup(row, storage.getRecords('mixes'));
+  return resolveSetup(mode, {
+    setups: storage.getRecords('setups'),
+    presets: storage.getRecords('presets'),
+    mixes: storage.getRecords('mixes'),
+  });
 }
 
 /** Returns the preset that Start runs, with `isEdited` if `setup` differs from the stored preset. */

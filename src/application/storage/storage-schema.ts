@@ -10,7 +10,7 @@ import { presetSchema } from '../../domain/presets/preset';
 import { storedSetupSchema } from '../../domain/presets/setup';
 import { entitlementSchema, FREE_ENTITLEMENT } from '../../domain/purchases/entitlement';
 import { activeSessionSchema } from '../../domain/session/active-session';
-import { MODES, sessionSchema } from '../../domain/session/session';
+import { MODES, selectedLabelsSchema, sessionSchema } from '../../domain/session/session';
 import { sessionResultSchema } from '../../domain/session/session-result';
 import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/settings/settings';
 import { BUILT_IN_MIXES } from '../../domain/sound/built-in-mixes';
@@ -52,8 +52,7 @@ export const VALUE_SCHEMAS = {
   lastMode: z.enum(MODES),
   /** What a widget's Start button runs. */
   lastPreset: presetSchema,
-  /** The label that each mode's next session gets. */
-  selectedLabels: z.partialRecord(z.enum(MODES), sessionSchema.shape.label),
+  selectedLabels: selectedLabelsSchema,
   /** Derived from the sessions. Every transaction that writes to them resets it. */
   historyDigest: historyDigestSchema.optional(),
   hasRequestedNotifications: z.boolean(),
@@ -72,6 +71,8 @@ export const VALUE_SCHEMAS = {
   flags: flagsSchema,
   /** Not a setting, so that no backup can grant it. */
   hasAnalyticsConsent: z.boolean(),
+  /** The one session whose summary asks for that consent. */
+  consentQuestionSessionId: z.string().optional(),
   /** The unsent analytics events. Resetting it also discards the install id. */
   eventQueue: eventQueueSchema.optional(),
 };
@@ -100,5 +101,6 @@ export const DEFAULT_VALUES: Values = {
   dismissedInvalidRowKeys: [],
   flags: DEFAULT_FLAGS,
   hasAnalyticsConsent: false,
+  consentQuestionSessionId: undefined,
   eventQueue: undefined,
 };

@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import type { UserData } from '../../domain/transfer/backup/backup-payload';
+import type { DeviceData } from '../../domain/transfer/backup/plan-mode-screens';
 import type { Application } from '../create-application';
 import { runWithRepair } from '../storage/repair-database';
 import type { Storage } from '../storage/storage';
@@ -13,6 +14,15 @@ export function getUserData(storage: Storage): UserData {
     presets: storage.getRecords('presets'),
     mixes: storage.getRecords('mixes'),
     settings: storage.getValue('settings'),
+  };
+}
+
+/** The history must be loaded. */
+export function getDeviceData(storage: Storage): DeviceData {
+  return {
+    ...getUserData(storage),
+    setups: storage.getRecords('setups'),
+    selectedLabels: storage.getValue('selectedLabels'),
   };
 }
 

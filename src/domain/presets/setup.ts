@@ -2,10 +2,11 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { hasHapticGuidance } from '../breath/breath-guidance';
-import { MODES } from '../session/session';
+import { MODES, type Mode } from '../session/session';
 import { findMix } from '../sound/mix-list';
 import { hasStemOn, isSameSound, mixRecipeSchema, type MixRecipe } from '../sound/mix-recipe';
 import { soundStateSchema, type SoundChoice, type SoundState } from '../sound/sound-choice';
+import { DEFAULT_PRESETS } from './built-in-presets';
 import { NO_MIX_ID, presetSchema, type Preset } from './preset';
 import { arePresetsEqual } from './preset-changes';
 
@@ -25,6 +26,8 @@ const version1Schema = z.object({ ...commonFields, mix: mixRecipeSchema.optional
 
 export const storedSetupSchema = z.union([setupSchema, version1Schema]);
 
+export type StoredSetup = z.infer<typeof storedSetupSchema>;
+
 /** Returns undefined for a preset that leaves the sound alone, as it does once its mix is deleted. */
 function getPresetSound({ mixId }: Preset, recipes: readonly MixRecipe[]): SoundChoice | undefined {
   if (mixId === NO_MIX_ID) return { type: 'off' };
@@ -43,12 +46,23 @@ function migrateSound(
   return { sound: { type: 'unsaved', wasDefault: false }, unsavedMix: { ...mix, isUnsaved: true } };
 }
 
-/** A version 1 row needs `recipes` to migrate, so its schema cannot do this at load. */
-export function migrateSetup(
-  row: z.infer<typeof storedSetupSchema>,
-  recipes: readonly MixRecipe[],
-): Setup {
-  return 'sound' in row ? row : { id: row.id, preset: row.preset, ...migrateSound(row, recipes) };
+interface SetupTables {
+  setups?: readonly StoredSetup[];
+  presets: readonly Preset[];
+  mixes: readonly MixRecipe[];
+}
+
+/**
+ * A mode without a row has its default preset. A version 1 row needs `mixes` to migrate, so its
+ * schema cannot do that at load.
+ */
+export function resolveSetup(mode: Mode, { setups = [], presets, mixes }: SetupTables): Setup {
+  const defaultPreset = DEFAULT_PRESETS[mode];
+  const row = setups.find(({ id }) => id === mode) ?? {
+    id: mode,
+    preset: presets.find(({ id }) => id === defaultPreset.id) ?? defaultPreset,
+  };
+  return 'sound' in row ? row : { id: mode, preset: row.preset, ...migrateSound(row, mixes) };
 }
 
 export function applyPresetSound(

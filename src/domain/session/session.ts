@@ -52,3 +52,8 @@ export function getClarityShift({ preClarity, postClarity }: Session): number | 
   if (preClarity === undefined || postClarity === undefined) return undefined;
   return postClarity - preClarity;
 }
+
+export const selectedLabelsSchema = z.partialRecord(z.enum(MODES), sessionSchema.shape.label);
+
+/** The label that each mode's next session gets. */
+export type SelectedLabels = z.infer<typeof selectedLabelsSchema>;

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { setAnalyticsConsent } from '../../application/analytics/consent';
+import { markConsentQuestionShown, setAnalyticsConsent } from '../../application/analytics/consent';
 import { useApplication, useValue } from '../../application/react/hooks';
 import { getConsentStatus, type ConsentStatus } from '../../domain/analytics/consent';
 import { i18n } from '../../i18n/i18n';
@@ -28,10 +28,21 @@ function useConsent(): Consent {
   };
 }
 
-/** Renders nothing once consent is granted or declined. The user can leave without choosing. */
-export function AnalyticsQuestion(): ReactElement | null {
+/** Renders on one session's summary, until it is answered. Without an answer, analytics stay off. */
+export function AnalyticsQuestion({ sessionId }: { sessionId: string }): ReactElement | null {
+  const application = useApplication();
   const { status, saveConsent, errorMessage } = useConsent();
-  if (status !== 'undecided') return null;
+  const questionSessionId = useValue('consentQuestionSessionId') ?? sessionId;
+  const isShown = status === 'undecided' && questionSessionId === sessionId;
+
+  useEffect(() => {
+    if (!isShown) return;
+    markConsentQuestionShown(application, sessionId).catch(
+      application.errorReporter.createHandler('analytics'),
+    );
+  }, [application, isShown, sessionId]);
+
+  if (!isShown) return null;
   return (
     <Section>
       <SectionItem>

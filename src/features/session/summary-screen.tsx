@@ -127,7 +127,7 @@ export function SummaryScreen({ result }: { result: SessionResult }): ReactEleme
     >
       <View style={styles.sections}>
         {session && <SessionRows session={session} />}
-        {outcome !== 'discarded' && <AnalyticsQuestion />}
+        {outcome !== 'discarded' && <AnalyticsQuestion sessionId={result.sessionId} />}
       </View>
     </CenteredScreen>
   );

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
+import { isAnalyticsAllowed } from '../../../src/application/analytics/consent';
 import { startSetup } from '../../../src/application/session/start-session';
 import { seedConsent } from '../../harness/analytics-consent';
 import { createFakeServices } from '../../harness/fake-services';
@@ -12,8 +14,9 @@ const QUESTION = 'Share anonymous usage and crash reports?';
 
 async function renderSummary(settings = { analyticsOn: true }) {
   const application = await launchWithData({ settings: { ...settings, checkinsOn: false } });
-  await completeSession(application, application.services);
-  return renderApp(application.services, '/session');
+  const { services } = application;
+  await completeSession(application, services);
+  return { ...(await renderApp(services, '/session')), services };
 }
 
 describe('the question on a summary', () => {
@@ -35,6 +38,25 @@ describe('the question on a summary', () => {
     await pressButton('Done');
 
     expect(screen.queryByText('Session complete')).toBeNull();
+  });
+
+  test('leaves analytics off when it is ignored', async () => {
+    const { storage } = await renderSummary();
+
+    await pressButton('Done');
+
+    expect(isAnalyticsAllowed(storage)).toBe(false);
+  });
+
+  test('is not asked again on the next summary', async () => {
+    const application = await renderSummary();
+    await pressButton('Done');
+
+    await runAndFlush(() => completeSession(application, application.services));
+    await runAndFlush(() => router.navigate('/session'));
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
   test('is not asked after a session that was too short to log', async () => {

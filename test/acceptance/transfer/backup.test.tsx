@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { adjustSetup } from '../../../src/application/presets/setups';
 import { startSession } from '../../../src/application/session/start-session';
 import { getUserData } from '../../../src/application/transfer/user-data';
 import { MINUTE_MS } from '../../../src/domain/time/units';
@@ -103,6 +104,14 @@ describe('Restore', () => {
     await pressControl('radio', 'Replace');
     return application;
   }
+
+  test('shows that Replace resets a mode screen that the backup lacks', async () => {
+    const application = await requestReplace();
+
+    await runAndFlush(() => adjustSetup(application, 'meditate', { durationMin: 35 }));
+
+    expect(screen.getByText('Back to default')).toBeOnTheScreen();
+  });
 
   test('shows what will change', async () => {
     await requestReplace();

@@ -28,6 +28,7 @@ const EXPECTED_VALUES: Record<ValueName, unknown> = {
   activeSession: upgradeRecord(VALUES.activeSession),
   dismissedInvalidRowKeys: [],
   hasSeenCheckIn: false,
+  consentQuestionSessionId: undefined,
   hasAnalyticsConsent: false,
   selectedLabels: {},
   historyDigest: undefined,

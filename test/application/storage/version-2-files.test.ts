@@ -24,6 +24,7 @@ import { USER_DATA } from '../../fixtures/version-2/user-data';
 import { createFakeServices } from '../../harness/fake-services';
 import { launchApplication } from '../../harness/launch-application';
 import {
+  launchWithFixtureBackup,
   listUserRecords,
   loadFixtureStorage,
   openFixtureDatabase,
@@ -75,6 +76,13 @@ test.each(['merge', 'replace'] as const)(
     expect(await restoreFixtureBackup(VERSION, mode)).toEqual(USER_DATA);
   },
 );
+
+test('the version 2 backup restores its mode screens', async () => {
+  const { storage } = await launchWithFixtureBackup(VERSION, 'replace');
+
+  expect(listUserRecords(storage, 'setups')).toEqual(TABLES.setups);
+  expect(storage.getValue('selectedLabels')).toEqual(VALUES.selectedLabels);
+});
 
 test.each(ACTIVE_SESSIONS)('a version 2 active session loads whole (case %#)', (record) => {
   const row = { id: 'activeSession', json: JSON.stringify(record) };

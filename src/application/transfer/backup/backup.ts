@@ -13,8 +13,8 @@ import {
   encodeBackupPayload,
   type Backup,
   type BackupData,
-  type UserData,
 } from '../../../domain/transfer/backup/backup-payload';
+import type { DeviceData } from '../../../domain/transfer/backup/plan-mode-screens';
 import {
   planRestore,
   type MergeChoices,
@@ -39,7 +39,7 @@ import { runWithRepair } from '../../storage/repair-database';
 import type { Transaction } from '../../storage/transaction';
 import { deliverFile, pickFile } from '../files';
 import { createStepRunner, type ProgressListener } from '../progress';
-import { getUserData, resetUserRecords } from '../user-data';
+import { getDeviceData, resetUserRecords } from '../user-data';
 
 const MIME_TYPE = 'application/octet-stream';
 
@@ -47,7 +47,7 @@ async function buildPayload(core: Core, runStep: StepRunner): Promise<Uint8Array
   const { badges } = await loadHistoryStats(core);
   const nowMs = core.services.clock.getNowMs();
   const setups = core.storage.getRecords('setups').map(({ id }) => getSetup(core, id));
-  const data = { ...getUserData(core.storage), setups };
+  const data = { ...getDeviceData(core.storage), setups };
   return runStep(0, 1, encodeBackupPayload(data, badges, nowMs));
 }
 
@@ -116,8 +116,8 @@ export interface RestorePreview {
 /** Returns what `restoreBackup` would do to `storedData`. It writes nothing. */
 export async function previewRestore(
   core: Core,
-  storedData: UserData,
-  backup: UserData,
+  storedData: DeviceData,
+  backup: BackupData,
   mode: RestoreMode,
   choices?: MergeChoices,
 ): Promise<RestorePreview> {
@@ -141,19 +141,16 @@ export async function restoreBackup(
 
   function* collectChanges(transaction: Transaction): BatchedTask<void> {
     const nowMs = services.clock.getNowMs();
-    const plan = yield* planRestore(getUserData(storage), backup, mode, nowMs, choices);
+    const plan = yield* planRestore(getDeviceData(storage), backup, mode, nowMs, choices);
     const presets = plan.presets.records;
     const mixes = plan.mixes.records;
-    // A setup has no `updatedAt`, so Merge only adds those that this device lacks.
-    const setups = (backup.setups ?? []).filter(
-      ({ id }) => mode === 'replace' || !storage.getRecord('setups', id),
-    );
     if (mode === 'replace') resetUserRecords(transaction);
     else refreshSetups(application, transaction, { presets, mixes });
     transaction.putRecords('sessions', plan.sessions.records);
     transaction.putRecords('presets', presets);
     transaction.putRecords('mixes', mixes);
-    transaction.putRecords('setups', setups);
+    transaction.putRecords('setups', plan.modeScreens.setups);
+    transaction.setValue('selectedLabels', plan.modeScreens.selectedLabels);
     transaction.setValue('settings', plan.settings);
   }
 

@@ -11,7 +11,12 @@ import type { Badge } from '../../badges/evaluate-badges';
 import { BUILT_IN_PRESETS, storedPresetSchema } from '../../presets/built-in-presets';
 import type { Preset } from '../../presets/preset';
 import { setupSchema, type Setup } from '../../presets/setup';
-import { sessionSchema, type Session } from '../../session/session';
+import {
+  selectedLabelsSchema,
+  sessionSchema,
+  type SelectedLabels,
+  type Session,
+} from '../../session/session';
 import { recoverSettings, settingsSchema, type Settings } from '../../settings/settings';
 import { mixRecipeSchema, type MixRecipe } from '../../sound/mix-recipe';
 import { instantSchema } from '../../validation/field-schemas';
@@ -33,6 +38,7 @@ export interface UserData {
 export interface BackupData extends UserData {
   /** The mode screens that the user has changed. A version 1 backup has none. */
   setups?: readonly Setup[];
+  selectedLabels?: SelectedLabels;
 }
 
 export interface Backup extends BackupData {
@@ -53,6 +59,7 @@ const envelopeSchema = z.object({
   mixes: z.array(z.unknown()),
   settings: z.unknown().optional(),
   setups: z.array(z.unknown()).catch([]),
+  selectedLabels: selectedLabelsSchema.catch({}),
 });
 
 // Each mode's screen falls back to a built-in preset, which it finds by id.
@@ -135,6 +142,7 @@ export function* decodeBackupPayload(bytes: Uint8Array): BatchedTask<Backup> {
     mixes,
     settings: recoverSettings(envelope.settings),
     setups: yield* parseValidRecords(restoredSetupSchema, envelope.setups),
+    selectedLabels: envelope.selectedLabels,
     skippedCounts: {
       sessions: envelope.sessions.length - sessions.length,
       presets: envelope.presets.length - presets.length,

@@ -14,7 +14,8 @@ import { BUILT_IN_MIXES } from '../../sound/built-in-mixes';
 import { getUniqueName } from '../../sound/mix-list';
 import type { MixRecipe } from '../../sound/mix-recipe';
 import { getEditTimeMs, type Versioned } from '../../time/updated-at';
-import type { UserData } from './backup-payload';
+import type { BackupData } from './backup-payload';
+import { planModeScreens, type DeviceData, type ModeScreensPlan } from './plan-mode-screens';
 
 interface MixRename {
   oldName: string;
@@ -76,6 +77,7 @@ export interface RestorePlan extends SettingsPlan {
   sessions: TablePlan<Session>;
   presets: TablePlan<Preset>;
   mixes: TablePlan<MixRecipe> & { renames: MixRename[] };
+  modeScreens: ModeScreensPlan;
 }
 
 function isNewer(
@@ -143,8 +145,8 @@ function planSettings(
 
 /** The preview shows this plan, and the restore writes it. */
 export function* planRestore(
-  storedData: UserData,
-  restoredData: UserData,
+  storedData: DeviceData,
+  restoredData: BackupData,
   mode: RestoreMode,
   nowMs: number,
   choices: MergeChoices = {},
@@ -186,6 +188,7 @@ export function* planRestore(
     sessions: yield* scaleProgress(0.4, 1, planTable(storedData.sessions, sessions, mode)),
     presets: yield* planTable(storedData.presets, presets, mode),
     mixes: { ...(yield* planTable(storedData.mixes, mixes, mode)), renames },
+    modeScreens: planModeScreens(storedData, restoredData, mode),
     ...planSettings(storedData.settings, restoredData.settings, mode, nowMs, choices),
   };
 }

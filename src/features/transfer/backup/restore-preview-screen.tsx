@@ -8,10 +8,11 @@ import {
   restoreBackup,
   type RestorePreview,
 } from '../../../application/transfer/backup/backup';
-import { getUserData } from '../../../application/transfer/user-data';
+import { getDeviceData } from '../../../application/transfer/user-data';
 import type { Backup } from '../../../domain/transfer/backup/backup-payload';
 import type { MergeChoices, RestoreMode } from '../../../domain/transfer/backup/plan-restore';
 import { i18n } from '../../../i18n/i18n';
+import { getModeLabel } from '../../../text/session/session-labels';
 import {
   describeBackup,
   describeChanges,
@@ -64,7 +65,7 @@ function useRestorePreview(
 ): { preview: RestorePreview | undefined; isCurrent: boolean } {
   const application = useApplication();
   // A session can end while the preview is open. `unlockBackup` has loaded the history.
-  const storedData = useSelector(({ storage }) => getUserData(storage));
+  const storedData = useSelector(({ storage }) => getDeviceData(storage));
   const request = useMemo(
     () => previewRestore(application, storedData, backup, mode, choices),
     [application, storedData, backup, mode, choices],
@@ -189,6 +190,14 @@ export function RestorePreviewScreen({
               'Another mix is named “{oldName}”, so the backup’s becomes “{newName}”.',
               { oldName, newName },
             )}
+          />
+        ))}
+        {plan.modeScreens.changes.map((change) => (
+          <ValueRow
+            key={change.mode}
+            label={getModeLabel(change.mode)}
+            detail={i18n.t('Timer, sound and label')}
+            value={change.isReset ? i18n.t('Back to default') : i18n.t('From the backup')}
           />
         ))}
         <ValueRow label={i18n.t('Settings')} value={describeSettings(plan)} />

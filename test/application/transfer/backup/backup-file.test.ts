@@ -46,6 +46,7 @@ describe('with WebCrypto alone', () => {
       createdAt: '2026-06-15T13:00:00.000Z',
       sessions: [SESSION],
       setups: [],
+      selectedLabels: {},
       presets: expect.any(Array),
       mixes: expect.any(Array),
       badges: expect.arrayContaining([expect.objectContaining({ unlockedAt: SESSION.endedAt })]),

@@ -10,7 +10,7 @@ import { buildMix } from '../../../builders/records';
 import { createBackupBytes, PASSWORD, restoreBytes } from '../../../harness/backup-bytes';
 import { launchWithData } from '../../../harness/launch-with-data';
 
-/** Backs up a phone whose Meditate screen is set to 35 minutes and the mix "Evening". */
+/** Backs up a phone whose Meditate screen is set to 35 minutes, the mix "Evening" and the label "Metta". */
 async function createBackupWithSetup() {
   const mix = buildMix({ name: 'Evening' });
   const application = await launchWithData({ mixes: [mix] });
@@ -19,6 +19,7 @@ async function createBackupWithSetup() {
     ...setup,
     sound: { type: 'mix', mixId: mix.id },
   }));
+  await application.storage.saveValue('selectedLabels', { meditate: 'Metta' });
   await createBackup(application, PASSWORD);
   return application.services.files.getLastSharedFile().bytes;
 }
@@ -38,6 +39,14 @@ describe.each(['merge', 'replace'] as const)('%s on a new phone', (mode) => {
     await restoreBytes(application, await createBackupWithSetup(), mode);
 
     expect(getSetupMix(application, getSetup(application, 'meditate'))?.name).toBe('Evening');
+  });
+
+  test('restores the label of a mode screen', async () => {
+    const application = await launchWithData();
+
+    await restoreBytes(application, await createBackupWithSetup(), mode);
+
+    expect(application.storage.getValue('selectedLabels')).toEqual({ meditate: 'Metta' });
   });
 });
 
