@@ -50,6 +50,25 @@ test("a mix's tile shows all three German stems", async ({ page }) => {
   expect(await isTruncated(stems)).toBe(false);
 });
 
+test('a summary shows a German length of over ten hours whole', async ({ page }) => {
+  await page.clock.install({ time: '2026-06-15T09:00:00-04:00' });
+  await page.goto('/focus');
+  await page.getByRole('button', { name: 'Optionen' }).click();
+  await page.getByRole('switch', { name: 'Offenes Ende' }).click();
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Starten' }).click();
+  await page.getByRole('button', { name: 'Überspringen' }).click();
+  await page.getByRole('timer').waitFor();
+  await page.clock.fastForward('10:48:00');
+
+  await page.getByRole('button', { name: 'Beenden' }).click();
+  await page.getByRole('button', { name: 'Sitzung beenden' }).click();
+  await page.getByRole('button', { name: 'Überspringen' }).click();
+
+  const length = page.getByRole('button').getByText('10 Std. 48 Min.', { exact: true });
+  expect(await isTruncated(length)).toBe(false);
+});
+
 test.describe('in Japanese', () => {
   test.use({ locale: 'ja-JP' });
 

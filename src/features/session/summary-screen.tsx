@@ -52,7 +52,7 @@ const OUTCOME_DETAILS: Record<Outcome, () => string> = {
 };
 
 // A length in words is wider than the digits that the `timer` size is for.
-const LENGTH_FONT_SIZE = 44;
+const LENGTH_FONT_SIZE = 40;
 const EDIT_ICON_SIZE = 20;
 
 export function SummaryScreen({ result }: { result: SessionResult }): ReactElement {
