@@ -66,6 +66,17 @@ test('skips a setup with the preset of another mode', () => {
   expect(decodePayload({ setups }).setups).toEqual([]);
 });
 
+test.each([
+  ['setup', { setups: [{}] }],
+  ['selected label', { selectedLabels: { focus: 1 } }],
+])('reports an invalid %s as invalid settings', (_case, fields) => {
+  expect(decodePayload(fields).hasInvalidSettings).toBe(true);
+});
+
+test('reports no invalid settings for a payload without setups and selected labels', () => {
+  expect(decodePayload({}).hasInvalidSettings).toBe(false);
+});
+
 test('an invalid setting falls back alone', () => {
   const settings = { ...DEFAULT_SETTINGS, theme: 'pink', dayStartHour: 4 };
 

@@ -45,7 +45,7 @@ export interface Backup extends BackupData {
   createdAt?: string;
   /** The records that were left out, because they are invalid or repeat an id. */
   skippedCounts: Record<Exclude<keyof UserData, 'settings'>, number>;
-  /** Each invalid setting holds its fallback value. */
+  /** An invalid setting holds its fallback value. Invalid setups and selected labels are left out. */
   hasInvalidSettings: boolean;
 }
 
@@ -59,7 +59,7 @@ const envelopeSchema = z.object({
   mixes: z.array(z.unknown()),
   settings: z.unknown().optional(),
   setups: z.array(z.unknown()).catch([]),
-  selectedLabels: selectedLabelsSchema.catch({}),
+  selectedLabels: z.unknown().default({}),
 });
 
 // Each mode's screen falls back to a built-in preset, which it finds by id.
@@ -135,19 +135,24 @@ export function* decodeBackupPayload(bytes: Uint8Array): BatchedTask<Backup> {
   const sessions = yield* scaleProgress(0.9, 1, mapItems(validSessions, clampSessionTimes));
   const presets = yield* parseValidRecords(restoredPresetSchema, envelope.presets);
   const mixes = yield* parseValidRecords(mixRecipeSchema, envelope.mixes);
+  const setups = yield* parseValidRecords(restoredSetupSchema, envelope.setups);
+  const selectedLabels = selectedLabelsSchema.safeParse(envelope.selectedLabels);
   return {
     createdAt: envelope.createdAt,
     sessions,
     presets,
     mixes,
     settings: recoverSettings(envelope.settings),
-    setups: yield* parseValidRecords(restoredSetupSchema, envelope.setups),
-    selectedLabels: envelope.selectedLabels,
+    setups,
+    selectedLabels: selectedLabels.data ?? {},
     skippedCounts: {
       sessions: envelope.sessions.length - sessions.length,
       presets: envelope.presets.length - presets.length,
       mixes: envelope.mixes.length - mixes.length,
     },
-    hasInvalidSettings: !settingsSchema.safeParse(envelope.settings).success,
+    hasInvalidSettings:
+      !settingsSchema.safeParse(envelope.settings).success ||
+      setups.length < envelope.setups.length ||
+      !selectedLabels.success,
   };
 }
