@@ -81,6 +81,8 @@ module.exports = defineConfig(
       ],
       // An async method without await is the plain way to implement an asynchronous interface.
       '@typescript-eslint/require-await': 'off',
+      // TypeScript checks the same, and this rule parses every imported module again.
+      'import/namespace': 'off',
     },
   },
   {

@@ -50,6 +50,8 @@ function createPhoneProject(platform, directories) {
 module.exports = {
   // A test that needs longer states its own timeout.
   testTimeout: 30_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // On Node 20 a Jest process keeps the memory of each finished test file, so it is restarted.
   workerIdleMemoryLimit: '1GB',
   projects: [

@@ -11,7 +11,13 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   beforeAll(() => {
     // The Hermes compiler has no build for Linux on Arm.
-    const options = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
+    const options = [
+      '--no-bytecode',
+      '--no-minify',
+      '--source-maps',
+      '--output-dir',
+      outputDirectory,
+    ];
     runExpo(['export', '--platform', platform, ...options]);
     sourcePaths = listFiles(outputDirectory, '.map').flatMap(
       (file) => (JSON.parse(readFileSync(file, 'utf8')) as { sources: string[] }).sources,
