@@ -42,7 +42,10 @@ function createPhoneProject(platform, directories) {
     ...createProject(platform, directories, [...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/harness/reduce-react-overhead.ts',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
   };
 }

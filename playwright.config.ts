@@ -13,7 +13,7 @@ export default defineConfig({
   testDir: 'test/browser',
   timeout: TIMEOUT_MS,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://localhost:${PORT}`,
