@@ -38,6 +38,10 @@ function subscribeToRefreshTriggers(core: Core): void {
   storage.loadStatus.subscribe(() => {
     if (storage.loadStatus.get() === 'loaded') void loadCore(core);
   });
+  // Any use case retries a failed load of the history. The outputs that needed it must run again.
+  storage.historyStatus.subscribe(() => {
+    if (storage.historyStatus.get() === 'loaded') refreshSession();
+  });
 }
 
 export function createCore(

@@ -169,3 +169,15 @@ describe('a session that cannot be written', () => {
     expect(storage.getRecords('sessions')).toMatchObject([{ id: message.id }]);
   });
 });
+
+test('stores a waiting session when a failed load of the history is retried', async () => {
+  services.database.unreadableTableName = 'sessions';
+  const { storage } = await launchApplication(services);
+  await deliverMessages(message);
+  services.database.unreadableTableName = undefined;
+
+  await storage.loadHistory();
+  await flushPromises();
+
+  expect(storage.getRecords('sessions')).toMatchObject([{ id: message.id }]);
+});
