@@ -17,8 +17,15 @@ const ACCESSED_API_REASONS = {
   UserDefaults: 'CA92.1',
 };
 
-/** The analytics events, in Apple's categories. See docs/privacy.md. */
-const COLLECTED_DATA_TYPES = ['CrashData', 'DeviceID', 'ProductInteraction', 'PurchaseHistory'];
+/** What the backend stores, in Apple's data types and purposes. See docs/release.md. */
+const COLLECTED_DATA_PURPOSES = {
+  AdvertisingData: ['AppFunctionality'],
+  CrashData: ['Analytics', 'AppFunctionality'],
+  DeviceID: ['Analytics'],
+  OtherDiagnosticData: ['Analytics', 'AppFunctionality'],
+  ProductInteraction: ['Analytics'],
+  PurchaseHistory: ['Analytics'],
+};
 
 /** Matches a reserved `example` domain, also in a bundle id, and the placeholder team id. */
 const PLACEHOLDER_PATTERN = /(^|[.@/])example([./]|$)|^X+$/;
@@ -74,12 +81,16 @@ const config: ExpoConfig = {
         NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
         NSPrivacyAccessedAPITypeReasons: [reason],
       })),
-      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
-        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
-        NSPrivacyCollectedDataTypeLinked: false,
-        NSPrivacyCollectedDataTypeTracking: false,
-        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAnalytics'],
-      })),
+      NSPrivacyCollectedDataTypes: Object.entries(COLLECTED_DATA_PURPOSES).map(
+        ([dataType, purposes]) => ({
+          NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+          NSPrivacyCollectedDataTypeLinked: false,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: purposes.map(
+            (purpose) => `NSPrivacyCollectedDataTypePurpose${purpose}`,
+          ),
+        }),
+      ),
     },
   },
   android: {

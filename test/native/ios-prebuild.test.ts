@@ -58,13 +58,22 @@ describe('the app', () => {
     expect(readApp().resourcePaths).toContain(`../assets/alert-sounds/alert_${sound}.wav`);
   });
 
-  test('has a privacy manifest that declares no tracking', () => {
-    const manifest = readFileSync(
-      path.join(directory, 'ios/FocusTimer/PrivacyInfo.xcprivacy'),
-      'utf8',
-    );
+  function readPrivacyManifest() {
+    const manifestPath = path.join(directory, 'ios/FocusTimer/PrivacyInfo.xcprivacy');
+    return plist.parse(readFileSync(manifestPath, 'utf8')) as Record<string, unknown>;
+  }
 
-    expect(plist.parse(manifest)).toMatchObject({ NSPrivacyTracking: false });
+  test('has a privacy manifest that declares no tracking', () => {
+    expect(readPrivacyManifest()).toMatchObject({ NSPrivacyTracking: false });
+  });
+
+  test('has a privacy manifest that declares ad reports', () => {
+    expect(readPrivacyManifest().NSPrivacyCollectedDataTypes).toContainEqual({
+      NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeAdvertisingData',
+      NSPrivacyCollectedDataTypeLinked: false,
+      NSPrivacyCollectedDataTypeTracking: false,
+      NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+    });
   });
 
   test('opens the links of the widgets', () => {
