@@ -37,6 +37,15 @@ export function describeDamage({ skippedCounts, hasInvalidSettings }: Backup): s
   });
 }
 
+/** Returns undefined when no session was clamped. */
+export function describeClampedSessions({ clampedSessionCount }: Backup): string | undefined {
+  if (clampedSessionCount === 0) return undefined;
+  return i18n.t(
+    '{count, plural, one {# session has} other {# sessions have}} times out of range, so the nearest valid times are used.',
+    { count: clampedSessionCount },
+  );
+}
+
 export function describeChanges({ addedCount, changes, removedCount }: TablePlan<unknown>): string {
   const changedCount = changes.length;
   const parts = [

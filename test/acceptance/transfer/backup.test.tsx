@@ -196,6 +196,21 @@ describe('Restore', () => {
     expect(screen.getByText(/left out: 2 sessions, 1 mix, part of the settings/)).toBeOnTheScreen();
   });
 
+  test('counts the sessions whose times are out of range', async () => {
+    const sessions = [1080, -1080, 0].map((utcOffsetMin) => buildSession({ utcOffsetMin }));
+    await openScreen('/restore');
+
+    await unlockFile(await createBackupBytes({ sessions }));
+
+    expect(screen.getByText(/^2 sessions have times out of range/)).toBeOnTheScreen();
+  });
+
+  test('does not mention times when all are in range', async () => {
+    await requestReplace();
+
+    expect(screen.queryByText(/out of range/)).toBeNull();
+  });
+
   test('names only the photo that is picked after a backup', async () => {
     await openScreen('/restore');
     services.files.fileToPick = { name: 'backup.fbk', bytes: await createBackupBytes() };

@@ -50,6 +50,16 @@ test.each([
   });
 });
 
+test('counts only the sessions whose times it clamps', () => {
+  const skippedSession = buildSession({ actualSec: -1 });
+  const sessions = [skippedSession, SESSION, { ...buildSession(), actualSec: 0 }];
+
+  expect(decodePayload({ sessions })).toMatchObject({
+    sessions: [SESSION, { actualSec: 60 }],
+    clampedSessionCount: 1,
+  });
+});
+
 test('skips and counts an invalid mix', () => {
   expect(decodePayload({ mixes: [{}] })).toMatchObject({ mixes: [], skippedCounts: { mixes: 1 } });
 });

@@ -45,6 +45,8 @@ export interface Backup extends BackupData {
   createdAt?: string;
   /** The records that were left out, because they are invalid or repeat an id. */
   skippedCounts: Record<Exclude<keyof UserData, 'settings'>, number>;
+  /** The sessions whose times `clampSessionTimes` changed. */
+  clampedSessionCount: number;
   /** An invalid setting holds its fallback value. Invalid setups and selected labels are left out. */
   hasInvalidSettings: boolean;
 }
@@ -133,6 +135,7 @@ export function* decodeBackupPayload(bytes: Uint8Array): BatchedTask<Backup> {
   const validation = parseValidRecords(z.compile(sessionSchema), envelope.sessions);
   const validSessions = yield* scaleProgress(0.4, 0.9, validation);
   const sessions = yield* scaleProgress(0.9, 1, mapItems(validSessions, clampSessionTimes));
+  const clampedSessions = sessions.filter((session, index) => session !== validSessions[index]);
   const presets = yield* parseValidRecords(restoredPresetSchema, envelope.presets);
   const mixes = yield* parseValidRecords(mixRecipeSchema, envelope.mixes);
   const setups = yield* parseValidRecords(restoredSetupSchema, envelope.setups);
@@ -150,6 +153,7 @@ export function* decodeBackupPayload(bytes: Uint8Array): BatchedTask<Backup> {
       presets: envelope.presets.length - presets.length,
       mixes: envelope.mixes.length - mixes.length,
     },
+    clampedSessionCount: clampedSessions.length,
     hasInvalidSettings:
       !settingsSchema.safeParse(envelope.settings).success ||
       setups.length < envelope.setups.length ||

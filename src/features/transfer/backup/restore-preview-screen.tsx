@@ -16,6 +16,7 @@ import { getModeLabel } from '../../../text/session/session-labels';
 import {
   describeBackup,
   describeChanges,
+  describeClampedSessions,
   describeDamage,
   describeReplacement,
   describeSettings,
@@ -101,6 +102,7 @@ export function RestorePreviewScreen({
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const needsRepair = useObservable(application.storage.isCorrupt) && mode === 'merge';
   const { preview, isCurrent } = useRestorePreview(backup, mode, choices);
+  const clampMessage = describeClampedSessions(backup);
   const damageMessage = describeDamage(backup);
   const { runAction, isBusy, showProgress, progressFraction, errorMessage } = useTransferAction(
     'restore',
@@ -154,6 +156,7 @@ export function RestorePreviewScreen({
       }
     >
       <Text variant="secondary">{describeBackup(backup, clock)}</Text>
+      {clampMessage !== undefined && <Text variant="secondary">{clampMessage}</Text>}
       {damageMessage !== undefined && <Banner icon="alert" message={damageMessage} />}
       <OptionList
         label={i18n.t('How to restore')}
