@@ -10,7 +10,8 @@ import { createSqliteDatabase } from '../../src/platform/storage/sqlite-database
 import { createNodeCipher } from '../fakes/node-cipher';
 import { createSqlJsConnection } from '../fakes/sql-js-connection';
 import { restoreBytes } from './backup-bytes';
-import { openStorage } from './launch-application';
+import { createFakeServices } from './fake-services';
+import { launchApplication, openStorage } from './launch-application';
 import { launchWithData } from './launch-with-data';
 
 function readFixture(version: number, fileName: string) {
@@ -28,6 +29,13 @@ export async function loadFixtureStorage(version: number) {
   const storage = openStorage(await openFixtureDatabase(version));
   await storage.loadHistory();
   return storage;
+}
+
+/** Launches `elapsedMs` after `START_MS`. */
+export async function launchWithFixtureDatabase(version: number, elapsedMs: number) {
+  const services = { ...createFakeServices(), database: await openFixtureDatabase(version) };
+  services.clock.jumpTime(elapsedMs);
+  return launchApplication(services);
 }
 
 /** Leaves out the unedited built-in records, which a release may change. */

@@ -1,4 +1,5 @@
 import type { Mode, Session } from '../session/session';
+import { formatSessionTimes } from '../session/session-times';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 import { findOccurrences, type TimeZone } from '../time/utc-offset';
 import { getFieldErrors, type FieldErrors } from '../validation/field-errors';
@@ -106,14 +107,11 @@ export function buildManualSession(
   timeZone: TimeZone,
   fields: Pick<Session, 'id' | 'device'>,
 ): Session {
-  const { startedAtMs, endedAtMs, utcOffsetMin } = getDraftTimes(draft, nowMs, timeZone);
+  const times = getDraftTimes(draft, nowMs, timeZone);
   return {
     ...fields,
     mode: draft.mode,
-    startedAt: new Date(startedAtMs).toISOString(),
-    endedAt: new Date(endedAtMs).toISOString(),
-    utcOffsetMin,
-    actualSec: draft.durationMin * 60,
+    ...formatSessionTimes({ ...times, actualSec: draft.durationMin * 60 }),
     status: 'completed',
     ...pickEditableFields(draft),
     updatedAt: new Date(nowMs).toISOString(),

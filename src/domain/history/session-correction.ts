@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { getOutcome, MIN_LOGGED_SEC } from '../session/progress';
 import { sessionIdentitySchema, type Session } from '../session/session';
+import { formatSessionTimes } from '../session/session-times';
 import { SECOND_MS } from '../time/units';
 
 /** What really happened in a logged session. An absent field is unchanged. */
@@ -31,13 +32,7 @@ function correctTimes(session: Session, correction: SessionCorrection, nowMs: nu
   const latestEndMs = Math.max(nowMs, Date.parse(session.endedAt));
   const endedAtMs = Math.min(Date.parse(startedAt) + actualMs + idleMs, latestEndMs);
   const startedAtMs = Math.min(Date.parse(startedAt), endedAtMs - actualMs);
-  return {
-    ...session,
-    startedAt: new Date(startedAtMs).toISOString(),
-    endedAt: new Date(endedAtMs).toISOString(),
-    utcOffsetMin,
-    actualSec,
-  };
+  return { ...session, ...formatSessionTimes({ startedAtMs, endedAtMs, utcOffsetMin, actualSec }) };
 }
 
 /** A correction never abandons a session: under 90%, the plan is shortened instead. */

@@ -1,5 +1,6 @@
 import { MIN_LOGGED_SEC } from '../session/progress';
 import { sessionSchema, type Session } from '../session/session';
+import { formatSessionTimes, parseSessionTimes, type SessionTimes } from '../session/session-times';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 
 // A session within these limits round-trips through CSV. A new session outside them is
@@ -13,11 +14,6 @@ const MAX_ACTUAL_SEC = Math.floor((MAX_LOCAL_MS - MIN_LOCAL_MS) / SECOND_MS);
 const MAX_UTC_OFFSET_MIN = 17 * 60 + 59;
 // A spreadsheet drops the seconds of both times.
 const ROUNDING_TOLERANCE_MS = MINUTE_MS;
-
-interface SessionTimes extends Pick<Session, 'utcOffsetMin' | 'actualSec'> {
-  startedAtMs: number;
-  endedAtMs: number;
-}
 
 export function isInSupportedYears(timestampMs: number, utcOffsetMin: number): boolean {
   const localMs = timestampMs + utcOffsetMin * MINUTE_MS;
@@ -49,17 +45,8 @@ export function getSessionTimesError(times: SessionTimes): SessionTimesErrorCode
   return undefined;
 }
 
-function getSessionTimes({ startedAt, endedAt, utcOffsetMin, actualSec }: Session): SessionTimes {
-  return {
-    startedAtMs: Date.parse(startedAt),
-    endedAtMs: Date.parse(endedAt),
-    utcOffsetMin,
-    actualSec,
-  };
-}
-
 export const incomingSessionSchema = sessionSchema.superRefine((session, context) => {
-  const message = getSessionTimesError(getSessionTimes(session));
+  const message = getSessionTimesError(parseSessionTimes(session));
   if (message !== undefined) context.addIssue({ code: 'custom', message });
 });
 
@@ -69,7 +56,7 @@ function clampNumber(value: number, min: number, max: number): number {
 
 /** Returns `session` if it is within the limits, or else a copy with the nearest times that are. */
 export function clampSessionTimes(session: Session): Session {
-  const times = getSessionTimes(session);
+  const times = parseSessionTimes(session);
   if (getSessionTimesError(times) === undefined) return session;
   const utcOffsetMin = clampNumber(times.utcOffsetMin, -MAX_UTC_OFFSET_MIN, MAX_UTC_OFFSET_MIN);
   const actualSec = clampNumber(times.actualSec, MIN_LOGGED_SEC, MAX_ACTUAL_SEC);
@@ -77,11 +64,5 @@ export function clampSessionTimes(session: Session): Session {
   const maxMs = MAX_LOCAL_MS - utcOffsetMin * MINUTE_MS;
   const startedAtMs = clampNumber(times.startedAtMs, minMs, maxMs - actualSec * SECOND_MS);
   const endedAtMs = clampNumber(times.endedAtMs, startedAtMs + actualSec * SECOND_MS, maxMs);
-  return {
-    ...session,
-    startedAt: new Date(startedAtMs).toISOString(),
-    endedAt: new Date(endedAtMs).toISOString(),
-    utcOffsetMin,
-    actualSec,
-  };
+  return { ...session, ...formatSessionTimes({ startedAtMs, endedAtMs, utcOffsetMin, actualSec }) };
 }

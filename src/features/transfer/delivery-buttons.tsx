@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { FileDestination } from '../../domain/transfer/delivery';
 import { i18n } from '../../i18n/i18n';
 import { Button, type ButtonProps } from '../../ui/inputs/button';
-import { ProgressIndicator } from '../../ui/layout/progress-indicator';
 import { SPACING } from '../../ui/theme/tokens';
+import { ProgressFooter } from './progress-footer';
 
 interface DeliveryButtonsProps {
   isBusy: boolean;
@@ -34,19 +34,18 @@ export function DeliveryButtons({
     };
   }
 
-  if (progressFraction !== undefined) {
-    return <ProgressIndicator label={i18n.t('Creating the file…')} fraction={progressFraction} />;
-  }
   return (
-    <View style={styles.row}>
-      <Button
-        label={i18n.t('Share', {}, { comment: 'A verb: send the file to another app' })}
-        icon="export"
-        variant="secondary"
-        {...getButtonProps('share')}
-      />
-      <Button label={i18n.t('Save to device')} {...getButtonProps('device')} />
-    </View>
+    <ProgressFooter label={i18n.t('Creating the file…')} fraction={progressFraction}>
+      <View style={styles.row}>
+        <Button
+          label={i18n.t('Share', {}, { comment: 'A verb: send the file to another app' })}
+          icon="export"
+          variant="secondary"
+          {...getButtonProps('share')}
+        />
+        <Button label={i18n.t('Save to device')} {...getButtonProps('device')} />
+      </View>
+    </ProgressFooter>
   );
 }
 

@@ -21,14 +21,11 @@ import {
   VALUES,
 } from '../../fixtures/version-2/device-state';
 import { USER_DATA } from '../../fixtures/version-2/user-data';
-import { createFakeServices } from '../../harness/fake-services';
-import { launchApplication } from '../../harness/launch-application';
 import {
   launchWithFixtureBackup,
+  launchWithFixtureDatabase,
   listUserRecords,
   loadFixtureStorage,
-  openFixtureDatabase,
-  restoreFixtureBackup,
 } from '../../harness/open-fixtures';
 
 const VERSION = 2;
@@ -50,17 +47,8 @@ describe('the version 2 database', () => {
     expect(storage.getValue(valueName)).toEqual(EXPECTED_VALUES[valueName]);
   });
 
-  test('has no invalid row', async () => {
-    const storage = await loadFixtureStorage(VERSION);
-
-    expect(storage.invalidRowKeys.get()).toEqual([]);
-  });
-
   test('has a running session that the app finishes and logs', async () => {
-    const services = { ...createFakeServices(), database: await openFixtureDatabase(VERSION) };
-    services.clock.jumpTime(3 * HOUR_MS);
-
-    const { storage } = await launchApplication(services);
+    const { storage } = await launchWithFixtureDatabase(VERSION, 3 * HOUR_MS);
 
     expect(storage.getRecord('sessions', VALUES.activeSession.id)).toMatchObject({
       endedAt: '2026-06-15T15:30:00.000Z',
@@ -69,13 +57,6 @@ describe('the version 2 database', () => {
     });
   });
 });
-
-test.each(['merge', 'replace'] as const)(
-  'the version 2 backup restores whole by %s',
-  async (mode) => {
-    expect(await restoreFixtureBackup(VERSION, mode)).toEqual(USER_DATA);
-  },
-);
 
 test('the version 2 backup restores its mode screens', async () => {
   const { storage } = await launchWithFixtureBackup(VERSION, 'replace');

@@ -32,6 +32,7 @@ import { Overlay } from '../../../ui/overlays/overlay';
 import { Text } from '../../../ui/theme/text';
 import { StackScreen } from '../../navigation/stack-screen';
 import { DataLossPanel } from '../data-loss-panel';
+import { ProgressFooter } from '../progress-footer';
 import { useTransferAction } from '../use-transfer-action';
 import { SessionChangesSection } from './session-changes-section';
 
@@ -148,11 +149,9 @@ export function RestorePreviewScreen({
       title={i18n.t('Restore')}
       errorMessage={errorMessage}
       footer={
-        progressFraction === undefined ? (
-          button
-        ) : (
-          <ProgressIndicator label={i18n.t('Restoring…')} fraction={progressFraction} />
-        )
+        <ProgressFooter label={i18n.t('Restoring…')} fraction={progressFraction}>
+          {button}
+        </ProgressFooter>
       }
     >
       <Text variant="secondary">{describeBackup(backup, clock)}</Text>

@@ -11,11 +11,11 @@ import { i18n } from '../../../i18n/i18n';
 import { Button } from '../../../ui/inputs/button';
 import { PasswordField } from '../../../ui/inputs/text-field';
 import { EmptyState } from '../../../ui/layout/empty-state';
-import { ProgressIndicator } from '../../../ui/layout/progress-indicator';
 import { LinkRow } from '../../../ui/layout/row';
 import { Section } from '../../../ui/layout/section';
 import { StackScreen } from '../../navigation/stack-screen';
 import { CompletionScreen } from '../completion-screen';
+import { ProgressFooter } from '../progress-footer';
 import { useTransferAction } from '../use-transfer-action';
 import { RestorePreviewScreen } from './restore-preview-screen';
 
@@ -76,11 +76,9 @@ function UnlockScreen({ onUnlock }: { onUnlock: (backup: Backup) => void }): Rea
       title={i18n.t('Restore')}
       errorMessage={errorMessage}
       footer={
-        progressFraction === undefined ? (
-          button
-        ) : (
-          <ProgressIndicator label={i18n.t('Opening the backup…')} fraction={progressFraction} />
-        )
+        <ProgressFooter label={i18n.t('Opening the backup…')} fraction={progressFraction}>
+          {button}
+        </ProgressFooter>
       }
     >
       {file ? (
