@@ -8,13 +8,16 @@ interface PurchaseBackend {
   server: TestServer;
 }
 
-/** Runs a server and both store mocks for one test file. `beforeAll` sets the result's fields. */
-export function setUpPurchaseBackend() {
+/** Runs a server and both store mocks for a file or a suite. `beforeAll` sets the result's fields. */
+export function setUpPurchaseBackend(environment?: Record<string, string>) {
   const backend = {} as PurchaseBackend;
   beforeAll(async () => {
     backend.apple = await startAppleMock();
     backend.google = await startGoogleMock();
-    backend.server = await startTestServer({ stores: [backend.apple, backend.google] });
+    backend.server = await startTestServer({
+      stores: [backend.apple, backend.google],
+      environment,
+    });
   });
   afterEach(() => {
     backend.apple.setFailure(undefined);

@@ -1,8 +1,7 @@
-import { availabilityResponseSchema, verificationResponseSchema } from '@focus-timer/contracts';
+import { verificationResponseSchema } from '@focus-timer/contracts';
 
 import { buildGoogleError } from './google-mock';
 import { setUpPurchaseBackend } from './purchase-backend';
-import { startTestServer, type TestServer } from './test-server';
 import { waitUntil } from './wait-until';
 
 const backend = setUpPurchaseBackend();
@@ -12,22 +11,7 @@ async function verifyPurchase(store: string, purchaseToken: string, testServer =
   return verificationResponseSchema.parse(await response.json()).result;
 }
 
-async function fetchAvailability(store: string, testServer = backend.server) {
-  const response = await testServer.get(`/v1/purchases/availability?store=${store}`);
-  return availabilityResponseSchema.parse(await response.json()).isAvailable;
-}
-
 describe.each(['apple', 'google'] as const)('%s', (store) => {
-  test('purchases are available while the store accepts the credentials', async () => {
-    expect(await fetchAvailability(store)).toBe(true);
-  });
-
-  test.each([401, 503])('purchases are unavailable on HTTP %i from the store', async (status) => {
-    backend[store].setFailure({ status });
-
-    expect(await fetchAvailability(store)).toBe(false);
-  });
-
   test('a valid purchase is verified', async () => {
     expect(await verifyPurchase(store, backend[store].createPurchase())).toBe('verified');
   });
@@ -75,34 +59,20 @@ describe.each(['apple', 'google'] as const)('%s', (store) => {
 });
 
 describe('a store that never responds', () => {
-  let shortTimeoutServer: TestServer;
-
-  beforeAll(async () => {
-    shortTimeoutServer = await startTestServer({
-      stores: [backend.apple, backend.google],
-      environment: { STORE_TIMEOUT_MS: '1500' },
-    });
-  });
-  afterAll(() => shortTimeoutServer.close());
+  const shortTimeoutBackend = setUpPurchaseBackend({ STORE_TIMEOUT_MS: '1500' });
 
   test.each(['apple', 'google'] as const)('is unavailable: %s', async (store) => {
-    backend[store].setFailure('timeout');
-    const token = backend[store].createPurchase();
+    shortTimeoutBackend[store].setFailure('timeout');
+    const token = shortTimeoutBackend[store].createPurchase();
 
-    expect(await verifyPurchase(store, token, shortTimeoutServer)).toBe('unavailable');
-  });
-
-  test.each(['apple', 'google'] as const)('makes purchases unavailable: %s', async (store) => {
-    backend[store].setFailure('timeout');
-
-    expect(await fetchAvailability(store, shortTimeoutServer)).toBe(false);
+    expect(await verifyPurchase(store, token, shortTimeoutBackend.server)).toBe('unavailable');
   });
 
   test('to an acknowledgement leaves the purchase verified', async () => {
-    backend.google.setFailure('timeout', ':acknowledge');
-    const token = backend.google.createPurchase();
+    shortTimeoutBackend.google.setFailure('timeout', ':acknowledge');
+    const token = shortTimeoutBackend.google.createPurchase();
 
-    expect(await verifyPurchase('google', token, shortTimeoutServer)).toBe('verified');
+    expect(await verifyPurchase('google', token, shortTimeoutBackend.server)).toBe('verified');
   });
 });
 
@@ -125,21 +95,6 @@ describe('App Store', () => {
     const token = backend.apple.createPurchase({ environment: 'Sandbox' });
 
     expect(await verifyPurchase('apple', token)).toBe('verified');
-  });
-
-  test('purchases are available while only Sandbox accepts the key', async () => {
-    backend.apple.setFailure({ status: 401 }, 'Production');
-
-    expect(await fetchAvailability('apple')).toBe(true);
-  });
-
-  test.each([
-    [400, 4000006],
-    [404, 4040010],
-  ])('purchases are available on HTTP %i with the error %i', async (status, errorCode) => {
-    backend.apple.setFailure({ status, body: { errorCode } });
-
-    expect(await fetchAvailability('apple')).toBe(true);
   });
 
   test.each(['Xcode', 'LocalTesting'])('a purchase in %s is invalid', async (environment) => {
@@ -234,17 +189,6 @@ describe('Google Play', () => {
     backend.google.setFailure(buildGoogleError(status, reason), token);
 
     expect(await verifyPurchase('google', token)).toBe(expected);
-  });
-
-  test.each([
-    [400, 'invalidValue', true],
-    [404, 'notFound', true],
-    [403, 'userInsufficientPermission', false],
-    [404, 'applicationNotFound', false],
-  ])('on HTTP %i with the reason %s, isAvailable is %s', async (status, reason, expected) => {
-    backend.google.setFailure(buildGoogleError(status, reason), '/tokens/nonexistent');
-
-    expect(await fetchAvailability('google')).toBe(expected);
   });
 
   test('rejected credentials are unavailable', async () => {

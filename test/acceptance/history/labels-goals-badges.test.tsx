@@ -1,11 +1,19 @@
 import { screen } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 
+import { updateSettings } from '../../../src/application/settings/update-settings';
+import { HOUR_MS } from '../../../src/domain/time/units';
 import { buildSessionAt } from '../../builders/history';
 import { buildSession } from '../../builders/records';
 import { createSeededServices } from '../../harness/launch-with-data';
 import { adjustControl, pressControl, typeText } from '../../harness/operate-controls';
-import { pressButton, renderApp, renderWithSessions } from '../../harness/render-app';
+import {
+  pressButton,
+  renderApp,
+  renderWithSessions,
+  runAndFlush,
+  suspendApp,
+} from '../../harness/render-app';
 
 test('a label that is created on the mode’s screen titles the session', async () => {
   await renderApp(await createSeededServices({ settings: { checkinsOn: false } }), '/focus');
@@ -82,4 +90,40 @@ test('the next streak badge counts the current streak and not the longest', asyn
   await renderWithSessions(sessions, '/badges');
 
   expect(screen.getByRole('button', { name: /^Next: Sprout.* 1 of 5 days$/ })).toBeOnTheScreen();
+});
+
+test('the summary shows the badges that the session earned', async () => {
+  const { application, services } = await renderWithSessions([], '/meditate');
+  await runAndFlush(() => updateSettings(application, { checkinsOn: false }));
+
+  await pressButton('Start');
+  await suspendApp(services, HOUR_MS);
+  await pressButton(/new badges$/);
+
+  expect(screen.getByText('Pebble')).toBeOnTheScreen();
+  expect(screen.getByText('Complete your first meditation.')).toBeOnTheScreen();
+});
+
+describe('the badge grid', () => {
+  test('shows the unlock date in the time zone of the session that earned the badge', async () => {
+    await renderWithSessions(
+      [buildSessionAt('2026-06-01T07:00+09:00', { actualSec: 3600 })],
+      '/badges',
+    );
+
+    const [, gridTile] = screen.getAllByRole('button', { name: /^First Drop/ });
+    expect(gridTile).toHaveTextContent(/Jun 1, 2026/);
+  });
+
+  test('opens a locked badge on its rule and progress', async () => {
+    await renderWithSessions(
+      [buildSessionAt('2026-06-14T07:00-04:00', { actualSec: 5700 })],
+      '/badges',
+    );
+
+    await pressButton(/^Trickle/);
+
+    expect(screen.getByText('Practice for 3 hours in total.')).toBeOnTheScreen();
+    expect(screen.getByText('Locked. So far: 1 h 35 min of 3 h')).toBeOnTheScreen();
+  });
 });

@@ -2,21 +2,11 @@ import { screen } from 'expo-router/testing-library';
 
 import { startSession, startSetup } from '../../../src/application/session/start-session';
 import { updateSettings } from '../../../src/application/settings/update-settings';
-import { buildFocusPreset, buildMix } from '../../builders/records';
+import { buildFocusPreset } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
-import { seedDatabase } from '../../harness/launch-application';
 import { moveSlider, pressControl, submitName, typeText } from '../../harness/operate-controls';
 import { pressButton, renderApp, runAndFlush } from '../../harness/render-app';
-
-const DRIZZLE = buildMix({ name: 'Drizzle', ambience: { kind: 'rain', vol: 30 } });
-
-async function openMixerWithDrizzle(services = createFakeServices()) {
-  await seedDatabase(services, (transaction) => {
-    transaction.putRecords('mixes', [DRIZZLE]);
-    transaction.putRecords('setups', [{ id: 'focus', preset: buildFocusPreset(), mix: DRIZZLE }]);
-  });
-  return { services, application: await renderApp(services, '/mixer?mode=focus') };
-}
+import { DRIZZLE, openMixerWithDrizzle } from './open-mixer';
 
 async function openMixerInSession(services = createFakeServices()) {
   const { application } = await openMixerWithDrizzle(services);
@@ -239,71 +229,4 @@ describe('during a session', () => {
       'Sound could not start. The timer is running, and notifications alert you instead.',
     );
   });
-});
-
-describe('Play', () => {
-  async function playForOneHour() {
-    const { services, application } = await openMixerWithDrizzle();
-    await pressButton('Play');
-    await pressButton('1 h');
-    await pressButton('Done');
-    return { audio: services.audio, storage: application.storage };
-  }
-
-  test('goes on after Done', async () => {
-    const { audio } = await playForOneHour();
-
-    expect(audio.audibleMix?.ambience.kind).toBe('rain');
-  });
-
-  test('can be stopped through the bar above the tabs', async () => {
-    const { audio } = await playForOneHour();
-
-    await pressButton('Open the sound controls');
-    await pressButton('Stop');
-
-    expect(audio.audibleMix).toBeUndefined();
-  });
-
-  test('follows the mixer that its screen opens', async () => {
-    const { audio } = await playForOneHour();
-    await pressButton('Open the sound controls');
-
-    await pressButton('Mixer: Drizzle');
-    await pressControl('radio', 'Ocean surf');
-    await pressButton('Done');
-
-    expect(audio.audibleMix?.ambience.kind).toBe('surf');
-  });
-
-  test('has no gap from Start through the check-in to the timer', async () => {
-    const { audio } = await playForOneHour();
-    const setPlan = jest.spyOn(audio, 'setPlan');
-
-    await pressButton('Start');
-    await pressButton('Skip');
-
-    const ambienceKinds = setPlan.mock.calls.map(([{ mix }]) => mix?.ambience.kind);
-    expect(new Set(ambienceKinds)).toEqual(new Set(['rain']));
-  });
-
-  test('lets Start run a timer, after its check-in', async () => {
-    const { storage } = await playForOneHour();
-
-    await pressButton('Start');
-    await pressButton('Skip');
-
-    expect(storage.getValue('activeSession')?.kind).toBe('practice');
-  });
-});
-
-test('Drift Off starts its rain without a check-in', async () => {
-  const services = createFakeServices();
-  await renderApp(services, '/meditate');
-  await pressButton('Preset');
-  await pressControl('radio', 'Drift Off');
-
-  await pressButton('Start');
-
-  expect(services.audio.audibleMix?.ambience.kind).toBe('rain');
 });
