@@ -1,3 +1,4 @@
+import { memoizeFunction } from '../../primitives/memoize';
 import { MAX_LABEL_LENGTH, type Mode, type Session } from '../session/session';
 import { truncateText } from '../text/format-text';
 
@@ -22,19 +23,6 @@ function getLabelKey(label: string | undefined): string {
 
 export function areLabelsEqual(left: string | undefined, right: string | undefined): boolean {
   return getLabelKey(left) === getLabelKey(right);
-}
-
-/** Returns a memoized `getLabelKey`, for one pass over a history in which few labels repeat. */
-function createLabelKeyGetter(): typeof getLabelKey {
-  const keys = new Map<string | undefined, string>();
-  return (label) => {
-    let key = keys.get(label);
-    if (key === undefined) {
-      key = getLabelKey(label);
-      keys.set(label, key);
-    }
-    return key;
-  };
 }
 
 /** Keeps the first spelling of each label. */
@@ -96,7 +84,7 @@ export interface LabelTotal {
 
 /** Sums the completed sessions of each label. The longest total is first, and no label is last. */
 export function sumSessionsByLabel(sessions: readonly Session[]): LabelTotal[] {
-  const getKey = createLabelKeyGetter();
+  const getKey = memoizeFunction(getLabelKey);
   const totals = new Map<string, LabelTotal>();
   for (const { label, status, actualSec } of sessions) {
     if (status !== 'completed') continue;
@@ -144,7 +132,7 @@ export function createFilterPredicate({
   mode,
   label,
 }: HistoryFilter): (session: Pick<Session, 'mode' | 'label'>) => boolean {
-  const getKey = createLabelKeyGetter();
+  const getKey = memoizeFunction(getLabelKey);
   const labelKey = getKey(label);
   return (session) =>
     (mode === 'all' || session.mode === mode) &&

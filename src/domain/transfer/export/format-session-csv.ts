@@ -2,9 +2,9 @@ import { unparse } from 'papaparse';
 
 import { mapBatches, type BatchedTask } from '../../../primitives/batched-task';
 import type { Session } from '../../session/session';
-import { MINUTE_MS } from '../../time/units';
 import { clampSessionTimes } from '../../validation/incoming-session';
 import { escapeFormula } from '../formula-escape';
+import { formatLocalInstant } from '../local-instant';
 import { concatenateBytes, encodeUtf8 } from '../utf-8';
 
 const LINE_END = '\r\n';
@@ -14,22 +14,6 @@ type OmittedFieldName =
   'presetId' | 'mixId' | 'utcOffsetMin' | 'plannedSec' | 'original' | 'device' | 'updatedAt';
 
 export type CsvColumnName = Exclude<keyof Session, OmittedFieldName>;
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
-/** Returns "+05:30" for 330. */
-function formatUtcOffset(utcOffsetMin: number): string {
-  const absoluteMin = Math.abs(utcOffsetMin);
-  const sign = utcOffsetMin < 0 ? '-' : '+';
-  return `${sign}${padTwoDigits(Math.floor(absoluteMin / 60))}:${padTwoDigits(absoluteMin % 60)}`;
-}
-
-function formatLocalInstant(instant: string, utcOffsetMin: number): string {
-  const localTime = new Date(Date.parse(instant) + utcOffsetMin * MINUTE_MS);
-  return localTime.toISOString().replace('Z', formatUtcOffset(utcOffsetMin));
-}
 
 function formatUserText(userText: string): string {
   if (userText === '') return '';

@@ -1,3 +1,4 @@
+import { memoizeFunction } from '../../../primitives/memoize';
 import { normalizeLabel } from '../../history/labels';
 import type { Mode, Session } from '../../session/session';
 import { MINUTE_MS, SECOND_MS } from '../../time/units';
@@ -17,7 +18,8 @@ import { parseBoolean, splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
 import { readDate, readRowTimes, type TimeColumns, type TimeFormat } from './read-row-times';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
-import { getOptionalText, hasText, RowError, type RowReader } from './row-reader';
+import { RowError, type RowReader } from './row-reader';
+import type { SkipReason } from './skipped-rows';
 
 /** The name of the column that has each role. */
 export interface MappedColumns extends TimeColumns {
@@ -39,6 +41,9 @@ export interface ColumnMapping {
 /** What a row takes from its file and from the rows above it. */
 interface ReadState {
   timeFormat: TimeFormat;
+  /** Reads a length in the mapping's unit. */
+  parseLength: (text: string) => number | undefined;
+  parseLabel: (text: string) => string | undefined;
   dateRow?: RowReader;
   /** Counts the rows without a time of day, by date and length. */
   rowCountsByKey: Map<string, number>;
@@ -47,23 +52,24 @@ interface ReadState {
 // A time tracker can round a length up to the next hour.
 const MAX_ROUNDING_SEC = 3600;
 
-function readLengthSec(row: RowReader, columnName: string, unit?: LengthUnit): number {
-  return row.readValue(columnName, (text) => parseLengthSec(text, unit), 'invalid-length');
+function parseMinutesSec(text: string): number | undefined {
+  return parseLengthSec(text, 'minutes');
 }
 
 /** A length wins over the elapsed time, because it leaves out pauses. */
 function readActualSec(
   row: RowReader,
   { columns: { length, lengthMinutes }, lengthUnit }: ColumnMapping,
+  { parseLength }: ReadState,
   elapsedSec: number | undefined,
 ): number {
-  if (lengthUnit === 'hours' && hasText(row, lengthMinutes)) {
-    const hoursSec = hasText(row, length) ? readLengthSec(row, length, 'hours') : 0;
-    return hoursSec + readLengthSec(row, lengthMinutes, 'minutes');
+  if (lengthUnit === 'hours' && row.hasText(lengthMinutes)) {
+    const hoursSec = row.hasText(length) ? row.readValue(length, parseLength, 'invalid-length') : 0;
+    return hoursSec + row.readValue(lengthMinutes, parseMinutesSec, 'invalid-length');
   }
-  if (elapsedSec !== undefined && !hasText(row, length)) return elapsedSec;
+  if (elapsedSec !== undefined && !row.hasText(length)) return elapsedSec;
   if (length === undefined) throw new RowError('missing-time');
-  return readLengthSec(row, length, lengthUnit);
+  return row.readValue(length, parseLength, 'invalid-length');
 }
 
 /** A manual entry often has the same start and end, which says nothing about its length. */
@@ -89,9 +95,10 @@ function assignStartMinute(
 }
 
 function readStatus(row: RowReader, flagColumn?: string, statusColumn?: string): Session['status'] {
-  if (hasText(row, flagColumn) && parseBoolean(row.getText(flagColumn)) === false)
-    return 'abandoned';
-  return ABANDONED_VALUE.test(getOptionalText(row, statusColumn)) ? 'abandoned' : 'completed';
+  const isAbandoned =
+    (flagColumn && parseBoolean(row.getText(flagColumn)) === false) ||
+    (statusColumn && ABANDONED_VALUE.test(row.getOptionalText(statusColumn)));
+  return isAbandoned ? 'abandoned' : 'completed';
 }
 
 function readMappedRow(
@@ -108,7 +115,7 @@ function readMappedRow(
     end,
     elapsedSec,
   } = readRowTimes(row, state.timeFormat, state.dateRow);
-  const actualSec = Math.round(readActualSec(row, mapping, elapsedSec));
+  const actualSec = Math.round(readActualSec(row, mapping, state, elapsedSec));
   assertPlausibleDuration(actualSec);
   assertWithinElapsedTime(actualSec, elapsedSec);
   const time =
@@ -124,8 +131,8 @@ function readMappedRow(
     endedAtMs: start.timestampMs + Math.max(elapsedSec ?? 0, actualSec) * SECOND_MS,
     actualSec,
     status,
-    label: normalizeLabel(getOptionalText(row, columns.label)),
-    note: getOptionalText(row, columns.note),
+    label: state.parseLabel(row.getOptionalText(columns.label)),
+    note: row.getOptionalText(columns.note),
   };
 }
 
@@ -142,14 +149,18 @@ export function assertCompleteMapping({ start, end, length }: MappedColumns): vo
   }
 }
 
+const findRowTypeReason = memoizeFunction((text: string): SkipReason | undefined => {
+  if (BREAK_VALUE.test(text)) return 'break-row';
+  return TOTAL_VALUE.test(text) ? 'total-row' : undefined;
+});
+
 function assertPracticeRow(row: RowReader, typeColumns: string[], breakFlagColumn?: string): void {
-  if (hasText(row, breakFlagColumn) && parseBoolean(row.getText(breakFlagColumn))) {
+  if (breakFlagColumn && parseBoolean(row.getText(breakFlagColumn))) {
     throw new RowError('break-row');
   }
   typeColumns.forEach((columnName) => {
-    const text = getOptionalText(row, columnName);
-    if (BREAK_VALUE.test(text)) throw new RowError('break-row');
-    if (TOTAL_VALUE.test(text)) throw new RowError('total-row');
+    const reason = findRowTypeReason(row.getOptionalText(columnName));
+    if (reason) throw new RowError(reason);
   });
 }
 
@@ -171,10 +182,15 @@ export function createMappedRowReader(
   const breakFlagColumn = findColumn(BREAK_FLAG_NAME);
   const completionFlagColumn = findColumn(COMPLETION_FLAG_NAME);
   const statusColumn = findColumn(STATUS_NAME);
-  const state: ReadState = { timeFormat, rowCountsByKey: new Map() };
+  const state: ReadState = {
+    timeFormat,
+    parseLength: memoizeFunction((text) => parseLengthSec(text, mapping.lengthUnit)),
+    parseLabel: memoizeFunction(normalizeLabel),
+    rowCountsByKey: new Map(),
+  };
   return (row) => {
     // A hand-kept log can state a date only in the first row of its day.
-    if (hasText(row, start) || !hasText(row, startTime)) state.dateRow = row;
+    if (row.hasText(start) || !row.hasText(startTime)) state.dateRow = row;
     assertPracticeRow(row, typeColumns, breakFlagColumn);
     const status = readStatus(row, completionFlagColumn, statusColumn);
     return readMappedRow(row, mapping, state, status);

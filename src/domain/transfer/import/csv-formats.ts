@@ -1,24 +1,26 @@
 /* eslint-disable translation/no-literal-text -- The literals are names of apps and of their columns. */
 import { z } from 'zod';
 
+import { memoizeFunction } from '../../../primitives/memoize';
 import { normalizeLabel } from '../../history/labels';
 import { CLARITY_RANGE, MODES, sessionSchema, type Session } from '../../session/session';
 import { SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 import type { CsvColumnName } from '../export/format-session-csv';
 import { unescapeFormula } from '../formula-escape';
+import { parseLocalInstant } from '../local-instant';
 import {
+  createKeywordParser,
   normalizeKeyword,
   parseBoolean,
   parseDurationSec,
-  parseKeyword,
   parseNumber,
 } from './parse-cell';
 import { MAX_PLAUSIBLE_SEC } from './parse-length';
 import { quoteGoodtimeFields } from './quote-goodtime-fields';
 import { RowError, type RowReader } from './row-reader';
 
-const STATUSES = sessionSchema.shape.status.options;
+const GUID = z.regexes.guid;
 const FOREST_EMPTY_TAG = /^Unset$/;
 
 /** What a format reads from one row. */
@@ -37,15 +39,18 @@ export function assertPlausibleDuration(actualSec: number): void {
   if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('too-long');
 }
 
-function parseClarity(text: string): number | undefined {
+const parseMode = createKeywordParser(MODES);
+const parseStatus = createKeywordParser(sessionSchema.shape.status.options);
+
+const parseClarity = memoizeFunction((text: string): number | undefined => {
   const clarity = parseNumber(text) ?? NaN;
   const isInRange = clarity >= CLARITY_RANGE.min && clarity <= CLARITY_RANGE.max;
   return isInRange && Number.isInteger(clarity) ? clarity : undefined;
-}
+});
 
-function readClarity(row: RowReader, columnName: string): number | undefined {
-  if (!row.hasValue(columnName)) return undefined;
-  return row.readValue(columnName, parseClarity, 'invalid-clarity');
+/** A spreadsheet can save the time in any other form. */
+function readOwnTime(row: RowReader, columnName: string): ZonedTime {
+  return parseLocalInstant(row.getText(columnName)) ?? row.readTime(columnName);
 }
 
 /** Makes `readOwnRow` set the field of every exported column, the optional ones too. */
@@ -56,19 +61,19 @@ function readOwnRow(row: RowReader): OwnRowFields {
   // This app's ids are lowercase, and Merge compares them exactly.
   const id = row.getText('id').trim().toLowerCase();
   const label = row.getText('label');
-  const start = row.readTime('startedAt');
-  const endedAtMs = row.hasValue('endedAt') ? row.readTime('endedAt').timestampMs : undefined;
+  const start = readOwnTime(row, 'startedAt');
+  const endedAtMs = row.hasText('endedAt') ? readOwnTime(row, 'endedAt').timestampMs : undefined;
   const actualSec = Math.round(row.readValue('actualSec', parseNumber, 'invalid-number'));
   if (endedAtMs === undefined) assertPlausibleDuration(actualSec);
   return {
-    id: z.regexes.guid.test(id) ? id : undefined,
-    mode: row.readValue('mode', (text) => parseKeyword(text, MODES), 'invalid-mode'),
+    id: GUID.test(id) ? id : undefined,
+    mode: row.readValue('mode', parseMode, 'invalid-mode'),
     start,
     endedAtMs,
     actualSec,
-    status: row.readValue('status', (text) => parseKeyword(text, STATUSES), 'invalid-status'),
-    preClarity: readClarity(row, 'preClarity'),
-    postClarity: readClarity(row, 'postClarity'),
+    status: row.readValue('status', parseStatus, 'invalid-status'),
+    preClarity: row.findValue('preClarity', parseClarity, 'invalid-clarity'),
+    postClarity: row.findValue('postClarity', parseClarity, 'invalid-clarity'),
     note: unescapeFormula(row.getText('note')),
     label: label === '' ? undefined : normalizeLabel(unescapeFormula(label)),
   };

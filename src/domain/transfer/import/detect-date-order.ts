@@ -1,7 +1,7 @@
 import { visitItems, type BatchedTask } from '../../../primitives/batched-task';
 import { TransferError, type DateCell } from '../transfer-error';
 import type { CsvFormat } from './csv-formats';
-import type { DateOrder } from './parse-date-time';
+import type { DateOrder } from './parse-date';
 import { parseLogTime } from './parse-log-time';
 import type { CsvTable } from './read-csv-table';
 
@@ -9,6 +9,8 @@ import type { CsvTable } from './read-csv-table';
 const ORDERLESS_TEXT = /^(?:\d{4}|[\d:]*$)/;
 // No locale writes the month first with dots.
 const DOTTED_DATE = /^\d+\./;
+const MONTH_FIRST = /^(?:0?[1-9]|1[0-2])[./-]/;
+const MONTH_SECOND = /^\d\d?[./-](?:0?[1-9]|1[0-2])[./-]/;
 const SHORT_DATE = /^(\d\d?)[^\d:]+\d\d?\D+(\d\d?)(?!\d)/;
 
 /** 24-03-14 is also valid with the day first, but no log has more years than days of the month. */
@@ -36,8 +38,9 @@ export function* detectDateOrder(
 
   function classifyCell(cell: DateCell): void {
     cells.push(cell);
-    if (dayFirstCell && parseLogTime(cell.text, 'day-first')) return;
-    if (monthFirstCell && parseLogTime(cell.text, 'month-first')) return;
+    // A cell that fits the order found so far cannot change the result.
+    if (dayFirstCell && MONTH_SECOND.test(cell.text)) return;
+    if (monthFirstCell && MONTH_FIRST.test(cell.text)) return;
     const dayFirstMs = parseLogTime(cell.text, 'day-first')?.localMs;
     const monthFirstMs = parseLogTime(cell.text, 'month-first')?.localMs;
     if (dayFirstMs === monthFirstMs) return;

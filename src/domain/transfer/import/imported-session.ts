@@ -5,12 +5,21 @@ import type { ZonedTime } from '../../time/utc-offset';
 
 const DERIVED_ID_INFIX = '-0000-8000-8000-';
 
+// One bit for each source and mode, so that one number describes all the sessions of a time.
+const OWN_BITS: Record<Mode, number> = { focus: 1, meditate: 2, breathe: 4 };
+const FOREIGN_BITS: Record<Mode, number> = { focus: 8, meditate: 16, breathe: 32 };
+const ALL_FOREIGN_BITS = FOREIGN_BITS.focus | FOREIGN_BITS.meditate | FOREIGN_BITS.breathe;
+
 /** What decides whether two sessions are duplicates. */
-export interface SessionIdentity {
+interface SessionIdentity {
   id: string;
-  mode: Mode;
-  start: ZonedTime;
   actualSec: number;
+  localMinute: number;
+  /** Goodtime writes every row in the zone of the day of the export, so travel changes local times. */
+  utcMinute: number;
+  bit: number;
+  /** The bits of the sessions that this one duplicates if their times are equal. */
+  duplicateBits: number;
 }
 
 function getUtcMinute({ timestampMs }: ZonedTime): number {
@@ -29,38 +38,34 @@ export function deriveSessionId(start: ZonedTime, actualSec: number): string {
   return minuteDigits + DERIVED_ID_INFIX + actualSec.toString(16).padStart(12, '0');
 }
 
+export function buildIdentity(
+  id: string,
+  { mode, actualSec }: Pick<Session, 'mode' | 'actualSec'>,
+  start: ZonedTime,
+): SessionIdentity {
+  const utcMinute = getUtcMinute(start);
+  // False for a session that this app timed, or that the user added in it.
+  const isForeign = id.includes(DERIVED_ID_INFIX);
+  return {
+    id,
+    actualSec,
+    localMinute: utcMinute + start.utcOffsetMin,
+    utcMinute,
+    bit: isForeign ? FOREIGN_BITS[mode] : OWN_BITS[mode],
+    duplicateBits: isForeign ? ALL_FOREIGN_BITS | OWN_BITS[mode] : FOREIGN_BITS[mode],
+  };
+}
+
 export function getSessionIdentity(session: Session): SessionIdentity {
-  const { id, mode, startedAt, utcOffsetMin, actualSec } = session;
+  const { id, startedAt, utcOffsetMin } = session;
   const start = { timestampMs: Date.parse(startedAt), utcOffsetMin };
   // Import lowercases a row's id, and a restored id can be in uppercase.
-  return { id: id.toLowerCase(), mode, start, actualSec };
-}
-
-/** False for a session that this app timed, or that the user added in it. */
-function isForeign({ id }: SessionIdentity): boolean {
-  return id.includes(DERIVED_ID_INFIX);
-}
-
-// One bit for each source and mode, so that one number describes all the sessions of a time.
-const OWN_BITS: Record<Mode, number> = { focus: 1, meditate: 2, breathe: 4 };
-const FOREIGN_BITS: Record<Mode, number> = { focus: 8, meditate: 16, breathe: 32 };
-const ALL_FOREIGN_BITS = FOREIGN_BITS.focus | FOREIGN_BITS.meditate | FOREIGN_BITS.breathe;
-
-function getSessionBit(session: SessionIdentity): number {
-  return (isForeign(session) ? FOREIGN_BITS : OWN_BITS)[session.mode];
-}
-
-/** Returns the bits of the sessions that `session` duplicates if their times are equal. */
-function getDuplicateBits(session: SessionIdentity): number {
-  return isForeign(session)
-    ? ALL_FOREIGN_BITS | OWN_BITS[session.mode]
-    : FOREIGN_BITS[session.mode];
+  return buildIdentity(id.toLowerCase(), session, start);
 }
 
 /** The bits of the sessions of one length, by start minute. */
 interface StartMinutes {
   local: Map<number, number>;
-  /** Goodtime writes every row in the zone of the day of the export, so travel changes local times. */
   utc: Map<number, number>;
 }
 
@@ -78,35 +83,27 @@ export function createDuplicateIndex(): DuplicateIndex {
   const ids = new Set<string>();
   const startsByActualSec = new Map<number, StartMinutes>();
 
-  function addSession(session: SessionIdentity): void {
-    const { id, start, actualSec } = session;
-    const starts: StartMinutes = startsByActualSec.get(actualSec) ?? {
-      local: new Map(),
-      utc: new Map(),
-    };
-    const utcMinute = getUtcMinute(start);
-    const localMinute = utcMinute + start.utcOffsetMin;
-    const bit = getSessionBit(session);
+  function addSession({ id, actualSec, localMinute, utcMinute, bit }: SessionIdentity): void {
+    let starts = startsByActualSec.get(actualSec);
+    if (!starts) {
+      starts = { local: new Map(), utc: new Map() };
+      startsByActualSec.set(actualSec, starts);
+    }
     starts.utc.set(utcMinute, (starts.utc.get(utcMinute) ?? 0) | bit);
     starts.local.set(localMinute, (starts.local.get(localMinute) ?? 0) | bit);
-    startsByActualSec.set(actualSec, starts);
     ids.add(id);
   }
 
-  function hasEqualTime(session: SessionIdentity): boolean {
+  function hasDuplicate(session: SessionIdentity): boolean {
+    if (ids.has(session.id)) return true;
     const starts = startsByActualSec.get(session.actualSec);
     if (!starts) return false;
-    const utcMinute = getUtcMinute(session.start);
-    const localMinute = utcMinute + session.start.utcOffsetMin;
-    const bits = (starts.utc.get(utcMinute) ?? 0) | (starts.local.get(localMinute) ?? 0);
-    return bits !== 0 && (bits & getDuplicateBits(session)) !== 0;
+    const utcBits = starts.utc.get(session.utcMinute) ?? 0;
+    const localBits = starts.local.get(session.localMinute) ?? 0;
+    return ((utcBits | localBits) & session.duplicateBits) !== 0;
   }
 
-  return {
-    addSession,
-    hasId: (id) => ids.has(id),
-    hasDuplicate: (session) => ids.has(session.id) || hasEqualTime(session),
-  };
+  return { addSession, hasId: (id) => ids.has(id), hasDuplicate };
 }
 
 /** A corrected session also duplicates the row that it was before the correction. */

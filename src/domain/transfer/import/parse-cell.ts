@@ -1,3 +1,5 @@
+import { memoizeFunction } from '../../../primitives/memoize';
+
 // Each parser returns undefined for a text that it cannot read.
 
 // A spreadsheet saves booleans in the language of its user.
@@ -15,7 +17,6 @@ const CLOCK_DURATION = /^(\d+)[:.]([0-5]?\d)[:.]([0-5]?\d)(?:[.,]\d+)? ?([ap]m)?
 const UNIT_DURATION = /^(?=\d)(?:(\d+)h ?)?(?:(\d+)m ?)?(?:(\d+)s)?$/;
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
-const LOWERCASE_WORD = /^[a-z]*$/;
 // Everything but Latin letters, kana and kanji.
 const WORD_SEPARATOR = /[^a-z\u3041-\u9fff]+/g;
 
@@ -28,7 +29,7 @@ export function normalizeCell(text: string): string {
 
 /** Returns "issuccess" for "Is Success" and for "is_success". */
 export function normalizeKeyword(text: string): string {
-  return LOWERCASE_WORD.test(text) ? text : normalizeCell(text).replace(/[\s_.-]/g, '');
+  return normalizeCell(text).replace(/[\s_.-]/g, '');
 }
 
 /** Returns "start time" for "startTime", "START_TIME" and "starttime", and "duree" for "Durée". */
@@ -44,19 +45,18 @@ export function splitHeaderWords(name: string): string {
     .trim();
 }
 
-export function parseKeyword<Keyword extends string>(
-  text: string,
+/** The parser returns the item of `keywords` that its text spells. */
+export function createKeywordParser<Keyword extends string>(
   keywords: readonly Keyword[],
-): Keyword | undefined {
-  const keyword = normalizeKeyword(text) as Keyword;
-  return keywords.includes(keyword) ? keyword : undefined;
+): (text: string) => Keyword | undefined {
+  return memoizeFunction((text) => keywords.find((keyword) => keyword === normalizeKeyword(text)));
 }
 
-export function parseBoolean(text: string): boolean | undefined {
+export const parseBoolean = memoizeFunction((text: string): boolean | undefined => {
   const keyword = normalizeKeyword(text);
   if (TRUE_KEYWORD.test(keyword)) return true;
   return FALSE_KEYWORD.test(keyword) ? false : undefined;
-}
+});
 
 export function convertToNumber(text: string): number {
   return Number(text.replace(',', '.'));

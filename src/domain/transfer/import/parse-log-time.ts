@@ -1,16 +1,8 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../time/units';
 import { normalizeCell, convertToNumber } from './parse-cell';
-import {
-  addTimeOfDay,
-  getMidnightMs,
-  ISO_DATE,
-  normalizeTime,
-  parseDateMs,
-  parseDateTime,
-  TIME,
-  type DateOrder,
-  type ParsedTime,
-} from './parse-date-time';
+import { normalizeTime, parseClockTime, type ParsedTime } from './parse-clock-time';
+import { parseDateMs, type DateOrder } from './parse-date';
+import { parseCommonDateTime, parseDateTime } from './parse-date-time';
 
 // The forms that only a file of no known format can have.
 
@@ -24,18 +16,17 @@ const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:[.,]0+$|(?!\d))/;
 const COMPACT_TIME = /^(\d{8})[t _-]?(\d\d)(\d\d)(\d\d)(?!\d)/;
 const UTC_ZONE_NAMES = ['z', 'utc'];
 
+const STARTS_WITH_DATE = /^(?:\d{4}[\d./-]|\d\d?[./-]\d\d?[./-]\d{4})/;
 const CLOCK_SUFFIX = / ?uhr$|分$/;
 const WHOLE_HOUR = /^(\d\d?)(?: ?h|時)?(?= ?[ap]\.?m|$)/;
 const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)[h時]?(\d\d)$/;
 const TIME_RANGE = /^(\d\d?:\d\d(?: ?[ap]m)?) ?[-–~〜～] ?(\d\d?:\d\d(?: ?[ap]m| ?uhr)?)$/i;
-const TIME_OF_DAY = new RegExp(`^${TIME.source}$`);
 
 function buildUtcInstant(timestampMs: number): ParsedTime {
   return { localMs: Math.round(timestampMs), utcOffsetMin: undefined, isUtcInstant: true };
 }
 
-function buildNoon(midnightMs: number | undefined): ParsedTime | undefined {
-  if (midnightMs === undefined) return undefined;
+function buildNoon(midnightMs: number): ParsedTime {
   return { localMs: midnightMs + NOON_MS, utcOffsetMin: undefined, isDateOnly: true };
 }
 
@@ -48,24 +39,23 @@ function addSeparators(cell: string): string {
   return cell.replace(COMPACT_TIME, '$1 $2:$3:$4').replace(COMPACT_DATE, '$1-$2-$3');
 }
 
-/** Reads what `parseDateTime` does, Unix times, "20250314T090000Z", and a date alone as its noon. */
-export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
-  if (text === '') return undefined;
-  // Most logs use ISO 8601, which needs no normalization.
-  const isoMatch = ISO_DATE.exec(text);
-  if (isoMatch?.[0] === text) {
-    return buildNoon(getMidnightMs(Number(isoMatch[1]), Number(isoMatch[2]), Number(isoMatch[3])));
-  }
-  const cell = isoMatch ? text : removeDigitGrouping(normalizeCell(text));
+function parseUncommonTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
+  const cell = removeDigitGrouping(normalizeCell(text));
   if (UNIX_SECONDS.test(cell)) return buildUtcInstant(convertToNumber(cell) * SECOND_MS);
   if (UNIX_MILLISECONDS.test(cell)) return buildUtcInstant(convertToNumber(cell));
 
-  const separatedText = isoMatch ? text : addSeparators(cell);
+  const separatedText = addSeparators(cell);
+  const midnightMs = parseDateMs(separatedText, dateOrder);
+  if (midnightMs !== undefined) return buildNoon(midnightMs);
   const time = parseDateTime(separatedText, dateOrder);
-  if (!time) return buildNoon(parseDateMs(separatedText.toLowerCase(), dateOrder));
-  if (WHOLE_SERIAL_NUMBER.test(cell)) return buildNoon(time.localMs);
-  const isUtc = time.utcOffsetMin === undefined && UTC_ZONE_NAMES.includes(time.zoneName ?? '');
-  return isUtc ? buildUtcInstant(time.localMs) : time;
+  return time && WHOLE_SERIAL_NUMBER.test(cell) ? buildNoon(time.localMs) : time;
+}
+
+/** Reads what `parseDateTime` does, Unix times, "20250314T090000Z", and a date alone as its noon. */
+export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
+  const time = parseCommonDateTime(text, dateOrder) ?? parseUncommonTime(text, dateOrder);
+  if (time?.zoneName === undefined || time.utcOffsetMin !== undefined) return time;
+  return UTC_ZONE_NAMES.includes(time.zoneName) ? buildUtcInstant(time.localMs) : time;
 }
 
 /** Writes "9", "9 pm", "0930", "9h30", "9時30分" and "9.30 Uhr" with a colon. */
@@ -79,8 +69,9 @@ function normalizeTimeOfDay(text: string): string {
 
 /** The result's `localMs` counts from midnight. */
 export function parseTimeOfDay(text: string): ParsedTime | undefined {
-  const match = TIME_OF_DAY.exec(text) ?? TIME_OF_DAY.exec(normalizeTimeOfDay(text));
-  return match ? addTimeOfDay(0, match) : undefined;
+  const time = parseClockTime(text, 0);
+  if (time || STARTS_WITH_DATE.test(text)) return time;
+  return parseClockTime(normalizeTimeOfDay(text), 0);
 }
 
 /** Returns `time` on the day of `date`, whose zone applies if `time` states none. */

@@ -85,14 +85,6 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
     .join('');
 }
 
-function countOccurrences(text: string, character: string): number {
-  let count = 0;
-  for (let offset = text.indexOf(character); offset !== -1; count++) {
-    offset = text.indexOf(character, offset + 1);
-  }
-  return count;
-}
-
 /** Papa Parse does not report which cells were quoted, so this locates each one in `rowText`. */
 function trimUnquotedCells(cells: string[], rowText: string, delimiter: string): string[] {
   if (!rowText.includes('"')) return cells.map((cell) => cell.trim());
@@ -123,45 +115,51 @@ export function* readCsvRows(
   let line = firstLine;
   let malformedRowCount = 0;
 
-  function addRow(rawCells: string[], rowText: string): void {
-    assertColumnCount(rawCells.length, line);
-    if (rawCells.some((cell) => cell.trim() !== '')) {
-      const cells = trimUnquotedCells(rawCells, rowText, delimiter);
-      rows.push({ line, cells, hasMalformedQuotes: false });
-      assertRowCount(rows.length);
-    }
-    rowOffset += rowText.length;
-    line += countOccurrences(rowText, newline);
+  /** Advances `rowOffset` and `line`, and returns the line that they pass. */
+  function consumeLine(): string {
+    const startOffset = rowOffset;
+    const newlineOffset = text.indexOf(newline, startOffset);
+    rowOffset = newlineOffset === -1 ? text.length : newlineOffset + 1;
+    line += 1;
+    return text.slice(startOffset, rowOffset);
   }
 
-  function addMalformedRow(rowText: string): void {
+  /** Consumes the lines of a row, which are several if a quoted cell holds a line end. */
+  function consumeRow(cells: string[]): string {
+    const lineText = consumeLine();
+    if (!lineText.includes('"')) return lineText;
+    return lineText + cells.join('').split(newline).slice(1).map(consumeLine).join('');
+  }
+
+  function addRow(rawCells: string[]): void {
+    const rowLine = line;
+    assertColumnCount(rawCells.length, rowLine);
+    const cells = trimUnquotedCells(rawCells, consumeRow(rawCells), delimiter);
+    if (cells.every((cell) => cell.trim() === '')) return;
+    rows.push({ line: rowLine, cells, hasMalformedQuotes: false });
+    assertRowCount(rows.length);
+  }
+
+  function addMalformedRow(): void {
     malformedRowCount += 1;
     assertMalformedRowCount(malformedRowCount, line);
     rows.push({ line, cells: [], hasMalformedQuotes: true });
-    const [firstLineText = ''] = rowText.split(newline, 1);
-    rowOffset += firstLineText.length + 1;
-    line += 1;
+    consumeLine();
   }
 
-  function readChunk(chunkOffset: number): void {
-    parse<string[]>(text.slice(chunkOffset, chunkOffset + CHUNK_LENGTH), {
-      ...dialect,
-      step: ({ data, errors, meta }, parser) => {
-        const isTruncated = meta.cursor === CHUNK_LENGTH;
-        // The next chunk starts with this row.
-        if (isTruncated && rowOffset > chunkOffset) return parser.abort();
-        const rowText = text.slice(rowOffset, chunkOffset + meta.cursor);
-        if (!isTruncated && errors.length === 0) return addRow(data, rowText);
-        addMalformedRow(rowText);
-        parser.abort();
-      },
-    });
+  /** Stops before a malformed row and before the row that the chunk cuts, unless it is the first. */
+  function readChunk(chunk: string): void {
+    const { data, errors } = parse<string[]>(chunk, dialect);
+    const wholeRowCount = chunk.length < CHUNK_LENGTH ? data.length : data.length - 1;
+    const validRowCount = Math.min(wholeRowCount, errors[0]?.row ?? Infinity);
+    if (validRowCount === 0) addMalformedRow();
+    else data.slice(0, validRowCount).forEach(addRow);
   }
 
   while (rowOffset < text.length) {
     // Papa Parse drops a leading byte-order mark, which would shift its offsets.
     if (text[rowOffset] === '\ufeff') rowOffset += 1;
-    else readChunk(rowOffset);
+    else readChunk(text.slice(rowOffset, rowOffset + CHUNK_LENGTH));
     if (text.length > CHUNK_LENGTH) yield rowOffset / text.length;
   }
   return rows;

@@ -1,12 +1,12 @@
+import { memoizeFunction } from '../../../primitives/memoize';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
-import type { DateOrder, ParsedTime } from './parse-date-time';
+import type { ParsedTime } from './parse-clock-time';
+import type { DateOrder } from './parse-date';
 import { combineDateAndTime, parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
 import { resolveTime } from './resolve-time';
-import { getOptionalText, hasText, type RowReader } from './row-reader';
+import type { RowReader } from './row-reader';
 
-// Holds every minute of a day, and bounds the memory that a column of unique times takes.
-const MAX_CACHE_SIZE = 2000;
 // An hour from 1 to 12, with no leading zero and neither AM nor PM.
 const TWELVE_HOUR_TIME = /^(?:[1-9]|1[0-2])(?:[:.]\d\d){0,2}$/;
 
@@ -34,17 +34,6 @@ export interface TimeFormat {
   clockCycleMs: number;
 }
 
-function memoizeParser(parse: TimeParser): TimeParser {
-  const timesByText = new Map<string, ParsedTime | undefined>();
-  return (text) => {
-    if (timesByText.has(text)) return timesByText.get(text);
-    if (timesByText.size === MAX_CACHE_SIZE) timesByText.clear();
-    const time = parse(text);
-    timesByText.set(text, time);
-    return time;
-  };
-}
-
 function getEndText(text: string): string {
   return splitTimeRange(text)?.end ?? text;
 }
@@ -60,9 +49,9 @@ export function createTimeFormat(
     .every((text) => TWELVE_HOUR_TIME.test(text) || !parseTimeOfDay(text));
   return {
     columns,
-    parseDate: memoizeParser((text) => parseLogTime(text, dateOrder)),
-    parseStartTime: memoizeParser((text) => parseTimeOfDay(splitTimeRange(text)?.start ?? text)),
-    parseEndTime: memoizeParser((text) => parseTimeOfDay(getEndText(text))),
+    parseDate: memoizeFunction((text) => parseLogTime(text, dateOrder)),
+    parseStartTime: memoizeFunction((text) => parseTimeOfDay(splitTimeRange(text)?.start ?? text)),
+    parseEndTime: memoizeFunction((text) => parseTimeOfDay(getEndText(text))),
     clockCycleMs: is12HourClock ? DAY_MS / 2 : DAY_MS,
   };
 }
@@ -75,7 +64,7 @@ function readStart(row: RowReader, format: TimeFormat, dateRow: RowReader): Pars
   const { start, startTime } = format.columns;
   if (start === undefined) return undefined;
   const date = readDate(dateRow, start, format);
-  if (!hasText(row, startTime)) return date;
+  if (!row.hasText(startTime)) return date;
   const time = row.readValue(startTime, format.parseStartTime, 'invalid-time-of-day');
   return combineDateAndTime(date, time);
 }
@@ -86,8 +75,8 @@ function findEnd(
   { columns, parseDate, parseEndTime, clockCycleMs }: TimeFormat,
   start: ParsedTime | undefined,
 ): ParsedTime | undefined {
-  const text = getOptionalText(row, columns.end);
-  const endDate = parseDate(getOptionalText(row, columns.endDate));
+  const text = row.getOptionalText(columns.end);
+  const endDate = parseDate(row.getOptionalText(columns.endDate));
   const date = endDate ?? start;
   const time = parseEndTime(text);
   if (!date || !time) {

@@ -4,7 +4,7 @@ import {
   type GetUtcOffsetMin,
   type ZonedTime,
 } from '../../time/utc-offset';
-import type { ParsedTime } from './parse-date-time';
+import type { ParsedTime } from './parse-clock-time';
 
 // Java's date text, which Forest writes on Android, names some zones instead of their offset.
 // Some names have several meanings: CST is also in China, PST in Manila and BST in Bangladesh.
@@ -34,9 +34,10 @@ const OFFSET_HOURS_BY_ZONE_NAME: Partial<Record<string, number[]>> = {
 };
 
 function findNamedOffsetMin(
-  { localMs, zoneName = '' }: ParsedTime,
+  { localMs, zoneName }: ParsedTime,
   getUtcOffsetMin: GetUtcOffsetMin,
 ): number | undefined {
+  if (zoneName === undefined) return undefined;
   const offsetsMin = OFFSET_HOURS_BY_ZONE_NAME[zoneName]?.map((hours) => hours * 60);
   return offsetsMin?.find((offsetMin) => offsetMin === getUtcOffsetMin(localMs)) ?? offsetsMin?.[0];
 }

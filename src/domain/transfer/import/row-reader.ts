@@ -1,5 +1,5 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
-import { parseDateTime, type DateOrder, type ParsedTime } from './parse-date-time';
+import type { ParsedTime } from './parse-clock-time';
 import type { CsvRow } from './read-csv-rows';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
 import type { InvalidCellReason, SkipCause, SkipReason } from './skipped-rows';
@@ -19,7 +19,7 @@ export class RowError extends Error implements SkipCause {
 /** What all rows of a file share. */
 export interface RowContext {
   getCell: (row: CsvRow, columnName: string) => string;
-  dateOrder: DateOrder;
+  parseTime: (text: string) => ParsedTime | undefined;
   getUtcOffsetMin: GetUtcOffsetMin;
 }
 
@@ -37,8 +37,26 @@ export class RowReader {
     return this.context.getCell(this.row, columnName);
   }
 
-  hasValue(columnName: string): boolean {
-    return this.getText(columnName).trim() !== '';
+  /** A dash, which Toggl and many spreadsheets write for "none", counts as empty. */
+  getOptionalText(columnName: string | undefined): string {
+    const text = columnName === undefined ? '' : this.getText(columnName).trim();
+    return text === '-' ? '' : text;
+  }
+
+  hasText(columnName: string | undefined): columnName is string {
+    return this.getOptionalText(columnName) !== '';
+  }
+
+  /** Returns undefined for an empty cell. */
+  findValue<Value>(
+    columnName: string,
+    parseValue: (text: string) => Value | undefined,
+    invalidReason: InvalidCellReason,
+  ): Value | undefined {
+    const text = this.getText(columnName);
+    const value = parseValue(text);
+    if (value === undefined && text.trim() !== '') throw new RowError(invalidReason, columnName);
+    return value;
   }
 
   readValue<Value>(
@@ -46,36 +64,19 @@ export class RowReader {
     parseValue: (text: string) => Value | undefined,
     invalidReason: InvalidCellReason,
   ): Value {
-    const value = parseValue(this.getText(columnName));
-    if (value !== undefined) return value;
-    throw new RowError(this.hasValue(columnName) ? invalidReason : 'empty-cell', columnName);
+    const value = this.findValue(columnName, parseValue, invalidReason);
+    if (value === undefined) throw new RowError('empty-cell', columnName);
+    return value;
   }
 
   readTime(columnName: string): ZonedTime {
-    return resolveTime(this.readParsedTime(columnName), this.context.getUtcOffsetMin);
+    const { parseTime, getUtcOffsetMin } = this.context;
+    return resolveTime(this.readValue(columnName, parseTime, 'invalid-date-time'), getUtcOffsetMin);
   }
 
   readTimeBefore(columnName: string, durationMs: number): ZonedTime {
-    const time = this.readParsedTime(columnName);
-    return resolveTimeBefore(time, durationMs, this.context.getUtcOffsetMin);
+    const { parseTime, getUtcOffsetMin } = this.context;
+    const time = this.readValue(columnName, parseTime, 'invalid-date-time');
+    return resolveTimeBefore(time, durationMs, getUtcOffsetMin);
   }
-
-  private readParsedTime(columnName: string): ParsedTime {
-    const { dateOrder } = this.context;
-    return this.readValue(
-      columnName,
-      (text) => parseDateTime(text, dateOrder),
-      'invalid-date-time',
-    );
-  }
-}
-
-/** A dash, which Toggl and many spreadsheets write for "none", counts as empty. */
-export function getOptionalText(row: RowReader, columnName: string | undefined): string {
-  const text = columnName === undefined ? '' : row.getText(columnName).trim();
-  return text === '-' ? '' : text;
-}
-
-export function hasText(row: RowReader, columnName: string | undefined): columnName is string {
-  return getOptionalText(row, columnName) !== '';
 }

@@ -13,13 +13,19 @@ import {
 import type { CsvFormat, SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
 import { detectLengthUnit } from './detect-length-unit';
-import { createDuplicateIndex, deriveSessionId, indexStoredSessions } from './imported-session';
-import type { DateOrder } from './parse-date-time';
+import {
+  buildIdentity,
+  createDuplicateIndex,
+  deriveSessionId,
+  indexStoredSessions,
+} from './imported-session';
+import type { DateOrder } from './parse-date';
+import { parseDateTime } from './parse-date-time';
 import type { LengthUnit } from './parse-length';
 import type { CsvRow } from './read-csv-rows';
 import { sampleColumns, sampleRows, type CsvTable } from './read-csv-table';
 import { createTimeFormat } from './read-row-times';
-import { getOptionalText, RowError, RowReader, type RowContext } from './row-reader';
+import { RowError, RowReader, type RowContext } from './row-reader';
 import type { SkippedRow, SkipReason } from './skipped-rows';
 import { suggestMapping } from './suggest-mapping';
 
@@ -55,22 +61,30 @@ interface ResolvedFormat {
   lengthUnit?: LengthUnit;
 }
 
-function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<ResolvedFormat> {
-  function* buildContext(format: Omit<CsvFormat, 'readRow'>): BatchedTask<RowContext> {
-    const dateOrder = options.dateOrder ?? (yield* detectDateOrder(table, format));
-    return { getCell: table.getCell, dateOrder, getUtcOffsetMin: options.getUtcOffsetMin };
-  }
+function buildContext(table: CsvTable, dateOrder: DateOrder, options: ParseOptions): RowContext {
+  return {
+    getCell: table.getCell,
+    parseTime: (text) => parseDateTime(text, dateOrder),
+    getUtcOffsetMin: options.getUtcOffsetMin,
+  };
+}
 
+function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<ResolvedFormat> {
   const { format } = table;
-  if (format) return { readRow: format.readRow, context: yield* buildContext(format) };
+  if (format) {
+    const dateOrder = options.dateOrder ?? (yield* detectDateOrder(table, format));
+    return { readRow: format.readRow, context: buildContext(table, dateOrder, options) };
+  }
 
   const mapping = options.mapping ?? suggestMapping(sampleColumns(table));
   const { columns } = mapping;
   assertCompleteMapping(columns);
-  const context = yield* buildContext({ dateColumns: listDateColumns(columns) });
+  const dateColumns = listDateColumns(columns);
+  const dateOrder = options.dateOrder ?? (yield* detectDateOrder(table, { dateColumns }));
+  const context = buildContext(table, dateOrder, options);
   const readers = sampleRows(table).map((row) => new RowReader(row, context));
-  const sampledEnds = readers.map((row) => getOptionalText(row, columns.end));
-  const timeFormat = createTimeFormat(columns, context.dateOrder, sampledEnds);
+  const sampledEnds = readers.map((row) => row.getOptionalText(columns.end));
+  const timeFormat = createTimeFormat(columns, dateOrder, sampledEnds);
   const lengthUnit = mapping.lengthUnit ?? detectLengthUnit(readers, columns.length, timeFormat);
   const readRow = createMappedRowReader({ ...mapping, lengthUnit }, table.columnNames, timeFormat);
   return { readRow, context, lengthUnit };
@@ -136,12 +150,11 @@ export function* parseSessions(table: CsvTable, options: ParseOptions): BatchedT
   /** Returns the reason to skip a duplicate. Throwing one is too slow for a file full of them. */
   function addSession(fields: SessionFields): SkipReason | undefined {
     const session = buildSession(fields);
-    const { id, mode, actualSec } = session;
-    const identity = { id, mode, start: fields.start, actualSec };
+    const identity = buildIdentity(session.id, session, fields.start);
     if (storedIndex.hasDuplicate(identity)) return 'already-stored';
     // Rows with different ids were different sessions in the history that they were exported from.
     const isRepeated =
-      fields.id === undefined ? fileIndex.hasDuplicate(identity) : fileIndex.hasId(id);
+      fields.id === undefined ? fileIndex.hasDuplicate(identity) : fileIndex.hasId(fields.id);
     if (isRepeated) return 'duplicate-row';
     if (isNoteTooLong(session.note)) {
       session.note = shortenText(session.note, MAX_NOTE_LENGTH);

@@ -21,7 +21,7 @@ import {
   UNIT_WORDS,
 } from './column-words';
 import { parseNumber, splitHeaderWords } from './parse-cell';
-import { isWeekdayName } from './parse-date-time';
+import { isWeekdayName } from './parse-date';
 import { parseLengthSec } from './parse-length';
 import { parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
 
