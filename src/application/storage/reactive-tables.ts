@@ -9,8 +9,9 @@ import {
 import { createEmitter, type Unsubscribe } from '../../primitives/observable';
 import type { StoredRow, TableChange } from '../../services/database';
 
-// A record is one JSON cell, because tinybase drops a string cell that starts with U+FFFD.
-const JSON_CELL_ID = 'json';
+// A record is one JSON cell, because tinybase drops a string cell that starts with U+FFFD. All the
+// cells of a table share one tinybase row, because a new row allocates three maps.
+const RECORDS_ROW_ID = 'records';
 
 /** `previous` is undefined for an added record, and `current` for a deleted one. */
 export interface RecordChange<Item> {
@@ -68,9 +69,9 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
 
   /** Returns whether the row changed. An undefined `json` deletes it. */
   function writeCell(tableName: string, id: string, json: string | undefined): boolean {
-    if (tinybase.getCell(tableName, id, JSON_CELL_ID) === json) return false;
-    if (json === undefined) tinybase.delRow(tableName, id);
-    else tinybase.setCell(tableName, id, JSON_CELL_ID, json);
+    if (tinybase.getCell(tableName, RECORDS_ROW_ID, id) === json) return false;
+    if (json === undefined) tinybase.delCell(tableName, RECORDS_ROW_ID, id);
+    else tinybase.setCell(tableName, RECORDS_ROW_ID, id, json);
     return true;
   }
 
@@ -127,7 +128,10 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
         yield* visitItems(change.rows, (row) => updatesById.set(row.id, row));
       } else {
         if (change.type === 'clear') updatesById.clear();
-        const ids = change.type === 'delete' ? change.ids : tinybase.getRowIds(change.tableName);
+        const ids =
+          change.type === 'delete'
+            ? change.ids
+            : tinybase.getCellIds(change.tableName, RECORDS_ROW_ID);
         yield* visitItems(ids, (id) => updatesById.set(id, { id }));
       }
     }
@@ -137,7 +141,6 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
   function* applyChanges(changes: RecordTableChange[]): BatchedTask<void> {
     const updatesByTable: [string, RowUpdate[]][] = [];
     for (const [tableName, updatesById] of yield* scaleProgress(0, 0.1, mergeChanges(changes))) {
-      // One tinybase transaction would retain several maps for each of its rows.
       const writes = mapBatches([...updatesById.values()], (batch) => writeCells(tableName, batch));
       updatesByTable.push([tableName, (yield* scaleProgress(0.1, 1, writes)).flat()]);
     }
@@ -155,11 +158,11 @@ export function createReactiveTables(onListenerError: (error: unknown) => void):
     },
     loadRows: (tableName, rows) => publishTables([[tableName, writeCells(tableName, rows)]]),
     listPutChanges: () =>
-      Object.entries(tinybase.getTables()).map(([tableName, table]) => ({
-        type: 'put',
-        tableName,
-        rows: Object.entries(table).map(([id, row]) => ({ id, json: row[JSON_CELL_ID] as string })),
-      })),
+      tinybase.getTableIds().map((tableName) => {
+        const cells = Object.entries(tinybase.getRow(tableName, RECORDS_ROW_ID));
+        const rows = cells.map(([id, json]) => ({ id, json: json as string }));
+        return { type: 'put', tableName, rows };
+      }),
     applyChanges,
     subscribe: (listener) => subscribeIf(() => changedIds.size > 0, listener),
     subscribeToTable: (tableName, listener) =>
