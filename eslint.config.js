@@ -56,6 +56,11 @@ const LOCAL_TIME_SYNTAX = [
   message: "Take the offset from clock.getUtcOffsetMin, and use Date's UTC methods.",
 }));
 
+const MODULE_CACHE_SYNTAX = {
+  selector: "CallExpression[callee.name='memoizeFunction']:not(:function *)",
+  message: "A module-level cache retains the user's text. Call memoizeFunction once for each pass.",
+};
+
 module.exports = defineConfig(
   globalIgnores(['ios', 'android', 'dist', '**/.expo', '**/.build', '**/expo-env.d.ts']),
   globalIgnores(['src/i18n/catalogs']),
@@ -96,7 +101,7 @@ module.exports = defineConfig(
   {
     files: ['{src,dev,modules}/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, '**/system-clock.ts', 'src/i18n/formatters.ts'],
-    rules: { 'no-restricted-syntax': ['error', ...LOCAL_TIME_SYNTAX] },
+    rules: { 'no-restricted-syntax': ['error', ...LOCAL_TIME_SYNTAX, MODULE_CACHE_SYNTAX] },
   },
   {
     files: ['src/{app,features}/**/*.{ts,tsx}'],
@@ -132,6 +137,7 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         ...LOCAL_TIME_SYNTAX,
+        MODULE_CACHE_SYNTAX,
         {
           selector:
             "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",

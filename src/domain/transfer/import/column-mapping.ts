@@ -14,7 +14,7 @@ import {
   TOTAL_VALUE,
 } from './column-words';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
-import { parseBoolean, splitHeaderWords } from './parse-cell';
+import { splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
 import { readDate, readRowTimes, type TimeColumns, type TimeFormat } from './read-row-times';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
@@ -44,6 +44,7 @@ interface ReadState {
   /** Reads a length in the mapping's unit. */
   parseLength: (text: string) => number | undefined;
   parseLabel: (text: string) => string | undefined;
+  findRowTypeReason: (text: string) => SkipReason | undefined;
   dateRow?: RowReader;
   /** Counts the rows without a time of day, by date and length. */
   rowCountsByKey: Map<string, number>;
@@ -96,7 +97,7 @@ function assignStartMinute(
 
 function readStatus(row: RowReader, flagColumn?: string, statusColumn?: string): Session['status'] {
   const isAbandoned =
-    (flagColumn && parseBoolean(row.getText(flagColumn)) === false) ||
+    (flagColumn && row.context.parseBoolean(row.getText(flagColumn)) === false) ||
     (statusColumn && ABANDONED_VALUE.test(row.getOptionalText(statusColumn)));
   return isAbandoned ? 'abandoned' : 'completed';
 }
@@ -149,17 +150,22 @@ export function assertCompleteMapping({ start, end, length }: MappedColumns): vo
   }
 }
 
-const findRowTypeReason = memoizeFunction((text: string): SkipReason | undefined => {
+function findRowTypeReason(text: string): SkipReason | undefined {
   if (BREAK_VALUE.test(text)) return 'break-row';
   return TOTAL_VALUE.test(text) ? 'total-row' : undefined;
-});
+}
 
-function assertPracticeRow(row: RowReader, typeColumns: string[], breakFlagColumn?: string): void {
-  if (breakFlagColumn && parseBoolean(row.getText(breakFlagColumn))) {
+function assertPracticeRow(
+  row: RowReader,
+  state: ReadState,
+  typeColumns: string[],
+  breakFlagColumn?: string,
+): void {
+  if (breakFlagColumn && row.context.parseBoolean(row.getText(breakFlagColumn))) {
     throw new RowError('break-row');
   }
   typeColumns.forEach((columnName) => {
-    const reason = findRowTypeReason(row.getOptionalText(columnName));
+    const reason = state.findRowTypeReason(row.getOptionalText(columnName));
     if (reason) throw new RowError(reason);
   });
 }
@@ -186,12 +192,13 @@ export function createMappedRowReader(
     timeFormat,
     parseLength: memoizeFunction((text) => parseLengthSec(text, mapping.lengthUnit)),
     parseLabel: memoizeFunction(normalizeLabel),
+    findRowTypeReason: memoizeFunction(findRowTypeReason),
     rowCountsByKey: new Map(),
   };
   return (row) => {
     // A hand-kept log can state a date only in the first row of its day.
     if (row.hasText(start) || !row.hasText(startTime)) state.dateRow = row;
-    assertPracticeRow(row, typeColumns, breakFlagColumn);
+    assertPracticeRow(row, state, typeColumns, breakFlagColumn);
     const status = readStatus(row, completionFlagColumn, statusColumn);
     return readMappedRow(row, mapping, state, status);
   };

@@ -1,21 +1,14 @@
 /* eslint-disable translation/no-literal-text -- The literals are names of apps and of their columns. */
 import { z } from 'zod';
 
-import { memoizeFunction } from '../../../primitives/memoize';
 import { normalizeLabel } from '../../history/labels';
-import { CLARITY_RANGE, MODES, sessionSchema, type Session } from '../../session/session';
+import type { Session } from '../../session/session';
 import { SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
 import type { CsvColumnName } from '../export/format-session-csv';
 import { unescapeFormula } from '../formula-escape';
 import { parseLocalInstant } from '../local-instant';
-import {
-  createKeywordParser,
-  normalizeKeyword,
-  parseBoolean,
-  parseDurationSec,
-  parseNumber,
-} from './parse-cell';
+import { normalizeKeyword, parseDurationSec, parseNumber } from './parse-cell';
 import { MAX_PLAUSIBLE_SEC } from './parse-length';
 import { quoteGoodtimeFields } from './quote-goodtime-fields';
 import { RowError, type RowReader } from './row-reader';
@@ -39,15 +32,6 @@ export function assertPlausibleDuration(actualSec: number): void {
   if (actualSec > MAX_PLAUSIBLE_SEC) throw new RowError('too-long');
 }
 
-const parseMode = createKeywordParser(MODES);
-const parseStatus = createKeywordParser(sessionSchema.shape.status.options);
-
-const parseClarity = memoizeFunction((text: string): number | undefined => {
-  const clarity = parseNumber(text) ?? NaN;
-  const isInRange = clarity >= CLARITY_RANGE.min && clarity <= CLARITY_RANGE.max;
-  return isInRange && Number.isInteger(clarity) ? clarity : undefined;
-});
-
 /** A spreadsheet can save the time in any other form. */
 function readOwnTime(row: RowReader, columnName: string): ZonedTime {
   return parseLocalInstant(row.getText(columnName)) ?? row.readTime(columnName);
@@ -58,6 +42,7 @@ type OwnRowFields = SessionFields & Record<CsvColumnName & keyof SessionFields, 
 
 /** Reads a row of this app's own CSV. An id that is not a uuid counts as missing. */
 function readOwnRow(row: RowReader): OwnRowFields {
+  const { parseMode, parseStatus, parseClarity } = row.context;
   // This app's ids are lowercase, and Merge compares them exactly.
   const id = row.getText('id').trim().toLowerCase();
   const label = row.getText('label');
@@ -125,7 +110,7 @@ function readForestRow(row: RowReader): SessionFields {
     start,
     endedAtMs,
     actualSec,
-    status: row.readValue('Is Success', parseBoolean, 'invalid-boolean')
+    status: row.readValue('Is Success', row.context.parseBoolean, 'invalid-boolean')
       ? 'completed'
       : 'abandoned',
     label: normalizeLabel(row.getText('Tag').replace(FOREST_EMPTY_TAG, '')),
@@ -147,7 +132,9 @@ function readGoodtimeSession(row: RowReader, endColumnName: string): SessionFiel
 }
 
 function readGoodtimeRow(row: RowReader): SessionFields {
-  if (row.readValue('is_break', parseBoolean, 'invalid-boolean')) throw new RowError('break-row');
+  if (row.readValue('is_break', row.context.parseBoolean, 'invalid-boolean')) {
+    throw new RowError('break-row');
+  }
   return readGoodtimeSession(row, 'end');
 }
 

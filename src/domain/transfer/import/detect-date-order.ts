@@ -2,7 +2,7 @@ import { visitItems, type BatchedTask } from '../../../primitives/batched-task';
 import { TransferError, type DateCell } from '../transfer-error';
 import type { CsvFormat } from './csv-formats';
 import type { DateOrder } from './parse-date';
-import { parseLogTime } from './parse-log-time';
+import { createLogTimeParser } from './parse-log-time';
 import type { CsvTable } from './read-csv-table';
 
 // Neither a date that starts with its year nor a time of day has an order to detect.
@@ -31,6 +31,8 @@ export function* detectDateOrder(
   { rows, getCell }: CsvTable,
   { dateColumns, monthFirstPattern }: Omit<CsvFormat, 'readRow'>,
 ): BatchedTask<DateOrder> {
+  const parseDayFirst = createLogTimeParser('day-first');
+  const parseMonthFirst = createLogTimeParser('month-first');
   const cells: DateCell[] = [];
   let dayFirstCell: DateCell | undefined;
   let monthFirstCell: DateCell | undefined;
@@ -41,8 +43,8 @@ export function* detectDateOrder(
     // A cell that fits the order found so far cannot change the result.
     if (dayFirstCell && MONTH_SECOND.test(cell.text)) return;
     if (monthFirstCell && MONTH_FIRST.test(cell.text)) return;
-    const dayFirstMs = parseLogTime(cell.text, 'day-first')?.localMs;
-    const monthFirstMs = parseLogTime(cell.text, 'month-first')?.localMs;
+    const dayFirstMs = parseDayFirst(cell.text)?.localMs;
+    const monthFirstMs = parseMonthFirst(cell.text)?.localMs;
     if (dayFirstMs === monthFirstMs) return;
     if (monthFirstMs === undefined) dayFirstCell ??= cell;
     else if (dayFirstMs === undefined) monthFirstCell ??= cell;

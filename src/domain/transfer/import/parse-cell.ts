@@ -1,5 +1,3 @@
-import { memoizeFunction } from '../../../primitives/memoize';
-
 // Each parser returns undefined for a text that it cannot read.
 
 // A spreadsheet saves booleans in the language of its user.
@@ -45,18 +43,20 @@ export function splitHeaderWords(name: string): string {
     .trim();
 }
 
-/** The parser returns the item of `keywords` that its text spells. */
-export function createKeywordParser<Keyword extends string>(
+/** Returns the item of `keywords` that `text` spells. */
+export function parseKeyword<Keyword extends string>(
+  text: string,
   keywords: readonly Keyword[],
-): (text: string) => Keyword | undefined {
-  return memoizeFunction((text) => keywords.find((keyword) => keyword === normalizeKeyword(text)));
+): Keyword | undefined {
+  const normalizedText = normalizeKeyword(text);
+  return keywords.find((keyword) => keyword === normalizedText);
 }
 
-export const parseBoolean = memoizeFunction((text: string): boolean | undefined => {
+export function parseBoolean(text: string): boolean | undefined {
   const keyword = normalizeKeyword(text);
   if (TRUE_KEYWORD.test(keyword)) return true;
   return FALSE_KEYWORD.test(keyword) ? false : undefined;
-});
+}
 
 export function convertToNumber(text: string): number {
   return Number(text.replace(',', '.'));

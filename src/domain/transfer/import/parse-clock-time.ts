@@ -34,6 +34,14 @@ export interface ParsedTime {
   isUtcInstant?: boolean;
 }
 
+export type TimeParser = (text: string) => ParsedTime | undefined;
+
+/** Returns the time in `text` on the day that starts at `midnightMs`. */
+export type ClockTimeParser = (
+  text: string,
+  midnightMs: number | undefined,
+) => ParsedTime | undefined;
+
 /** What follows the digits of a time, such as " PM" or " GMT+05:45". */
 interface TimeSuffix extends Pick<ParsedTime, 'utcOffsetMin' | 'zoneName'> {
   meridiem: string | undefined;
@@ -59,29 +67,29 @@ function parseOffsetMin(sign: string, hours: string | undefined, minutes = '0'):
   return sign === '-' ? 0 - absoluteMin : absoluteMin;
 }
 
-const parseSuffix = memoizeFunction((text: string): TimeSuffix | undefined => {
+function parseTimeSuffix(text: string): TimeSuffix | undefined {
   const match = WHOLE_SUFFIX.exec(text.toLowerCase());
   if (!match) return undefined;
   const [, meridiem, zoneName, sign, hours, minutes] = match;
   const utcOffsetMin = sign ? parseOffsetMin(sign, hours, minutes) : undefined;
   return { meridiem, zoneName, utcOffsetMin };
-});
+}
 
-/** Reads a time with colons, such as "6:05 PM" or "18:05:00+02:00", on the day of `midnightMs`. */
-export function parseClockTime(
-  text: string,
-  midnightMs: number | undefined,
-): ParsedTime | undefined {
-  // Destructuring `match` would run its iterator, which is slow without a JIT compiler.
-  const match = CLOCK_AND_REST.exec(text);
-  const suffix = match && parseSuffix(match[4] ?? '');
-  if (!suffix || midnightMs === undefined) return undefined;
-  const hour = convertTo24Hour(Number(match[1]), suffix.meridiem);
-  if (hour > 23) return undefined;
-  const elapsedSec = hour * 3600 + Number(match[2]) * 60 + convertToNumber(match[3] ?? '0');
-  return {
-    localMs: midnightMs + Math.round(elapsedSec * SECOND_MS),
-    utcOffsetMin: suffix.utcOffsetMin,
-    zoneName: suffix.zoneName,
+/** The parser reads a time with colons, such as "6:05 PM" or "18:05:00+02:00". */
+export function createClockTimeParser(): ClockTimeParser {
+  const parseSuffix = memoizeFunction(parseTimeSuffix);
+  return (text, midnightMs) => {
+    // Destructuring `match` would run its iterator, which is slow without a JIT compiler.
+    const match = CLOCK_AND_REST.exec(text);
+    const suffix = match && parseSuffix(match[4] ?? '');
+    if (!suffix || midnightMs === undefined) return undefined;
+    const hour = convertTo24Hour(Number(match[1]), suffix.meridiem);
+    if (hour > 23) return undefined;
+    const elapsedSec = hour * 3600 + Number(match[2]) * 60 + convertToNumber(match[3] ?? '0');
+    return {
+      localMs: midnightMs + Math.round(elapsedSec * SECOND_MS),
+      utcOffsetMin: suffix.utcOffsetMin,
+      zoneName: suffix.zoneName,
+    };
   };
 }

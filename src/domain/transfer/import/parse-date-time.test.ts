@@ -1,6 +1,9 @@
-import { parseDateTime } from './parse-date-time';
+import { createDateTimeParser } from './parse-date-time';
 
 const LOCAL_MS = Date.parse('2023-08-21T18:05:00Z');
+
+const parseDayFirst = createDateTimeParser('day-first');
+const parseMonthFirst = createDateTimeParser('month-first');
 
 test.each([
   '2023-08-21T18:05',
@@ -22,7 +25,7 @@ test.each([
   '45159.7534722222',
   '45159,7534722222',
 ])('reads %s as a local time', (text) => {
-  expect(parseDateTime(text, 'day-first')).toMatchObject({
+  expect(parseDayFirst(text)).toMatchObject({
     localMs: LOCAL_MS,
     utcOffsetMin: undefined,
   });
@@ -34,13 +37,13 @@ test.each([
   ['2023-08-21 18:05:00 +02', 120],
   ['Mon Aug 21 18:05:00 GMT+05:45 2023', 345],
 ])('reads the offset of %s', (text, utcOffsetMin) => {
-  expect(parseDateTime(text, 'day-first')).toMatchObject({ localMs: LOCAL_MS, utcOffsetMin });
+  expect(parseDayFirst(text)).toMatchObject({ localMs: LOCAL_MS, utcOffsetMin });
 });
 
 test.each(['8/21/2023 12:05 AM', '2023/8/21 上午 12:05'])(
   'reads %s as just after midnight',
   (text) => {
-    expect(parseDateTime(text, 'month-first')?.localMs).toBe(Date.parse('2023-08-21T00:05Z'));
+    expect(parseMonthFirst(text)?.localMs).toBe(Date.parse('2023-08-21T00:05Z'));
   },
 );
 
@@ -58,5 +61,5 @@ test.each([
   '0023-08-21 18:05',
   '2023-08-21T18:05+25:00',
 ])('rejects %j', (text) => {
-  expect(parseDateTime(text, 'day-first')).toBeUndefined();
+  expect(parseDayFirst(text)).toBeUndefined();
 });

@@ -1,4 +1,3 @@
-import { memoizeFunction } from '../../../primitives/memoize';
 import { MAX_YEAR, MIN_YEAR } from '../../validation/incoming-session';
 import { normalizeCell } from './parse-cell';
 
@@ -54,7 +53,11 @@ function parseTokens(yearToken: string, monthToken: string, dayToken: string): n
   return getMidnightMs(year, month, Number(dayToken));
 }
 
-function computeDateMs(text: string, dateOrder: DateOrder): number | undefined {
+/**
+ * Returns midnight UTC of a date without a time. `dateOrder` applies only when the date neither
+ * starts with its year nor names its month.
+ */
+export function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
   const tokens = (normalizeCell(text).match(TOKEN) ?? []).filter(isDateToken);
   if (tokens.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = tokens;
@@ -63,18 +66,4 @@ function computeDateMs(text: string, dateOrder: DateOrder): number | undefined {
   return parseMonthName(second) > 0 || dateOrder === 'day-first'
     ? parseTokens(third, second, first)
     : parseTokens(third, first, second);
-}
-
-// A log has several times for each date.
-const DATE_PARSERS: Record<DateOrder, (text: string) => number | undefined> = {
-  'day-first': memoizeFunction((text) => computeDateMs(text, 'day-first')),
-  'month-first': memoizeFunction((text) => computeDateMs(text, 'month-first')),
-};
-
-/**
- * Returns midnight UTC of a date without a time. `dateOrder` applies only when the date neither
- * starts with its year nor names its month.
- */
-export function parseDateMs(text: string, dateOrder: DateOrder): number | undefined {
-  return DATE_PARSERS[dateOrder](text);
 }

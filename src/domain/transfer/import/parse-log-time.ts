@@ -1,8 +1,18 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../time/units';
 import { normalizeCell, convertToNumber } from './parse-cell';
-import { normalizeTime, parseClockTime, type ParsedTime } from './parse-clock-time';
-import { parseDateMs, type DateOrder } from './parse-date';
-import { parseCommonDateTime, parseDateTime } from './parse-date-time';
+import {
+  createClockTimeParser,
+  normalizeTime,
+  type ParsedTime,
+  type TimeParser,
+} from './parse-clock-time';
+import type { DateOrder } from './parse-date';
+import {
+  createPartParsers,
+  parseCommonDateTime,
+  parseDateTime,
+  type PartParsers,
+} from './parse-date-time';
 
 // The forms that only a file of no known format can have.
 
@@ -39,23 +49,29 @@ function addSeparators(cell: string): string {
   return cell.replace(COMPACT_TIME, '$1 $2:$3:$4').replace(COMPACT_DATE, '$1-$2-$3');
 }
 
-function parseUncommonTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
+function parseUncommonTime(text: string, parsers: PartParsers): ParsedTime | undefined {
   const cell = removeDigitGrouping(normalizeCell(text));
   if (UNIX_SECONDS.test(cell)) return buildUtcInstant(convertToNumber(cell) * SECOND_MS);
   if (UNIX_MILLISECONDS.test(cell)) return buildUtcInstant(convertToNumber(cell));
 
   const separatedText = addSeparators(cell);
-  const midnightMs = parseDateMs(separatedText, dateOrder);
+  const midnightMs = parsers.parseDate(separatedText);
   if (midnightMs !== undefined) return buildNoon(midnightMs);
-  const time = parseDateTime(separatedText, dateOrder);
+  const time = parseDateTime(separatedText, parsers);
   return time && WHOLE_SERIAL_NUMBER.test(cell) ? buildNoon(time.localMs) : time;
 }
 
-/** Reads what `parseDateTime` does, Unix times, "20250314T090000Z", and a date alone as its noon. */
-export function parseLogTime(text: string, dateOrder: DateOrder): ParsedTime | undefined {
-  const time = parseCommonDateTime(text, dateOrder) ?? parseUncommonTime(text, dateOrder);
-  if (time?.zoneName === undefined || time.utcOffsetMin !== undefined) return time;
-  return UTC_ZONE_NAMES.includes(time.zoneName) ? buildUtcInstant(time.localMs) : time;
+/**
+ * The parser reads what `parseDateTime` does, Unix times, "20250314T090000Z", and a date alone as
+ * its noon.
+ */
+export function createLogTimeParser(dateOrder: DateOrder): TimeParser {
+  const parsers = createPartParsers(dateOrder);
+  return (text) => {
+    const time = parseCommonDateTime(text, parsers) ?? parseUncommonTime(text, parsers);
+    if (time?.zoneName === undefined || time.utcOffsetMin !== undefined) return time;
+    return UTC_ZONE_NAMES.includes(time.zoneName) ? buildUtcInstant(time.localMs) : time;
+  };
 }
 
 /** Writes "9", "9 pm", "0930", "9h30", "9時30分" and "9.30 Uhr" with a colon. */
@@ -67,11 +83,15 @@ function normalizeTimeOfDay(text: string): string {
   return normalizeTime(` ${cell}`).trim();
 }
 
-/** The result's `localMs` counts from midnight. */
-export function parseTimeOfDay(text: string): ParsedTime | undefined {
-  const time = parseClockTime(text, 0);
-  if (time || STARTS_WITH_DATE.test(text)) return time;
-  return parseClockTime(normalizeTimeOfDay(text), 0);
+/** The `localMs` that the parser returns counts from midnight. */
+export function createTimeOfDayParser(): TimeParser {
+  const parseClockTime = createClockTimeParser();
+  return (text) => {
+    const time = parseClockTime(text, 0);
+    // An end column can hold a date in every row, which is slow to normalize.
+    if (time || STARTS_WITH_DATE.test(text)) return time;
+    return parseClockTime(normalizeTimeOfDay(text), 0);
+  };
 }
 
 /** Returns `time` on the day of `date`, whose zone applies if `time` states none. */
@@ -83,7 +103,7 @@ export function combineDateAndTime(date: ParsedTime, time: ParsedTime): ParsedTi
   };
 }
 
-/** Splits "9:00-9:45", which `parseTimeOfDay` would read as a time with an offset. */
+/** Splits "9:00-9:45", which would otherwise parse as a time with an offset. */
 export function splitTimeRange(text: string): { start?: string; end?: string } | undefined {
   const match = TIME_RANGE.exec(text);
   return match ? { start: match[1], end: match[2] } : undefined;

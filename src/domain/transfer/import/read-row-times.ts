@@ -1,9 +1,14 @@
 import { memoizeFunction } from '../../../primitives/memoize';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
-import type { ParsedTime } from './parse-clock-time';
+import type { ParsedTime, TimeParser } from './parse-clock-time';
 import type { DateOrder } from './parse-date';
-import { combineDateAndTime, parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
+import {
+  combineDateAndTime,
+  createLogTimeParser,
+  createTimeOfDayParser,
+  splitTimeRange,
+} from './parse-log-time';
 import { resolveTime } from './resolve-time';
 import type { RowReader } from './row-reader';
 
@@ -21,8 +26,6 @@ export interface TimeColumns {
   /** The date of a time of day in `end`. */
   endDate?: string;
 }
-
-type TimeParser = (text: string) => ParsedTime | undefined;
 
 /** How one file writes its times. The parsers are memoized, because dates and times of day repeat. */
 export interface TimeFormat {
@@ -44,12 +47,13 @@ export function createTimeFormat(
   dateOrder: DateOrder,
   sampledEnds: string[],
 ): TimeFormat {
+  const parseTimeOfDay = createTimeOfDayParser();
   const is12HourClock = sampledEnds
     .map(getEndText)
     .every((text) => TWELVE_HOUR_TIME.test(text) || !parseTimeOfDay(text));
   return {
     columns,
-    parseDate: memoizeFunction((text) => parseLogTime(text, dateOrder)),
+    parseDate: memoizeFunction(createLogTimeParser(dateOrder)),
     parseStartTime: memoizeFunction((text) => parseTimeOfDay(splitTimeRange(text)?.start ?? text)),
     parseEndTime: memoizeFunction((text) => parseTimeOfDay(getEndText(text))),
     clockCycleMs: is12HourClock ? DAY_MS / 2 : DAY_MS,

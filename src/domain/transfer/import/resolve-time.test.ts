@@ -1,9 +1,10 @@
 import { createSystemClock } from '../../../platform/device/system-clock';
-import { parseDateTime } from './parse-date-time';
+import { createDateTimeParser } from './parse-date-time';
 import { resolveTime } from './resolve-time';
 
 function resolveText(text: string, getUtcOffsetMin = createSystemClock().getUtcOffsetMin) {
-  return resolveTime(parseDateTime(text, 'month-first')!, getUtcOffsetMin);
+  const parseTime = createDateTimeParser('month-first');
+  return resolveTime(parseTime(text)!, getUtcOffsetMin);
 }
 
 test.each([

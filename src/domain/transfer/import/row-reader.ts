@@ -1,5 +1,5 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
-import type { ParsedTime } from './parse-clock-time';
+import type { CellParsers } from './cell-parsers';
 import type { CsvRow } from './read-csv-rows';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
 import type { InvalidCellReason, SkipCause, SkipReason } from './skipped-rows';
@@ -17,9 +17,8 @@ export class RowError extends Error implements SkipCause {
 }
 
 /** What all rows of a file share. */
-export interface RowContext {
+export interface RowContext extends CellParsers {
   getCell: (row: CsvRow, columnName: string) => string;
-  parseTime: (text: string) => ParsedTime | undefined;
   getUtcOffsetMin: GetUtcOffsetMin;
 }
 

@@ -4,6 +4,7 @@ import { shortenText } from '../../text/format-text';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { GetUtcOffsetMin } from '../../time/utc-offset';
 import { getSessionTimesError } from '../../validation/incoming-session';
+import { createCellParsers } from './cell-parsers';
 import {
   assertCompleteMapping,
   createMappedRowReader,
@@ -20,7 +21,6 @@ import {
   indexStoredSessions,
 } from './imported-session';
 import type { DateOrder } from './parse-date';
-import { parseDateTime } from './parse-date-time';
 import type { LengthUnit } from './parse-length';
 import type { CsvRow } from './read-csv-rows';
 import { sampleColumns, sampleRows, type CsvTable } from './read-csv-table';
@@ -63,8 +63,8 @@ interface ResolvedFormat {
 
 function buildContext(table: CsvTable, dateOrder: DateOrder, options: ParseOptions): RowContext {
   return {
+    ...createCellParsers(dateOrder),
     getCell: table.getCell,
-    parseTime: (text) => parseDateTime(text, dateOrder),
     getUtcOffsetMin: options.getUtcOffsetMin,
   };
 }

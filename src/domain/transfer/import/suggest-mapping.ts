@@ -23,7 +23,7 @@ import {
 import { parseNumber, splitHeaderWords } from './parse-cell';
 import { isWeekdayName } from './parse-date';
 import { parseLengthSec } from './parse-length';
-import { parseLogTime, parseTimeOfDay, splitTimeRange } from './parse-log-time';
+import { createLogTimeParser, createTimeOfDayParser, splitTimeRange } from './parse-log-time';
 
 // Few sessions start before 5:00, and few last longer than 5:00.
 const EARLIEST_TYPICAL_START_MS = 5 * HOUR_MS;
@@ -50,16 +50,21 @@ function matchesAny(words: string, patterns: RegExp[]): boolean {
   return patterns.some((pattern) => pattern.test(words));
 }
 
-function getValueKind(text: string): Column['kind'] {
-  if (splitTimeRange(text)) return 'time-range';
-  const time = parseLogTime(text, 'day-first') ?? parseLogTime(text, 'month-first');
-  if (time) return time.isDateOnly ? 'date' : 'date-time';
-  return parseTimeOfDay(text) ? 'time-of-day' : 'other';
+function listValueKinds(values: string[]): Column['kind'][] {
+  const parseDayFirst = createLogTimeParser('day-first');
+  const parseMonthFirst = createLogTimeParser('month-first');
+  const parseTimeOfDay = createTimeOfDayParser();
+  return values.map((text) => {
+    if (splitTimeRange(text)) return 'time-range';
+    const time = parseDayFirst(text) ?? parseMonthFirst(text);
+    if (time) return time.isDateOnly ? 'date' : 'date-time';
+    return parseTimeOfDay(text) ? 'time-of-day' : 'other';
+  });
 }
 
 function classifyColumn({ name, values }: SampledColumn): Column {
   const words = splitHeaderWords(name);
-  const valueKinds = values.map(getValueKind);
+  const valueKinds = listValueKinds(values);
   const kind = (['date-time', 'date', 'time-of-day', 'time-range'] as const).find((candidate) =>
     hasMajority(valueKinds, (valueKind) => valueKind === candidate),
   );
@@ -126,14 +131,15 @@ function isLength(value: string): boolean {
   return parseLengthSec(value, 'seconds') !== undefined;
 }
 
-function isTypicalStartTime(value: string): boolean {
-  return (parseTimeOfDay(value)?.localMs ?? 0) >= EARLIEST_TYPICAL_START_MS;
+function areTypicalStartTimes(values: string[]): boolean {
+  const times = values.map(createTimeOfDayParser());
+  return hasMajority(times, (time) => (time?.localMs ?? 0) >= EARLIEST_TYPICAL_START_MS);
 }
 
 function canBeLength({ words, kind, values }: Column): boolean {
   if (OTHER_LENGTH_WORD.test(words) || !hasMajority(values, isLength)) return false;
   if (kind === 'other') return true;
-  const isStartTime = TIME_OR_LENGTH_NAME.test(words) && hasMajority(values, isTypicalStartTime);
+  const isStartTime = TIME_OR_LENGTH_NAME.test(words) && areTypicalStartTimes(values);
   return !isStartTime && !matchesAny(words, [START_WORD, END_WORD]);
 }
 
