@@ -57,9 +57,15 @@ describe('the order of day and month', () => {
     );
   });
 
-  test('must be the same in all rows', () => {
+  test('must not change from day first to month first', () => {
     expect(describeThrownError(() => parseFirstDate('25/4/25 8:00', '4/26/25 8:00'))).toMatch(
       /line 2 has the day first.*line 3 has the month first/,
+    );
+  });
+
+  test('must not change from month first to day first', () => {
+    expect(describeThrownError(() => parseFirstDate('12/13/25 8:00', '13/12/25 8:00'))).toMatch(
+      /line 3 has the day first.*line 2 has the month first/,
     );
   });
 });

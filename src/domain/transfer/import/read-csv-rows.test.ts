@@ -42,6 +42,12 @@ test('follows an open quote for at most 100,000 characters', () => {
   expect(rows.map(({ hasMalformedQuotes }) => hasMalformedQuotes)).toEqual([true, false, false]);
 });
 
+test('counts the lines of quoted cells across chunks', () => {
+  const rows = readRows(`${'"a\nb",c\n'.repeat(20_000)}last`);
+
+  expect(rows.at(-1)).toMatchObject({ line: 40_001, cells: ['last'] });
+});
+
 test('a field of eight million quotes does not overflow the stack', () => {
   const csvText = ` "${`${'""'.repeat(40_000)}x\n`.repeat(200)}"`;
 

@@ -132,6 +132,20 @@ test('skips a row that would end in the year 2200', () => {
   ]);
 });
 
+test('skips an exported time of the year 1899 for its year', () => {
+  const row = buildRow({ start: '1899-12-31T09:00:00.000+00:00' });
+
+  expect(parseCsvLines(OWN_HEADER, row).skippedRows).toEqual([
+    { line: 2, reason: 'unsupported-year' },
+  ]);
+});
+
+test('reads a dash in endedAt as an empty cell', () => {
+  const { sessions } = parseCsvLines(OWN_HEADER, ',focus,2025-04-20 08:00,-,600,completed,,,');
+
+  expect(sessions).toMatchObject([{ endedAt: '2025-04-20T12:10:00.000Z' }]);
+});
+
 describe('a row in the future', () => {
   const nowMs = Date.parse('2025-04-20T12:00Z');
 
