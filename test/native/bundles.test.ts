@@ -1,40 +1,50 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { listFiles } from './list-files';
 import { runExpo } from './run-command';
 
-describe.each(['ios', 'android'])('the %s bundle', (platform) => {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'focus-timer-export-'));
+interface ExportMetadata {
+  fileMetadata: Record<'ios' | 'android', { bundle: string; assets: { path: string }[] }>;
+}
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'focus-timer-export-'));
+
+function readJson(filePath: string): unknown {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+beforeAll(() => {
+  const platforms = ['--platform', 'ios', '--platform', 'android'];
+  // The Hermes compiler has no build for Linux on Arm. Each further worker warms up its own Babel.
+  const options = ['--no-bytecode', '--no-minify', '--source-maps', '--max-workers', '1'];
+  runExpo(['export', ...platforms, ...options, '--output-dir', outputDirectory]);
+});
+
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+describe.each(['ios', 'android'] as const)('the %s bundle', (platform) => {
   let sourcePaths: string[];
+  let assetPaths: Set<string>;
 
   beforeAll(() => {
-    // The Hermes compiler has no build for Linux on Arm.
-    const options = [
-      '--no-bytecode',
-      '--no-minify',
-      '--source-maps',
-      '--output-dir',
-      outputDirectory,
-    ];
-    runExpo(['export', '--platform', platform, ...options]);
-    sourcePaths = listFiles(outputDirectory, '.map').flatMap(
-      (file) => (JSON.parse(readFileSync(file, 'utf8')) as { sources: string[] }).sources,
+    const { fileMetadata } = readJson(
+      path.join(outputDirectory, 'metadata.json'),
+    ) as ExportMetadata;
+    const { bundle, assets } = fileMetadata[platform];
+    sourcePaths = listFiles(path.join(outputDirectory, path.dirname(bundle)), '.map').flatMap(
+      (file) => (readJson(file) as { sources: string[] }).sources,
     );
+    assetPaths = new Set(assets.map((asset) => path.join(outputDirectory, asset.path)));
   });
-
-  afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
   test('contains the phone services', () => {
     expect(sourcePaths).toContain('/src/platform/create-phone-services.ts');
   });
 
   test('has under 0.55 MB of assets', () => {
-    const assetDirectory = path.join(outputDirectory, 'assets');
-    const sizes = readdirSync(assetDirectory).map(
-      (name) => statSync(path.join(assetDirectory, name)).size,
-    );
+    const sizes = [...assetPaths].map((assetPath) => statSync(assetPath).size);
 
     expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(550_000);
   });
