@@ -6,13 +6,15 @@ import { BELLS } from '../../src/domain/sound/bell';
 import { getAndroidOptions } from '../../src/platform/notifications/notification-options';
 import { listLibraryManifestPaths } from './android-libraries';
 import { setUpPrebuild } from './prebuild';
+import { readText } from './read-text';
 import { PROJECT_DIRECTORY } from './run-command';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
 const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/timer-widgets/android/src/main');
 
-const appDirectory = path.join(setUpPrebuild('android'), 'android/app/src/main');
+const directory = setUpPrebuild('android');
+const appDirectory = path.join(directory, 'android/app/src/main');
 const manifestPath = path.join(appDirectory, 'AndroidManifest.xml');
 
 async function readComponent(tag: 'activity' | 'receiver' | 'service', className: string) {
@@ -148,4 +150,16 @@ test('keeps the layout left to right', () => {
   const strings = readFileSync(path.join(appDirectory, 'res/values/strings.xml'), 'utf8');
 
   expect(strings).toMatch(/name="ExpoLocalization_supportsRTL"[^>]*>false</);
+});
+
+describe('audio', () => {
+  test.each(['RECORD_AUDIO', 'CentralizedForegroundService'])('declares no %s', (name) => {
+    expect(readText(directory, 'android/app/src/main/AndroidManifest.xml')).not.toContain(name);
+  });
+
+  test.each(['FFmpeg', 'StaticExternalLibs'])('builds without %s', (libraryName) => {
+    expect(readText(directory, 'android/gradle.properties')).toContain(
+      `disableAudioapi${libraryName}=true`,
+    );
+  });
 });

@@ -6,6 +6,7 @@ import release from '../../release.json';
 import { BELLS } from '../../src/domain/sound/bell';
 import { listFiles } from './list-files';
 import { setUpPrebuild } from './prebuild';
+import { readText } from './read-text';
 import { readXcodeTarget, readXcodeTargets } from './xcode-targets';
 
 interface ColorSet {
@@ -177,5 +178,23 @@ describe('every target', () => {
 
       expect(fileNames).toEqual([...new Set(fileNames)]);
     }
+  });
+});
+
+describe('audio', () => {
+  const readInfoPlist = () => readText(directory, 'ios/FocusTimer/Info.plist');
+
+  test('may play audio in the background', () => {
+    expect(readInfoPlist()).toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>audio</);
+  });
+
+  test('has a purpose string for the microphone API that the audio library links', () => {
+    expect(readInfoPlist()).toMatch(/NSMicrophoneUsageDescription<\/key>\s*<string>Focus Timer/);
+  });
+
+  test.each(['FFMPEG', 'STATIC_EXTERNAL_LIBS'])('builds without %s', (libraryName) => {
+    expect(readText(directory, 'ios/Podfile')).toContain(
+      `ENV['DISABLE_AUDIOAPI_${libraryName}'] = '1'`,
+    );
   });
 });
