@@ -55,7 +55,6 @@ module.exports = {
   testTimeout: 30_000,
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: '100%',
-  testSequencer: '<rootDir>/test/test-sequencer.js',
   // On Node 20 a Jest process keeps the memory of each finished test file, so it is restarted.
   workerIdleMemoryLimit: '1GB',
   projects: [
