@@ -48,10 +48,10 @@ test('counts up from the start of an open-ended meditation', async () => {
   ]);
 });
 
-test('keeps markup in a preset name as text', async () => {
-  const { notifee } = await showContents({ ...SILENT, body: '<b>' });
+test.each(['title', 'body'] as const)('keeps markup in the %s as text', async (fieldName) => {
+  const { notifee } = await showContents({ ...SILENT, [fieldName]: '<b>' });
 
-  expect(notifee.displayed[0]?.body).toBe('&#60;b&#62;');
+  expect(notifee.displayed[0]?.[fieldName]).toBe('&#60;b&#62;');
 });
 
 test.each([

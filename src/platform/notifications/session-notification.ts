@@ -64,8 +64,8 @@ export function createSessionNotification({
     await notifee.createChannel(buildSessionChannel(enums));
     await notifee.displayNotification({
       id,
-      title: content.title,
-      // The library renders the body as HTML, and it can hold a preset's name.
+      // The library renders both as HTML, and they can hold a label or a preset's name.
+      title: escapeHtml(content.title),
       body: content.body && escapeHtml(content.body),
       android: {
         ...getAndroidOptions(id),
