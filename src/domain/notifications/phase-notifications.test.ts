@@ -8,7 +8,8 @@ import {
 } from '../../../test/builders/records';
 import { BELLS } from '../sound/bell';
 import { listBellCues } from '../sound/session-cues';
-import { planNotifications } from './phase-notifications';
+import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { listStaleAlertIds, planNotifications } from './phase-notifications';
 
 const bellChoiceArbitrary = fc.constantFrom(...BELLS, 'none' as const);
 const meditatePresetArbitrary = fc
@@ -41,4 +42,19 @@ test('the notifications play the bells that the app itself would ring', () => {
   });
 
   fc.assert(property, { seed: 7, numRuns: 500 });
+});
+
+describe('an alert from before the clock was set back', () => {
+  const nowMs = 30 * MINUTE_MS;
+  const earlierAlertId = `phase-end_${HOUR_MS}_session_0_bowl`;
+
+  test('is replaced by a new alert', () => {
+    const displayedIds = [earlierAlertId, `phase-end_${nowMs}_session_1_bowl`];
+
+    expect(listStaleAlertIds(displayedIds, nowMs, false)).toEqual([earlierAlertId]);
+  });
+
+  test('is dismissed when the app is opened', () => {
+    expect(listStaleAlertIds([earlierAlertId], nowMs, true)).toEqual([earlierAlertId]);
+  });
 });

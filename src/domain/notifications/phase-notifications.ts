@@ -177,7 +177,9 @@ export function listStaleAlertIds(
   isForeground: boolean,
 ): string[] {
   const alertIds = displayedIds.filter((id) => id.startsWith(ID_PREFIX));
-  const latestMs = Math.max(...alertIds.map(parseTimestampMs));
-  if (isForeground && nowMs - latestMs >= MAX_ALERT_SOUND_SEC * SECOND_MS) return alertIds;
-  return alertIds.filter((id) => parseTimestampMs(id) < latestMs);
+  // An alert from before the clock was set back can have a later timestamp than the one that sounds.
+  const getAgeMs = (id: string): number => Math.abs(nowMs - parseTimestampMs(id));
+  const minAgeMs = Math.min(...alertIds.map(getAgeMs));
+  if (isForeground && minAgeMs >= MAX_ALERT_SOUND_SEC * SECOND_MS) return alertIds;
+  return alertIds.filter((id) => getAgeMs(id) > minAgeMs);
 }
