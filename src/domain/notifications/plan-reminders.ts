@@ -81,12 +81,11 @@ function planModeReminders(mode: Mode, inputs: ReminderInputs): PlannedReminder[
   });
 }
 
-function getExpectedEndAtMs(session: ActiveSession, nowMs: number): number {
+function getExpectedEndAtMs(session: ActiveSession): number {
   const lastPhase = buildSchedule(session).at(-1);
   if (lastPhase?.end === 'timed') return lastPhase.endAtMs;
-  if (lastPhase?.end === 'open') return nowMs + UNKNOWN_END_MS;
-  const stopAtMs = lastPhase?.endAtMs ?? session.anchorAtMs;
-  return stopAtMs + UNKNOWN_END_MS;
+  const lastChangeAtMs = lastPhase?.end === 'hold' ? lastPhase.endAtMs : session.anchorAtMs;
+  return lastChangeAtMs + UNKNOWN_END_MS;
 }
 
 interface ReminderPlan {
@@ -99,9 +98,7 @@ interface ReminderPlan {
 export function planReminders(inputs: ReminderInputs): ReminderPlan {
   const { activeSession, nowMs } = inputs;
   const sessionEndAtMs =
-    activeSession && isTimerActive(activeSession)
-      ? getExpectedEndAtMs(activeSession, nowMs)
-      : -Infinity;
+    activeSession && isTimerActive(activeSession) ? getExpectedEndAtMs(activeSession) : -Infinity;
   const reminders = MODES.flatMap((mode) => planModeReminders(mode, inputs))
     .filter(({ timestampMs }) => timestampMs > sessionEndAtMs)
     .sort((left, right) => left.timestampMs - right.timestampMs);

@@ -109,6 +109,20 @@ test("leaves only today's reminder on display", async () => {
   ]);
 });
 
+test('leaves a reminder on display while a forgotten timer counts up', async () => {
+  const { application, services } = await launchWithReminders();
+  await startSession(application, { preset: buildFocusPreset({ isOpenEnded: true }) });
+  await flushPromises();
+  services.clock.jumpTime(DAY_MS + HOUR_MS);
+
+  // Android runs the outputs at each delivery.
+  await refreshOutputs(application);
+
+  expect(services.notifications.displayed).toMatchObject([
+    { timestampMs: TODAY_AT_TEN_MS + DAY_MS },
+  ]);
+});
+
 describe('the warning that reminders pause', () => {
   const hasWarning = ({ body }: { body: string }) => body.startsWith('Reminders pause');
 
