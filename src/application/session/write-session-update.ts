@@ -37,7 +37,8 @@ function writeEvent(transaction: Transaction, event: SessionEvent): void {
 
   if (event.type === 'started') {
     transaction.setValue('lastMode', session.preset.mode);
-    transaction.setValue('lastPreset', session.preset);
+    // A session that continues after a long stop lacks the edits that `lastPreset` has followed.
+    if (session.startElapsedMs === undefined) transaction.setValue('lastPreset', session.preset);
     return;
   }
   if (session.endChoice === 'discard') return;

@@ -9,6 +9,7 @@ import { updateSettings } from '../../../src/application/settings/update-setting
 import { selectSound } from '../../../src/application/sound/current-sound';
 import { deleteMix } from '../../../src/application/sound/mixes';
 import { DEFAULT_PRESETS } from '../../../src/domain/presets/built-in-presets';
+import { DAY_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildMix, buildQueuedCommand } from '../../builders/records';
 import { flushPromises } from '../../fakes/flush-promises';
 import { launchWithData, type FakeApplication } from '../../harness/launch-with-data';
@@ -42,6 +43,19 @@ describe("a widget's Start", () => {
 
   test('follows an edit of the preset', async () => {
     await savePreset(application, { ...WRITING, workMin: 45 });
+
+    expect(await startFromWidget()).toMatchObject({ preset: { workMin: 45 } });
+  });
+
+  test('keeps an edit from a long pause of the last session', async () => {
+    const { sessionController, services } = application;
+    await startSetup(application, 'focus');
+    await sessionController.dispatchAction({ type: 'pause' });
+    await savePreset(application, { ...WRITING, workMin: 45 });
+    services.clock.jumpTime(DAY_MS);
+
+    await sessionController.dispatchAction({ type: 'resume' });
+    await sessionController.dispatchAction({ type: 'end' });
 
     expect(await startFromWidget()).toMatchObject({ preset: { workMin: 45 } });
   });
