@@ -8,8 +8,8 @@ import { idSchema } from '../validation/field-schemas';
 import {
   getAutoResumeRemainingMs,
   getTimestampMs,
+  startFieldsSchema,
   type ActiveSession,
-  type startFieldsSchema,
 } from './active-session';
 import { getEndOptions, getProgress, getWorkEndedAtMs, type Progress } from './progress';
 import { isBreak, type Phase } from './timeline';
@@ -51,7 +51,8 @@ export type SessionAction =
   /** Keeps the session in an `open` phase, whose length the user states as `actualSec`. */
   | { type: 'endWithLength'; actualSec: number };
 
-export type Command = SessionAction & { timestampMs: number };
+/** Without `utcOffsetMin`, the command was given in the current time zone. */
+export type Command = SessionAction & { timestampMs: number; utcOffsetMin?: number };
 
 export const queuedCommandSchema = z.object({
   id: z.string().min(1),
@@ -59,6 +60,8 @@ export const queuedCommandSchema = z.object({
   type: z.enum(['start', 'pause', 'resume', 'stopPlayback']),
   sessionId: idSchema,
   timestampMs: z.int(),
+  /** Set on iOS, where the phone can change its time zone before the app next runs. */
+  utcOffsetMin: startFieldsSchema.shape.utcOffsetMin.optional(),
 });
 
 /** A command from a widget or a control. Native code queues it, and the controller replays it. */

@@ -75,7 +75,7 @@ function splitAtLongStop(
     startElapsedMs,
     anchorElapsedMs: startElapsedMs,
     loggedSec: (resumedSession.loggedSec ?? 0) + getProgress(keptSession, timestampMs).actualSec,
-    utcOffsetMin: context.getUtcOffsetMin(timestampMs),
+    utcOffsetMin: command.utcOffsetMin ?? context.getUtcOffsetMin(timestampMs),
     preClarity: undefined,
   };
   return { activeSession: session, events: [finishEvent, { type: 'started', session }] };
@@ -111,21 +111,19 @@ export function runCommand(
 /** Ignores a command that is older than the session's last one, or is for another session. */
 export function replayQueuedCommand(
   state: SessionState,
-  { type, sessionId, timestampMs }: QueuedCommand,
+  command: QueuedCommand,
   startOptions: Omit<StartAction, 'type' | 'sessionId' | 'utcOffsetMin'>,
   context: SessionContext,
 ): SessionState {
   const { activeSession } = state;
+  const { type, sessionId, timestampMs } = command;
   if (activeSession && timestampMs < activeSession.anchorAtMs) return state;
 
   const isForActiveSession = sessionId === activeSession?.id;
+  const utcOffsetMin = command.utcOffsetMin ?? context.getUtcOffsetMin(timestampMs);
+  const zonedTime = { timestampMs, utcOffsetMin };
   if (type !== 'start')
-    return isForActiveSession ? runCommand(state, { type, timestampMs }, context) : state;
+    return isForActiveSession ? runCommand(state, { ...zonedTime, type }, context) : state;
   if (isForActiveSession) return state;
-  const utcOffsetMin = context.getUtcOffsetMin(timestampMs);
-  return runCommand(
-    state,
-    { ...startOptions, type, sessionId, utcOffsetMin, timestampMs },
-    context,
-  );
+  return runCommand(state, { ...startOptions, ...zonedTime, type, sessionId }, context);
 }

@@ -61,6 +61,23 @@ describe('commands that were queued without JavaScript', () => {
     ]);
   });
 
+  test('log each session with the UTC offset at which it was started or continued', async () => {
+    const commands = [
+      { ...buildCommandAt('start', FIRST_ID, 0), utcOffsetMin: 540 },
+      { ...buildCommandAt('pause', FIRST_ID, 10), utcOffsetMin: 540 },
+      { ...buildCommandAt('resume', FIRST_ID, 15 * 60), utcOffsetMin: 120 },
+    ];
+
+    const { storage } = await launchApplication(
+      await createBackgroundServices(commands, 30 * HOUR_MS),
+    );
+
+    expect(storage.getRecords('sessions')).toMatchObject([
+      { actualSec: 600, utcOffsetMin: 540 },
+      { actualSec: 900, utcOffsetMin: 120 },
+    ]);
+  });
+
   test('leave the queue once they are stored', async () => {
     const services = await createBackgroundServices(FIRST_SESSION_COMMANDS, 3 * HOUR_MS);
 
