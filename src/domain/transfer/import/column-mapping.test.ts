@@ -53,6 +53,23 @@ test.each([
 });
 
 test.each([
+  ['2:00-3:30 PM', '2025-04-20T18:00:00.000Z'],
+  ['12:00-1:30 pm', '2025-04-20T16:00:00.000Z'],
+  ['11:30-1:00 PM', '2025-04-20T15:30:00.000Z'],
+  ['11:00-12:30 AM', '2025-04-21T03:00:00.000Z'],
+])('the range %s lasts 90 minutes from %s', (range, startedAt) => {
+  expect(parseCsvLines('date,time', `2025-04-20,${range}`).sessions).toMatchObject([
+    { startedAt, actualSec: 5400 },
+  ]);
+});
+
+test('an end at 24:00 is the next midnight', () => {
+  const { sessions } = parseCsvLines(HEADER, '2025-04-20,23:00,24:00,', '2025-04-21,9:00,9:25,');
+
+  expect(sessions[0]).toMatchObject({ actualSec: 3600, endedAt: '2025-04-21T04:00:00.000Z' });
+});
+
+test.each([
   ['a leading zero', ['2025-04-20,11:30,01:00']],
   ['AM', ['2025-04-20,11:30 AM,1:00 AM']],
   ['an hour above 12 in another row', ['2025-04-20,11:30,1:00', '2025-04-22,14:00,15:00']],
@@ -64,6 +81,12 @@ test.each([
   ['completed', 'false', 'abandoned'],
   ['isCompleted', '0', 'abandoned'],
   ['Status', 'Cancelled', 'abandoned'],
+  ['completed', 'N', 'abandoned'],
+  ['Abgeschlossen', 'Nein', 'abandoned'],
+  ['完了', 'いいえ', 'abandoned'],
+  ['Status', 'Abgebrochen', 'abandoned'],
+  ['Estado', 'Cancelada', 'abandoned'],
+  ['状態', '中断', 'abandoned'],
   ['completed', 'true', 'completed'],
   ['completed', '', 'completed'],
   ['tasks completed', '0', 'completed'],
@@ -87,6 +110,8 @@ test.each([
   '20.04.2025',
   '4/20/25',
   '20 Apr 2025',
+  '2025-04-20 00:00:00',
+  '2025-04-20T00:00:00.000Z',
   '45767',
 ])('the date %s starts at noon', (date) => {
   expect(parseCsvLines('date,minutes', `${date},25`).sessions).toMatchObject([
@@ -102,6 +127,22 @@ test.each(['1745154000', '1745154000000', '2025-04-20T13:00:00Z'])(
     ]);
   },
 );
+
+test.each([
+  ['another start', 'start,minutes', ['2025-04-20 00:00,25', '2025-04-21 09:00,25']],
+  ['its end', 'start,end', ['2025-04-20 00:00,2025-04-20 00:25']],
+])('midnight is a start time if %s is not at midnight', (_case, header, rows) => {
+  expect(parseCsvLines(header, ...rows).sessions[0]?.startedAt).toBe('2025-04-20T04:00:00.000Z');
+});
+
+test.each([
+  ['date,time,minutes', '2025-04-21T01:00:00Z,21:00,25'],
+  ['start,end', '1745197200,21:25'],
+])('a time of day is on the local date of an instant: %s %s', (header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([
+    { startedAt: '2025-04-21T01:00:00.000Z', actualSec: 1500 },
+  ]);
+});
 
 test('a start keeps the offset that it states', () => {
   expect(parseCsvLines('start,minutes', '2025-04-20 15:00:00 +0200,25').sessions).toMatchObject([

@@ -137,10 +137,6 @@ function readMappedRow(
   };
 }
 
-export function listDateColumns({ start, end, endDate }: MappedColumns): string[] {
-  return [start, endDate ?? end].filter((name) => name !== undefined);
-}
-
 export function assertCompleteMapping({ start, end, length }: MappedColumns): void {
   if (start === undefined && (end === undefined || length === undefined)) {
     throw new TransferError({ code: 'unmapped-date' });

@@ -12,6 +12,7 @@ export const END_WORD =
   /\b(?:end(?:e|ed|s)?|stop(?:ped)?|finish(?:ed)?|complet(?:ed|ion)|done|to|out|until|bis|fi[nm]e?|final\w*|hasta)\b|終了|完了/;
 export const TIME_WORD =
   /\b(?:dat[ae]|day|time\w*|when|unix|epoch|ts|at|datum|fecha)\b|日付|日時|時刻/;
+export const DATE_WORD = /\b(?:dat[ae]|day|datum|fecha)\b|日付/;
 export const HOUR_NAME = /^(?:start|beginn?|from|von|debut|ende?|stop|to|until|bis|fin)(?: time)?$/;
 export const METADATA_WORD = /\b(?:creat|updat|modif|export|due\b)/;
 export const LOGGED_WORD = /\b(?:logged|recorded|saved|submitted|erfasst|registrado)\b|記録/;
@@ -56,7 +57,7 @@ export const ROW_TYPE_NAME =
 export const BREAK_FLAG_NAME = /^is ?(?:break|rest)$/;
 export const COMPLETION_FLAG_NAME =
   /^(?:(?:is|was|session) ?)?(?:completed?|finished|success(?:ful)?|abgeschlossen|completad[oa]|完了)$/;
-export const STATUS_NAME = /^(?:session )?(?:status|state|outcome|result)$/;
+export const STATUS_NAME = /^(?:session )?(?:status|state|outcome|result|estado|状態)$/;
 
 // Cell values, as they are in the file.
 
@@ -64,7 +65,8 @@ export const BREAK_VALUE =
   /^(?:(?:short|long|lunch|kurze|lange)[ _-]?)?(?:break|rest|pause)$|^(?:descanso|pausa)(?: (?:cort|larg)[oa])?$|^休憩$/i;
 export const TOTAL_VALUE =
   /^(?:(?:sub|grand|day|daily|week|weekly|month|monthly)[ -]?)?totals?:?$|^(?:sum|summe|gesamt|合計|小計):?$/i;
-export const ABANDONED_VALUE = /^(?:abandoned|aborted|cancell?ed|failed|incomplete|interrupted)$/i;
+export const ABANDONED_VALUE =
+  /^(?:abandoned|aborted|cancell?ed|failed|incomplete|interrupted|abgebrochen|(?:abandon|cancel)ad[oa]|中断|中止)$/i;
 export const MODE_WORDS: [Mode, RegExp][] = [
   ['breathe', /breath|pranayama|\batem|atmung|respiraci|呼吸/i],
   ['meditate', /m[eé]dita|mindful|achtsam|zazen|vipassana|瞑想|[坐座]禅|マインドフル/i],

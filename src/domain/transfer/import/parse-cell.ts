@@ -2,9 +2,9 @@
 
 // A spreadsheet saves booleans in the language of its user.
 const TRUE_KEYWORD =
-  /^(?:true|1|yes|wahr|vrai|verdadei?ro|vero|waar|san[tdn]|tosi|pra[wv]da|igaz|doğru|истина)$/;
+  /^(?:true|1|y(?:es)?|ja|s[ií]|はい|wahr|vrai|verdadei?ro|vero|waar|san[tdn]|tosi|pra[wv]da|igaz|doğru|истина)$/;
 const FALSE_KEYWORD =
-  /^(?:false|0|no|falsch|faux|falso|onwaar|falskt?|usann|epätosi|fałsz|nepravda|hamis|yanliş|ложь)$/;
+  /^(?:false|0|no?|nein|いいえ|falsch|faux|falso|onwaar|falskt?|usann|epätosi|fałsz|nepravda|hamis|yanliş|ложь)$/;
 
 const DIGITS = /^\d+$/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:[,. '’]\d{3})+(?:[.,]\d{1,2})?$/;

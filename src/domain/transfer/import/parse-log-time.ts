@@ -31,12 +31,13 @@ const CLOCK_SUFFIX = / ?uhr$|分$/;
 const WHOLE_HOUR = /^(\d\d?)(?: ?h|時)?(?= ?[ap]\.?m|$)/;
 const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)[h時]?(\d\d)$/;
 const TIME_RANGE = /^(\d\d?:\d\d(?: ?[ap]m)?) ?[-–~〜～] ?(\d\d?:\d\d(?: ?[ap]m| ?uhr)?)$/i;
+const MERIDIEM = /[ap]m$/i;
 
 function buildUtcInstant(timestampMs: number): ParsedTime {
   return { localMs: Math.round(timestampMs), utcOffsetMin: undefined, isUtcInstant: true };
 }
 
-function buildNoon(midnightMs: number): ParsedTime {
+export function buildNoon(midnightMs: number): ParsedTime {
   return { localMs: midnightMs + NOON_MS, utcOffsetMin: undefined, isDateOnly: true };
 }
 
@@ -103,8 +104,19 @@ export function combineDateAndTime(date: ParsedTime, time: ParsedTime): ParsedTi
   };
 }
 
+/** In "2:00-3:30 PM" the start is PM too, whereas in "11:30-1:00 PM" it is AM. */
+function addStartMeridiem(start: string, end: string): string {
+  const endMeridiem = MERIDIEM.exec(end)?.[0].toLowerCase();
+  if (endMeridiem === undefined || MERIDIEM.test(start)) return start;
+  const otherMeridiem = endMeridiem === 'am' ? 'pm' : 'am';
+  const crossesTwelve = parseInt(start, 10) % 12 > parseInt(end, 10) % 12;
+  return `${start} ${crossesTwelve ? otherMeridiem : endMeridiem}`;
+}
+
 /** Splits "9:00-9:45", which would otherwise parse as a time with an offset. */
-export function splitTimeRange(text: string): { start?: string; end?: string } | undefined {
+export function splitTimeRange(text: string): { start: string; end: string } | undefined {
   const match = TIME_RANGE.exec(text);
-  return match ? { start: match[1], end: match[2] } : undefined;
+  if (!match) return undefined;
+  const [, start = '', end = ''] = match;
+  return { start: addStartMeridiem(start, end), end };
 }

@@ -4,16 +4,18 @@ import type { ZonedTime } from '../../time/utc-offset';
 import type { ParsedTime, TimeParser } from './parse-clock-time';
 import type { DateOrder } from './parse-date';
 import {
+  buildNoon,
   combineDateAndTime,
   createLogTimeParser,
   createTimeOfDayParser,
   splitTimeRange,
 } from './parse-log-time';
-import { resolveTime } from './resolve-time';
+import { alignDateZone, resolveTime } from './resolve-time';
 import type { RowReader } from './row-reader';
 
 // An hour from 1 to 12, with no leading zero and neither AM nor PM.
 const TWELVE_HOUR_TIME = /^(?:[1-9]|1[0-2])(?:[:.]\d\d){0,2}$/;
+const END_OF_DAY = /^24[:.]00/;
 
 /** A column of ranges, such as "9:00-9:45", is both `startTime` and `end`. */
 export interface TimeColumns {
@@ -38,22 +40,44 @@ export interface TimeFormat {
 }
 
 function getEndText(text: string): string {
-  return splitTimeRange(text)?.end ?? text;
+  return (splitTimeRange(text)?.end ?? text).replace(END_OF_DAY, '00:00');
 }
 
-/** `sampledEnds` are values of `columns.end`. */
+export function listDateColumns({ start, end, endDate }: TimeColumns): string[] {
+  return [start, endDate ?? end].filter((name) => name !== undefined);
+}
+
+function isMidnight({ localMs }: ParsedTime): boolean {
+  return localMs % DAY_MS === 0;
+}
+
+/** A database writes a date as its midnight. If all of `sampledDates` do, midnight is no time. */
+function createDateParser(dateOrder: DateOrder, sampledDates: string[]): TimeParser {
+  const parseTime = createLogTimeParser(dateOrder);
+  const hasTimes = sampledDates.map(parseTime).some((time) => time && !isMidnight(time));
+  if (hasTimes) return parseTime;
+  return (text) => {
+    const time = parseTime(text);
+    if (!time || !isMidnight(time)) return time;
+    return { ...buildNoon(time.localMs), utcOffsetMin: time.utcOffsetMin };
+  };
+}
+
 export function createTimeFormat(
   columns: TimeColumns,
   dateOrder: DateOrder,
-  sampledEnds: string[],
+  sampledRows: RowReader[],
 ): TimeFormat {
+  const sampleColumn = (columnName: string | undefined): string[] =>
+    sampledRows.map((row) => row.getOptionalText(columnName));
+  const sampledDates = listDateColumns(columns).flatMap(sampleColumn);
   const parseTimeOfDay = createTimeOfDayParser();
-  const is12HourClock = sampledEnds
+  const is12HourClock = sampleColumn(columns.end)
     .map(getEndText)
     .every((text) => TWELVE_HOUR_TIME.test(text) || !parseTimeOfDay(text));
   return {
     columns,
-    parseDate: memoizeFunction(createLogTimeParser(dateOrder)),
+    parseDate: memoizeFunction(createDateParser(dateOrder, sampledDates)),
     parseStartTime: memoizeFunction((text) => parseTimeOfDay(splitTimeRange(text)?.start ?? text)),
     parseEndTime: memoizeFunction((text) => parseTimeOfDay(getEndText(text))),
     clockCycleMs: is12HourClock ? DAY_MS / 2 : DAY_MS,
@@ -70,7 +94,7 @@ function readStart(row: RowReader, format: TimeFormat, dateRow: RowReader): Pars
   const date = readDate(dateRow, start, format);
   if (!row.hasText(startTime)) return date;
   const time = row.readValue(startTime, format.parseStartTime, 'invalid-time-of-day');
-  return combineDateAndTime(date, time);
+  return combineDateAndTime(alignDateZone(date, time, row.context.getUtcOffsetMin), time);
 }
 
 /** Returns undefined unless the row states the time of its end. */
@@ -81,12 +105,13 @@ function findEnd(
 ): ParsedTime | undefined {
   const text = row.getOptionalText(columns.end);
   const endDate = parseDate(row.getOptionalText(columns.endDate));
-  const date = endDate ?? start;
+  const statedDate = endDate ?? start;
   const time = parseEndTime(text);
-  if (!date || !time) {
+  if (!statedDate || !time) {
     const fullEnd = parseDate(text);
     return fullEnd?.isDateOnly ? undefined : fullEnd;
   }
+  const date = alignDateZone(statedDate, time, row.context.getUtcOffsetMin);
   const end = combineDateAndTime(date, time);
   if (endDate || date.isDateOnly || end.localMs >= date.localMs) return end;
   const cycleCount = Math.ceil((date.localMs - end.localMs) / clockCycleMs);

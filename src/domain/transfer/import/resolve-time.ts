@@ -1,5 +1,6 @@
 import {
   applyOffset,
+  convertToLocalMs,
   findOccurrences,
   type GetUtcOffsetMin,
   type ZonedTime,
@@ -52,6 +53,20 @@ export function resolveTime(time: ParsedTime, getUtcOffsetMin: GetUtcOffsetMin):
     : applyOffset(localMs, utcOffsetMin);
 }
 
+function hasZone({ utcOffsetMin, zoneName }: ParsedTime): boolean {
+  return utcOffsetMin !== undefined || zoneName !== undefined;
+}
+
+/** Converts a UTC `date` to the device's zone if `timeOfDay` is in that zone, so that they combine. */
+export function alignDateZone(
+  date: ParsedTime,
+  timeOfDay: ParsedTime,
+  getUtcOffsetMin: GetUtcOffsetMin,
+): ParsedTime {
+  if (!date.isUtcInstant || hasZone(timeOfDay)) return date;
+  return { localMs: convertToLocalMs(date.localMs, { getUtcOffsetMin }), utcOffsetMin: undefined };
+}
+
 /** Returns the time `durationMs` before `time`. The device's offset can change in between. */
 export function resolveTimeBefore(
   time: ParsedTime,
@@ -60,8 +75,7 @@ export function resolveTimeBefore(
 ): ZonedTime {
   const end = resolveTime(time, getUtcOffsetMin);
   const timestampMs = end.timestampMs - durationMs;
-  const hasZone = time.utcOffsetMin !== undefined || time.zoneName !== undefined;
-  const isInDeviceZone = !hasZone && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
+  const isInDeviceZone = !hasZone(time) && end.utcOffsetMin === getUtcOffsetMin(end.timestampMs);
   return {
     timestampMs,
     utcOffsetMin: isInDeviceZone ? getUtcOffsetMin(timestampMs) : end.utcOffsetMin,

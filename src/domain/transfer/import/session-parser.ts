@@ -5,12 +5,7 @@ import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { GetUtcOffsetMin } from '../../time/utc-offset';
 import { getSessionTimesError } from '../../validation/incoming-session';
 import { createCellParsers } from './cell-parsers';
-import {
-  assertCompleteMapping,
-  createMappedRowReader,
-  listDateColumns,
-  type ColumnMapping,
-} from './column-mapping';
+import { assertCompleteMapping, createMappedRowReader, type ColumnMapping } from './column-mapping';
 import type { CsvFormat, SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
 import { detectLengthUnit } from './detect-length-unit';
@@ -24,7 +19,7 @@ import type { DateOrder } from './parse-date';
 import type { LengthUnit } from './parse-length';
 import type { CsvRow } from './read-csv-rows';
 import { sampleColumns, sampleRows, type CsvTable } from './read-csv-table';
-import { createTimeFormat } from './read-row-times';
+import { createTimeFormat, listDateColumns } from './read-row-times';
 import { RowError, RowReader, type RowContext } from './row-reader';
 import type { SkippedRow, SkipReason } from './skipped-rows';
 import { suggestMapping } from './suggest-mapping';
@@ -83,8 +78,7 @@ function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<Res
   const dateOrder = options.dateOrder ?? (yield* detectDateOrder(table, { dateColumns }));
   const context = buildContext(table, dateOrder, options);
   const readers = sampleRows(table).map((row) => new RowReader(row, context));
-  const sampledEnds = readers.map((row) => row.getOptionalText(columns.end));
-  const timeFormat = createTimeFormat(columns, dateOrder, sampledEnds);
+  const timeFormat = createTimeFormat(columns, dateOrder, readers);
   const lengthUnit = mapping.lengthUnit ?? detectLengthUnit(readers, columns.length, timeFormat);
   const readRow = createMappedRowReader({ ...mapping, lengthUnit }, table.columnNames, timeFormat);
   return { readRow, context, lengthUnit };

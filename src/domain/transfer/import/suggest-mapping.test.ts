@@ -85,6 +85,13 @@ test.each([
     'logged_at,date,time,minutes',
     '2025-04-22 18:00,2025-04-20,09:00,30',
   ],
+  [
+    'the timestamp of a form',
+    'Timestamp,Date,Start time,End time',
+    '4/22/2025 18:03:11,4/20/2025,9:00:00 AM,9:30:00 AM',
+  ],
+  ['a timestamp and its date', 'timestamp,date,minutes', '2025-04-20 09:00,4/20/2025,30'],
+  ['a timestamp and its week', 'timestamp,week,minutes', '2025-04-20 09:00,2025-04-14,30'],
   ['a start that is named Hour', 'date,hour,minutes', '2025-04-20,09:00,30'],
   ['a running total', 'Start,Total minutes,Minutes', '2025-04-20 09:00,120,30'],
   ['a total without breaks', 'Date,Time In,Time Out,Break,Total', '2025-04-20,9:00,9:45,0:15,0:30'],
@@ -109,6 +116,7 @@ test.each([
 test.each([
   ['the columns of Harvest', 'Date,Client,Project,Task,Notes,Hours', '2025-04-20,,Piano,,,0.5'],
   ['a later time of logging', 'date,minutes,logged_at', '2025-04-20,30,2025-04-22 18:00'],
+  ['the later timestamp of a form', 'Timestamp,Date,Minutes', '4/22/2025 18:03:11,4/20/2025,30'],
   ['a count of rounds', 'date,rounds completed,minutes completed', '2025-04-20,4,30'],
   ['the length of a pause', 'date,pause,duration', '2025-04-20,0:05:00,0:30:00'],
 ])('finds no time of day in a file with %s', (_case, header, row) => {

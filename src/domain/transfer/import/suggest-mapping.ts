@@ -1,7 +1,8 @@
 import type { Mode } from '../../session/session';
-import { HOUR_MS } from '../../time/units';
+import { DAY_MS, HOUR_MS } from '../../time/units';
 import type { ColumnMapping, MappedColumns } from './column-mapping';
 import {
+  DATE_WORD,
   END_WORD,
   HOUR_NAME,
   ID_WORD,
@@ -105,6 +106,29 @@ function listEndColumns(times: Column[]): Column[] {
   return times.every(isMetadata) ? [...namedEnds, ...times.filter(isLoggingTime)] : namedEnds;
 }
 
+/** Returns the local day of `text` in each date order. A UTC instant states none. */
+function listPossibleDays(text: string): number[] {
+  return [createLogTimeParser('day-first')(text), createLogTimeParser('month-first')(text)].flatMap(
+    (time) => (time && !time.isUtcInstant ? [Math.floor(time.localMs / DAY_MS)] : []),
+  );
+}
+
+function hasDifferentDay(date: Column, timestamp: Column): boolean {
+  const timestampDays = timestamp.values.flatMap(listPossibleDays);
+  if (timestampDays.length === 0) return false;
+  return date.values
+    .map(listPossibleDays)
+    .some((days) => days.length > 0 && !days.some((day) => timestampDays.includes(day)));
+}
+
+/** A form's timestamp is when its row was entered, so a date column wins unless both agree. */
+function findStartDate(columns: Column[], hasStartTime: boolean): string | undefined {
+  const timestamp = columns.find(({ kind }) => kind === 'date-time');
+  const date = columns.find(({ kind, words }) => kind === 'date' && DATE_WORD.test(words));
+  if (!timestamp || !date) return findByKind(columns, 'date-time', 'date');
+  return hasStartTime || hasDifferentDay(date, timestamp) ? date.name : timestamp.name;
+}
+
 function suggestTimeColumns(columns: Column[]): MappedColumns {
   const times = columns.filter(isTimeColumn);
   const ends = listEndColumns(times);
@@ -117,11 +141,12 @@ function suggestTimeColumns(columns: Column[]): MappedColumns {
   const fullStart = findByKind(starts, 'date-time');
   const fullEnd = findByKind(ends, 'date-time');
   const endTime = fullEnd ? undefined : (findByKind(ends, 'time-of-day') ?? range);
-  const start = fullStart ?? findByKind(candidates, 'date-time', 'date');
+  const startTime = fullStart ? undefined : (findByKind(candidates, 'time-of-day') ?? range);
+  const start = fullStart ?? findStartDate(candidates, startTime !== undefined);
   const end = fullEnd ?? endTime;
   return {
     start: start ?? (end ? undefined : findByKind(ends, 'date')),
-    startTime: fullStart ? undefined : (findByKind(candidates, 'time-of-day') ?? range),
+    startTime,
     end,
     endDate: endTime && findByKind(ends, 'date'),
   };
