@@ -39,6 +39,12 @@ describe('App Store', () => {
     expect(await fetchAvailability('apple')).toBe(true);
   });
 
+  test('purchases are unavailable during an outage of Production alone', async () => {
+    backend.apple.setFailure({ status: 503 }, 'Production');
+
+    expect(await fetchAvailability('apple')).toBe(false);
+  });
+
   test.each([
     [400, 4000006],
     [404, 4040010],

@@ -13,10 +13,7 @@ import { LIFETIME_PRODUCT_ID } from '@focus-timer/contracts';
 import type { AppleCredentials } from '../config/store-credentials';
 import type { StoreResult, Verifier } from './verifier';
 
-// App Review buys in Sandbox against the production server. The library's two other
-// environments, Xcode and LocalTesting, accept unsigned data and must never be added.
-const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
-
+const UNAUTHORIZED_STATUS = 401;
 const NONEXISTENT_TRANSACTION_ID = '0';
 const UNKNOWN_TRANSACTION_ERRORS: APIException['apiError'][] = [
   APIError.INVALID_TRANSACTION_ID,
@@ -41,7 +38,7 @@ export function createAppleVerifier(
   { ApiClient, enableOnlineChecks }: AppleTransport,
 ): Verifier {
   const { privateKey, keyId, issuerId, bundleId, appId, rootCertificates: roots } = credentials;
-  const environmentClients = ENVIRONMENTS.map((environment) => ({
+  const createClients = (environment: Environment): EnvironmentClients => ({
     apiClient: new ApiClient(privateKey, keyId, issuerId, bundleId, environment),
     // Online checks would reject a token that the app has kept past its certificate's expiry.
     // The token only names the transaction: Apple's current response decides the result.
@@ -53,10 +50,24 @@ export function createAppleVerifier(
       bundleId,
       appId,
     ),
-  }));
+  });
+  // App Review buys in Sandbox against the production server. The library's two other
+  // environments, Xcode and LocalTesting, accept unsigned data and must never be added.
+  const productionClients = createClients(Environment.PRODUCTION);
+  const sandboxClients = createClients(Environment.SANDBOX);
+
+  async function checkAccess(): Promise<void> {
+    try {
+      await fetchResult(productionClients, NONEXISTENT_TRANSACTION_ID);
+    } catch (error) {
+      // Both environments take the same key, and Production rejects it until the app is released.
+      if (!isUnauthorized(error)) throw error;
+      await fetchResult(sandboxClients, NONEXISTENT_TRANSACTION_ID);
+    }
+  }
 
   async function fetchTokenResult(purchaseToken: string): Promise<StoreResult> {
-    for (const clients of environmentClients) {
+    for (const clients of [productionClients, sandboxClients]) {
       const transaction = await decodeToken(clients.tokenVerifier, purchaseToken);
       // A signed transaction still verifies after a refund, so every call queries Apple.
       if (transaction?.transactionId) return fetchResult(clients, transaction.transactionId);
@@ -65,11 +76,7 @@ export function createAppleVerifier(
   }
 
   return {
-    // Both environments take the same key, and Production rejects it until the app is released.
-    checkAccess: () =>
-      Promise.any(
-        environmentClients.map((clients) => fetchResult(clients, NONEXISTENT_TRANSACTION_ID)),
-      ),
+    checkAccess,
     verifyPurchase: async (purchaseToken) => ({ result: await fetchTokenResult(purchaseToken) }),
   };
 }
@@ -106,13 +113,16 @@ async function fetchResult(
   }
 }
 
+function isUnauthorized(error: unknown): boolean {
+  return error instanceof APIException && error.httpStatusCode === UNAUTHORIZED_STATUS;
+}
+
 // The library's exceptions have an empty message.
 function addErrorMessage(error: unknown): unknown {
   if (error instanceof APIException) {
-    return new Error(`Received HTTP ${error.httpStatusCode} with errorCode ${error.apiError}`);
-  }
-  if (error instanceof VerificationException) {
-    return new Error(`The response failed verification: ${VerificationStatus[error.status]}`);
+    error.message = `Received HTTP ${error.httpStatusCode} with errorCode ${error.apiError}`;
+  } else if (error instanceof VerificationException) {
+    error.message = `The response failed verification: ${VerificationStatus[error.status]}`;
   }
   return error;
 }
