@@ -73,8 +73,13 @@ export function createPurchases(core: Core): Purchases {
   }
 
   async function requestPurchase(): Promise<PurchaseResult> {
+    const hadUnverifiedPurchase = storage.getValue('hasUnverifiedPurchase');
+    // This write precedes the payment, so that a full disk fails before the buyer is charged.
+    await storage.saveValue('hasUnverifiedPurchase', true);
     const result = await billing.purchaseLifetime();
-    if (!isAbortedPurchase(result.status)) await storage.saveValue('hasUnverifiedPurchase', true);
+    if (isAbortedPurchase(result.status)) {
+      await storage.saveValue('hasUnverifiedPurchase', hadUnverifiedPurchase);
+    }
     return result;
   }
 

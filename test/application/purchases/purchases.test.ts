@@ -141,10 +141,19 @@ describe('a purchase that awaits approval', () => {
   });
 });
 
-test('a purchase that a full disk could not store is granted at the next launch', async () => {
+test('a full disk stops a purchase before the payment', async () => {
   const { services, purchases } = await launchWithData();
   services.database.isDiskFull = true;
+
   await expect(purchases.purchaseLifetime()).rejects.toThrow('disk is full');
+
+  expect(services.billing.isOwned).toBe(false);
+});
+
+test('a purchase that a full disk could not store is granted at the next launch', async () => {
+  const { services } = await launchWithData();
+  services.database.isDiskFull = true;
+  services.billing.deliverPurchase();
   await flushPromises();
   services.database.isDiskFull = false;
 
@@ -167,8 +176,10 @@ describe('purchase_done', () => {
     expect(services.analytics.events).toMatchObject([{ name: 'purchase_done' }]);
   });
 
-  test('is not sent for a restored purchase', async () => {
+  test('is not sent for a purchase that is restored after a cancelled payment', async () => {
     const { services, purchases } = await launchWithConsent();
+    services.billing.dialogResult = 'cancelled';
+    await purchases.purchaseLifetime();
     services.billing.isOwned = true;
 
     await purchases.restorePurchases();
