@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { presetSchema, type Preset } from '../../domain/presets/preset';
 import { applyPresetChanges, type PresetChanges } from '../../domain/presets/preset-changes';
 import {
@@ -93,10 +95,13 @@ export function refreshSetups(
     return applyPresetSound({ ...setup, preset }, preset, [...mixes, ...recipes]);
   }
 
-  transaction.putRecords(
-    'setups',
-    MODES.map((mode) => changeSetup(refreshSetup(getSetup(core, mode)))),
-  );
+  for (const mode of MODES) {
+    const previousSetup = getSetup(core, mode);
+    const setup = changeSetup(refreshSetup(previousSetup));
+    // An untouched mode gets no row, because Merge restores only the setups that have none.
+    const isUntouched = !storage.getRecord('setups', mode) && isEqual(setup, previousSetup);
+    if (!isUntouched) transaction.putRecords('setups', [setup]);
+  }
   transaction.setValue('lastPreset', refreshPreset(storage.getValue('lastPreset')));
 }
 

@@ -1,3 +1,4 @@
+import { savePreset } from '../../../../src/application/presets/presets';
 import {
   adjustSetup,
   getSetup,
@@ -6,7 +7,7 @@ import {
 } from '../../../../src/application/presets/setups';
 import { createBackup } from '../../../../src/application/transfer/backup/backup';
 import { getDefaultReminder } from '../../../../src/domain/notifications/reminder';
-import { buildMix } from '../../../builders/records';
+import { buildFocusPreset, buildMix } from '../../../builders/records';
 import { createBackupBytes, PASSWORD, restoreBytes } from '../../../harness/backup-bytes';
 import { launchWithData } from '../../../harness/launch-with-data';
 
@@ -57,6 +58,15 @@ test('Merge keeps a mode screen that was changed on this phone', async () => {
   await restoreBytes(application, await createBackupWithSetup(), 'merge');
 
   expect(getSetup(application, 'meditate').preset).toMatchObject({ durationMin: 15 });
+});
+
+test('Merge restores a mode screen after a preset of another mode was saved', async () => {
+  const application = await launchWithData();
+  await savePreset(application, buildFocusPreset());
+
+  await restoreBytes(application, await createBackupWithSetup(), 'merge');
+
+  expect(getSetup(application, 'meditate').preset).toMatchObject({ durationMin: 35 });
 });
 
 test('a restored reminder shows the notification prompt', async () => {
