@@ -30,7 +30,7 @@ const STARTS_WITH_DATE = /^(?:\d{4}[\d./-]|\d\d?[./-]\d\d?[./-]\d{4})/;
 const CLOCK_SUFFIX = / ?uhr$|分$/;
 const WHOLE_HOUR = /^(\d\d?)(?: ?h|時)?(?= ?[ap]\.?m|$)/;
 const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)[h時]?(\d\d)$/;
-const TIME_RANGE = /^(\d\d?:\d\d(?: ?[ap]m)?) ?[-–~〜～] ?(\d\d?:\d\d(?: ?[ap]m| ?uhr)?)$/i;
+const TIME_RANGE = /^(\d\d?:\d\d(?:\s?[ap]m)?)\s?[-–~〜～]\s?(\d\d?:\d\d(?:\s?[ap]m|\s?uhr)?)$/i;
 const MERIDIEM = /[ap]m$/i;
 
 function buildUtcInstant(timestampMs: number): ParsedTime {
