@@ -19,7 +19,7 @@ export function ExportLocations(): ReactElement {
         >
           <Row
             label={i18n.t('Insight Timer', {}, { comment: 'The name of an app' })}
-            detail={i18n.t('Export your history as a CSV file')}
+            detail={i18n.t('Settings › Features & Preferences › Sessions › Export Data')}
           />
           <Row
             label={i18n.t('Forest (app)', {}, { message: 'Forest', comment: 'The name of an app' })}
