@@ -24,8 +24,8 @@ test.each([
   expect(formatDate(MIDNIGHT_MS)).toBe(expected);
 });
 
-test('a date is Gregorian in a locale with another calendar', () => {
-  activateLocale(['th-TH']);
+test('a date is Gregorian when the language tag names another calendar', () => {
+  activateLocale(['ja-JP-u-ca-japanese']);
 
   expect(formatDate(MIDNIGHT_MS)).toContain('2026');
 });

@@ -15,11 +15,12 @@ function memoizeByLocale<Formatter>(createFormatter: () => Formatter): () => For
  */
 export function createDateFormatter(
   options: Intl.DateTimeFormatOptions,
+  getLocales = (): Intl.LocalesArgument => i18n.locales,
 ): (localMs: number) => string {
   const getFormatter = memoizeByLocale(
-    // The app's months and years are Gregorian, also where the locale's default calendar is not.
+    // The app's months and years are Gregorian, also where a language tag names another calendar.
     () =>
-      new Intl.DateTimeFormat(i18n.locales, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
+      new Intl.DateTimeFormat(getLocales(), { ...options, timeZone: 'UTC', calendar: 'gregory' }),
   );
   return (localMs) => getFormatter().format(localMs);
 }

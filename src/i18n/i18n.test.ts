@@ -19,6 +19,21 @@ test.each([
 });
 
 test.each([
+  [['fr-FR', 'de-DE'], 'fr-FR'],
+  [['arn-CL'], 'arn-CL'],
+  [['ar-EG'], 'en'],
+  [['he-IL', 'en-GB'], 'en-GB'],
+  [['fa-IR', 'de-DE'], 'de-DE'],
+  [['pa-Arab-PK'], 'en'],
+  [['th-TH'], 'en'],
+  [['ar-SA', 'en-SA'], 'en'],
+])('the languages %j select the formats of %s', (languageTags, expectedTag) => {
+  activateLocale(languageTags);
+
+  expect(i18n.locales?.[0]).toBe(expectedTag);
+});
+
+test.each([
   ['en-US', 1, '1 round'],
   ['en-GB', 1200, '1,200 rounds'],
   ['ko-KR', 1, '1 round'],

@@ -46,3 +46,14 @@ test.each([
 ] as const)('2026-11-01 in the style %s reads "%s"', (style, expected) => {
   expect(formatDay(parseDay('2026-11-01'), style)).toBe(expected);
 });
+
+test.each([
+  [['vi-VN'], 'month', 'Oct'],
+  [['vi-VN'], 'narrowMonth', 'O'],
+  [['vi-VN'], 'weekday', 'Thu'],
+  [['vi-VN', 'de-DE'], 'month', 'Okt'],
+] as const)('in %j, the chart label %s is in the language of the text', (tags, style, expected) => {
+  activateLocale(tags);
+
+  expect(formatDay(parseDay('2026-10-01'), style)).toBe(expected);
+});

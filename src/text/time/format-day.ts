@@ -3,6 +3,13 @@ import { DAY_MS, MINUTE_MS } from '../../domain/time/units';
 import { createDateFormatter, formatNumber } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 
+/** A chart has room for the names in the catalogs' languages, but not for one such as "Tháng 10". */
+function createChartLabelFormatter(
+  options: Intl.DateTimeFormatOptions,
+): (localMs: number) => string {
+  return createDateFormatter(options, () => i18n.locale);
+}
+
 // The examples are for en-US.
 const DAY_FORMATTERS = {
   /** Mon, Jun 15, 2026 */
@@ -16,12 +23,12 @@ const DAY_FORMATTERS = {
   /** 2026-06-15, in every locale */
   iso: (localMs) => new Date(localMs).toISOString().slice(0, 10),
   year: createDateFormatter({ year: 'numeric' }),
-  month: createDateFormatter({ month: 'short' }),
-  narrowMonth: createDateFormatter({ month: 'narrow' }),
+  month: createChartLabelFormatter({ month: 'short' }),
+  narrowMonth: createChartLabelFormatter({ month: 'narrow' }),
   monthAndDay: createDateFormatter({ month: 'short', day: 'numeric' }),
   /** The bare number of a calendar cell, without a suffix such as 日 */
   dayOfMonth: (localMs) => formatNumber(new Date(localMs).getUTCDate()),
-  weekday: createDateFormatter({ weekday: 'short' }),
+  weekday: createChartLabelFormatter({ weekday: 'short' }),
 } satisfies Record<string, (localMs: number) => string>;
 
 const format12HourTime = createDateFormatter({
