@@ -14,7 +14,7 @@ import { i18n } from '../../i18n/i18n';
 import { formatRelativeDay } from '../../text/time/format-day';
 import { formatTotalDuration } from '../../text/time/format-duration';
 import { Button } from '../../ui/inputs/button';
-import { PressGuardView } from '../../ui/inputs/press-guard';
+import { PressGuardScope, PressGuardView } from '../../ui/inputs/press-guard';
 import { Text } from '../../ui/theme/text';
 import { AccentProvider, useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
@@ -108,7 +108,11 @@ export function SessionList({
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      renderItem={({ item }) => <ListItem item={item} {...itemProps} />}
+      renderItem={({ item, index }) => (
+        <PressGuardScope resetKey={index}>
+          <ListItem item={item} {...itemProps} />
+        </PressGuardScope>
+      )}
     />
   );
 }

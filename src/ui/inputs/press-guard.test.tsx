@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import type { LayoutRectangle } from 'react-native';
 
 import { Section } from '../layout/section';
 import { Overlay } from '../overlays/overlay';
+import { Text } from '../theme/text';
 import { Button } from './button';
-import { PressGuardRoot, PressGuardScope } from './press-guard';
+import { PressGuardRoot, PressGuardScope, PressGuardViewport } from './press-guard';
 
 function advanceTimers(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
@@ -19,11 +21,23 @@ function tapButton() {
 }
 
 /** The event goes to the nearest view with a layout listener, at or above the element of `role`. */
-function sendLayout(role: 'button' | 'header', layout: { y: number; height: number }) {
+function sendLayout(role: 'button' | 'header', changes: Partial<LayoutRectangle> = {}) {
+  const layout = { x: 0, y: 0, width: 160, height: 48, ...changes };
   fireEvent(screen.getByRole(role), 'layout', { nativeEvent: { layout } });
 }
 
 const onPress = jest.fn();
+
+function renderViewport() {
+  render(
+    <PressGuardViewport>
+      <Text accessibilityRole="header">Today</Text>
+      <Button label="Show more" onPress={onPress} />
+    </PressGuardViewport>,
+  );
+  sendLayout('header', { height: 500 });
+  advanceTimers(1000);
+}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -55,18 +69,30 @@ describe.each([
   });
 
   test.each([
-    ['the button', 'button'],
-    ['its section', 'header'],
-  ] as const)('when %s has moved', async (_viewName, role) => {
+    ['the button has moved down', 'button', { y: 64 }],
+    ['the button has moved sideways', 'button', { x: 24 }],
+    ['the button has become wider', 'button', { width: 328 }],
+    ['its section has moved', 'header', { y: 64 }],
+  ] as const)('when %s', async (_change, role, changes) => {
     render(
       <Section title="Sound">
         <Button label="Save" onPress={onPress} />
       </Section>,
     );
-    sendLayout(role, { y: 0, height: 48 });
+    sendLayout(role);
     advanceTimers(1000);
 
-    sendLayout(role, { y: 64, height: 48 });
+    sendLayout(role, changes);
+    advanceTimers(delayMs);
+    await tapButton();
+
+    expect(onPress).toHaveBeenCalledTimes(callCount);
+  });
+
+  test('when its viewport has grown', async () => {
+    renderViewport();
+
+    sendLayout('header', { height: 560 });
     advanceTimers(delayMs);
     await tapButton();
 
@@ -172,12 +198,24 @@ test('accepts rapid presses of a button that keeps its label', async () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-test('accepts a press of a button that has grown without moving', async () => {
+test.each([
+  ['has become higher', { height: 72 }],
+  ['has moved sideways by less than half of a touch target', { x: 23 }],
+])('accepts a press of a button that %s', async (_change, changes) => {
   render(<Button label="Save" onPress={onPress} />);
   advanceTimers(1000);
-  sendLayout('button', { y: 64, height: 48 });
+  sendLayout('button');
 
-  sendLayout('button', { y: 64, height: 72 });
+  sendLayout('button', changes);
+  await tapButton();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('accepts a press in a viewport that has shrunk', async () => {
+  renderViewport();
+
+  sendLayout('header', { height: 440 });
   await tapButton();
 
   expect(onPress).toHaveBeenCalledTimes(1);

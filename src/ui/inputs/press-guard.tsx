@@ -13,12 +13,17 @@ import {
   StyleSheet,
   View,
   type LayoutChangeEvent,
+  type LayoutRectangle,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
 
+import { SIZES } from '../theme/tokens';
+
 /** Longer than the interval of a double tap, and than the time to react to a change. */
 const PRESS_GUARD_MS = 400;
+/** A changing value shifts the buttons beside it by less, and they must accept rapid presses. */
+const MIN_HORIZONTAL_MOVE = SIZES.touchTarget / 2;
 
 const IsScopeGuardedContext = createContext(false);
 const IsRootGuardedContext = createContext(false);
@@ -40,18 +45,27 @@ function useIsGuarded(resetKey: unknown): boolean {
 
 type LayoutListener = (event: LayoutChangeEvent) => void;
 
-/** Counts the vertical moves of a view within its parent. A scroll is not a move. */
-function useMoveCount(): { moveCount: number; onLayout: LayoutListener } {
-  const [moveCount, setMoveCount] = useState(0);
-  const topRef = useRef<number>(undefined);
+/** A view also moves sideways by growing into the space of a removed neighbor. */
+function hasMoved(previous: LayoutRectangle, next: LayoutRectangle): boolean {
+  const leftShift = Math.abs(next.x - previous.x);
+  const rightShift = Math.abs(next.x + next.width - (previous.x + previous.width));
+  return next.y !== previous.y || Math.max(leftShift, rightShift) >= MIN_HORIZONTAL_MOVE;
+}
+
+/** Counts the changes of a view's layout that satisfy `isCounted`. A scroll changes no layout. */
+function useLayoutChangeCount(
+  isCounted: (previous: LayoutRectangle, next: LayoutRectangle) => boolean,
+): [number, LayoutListener] {
+  const [changeCount, setChangeCount] = useState(0);
+  const layoutRef = useRef<LayoutRectangle>(undefined);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const hasMoved = topRef.current !== undefined && topRef.current !== layout.y;
-    topRef.current = layout.y;
-    if (hasMoved) setMoveCount((count) => count + 1);
+    const previousLayout = layoutRef.current;
+    layoutRef.current = layout;
+    if (previousLayout && isCounted(previousLayout, layout)) setChangeCount((count) => count + 1);
   }
 
-  return { moveCount, onLayout: handleLayout };
+  return [changeCount, handleLayout];
 }
 
 interface PressGuard {
@@ -63,7 +77,7 @@ interface PressGuard {
 
 /** Blocks the touches on a control that has just appeared, moved or changed its `actionId`. */
 export function usePressGuard(actionId = ''): PressGuard {
-  const { moveCount, onLayout } = useMoveCount();
+  const [moveCount, onLayout] = useLayoutChangeCount(hasMoved);
   const isGuarded = useIsGuarded(`${moveCount} ${actionId}`);
   return { guardStyle: isGuarded ? styles.guarded : undefined, onLayout };
 }
@@ -94,10 +108,22 @@ export function PressGuardView({
   children,
   ...viewProps
 }: Omit<ViewProps, 'onLayout'>): ReactElement {
-  const { moveCount, onLayout } = useMoveCount();
+  const [moveCount, onLayout] = useLayoutChangeCount(hasMoved);
   return (
     <View {...viewProps} onLayout={onLayout}>
       <PressGuardScope resetKey={moveCount}>{children}</PressGuardScope>
+    </View>
+  );
+}
+
+/** Fills its parent. It guards its content after growing, which reveals what a bar had clipped. */
+export function PressGuardViewport({ children }: { children: ReactNode }): ReactElement {
+  const [growthCount, onLayout] = useLayoutChangeCount(
+    (previous, next) => next.height > previous.height,
+  );
+  return (
+    <View onLayout={onLayout} style={styles.viewport}>
+      <PressGuardScope resetKey={growthCount}>{children}</PressGuardScope>
     </View>
   );
 }
@@ -130,4 +156,5 @@ export function usePressGuardOnClose(isOpen: boolean): void {
 
 const styles = StyleSheet.create({
   guarded: { pointerEvents: 'none' },
+  viewport: { flex: 1 },
 });

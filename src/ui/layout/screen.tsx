@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { i18n } from '../../i18n/i18n';
 import { IconButton } from '../inputs/icon-button';
-import { PressGuardView } from '../inputs/press-guard';
+import { PressGuardView, PressGuardViewport } from '../inputs/press-guard';
 import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, Text } from '../theme/text';
 import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
@@ -88,13 +88,15 @@ export function Screen({
         {hasFigurePane && <View style={[styles.figure, styles.figurePane]}>{figure}</View>}
         <View style={hasFigurePane ? styles.formPane : styles.fill}>
           {Boolean(header) && <View style={columnStyle}>{header}</View>}
-          {isScrollable ? (
-            <ScrollArea ref={scrollViewRef} contentStyle={[styles.content, columnStyle]}>
-              {content}
-            </ScrollArea>
-          ) : (
-            <View style={[styles.fill, columnStyle]}>{content}</View>
-          )}
+          <PressGuardViewport>
+            {isScrollable ? (
+              <ScrollArea ref={scrollViewRef} contentStyle={[styles.content, columnStyle]}>
+                {content}
+              </ScrollArea>
+            ) : (
+              <View style={[styles.fill, columnStyle]}>{content}</View>
+            )}
+          </PressGuardViewport>
           {(Boolean(footer) || errorMessage !== undefined) && (
             <Footer>
               {/* A long error in large text scrolls, so that the buttons stay on screen. */}

@@ -79,6 +79,25 @@ test("a heatmap cell leads to its day's sessions", async () => {
   expect(listRowLabels()).toEqual(['Piano, 25 min, 7:00 AM, Focus']);
 });
 
+test("the chart ignores a second tap after a heatmap's callout has scrolled to it", async () => {
+  await renderWithSessions(PROJECT_SESSIONS, '/history');
+  await pressButton(/^Mon, Jun 15, 2026/);
+  await runAndFlush(() => jest.advanceTimersByTime(1000));
+
+  await pressButton("Show this day's sessions");
+
+  expect(screen.getByLabelText('Tue, Jun 16: 0 min')).toHaveStyle({ pointerEvents: 'none' });
+});
+
+test('a row of All sessions ignores a tap after a deletion has moved it', async () => {
+  const { application } = await renderWithSessions(PROJECT_SESSIONS, '/sessions');
+  await runAndFlush(() => jest.advanceTimersByTime(1000));
+
+  await runAndFlush(() => application.sessionDeletion.deleteSession(PROJECT_SESSIONS[0]!.id));
+
+  expect(screen.getByLabelText(/^Thesis, 1 h/)).toHaveStyle({ pointerEvents: 'none' });
+});
+
 test('All sessions keeps the mode filter', async () => {
   await renderWithSessions(PROJECT_SESSIONS, '/history');
   await pressControl('radio', 'Meditate');

@@ -11,6 +11,7 @@ import {
 } from '../../../text/history/describe-heatmap';
 import { formatDay } from '../../../text/time/format-day';
 import { IconButton } from '../../../ui/inputs/icon-button';
+import { usePressGuardOnClose } from '../../../ui/inputs/press-guard';
 import { Touchable } from '../../../ui/inputs/touchable';
 import {
   MAX_FIXED_FONT_SCALE,
@@ -109,6 +110,7 @@ export function DayCallout({
   onShowDay,
   children,
 }: DayCalloutProps): ReactElement {
+  usePressGuardOnClose(true);
   const theme = useTheme();
   const positionStyle: ViewStyle =
     tapY < MIN_TAP_Y_BELOW_CALLOUT

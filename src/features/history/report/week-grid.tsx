@@ -6,6 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { Heatmap, HeatmapCell } from '../../../domain/history/heatmap';
 import { DAYS_PER_WEEK, type DayIndex } from '../../../domain/history/local-day';
 import { getMonthLabels, getWeekdayLabels } from '../../../text/history/describe-heatmap';
+import { usePressGuard } from '../../../ui/inputs/press-guard';
 import { Text } from '../../../ui/theme/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { SPACING, TYPOGRAPHY } from '../../../ui/theme/tokens';
@@ -51,6 +52,7 @@ export function WeekGrid({
   renderCallout,
 }: WeekGridProps): ReactElement {
   const theme = useTheme();
+  const { guardStyle } = usePressGuard();
   const [columnWidth, setColumnWidth] = useState(CELL_SIZE);
   const selectedCell = heatmap.cells.find(({ day }) => day === selectedDay);
   const calloutCell = heatmap.cells.find(({ day }) => day === calloutDay);
@@ -96,7 +98,7 @@ export function WeekGrid({
             testID="week-grid"
             collapsable={false}
             onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width / columnCount)}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, guardStyle]}
           >
             <Svg
               width="100%"
