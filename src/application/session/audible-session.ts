@@ -1,5 +1,5 @@
 import type { ActiveSession } from '../../domain/session/active-session';
-import { applyCommand, type SessionAction } from '../../domain/session/command';
+import { applyCommand, type Command, type SessionAction } from '../../domain/session/command';
 import { createObservable, type Observable } from '../../primitives/observable';
 import type { Clock } from '../../services/clock';
 import type { Storage } from '../storage/storage';
@@ -12,42 +12,69 @@ const SOUND_ACTION_TYPES: SessionAction['type'][] = [
   'setSoundscapeMuted',
 ];
 
-type UnsavedStop = Pick<ActiveSession, 'id' | 'status' | 'isSoundscapeMuted'>;
+/** Each action has a stop of its own, so that the end of a call does not undo a pause or a mute. */
+interface UnsavedStop {
+  sessionId: string;
+  actionType: SessionAction['type'];
+  changes: Partial<ActiveSession>;
+}
 
 interface AudibleSessionTracker {
   audibleSession: Observable<ActiveSession | undefined>;
-  /** Applies `action` to `audibleSession` if it pauses, ends or mutes the session. */
-  applyStop: (action: SessionAction) => void;
-  /** Call it once `storedActions` are stored. An action that is not about sound keeps the stop. */
-  releaseStop: (storedActions: Pick<SessionAction, 'type'>[]) => void;
+  /** Applies a pause, an end, a mute or the end of an unsaved interruption to `audibleSession`. */
+  applyUnsavedAction: (action: SessionAction) => void;
+  /** Call it once `storedActions` are stored. An action that is not about sound keeps the stops. */
+  releaseStops: (storedActions: Pick<SessionAction, 'type'>[]) => void;
+}
+
+/** Returns undefined unless `command` pauses, ends or mutes the running `session`. */
+function getStopChanges(
+  session: ActiveSession,
+  command: Command,
+): UnsavedStop['changes'] | undefined {
+  const { status, interruptedAtMs, isSoundscapeMuted } = applyCommand(session, command) ?? session;
+  if (status !== 'running') return { status, interruptedAtMs };
+  return isSoundscapeMuted && !session.isSoundscapeMuted ? { isSoundscapeMuted } : undefined;
 }
 
 /** Lets sound stop before the action that stops it is stored, and although that write fails. */
 export function createAudibleSessionTracker(storage: Storage, clock: Clock): AudibleSessionTracker {
-  const unsavedStop = createObservable<UnsavedStop | undefined>(undefined);
+  const unsavedStops = createObservable<UnsavedStop[]>([]);
+
+  function getStoredSession(): ActiveSession | undefined {
+    return storage.loadStatus.get() === 'loaded' ? storage.getValue('activeSession') : undefined;
+  }
 
   function getAudibleSession(): ActiveSession | undefined {
-    if (storage.loadStatus.get() !== 'loaded') return undefined;
-    const session = storage.getValue('activeSession');
-    const stop = unsavedStop.get();
-    return session && session.id === stop?.id ? { ...session, ...stop } : session;
+    let session = getStoredSession();
+    for (const { sessionId, changes } of unsavedStops.get()) {
+      if (session?.id === sessionId) session = { ...session, ...changes };
+    }
+    return session;
+  }
+
+  function listStopsExcept(actionType: SessionAction['type']): UnsavedStop[] {
+    return unsavedStops.get().filter((stop) => stop.actionType !== actionType);
   }
 
   return {
-    audibleSession: { get: getAudibleSession, subscribe: unsavedStop.subscribe },
-    applyStop: (action) => {
-      const session = getAudibleSession();
+    audibleSession: { get: getAudibleSession, subscribe: unsavedStops.subscribe },
+    applyUnsavedAction: (action) => {
+      const session = getStoredSession();
       if (session?.status !== 'running') return;
-      const { id, status, isSoundscapeMuted } =
-        applyCommand(session, { ...action, timestampMs: clock.getNowMs() }) ?? session;
-      if (status !== 'running' || (isSoundscapeMuted && !session.isSoundscapeMuted)) {
-        unsavedStop.set({ id, status, isSoundscapeMuted });
-      }
+      const actionType = action.type;
+      if (actionType === 'endInterruption')
+        return unsavedStops.set(listStopsExcept('beginInterruption'));
+      const changes = getStopChanges(session, { ...action, timestampMs: clock.getNowMs() });
+      if (!changes) return;
+      const stop = { sessionId: session.id, actionType, changes };
+      unsavedStops.set([...listStopsExcept(actionType), stop]);
     },
-    releaseStop: (storedActions) => {
-      const isRunning = storage.getValue('activeSession')?.status === 'running';
+    releaseStops: (storedActions) => {
+      if (unsavedStops.get().length === 0) return;
+      const isRunning = getStoredSession()?.status === 'running';
       const hasSoundAction = storedActions.some(({ type }) => SOUND_ACTION_TYPES.includes(type));
-      if (!isRunning || hasSoundAction) unsavedStop.set(undefined);
+      if (!isRunning || hasSoundAction) unsavedStops.set([]);
     },
   };
 }

@@ -49,7 +49,10 @@ export function createSessionController(
   const saveFault = createObservable<StorageFault | undefined>(undefined);
   const enqueueTask = createTaskQueue();
   const commandReader = createCommandReader(services, errorReporter);
-  const { audibleSession, applyStop, releaseStop } = createAudibleSessionTracker(storage, clock);
+  const { audibleSession, applyUnsavedAction, releaseStops } = createAudibleSessionTracker(
+    storage,
+    clock,
+  );
   let setbackState = createSetbackState(getClockOffsetMs());
   let cancelRefreshTimer: (() => void) | undefined;
 
@@ -100,14 +103,15 @@ export function createSessionController(
     try {
       const newEvents = await writeSessionUpdate(dependencies, update);
       setbackState = createSetbackState(setbackState.clockOffsetMs);
-      releaseStop(action ? [...queuedCommands, action] : queuedCommands);
+      releaseStops(action ? [...queuedCommands, action] : queuedCommands);
       return newEvents;
     } catch (error) {
       for (const { type, sessionId } of queuedCommands) {
-        if (type !== 'start' && sessionId === audibleSession.get()?.id) applyStop({ type });
+        if (type !== 'start' && sessionId === audibleSession.get()?.id)
+          applyUnsavedAction({ type });
       }
       // An earlier update can have released the stop that `dispatchAction` applied.
-      if (action) applyStop(action);
+      if (action) applyUnsavedAction(action);
       throw error;
     }
   }
@@ -140,7 +144,7 @@ export function createSessionController(
 
   return {
     dispatchAction: async (action) => {
-      applyStop(action);
+      applyUnsavedAction(action);
       await updateSession(action);
     },
     refreshSession,

@@ -28,7 +28,7 @@ export function createAudioUse(core: Core): AudioUse {
     void enqueueTask(async () => {
       cancelTimer?.();
       if (!isInUse.get() || audio.isDeviceHeld()) return;
-      const session = core.storage.getValue('activeSession');
+      const session = core.sessionController.audibleSession.get();
       const remainingMs = getAutoResumeRemainingMs(session, clock.getNowMs());
       if (remainingMs > 0) cancelTimer = clock.startTimer(remainingMs, endIdleUse);
       else isInUse.set(false);

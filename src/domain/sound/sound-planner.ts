@@ -1,4 +1,4 @@
-import type { ActiveSession } from '../session/active-session';
+import { AUTO_RESUME_WINDOW_MS, type ActiveSession } from '../session/active-session';
 import { buildSchedule, findScheduledPhase } from '../session/schedule';
 import { SECOND_MS } from '../time/units';
 import { listBellCues } from './session-cues';
@@ -37,6 +37,8 @@ export interface PlannerState {
   playbackStart?: PlaybackStart;
   /** The phase end up to which the last plan held the audio device. */
   heldUntilMs?: number;
+  /** Set when an audio interruption silenced the last plan. */
+  interruptedAtMs?: number;
 }
 
 export interface PlannedSound {
@@ -50,7 +52,7 @@ export interface PlannedSound {
 
 /** Returns undefined when playback cannot start. */
 function getPlaybackStart(
-  previousStart: PlaybackStart | undefined,
+  { playbackStart: previousStart, interruptedAtMs = -Infinity }: PlannerState,
   { anchorAtMs }: ActiveSession,
   { nowMs, isForeground, isDeviceHeld }: PlannerInput,
 ): PlaybackStart | undefined {
@@ -60,8 +62,9 @@ function getPlaybackStart(
   }
   const start = { skippedUntilMs: -Infinity, commandDelayMs: 0, ...previousStart, anchorAtMs };
   if (isDeviceHeld) return start;
-  // In the background, both systems let sound start only in response to the user's command.
-  return isForeground ? { ...start, skippedUntilMs: nowMs } : undefined;
+  // In the background, both systems let sound start only after a command or a short interruption.
+  const canOpenDevice = isForeground || nowMs - interruptedAtMs < AUTO_RESUME_WINDOW_MS;
+  return canOpenDevice ? { ...start, skippedUntilMs: nowMs } : undefined;
 }
 
 function planBackgroundSound(
@@ -101,11 +104,13 @@ function playsThroughWait(
 export function planSound(state: PlannerState, input: PlannerInput): PlannedSound {
   const { session, settings, nowMs } = input;
   const phase = session && findScheduledPhase(buildSchedule(session), nowMs);
-  if (!session || (!phase && !playsThroughWait(session, input)))
-    return { plan: SILENT_PLAN, playsInBackground: false, state: {} };
+  if (!session || (!phase && !playsThroughWait(session, input))) {
+    const interruptedAtMs = session?.interruptedAtMs;
+    return { plan: SILENT_PLAN, playsInBackground: false, state: { interruptedAtMs } };
+  }
 
   const endAtMs = phase?.endAtMs ?? Infinity;
-  const playbackStart = getPlaybackStart(state.playbackStart, session, input);
+  const playbackStart = getPlaybackStart(state, session, input);
   const plan = playbackStart ? planBackgroundSound(playbackStart, session, input) : SILENT_PLAN;
   const playsInBackground = !isPlanSilent(plan);
   const ringsOneBell = !playsInBackground && ringsForegroundBell(state, endAtMs, input);

@@ -110,3 +110,33 @@ test('a stored pause and resume restart the soundscape', async () => {
 
   expect(audio.audibleMix).toBeDefined();
 });
+
+describe('after a call whose pause was not stored', () => {
+  test('the soundscape plays again in the foreground, however long the call was', async () => {
+    const { audio, clock } = await launchWithFullDisk();
+    audio.receiveCall();
+    await flushPromises();
+    await clock.advanceTime(10 * MINUTE_MS);
+
+    audio.endCall();
+    await flushPromises();
+
+    expect(audio.audibleMix).toBeDefined();
+  });
+
+  test.each<SessionAction>([
+    { type: 'pause' },
+    { type: 'end' },
+    { type: 'setSoundscapeMuted', isMuted: true },
+  ])('a failed $type from during the call keeps the soundscape off', async (action) => {
+    const { audio, tryAction } = await launchWithFullDisk();
+    audio.receiveCall();
+    await flushPromises();
+    await tryAction(action);
+
+    audio.endCall();
+    await flushPromises();
+
+    expect(audio.audibleMix).toBeUndefined();
+  });
+});

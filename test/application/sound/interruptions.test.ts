@@ -4,11 +4,15 @@ import { START_MS } from '../../fakes/fake-clock';
 import { launchWithSound } from '../../harness/launch-with-sound';
 
 /** Returns a locked three-minute meditation that was interrupted at second 20. */
-async function interruptMeditation(fields: Partial<MeditatePreset> = {}) {
+async function interruptMeditation(
+  fields: Partial<MeditatePreset> = {},
+  { isDiskFull = false } = {},
+) {
   const app = await launchWithSound();
   await app.startSession(buildMeditatePreset({ durationMin: 3, endBell: 'gong', ...fields }));
   await app.setForeground(false);
   await app.advanceToSecond(20);
+  app.services.database.isDiskFull = isDiskFull;
   await app.device.emitEvent('interrupted');
   return {
     ...app,
@@ -159,5 +163,37 @@ describe('isSessionUsingAudio', () => {
     await app.advanceToSecond(140);
 
     expect(app.application.sound.isSessionUsingAudio.get()).toBe(false);
+  });
+});
+
+describe('on a full disk, where the timer runs through an interruption,', () => {
+  const interruptOnFullDisk = () => interruptMeditation({ intervalMin: 1 }, { isDiskFull: true });
+
+  test('only the bells during the interruption are left out', async () => {
+    const app = await interruptOnFullDisk();
+    await app.advanceToSecond(70);
+
+    await app.device.emitEvent('interruptionEnded');
+    await app.advanceToSecond(190);
+
+    expect(app.listAlerts()).toEqual({ bells: [0, 120, 180], notifications: [] });
+  });
+
+  test('the session keeps using audio during the interruption', async () => {
+    const app = await interruptOnFullDisk();
+
+    await app.advanceToSecond(30);
+
+    expect(app.application.sound.isSessionUsingAudio.get()).toBe(true);
+  });
+
+  test('a notification replaces the end bell after an interruption of two minutes', async () => {
+    const app = await interruptOnFullDisk();
+    await app.advanceToSecond(140);
+
+    await app.device.emitEvent('interruptionEnded');
+    await app.advanceToSecond(190);
+
+    expect(app.listAlerts()).toEqual({ bells: [0], notifications: [180] });
   });
 });
