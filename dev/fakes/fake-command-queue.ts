@@ -2,6 +2,7 @@ import type { QueuedCommand } from '../../src/domain/session/command';
 import type { CommandQueue } from '../../src/services/widgets';
 
 export class FakeCommandQueue implements CommandQueue {
+  isAppliedNatively = true;
   /** Push to this array to queue a command while JavaScript is not running. */
   commands: QueuedCommand[] = [];
   private listener?: () => Promise<void>;

@@ -33,7 +33,6 @@ function subscribeToRefreshTriggers(core: Core): void {
   // A permission prompt or Control Center can change what the outputs read from the system.
   services.appState.setInactiveListener(refreshSession);
   storage.subscribeToValue('settings', refreshSession);
-  services.commandQueue.setCommandListener(() => refreshOutputs(core));
   // Any write retries a failed load, and the stored session must then resume too.
   storage.loadStatus.subscribe(() => {
     if (storage.loadStatus.get() === 'loaded') void loadCore(core);

@@ -8,6 +8,11 @@ export interface Widgets {
 
 /** The commands that widgets and controls recorded, with or without JavaScript running. */
 export interface CommandQueue {
+  /**
+   * True on iOS, where native code shows a command's result and schedules its alerts. On Android a
+   * command has no effect until it is stored.
+   */
+  isAppliedNatively: boolean;
   /** Returns the commands in the order that they were queued, and leaves them in the queue. */
   readCommands: () => Promise<QueuedCommand[]>;
   removeCommands: (commandIds: string[]) => Promise<void>;

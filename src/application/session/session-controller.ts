@@ -1,6 +1,10 @@
 import type { ActiveSession } from '../../domain/session/active-session';
 import { createSetbackState, measureSetback } from '../../domain/session/clock-setback';
-import type { QueuedCommand, SessionAction } from '../../domain/session/command';
+import {
+  isCommandExpired,
+  type QueuedCommand,
+  type SessionAction,
+} from '../../domain/session/command';
 import { getProgress } from '../../domain/session/progress';
 import type { SessionEvent } from '../../domain/session/session-state';
 import { getStorageFault, type StorageFault } from '../../domain/storage/storage-fault';
@@ -28,6 +32,8 @@ export interface SessionController {
   isSavePending: Observable<boolean>;
   /** Why the last failed refresh failed, if the storage was the cause. */
   saveFault: Observable<StorageFault | undefined>;
+  /** Returns the queued commands that the last write failed to store. */
+  getFailedCommands: () => QueuedCommand[];
   /** The input of the sound output: the stored session, with any unsaved pause, end or mute. */
   audibleSession: Observable<ActiveSession | undefined>;
   /** The listener runs after every action and refresh, and so at every phase end. */
@@ -54,10 +60,15 @@ export function createSessionController(
     clock,
   );
   let setbackState = createSetbackState(getClockOffsetMs());
+  let failedCommands: QueuedCommand[] = [];
   let cancelRefreshTimer: (() => void) | undefined;
 
   function getClockOffsetMs(): number {
     return Math.round(clock.getNowMs() - clock.getMonotonicMs());
+  }
+
+  function canReplayCommand(command: QueuedCommand): boolean {
+    return commandQueue.isAppliedNatively || !isCommandExpired(command, clock.getNowMs());
   }
 
   async function removeQueuedCommands(commands: QueuedCommand[]): Promise<void> {
@@ -103,9 +114,11 @@ export function createSessionController(
     try {
       const newEvents = await writeSessionUpdate(dependencies, update);
       setbackState = createSetbackState(setbackState.clockOffsetMs);
+      failedCommands = [];
       releaseStops(action ? [...queuedCommands, action] : queuedCommands);
       return newEvents;
     } catch (error) {
+      failedCommands = queuedCommands;
       for (const { type, sessionId } of queuedCommands) {
         if (type !== 'start' && sessionId === audibleSession.get()?.id)
           applyUnsavedAction({ type });
@@ -121,7 +134,7 @@ export function createSessionController(
       // The write retries a failed load and rejects, but a setback must be measured before that.
       await Promise.allSettled([storage.loadLaunchData()]);
       const queuedCommands = await commandReader.readCommands(!action || isSessionOver());
-      const newEvents = await writeUpdate(queuedCommands, action);
+      const newEvents = await writeUpdate(queuedCommands.filter(canReplayCommand), action);
       await removeQueuedCommands(queuedCommands);
       isSavePending.set(false);
       publishUpdate();
@@ -134,9 +147,9 @@ export function createSessionController(
       await updateSession();
     } catch (error) {
       reportError('session', error);
+      saveFault.set(getStorageFault(error));
       // Without the stored session, outputs must leave the pending notifications as they are.
       if (storage.loadStatus.get() !== 'loaded') return;
-      saveFault.set(getStorageFault(error));
       isSavePending.set(true);
       publishUpdate();
     }
@@ -150,6 +163,7 @@ export function createSessionController(
     refreshSession,
     isSavePending,
     saveFault,
+    getFailedCommands: () => failedCommands,
     audibleSession,
     subscribeToUpdates: updates.subscribe,
     subscribeToEvents: events.subscribe,

@@ -2,8 +2,9 @@ import { buildSchedule, findScheduledPhase } from '../../domain/session/schedule
 import { buildWidgetSnapshot, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import type { Observable } from '../../primitives/observable';
 import { WIDGET_TEXT } from '../../text/widgets/widget-text';
-import type { Core } from '../core';
+import { refreshOutputs, type Core } from '../core';
 import { getRecentStreaks } from '../history/history-digest';
+import { buildFailureNotice } from '../notifications/failure-notice';
 import type { NotificationStatus } from '../notifications/notification-output';
 import { addValueOutput } from '../session/output-registry';
 
@@ -31,6 +32,17 @@ function getPhaseIndex({ storage, services }: Core): number | undefined {
   return session && findScheduledPhase(buildSchedule(session), services.clock.getNowMs())?.index;
 }
 
+async function replayCommands(core: Core): Promise<void> {
+  const { services, sessionController, errorReporter } = core;
+  await refreshOutputs(core);
+  const failedCommand = sessionController.getFailedCommands().at(-1);
+  // A command that native code has applied is in effect, and stays queued until a write succeeds.
+  if (!failedCommand || services.commandQueue.isAppliedNatively) return;
+  await services.notifications
+    .showNotice(buildFailureNotice(failedCommand.type, sessionController.saveFault.get()))
+    .catch(errorReporter.createHandler('widgets'));
+}
+
 export function addWidgetsOutput(
   core: Core,
   notificationStatus: Observable<NotificationStatus>,
@@ -51,4 +63,5 @@ export function addWidgetsOutput(
   storage.subscribeToValue('lastPreset', requestRun);
   storage.subscribeToValue('selectedLabels', requestRun);
   storage.subscribeToValue('hasRequestedNotifications', requestRun);
+  services.commandQueue.setCommandListener(() => replayCommands(core));
 }

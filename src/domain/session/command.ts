@@ -67,6 +67,15 @@ export const queuedCommandSchema = z.object({
 /** A command from a widget or a control. Native code queues it, and the controller replays it. */
 export type QueuedCommand = z.infer<typeof queuedCommandSchema>;
 
+// Longer than RefreshReceiver.kt waits for a launch, and shorter than any session that is logged.
+const COMMAND_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** Unless native code has applied `command`, a late replay would log a timer that never showed. */
+export function isCommandExpired({ timestampMs }: QueuedCommand, nowMs: number): boolean {
+  // The wall clock can have been set back.
+  return Math.abs(nowMs - timestampMs) > COMMAND_TIMEOUT_MS;
+}
+
 export const EXTENSION_MIN = 5;
 
 export function canExtendPhase({ kind, end }: Phase): boolean {

@@ -50,3 +50,7 @@ test('registers the listener as the headless task that Kotlin starts', () => {
 
   expect(taskProviders.get('RefreshSession')?.()).toBe(listener);
 });
+
+test('reports that Kotlin does not apply a command itself', () => {
+  expect(setUpWidgets().commandQueue.isAppliedNatively).toBe(false);
+});

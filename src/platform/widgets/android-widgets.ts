@@ -25,9 +25,11 @@ export function createAndroidWidgets({
   device,
 }: AndroidWidgetsDependencies): { commandQueue: CommandQueue; widgets: Widgets } {
   return {
-    commandQueue: createCommandQueue(nativeModule, device.logError, (listener) =>
-      appRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => listener),
-    ),
+    commandQueue: createCommandQueue(nativeModule, device.logError, {
+      isAppliedNatively: false,
+      setCommandListener: (listener) =>
+        appRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => listener),
+    }),
     widgets: {
       publishSnapshot: (snapshot) => {
         const nowMs = clock.getNowMs();

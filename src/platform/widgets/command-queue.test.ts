@@ -10,7 +10,11 @@ function createQueue() {
     removeCommands: jest.fn(),
   };
   const logError = jest.fn();
-  return { nativeModule, logError, queue: createCommandQueue(nativeModule, logError, jest.fn()) };
+  const queue = createCommandQueue(nativeModule, logError, {
+    isAppliedNatively: true,
+    setCommandListener: jest.fn(),
+  });
+  return { nativeModule, logError, queue };
 }
 
 test('returns the commands after an invalid one', async () => {

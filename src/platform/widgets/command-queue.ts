@@ -10,7 +10,7 @@ const storedCommandsSchema = z.array(z.looseObject({ id: z.string() }));
 export function createCommandQueue(
   nativeModule: CommandQueueModule,
   logError: Device['logError'],
-  setCommandListener: CommandQueue['setCommandListener'],
+  platformFields: Pick<CommandQueue, 'isAppliedNatively' | 'setCommandListener'>,
 ): CommandQueue {
   /** Removes an invalid command, so that it does not block the later commands. */
   async function readCommands(): Promise<QueuedCommand[]> {
@@ -29,8 +29,8 @@ export function createCommandQueue(
   }
 
   return {
+    ...platformFields,
     readCommands,
     removeCommands: (commandIds) => nativeModule.removeCommands(commandIds),
-    setCommandListener,
   };
 }

@@ -8,12 +8,15 @@ export function createIosWidgets(
   device: Device,
 ): { commandQueue: CommandQueue; widgets: Widgets } {
   return {
-    commandQueue: createCommandQueue(nativeModule, device.logError, (listener) => {
-      nativeModule.addListener('onReplayRequest', ({ requestId }) => {
-        listener()
-          .finally(() => nativeModule.finishReplay(requestId))
-          .catch((error: unknown) => device.logError('command-queue', error));
-      });
+    commandQueue: createCommandQueue(nativeModule, device.logError, {
+      isAppliedNatively: true,
+      setCommandListener: (listener) => {
+        nativeModule.addListener('onReplayRequest', ({ requestId }) => {
+          listener()
+            .finally(() => nativeModule.finishReplay(requestId))
+            .catch((error: unknown) => device.logError('command-queue', error));
+        });
+      },
     }),
     widgets: {
       publishSnapshot: (snapshot) => nativeModule.publishSnapshot(JSON.stringify(snapshot)),

@@ -148,3 +148,90 @@ describe('the background task of a command', () => {
     expect(services.notifications.pending).toEqual([]);
   });
 });
+
+describe('on Android, where only the replay applies a command,', () => {
+  async function launchOnAndroid(commands: QueuedCommand[] = [], elapsedMs = 0) {
+    const services = await createBackgroundServices(commands, elapsedMs);
+    services.commandQueue.isAppliedNatively = false;
+    return { ...(await launchApplication(services)), services };
+  }
+
+  test('a start that could not be stored is not logged later', async () => {
+    const { services } = await launchOnAndroid();
+    services.database.isDiskFull = true;
+    await services.commandQueue.sendCommand(buildCommandAt('start', FIRST_ID, 0));
+    services.clock.jumpTime(HOUR_MS);
+    services.database.isDiskFull = false;
+
+    const { storage } = await launchApplication(services);
+
+    await storage.loadHistory();
+    expect(storage.getRecords('sessions')).toEqual([]);
+  });
+
+  test('a resume that JavaScript did not receive leaves the session paused', async () => {
+    const { services } = await launchOnAndroid([
+      buildCommandAt('start', FIRST_ID, 0),
+      buildCommandAt('pause', FIRST_ID, 0),
+    ]);
+    services.commandQueue.commands.push(buildCommandAt('resume', FIRST_ID, 1));
+    services.clock.jumpTime(HOUR_MS);
+
+    const { storage } = await launchApplication(services);
+
+    expect(storage.getValue('activeSession')?.status).toBe('paused');
+  });
+
+  test('a start applies after a launch of 25 seconds', async () => {
+    const { storage } = await launchOnAndroid([buildCommandAt('start', FIRST_ID, 0)], 25_000);
+
+    expect(storage.getValue('activeSession')?.startedAtMs).toBe(START_MS);
+  });
+
+  test('a start from before a clock setback starts nothing', async () => {
+    const { storage } = await launchOnAndroid([buildCommandAt('start', FIRST_ID, 60)]);
+
+    expect(storage.getValue('activeSession')).toBeUndefined();
+  });
+
+  test('an expired command leaves the queue', async () => {
+    const { services } = await launchOnAndroid([buildCommandAt('start', FIRST_ID, 0)], HOUR_MS);
+
+    expect(services.commandQueue.commands).toEqual([]);
+  });
+
+  test('a start that cannot be stored tells the user', async () => {
+    const { services } = await launchOnAndroid();
+    services.database.isDiskFull = true;
+
+    await services.commandQueue.sendCommand(buildCommandAt('start', FIRST_ID, 0));
+
+    expect(services.notifications.notices).toMatchObject([
+      {
+        title: 'The session did not start',
+        body: 'The change could not be saved. Free up some storage and try again.',
+      },
+    ]);
+  });
+
+  test('a start that a retry stores removes that notice', async () => {
+    const { services } = await launchOnAndroid();
+    services.database.isDiskFull = true;
+    await services.commandQueue.sendCommand(buildCommandAt('start', FIRST_ID, 0));
+    services.database.isDiskFull = false;
+
+    await services.clock.advanceTime(5000);
+
+    expect(services.notifications.notices).toEqual([]);
+  });
+});
+
+test('on iOS, a start that cannot be stored yet shows no notice', async () => {
+  const services = await createBackgroundServices([], 0);
+  await launchApplication(services);
+  services.database.isDiskFull = true;
+
+  await services.commandQueue.sendCommand(buildCommandAt('start', FIRST_ID, 0));
+
+  expect(services.notifications.notices).toEqual([]);
+});
