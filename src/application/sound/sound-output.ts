@@ -30,8 +30,10 @@ export interface Sound {
   rungBellAtMs: Observable<number | undefined>;
   /** True from a session's first background sound until its last one has ended. */
   isSessionUsingAudio: Observable<boolean>;
-  /** True while there is something to play and the audio device could not be started. */
+  /** True while there is something to play and the audio device has stopped or could not start. */
   hasFailed: Observable<boolean>;
+  /** Also true after a mute that could not be stored. */
+  isSoundscapeMuted: Observable<boolean>;
   /** While it is set, this mix plays instead of the session's. */
   previewMix: WritableObservable<Mix | undefined>;
   retryPlayback: () => void;
@@ -40,15 +42,23 @@ export interface Sound {
 export function addSoundOutput(core: Core): Sound {
   const { services, storage, outputs, errorReporter, isForeground, sessionController } = core;
   const { audio, clock } = services;
+  const { audibleSession } = sessionController;
   const imminentBellAtMs = createObservable<number | undefined>(undefined);
   const rungBellAtMs = createObservable<number | undefined>(undefined);
   const audioUse = createAudioUse(core);
   const hasFailed = createObservable(false);
+  const isSoundscapeMuted = createObservable(false);
   const previewMix = createObservable<Mix | undefined>(undefined);
   let plannerState: PlannerState = {};
   let cancelBellTimer: (() => void) | undefined;
 
   const reportError = errorReporter.createHandler('sound');
+
+  /** The timer then runs on, so only a retry can replace an end that the system does not report. */
+  function isInterruptionUnsaved(): boolean {
+    const isRunning = storage.getValue('activeSession')?.status === 'running';
+    return isRunning && audibleSession.get()?.interruptedAtMs !== undefined;
+  }
 
   function scheduleBellConfirmation(bellAtMs: number): void {
     audio.startPlaybackTimer(Math.max(0, bellAtMs - clock.getNowMs()) + MIN_RING_MS, () => {
@@ -71,8 +81,10 @@ export function addSoundOutput(core: Core): Sound {
   const requestRun = outputs.addOutput('sound', async () => {
     cancelBellTimer?.();
     const nowMs = clock.getNowMs();
+    const session = audibleSession.get();
+    isSoundscapeMuted.set(session?.isSoundscapeMuted ?? false);
     const sound = planSound(plannerState, {
-      session: sessionController.audibleSession.get(),
+      session,
       settings: storage.getValue('settings'),
       nowMs,
       isForeground: isForeground.get(),
@@ -86,7 +98,7 @@ export function addSoundOutput(core: Core): Sound {
       hasFailed.set(true);
       throw error;
     }
-    hasFailed.set(false);
+    if (!isInterruptionUnsaved()) hasFailed.set(false);
     if (sound.playsInBackground && audio.isDeviceHeld()) audioUse.beginUse();
     else audioUse.endIdleUse();
     trackPhaseEnd(sound);
@@ -101,7 +113,9 @@ export function addSoundOutput(core: Core): Sound {
         // A bell that was about to ring would restart the device during the call.
         if (imminentBellAtMs.get() !== undefined) cancelBellTimer?.();
         previewMix.set(undefined);
-        return audioUse.pauseForInterruption();
+        return audioUse.pauseForInterruption().finally(() => {
+          if (isInterruptionUnsaved()) hasFailed.set(true);
+        });
       case 'interruptionEnded':
         return audioUse.resumeAfterInterruption();
       case 'headphonesDisconnected':
@@ -117,9 +131,14 @@ export function addSoundOutput(core: Core): Sound {
     }
   }
 
+  function retryPlayback(): void {
+    if (isInterruptionUnsaved()) audioUse.resumeAfterInterruption().catch(reportError);
+    else requestRun();
+  }
+
   audio.setEventListener((event) => void handleAudioEvent(event).catch(reportError));
   previewMix.subscribe(requestRun);
-  sessionController.audibleSession.subscribe(requestRun);
+  audibleSession.subscribe(requestRun);
   isForeground.subscribe(() => previewMix.set(undefined));
   sessionController.subscribeToEvents((event) => {
     if (event.type === 'started') previewMix.set(undefined);
@@ -132,7 +151,8 @@ export function addSoundOutput(core: Core): Sound {
     rungBellAtMs,
     isSessionUsingAudio: audioUse.isInUse,
     hasFailed,
+    isSoundscapeMuted,
     previewMix,
-    retryPlayback: requestRun,
+    retryPlayback,
   };
 }

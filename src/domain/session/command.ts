@@ -217,6 +217,8 @@ export function applyCommand(
     case 'setLabel':
       return { ...session, label: action.label };
     case 'setSoundscapeMuted':
+      // Undoing a mute that was never stored must not need a write.
+      if (!action.isMuted && !session.isSoundscapeMuted) return session;
       return { ...session, isSoundscapeMuted: action.isMuted };
     case 'stopPlayback':
       return session.kind === 'playback' ? endedSession : session;

@@ -20,6 +20,7 @@ export function SoundNotice(): ReactElement | null {
   const { sound } = application;
   const session = useValue('activeSession');
   const hasFailed = useObservable(sound.hasFailed);
+  const isSoundscapeMuted = useObservable(sound.isSoundscapeMuted);
   const hasNotifications = useObservable(application.notificationStatus) === 'granted';
   const { runAction, errorMessage } = useAsyncAction('sound');
 
@@ -36,7 +37,7 @@ export function SoundNotice(): ReactElement | null {
       />
     );
   }
-  if (!session?.isSoundscapeMuted) return null;
+  if (!isSoundscapeMuted) return null;
   return (
     <Banner
       tone={errorMessage === undefined ? 'info' : 'error'}

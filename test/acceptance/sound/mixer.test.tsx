@@ -210,8 +210,12 @@ describe('during a session', () => {
     expect(services.audio.audibleMix?.accent.kind).toBe('bowl');
   });
 
-  test('Unmute restores the soundscape after headphones disconnect', async () => {
+  test.each([
+    ['stored', false],
+    ['not stored', true],
+  ])('Unmute restores the soundscape after a mute that was %s', async (_name, isDiskFull) => {
     const services = await openMixerInSession();
+    services.database.isDiskFull = isDiskFull;
     await runAndFlush(() => services.audio.disconnectHeadphones());
 
     await pressButton('Unmute');

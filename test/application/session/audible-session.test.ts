@@ -20,6 +20,7 @@ async function launchWithFullDisk() {
   return {
     ...services,
     storage: application.storage,
+    sound: application.sound,
     tryAction: async (action: SessionAction) => {
       void Promise.allSettled([application.sessionController.dispatchAction(action)]);
       await flushPromises();
@@ -111,6 +112,18 @@ test('a stored pause and resume restart the soundscape', async () => {
   expect(audio.audibleMix).toBeDefined();
 });
 
+test('a call whose pause is stored never shows a failure', async () => {
+  const { audio, database, sound } = await launchWithFullDisk();
+  database.isDiskFull = false;
+  const listener = jest.fn();
+  sound.hasFailed.subscribe(listener);
+
+  audio.receiveCall();
+  await flushPromises();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 describe('after a call whose pause was not stored', () => {
   test('the soundscape plays again in the foreground, however long the call was', async () => {
     const { audio, clock } = await launchWithFullDisk();
@@ -119,6 +132,34 @@ describe('after a call whose pause was not stored', () => {
     await clock.advanceTime(10 * MINUTE_MS);
 
     audio.endCall();
+    await flushPromises();
+
+    expect(audio.audibleMix).toBeDefined();
+  });
+
+  test('the silence is shown as a failure until the call ends', async () => {
+    const { appState, audio, sound } = await launchWithFullDisk();
+    const values: boolean[] = [];
+    sound.hasFailed.subscribe(() => values.push(sound.hasFailed.get()));
+    audio.receiveCall();
+    await flushPromises();
+    appState.setForeground(false);
+    await flushPromises();
+    expect(values).toEqual([true]);
+
+    audio.endCall();
+    await flushPromises();
+
+    expect(values).toEqual([true, false]);
+  });
+
+  test('a retry restarts the soundscape when the system reports no end', async () => {
+    const { audio, clock, sound } = await launchWithFullDisk();
+    audio.receiveCall();
+    await flushPromises();
+    await clock.advanceTime(10 * MINUTE_MS);
+
+    sound.retryPlayback();
     await flushPromises();
 
     expect(audio.audibleMix).toBeDefined();
