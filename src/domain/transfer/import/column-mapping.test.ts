@@ -55,6 +55,7 @@ test.each([
 test.each([
   ['2:00-3:30 PM', '2025-04-20T18:00:00.000Z'],
   ['12:00-1:30\u00a0pm', '2025-04-20T16:00:00.000Z'],
+  ['2:00-3:30 p. m.', '2025-04-20T18:00:00.000Z'],
   ['11:30-1:00 PM', '2025-04-20T15:30:00.000Z'],
   ['11:00-12:30 AM', '2025-04-21T03:00:00.000Z'],
 ])('the range %s lasts 90 minutes from %s', (range, startedAt) => {
@@ -63,10 +64,16 @@ test.each([
   ]);
 });
 
-test('an end at 24:00 is the next midnight', () => {
-  const { sessions } = parseCsvLines(HEADER, '2025-04-20,23:00,24:00,', '2025-04-21,9:00,9:25,');
-
-  expect(sessions[0]).toMatchObject({ actualSec: 3600, endedAt: '2025-04-21T04:00:00.000Z' });
+test.each([
+  ['date,start,end', '2025-04-20,23:00,24:00'],
+  ['date,end,minutes', '2025-04-20,24:00,60'],
+  ['start date,start time,end date,end time', '2025-04-20,23:00,2025-04-20,24:00'],
+  ['Datum,Von,Bis', '2025-04-20,23 Uhr,24 Uhr'],
+  ['start,end', '2025-04-20 23:00,2025-04-21 00:00'],
+])('a session ends at the next midnight: %s %s', (header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([
+    { actualSec: 3600, endedAt: '2025-04-21T04:00:00.000Z' },
+  ]);
 });
 
 test.each([
@@ -144,8 +151,11 @@ test.each([
   ]);
 });
 
-test('a start keeps the offset that it states', () => {
-  expect(parseCsvLines('start,minutes', '2025-04-20 15:00:00 +0200,25').sessions).toMatchObject([
+test.each([
+  ['start,minutes', '2025-04-20 15:00:00 +0200,25'],
+  ['date,time,minutes', 'Sun Apr 20 00:00:00 CEST 2025,15:00,25'],
+])('a start keeps the zone that it states: %s %s', (header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([
     { startedAt: '2025-04-20T13:00:00.000Z', utcOffsetMin: 120 },
   ]);
 });

@@ -12,7 +12,10 @@ export const END_WORD =
   /\b(?:end(?:e|ed|s)?|stop(?:ped)?|finish(?:ed)?|complet(?:ed|ion)|done|to|out|until|bis|fi[nm]e?|final\w*|hasta)\b|終了|完了/;
 export const TIME_WORD =
   /\b(?:dat[ae]|day|time\w*|when|unix|epoch|ts|at|datum|fecha)\b|日付|日時|時刻/;
-export const DATE_WORD = /\b(?:dat[ae]|day|datum|fecha)\b|日付/;
+export const DATE_WORD = /\b(?:dat[ae]|day|when|datum|fecha)\b|日付/;
+export const PERIOD_WORD = /\b(?:week|month|woche|monat|semana|mes)\b/;
+export const FORM_TIMESTAMP_NAME =
+  /^(?:timestamp|zeitstempel|marca (?:temporal|de tiempo)|horodateur|タイムスタンプ)$/;
 export const HOUR_NAME = /^(?:start|beginn?|from|von|debut|ende?|stop|to|until|bis|fin)(?: time)?$/;
 export const METADATA_WORD = /\b(?:creat|updat|modif|export|due\b)/;
 export const LOGGED_WORD = /\b(?:logged|recorded|saved|submitted|erfasst|registrado)\b|記録/;
@@ -71,3 +74,7 @@ export const MODE_WORDS: [Mode, RegExp][] = [
   ['breathe', /breath|pranayama|\batem|atmung|respiraci|呼吸/i],
   ['meditate', /m[eé]dita|mindful|achtsam|zazen|vipassana|瞑想|[坐座]禅|マインドフル/i],
 ];
+
+export function matchesAny(words: string, patterns: RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(words));
+}

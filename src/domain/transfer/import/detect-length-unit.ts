@@ -1,11 +1,11 @@
 import { MIN_LOGGED_SEC } from '../../session/progress';
 import { TransferError } from '../transfer-error';
+import { hasMajority } from './classify-column';
 import { UNIT_WORDS } from './column-words';
 import { splitHeaderWords } from './parse-cell';
 import { LENGTH_UNITS, MAX_PLAUSIBLE_SEC, parseLengthSec, type LengthUnit } from './parse-length';
 import { readRowTimes, type TimeFormat } from './read-row-times';
 import { RowError, type RowReader } from './row-reader';
-import { hasMajority } from './suggest-mapping';
 
 // Pauses shorten a length, and rounding can lengthen it. Two units differ by a factor of 24 or more.
 const MIN_ELAPSED_RATIO = 0.1;

@@ -30,8 +30,10 @@ const STARTS_WITH_DATE = /^(?:\d{4}[\d./-]|\d\d?[./-]\d\d?[./-]\d{4})/;
 const CLOCK_SUFFIX = / ?uhr$|分$/;
 const WHOLE_HOUR = /^(\d\d?)(?: ?h|時)?(?= ?[ap]\.?m|$)/;
 const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)[h時]?(\d\d)$/;
-const TIME_RANGE = /^(\d\d?:\d\d(?:\s?[ap]m)?)\s?[-–~〜～]\s?(\d\d?:\d\d(?:\s?[ap]m|\s?uhr)?)$/i;
-const MERIDIEM = /[ap]m$/i;
+const END_OF_DAY = /^24:00(?::00)?$/;
+const RANGE_BOUND = /(\d\d?:\d\d(?:\s?[ap]\.?\s?m\.?|\s?uhr)?)/.source;
+const TIME_RANGE = new RegExp(String.raw`^${RANGE_BOUND}\s?[-–~〜～]\s?${RANGE_BOUND}$`, 'i');
+const MERIDIEM_INITIAL = /[ap]/i;
 
 function buildUtcInstant(timestampMs: number): ParsedTime {
   return { localMs: Math.round(timestampMs), utcOffsetMin: undefined, isUtcInstant: true };
@@ -39,6 +41,10 @@ function buildUtcInstant(timestampMs: number): ParsedTime {
 
 export function buildNoon(midnightMs: number): ParsedTime {
   return { localMs: midnightMs + NOON_MS, utcOffsetMin: undefined, isDateOnly: true };
+}
+
+export function isMidnight({ localMs }: ParsedTime): boolean {
+  return localMs % DAY_MS === 0;
 }
 
 /** A spreadsheet can take 20250314 for a number, and save it as 20,250,314. */
@@ -91,7 +97,8 @@ export function createTimeOfDayParser(): TimeParser {
     const time = parseClockTime(text, 0);
     // An end column can hold a date in every row, which is slow to normalize.
     if (time || STARTS_WITH_DATE.test(text)) return time;
-    return parseClockTime(normalizeTimeOfDay(text), 0);
+    const clock = normalizeTimeOfDay(text);
+    return END_OF_DAY.test(clock) ? parseClockTime('0:00', DAY_MS) : parseClockTime(clock, 0);
   };
 }
 
@@ -106,11 +113,11 @@ export function combineDateAndTime(date: ParsedTime, time: ParsedTime): ParsedTi
 
 /** In "2:00-3:30 PM" the start is PM too, whereas in "11:30-1:00 PM" it is AM. */
 function addStartMeridiem(start: string, end: string): string {
-  const endMeridiem = MERIDIEM.exec(end)?.[0].toLowerCase();
-  if (endMeridiem === undefined || MERIDIEM.test(start)) return start;
-  const otherMeridiem = endMeridiem === 'am' ? 'pm' : 'am';
+  const endMeridiem = MERIDIEM_INITIAL.exec(end)?.[0].toLowerCase();
+  if (endMeridiem === undefined || MERIDIEM_INITIAL.test(start)) return start;
+  const otherMeridiem = endMeridiem === 'a' ? 'p' : 'a';
   const crossesTwelve = parseInt(start, 10) % 12 > parseInt(end, 10) % 12;
-  return `${start} ${crossesTwelve ? otherMeridiem : endMeridiem}`;
+  return `${start} ${crossesTwelve ? otherMeridiem : endMeridiem}m`;
 }
 
 /** Splits "9:00-9:45", which would otherwise parse as a time with an offset. */

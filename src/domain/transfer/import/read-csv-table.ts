@@ -1,9 +1,10 @@
 import { runSynchronously, type BatchedTask } from '../../../primitives/batched-task';
 import { TransferError } from '../transfer-error';
+import type { SampledColumn } from './classify-column';
 import { KNOWN_FORMATS, type KnownFormat } from './csv-formats';
 import { normalizeKeyword } from './parse-cell';
 import { readCsvRows, type CsvDialect, type CsvRow } from './read-csv-rows';
-import { isTimeColumnName, type SampledColumn } from './suggest-mapping';
+import { isTimeColumnName } from './suggest-mapping';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // A title or export details may precede the header.
@@ -135,8 +136,8 @@ export function sampleRows({ rows }: CsvTable): CsvRow[] {
 
 export function sampleColumns(table: CsvTable): SampledColumn[] {
   const rows = sampleRows(table);
-  return table.columnNames.map((name) => ({
-    name,
-    values: rows.map((row) => table.getCell(row, name).trim()).filter((value) => value !== ''),
-  }));
+  return table.columnNames.map((name) => {
+    const cells = rows.map((row) => table.getCell(row, name).trim());
+    return { name, cells, values: cells.filter((cell) => cell !== '') };
+  });
 }

@@ -8,6 +8,7 @@ import {
   combineDateAndTime,
   createLogTimeParser,
   createTimeOfDayParser,
+  isMidnight,
   splitTimeRange,
 } from './parse-log-time';
 import { alignDateZone, resolveTime } from './resolve-time';
@@ -15,7 +16,6 @@ import type { RowReader } from './row-reader';
 
 // An hour from 1 to 12, with no leading zero and neither AM nor PM.
 const TWELVE_HOUR_TIME = /^(?:[1-9]|1[0-2])(?:[:.]\d\d){0,2}$/;
-const END_OF_DAY = /^24[:.]00/;
 
 /** A column of ranges, such as "9:00-9:45", is both `startTime` and `end`. */
 export interface TimeColumns {
@@ -40,15 +40,11 @@ export interface TimeFormat {
 }
 
 function getEndText(text: string): string {
-  return (splitTimeRange(text)?.end ?? text).replace(END_OF_DAY, '00:00');
+  return splitTimeRange(text)?.end ?? text;
 }
 
 export function listDateColumns({ start, end, endDate }: TimeColumns): string[] {
   return [start, endDate ?? end].filter((name) => name !== undefined);
-}
-
-function isMidnight({ localMs }: ParsedTime): boolean {
-  return localMs % DAY_MS === 0;
 }
 
 /** A database writes a date as its midnight. If all of `sampledDates` do, midnight is no time. */
@@ -59,7 +55,7 @@ function createDateParser(dateOrder: DateOrder, sampledDates: string[]): TimePar
   return (text) => {
     const time = parseTime(text);
     if (!time || !isMidnight(time)) return time;
-    return { ...buildNoon(time.localMs), utcOffsetMin: time.utcOffsetMin };
+    return { ...buildNoon(time.localMs), utcOffsetMin: time.utcOffsetMin, zoneName: time.zoneName };
   };
 }
 

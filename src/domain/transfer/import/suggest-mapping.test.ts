@@ -91,7 +91,13 @@ test.each([
     '4/22/2025 18:03:11,4/20/2025,9:00:00 AM,9:30:00 AM',
   ],
   ['a timestamp and its date', 'timestamp,date,minutes', '2025-04-20 09:00,4/20/2025,30'],
-  ['a timestamp and its week', 'timestamp,week,minutes', '2025-04-20 09:00,2025-04-14,30'],
+  ['a timestamp and its week', 'timestamp,week date,minutes', '2025-04-20 09:00,2025-04-14,30'],
+  ['an unrelated date', 'When,Invoice date,Minutes', '2025-04-20 09:00,2025-04-30,30'],
+  [
+    'dates at midnight beside their times',
+    'Start date,Start time,End date,End time',
+    '2025-04-20 00:00:00,09:00,2025-04-20 00:00:00,09:30',
+  ],
   ['a start that is named Hour', 'date,hour,minutes', '2025-04-20,09:00,30'],
   ['a running total', 'Start,Total minutes,Minutes', '2025-04-20 09:00,120,30'],
   ['a total without breaks', 'Date,Time In,Time Out,Break,Total', '2025-04-20,9:00,9:45,0:15,0:30'],
@@ -155,6 +161,20 @@ test.each([
   const { sessions } = parseCsvLines('Date,Hours,Minutes', `2025-04-20,${cells}`);
 
   expect(sessions).toMatchObject([{ actualSec }]);
+});
+
+test('a late entry in a form keeps its date, although another row was entered on it', () => {
+  const rows = ['4/21/2025 8:03:11,4/21/2025,30', '4/22/2025 18:03:11,4/21/2025,20'];
+
+  const { sessions } = parseCsvLines('Timestamp,Date,Minutes', ...rows);
+
+  expect(sessions[1]?.startedAt).toBe('2025-04-21T16:00:00.000Z');
+});
+
+test('the timestamp of a form wins over a date that most rows lack', () => {
+  const rows = ['4/19/2025 9:00,4/18/2025,30', '4/20/2025 9:00,,30', '4/21/2025 9:00,,30'];
+
+  expect(parseCsvLines('Timestamp,Date,Minutes', ...rows).sessions[1]).toMatchObject(SESSION);
 });
 
 test('a German column of weekdays is not the label', () => {

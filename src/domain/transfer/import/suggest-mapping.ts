@@ -1,18 +1,22 @@
 import type { Mode } from '../../session/session';
 import { DAY_MS, HOUR_MS } from '../../time/units';
+import { classifyColumn, hasMajority, type Column, type SampledColumn } from './classify-column';
 import type { ColumnMapping, MappedColumns } from './column-mapping';
 import {
   DATE_WORD,
   END_WORD,
+  FORM_TIMESTAMP_NAME,
   HOUR_NAME,
   ID_WORD,
   LABEL_WORDS,
   LENGTH_WORDS,
   LOGGED_WORD,
+  matchesAny,
   METADATA_WORD,
   MODE_WORDS,
   NOTE_WORDS,
   OTHER_LENGTH_WORD,
+  PERIOD_WORD,
   POSSIBLE_LENGTH_WORD,
   START_WORD,
   TASK_WORDS,
@@ -21,60 +25,15 @@ import {
   TOTAL_WORD,
   UNIT_WORDS,
 } from './column-words';
-import { parseNumber, splitHeaderWords } from './parse-cell';
+import { splitHeaderWords } from './parse-cell';
 import { isWeekdayName } from './parse-date';
 import { parseLengthSec } from './parse-length';
-import { createLogTimeParser, createTimeOfDayParser, splitTimeRange } from './parse-log-time';
+import { createLogTimeParser, createTimeOfDayParser } from './parse-log-time';
 
 // Few sessions start before 5:00, and few last longer than 5:00.
 const EARLIEST_TYPICAL_START_MS = 5 * HOUR_MS;
 const WHOLE_HOURS = /^\d\d?$/;
 const MINUTES_OF_AN_HOUR = /^[0-5]?\d$/;
-
-/** A column's name and a sample of its values that are not empty. */
-export interface SampledColumn {
-  name: string;
-  values: string[];
-}
-
-interface Column extends SampledColumn {
-  words: string;
-  kind: 'date-time' | 'date' | 'time-of-day' | 'time-range' | 'other';
-}
-
-/** True when at least half of `values` match. */
-export function hasMajority<Value>(values: Value[], isMatch: (value: Value) => boolean): boolean {
-  return values.length > 0 && values.filter(isMatch).length * 2 >= values.length;
-}
-
-function matchesAny(words: string, patterns: RegExp[]): boolean {
-  return patterns.some((pattern) => pattern.test(words));
-}
-
-function listValueKinds(values: string[]): Column['kind'][] {
-  const parseDayFirst = createLogTimeParser('day-first');
-  const parseMonthFirst = createLogTimeParser('month-first');
-  const parseTimeOfDay = createTimeOfDayParser();
-  return values.map((text) => {
-    if (splitTimeRange(text)) return 'time-range';
-    const time = parseDayFirst(text) ?? parseMonthFirst(text);
-    if (time) return time.isDateOnly ? 'date' : 'date-time';
-    return parseTimeOfDay(text) ? 'time-of-day' : 'other';
-  });
-}
-
-function classifyColumn({ name, values }: SampledColumn): Column {
-  const words = splitHeaderWords(name);
-  const valueKinds = listValueKinds(values);
-  const kind = (['date-time', 'date', 'time-of-day', 'time-range'] as const).find((candidate) =>
-    hasMajority(valueKinds, (valueKind) => valueKind === candidate),
-  );
-  // An id or a count can look like a Unix time, a serial number or an hour.
-  const timeNames = kind === 'time-of-day' ? [HOUR_NAME] : [START_WORD, END_WORD, TIME_WORD];
-  const isNumeric = hasMajority(values, (value) => parseNumber(value) !== undefined);
-  const isTime = kind && (!isNumeric || matchesAny(words, timeNames));
-  return { name, values, words, kind: isTime ? kind : 'other' };
-}
 
 function findByWords(columns: Column[], patterns: RegExp[]): Column | undefined {
   return patterns.flatMap((pattern) => columns.filter(({ words }) => pattern.test(words)))[0];
@@ -107,26 +66,35 @@ function listEndColumns(times: Column[]): Column[] {
 }
 
 /** Returns the local day of `text` in each date order. A UTC instant states none. */
-function listPossibleDays(text: string): number[] {
+function listPossibleDays(text = ''): number[] {
   return [createLogTimeParser('day-first')(text), createLogTimeParser('month-first')(text)].flatMap(
     (time) => (time && !time.isUtcInstant ? [Math.floor(time.localMs / DAY_MS)] : []),
   );
 }
 
-function hasDifferentDay(date: Column, timestamp: Column): boolean {
-  const timestampDays = timestamp.values.flatMap(listPossibleDays);
-  if (timestampDays.length === 0) return false;
-  return date.values
-    .map(listPossibleDays)
-    .some((days) => days.length > 0 && !days.some((day) => timestampDays.includes(day)));
+function areDifferentDays(left: string | undefined, right: string | undefined): boolean {
+  const leftDays = listPossibleDays(left);
+  const rightDays = listPossibleDays(right);
+  if (leftDays.length === 0 || rightDays.length === 0) return false;
+  return !leftDays.some((day) => rightDays.includes(day));
+}
+
+function isSessionDate({ kind, words, cells }: Column): boolean {
+  const isNamedDate = kind === 'date' && DATE_WORD.test(words) && !PERIOD_WORD.test(words);
+  return isNamedDate && hasMajority(cells, (cell) => cell !== '');
 }
 
 /** A form's timestamp is when its row was entered, so a date column wins unless both agree. */
 function findStartDate(columns: Column[], hasStartTime: boolean): string | undefined {
   const timestamp = columns.find(({ kind }) => kind === 'date-time');
-  const date = columns.find(({ kind, words }) => kind === 'date' && DATE_WORD.test(words));
-  if (!timestamp || !date) return findByKind(columns, 'date-time', 'date');
-  return hasStartTime || hasDifferentDay(date, timestamp) ? date.name : timestamp.name;
+  const date = columns.find(isSessionDate);
+  if (!timestamp || !date || !FORM_TIMESTAMP_NAME.test(timestamp.words)) {
+    return findByKind(columns, 'date-time', 'date');
+  }
+  const hasLateEntry = date.cells.some((cell, index) =>
+    areDifferentDays(cell, timestamp.cells[index]),
+  );
+  return hasStartTime || hasLateEntry ? date.name : timestamp.name;
 }
 
 function suggestTimeColumns(columns: Column[]): MappedColumns {
@@ -143,7 +111,7 @@ function suggestTimeColumns(columns: Column[]): MappedColumns {
   const endTime = fullEnd ? undefined : (findByKind(ends, 'time-of-day') ?? range);
   const startTime = fullStart ? undefined : (findByKind(candidates, 'time-of-day') ?? range);
   const start = fullStart ?? findStartDate(candidates, startTime !== undefined);
-  const end = fullEnd ?? endTime;
+  const end = fullEnd ?? endTime ?? ends.find((column) => column.hasOnlyMidnights)?.name;
   return {
     start: start ?? (end ? undefined : findByKind(ends, 'date')),
     startTime,

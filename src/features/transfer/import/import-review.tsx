@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { SampledColumn } from '../../../domain/transfer/import/classify-column';
 import { convertToNumber } from '../../../domain/transfer/import/parse-cell';
 import type { LengthUnit } from '../../../domain/transfer/import/parse-length';
 import type { CsvTable } from '../../../domain/transfer/import/read-csv-table';
 import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
-import type { SampledColumn } from '../../../domain/transfer/import/suggest-mapping';
 import type { TransferError } from '../../../domain/transfer/transfer-error';
 import { i18n } from '../../../i18n/i18n';
 import { describeTransferError } from '../../../text/transfer/describe-transfer-error';

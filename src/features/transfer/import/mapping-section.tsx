@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { shortenText } from '../../../domain/text/format-text';
+import type { SampledColumn } from '../../../domain/transfer/import/classify-column';
 import type { ColumnMapping, MappedColumns } from '../../../domain/transfer/import/column-mapping';
 import type { LengthUnit } from '../../../domain/transfer/import/parse-length';
-import type { SampledColumn } from '../../../domain/transfer/import/suggest-mapping';
 import { formatCommaList } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
 import { getModeOptions } from '../../../text/session/session-labels';
