@@ -111,6 +111,17 @@ test('a session across a clock change has its elapsed length', () => {
 });
 
 test.each([
+  ['date,start,end', '2025-11-02,01:50,01:15'],
+  ['date,time', '2025-11-02,1:50–1:15'],
+  ['start,end', '2025-11-02 01:50,2025-11-02 01:15'],
+  ['Start Time,End Time,Is Success', '2025-11-02 01:50,2025-11-02 01:15,True'],
+])('an end in the repeated hour follows the clock change: %s %s', (header, row) => {
+  expect(parseCsvLines(header, row).sessions).toMatchObject([
+    { startedAt: '2025-11-02T05:50:00.000Z', actualSec: 1500 },
+  ]);
+});
+
+test.each([
   '2025-04-20',
   '20250420',
   '20 250 420',

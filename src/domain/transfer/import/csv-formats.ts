@@ -102,7 +102,7 @@ function readInsightTimerRow(row: RowReader): SessionFields {
 
 function readForestRow(row: RowReader): SessionFields {
   const start = row.readTime('Start Time');
-  const endedAtMs = row.readTime('End Time').timestampMs;
+  const endedAtMs = row.readEndMs('End Time', start);
   const actualSec = Math.round((endedAtMs - start.timestampMs) / SECOND_MS);
   assertPlausibleDuration(actualSec);
   return {

@@ -11,7 +11,7 @@ import {
   isMidnight,
   splitTimeRange,
 } from './parse-log-time';
-import { alignDateZone, resolveTime } from './resolve-time';
+import { alignDateZone, resolveEndMs, resolveTime } from './resolve-time';
 import type { RowReader } from './row-reader';
 
 // An hour from 1 to 12, with no leading zero and neither AM nor PM.
@@ -107,9 +107,13 @@ function findEnd(
     const fullEnd = parseDate(text);
     return fullEnd?.isDateOnly ? undefined : fullEnd;
   }
-  const date = alignDateZone(statedDate, time, row.context.getUtcOffsetMin);
+  const { getUtcOffsetMin } = row.context;
+  const date = alignDateZone(statedDate, time, getUtcOffsetMin);
   const end = combineDateAndTime(date, time);
   if (endDate || date.isDateOnly || end.localMs >= date.localMs) return end;
+  // The end shows an earlier time than the start: the clocks went back, or a cycle has passed.
+  const zonedStart = resolveTime(statedDate, getUtcOffsetMin);
+  if (resolveEndMs(end, zonedStart, getUtcOffsetMin) > zonedStart.timestampMs) return end;
   const cycleCount = Math.ceil((date.localMs - end.localMs) / clockCycleMs);
   return { ...end, localMs: end.localMs + cycleCount * clockCycleMs };
 }
@@ -130,6 +134,6 @@ export function readRowTimes(row: RowReader, format: TimeFormat, dateRow = row):
   const end = findEnd(row, format, parsedStart);
   const hasStartTime = start !== undefined && !parsedStart?.isDateOnly;
   if (!hasStartTime || !end) return { start, hasStartTime, end };
-  const elapsedMs = resolveTime(end, getUtcOffsetMin).timestampMs - start.timestampMs;
+  const elapsedMs = resolveEndMs(end, start, getUtcOffsetMin) - start.timestampMs;
   return { start, hasStartTime, end, elapsedSec: elapsedMs / SECOND_MS };
 }

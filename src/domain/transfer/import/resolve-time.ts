@@ -57,6 +57,17 @@ function hasZone({ utcOffsetMin, zoneName }: ParsedTime): boolean {
   return utcOffsetMin !== undefined || zoneName !== undefined;
 }
 
+/** In the hour that repeats when the clocks go back, an `end` before `start` is its second occurrence. */
+export function resolveEndMs(
+  end: ParsedTime,
+  start: ZonedTime,
+  getUtcOffsetMin: GetUtcOffsetMin,
+): number {
+  const { timestampMs } = resolveTime(end, getUtcOffsetMin);
+  if (timestampMs >= start.timestampMs || end.isUtcInstant || hasZone(end)) return timestampMs;
+  return findOccurrences(end.localMs, { getUtcOffsetMin }).last.timestampMs;
+}
+
 /** Converts a UTC `date` to the device's zone if `timeOfDay` is in that zone, so that they combine. */
 export function alignDateZone(
   date: ParsedTime,

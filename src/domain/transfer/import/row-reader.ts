@@ -1,7 +1,7 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
 import type { CellParsers } from './cell-parsers';
 import type { CsvRow } from './read-csv-rows';
-import { resolveTime, resolveTimeBefore } from './resolve-time';
+import { resolveEndMs, resolveTime, resolveTimeBefore } from './resolve-time';
 import type { InvalidCellReason, SkipCause, SkipReason } from './skipped-rows';
 
 /** Skips one row. */
@@ -71,6 +71,12 @@ export class RowReader {
   readTime(columnName: string): ZonedTime {
     const { parseTime, getUtcOffsetMin } = this.context;
     return resolveTime(this.readValue(columnName, parseTime, 'invalid-date-time'), getUtcOffsetMin);
+  }
+
+  readEndMs(columnName: string, start: ZonedTime): number {
+    const { parseTime, getUtcOffsetMin } = this.context;
+    const end = this.readValue(columnName, parseTime, 'invalid-date-time');
+    return resolveEndMs(end, start, getUtcOffsetMin);
   }
 
   readTimeBefore(columnName: string, durationMs: number): ZonedTime {
