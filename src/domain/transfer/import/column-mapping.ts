@@ -14,6 +14,7 @@ import {
   TOTAL_VALUE,
 } from './column-words';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
+import type { LengthParser } from './detect-padded-clocks';
 import { splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
 import { readDate, readRowTimes, type TimeColumns, type TimeFormat } from './read-row-times';
@@ -174,6 +175,7 @@ export function createMappedRowReader(
   mapping: ColumnMapping,
   columnNames: string[],
   timeFormat: TimeFormat,
+  parseLength: LengthParser,
 ): CsvFormat['readRow'] {
   const { start, startTime, label } = mapping.columns;
   const typeColumns = columnNames.filter(
@@ -186,7 +188,7 @@ export function createMappedRowReader(
   const statusColumn = findColumn(STATUS_NAME);
   const state: ReadState = {
     timeFormat,
-    parseLength: memoizeFunction((text) => parseLengthSec(text, mapping.lengthUnit)),
+    parseLength: memoizeFunction((text) => parseLength(text, mapping.lengthUnit)),
     parseLabel: memoizeFunction(normalizeLabel),
     findRowTypeReason: memoizeFunction(findRowTypeReason),
     rowCountsByKey: new Map(),

@@ -6,7 +6,7 @@ function parseLengths(columnName: string, ...lengths: string[]) {
   return parseCsvLines(`date;${columnName}`, ...rows).sessions.map(({ actualSec }) => actualSec);
 }
 
-test.each(['0.0625', '1.5', '90', '5400', '5400000', '1:30', '90:00'])(
+test.each(['0.0625', '1.5', '90', '5400', '5400000', '1:30', '90:00', '90:00:00'])(
   'the time from start to end settles the unit of %s',
   (length) => {
     const { sessions } = parseCsvLines('date,from,to,length', `2025-04-20,9:00,11:00,${length}`);
@@ -44,8 +44,32 @@ test.each([
   expect(parseLengths('length', length)).toEqual([5400]);
 });
 
-test.each(['90', '2', '1:30', '7:30'])('asks for the unit of %s', (length) => {
-  expect(describeThrownError(() => parseLengths('length', length))).toContain('Choose the unit');
+test.each(['90', '2', '1:30', '7:30', '20:00:00', '05:00:00'])(
+  'asks for the unit of %s',
+  (length) => {
+    expect(describeThrownError(() => parseLengths('length', length))).toContain('Choose the unit');
+  },
+);
+
+test.each([
+  ['Minutes', ['20:00:00', '03:30:00'], [1200, 210]],
+  ['Minutes', ['08:00:00 PM'], [1200]],
+  ['Duration', ['20:00', '25:30:00', '1:00:00'], [1200, 1530, 3600]],
+  ['Duration', ['25:00:00', '45:00:00', '1:00:00'], [1500, 2700, 3600]],
+])(
+  'under %s, reads %j as minutes and seconds that a spreadsheet padded',
+  (columnName, lengths, expectedSeconds) => {
+    expect(parseLengths(columnName, ...lengths)).toEqual(expectedSeconds);
+  },
+);
+
+test.each([
+  ['Hours', ['8:00:00'], [28_800]],
+  ['Duration', ['8:00:17'], [28_817]],
+  ['Duration', ['25:00', '6:00:00'], [1500, 21_600]],
+  ['Duration', ['0:25:00', '1:30:00', '12:00:00'], [1500, 5400, 43_200]],
+])('under %s, %j keeps its hours', (columnName, lengths, expectedSeconds) => {
+  expect(parseLengths(columnName, ...lengths)).toEqual(expectedSeconds);
 });
 
 test.each(['Duration', 'Hours', 'Duration (h:mm)'])(

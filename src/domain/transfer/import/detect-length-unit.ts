@@ -2,8 +2,9 @@ import { MIN_LOGGED_SEC } from '../../session/progress';
 import { TransferError } from '../transfer-error';
 import { hasMajority } from './classify-column';
 import { UNIT_WORDS } from './column-words';
+import type { LengthParser } from './detect-padded-clocks';
 import { splitHeaderWords } from './parse-cell';
-import { LENGTH_UNITS, MAX_PLAUSIBLE_SEC, parseLengthSec, type LengthUnit } from './parse-length';
+import { isTwoPartClock, LENGTH_UNITS, MAX_PLAUSIBLE_SEC, type LengthUnit } from './parse-length';
 import { readRowTimes, type TimeFormat } from './read-row-times';
 import { RowError, type RowReader } from './row-reader';
 
@@ -18,6 +19,7 @@ const SMALL_FRACTION = /^0?[.,]0[0-7]/;
 
 interface LengthCell {
   text: string;
+  getLengthSec: (unit: LengthUnit) => number;
   elapsedSec: number | undefined;
 }
 
@@ -31,14 +33,17 @@ function tryFindElapsedSec(row: RowReader, timeFormat: TimeFormat): number | und
   }
 }
 
-function matchesElapsedTime({ text, elapsedSec = 0 }: LengthCell, unit: LengthUnit): boolean {
-  const ratio = (parseLengthSec(text, unit) ?? 0) / elapsedSec;
+function matchesElapsedTime(
+  { getLengthSec, elapsedSec = 0 }: LengthCell,
+  unit: LengthUnit,
+): boolean {
+  const ratio = getLengthSec(unit) / elapsedSec;
   return ratio >= MIN_ELAPSED_RATIO && ratio <= MAX_ELAPSED_RATIO;
 }
 
-function isPlausibleLength({ text }: LengthCell, unit: LengthUnit): boolean {
-  const lengthSec = parseLengthSec(text, unit) ?? 0;
-  const maxSec = text.includes(':') || unit === 'days' ? MAX_WORKING_DAY_SEC : MAX_PLAUSIBLE_SEC;
+function isPlausibleLength({ text, getLengthSec }: LengthCell, unit: LengthUnit): boolean {
+  const lengthSec = getLengthSec(unit);
+  const maxSec = isTwoPartClock(text) || unit === 'days' ? MAX_WORKING_DAY_SEC : MAX_PLAUSIBLE_SEC;
   return lengthSec >= MIN_LOGGED_SEC && lengthSec <= maxSec;
 }
 
@@ -61,14 +66,16 @@ export function detectLengthUnit(
   rows: RowReader[],
   columnName: string | undefined,
   timeFormat: TimeFormat,
+  parseLength: LengthParser,
 ): LengthUnit | undefined {
   if (columnName === undefined) return undefined;
   const cells = rows
-    .map((row) => ({
+    .map((row): LengthCell => ({
       text: row.getText(columnName),
+      getLengthSec: (unit) => parseLength(row.getText(columnName), unit) ?? 0,
       elapsedSec: tryFindElapsedSec(row, timeFormat),
     }))
-    .filter(({ text }) => parseLengthSec(text, 'hours') !== parseLengthSec(text, 'minutes'));
+    .filter(({ getLengthSec }) => getLengthSec('hours') !== getLengthSec('minutes'));
   const words = splitHeaderWords(columnName);
   const namedUnit = LENGTH_UNITS.find((unit) => UNIT_WORDS[unit].test(words));
   if (!cells[0]) return namedUnit;

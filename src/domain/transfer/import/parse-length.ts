@@ -27,6 +27,10 @@ const AMOUNTS_WITH_UNITS = new RegExp(
     `(?:${AMOUNT}${SECONDS_UNIT})?$`,
 );
 
+export function isTwoPartClock(text: string): boolean {
+  return TWO_PART_CLOCK.test(normalizeCell(text));
+}
+
 function sumSeconds(hours = '0', minutes = '0', seconds = '0'): number {
   return convertToNumber(hours) * 3600 + convertToNumber(minutes) * 60 + convertToNumber(seconds);
 }

@@ -9,6 +9,7 @@ import { assertCompleteMapping, createMappedRowReader, type ColumnMapping } from
 import type { CsvFormat, SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
 import { detectLengthUnit } from './detect-length-unit';
+import { createLengthParser } from './detect-padded-clocks';
 import {
   buildIdentity,
   createDuplicateIndex,
@@ -79,8 +80,15 @@ function* resolveFormat(table: CsvTable, options: ParseOptions): BatchedTask<Res
   const context = buildContext(table, dateOrder, options);
   const readers = sampleRows(table).map((row) => new RowReader(row, context));
   const timeFormat = createTimeFormat(columns, dateOrder, readers);
-  const lengthUnit = mapping.lengthUnit ?? detectLengthUnit(readers, columns.length, timeFormat);
-  const readRow = createMappedRowReader({ ...mapping, lengthUnit }, table.columnNames, timeFormat);
+  const parseLength = createLengthParser(readers.map((row) => row.getOptionalText(columns.length)));
+  const lengthUnit =
+    mapping.lengthUnit ?? detectLengthUnit(readers, columns.length, timeFormat, parseLength);
+  const readRow = createMappedRowReader(
+    { ...mapping, lengthUnit },
+    table.columnNames,
+    timeFormat,
+    parseLength,
+  );
   return { readRow, context, lengthUnit };
 }
 
