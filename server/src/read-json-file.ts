@@ -6,7 +6,8 @@ export async function readJsonFile<Value>(
   schema: z.ZodType<Value>,
 ): Promise<Value> {
   try {
-    return schema.parse(JSON.parse(await readFile(filePath, 'utf8')));
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath));
+    return schema.parse(JSON.parse(text));
   } catch (error) {
     throw new Error(`Cannot load ${filePath}`, { cause: error });
   }

@@ -34,6 +34,19 @@ describe('ad catalog', () => {
     expect(await getJson('/v1/ads')).toMatchObject({ ads: [{ id: 'tea' }] });
   });
 
+  test('reads a catalog that starts with a byte-order mark', async () => {
+    server.directory.writeFile('catalog.json', `\ufeff${JSON.stringify({ ads: [TEA_AD] })}`);
+
+    expect(await getJson('/v1/ads')).toMatchObject({ ads: [{ id: 'tea' }] });
+  });
+
+  test('responds with 503 while the catalog is not UTF-8', async () => {
+    const json = JSON.stringify({ ads: [{ ...TEA_AD, advertiser: 'Café' }] });
+    server.directory.writeFile('catalog.json', Buffer.from(json, 'latin1'));
+
+    expect((await server.get('/v1/ads')).status).toBe(503);
+  });
+
   test('responds with 503 while two ads share an id', async () => {
     server.writeAds([TEA_AD, TEA_AD]);
 
