@@ -245,6 +245,36 @@ describe('two rows with one date and length but no time', () => {
   });
 });
 
+describe('after the import of a log without times', () => {
+  const LOG = 'date,minutes,subject\n2025-04-20,25,Piano\n2025-04-20,25,Latin';
+
+  test.each([
+    ['another label', 'date,minutes,subject\n2025-04-20,25,Algebra'],
+    ['no label', 'date,minutes\n2025-04-20,25'],
+    ['another mode', 'date,meditation minutes,subject\n2025-04-20,25,Piano'],
+  ])('a row with the same date and length but %s is new', (_case, csvText) => {
+    const storedSessions = parseSessionCsv(LOG).sessions;
+
+    expect(parseSessionCsv(csvText, { storedSessions }).sessions).toHaveLength(1);
+  });
+
+  test('its rows are duplicates in another order and letter case', () => {
+    const storedSessions = parseSessionCsv(LOG).sessions;
+    const csvText = 'date,minutes,subject\n2025-04-20,25,LATIN\n2025-04-20,25,piano';
+
+    expect(parseSessionCsv(csvText, { storedSessions }).sessions).toEqual([]);
+  });
+
+  test('its rows are duplicates of their relabelled sessions', () => {
+    const storedSessions = parseSessionCsv(LOG).sessions.map((session) => ({
+      ...session,
+      label: 'School',
+    }));
+
+    expect(parseSessionCsv(LOG, { storedSessions }).sessions).toEqual([]);
+  });
+});
+
 test('a row with a start time and no date takes the date above it', () => {
   const { sessions } = parseCsvLines(HEADER, '2025-04-20,09:00,09:25,25', ',10:00,10:25,25');
 

@@ -15,7 +15,7 @@ import {
 } from './column-words';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
 import type { LengthParser } from './detect-padded-clocks';
-import { splitHeaderWords } from './parse-cell';
+import { normalizeCell, splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
 import { readDate, readRowTimes, type TimeColumns, type TimeFormat } from './read-row-times';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
@@ -47,7 +47,7 @@ interface ReadState {
   parseLabel: (text: string) => string | undefined;
   findRowTypeReason: (text: string) => SkipReason | undefined;
   dateRow?: RowReader;
-  /** Counts the rows without a time of day, by date and length. */
+  /** Counts the rows without a time of day, by date, length and label. */
   rowCountsByKey: Map<string, number>;
 }
 
@@ -82,15 +82,16 @@ function assertWithinElapsedTime(actualSec: number, elapsedSec = 0): void {
 }
 
 /**
- * Two rows with one date and length but no time are two sessions, so each further one starts a
- * minute later and is no duplicate. Adds this row to `rowCountsByKey`.
+ * Two rows with one date, length and label but no time are two sessions, so each further one starts
+ * a minute later and is no duplicate. Adds this row to `rowCountsByKey`.
  */
 function assignStartMinute(
   noon: ZonedTime,
   actualSec: number,
+  label: string | undefined,
   { rowCountsByKey }: ReadState,
 ): ZonedTime {
-  const key = `${noon.timestampMs}:${actualSec}`;
+  const key = `${noon.timestampMs}:${actualSec}:${normalizeCell(label ?? '')}`;
   const earlierRowCount = rowCountsByKey.get(key) ?? 0;
   rowCountsByKey.set(key, earlierRowCount + 1);
   return { ...noon, timestampMs: noon.timestampMs + earlierRowCount * MINUTE_MS };
@@ -125,15 +126,18 @@ function readMappedRow(
       ? resolveTimeBefore(end, actualSec * SECOND_MS, getUtcOffsetMin)
       : (statedStart ??
         resolveTime(readDate(row, columns.end ?? '', state.timeFormat), getUtcOffsetMin));
-  const start = hasStartTime || end ? time : assignStartMinute(time, actualSec, state);
+  const label = state.parseLabel(row.getOptionalText(columns.label));
+  const isDateOnly = !hasStartTime && !end;
+  const start = isDateOnly ? assignStartMinute(time, actualSec, label, state) : time;
   return {
     mode,
     start,
+    isDateOnly,
     // A length that was rounded up exceeds the elapsed time.
     endedAtMs: start.timestampMs + Math.max(elapsedSec ?? 0, actualSec) * SECOND_MS,
     actualSec,
     status,
-    label: state.parseLabel(row.getOptionalText(columns.label)),
+    label,
     note: row.getOptionalText(columns.note),
   };
 }

@@ -2,8 +2,12 @@ import { visitItems, type BatchedTask } from '../../../primitives/batched-task';
 import type { Mode, Session } from '../../session/session';
 import { MINUTE_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
+import type { SessionFields } from './csv-formats';
+import { normalizeCell } from './parse-cell';
 
 const DERIVED_ID_INFIX = '-0000-8000-8000-';
+const DATE_ONLY_ID_INFIX = '-0000-8000-9000-';
+const HASH_MODULUS = 16 ** 7;
 
 // One bit for each source and mode, so that one number describes all the sessions of a time.
 const OWN_BITS: Record<Mode, number> = { focus: 1, meditate: 2, breathe: 4 };
@@ -26,16 +30,37 @@ function getUtcMinute({ timestampMs }: ZonedTime): number {
   return Math.floor(timestampMs / MINUTE_MS);
 }
 
+function formatHex(value: number, digitCount: number): string {
+  return value.toString(16).padStart(digitCount, '0');
+}
+
+function hashText(text: string): number {
+  let hash = 0;
+  for (let index = 0; index < text.length; index++) {
+    hash = (hash * 31 + text.charCodeAt(index)) % HASH_MODULUS;
+  }
+  return hash;
+}
+
 /**
  * Returns a version 8 uuid that holds the local start minute and `actualSec`, which neither a
  * spreadsheet nor a new time zone changes. A row therefore gets the same id on every phone, and
- * merging their backups does not repeat it.
+ * merging their backups does not repeat it. Date-only rows all start at noon, so their ids also
+ * hold a hash of `mode` and `label`.
  */
-export function deriveSessionId(start: ZonedTime, actualSec: number): string {
+export function deriveSessionId({
+  start,
+  actualSec,
+  isDateOnly,
+  mode,
+  label = '',
+}: SessionFields): string {
   const localMinute = getUtcMinute(start) + start.utcOffsetMin;
   // The unsigned shift keeps a minute before 1970 within eight digits.
-  const minuteDigits = (localMinute >>> 0).toString(16).padStart(8, '0');
-  return minuteDigits + DERIVED_ID_INFIX + actualSec.toString(16).padStart(12, '0');
+  const minuteDigits = formatHex(localMinute >>> 0, 8);
+  if (!isDateOnly) return minuteDigits + DERIVED_ID_INFIX + formatHex(actualSec, 12);
+  const hashDigits = formatHex(hashText(`${mode}:${normalizeCell(label)}`), 7);
+  return minuteDigits + DATE_ONLY_ID_INFIX + hashDigits + formatHex(actualSec, 5);
 }
 
 export function buildIdentity(
@@ -44,7 +69,7 @@ export function buildIdentity(
   start: ZonedTime,
 ): SessionIdentity {
   const utcMinute = getUtcMinute(start);
-  // False for a session that this app timed, or that the user added in it.
+  // False if the id alone identifies the session: it was timed or added here, or is date-only.
   const isForeign = id.includes(DERIVED_ID_INFIX);
   return {
     id,

@@ -217,6 +217,7 @@ test('arbitrary text gives valid sessions or a named error', () => {
     `${FOREST_HEADER}\nSun Apr 20 08:00:00 GMT+02:00 2025,Sun Apr 20 09:00:00 GMT+02:00 2025,a,b,c,True`,
     `${GOODTIME_HEADER}\n45767.35,25,0,a,b,false,false`,
     'date,project,minutes,start,end\n20250420,a,25,23:50,00:20',
+    'date,minutes,project\n2025-04-20,25,a',
     'end,duration\n1745136000,1h 5m',
   );
   const insertionArbitrary = fc.oneof(noteArbitrary, fc.stringMatching(/^[\de:./+-]{1,4}$/));

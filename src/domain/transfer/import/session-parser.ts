@@ -117,7 +117,7 @@ function buildSession(fields: SessionFields): Session {
   if (reason !== undefined) throw new RowError(reason);
   const endedAt = new Date(endedAtMs).toISOString();
   const session: Session = {
-    id: fields.id ?? deriveSessionId(start, actualSec),
+    id: fields.id ?? deriveSessionId(fields),
     mode: fields.mode,
     startedAt: new Date(startedAtMs).toISOString(),
     endedAt,
