@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Alert } from 'react-native';
 
 import { useClock } from '../../application/react/system';
 import { TransferError } from '../../domain/transfer/transfer-error';
+import { i18n } from '../../i18n/i18n';
 import { describeTransferError } from '../../text/transfer/describe-transfer-error';
-import { useAsyncAction } from '../feedback/use-async-action';
+import { describeFailure, useAsyncAction } from '../feedback/use-async-action';
 
 interface TransferAction {
   /** It never rejects. */
@@ -16,12 +18,32 @@ interface TransferAction {
   clearError: () => void;
 }
 
-/** A `TransferError` shows its own message. Any other error is reported, and shows `failureMessage`. */
+/** A native alert can cover any screen, also one that has an open `Overlay`. */
+function showFailureAlert(error: unknown, failureMessage: string): void {
+  const message =
+    error instanceof TransferError
+      ? describeTransferError(error)
+      : describeFailure(failureMessage, error);
+  Alert.alert(i18n.t('Your data'), message);
+}
+
+/**
+ * A `TransferError` shows its own message. Any other error is reported, and shows `failureMessage`.
+ * A task continues after the user leaves its screen, and then shows its error in an alert.
+ */
 export function useTransferAction(source: string, failureMessage: string): TransferAction {
   const clock = useClock();
   const action = useAsyncAction(source, failureMessage);
   const [transferErrorMessage, setTransferErrorMessage] = useState<string>();
   const [progressFraction, setProgressFraction] = useState<number>();
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function waitForRender(): Promise<void> {
     return new Promise((resolve) => clock.startTimer(0, resolve));
@@ -40,6 +62,7 @@ export function useTransferAction(source: string, failureMessage: string): Trans
       try {
         await task();
       } catch (error) {
+        if (!isMountedRef.current) showFailureAlert(error, failureMessage);
         if (!(error instanceof TransferError)) throw error;
         setTransferErrorMessage(describeTransferError(error));
       }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Alert } from 'react-native';
 
 import { FOREST_HEADER, GOODTIME_HEADER } from '../../builders/transfer';
 import type { FakeServices } from '../../harness/fake-services';
@@ -113,6 +114,35 @@ test('hides the mapping while it stores the sessions', async () => {
 
   expect(screen.getByText('Importing…')).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Meditate' })).toBeNull();
+});
+
+describe('Back during an import', () => {
+  async function leaveImport({ isDiskFull }: { isDiskFull: boolean }) {
+    const application = await openScreen('/import');
+    await chooseCsvFile(GOODTIME_HEADER, ...ROWS);
+    await pressButton('Import 2 sessions');
+    await pressButton('Back');
+    services.database.isDiskFull = isDiskFull;
+    await advanceTime(services, 0);
+    return application;
+  }
+
+  test('lets it finish', async () => {
+    const { storage } = await leaveImport({ isDiskFull: false });
+
+    expect(storage.getRecords('sessions')).toHaveLength(2);
+  });
+
+  test('still shows its failure', async () => {
+    const showAlert = jest.spyOn(Alert, 'alert');
+
+    await leaveImport({ isDiskFull: true });
+
+    expect(showAlert).toHaveBeenCalledWith(
+      'Your data',
+      'The import failed, and your history is unchanged. Free up some storage and try again.',
+    );
+  });
 });
 
 test('announces the badges that an import earns', async () => {
