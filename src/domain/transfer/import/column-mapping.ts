@@ -15,7 +15,8 @@ import {
 } from './column-words';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
 import type { LengthParser } from './detect-padded-clocks';
-import { normalizeCell, splitHeaderWords } from './parse-cell';
+import { hashModeAndLabel } from './imported-session';
+import { splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';
 import { readDate, readRowTimes, type TimeColumns, type TimeFormat } from './read-row-times';
 import { resolveTime, resolveTimeBefore } from './resolve-time';
@@ -45,6 +46,7 @@ interface ReadState {
   /** Reads a length in the mapping's unit. */
   parseLength: (text: string) => number | undefined;
   parseLabel: (text: string) => string | undefined;
+  hashLabel: (label: string | undefined) => number;
   findRowTypeReason: (text: string) => SkipReason | undefined;
   dateRow?: RowReader;
   /** Counts the rows without a time of day, by date, length and label. */
@@ -88,10 +90,10 @@ function assertWithinElapsedTime(actualSec: number, elapsedSec = 0): void {
 function assignStartMinute(
   noon: ZonedTime,
   actualSec: number,
-  label: string | undefined,
+  dateOnlyHash: number,
   { rowCountsByKey }: ReadState,
 ): ZonedTime {
-  const key = `${noon.timestampMs}:${actualSec}:${normalizeCell(label ?? '')}`;
+  const key = `${noon.timestampMs}:${actualSec}:${dateOnlyHash}`;
   const earlierRowCount = rowCountsByKey.get(key) ?? 0;
   rowCountsByKey.set(key, earlierRowCount + 1);
   return { ...noon, timestampMs: noon.timestampMs + earlierRowCount * MINUTE_MS };
@@ -127,12 +129,13 @@ function readMappedRow(
       : (statedStart ??
         resolveTime(readDate(row, columns.end ?? '', state.timeFormat), getUtcOffsetMin));
   const label = state.parseLabel(row.getOptionalText(columns.label));
-  const isDateOnly = !hasStartTime && !end;
-  const start = isDateOnly ? assignStartMinute(time, actualSec, label, state) : time;
+  const dateOnlyHash = hasStartTime || end ? undefined : state.hashLabel(label);
+  const start =
+    dateOnlyHash === undefined ? time : assignStartMinute(time, actualSec, dateOnlyHash, state);
   return {
     mode,
     start,
-    isDateOnly,
+    dateOnlyHash,
     // A length that was rounded up exceeds the elapsed time.
     endedAtMs: start.timestampMs + Math.max(elapsedSec ?? 0, actualSec) * SECOND_MS,
     actualSec,
@@ -194,6 +197,7 @@ export function createMappedRowReader(
     timeFormat,
     parseLength: memoizeFunction((text) => parseLength(text, mapping.lengthUnit)),
     parseLabel: memoizeFunction(normalizeLabel),
+    hashLabel: memoizeFunction((text) => hashModeAndLabel(mapping.mode, text)),
     findRowTypeReason: memoizeFunction(findRowTypeReason),
     rowCountsByKey: new Map(),
   };

@@ -24,8 +24,8 @@ export interface SessionFields extends Omit<
   /** Only this app's own CSV has ids. */
   id?: string;
   start: ZonedTime;
-  /** The row states no time of day, so the time of `start` is assigned. */
-  isDateOnly?: boolean;
+  /** The hash of `mode` and `label`. Undefined for a row that states a time of day. */
+  dateOnlyHash?: number;
   /** Undefined when the session ended `actualSec` after its start. */
   endedAtMs?: number;
 }

@@ -34,7 +34,8 @@ function formatHex(value: number, digitCount: number): string {
   return value.toString(16).padStart(digitCount, '0');
 }
 
-function hashText(text: string): number {
+export function hashModeAndLabel(mode: Mode, label = ''): number {
+  const text = `${mode}:${normalizeCell(label)}`;
   let hash = 0;
   for (let index = 0; index < text.length; index++) {
     hash = (hash * 31 + text.charCodeAt(index)) % HASH_MODULUS;
@@ -46,21 +47,14 @@ function hashText(text: string): number {
  * Returns a version 8 uuid that holds the local start minute and `actualSec`, which neither a
  * spreadsheet nor a new time zone changes. A row therefore gets the same id on every phone, and
  * merging their backups does not repeat it. Date-only rows all start at noon, so their ids also
- * hold a hash of `mode` and `label`.
+ * hold `dateOnlyHash`.
  */
-export function deriveSessionId({
-  start,
-  actualSec,
-  isDateOnly,
-  mode,
-  label = '',
-}: SessionFields): string {
+export function deriveSessionId({ start, actualSec, dateOnlyHash }: SessionFields): string {
   const localMinute = getUtcMinute(start) + start.utcOffsetMin;
   // The unsigned shift keeps a minute before 1970 within eight digits.
   const minuteDigits = formatHex(localMinute >>> 0, 8);
-  if (!isDateOnly) return minuteDigits + DERIVED_ID_INFIX + formatHex(actualSec, 12);
-  const hashDigits = formatHex(hashText(`${mode}:${normalizeCell(label)}`), 7);
-  return minuteDigits + DATE_ONLY_ID_INFIX + hashDigits + formatHex(actualSec, 5);
+  if (dateOnlyHash === undefined) return minuteDigits + DERIVED_ID_INFIX + formatHex(actualSec, 12);
+  return minuteDigits + DATE_ONLY_ID_INFIX + formatHex(dateOnlyHash, 7) + formatHex(actualSec, 5);
 }
 
 export function buildIdentity(
