@@ -50,9 +50,9 @@ export function buildBreathLoop(pattern: BreathPattern): BreathLoop {
   const steps: BreathStep[] = [];
   let startMs = 0;
   for (const [breathIndex, percent] of breathPercents.entries()) {
-    for (const { durationSec, ...template } of listStepTemplates(pattern)) {
+    for (const { kind, durationSec, startFullness, endFullness } of listStepTemplates(pattern)) {
       const endMs = startMs + (durationSec * SECOND_MS * percent) / 100;
-      steps.push({ ...template, breathIndex, startMs, endMs });
+      steps.push({ kind, breathIndex, startMs, endMs, startFullness, endFullness });
       startMs = endMs;
     }
   }
