@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { buildFocusPreset, buildMeditatePreset } from '../../builders/records';
 import { createFakeServices } from '../../harness/fake-services';
+import { ONE_MINUTE_PRESET } from '../../harness/launch-with-session';
 import { moveSlider, pressStart } from '../../harness/operate-controls';
 import {
   advanceTime,
@@ -16,10 +17,10 @@ const ONE_ROUND = buildFocusPreset({ workMin: 25, breakMin: 5, cycles: 1 });
 
 describe('check-ins', () => {
   test('show the clarity shift on the summary', async () => {
-    const { services } = await pressStart(ONE_ROUND, { checkinsOn: true });
+    const { services } = await pressStart(ONE_MINUTE_PRESET, { checkinsOn: true });
     await moveSlider('Clarity', 'valueChange', 4);
     await pressButton('Continue');
-    await advanceTime(services, 25 * MINUTE_MS);
+    await advanceTime(services, MINUTE_MS);
 
     await moveSlider('Clarity', 'valueChange', 7);
     await pressButton('Continue');
@@ -91,10 +92,10 @@ describe('check-ins', () => {
   });
 
   test('come after the session is saved', async () => {
-    const { services, storage } = await pressStart(ONE_ROUND, { checkinsOn: true });
+    const { services, storage } = await pressStart(ONE_MINUTE_PRESET, { checkinsOn: true });
     await pressButton('Skip');
 
-    await advanceTime(services, 25 * MINUTE_MS);
+    await advanceTime(services, MINUTE_MS);
 
     expect(screen.getByText('After your session')).toBeOnTheScreen();
     expect(storage.getRecords('sessions')).toHaveLength(1);
@@ -134,14 +135,14 @@ describe('the first check-in', () => {
 
 describe('the post check-in', () => {
   async function startRound() {
-    const launch = await pressStart(ONE_ROUND, { checkinsOn: true });
+    const launch = await pressStart(ONE_MINUTE_PRESET, { checkinsOn: true });
     await pressButton('Skip');
     return launch;
   }
 
   async function finishRound() {
     const launch = await startRound();
-    await advanceTime(launch.services, 25 * MINUTE_MS);
+    await advanceTime(launch.services, MINUTE_MS);
     return launch;
   }
 
@@ -212,7 +213,7 @@ describe('the post check-in', () => {
   test('is not skipped behind the mixer', async () => {
     const { services } = await startRound();
     await pressButton(/^Mixer/);
-    await advanceTime(services, 25 * MINUTE_MS);
+    await advanceTime(services, MINUTE_MS);
     await advanceTime(services, MINUTE_MS);
 
     await pressButton('Back');
@@ -223,7 +224,7 @@ describe('the post check-in', () => {
   test('expires when the session ended in the background two hours ago', async () => {
     const { services } = await startRound();
     await runAndFlush(() => services.appState.setForeground(false));
-    await advanceTime(services, 25 * MINUTE_MS);
+    await advanceTime(services, MINUTE_MS);
 
     await suspendApp(services, 2 * HOUR_MS);
 
