@@ -11,8 +11,13 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+// SWC compiles the tests, because Babel needs over a minute for each phone project's first file.
+const SCRIPT_PATTERN = '\\.(mjs|[jt]sx?)$';
+const FLOW_PATTERN = '/node_modules/@?react-native(-community)?/.+\\.js$';
+const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
+
 // In Jest's sandbox, each lookup of a global that is not injected is a slow native call.
-const FREQUENT_GLOBALS = ['Array', 'JSON', 'Math', 'Number', 'Object', 'Promise', 'Symbol'];
+const FREQUENT_GLOBALS = ['Array', 'JSON', 'Math', 'Number', 'Object', 'Promise'];
 
 // A test's directory selects its environment. docs/architecture.md has the map.
 const REACT_NATIVE_DIRECTORIES = [
@@ -31,10 +36,20 @@ function createProject(displayName, directories, compiledPackages = ES_MODULE_PA
   return {
     displayName,
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
-    transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
+    transform: { [SCRIPT_PATTERN]: '@swc/jest' },
     transformIgnorePatterns: [`/node_modules/(?!${compiledPackages.join('|')})`],
     sandboxInjectedGlobals: FREQUENT_GLOBALS,
   };
+}
+
+/** Like Expo's Babel preset, it compiles JSX and inlines `platform` as `EXPO_OS`. */
+function createPhoneTransformer(platform, parser) {
+  const vars = { 'process.env.EXPO_OS': JSON.stringify(platform) };
+  const optimizer = { globals: { vars }, simplify: false };
+  return [
+    '@swc/jest',
+    { jsc: { parser, transform: { react: { runtime: 'automatic' }, optimizer } } },
+  ];
 }
 
 function createPhoneProject(platform, directories) {
@@ -42,11 +57,14 @@ function createPhoneProject(platform, directories) {
     ...createProject(platform, directories, [...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: [
-      'react-native-gesture-handler/jestSetup',
-      '<rootDir>/test/harness/reduce-react-overhead.ts',
-    ],
-    transform: { '\\.mjs$': 'babel-jest' },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    // The first matching pattern applies.
+    transform: {
+      // The figures' tests run the real Reanimated, whose worklets need its Babel plugin.
+      '/src/ui/figures/': 'babel-jest',
+      [FLOW_PATTERN]: createPhoneTransformer(platform, FLOW_PARSER),
+      [SCRIPT_PATTERN]: createPhoneTransformer(platform, { syntax: 'typescript', tsx: true }),
+    },
   };
 }
 

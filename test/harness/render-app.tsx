@@ -9,6 +9,10 @@ import { launchApplication, seedDatabase } from './launch-application';
 
 const ROUTES_DIRECTORY = './src/app';
 
+// React's development build reads this clock for every fiber, and captures up to 10,000 element
+// stacks in each of its seconds. The app under test reads only `services.clock`.
+performance.now = () => 0;
+
 // With a cold cache, loading the routes compiles the whole app. No test's timeout covers an import.
 const loadRoute = getMockContext(ROUTES_DIRECTORY);
 for (const routePath of loadRoute.keys()) loadRoute(routePath);
