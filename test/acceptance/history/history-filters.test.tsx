@@ -89,6 +89,18 @@ test("the chart ignores a second tap after a heatmap's callout has scrolled to i
   expect(screen.getByLabelText('Tue, Jun 16: 0 min')).toHaveStyle({ pointerEvents: 'none' });
 });
 
+test('the year grid ignores a second tap after a callout has closed', async () => {
+  await renderWithSessions(PROJECT_SESSIONS, '/history');
+  await pressButton(/^Mon, Jun 15, 2026/);
+  await runAndFlush(() => jest.advanceTimersByTime(1000));
+  const [grid] = screen.getAllByTestId('week-grid', { includeHiddenElements: true });
+  expect(grid).not.toHaveStyle({ pointerEvents: 'none' });
+
+  await pressButton('Close');
+
+  expect(grid).toHaveStyle({ pointerEvents: 'none' });
+});
+
 test('a row of All sessions ignores a tap after a deletion has moved it', async () => {
   const { application } = await renderWithSessions(PROJECT_SESSIONS, '/sessions');
   await runAndFlush(() => jest.advanceTimersByTime(1000));
