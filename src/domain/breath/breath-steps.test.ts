@@ -24,6 +24,17 @@ test.each([
 });
 
 test.each([
+  ['Box', '0 to 1, 1 to 1, 1 to 0, 0 to 0'],
+  ['Physiological Sigh', '0 to 0.75, 0.75 to 1, 1 to 0'],
+])('the steps of %s take the fullness from %s', (name, expectedRanges) => {
+  const { steps } = buildBreathLoop(findPattern(name));
+
+  expect(
+    steps.map(({ startFullness, endFullness }) => `${startFullness} to ${endFullness}`).join(', '),
+  ).toBe(expectedRanges);
+});
+
+test.each([
   [0, 0, 2000],
   [10, 30_000, 1700],
   [20, 55_500, 1400],

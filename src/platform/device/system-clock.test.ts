@@ -22,6 +22,17 @@ test.each([
   expect(clock.getUtcOffsetMin(NOW_MS)).toBe(540);
 });
 
+test('the monotonic time counts on through a setback of the wall clock', () => {
+  jest.useFakeTimers({ now: NOW_MS });
+  const clock = createSystemClock();
+  const startMs = clock.getMonotonicMs();
+
+  jest.setSystemTime(NOW_MS - HOUR_MS);
+  jest.advanceTimersByTime(SECOND_MS);
+
+  expect(clock.getMonotonicMs() - startMs).toBe(SECOND_MS);
+});
+
 test.each([
   ['UTC', '2026-06-15T00:00Z', 0],
   ['Asia/Kathmandu', '2026-06-30T23:00Z', 345],
