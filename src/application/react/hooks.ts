@@ -39,7 +39,12 @@ export function useSelector<Value>(
   const subscribe = useCallback(
     (listener: () => void) =>
       subscribeToAll(
-        [storage.subscribe, sessionController.subscribeToUpdates, isForeground.subscribe],
+        [
+          storage.subscribe,
+          sessionController.subscribeToUpdates,
+          sessionController.audibleSession.subscribe,
+          isForeground.subscribe,
+        ],
         listener,
       ),
     [storage, sessionController, isForeground],

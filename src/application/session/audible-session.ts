@@ -57,6 +57,13 @@ export function createAudibleSessionTracker(storage: Storage, clock: Clock): Aud
     return unsavedStops.get().filter((stop) => stop.actionType !== actionType);
   }
 
+  /** Like a stored mute, an unsaved one outlasts a pause and a change of the mix. */
+  function isStopReleased({ changes }: UnsavedStop, storedTypes: SessionAction['type'][]): boolean {
+    if (changes.isSoundscapeMuted) return storedTypes.includes('setSoundscapeMuted');
+    const isRunning = getStoredSession()?.status === 'running';
+    return !isRunning || storedTypes.some((type) => SOUND_ACTION_TYPES.includes(type));
+  }
+
   return {
     audibleSession: { get: getAudibleSession, subscribe: unsavedStops.subscribe },
     applyUnsavedAction: (action) => {
@@ -71,10 +78,9 @@ export function createAudibleSessionTracker(storage: Storage, clock: Clock): Aud
       unsavedStops.set([...listStopsExcept(actionType), stop]);
     },
     releaseStops: (storedActions) => {
-      if (unsavedStops.get().length === 0) return;
-      const isRunning = getStoredSession()?.status === 'running';
-      const hasSoundAction = storedActions.some(({ type }) => SOUND_ACTION_TYPES.includes(type));
-      if (!isRunning || hasSoundAction) unsavedStops.set([]);
+      const storedTypes = storedActions.map(({ type }) => type);
+      const stops = unsavedStops.get().filter((stop) => !isStopReleased(stop, storedTypes));
+      if (stops.length < unsavedStops.get().length) unsavedStops.set(stops);
     },
   };
 }

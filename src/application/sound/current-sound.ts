@@ -77,7 +77,7 @@ export async function editMix(core: Core, target: SoundTarget, newMix: MixRecipe
 
 /** True while the session itself plays the target's sound, so that a change needs no preview. */
 export function isSoundLive(core: Core, target: SoundTarget): boolean {
-  const session = getTargetSession(core, target);
+  const session = getTargetSession(core, target) && core.sessionController.audibleSession.get();
   if (!session || session.isSoundscapeMuted) return false;
   const plan = planSessionSound(session, core.storage.getValue('settings'));
   return isInAudibleSpan(plan, core.services.clock.getNowMs());

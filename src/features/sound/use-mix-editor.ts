@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { getMixLibrary } from '../../application/presets/setups';
-import { useApplication, useSelector, useValue } from '../../application/react/hooks';
+import { useApplication, useObservable, useSelector } from '../../application/react/hooks';
 import {
   editMix,
   getCurrentSound,
@@ -78,7 +78,7 @@ export function useMixEditor(target: SoundTarget): MixEditor {
   const [silentMix, setSilentMix] = useState(SILENT_MIX);
   const [mix, changeMix] = usePendingValue(storedMix ?? silentMix, storeEdit);
   const [hasStoppedPreview, setHasStoppedPreview] = useState(false);
-  const isMuted = useValue('activeSession')?.isSoundscapeMuted ?? false;
+  const isMuted = useObservable(application.sound.isSoundscapeMuted);
   const { isLive, isPreviewing, setPreview } = useMixPreview(target, storedMix);
 
   function previewChange(nextMix: MixRecipe): void {

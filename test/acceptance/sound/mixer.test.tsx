@@ -210,17 +210,32 @@ describe('during a session', () => {
     expect(services.audio.audibleMix?.accent.kind).toBe('bowl');
   });
 
-  test.each([
+  describe.each([
     ['stored', false],
     ['not stored', true],
-  ])('Unmute restores the soundscape after a mute that was %s', async (_name, isDiskFull) => {
-    const services = await openMixerInSession();
-    services.database.isDiskFull = isDiskFull;
-    await runAndFlush(() => services.audio.disconnectHeadphones());
+  ])('after a mute that was %s', (_name, isDiskFull) => {
+    async function openMutedMixer() {
+      const services = await openMixerInSession();
+      services.database.isDiskFull = isDiskFull;
+      await runAndFlush(() => services.audio.disconnectHeadphones());
+      return services;
+    }
 
-    await pressButton('Unmute');
+    test('Unmute restores the soundscape', async () => {
+      const services = await openMutedMixer();
 
-    expect(services.audio.audibleMix?.ambience.kind).toBe('rain');
+      await pressButton('Unmute');
+
+      expect(services.audio.audibleMix?.ambience.kind).toBe('rain');
+    });
+
+    test('a slider starts no preview on the speaker', async () => {
+      const services = await openMutedMixer();
+
+      await moveSlider('Ambience volume', 'valueChange', 90);
+
+      expect(services.audio.audibleMix).toBeUndefined();
+    });
   });
 
   test('the screen says that audio failed to start', async () => {

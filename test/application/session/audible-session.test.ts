@@ -79,13 +79,17 @@ test('disconnected headphones stop the soundscape', async () => {
   expect(audio.audibleMix).toBeUndefined();
 });
 
-test('an unrelated stored action does not restart the soundscape on the speaker', async () => {
+test.each<[string, SessionAction[]]>([
+  ['extension', [{ type: 'extend' }]],
+  ['change of the mix', [{ type: 'setMix', mix: AUDIBLE_MIX }]],
+  ['pause and resume', [{ type: 'pause' }, { type: 'resume' }]],
+])('a stored %s does not restart the soundscape on the speaker', async (_name, actions) => {
   const { audio, database, tryAction } = await launchWithFullDisk();
   audio.disconnectHeadphones();
   await flushPromises();
   database.isDiskFull = false;
 
-  await tryAction({ type: 'extend' });
+  for (const action of actions) await tryAction(action);
 
   expect(audio.audibleMix).toBeUndefined();
 });
