@@ -217,7 +217,7 @@ test.each([
 });
 
 test('skips a length that is over an hour longer than the time from start to end', () => {
-  const { skippedRows } = parseCsvLines('date,start,end,length', '2025-04-20,9:00,9:20,1:21:00');
+  const { skippedRows } = parseCsvLines('date,start,end,length', '2025-04-20,9:00,9:20,1:21:30');
 
   expect(skippedRows).toEqual([{ line: 2, reason: 'exceeds-elapsed-time' }]);
 });

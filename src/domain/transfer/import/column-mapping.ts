@@ -14,7 +14,7 @@ import {
   TOTAL_VALUE,
 } from './column-words';
 import { assertPlausibleDuration, type CsvFormat, type SessionFields } from './csv-formats';
-import type { LengthParser } from './detect-padded-clocks';
+import type { LengthParser } from './length-parser';
 import { hashModeAndLabel } from './imported-session';
 import { splitHeaderWords } from './parse-cell';
 import { parseLengthSec, type LengthUnit } from './parse-length';

@@ -32,7 +32,7 @@ export const TOTAL_WORD = /\b(?:total|gesamt)|合計/;
 export const OTHER_LENGTH_WORD =
   /\b(?:break|paus[ae]|descanso|idle|plan|geplant|target|goal|ziel|objetivo|estima|cumul|acumul|kumul|running|average|avg|heart|m(?:in|ax) hr|hr max|rate|zone|offset)|休憩|目標|予定|累計/;
 export const UNIT_WORDS: Record<LengthUnit, RegExp> = {
-  hours: /\b(?:hh?|hrs?|hours?|stunden|std|heures|horas)\b/,
+  hours: /\b(?:hh?|hrs?|hours?|stunden?|std|heures?|horas?)\b|(?:^| )時(?: |$)/,
   minutes: /\b(?:mm?|min(?:s|ut\w+)?)\b|分/,
   seconds: /\b(?:s|secs?|seconds?|sek(?:unden)?|seg(?:undos)?)\b|(?:^| )秒/,
   milliseconds: /\b(?:ms|milli\w+)\b|ミリ秒/,

@@ -2,7 +2,7 @@ import { MIN_LOGGED_SEC } from '../../session/progress';
 import { TransferError } from '../transfer-error';
 import { hasMajority } from './classify-column';
 import { UNIT_WORDS } from './column-words';
-import type { LengthParser } from './detect-padded-clocks';
+import type { LengthParser } from './length-parser';
 import { splitHeaderWords } from './parse-cell';
 import { isTwoPartClock, LENGTH_UNITS, MAX_PLAUSIBLE_SEC, type LengthUnit } from './parse-length';
 import { readRowTimes, type TimeFormat } from './read-row-times';

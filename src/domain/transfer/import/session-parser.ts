@@ -9,7 +9,7 @@ import { assertCompleteMapping, createMappedRowReader, type ColumnMapping } from
 import type { CsvFormat, SessionFields } from './csv-formats';
 import { detectDateOrder } from './detect-date-order';
 import { detectLengthUnit } from './detect-length-unit';
-import { createLengthParser } from './detect-padded-clocks';
+import { createLengthParser } from './length-parser';
 import {
   buildIdentity,
   createDuplicateIndex,
