@@ -28,6 +28,8 @@ export interface ParsedTime {
   utcOffsetMin: number | undefined;
   /** In lowercase, such as "cet". */
   zoneName?: string;
+  /** Whether the text has AM or PM. Undefined for a time that needs neither, such as "14:00". */
+  meridiem?: 'stated' | 'ambiguous';
   /** The text states no time of day, and `localMs` is its noon. */
   isDateOnly?: boolean;
   /** `localMs` is in UTC, which says nothing about where the user was. */
@@ -75,6 +77,12 @@ function parseTimeSuffix(text: string): TimeSuffix | undefined {
   return { meridiem, zoneName, utcOffsetMin };
 }
 
+/** A program that writes an offset but no AM or PM has a 24-hour clock. */
+function classifyMeridiem(hour: number, suffix: TimeSuffix): ParsedTime['meridiem'] {
+  if (suffix.meridiem !== undefined) return 'stated';
+  return hour >= 1 && hour <= 12 && suffix.utcOffsetMin === undefined ? 'ambiguous' : undefined;
+}
+
 /** The parser reads a time with colons, such as "6:05 PM" or "18:05:00+02:00". */
 export function createClockTimeParser(): ClockTimeParser {
   const parseSuffix = memoizeFunction(parseTimeSuffix);
@@ -90,6 +98,7 @@ export function createClockTimeParser(): ClockTimeParser {
       localMs: midnightMs + Math.round(elapsedSec * SECOND_MS),
       utcOffsetMin: suffix.utcOffsetMin,
       zoneName: suffix.zoneName,
+      meridiem: classifyMeridiem(hour, suffix),
     };
   };
 }

@@ -33,7 +33,6 @@ const CLOCK_WITHOUT_SEPARATOR = /^(\d\d?)[h時]?(\d\d)$/;
 const END_OF_DAY = /^24:00(?::00)?$/;
 const RANGE_BOUND = /(\d\d?:\d\d(?:\s?[ap]\.?\s?m\.?|\s?uhr)?)/.source;
 const TIME_RANGE = new RegExp(String.raw`^${RANGE_BOUND}\s?[-–~〜～]\s?${RANGE_BOUND}$`, 'i');
-const MERIDIEM_INITIAL = /[ap]/i;
 
 function buildUtcInstant(timestampMs: number): ParsedTime {
   return { localMs: Math.round(timestampMs), utcOffsetMin: undefined, isUtcInstant: true };
@@ -108,16 +107,8 @@ export function combineDateAndTime(date: ParsedTime, time: ParsedTime): ParsedTi
     localMs: Math.floor(date.localMs / DAY_MS) * DAY_MS + time.localMs,
     utcOffsetMin: time.utcOffsetMin ?? date.utcOffsetMin,
     zoneName: time.zoneName ?? date.zoneName,
+    meridiem: time.meridiem,
   };
-}
-
-/** In "2:00-3:30 PM" the start is PM too, whereas in "11:30-1:00 PM" it is AM. */
-function addStartMeridiem(start: string, end: string): string {
-  const endMeridiem = MERIDIEM_INITIAL.exec(end)?.[0].toLowerCase();
-  if (endMeridiem === undefined || MERIDIEM_INITIAL.test(start)) return start;
-  const otherMeridiem = endMeridiem === 'a' ? 'p' : 'a';
-  const crossesTwelve = parseInt(start, 10) % 12 > parseInt(end, 10) % 12;
-  return `${start} ${crossesTwelve ? otherMeridiem : endMeridiem}m`;
 }
 
 /** Splits "9:00-9:45", which would otherwise parse as a time with an offset. */
@@ -125,5 +116,5 @@ export function splitTimeRange(text: string): { start: string; end: string } | u
   const match = TIME_RANGE.exec(text);
   if (!match) return undefined;
   const [, start = '', end = ''] = match;
-  return { start: addStartMeridiem(start, end), end };
+  return { start, end };
 }

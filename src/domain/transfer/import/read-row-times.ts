@@ -1,6 +1,7 @@
 import { memoizeFunction } from '../../../primitives/memoize';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
+import { inferEndMeridiem, inferStartMeridiem } from './infer-meridiem';
 import type { ParsedTime, TimeParser } from './parse-clock-time';
 import type { DateOrder } from './parse-date';
 import {
@@ -35,7 +36,7 @@ export interface TimeFormat {
   parseDate: TimeParser;
   parseStartTime: TimeParser;
   parseEndTime: TimeParser;
-  /** The time after which the clock shows an end time again: 12 or 24 hours. */
+  /** The time after which the clock shows an ambiguous end time again: 12 or 24 hours. */
   clockCycleMs: number;
 }
 
@@ -70,7 +71,10 @@ export function createTimeFormat(
   const parseTimeOfDay = createTimeOfDayParser();
   const is12HourClock = sampleColumn(columns.end)
     .map(getEndText)
-    .every((text) => TWELVE_HOUR_TIME.test(text) || !parseTimeOfDay(text));
+    .every((text) => {
+      const time = parseTimeOfDay(text);
+      return !time || time.meridiem === 'stated' || TWELVE_HOUR_TIME.test(text);
+    });
   return {
     columns,
     parseDate: memoizeFunction(createDateParser(dateOrder, sampledDates)),
@@ -93,20 +97,21 @@ function readStart(row: RowReader, format: TimeFormat, dateRow: RowReader): Pars
   return combineDateAndTime(alignDateZone(date, time, row.context.getUtcOffsetMin), time);
 }
 
-/** Returns undefined unless the row states the time of its end. */
-function findEnd(
+function findDateWithTime(text: string, { parseDate }: TimeFormat): ParsedTime | undefined {
+  const date = parseDate(text);
+  return date?.isDateOnly ? undefined : date;
+}
+
+/** Puts `time`, the time of day of an end, on the row's end date or else after `start`. */
+function addEndDate(
   row: RowReader,
-  { columns, parseDate, parseEndTime, clockCycleMs }: TimeFormat,
+  { columns, parseDate, clockCycleMs }: TimeFormat,
   start: ParsedTime | undefined,
+  time: ParsedTime,
 ): ParsedTime | undefined {
-  const text = row.getOptionalText(columns.end);
   const endDate = parseDate(row.getOptionalText(columns.endDate));
   const statedDate = endDate ?? start;
-  const time = parseEndTime(text);
-  if (!statedDate || !time) {
-    const fullEnd = parseDate(text);
-    return fullEnd?.isDateOnly ? undefined : fullEnd;
-  }
+  if (!statedDate) return undefined;
   const { getUtcOffsetMin } = row.context;
   const date = alignDateZone(statedDate, time, getUtcOffsetMin);
   const end = combineDateAndTime(date, time);
@@ -114,13 +119,15 @@ function findEnd(
   // The end shows an earlier time than the start: the clocks went back, or a cycle has passed.
   const zonedStart = resolveTime(statedDate, getUtcOffsetMin);
   if (resolveEndMs(end, zonedStart, getUtcOffsetMin) > zonedStart.timestampMs) return end;
-  const cycleCount = Math.ceil((date.localMs - end.localMs) / clockCycleMs);
-  return { ...end, localMs: end.localMs + cycleCount * clockCycleMs };
+  const cycleMs = time.meridiem === 'ambiguous' ? clockCycleMs : DAY_MS;
+  const cycleCount = Math.ceil((date.localMs - end.localMs) / cycleMs);
+  return { ...end, localMs: end.localMs + cycleCount * cycleMs };
 }
 
 interface RowTimes {
   start: ZonedTime | undefined;
   hasStartTime: boolean;
+  /** Undefined unless the row states the time of its end. */
   end: ParsedTime | undefined;
   /** Undefined unless the row states the times of both its start and its end. */
   elapsedSec?: number;
@@ -129,9 +136,15 @@ interface RowTimes {
 /** `dateRow` is the row that states the date of `row`. */
 export function readRowTimes(row: RowReader, format: TimeFormat, dateRow = row): RowTimes {
   const { getUtcOffsetMin } = row.context;
-  const parsedStart = readStart(row, format, dateRow);
+  const statedStart = readStart(row, format, dateRow);
+  const endText = row.getOptionalText(format.columns.end);
+  const endTimeOfDay = format.parseEndTime(endText);
+  const statedEnd = endTimeOfDay ?? findDateWithTime(endText, format);
+  const parsedStart = statedStart && inferStartMeridiem(statedStart, statedEnd);
+  const parsedEnd = statedEnd && inferEndMeridiem(statedStart, statedEnd);
   const start = parsedStart && resolveTime(parsedStart, getUtcOffsetMin);
-  const end = findEnd(row, format, parsedStart);
+  const end =
+    parsedEnd && endTimeOfDay ? addEndDate(row, format, parsedStart, parsedEnd) : parsedEnd;
   const hasStartTime = start !== undefined && !parsedStart?.isDateOnly;
   if (!hasStartTime || !end) return { start, hasStartTime, end };
   const elapsedMs = resolveEndMs(end, start, getUtcOffsetMin) - start.timestampMs;
