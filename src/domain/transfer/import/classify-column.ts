@@ -1,5 +1,5 @@
 import { END_WORD, HOUR_NAME, matchesAny, START_WORD, TIME_WORD } from './column-words';
-import { parseNumber, splitHeaderWords } from './parse-cell';
+import { EMPTY_CELL_DASH, parseNumber, splitHeaderWords } from './parse-cell';
 import type { ParsedTime } from './parse-clock-time';
 import {
   createLogTimeParser,
@@ -23,6 +23,8 @@ export interface Column extends SampledColumn {
   kind: (typeof TIME_KINDS)[number] | 'other';
   /** A database writes a date as its midnight, so the `kind` of such a column is `date`. */
   hasOnlyMidnights: boolean;
+  /** Every sampled cell is empty or a dash. */
+  isBlank: boolean;
 }
 
 /** True when at least half of `values` match. */
@@ -37,8 +39,8 @@ function parseDates(values: string[]): (ParsedTime | undefined)[] {
 }
 
 export function classifyColumn(column: SampledColumn): Column {
-  const { name, values } = column;
-  const words = splitHeaderWords(name);
+  const values = column.values.filter((value) => value !== EMPTY_CELL_DASH);
+  const words = splitHeaderWords(column.name);
   const dates = parseDates(values);
   const validDates = dates.filter((date) => date !== undefined);
   const hasOnlyMidnights = validDates.length > 0 && validDates.every(isMidnight);
@@ -56,5 +58,11 @@ export function classifyColumn(column: SampledColumn): Column {
   const timeNames = kind === 'time-of-day' ? [HOUR_NAME] : [START_WORD, END_WORD, TIME_WORD];
   const isNumeric = hasMajority(values, (value) => parseNumber(value) !== undefined);
   const isTime = kind && (!isNumeric || matchesAny(words, timeNames));
-  return { ...column, words, kind: isTime ? kind : 'other', hasOnlyMidnights };
+  return {
+    ...column,
+    words,
+    kind: isTime ? kind : 'other',
+    hasOnlyMidnights,
+    isBlank: values.length === 0,
+  };
 }

@@ -1,8 +1,7 @@
 import { memoizeFunction } from '../../../primitives/memoize';
 import { normalizeLabel } from '../../history/labels';
 import type { Mode, Session } from '../../session/session';
-import { MINUTE_MS, SECOND_MS } from '../../time/units';
-import type { ZonedTime } from '../../time/utc-offset';
+import { SECOND_MS } from '../../time/units';
 import { TransferError } from '../transfer-error';
 import {
   ABANDONED_VALUE,
@@ -22,6 +21,7 @@ import { readDate, readRowTimes, type TimeColumns, type TimeFormat } from './rea
 import { resolveTime, resolveTimeBefore } from './resolve-time';
 import { RowError, type RowReader } from './row-reader';
 import type { SkipReason } from './skipped-rows';
+import { createStartMinuteAssigner, type StartMinuteAssigner } from './start-minute-assigner';
 
 /** The name of the column that has each role. */
 export interface MappedColumns extends TimeColumns {
@@ -49,8 +49,7 @@ interface ReadState {
   hashLabel: (label: string | undefined) => number;
   findRowTypeReason: (text: string) => SkipReason | undefined;
   dateRow?: RowReader;
-  /** Counts the rows without a time of day, by date, length and label. */
-  rowCountsByKey: Map<string, number>;
+  assignStartMinute: StartMinuteAssigner;
 }
 
 // A time tracker can round a length up to the next hour.
@@ -83,22 +82,6 @@ function assertWithinElapsedTime(actualSec: number, elapsedSec = 0): void {
   }
 }
 
-/**
- * Two rows with one date, length and label but no time are two sessions, so each further one starts
- * a minute later and is no duplicate. Adds this row to `rowCountsByKey`.
- */
-function assignStartMinute(
-  noon: ZonedTime,
-  actualSec: number,
-  dateOnlyHash: number,
-  { rowCountsByKey }: ReadState,
-): ZonedTime {
-  const key = `${noon.timestampMs}:${actualSec}:${dateOnlyHash}`;
-  const earlierRowCount = rowCountsByKey.get(key) ?? 0;
-  rowCountsByKey.set(key, earlierRowCount + 1);
-  return { ...noon, timestampMs: noon.timestampMs + earlierRowCount * MINUTE_MS };
-}
-
 function readStatus(row: RowReader, flagColumn?: string, statusColumn?: string): Session['status'] {
   const isAbandoned =
     (flagColumn && row.context.parseBoolean(row.getText(flagColumn)) === false) ||
@@ -119,6 +102,7 @@ function readMappedRow(
     hasStartTime,
     end,
     elapsedSec,
+    entryTime,
   } = readRowTimes(row, state.timeFormat, state.dateRow);
   const actualSec = Math.round(readActualSec(row, mapping, state, elapsedSec));
   assertPlausibleDuration(actualSec);
@@ -126,12 +110,13 @@ function readMappedRow(
   const time =
     end && elapsedSec === undefined
       ? resolveTimeBefore(end, actualSec * SECOND_MS, getUtcOffsetMin)
-      : (statedStart ??
+      : (entryTime ??
+        statedStart ??
         resolveTime(readDate(row, columns.end ?? '', state.timeFormat), getUtcOffsetMin));
   const label = state.parseLabel(row.getOptionalText(columns.label));
-  const dateOnlyHash = hasStartTime || end ? undefined : state.hashLabel(label);
-  const start =
-    dateOnlyHash === undefined ? time : assignStartMinute(time, actualSec, dateOnlyHash, state);
+  const hasTimeOfDay = hasStartTime || end !== undefined;
+  const dateOnlyHash = hasTimeOfDay || entryTime ? undefined : state.hashLabel(label);
+  const start = hasTimeOfDay ? time : state.assignStartMinute(time, `${actualSec}:${dateOnlyHash}`);
   return {
     mode,
     start,
@@ -199,7 +184,7 @@ export function createMappedRowReader(
     parseLabel: memoizeFunction(normalizeLabel),
     hashLabel: memoizeFunction((text) => hashModeAndLabel(mapping.mode, text)),
     findRowTypeReason: memoizeFunction(findRowTypeReason),
-    rowCountsByKey: new Map(),
+    assignStartMinute: createStartMinuteAssigner(),
   };
   return (row) => {
     // A hand-kept log can state a date only in the first row of its day.

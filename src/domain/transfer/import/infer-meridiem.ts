@@ -1,10 +1,11 @@
-import { DAY_MS, HOUR_MS } from '../../time/units';
+import { HOUR_MS } from '../../time/units';
 import type { ParsedTime } from './parse-clock-time';
+import { getMidnightMs } from './parse-log-time';
 
 // If only one of a start and an end states AM or PM, the session lasts under 12 hours.
 
 function getHour({ localMs }: ParsedTime): number {
-  return Math.floor((localMs - Math.floor(localMs / DAY_MS) * DAY_MS) / HOUR_MS);
+  return Math.floor((localMs - getMidnightMs(localMs)) / HOUR_MS);
 }
 
 /** `hour` wraps around, so the date stays the same. */

@@ -6,6 +6,9 @@ const TRUE_KEYWORD =
 const FALSE_KEYWORD =
   /^(?:false|0|no?|nein|いいえ|falsch|faux|falso|onwaar|falskt?|usann|epätosi|fałsz|nepravda|hamis|yanliş|ложь)$/;
 
+/** Toggl and many spreadsheets write this for "none". */
+export const EMPTY_CELL_DASH = '-';
+
 const DIGITS = /^\d+$/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:[,. '’]\d{3})+(?:[.,]\d{1,2})?$/;
 const GROUP_SEPARATOR = /\D(?=\d{3})/g;

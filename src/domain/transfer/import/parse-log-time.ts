@@ -42,6 +42,10 @@ export function buildNoon(midnightMs: number): ParsedTime {
   return { localMs: midnightMs + NOON_MS, utcOffsetMin: undefined, isDateOnly: true };
 }
 
+export function getMidnightMs(localMs: number): number {
+  return Math.floor(localMs / DAY_MS) * DAY_MS;
+}
+
 export function isMidnight({ localMs }: ParsedTime): boolean {
   return localMs % DAY_MS === 0;
 }
@@ -104,7 +108,7 @@ export function createTimeOfDayParser(): TimeParser {
 /** Returns `time` on the day of `date`, whose zone applies if `time` states none. */
 export function combineDateAndTime(date: ParsedTime, time: ParsedTime): ParsedTime {
   return {
-    localMs: Math.floor(date.localMs / DAY_MS) * DAY_MS + time.localMs,
+    localMs: getMidnightMs(date.localMs) + time.localMs,
     utcOffsetMin: time.utcOffsetMin ?? date.utcOffsetMin,
     zoneName: time.zoneName ?? date.zoneName,
     meridiem: time.meridiem,

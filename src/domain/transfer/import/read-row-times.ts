@@ -1,6 +1,7 @@
 import { memoizeFunction } from '../../../primitives/memoize';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import type { ZonedTime } from '../../time/utc-offset';
+import { findEntryTimeOnDate, readEntryDate } from './entry-time';
 import { inferEndMeridiem, inferStartMeridiem } from './infer-meridiem';
 import type { ParsedTime, TimeParser } from './parse-clock-time';
 import type { DateOrder } from './parse-date';
@@ -28,6 +29,8 @@ export interface TimeColumns {
   end?: string;
   /** The date of a time of day in `end`. */
   endDate?: string;
+  /** A form's timestamp: the date of a row without one, and the start of a row entered on its date. */
+  entryTime?: string;
 }
 
 /** How one file writes its times. The parsers are memoized, because dates and times of day repeat. */
@@ -36,6 +39,7 @@ export interface TimeFormat {
   parseDate: TimeParser;
   parseStartTime: TimeParser;
   parseEndTime: TimeParser;
+  parseEntryTime: TimeParser;
   /** The time after which the clock shows an ambiguous end time again: 12 or 24 hours. */
   clockCycleMs: number;
 }
@@ -44,8 +48,8 @@ function getEndText(text: string): string {
   return splitTimeRange(text)?.end ?? text;
 }
 
-export function listDateColumns({ start, end, endDate }: TimeColumns): string[] {
-  return [start, endDate ?? end].filter((name) => name !== undefined);
+export function listDateColumns({ start, end, endDate, entryTime }: TimeColumns): string[] {
+  return [start, endDate ?? end, entryTime].filter((name) => name !== undefined);
 }
 
 /** A database writes a date as its midnight. If all of `sampledDates` do, midnight is no time. */
@@ -67,7 +71,8 @@ export function createTimeFormat(
 ): TimeFormat {
   const sampleColumn = (columnName: string | undefined): string[] =>
     sampledRows.map((row) => row.getOptionalText(columnName));
-  const sampledDates = listDateColumns(columns).flatMap(sampleColumn);
+  // An entry time does not show whether the dates have times.
+  const sampledDates = listDateColumns({ ...columns, entryTime: undefined }).flatMap(sampleColumn);
   const parseTimeOfDay = createTimeOfDayParser();
   const is12HourClock = sampleColumn(columns.end)
     .map(getEndText)
@@ -80,6 +85,7 @@ export function createTimeFormat(
     parseDate: memoizeFunction(createDateParser(dateOrder, sampledDates)),
     parseStartTime: memoizeFunction((text) => parseTimeOfDay(splitTimeRange(text)?.start ?? text)),
     parseEndTime: memoizeFunction((text) => parseTimeOfDay(getEndText(text))),
+    parseEntryTime: memoizeFunction(createLogTimeParser(dateOrder)),
     clockCycleMs: is12HourClock ? DAY_MS / 2 : DAY_MS,
   };
 }
@@ -89,9 +95,12 @@ export function readDate(row: RowReader, columnName: string, format: TimeFormat)
 }
 
 function readStart(row: RowReader, format: TimeFormat, dateRow: RowReader): ParsedTime | undefined {
-  const { start, startTime } = format.columns;
+  const { start, startTime, entryTime } = format.columns;
   if (start === undefined) return undefined;
-  const date = readDate(dateRow, start, format);
+  const date =
+    row.hasText(entryTime) && !row.hasText(start)
+      ? readEntryDate(row, entryTime, format.parseEntryTime)
+      : readDate(dateRow, start, format);
   if (!row.hasText(startTime)) return date;
   const time = row.readValue(startTime, format.parseStartTime, 'invalid-time-of-day');
   return combineDateAndTime(alignDateZone(date, time, row.context.getUtcOffsetMin), time);
@@ -131,6 +140,8 @@ interface RowTimes {
   end: ParsedTime | undefined;
   /** Undefined unless the row states the times of both its start and its end. */
   elapsedSec?: number;
+  /** Undefined unless the row states no time of day, and was entered on its date. */
+  entryTime?: ZonedTime;
 }
 
 /** `dateRow` is the row that states the date of `row`. */
@@ -146,6 +157,11 @@ export function readRowTimes(row: RowReader, format: TimeFormat, dateRow = row):
   const end =
     parsedEnd && endTimeOfDay ? addEndDate(row, format, parsedStart, parsedEnd) : parsedEnd;
   const hasStartTime = start !== undefined && !parsedStart?.isDateOnly;
+  if (parsedStart?.isDateOnly && !end) {
+    const { columns, parseEntryTime } = format;
+    const entryTime = findEntryTimeOnDate(row, columns.entryTime, parseEntryTime, parsedStart);
+    return { start, hasStartTime, end, entryTime };
+  }
   if (!hasStartTime || !end) return { start, hasStartTime, end };
   const elapsedMs = resolveEndMs(end, start, getUtcOffsetMin) - start.timestampMs;
   return { start, hasStartTime, end, elapsedSec: elapsedMs / SECOND_MS };

@@ -1,5 +1,6 @@
 import type { GetUtcOffsetMin, ZonedTime } from '../../time/utc-offset';
 import type { CellParsers } from './cell-parsers';
+import { EMPTY_CELL_DASH } from './parse-cell';
 import type { CsvRow } from './read-csv-rows';
 import { resolveEndMs, resolveTime, resolveTimeBefore } from './resolve-time';
 import type { InvalidCellReason, SkipCause, SkipReason } from './skipped-rows';
@@ -36,10 +37,10 @@ export class RowReader {
     return this.context.getCell(this.row, columnName);
   }
 
-  /** A dash, which Toggl and many spreadsheets write for "none", counts as empty. */
+  /** A dash counts as empty. */
   getOptionalText(columnName: string | undefined): string {
     const text = columnName === undefined ? '' : this.getText(columnName).trim();
-    return text === '-' ? '' : text;
+    return text === EMPTY_CELL_DASH ? '' : text;
   }
 
   hasText(columnName: string | undefined): columnName is string {

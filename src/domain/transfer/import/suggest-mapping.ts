@@ -1,11 +1,9 @@
 import type { Mode } from '../../session/session';
-import { DAY_MS, HOUR_MS } from '../../time/units';
+import { HOUR_MS } from '../../time/units';
 import { classifyColumn, hasMajority, type Column, type SampledColumn } from './classify-column';
 import type { ColumnMapping, MappedColumns } from './column-mapping';
 import {
-  DATE_WORD,
   END_WORD,
-  FORM_TIMESTAMP_NAME,
   ID_WORD,
   LABEL_WORDS,
   LENGTH_WORDS,
@@ -15,7 +13,6 @@ import {
   MODE_WORDS,
   NOTE_WORDS,
   OTHER_LENGTH_WORD,
-  PERIOD_WORD,
   POSSIBLE_LENGTH_WORD,
   START_WORD,
   TASK_WORDS,
@@ -27,7 +24,8 @@ import {
 import { splitHeaderWords } from './parse-cell';
 import { isWeekdayName } from './parse-date';
 import { parseLengthSec } from './parse-length';
-import { createLogTimeParser, createTimeOfDayParser } from './parse-log-time';
+import { createTimeOfDayParser } from './parse-log-time';
+import { suggestFormColumns } from './suggest-form-columns';
 
 // Few sessions start before 5:00, and few last longer than 5:00.
 const EARLIEST_TYPICAL_START_MS = 5 * HOUR_MS;
@@ -64,38 +62,6 @@ function listEndColumns(times: Column[]): Column[] {
   return times.every(isMetadata) ? [...namedEnds, ...times.filter(isLoggingTime)] : namedEnds;
 }
 
-/** Returns the local day of `text` in each date order. A UTC instant states none. */
-function listPossibleDays(text = ''): number[] {
-  return [createLogTimeParser('day-first')(text), createLogTimeParser('month-first')(text)].flatMap(
-    (time) => (time && !time.isUtcInstant ? [Math.floor(time.localMs / DAY_MS)] : []),
-  );
-}
-
-function areDifferentDays(left: string | undefined, right: string | undefined): boolean {
-  const leftDays = listPossibleDays(left);
-  const rightDays = listPossibleDays(right);
-  if (leftDays.length === 0 || rightDays.length === 0) return false;
-  return !leftDays.some((day) => rightDays.includes(day));
-}
-
-function isSessionDate({ kind, words, cells }: Column): boolean {
-  const isNamedDate = kind === 'date' && DATE_WORD.test(words) && !PERIOD_WORD.test(words);
-  return isNamedDate && hasMajority(cells, (cell) => cell !== '');
-}
-
-/** A form's timestamp is when its row was entered, so a date column wins unless both agree. */
-function findStartDate(columns: Column[], hasStartTime: boolean): string | undefined {
-  const timestamp = columns.find(({ kind }) => kind === 'date-time');
-  const date = columns.find(isSessionDate);
-  if (!timestamp || !date || !FORM_TIMESTAMP_NAME.test(timestamp.words)) {
-    return findByKind(columns, 'date-time', 'date');
-  }
-  const hasLateEntry = date.cells.some((cell, index) =>
-    areDifferentDays(cell, timestamp.cells[index]),
-  );
-  return hasStartTime || hasLateEntry ? date.name : timestamp.name;
-}
-
 function suggestTimeColumns(columns: Column[]): MappedColumns {
   const times = columns.filter(isTimeColumn);
   const ends = listEndColumns(times);
@@ -109,13 +75,14 @@ function suggestTimeColumns(columns: Column[]): MappedColumns {
   const fullEnd = findByKind(ends, 'date-time');
   const endTime = fullEnd ? undefined : (findByKind(ends, 'time-of-day') ?? range);
   const startTime = fullStart ? undefined : (findByKind(candidates, 'time-of-day') ?? range);
-  const start = fullStart ?? findStartDate(candidates, startTime !== undefined);
+  const start = fullStart ?? findByKind(candidates, 'date-time', 'date');
   const end = fullEnd ?? endTime ?? ends.find((column) => column.hasOnlyMidnights)?.name;
   return {
     start: start ?? (end ? undefined : findByKind(ends, 'date')),
     startTime,
     end,
     endDate: endTime && findByKind(ends, 'date'),
+    entryTime: startTime && others.find(isLoggingTime)?.name,
   };
 }
 
@@ -209,7 +176,11 @@ export function suggestMapping(sampledColumns: SampledColumn[]): ColumnMapping {
   const timeColumns = suggestTimesAndLength(columns);
   const otherColumns = columns.filter(({ name }) => name !== timeColumns.length);
   return {
-    columns: { ...timeColumns, ...suggestTextColumns(otherColumns) },
+    columns: {
+      ...timeColumns,
+      ...suggestFormColumns(otherColumns, timeColumns),
+      ...suggestTextColumns(otherColumns),
+    },
     mode: suggestMode(columns),
   };
 }
