@@ -34,7 +34,7 @@ export const OTHER_LENGTH_WORD =
 export const UNIT_WORDS: Record<LengthUnit, RegExp> = {
   hours: /\b(?:hh?|hrs?|hours?|stunden?|std|heures?|horas?)\b|(?:^| )時(?: |$)/,
   minutes: /\b(?:mm?|min(?:s|ut\w+)?)\b|分/,
-  seconds: /\b(?:s|secs?|seconds?|sek(?:unden)?|seg(?:undos)?)\b|(?:^| )秒/,
+  seconds: /\b(?:ss?|secs?|seconds?|sek(?:unden)?|seg(?:undos)?)\b|(?:^| )秒/,
   milliseconds: /\b(?:ms|milli\w+)\b|ミリ秒/,
   days: /\bdays\b/,
 };

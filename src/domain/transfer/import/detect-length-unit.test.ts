@@ -55,10 +55,11 @@ test.each(['90', '2', '1:30', '7:30', '20:00:00', '05:00:00', '03:00:00', '1:30:
 test.each([
   ['Minutes', ['20:00:00', '03:30:00'], [1200, 210]],
   ['Minutes', ['08:00:00 PM'], [1200]],
-  ['Minutes', ['03:00:00', '01:30:00 AM', '10:00:00'], [180, 90, 600]],
+  ['Duration (mm:ss)', ['03:00:00', '01:30:00 AM', '10:00:00'], [180, 90, 600]],
   ['Duration', ['25:00:00', '25:00:00', '03:00:00'], [1500, 1500, 180]],
   ['Duration', ['20:00', '25:30:00', '1:00:00'], [1200, 1530, 3600]],
   ['Duration', ['25:00:00', '45:00:00', '1:00:00'], [1500, 2700, 3600]],
+  ['Duration', ['25:00:00', '1:30:00', '2:00:00'], [1500, 5400, 7200]],
 ])(
   'under %s, reads %j as minutes and seconds that a spreadsheet padded',
   (columnName, lengths, expectedSeconds) => {
@@ -79,6 +80,15 @@ test.each([
   expect(parseLengths(columnName, ...lengths)).toEqual(expectedSeconds);
 });
 
+test.each(['Minutes', 'Duration (min)', 'Seconds'])(
+  'asks whether 01:30:00 under %s is 90 minutes',
+  (columnName) => {
+    expect(
+      describeThrownError(() => parseLengths(columnName, '01:30:00', '01:30:00', '00:45:00')),
+    ).toContain('Choose the unit');
+  },
+);
+
 test('the time from start to end shows that 03:00:00 is three minutes', () => {
   const { sessions } = parseCsvLines('date,from,to,length', '2025-04-20,9:00,9:03,03:00:00');
 
@@ -87,6 +97,14 @@ test('the time from start to end shows that 03:00:00 is three minutes', () => {
 
 test('one forgotten timer does not make a padded column hours', () => {
   const rows = [...Array<string>(10).fill('2025-04-20,03:00:00'), '2025-04-21,1:12:37'];
+
+  expect(describeThrownError(() => parseCsvLines('date,length', ...rows))).toContain(
+    'Choose the unit',
+  );
+});
+
+test('one forgotten timer does not make a column of hours padded', () => {
+  const rows = [...Array<string>(10).fill('2025-04-20,01:30:00'), '2025-04-21,26:14:00'];
 
   expect(describeThrownError(() => parseCsvLines('date,length', ...rows))).toContain(
     'Choose the unit',
@@ -103,7 +121,7 @@ test('padding changes no length from 2:00 to 59:59', () => {
       .map((part) => String(part).padStart(2, '0'))
       .join(':');
   const property = fc.property(lengthsArbitrary, (lengthsSec) => {
-    expect(parseLengths('Minutes', ...lengthsSec.map(formatPadded))).toEqual(lengthsSec);
+    expect(parseLengths('Duration (mm:ss)', ...lengthsSec.map(formatPadded))).toEqual(lengthsSec);
   });
 
   fc.assert(property, { seed: 510, numRuns: 50 });

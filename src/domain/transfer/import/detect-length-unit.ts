@@ -3,7 +3,7 @@ import { TransferError } from '../transfer-error';
 import { hasMajority } from './classify-column';
 import { UNIT_WORDS } from './column-words';
 import type { LengthParser } from './length-parser';
-import { splitHeaderWords } from './parse-cell';
+import { parseDurationSec, splitHeaderWords } from './parse-cell';
 import { isTwoPartClock, LENGTH_UNITS, MAX_PLAUSIBLE_SEC, type LengthUnit } from './parse-length';
 import { readRowTimes, type TimeFormat } from './read-row-times';
 import { RowError, type RowReader } from './row-reader';
@@ -58,6 +58,15 @@ function findOnlyUnit(
   return units.length === 1 ? units[0] : undefined;
 }
 
+/** Under "Minutes", "01:30:00" can be 90 minutes or a padded 1:30. Under "mm:ss" it is the latter. */
+function canBeUnpaddedClocks(cells: LengthCell[], words: string): boolean {
+  if (UNIT_WORDS.minutes.test(words) && UNIT_WORDS.seconds.test(words)) return false;
+  const typicalClocks = cells.filter(
+    ({ text }) => (parseDurationSec(text) ?? Infinity) <= MAX_WORKING_DAY_SEC,
+  );
+  return typicalClocks.length > cells.length / 2;
+}
+
 /**
  * The time from start to end settles the unit, then the column's name, then the size of its values.
  * Returns undefined when no value depends on a unit, and throws when nothing settles it.
@@ -82,9 +91,12 @@ export function detectLengthUnit(
 
   const timedCells = cells.filter(({ elapsedSec = 0 }) => elapsedSec > 0);
   const canBeDays = hasMajority(cells, ({ text }) => SMALL_FRACTION.test(text));
+  const isNameDoubtful =
+    (canBeDays && namedUnit !== 'days') ||
+    (canBeUnpaddedClocks(cells, words) && namedUnit !== 'hours');
   const unit =
     findOnlyUnit(timedCells, matchesElapsedTime) ??
-    (canBeDays && namedUnit !== 'days' ? undefined : namedUnit) ??
+    (isNameDoubtful ? undefined : namedUnit) ??
     findOnlyUnit(cells, isPlausibleLength);
   if (unit) return unit;
   throw new TransferError({ code: 'ambiguous-length-unit', columnName, text: cells[0].text });

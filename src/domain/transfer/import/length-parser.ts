@@ -11,9 +11,9 @@ const NONZERO_SECONDS = /^\d+[:.]\d\d?[:.](?!00)\d/;
 const MIN_PADDED_SEC = 3600;
 // Few sessions last longer, so such clocks can be padded even beside clocks with seconds.
 const MAX_TYPICAL_SEC = 5 * 3600;
-// A log of minutes and seconds can have a few rows with hours, such as a forgotten timer or a total.
-const MAX_HOUR_ROW_FRACTION = 0.1;
-// Among sessions of 24 minutes or more, "1:00:00" is an hour, but "3:00:00" is three minutes.
+// A few rows, such as a forgotten timer or a total, say nothing about the others.
+const MAX_OUTLIER_FRACTION = 0.1;
+// Among sessions of 24 minutes or more, "2:00:00" is two hours, but "3:00:00" is three minutes.
 const MAX_HOUR_ROW_SEC = 2 * 3600;
 
 export type LengthParser = typeof parseLengthSec;
@@ -22,20 +22,21 @@ function hasZeroSeconds(text: string, minSec: number): boolean {
   return ZERO_SECONDS.test(normalizeCell(text)) && (parseDurationSec(text) ?? 0) >= minSec;
 }
 
+function isCommon(lengths: string[], isMatch: (text: string) => boolean): boolean {
+  return lengths.filter(isMatch).length > lengths.length * MAX_OUTLIER_FRACTION;
+}
+
 function canBePadded(lengths: string[]): boolean {
-  const unpaddedCount = lengths.filter((text) => NONZERO_SECONDS.test(normalizeCell(text))).length;
-  const statesSeconds = unpaddedCount > lengths.length * MAX_HOUR_ROW_FRACTION;
+  const statesSeconds = isCommon(lengths, (text) => NONZERO_SECONDS.test(normalizeCell(text)));
   const minSec = statesSeconds ? MAX_TYPICAL_SEC : MIN_PADDED_SEC;
   return hasMajority(lengths, (text) => isTwoPartClock(text) || hasZeroSeconds(text, minSec));
 }
 
 function isEveryClockPadded(lengths: string[]): boolean {
   if (lengths.some(isTwoPartClock)) return false;
-  const lengthsUnderADay = lengths.filter((text) => !hasZeroSeconds(text, MAX_PLAUSIBLE_SEC));
-  return (
-    lengthsUnderADay.length === lengths.length ||
-    lengthsUnderADay.some((text) => hasZeroSeconds(text, MAX_HOUR_ROW_SEC))
-  );
+  const isOverADay = (text: string): boolean => hasZeroSeconds(text, MAX_PLAUSIBLE_SEC);
+  if (!isCommon(lengths, isOverADay)) return true;
+  return lengths.some((text) => !isOverADay(text) && hasZeroSeconds(text, MAX_HOUR_ROW_SEC + 1));
 }
 
 /**
