@@ -26,6 +26,12 @@ test.each([
   expect(parseCsvLines(header, row).sessions).toMatchObject([{ actualSec: 13 * 3600 }]);
 });
 
+test.each(['09:30,9:15 PM', '9:30 PM,09:15'])('%s lasts under 12 hours', (times) => {
+  expect(parseCsvLines('date,start,end', `2025-04-20,${times}`).sessions).toMatchObject([
+    { actualSec: 11.75 * 3600 },
+  ]);
+});
+
 test('11:30 to 1:00 lasts 90 minutes in a log whose other rows have PM', () => {
   const rows = ['2025-04-20,11:30,1:00', '2025-04-21,2:00,3:30 PM'];
 

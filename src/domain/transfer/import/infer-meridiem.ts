@@ -18,14 +18,21 @@ function countHours(start: ParsedTime, end: ParsedTime): number {
   return (getHour(end) - getHour(start) + 24) % 12;
 }
 
+/** "9:30" to "9:15 PM" lasts almost 12 hours, unless the clocks went back, so neither time moves. */
+function isEarlierInSameHour(start: ParsedTime, end: ParsedTime): boolean {
+  return countHours(start, end) === 0 && end.localMs % HOUR_MS < start.localMs % HOUR_MS;
+}
+
 /** Before "3:30 PM", "2:00" is PM too, whereas "11:30" is AM. */
 export function inferStartMeridiem(start: ParsedTime, end: ParsedTime | undefined): ParsedTime {
   if (start.meridiem !== 'ambiguous' || end?.meridiem !== 'stated') return start;
+  if (isEarlierInSameHour(start, end)) return start;
   return setHour(start, getHour(end) - countHours(start, end));
 }
 
 /** After "11:00 PM", "11:30" is PM too, whereas "12:30" is AM. */
 export function inferEndMeridiem(start: ParsedTime | undefined, end: ParsedTime): ParsedTime {
   if (end.meridiem !== 'ambiguous' || start?.meridiem !== 'stated') return end;
+  if (isEarlierInSameHour(start, end)) return end;
   return setHour(end, getHour(start) + countHours(start, end));
 }
