@@ -85,6 +85,37 @@ test('an optional date that follows the entry is not the date of the session', (
   expect(parseStarts('Timestamp,Exam date,Minutes', ...rows)[0]).toBe('2025-04-19T13:00:00.000Z');
 });
 
+test.each([
+  ['Next review date', ['4/25/2025', '4/26/2025', '4/27/2025']],
+  ['Date joined', ['3/25/2025', '3/25/2025', '3/25/2025']],
+  ['Date of birth', ['3/25/1990', '', '']],
+])('%s is not the date of the session', (columnName, dates) => {
+  const rows = dates.map((date, index) => `4/2${index}/2025 9:00,${date},30`);
+
+  expect(parseStarts(`Timestamp,${columnName},Minutes`, ...rows)[0]).toBe(
+    '2025-04-20T13:00:00.000Z',
+  );
+});
+
+test('a date can be a day ahead of the time zone of its form', () => {
+  expect(parseStarts(HEADER, '4/20/2025 23:00,4/21/2025,30')).toEqual(['2025-04-21T16:00:00.000Z']);
+});
+
+test('outside a form, an empty date repeats the one above beside a time of logging', () => {
+  const rows = ['4/20/2025,9:00,30,4/22/2025 18:00', ',10:00,30,4/22/2025 18:01'];
+
+  expect(parseStarts('Date,Start,Minutes,Logged at', ...rows)[1]).toBe('2025-04-20T14:00:00.000Z');
+});
+
+test('a timestamp that precedes the end is the start, also across midnight', () => {
+  const rows = ['2025-04-20 09:00,2025-04-20,09:40,30', '2025-04-20 23:45,2025-04-20,00:15,30'];
+
+  expect(parseStarts('timestamp,date,end,minutes', ...rows)).toEqual([
+    '2025-04-20T13:00:00.000Z',
+    '2025-04-21T03:45:00.000Z',
+  ]);
+});
+
 test('the time of a later upload does not replace the timestamp', () => {
   expect(parseStarts('Timestamp,Upload date,Minutes', '4/20/2025 9:00,4/20/2025 18:00,30')).toEqual(
     ['2025-04-20T13:00:00.000Z'],

@@ -15,6 +15,7 @@ import {
   OTHER_LENGTH_WORD,
   POSSIBLE_LENGTH_WORD,
   START_WORD,
+  SUBMITTED_WORD,
   TASK_WORDS,
   TIME_OR_LENGTH_NAME,
   TIME_WORD,
@@ -52,6 +53,11 @@ function isLoggingTime({ kind, words }: Column): boolean {
   return kind === 'date-time' && LOGGED_WORD.test(words) && !START_WORD.test(words);
 }
 
+/** Only a form leaves out today's date. In another log, an empty date repeats the one above. */
+function isSubmissionTime(column: Column): boolean {
+  return isLoggingTime(column) && SUBMITTED_WORD.test(column.words);
+}
+
 function isMetadata(column: Column): boolean {
   return METADATA_WORD.test(column.words) || isLoggingTime(column);
 }
@@ -82,7 +88,7 @@ function suggestTimeColumns(columns: Column[]): MappedColumns {
     startTime,
     end,
     endDate: endTime && findByKind(ends, 'date'),
-    entryTime: startTime && others.find(isLoggingTime)?.name,
+    entryTime: startTime && others.find(isSubmissionTime)?.name,
   };
 }
 
