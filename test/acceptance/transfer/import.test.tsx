@@ -106,6 +106,22 @@ test('imports with the column and the mode that the user picks', async () => {
   expect(storage.getRecords('sessions')).toMatchObject([{ mode: 'meditate', actualSec: 1200 }]);
 });
 
+test.each([
+  ['Start date', 'Timestamp', '2025-04-21 09:00', '2025-04-21T13:00:00.000Z'],
+  ['Form timestamp', 'None', '2025-04-20 09:00', '2025-04-20T16:00:00.000Z'],
+])('a form imports with %s set to %s', async (role, columnName, timestamp, expectedStartedAt) => {
+  const { storage } = await openScreen('/import');
+  await chooseCsvFile('Timestamp,Date,Minutes', `${timestamp},2025-04-20,30`);
+
+  await pressAndWait(services, 'Columns');
+  await pressAndWait(services, role);
+  await pickOption(columnName);
+  await pressAndWait(services, 'Done');
+  await pressAndWait(services, 'Import 1 session');
+
+  expect(storage.getRecords('sessions')).toMatchObject([{ startedAt: expectedStartedAt }]);
+});
+
 test('hides the mapping while it stores the sessions', async () => {
   await openScreen('/import');
   await chooseCsvFile('date,minutes', '2025-04-20,25');

@@ -105,6 +105,11 @@ export function MappingSection({
             )}
             {...getPickerProps('startTime')}
           />
+          <PickerRow
+            label={i18n.t('Form timestamp', {}, { comment: 'When a row of a form was submitted' })}
+            detail={i18n.t('If separate')}
+            {...getPickerProps('entryTime')}
+          />
         </Section>
         <Section footnote={i18n.t('A length or an end is enough. With both, the length counts.')}>
           <PickerRow
