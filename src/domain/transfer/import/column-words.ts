@@ -14,7 +14,7 @@ export const TIME_WORD =
   /\b(?:dat[ae]|day|time\w*|when|unix|epoch|ts|at|datum|fecha)\b|日付|日時|時刻/;
 export const DATE_WORD = /\b(?:dat[ae]|day|when|datum|fecha)\b|日付/;
 export const PERIOD_WORD = /\b(?:week|month|woche|monat|semana|mes)\b/;
-export const BIRTH_WORD = /\b(?:birth|nacimiento)\b/;
+export const PROFILE_WORD = /\b(?:birth|nacimiento|join|enrol)/;
 export const SUBMITTED_WORD = /\bsubmitted\b/;
 export const FORM_TIMESTAMP_NAME =
   /^(?:timestamp|zeitstempel|marca (?:temporal|de tiempo)|horodateur|タイムスタンプ)$/;

@@ -87,7 +87,8 @@ test('an optional date that follows the entry is not the date of the session', (
 
 test.each([
   ['Next review date', ['4/25/2025', '4/26/2025', '4/27/2025']],
-  ['Date joined', ['3/25/2025', '3/25/2025', '3/25/2025']],
+  ['Course date', ['3/25/2025', '3/25/2025', '3/25/2025']],
+  ['Date joined', ['3/25/2025']],
   ['Date of birth', ['3/25/1990', '', '']],
 ])('%s is not the date of the session', (columnName, dates) => {
   const rows = dates.map((date, index) => `4/2${index}/2025 9:00,${date},30`);

@@ -2,7 +2,6 @@ import { DAY_MS } from '../../time/units';
 import { hasMajority, type Column } from './classify-column';
 import type { MappedColumns } from './column-mapping';
 import {
-  BIRTH_WORD,
   DATE_WORD,
   END_WORD,
   FORM_TIMESTAMP_NAME,
@@ -10,12 +9,13 @@ import {
   matchesAny,
   METADATA_WORD,
   PERIOD_WORD,
+  PROFILE_WORD,
 } from './column-words';
 import type { DateOrder } from './parse-date';
 import { createLogTimeParser, getMidnightMs } from './parse-log-time';
 
 const DATE_ORDERS: DateOrder[] = ['day-first', 'month-first'];
-const OTHER_DATE_WORDS = [BIRTH_WORD, END_WORD, LOGGED_WORD, METADATA_WORD, PERIOD_WORD];
+const OTHER_DATE_WORDS = [END_WORD, LOGGED_WORD, METADATA_WORD, PERIOD_WORD, PROFILE_WORD];
 // The sessions of one day can be entered on that day and on a later one.
 const MAX_ENTRY_DAY_COUNT = 2;
 
