@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { parseCsvLines } from '../../../../test/builders/transfer';
+import { parseSessionCsv } from '../../../../test/harness/parse-session-csv';
 import { describeThrownError } from '../../../../test/harness/transfer-text';
 
 function parseLengths(columnName: string, ...lengths: string[]) {
@@ -55,7 +56,7 @@ test.each(['90', '2', '1:30', '7:30', '20:00:00', '05:00:00', '03:00:00', '1:30:
 test.each([
   ['Minutes', ['20:00:00', '03:30:00'], [1200, 210]],
   ['Minutes', ['08:00:00 PM'], [1200]],
-  ['Duration (mm:ss)', ['03:00:00', '01:30:00 AM', '10:00:00'], [180, 90, 600]],
+  ['Duration (mm:ss)', ['15:00:00', '01:30:00 AM', '10:00:00'], [900, 90, 600]],
   ['Duration', ['25:00:00', '25:00:00', '03:00:00'], [1500, 1500, 180]],
   ['Duration', ['20:00', '25:30:00', '1:00:00'], [1200, 1530, 3600]],
   ['Duration', ['25:00:00', '45:00:00', '1:00:00'], [1500, 2700, 3600]],
@@ -80,7 +81,7 @@ test.each([
   expect(parseLengths(columnName, ...lengths)).toEqual(expectedSeconds);
 });
 
-test.each(['Minutes', 'Duration (min)', 'Seconds'])(
+test.each(['Minutes', 'Duration (min)', 'Seconds', 'Duration (mm:ss)'])(
   'asks whether 01:30:00 under %s is 90 minutes',
   (columnName) => {
     expect(
@@ -111,7 +112,7 @@ test('one forgotten timer does not make a column of hours padded', () => {
   );
 });
 
-test('padding changes no length from 2:00 to 59:59', () => {
+test('in minutes, padding changes no length from 2:00 to 59:59', () => {
   const lengthsArbitrary = fc.array(fc.integer({ min: 120, max: 3599 }), {
     minLength: 1,
     maxLength: 5,
@@ -121,7 +122,17 @@ test('padding changes no length from 2:00 to 59:59', () => {
       .map((part) => String(part).padStart(2, '0'))
       .join(':');
   const property = fc.property(lengthsArbitrary, (lengthsSec) => {
-    expect(parseLengths('Duration (mm:ss)', ...lengthsSec.map(formatPadded))).toEqual(lengthsSec);
+    const rows = lengthsSec.map((lengthSec) => `2025-04-20,${formatPadded(lengthSec)}`);
+
+    const { sessions } = parseSessionCsv(['date,length', ...rows].join('\n'), {
+      mapping: {
+        columns: { start: 'date', length: 'length' },
+        mode: 'focus',
+        lengthUnit: 'minutes',
+      },
+    });
+
+    expect(sessions.map(({ actualSec }) => actualSec)).toEqual(lengthsSec);
   });
 
   fc.assert(property, { seed: 510, numRuns: 50 });

@@ -58,9 +58,8 @@ function findOnlyUnit(
   return units.length === 1 ? units[0] : undefined;
 }
 
-/** Under "Minutes", "01:30:00" can be 90 minutes or a padded 1:30. Under "mm:ss" it is the latter. */
-function canBeUnpaddedClocks(cells: LengthCell[], words: string): boolean {
-  if (UNIT_WORDS.minutes.test(words) && UNIT_WORDS.seconds.test(words)) return false;
+/** Under "Minutes" or "mm:ss", "01:30:00" can be 90 minutes or a padded 1:30. */
+function canBeUnpaddedClocks(cells: LengthCell[]): boolean {
   const typicalClocks = cells.filter(
     ({ text }) => (parseDurationSec(text) ?? Infinity) <= MAX_WORKING_DAY_SEC,
   );
@@ -92,8 +91,7 @@ export function detectLengthUnit(
   const timedCells = cells.filter(({ elapsedSec = 0 }) => elapsedSec > 0);
   const canBeDays = hasMajority(cells, ({ text }) => SMALL_FRACTION.test(text));
   const isNameDoubtful =
-    (canBeDays && namedUnit !== 'days') ||
-    (canBeUnpaddedClocks(cells, words) && namedUnit !== 'hours');
+    (canBeDays && namedUnit !== 'days') || (canBeUnpaddedClocks(cells) && namedUnit !== 'hours');
   const unit =
     findOnlyUnit(timedCells, matchesElapsedTime) ??
     (isNameDoubtful ? undefined : namedUnit) ??
