@@ -3,6 +3,9 @@ export interface DateCell {
   text: string;
 }
 
+/** The length of a clock such as "1:30" in each of its two possible units. */
+export type ClockSeconds = Record<'hours' | 'minutes', number>;
+
 export type TransferErrorDetail =
   | { code: 'empty-range'; isFiltered: boolean }
   | { code: 'too-many-pages' | 'too-many-rows' | 'too-many-lines'; limit: number }
@@ -16,7 +19,7 @@ export type TransferErrorDetail =
   | { code: 'unmapped-date' | 'unmapped-length' | 'ambiguous-year' }
   | { code: 'ambiguous-date-order'; cell: DateCell }
   | { code: 'mixed-date-order'; dayFirstCell: DateCell; monthFirstCell: DateCell }
-  | { code: 'ambiguous-length-unit'; columnName: string; text: string }
+  | { code: 'ambiguous-length-unit'; columnName: string; text: string; clockSec?: ClockSeconds }
   | { code: 'newer-version' | 'authentication-failed' | 'invalid-json' | 'invalid-payload' }
   | { code: 'invalid-payload-field'; fieldPath: string };
 

@@ -82,6 +82,20 @@ test('asks for a unit that nothing settles, then imports with it', async () => {
   expect(storage.getRecords('sessions')).toMatchObject([{ actualSec: 5400 }]);
 });
 
+test.each([
+  ['01:30:00', '1 h 30 min', 5400],
+  ['01:30:00', '1 min 30 s', 90],
+  ['7:30', '7 min 30 s', 450],
+])('offers to read the clock %s as %s', async (length, buttonLabel, expectedSec) => {
+  const { storage } = await openScreen('/import');
+  await chooseCsvFile('day,length', `2025-04-20,${length}`);
+
+  await pressAndWait(services, buttonLabel);
+  await pressAndWait(services, 'Import 1 session');
+
+  expect(storage.getRecords('sessions')).toMatchObject([{ actualSec: expectedSec }]);
+});
+
 test('offers fractions of a day for a length below 1', async () => {
   const { storage } = await openScreen('/import');
   await chooseCsvFile('day,length', '2025-04-20,0.0625');

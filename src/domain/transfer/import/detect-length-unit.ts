@@ -1,5 +1,5 @@
 import { MIN_LOGGED_SEC } from '../../session/progress';
-import { TransferError } from '../transfer-error';
+import { TransferError, type ClockSeconds } from '../transfer-error';
 import { hasMajority } from './classify-column';
 import { UNIT_WORDS } from './column-words';
 import type { LengthParser } from './length-parser';
@@ -66,6 +66,14 @@ function canBeUnpaddedClocks(cells: LengthCell[]): boolean {
   return typicalClocks.length > cells.length / 2;
 }
 
+/** Returns undefined for a plain number, which can also be seconds. */
+function findClockSeconds({ getLengthSec }: LengthCell): ClockSeconds | undefined {
+  const minutes = getLengthSec('minutes');
+  return minutes === getLengthSec('seconds')
+    ? { hours: getLengthSec('hours'), minutes }
+    : undefined;
+}
+
 /**
  * The time from start to end settles the unit, then the column's name, then the size of its values.
  * Returns undefined when no value depends on a unit, and throws when nothing settles it.
@@ -97,5 +105,10 @@ export function detectLengthUnit(
     (isNameDoubtful ? undefined : namedUnit) ??
     findOnlyUnit(cells, isPlausibleLength);
   if (unit) return unit;
-  throw new TransferError({ code: 'ambiguous-length-unit', columnName, text: cells[0].text });
+  throw new TransferError({
+    code: 'ambiguous-length-unit',
+    columnName,
+    text: cells[0].text,
+    clockSec: findClockSeconds(cells[0]),
+  });
 }

@@ -5,8 +5,9 @@ import { convertToNumber } from '../../../domain/transfer/import/parse-cell';
 import type { LengthUnit } from '../../../domain/transfer/import/parse-length';
 import type { CsvTable } from '../../../domain/transfer/import/read-csv-table';
 import type { ImportChoices, ParsedCsv } from '../../../domain/transfer/import/session-parser';
-import type { TransferError } from '../../../domain/transfer/transfer-error';
+import type { ClockSeconds, TransferError } from '../../../domain/transfer/transfer-error';
 import { i18n } from '../../../i18n/i18n';
+import { formatDuration } from '../../../text/time/format-duration';
 import { describeTransferError } from '../../../text/transfer/describe-transfer-error';
 import { Button } from '../../../ui/inputs/button';
 import type { Option } from '../../../ui/inputs/option-list';
@@ -73,6 +74,20 @@ function DraftError({ error }: { error: TransferError }): ReactElement {
   }
 }
 
+/** A clock's options are its possible lengths, because "Minutes" for 01:30:00 suggests 90 minutes. */
+function listUnitOptions(text: string, clockSec: ClockSeconds | undefined): Option<LengthUnit>[] {
+  if (clockSec) {
+    return [
+      { value: 'hours', label: formatDuration(clockSec.hours) },
+      { value: 'minutes', label: formatDuration(clockSec.minutes) },
+    ];
+  }
+  // The size of its values settles a column of milliseconds.
+  const units: LengthUnit[] =
+    convertToNumber(text) < 1 ? ['hours', 'minutes', 'days'] : ['hours', 'minutes', 'seconds'];
+  return getUnitOptions().filter(({ value }) => units.includes(value));
+}
+
 function listChoiceOptions({ choices, error }: ImportDraft): Option<ImportChoices>[] {
   const { mapping } = choices;
   if (error?.code === 'ambiguous-date-order') {
@@ -82,17 +97,10 @@ function listChoiceOptions({ choices, error }: ImportDraft): Option<ImportChoice
     ];
   }
   if (error?.detail.code !== 'ambiguous-length-unit' || !mapping) return [];
-  // The size of its values settles a column of milliseconds.
-  const units: LengthUnit[] =
-    convertToNumber(error.detail.text) < 1
-      ? ['hours', 'minutes', 'days']
-      : ['hours', 'minutes', 'seconds'];
-  return getUnitOptions()
-    .filter(({ value }) => units.includes(value))
-    .map(({ label, value }) => ({
-      label,
-      value: { ...choices, mapping: { ...mapping, lengthUnit: value } },
-    }));
+  return listUnitOptions(error.detail.text, error.detail.clockSec).map(({ label, value }) => ({
+    label,
+    value: { ...choices, mapping: { ...mapping, lengthUnit: value } },
+  }));
 }
 
 /** One button for each option, when a choice would resolve the draft's error. */
